@@ -1,0 +1,107 @@
+import * as v from "valibot";
+import { EXAM_TAGS, LEVELS, PARTS_OF_SPEECH, STRUCTURES, TOPICS } from "./taxonomy";
+
+export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** Article ids become file names and URL segments, so they hold no dot or slash. */
+export const articleIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "use lower-case letters, digits and hyphens"),
+  v.maxLength(80),
+);
+
+export const textRangeSchema = v.tuple([countSchema, countSchema]);
+/** String offsets, end exclusive. */
+export type TextRange = v.InferOutput<typeof textRangeSchema>;
+
+const phraseSchema = v.object({
+  en: v.array(textRangeSchema),
+  tr: v.array(textRangeSchema),
+  role: v.optional(v.picklist(["subject", "verb", "subject-verb"])),
+});
+export type Phrase = v.InferOutput<typeof phraseSchema>;
+
+const sentenceSchema = v.object({
+  id: v.string(),
+  articleId: v.string(),
+  index: countSchema,
+  paragraph: countSchema,
+  en: v.string(),
+  tr: v.string(),
+  phrases: v.array(phraseSchema),
+  note: v.optional(v.object({ structure: v.picklist(STRUCTURES), text: v.string() })),
+});
+export type Sentence = v.InferOutput<typeof sentenceSchema>;
+
+/** What search and Mini Challenge need to know of a word. */
+export const wordSenseSchema = v.object({
+  lemma: v.string(),
+  pos: v.picklist(PARTS_OF_SPEECH),
+  tr: v.string(),
+  synonymsEn: v.array(v.string()),
+  synonymsTr: v.array(v.string()),
+  otherSensesTr: v.array(v.string()),
+});
+export type WordSense = v.InferOutput<typeof wordSenseSchema>;
+
+const keyWordSchema = v.object({
+  ...wordSenseSchema.entries,
+  id: v.string(),
+  articleId: v.string(),
+  example: v.string(),
+  pattern: v.optional(v.string()),
+  sentenceIndex: countSchema,
+  spans: v.array(textRangeSchema),
+});
+export type KeyWord = v.InferOutput<typeof keyWordSchema>;
+
+const questionSchema = v.object({
+  id: v.string(),
+  articleId: v.string(),
+  type: v.picklist(["comprehension", "gap"]),
+  prompt: v.string(),
+  options: v.pipe(v.array(v.string()), v.length(4)),
+  correctIndex: v.pipe(countSchema, v.maxValue(3)),
+  explanation: v.string(),
+  evidenceSentenceId: v.optional(v.string()),
+});
+export type Question = v.InferOutput<typeof questionSchema>;
+
+export const articleBodySchema = v.object({
+  id: articleIdSchema,
+  version: countSchema,
+  sentences: v.pipe(v.array(sentenceSchema), v.nonEmpty()),
+  keyWords: v.array(keyWordSchema),
+  questions: v.array(questionSchema),
+});
+export type ArticleBody = v.InferOutput<typeof articleBodySchema>;
+
+export const articleSchema = v.object({
+  id: articleIdSchema,
+  level: v.picklist(LEVELS),
+  position: countSchema,
+  title: v.string(),
+  summaryTr: v.string(),
+  topic: v.picklist(TOPICS),
+  examTags: v.array(v.picklist(EXAM_TAGS)),
+  examLength: v.boolean(),
+  wordCount: countSchema,
+  estMinutes: countSchema,
+  isPremium: v.boolean(),
+  version: countSchema,
+  structures: v.array(v.picklist(STRUCTURES)),
+  bundleSha256: v.string(),
+  bundleBytes: countSchema,
+  words: v.array(wordSenseSchema),
+});
+/** An article's entry in the catalogue; its text is the `ArticleBody`. */
+export type Article = v.InferOutput<typeof articleSchema>;
+
+export const catalogueSchema = v.object({
+  version: countSchema,
+  articles: v.array(articleSchema),
+  removed: v.array(v.string()),
+});
+export type Catalogue = v.InferOutput<typeof catalogueSchema>;
+
+export const BUNDLE_ENTRY = "article.json";
