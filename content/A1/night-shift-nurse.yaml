@@ -1,0 +1,155 @@
+id: night-shift-nurse
+level: A1
+position: 6
+title: Good night at nine in the morning
+summary: Bir hemşire gece nöbetini ve gündüz uyumanın zorluğunu anlatıyor.
+topic: health
+exams: []
+paragraphs:
+  - s1:
+      en: "{1 My name} {2 is Elif}, and {3 I am a nurse}."
+      tr: "{1 Adım} {2 Elif}, {3 hemşireyim}."
+    s2:
+      en: "{1 This week}, {2 I work} {3 at night}."
+      tr: "{1 Bu hafta} {3 geceleri} {2 çalışıyorum}."
+    s3:
+      en: "{1 I get up} {2 at four in the afternoon}."
+      tr: "{2 Öğleden sonra dörtte} {1 kalkıyorum}."
+    s4:
+      en: "{1 My family’s dinner} {2 is my breakfast}."
+      tr: "{1 Ailemin akşam yemeği} {2 benim kahvaltım oluyor}."
+  - s5:
+      en: "{1 At the hospital}, {2 I have} {3 twelve patients}."
+      tr: "{1 Hastanede} {3 on iki hastam} {2 var}."
+    s6:
+      en: "{1 I give} {2 them} {3 their medicine} {4 and} {5 check} {2 them} {6 every hour}."
+      tr: "{2 Onlara} {3 ilaçlarını} {1 veriyor} {4 ve} {6 saat başı} {2 onları} {5 kontrol ediyorum}."
+    s7:
+      en: "{1 One old man} {2 is often awake}."
+      tr: "{1 Yaşlı bir adam} {2 çoğu zaman uyanık oluyor}."
+    s8:
+      en: "{1 He has no pain}, {2 but} {3 he misses} {4 his home}."
+      tr: "{1 Ağrısı yok} {2 ama} {4 evini} {3 özlüyor}."
+    s9:
+      en: "{1 We talk} {2 quietly} {3 about his garden}."
+      tr: "{2 Alçak sesle} {3 onun bahçesinden} {1 söz ediyoruz}."
+    s10:
+      en: "{1 Four in the morning} {2 is a difficult time}."
+      tr: "{1 Sabahın dördü} {2 zor bir saat}."
+    s11:
+      en: "{1 I want} {2 coffee}, {3 but} {4 I drink} {5 water}."
+      tr: "{1 Canım} {2 kahve} {1 istiyor} {3 ama} {5 su} {4 içiyorum}."
+    s12:
+      en: "{1 After a late coffee}, {2 I cannot sleep} {3 at home}."
+      tr: "{1 Geç saatte içilen bir kahveden sonra} {3 evde} {2 uyuyamıyorum}."
+      structure: preposition
+      note: "“after” adın önünde durur, Türkçedeki “sonra” ise arkasında. Önce kahveyi okuyun, ardından “-den sonra” ekleyin."
+  - s13:
+      en: "{1 At eight}, {2 I go} {3 home} {4 by bus}."
+      tr: "{1 Sekizde} {4 otobüsle} {3 eve} {2 gidiyorum}."
+    s14:
+      en: "{1 Morning light} {2 tells} {3 the body} {4 to wake up}."
+      tr: "{1 Sabah ışığı} {3 vücuda} {4 uyanmasını} {2 söyler}."
+      structure: gerund-infinitive
+      note: "“tell” fiilinden sonra önce kime söylendiği, ardından “to” ile ne yapması istendiği gelir: vücuda, uyanmasını."
+    s15:
+      en: "{1 So} {2 I wear} {3 dark glasses}, {4 even in winter}."
+      tr: "{1 Bu yüzden} {4 kışın bile} {3 koyu renk gözlük} {2 takıyorum}."
+    s16:
+      en: "{1 At nine}, {2 I close} {3 the curtains} {4 and} {5 say}, “{6 Good night}!”"
+      tr: "{1 Dokuzda} {3 perdeleri} {2 kapatıyor} {4 ve} “{6 İyi geceler}!” {5 diyorum}."
+keyWords:
+  - lemma: get up
+    pos: phrasal verb
+    in: s3
+    tr: yataktan kalkmak
+    example: On Sundays, we get up at ten.
+    synonymsEn: [get out of bed, rise, wake up]
+    synonymsTr: [kalkmak, uyanmak, yataktan çıkmak]
+    otherSensesTr: [ayağa kalkmak, doğrulmak]
+  - lemma: patient
+    pos: noun
+    in: s5
+    form: patients
+    tr: hasta
+    example: The doctor sees twenty patients a day.
+    synonymsEn: [sick person, case, sufferer]
+    synonymsTr: [tedavi gören kişi, yatan hasta, vaka]
+    otherSensesTr: [sabırlı]
+  - lemma: awake
+    pos: adjective
+    in: s7
+    tr: uyanık
+    example: It is midnight, but the baby is still awake.
+    pattern: be / stay awake
+    synonymsEn: [not asleep, up, sleepless, conscious]
+    synonymsTr: [uyumamış, uyanmış, ayakta, uykusuz]
+    otherSensesTr: [uyanmak, uyandırmak]
+  - lemma: miss
+    pos: verb
+    in: s8
+    form: misses
+    tr: özlemek
+    example: My sister lives in Canada, and I miss her.
+    synonymsEn: [long for, pine for, yearn for]
+    synonymsTr: [hasret çekmek, özlem duymak, aramak]
+    otherSensesTr: [kaçırmak, ıskalamak, atlamak]
+  - lemma: difficult
+    pos: adjective
+    in: s10
+    tr: zor
+    example: The last question is very difficult.
+    pattern: difficult for someone
+    synonymsEn: [hard, tough, tiring]
+    synonymsTr: [güç, zorlu, çetin, zahmetli, ağır]
+    otherSensesTr: [huysuz, geçimsiz]
+  - lemma: after
+    pos: preposition
+    in: s12
+    form: After
+    tr: sonra
+    example: We go for a walk after dinner.
+    synonymsEn: [following, later than, past]
+    synonymsTr: [ardından, sonrasında, arkasından]
+    otherSensesTr: [peşinden, peşinde]
+questions:
+  q1:
+    ask: What is the old man’s problem at night?
+    options:
+      - He has a bad pain.
+      - He does not like his medicine.
+      - He wants to be in his own house.
+      - He hears people talking in the garden.
+    answer: C
+    evidence: s8
+    why: Yaşlı adam evini özlüyor, yani kendi evinde olmak istiyor. Ağrı akla yakın gelse de metin ağrısı olmadığını söylüyor.
+  q2:
+    ask: Why does Elif drink water at four in the morning?
+    options:
+      - She wants to sleep well later.
+      - The hospital has no coffee.
+      - She does not like hot drinks.
+      - She takes her medicine with it.
+    answer: A
+    evidence: s12
+    why: Geç saatte kahve içerse evde uyuyamıyor; bu yüzden suyu seçiyor. Sıcak içecekleri sevmediği söylenemez, çünkü canı kahve istiyor.
+  q3:
+    ask: Why does Elif wear dark glasses?
+    options:
+      - Her eyes are red after work.
+      - She wants to stay sleepy.
+      - She likes to sleep on the bus.
+      - The hospital lights are strong.
+    answer: B
+    evidence: s14
+    why: Sabah ışığı vücudu uyandırır; Elif ise uykusu kaçmasın istiyor. Otobüse biniyor ama orada uyuduğu söylenmiyor.
+  g1:
+    gap: My bus is at seven, so I ____ at six and have a shower.
+    options: [get up, talk about, look at, listen to]
+    answer: A
+    why: Duştan önce yataktan kalkılır; bunu “get up” anlatır. “look at” ise bakılacak bir nesne ister ve burada öyle bir nesne yok.
+  g2:
+    gap: Don’t make a noise. Dad is ____ now, but he wants to sleep.
+    options: [difficult, awake, dark, asleep]
+    answer: B
+    why: Baba uyumak istiyorsa henüz uyanıktır, yani “awake” uyar. “asleep” “uykuda” demektir; uyuyan biri için uyumak istiyor denmez.
