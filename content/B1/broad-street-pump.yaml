@@ -1,0 +1,194 @@
+id: broad-street-pump
+level: B1
+position: 6
+title: John Snow and the Broad Street pump
+summary: Londralı bir doktor, koleranın izini kapı kapı dolaşarak nasıl sürdü?
+topic: health
+exams: [YDT, YÖKDİL]
+topicTerms: [cholera, pump]
+paragraphs:
+  - s1:
+      en: "{1 In the late summer of 1854}, {2s cholera} {3v struck} {4 Soho, a crowded district of London}."
+      tr: "{1 1854 yazının sonunda} {2 kolera}, {4 Londra’nın kalabalık bir semti olan Soho’yu} {3 vurdu}."
+    s2:
+      en: "{1 Within ten days}, {2s the epidemic} {3v had killed} {4 about five hundred residents} {5 of a few narrow streets}."
+      tr: "{2 Salgın} {1 on gün içinde} {5 birkaç dar sokağın} {4 yaklaşık beş yüz sakinini} {3 öldürmüştü}."
+    s3:
+      en: "{1s Most experts} {2v were convinced} {3 that the disease} {4 was due to} {5 the city’s foul air}."
+      tr: "{1 Uzmanların çoğu}, {3 hastalığın} {5 kentin pis havasından} {4 kaynaklandığından} {2 emindi}."
+    s4:
+      en: "{1s A doctor named John Snow}, {2 however}, {3v had suspected} {4 for years} {5 that it spread through contaminated water}."
+      tr: "{1 John Snow adlı bir doktor} {2 ise} {4 yıllardır} {5 hastalığın kirlenmiş suyla yayıldığından} {3 şüpheleniyordu}."
+      structure: noun-clause
+      note: "“suspect that …” bir şeyin doğru olduğunu sezmek demektir. “doubt that …” ile karıştırmayın: Snow suyun suçlu olduğunu düşünüyordu."
+  - s5:
+      en: "{1 To investigate the deaths}, {2sv he obtained} {3 the addresses of the victims} and {4v interviewed their families}."
+      tr: "{1 Ölümleri araştırmak için} {3 kurbanların adreslerini} {2 edindi} ve {4 aileleriyle görüştü}."
+    s6:
+      en: "{1s The majority} {2v had drunk} {3 from the same public pump}, {4 which stood in Broad Street}."
+      tr: "{1 Çoğunluk}, {4 Broad Sokağı’nda bulunan} {3 aynı sokak tulumbasından} {2 su içmişti}."
+    s7:
+      en: "{1s The exceptions} {2v were} {3 just as useful} {4 to him} {5 as the typical cases}."
+      tr: "{1 İstisnalar} da {4 onun için} {5 tipik vakalar} {3 kadar} {2 yararlıydı}."
+    s8:
+      en: "{1s The workers at a nearby brewery}, {2 which had its own well}, {3v stayed healthy}."
+      tr: "{2 Kendi kuyusu olan} {1 yakındaki bir bira fabrikasının işçileri} {3 sağlıklı kaldı}."
+      structure: relative-clause
+      note: "“which” işçileri değil, hemen önündeki “brewery” sözcüğünü niteler. Buradaki “well” de “iyi” değil, “kuyu” anlamında bir isimdir."
+    s9:
+      en: "{1 Meanwhile}, {2s a widow} {3 who lived several kilometres away} {4v died} {5 without visiting Soho}."
+      tr: "{1 Öte yandan} {3 birkaç kilometre uzakta yaşayan} {2 dul bir kadın}, {5 Soho’ya uğramadan} {4 öldü}."
+    s10:
+      en: "{1sv It turned out} {2 that she liked the taste} {3 of Broad Street water} and {4 had it delivered} {5 to her home}."
+      tr: "Kadının {3 Broad Sokağı suyunun} {2 tadını sevdiği} ve {5 evine} {4 bu sudan getirttiği} {1 ortaya çıktı}."
+      structure: causative
+      note: "“had it delivered” işi başkasına yaptırmayı anlatır: “getirtti”. Sıra “had delivered it” olsaydı suyu kendisi götürmüş olurdu."
+  - s11:
+      en: "{1s Snow} {2v persuaded} {3 the local authorities} {4 to remove the handle of the pump}."
+      tr: "{1 Snow}, {3 yerel yetkilileri} {4 tulumbanın kolunu sökmeye} {2 ikna etti}."
+    s12:
+      en: "{1sv It is often said} {2 that this ended the outbreak}, {3 but} {4s the number of cases} {5v was already falling}."
+      tr: "{2 Bunun salgını bitirdiği} {1 sıkça söylenir}, {3 ama} {4 vaka sayısı} {5 zaten düşüyordu}."
+      structure: dummy-it
+      note: "“It is said that …” yaygın bir görüşü aktarır: “… olduğu söylenir”. Yazarın kendi görüşü çoğu kez ardından gelen “but” ile başlar."
+    s13:
+      en: "{1s Many inhabitants} {2v had fled}, {3 as Snow himself admitted}."
+      tr: "{3 Snow’un kendisinin de kabul ettiği gibi}, {1 semt halkının birçoğu} {2 kaçmıştı}."
+    s14:
+      en: "{1s Later inquiries} {2v showed} {3 that sewage from a nearby house} {4 had leaked into the pump’s well}."
+      tr: "{1 Sonraki incelemeler}, {3 yakındaki bir evin lağım suyunun} {4 tulumbanın kuyusuna sızmış olduğunu} {2 gösterdi}."
+    s15:
+      en: "{1 Even then}, {2s government officials} {3v rejected} {4 Snow’s theory}, and {5sv he died} {6 before it was widely accepted}."
+      tr: "{1 O zaman bile} {2 devlet görevlileri} {4 Snow’un kuramını} {3 reddetti} ve Snow, {6 kuramı geniş kabul görmeden} {5 öldü}."
+    s16:
+      en: "{1s His map of Soho}, {2 with a black bar for each death}, {3v is still shown} {4 to medical students}."
+      tr: "{2 Her ölüm için siyah bir çizgi içeren} {1 Soho haritası}, {4 tıp öğrencilerine} {3 bugün de gösteriliyor}."
+keyWords:
+  - lemma: resident
+    pos: noun
+    in: s2
+    form: residents
+    tr: sakin, bir yerde oturan
+    example: Residents have complained about the noise from the airport.
+    synonymsEn: [inhabitant, local, citizen, occupant]
+    synonymsTr: [oturan, ikamet eden, mahalleli, yerli]
+    otherSensesTr: [asistan doktor, yerleşik]
+  - lemma: convinced
+    pos: adjective
+    in: s3
+    tr: emin
+    example: I am convinced that we have met before.
+    pattern: be convinced that …
+    synonymsEn: [sure, certain, confident, persuaded]
+    synonymsTr: [ikna olmuş, inanmış, kuşkusu olmayan]
+  - lemma: due to
+    pos: preposition
+    in: s3
+    tr: -den kaynaklanan, yüzünden
+    example: The delay was due to thick fog.
+    pattern: due to + noun
+    synonymsEn: [because of, owing to, caused by, as a result of, thanks to]
+    synonymsTr: [nedeniyle, -den dolayı, sebebiyle, -e bağlı]
+  - lemma: suspect
+    pos: verb
+    in: s4
+    form: suspected
+    tr: şüphelenmek
+    example: The police suspect that the fire was started on purpose.
+    pattern: suspect that …
+    synonymsEn: [guess, suppose, believe, assume]
+    synonymsTr: [kuşkulanmak, sezmek, sanmak, tahmin etmek]
+    otherSensesTr: [şüpheli, zanlı]
+  - lemma: investigate
+    pos: verb
+    in: s5
+    tr: araştırmak
+    example: A team was sent to investigate the cause of the crash.
+    synonymsEn: [examine, look into, study, explore]
+    synonymsTr: [incelemek, soruşturmak, tahkik etmek]
+  - lemma: majority
+    pos: noun
+    in: s6
+    tr: çoğunluk
+    example: The majority of our students come by bus.
+    pattern: the majority of something
+    synonymsEn: [most, bulk, greater part]
+    synonymsTr: [çoğu, büyük bölüm, ekseriyet]
+    otherSensesTr: [reşitlik, oy farkı]
+  - lemma: exception
+    pos: noun
+    in: s7
+    form: exceptions
+    tr: istisna
+    example: Most shops close on Sunday, but the bakery is an exception.
+    pattern: an exception to a rule
+    synonymsEn: [special case, oddity, anomaly]
+    synonymsTr: [kural dışı durum, ayrıksı örnek, özel durum]
+  - lemma: turn out
+    pos: phrasal verb
+    in: s10
+    form: turned out
+    tr: ortaya çıkmak, anlaşılmak
+    example: It turned out that we had been at the same school.
+    pattern: it turns out that … or turn out to be
+    synonymsEn: [prove, emerge, become clear, come to light]
+    synonymsTr: [belli olmak, meydana çıkmak, açığa çıkmak]
+    otherSensesTr: [sonuçlanmak, katılmak, söndürmek, üretmek]
+  - lemma: persuade
+    pos: verb
+    in: s11
+    form: persuaded
+    tr: ikna etmek
+    example: We persuaded our father to see a doctor.
+    pattern: persuade someone to do something
+    synonymsEn: [convince, talk into, encourage]
+    synonymsTr: [razı etmek, inandırmak, kandırmak]
+  - lemma: widely
+    pos: adverb
+    in: s15
+    tr: geniş ölçüde, yaygın olarak
+    example: English is widely spoken in the Netherlands.
+    synonymsEn: [generally, commonly, broadly]
+    synonymsTr: [yaygın biçimde, genel olarak, geniş çapta, büyük ölçüde]
+questions:
+  q1:
+    ask: Why was the widow’s death important for Snow’s theory?
+    options:
+      - It showed that the disease had reached other wells.
+      - It proved that older people were in greater danger.
+      - She had shared Soho’s water without breathing its air.
+      - She had caught the disease from a visitor to her home.
+    answer: C
+    evidence: s10
+    why: Kadın Soho’ya gitmemiş, yalnızca oranın suyunu içmişti; bu da havayı değil suyu işaret ediyordu. Hastalık başka bir kuyuya yayılmamış, su kadının evine götürülmüştü.
+  q2:
+    ask: What does the writer say about the removal of the handle?
+    options:
+      - It made many families leave the area.
+      - It was done without official permission.
+      - It changed the minds of the government.
+      - It came when the number of cases had begun to drop.
+    answer: D
+    evidence: s12
+    why: Kol söküldüğünde vaka sayısı zaten düşüyordu. İnsanların kaçtığı doğru, ama kol söküldüğü için değil; bundan önce kaçmışlardı.
+  q3:
+    ask: What can be understood about Snow from the text?
+    options:
+      - He had formed his idea before the deaths in Soho.
+      - He paid little attention to unusual cases.
+      - He believed at first that bad air was to blame.
+      - He claimed that he alone had stopped the epidemic.
+    answer: A
+    evidence: s4
+    why: Snow sudan yıllardır şüpheleniyordu; demek ki bu fikir salgından eskiydi. Kötü havayı suçlayan o değil, dönemin uzmanlarının çoğuydu.
+  g1:
+    gap: The match was cancelled ____ heavy snow.
+    options: [according to, instead of, as well as, due to]
+    answer: D
+    why: Yoğun kar iptalin nedenidir; neden bildiren edat “due to” olur. “according to” bir bilginin kaynağını gösterir.
+  g2:
+    gap: It took me an hour to ____ my brother to lend me his car.
+    options: [suspect, persuade, investigate, admit]
+    answer: B
+    why: Birini bir şey yapmaya ikna etmek “persuade someone to do” kalıbıyla söylenir. “admit” kabul etmek demektir ama birine kabul ettirmeyi anlatmaz.
+allowedSpellings: [Londralı, John, Snow]

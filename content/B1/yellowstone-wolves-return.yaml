@@ -1,0 +1,193 @@
+id: yellowstone-wolves-return
+level: B1
+position: 5
+title: Did wolves really save Yellowstone?
+summary: Kurtlar geri döndü, söğütler uzadı. Peki bunun ne kadarı kurtların eseri?
+topic: environment
+exams: [YDT, YÖKDİL]
+topicTerms: [elk, wolves, wolf, willows, beavers]
+paragraphs:
+  - s1:
+      en: "{1 By the end of the 1920s}, {2s government hunters} {3v had destroyed} {4 the last wolf packs} {5 in Yellowstone National Park}."
+      tr: "{1 1920’lerin sonuna gelindiğinde} {2 devletin avcıları}, {5 Yellowstone Millî Parkı’ndaki} {4 son kurt sürülerini} {3 yok etmişti}."
+      structure: perfect
+      note: "“By + zaman” ile “had + fiilin üçüncü hâli” birlikte, işin o tarihe kadar bitmiş olduğunu gösterir: “gelindiğinde yok etmişti”."
+    s2:
+      en: "{1 At the time}, {2s these predators} {3v were regarded} {4 as a threat} {5 to cattle and other wildlife}."
+      tr: "{1 O dönemde} {2 bu yırtıcılar}, {5 sığırlar ve diğer yaban hayvanları için} {4 bir tehdit olarak} {3 görülüyordu}."
+    s3:
+      en: "{1 In their absence}, {2s large deer called elk} {3v multiplied} and {4v ate} {5 the young willows} {6 along the streams}."
+      tr: "{1 Onların yokluğunda} {2 Kanada geyiği denen iri geyikler} {3 çoğaldı} ve {6 dere boylarındaki} {5 genç söğütleri} {4 yedi}."
+    s4:
+      en: "{1 As a result}, {2s beavers}, {3 which need willows for food and for their dams}, {4v became scarce}."
+      tr: "{1 Sonuç olarak}, {3 beslenmek ve bent kurmak için söğüde ihtiyaç duyan} {2 kunduzlar} {4 az bulunur oldu}."
+  - s5:
+      en: "{1 In 1995 and 1996}, {2s thirty-one wolves} {3v were captured} {4 in Canada} and {5v released} {6 in the park}."
+      tr: "{1 1995 ve 1996’da} {2 otuz bir kurt} {4 Kanada’da} {3 yakalandı} ve {6 parka} {5 salındı}."
+      structure: passive
+      note: "“were” hem “captured” hem de “released” için geçerlidir. İkinci fiili “saldılar” diye değil, “salındı” diye okuyun."
+    s6:
+      en: "{1 Over the next fifteen years}, {2s the main elk herd} {3v declined} {4 by more than half}."
+      tr: "{1 Sonraki on beş yıl içinde} {2 ana geyik sürüsü} {4 yarıdan fazla} {3 azaldı}."
+    s7:
+      en: "{1 In some valleys}, {2s the willows} {3 gradually} {4v grew tall again}, and {5s beaver colonies} {6v reappeared}."
+      tr: "{1 Bazı vadilerde} {2 söğütler} {3 yavaş yavaş} {4 yeniden boy attı} ve {5 kunduz kolonileri} {6 tekrar ortaya çıktı}."
+    s8:
+      en: "{1s A video} {2 watched by millions} {3 even} {4v claimed} {5 that the wolves had transformed the rivers}."
+      tr: "{2 Milyonlarca kişinin izlediği} {1 bir video}, {5 kurtların ırmakları dönüştürdüğünü} {3 bile} {4 öne sürdü}."
+      structure: reduced-clause
+      note: "“watched” ana fiil değildir; “which was watched” sözünün kısalmış biçimidir ve videoyu niteler. Ana fiil “claimed” sözcüğüdür."
+  - s9:
+      en: "{1s Many ecologists} {2v think} {3 that this attractive story} {4 leaves out too much}."
+      tr: "{1 Birçok çevre bilimci}, {3 bu çekici öykünün} {4 çok fazla şeyi atladığını} {2 düşünüyor}."
+    s10:
+      en: "{1s Bears and mountain lions} {2v were also increasing} {3 in those years}, and {4s people} {5v shot} {6 many elk} {7 outside the park}."
+      tr: "{3 O yıllarda} {1 ayılar ve dağ aslanları} {2 da çoğalıyordu}; {4 insanlar} da {7 parkın dışında} {6 çok sayıda geyik} {5 vuruyordu}."
+    s11:
+      en: "{1sv It is hard} {2 to say} {3 how much of the change} {4 was caused by wolves alone}."
+      tr: "{3 Değişimin ne kadarına} {4 tek başına kurtların yol açtığını} {2 söylemek} {1 zordur}."
+    s12:
+      en: "{1 Furthermore}, {2s the recovery} {3v has been uneven}, and {4 in many places} {5s the willows} {6v are still short}."
+      tr: "{1 Üstelik} {2 toparlanma} {3 her yerde aynı olmadı} ve {4 birçok yerde} {5 söğütler} {6 hâlâ kısa}."
+    s13:
+      en: "{1 During the decades without beaver dams}, {2s some streams} {3v cut deep channels}, {4 leaving their banks dry}."
+      tr: "{1 Kunduz bentlerinin olmadığı onlarca yıl boyunca} {2 bazı dereler} {3 derin yataklar açtı} ve {4 kıyılarını kuru bıraktı}."
+    s14:
+      en: "{1 In one long experiment}, {2s willows} {3v grew best} {4 where researchers had built} {5 both fences and artificial dams}."
+      tr: "{1 Uzun süreli bir deneyde} {2 söğütler} {3 en iyi}, {4 araştırmacıların} {5 hem çit hem de yapay bent} {4 kurduğu yerlerde} {3 büyüdü}."
+  - s15:
+      en: "{1s Hardly any scientists} {2v deny} {3 that the wolves have had an impact}."
+      tr: "{1 Neredeyse hiçbir bilim insanı}, {3 kurtların bir etkisi olduğunu} {2 yadsımıyor}."
+      structure: quantifier
+      note: "“Hardly any”, “neredeyse hiç” demektir ve Türkçede fiili olumsuz yapar. “deny” ile birleşince anlam “hemen herkes kabul ediyor” olur."
+    s16:
+      en: "{1s Their disagreement} {2v is about} {3 how large it is} and {4 whether the old landscape} {5 can ever be restored}."
+      tr: "{1 Aralarındaki anlaşmazlık}, {3 bu etkinin ne kadar büyük olduğu} ve {4 eski doğal yapının} {5 bir gün geri getirilip getirilemeyeceği} {2 üzerinedir}."
+keyWords:
+  - lemma: regard
+    pos: verb
+    in: s2
+    form: regarded
+    tr: olarak görmek, saymak
+    example: She is regarded as the best doctor in the town.
+    pattern: regard A as B
+    synonymsEn: [consider, see, view, think of]
+    synonymsTr: [kabul etmek, addetmek, değerlendirmek, gözüyle bakmak]
+    otherSensesTr: [saygı, dikkatle bakmak, ilgilendirmek]
+  - lemma: threat
+    pos: noun
+    in: s2
+    tr: tehdit
+    example: Plastic waste is a serious threat to sea birds.
+    pattern: a threat to something
+    synonymsEn: [danger, risk, menace]
+    synonymsTr: [tehlike, risk, gözdağı]
+  - lemma: absence
+    pos: noun
+    in: s3
+    tr: yokluk
+    example: In the manager’s absence, Elif runs the office.
+    pattern: in the absence of something
+    synonymsEn: [lack, being away, want]
+    synonymsTr: [bulunmama, eksiklik, olmayış]
+    otherSensesTr: [devamsızlık, gıyap]
+  - lemma: as a result
+    pos: linker
+    in: s4
+    form: As a result
+    tr: sonuç olarak
+    example: It snowed all night. As a result, the roads were closed.
+    synonymsEn: [therefore, consequently, so, thus, hence]
+    synonymsTr: [bu yüzden, bu nedenle, dolayısıyla, bunun sonucunda]
+  - lemma: scarce
+    pos: adjective
+    in: s4
+    tr: az bulunur, kıt
+    example: Fresh fruit was scarce during the war.
+    synonymsEn: [rare, limited, in short supply, uncommon]
+    synonymsTr: [nadir, seyrek, ender, sınırlı, yetersiz]
+  - lemma: release
+    pos: verb
+    in: s5
+    form: released
+    tr: salmak, serbest bırakmak
+    example: The turtle was released into the sea after its treatment.
+    synonymsEn: [free, set free, let go]
+    synonymsTr: [salıvermek, bırakmak, özgür bırakmak]
+    otherSensesTr: [yayımlamak, piyasaya sürmek, yaymak]
+  - lemma: decline
+    pos: verb
+    in: s6
+    form: declined
+    tr: azalmak
+    example: The population of the village has declined since the mine closed.
+    pattern: decline by an amount
+    synonymsEn: [decrease, fall, drop, shrink]
+    synonymsTr: [düşmek, gerilemek, eksilmek, küçülmek]
+    otherSensesTr: [reddetmek, geri çevirmek, kötüleşmek]
+  - lemma: gradually
+    pos: adverb
+    in: s7
+    tr: yavaş yavaş
+    example: The days gradually get longer after December.
+    synonymsEn: [slowly, little by little, step by step, steadily]
+    synonymsTr: [giderek, gitgide, zamanla, aşamalı olarak]
+  - lemma: artificial
+    pos: adjective
+    in: s14
+    tr: yapay
+    example: The town gets its water from an artificial lake.
+    synonymsEn: [man-made, synthetic, fake]
+    synonymsTr: [suni, insan yapımı, yapma]
+    otherSensesTr: [yapmacık, sahte]
+  - lemma: deny
+    pos: verb
+    in: s15
+    tr: yadsımak, inkâr etmek
+    example: Nobody can deny that the city has become noisier.
+    pattern: deny that … or deny doing something
+    synonymsEn: [reject, dispute, contradict]
+    synonymsTr: [reddetmek, yalanlamak, kabul etmemek]
+    otherSensesTr: [vermemek, esirgemek, yoksun bırakmak]
+questions:
+  q1:
+    ask: Why does the writer mention bears and mountain lions?
+    options:
+      - To show what stopped the wolves from spreading
+      - To explain why the beavers left the streams
+      - To name other animals that were brought from Canada
+      - To give another reason for the fall in elk numbers
+    answer: D
+    evidence: s10
+    why: Geyikleri başka yırtıcılar ve insanlar da avladığı için azalma yalnızca kurtlara bağlanamıyor. Kanada’dan getirildiği söylenen tek hayvan kurttur.
+  q2:
+    ask: What does the long experiment suggest about willows?
+    options:
+      - They grow faster when elk eat their tops.
+      - They need the water from dams as well as protection.
+      - They do best beside streams with deep channels.
+      - They suffer when beavers build near them.
+    answer: B
+    evidence: s14
+    why: Çit hayvanları uzak tutar, bent ise kıyıyı nemli tutar; söğütler en iyi ikisi bir aradayken büyüdü. Derin yataklar ise kıyıları kuruttuğu için zararlıdır.
+  q3:
+    ask: What is the writer’s view of the popular story about the wolves?
+    options:
+      - It is partly true but too simple.
+      - It was invented to attract visitors.
+      - It has been proved by later research.
+      - It is unfair to the cattle farmers.
+    answer: A
+    evidence: s9
+    why: Yazar kurtların etkisini kabul ediyor ama öykünün başka nedenleri atladığını gösteriyor. Sonraki araştırmalar öyküyü kanıtlamıyor, sınırlarını ortaya koyuyor.
+  g1:
+    gap: Water is so ____ in the region that families walk for hours to find it.
+    options: [artificial, attractive, scarce, deep]
+    answer: C
+    why: Su bulmak için saatlerce yürünüyorsa su kıttır, yani “scarce”. “deep” su için sık kullanılır ama saatlerce yürüyüp aramayı açıklamaz.
+  g2:
+    gap: The factory closed last spring. ____, two hundred people lost their jobs.
+    options: [As a result, On the contrary, Otherwise, In contrast]
+    answer: A
+    why: İşlerin kaybedilmesi fabrikanın kapanmasının sonucudur. “Otherwise” “aksi hâlde” demektir ve gerçekleşmemiş bir olasılığı anlatır.
+allowedSpellings: [hâli, inkâr, yürünüyorsa, hâlde]
