@@ -1,0 +1,188 @@
+id: coral-bleaching
+level: B2
+position: 3
+title: When a reef turns white
+summary: Beyazlamış bir mercan henüz ölü değildir; yaşayıp yaşamayacağını zaman belirler.
+topic: environment
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [coral, reef, algae, bleaching, bleached]
+paragraphs:
+  - s1:
+      en: "{1 Although they cover less than one per cent} {2 of the ocean floor}, {3s coral reefs} {4v support} {5 about a quarter of all marine species}."
+      tr: "{3 Mercan resifleri}, {2 okyanus tabanının} {1 yüzde birinden azını kaplasa da} {5 tüm deniz canlısı türlerinin yaklaşık dörtte birini} {4 barındırır}."
+    s2:
+      en: "{1s This abundance} {2v rests on} {3 a partnership} {4 between the coral, which is an animal}, {5 and the tiny algae} {6 living inside it}."
+      tr: "{1 Bu bolluk}, {4 bir hayvan olan mercan} {5 ile} {6 onun içinde yaşayan} {5 minicik algler} {4 arasındaki} {3 ortaklığa} {2 dayanır}."
+    s3:
+      en: "{1 In exchange for shelter}, {2s the algae} {3v supply} {4 sugars} {5 that account for up to ninety per cent} {6 of their host’s energy}."
+      tr: "{2 Algler}, {1 barınak karşılığında}, {6 konaklarının enerjisinin} {5 yüzde doksana varan bölümünü oluşturan} {4 şekerleri} {3 sağlar}."
+  - s4:
+      en: "{1 If the sea remains} {2 just a degree or two} {8 above its usual summer maximum} {3 for several weeks}, {4 however}, {5s the algae} {6v begin to release} {7 toxic substances}."
+      tr: "{4 Ancak} {1 deniz} {3 birkaç hafta boyunca} {8 olağan en yüksek yaz sıcaklığının} {2 yalnızca bir iki derece} {8 üzerinde} {1 kalırsa} {5 algler} {7 zehirli maddeler} {6 salmaya başlar}."
+      structure: contrast
+      note: "İki virgül arasındaki “however”, cümlenin iki yarısını değil, bu cümleyle öncekini karşılaştırır. Çevirirken en başa alın."
+    s5:
+      en: "{1s The coral} {2v responds} {3 by expelling them}, {4 and its white skeleton} {5 becomes visible} {6 through its transparent flesh}."
+      tr: "{1 Mercan} {3 onları dışarı atarak} {2 karşılık verir} {4 ve beyaz iskeleti} {6 saydam dokusunun altından} {5 görünür hâle gelir}."
+    s6:
+      en: "{1 Contrary to popular belief}, {2s a bleached coral} {3v is still alive}."
+      tr: "{1 Yaygın inanışın aksine}, {2 beyazlamış bir mercan} {3 hâlâ canlıdır}."
+    s7:
+      en: "{1 Deprived of its main source of food}, {2sv it slowly starves}, {3 but it can regain its partners} {4 if the water cools in time}."
+      tr: "{1 Başlıca besin kaynağından yoksun kaldığı için} {2 yavaş yavaş açlıktan erir}, {3 ama} {4 su zamanında soğursa} {3 ortaklarını yeniden kazanabilir}."
+      structure: reduced-clause
+      note: "V3 ile başlayan öbek edilgendir ve burada neden bildirir: “Because it is deprived of …”. Yoksun kalan, virgülden sonraki özne, yani mercandır."
+  - s8:
+      en: "{1s What alarms scientists most} {2v is} {3 the shrinking interval} {4 between one episode and the next}."
+      tr: "{1 Bilim insanlarını en çok kaygılandıran}, {4 bir beyazlama olayıyla bir sonraki arasındaki} {3 giderek kısalan} {2 süredir}."
+      structure: cleft
+      note: "Baştaki “What” soru sormaz; “is” fiiline kadar olan bölümün tamamı öznedir. Vurgulanan bilgi bu fiilden sonra gelir."
+    s9:
+      en: "{1 Even with fast-growing species}, {2s a badly damaged reef} {3v needs} {4 a decade or more} {5 to recover}, {6 yet the Great Barrier Reef} {7 suffered mass bleaching} {8 five times between 2016 and 2024}."
+      tr: "{2 Ağır hasar görmüş bir resif}, {1 hızlı büyüyen türlerle bile}, {5 toparlanmak için} {4 on yıla ya da daha fazlasına} {3 ihtiyaç duyar}; {6 oysa Büyük Set Resifi} {8 2016 ile 2024 arasında beş kez} {7 kitlesel beyazlamaya uğramıştır}."
+    s10:
+      en: "{1s Limiting pollution and fishing} {2v makes} {3 reefs} {2 more resilient}, {4 though such local measures} {5 merely buy time} {6 while the oceans continue to warm}."
+      tr: "{1 Kirliliği ve balıkçılığı sınırlamak} {3 resifleri} {2 daha dirençli kılar}, {4 ancak bu tür yerel önlemler}, {6 okyanuslar ısınmayı sürdürdükçe} {5 yalnızca zaman kazandırır}."
+keyWords:
+  - lemma: marine
+    pos: adjective
+    in: s1
+    tr: denizde yaşayan, denize ait
+    example: Whales and seals are marine mammals.
+    synonymsEn: [oceanic, aquatic, maritime, sea]
+    synonymsTr: [denizel, deniz, denizle ilgili]
+    otherSensesTr: [deniz piyadesi, denizcilikle ilgili]
+  - lemma: abundance
+    pos: noun
+    in: s2
+    tr: bolluk
+    example: The valley is known for its abundance of wild flowers.
+    pattern: an abundance of A
+    synonymsEn: [plenty, wealth, richness, profusion]
+    synonymsTr: [çokluk, zenginlik, bereket]
+  - lemma: account for
+    pos: phrasal verb
+    in: s3
+    tr: oluşturmak
+    example: Rent accounts for nearly half of their monthly spending.
+    pattern: account for + share of a total
+    synonymsEn: [make up, constitute, represent, comprise, amount to]
+    synonymsTr: [teşkil etmek, meydana getirmek, karşılık gelmek, karşılamak]
+    otherSensesTr: [açıklamak, hesabını vermek, nedeni olmak]
+  - lemma: expel
+    pos: verb
+    in: s5
+    form: expelling
+    tr: dışarı atmak
+    example: We cough in order to expel dust from our lungs.
+    pattern: expel A from B
+    synonymsEn: [eject, force out, drive out, discharge]
+    synonymsTr: [çıkarmak, atmak, kovmak, püskürtmek]
+    otherSensesTr: [okuldan atmak, sınır dışı etmek, ihraç etmek]
+  - lemma: transparent
+    pos: adjective
+    in: s5
+    tr: saydam
+    example: Liquids must be carried in a transparent plastic bag.
+    synonymsEn: [clear, see-through, translucent]
+    synonymsTr: [şeffaf, içi görünen, berrak]
+    otherSensesTr: [açık, apaçık, anlaşılır]
+  - lemma: contrary to
+    pos: preposition
+    in: s6
+    form: Contrary to
+    tr: -in aksine
+    example: Contrary to expectations, house prices fell last year.
+    synonymsEn: [unlike, against, in contrast to, at odds with, despite]
+    synonymsTr: [-in tersine, -e aykırı olarak, -e zıt olarak]
+  - lemma: deprive
+    pos: verb
+    in: s7
+    form: Deprived
+    tr: yoksun bırakmak
+    example: The new tower deprives the whole street of sunlight.
+    pattern: deprive A of B
+    synonymsEn: [deny, rob, strip, starve]
+    synonymsTr: [mahrum etmek, mahrum bırakmak, elinden almak]
+  - lemma: interval
+    pos: noun
+    in: s8
+    tr: ara, zaman aralığı
+    example: The interval between the two doses should be four weeks.
+    pattern: the interval between A and B
+    synonymsEn: [gap, period, pause, break]
+    synonymsTr: [aralık, süre, fasıla]
+    otherSensesTr: [perde arası, mola, mesafe]
+  - lemma: resilient
+    pos: adjective
+    in: s10
+    tr: dirençli, çabuk toparlanan
+    example: Mixed forests are more resilient after storms and fires.
+    synonymsEn: [tough, hardy, robust, resistant, strong]
+    synonymsTr: [dayanıklı, sağlam, güçlü]
+    otherSensesTr: [esnek]
+  - lemma: merely
+    pos: adverb
+    in: s10
+    tr: yalnızca
+    example: The tablets merely reduce the pain; they do not cure the illness.
+    synonymsEn: [only, just, simply, solely]
+    synonymsTr: [sadece, ancak, salt, sırf]
+questions:
+  q1:
+    ask: According to the passage, a coral looks white because
+    options:
+      - its algae have lost their colour in the heat
+      - toxic substances have formed a layer on its surface
+      - its flesh has died and fallen away
+      - its skeleton shows once the algae are gone
+    answer: D
+    evidence: s5
+    why: Mercan algleri dışarı atınca beyaz iskelet saydam dokunun altından görünür. Algler renk değiştirmez, mercanın içinden atılır.
+  q2:
+    ask: It is clear from the passage that the survival of a bleached coral depends on
+    options:
+      - how long the heat lasts
+      - how much sugar it can produce alone
+      - how many fish shelter in it
+      - how thick its skeleton has grown
+    answer: A
+    evidence: s7
+    why: Su zamanında soğursa mercan alglerine yeniden kavuşur; belirleyici olan sıcağın süresidir. Şekeri mercan değil, algler üretir.
+  q3:
+    ask: The writer mentions the Great Barrier Reef to show that
+    options:
+      - large reefs suffer more than small ones
+      - fast-growing species are the first to die
+      - damage now returns before it can be repaired
+      - a reef can fully recover five times in a single decade
+    answer: C
+    evidence: s9
+    why: Toparlanma en az on yıl isterken resif bundan kısa sürede beş kez beyazlamıştır. “Beş kez” toparlanmanın değil, beyazlamanın sayısıdır.
+  q4:
+    ask: How does the writer regard limits on pollution and fishing?
+    options:
+      - As too expensive for local people
+      - As helpful, but unable to remove the threat
+      - As promising, but not yet tested
+      - As the best way to keep the sea cool
+    answer: B
+    evidence: s10
+    why: Bu önlemler resifi dirençli kılar ama ısınma sürdükçe yalnızca zaman kazandırır. Yazar işe yaradıklarını kesin bir dille söyler; denenmemiş olduklarından söz etmez.
+  g1:
+    gap: Wind and solar power now ____ about a third of the electricity that the country produces.
+    options: [cope with, account for, wipe out, look after]
+    answer: B
+    why: Bir bütünün içindeki pay “account for” ile verilir. “cope with” bir zorlukla başa çıkmaktır; üretimdeki payı anlatmaz.
+  g2:
+    gap: Long shifts ____ many nurses of the sleep that they need.
+    options: [expel, supply, deprive, prevent]
+    answer: C
+    why: “deprive someone of something” birini bir şeyden yoksun bırakmaktır. “prevent” anlamca yakın görünür ama “of” ile değil, “from” ile kullanılır.
+  g3:
+    gap: The box is completely ____, so you can see what is inside without opening it.
+    options: [transparent, resilient, marine, toxic]
+    answer: A
+    why: Açmadan içi görülen kutu saydamdır. “resilient” bir malzemeyi niteleyebilir ama dayanıklılığı anlatır, içinin görünmesini değil.
+allowedSpellings: [Algler, algler, algleri, alglerine, hâle, mercandır, beyazlamıştır, beyazlamanın]

@@ -1,0 +1,206 @@
+id: languages-that-return
+level: B2
+position: 7
+title: The last speaker, and the next one
+summary: Bir dil üç kuşakta susabilir. Peki yeniden konuşulması için ne gerekir?
+topic: society
+exams: [YDS, YÖKDİL, YDT]
+topicTerms: [linguist]
+paragraphs:
+  - s1:
+      en: "{1 When Tevfik Esenç died} {2 in 1992}, {3s the Ubykh language} {4v lost} {5 its last fluent speaker}."
+      tr: "{1 Tevfik Esenç} {2 1992’de} {1 öldüğünde} {3 Ubıh dili}, {5 kendisini akıcı konuşan son kişiyi} {4 yitirdi}."
+    s2:
+      en: "{1 Having been driven from the Caucasus} {2 in the 1860s}, {3s his ancestors} {4v had settled} {5 in Anatolia}, {6 where Turkish and Circassian} {7 proved more useful in daily life}."
+      tr: "{3 Ataları}, {2 1860’larda} {1 Kafkasya’dan sürüldükten sonra}, {6 Türkçe ile Çerkesçenin} {7 günlük hayatta daha çok işe yaradığı} {5 Anadolu’ya} {4 yerleşmişti}."
+      structure: reduced-clause
+      note: "“Having been + V3”, ana olaydan önce olmuş edilgen bir eylemi verir: “sürüldükten sonra”. Kimin sürüldüğünü virgülden sonraki özne söyler."
+    s3:
+      en: "{1s Linguists} {2v estimate} {3 that around forty per cent} {4 of the world’s seven thousand languages} {5 are now threatened} {6 with a similar fate}."
+      tr: "{1 Dil bilimciler}, {4 dünyadaki yedi bin dilin} {3 yaklaşık yüzde kırkının} {5 bugün} {6 benzer bir akıbetin} {5 tehdidi altında olduğunu} {2 tahmin ediyor}."
+  - s4:
+      en: "{1s A language} {2v seldom vanishes} {3 because its people have disappeared}."
+      tr: "{1 Bir dil} {2 nadiren} {3 halkı ortadan kalktığı için} {2 yok olur}."
+    s5:
+      en: "{1 More often}, {2s parents} {3 who were punished or mocked for speaking it} {4v become reluctant} {5 to pass it on}."
+      tr: "{1 Daha sık olarak}, {3 onu konuştuğu için cezalandırılmış ya da alaya alınmış} {2 anne babalar} {5 dili çocuklarına aktarmaya} {4 isteksiz olur}."
+    s6:
+      en: "{1s Their children} {2v understand it} {3 but reply in the dominant language}, {4 and their grandchildren} {5 inherit little} {6 apart from a few songs and names of dishes}."
+      tr: "{1 Çocukları} {2 dili anlar} {3 ama baskın dilde yanıt verir}; {4 torunlarına ise} {6 birkaç şarkı ve yemek adı dışında} {5 pek bir şey miras kalmaz}."
+    s7:
+      en: "{1sv It follows that} {2 a language with a million elderly speakers} {3 may be in greater danger} {4 than one spoken by every child} {5 on a small island}."
+      tr: "{1 Buradan şu sonuç çıkar}: {2 Bir milyon yaşlının konuştuğu bir dil}, {5 küçük bir adadaki} {4 her çocuğun konuştuğu bir dilden} {3 daha büyük tehlike altında olabilir}."
+      structure: reference
+      note: "“than one spoken …” içindeki “one”, “a language” yerine geçer. “spoken” da onu niteler: “konuşulan bir dil”."
+  - s8:
+      en: "{1s Governments hoping to reverse the decline} {2v usually turn to} {3 schools}, {4 with mixed results}."
+      tr: "{1 Bu gerilemeyi tersine çevirmeyi uman hükümetler} {2 genellikle} {3 okullara} {2 başvurur}, {4 sonuçlar ise değişkendir}."
+    s9:
+      en: "{1s Irish} {2v has been a compulsory subject} {3 for about a century}, {4 yet only around two per cent of Ireland’s population} {5 use it daily} {6 outside education}."
+      tr: "{1 İrlandaca} {3 yaklaşık bir yüzyıldır} {2 zorunlu derstir}, {4 yine de İrlanda nüfusunun yalnızca yüzde iki kadarı} {5 onu} {6 eğitim dışında} {5 her gün kullanır}."
+    s10:
+      en: "{1s Hebrew}, {2 which had survived for centuries} {3 chiefly in prayer and writing}, {4v was revived} {5 far more successfully}."
+      tr: "{2 Yüzyıllarca} {3 esas olarak duada ve yazıda} {2 yaşamış olan} {1 İbranice} {4 ise} {5 çok daha başarılı biçimde} {4 canlandırıldı}."
+    s11:
+      en: "{1s Its new speakers}, {2 who came from many different countries}, {3v needed} {4 a common tongue} {5 for the market and the playground}, {6 while the Irish already shared English}."
+      tr: "{2 Pek çok farklı ülkeden gelen} {1 yeni konuşurları}, {5 çarşı ve oyun alanı için} {4 ortak bir dile} {3 ihtiyaç duyuyordu}; {6 İrlandalıların ise zaten ortak dili İngilizceydi}."
+  - s12:
+      en: "{1s Hawaii} {2v offers} {3 hope} {4 to communities that lack this advantage}."
+      tr: "{1 Hawaii}, {4 bu avantajdan yoksun topluluklara} {3 umut} {2 veriyor}."
+    s13:
+      en: "{1 By the early 1980s}, {2s so few children} {3v spoke Hawaiian} {4 that its extinction seemed inevitable}."
+      tr: "{1 1980’lerin başına gelindiğinde} {2 o kadar az çocuk} {3 Hawaii dilini konuşuyordu} {4 ki dilin yok olması kaçınılmaz görünüyordu}."
+      structure: cause-result
+      note: "“so few … that” derece ile sonucu bağlar: “o kadar az … ki”. “that” burada bir ismi nitelemez, sonucu başlatır."
+    s14:
+      en: "{1 Borrowing an idea from New Zealand’s Maori}, {2s campaigners} {3v opened} {4 “language nests”}, {5 where small children spent the whole day} {6 with older native speakers}."
+      tr: "{2 Dil savunucuları}, {1 Yeni Zelanda Maorilerinin bir fikrinden yararlanarak}, {5 küçük çocukların bütün günü} {6 ana dili bu dil olan yaşlılarla} {5 geçirdiği} {4 “dil yuvaları”} {3 açtı}."
+    s15:
+      en: "{1s Parents} {2v were expected to} {3 learn it too}, {4 so that the conversation could continue} {5 at home}."
+      tr: "{4 Konuşma} {5 evde de} {4 sürebilsin diye} {1 anne babaların} {3 da dili öğrenmesi} {2 bekleniyordu}."
+      structure: purpose
+      note: "“so that … could” amaç bildirir: “-ebilsin diye”. Türkçede bu bölüm çoğunlukla cümlenin başına gelir."
+    s16:
+      en: "{1s Some of those first pupils} {2v are now raising} {3 families of their own} {4 in Hawaiian}."
+      tr: "{1 O ilk öğrencilerden bazıları} {2 şimdi} {3 kendi çocuklarını} {4 Hawaii diliyle} {2 büyütüyor}."
+keyWords:
+  - lemma: ancestor
+    pos: noun
+    in: s2
+    form: ancestors
+    tr: ata
+    example: Her ancestors came to Izmir from Crete.
+    synonymsEn: [forefather, forebear, predecessor]
+    synonymsTr: [ecdat, cet, dede]
+    otherSensesTr: [öncü, ilk örnek]
+  - lemma: fate
+    pos: noun
+    in: s3
+    tr: akıbet
+    example: Nobody knows the fate of the missing sailors.
+    synonymsEn: [destiny, end, outcome, doom]
+    synonymsTr: [son, kader, yazgı, alın yazısı]
+    otherSensesTr: [talih, kısmet]
+  - lemma: seldom
+    pos: adverb
+    in: s4
+    tr: nadiren
+    example: It seldom snows on this part of the coast.
+    synonymsEn: [rarely, hardly ever, infrequently, scarcely]
+    synonymsTr: [seyrek olarak, ender olarak, pek az, kırk yılda bir]
+  - lemma: mock
+    pos: verb
+    in: s5
+    form: mocked
+    tr: alaya almak
+    example: His classmates mocked him for his accent.
+    pattern: mock A for B
+    synonymsEn: [ridicule, make fun of, tease, laugh at]
+    synonymsTr: [alay etmek, dalga geçmek, eğlenmek, küçümsemek]
+    otherSensesTr: [sahte, deneme amaçlı]
+  - lemma: pass on
+    pos: phrasal verb
+    in: s5
+    form: pass … on
+    tr: aktarmak
+    example: The old carpenter passed on his skills to his daughter.
+    pattern: pass A on to B
+    synonymsEn: [hand down, transmit, transfer, convey]
+    synonymsTr: [devretmek, iletmek, geçirmek, miras bırakmak]
+    otherSensesTr: [bulaştırmak, vefat etmek, yansıtmak]
+  - lemma: dominant
+    pos: adjective
+    in: s6
+    tr: baskın
+    example: English is the dominant language of science.
+    synonymsEn: [leading, prevailing, main, predominant]
+    synonymsTr: [egemen, hâkim, başat, önde gelen]
+  - lemma: apart from
+    pos: preposition
+    in: s6
+    tr: dışında
+    example: Apart from a few scratches, the car was undamaged.
+    synonymsEn: [except for, other than, aside from, besides]
+    synonymsTr: [haricinde, hariç, -den başka]
+    otherSensesTr: [yanı sıra, -e ek olarak]
+  - lemma: reverse
+    pos: verb
+    in: s8
+    tr: tersine çevirmek
+    example: The new manager hopes to reverse the fall in sales.
+    synonymsEn: [undo, turn around, overturn, invert]
+    synonymsTr: [geri çevirmek, ters yüz etmek, geri döndürmek]
+    otherSensesTr: [geri geri gitmek, iptal etmek, ters, arka yüz]
+  - lemma: compulsory
+    pos: adjective
+    in: s9
+    tr: zorunlu
+    example: Helmets are compulsory for everyone on the building site.
+    synonymsEn: [obligatory, mandatory, required]
+    synonymsTr: [mecburi, şart, gerekli]
+  - lemma: revive
+    pos: verb
+    in: s10
+    form: revived
+    tr: yeniden canlandırmak
+    example: Young artists have revived the town’s pottery tradition.
+    synonymsEn: [restore, bring back, renew, revitalise]
+    synonymsTr: [canlandırmak, diriltmek, hayata döndürmek, ihya etmek]
+    otherSensesTr: [ayıltmak, kendine gelmek]
+questions:
+  q1:
+    ask: According to the text, what most often begins the loss of a language?
+    options:
+      - Its speakers are killed by war or disease.
+      - Its children refuse to listen to their elders.
+      - It borrows too many words from a dominant neighbour.
+      - Parents become unwilling to pass it on.
+    answer: D
+    evidence: s5
+    why: Süreç, kötü deneyimler yaşamış anne babaların dili aktarmak istememesiyle başlar. Halkın ortadan kalkması, yazara göre nadir görülen bir nedendir.
+  q2:
+    ask: Which of these would the writer consider the best sign of a language’s health?
+    options:
+      - The size of the area where it is spoken
+      - The age of its speakers
+      - The total number of its speakers
+      - The length of its written history
+    answer: B
+    evidence: s7
+    why: Çocukların konuştuğu küçük bir dil, yalnızca yaşlıların konuştuğu büyük bir dilden daha güvende olabilir. Aynı örnek, toplam konuşur sayısının yanıltıcı olduğunu gösterir.
+  q3:
+    ask: How does the writer explain the different results for Hebrew and Irish?
+    options:
+      - Only one of them had a tradition of prayer and writing.
+      - Only one of them was taught in schools.
+      - Only one of them was needed as a common tongue.
+      - Only one of them had government support.
+    answer: C
+    evidence: s11
+    why: Farklı ülkelerden gelenlere ortak bir dil gerekiyordu; İrlandalıların ise İngilizcesi vardı. İbranicenin duada ve yazıda yaşadığı söylenir ama fark bununla açıklanmaz.
+  q4:
+    ask: What does the last sentence suggest about Hawaiian?
+    options:
+      - It is once more being handed down within families.
+      - It has replaced English in most island homes.
+      - It no longer needs to be taught to children.
+      - It is spoken mainly by former teachers.
+    answer: A
+    evidence: s16
+    why: İlk öğrencilerin çocuklarını bu dille büyütmesi, kuşaklar arası aktarımın yeniden başladığını gösterir. Söz konusu olan yalnızca bazı ailelerdir; İngilizcenin yerini aldığı söylenmez.
+  g1:
+    gap: Attendance is ____, so students who miss the classes cannot take the final exam.
+    options: [fluent, compulsory, optional, dominant]
+    answer: B
+    why: Derse gelmeyen sınava giremiyorsa devam zorunludur. “optional” isteğe bağlı demektir ve bu yaptırımla çelişir.
+  g2:
+    gap: The festival had not been held for fifty years when a group of students decided to ____ it.
+    options: [mock, vanish, postpone, revive]
+    answer: D
+    why: Elli yıldır yapılmayan bir şenlik “yeniden canlandırılır”. “postpone” ancak tarihi belirlenmiş bir etkinlik için kullanılabilir.
+  g3:
+    gap: The village is empty ____ one elderly couple, who refuse to leave.
+    options: [apart from, in terms of, according to, instead of]
+    answer: A
+    why: Yaşlı çift, boş köydeki tek istisnadır; istisna “apart from” ile verilir. “instead of” bir şeyin başkasının yerini aldığını anlatır.
+allowedSpellings: [hükümetler, İrlandaca, konuşurları, Hawaii]

@@ -1,0 +1,209 @@
+id: lithium-battery-ageing
+level: B2
+position: 5
+title: Why your phone no longer lasts until evening
+summary: Lityum piller çekmecede dururken bile yaşlanır. İçeride neler oluyor?
+topic: technology
+exams: [YDS, YÖKDİL, YDT]
+topicTerms: [lithium, ion, electrode, graphite]
+paragraphs:
+  - s1:
+      en: "{1s A phone} {2 that once ran all day} {3v may}, {4 three years later}, {3v need charging} {5 by the middle of the afternoon}."
+      tr: "{2 Bir zamanlar bütün gün çalışan} {1 bir telefon}, {4 üç yıl sonra} {5 daha ikindi vakti} {3 şarj gerektirebilir}."
+    s2:
+      en: "{1s Nothing} {2v has leaked} {3 out of its battery}, {4 which contains just as much lithium} {5 as it did on leaving the factory}."
+      tr: "{3 Pilinden dışarı} {1 hiçbir şey} {2 sızmamıştır}; {4 pil}, {5 fabrikadan çıkarken ne kadar lityum içeriyorsa} {4 yine o kadar içerir}."
+      structure: ellipsis
+      note: "“as it did” içindeki “did”, “contained” fiilinin yerini tutar. Yardımcı fiili tek başına görünce asıl fiili cümlenin öncesinde arayın."
+    s3:
+      en: "{1s The underlying problem} {2v is} {3 that less and less of that lithium} {4 is free to move}."
+      tr: "{1 Altta yatan sorun}, {3 bu lityumun giderek daha azının} {4 serbestçe hareket edebiliyor} {2 olmasıdır}."
+  - s4:
+      en: "{1s Such a battery} {2v works} {3 by sending lithium ions back and forth} {4 through a liquid} {5 between two electrodes}, {6 one of which is usually made of graphite}."
+      tr: "{1 Bu tür bir pil}, {6 biri genellikle grafitten yapılan} {5 iki elektrot arasında}, {4 bir sıvının içinden} {3 lityum iyonlarını bir o yana bir bu yana göndererek} {2 çalışır}."
+      structure: relative-clause
+      note: "“one of which” “bunlardan biri” demektir ve hemen önceki çoğul isme, iki elektroda döner."
+    s5:
+      en: "{1 During the very first charge}, {2s the liquid} {3v reacts} {4 with the graphite} {5 and covers it with a microscopic film}."
+      tr: "{1 Daha ilk şarj sırasında} {2 sıvı} {4 grafitle} {3 tepkimeye girer} {5 ve onu mikroskobik bir tabakayla kaplar}."
+    s6:
+      en: "{1s This film} {2v is beneficial}, {3 as it shields the electrode} {4 from further attack}, {5 but it is built partly from lithium} {6 that can never be used again}."
+      tr: "{1 Bu tabaka}, {3 elektrodu} {4 daha fazla aşınmaktan} {3 koruduğu için} {2 yararlıdır}, {5 ama kısmen} {6 bir daha asla kullanılamayacak} {5 lityumdan oluşur}."
+    s7:
+      en: "{1 Unfortunately}, {2s graphite} {3v swells} {4 each time it absorbs ions}, {5 so the film cracks} {6 and more lithium is consumed} {7 in repairing it}."
+      tr: "{1 Ne yazık ki} {2 grafit} {4 iyonları her içine alışında} {3 şişer}; {5 bu yüzden tabaka çatlar} {6 ve} {7 onu onarmak için} {6 daha fazla lityum harcanır}."
+    s8:
+      en: "{1s Hundreds of these tiny repairs} {2v result in} {3 a noticeable loss of capacity}."
+      tr: "{1 Bu küçük onarımların yüzlercesi}, {3 gözle görülür bir kapasite kaybıyla} {2 sonuçlanır}."
+  - s9:
+      en: "{1s How fast a battery deteriorates} {2v depends largely} {3 on the conditions in which it is kept}."
+      tr: "{1 Bir pilin ne kadar hızlı bozulduğu}, {3 tutulduğu koşullara} {2 büyük ölçüde bağlıdır}."
+      structure: noun-clause
+      note: "“How” ile başlasa da bu bir soru değildir. “How fast … deteriorates” bütünüyle öznedir; yan yana duran iki fiilden ikincisi yüklemdir."
+    s10:
+      en: "{1s Heat} {2v speeds up} {3 these destructive reactions}, {4 and so does} {5 being fully charged} {6 for prolonged periods}."
+      tr: "{1 Isı} {3 bu yıpratıcı tepkimeleri} {2 hızlandırır}; {6 uzun süreler boyunca} {5 tam dolu kalmak} {4 da aynı etkiyi yapar}."
+      structure: inversion
+      note: "“so does + özne” devrik bir yapıdır ve “o da öyle yapar” anlamına gelir. Buradaki “so” sonuç bildirmez."
+    s11:
+      en: "{1s A full phone} {2 left in a hot car} {3v is therefore ageing rapidly}, {4 even if it is switched off}."
+      tr: "{3 Dolayısıyla} {2 sıcak bir arabada bırakılan} {1 şarjı dolu bir telefon}, {4 kapalı olsa bile} {3 hızla yaşlanmaktadır}."
+    s12:
+      en: "{1s Charging in freezing weather} {2v poses} {3 a different risk}, {4 because the ions enter the graphite too slowly} {5 and accumulate on its surface} {6 as metal}."
+      tr: "{1 Dondurucu havada şarj etmek} {3 ise farklı bir risk} {2 oluşturur}, {4 çünkü iyonlar grafite fazla yavaş girer} {5 ve} {6 metal olarak} {5 yüzeyinde birikir}."
+  - s13:
+      en: "{1 In terms of basic chemistry}, {2s many electric car batteries} {3v differ little} {4 from those in phones}, {5 yet they commonly last} {6 considerably longer than a decade}."
+      tr: "{1 Temel kimyası bakımından} {2 birçok elektrikli otomobil pili} {4 telefonlardakilerden} {3 pek farklı değildir}, {5 yine de çoğu zaman} {6 on yıldan epey uzun süre} {5 dayanır}."
+    s14:
+      en: "{1s Their temperature} {2v is} {3 carefully} {2 regulated}, {4 and their software prevents them} {5 from ever being completely filled or emptied}."
+      tr: "{1 Bu pillerin sıcaklığı} {3 özenle} {2 düzenlenir} {4 ve yazılımları} {5 tamamen dolmalarına ya da boşalmalarına asla} {4 izin vermez}."
+    s15:
+      en: "{1s Phone makers} {2v have traditionally sacrificed} {3 this protection} {4 for a compact design} {5 and a few extra hours of use}."
+      tr: "{1 Telefon üreticileri} {3 bu korumayı} {4 az yer kaplayan bir tasarım} {5 ve fazladan birkaç saatlik kullanım} {4 uğruna} {2 öteden beri feda etmiştir}."
+    s16:
+      en: "{1s Many recent models}, {2 however}, {3v let} {4 the owner} {5 stop the charge at eighty per cent}, {6 giving up part of today’s battery} {7 to keep more of next year’s}."
+      tr: "{2 Ancak} {1 birçok yeni model}, {4 kullanıcının} {5 şarjı yüzde seksende durdurmasına}, {6 böylece} {7 gelecek yılın pilinden daha fazlasını korumak için} {6 bugünkünün bir kısmından vazgeçmesine} {3 olanak tanıyor}."
+keyWords:
+  - lemma: leak
+    pos: verb
+    in: s2
+    form: leaked
+    tr: sızmak
+    example: Oil was leaking from the bottom of the engine.
+    pattern: leak from / out of A
+    synonymsEn: [seep, escape, drip, ooze]
+    synonymsTr: [akmak, kaçmak, damlamak]
+    otherSensesTr: [sızdırmak, ifşa etmek, sızıntı]
+  - lemma: beneficial
+    pos: adjective
+    in: s6
+    tr: yararlı
+    example: A short daily walk is beneficial to the heart.
+    pattern: beneficial to A
+    synonymsEn: [useful, helpful, advantageous, favourable]
+    synonymsTr: [faydalı, yarar sağlayan, olumlu, hayırlı]
+  - lemma: swell
+    pos: verb
+    in: s7
+    form: swells
+    tr: şişmek
+    example: Wooden doors often swell in wet weather.
+    synonymsEn: [expand, enlarge, bulge, inflate]
+    synonymsTr: [kabarmak, genişlemek, genleşmek]
+    otherSensesTr: [artmak, çoğalmak, büyümek]
+  - lemma: result in
+    pos: phrasal verb
+    in: s8
+    tr: ile sonuçlanmak
+    example: The storm resulted in the closure of three airports.
+    pattern: cause + result in + effect
+    synonymsEn: [lead to, cause, bring about, give rise to, end in]
+    synonymsTr: [yol açmak, neden olmak, sebep olmak, doğurmak, sonuç vermek]
+  - lemma: noticeable
+    pos: adjective
+    in: s8
+    tr: gözle görülür, fark edilir
+    example: There has been a noticeable improvement in her writing.
+    synonymsEn: [visible, obvious, evident, marked, apparent]
+    synonymsTr: [belirgin, hissedilir, bariz, dikkat çekici]
+  - lemma: deteriorate
+    pos: verb
+    in: s9
+    form: deteriorates
+    tr: bozulmak, kötüleşmek
+    example: Old photographs deteriorate quickly in damp rooms.
+    synonymsEn: [worsen, decline, degrade, decay, wear out]
+    synonymsTr: [kötüye gitmek, yıpranmak, gerilemek, eskimek]
+  - lemma: prolonged
+    pos: adjective
+    in: s10
+    tr: uzun süren
+    example: Prolonged use of headphones can damage your hearing.
+    synonymsEn: [lengthy, extended, long, sustained]
+    synonymsTr: [uzun süreli, uzun, uzatılmış, sürekli]
+  - lemma: pose
+    pos: verb
+    in: s12
+    form: poses
+    tr: oluşturmak, teşkil etmek
+    example: Plastic waste poses a serious threat to sea birds.
+    pattern: pose a risk / threat to A
+    synonymsEn: [present, create, constitute, cause]
+    synonymsTr: [yaratmak, doğurmak, arz etmek, yol açmak]
+    otherSensesTr: [poz vermek, soru yöneltmek, gibi davranmak]
+  - lemma: in terms of
+    pos: preposition
+    in: s13
+    form: In terms of
+    tr: bakımından, açısından
+    example: In terms of population, Istanbul is larger than many countries.
+    synonymsEn: [with regard to, regarding, as regards, with respect to]
+    synonymsTr: [yönünden, itibarıyla, ile ilgili olarak, konusunda]
+    otherSensesTr: [cinsinden]
+  - lemma: sacrifice
+    pos: verb
+    in: s15
+    form: sacrificed
+    tr: feda etmek
+    example: The designers sacrificed comfort for speed.
+    pattern: sacrifice A for B
+    synonymsEn: [give up, forgo, surrender, trade]
+    synonymsTr: [vazgeçmek, gözden çıkarmak, ödün vermek]
+    otherSensesTr: [kurban etmek, fedakârlık, kurban]
+questions:
+  q1:
+    ask: According to the text, an old battery holds less energy mainly because
+    options:
+      - its lithium has slowly leaked away
+      - its liquid has dried up in the heat
+      - much of its lithium is no longer free to move
+      - its graphite has become too thin to absorb any ions
+    answer: C
+    evidence: s3
+    why: Lityumun miktarı aynıdır ama bir bölümü tabakaya bağlandığı için artık hareket edemez. Metin, pilden hiçbir şeyin sızmadığını açıkça söyler.
+  q2:
+    ask: Which statement about the film on the graphite is supported by the text?
+    options:
+      - It protects the electrode but uses up lithium.
+      - It first appears after about three years of use.
+      - It is added by workers at the factory.
+      - It stops the graphite from swelling.
+    answer: A
+    evidence: s6
+    why: Tabaka elektrodu korur ama karşılığında lityum harcar. Grafitin şişmesini önlemez; tersine, grafit şiştikçe tabaka çatlar.
+  q3:
+    ask: Judging from the text, which unused phone would age most slowly?
+    options:
+      - A full one switched off in a hot car
+      - A full one kept in a cool drawer
+      - A half-full one on a sunny shelf
+      - A half-full one kept in a cool cupboard
+    answer: D
+    evidence: s10
+    why: Yaşlanmayı hem ısı hem de uzun süre tam dolu kalmak hızlandırır; en iyisi ikisinden de kaçınmaktır. Serin yerdeki dolu telefon bu iki etkenden yalnızca birinden korunur.
+  q4:
+    ask: Why does the writer compare phones with electric cars?
+    options:
+      - To argue that phones need a different chemistry
+      - To show that careful treatment extends a battery’s life
+      - To explain why cars perform badly in freezing weather
+      - To prove that large batteries charge more slowly
+    answer: B
+    evidence: s14
+    why: Otomobil pilleri, sıcaklıkları ve dolulukları denetlendiği için uzun ömürlüdür. Fark kimyadan gelmez; yazar ikisinin kimyasının benzer olduğunu belirtir.
+  g1:
+    gap: Driving while tired can ____ serious accidents.
+    options: [result in, result from, rely on, consist of]
+    answer: A
+    why: Yorgun araç kullanmak neden, kaza sonuçtur; “result in” sonucun önüne gelir. “result from” ise nedenin önüne gelir ve ilişkiyi tersine çevirir.
+  g2:
+    gap: The two laptops are very similar ____ speed, but one is much lighter.
+    options: [on behalf of, in return for, in terms of, in case of]
+    answer: C
+    why: İki bilgisayar hız “bakımından” karşılaştırılıyor. “in case of” bir olasılığa karşı “durumunda” demektir ve karşılaştırma ölçütü bildirmez.
+  g3:
+    gap: If the patient’s condition continues to ____, she will have to be moved to intensive care.
+    options: [improve, deteriorate, leak, accumulate]
+    answer: B
+    why: Yoğun bakım, durumun “kötüleşmesi” üzerine gerekir. “improve” da “condition” ile sık kullanılır ama iyileşen hasta yoğun bakıma alınmaz.
+allowedSpellings: [elektrodu, yüklemdir, telefonlardakilerden]

@@ -1,0 +1,208 @@
+id: photography-and-painting
+level: B2
+position: 9
+title: What the camera did to painting
+summary: Fotoğrafın resmi öldüreceği sanılmıştı. Ressamlar ise rakiplerinden ders aldı.
+topic: arts
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [gallop]
+paragraphs:
+  - s1:
+      en: "{1 “From today, painting is dead,”} {2s the French artist Paul Delaroche} {3v is said to have declared} {4 on first seeing a photograph} {5 around 1839}."
+      tr: "{2 Fransız ressam Paul Delaroche’un}, {5 1839 dolaylarında} {4 ilk kez bir fotoğraf gördüğünde} {1 “Bugünden itibaren resim öldü”} {3 dediği söylenir}."
+      structure: passive
+      note: "“is said to have + V3” iki ayrı zaman taşır: söylenti bugüne, olay geçmişe aittir. Yazar bu kalıpla sözün doğruluğuna kefil olmaz."
+    s2:
+      en: "{1sv There is no reliable record} {2 of the remark}, {3 but it has been quoted ever since} {4 because it captures a genuine fear}."
+      tr: "{2 Bu sözün} {1 güvenilir bir kaydı yoktur}, {3 ama} {4 gerçek bir korkuyu yansıttığı için} {3 o günden beri aktarılır}."
+    s3:
+      en: "{1s A machine} {2v could now achieve} {3 in minutes} {4 an accuracy} {5 that painters spent a lifetime pursuing}."
+      tr: "{1 Bir makine}, {5 ressamların ömür boyu peşinden koştuğu} {4 bir doğruluğa} {2 artık} {3 dakikalar içinde} {2 ulaşabiliyordu}."
+  - s4:
+      en: "{1 For one branch of the profession}, {2s the fear} {3v was justified}."
+      tr: "{1 Mesleğin bir kolu için} {2 bu korku} {3 yersiz değildi}."
+    s5:
+      en: "{1s Painters of miniature portraits}, {2 whose customers simply wanted} {3 a faithful likeness of a loved one}, {4v lost} {5 most of their trade} {6 within two decades}."
+      tr: "{2 Müşterileri yalnızca} {3 sevdikleri birinin aslına sadık bir suretini} {2 isteyen} {1 minyatür portre ressamları}, {6 yirmi yıl içinde} {5 işlerinin çoğunu} {4 kaybetti}."
+      structure: relative-clause
+      note: "“whose” iyelik bildirir: “müşterileri … isteyen ressamlar”. İki virgül arasını atlarsanız ana cümle belirir: “Painters … lost”."
+    s6:
+      en: "{1 Unable to compete on price}, {2s many} {3v took up} {4 photography} {5 themselves} {6 or earned a living} {7 by colouring prints by hand}."
+      tr: "{1 Fiyatta rekabet edemeyen} {2 pek çoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {7 baskıları elle renklendirerek} {6 geçimini sağladı}."
+  - s7:
+      en: "{1s Other artists} {2v treated} {3 their rival} {4 as a teacher}."
+      tr: "{1 Başka sanatçılar ise} {3 rakiplerini} {4 bir öğretmen olarak} {2 gördü}."
+    s8:
+      en: "{1s Galloping horses}, {2 for instance}, {3v had conventionally been depicted} {4 flying through the air} {5 with all four legs stretched out}."
+      tr: "{2 Örneğin} {1 dörtnala giden atlar}, {3 geleneksel olarak} {5 dört bacağı da açılmış hâlde} {4 havada uçarken} {3 betimlenmişti}."
+    s9:
+      en: "{1 In 1878} {2s a sequence of photographs} {3 by Eadweard Muybridge} {4v demonstrated} {5 that a horse does leave the ground}, {6 but only when its legs are folded beneath it}."
+      tr: "{1 1878’de} {3 Eadweard Muybridge’in çektiği} {2 bir fotoğraf dizisi}, {5 atın gerçekten de yerden kesildiğini}, {6 ama bunun yalnızca bacakları gövdesinin altında toplanmışken olduğunu} {4 gösterdi}."
+    s10:
+      en: "{1s Edgar Degas} {2v copied} {3 these images} {4 with care}, {5 and his own compositions often resemble snapshots}, {6 with figures cut in half} {7 by the edge of the frame}."
+      tr: "{1 Edgar Degas} {3 bu görüntüleri} {4 özenle} {2 kopyaladı}; {5 kendi kompozisyonları da}, {7 çerçevenin kenarıyla} {6 ikiye bölünmüş figürleriyle} {5 çoğu zaman anlık fotoğrafları andırır}."
+  - s11:
+      en: "{1s The most profound effect} {2v may have been} {3 an indirect one}."
+      tr: "{1 En derin etki} {2 ise} {3 dolaylı bir etki} {2 olmuş olabilir}."
+      structure: modal-perfect
+      note: "“may have been” geçmişle ilgili bir olasılık bildirir: “olmuş olabilir”. Yazar kesin bir yargı değil, bir yorum sunuyor."
+    s12:
+      en: "{1 Once the camera had assumed the duty} {2 of recording appearances}, {3s painters} {4v were free to concentrate} {5 on whatever it could not do}."
+      tr: "{1 Fotoğraf makinesi} {2 görünüşleri kaydetme} {1 görevini üstlenince} {3 ressamlar}, {5 onun yapamadığı ne varsa ona} {4 yoğunlaşmakta özgür kaldı}."
+      structure: time-clause
+      note: "Cümle başındaki “Once”, ardından özne ve fiil geliyorsa “bir zamanlar” değil, “-ince, -dikten sonra” anlamında bir bağlaçtır."
+    s13:
+      en: "{1s Early photographs} {2v were brown or grey}; {3 the Impressionists filled their canvases} {4 with vivid colour} {5 and left their brush marks plainly visible}."
+      tr: "{1 İlk fotoğraflar} {2 kahverengi ya da griydi}; {3 İzlenimciler ise tuvallerini} {4 canlı renklerle} {3 doldurdu} {5 ve fırça izlerini açıkça görünür bıraktı}."
+    s14:
+      en: "{1s Subsequent generations} {2v distorted} {3 shapes} {4 to convey emotion}, {5 and eventually some gave up recognisable objects} {6 altogether}."
+      tr: "{1 Sonraki kuşaklar} {4 duyguyu iletmek için} {3 biçimleri} {2 çarpıttı} {5 ve sonunda bazıları tanınabilir nesnelerden} {6 büsbütün} {5 vazgeçti}."
+  - s15:
+      en: "{1s Photography} {2v was not the sole cause} {3 of this transformation}, {4 which also owed much} {5 to Japanese prints} {6 and to portable tubes of paint}."
+      tr: "{1 Fotoğraf}, {5 Japon baskılarına} {6 ve taşınabilir boya tüplerine} {4 de çok şey borçlu olan} {3 bu dönüşümün} {2 tek nedeni değildi}."
+    s16:
+      en: "{1sv It is fitting}, {2 all the same}, {3 that the first Impressionist exhibition}, {4 in 1874}, {5 was held in a photographer’s former studio}."
+      tr: "{2 Yine de} {4 1874’teki} {3 ilk İzlenimci serginin} {5 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 yerinde bir rastlantıdır}."
+keyWords:
+  - lemma: genuine
+    pos: adjective
+    in: s2
+    tr: gerçek, sahici
+    example: She showed a genuine interest in our work.
+    synonymsEn: [real, authentic, true, sincere]
+    synonymsTr: [hakiki, içten, samimi]
+    otherSensesTr: [orijinal, özgün]
+  - lemma: pursue
+    pos: verb
+    in: s3
+    form: pursuing
+    tr: peşinden koşmak
+    example: He moved to Vienna to pursue his dream of becoming a pianist.
+    synonymsEn: [seek, chase, strive for, follow]
+    synonymsTr: [peşine düşmek, elde etmeye çalışmak, kovalamak, amaçlamak]
+    otherSensesTr: [sürdürmek, izlemek, takip etmek]
+  - lemma: take up
+    pos: phrasal verb
+    in: s6
+    form: took up
+    tr: bir uğraşa başlamak
+    example: My father took up gardening after he retired.
+    synonymsEn: [start, begin, adopt, embark on]
+    synonymsTr: [başlamak, uğraş edinmek, merak salmak, girişmek]
+    otherSensesTr: [yer kaplamak, zaman almak, kabul etmek, ele almak]
+  - lemma: rival
+    pos: noun
+    in: s7
+    tr: rakip
+    example: The company sells twice as many cars as its nearest rival.
+    synonymsEn: [competitor, opponent, challenger, adversary]
+    synonymsTr: [hasım, karşı taraf, yarışmacı]
+    otherSensesTr: [boy ölçüşmek, rekabet etmek]
+  - lemma: depict
+    pos: verb
+    in: s8
+    form: depicted
+    tr: betimlemek, resmetmek
+    example: The mosaic depicts a hunter and his dogs.
+    pattern: depict A as B
+    synonymsEn: [portray, show, represent, illustrate]
+    synonymsTr: [tasvir etmek, göstermek, çizmek, anlatmak]
+  - lemma: sequence
+    pos: noun
+    in: s9
+    tr: dizi
+    example: The dance is a sequence of eight simple steps.
+    pattern: a sequence of A
+    synonymsEn: [series, succession, chain, order]
+    synonymsTr: [seri, silsile, zincir, sıra]
+    otherSensesTr: [sahne, dizilim, sıralama]
+  - lemma: vivid
+    pos: adjective
+    in: s13
+    tr: canlı, parlak
+    example: The male bird has vivid blue feathers.
+    synonymsEn: [bright, brilliant, intense, vibrant]
+    synonymsTr: [göz alıcı, çarpıcı, capcanlı]
+    otherSensesTr: [net, ayrıntılı, güçlü]
+  - lemma: distort
+    pos: verb
+    in: s14
+    form: distorted
+    tr: çarpıtmak, biçimini bozmak
+    example: The curved mirror distorted our faces.
+    synonymsEn: [twist, deform, warp, bend]
+    synonymsTr: [bozmak, eğip bükmek, deforme etmek]
+    otherSensesTr: [saptırmak, tahrif etmek]
+  - lemma: altogether
+    pos: adverb
+    in: s14
+    tr: büsbütün, tamamen
+    example: The pain grew weaker and then stopped altogether.
+    synonymsEn: [completely, entirely, totally, wholly]
+    synonymsTr: [tümüyle, bütünüyle, hepten]
+    otherSensesTr: [toplamda, genel olarak]
+  - lemma: sole
+    pos: adjective
+    in: s15
+    tr: tek, yegâne
+    example: Fishing is the village’s sole source of income.
+    synonymsEn: [only, single, exclusive, lone]
+    synonymsTr: [biricik, bir tek, yalnız]
+    otherSensesTr: [ayak tabanı, ayakkabı tabanı, dil balığı]
+questions:
+  q1:
+    ask: How does the writer treat the remark that painting was dead?
+    options:
+      - As a joke that the public misunderstood
+      - As doubtful in origin but true to the mood of the time
+      - As a prediction that soon came true for most French artists
+      - As proof that Delaroche disliked machines
+    answer: B
+    evidence: s2
+    why: Sözün güvenilir bir kaydı yoktur ama gerçek bir korkuyu yansıtır. Korku sanatçıların çoğu için değil, mesleğin yalnızca bir kolu için gerçekleşmiştir.
+  q2:
+    ask: Why were painters of miniature portraits hit especially hard?
+    options:
+      - They refused to learn how to use a camera.
+      - Their customers began to prefer much larger pictures.
+      - Their colours faded faster than prints.
+      - A photograph met the same need more cheaply.
+    answer: D
+    evidence: s5
+    why: Müşterileri yalnızca aslına benzeyen bir görüntü istiyordu ve fotoğraf bunu daha ucuza veriyordu. Fotoğraf makinesini reddettikleri doğru değildir; birçoğu fotoğrafçı oldu.
+  q3:
+    ask: Muybridge’s photographs showed that earlier painters had been wrong about
+    options:
+      - the position of the legs when a horse leaves the ground
+      - the ability of a horse to lift all four feet at once
+      - the speed at which a horse can gallop
+      - the length of a horse’s body
+    answer: A
+    evidence: s9
+    why: At havadayken bacakları açık değil, gövdesinin altında toplanmış durumdadır. Dört ayağın birden yerden kesildiği konusunda ise ressamlar haklıydı; “does leave” bunu vurgular.
+  q4:
+    ask: Why does the writer mention Japanese prints and tubes of paint?
+    options:
+      - To list the exhibits of 1874
+      - To explain why early photographs lacked colour
+      - To avoid overstating the camera’s role
+      - To show what photographers borrowed from painters
+    answer: C
+    evidence: s15
+    why: Yazar bunları, dönüşümün tek nedeninin fotoğraf olmadığını belirtmek için sayar. Bunlar ressamları etkileyen şeylerdir; fotoğrafçıların ödünç aldıkları değil.
+  g1:
+    gap: After his knee injury he stopped running and ____ swimming instead.
+    options: [took up, gave off, wiped out, passed on]
+    answer: A
+    why: Koşunun yerine yeni bir uğraşa başlamak “take up” ile anlatılır. “pass on” aktarmak ya da geri çevirmek demektir; bir sporun yerine başkasını koymayı anlatmaz.
+  g2:
+    gap: Everyone else on the ship drowned, so the cook was the ____ survivor.
+    options: [vivid, portable, sole, faithful]
+    answer: C
+    why: Başka herkes öldüğüne göre aşçı kurtulan “tek” kişidir. “faithful” bir insanı niteleyebilir ama sadakatin cümledeki sonuçla ilgisi yoktur.
+  g3:
+    gap: Flat maps ____ the shapes of countries, making Greenland look far wider than it really is.
+    options: [pursue, distort, declare, preserve]
+    answer: B
+    why: Bir yeri olduğundan farklı göstermek biçimini “çarpıtmak” demektir. “preserve” korumak anlamındadır ve cümlenin devamıyla çelişir.
+allowedSpellings: [hâlde, Edgar, yegâne]
