@@ -1,0 +1,197 @@
+id: gentrification-and-displacement
+level: C1
+position: 18
+title: Who loses when a neighbourhood improves?
+summary: Soylulaştırma yoksulları mahalleden çıkarıyor mu, yoksa kapıyı yenilerine mi kapatıyor?
+topic: society
+exams: [YDS, YÖKDİL]
+length: exam
+topicTerms: [gentrification]
+paragraphs:
+  - s1:
+      en: "{1s The sociologist Ruth Glass} {2v coined} {3 the term gentrification} {4 in 1964} {5 to describe} {6 how affluent newcomers were transforming} {7 the shabby working-class districts of London}."
+      tr: "{1 Sosyolog Ruth Glass}, {6 yeni gelen varlıklı kişilerin} {7 Londra’nın bakımsız işçi semtlerini} {6 nasıl dönüştürdüğünü} {5 anlatmak için} {4 1964’te} {3 soylulaştırma terimini} {2 türetti}."
+    s2:
+      en: "{1s Its defenders} {2v welcome} {3 the renovation of derelict buildings}, {4 while its critics reply} {5 that soaring rents oust the very people} {6 who lived through the years of neglect}."
+      tr: "{1 Süreci savunanlar} {3 metruk binaların yenilenmesini} {2 memnuniyetle karşılarken} {4 eleştirenler}, {5 fırlayan kiraların tam da} {6 ihmal yıllarını yaşamış} {5 insanları yerinden ettiği} {4 yanıtını verir}."
+  - s3:
+      en: "{1 Plausible though this accusation is}, {2sv it has proved} {3 surprisingly difficult to substantiate} {4 with statistics}."
+      tr: "{1 Bu suçlama akla yatkın olsa da} {4 istatistiklerle} {3 kanıtlanmasının şaşırtıcı derecede zor olduğu} {2 görülmüştür}."
+      structure: concession
+      note: "Sıfat “though” bağlacının önüne alınmıştır. “Though this accusation is plausible” sırasına çevirip okuyun."
+    s4:
+      en: "{1s Several American studies} {2v have found} {3 that poor tenants in gentrifying areas} {4 are only marginally more likely to move}, {5 if at all}, {6 than their counterparts in districts that stay poor}."
+      tr: "{1 ABD’de yapılan birkaç çalışma}, {3 soylulaşan bölgelerdeki yoksul kiracıların} {4 taşınma olasılığının}, {6 yoksul kalan semtlerdeki benzerlerine göre}, {5 arada bir fark varsa bile}, {4 yalnızca çok az yüksek olduğunu} {2 bulmuştur}."
+      structure: ellipsis
+      note: "“if at all”, zaten küçük olan farkın hiç olmayabileceğini ekler. Açık hâli “if they are more likely to move at all” olur."
+    s5:
+      en: "{1s The finding} {2v is less reassuring than it sounds}, {3 because low-income households everywhere move frequently}, {4 often under threat of eviction}."
+      tr: "{1 Bu bulgu} {2 kulağa geldiği kadar iç rahatlatıcı değildir}; {3 çünkü düşük gelirli haneler her yerde}, {4 çoğu kez tahliye tehdidi altında}, {3 sık sık taşınır}."
+    s6:
+      en: "{1s What distinguishes a gentrifying street} {2v is who arrives} {3 next}: {4 a flat vacated by one poor family} {5 is no longer affordable} {6 to another}."
+      tr: "{1 Soylulaşan bir sokağı farklı kılan}, {3 ardından} {2 kimin geldiğidir}: {4 Yoksul bir ailenin boşalttığı daire}, {6 bir başkası için} {5 artık karşılanabilir olmaktan çıkar}."
+  - s7:
+      en: "{1s Those who do remain} {2v may enjoy} {3 safer streets and better amenities}, {4 yet feel alienated} {5 as familiar shops and neighbours disappear}."
+      tr: "{1 Kalmayı başaranlar} {3 daha güvenli sokaklardan ve daha iyi olanaklardan} {2 yararlanabilir}; {4 ama} {5 tanıdık dükkânlar ve komşular kayboldukça} {4 kendilerini yabancılaşmış hissedebilir}."
+    s8:
+      en: "{1s Whether they gain financially} {2v comes down to} {3 ownership}, {4 since the rising prices that enrich a homeowner} {5 merely add to a tenant’s bills}."
+      tr: "{1 Maddi açıdan kazançlı çıkıp çıkmayacakları} {3 mülk sahipliğine} {2 bağlıdır}; {4 çünkü ev sahibini zenginleştiren fiyat artışı}, {5 kiracının yalnızca giderlerini artırır}."
+      structure: noun-clause
+      note: "Baştaki “Whether” burada “ister … ister” demek değildir. “comes” fiiline kadar olan bölüm öznedir: “çıkıp çıkmayacakları”."
+    s9:
+      en: "{1s Researchers} {2 who count only departures} {3v are thus liable to miss} {4 both the people who stay at a cost} {5 and those who can never move in}."
+      tr: "{2 Yalnızca ayrılanları sayan} {1 araştırmacılar} {3 bu yüzden} {4 hem bir bedel ödeyerek kalanları} {5 hem de mahalleye hiç taşınamayanları} {3 gözden kaçırmaya yatkındır}."
+keyWords:
+  - lemma: affluent
+    pos: adjective
+    in: s1
+    tr: varlıklı
+    example: Private schools are concentrated in the more affluent suburbs.
+    synonymsEn: [wealthy, rich, prosperous, well-off]
+    synonymsTr: [zengin, hâli vakti yerinde, müreffeh]
+  - lemma: renovation
+    pos: noun
+    in: s2
+    tr: yenileme, tadilat
+    example: The theatre reopened after a renovation lasting two years.
+    synonymsEn: [restoration, refurbishment, repair, renewal]
+    synonymsTr: [onarım, yenilenme, restorasyon]
+  - lemma: derelict
+    pos: adjective
+    in: s2
+    tr: metruk, terk edilmiş
+    example: Pigeons nest in the derelict mill by the river.
+    synonymsEn: [abandoned, dilapidated, run-down, disused]
+    synonymsTr: [harap, yıkık dökük, sahipsiz, bakımsız]
+    otherSensesTr: [ihmalkâr]
+  - lemma: oust
+    pos: verb
+    in: s2
+    tr: yerinden etmek
+    example: Grey squirrels have ousted red ones from most English woods.
+    pattern: oust A from B
+    synonymsEn: [drive out, displace, expel, force out]
+    synonymsTr: [kovmak, çıkarmak, uzaklaştırmak]
+    otherSensesTr: [devirmek, görevden almak]
+  - lemma: substantiate
+    pos: verb
+    in: s3
+    tr: kanıtlamak
+    example: The journalist had no documents to substantiate her claims.
+    synonymsEn: [prove, confirm, corroborate, verify, back up]
+    synonymsTr: [doğrulamak, ispat etmek, temellendirmek, desteklemek]
+  - lemma: marginally
+    pos: adverb
+    in: s4
+    tr: çok az
+    example: The new route is only marginally shorter than the old one.
+    synonymsEn: [slightly, barely, fractionally]
+    synonymsTr: [biraz, azıcık, az farkla, hafifçe]
+  - lemma: eviction
+    pos: noun
+    in: s5
+    tr: evden çıkarılma, tahliye
+    example: Families who fall behind with the rent may face eviction.
+    synonymsEn: [expulsion, removal, ejection]
+    synonymsTr: [evden atılma, zorla çıkarma, kovulma]
+  - lemma: vacate
+    pos: verb
+    in: s6
+    form: vacated
+    tr: boşaltmak
+    example: Guests must vacate their rooms by eleven.
+    synonymsEn: [leave, move out of, quit, give up]
+    synonymsTr: [terk etmek, tahliye etmek, çıkmak]
+    otherSensesTr: [görevi bırakmak]
+  - lemma: amenity
+    pos: noun
+    in: s7
+    form: amenities
+    tr: olanak, sosyal tesis
+    example: The village lacks basic amenities such as a clinic and a playground.
+    synonymsEn: [facility, service, convenience]
+    synonymsTr: [imkân, kolaylık, hizmet, donatı]
+    otherSensesTr: [hoşluk, konfor]
+  - lemma: alienated
+    pos: adjective
+    in: s7
+    tr: yabancılaşmış
+    example: Many young voters feel alienated from politics.
+    pattern: alienated from A
+    synonymsEn: [estranged, isolated, excluded, detached]
+    synonymsTr: [dışlanmış, kopmuş, soğumuş, uzaklaşmış]
+  - lemma: come down to
+    pos: phrasal verb
+    in: s8
+    form: comes down to
+    tr: temelde bir şeye bağlı olmak
+    example: The choice between the two flats comes down to price.
+    synonymsEn: [depend on, boil down to, hinge on, rest on]
+    synonymsTr: [bağlı olmak, dayanmak, düğümlenmek, indirgenmek]
+    otherSensesTr: [miras kalmak, günümüze ulaşmak]
+  - lemma: liable
+    pos: adjective
+    in: s9
+    tr: yatkın, eğilimli
+    example: Tired drivers are liable to misjudge distances.
+    pattern: be liable to do A
+    synonymsEn: [likely, prone, apt, inclined]
+    synonymsTr: [meyilli, olası, açık]
+    otherSensesTr: [sorumlu, yükümlü]
+questions:
+  q1:
+    ask: What have several American studies found about poor tenants in gentrifying areas?
+    options:
+      - They usually leave as soon as rents begin to rise.
+      - They are more likely to buy their own homes.
+      - They move little more than poor tenants in other districts.
+      - They face eviction less than they used to.
+    answer: C
+    evidence: s4
+    why: Taşınma olasılıkları, yoksul kalan semtlerdeki kiracılardan en fazla çok az yüksek çıkmış. Kiraların insanları yerinden ettiği ise eleştirenlerin savıdır, bu çalışmaların bulgusu değil.
+  q2:
+    ask: According to the writer, how does a gentrifying street mainly change?
+    options:
+      - Departing poor families are replaced by richer ones.
+      - Its flats tend to be left empty for long periods.
+      - Its homeowners are forced to become tenants.
+      - Its original residents are all evicted within a few years.
+    answer: A
+    evidence: s6
+    why: Boşalan daireyi başka bir yoksul aile tutamadığı için gelenler daha varlıklı oluyor. Yazar değişimi toplu tahliyeyle değil, gidenin yerine kimin geldiğiyle açıklıyor.
+  q3:
+    ask: Which long-standing residents are most likely to benefit financially?
+    options:
+      - Those who run the familiar shops
+      - Those who move most frequently
+      - Those who rent newly renovated flats
+      - Those who own property
+    answer: D
+    evidence: s8
+    why: Fiyat artışı ev sahibini zenginleştiriyor. Kiracı daha iyi bir çevrede yaşasa da onun için aynı artış daha fazla gider demek.
+  q4:
+    ask: What is the main point of the passage?
+    options:
+      - The harm done by gentrification may be largely imaginary.
+      - Counting those who leave gives an incomplete picture.
+      - Gentrification works differently in Britain and America.
+      - Renovation is the best cure for urban neglect.
+    answer: B
+    evidence: s9
+    why: Yalnızca gidenleri saymak, kalanların ödediği bedeli ve hiç gelemeyenleri dışarıda bırakıyor. Yazar zararı yok saymıyor; istatistiklerin sanıldığı kadar iç rahatlatıcı olmadığını söylüyor.
+  g1:
+    gap: The factory has stood ____ for twenty years, its windows broken and its roof falling in.
+    options: [derelict, affluent, liable, plausible]
+    answer: A
+    why: Camları kırık, çatısı çöken bir bina metruktur (“derelict”). “affluent” varlıklı demektir ve bu görüntünün tersini çağrıştırır.
+  g2:
+    gap: Both teams are equally skilful, so the result will probably ____ luck.
+    options: [look down on, get away from, come down to, put up with]
+    answer: C
+    why: Beceriler eşitse sonuç şansa bağlı kalır (“come down to”). “put up with” katlanmak demektir; öznesi bir maçın sonucu olamaz.
+  g3:
+    gap: The tenants were given a month to ____ the building and find somewhere else to live.
+    options: [oust, vacate, substantiate, coin]
+    answer: B
+    why: Kiracılar binayı boşaltır (“vacate”). “oust” birini yerinden etmek demektir; nesnesi bina değil, oradan çıkarılan kişi olur.
+allowedSpellings: [hâli, dükkânlar, taşınamayanları, metruktur]

@@ -1,0 +1,196 @@
+id: print-and-standard-language
+level: C1
+position: 15
+title: Caxton’s eggs and the making of standard languages
+summary: Daha çok kitap satmak isteyen matbaacılar, dillerin yazımını nasıl kalıba soktu?
+topic: history
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+paragraphs:
+  - s1:
+      en: "{1 In 1490}, {2s the printer William Caxton} {3v recounted} {4 how a merchant had asked for eggs} {5 and been misunderstood by an Englishwoman}, {6 who assumed he was speaking French}."
+      tr: "{2 Matbaacı William Caxton} {1 1490’da}, {4 bir tüccarın yumurta istediğini} {5 ve}, {6 onun Fransızca konuştuğunu sanan} {5 bir İngiliz kadın tarafından yanlış anlaşıldığını} {3 anlattı}."
+    s2:
+      en: "{1s The anecdote} {2v captured} {3 his own predicament}: {4 dialects diverged so widely} {5 that no choice of words} {6 could satisfy every reader}."
+      tr: "{1 Bu kısa öykü} {3 onun kendi açmazını} {2 yansıtıyordu}: {4 Lehçeler birbirinden öylesine ayrışmıştı ki} {5 hiçbir sözcük seçimi} {6 her okuru memnun edemezdi}."
+  - s3:
+      en: "{1 Whereas a scribe could adapt} {2 each manuscript} {3 to local usage}, {4s a printer} {5v had to sell} {6 hundreds of identical copies} {7 to recoup his investment}."
+      tr: "{1 Bir yazıcı} {2 her el yazmasını} {3 yerel kullanıma} {1 uyarlayabilirken} {4 bir matbaacı}, {7 yatırımını geri kazanmak için} {6 birbirinin aynı yüzlerce nüsha} {5 satmak zorundaydı}."
+    s4:
+      en: "{1s It was this commercial pressure}, {2 more than any official decree}, {1 that} {3v favoured} {4 the varieties intelligible to the largest market}."
+      tr: "{4 En geniş pazarın anlayabileceği dil biçimlerini} {3 öne çıkaran}, {2 herhangi bir resmî fermandan çok}, {1 bu ticari baskıydı}."
+      structure: cleft
+      note: "Virgüller arasını atlayınca “It was … that” kalıbı görünür. “that” burada “decree” sözcüğünü nitelemez; öne çıkaran şey ticari baskıdır."
+    s5:
+      en: "{1s London English} {2v spread} {3 in this way}, {4 as did the German of Luther’s Bible}, {5 while many regional vernaculars} {6 were relegated to speech}."
+      tr: "{1 Londra İngilizcesi} {3 bu yolla} {2 yayıldı}, {4 Luther’in Kutsal Kitap çevirisindeki Almanca da öyle}; {5 birçok bölgesel halk dili ise} {6 yalnızca konuşma dili konumuna itildi}."
+      structure: inversion
+      note: "“as did the German …” içindeki “did”, “spread” fiilinin yerini tutar ve özneden önce gelir: “Almanca da öyle yayıldı”."
+  - s6:
+      en: "{1s Uniformity} {2v came slowly}, {3 however}, {4 particularly with regard to spelling}, {5 which early printers altered at will} {6 to make a line fit the page}."
+      tr: "{3 Ne var ki} {1 tek biçimlilik}, {4 özellikle} {5 ilk matbaacıların} {6 bir satırı sayfaya uydurmak için} {5 diledikleri gibi değiştirdiği} {4 yazım bakımından}, {2 yavaş sağlandı}."
+    s7:
+      en: "{1 Not until the mid-seventeenth century} {2v were} {3s English printing conventions} {2v broadly settled}, {4 and private letters remained erratic} {5 for much longer}."
+      tr: "{3 İngilizcenin basımdaki yazım kuralları} {1 ancak on yedinci yüzyılın ortasında} {2 büyük ölçüde oturdu}; {4 özel mektuplar ise} {5 çok daha uzun süre} {4 tutarsız kaldı}."
+      structure: inversion
+      note: "“Not until” olumsuz görünür ama en doğal çevirisi olumludur: “ancak … oturdu”. “were” özneden önce gelmiştir."
+    s8:
+      en: "{1 By then}, {2s pronunciation} {3v had shifted dramatically}, {4 leaving the written language} {5 full of letters} {6 that recorded obsolete sounds}."
+      tr: "{1 O zamana gelindiğinde} {2 söyleyiş} {3 çarpıcı biçimde değişmiş}, {4 yazı dilini} {6 kullanımdan kalkmış sesleri gösteren} {5 harflerle dolu} {4 bırakmıştı}."
+    s9:
+      en: "{1s Every learner} {2 who puzzles over the silent letters in “knight”} {3v is looking} {4 at a fairly faithful record} {5 of medieval speech}."
+      tr: "{2 “knight” sözcüğündeki okunmayan harflere kafa yoran} {1 her öğrenci}, {5 Orta Çağ konuşmasının} {4 oldukça sadık bir kaydına} {3 bakmaktadır}."
+keyWords:
+  - lemma: recount
+    pos: verb
+    in: s1
+    form: recounted
+    tr: anlatmak, nakletmek
+    example: In her diary she recounts the long journey across the desert.
+    synonymsEn: [relate, narrate, tell, describe]
+    synonymsTr: [aktarmak, hikâye etmek, dile getirmek]
+    otherSensesTr: [yeniden saymak]
+  - lemma: anecdote
+    pos: noun
+    in: s2
+    tr: kısa öykü, yaşanmış olay
+    example: The speaker began with an anecdote about her first day at work.
+    synonymsEn: [story, tale, account]
+    synonymsTr: [anekdot, hikâye, anı, fıkra]
+  - lemma: diverge
+    pos: verb
+    in: s2
+    form: diverged
+    tr: ayrışmak, farklılaşmak
+    example: The two parties’ views on taxation have diverged sharply.
+    pattern: diverge from A
+    synonymsEn: [differ, separate, deviate, vary]
+    synonymsTr: [ayrılmak, uzaklaşmak, farklı olmak]
+    otherSensesTr: [sapmak]
+  - lemma: recoup
+    pos: verb
+    in: s3
+    tr: geri kazanmak
+    example: The studio needed three years to recoup the cost of the film.
+    synonymsEn: [recover, regain, get back, earn back]
+    synonymsTr: [telafi etmek, geri almak, masrafını çıkarmak, karşılamak]
+  - lemma: decree
+    pos: noun
+    in: s4
+    tr: ferman, kararname
+    example: The king banned the sale of coffee by decree.
+    pattern: by decree
+    synonymsEn: [order, edict, ruling, command]
+    synonymsTr: [buyruk, emir, karar, hüküm]
+  - lemma: intelligible
+    pos: adjective
+    in: s4
+    tr: anlaşılır
+    example: Legal documents should be intelligible to ordinary citizens.
+    pattern: intelligible to A
+    synonymsEn: [understandable, comprehensible, clear]
+    synonymsTr: [anlaşılabilir, açık, kavranabilir]
+  - lemma: vernacular
+    pos: noun
+    in: s5
+    form: vernaculars
+    tr: halk dili
+    example: Dante chose to write in the vernacular instead of Latin.
+    synonymsEn: [dialect, everyday speech, local language]
+    synonymsTr: [yerel dil, konuşma dili, ağız, lehçe]
+    otherSensesTr: [yöresel]
+  - lemma: uniformity
+    pos: noun
+    in: s6
+    form: Uniformity
+    tr: tek biçimlilik
+    example: Factory production brought uniformity to the size of bricks.
+    synonymsEn: [consistency, sameness, regularity, homogeneity]
+    synonymsTr: [birlik, aynılık, tutarlılık, tek tiplik]
+    otherSensesTr: [tekdüzelik]
+  - lemma: with regard to
+    pos: preposition
+    in: s6
+    tr: bakımından, konusunda
+    example: The two schools differ greatly with regard to discipline.
+    synonymsEn: [regarding, concerning, with respect to, in terms of, as regards]
+    synonymsTr: [açısından, ile ilgili olarak, hakkında, yönünden]
+  - lemma: at will
+    pos: adverb
+    in: s6
+    tr: dilediği gibi
+    example: Guests may come and go at will.
+    synonymsEn: [freely, as one pleases, as one wishes]
+    synonymsTr: [istediği gibi, keyfince, serbestçe, istediği zaman]
+  - lemma: erratic
+    pos: adjective
+    in: s7
+    tr: tutarsız, düzensiz
+    example: The bus service is so erratic that nobody trusts the timetable.
+    synonymsEn: [inconsistent, irregular, unpredictable, volatile]
+    synonymsTr: [değişken, istikrarsız, kararsız, oynak]
+    otherSensesTr: [dengesiz]
+  - lemma: obsolete
+    pos: adjective
+    in: s8
+    tr: kullanımdan kalkmış
+    example: Computers made the typewriter obsolete within a generation.
+    synonymsEn: [outdated, out of date, disused, archaic]
+    synonymsTr: [eskimiş, modası geçmiş, köhne, artık kullanılmayan]
+questions:
+  q1:
+    ask: Why does the writer include the story about the eggs?
+    options:
+      - To show how widely English dialects differed
+      - To show that French was still the language of trade
+      - To show how few women could read
+      - To show that merchants spread London English
+    answer: A
+    evidence: s2
+    why: Öykü, lehçelerin birbirini anlamayı güçleştirecek kadar ayrıştığını gösteriyor. Tüccar Fransızca konuşmuyordu; kadın yalnızca öyle sanmıştı.
+  q2:
+    ask: According to the passage, what chiefly led printers to prefer certain varieties of a language?
+    options:
+      - Orders issued by their rulers
+      - Loyalty to their own regions
+      - The habits of earlier scribes
+      - The need for buyers
+    answer: D
+    evidence: s4
+    why: Yüzlerce nüsha satma zorunluluğu, en geniş pazarın anladığı biçimi öne çıkardı. Yazar resmî fermanların payını açıkça bundan küçük görüyor.
+  q3:
+    ask: What does the passage indicate about spelling after printing began?
+    options:
+      - It was fixed within Caxton’s own lifetime.
+      - It settled in printed books earlier than in private letters.
+      - It was revised to keep up with pronunciation.
+      - It was settled by scribes before printers adopted it.
+    answer: B
+    evidence: s7
+    why: Basımda kurallar on yedinci yüzyılda oturdu, özel mektuplar ise daha uzun süre tutarsız kaldı. Yazım söyleyişe ayak uydurmadı; eski sesleri korudu.
+  q4:
+    ask: What can be inferred about the silent letters in “knight”?
+    options:
+      - They were added to make a line fit.
+      - They came from German.
+      - They used to be pronounced.
+      - They began as a printer’s error.
+    answer: C
+    evidence: s9
+    why: Yazım Orta Çağ konuşmasının sadık bir kaydıysa bu harfler bir zamanlar okunuyordu. Matbaacılar satırı uydurmak için yazımı değiştirirdi, ama bu sözcük buna örnek verilmiyor.
+  g1:
+    gap: The lecture was so full of technical terms that it was barely ____ to anyone outside the field.
+    options: [intelligible, obsolete, erratic, faithful]
+    answer: A
+    why: Terimlerle dolu bir ders, alan dışındakiler için zor anlaşılır (“intelligible to”). “faithful” da “to” alır ama sadık demektir.
+  g2:
+    gap: The farmer hopes to ____ last year’s losses by selling this year’s crop at a higher price.
+    options: [adapt, diverge, recount, recoup]
+    answer: D
+    why: Yüksek fiyatla satış, kaybı geri kazanmanın (“recoup”) yoludur. Yazılışı benzeyen “recount” anlatmak ya da yeniden saymak demektir.
+  g3:
+    gap: The two phones are identical in size, but they differ considerably ____ battery life.
+    options: [on behalf of, with regard to, in exchange for, in charge of]
+    answer: B
+    why: Farkın hangi bakımdan olduğunu “with regard to” belirtir. “in exchange for” karşılığında demektir; cümlede bir takas yoktur.
+allowedSpellings: [uyarlayabilirken, resmî, Londra, knight]

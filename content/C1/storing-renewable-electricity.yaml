@@ -1,0 +1,201 @@
+id: storing-renewable-electricity
+level: C1
+position: 20
+title: Saving sunshine for a windless week
+summary: Elektriği birkaç saat saklamak kolaylaştı; peki haftalarca saklamak neden hâlâ zor?
+topic: technology
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [lithium, hydrogen, grid]
+paragraphs:
+  - s1:
+      en: "{1 As countries phase out coal}, {2sv they lose} {3 a fuel that could be stockpiled for months} {4 and come to depend} {5 on sources that are inherently intermittent}."
+      tr: "{1 Ülkeler kömürü aşamalı olarak bıraktıkça} {3 aylarca stoklanabilen bir yakıtı} {2 yitiriyor} {4 ve} {5 doğası gereği kesintili olan kaynaklara} {4 bağımlı hâle geliyor}."
+    s2:
+      en: "{1 Since a grid must match supply to demand} {2 at every instant}, {3s any surplus from wind or sunshine} {4v has to be exported, stored or wasted}."
+      tr: "{1 Bir şebeke} {2 her an} {1 arzı taleple denkleştirmek zorunda olduğundan} {3 rüzgârdan ya da güneşten gelen her fazlalığın} {4 ihraç edilmesi, depolanması ya da boşa harcanması gerekir}."
+  - s3:
+      en: "{1s Lithium batteries}, {2 whose price has plummeted since 2010}, {3v are well suited} {4 to shifting midday solar power} {5 into the evening}."
+      tr: "{2 Fiyatı 2010’dan beri hızla düşen} {1 lityum bataryalar}, {4 öğle saatlerinin güneş enerjisini} {5 akşama} {4 kaydırmaya} {3 çok uygundur}."
+    s4:
+      en: "{1s They} {2v are viable} {3 because they are charged and emptied daily}, {4 earning a small sum} {5 on each of thousands of cycles}."
+      tr: "{1 Bunlar}, {3 her gün doldurulup boşaltıldıkları} {5 ve binlerce döngünün her birinde} {4 küçük bir tutar kazandırdıkları} {3 için} {2 ekonomik açıdan uygulanabilirdir}."
+    s5:
+      en: "{1 Were the same equipment reserved} {2 for a rare spell of dark, windless weather}, {3sv it would stand idle} {4 most of the year}, {5 and each unit delivered} {6 would be prohibitively expensive}."
+      tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın çoğunda} {3 atıl kalır} {5 ve sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
+      structure: conditional
+      note: "“if” atılmış, “Were” başa geçmiştir: “ayrılsaydı”. Ardından gelen iki “would” bu varsayımın iki sonucunu verir."
+    s6:
+      en: "{1s Pumping water uphill} {2 and releasing it through turbines} {3v is a proven alternative}, {4 but one constrained by geography}."
+      tr: "{1 Suyu yukarıya pompalayıp} {2 türbinlerden geçirerek salmak} {3 kendini kanıtlamış bir seçenektir} {4 ama coğrafyayla kısıtlıdır}."
+      structure: reference
+      note: "“one” sayı değildir, “an alternative” yerine geçer. “constrained” da yüklem değil, onu niteleyen ortaçtır."
+  - s7:
+      en: "{1s Hydrogen}, {2 made by splitting water with electricity}, {3v looks unpromising at first}, {4 as well over half the energy} {5 is typically lost} {6 in conversion and reconversion}."
+      tr: "{2 Suyun elektrikle ayrıştırılmasıyla elde edilen} {1 hidrojen} {3 ilk bakışta umut vermez}; {4 çünkü enerjinin yarısından epey fazlası} {6 dönüştürme ve geri çevirme sırasında} {5 genellikle kaybolur}."
+      structure: cause-result
+      note: "Buradaki “as well”, “de, da” anlamındaki kalıp değildir. “as” çünkü demektir; “well over half” ise “yarısından epey fazlası”."
+    s8:
+      en: "{1s It} {2v can}, {3 however}, {2v be kept} {4 in underground salt caverns} {5 in vast quantities} {6 at comparatively little cost}."
+      tr: "{3 Bununla birlikte} {1 hidrojen}, {4 yer altındaki tuz mağaralarında} {5 çok büyük miktarlarda} {6 görece düşük bir maliyetle} {2 saklanabilir}."
+    s9:
+      en: "{1 The more rarely a reserve is used}, {2s the less its efficiency} {3v matters} {4 relative to the cost of holding it}, {5 so future grids may well combine} {6 efficient batteries with this wasteful gas}."
+      tr: "{1 Bir yedek ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {2 o kadar az} {3 önem taşır}; {5 dolayısıyla geleceğin şebekeleri} {6 verimli bataryalarla bu savurgan gazı} {5 pekâlâ bir arada kullanabilir}."
+keyWords:
+  - lemma: phase out
+    pos: phrasal verb
+    in: s1
+    tr: aşamalı olarak kaldırmak
+    example: The airline will phase out its oldest planes over five years.
+    synonymsEn: [withdraw gradually, discontinue, eliminate, do away with]
+    synonymsTr: [kademeli olarak bırakmak, yavaş yavaş son vermek, kullanımdan kaldırmak]
+  - lemma: stockpile
+    pos: verb
+    in: s1
+    form: stockpiled
+    tr: stoklamak, biriktirmek
+    example: Hospitals stockpiled masks before the winter.
+    synonymsEn: [store, hoard, amass, accumulate]
+    synonymsTr: [depolamak, yığmak, istiflemek]
+    otherSensesTr: [stok, yığınak]
+  - lemma: intermittent
+    pos: adjective
+    in: s1
+    tr: kesintili
+    example: The mountain hut has only an intermittent phone signal.
+    synonymsEn: [irregular, sporadic, occasional, erratic]
+    synonymsTr: [aralıklı, düzensiz, süreksiz, kesik kesik]
+  - lemma: surplus
+    pos: noun
+    in: s2
+    tr: fazlalık
+    example: Farmers keep what they need and sell the surplus.
+    pattern: a surplus of A
+    synonymsEn: [excess, glut, remainder, extra]
+    synonymsTr: [fazla, artan miktar, üretim fazlası]
+  - lemma: plummet
+    pos: verb
+    in: s3
+    form: plummeted
+    tr: hızla düşmek
+    example: Temperatures in the desert plummet after sunset.
+    synonymsEn: [plunge, tumble, drop, slump]
+    synonymsTr: [çakılmak, dibe vurmak, birden azalmak]
+  - lemma: viable
+    pos: adjective
+    in: s4
+    tr: uygulanabilir
+    example: The ferry route is viable only during the tourist season.
+    synonymsEn: [feasible, workable, practicable, sustainable]
+    synonymsTr: [sürdürülebilir, yapılabilir, elverişli, kârlı]
+    otherSensesTr: [yaşayabilir]
+  - lemma: spell
+    pos: noun
+    in: s5
+    tr: kısa dönem
+    example: A spell of warm weather brought the trees into flower.
+    pattern: a spell of A
+    synonymsEn: [period, stretch, interval, bout]
+    synonymsTr: [süre, dönem, devre]
+    otherSensesTr: [büyü, nöbet, harf harf söylemek]
+  - lemma: idle
+    pos: adjective
+    in: s5
+    tr: atıl, boşta
+    example: Half the machines were idle because orders had dried up.
+    pattern: stand idle
+    synonymsEn: [unused, inactive, out of use]
+    synonymsTr: [kullanılmayan, çalışmayan, boş]
+    otherSensesTr: [tembel, aylak, boşuna]
+  - lemma: prohibitively
+    pos: adverb
+    in: s5
+    tr: karşılanamayacak kadar
+    example: Rents in the capital are prohibitively high for students.
+    pattern: prohibitively expensive
+    synonymsEn: [excessively, unaffordably, exorbitantly]
+    synonymsTr: [aşırı derecede, caydırıcı ölçüde, fahiş biçimde]
+  - lemma: constrain
+    pos: verb
+    in: s6
+    form: constrained
+    tr: kısıtlamak
+    example: The city’s growth is constrained by a shortage of water.
+    pattern: be constrained by A
+    synonymsEn: [limit, restrict, restrain, hold back]
+    synonymsTr: [sınırlamak, sınırlandırmak, engellemek]
+    otherSensesTr: [zorlamak, mecbur etmek]
+  - lemma: conversion
+    pos: noun
+    in: s7
+    tr: dönüştürme
+    example: The conversion of sugar into alcohol releases carbon dioxide.
+    pattern: the conversion of A into B
+    synonymsEn: [transformation, change, alteration]
+    synonymsTr: [dönüşüm, çevirme, çevrim]
+    otherSensesTr: [din değiştirme]
+  - lemma: relative to
+    pos: preposition
+    in: s9
+    tr: kıyasla, oranla
+    example: Crows have large brains relative to their body size.
+    synonymsEn: [compared with, in comparison with, in relation to]
+    synonymsTr: [göre, nazaran, karşılaştırıldığında]
+    otherSensesTr: [ile ilgili]
+questions:
+  q1:
+    ask: Which advantage of coal does the passage mention?
+    options:
+      - It can be burnt with little waste.
+      - It is an easy fuel to export.
+      - A supply of it keeps for months.
+      - Its price has stayed low since 2010.
+    answer: C
+    evidence: s1
+    why: Kömür aylarca stoklanabilen bir yakıt olarak anılıyor. 2010’dan beri fiyatı düşen ise kömür değil, lityum bataryalar.
+  q2:
+    ask: Why are batteries a poor answer to rare periods without wind or sun?
+    options:
+      - They would be used too seldom to pay for themselves.
+      - They tend to lose their charge in cold weather.
+      - They waste over half the energy put into them.
+      - They wear out after a few cycles.
+    answer: A
+    evidence: s5
+    why: Bataryalar sık kullanıldıkça kazandırır; yılın çoğunda atıl kalırlarsa her birim çok pahalıya gelir. Enerjinin yarısından fazlasını yitiren ise hidrojendir.
+  q3:
+    ask: What is said to limit storage by pumping water?
+    options:
+      - Its untested technology
+      - The landscape
+      - The cost of turbines
+      - Competition for drinking water
+    answer: B
+    evidence: s6
+    why: Yöntem coğrafyayla kısıtlı, yani uygun arazi gerektiriyor. Teknolojisi denenmemiş değil; metin onu kendini kanıtlamış bir seçenek sayıyor.
+  q4:
+    ask: Which statement would the writer most probably agree with?
+    options:
+      - Hydrogen is likely to replace batteries for daily use.
+      - Efficiency should decide every choice of storage.
+      - Countries should keep coal until storage improves.
+      - An inefficient reserve is sensible if rarely used.
+    answer: D
+    evidence: s9
+    why: Seyrek kullanılan yedekte saklama maliyeti verimlilikten daha önemli. Yazar hidrojenin bataryaların yerini almasını değil, ikisinin birlikte kullanılmasını bekliyor.
+  g1:
+    gap: The government plans to ____ plastic bags, reducing their use each year until none are sold.
+    options: [stock up on, phase out, bring in, hand out]
+    answer: B
+    why: Kullanımı her yıl azaltıp sıfırlamak aşamalı olarak kaldırmaktır (“phase out”). “bring in” tersine, bir şeyi uygulamaya sokmak demektir.
+  g2:
+    gap: The rain was ____, stopping and starting throughout the afternoon.
+    options: [intermittent, viable, idle, continuous]
+    answer: A
+    why: Durup yeniden başlayan yağmur kesintilidir (“intermittent”). “continuous” hiç durmadan yağdığını söylerdi.
+  g3:
+    gap: This year’s huge harvest has left the country with a ____ of wheat, far more than it can consume.
+    options: [spell, shortage, conversion, surplus]
+    answer: D
+    why: Tüketilebilecek miktarı aşan ürün fazlalıktır (“surplus”). “shortage” da “of” alır ama kıtlık demektir.
+allowedSpellings: [hâle, rüzgârdan, rüzgârsız, reconversion, pekâlâ, hidrojendir]
