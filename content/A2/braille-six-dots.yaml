@@ -1,0 +1,160 @@
+id: braille-six-dots
+level: A2
+position: 10
+title: Six dots under one finger
+summary: On beş yaşındaki bir öğrenci, görmeyenlerin hem okuyup hem yazabileceği bir yazı buldu.
+topic: education
+exams: [YDT]
+topicTerms: [dots]
+paragraphs:
+  - s1:
+      en: "{1 When Louis Braille was three}, {2 he injured his eye} {3 with one of his father’s tools}."
+      tr: "{1 Louis Braille üç yaşındayken} {3 babasının aletlerinden biriyle} {2 gözünü yaraladı}."
+    s2:
+      en: "{1 By the age of five}, {2 he was completely blind}."
+      tr: "{1 Beş yaşına geldiğinde} {2 tamamen kördü}."
+      structure: preposition
+      note: "Zaman bildiren “by”, “tarafından” demek değildir. Bir şeyin o zamana kadar gerçekleşmiş olduğunu anlatır: “beş yaşına geldiğinde”."
+    s3:
+      en: "{1 In 1819}, {2 he entered} {3 a school for blind children} {4 in Paris}."
+      tr: "{1 1819’da} {4 Paris’te}, {3 görmeyen çocuklara yönelik bir okula} {2 girdi}."
+  - s4:
+      en: "{1 The school’s books} {2 had} {3 big letters}, {4 and} {5 students} {6 felt their shapes} {7 with their fingers}."
+      tr: "{1 Okulun kitaplarında} {3 iri harfler} {2 vardı} {4 ve} {5 öğrenciler} {7 parmaklarıyla} {6 bunların biçimlerini yokluyordu}."
+    s5:
+      en: "{1 Reading} {2 was very slow}, {3 and} {4 the children} {5 could not write such letters themselves}."
+      tr: "{1 Okuma} {2 çok yavaş ilerliyordu} {3 ve} {4 çocuklar} {5 böyle harfleri kendileri yazamıyordu}."
+  - s6:
+      en: "{1 Then} {2 Louis} {3 heard about} {4 a different idea}."
+      tr: "{1 Sonra} {2 Louis} {4 farklı bir fikirden} {3 haberdar oldu}."
+    s7:
+      en: "{1 Charles Barbier}, {2 once a soldier}, {3 wrote} {4 by pressing dots into paper}."
+      tr: "{2 Eski bir asker olan} {1 Charles Barbier}, {4 kâğıda noktalar bastırarak} {3 yazı yazıyordu}."
+      structure: gerund-infinitive
+      note: "“by + -ing” bir işin nasıl yapıldığını gösterir ve Türkçedeki “-arak” ekine denk gelir: “bastırarak”."
+    s8:
+      en: "{1 But} {2 his signs} {3 had} {4 up to twelve dots}, {5 too many for one finger}."
+      tr: "{1 Ama} {2 onun işaretlerinde} {4 on ikiye kadar nokta} {3 vardı}; {5 bu, tek parmak için çok fazlaydı}."
+    s9:
+      en: "{1 Louis} {2 worked} {3 in his spare time} {4 to improve the system}."
+      tr: "{1 Louis}, {4 sistemi geliştirmek için} {3 boş zamanlarında} {2 çalıştı}."
+    s10:
+      en: "{1 At fifteen}, {2 he had} {3 an alphabet} {4 with no more than six dots in each letter}."
+      tr: "{1 On beş yaşındayken}, {4 her harfinde en çok altı nokta bulunan} {3 bir alfabesi} {2 vardı}."
+    s11:
+      en: "{1 Now} {2 a reader} {3 could recognise} {4 a whole letter} {5 with one touch}."
+      tr: "{1 Artık} {2 bir okur}, {5 tek dokunuşla} {4 bir harfin tamamını} {3 tanıyabiliyordu}."
+  - s12:
+      en: "{1 The students} {2 loved it} {3 immediately}, {4 but} {5 some teachers} {6 preferred ordinary letters}."
+      tr: "{1 Öğrenciler} {2 bunu} {3 hemen} {2 sevdi}, {4 ama} {5 bazı öğretmenler} {6 sıradan harfleri tercih ediyordu}."
+    s13:
+      en: "{1 France} {2 did not accept the system} {3 until 1854}, {4 two years after his death}."
+      tr: "{1 Fransa}, {3 1854’e}, yani {4 onun ölümünden iki yıl sonrasına} {3 kadar} {2 sistemi kabul etmedi}."
+    s14:
+      en: "{1 Today} {2 you can probably find} {3 his dots} {4 on a box of medicine} {5 in your home}."
+      tr: "{1 Bugün} {3 onun noktalarını} {5 evinizdeki} {4 bir ilaç kutusunda} {2 büyük olasılıkla bulabilirsiniz}."
+keyWords:
+  - lemma: injure
+    pos: verb
+    in: s1
+    form: injured
+    tr: yaralamak
+    example: She fell on the ice and injured her knee.
+    synonymsEn: [hurt, wound, harm, damage]
+    synonymsTr: [incitmek, sakatlamak, zedelemek, zarar vermek]
+  - lemma: tool
+    pos: noun
+    in: s1
+    form: tools
+    tr: alet
+    example: I need some tools to repair this chair.
+    synonymsEn: [instrument, device, implement]
+    synonymsTr: [araç, gereç, takım, aygıt]
+  - lemma: blind
+    pos: adjective
+    in: s2
+    tr: kör, görmeyen
+    example: Some dogs learn to help blind people.
+    synonymsEn: [sightless, unable to see, visually impaired]
+    synonymsTr: [görme engelli, âmâ, gözleri görmeyen]
+    otherSensesTr: [jaluzi, stor, kör etmek]
+  - lemma: spare time
+    pos: noun
+    in: s9
+    tr: boş zaman
+    example: My father paints in his spare time.
+    pattern: in your spare time
+    synonymsEn: [free time, leisure, time off]
+    synonymsTr: [boş vakit, serbest zaman, dinlenme zamanı]
+  - lemma: improve
+    pos: verb
+    in: s9
+    tr: geliştirmek, iyileştirmek
+    example: I watch films to improve my English.
+    synonymsEn: [develop, make better, enhance]
+    synonymsTr: [ilerletmek, düzeltmek, daha iyi yapmak]
+    otherSensesTr: [gelişmek, iyileşmek, düzelmek]
+  - lemma: recognise
+    pos: verb
+    in: s11
+    tr: tanımak
+    example: I recognised her voice on the phone.
+    synonymsEn: [know, identify, realise]
+    synonymsTr: [ayırt etmek, seçmek, teşhis etmek]
+    otherSensesTr: [kabul etmek, fark etmek, takdir etmek]
+  - lemma: immediately
+    pos: adverb
+    in: s12
+    tr: hemen
+    example: If you smell gas, leave the house immediately.
+    synonymsEn: [at once, right away, instantly, straight away]
+    synonymsTr: [derhal, anında, vakit kaybetmeden]
+  - lemma: ordinary
+    pos: adjective
+    in: s12
+    tr: sıradan
+    example: It was an ordinary day, and nothing special happened.
+    synonymsEn: [normal, usual, common, regular]
+    synonymsTr: [olağan, alışılmış, normal, bildik]
+questions:
+  q1:
+    ask: What was one problem with the books at Louis’s school?
+    options:
+      - The letters were too small to feel.
+      - They took a long time to read.
+      - The teachers kept them for older students.
+      - They had too many dots on each page.
+    answer: B
+    evidence: s5
+    why: İri harfleri parmakla yoklayarak okumak çok yavaştı. Fazla nokta, okul kitaplarının değil, Barbier’nin işaretlerinin sorunuydu.
+  q2:
+    ask: How did Louis change Barbier’s idea?
+    options:
+      - He added more dots to it.
+      - He used thicker paper.
+      - He gave the dots the shapes of ordinary letters.
+      - He made each sign smaller.
+    answer: D
+    evidence: s10
+    why: Nokta sayısını en çok altıya indirdi; böylece her işaret tek parmağın altına sığdı. Sıradan harfleri isteyen Louis değil, bazı öğretmenlerdi.
+  q3:
+    ask: What happened while Louis was still alive?
+    options:
+      - His country accepted his alphabet.
+      - His dots appeared on medicine boxes.
+      - Students and teachers disagreed about his system.
+      - Barbier became a teacher at his school.
+    answer: C
+    evidence: s12
+    why: Öğrenciler sistemi hemen sevdi, bazı öğretmenler ise eski harflerden yanaydı. Fransa sistemi ancak onun ölümünden iki yıl sonra kabul etti.
+  g1:
+    gap: With your new hair and glasses, I did not ____ you!
+    options: [improve, recognise, enter, press]
+    answer: B
+    why: Görünüşü değişen birini tanımak zordur; “recognise” tanımak demektir. “improve” geliştirmek anlamındadır ve bu şaşkınlığı açıklamaz.
+  g2:
+    gap: This man is very ill and cannot wait. Call a doctor ____!
+    options: [completely, slowly, probably, immediately]
+    answer: D
+    why: Hasta bekleyemediğine göre doktor hemen çağrılmalıdır; “immediately” hemen demektir. “completely” (tamamen) zaman bildirmez.
+allowedSpellings: [Louis, kâğıda, Barbier, bekleyemediğine]

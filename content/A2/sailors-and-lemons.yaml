@@ -1,0 +1,166 @@
+id: sailors-and-lemons
+level: A2
+position: 5
+title: Why sailors needed lemons
+summary: Bir gemi doktoru, on iki hasta denizciyle tıp tarihinin ünlü deneylerinden birini yaptı.
+topic: health
+exams: [YDT]
+topicTerms: [scurvy, vitamin, vinegar, warships]
+paragraphs:
+  - s1:
+      en: "{1 Three hundred years ago}, {2 a long voyage} {3 was very dangerous}, {4 even in good weather}."
+      tr: "{1 Üç yüz yıl önce} {2 uzun bir deniz yolculuğu} {4 iyi havada bile} {3 çok tehlikeliydi}."
+    s2:
+      en: "{1 For months}, {2 sailors} {3 ate} {4 dry bread and salty meat}."
+      tr: "{2 Denizciler} {1 aylarca} {4 kuru ekmek ve tuzlu et} {3 yerdi}."
+    s3:
+      en: "{1 Slowly}, {2 many of them} {3 became} {4 too weak to stand}."
+      tr: "{2 Birçoğu} {1 yavaş yavaş} {4 ayakta duramayacak kadar güçsüz} {3 düşerdi}."
+      structure: cause-result
+      note: "“too + sıfat + to + fiil” kalıbında “not” yoktur ama anlam olumsuzdur: “ayakta duramayacak kadar güçsüz”."
+    s4:
+      en: "{1 Their teeth} {2 fell out}, {3 and} {4 thousands} {5 died}."
+      tr: "{1 Dişleri} {2 dökülür} {3 ve} {4 binlercesi} {5 ölürdü}."
+    s5:
+      en: "{1 The name of this disease} {2 was scurvy}."
+      tr: "{1 Bu hastalığın adı} {2 iskorbüttü}."
+  - s6:
+      en: "{1 In 1747}, {2 a Scottish doctor}, {3 James Lind}, {4 chose} {5 twelve sick men on his ship}."
+      tr: "{1 1747’de} {2 İskoç doktor} {3 James Lind}, {5 gemisindeki on iki hasta adamı} {4 seçti}."
+    s7:
+      en: "{1 He divided them} {2 into six pairs} {3 and} {4 gave} {5 everyone} {6 the same meals}."
+      tr: "{1 Onları} {2 altı çifte} {1 ayırdı} {3 ve} {5 herkese} {6 aynı yemekleri} {4 verdi}."
+    s8:
+      en: "{1 Each pair} {2 also got} {3 one extra thing}, {4 such as vinegar or sea water}."
+      tr: "{1 Her çift} {2 ayrıca}, {4 sirke ya da deniz suyu gibi} {3 fazladan bir şey} {2 aldı}."
+    s9:
+      en: "{1 Two lucky men} {2 got} {3 oranges and lemons}."
+      tr: "{1 İki şanslı adam} {3 portakal ve limon} {2 aldı}."
+    s10:
+      en: "{1 After six days}, {2 one of them} {3 was well enough} {4 to work again}."
+      tr: "{1 Altı gün sonra} {2 bunlardan biri} {4 yeniden çalışacak} {3 kadar iyiydi}."
+      structure: quantifier
+      note: "“enough” sıfattan sonra gelir. “well enough to work” sözünü sondan başa okuyun: “çalışacak kadar iyi”."
+  - s11:
+      en: "{1 Unfortunately}, {2 Lind} {3 did not understand} {4 why the fruit helped}."
+      tr: "{1 Ne yazık ki} {2 Lind}, {4 meyvenin neden işe yaradığını} {3 anlamadı}."
+    s12:
+      en: "{1 British warships} {2 only began} {3 to give sailors lemon juice regularly} {4 in 1795}."
+      tr: "{1 İngiliz savaş gemileri} {3 denizcilere düzenli olarak limon suyu vermeye} {2 ancak} {4 1795’te} {2 başladı}."
+    s13:
+      en: "{1 Today} {2 we know} {3 that fresh fruit and vegetables} {4 contain vitamin C}."
+      tr: "{1 Bugün}, {3 taze meyve ve sebzelerin} {4 C vitamini içerdiğini} {2 biliyoruz}."
+    s14:
+      en: "{1 People} {2 must get it} {3 from food}, {4 but} {5 most animals} {6 make it} {7 in their own bodies}."
+      tr: "{1 İnsanlar} {2 onu} {3 yiyeceklerden} {2 almak zorundadır}, {4 ama} {5 çoğu hayvan} {6 onu} {7 kendi vücudunda} {6 üretir}."
+    s15:
+      en: "{1 That is why} {2 the rats on those ships} {3 never needed} {4 a lemon}."
+      tr: "{1 İşte bu yüzden} {2 o gemilerdeki sıçanlar} {4 limona} {3 hiç ihtiyaç duymadı}."
+keyWords:
+  - lemma: voyage
+    pos: noun
+    in: s1
+    tr: deniz yolculuğu
+    example: The voyage from Lisbon to Brazil took six weeks.
+    synonymsEn: [journey, trip, crossing, cruise]
+    synonymsTr: [yolculuk, sefer, seyahat]
+  - lemma: sailor
+    pos: noun
+    in: s2
+    form: sailors
+    tr: denizci
+    example: The sailors cleaned the ship every morning.
+    synonymsEn: [seaman, mariner, crew member]
+    synonymsTr: [gemici, tayfa, bahriyeli]
+    otherSensesTr: [yelkenci]
+  - lemma: weak
+    pos: adjective
+    in: s3
+    tr: güçsüz
+    example: I felt weak for a week after the flu.
+    synonymsEn: [feeble, frail, tired]
+    synonymsTr: [zayıf, hâlsiz, dermansız, bitkin]
+    otherSensesTr: [açık, hafif, yetersiz]
+  - lemma: divide
+    pos: verb
+    in: s7
+    form: divided
+    tr: ayırmak, bölmek
+    example: The teacher divided the class into four groups.
+    pattern: divide A into B
+    synonymsEn: [split, separate, break up]
+    synonymsTr: [bölüştürmek, gruplamak, parçalara ayırmak]
+    otherSensesTr: [paylaştırmak, ayrım]
+  - lemma: such as
+    pos: preposition
+    in: s8
+    tr: gibi
+    example: I like winter sports, such as skiing.
+    pattern: such as + noun
+    synonymsEn: [like, for example, for instance, including]
+    synonymsTr: [örneğin, mesela, benzeri]
+  - lemma: unfortunately
+    pos: adverb
+    in: s11
+    form: Unfortunately
+    tr: ne yazık ki
+    example: Unfortunately, we missed the last bus.
+    synonymsEn: [sadly, unluckily, regrettably]
+    synonymsTr: [maalesef, yazık ki, şanssızlık eseri]
+  - lemma: regularly
+    pos: adverb
+    in: s12
+    tr: düzenli olarak
+    example: You should see your dentist regularly.
+    synonymsEn: [routinely, often, frequently]
+    synonymsTr: [düzenli aralıklarla, sık sık, sürekli, muntazaman]
+  - lemma: contain
+    pos: verb
+    in: s13
+    tr: içermek
+    example: This drink contains a lot of sugar.
+    synonymsEn: [include, hold, have]
+    synonymsTr: [barındırmak, ihtiva etmek, kapsamak, bulundurmak]
+    otherSensesTr: [kontrol altına almak, zapt etmek]
+questions:
+  q1:
+    ask: How were Lind’s six pairs different?
+    options:
+      - Each pair had its own extra food or drink.
+      - Each pair had a different disease.
+      - Each pair lived on a different ship.
+      - Each pair ate its meals at a different time.
+    answer: A
+    evidence: s8
+    why: Yemekler aynıydı; her çift yalnızca fazladan başka bir şey aldı. Hastalıkları farklı değildi, metin tek bir hastalıktan söz ediyor.
+  q2:
+    ask: What happened after Lind’s test?
+    options:
+      - He explained what vitamin C does.
+      - Sailors stopped eating salty meat.
+      - British ships quickly began to carry oranges.
+      - Sailors waited many years for lemon juice.
+    answer: D
+    evidence: s12
+    why: Deney 1747’de yapıldı, düzenli limon suyu ise ancak 1795’te verilmeye başladı. Lind meyvenin neden işe yaradığını anlamadığı için C vitaminini açıklamış olamaz.
+  q3:
+    ask: Why did the rats on the ships not get scurvy?
+    options:
+      - They stole fresh fruit from the kitchen.
+      - They did not drink sea water.
+      - They could produce the vitamin themselves.
+      - They left the ships after a few weeks.
+    answer: C
+    evidence: s14
+    why: Çoğu hayvan C vitaminini kendi vücudunda üretiyor. Taze meyve bu vitamini içerir ama sıçanların meyve yediği söylenmiyor.
+  g1:
+    gap: Let’s ____ the cake into eight pieces.
+    options: [contain, divide, choose, become]
+    answer: B
+    why: “divide A into B” bir şeyi parçalara bölmektir. “contain” içermek demektir ve “into” ile kullanılmaz.
+  g2:
+    gap: I really wanted to come to your party. ____, I was ill in bed that day.
+    options: [Regularly, Luckily, Unfortunately, Slowly]
+    answer: C
+    why: Gitmek istediği partiyi kaçırması kötü bir haberdir; “Unfortunately” ne yazık ki demektir. “Luckily” iyi haberlerden önce gelir.
+allowedSpellings: [iskorbüttü]
