@@ -1,0 +1,196 @@
+id: archive-silences
+level: C2
+position: 8
+title: What the archive leaves unsaid
+summary: Belgelerin sustuğu yerde tarihçi neyi, nereye kadar söyleyebilir?
+topic: history
+exams: [YDS, YÖKDİL]
+length: exam
+topicTerms: [archive]
+paragraphs:
+  - s1:
+      en: "{1s An archive} {2v is apt to be mistaken for} {3 the impartial residue of the past}, {4 as though documents settled there} {5 like silt}, {6 without anyone’s having willed it}."
+      tr: "{4 Belgeler orada} {6 kimse öyle istemeden}, {5 alüvyon misali} {4 birikmiş gibi}, {1 arşiv} {3 geçmişin tarafsız tortusu} {2 sanılmaya yatkındır}."
+      structure: subjunctive
+      note: "“as though + geçmiş zaman” gerçek olmayan bir benzetme kurar. Yazar, belgelerin kendiliğinden birikmediğini daha ilk cümlede sezdiriyor."
+    s2:
+      en: "{1 In reality} {2s most records} {3v were compiled} {4 at the behest of authorities} {5 intent on taxing, conscripting or punishing}, {6 to whom the humble were of interest} {7 only when they owed something or transgressed}."
+      tr: "{1 Gerçekte} {2 kayıtların çoğu}, {5 vergi almayı, askere yazmayı ya da cezalandırmayı kafasına koymuş} {4 yetkililerin buyruğuyla} {3 derlenmiştir}; {6 sıradan insanlar onları} {7 ancak borçlandıklarında ya da kuralları çiğnediklerinde} {6 ilgilendirirdi}."
+    s3:
+      en: "{1s A plantation ledger} {2v will} {3 thus} {2 preserve} {4 an enslaved woman’s price} {5 for posterity} {6 while consigning to oblivion} {7 the name her mother gave her}."
+      tr: "{3 Nitekim} {1 bir plantasyon defteri}, {4 köleleştirilmiş bir kadının fiyatını} {5 gelecek kuşaklar için} {2 saklar}; {7 annesinin ona verdiği adı} {6 ise unutuluşa terk eder}."
+      structure: modal
+      note: "Buradaki “will” gelecek zaman değildir; tipik, beklenen bir durumu anlatır ve geniş zamanla çevrilir."
+    s4:
+      en: "{1s Other silences} {2v are engineered} {3 after the event}, {4 as when British officials}, {5 on the eve of colonial independence}, {6 burnt or spirited away} {7 files that might incriminate them}."
+      tr: "{1 Başka sessizlikler ise} {3 olaydan sonra} {2 kasten yaratılır}; {5 sömürgelerin bağımsızlığının arifesinde} {4 Britanyalı görevlilerin} {7 kendilerini suçlu gösterebilecek dosyaları} {6 yakması ya da gizlice kaçırması} {4 böyledir}."
+  - s5:
+      en: "{1s Historians} {2v have responded} {3 by reading against the grain}, {4 gleaning from trial records} {5 the beliefs of peasants} {6 whom the court had meant only to condemn}."
+      tr: "{1 Tarihçiler} {2 buna} {3 belgeleri yazılış amaçlarının tersine okuyarak} {2 karşılık vermiş}, {6 mahkemenin yalnızca mahkûm etmek istediği} {5 köylülerin inançlarını} {4 dava kayıtlarından parça parça toplamıştır}."
+      structure: idiom
+      note: "“against the grain” tahtayı damarının tersine işlemekten gelir; burada bir belgeye, yazanın amaçlamadığı soruları sormak demektir."
+    s6:
+      en: "{1 Yet} {2s testimony extracted under duress} {3 and translated into a clerk’s formulas} {4v scarcely amounts to} {5 a voice}."
+      tr: "{1 Ne var ki} {2 baskı altında alınmış} {3 ve bir kâtibin kalıp sözlerine çevrilmiş} {2 bir ifade}, {4 pek de} {5 bir ses} {4 sayılmaz}."
+    s7:
+      en: "{1s Some scholars} {2 therefore} {3v fill the gaps} {4 with disciplined imagination}, {5 at the risk of making the dead say} {6 whatever the present would like to hear}."
+      tr: "{2 Bu yüzden} {1 bazı araştırmacılar}, {5 ölülere} {6 bugünün duymak istediği ne varsa onu} {5 söyletme tehlikesini göze alarak} {3 boşlukları} {4 disiplinli bir hayal gücüyle} {3 doldurur}."
+    s8:
+      en: "{1s Those who refuse to speculate} {2v are no more neutral}, {3 however}, {4 since confining oneself to what was written down} {5 allows yesterday’s officials} {6 to go on deciding who mattered}."
+      tr: "{3 Bununla birlikte} {1 tahmin yürütmeyi reddedenler de} {2 daha tarafsız değildir}; {4 çünkü yazıya geçmiş olanla yetinmek}, {5 dünün görevlilerinin} {6 kimin önemli olduğuna karar vermeyi sürdürmesine} {5 olanak tanır}."
+keyWords:
+  - lemma: apt
+    pos: adjective
+    in: s1
+    tr: yatkın, eğilimli
+    example: Tired drivers are apt to misjudge distances.
+    pattern: be apt to do something
+    synonymsEn: [prone, liable, inclined, likely]
+    synonymsTr: [meyilli, elverişli, müsait]
+    otherSensesTr: [yerinde, uygun, yetenekli]
+  - lemma: residue
+    pos: noun
+    in: s1
+    tr: tortu, kalıntı
+    example: When the water evaporates, it leaves a white residue.
+    synonymsEn: [remainder, remnant, deposit, sediment, vestige]
+    synonymsTr: [artık, çökelti, iz, bakiye]
+  - lemma: at the behest of
+    pos: preposition
+    in: s2
+    tr: buyruğuyla, isteği üzerine
+    example: The mosque was built at the behest of the sultan’s mother.
+    synonymsEn: [on the orders of, at the request of, at the bidding of]
+    synonymsTr: [emriyle, talimatıyla, talebiyle]
+  - lemma: intent on
+    pos: adjective
+    in: s2
+    tr: kafasına koymuş, kararlı
+    example: The new owners seem intent on closing the factory.
+    pattern: be intent on doing something
+    synonymsEn: [bent on, set on, determined, resolved]
+    synonymsTr: [azimli, niyetli, aklına koymuş]
+    otherSensesTr: [dalmış]
+  - lemma: transgress
+    pos: verb
+    in: s2
+    form: transgressed
+    tr: kuralları çiğnemek
+    example: Monks who transgressed were put on bread and water.
+    synonymsEn: [offend, violate, infringe, sin]
+    synonymsTr: [ihlal etmek, suç işlemek, sınırı aşmak, günah işlemek]
+  - lemma: posterity
+    pos: noun
+    in: s3
+    tr: gelecek kuşaklar
+    example: The last speakers of the dialect were recorded for posterity.
+    pattern: for posterity
+    synonymsEn: [future generations, descendants, successors]
+    synonymsTr: [gelecek nesiller, sonraki kuşaklar, torunlar]
+  - lemma: oblivion
+    pos: noun
+    in: s3
+    tr: unutuluş
+    example: Most bestsellers sink into oblivion within a decade.
+    pattern: consign A to oblivion
+    synonymsEn: [obscurity, neglect, nothingness]
+    synonymsTr: [unutulma, unutulmuşluk, hiçlik]
+    otherSensesTr: [kendinden geçme]
+  - lemma: on the eve of
+    pos: preposition
+    in: s4
+    tr: arifesinde
+    example: The scandal broke on the eve of the election.
+    synonymsEn: [just before, on the brink of, in the run-up to]
+    synonymsTr: [hemen öncesinde, eşiğinde, öncesinde]
+  - lemma: incriminate
+    pos: verb
+    in: s4
+    tr: suçlu göstermek
+    example: He refused to answer for fear of incriminating his brother.
+    synonymsEn: [implicate, accuse, inculpate]
+    synonymsTr: [suçlamak, töhmet altında bırakmak, zan altında bırakmak, ele vermek]
+  - lemma: glean
+    pos: verb
+    in: s5
+    form: gleaning
+    tr: parça parça toplamak
+    example: What we know of her childhood has been gleaned from a few letters.
+    pattern: glean A from B
+    synonymsEn: [gather, collect, extract, piece together]
+    synonymsTr: [derlemek, devşirmek, edinmek, toplamak]
+    otherSensesTr: [başak toplamak]
+  - lemma: duress
+    pos: noun
+    in: s6
+    tr: baskı, zorlama
+    example: A contract signed under duress is not legally binding.
+    pattern: under duress
+    synonymsEn: [coercion, compulsion, pressure, force]
+    synonymsTr: [cebir, tehdit, zor]
+  - lemma: amount to
+    pos: phrasal verb
+    in: s6
+    form: amounts to
+    tr: anlamına gelmek, sayılmak
+    example: Ignoring the warnings amounted to criminal negligence.
+    synonymsEn: [constitute, be tantamount to, add up to, boil down to]
+    synonymsTr: [demek olmak, eş değer olmak, niteliğinde olmak]
+    otherSensesTr: [tutmak, ulaşmak, toplamı olmak]
+questions:
+  q1:
+    ask: What does the plantation ledger illustrate?
+    options:
+      - Records keep what was useful to their makers.
+      - Financial documents tend to outlast personal ones.
+      - Owners destroyed papers that could be used against them.
+      - Clerks were often careless in spelling foreign names.
+    answer: A
+    evidence: s3
+    why: Defter, sahibinin işine yarayan fiyatı saklıyor; kadının asıl adını ise hiç yazmıyor. Belgelerin sonradan yok edilmesi, Britanyalı görevlilerle örneklenen başka bir sessizlik türüdür.
+  q2:
+    ask: How does the case of the British officials differ from that of the ledger?
+    options:
+      - The people concerned were able to write for themselves.
+      - Information that had once been recorded was deliberately removed.
+      - The loss was an accident of a hurried departure.
+      - The gaps have since been largely filled from other sources.
+    answer: B
+    evidence: s4
+    why: Defterde bilgi hiç yazılmamış; sömürge dosyaları ise yazıldıktan sonra kasten yakılmış ya da kaçırılmış. “engineered” sözcüğü kaybın kaza olmadığını gösteriyor.
+  q3:
+    ask: What reservation does the writer have about trial records?
+    options:
+      - Too few of them survive to permit general conclusions.
+      - They reveal what peasants did but seldom mention what they believed.
+      - Some of them may have been forged at a later date.
+      - The words in them were shaped by fear and by officials.
+    answer: D
+    evidence: s6
+    why: İfadeler baskı altında alınmış ve kâtibin kalıplarına dökülmüş. İnançlardan söz etmedikleri doğru değil; tarihçiler köylülerin inançlarını tam da bu kayıtlardan çıkarıyor.
+  q4:
+    ask: Which statement best reflects the writer’s conclusion?
+    options:
+      - Imagination is a safer guide to the past than documents are.
+      - Caution, like speculation, carries a bias of its own.
+      - Historians should write only about those who left records.
+      - The present usually understands the dead better than officials did.
+    answer: B
+    evidence: s8
+    why: Hayal gücü bugünün isteklerini geçmişe taşıyabilir; belgeyle yetinmek de eski görevlilerin seçimini sürdürür. Yazar hayal gücünü daha güvenli saymıyor, onun tehlikesini de belirtiyor.
+  g1:
+    gap: The confession was thrown out because it had been obtained under ____, after two days of threats.
+    options: [oblivion, posterity, residue, duress]
+    answer: D
+    why: Tehditle alınan itiraf baskı altında (“under duress”) alınmıştır. “oblivion” “unutuluş” demektir ve itirafın nasıl alındığını anlatmaz.
+  g2:
+    gap: By listening at doors, the children managed to ____ a few details about the surprise from their parents’ whispers.
+    options: [transgress, incriminate, glean, consign]
+    answer: C
+    why: Fısıltılardan azar azar bilgi toplamak “glean something from” ile anlatılır. “incriminate” birini suçlu göstermektir ve nesnesi ayrıntılar olamaz.
+  g3:
+    gap: Copying whole pages without naming the author ____ theft, and the university treats it as such.
+    options: [amounts to, objects to, dispenses with, hinges on]
+    answer: A
+    why: Kaynak göstermeden kopyalamak hırsızlık sayılıyor (“amount to”). “hinge on” “bağlı olmak” demektir; “as such” ile kurulan özdeşliği vermez.
+allowedSpellings: [mahkûm, kâtibin]
