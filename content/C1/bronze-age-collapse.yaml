@@ -1,0 +1,222 @@
+id: bronze-age-collapse
+level: C1
+position: 3
+title: What brought down the Bronze Age world?
+summary: Hititlerden Miken saraylarına, birbirine bağlı bir dünya elli yılda nasıl çöktü?
+topic: history
+exams: [YDS, YÖKDİL, TOEFL]
+paragraphs:
+  - s1:
+      en: "{1 Around 1300 BC}, {2s a merchant ship} {3v sank} {4 off Uluburun, near modern Kaş}, {5 carrying copper from Cyprus}, {6 African timber}, {7 Baltic amber} and {8 about a tonne of tin}."
+      tr: "{1 MÖ 1300 dolaylarında} {5 Kıbrıs bakırı}, {6 Afrika kerestesi}, {7 Baltık kehribarı} ve {8 yaklaşık bir ton kalay} {5 taşıyan} {2 bir ticaret gemisi}, {4 bugünkü Kaş yakınlarında, Uluburun açıklarında} {3 battı}."
+    s2:
+      en: "{1s Its cargo} {2v testifies to} {3 a prosperous world} {4 in which Egyptian, Hittite and Mycenaean rulers} {5 were bound together} {6 by an intricate web of commerce and diplomacy}."
+      tr: "{1 Geminin yükü}, {4 Mısır, Hitit ve Miken hükümdarlarının} {6 karmaşık bir ticaret ve diplomasi ağıyla} {5 birbirine bağlandığı} {3 müreffeh bir dünyaya} {2 tanıklık eder}."
+    s3:
+      en: "{1 Yet} {2 by the middle of the twelfth century BC}, {3s the Hittite empire} {4v had disintegrated}, {5 the palaces of Greece lay in ruins} and {6 even Egypt was in retreat}."
+      tr: "{1 Oysa} {2 MÖ on ikinci yüzyılın ortalarına gelindiğinde} {3 Hitit İmparatorluğu} {4 dağılmış}, {5 Yunanistan’ın sarayları harabeye dönmüş}, {6 Mısır bile gerilemeye başlamıştı}."
+    s4:
+      en: "{1v So complete was} {2s the upheaval in Greece} {3 that writing itself was forgotten there}, {4 not to return} {5 for some four centuries}."
+      tr: "{2 Yunanistan’daki altüst oluş} {1 öylesine kapsamlıydı ki} {3 orada yazı bile}, {5 yaklaşık dört yüzyıl boyunca} {4 geri gelmemek üzere} {3 unutuldu}."
+      structure: inversion
+      note: "Düz sırası “The upheaval was so complete that …” olur. “So” ve sıfat başa geçince “was” öznenin önüne gelir; anlam değişmez: “öylesine … ki”."
+  - s5:
+      en: "{1 For generations}, {2s scholars} {3v blamed} {4 the so-called Sea Peoples}, {5 raiders of obscure origin} {6 whom Ramesses III claimed to have defeated}."
+      tr: "{2 Bilim insanları} {1 kuşaklar boyunca}, {6 III. Ramses’in yendiğini öne sürdüğü} {5 kökeni belirsiz akıncıları}, yani {4 Deniz Kavimleri denen toplulukları} {3 sorumlu tuttu}."
+      structure: apposition
+      note: "Virgülden sonraki “raiders …” yeni bir nesne değil, “Sea Peoples” adının açıklamasıdır. İkisini “yani” ile bağlayabilirsiniz."
+    s6:
+      en: "{1s That there was violence} {2v is beyond dispute}: {3 in a desperate letter}, {4 the last king of Ugarit}, {5 on the Syrian coast}, {6 reports} {7 that enemy ships have arrived} {8 while his own fleet is away}."
+      tr: "{1 Şiddet yaşandığı} {2 tartışma götürmez}: {5 Suriye kıyısındaki} {4 Ugarit’in son kralı}, {3 çaresizlik içinde yazdığı bir mektupta}, {8 kendi donanması uzaktayken} {7 düşman gemilerinin geldiğini} {6 bildirir}."
+      structure: noun-clause
+      note: "Baştaki “That” “şu” demek değildir; “there was violence” cümlesini özne yapar: “şiddet yaşandığı”. Ana fiil ardından gelen “is” sözcüğüdür."
+    s7:
+      en: "{1s Royal inscriptions, however}, {2v were designed} {3 to glorify the ruler}, and {4 those of Ramesses} {5 can hardly be treated} {6 as impartial testimony}."
+      tr: "{1 Ancak kraliyet yazıtları} {3 hükümdarı yüceltmek için} {2 tasarlanırdı} ve {4 Ramses’inkileri} {6 tarafsız bir tanıklık} {5 saymak pek mümkün değildir}."
+    s8:
+      en: "{1s The accompanying carvings} {2v show} {3 women and children travelling in carts}, {4 which suggests} {5 that some of the invaders} {6 may have been refugees} {7 displaced by the very crisis} {8 they are accused of causing}."
+      tr: "{1 Yazıtlara eşlik eden kabartmalar}, {3 arabalarla yol alan kadın ve çocukları} {2 gösterir}; {4 bu da} {5 istilacılardan bazılarının}, {8 yol açmakla suçlandıkları} {7 krizin ta kendisi yüzünden yerinden olmuş} {6 mülteciler olabileceğini} {4 düşündürür}."
+      structure: hedging
+      note: "“suggests” ve “may have been” geçmişe ilişkin temkinli bir tahmin kurar. İsimden önceki “the very” ise “çok” değil, “ta kendisi” demektir."
+  - s9:
+      en: "{1s Attention} {2v has therefore shifted} {3 to the climate}, {4 since ancient pollen} {5 from several sites in the region} {6 points to a prolonged drought}."
+      tr: "{2 Bu nedenle} {1 dikkatler} {3 iklime} {2 yönelmiştir}; {4 çünkü} {5 bölgedeki birkaç alandan elde edilen} {4 eski polenler} {6 uzun süreli bir kuraklığa işaret etmektedir}."
+    s10:
+      en: "{1s Hittite correspondence} {2v bears this out}, {3 with one message describing} {4 a shipment of grain} {5 as a matter of life or death}."
+      tr: "{1 Hitit yazışmaları} {2 bunu doğrulamakta}, {3 mesajlardan biri} {4 bir tahıl sevkiyatını} {5 ölüm kalım meselesi olarak} {3 nitelemektedir}."
+    s11:
+      en: "{1 Even so}, {2s these kingdoms} {3v had withstood} {4 famines, rebellions and earthquakes} {5 before}, {6 so no single disaster} {7 seems sufficient} {8 to explain their downfall}."
+      tr: "{1 Yine de} {2 bu krallıklar} {4 kıtlıklara, isyanlara ve depremlere} {5 daha önce} {3 dayanmıştı}; {6 dolayısıyla hiçbir felaket tek başına} {8 çöküşlerini açıklamaya} {7 yeterli görünmemektedir}."
+  - s12:
+      en: "{1s Many historians} {2v now suspect} {3 that several shocks arrived in rapid succession} and {4 that the system’s own sophistication} {5 made them fatal}."
+      tr: "{1 Pek çok tarihçi} {2 artık}, {3 birkaç sarsıntının kısa aralıklarla art arda geldiğini} ve {4 bizzat sistemin gelişmişliğinin} {5 bunları ölümcül kıldığını} {2 düşünmektedir}."
+    s13:
+      en: "{1 Because bronze required tin from distant mines}, and {2 kings needed bronze} {3 to equip their armies}, {4s the disruption of one route} {5v could set off} {6 a chain of failures} {7 far beyond it}."
+      tr: "{1 Tunç için uzak madenlerden gelen kalay gerektiğinden} ve {2 krallar} {3 ordularını donatmak için} {2 tunca ihtiyaç duyduğundan}, {4 tek bir güzergâhın aksaması} {7 o güzergâhın çok ötesinde} {6 bir çöküşler zincirini} {5 başlatabilirdi}."
+      structure: cause-result
+      note: "“Because”, “and” ile bağlanan iki nedeni birden kapsar. Ana cümle ancak “the disruption” ile başlar."
+    s14:
+      en: "{1 For some}, {2s the demise of the great powers} {3v proved to be an opportunity}, and {4 Phoenician ports} {5 that had once paid them tribute} {6 began to trade on their own account}."
+      tr: "{2 Büyük güçlerin sona ermesi} {1 kimileri için} {3 bir fırsat oldu} ve {5 bir zamanlar onlara haraç ödeyen} {4 Fenike limanları} {6 kendi hesaplarına ticaret yapmaya başladı}."
+    s15:
+      en: "{1 It was} {2s their alphabet} {1 that} {3 eventually} {4v taught} {5 the Greeks} {6 to write for a second time}."
+      tr: "{3 Sonunda} {5 Yunanlara} {6 ikinci kez yazmayı} {4 öğreten} {1 de} {2 onların alfabesi} {1 oldu}."
+      structure: cleft
+      note: "“It was … that” çerçevesini kaldırınca düz cümle kalır: “Their alphabet taught …”. Vurgulanan öge Türkçede yüklemin hemen önüne gelir."
+keyWords:
+  - lemma: testify
+    pos: verb
+    in: s2
+    form: testifies
+    tr: tanıklık etmek
+    example: The size of the theatre testifies to the city’s former wealth.
+    pattern: testify to something
+    synonymsEn: [attest, bear witness, demonstrate, bear out]
+    synonymsTr: [kanıtlamak, göstermek, şahitlik etmek, doğrulamak]
+    otherSensesTr: [ifade vermek]
+  - lemma: intricate
+    pos: adjective
+    in: s2
+    tr: karmaşık, girift
+    example: An intricate network of canals carried water to every field.
+    synonymsEn: [complex, complicated, elaborate, sophisticated]
+    synonymsTr: [çapraşık, ayrıntılı, incelikli, karışık]
+  - lemma: disintegrate
+    pos: verb
+    in: s3
+    form: disintegrated
+    tr: dağılmak
+    example: The alliance disintegrated as soon as the war was over.
+    synonymsEn: [fall apart, break up, collapse, crumble]
+    synonymsTr: [parçalanmak, çözülmek, çökmek, yıkılmak]
+    otherSensesTr: [ufalanmak]
+  - lemma: upheaval
+    pos: noun
+    in: s4
+    tr: altüst oluş, çalkantı
+    example: Millions left their villages during the upheaval of the civil war.
+    synonymsEn: [turmoil, disruption, disorder, disturbance]
+    synonymsTr: [kargaşa, karışıklık, sarsıntı, köklü değişim]
+  - lemma: obscure
+    pos: adjective
+    in: s5
+    tr: belirsiz, az bilinen
+    example: The origins of the custom remain obscure.
+    synonymsEn: [unclear, unknown, uncertain, mysterious]
+    synonymsTr: [meçhul, muğlak, bilinmeyen, karanlık]
+    otherSensesTr: [anlaşılması güç, gizlemek, örtmek]
+  - lemma: impartial
+    pos: adjective
+    in: s7
+    tr: tarafsız
+    example: Both sides agreed to accept the decision of an impartial judge.
+    synonymsEn: [neutral, unbiased, objective, fair]
+    synonymsTr: [yansız, nesnel, adil, ön yargısız]
+  - lemma: correspondence
+    pos: noun
+    in: s10
+    tr: yazışma
+    example: The correspondence between the two poets fills three volumes.
+    pattern: correspondence with somebody / between A and B
+    synonymsEn: [letters, mail, written communication]
+    synonymsTr: [mektuplaşma, mektuplar, haberleşme]
+    otherSensesTr: [benzerlik, uygunluk, örtüşme]
+  - lemma: bear out
+    pos: phrasal verb
+    in: s10
+    form: bears … out
+    tr: doğrulamak
+    example: The latest figures bear out what teachers have been saying for years.
+    synonymsEn: [confirm, support, corroborate, verify, testify]
+    synonymsTr: [teyit etmek, desteklemek, haklı çıkarmak, kanıtlamak]
+  - lemma: withstand
+    pos: verb
+    in: s11
+    form: withstood
+    tr: dayanmak
+    example: The tower was built to withstand violent storms.
+    synonymsEn: [resist, endure, survive, bear]
+    synonymsTr: [direnmek, karşı koymak, göğüs germek, katlanmak]
+  - lemma: in succession
+    pos: adverb
+    in: s12
+    form: in rapid succession
+    tr: art arda
+    example: The harvest failed for three years in succession.
+    pattern: in quick / rapid succession
+    synonymsEn: [in a row, consecutively, one after another]
+    synonymsTr: [üst üste, peş peşe, arka arkaya]
+  - lemma: set off
+    pos: phrasal verb
+    in: s13
+    tr: başlatmak, tetiklemek
+    example: The rise in bread prices set off a wave of protests.
+    synonymsEn: [trigger, spark, start, give rise to, cause]
+    synonymsTr: [yol açmak, ateşlemek, harekete geçirmek, neden olmak]
+    otherSensesTr: [yola çıkmak, patlatmak]
+  - lemma: demise
+    pos: noun
+    in: s14
+    tr: sona erme, yok oluş
+    example: Cheap flights hastened the demise of the great passenger ships.
+    pattern: the demise of something
+    synonymsEn: [end, downfall, collapse, fall]
+    synonymsTr: [çöküş, son, yıkılış, ortadan kalkma]
+    otherSensesTr: [ölüm, vefat]
+questions:
+  q1:
+    ask: The writer mentions the Uluburun ship in order to
+    options:
+      - show that raiders were already active at sea
+      - explain why tin became scarce in the region
+      - identify the first sign of the coming crisis
+      - illustrate how far trade links extended
+    answer: D
+    evidence: s2
+    why: Çok farklı yerlerden gelen yük, ticaretle birbirine bağlanmış bir dünyaya tanıklık eder. Geminin batması krizin işareti olarak sunulmaz; o dönem müreffeh diye anlatılır.
+  q2:
+    ask: What does the writer infer from the Egyptian carvings?
+    options:
+      - Ramesses took large numbers of women and children captive
+      - Some of the attackers were possibly victims of the turmoil themselves
+      - The invaders may have reached Egypt before they attacked Ugarit
+      - The battles that Ramesses described probably never took place
+    answer: B
+    evidence: s8
+    why: Arabalardaki kadın ve çocuklar, gelenlerin bir kısmının krizden kaçan mülteciler olabileceğini düşündürür. Yazar yazıtları taraflı bulur, ama savaşların hiç yaşanmadığını söylemez.
+  q3:
+    ask: Why is drought not accepted as a complete explanation?
+    options:
+      - The pollen comes from too few sites in the region
+      - Written sources make no mention of food shortages
+      - The same states had come through earlier shortages
+      - Grain could still be shipped in from other kingdoms
+    answer: C
+    evidence: s11
+    why: Bu krallıklar daha önce kıtlıkları atlatmıştı; bu yüzden tek bir felaket yeterli görülmüyor. Yazılı kaynaklar ise kıtlık konusunda susmaz, tersine kuraklığı doğrular.
+  q4:
+    ask: According to the view that many historians now favour, the kingdoms were vulnerable because
+    options:
+      - their dependence on one another let trouble spread
+      - their armies were equipped with outdated weapons
+      - the distant mines that supplied their tin had run out
+      - the Phoenician ports had stopped paying them tribute
+    answer: A
+    evidence: s13
+    why: Tek bir güzergâhın aksaması çok uzaklara yayılan bir çöküş zinciri başlatabiliyordu. Fenike limanlarının bağımsızlaşması çöküşün nedeni değil, sonucudur.
+  g1:
+    gap: The theory sounded convincing, but later experiments failed to ____, and it was abandoned.
+    options: [set it off, bear it out, put it off, give it up]
+    answer: B
+    why: Kuram terk edildiğine göre deneyler onu doğrulamamıştır (“bear out”). “set off” bir olayı başlatmak demektir; deneyler bir kuramı tetiklemez.
+  g2:
+    gap: As a close friend of one candidate, she could not be an ____ member of the jury.
+    options: [obscure, intricate, impartial, eventual]
+    answer: C
+    why: Adaylardan birinin yakın arkadaşı tarafsız (“impartial”) olamaz. “obscure” az bilinen demektir ve arkadaşlıkla ilgisi yoktur.
+  g3:
+    gap: Few crops can ____ such long periods of frost without damage.
+    options: [testify, disintegrate, glorify, withstand]
+    answer: D
+    why: Dondan zarar görmeden çıkmak ona dayanmaktır (“withstand”). “disintegrate” dağılmak demektir ve “without damage” ile çelişir.
+allowedSpellings: [Hititlerden, güzergâhın, Ramesses, başlatabiliyordu]

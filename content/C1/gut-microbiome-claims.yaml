@@ -1,0 +1,201 @@
+id: gut-microbiome-claims
+level: C1
+position: 6
+title: How much can we blame on gut bacteria?
+summary: Bağırsak bakterileri hakkındaki iddiaların hangileri gerçekten kanıtlandı?
+topic: health
+exams: [YDS, YÖKDİL]
+length: exam
+topicTerms: [gut, microbe, bacteria]
+paragraphs:
+  - s1:
+      en: "{1s The trillions of microbes} {2 inhabiting the human gut} {3v have been implicated} {4 in ailments} {5 as diverse as obesity, asthma and depression}."
+      tr: "{2 İnsan bağırsağında yaşayan} {1 trilyonlarca mikrobun}, {5 obezite, astım ve depresyon kadar birbirinden farklı} {4 rahatsızlıklarda} {3 payı olduğu öne sürülmüştür}."
+    s2:
+      en: "{1s That they digest fibre} and {2 help to ward off infection} {3v is well established}, {4 but the bolder claims} {5 rest on flimsier foundations}."
+      tr: "{1 Lifleri sindirdikleri} ve {2 enfeksiyonu savuşturmaya yardım ettikleri} {3 kesin olarak bilinmektedir}; {4 ancak daha cesur iddialar} {5 daha çürük temellere dayanır}."
+      structure: noun-clause
+      note: "Özne, “That” ile başlayıp “infection” ile biten bölümün tamamıdır; tek bir olgu sayıldığı için fiil tekildir (“is”)."
+  - s3:
+      en: "{1s Most human studies} {2v show only} {3 that patients harbour different bacteria} {4 from healthy people}, {5 a correlation} {6 that could equally reflect} {7 their medication or an altered diet}."
+      tr: "{1 İnsanlar üzerindeki çalışmaların çoğu} {2 yalnızca}, {3 hastaların} {4 sağlıklı kişilerinkinden} {3 farklı bakteriler barındırdığını} {2 gösterir}; {5 bu ilişki} {6 pekâlâ} {7 kullandıkları ilaçları ya da değişen beslenmelerini} {6 de yansıtıyor olabilir}."
+      structure: apposition
+      note: "“a correlation” önceki yargının tümünü tek sözcükle özetler. Çeviride orada durup “bu ilişki …” diye devam etmek en rahat yoldur."
+    s4:
+      en: "{1s Experiments on mice} {2v are more suggestive}, {3 since germ-free animals gain extra fat} {4 when given microbes from obese donors}."
+      tr: "{1 Fareler üzerindeki deneyler} {2 daha fazla ipucu verir}; {3 çünkü mikropsuz hayvanlar}, {4 kendilerine obez vericilerin mikropları verildiğinde} {3 fazladan yağ depolar}."
+    s5:
+      en: "{1 Striking as such results are}, {2sv it is hazardous} {3 to extrapolate} {4 from creatures reared in sterile cages}, and {5 transfers from lean people to obese ones} {6 have produced negligible weight loss}."
+      tr: "{1 Bu tür sonuçlar ne kadar çarpıcı olursa olsun}, {4 steril kafeslerde yetiştirilmiş canlılardan} {3 genelleme yapmak} {2 sakıncalıdır}; {5 zayıf insanlardan obez olanlara yapılan aktarımlar} da {6 yok denecek kadar az kilo kaybı sağlamıştır}."
+      structure: concession
+      note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, karşıtlık kurar: “Although such results are striking”."
+  - s6:
+      en: "{1s The one clear success} {2v concerns} {3 a recurrent bowel infection} {4 that takes hold} {5 after antibiotics have depleted the resident bacteria}."
+      tr: "{1 Tek açık başarı}, {5 antibiyotikler yerleşik bakterileri tükettikten sonra} {4 ortaya çıkan}, {3 yineleyen bir bağırsak enfeksiyonuyla} {2 ilgilidir}."
+    s7:
+      en: "{1s Transferring microbes from a healthy donor} {2v cures} {3 the great majority of these patients}, {4 including many whom drugs have repeatedly failed}."
+      tr: "{1 Sağlıklı bir vericiden mikrop aktarmak}, {4 ilaçların defalarca çare olamadığı pek çok kişi dâhil}, {3 bu hastaların büyük çoğunluğunu} {2 iyileştirir}."
+    s8:
+      en: "{1s Such a result} {2v hardly warrants} {3 the promises} {4 made for commercial supplements}, {5 which can often be sold} {6 without proof of efficacy}."
+      tr: "{1 Böyle bir sonuç}, {5 çoğu zaman} {6 etkililiği kanıtlanmadan} {5 satılabilen} {4 ticari takviyeler için verilen} {3 vaatleri} {2 pek de haklı çıkarmaz}."
+      structure: hedging
+      note: "“hardly” cümleyi olumsuz yapar ve yazarın kuşkusunu ölçülü biçimde iletir. “zorlukla” diye çevirmeyin."
+    s9:
+      en: "{1s Home testing kits} {2v are more dubious still}, {3 as researchers have yet to agree} {4 on what a healthy gut community looks like}."
+      tr: "{1 Evde kullanılan test kitleri} {2 daha da şüphelidir}; {3 çünkü araştırmacılar} {4 sağlıklı bir bağırsak topluluğunun neye benzediği konusunda} {3 henüz uzlaşmış değildir}."
+      structure: idiom
+      note: "“have yet to + fiil” zorunluluk bildirmez; işin henüz yapılmadığını söyler."
+keyWords:
+  - lemma: implicate
+    pos: verb
+    in: s1
+    form: implicated
+    tr: payı olduğunu göstermek
+    example: Air pollution has been implicated in heart disease.
+    pattern: be implicated in something
+    synonymsEn: [link, involve, blame, associate]
+    synonymsTr: [ilişkilendirmek, sorumlu tutmak, bağlantılı göstermek]
+    otherSensesTr: [suça bulaştırmak, ima etmek]
+  - lemma: ailment
+    pos: noun
+    in: s1
+    form: ailments
+    tr: rahatsızlık
+    example: The spring was once believed to cure every ailment of the skin.
+    synonymsEn: [illness, disorder, complaint, disease]
+    synonymsTr: [hastalık, dert, illet, sağlık sorunu]
+  - lemma: ward off
+    pos: phrasal verb
+    in: s2
+    tr: savuşturmak
+    example: Sailors ate lemons to ward off disease.
+    synonymsEn: [fend off, prevent, repel, stave off]
+    synonymsTr: [önlemek, uzak tutmak, defetmek, engellemek]
+  - lemma: flimsy
+    pos: adjective
+    in: s2
+    form: flimsier
+    tr: çürük, dayanaksız
+    example: He was convicted on very flimsy evidence.
+    synonymsEn: [weak, unconvincing, feeble, shaky, dubious]
+    synonymsTr: [zayıf, temelsiz, inandırıcı olmayan, sudan]
+    otherSensesTr: [dayanıksız, ince, derme çatma, kırılgan]
+  - lemma: harbour
+    pos: verb
+    in: s3
+    tr: barındırmak
+    example: Damp towels can harbour bacteria.
+    synonymsEn: [host, contain, house, carry, shelter]
+    synonymsTr: [taşımak, içermek, bulundurmak]
+    otherSensesTr: [liman, beslemek, saklamak, yataklık etmek]
+  - lemma: correlation
+    pos: noun
+    in: s3
+    tr: karşılıklı ilişki
+    example: There is a strong correlation between income and life expectancy.
+    pattern: a correlation between A and B
+    synonymsEn: [association, link, connection, relationship]
+    synonymsTr: [bağıntı, ilişki, bağlantı, korelasyon, ilgileşim]
+  - lemma: extrapolate
+    pos: verb
+    in: s5
+    tr: genelleme yapmak
+    example: We cannot extrapolate from one village to the whole country.
+    pattern: extrapolate from A (to B)
+    synonymsEn: [generalise, infer, project, deduce]
+    synonymsTr: [genellemek, çıkarım yapmak, sonuç çıkarmak, kestirmek]
+  - lemma: negligible
+    pos: adjective
+    in: s5
+    tr: yok denecek kadar az
+    example: The difference in price between the two brands is negligible.
+    synonymsEn: [insignificant, trivial, minimal, slight]
+    synonymsTr: [önemsiz, ihmal edilebilir, göz ardı edilebilir, cüzi]
+  - lemma: recurrent
+    pos: adjective
+    in: s6
+    tr: yineleyen
+    example: She has suffered from recurrent headaches since childhood.
+    synonymsEn: [recurring, repeated, periodic, persistent]
+    synonymsTr: [tekrarlayan, nükseden, yinelenen, sık görülen]
+  - lemma: warrant
+    pos: verb
+    in: s8
+    form: warrants
+    tr: haklı çıkarmak
+    example: The results so far do not warrant such optimism.
+    synonymsEn: [justify, merit, support, bear out]
+    synonymsTr: [haklı kılmak, gerektirmek, haklı göstermek, doğrulamak]
+    otherSensesTr: [garanti etmek, arama izni, yetki belgesi]
+  - lemma: efficacy
+    pos: noun
+    in: s8
+    tr: etkililik
+    example: The efficacy of the vaccine was tested in three countries.
+    synonymsEn: [effectiveness, potency, usefulness]
+    synonymsTr: [etkinlik, yararlılık, tesir, işe yararlık]
+  - lemma: dubious
+    pos: adjective
+    in: s9
+    tr: şüpheli
+    example: The advertisement makes some dubious claims about weight loss.
+    synonymsEn: [questionable, doubtful, suspect, unreliable, flimsy]
+    synonymsTr: [kuşkulu, güvenilmez, su götürür, tartışmalı]
+    otherSensesTr: [kararsız, kuşku duyan]
+questions:
+  q1:
+    ask: What weakness does the writer find in most human studies?
+    options:
+      - They involve too few patients to be trusted
+      - They leave out healthy people as a comparison
+      - They cannot show that the bacteria cause the illness
+      - They examine only those who are taking medication
+    answer: C
+    evidence: s3
+    why: Bakterilerdeki fark hastalığın nedeni olabileceği gibi ilaçların ya da beslenmenin sonucu da olabilir. Sağlıklı kişilerle karşılaştırma ise zaten yapılmaktadır.
+  q2:
+    ask: What does the passage say about the findings in mice?
+    options:
+      - They have not been matched by results in people
+      - They show that a sterile cage leads to obesity
+      - They may be explained by a change in diet
+      - They are less suggestive than studies of patients
+    answer: A
+    evidence: s5
+    why: İnsanlar arasındaki aktarımlarda kilo üzerindeki etki yok denecek kadar azdır. Fareleri yağlandıran steril kafes değil, obez vericilerden alınan mikroplardır.
+  q3:
+    ask: It can be inferred that the transfer of microbes cures the bowel infection by
+    options:
+      - making antibiotics act more powerfully
+      - helping the patient to digest more fibre
+      - removing the resident bacteria from the gut
+      - restoring what earlier treatment destroyed
+    answer: D
+    evidence: s6
+    why: Enfeksiyon, antibiyotikler yerleşik bakterileri tüketince başlar; aktarım bu eksiği giderir. Yerleşik bakterilerin yok edilmesi çare değil, sorunun kaynağıdır.
+  q4:
+    ask: Why is the writer particularly doubtful about home testing kits?
+    options:
+      - They are sold by the makers of commercial supplements
+      - There is no accepted standard for judging their results
+      - They can detect only some of the microbes in a sample
+      - Researchers have found that they often miss infections
+    answer: B
+    evidence: s9
+    why: Sağlıklı bir bağırsak topluluğunun tanımında uzlaşılmadığı için sonuçları kıyaslayacak bir ölçüt yoktur. Kitlerin mikropları eksik saptadığı metinde söylenmez.
+  g1:
+    gap: The side effects were so ____ that most patients did not even notice them.
+    options: [recurrent, negligible, hazardous, striking]
+    answer: B
+    why: Fark edilmeyen yan etkiler yok denecek kadar azdır (“negligible”). “recurrent” yineleyen demektir; öyle olsalar daha kolay fark edilirlerdi.
+  g2:
+    gap: A mild cough is not serious enough to ____ a visit to hospital.
+    options: [warrant, harbour, implicate, extrapolate]
+    answer: A
+    why: “warrant” bir adımı haklı ya da gerekli kılmaktır. “implicate” birinin ya da bir şeyin kötü bir sonuçta payı olduğunu göstermektir.
+  g3:
+    gap: The drug is known to be safe, but its ____ is in doubt, since few patients got better.
+    options: [ailment, donor, correlation, efficacy]
+    answer: D
+    why: Az hasta iyileştiyse kuşkulu olan ilacın etkililiğidir (“efficacy”). “correlation” için aralarında ilişki kurulan iki şey gerekir.
+allowedSpellings: [pekâlâ, dâhil, yağlandıran]

@@ -1,0 +1,201 @@
+id: hydrothermal-vent-life
+level: C1
+position: 2
+title: An oasis without sunlight
+summary: Okyanusun karanlık dibinde, ağzı bile olmayan dev solucanlar neyle besleniyor?
+topic: science
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [vent, sulphide, microbe, bacteria, worm]
+paragraphs:
+  - s1:
+      en: "{1 Until 1977}, {2sv it was widely presumed} {3 that life on the deep ocean floor} {4 must be sparse}, {5 sustained only by scraps} {6 sinking from the sunlit surface}."
+      tr: "{1 1977’ye kadar}, {3 derin okyanus tabanındaki yaşamın} {5 yalnızca} {6 güneş alan yüzeyden çöken} {5 kırıntılarla ayakta kaldığı}, dolayısıyla {4 seyrek olması gerektiği} {2 yaygın olarak varsayılıyordu}."
+      structure: dummy-it
+      note: "“it” hiçbir şeyin yerini tutmaz; varsayılan şey “that” ile başlayan bölümdür. Çeviride önce o bölümü, en sonda “varsayılıyordu” fiilini söyleyin."
+    s2:
+      en: "{1 That year}, {2s geologists} {3 investigating hot springs} {4 near the Galápagos Islands} {5v stumbled upon} {6 dense colonies of shellfish and giant worms} {7 some 2,500 metres down}."
+      tr: "{1 O yıl} {4 Galápagos Adaları yakınlarında} {3 sıcak su kaynaklarını inceleyen} {2 jeologlar}, {7 yaklaşık 2.500 metre derinlikte} {6 yoğun kabuklu hayvan ve dev solucan kolonilerine} {5 rastladı}."
+    s3:
+      en: "{1s These springs, or vents}, {2v form} {3 where seawater seeps into the crust}, {4 is heated by volcanic rock} and {5 emerges} {6 laden with dissolved chemicals}."
+      tr: "{1 Baca da denen bu kaynaklar}, {3 deniz suyunun yer kabuğuna sızdığı}, {4 volkanik kayaçlarca ısıtıldığı} ve {6 çözünmüş kimyasallarla yüklü olarak} {5 dışarı çıktığı} {3 yerlerde} {2 oluşur}."
+  - s4:
+      en: "{1 It is} {2s one of these, hydrogen sulphide}, {1 that} {3v fuels} {4 the community}, {5 for microbes harness its energy} {6 to make food} {7 much as plants use light}."
+      tr: "{4 Topluluğa} {3 enerji sağlayan}, {1 işte} {2 bunlardan biri olan hidrojen sülfürdür}; {5 çünkü mikroplar}, {7 tıpkı bitkilerin ışığı kullanması gibi}, {6 besin üretmek için} {5 onun enerjisinden yararlanır}."
+      structure: cleft
+      note: "“It is X that …” kalıbı X’i vurgular: “… sağlayan, işte X’tir”. Virgülden sonraki “for” burada “için” değil, “çünkü” demektir."
+    s5:
+      en: "{1 Devoid of both mouth and gut}, {2s the adult tube worm} {3v houses} {4 billions of such bacteria}, {5 supplying them with raw materials} {6 in return for nourishment}."
+      tr: "{1 Hem ağızdan hem bağırsaktan yoksun olan} {2 yetişkin tüp solucanı}, {4 bu tür milyarlarca bakteriyi} {3 barındırır} ve {6 besin karşılığında} {5 onlara ham madde sağlar}."
+    s6:
+      en: "{1s The arrangement} {2v is highly productive}, {3 albeit precarious}, {4 since an eruption can seal a vent} and {5 leave its inhabitants to starve}."
+      tr: "{1 Bu düzen}, {4 bir püskürme bacayı tıkayıp} {5 sakinlerini açlığa terk edebileceği} {4 için} {3 güvencesiz olsa da} {2 son derece verimlidir}."
+      structure: concession
+      note: "“albeit”, ardından çoğunlukla yalnızca bir sıfat ya da öbek alır: “… olsa da”. “since” ile gelen gerekçe verimliliği değil, “precarious” sözünü açıklar."
+  - s7:
+      en: "{1s The discovery} {2v gave rise to} {3 speculation} {4 that life itself originated in similar settings} and {5 might exist} {6 beneath the ice of distant moons}."
+      tr: "{1 Bu keşif}, {4 yaşamın kendisinin de benzer ortamlarda doğduğu} ve {6 uzak uyduların buzları altında} {5 var olabileceği} {3 yönünde tahminlere} {2 yol açtı}."
+    s8:
+      en: "{1s The vent animals}, {2 however}, {3v are less independent of the Sun} {4 than popular accounts imply}."
+      tr: "{2 Ne var ki} {1 baca hayvanları}, {4 popüler anlatıların ima ettiği kadar} {3 Güneş’ten bağımsız değildir}."
+    s9:
+      en: "{1 Were it not for the oxygen} {2 released by plants and algae far above}, {3s they} {4v would perish}, {5 leaving the vents} {6 to those microbes that can manage without it}."
+      tr: "{2 Çok yukarılardaki bitki ve alglerin saldığı} {1 oksijen olmasaydı} {3 bu hayvanlar} {4 yok olur}, {5 bacaları da} {6 oksijensiz yaşayabilen mikroplara} {5 bırakırdı}."
+      structure: conditional
+      note: "“Were it not for X”, “If it were not for X” yapısının devrik biçimidir ve “X olmasaydı” diye çevrilir."
+keyWords:
+  - lemma: presume
+    pos: verb
+    in: s1
+    form: presumed
+    tr: varsaymak
+    example: Historians presume that the letter was destroyed in the fire.
+    pattern: presume that …
+    synonymsEn: [assume, suppose, believe, take for granted]
+    synonymsTr: [farz etmek, sanmak, kabul etmek, tahmin etmek]
+    otherSensesTr: [cüret etmek]
+  - lemma: sparse
+    pos: adjective
+    in: s1
+    tr: seyrek
+    example: Vegetation becomes sparse above three thousand metres.
+    synonymsEn: [scarce, scanty, thin, scattered]
+    synonymsTr: [kıt, az, tek tük, dağınık]
+  - lemma: stumble upon
+    pos: phrasal verb
+    in: s2
+    form: stumbled upon
+    tr: tesadüfen bulmak, rastlamak
+    example: A shepherd stumbled upon the cave while looking for a lost goat.
+    synonymsEn: [come across, chance upon, encounter, discover]
+    synonymsTr: [denk gelmek, karşılaşmak, rast gelmek, keşfetmek]
+  - lemma: seep
+    pos: verb
+    in: s3
+    form: seeps
+    tr: sızmak
+    example: Oil from the old tanks had seeped into the soil.
+    pattern: seep into / through something
+    synonymsEn: [leak, ooze, trickle, penetrate]
+    synonymsTr: [süzülmek, işlemek, nüfuz etmek, akmak]
+  - lemma: harness
+    pos: verb
+    in: s4
+    tr: gücünden yararlanmak
+    example: The dam harnesses the river to generate electricity.
+    synonymsEn: [exploit, utilise, tap, draw on]
+    synonymsTr: [kullanmak, faydalanmak, yararlanmak, değerlendirmek]
+    otherSensesTr: [koşum takmak, dizginlemek]
+  - lemma: devoid
+    pos: adjective
+    in: s5
+    form: Devoid
+    tr: yoksun
+    example: The island is almost devoid of trees.
+    pattern: devoid of something
+    synonymsEn: [lacking, without, empty, deprived]
+    synonymsTr: [mahrum, eksik, yoksun kalmış]
+  - lemma: nourishment
+    pos: noun
+    in: s5
+    tr: besin
+    example: A seedling draws its first nourishment from the seed itself.
+    synonymsEn: [food, nutrition, sustenance, nutrient]
+    synonymsTr: [gıda, yiyecek, beslenme]
+  - lemma: albeit
+    pos: linker
+    in: s6
+    tr: olsa da
+    example: The economy is growing again, albeit slowly.
+    pattern: albeit + adjective / adverb
+    synonymsEn: [although, though, even if, even though]
+    synonymsTr: [her ne kadar, gerçi, olmakla birlikte, rağmen]
+  - lemma: precarious
+    pos: adjective
+    in: s6
+    tr: güvencesiz
+    example: Seasonal workers lead a precarious existence.
+    synonymsEn: [insecure, unstable, uncertain, fragile, risky]
+    synonymsTr: [istikrarsız, riskli, kırılgan, belirsiz, tehlikeli]
+  - lemma: give rise to
+    pos: phrasal verb
+    in: s7
+    form: gave rise to
+    tr: yol açmak
+    example: The minister’s absence gave rise to rumours about her health.
+    synonymsEn: [cause, lead to, bring about, prompt, set off]
+    synonymsTr: [neden olmak, doğurmak, sebep olmak, tetiklemek]
+  - lemma: speculation
+    pos: noun
+    in: s7
+    tr: tahmin
+    example: There is much speculation about who will lead the party.
+    pattern: speculation that … / about something
+    synonymsEn: [conjecture, guesswork, supposition, hypothesis]
+    synonymsTr: [varsayım, kurgu, söylenti, spekülasyon]
+    otherSensesTr: [vurgunculuk]
+  - lemma: perish
+    pos: verb
+    in: s9
+    tr: yok olmak, ölmek
+    example: Thousands of cattle perished in the drought.
+    synonymsEn: [die, die out, be destroyed]
+    synonymsTr: [can vermek, telef olmak, mahvolmak]
+    otherSensesTr: [çürümek, bozulmak]
+questions:
+  q1:
+    ask: Why was the 1977 discovery unexpected?
+    options:
+      - Hot springs were thought to occur only on land
+      - Food was thought to be too scarce at such depths
+      - Animals were thought unable to bear volcanic heat
+      - The waters near the islands had already been searched
+    answer: B
+    evidence: s1
+    why: Derindeki yaşamın yalnızca yüzeyden çöken kırıntılarla beslendiği, bu yüzden seyrek olduğu sanılıyordu. Volkanik ısı metinde geçer, ama eski görüşün gerekçesi olarak değil.
+  q2:
+    ask: According to the passage, the adult tube worm
+    options:
+      - swallows bacteria that drift out of the vent
+      - makes food from hydrogen sulphide without help
+      - moves to another spring when its own is sealed
+      - is fed by organisms living inside it
+    answer: D
+    evidence: s5
+    why: Solucan bakterileri içinde barındırır ve onlardan besin alır. Ağzı olmadığı için bakterileri yutması mümkün değildir.
+  q3:
+    ask: The writer calls the arrangement “precarious” because
+    options:
+      - the supply of chemicals can be cut off by volcanic activity
+      - the bacteria can take more from the worms than they give back
+      - the colonies grow too dense for the available food
+      - an eruption can poison the surrounding seawater
+    answer: A
+    evidence: s6
+    why: Püskürme bacayı tıkayınca enerji kaynağı kesilir ve canlılar aç kalır. Metindeki tehlike suyun zehirlenmesi değil, açlıktır.
+  q4:
+    ask: What does the writer suggest about popular accounts of the vents?
+    options:
+      - They exaggerate the amount of oxygen that microbes need
+      - They dismiss the chance of finding life on distant moons
+      - They overlook the animals’ indirect reliance on sunlight
+      - They understate how far the animals are independent of plants
+    answer: C
+    evidence: s8
+    why: Hayvanlar bitki ve alglerin ürettiği oksijene, dolayısıyla Güneş’e muhtaçtır. Popüler anlatılar bu bağımsızlığı küçümsemez, tersine abartır.
+  g1:
+    gap: The patient is recovering, ____ more slowly than her doctors had hoped.
+    options: [despite, albeit, thereby, unless]
+    answer: B
+    why: “albeit” bir zarf öbeğiyle “daha yavaş olsa da” anlamını verir. “despite” de karşıtlık bildirir, ama ardından isim ya da -ing ister.
+  g2:
+    gap: The report was ____ of evidence, consisting of nothing but rumour and opinion.
+    options: [sparse, laden, precarious, devoid]
+    answer: D
+    why: Raporda söylentiden başka bir şey yoksa kanıttan yoksundur (“devoid of”). “sparse” azlık bildirir ve “of” ile bu kalıbı kurmaz.
+  g3:
+    gap: Engineers hope to ____ the tides to supply the island with electricity.
+    options: [harness, presume, seep, perish]
+    answer: A
+    why: Elektrik üretmek için gelgitin gücünden yararlanılır (“harness”). “presume” da nesne alır, ama varsaymak anlamına gelir.
+allowedSpellings: [kayaçlarca, sülfürdür, alglerin]
