@@ -1,0 +1,226 @@
+id: ethics-of-restoration
+level: C2
+position: 19
+title: Which past should a restorer save?
+summary: Bir eseri onarmak, geçmişlerinden birini seçip ötekileri silmek anlamına gelebilir.
+topic: arts
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [restorer, fresco]
+paragraphs:
+  - s1:
+      en: "{1s To restore a building}, {2 declared the French architect Viollet-le-Duc}, {3v is to bring it} {4 to a state of completeness} {5 that may never have existed} {6 at any given moment}."
+      tr: "{2 Fransız mimar Viollet-le-Duc’ün ilan ettiğine göre} {1 bir yapıyı restore etmek}, {3 onu} {6 herhangi bir anda} {5 belki de hiç var olmamış} {4 bir bütünlük durumuna} {3 kavuşturmaktır}."
+    s2:
+      en: "{1sv He was as good as his word}, {2 adorning Notre-Dame} {3 with monsters of his own devising} {4 and giving the towers of Carcassonne} {5 slate roofs} {6 that critics thought incongruous} {7 in the south}."
+      tr: "{1 Dediğini de yaptı}: {2 Notre-Dame’ı} {3 kendi tasarladığı canavarlarla} {2 bezedi} {4 ve Carcassonne’un kulelerine}, {6 eleştirmenlerin} {7 güneyde} {6 aykırı bulduğu} {5 arduvaz çatılar} {4 ekledi}."
+      structure: idiom
+      note: "“be as good as one’s word” bir karşılaştırma değil, “dediğini yapmak” anlamında bir deyimdir. Ardından gelen -ing öbekleri bunu nasıl yaptığını anlatır."
+    s3:
+      en: "{1 To his contemporary John Ruskin}, {2s restoration of any kind} {3v was tantamount to destruction}, {4 since a weathered stone} {5 can no more be renewed} {6 than the dead can be raised}."
+      tr: "{1 Çağdaşı John Ruskin’e göre} ise {2 her türlü restorasyon} {3 yıkımla eş değerdi}; {4 çünkü} {6 ölüler nasıl diriltilemezse} {4 zamanın aşındırdığı bir taş da} {5 öyle yenilenemezdi}."
+      structure: comparison
+      note: "“no more A than B” iki şeyi birlikte reddeder: B ne kadar olanaksızsa A da o kadar olanaksızdır. “than” sonrası olumlu görünse de olumsuz çevrilir."
+    s4:
+      en: "{1s Monuments}, {2 he insisted}, {3v should be tended diligently}, {4 propped up when they falter} {5 and finally allowed to die}, {6 the living being merely their custodians}."
+      tr: "{2 Israrla savunduğuna göre} {1 anıtlara} {3 özenle bakılmalı}, {4 sendelediklerinde destek verilmeli} {5 ve sonunda ölmelerine izin verilmeliydi}; {6 çünkü yaşayanlar onların yalnızca emanetçisiydi}."
+      structure: reduced-clause
+      note: "“the living being…” öbeğini “canlı varlık” diye okumayın. “the living” (yaşayanlar) özne, “being” ise neden bildiren ortaçtır."
+  - s5:
+      en: "{1s Professional opinion} {2v has largely sided with Ruskin}, {3 yet even cleaning}, {4 the least intrusive of treatments}, {5 involves a verdict} {6 on where the work ends} {7 and the dirt begins}."
+      tr: "{1 Meslek çevreleri} {2 büyük ölçüde Ruskin’in yanında yer almıştır}; {3 ancak} {4 işlemlerin en az müdahaleci olanı} {3 temizlik bile}, {6 eserin nerede bitip} {7 kirin nerede başladığı konusunda} {5 bir hüküm içerir}."
+    s6:
+      en: "{1 When centuries of grime} {2 were removed from the Sistine Chapel ceiling} {3 in the 1980s}, {4s a painter long revered for his sombre tones} {5v emerged} {6 as a dazzling colourist}."
+      tr: "{3 1980’lerde} {1 yüzyılların kiri} {2 Sistina Şapeli’nin tavanından temizlenince}, {4 uzun süre kasvetli tonlarıyla yüceltilmiş bir ressam} {6 göz kamaştırıcı bir renk ustası olarak} {5 ortaya çıktı}."
+    s7:
+      en: "{1s Detractors} {2v alleged} {3 that shadows Michelangelo had added to the dry fresco} {4 had been wiped away with the soot}, {5 a charge} {6 the Vatican denied} {7 and which is hard to test}, {8 the evidence, if any, having been dissolved}."
+      tr: "{1 Karşı çıkanlar}, {3 Michelangelo’nun kuru freske eklediği gölgelerin} {4 isle birlikte silindiğini} {2 öne sürdü}; {5 bu}, {6 Vatikan’ın reddettiği} {7 ve} {8 kanıtı, varsa bile, eritilmiş olduğundan} {7 sınanması güç} {5 bir suçlamadır}."
+      structure: ellipsis
+      note: "“if any”, “if there was any” yerine kullanılır: “varsa bile”. Yazar böylece suçlamanın doğru olup olmadığı konusunda taraf tutmaz."
+    s8:
+      en: "{1s Ruins} {2v pose the problem} {3 in a still more acute form}, {4 for their later accretions} {5 are themselves history}, {6 and to expose one period} {7 is to obliterate another}."
+      tr: "{1 Harabeler} {2 sorunu} {3 daha da keskin bir biçimde} {2 ortaya koyar}; {4 çünkü sonradan aldıkları eklentiler} {5 de tarihin kendisidir} {6 ve bir dönemi açığa çıkarmak} {7 bir başkasını silip yok etmektir}."
+    s9:
+      en: "{1s The Acropolis that visitors admire} {2v owes its classical purity} {3 to nineteenth-century archaeologists}, {4 who purged it} {5 of a Frankish tower and an Ottoman mosque} {6 in the service of a young nation’s self-image}."
+      tr: "{1 Ziyaretçilerin hayran kaldığı Akropolis}, {2 klasik saflığını}, {6 genç bir ulusun kendi imgesi uğruna} {4 onu} {5 bir Frank kulesinden ve bir Osmanlı camisinden} {4 arındıran} {3 on dokuzuncu yüzyıl arkeologlarına} {2 borçludur}."
+  - s10:
+      en: "{1 Chastened by such episodes}, {2s conservators} {3v now require} {4 that any addition be distinguishable from the original} {5 and, where possible, reversible}, {6 so that posterity} {7 may undo their mistakes}."
+      tr: "{1 Bu tür olaylardan ders alan} {2 koruma uzmanları}, {6 gelecek kuşaklar} {7 hatalarını geri alabilsin diye} {3 artık} {4 her eklemenin özgün kısımdan ayırt edilebilir} {5 ve mümkünse geri döndürülebilir} {4 olmasını} {3 şart koşuyor}."
+      structure: subjunctive
+      note: "“require that” sonrasında fiil yalın kalır; bu yüzden “is” yerine “be” görürsünüz. Türkçesi “olmasını şart koşmak” biçimindedir."
+    s11:
+      en: "{1s Italian restorers}, {2 for instance}, {3v fill gaps in a painting} {4 with fine parallel strokes} {5 that blend at a distance} {6 but confess their modernity} {7 on close inspection}."
+      tr: "{2 Örneğin} {1 İtalyan restoratörler}, {3 bir resimdeki boşlukları}, {5 uzaktan bakınca kaynaşan} {6 ama} {7 yakından incelenince} {6 yeni olduğunu itiraf eden} {4 ince paralel çizgilerle} {3 doldurur}."
+    s12:
+      en: "{1 Admirable though such scruples are}, {2sv they assume} {3 that authenticity resides in the material}, {4 an assumption} {5 by no means universally shared}."
+      tr: "{1 Bu tür titizlikler takdire değer olsa da} {3 özgünlüğün malzemede bulunduğunu} {2 varsayar}; {4 bu ise} {5 hiç de herkesçe paylaşılmayan} {4 bir varsayımdır}."
+      structure: concession
+      note: "“Sıfat + though + özne + fiil” dizilişi “although such scruples are admirable” ile aynı anlamdadır; övgünün ardından itiraz gelir."
+  - s13:
+      en: "{1s Japan’s Ise Shrine} {2v has been rebuilt from fresh timber} {3 at twenty-year intervals}, {4 with some interruptions}, {5 for thirteen centuries}, {6 and what is held to endure there} {7 is the form and the rite}."
+      tr: "{1 Japonya’daki Ise Tapınağı}, {4 bazı kesintilerle} {5 on üç yüzyıldır} {3 yirmi yılda bir} {2 yeni keresteyle baştan yapılmaktadır} {6 ve orada kalıcı sayılan şey} {7 biçim ile törendir}."
+    s14:
+      en: "{1sv Nor would many begrudge} {2 the people of Warsaw} {3 their Old Town}, {4 razed in 1944} {5 and painstakingly recreated}, {6 partly from eighteenth-century paintings}, {7 in defiance of those who had destroyed it}."
+      tr: "{4 1944’te yerle bir edilen} {5 ve} {7 onu yıkanlara meydan okurcasına}, {6 kısmen on sekizinci yüzyıl tablolarına bakılarak} {5 büyük emekle yeniden yapılan} {3 Eski Kent’i} {2 Varşova halkına} {1 çok görecek pek kimse de yoktur}."
+    s15:
+      en: "{1 By Ruskin’s standard} {2sv it is a counterfeit}, {3 although to have left the rubble untouched} {4 would have been to let the occupier} {5 have the last word}."
+      tr: "{1 Ruskin’in ölçüsüne göre} {2 burası bir taklittir}; {3 gerçi enkaza hiç dokunmamak}, {5 son sözü} {4 işgalciye bırakmak olurdu}."
+    s16:
+      en: "{1 As for the spire} {2 that Viollet-le-Duc added to Notre-Dame}, {3s it} {4v had become so venerable} {5 by the time it burnt down in 2019} {6 that France resolved} {7 to reproduce it exactly}."
+      tr: "{2 Viollet-le-Duc’ün Notre-Dame’a eklediği} {1 sivri kuleye gelince}, {3 bu kule} {5 2019’da yandığında} {4 öylesine saygın bir eser olmuştu} {6 ki Fransa} {7 onu tıpatıp yeniden yapmaya} {6 karar verdi}."
+keyWords:
+  - lemma: adorn
+    pos: verb
+    in: s2
+    form: adorning
+    tr: bezemek
+    example: The walls of the palace are adorned with blue tiles.
+    pattern: adorn A with B
+    synonymsEn: [decorate, ornament, embellish, deck]
+    synonymsTr: [süslemek, donatmak, güzelleştirmek]
+  - lemma: incongruous
+    pos: adjective
+    in: s2
+    tr: aykırı, uyumsuz
+    example: The glass tower looks incongruous among the wooden houses.
+    synonymsEn: [out of place, inappropriate, discordant, jarring]
+    synonymsTr: [yersiz, eğreti, bağdaşmayan, yakışmayan]
+  - lemma: tantamount
+    pos: adjective
+    in: s3
+    tr: eş değer
+    example: Refusing to answer would be tantamount to admitting guilt.
+    pattern: be tantamount to
+    synonymsEn: [equivalent, equal, as good as]
+    synonymsTr: [denk, farksız, aynı anlama gelen, eşit]
+  - lemma: custodian
+    pos: noun
+    in: s4
+    form: custodians
+    tr: emanetçi, koruyucu
+    example: Farmers often see themselves as custodians of the land.
+    pattern: a custodian of
+    synonymsEn: [guardian, keeper, steward, trustee]
+    synonymsTr: [bekçi, muhafız, gözetici]
+    otherSensesTr: [hademe, vasi]
+  - lemma: revere
+    pos: verb
+    in: s6
+    form: revered
+    tr: yüceltmek, derin saygı duymak
+    example: She is revered by younger poets for her honesty.
+    pattern: revere A for / as B
+    synonymsEn: [venerate, admire, honour, esteem]
+    synonymsTr: [ululamak, hürmet etmek, baş tacı etmek, hayranlık duymak]
+  - lemma: detractor
+    pos: noun
+    in: s7
+    form: Detractors
+    tr: karşı çıkan, yeren kimse
+    example: Even his detractors admit that the reform saved money.
+    synonymsEn: [critic, opponent, disparager]
+    synonymsTr: [eleştirmen, muhalif, aleyhtar, kötüleyen]
+  - lemma: obliterate
+    pos: verb
+    in: s8
+    tr: silip yok etmek
+    example: The flood obliterated every trace of the village.
+    synonymsEn: [erase, wipe out, destroy, efface]
+    synonymsTr: [yok etmek, silmek, ortadan kaldırmak, izini bırakmamak]
+  - lemma: accretion
+    pos: noun
+    in: s8
+    form: accretions
+    tr: zamanla biriken eklenti
+    example: The original tale lies buried under the accretions of later storytellers.
+    synonymsEn: [addition, accumulation, build-up, layer]
+    synonymsTr: [ek, ilave, birikinti, katman]
+    otherSensesTr: [birikme, büyüme]
+  - lemma: by no means
+    pos: adverb
+    in: s12
+    tr: hiç de, kesinlikle değil
+    example: It is by no means certain that the painting is genuine.
+    synonymsEn: [not at all, in no way, far from, certainly not]
+    synonymsTr: [asla, hiçbir şekilde, katiyen]
+  - lemma: begrudge
+    pos: verb
+    in: s14
+    tr: çok görmek
+    example: After forty years of work, nobody begrudged her a long holiday.
+    pattern: begrudge someone something
+    synonymsEn: [grudge, resent, envy]
+    synonymsTr: [esirgemek, kıskanmak, gözü kalmak]
+    otherSensesTr: [istemeyerek vermek]
+  - lemma: raze
+    pos: verb
+    in: s14
+    form: razed
+    tr: yerle bir etmek
+    example: Whole districts were razed to make way for the motorway.
+    pattern: raze A to the ground
+    synonymsEn: [demolish, flatten, level, destroy, obliterate]
+    synonymsTr: [yıkmak, dümdüz etmek, yok etmek, taş üstünde taş bırakmamak]
+  - lemma: in defiance of
+    pos: preposition
+    in: s14
+    tr: -e meydan okuyarak
+    example: Thousands marched in defiance of the ban.
+    synonymsEn: [in disregard of, in opposition to, despite, in the face of]
+    synonymsTr: [-e inat, -i hiçe sayarak, -e karşı gelerek, -e rağmen]
+questions:
+  q1:
+    ask: Which course of action would Ruskin have approved for a leaning medieval wall?
+    options:
+      - Replacing its worn stones with exact copies
+      - Leaving it without any kind of attention
+      - Completing it as its builders had intended
+      - Supporting it without making it look new again
+    answer: D
+    evidence: s4
+    why: Ruskin anıtlara bakılmasını ve destek verilmesini istiyor, yenilenmelerine karşı çıkıyor. Sonunda ölmelerine razı olması, onları bakımsız bırakmayı savunduğu anlamına gelmez.
+  q2:
+    ask: Why is the dispute over the Sistine ceiling difficult to resolve?
+    options:
+      - The treatment would have removed the very proof required.
+      - The Vatican has refused to let critics examine the paintings.
+      - A new layer of soot has already dulled the colours.
+      - Michelangelo changed his technique during the work.
+    answer: A
+    evidence: s7
+    why: Söz konusu gölgeler var idiyse temizlikle birlikte yok olmuştur. Vatikan suçlamayı reddetmiştir ama incelemeyi engellediği söylenmiyor.
+  q3:
+    ask: The Ise Shrine is introduced in order to
+    options:
+      - show why timber monuments are harder to conserve than stone ones
+      - give an early example of a repair that can be undone
+      - question the idea that being genuine depends on the original material
+      - suggest that religious buildings need rules of their own
+    answer: C
+    evidence: s12
+    why: Tapınak, özgünlüğü malzemede görmeyen bir anlayışın örneğidir; kalıcı olan biçim ve törendir. Ahşabın dayanıksızlığı doğru olabilir ama yazarın konusu bu değildir.
+  q4:
+    ask: What irony does the writer see in the fate of Notre-Dame’s spire?
+    options:
+      - It was destroyed by the measures taken to protect it.
+      - A restorer’s invention came to be treated as an original.
+      - Its replacement was closer to the medieval design.
+      - Ruskin’s followers were the ones who paid to rebuild it.
+    answer: B
+    evidence: s16
+    why: Bir restoratörün eklediği kule, zamanla tıpatıp kopyalanacak kadar saygın bir esere dönüşmüştür. Yeniden yapılan, Orta Çağ’daki tasarım değil, Viollet-le-Duc’ün kulesidir.
+  g1:
+    gap: Cutting the museum’s budget by nine tenths would be ____ to closing it altogether.
+    options: [incongruous, tantamount, impervious, loath]
+    answer: B
+    why: “tantamount to” sonuç bakımından aynı kapıya çıkmayı anlatır. “impervious to” aynı edatı alır ama etkilenmemek demektir.
+  g2:
+    gap: The invaders ____ the fortress, leaving not one stone standing on another.
+    options: [adorned, revered, razed, begrudged]
+    answer: C
+    why: Taş üstünde taş bırakmamak “raze” ile anlatılır. “adorn” da yapılar için kullanılır ama süslemek demektir.
+  g3:
+    gap: The editor was arrested for printing the story ____ a court order that expressly forbade it.
+    options: [in defiance of, in accordance with, in lieu of, on behalf of]
+    answer: A
+    why: Yasağa karşın yayımlamak karara meydan okumaktır. “in accordance with” karara uymak olurdu; o durumda tutuklanmazdı.
+allowedSpellings: [diriltilemezse, yenilenemezdi, sendelediklerinde, restoratörler, varsayar, restoratörün]

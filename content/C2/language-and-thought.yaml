@@ -1,0 +1,232 @@
+id: language-and-thought
+level: C2
+position: 11
+title: Does language shape thought?
+summary: Ana dilimiz düşüncemize sınır mı çiziyor, yoksa yalnızca dikkatimizi mi yönlendiriyor?
+topic: psychology
+exams: [YDS, YÖKDİL, TOEFL]
+paragraphs:
+  - s1:
+      en: "{1s Few ideas} {2v have proved as seductive}, {3 or as awkward to test}, {4 as the notion that} {5 our mother tongue} {6 determines} {7 what we are capable of thinking}."
+      tr: "{1 Çok az fikir}, {7 neleri düşünebileceğimizi} {5 ana dilimizin} {6 belirlediği} {4 görüşü kadar} {2 cezbedici} {3 ya da sınanması güç} {2 olmuştur}."
+      structure: comparison
+      note: "“Few … as … as X” dolaylı bir üstünlük bildirir: X kadar çekici olan neredeyse yoktur. İki sıfat da sondaki tek “as”e bağlanır."
+    s2:
+      en: "{1s Its best-known proponent}, {2 Benjamin Lee Whorf}, {3v maintained} {4 that the Hopi of Arizona}, {5 whose language supposedly lacked any reference to time}, {6 inhabited a universe} {7 profoundly unlike ours}."
+      tr: "{1 Bu görüşün en tanınmış savunucusu} {2 Benjamin Lee Whorf}, {5 dillerinde sözde zamana hiçbir gönderme bulunmayan} {4 Arizonalı Hopilerin} {7 bizimkinden çok farklı} {6 bir evrende yaşadığını} {3 ileri sürüyordu}."
+    s3:
+      en: "{1 For all its eloquence}, {2s the argument} {3v was circular}, {4 since the chief evidence} {5 that the Hopi thought differently} {6 was that they spoke differently}."
+      tr: "{1 Bütün etkileyici anlatımına rağmen} {2 bu sav} {3 döngüseldi}; {4 çünkü} {5 Hopilerin farklı düşündüğünün} {4 başlıca kanıtı} {6 farklı konuşmalarıydı}."
+      structure: concession
+      note: "Buradaki “for all”, “hepsi için” değil “despite” demektir. Bir üstünlük kabul edilir, asıl yargı virgülden sonra gelir."
+    s4:
+      en: "{1 When subsequent fieldwork} {2 documented} {3 an abundance of Hopi expressions for time}, {4s the whole enterprise} {5v fell into disrepute}, {6 and cautious scholars} {7 learnt to avoid it}."
+      tr: "{1 Sonraki saha çalışmaları} {3 Hopi dilinde zamanla ilgili bol sayıda ifade} {2 belgeleyince} {4 bu girişim bütünüyle} {5 itibarını yitirdi} {6 ve temkinli araştırmacılar} {7 ondan uzak durmayı öğrendi}."
+  - s5:
+      en: "{1s The strong version of the thesis} {2v is indeed untenable}: {3 were we unable to entertain concepts} {4 for which we had no words}, {5 nobody} {6 could ever learn} {7 a new term}."
+      tr: "{1 Tezin katı biçimi} {2 gerçekten de savunulamaz}: {4 Sözcük karşılığını bilmediğimiz} {3 kavramları aklımızdan geçiremeseydik} {5 hiç kimse} {7 yeni bir terim} {6 asla öğrenemezdi}."
+      structure: inversion
+      note: "“were we unable” soru değildir; “if we were unable” koşulunun devrik biçimidir. Sonucu “nobody could” ile başlar."
+    s6:
+      en: "{1s A subtler possibility} {2v was raised} {3 by the linguist Roman Jakobson}, {4 who observed} {5 that languages differ} {6 less in what they may convey} {7 than in what they must}."
+      tr: "{1 Daha incelikli bir olasılığı}, {5 dillerin} {6 neyi aktarabildiklerinden çok} {7 neyi aktarmak zorunda oldukları bakımından} {5 ayrıştığını} {4 belirten} {3 dil bilimci Roman Jakobson} {2 gündeme getirdi}."
+      structure: ellipsis
+      note: "Sondaki “must”tan sonra “convey” düşmüştür. “less in A than in B” kalıbında ağırlık B’dedir: “A’dan çok B bakımından”."
+    s7:
+      en: "{1s Turkish speakers recounting a past event} {2v are obliged to signal} {3 whether they witnessed it} {4 or know of it only indirectly}, {5 a matter on which} {6 English speakers} {7 can remain conveniently vague}."
+      tr: "{1 Geçmişteki bir olayı anlatan Türkçe konuşurları}, {3 olaya tanık mı olduklarını} {4 yoksa onu yalnızca dolaylı yoldan mı bildiklerini} {2 belirtmek zorundadır}; {6 İngilizce konuşurları} ise {5 bu konuyu} {7 işlerine geldiği gibi muğlak bırakabilir}."
+    s8:
+      en: "{1 Repeated over a lifetime}, {2s such obligations} {3v might plausibly instil} {4 habits of attention} {5 that persist} {6 even when nothing is being said}."
+      tr: "{2 Bu tür zorunlulukların}, {1 bir ömür boyu yinelendiğinde}, {6 hiçbir şey söylenmezken bile} {5 süren} {4 dikkat alışkanlıkları} {3 aşılaması akla yatkındır}."
+  - s9:
+      en: "{1s The most compelling evidence} {2v comes} {3 from Guugu Yimithirr}, {4 an Aboriginal language of northern Australia} {5 that uses compass directions} {6 where English would use left and right}."
+      tr: "{1 En ikna edici kanıt}, {6 İngilizcenin sağ ve sol diyeceği yerde} {5 pusula yönlerini kullanan} {4 bir Kuzey Avustralya Aborjin dili olan} {3 Guugu Yimithirr dilinden} {2 gelir}."
+    s10:
+      en: "{1 Unable to locate so much as a cup} {2 without knowing where north lies}, {3s its traditional speakers} {4v keep track of their bearings} {5 with uncanny accuracy}, {6 even in unfamiliar terrain}."
+      tr: "{2 Kuzeyin nerede olduğunu bilmeden} {1 bir fincanın yerini bile tarif edemeyen} {3 geleneksel konuşurları}, {6 tanımadıkları arazide dahi} {5 akıl almaz bir isabetle} {4 yönlerini takip eder}."
+      structure: idiom
+      note: "Olumsuz bağlamda “so much as” miktar karşılaştırmaz, “bile” anlamı verir: “bir fincanı bile”."
+    s11:
+      en: "{1 In the laboratory}, {2 meanwhile}, {3s Russians}, {4 who have separate basic words} {5 for light and dark blue}, {6v have been found to discriminate} {7 marginally faster} {8 between shades} {9 that straddle this boundary}."
+      tr: "{2 Öte yandan} {1 laboratuvarda}, {5 açık ve koyu mavi için} {4 ayrı temel sözcükleri olan} {3 Rusların}, {9 bu sınırın iki yanına düşen} {8 tonları} {7 çok az farkla daha hızlı} {6 ayırt ettiği bulunmuştur}."
+    s12:
+      en: "{1 Tellingly}, {2s the advantage} {3v vanished} {4 when participants} {5 had to rehearse a string of digits silently}, {6 which suggests} {7 that language was intervening in the task} {8 without having permanently altered perception}."
+      tr: "{1 Manidar biçimde}, {4 katılımcılar} {5 bir rakam dizisini içlerinden yinelemek zorunda kalınca} {2 bu üstünlük} {3 ortadan kalkmıştır}; {6 bu da} {7 dilin}, {8 algıyı kalıcı olarak değiştirmiş olmaksızın} {7 göreve müdahale ettiğini} {6 düşündürmektedir}."
+      structure: relative-clause
+      note: "Virgülden sonraki “which” rakamları değil, önceki yargının tamamını gösterir. Türkçede “bu da” diye sürdürün."
+  - s13:
+      en: "{1s Sceptics} {2v retort} {3 that a fraction of a second} {4 hardly constitutes a worldview}, {5 and that several celebrated findings} {6 have failed to recur} {7 when the experiments were repeated}."
+      tr: "{1 Kuşkucular}, {3 saniyenin küçük bir bölümünün} {4 pek de dünya görüşü sayılamayacağını} {5 ve ses getirmiş birkaç bulgunun} {7 deneyler tekrarlandığında} {6 yeniden elde edilemediğini} {2 söyleyerek karşı çıkıyor}."
+    s14:
+      en: "{1v Nor is it easy} {2s to disentangle a language} {3 from the way of life that sustains it}, {4 for people who range across open country} {5 have ample reason} {6 to know where north is}, {7 whatever their grammar}."
+      tr: "{2 Bir dili} {3 onu ayakta tutan yaşam biçiminden} {2 ayrıştırmak} {1 da kolay değildir}; {4 çünkü açık arazide dolaşan insanların}, {7 dil bilgileri ne olursa olsun}, {6 kuzeyin nerede olduğunu bilmek için} {5 bolca nedeni vardır}."
+      structure: inversion
+      note: "“Nor” yeni bir olumsuz yargı ekler ve “is it” sırasını getirir. Ortadaki “for” ise edat değil, “çünkü” anlamında bağlaçtır."
+    s15:
+      en: "{1s Much of the remaining quarrel} {2v boils down to} {3 how large an effect must be} {4 before it deserves to be called profound}, {5 a question} {6 that no experiment can settle}."
+      tr: "{1 Geriye kalan tartışmanın büyük kısmı}, {3 bir etkinin} {4 derin diye nitelenmeyi hak etmesi için} {3 ne kadar büyük olması gerektiğinden} {2 ibarettir}; {5 bu da} {6 hiçbir deneyin çözemeyeceği} {5 bir sorudur}."
+    s16:
+      en: "{1s Whorf}, {2 who earned his living} {3 inspecting factories for fire hazards}, {4v would presumably be gratified} {5 by the revival of his hypothesis}, {6 if somewhat dismayed} {7 to find it measured in milliseconds}."
+      tr: "{2 Geçimini} {3 fabrikaları yangın tehlikesine karşı denetleyerek} {2 sağlayan} {1 Whorf}, {7 hipotezinin milisaniyelerle ölçüldüğünü görünce} {6 biraz yıkılsa da} {5 onun yeniden canlanmasından} {4 herhâlde memnun olurdu}."
+      structure: concession
+      note: "“if + sıfat” burada koşul bildirmez; “though” gibi okunur: “biraz yıkılsa da”."
+keyWords:
+  - lemma: seductive
+    pos: adjective
+    in: s1
+    tr: cezbedici
+    example: The promise of growth without sacrifice is a seductive one for voters.
+    synonymsEn: [alluring, tempting, enticing, attractive]
+    synonymsTr: [çekici, cazip, albenili, ayartıcı]
+    otherSensesTr: [baştan çıkarıcı]
+  - lemma: for all
+    pos: preposition
+    in: s3
+    form: For all
+    tr: -e rağmen
+    example: For all his wealth, he lived in two rented rooms.
+    pattern: for all + noun phrase
+    synonymsEn: [despite, in spite of, notwithstanding]
+    synonymsTr: [-e karşın, -e karşılık, olmasına rağmen]
+    otherSensesTr: [hepsi için, herkes için]
+  - lemma: disrepute
+    pos: noun
+    in: s4
+    tr: itibarsızlık
+    example: The bribery scandal brought the whole profession into disrepute.
+    pattern: fall into disrepute
+    synonymsEn: [disgrace, discredit, dishonour, disfavour]
+    synonymsTr: [gözden düşme, kötü şöhret, itibar kaybı]
+  - lemma: untenable
+    pos: adjective
+    in: s5
+    tr: savunulamaz
+    example: The new fossils made the old chronology untenable.
+    synonymsEn: [indefensible, unsustainable, unjustifiable, unsound]
+    synonymsTr: [dayanaksız, çürük, tutarsız]
+    otherSensesTr: [sürdürülemez]
+  - lemma: recount
+    pos: verb
+    in: s7
+    form: recounting
+    tr: anlatmak
+    example: The memoir recounts her childhood in a mining town.
+    synonymsEn: [narrate, relate, tell, describe]
+    synonymsTr: [nakletmek, aktarmak, hikâye etmek]
+    otherSensesTr: [yeniden saymak]
+  - lemma: instil
+    pos: verb
+    in: s8
+    tr: aşılamak
+    example: Her parents instilled in her a respect for evidence.
+    pattern: instil A in B
+    synonymsEn: [inculcate, implant, impart, foster]
+    synonymsTr: [kazandırmak, benimsetmek, yerleştirmek, telkin etmek]
+  - lemma: uncanny
+    pos: adjective
+    in: s10
+    tr: akıl almaz
+    example: He has an uncanny ability to guess what customers will want next.
+    synonymsEn: [extraordinary, remarkable, eerie, astonishing]
+    synonymsTr: [şaşırtıcı, olağanüstü, esrarengiz]
+    otherSensesTr: [tekinsiz, ürkütücü]
+  - lemma: straddle
+    pos: verb
+    in: s11
+    tr: iki yanında yer almak
+    example: The national park straddles the border between the two countries.
+    synonymsEn: [span, bridge, extend across]
+    synonymsTr: [iki yanına düşmek, iki yakasına yayılmak, iki tarafı kapsamak]
+    otherSensesTr: [ata biner gibi oturmak]
+  - lemma: tellingly
+    pos: adverb
+    in: s12
+    form: Tellingly
+    tr: manidar biçimde
+    example: Tellingly, none of the directors had bought shares in their own firm.
+    synonymsEn: [revealingly, significantly, notably]
+    synonymsTr: [anlamlı biçimde, dikkat çekici biçimde, ilginçtir ki]
+    otherSensesTr: [etkili biçimde]
+  - lemma: retort
+    pos: verb
+    in: s13
+    tr: karşı çıkmak, sert yanıt vermek
+    example: Accused of haste, the minister retorted that delay would cost lives.
+    pattern: retort that …
+    synonymsEn: [counter, reply, respond, object]
+    synonymsTr: [karşılık vermek, itiraz etmek, cevabı yapıştırmak]
+    otherSensesTr: [imbik, terslemek]
+  - lemma: disentangle
+    pos: verb
+    in: s14
+    tr: ayrıştırmak
+    example: It is hard to disentangle the effects of diet from those of income.
+    pattern: disentangle A from B
+    synonymsEn: [separate, distinguish, untangle, tease apart]
+    synonymsTr: [ayırmak, ayırt etmek, ayıklamak]
+    otherSensesTr: [çözmek, kurtarmak]
+  - lemma: boil down to
+    pos: phrasal verb
+    in: s15
+    form: boils down to
+    tr: özünde -den ibaret olmak
+    example: Their long dispute boils down to who pays for the repairs.
+    synonymsEn: [come down to, amount to, reduce to, hinge on]
+    synonymsTr: [-e indirgenmek, -e dayanmak, -de düğümlenmek, anlamına gelmek]
+questions:
+  q1:
+    ask: What flaw does the writer find in the logic of Whorf’s case?
+    options:
+      - It treated one small community as typical of humanity.
+      - It used the thing to be explained as its own proof.
+      - It assumed that the Hopi spoke much as Europeans did.
+      - It confused ideas about time with ideas about space.
+    answer: B
+    evidence: s3
+    why: Yazar savı döngüsel buluyor; Hopilerin farklı konuşması hem farklı düşünmeleriyle açıklanıyor hem de bunun kanıtı sayılıyor. Küçük bir topluluktan genelleme yapmak akla yatkın bir eleştiri olsa da metinde yok.
+  q2:
+    ask: Turkish is mentioned in order to show that
+    options:
+      - certain distinctions cannot be put into English at all
+      - witnesses remember events better than those who hear of them
+      - new terms are learnt more readily in some languages
+      - one grammar forces a choice that another leaves optional
+    answer: D
+    evidence: s7
+    why: Türkçe, olaya tanık olunup olunmadığını belirtmeyi zorunlu kılıyor; İngilizcede bu isteğe bağlı. İngilizcenin bu ayrımı hiç aktaramadığı söylenmiyor, yalnızca belirsiz bırakabildiği söyleniyor.
+  q3:
+    ask: What can be inferred from the effect of rehearsing digits?
+    options:
+      - The Russians’ edge depended on words being available at that moment.
+      - Early vocabulary had made a lasting change to the Russians’ vision.
+      - Numbers and colours are stored together in a Russian speaker’s memory.
+      - The participants had been guessing in the earlier part of the task.
+    answer: A
+    evidence: s12
+    why: Dil başka bir işle meşgul edilince üstünlük kayboluyor; demek ki sözcükler tam o anda devrede. Görme kalıcı olarak değişmiş olsaydı fark rakamlar yinelenirken de sürerdi.
+  q4:
+    ask: In the writer’s view, why is the dispute likely to continue?
+    options:
+      - The languages that matter most to it are dying out.
+      - Sceptics have refused to repeat the celebrated experiments.
+      - It turns on a judgement about what counts as important.
+      - Existing instruments cannot time such brief reactions.
+    answer: C
+    evidence: s15
+    why: Tartışma, bir etkinin ne zaman “derin” sayılacağında düğümleniyor ve bunu deney çözemez. Sorun ölçüm araçlarında değildir; etkiler milisaniyelerle zaten ölçülebiliyor.
+  g1:
+    gap: ____ its technical brilliance, the film left most of its audience bored.
+    options: [By virtue of, In lieu of, For all, For want of]
+    answer: C
+    why: Teknik ustalık ile sıkılan seyirci arasında karşıtlık var; “for all” “rağmen” demektir. “by virtue of” (sayesinde) ustalığı sıkıntının nedeni yapardı.
+  g2:
+    gap: Once the letters were shown to be forgeries, the theory built on them became ____ and was abandoned.
+    options: [untenable, seductive, uncanny, compelling]
+    answer: A
+    why: Dayanağı sahte çıkan kuram “untenable” (savunulamaz) olur. “compelling” (ikna edici) olsaydı terk edilmezdi.
+  g3:
+    gap: Good coaches try to ____ a sense of discipline in their youngest players.
+    options: [recount, straddle, retort, instil]
+    answer: D
+    why: “instil something in someone” birine bir duygu ya da alışkanlık aşılamaktır. “recount” olayları anlatmak için kullanılır; disiplin duygusu birinin içine anlatılmaz.
+allowedSpellings: [aktarabildiklerinden, konuşurları, Whorf, milisaniyelerle, herhâlde]

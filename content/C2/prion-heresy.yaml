@@ -1,0 +1,199 @@
+id: prion-heresy
+level: C2
+position: 14
+title: An infection without genes
+summary: Yanlış katlanmış bir protein, biyolojinin temel kabullerinden birini nasıl sarstı?
+topic: health
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [prion, scrapie, nucleic, protein]
+paragraphs:
+  - s1:
+      en: "{1sv It was long a tenet of biology} {2 that any infectious agent}, {3 be it a bacterium or a virus}, {4 must carry nucleic acid} {5 in order to multiply}."
+      tr: "{3 İster bakteri ister virüs olsun}, {2 her bulaşıcı etkenin} {5 çoğalabilmek için} {4 nükleik asit taşıması gerektiği}, {1 uzun süre biyolojinin temel ilkelerinden biriydi}."
+      structure: subjunctive
+      note: "“be it A or B” kalıbı “ister A ister B olsun” demektir. Atlarsanız “any infectious agent must carry” iskeleti ortaya çıkar."
+    s2:
+      en: "{1s Scrapie}, {2 a fatal brain disease of sheep}, {3v was an anomaly}: {4 whatever transmitted it} {5 seemed impervious} {6 to doses of radiation} {7 that should have destroyed its genes}."
+      tr: "{2 Koyunlarda görülen ölümcül bir beyin hastalığı olan} {1 scrapie} {3 aykırı bir durumdu}: {4 Onu bulaştıran her ne ise}, {7 genlerini yok etmiş olması gereken} {6 radyasyon dozlarından} {5 etkilenmiyor gibiydi}."
+    s3:
+      en: "{1 When Stanley Prusiner}, {2 building on earlier speculation}, {3 singled out a protein} {4 as the sole culprit} {5 in 1982} {6 and named it a prion}, {7s many colleagues} {8v dismissed the claim} {9 as heresy}."
+      tr: "{1 Stanley Prusiner} {5 1982’de}, {2 daha önceki tahminlerden yola çıkarak} {4 tek sorumlu olarak} {3 bir proteini işaret edip} {6 ona prion adını verdiğinde} {7 birçok meslektaşı} {9 sapkınlık sayarak} {8 bu iddiayı reddetti}."
+  - s4:
+      en: "{1s The protein}, {2 it transpired}, {3v is made} {4 by healthy brains too}, {5 and becomes lethal} {6 only on adopting an aberrant shape}, {7 which then induces} {8 normal molecules} {7 to misfold likewise}."
+      tr: "{2 Sonradan anlaşıldı ki} {1 bu protein} {4 sağlıklı beyinlerde de} {3 üretilir} {5 ve} {6 ancak anormal bir biçim aldığında} {5 öldürücü olur}; {7 bu biçim de ardından} {8 normal molekülleri} {7 aynı şekilde yanlış katlanmaya sevk eder}."
+      structure: dummy-it
+      note: "“it transpired” özne ile fiil arasına sokulmuş bir yorumdur; “it” proteini göstermez. “It transpired that the protein…” diye okuyun."
+    s5:
+      en: "{1s This mechanism} {2v explained} {3 how one kind of disease} {4 could be infectious in some patients}, {5 hereditary in others} {6 and, in most, apparently sporadic}."
+      tr: "{1 Bu mekanizma}, {3 aynı tür hastalığın nasıl olup da} {4 kimi hastalarda bulaşıcı}, {5 kimilerinde kalıtsal}, {6 çoğunda ise görünüşte münferit} {4 olabildiğini} {2 açıklıyordu}."
+      structure: ellipsis
+      note: "“could be” bir kez söylenir ama üç sıfatı da taşır. “others” ve “most” sözcükleri de “patients” yerine geçer."
+    s6:
+      en: "{1s Mice engineered to lack the protein} {2v proved resistant to infection}, {3 although diehards} {4 could still argue} {5 that it merely served as the receptor} {6 for an undetected virus}."
+      tr: "{1 Genetik müdahaleyle bu proteinden yoksun bırakılan fareler} {2 enfeksiyona dirençli çıktı}; {3 gerçi görüşünden dönmeyenler}, {5 proteinin yalnızca} {6 saptanamamış bir virüs için} {5 alıcı işlevi gördüğünü} {4 hâlâ savunabiliyordu}."
+    s7:
+      en: "{1 Not until infectious prions} {2 were generated from synthetic protein}, {3 years after Prusiner’s Nobel Prize}, {4v was} {5s he} {4 conclusively vindicated}."
+      tr: "{5 Prusiner’in} {4 haklılığı}, {1 ancak} {3 Nobel Ödülü’nü almasından yıllar sonra} {1 bulaşıcı prionlar} {2 sentetik proteinden üretilince} {4 kesin olarak kanıtlandı}."
+      structure: inversion
+      note: "“Not until…” ile açılan cümlede devrik olan kısım sondaki ana cümledir: “was he vindicated”. Türkçeye “ancak … -ince” ile olumlu çevrilir."
+    s8:
+      en: "{1 Even so}, {2s the old orthodoxy} {3v was only partly overturned}, {4 since genes} {5 still dictate the protein’s sequence}; {6 what the prion propagates} {7 is its shape}."
+      tr: "{1 Yine de} {2 eski yerleşik görüş} {3 yalnızca kısmen yıkıldı}; {4 çünkü} {5 proteinin dizisini hâlâ} {4 genler} {5 belirler}, {6 prionun çoğaltıp yaydığı şey} ise {7 kendi biçimidir}."
+keyWords:
+  - lemma: tenet
+    pos: noun
+    in: s1
+    tr: temel ilke
+    example: Informed consent is a central tenet of medical ethics.
+    pattern: a tenet of
+    synonymsEn: [principle, doctrine, belief, axiom]
+    synonymsTr: [ilke, prensip, öğreti, temel inanç]
+  - lemma: impervious
+    pos: adjective
+    in: s2
+    tr: etkilenmeyen
+    example: The old judge was impervious to flattery.
+    pattern: be impervious to
+    synonymsEn: [immune, resistant, unaffected, invulnerable]
+    synonymsTr: [dayanıklı, dirençli, bağışık, kayıtsız]
+    otherSensesTr: [geçirimsiz, su geçirmez]
+  - lemma: single out
+    pos: phrasal verb
+    in: s3
+    form: singled out
+    tr: ayırıp işaret etmek
+    example: The report singles out poor housing as the main cause of the illness.
+    pattern: single out A as / for B
+    synonymsEn: [pick out, identify, pinpoint, select]
+    synonymsTr: [seçip ayırmak, özellikle belirtmek, öne çıkarmak, saptamak]
+    otherSensesTr: [hedef almak, seçmek]
+  - lemma: heresy
+    pos: noun
+    in: s3
+    tr: sapkınlık, aykırı görüş
+    example: To question free trade was heresy among economists at the time.
+    synonymsEn: [dissent, unorthodoxy, heterodoxy, blasphemy]
+    synonymsTr: [sapkın inanç, aykırılık, dinden sapma, sapma]
+  - lemma: transpire
+    pos: verb
+    in: s4
+    form: transpired
+    tr: sonradan anlaşılmak
+    example: It later transpired that the two samples had been switched.
+    pattern: it transpires that …
+    synonymsEn: [emerge, turn out, come to light, become known]
+    synonymsTr: [ortaya çıkmak, belli olmak, meydana çıkmak]
+    otherSensesTr: [olmak, meydana gelmek, terlemek]
+  - lemma: aberrant
+    pos: adjective
+    in: s4
+    tr: normalden sapmış
+    example: The immune system removes most aberrant cells before they can divide.
+    synonymsEn: [abnormal, deviant, anomalous, atypical]
+    synonymsTr: [anormal, olağan dışı, sapkın, kural dışı]
+  - lemma: hereditary
+    pos: adjective
+    in: s5
+    tr: kalıtsal
+    example: Some forms of deafness are hereditary.
+    synonymsEn: [inherited, genetic, heritable, familial]
+    synonymsTr: [kalıtımsal, irsî, genetik, soydan gelen]
+    otherSensesTr: [babadan oğula geçen]
+  - lemma: sporadic
+    pos: adjective
+    in: s5
+    tr: münferit, tek tük görülen
+    example: Sporadic cases of the fever are still reported in mountain villages.
+    synonymsEn: [occasional, isolated, scattered, intermittent]
+    synonymsTr: [seyrek, arada bir olan, dağınık, düzensiz, ara sıra olan]
+  - lemma: conclusively
+    pos: adverb
+    in: s7
+    tr: kesin olarak
+    example: The blood tests showed conclusively that the drug was not to blame.
+    synonymsEn: [definitively, decisively, beyond doubt, irrefutably]
+    synonymsTr: [kuşkuya yer bırakmadan, kesin biçimde, tartışmasız]
+  - lemma: vindicate
+    pos: verb
+    in: s7
+    form: vindicated
+    tr: haklı çıkarmak
+    example: Later excavations vindicated the archaeologist whom everyone had mocked.
+    synonymsEn: [justify, prove right, bear out, confirm]
+    synonymsTr: [haklılığını kanıtlamak, doğrulamak, teyit etmek]
+    otherSensesTr: [aklamak, temize çıkarmak]
+  - lemma: orthodoxy
+    pos: noun
+    in: s8
+    tr: yerleşik görüş
+    example: Her findings challenged the prevailing orthodoxy on diet and heart disease.
+    synonymsEn: [dogma, doctrine, received wisdom, convention]
+    synonymsTr: [egemen görüş, genel kabul, dogma, geleneksel öğreti]
+    otherSensesTr: [Ortodoksluk, gelenekçilik]
+  - lemma: propagate
+    pos: verb
+    in: s8
+    form: propagates
+    tr: çoğaltıp yaymak
+    example: A virus propagates its genes by taking over the machinery of a cell.
+    synonymsEn: [spread, reproduce, transmit, disseminate]
+    synonymsTr: [yaymak, çoğaltmak, üretmek, aktarmak]
+    otherSensesTr: [yayılmak, üremek, propagandasını yapmak]
+questions:
+  q1:
+    ask: Why did scrapie puzzle biologists?
+    options:
+      - It attacked the brain while sparing the other organs.
+      - Its agent survived treatment that is fatal to genes.
+      - It broke out in flocks exposed to heavy radiation.
+      - Its agent had features of both bacteria and viruses.
+    answer: B
+    evidence: s2
+    why: Etken, genleri yok etmesi gereken radyasyona dayanıyordu. Radyasyon hastalığın nedeni olarak değil, etkeni etkisiz kılamayan bir işlem olarak geçiyor.
+  q2:
+    ask: According to the passage, how do prions increase in number?
+    options:
+      - By inserting new instructions into the genes of the brain
+      - By dividing in two, as bacteria do
+      - By converting the host’s own supply of the protein
+      - By entering cells with the help of a virus
+    answer: C
+    evidence: s4
+    why: Anormal biçim, beynin zaten ürettiği normal molekülleri de yanlış katlanmaya itiyor. Genlere yeni bir talimat eklenmiyor; yayılan yalnızca biçimdir.
+  q3:
+    ask: Why did the experiment on mice fail to end the controversy?
+    options:
+      - Some of the animals fell ill despite lacking the protein.
+      - Traces of a virus were detected in the animals’ brains.
+      - The protein used in it had been produced synthetically.
+      - Its result could also be fitted to the rival theory.
+    answer: D
+    evidence: s6
+    why: Protein bir virüsün alıcısı olsaydı da fareler dirençli çıkardı; sonuç iki açıklamaya da uyuyordu. Virüs bulunmuş değildi, yalnızca varsayılıyordu.
+  q4:
+    ask: What does the passage imply about Prusiner’s Nobel Prize?
+    options:
+      - It was awarded before the decisive evidence for the claim was in.
+      - It rewarded his success in making synthetic prions.
+      - It overlooked the colleagues who had named the agent.
+      - It persuaded the last of his opponents to give way.
+    answer: A
+    evidence: s7
+    why: Kesin kanıt ödülden yıllar sonra geldi. Sentetik prionlar da o sonraki gelişme olduğundan ödülün gerekçesi olamaz.
+  g1:
+    gap: Ridiculed for years, she was finally ____ when new data confirmed every one of her predictions.
+    options: [vindicated, propagated, dismissed, induced]
+    answer: A
+    why: Öngörüleri doğrulanan kişi haklı çıkar, yani “vindicated” olur. “dismissed” (reddedildi) verilerin onu doğrulamasıyla çelişir.
+  g2:
+    gap: These bacteria are ____ to most antibiotics, so the usual treatments have no effect on them.
+    options: [susceptible, hereditary, impervious, sporadic]
+    answer: C
+    why: İlaçlar işe yaramıyorsa bakteriler onlardan etkilenmiyordur; “impervious to” bunu söyler. “susceptible to” ilaca duyarlı olmak demektir.
+  g3:
+    gap: All the nurses had worked well, but the director ____ one of them for special praise.
+    options: [petered out, singled out, wore out, broke out]
+    answer: B
+    why: “single someone out for praise” birini ötekilerden ayırıp övmektir. “wore out” (yordu) nesne alır ama “for special praise” ile anlam kurmaz.
+allowedSpellings: [scrapie, Stanley, prion, misfold, tük, diehards, prionlar, prionun]

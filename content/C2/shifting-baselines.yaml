@@ -1,0 +1,195 @@
+id: shifting-baselines
+level: C2
+position: 17
+title: The sea that nobody remembers
+summary: Her kuşak gençliğindeki denizi “normal” sayınca büyük kayıplar nasıl gözden kaçıyor?
+topic: environment
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [fisheries, baseline]
+paragraphs:
+  - s1:
+      en: "{1s Each generation of fisheries scientists}, {2 Daniel Pauly argued in 1995}, {3v unwittingly adopts} {4 as its benchmark} {5 the stocks it encountered} {6 when embarking on its career}."
+      tr: "{2 Daniel Pauly’nin 1995’te savunduğuna göre} {1 her balıkçılık bilimcisi kuşağı}, {6 meslek hayatına atılırken} {5 karşılaştığı stokları} {3 farkında olmadan} {4 ölçüt olarak} {3 benimser}."
+      structure: noun-clause
+      note: "Virgüller arasındaki “Pauly argued” aktarma cümlesidir; başa alıp “Pauly argued that each generation…” diye okuyun. Nesne, “as” öbeğinden sonra gelir."
+    s2:
+      en: "{1 Since its successors do likewise} {2 with an already diminished sea}, {3s a cumulative loss} {4 that would appal any single witness} {5v registers} {6 only as a series of tolerable disappointments}."
+      tr: "{1 Ardından gelenler de} {2 zaten yoksullaşmış bir denizle} {1 aynısını yaptığından}, {4 tamamına tanık olan herkesi dehşete düşürecek} {3 birikimli bir kayıp}, {6 yalnızca bir dizi katlanılır hayal kırıklığı olarak} {5 algılanır}."
+    s3:
+      en: "{1s Photographs of anglers’ prize catches} {2 at Key West in Florida} {3v show} {4 the fish dwindling} {5 over half a century} {6 from giants into specimens of paltry size}, {7 while their captors} {8 look no less jubilant}."
+      tr: "{2 Florida’daki Key West’te} {1 oltacıların gözde avlarını belgeleyen fotoğraflar}, {4 balıkların} {5 yarım yüzyılda} {6 devlerden kayda değmez boyda örneklere} {4 doğru küçüldüğünü} {3 gösterir}; {7 onları yakalayanlar ise} {8 hiç de daha az sevinçli görünmez}."
+      structure: comparison
+      note: "“no less + sıfat”, beklenen azalmanın olmadığını söyler: balıklar küçülmüştür ama yüzlerdeki sevinç aynıdır."
+  - s4:
+      en: "{1s Such amnesia} {2v is insidious} {3 because it corrupts the remedy too}: {4 a population} {5 restored to the level of forty years ago} {6 may be hailed as a triumph} {7 while remaining a remnant}."
+      tr: "{1 Bu tür bir bellek yitimi} {2 sinsidir}; {3 çünkü çareyi de bozar}: {5 Kırk yıl önceki düzeyine döndürülen} {4 bir popülasyon}, {7 hâlâ bir kalıntıdan ibaretken} {6 zafer diye alkışlanabilir}."
+    s5:
+      en: "{1s Historical ecologists} {2v therefore scour} {3 ships’ logs, tax records and old menus} {4 for evidence of seas once teeming with life}, {5 evidence} {6 that their colleagues} {7 were trained to discount as anecdote}."
+      tr: "{2 Bu yüzden} {1 tarihsel ekologlar}, {4 bir zamanlar canlı kaynayan denizlerin kanıtlarını bulmak için} {3 seyir defterlerini, vergi kayıtlarını ve eski menüleri} {2 didik didik eder}; {5 bunlar}, {6 meslektaşlarının} {7 söylenti sayıp önemsememek üzere yetiştirildiği} {5 kanıtlardır}."
+      structure: apposition
+      note: "Virgülden sonra yinelenen “evidence” yeni bir özne değildir; ilkine açıklama eklemek için tekrarlanmıştır: “bunlar … kanıtlardır”."
+    s6:
+      en: "{1 Admittedly}, {2s fishermen} {3v embellish}, {4 and no date} {5 has a self-evident claim} {6 to represent nature untouched}, {7 least of all} {8 in waters that are now warming}."
+      tr: "{1 Kabul etmek gerekir ki} {2 balıkçılar} {3 anlattıklarını süsler} {4 ve hiçbir tarih}, {7 hele} {8 bugün ısınmakta olan sularda}, {6 el değmemiş doğayı temsil etme konusunda} {5 tartışmasız bir hak ileri süremez}."
+    s7:
+      en: "{1s A baseline} {2v need not be attainable}, {3 however}, {4 to be instructive}."
+      tr: "{3 Ancak} {1 bir başlangıç ölçütünün} {4 öğretici olması için} {2 ulaşılabilir olması gerekmez}."
+    s8:
+      en: "{1s A society} {2v may reasonably settle for} {3 a poorer ocean}, {4 provided it does not mistake it} {5 for the only one there has ever been}."
+      tr: "{1 Bir toplum} {3 daha yoksul bir okyanusla} {2 pekâlâ yetinebilir}; {4 yeter ki onu} {5 gelmiş geçmiş tek okyanus} {4 sanmasın}."
+      structure: conditional
+      note: "“provided” burada “sağladı” değil, “-mek koşuluyla” anlamında bağlaçtır. İlk “it” toplumu, ikincisi okyanusu gösterir."
+keyWords:
+  - lemma: unwittingly
+    pos: adverb
+    in: s1
+    tr: farkında olmadan
+    example: Travellers unwittingly carried the seeds home on their boots.
+    synonymsEn: [unknowingly, inadvertently, unintentionally, unconsciously]
+    synonymsTr: [bilmeden, istemeden, kasıtsız olarak, bilinçsizce]
+  - lemma: benchmark
+    pos: noun
+    in: s1
+    tr: ölçüt
+    example: Last year’s results will serve as the benchmark for future tests.
+    pattern: a benchmark for
+    synonymsEn: [standard, yardstick, criterion, baseline]
+    synonymsTr: [kıstas, kıyas noktası, referans, ölçü]
+  - lemma: embark on
+    pos: phrasal verb
+    in: s1
+    form: embarking on
+    tr: atılmak, girişmek
+    example: At fifty she embarked on a second career as a translator.
+    synonymsEn: [begin, undertake, set out on, launch into]
+    synonymsTr: [başlamak, koyulmak, adım atmak, kalkışmak]
+    otherSensesTr: [gemiye binmek]
+  - lemma: appal
+    pos: verb
+    in: s2
+    tr: dehşete düşürmek
+    example: Conditions in the prison appalled the inspectors.
+    synonymsEn: [horrify, shock, dismay, outrage]
+    synonymsTr: [sarsmak, şoke etmek, ürkütmek, kanını dondurmak]
+  - lemma: paltry
+    pos: adjective
+    in: s3
+    tr: kayda değmez, çok az
+    example: The workers were offered a paltry sum in compensation.
+    synonymsEn: [meagre, trifling, negligible, trivial, insignificant]
+    synonymsTr: [cüzi, önemsiz, değersiz, gülünç derecede az]
+  - lemma: jubilant
+    pos: adjective
+    in: s3
+    tr: çok sevinçli
+    example: Jubilant crowds filled the square when the result was announced.
+    synonymsEn: [overjoyed, elated, exultant, triumphant]
+    synonymsTr: [coşkulu, sevinçten uçan, mutlu, neşeli]
+  - lemma: insidious
+    pos: adjective
+    in: s4
+    tr: sinsi
+    example: High blood pressure is insidious because it causes no symptoms for years.
+    synonymsEn: [stealthy, creeping, treacherous, subtle]
+    synonymsTr: [gizlice ilerleyen, içten içe zarar veren, hain]
+  - lemma: discount
+    pos: verb
+    in: s5
+    tr: önemsememek, dikkate almamak
+    example: Doctors at first discounted her symptoms as signs of stress.
+    pattern: discount A as B
+    synonymsEn: [dismiss, disregard, ignore, rule out]
+    synonymsTr: [ciddiye almamak, göz ardı etmek, yok saymak, hesaba katmamak]
+    otherSensesTr: [indirim, indirim yapmak]
+  - lemma: scour
+    pos: verb
+    in: s5
+    tr: didik didik aramak
+    example: Police scoured the woods for the missing child.
+    pattern: scour A for B
+    synonymsEn: [comb, search, ransack, sift through]
+    synonymsTr: [taramak, didik didik etmek, karış karış aramak, araştırmak]
+    otherSensesTr: [ovmak, aşındırmak]
+  - lemma: teem
+    pos: verb
+    in: s5
+    form: teeming
+    tr: kaynamak, dolup taşmak
+    example: In spring the marshes teem with insects.
+    pattern: teem with
+    synonymsEn: [swarm, abound, be full of, overflow]
+    synonymsTr: [dolu olmak, bol olmak, cıvıl cıvıl olmak]
+    otherSensesTr: [şakır şakır yağmak]
+  - lemma: embellish
+    pos: verb
+    in: s6
+    tr: süsleyip abartmak
+    example: He embellished the story a little more each time he told it.
+    synonymsEn: [exaggerate, embroider, elaborate, dress up]
+    synonymsTr: [allayıp pullamak, abartmak, süslemek, ballandırmak]
+    otherSensesTr: [bezemek, güzelleştirmek]
+  - lemma: settle for
+    pos: phrasal verb
+    in: s8
+    tr: yetinmek
+    example: They had hoped for a house but settled for a small flat.
+    synonymsEn: [accept, make do with, be content with]
+    synonymsTr: [razı olmak, kanaat etmek, idare etmek, kabullenmek]
+questions:
+  q1:
+    ask: According to Pauly, why does the full decline go unnoticed?
+    options:
+      - Catches are reported as larger than they really are.
+      - The standard of comparison is repeatedly reset.
+      - Stocks recover between one generation and the next.
+      - Scientists leave the field too early to see any change.
+    answer: B
+    evidence: s2
+    why: Her kuşak kendi başlangıcını ölçüt aldığı için kayıp küçük parçalara bölünüyor. Bilim insanları değişimi hiç görmüyor değildir; yalnızca kendi dönemlerine düşen kısmını görürler.
+  q2:
+    ask: The expressions of the people in the photographs suggest that
+    options:
+      - smaller fish have become more difficult to land
+      - anglers have come to care more about conservation
+      - the earlier pictures were staged to impress tourists
+      - expectations have shrunk along with the fish
+    answer: D
+    evidence: s3
+    why: Balıklar küçüldüğü hâlde sevinç azalmıyor; demek ki iyi av ölçüsü de küçülmüş. Sevincin doğayı koruma bilincinden geldiğine dair bir işaret yok.
+  q3:
+    ask: How can a shifting baseline harm conservation work?
+    options:
+      - A partial recovery may be taken for a complete one.
+      - Targets are set so high that governments abandon them.
+      - Money may go to studying old records instead of living fish.
+      - Restored populations soon attract heavier fishing.
+    answer: A
+    evidence: s4
+    why: Kırk yıl önceki düzey zaten yoksullaşmış olabileceğinden ona dönmek yanlışlıkla zafer sayılır. Sorun hedeflerin fazla yüksek değil, fazla düşük tutulmasıdır.
+  q4:
+    ask: With which statement would the writer most probably agree?
+    options:
+      - The oceans should be returned to their earliest recorded state.
+      - Warming has made the history of the oceans irrelevant.
+      - It is worth knowing what was lost even if it cannot be regained.
+      - Old accounts are as dependable as scientific surveys.
+    answer: C
+    evidence: s7
+    why: Yazara göre eski durum ulaşılamaz olsa da öğreticidir. Okyanusun ille eski hâline döndürülmesini istemiyor; daha azıyla bilerek yetinmeyi makul buluyor.
+  g1:
+    gap: The government has just ____ an ambitious programme of reform that will take ten years to complete.
+    options: [teemed with, petered out, embarked on, boiled down to]
+    answer: C
+    why: Uzun ve zorlu bir işe başlamak “embark on” ile anlatılır. “boil down to” bir meselenin özünü belirtir; bir işe girişmeyi anlatmaz.
+  g2:
+    gap: Having no idea that she was infected, the cook ____ passed the disease to dozens of customers.
+    options: [unwittingly, deliberately, reluctantly, maliciously]
+    answer: A
+    why: Hasta olduğunu bilmeyen kişi hastalığı farkında olmadan bulaştırır. “reluctantly” (gönülsüzce) ne yaptığını bilmesini gerektirirdi.
+  g3:
+    gap: Unable to win the gold medal she had trained for, she had to ____ bronze.
+    options: [account for, stand for, call for, settle for]
+    answer: D
+    why: İstediğinden azıyla yetinmek “settle for” ile söylenir. “stand for” temsil etmek ya da hoş görmek demektir ve madalyayla anlam kurmaz.
+allowedSpellings: [Daniel, ekologlar, didik, pekâlâ, hâlde, hâline]
