@@ -1,0 +1,143 @@
+id: hedonic-treadmill
+level: C2
+position: 23
+title: Happiness on an elastic ruler
+summary: Başımıza gelenlere gerçekten alışıyor muyuz, yoksa yalnızca ölçümüz mü değişiyor?
+topic: psychology
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [hedonic, adaptation, lottery]
+paragraphs:
+  - s1:
+      en: "{1 In 1978} {2s three psychologists} {3v reported} {4 that a small group of lottery winners} {5 were scarcely happier than their neighbours} {6 and took less pleasure} {7 in ordinary things such as breakfast}."
+      tr: "{1 1978’de} {2 üç psikolog}, {4 piyango kazanmış küçük bir grubun} {5 komşularından pek de mutlu olmadığını} {6 ve} {7 kahvaltı gibi sıradan şeylerden} {6 daha az zevk aldığını} {3 bildirdi}."
+    s2:
+      en: "{1s People paralysed in accidents}, {2 whom they also interviewed}, {3v were distinctly less happy}, {4 though not nearly as wretched} {5 as an onlooker might have imagined}."
+      tr: "{2 Yine onların görüştüğü}, {1 kazada felç olmuş kişiler} {3 belirgin biçimde daha mutsuzdu}; {4 ama} {5 dışarıdan bakan birinin sanabileceği kadar} {4 perişan hiç değildi}."
+      structure: comparison
+      note: "“not nearly as … as” “neredeyse o kadar” demek değildir; aradaki farkın büyük olduğunu söyler: “hiç de o kadar … değil”."
+    s3:
+      en: "{1 Embellished in the retelling}, {2s the study} {3v became} {4 the standard illustration of hedonic adaptation}, {5 the doctrine that} {6 elation and misery alike are fleeting} {7 and that we soon revert} {8 to a level fixed by temperament}."
+      tr: "{1 Anlatıldıkça süslenen} {2 araştırma}, {6 sevincin de kederin de gelip geçici olduğu} {7 ve çok geçmeden} {8 mizacın belirlediği bir düzeye} {7 geri döndüğümüz} {5 öğretisinin}, yani {4 hedonik uyumun klasik örneği} {3 oldu}."
+  - s4:
+      en: "{1s Such a mechanism} {2v would make evolutionary sense}, {3 for a creature} {4 that remained permanently content with yesterday’s success} {5 would have little reason} {6 to exert itself tomorrow}."
+      tr: "{1 Böyle bir düzenek} {2 evrim açısından akla yatkın olurdu}; {3 çünkü} {4 dünkü başarısından sürekli hoşnut kalan} {3 bir canlının} {6 yarın çaba harcamak için} {5 pek nedeni olmazdı}."
+    s5:
+      en: "{1sv It would also explain} {2 why our forecasts go astray}: {3 contemplating a promotion or a divorce}, {4 we dwell on what will change} {5 and neglect the innumerable things that will not}."
+      tr: "{2 Öngörülerimizin neden şaştığını} {1 da açıklardı}: {3 Bir terfiyi ya da boşanmayı düşünürken} {4 değişecek olanın üzerinde uzun uzun durur}, {5 değişmeyecek sayısız şeyi ihmal ederiz}."
+      structure: ellipsis
+      note: "Sondaki “will not” ardında “change” fiili düşmüştür. Eksik fiili önceki “what will change” bölümünden alın."
+    s6:
+      en: "{1 Taken to its logical conclusion}, {2 however}, {3s the doctrine} {4v licenses} {5 a bleak sort of indifference}, {6 since there is little point in relieving hardships} {7 to which the sufferers will become reconciled anyway}."
+      tr: "{2 Ancak} {1 mantıksal sonucuna vardırıldığında} {3 bu öğreti} {5 iç karartıcı bir kayıtsızlığa} {4 kapı açar}; {6 çünkü} {7 çekenlerin nasılsa kabulleneceği} {6 sıkıntıları hafifletmenin pek anlamı yoktur}."
+  - s7:
+      en: "{1 Only when researchers began following} {2 the same individuals} {3 over decades} {4v did it become clear} {5s how uneven the process is}."
+      tr: "{5 Bu sürecin ne kadar değişken olduğu}, {1 ancak araştırmacılar} {2 aynı kişileri} {3 onlarca yıl boyunca} {1 izlemeye başlayınca} {4 anlaşıldı}."
+      structure: inversion
+      note: "“Only when …” ile açılan cümlede devriklik yan cümlede değil, ana cümlede olur. “did it become” gördüğünüz yerde ana cümle başlar."
+    s8:
+      en: "{1s Household surveys in Germany and Britain} {2v suggest} {3 that the glow of a wedding} {4 wears off within a few years}, {5 and that even bereavement} {6 gradually loosens its grip}."
+      tr: "{1 Almanya ve Britanya’daki hane araştırmaları}, {3 düğünün verdiği sevincin} {4 birkaç yıl içinde etkisini yitirdiğini}, {5 bir yakının kaybının bile} {6 pençesini yavaş yavaş gevşettiğini} {2 düşündürüyor}."
+    s9:
+      en: "{1s Unemployment}, {2 by contrast}, {3v leaves} {4 a scar} {5 that remains detectable} {6 after work has been found}, {7 while severe disability} {8 often depresses satisfaction} {9 for as long as anyone has measured it}."
+      tr: "{2 Buna karşılık} {1 işsizlik}, {6 iş bulunduktan sonra da} {5 saptanabilen} {4 bir iz} {3 bırakır}; {7 ağır engellilik ise} {8 çoğu kez yaşam doyumunu} {9 ölçüm yapılan süre boyunca} {8 düşük tutar}."
+    s10:
+      en: "{1s Even the lottery} {2v has been rehabilitated}: {3 a large Swedish study found} {4 that winners were still more satisfied with their lives} {5 over a decade later}, {6 although their everyday mood} {7 had barely budged}."
+      tr: "{1 Piyangonun bile} {2 itibarı iade edilmiştir}: {3 İsveç’te yapılan geniş bir araştırma}, {6 gündelik ruh hâlleri} {7 yerinden pek kımıldamamış} {6 olsa da} {4 kazananların} {5 on yılı aşkın bir süre sonra} {4 hayatlarından hâlâ daha memnun olduğunu} {3 saptamıştır}."
+  - s11:
+      en: "{1 Beneath all these findings} {2v lurks} {3s an awkward problem}, {4 which is that happiness is measured} {5 by asking people to choose a number}, {6 and nobody can verify} {7 that this year’s seven means what last year’s did}."
+      tr: "{1 Bütün bu bulguların altında} {3 can sıkıcı bir sorun} {2 gizlenir}: {4 Mutluluk}, {5 insanlardan bir sayı seçmeleri istenerek} {4 ölçülür} {6 ve} {7 bu yılki yedinin geçen yılkiyle aynı anlama geldiğini} {6 kimse doğrulayamaz}."
+      structure: inversion
+      note: "Yer bildiren öbek başa gelmiş, özne fiilin arkasına geçmiştir. “lurks” fiilinin öznesi “findings” değil, “an awkward problem” öbeğidir."
+    s12:
+      en: "{1s A woman who escapes from poverty} {2v may feel far better} {3 and yet give the same answer}, {4 because her conception of the best possible life} {5 has expanded along with her income}."
+      tr: "{1 Yoksulluktan kurtulan bir kadın} {2 kendini çok daha iyi hissedebilir}, {3 yine de aynı yanıtı verebilir}; {4 çünkü mümkün olan en iyi hayata ilişkin tasavvuru} {5 geliriyle birlikte genişlemiştir}."
+    s13:
+      en: "{1 In that case} {2v it is} {3s the yardstick} {2 that has adapted}, {4 and an authentic improvement} {5 will enter the statistics} {6 as further proof} {7 that nothing makes any difference}."
+      tr: "{1 Bu durumda} {2 uyum sağlamış olan}, {3 ölçütün kendisidir} {4 ve gerçek bir iyileşme}, {7 hiçbir şeyin fark yaratmadığının} {6 yeni bir kanıtı olarak} {5 istatistiklere geçecektir}."
+      structure: cleft
+      note: "“it is X that …” kalıbı X’i öne çıkarıp öteki adayı dışlar: Uyum sağlayan duygu değil, ölçüttür."
+    s14:
+      en: "{1 Suggestively}, {2s patients who rate their lives} {3 almost as highly as the healthy do} {4v will often declare} {5 that they would surrender years of life} {6 to be rid of their condition}."
+      tr: "{1 Düşündürücü olan şu ki} {2 hayatlarına} {3 neredeyse sağlıklı insanlar kadar yüksek} {2 puan veren hastalar}, {6 hastalıklarından kurtulmak için} {5 ömürlerinden yıllar vereceklerini} {4 sık sık dile getirir}."
+  - s15:
+      en: "{1s The economist Amartya Sen} {2v has pressed} {3 a related objection}, {4 observing that the destitute} {5 may learn to be grateful for small mercies} {6 because desiring more would be unbearable}."
+      tr: "{1 İktisatçı Amartya Sen}, {4 yoksulluğun dibindekilerin}, {6 daha fazlasını istemek dayanılmaz olacağı için} {5 küçük lütuflara şükretmeyi öğrenebileceğini} {4 belirterek} {3 bununla bağlantılı bir itirazı} {2 ısrarla savunmuştur}."
+    s16:
+      en: "{1s A government} {2 that allocated its resources} {3 solely according to reported contentment} {4v would therefore risk} {5 penalising the stoical poor} {6 in order to console the fretful rich}."
+      tr: "{4 Dolayısıyla} {2 kaynaklarını} {3 yalnızca beyan edilen hoşnutluğa göre} {2 dağıtan} {1 bir hükûmet}, {6 mızmız zenginleri avutmak uğruna} {5 metanetli yoksulları cezalandırma} {4 tehlikesine düşerdi}."
+    s17:
+      en: "{1s None of this} {2v makes the surveys worthless}, {3 as the answers correspond tolerably well} {4 to the judgements of friends} {5 and help to predict who will quit a job}."
+      tr: "{1 Bunların hiçbiri} {2 anketleri değersiz kılmaz}; {3 çünkü yanıtlar} {4 arkadaşların yargılarıyla} {3 az çok örtüşür} {5 ve kimin işinden ayrılacağını öngörmeye yardımcı olur}."
+    s18:
+      en: "{1sv It does mean} {2 that a flat line on the graph} {3 admits of two interpretations}, {4 and that} {5 the person who ticked the boxes} {6 may be unable to tell us} {7 which is correct}."
+      tr: "{1 Ama şu anlama gelir}: {2 Grafikteki düz bir çizgi} {3 iki yoruma açıktır} {4 ve} {5 kutucukları işaretleyen kişi} {7 hangisinin doğru olduğunu} {6 bize söyleyemeyebilir}."
+keyWords:
+  - {lemma: wretched, pos: adjective, in: s2, tr: perişan, example: He felt wretched for weeks after the quarrel., synonymsEn: [miserable, unhappy, desolate, dejected], synonymsTr: [bedbaht, mutsuz, acınası, bitkin], otherSensesTr: [sefil, berbat, kahrolası]}
+  - {lemma: elation, pos: noun, in: s3, tr: büyük sevinç, example: Her elation at passing the exam lasted all weekend., synonymsEn: [joy, euphoria, delight, jubilation], synonymsTr: [coşku, mutluluk, neşe, kıvanç]}
+  - {lemma: fleeting, pos: adjective, in: s3, tr: gelip geçici, example: For most pop singers fame is fleeting., synonymsEn: [transient, ephemeral, short-lived, temporary, momentary], synonymsTr: [kısa süreli, anlık, geçici, uçucu]}
+  - {lemma: revert, pos: verb, in: s3, tr: eski hâline dönmek, example: After a month of dieting he reverted to his old habits., pattern: revert to something, synonymsEn: [return, go back, relapse, regress], synonymsTr: [geri dönmek, eskiye dönmek, yeniden başlamak], otherSensesTr: [eski sahibine geçmek]}
+  - {lemma: dwell on, pos: phrasal verb, in: s5, tr: üzerinde uzun uzun durmak, example: There is no need to dwell on last year’s mistakes., synonymsEn: [brood over, linger over, fixate on, harp on], synonymsTr: [takılıp kalmak, kafaya takmak, üzerinde durmak, düşünüp durmak]}
+  - {lemma: wear off, pos: phrasal verb, in: s8, form: wears off, tr: etkisini yitirmek, example: The novelty of working from home soon wore off., synonymsEn: [fade, subside, wane, peter out, dissipate], synonymsTr: [geçmek, azalmak, sönmek, yavaş yavaş kaybolmak], otherSensesTr: [aşınmak, silinmek]}
+  - {lemma: bereavement, pos: noun, in: s8, tr: bir yakının kaybı, example: Staff may take a week’s leave after a bereavement., synonymsEn: [loss, grief, mourning], synonymsTr: [yas, matem, ölüm acısı, kayıp]}
+  - {lemma: budge, pos: verb, in: s10, form: budged, tr: yerinden kımıldamak, example: "Wages have doubled, but the price of a ticket has hardly budged.", synonymsEn: [move, shift, stir, change], synonymsTr: [kıpırdamak, yerinden oynamak, değişmek], otherSensesTr: [geri adım atmak, fikir değiştirmek]}
+  - {lemma: lurk, pos: verb, in: s11, form: lurks, tr: "gizlenmek, pusuda beklemek", example: Several dangers lurk beneath the calm surface of the lake., synonymsEn: [hide, lie hidden, lie in wait, skulk], synonymsTr: [saklanmak, pusuya yatmak, sinsice beklemek]}
+  - {lemma: yardstick, pos: noun, in: s13, tr: ölçüt, example: Profit is a poor yardstick for judging a hospital., synonymsEn: [criterion, benchmark, standard, measure, gauge], synonymsTr: [kıstas, ölçü, kriter, mihenk taşı], otherSensesTr: [ölçü çubuğu]}
+  - {lemma: destitute, pos: adjective, in: s15, tr: çok yoksul, example: The floods left thousands of families destitute., synonymsEn: [penniless, impoverished, poverty-stricken, needy], synonymsTr: [muhtaç, sefil, beş parasız, düşkün], otherSensesTr: [yoksun, mahrum]}
+  - {lemma: stoical, pos: adjective, in: s16, tr: metanetli, example: She remained stoical throughout months of painful treatment., synonymsEn: [uncomplaining, long-suffering, resigned, patient], synonymsTr: [sabırlı, dayanıklı, metin, tevekküllü]}
+questions:
+  q1:
+    ask: What troubling consequence does the writer draw from a strict belief in adaptation?
+    options:
+      - People would stop making plans for their own future.
+      - Lottery winners would be blamed for their discontent.
+      - Doctors would exaggerate the suffering that follows serious accidents.
+      - Efforts to reduce suffering would look like a waste.
+    answer: D
+    evidence: s6
+    why: İnsanlar her şeye alışacaksa sıkıntıları gidermek anlamsız görünür. Geleceğe ilişkin tahminlerimizin şaştığı söyleniyor, ama plan yapmayı bırakacağımız söylenmiyor.
+  q2:
+    ask: What did the Swedish research reveal about those who won?
+    options:
+      - They felt more cheerful from day to day but no more successful.
+      - Their overall verdict improved more than their daily feelings.
+      - Their gains in satisfaction had vanished within ten years.
+      - They found small pleasures less enjoyable than before.
+    answer: B
+    evidence: s10
+    why: Kazananların genel yaşam doyumu yüksek kalmış, gündelik ruh hâli ise pek değişmemiştir. Küçük zevklerin azalması İsveç araştırmasının değil, 1978’deki çalışmanın bulgusudur.
+  q3:
+    ask: The woman who escapes from poverty illustrates the point that
+    options:
+      - an unchanged score is no proof of an unchanged life.
+      - a higher income brings new sources of anxiety.
+      - temperament can count for more than circumstances do.
+      - respondents hide their true feelings from interviewers.
+    answer: A
+    evidence: s12
+    why: Kadın gerçekten daha iyi hissettiği hâlde ölçüsü büyüdüğü için aynı puanı veriyor. Duygularını saklamıyor; yanıtı dürüst, ama sayının anlamı değişmiş.
+  q4:
+    ask: How does the writer finally regard happiness surveys?
+    options:
+      - As the fairest basis for dividing up public money
+      - As less trustworthy than the opinions of friends
+      - As informative, but ambiguous when ratings stay the same
+      - As discredited by the long-term household studies
+    answer: C
+    evidence: s18
+    why: Anketler değersiz değildir, ancak değişmeyen bir puan iki türlü yorumlanabilir. Arkadaşların yargıları anketlerden üstün tutulmuyor; onlarla örtüştüğü için anılıyor.
+  g1:
+    gap: The tooth began to ache again as soon as the anaesthetic started to ____.
+    options: [set in, take hold, wear off, build up]
+    answer: C
+    why: Ağrı geri geldiğine göre anestezi etkisini yitiriyor (“wear off”). “take hold” etkisini göstermeye başlamak demektir; o durumda ağrı kesilirdi.
+  g2:
+    gap: We caught only a ____ glimpse of the deer before it vanished among the trees.
+    options: [stoical, fleeting, destitute, prolonged]
+    answer: B
+    why: Geyik hemen kaybolduğu için görüntü anlıktır (“fleeting”). “prolonged” uzun süren demektir; “only” ve “glimpse” ile bağdaşmaz.
+  g3:
+    gap: Examination results are not the only ____ by which a school should be judged.
+    options: [bereavement, elation, drawback, yardstick]
+    answer: D
+    why: Bir şey ölçüte (“yardstick”) göre değerlendirilir. “drawback” sakınca demektir ve “by which … be judged” kalıbına uymaz.
+allowedSpellings: [hedonic, hedonik, vardırıldığında, hâlleri, hükûmet, hâline, alışacaksa, hâli, hâlde]

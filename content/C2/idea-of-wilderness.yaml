@@ -1,0 +1,141 @@
+id: idea-of-wilderness
+level: C2
+position: 29
+title: How the wilderness was emptied
+summary: El değmemiş doğa ülküsü neyi korudu, kimleri yerinden etti?
+topic: environment
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [wilderness, meadow]
+paragraphs:
+  - s1:
+      en: "{1 Until well into the eighteenth century}, {2s educated Europeans} {3v tended to shun} {4 mountains} {5 as deformities on the face of the earth}, {6 fit only for wolves and outlaws}."
+      tr: "{1 On sekizinci yüzyılın epey ilerleyen yıllarına dek} {2 okumuş Avrupalılar} {4 dağları}, {6 ancak kurtlara ve kanun kaçaklarına yaraşır} {5 ve yeryüzünü çirkinleştiren kusurlar sayarak} {3 onlardan uzak durma eğilimindeydi}."
+    s2:
+      en: "{1 Not until roads and cities had made nature optional} {2v did} {3s poets} {2 begin to extol} {4 the very desolation} {5 that had appalled their grandparents}."
+      tr: "{3 Şairler}, {5 dedelerini ve ninelerini dehşete düşürmüş olan} {4 o ıssızlığın ta kendisini} {1 ancak yollar ve kentler doğayı isteğe bağlı kıldıktan sonra} {2 göklere çıkarmaya başladı}."
+      structure: inversion
+      note: "“Not until X did Y …” kalıbını olumlu çevirmek en kolayıdır: “Y ancak X’ten sonra … başladı”."
+    s3:
+      en: "{1 In the United States}, {2 which had no cathedrals to rival Europe’s}, {3s canyons and giant trees} {4v became} {5 hallowed national monuments}, {6 and their champions} {7 spoke of them in the language of worship}."
+      tr: "{2 Avrupa’dakilerle boy ölçüşecek katedralleri olmayan} {1 Amerika Birleşik Devletleri’nde} {3 kanyonlar ve dev ağaçlar} {5 kutsal sayılan ulusal anıtlara} {4 dönüştü}; {6 savunucuları da} {7 onlardan ibadet diliyle söz etti}."
+    s4:
+      en: "{1s The Wilderness Act of 1964} {2v enshrined} {3 the sentiment} {4 in law}, {5 defining its subject as an area} {6 “where man himself is a visitor} {7 who does not remain”}."
+      tr: "{1 1964 tarihli Yaban Alanları Yasası}, {5 konusunu} {6 “insanın kendisinin}, {7 kalıcı olmayan} {6 bir ziyaretçi olduğu”} {5 bir alan diye tanımlayarak} {3 bu duyguyu} {4 hukukta} {2 güvence altına aldı}."
+  - s5:
+      en: "{1s The awkward fact} {2v was that} {3 people had remained} {4 in many such places} {5 for thousands of years}, {6 and had to be removed} {7 before the scenery could be certified as pristine}."
+      tr: "{1 İşin tatsız yanı}, {3 insanların} {4 bu tür yerlerin birçoğunda} {5 binlerce yıldır} {3 kalıyor olması} {6 ve} {7 manzaranın el değmemiş diye tescil edilebilmesi için önce} {6 oradan çıkarılmalarının} {2 gerekmesiydi}."
+    s6:
+      en: "{1s The militia} {2 that entered Yosemite Valley in 1851} {3v had come} {4 to burn the villages there}, {5 and the open meadows} {6 that later enchanted tourists} {7 were partly the handiwork of the dispossessed}."
+      tr: "{2 1851’de Yosemite Vadisi’ne giren} {1 milis birliği} {4 oradaki köyleri yakmaya} {3 gelmişti}; {6 sonradan turistleri büyüleyen} {5 açık çayırlar da} {7 kısmen, toprağından edilenlerin eseriydi}."
+    s7:
+      en: "{1 Once their regular burning had ceased}, {2s conifers} {3v encroached on} {4 the grassland}, {5 leaving the authorities to restore by chainsaw} {6 a view they had attributed to God}."
+      tr: "{1 Onların düzenli yakma uygulaması sona erince} {2 iğne yapraklı ağaçlar} {4 otlakları} {3 yavaş yavaş istila etti}; {6 Tanrı’ya mal ettikleri bir manzarayı} {5 motorlu testereyle geri getirmek de yetkililere kaldı}."
+      structure: reduced-clause
+      note: "Virgülden sonraki “leaving” sonuç bildirir. “restore” fiilinin nesnesi, araya giren “by chainsaw” öbeğinden sonra gelir: “a view …”."
+    s8:
+      en: "{1 Exported to colonial Africa}, {2s the same ideal} {3v turned} {4 hunters into poachers} {5 and herders into intruders}, {6 among them the Maasai} {7 who were moved out of the Serengeti in 1959}."
+      tr: "{1 Sömürge Afrika’sına ihraç edilen} {2 aynı ülkü}, {4 avcıları kaçak avcıya}, {5 çobanları da davetsiz misafire} {3 çevirdi}; {7 1959’da Serengeti’den çıkarılan} {6 Masailer de bunların arasındaydı}."
+  - s9:
+      en: "{1 In a much resented essay of 1995}, {2s the historian William Cronon} {3v argued} {4 that the harm extends} {5 beyond expunging former inhabitants from the record}."
+      tr: "{2 Tarihçi William Cronon}, {1 çok tepki çeken 1995 tarihli bir denemesinde}, {4 zararın} {5 eski sakinleri kayıtlardan silmenin ötesine} {4 uzandığını} {3 savundu}."
+    s10:
+      en: "{1 If nature is authentic only where we are absent}, {2s any use of it} {3v counts as} {4 abuse}, {5 and we are left with no standard} {6 for distinguishing a careful farm from a ruinous one}."
+      tr: "{1 Doğa yalnızca bizim olmadığımız yerde sahiciyse} {2 onun her kullanımı} {4 kötüye kullanım} {3 sayılır} {5 ve} {6 özenli bir çiftliği yıkıcı olandan ayırmak için} {5 elimizde hiçbir ölçüt kalmaz}."
+    s11:
+      en: "{1s The city dweller} {2 whose heart is in the mountains} {3v feels absolved of responsibility} {4 for the polluted creek behind his house}, {5 which he disparages} {6 as not being nature at all}."
+      tr: "{2 Gönlü dağlarda olan} {1 kentli} {3 kendini}, {6 doğadan bile saymayıp} {5 küçümsediği}, {4 evinin arkasındaki kirli dereye ilişkin} {3 sorumluluktan kurtulmuş hisseder}."
+    s12:
+      en: "{1s A taste for the sublime} {2v has} {3 also} {2 skewed} {4 the map of protection} {5 towards rock and ice}, {6 which nobody wanted to plough}, {7 and away from marshes and prairies} {8 far richer in species}."
+      tr: "{1 Yüce olana düşkünlük} {3 ayrıca} {4 koruma haritasını}, {8 tür bakımından çok daha zengin} {7 bataklıklardan ve bozkırlardan uzağa}, {6 kimsenin sürmek istemediği} {5 kaya ve buza doğru} {2 çarpıtmıştır}."
+  - s13:
+      en: "{1s Conservationists} {2v replied} {3 that, whatever the history of the word}, {4 the thing itself is no figment}: {5 large carnivores need vast tracts without roads}, {6 and are indifferent to how professors describe them}."
+      tr: "{1 Doğa korumacılar}, {3 sözcüğün tarihi ne olursa olsun} {4 şeyin kendisinin bir hayal ürünü olmadığı} {2 yanıtını verdi}: {5 Büyük etçiller yolsuz, uçsuz bucaksız arazilere gereksinim duyar} {6 ve profesörlerin buraları nasıl betimlediğini umursamaz}."
+    s14:
+      en: "{1sv They feared}, {2 with some justice}, {3 that the news that no forest is untouched} {4 would be gleefully received} {5 by companies proposing to touch one with bulldozers}."
+      tr: "{3 Hiçbir ormanın el değmemiş olmadığı haberinin}, {5 bir ormana buldozerlerle el değdirmeyi tasarlayan şirketlerce} {4 sevinçle karşılanacağından} {1 korkuyorlardı}, {2 pek haksız da değillerdi}."
+      structure: noun-clause
+      note: "İlk “that” “feared” fiilinin nesnesini başlatır; ikincisi “the news” adının içeriğini verir. “would be received” fiilinin öznesi “the news” olur."
+    s15:
+      en: "{1s To say that every landscape bears some human imprint} {2v is}, {3 after all}, {4 no more a reason to stop making distinctions} {5 than the absence of perfect health} {6 is a reason to close hospitals}."
+      tr: "{3 Ne de olsa} {5 kusursuz sağlığın bulunmayışı} {6 nasıl hastaneleri kapatma gerekçesi değilse}, {1 her coğrafyanın bir insan izi taşıdığını söylemek} {4 de ayrım yapmayı bırakma gerekçesi} {2 değildir}."
+      structure: comparison
+      note: "Yazar açıkça saçma bir örneği (“than” sonrası) ölçü alıp ilk savı da reddeder. “no more … than” gördüğünüzde iki yarıyı da olumsuz okuyun."
+  - s16:
+      en: "{1s Practice} {2v has since begun to separate} {3 two things that the old ideal had fused}, {4 namely freedom from industry} {5 and freedom from people}."
+      tr: "{1 Uygulama}, {3 eski ülkünün kaynaştırdığı iki şeyi}, {4 yani sanayiden arınmışlık} {5 ile insandan arınmışlığı} {2 o zamandan beri ayırmaya başlamıştır}."
+    s17:
+      en: "{1s Satellite images of the Amazon} {2v show} {3 that indigenous territories often resist clearance} {4 at least as well as uninhabited reserves}, {5 their residents having every reason to report trespassers}."
+      tr: "{1 Amazon’un uydu görüntüleri}, {3 yerli topraklarının ormansızlaştırmaya çoğu kez} {4 en az ıssız koruma alanları kadar iyi} {3 direndiğini} {2 gösteriyor}; {5 çünkü sakinlerinin izinsiz girenleri bildirmek için her türlü nedeni var}."
+    s18:
+      en: "{1 In northern Australia}, {2 meanwhile}, {3s Aboriginal rangers} {4v are now paid} {5 to light the small seasonal fires} {6 that officials once did their utmost to prevent}."
+      tr: "{2 Bu arada} {1 Avustralya’nın kuzeyinde} {3 Aborjin koruculara}, {6 yetkililerin bir zamanlar önlemek için ellerinden geleni yaptığı} {5 küçük mevsimlik ateşleri yakmaları için} {4 artık para ödeniyor}."
+keyWords:
+  - {lemma: shun, pos: verb, in: s1, tr: uzak durmak, example: The novelist shuns publicity and has never given an interview., synonymsEn: [avoid, steer clear of, eschew, spurn, evade], synonymsTr: [kaçınmak, sakınmak, yüz çevirmek], otherSensesTr: [dışlamak]}
+  - {lemma: extol, pos: verb, in: s2, tr: göklere çıkarmak, example: The brochure extols the virtues of country life., synonymsEn: [praise, laud, celebrate, glorify], synonymsTr: [övmek, yüceltmek, methetmek]}
+  - {lemma: hallowed, pos: adjective, in: s3, tr: kutsal sayılan, example: "For the club’s supporters, the old stadium is hallowed ground.", synonymsEn: [sacred, revered, holy, venerable], synonymsTr: [kutsal, mukaddes, saygın, kutsanmış]}
+  - {lemma: enshrine, pos: verb, in: s4, form: enshrined, tr: güvence altına almak, example: The right to education is enshrined in the constitution., pattern: enshrine something in law, synonymsEn: [guarantee, preserve, codify, entrench], synonymsTr: [yasalaştırmak, koruma altına almak, hükme bağlamak], otherSensesTr: [kutsallaştırmak]}
+  - {lemma: pristine, pos: adjective, in: s5, tr: el değmemiş, example: The island still has miles of pristine beach., synonymsEn: [untouched, unspoilt, virgin, immaculate], synonymsTr: [bozulmamış, bakir, doğal hâlinde], otherSensesTr: [tertemiz, yepyeni]}
+  - {lemma: encroach, pos: verb, in: s7, form: encroached, tr: yavaş yavaş istila etmek, example: New suburbs are encroaching on the best farmland., pattern: encroach on something, synonymsEn: [intrude, invade, impinge, trespass], synonymsTr: [alanına taşmak, sokulmak, ele geçirmek, sınırını aşmak], otherSensesTr: [hakkını çiğnemek, el uzatmak]}
+  - {lemma: expunge, pos: verb, in: s9, form: expunging, tr: "silmek, kayıttan çıkarmak", example: His name was expunged from the official history of the party., pattern: expunge A from B, synonymsEn: [erase, delete, remove, obliterate, wipe out], synonymsTr: [kazımak, çıkarmak, yok etmek]}
+  - {lemma: absolve, pos: verb, in: s11, form: absolved, tr: "aklamak, sorumluluktan kurtarmak", example: The report absolved the driver of all blame., pattern: absolve someone of something, synonymsEn: [exonerate, clear, acquit, excuse, vindicate], synonymsTr: [temize çıkarmak, muaf tutmak, suçsuz saymak], otherSensesTr: [günahını bağışlamak]}
+  - {lemma: disparage, pos: verb, in: s11, form: disparages, tr: küçümsemek, example: He disparages any music written after his own youth., synonymsEn: [belittle, denigrate, deprecate, play down], synonymsTr: [hor görmek, kötülemek, aşağılamak, yermek]}
+  - {lemma: figment, pos: noun, in: s13, tr: hayal ürünü, example: The face at the window was a figment of her imagination., pattern: a figment of the imagination, synonymsEn: [invention, fantasy, illusion, fabrication, delusion], synonymsTr: [uydurma, kuruntu, düş, yanılsama]}
+  - {lemma: gleefully, pos: adverb, in: s14, tr: "sevinçle, ellerini ovuşturarak", example: His rivals gleefully reported every mistake that he made., synonymsEn: [delightedly, joyfully, triumphantly, happily], synonymsTr: [keyifle, neşeyle, zevkle]}
+  - {lemma: imprint, pos: noun, in: s15, tr: iz, example: The city still bears the imprint of its Roman founders., pattern: bear the imprint of something, synonymsEn: [mark, trace, stamp, impression, vestige], synonymsTr: [damga, etki, eser], otherSensesTr: [baskı, yayınevi markası, damgalamak]}
+questions:
+  q1:
+    ask: What does the writer suggest lay behind the new admiration for wild country?
+    options:
+      - The disappearance of wolves from most of Europe
+      - The discovery that mountains are rich in species
+      - Freedom from having to struggle with it
+      - A decline in the building of great cathedrals
+    answer: C
+    evidence: s2
+    why: Issızlık, ancak yollar ve kentler doğayla uğraşmayı zorunlu olmaktan çıkarınca övülmeye başlandı. Katedraller, yapımları azaldığı için değil, Amerika’da bulunmadıkları için anılıyor.
+  q2:
+    ask: What is ironic about the later history of Yosemite?
+    options:
+      - Tourists did more damage than the soldiers had done.
+      - Scenery prized as natural changed when human management stopped.
+      - The trees that visitors came to see were destroyed by fire.
+      - The villagers were invited back to act as guides.
+    answer: B
+    evidence: s7
+    why: Doğal sanılan çayırlar, yerlilerin yakma uygulaması bitince ağaçlarla kaplandı. Ağaçları yangın yok etmedi; tersine, ateş olmayınca çoğaldılar.
+  q3:
+    ask: According to Cronon, devotion to wilderness can lead people to
+    options:
+      - neglect the surroundings in which they actually live.
+      - overestimate the damage done by mining companies.
+      - romanticise the farmers who work the prairies.
+      - abandon the cities for settlements in the mountains.
+    answer: A
+    evidence: s11
+    why: Gönlü dağlarda olan kentli, evinin arkasındaki dereden kendini sorumlu saymıyor. Kenti terk etmiyor; orada yaşamayı sürdürürken çevresini umursamıyor.
+  q4:
+    ask: The remark about hospitals indicates that the writer
+    options:
+      - values wild places mainly for their benefits to health.
+      - considers the conservationists’ fears to be groundless.
+      - doubts that damaged land can ever be brought back to its original state.
+      - thinks that degrees of human disturbance still matter.
+    answer: D
+    evidence: s15
+    why: Hiçbir yerin tümüyle el değmemiş olmaması, az ve çok bozulmuş yerleri bir tutmayı gerektirmez. Yazar korumacıların korkusunu yersiz bulmuyor; onlara kısmen hak veriyor.
+  g1:
+    gap: Year by year the desert ____ on the fields, swallowing a few more metres of soil.
+    options: [extols, encroaches, enshrines, embarks]
+    answer: B
+    why: Çöl tarlaları yavaş yavaş istila ediyor (“encroach on”). “embark on” da aynı edatı alır ama bir işe girişmek demektir.
+  g2:
+    gap: Ignorance of the rules does not ____ you of the duty to obey them.
+    options: [shun, disparage, accuse, absolve]
+    answer: D
+    why: Kuralları bilmemek kişiyi yükümlülükten kurtarmaz (“absolve of”). “accuse” da “of” alır ama kişi bir görevle değil, bir suçla itham edilir.
+  g3:
+    gap: No one had ever logged or farmed the valley, and its forest remained ____.
+    options: [pristine, derelict, cultivated, depleted]
+    answer: A
+    why: Hiç kesim ve tarım yapılmamış orman el değmemiştir (“pristine”). “derelict” bir zamanlar kullanılıp sonra terk edilmiş yerler için söylenir.
+allowedSpellings: [ormansızlaştırmaya, prized]

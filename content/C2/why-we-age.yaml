@@ -1,0 +1,109 @@
+id: why-we-age
+level: C2
+position: 26
+title: Why has evolution not abolished old age?
+summary: Doğal seçilim, geç yaşta ortaya çıkan hasara neden kayıtsız kalır?
+topic: health
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [mutation, opossum, predator]
+paragraphs:
+  - s1:
+      en: "{1s That an organism able to build itself} {2 from a single cell} {3 should prove incapable of merely maintaining itself} {4v is}, {5 on reflection}, {4 thoroughly perplexing}."
+      tr: "{2 Tek bir hücreden} {1 kendini kurabilen bir organizmanın} {3 kendini yalnızca korumaktan aciz çıkması}, {5 şöyle bir düşününce}, {4 son derece şaşırtıcıdır}."
+      structure: noun-clause
+      note: "“is” fiiline kadar her şey öznedir. İçindeki “should” zorunluluk değil, şaşkınlık bildirir; “-meli” diye çevrilmez."
+    s2:
+      en: "{1s The old suggestion} {2 that individuals die to make room for their descendants} {3v begs the question}, {4 since it presupposes} {5 that the elderly are already decrepit}."
+      tr: "{2 Bireylerin kendi soylarından gelenlere yer açmak için öldüğü yolundaki} {1 eski görüş} {3 kanıtlaması gerekeni baştan doğru sayar}; {4 çünkü} {5 yaşlıların zaten elden ayaktan düşmüş olduğunu} {4 varsayar}."
+    s3:
+      en: "{1s Peter Medawar} {2v saw} {3 that even animals which never aged} {4 would eventually succumb to predators or famine}, {5 so that the force of natural selection} {6 must wane with age}."
+      tr: "{1 Peter Medawar}, {3 hiç yaşlanmayan hayvanların bile} {4 er geç yırtıcılara ya da kıtlığa yenik düşeceğini}, {5 dolayısıyla doğal seçilimin gücünün} {6 yaşla birlikte azalması gerektiğini} {2 gördü}."
+    s4:
+      en: "{1s Deleterious mutations} {2 that strike late} {3v can} {4 accordingly} {3 accumulate}, {5 few of their carriers surviving} {6 long enough to pay the penalty}."
+      tr: "{4 Dolayısıyla} {2 etkisini geç gösteren} {1 zararlı mutasyonlar} {3 birikebilir}; {5 çünkü taşıyıcılarının pek azı} {6 bedelini ödeyecek kadar uzun} {5 yaşar}."
+      structure: reduced-clause
+      note: "Virgülden sonraki “few … surviving” bağlaçsız bir gerekçedir. Başına “because” koyup “surviving” yerine “survive” okuyun."
+  - s5:
+      en: "{1s George Williams} {2v added} {3 that a gene conferring youthful vigour} {4 will be positively favoured}, {5 however grievous} {6 the damage it inflicts in later life}."
+      tr: "{1 George Williams} buna, {3 gençlikte dinçlik kazandıran bir genin}, {6 ileri yaşta verdiği hasar} {5 ne kadar ağır olursa olsun}, {4 düpedüz kayırılacağını} {2 ekledi}."
+      structure: concession
+      note: "“however + sıfat” “ancak” değil, “ne kadar … olursa olsun” demektir. Cümlenin sonundaki “may be” düşmüştür."
+    s6:
+      en: "{1s A third theory} {2v holds} {3 that energy spent on staving off decay} {4 is diverted from reproduction}, {5 making lavish repair a poor investment} {6 for anything likely to be eaten}."
+      tr: "{1 Üçüncü bir kuram}, {3 yıpranmayı savuşturmaya harcanan enerjinin} {4 üremeden başka yöne aktarıldığını}, {5 bunun da bol keseden onarımı} {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
+    s7:
+      en: "{1s Longevity} {2v should therefore evolve} {3 wherever life is comparatively safe}, {4 and bats, which can fly from danger}, {5 do indeed outlive mice of similar weight} {6 several times over}."
+      tr: "{2 O hâlde} {3 yaşamın görece güvenli olduğu her yerde} {1 uzun ömrün} {2 evrimleşmesi beklenir}; {4 tehlikeden uçarak kaçabilen yarasalar} {5 gerçekten de benzer ağırlıktaki farelerden} {6 kat kat} {5 uzun yaşar}."
+    s8:
+      en: "{1s Opossums} {2 on an island without large predators} {3v likewise deteriorate} {4 more slowly than their mainland cousins}, {5 although certain fish} {6 have failed to conform to the prediction}."
+      tr: "{2 Büyük yırtıcıların bulunmadığı bir adadaki} {1 keseli sıçanlar} {3 da aynı şekilde} {4 ana karadaki akrabalarından daha yavaş} {3 yıpranır}; {5 gerçi bazı balıklar} {6 bu öngörüye uymamıştır}."
+    s9:
+      en: "{1 If ageing reflects a multitude of separate oversights} {2 and compromises}, {3s those seeking a single master switch} {4v may be hunting for} {5 something that evolution had no reason to install}."
+      tr: "{1 Yaşlanma çok sayıda ayrı ihmalin} {2 ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin takmak için hiçbir nedeninin olmadığı bir şeyin} {4 peşinde olabilir}."
+keyWords:
+  - {lemma: perplexing, pos: adjective, in: s1, tr: "şaşırtıcı, kafa karıştırıcı", example: The doctors found her symptoms perplexing., synonymsEn: [puzzling, baffling, bewildering, confusing], synonymsTr: [anlaşılmaz, hayret verici, akıl karıştırıcı]}
+  - {lemma: decrepit, pos: adjective, in: s2, tr: elden ayaktan düşmüş, example: The dog was too decrepit to climb the stairs., synonymsEn: [frail, infirm, feeble, worn out], synonymsTr: [düşkün, çökmüş, dermansız, yıpranmış], otherSensesTr: [köhne, harap, döküntü]}
+  - {lemma: succumb, pos: verb, in: s3, tr: yenik düşmek, example: Many of the young trees succumbed to the frost., pattern: succumb to something, synonymsEn: [yield, give in, fall victim, perish, capitulate], synonymsTr: [yenilmek, dayanamamak, kurban gitmek], otherSensesTr: [boyun eğmek, teslim olmak, ölmek]}
+  - {lemma: wane, pos: verb, in: s3, tr: "azalmak, zayıflamak", example: Public interest in the trial began to wane., synonymsEn: [decline, diminish, dwindle, fade, subside], synonymsTr: [sönmek, gerilemek, gücünü yitirmek, etkisini yitirmek], otherSensesTr: [küçülmek]}
+  - {lemma: deleterious, pos: adjective, in: s4, form: Deleterious, tr: zararlı, example: Night work has deleterious effects on health., synonymsEn: [harmful, detrimental, damaging, adverse], synonymsTr: [olumsuz, sakıncalı, yıkıcı, muzır]}
+  - {lemma: accordingly, pos: linker, in: s4, tr: dolayısıyla, example: The road was flooded; the race was accordingly postponed., synonymsEn: [therefore, consequently, hence, thus, as a result], synonymsTr: [bu nedenle, bu yüzden, sonuç olarak, böylece], otherSensesTr: [buna göre, gereğince, ona uygun olarak]}
+  - {lemma: confer, pos: verb, in: s5, form: conferring, tr: kazandırmak, example: A single dose confers protection for ten years., pattern: confer A on B, synonymsEn: [bestow, grant, give, impart], synonymsTr: [sağlamak, vermek, bahşetmek], otherSensesTr: [danışmak, görüşmek, tevcih etmek]}
+  - {lemma: vigour, pos: noun, in: s5, tr: dinçlik, example: At eighty she still has the vigour of a much younger woman., synonymsEn: [vitality, energy, strength, robustness], synonymsTr: [zindelik, canlılık, güç, kuvvet], otherSensesTr: [gayret, şiddet]}
+  - {lemma: stave off, pos: phrasal verb, in: s6, form: staving off, tr: savuşturmak, example: The company sold its offices to stave off bankruptcy., synonymsEn: [ward off, avert, fend off, delay, hold back], synonymsTr: [önlemek, geciktirmek, uzak tutmak, defetmek]}
+  - {lemma: lavish, pos: adjective, in: s6, tr: "bol keseden, cömert", example: The project survived thanks to lavish state funding., synonymsEn: [generous, extravagant, abundant, profuse], synonymsTr: [bol, savurgan, müsrif, aşırı], otherSensesTr: [gösterişli, şatafatlı, bol bol vermek]}
+  - {lemma: longevity, pos: noun, in: s7, form: Longevity, tr: uzun ömür, example: The islanders attribute their longevity to a simple diet., synonymsEn: [long life, lifespan, durability], synonymsTr: [uzun yaşam, uzun ömürlülük, yaşam süresi], otherSensesTr: [kalıcılık, dayanıklılık]}
+  - {lemma: oversight, pos: noun, in: s9, form: oversights, tr: "ihmal, gözden kaçırma", example: Her name was left off the list through an oversight., synonymsEn: [omission, lapse, slip, error], synonymsTr: [dikkatsizlik, dalgınlık, atlama, hata], otherSensesTr: [gözetim, denetim]}
+questions:
+  q1:
+    ask: What is wrong with the idea that the old die for the benefit of the young?
+    options:
+      - It assumes the decline that it sets out to explain.
+      - It overstates the competition for food between the generations.
+      - It applies to predators but not to their prey.
+      - It ignores the care that the elderly provide.
+    answer: A
+    evidence: s2
+    why: Bu görüş yaşlıların zaten güçten düştüğünü varsayar; oysa açıklanması gereken tam da budur. Besin rekabetinin abartıldığı akla yatkın görünse de metinde böyle bir eleştiri yok.
+  q2:
+    ask: How does Williams’s proposal differ from Medawar’s?
+    options:
+      - It locates the damage in youth instead of old age.
+      - It denies that accidental deaths affect the course of evolution.
+      - It has selection promoting harmful genes as well as overlooking them.
+      - It blames a shortage of energy for the failure to repair cells.
+    answer: C
+    evidence: s5
+    why: Medawar’a göre geç etkili genler seçilimin gözünden kaçar; Williams’a göre gençlikte yarar sağlıyorlarsa kayırılırlar. Enerji kısıtı ise üçüncü kuramın konusudur.
+  q3:
+    ask: On the reasoning of the passage, a population sheltered from its enemies for many generations should
+    options:
+      - start breeding at a younger age.
+      - put more resources into bodily maintenance.
+      - lose the ability to recover from injury.
+      - acquire late-acting mutations at a faster rate.
+    answer: B
+    evidence: s7
+    why: Yem olma olasılığı düşünce onarım iyi bir yatırıma dönüşür ve ömür uzar. Geç etkili mutasyonların daha hızlı birikmesi beklenmez; daha çok birey yaşlanacağı için seçilim onları ayıklar.
+  q4:
+    ask: The writer’s attitude to the search for one controlling cause of ageing is
+    options: [indignant., enthusiastic., indifferent., doubtful.]
+    answer: D
+    evidence: s9
+    why: Yazar, aranan ana şalterin hiç var olmayabileceğini söyleyerek kuşkusunu belirtiyor. Kayıtsız değildir; kuramlardan yola çıkıp bu arayış hakkında bir yargıya varıyor.
+  g1:
+    gap: The climbers ate their last biscuits to ____ hunger until the rescue team arrived.
+    options: [bring on, stave off, succumb to, dwell on]
+    answer: B
+    why: Bisküviler açlığı bir süre savuşturur (“stave off”). “succumb to” açlığa yenik düşmek demektir; yemek yemenin amacı olamaz.
+  g2:
+    gap: The pesticide was banned because of its ____ effect on bees.
+    options: [decrepit, negligible, beneficial, deleterious]
+    answer: D
+    why: Yasağın gerekçesi zararlı (“deleterious”) bir etkidir. “decrepit” de olumsuzdur ama etkiyi değil, yaşlanıp yıpranmış canlıyı ya da nesneyi niteler.
+  g3:
+    gap: As the singer’s popularity began to ____, she found herself playing to half-empty halls.
+    options: [wane, soar, confer, accumulate]
+    answer: A
+    why: Yarı boş salonlar ilginin azaldığını (“wane”) gösterir. “soar” da “popularity” ile sık kullanılır ama hızla yükselmek demektir.
+allowedSpellings: [varsayar, Peter, bağlaçsız, George, kayırılacağını, hâlde, kayırılırlar]
