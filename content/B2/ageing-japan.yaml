@@ -1,0 +1,185 @@
+id: ageing-japan
+level: B2
+position: 18
+title: Japan grows old first
+summary: Nüfusu hem yaşlanan hem azalan Japonya, eksilen çalışanların yerini nasıl dolduruyor?
+topic: society
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+paragraphs:
+  - s1:
+      en: "{1s Nearly three in ten people in Japan} {2v are sixty-five or older}, {3 a higher proportion} {4 than in any other large country}."
+      tr: "{1 Japonya’da neredeyse her on kişiden üçü} {2 altmış beş yaşında ya da daha yaşlıdır}; {3 bu oran}, {4 diğer bütün büyük ülkelerdekinden} {3 yüksektir}."
+      structure: apposition
+      note: "Virgülden sonraki “a higher proportion” yeni bir özne değildir; önceki bilginin tamamını özetler. “bu oran …” diye bağlayın."
+    s2:
+      en: "{1s High life expectancy} {2v is only part} {3 of the explanation}, {4 for the birth rate} {5 has been too low} {6 to sustain the population} {7 since the mid-1970s}."
+      tr: "{1 Yüksek yaşam beklentisi} {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde sürdürmeye} {5 yetmeyecek kadar düşüktür}."
+      structure: comparison
+      note: "“too + sıfat + to” içinde “not” olmasa da anlam olumsuzdur: “sürdürmeye yetmeyecek kadar düşük”."
+    s3:
+      en: "{1 As the workforce contracts}, {2s the burden of pensions and medical care} {3v falls} {4 on ever fewer shoulders}, {5 while in the countryside} {6 schools close and houses stand empty}."
+      tr: "{1 İş gücü daraldıkça} {2 emekli aylıklarının ve sağlık hizmetlerinin yükü} {4 gitgide daha az omza} {3 biniyor}; {5 kırsalda ise} {6 okullar kapanıyor, evler boş duruyor}."
+  - s4:
+      en: "{1 Long reluctant to accept immigrants}, {2s Japan} {3v turned first} {4 to its own citizens}."
+      tr: "{1 Göçmen kabul etmeye uzun süre isteksiz olan} {2 Japonya}, {3 önce} {4 kendi yurttaşlarına} {3 yöneldi}."
+    s5:
+      en: "{1s Female employment} {2v has risen substantially}, {3 and about half of those} {4 in their late sixties} {5 still work}."
+      tr: "{1 Kadın istihdamı} {2 önemli ölçüde arttı}; {4 altmışlı yaşlarının sonundakilerin} {3 de yaklaşık yarısı} {5 hâlâ çalışıyor}."
+    s6:
+      en: "{1 Since these reserves can be used only once}, {2 however}, {3s employers} {4v have called for} {5 looser immigration rules}, {6 and the number of foreign workers} {7 has quietly passed two million}."
+      tr: "{2 Ancak} {1 bu yedek kaynaklar yalnızca bir kez kullanılabildiğinden} {3 işverenler} {5 daha gevşek göç kuralları} {4 talep etti} {6 ve yabancı işçilerin sayısı} {7 sessiz sedasız iki milyonu aştı}."
+  - s7:
+      en: "{1s Subsidies} {3 designed to encourage larger families} {2v have so far achieved little}."
+      tr: "{3 Daha kalabalık aileleri özendirmek için tasarlanan} {1 devlet destekleri} {2 şimdiye dek pek az sonuç verdi}."
+    s8:
+      en: "{1 Even if births doubled tomorrow}, {2sv it would take twenty years} {3 for those babies to start paying taxes}, {4 and until then} {5 they too would need support}."
+      tr: "{1 Doğumlar yarın iki katına çıksa bile} {3 o bebeklerin vergi ödemeye başlaması} {2 yirmi yıl alırdı} {4 ve o zamana kadar} {5 onların da desteğe ihtiyacı olurdu}."
+      structure: conditional
+      note: "“doubled” geçmişi anlatmaz; “tomorrow” ve “would” bunun bir varsayım olduğunu gösterir. “Even if” ise sonucun yine de değişmeyeceğini söyler."
+    s9:
+      en: "{1s South Korea and China}, {2 which are now ageing even more rapidly}, {3v will have} {4 less time} {5 to adapt to the same pressures}."
+      tr: "{2 Bugün daha da hızlı yaşlanan} {1 Güney Kore ile Çin’in} {5 aynı baskılara uyum sağlamak için} {4 daha az zamanı} {3 olacak}."
+keyWords:
+  - lemma: proportion
+    pos: noun
+    in: s1
+    tr: oran
+    example: A large proportion of our students come from abroad.
+    pattern: the proportion of A
+    synonymsEn: [share, percentage, ratio, fraction]
+    synonymsTr: [pay, yüzde, nispet, bölüm]
+    otherSensesTr: [orantı, boyut]
+  - lemma: life expectancy
+    pos: noun
+    in: s2
+    tr: beklenen yaşam süresi
+    example: Clean water has greatly increased life expectancy.
+    synonymsEn: [lifespan, longevity, length of life]
+    synonymsTr: [yaşam beklentisi, ortalama ömür, ortalama yaşam süresi]
+  - lemma: sustain
+    pos: verb
+    in: s2
+    tr: sürdürmek
+    example: The economy cannot sustain this rate of growth for long.
+    synonymsEn: [maintain, keep up, support, preserve]
+    synonymsTr: [devam ettirmek, korumak, ayakta tutmak]
+    otherSensesTr: [uğramak, beslemek, maruz kalmak]
+  - lemma: contract
+    pos: verb
+    in: s3
+    form: contracts
+    tr: daralmak
+    example: The car market contracted by five per cent last year.
+    synonymsEn: [shrink, decrease, decline, diminish]
+    synonymsTr: [küçülmek, azalmak, büzülmek]
+    otherSensesTr: [sözleşme, kasılmak, hastalık kapmak, sözleşme yapmak]
+  - lemma: burden
+    pos: noun
+    in: s3
+    tr: yük
+    example: School fees are a heavy burden on many families.
+    pattern: a burden on A
+    synonymsEn: [load, weight, strain, responsibility]
+    synonymsTr: [külfet, ağırlık, sorumluluk, yükümlülük]
+    otherSensesTr: [yüklemek]
+  - lemma: reluctant
+    pos: adjective
+    in: s4
+    tr: isteksiz
+    example: Banks are reluctant to lend to new businesses.
+    pattern: reluctant to do
+    synonymsEn: [unwilling, hesitant, loath, disinclined]
+    synonymsTr: [gönülsüz, çekingen, tereddütlü, hevessiz]
+  - lemma: substantially
+    pos: adverb
+    in: s5
+    tr: önemli ölçüde
+    example: The new tunnel has substantially reduced journey times.
+    synonymsEn: [considerably, significantly, greatly, markedly]
+    synonymsTr: [büyük ölçüde, hayli, epeyce, ciddi biçimde]
+    otherSensesTr: [esasen, özünde]
+  - lemma: call for
+    pos: phrasal verb
+    in: s6
+    form: called for
+    tr: talep etmek
+    example: Teachers are calling for smaller classes.
+    synonymsEn: [demand, ask for, urge, request, advocate]
+    synonymsTr: [istemek, çağrıda bulunmak, çağrısı yapmak]
+    otherSensesTr: [gerektirmek, uğrayıp almak]
+  - lemma: subsidy
+    pos: noun
+    in: s7
+    form: Subsidies
+    tr: devlet desteği
+    example: Farmers receive a subsidy for every hectare of wheat.
+    pattern: a subsidy for A
+    synonymsEn: [grant, aid, allowance, funding, incentive]
+    synonymsTr: [sübvansiyon, ödenek, para yardımı, teşvik]
+  - lemma: adapt
+    pos: verb
+    in: s9
+    tr: uyum sağlamak
+    example: It took her a year to adapt to life in a big city.
+    pattern: adapt to A
+    synonymsEn: [adjust, get used to, acclimatise]
+    synonymsTr: [alışmak, ayak uydurmak, intibak etmek]
+    otherSensesTr: [uyarlamak]
+questions:
+  q1:
+    ask: According to the passage, Japan’s earliest response to the lack of workers was to
+    options:
+      - bring more women and older people into jobs
+      - invite workers from neighbouring countries
+      - move families from the countryside to cities
+      - reduce spending on pensions
+    answer: A
+    evidence: s5
+    why: Japonya önce kendi yurttaşlarına yöneldi; kadınlar ve yaşlılar daha çok çalışmaya başladı. Yabancı işçiler sonraki adımdır.
+  q2:
+    ask: By saying that the reserves “can be used only once”, the writer means that
+    options:
+      - foreign workers may stay for only one contract
+      - the country’s savings will soon be spent
+      - people who retire are not allowed to return
+      - few people are left to add once most are working
+    answer: D
+    evidence: s6
+    why: “reserves” henüz çalışmayan kadınlar ve yaşlılardır; işe girdiklerinde bu kaynak tükenir. Sözcük burada para birikimini anlatmaz.
+  q3:
+    ask: It can be inferred that a sudden rise in births would at first
+    options:
+      - keep older people out of work
+      - add to the costs that workers carry
+      - remove the need for immigration
+      - increase the state’s income from taxes
+    answer: B
+    evidence: s8
+    why: Bebekler yirmi yıl boyunca desteğe muhtaç olacağından yük önce artar. Vergi geliri ancak bu sürenin sonunda yükselir.
+  q4:
+    ask: The passage is mainly concerned with
+    options:
+      - how far Japan’s answers to ageing can go
+      - what Japan could learn from its neighbours
+      - why Japanese people live so long
+      - how immigration has changed Japanese villages
+    answer: A
+    evidence: s6
+    why: Metin Japonya’nın başvurduğu çareleri ve bunların sınırlarını anlatır. Komşu ülkeler örnek alınacak ülkeler olarak değil, aynı sorunla karşılaşacakları için anılır.
+  g1:
+    gap: Fearing punishment, the witnesses were ____ to speak, and it took hours to persuade them.
+    options: [rapid, loose, reluctant, eager]
+    answer: C
+    why: Korkan ve saatlerce ikna edilmesi gereken kişi isteksizdir. “eager” aynı kalıbı alır ama hevesli demektir.
+  g2:
+    gap: After the accident, angry parents wrote to the mayor to ____ a lower speed limit outside the school.
+    options: [call for, turn to, fall on, make up for]
+    answer: A
+    why: Veliler mektupla daha düşük bir hız sınırı talep ediyor. “make up for” kazayı çağrıştırır ama hız sınırı telafi edilecek bir kayıp değildir.
+  g3:
+    gap: Bus tickets are cheap because the company receives a generous ____ from the government.
+    options: [burden, subsidy, proportion, pension]
+    answer: B
+    why: Fiyatı düşük tutmak için devletin şirkete verdiği paraya “subsidy” denir. “pension” da devletten alınır ama şirketlere değil, emeklilere ödenir.
+allowedSpellings: [sonundakilerin]

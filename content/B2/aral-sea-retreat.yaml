@@ -1,0 +1,205 @@
+id: aral-sea-retreat
+level: B2
+position: 17
+title: How cotton drank the Aral Sea
+summary: Dünyanın dördüncü büyük gölü nasıl çöle döndü, küçük bir parçası nasıl kurtarıldı?
+topic: environment
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [cotton, dam]
+paragraphs:
+  - s1:
+      en: "{1 At Moynaq, in Uzbekistan}, {2s a row of rusting fishing boats} {3v lies stranded} {4 in the desert}, {5 more than a hundred kilometres from the shore}."
+      tr: "{1 Özbekistan’ın Moynak kentinde} {2 paslanan bir sıra balıkçı teknesi}, {5 kıyıdan yüz kilometreyi aşkın uzaklıkta}, {4 çölde} {3 karaya oturmuş hâlde yatıyor}."
+    s2:
+      en: "{1 In 1960} {2s this} {3v was a thriving port} {4 on the Aral Sea}, {5 then the fourth largest lake in the world}."
+      tr: "{1 1960’ta} {2 burası}, {5 o zamanlar dünyanın dördüncü büyük gölü olan} {4 Aral Gölü’nün kıyısında} {3 canlı bir limandı}."
+      structure: apposition
+      note: "Virgülden sonraki öbek Aral’ı tanıtır. Buradaki “then”, “sonra” değil, “o zamanlar” demektir."
+  - s3:
+      en: "{1 Having no outlet}, {2s the lake} {3v depended} {4 on a delicate balance}: {5 two great rivers replaced} {6 the water that evaporated each summer}."
+      tr: "{1 Dışarıya akışı olmadığından} {2 göl} {4 hassas bir dengeye} {3 bağlıydı}: {6 her yaz buharlaşan suyun} {5 yerini iki büyük nehir dolduruyordu}."
+    s4:
+      en: "{1s Soviet planners} {2v diverted} {3 these rivers} {4 to grow cotton on the arid plains}, {5 digging canals that leaked so badly} {6 that much of the water} {7 never reached a field}."
+      tr: "{1 Sovyet planlamacıları}, {4 kurak ovalarda pamuk yetiştirmek için} {3 bu nehirlerin} {2 yönünü değiştirdi}; {5 kazdıkları kanallar öyle çok sızdırıyordu ki} {6 suyun büyük bölümü} {7 tarlalara hiç ulaşmıyordu}."
+      structure: cause-result
+      note: "İlk “that” kanalları niteler; ikincisi “so badly” ile birlikte sonuç bildirir: “öyle çok … ki”."
+    s5:
+      en: "{1sv They can hardly have been surprised} {2 when the lake began to retreat}, {3 for their own experts had predicted it}."
+      tr: "{2 Göl çekilmeye başladığında} {1 şaşırmış olmaları pek mümkün değil}; {3 çünkü bunu kendi uzmanları öngörmüştü}."
+      structure: modal-perfect
+      note: "“can hardly have + V3”, geçmişte bir şeyin olmadığına neredeyse emin olmaktır. Virgülden sonraki “for” ise “çünkü” anlamındadır."
+    s6:
+      en: "{1s Cotton} {2v was simply judged} {3 to be worth more than fish}."
+      tr: "{1 Pamuğun} {3 balıktan daha değerli olduğuna} {2 hükmedilmişti, o kadar}."
+  - s7:
+      en: "{1s What they underestimated} {2v was the damage} {3 beyond the shore}."
+      tr: "{1 Hafife aldıkları şey}, {3 kıyının ötesindeki} {2 zarardı}."
+    s8:
+      en: "{1 As the remaining water grew saltier}, {2s the native fish} {3v disappeared}, {4 and with them} {5 the livelihoods of tens of thousands of people}."
+      tr: "{1 Kalan su tuzlandıkça} {2 yerli balıklar} {3 yok oldu}; {4 onlarla birlikte} {5 on binlerce insanın geçim kaynağı da yitip gitti}."
+      structure: ellipsis
+      note: "“and with them” sonrasında fiil yoktur; “disappeared” ikinci özne için de geçerlidir."
+    s9:
+      en: "{1s Storms} {2v lifted} {3 salt} {4 from the dry bed}, {5 together with dust contaminated by farm chemicals}, {6 and scattered it over fields and villages}."
+      tr: "{1 Fırtınalar}, {4 kuruyan göl yatağından} {3 tuzu} {5 tarım kimyasallarıyla kirlenmiş tozla birlikte} {2 kaldırdı} {6 ve tarlaların, köylerin üzerine saçtı}."
+    s10:
+      en: "{1s Lung diseases} {2v became common}, {3 and without a large body of water} {4 to moderate the climate}, {5 summers turned hotter and winters colder}."
+      tr: "{1 Akciğer hastalıkları} {2 yaygınlaştı}; {4 iklimi yumuşatacak} {3 büyük bir su kütlesi kalmayınca da} {5 yazlar daha sıcak, kışlar daha soğuk oldu}."
+    s11:
+      en: "{1 By 2007}, {2s the lake} {3v had shrunk} {4 to a tenth of its former area}."
+      tr: "{1 2007’ye gelindiğinde} {2 göl}, {4 eski alanının onda birine} {3 inmişti}."
+  - s12:
+      en: "{1s One part} {2v has been rescued}."
+      tr: "{1 Bir bölümü} {2 kurtarıldı}."
+    s13:
+      en: "{1 In 2005}, {2s Kazakhstan} {3v completed} {4 a dam} {5 that stops the small northern section} {6 from draining southwards}."
+      tr: "{1 2005’te} {2 Kazakistan}, {5 kuzeydeki küçük kesimin} {6 güneye boşalmasını} {5 önleyen} {4 bir barajı} {3 tamamladı}."
+    s14:
+      en: "{1s The level there} {2v rose} {3 much faster than anticipated}, {4 and commercial fishing resumed}."
+      tr: "{1 Oradaki su düzeyi} {3 beklenenden çok daha hızlı} {2 yükseldi} {4 ve ticari balıkçılık yeniden başladı}."
+    s15:
+      en: "{1s Refilling the south}, {2 however}, {3v would require} {4 several countries} {5 to cut down on irrigation} {6 for decades}, {7 and millions of farmers depend on it}."
+      tr: "{1 Güneyi yeniden doldurmak} {2 ise} {4 birkaç ülkenin} {6 onlarca yıl boyunca} {5 sulamayı azaltmasını} {3 gerektirir}; {7 oysa milyonlarca çiftçi sulamaya bağımlı}."
+    s16:
+      en: "{1s Uzbekistan} {2v is now planting} {3 desert bushes} {4 on the old lake bed} {5 to hold the dust in place}."
+      tr: "{1 Özbekistan} {2 şimdi}, {5 tozu yerinde tutmak için} {4 eski göl yatağına} {3 çöl çalıları} {2 dikiyor}."
+keyWords:
+  - lemma: thriving
+    pos: adjective
+    in: s2
+    tr: canlı, gelişen
+    example: What began as one stall is now a thriving business.
+    synonymsEn: [flourishing, prosperous, booming, successful]
+    synonymsTr: [işlek, büyüyen, başarılı, refah içinde]
+  - lemma: evaporate
+    pos: verb
+    in: s3
+    form: evaporated
+    tr: buharlaşmak
+    example: Cook the sauce until most of the liquid has evaporated.
+    synonymsEn: [vaporise, dry up, dissipate, vanish]
+    synonymsTr: [buhar olmak, uçmak, buğulaşmak]
+    otherSensesTr: [uçup gitmek, yok olmak, buharlaştırmak]
+  - lemma: divert
+    pos: verb
+    in: s4
+    form: diverted
+    tr: yönünü değiştirmek
+    example: Police diverted the traffic away from the square.
+    pattern: divert A from B to C
+    synonymsEn: [redirect, reroute, deflect, channel]
+    synonymsTr: [başka yöne çevirmek, saptırmak, yönlendirmek]
+    otherSensesTr: [dikkatini dağıtmak, oyalamak, eğlendirmek]
+  - lemma: arid
+    pos: adjective
+    in: s4
+    tr: kurak
+    example: Few trees can survive in such an arid climate.
+    synonymsEn: [dry, parched, barren, waterless]
+    synonymsTr: [kuru, çorak, kıraç, susuz]
+    otherSensesTr: [yavan, sıkıcı]
+  - lemma: underestimate
+    pos: verb
+    in: s7
+    form: underestimated
+    tr: hafife almak
+    example: We underestimated the difficulty of the climb.
+    synonymsEn: [underrate, misjudge, undervalue, understate]
+    synonymsTr: [küçümsemek, azımsamak, eksik tahmin etmek, ciddiye almamak]
+  - lemma: livelihood
+    pos: noun
+    in: s8
+    form: livelihoods
+    tr: geçim kaynağı
+    example: Tourism provides a livelihood for half the island.
+    synonymsEn: [living, income, means of support, occupation]
+    synonymsTr: [geçim, ekmek kapısı, geçim yolu, rızık]
+  - lemma: contaminate
+    pos: verb
+    in: s9
+    form: contaminated
+    tr: kirletmek
+    example: Oil from the factory contaminated the village wells.
+    pattern: be contaminated by / with A
+    synonymsEn: [pollute, poison, infect, taint]
+    synonymsTr: [bulaştırmak, zehirlemek, pisletmek]
+  - lemma: resume
+    pos: verb
+    in: s14
+    form: resumed
+    tr: yeniden başlamak
+    example: The talks will resume after the holiday.
+    synonymsEn: [restart, begin again, continue, recommence]
+    synonymsTr: [kaldığı yerden sürmek, devam etmek, tekrar başlamak]
+    otherSensesTr: [yeniden başlatmak, sürdürmek, geri almak]
+  - lemma: cut down on
+    pos: phrasal verb
+    in: s15
+    tr: azaltmak
+    example: My doctor told me to cut down on salt.
+    synonymsEn: [reduce, cut back on, limit, curtail, decrease]
+    synonymsTr: [kısmak, sınırlamak, kısıtlamak, düşürmek]
+  - lemma: irrigation
+    pos: noun
+    in: s15
+    tr: sulama
+    example: Without irrigation, nothing would grow here in summer.
+    synonymsEn: [watering, water supply, sprinkling]
+    synonymsTr: [tarımsal sulama, su verme, sulama sistemi]
+questions:
+  q1:
+    ask: What does the writer suggest about the Soviet planners?
+    options:
+      - They were misled by their own experts.
+      - They knowingly gave up the lake for cotton.
+      - They expected the canals to feed the lake.
+      - They thought that the fish would adapt to salt.
+    answer: B
+    evidence: s5
+    why: Uzmanları çekilmeyi öngörmüştü; yine de pamuk balığa yeğlendi. Uzmanlar onları yanıltmamış, olacakları doğru tahmin etmişti.
+  q2:
+    ask: According to the article, farm chemicals reached the villages
+    options:
+      - through leaking canals
+      - on the wind
+      - in locally caught fish
+      - with the cotton harvest
+    answer: B
+    evidence: s9
+    why: Kirlenmiş tozu göl yatağından kaldırıp köylere saçan fırtınalardı. Kanalların sızdırması su kaybını açıklar; kimyasalların yayılmasıyla ilişkilendirilmez.
+  q3:
+    ask: The word “moderate” in the third paragraph is closest in meaning to
+    options:
+      - make less extreme
+      - keep a record of
+      - gradually warm up
+      - make more difficult
+    answer: A
+    evidence: s10
+    why: Göl gidince yazlar ısınıp kışlar soğuduğuna göre göl iki ucu da yumuşatıyordu. Yalnızca ısıtıyor olsaydı, yokluğunda yazlar daha sıcak olmazdı.
+  q4:
+    ask: The planting of bushes in Uzbekistan suggests that the country
+    options:
+      - has found a more profitable crop than cotton
+      - is copying a method first used in Kazakhstan
+      - hopes to reopen the port of Moynaq
+      - does not expect the water to return there soon
+    answer: D
+    evidence: s16
+    why: Göl yatağına çalı dikmek, orasının kuru kalacağını kabul edip zararı azaltmaya çalışmaktır. Çalılar gelir için değil, tozu tutmak için dikiliyor.
+  g1:
+    gap: To save money, we are trying to ____ meals in restaurants and cook at home more.
+    options: [come up with, cut down on, depend on, look forward to]
+    answer: B
+    why: Para biriktirmek için dışarıda yemek azaltılır. “depend on” dil bilgisi bakımından uyar ama evde daha çok pişirmekle çelişir.
+  g2:
+    gap: Play was stopped because of rain and will ____ as soon as the pitch is dry.
+    options: [evaporate, retreat, divert, resume]
+    answer: D
+    why: Durdurulan oyun saha kuruyunca yeniden başlar. “evaporate” kurumayı çağrıştırır ama cümlenin öznesi su değil, oyundur.
+  g3:
+    gap: The region is so ____ that several years may pass without any rain.
+    options: [thriving, native, arid, commercial]
+    answer: C
+    why: Yıllarca yağmur almayan bölge kuraktır. “thriving” bir bölgeyi niteleyebilir ama yağışı değil, gelişmeyi anlatır.
+allowedSpellings: [hâlde]

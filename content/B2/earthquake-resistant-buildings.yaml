@@ -1,0 +1,206 @@
+id: earthquake-resistant-buildings
+level: B2
+position: 20
+title: Built to bend
+summary: Mühendisler bir binanın depremde nereden hasar alacağını neden önceden seçer?
+topic: technology
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [earthquake, beam, column]
+paragraphs:
+  - s1:
+      en: "{1s Every building} {2v is designed} {3 to carry its own weight}, {4 which presses straight down}."
+      tr: "{1 Her bina}, {4 dosdoğru aşağı bastıran} {3 kendi ağırlığını taşıyacak biçimde} {2 tasarlanır}."
+    s2:
+      en: "{1s An earthquake} {2v adds} {3 a horizontal force}, {4 as the ground drags the foundations} {5 from side to side} {6 while the upper floors try to stay still}."
+      tr: "{1 Deprem} buna {3 yatay bir kuvvet} {2 ekler}; {4 çünkü} {6 üst katlar yerinde kalmaya çalışırken} {4 zemin, temelleri} {5 bir o yana bir bu yana} {4 sürükler}."
+    s3:
+      en: "{1 The heavier the structure is}, {2sv the greater this force becomes}, {3 so simply making the walls thicker} {4 is seldom the answer}."
+      tr: "{1 Yapı ne kadar ağırsa} {2 bu kuvvet o kadar büyür}; {3 bu yüzden yalnızca duvarları kalınlaştırmak} {4 nadiren çözüm olur}."
+      structure: comparison
+      note: "“The + -er …, the + -er …” birlikte değişen iki şeyi bağlar: “ne kadar …, o kadar …”. Koşul ilk yarıda, sonuç ikincidedir."
+  - s4:
+      en: "{1s Engineers} {2v aim instead} {3 for a frame} {4 that can bend without breaking}."
+      tr: "{1 Mühendisler} {2 bunun yerine} {4 kırılmadan eğilebilen} {3 bir taşıyıcı iskelet} {2 hedefler}."
+    s5:
+      en: "{1s Concrete} {2v cracks easily} {3 when stretched}, {4 but if it is reinforced with steel bars}, {5 it can sway repeatedly} {6 and absorb a great deal of energy}."
+      tr: "{1 Beton} {3 gerildiğinde} {2 kolayca çatlar}; {4 ama çelik çubuklarla güçlendirilirse} {5 defalarca sallanabilir} {6 ve büyük miktarda enerjiyi soğurabilir}."
+      structure: reduced-clause
+      note: "“when stretched” içinde özne ve “be” düşmüştür: “when it is stretched”. Anlam edilgendir: “gerildiğinde”."
+    s6:
+      en: "{1s Designers} {2v even choose} {3 in advance} {4 where the damage will occur}."
+      tr: "{1 Tasarımcılar} {4 hasarın nerede oluşacağını} {2 bile} {3 önceden} {2 seçer}."
+    s7:
+      en: "{1s The beams} {2v are made} {3 weaker than the columns} {4 so that they give way first}, {5 since a damaged beam affects one floor}, {6 whereas a failed column} {7 can bring down everything above it}."
+      tr: "{1 Kirişler}, {4 önce onlar dayanımını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
+    s8:
+      en: "{1s A building} {2 that has to be demolished afterwards} {3v may therefore have performed} {4 exactly as intended}, {5 provided everyone got out alive}."
+      tr: "{3 Dolayısıyla} {2 sonradan yıkılması gereken} {1 bir bina}, {5 herkes sağ çıkmışsa}, {4 tam da amaçlandığı gibi} {3 davranmış olabilir}."
+      structure: modal-perfect
+      note: "“may have performed” geçmişe dönük bir olasılıktır: “davranmış olabilir”. Araya giren “therefore” kalıbı bozmaz; onu cümlenin başına alın."
+  - s9:
+      en: "{1 For a hospital}, {2 which must function immediately after a disaster}, {3s this} {4v is not good enough}."
+      tr: "{2 Afetin hemen ardından çalışması gereken} {1 bir hastane için} {3 bu} {4 yeterli değildir}."
+    s10:
+      en: "{1s Such buildings} {2v are increasingly placed} {3 on flexible or sliding supports}, {4 which let the ground move beneath them} {5 and transmit only part of the shaking}."
+      tr: "{1 Bu tür binalar} {2 giderek daha sık}, {4 zeminin altlarında hareket etmesine izin veren} {5 ve sarsıntının yalnızca bir bölümünü ileten} {3 esnek ya da kayar mesnetlerin üzerine} {2 oturtuluyor}."
+    s11:
+      en: "{1 When two powerful earthquakes struck southern Türkiye} {2 in February 2023}, {3s several hospitals built in this way} {4v remained intact} {5 and continued to treat patients}."
+      tr: "{2 Şubat 2023’te} {1 iki şiddetli deprem Türkiye’nin güneyini vurduğunda} {3 bu yöntemle yapılmış birkaç hastane} {4 sapasağlam kaldı} {5 ve hastaları tedavi etmeyi sürdürdü}."
+  - s12:
+      en: "{1s Many of the blocks that collapsed} {2v had} {3 defects} {4 that engineers have understood for decades}."
+      tr: "{1 Çöken apartmanların birçoğunda}, {4 mühendislerin onlarca yıldır bildiği} {3 kusurlar} {2 vardı}."
+    s13:
+      en: "{1s Some} {2v were built} {3 with poor concrete or too little steel}; {4 in others}, {5 open shop fronts} {6 had left the ground floor} {7 far weaker than the flats above}."
+      tr: "{1 Bazıları} {3 kalitesiz betonla ya da çok az çelikle} {2 yapılmıştı}; {4 diğerlerinde} {5 açık dükkân cepheleri} {6 zemin katı} {7 üstteki dairelerden çok daha zayıf} {6 bırakmıştı}."
+    s14:
+      en: "{1s The country’s current regulations} {2v are strict} {3 by international standards}."
+      tr: "{1 Ülkenin yürürlükteki yönetmelikleri} {3 uluslararası ölçütlere göre} {2 sıkıdır}."
+    s14b:
+      en: "{1 Yet} {2sv they do nothing} {3 for older buildings} {4 unless someone pays to strengthen them}, {5 and little for new ones} {6 without thorough inspection}."
+      tr: "{1 Ne var ki} {4 birileri güçlendirme masrafını ödemedikçe} {3 eski binalara} {2 hiçbir yarar sağlamazlar}; {6 titiz bir denetim olmadan} {5 yenilerine de pek az yarar sağlarlar}."
+      structure: ellipsis
+      note: "“and little for new ones” öbeğinde “they do” yinelenmemiştir. “ones” ise “buildings” yerine geçer."
+    s15:
+      en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible} {4 to the family buying the flat}."
+      tr: "{1 Beton bir kez döküldü mü} {2 eksik bir çelik çubuğu} {4 daireyi satın alan aile} {3 göremez}."
+keyWords:
+  - lemma: horizontal
+    pos: adjective
+    in: s2
+    tr: yatay
+    example: Draw a horizontal line across the middle of the page.
+    synonymsEn: [level, flat, sideways, lateral]
+    synonymsTr: [yere paralel, düz, yanal]
+  - lemma: reinforce
+    pos: verb
+    in: s5
+    form: reinforced
+    tr: güçlendirmek
+    example: The old bridge was reinforced with steel cables.
+    pattern: reinforce A with B
+    synonymsEn: [strengthen, support, fortify, shore up]
+    synonymsTr: [sağlamlaştırmak, takviye etmek, desteklemek]
+    otherSensesTr: [pekiştirmek]
+  - lemma: absorb
+    pos: verb
+    in: s5
+    tr: soğurmak, emmek
+    example: A helmet absorbs much of the shock in a fall.
+    synonymsEn: [soak up, take in, cushion]
+    synonymsTr: [içine çekmek, yutmak, sönümlemek]
+    otherSensesTr: [özümsemek, kavramak, bünyesine katmak]
+  - lemma: in advance
+    pos: adverb
+    in: s6
+    tr: önceden
+    example: Tickets are cheaper if you book them in advance.
+    synonymsEn: [beforehand, ahead of time, earlier]
+    synonymsTr: [peşinen, evvelden, baştan]
+    otherSensesTr: [peşin]
+  - lemma: give way
+    pos: phrasal verb
+    in: s7
+    tr: yüke dayanamamak
+    example: The shelf gave way under the weight of the books.
+    synonymsEn: [collapse, yield, fail, break, buckle]
+    synonymsTr: [çökmek, kırılmak, dayanımını yitirmek, bel vermek]
+    otherSensesTr: [yol vermek, boyun eğmek, yerini bırakmak]
+  - lemma: demolish
+    pos: verb
+    in: s8
+    form: demolished
+    tr: yıkmak
+    example: The cinema was demolished to make room for a car park.
+    synonymsEn: [knock down, pull down, destroy, raze]
+    synonymsTr: [yerle bir etmek, yıktırmak, ortadan kaldırmak]
+    otherSensesTr: [çürütmek]
+  - lemma: intact
+    pos: adjective
+    in: s11
+    tr: sapasağlam, hasarsız
+    example: The box was crushed, but the glasses inside were intact.
+    pattern: remain intact
+    synonymsEn: [undamaged, whole, unharmed, unscathed]
+    synonymsTr: [sağlam, bozulmamış, zarar görmemiş, eksiksiz]
+    otherSensesTr: [el değmemiş]
+  - lemma: defect
+    pos: noun
+    in: s12
+    form: defects
+    tr: kusur
+    example: The cars were recalled because of a defect in the brakes.
+    pattern: a defect in A
+    synonymsEn: [fault, flaw, weakness, imperfection]
+    synonymsTr: [hata, bozukluk, arıza, eksiklik]
+    otherSensesTr: [karşı tarafa geçmek, iltica etmek]
+  - lemma: thorough
+    pos: adjective
+    in: s14b
+    tr: titiz, eksiksiz
+    example: The police made a thorough search of the house.
+    synonymsEn: [careful, exhaustive, meticulous, complete, painstaking]
+    synonymsTr: [kapsamlı, ayrıntılı, özenli, esaslı]
+  - lemma: inspection
+    pos: noun
+    in: s14b
+    tr: denetim
+    example: The restaurant was closed after a health inspection.
+    synonymsEn: [examination, check, scrutiny, review]
+    synonymsTr: [teftiş, kontrol, inceleme, muayene]
+questions:
+  q1:
+    ask: Why are thicker walls rarely a solution in themselves?
+    options:
+      - They leave too little room for steel bars.
+      - They stop the foundations from sliding.
+      - A heavier structure meets a greater force.
+      - Thick concrete takes longer to harden.
+    answer: C
+    evidence: s3
+    why: Yapı ağırlaştıkça depremin yatay kuvveti de büyür. Kayar mesnetler metinde geçer ama duvar kalınlığıyla ilişkilendirilmez.
+  q2:
+    ask: It can be inferred that an ordinary building is considered a success if it
+    options:
+      - can be used again the next day
+      - keeps its beams free of any damage
+      - stands long enough for people to escape
+      - does not move at all during the shaking itself
+    answer: C
+    evidence: s8
+    why: Herkes sağ çıkmışsa, sonradan yıkılması gereken bina bile görevini yapmıştır. Hemen yeniden kullanılabilmek hastanelerden beklenen ölçüttür.
+  q3:
+    ask: According to the article, shops made some blocks dangerous because they
+    options:
+      - stored heavy goods on the upper floors
+      - were added after the inspection
+      - were built with cheaper steel
+      - created one especially weak level
+    answer: D
+    evidence: s13
+    why: Açık dükkân cepheleri zemin katı üst katlardan çok daha zayıf bırakmıştı. Çelik eksikliği ayrı bir kusur olarak sayılır; dükkânlara bağlanmaz.
+  q4:
+    ask: The writer would most probably agree that the greatest need is for
+    options:
+      - applying what engineers already know
+      - writing far stricter building regulations
+      - more research into why blocks collapse
+      - teaching buyers to spot missing steel
+    answer: A
+    evidence: s14b
+    why: Kusurlar biliniyor, kurallar da sıkı; eksik olan güçlendirme ve denetimdir. Yazar yönetmelikleri zaten yeterince sıkı bulur.
+  g1:
+    gap: Although the ship sank two thousand years ago, many of its jars are still ____, without a single crack.
+    options: [thorough, intact, horizontal, flexible]
+    answer: B
+    why: Tek çatlağı olmayan küpler sapasağlamdır. “thorough” Türkçeye “eksiksiz” diye çevrilebilir ama nesneleri değil, yapılan işi niteler.
+  g2:
+    gap: Running shoes have soft soles that ____ the shock of each step and so protect the knees.
+    options: [demolish, reinforce, transmit, absorb]
+    answer: D
+    why: Yumuşak taban darbeyi emerek dizleri korur. “transmit” darbeyle kullanılabilir ama onu dizlere iletmek korumak olmaz.
+  g3:
+    gap: Every lift must pass a safety ____ once a year.
+    options: [inspection, defect, foundation, disaster]
+    answer: A
+    why: Her yıl geçilmesi gereken şey güvenlik denetimidir. “defect” de “safety” ile kullanılır ama kusur, geçilecek bir sınama değildir.
+allowedSpellings: [soğurabilir, dükkân, dükkânlara, yinelenmemiştir]

@@ -1,0 +1,186 @@
+id: end-of-smallpox
+level: B2
+position: 14
+title: Drawing a ring around smallpox
+summary: Çiçek hastalığını yeryüzünden silmek için herkesi aşılamak neden gerekmedi?
+topic: health
+exams: [YDS, YÖKDİL, YDT]
+length: exam
+topicTerms: [smallpox, vaccine, vaccinate, vaccination, virus]
+paragraphs:
+  - s1:
+      en: "{1 Although a vaccine had existed since 1796}, {2s smallpox} {3v was still killing} {4 around two million people a year} {5 in 1967}, {6 when the World Health Organization} {7 launched an intensive campaign against it}."
+      tr: "{1 1796’dan beri bir aşısı bulunmasına karşın} {2 çiçek hastalığı}, {6 Dünya Sağlık Örgütünün} {7 ona karşı yoğun bir kampanya başlattığı} {5 1967’de} {3 hâlâ} {4 yılda yaklaşık iki milyon insanı} {3 öldürüyordu}."
+      structure: relative-clause
+      note: "Bir tarihten sonra virgülle gelen “when”, “-diği zaman” demek değildir; o yılı niteler: “… başlattığı 1967’de”."
+    s2:
+      en: "{1s The original plan} {2v was to vaccinate} {3 at least eighty per cent} {4 of each country’s population}, {5 but in densely populated regions} {6 even this proved inadequate}."
+      tr: "{1 İlk plan}, {4 her ülkenin nüfusunun} {3 en az yüzde seksenini} {2 aşılamaktı}; {5 ancak yoğun nüfuslu bölgelerde} {6 bunun bile yetersiz olduğu görüldü}."
+  - s3:
+      en: "{1 Short of vaccine}, {2s a team in eastern Nigeria} {3v had come up with} {4 an alternative}."
+      tr: "{2 Nijerya’nın doğusundaki bir ekip}, {1 elinde yeterli aşı olmadığından} {4 başka bir yol} {3 bulmuştu}."
+    s4:
+      en: "{1s Its members} {2v tracked down} {3 every outbreak}, {4 isolated the sick} {5 and vaccinated those around them}, {6 forming a ring} {7 that the infection could not cross}."
+      tr: "{1 Ekip üyeleri} {3 her salgının} {2 izini sürüp yerini buluyor}, {4 hastaları tecrit ediyor} {5 ve çevrelerindekileri aşılıyor}, {6 böylece} {7 enfeksiyonun aşamayacağı} {6 bir halka oluşturuyordu}."
+      structure: reduced-clause
+      note: "Virgülden sonraki “forming” dördüncü bir iş değil, sayılan üç işin sonucudur. “böylece” ekleyerek okuyun."
+    s5:
+      en: "{1s The method} {2v succeeded} {3 largely owing to the nature of the disease}."
+      tr: "{1 Yöntem}, {3 büyük ölçüde hastalığın doğası nedeniyle} {2 başarılı oldu}."
+    s6:
+      en: "{1s Its distinctive spots} {2v could be recognised} {3 by any villager}, {4 people without symptoms} {5 hardly ever spread it}, {6 and survivors had lifelong immunity}."
+      tr: "{1 Kendine özgü döküntülerini} {3 herhangi bir köylü} {2 tanıyabiliyordu}, {4 belirti göstermeyenler} {5 hastalığı neredeyse hiç yaymıyordu} {6 ve atlatanların ömür boyu bağışıklığı oluyordu}."
+    s7:
+      en: "{1 Above all}, {2s the virus} {3v had no animal host}, {4 so it died out} {5 wherever it failed to find} {6 a new human victim}."
+      tr: "{1 En önemlisi}, {2 virüsün} {3 hayvan konağı yoktu}; {4 bu yüzden} {6 insanlar arasında yeni bir kurban} {5 bulamadığı her yerde} {4 yok olup gidiyordu}."
+  - s8:
+      en: "{1s The last natural case} {2v was recorded} {3 in Somalia in 1977}, {4 and three years later} {5 smallpox was officially declared} {6 to have been eradicated}."
+      tr: "{1 Son doğal vaka} {3 1977’de Somali’de} {2 kaydedildi} {4 ve üç yıl sonra} {5 çiçek hastalığının} {6 kökünün kazındığı} {5 resmen ilan edildi}."
+    s9:
+      en: "{1s Polio}, {2 which passes unnoticed} {3 through most of the people it infects}, {4v has resisted} {5 a similar effort} {6 for decades}."
+      tr: "{3 Bulaştığı insanların çoğunda} {2 fark edilmeden geçen} {1 çocuk felci} ise {5 benzer bir çabaya} {6 onlarca yıldır} {4 direniyor}."
+      structure: relative-clause
+      note: "“the people it infects” öbeğinde “whom” düşmüştür: “bulaştığı insanlar”. Ana yüklemi bulmak için iki virgülün arasını atlayın."
+keyWords:
+  - lemma: launch
+    pos: verb
+    in: s1
+    form: launched
+    tr: başlatmak
+    example: The city has launched a programme to plant a million trees.
+    pattern: launch a campaign / an inquiry
+    synonymsEn: [start, begin, initiate, set up, embark on]
+    synonymsTr: [girişmek, hayata geçirmek, başlamak]
+    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek]
+  - lemma: densely
+    pos: adverb
+    in: s2
+    tr: yoğun biçimde
+    example: The hills behind the town are densely covered with pine trees.
+    pattern: densely populated / packed
+    synonymsEn: [thickly, heavily, tightly]
+    synonymsTr: [yoğun olarak, sık, sıkışık biçimde]
+  - lemma: inadequate
+    pos: adjective
+    in: s2
+    tr: yetersiz
+    example: Two buses a day are inadequate for a town of this size.
+    pattern: inadequate for A
+    synonymsEn: [insufficient, deficient, lacking, scarce]
+    synonymsTr: [eksik, kifayetsiz, az, elverişsiz]
+    otherSensesTr: [beceriksiz]
+  - lemma: come up with
+    pos: phrasal verb
+    in: s3
+    tr: düşünüp bulmak
+    example: Nobody has come up with a better name for the shop.
+    pattern: come up with + idea / plan
+    synonymsEn: [think of, devise, invent, put forward, propose]
+    synonymsTr: [bulmak, akıl etmek, geliştirmek, ortaya atmak, üretmek]
+    otherSensesTr: [temin etmek, denkleştirmek]
+  - lemma: outbreak
+    pos: noun
+    in: s4
+    tr: salgın
+    example: Dirty water caused an outbreak of cholera in the camp.
+    pattern: an outbreak of A
+    synonymsEn: [epidemic, flare-up, wave]
+    synonymsTr: [epidemi, baş gösterme, hastalık dalgası]
+    otherSensesTr: [patlak verme, başlama]
+  - lemma: owing to
+    pos: preposition
+    in: s5
+    tr: nedeniyle
+    example: The match was cancelled owing to heavy snow.
+    pattern: owing to + noun
+    synonymsEn: [because of, due to, thanks to, on account of, by virtue of]
+    synonymsTr: [yüzünden, sayesinde, -den dolayı, sebebiyle, -den ötürü]
+  - lemma: distinctive
+    pos: adjective
+    in: s6
+    tr: kendine özgü, ayırt edici
+    example: She has such a distinctive voice that I knew her at once.
+    synonymsEn: [characteristic, unique, recognisable, distinct]
+    synonymsTr: [belirgin, karakteristik, özgün, tipik]
+  - lemma: immunity
+    pos: noun
+    in: s6
+    tr: bağışıklık
+    example: Babies get some immunity to infection from their mothers.
+    pattern: immunity to A
+    synonymsEn: [resistance, protection, defence]
+    synonymsTr: [direnç, korunma, dayanıklılık]
+    otherSensesTr: [dokunulmazlık, muafiyet]
+  - lemma: die out
+    pos: phrasal verb
+    in: s7
+    form: died out
+    tr: yok olup gitmek
+    example: Many village crafts died out when the factories opened.
+    synonymsEn: [disappear, vanish, become extinct, perish, peter out]
+    synonymsTr: [yok olmak, soyu tükenmek, ortadan kalkmak, ortadan kaybolmak, sönmek]
+  - lemma: eradicate
+    pos: verb
+    in: s8
+    form: eradicated
+    tr: kökünü kazımak
+    example: The government has promised to eradicate child poverty.
+    synonymsEn: [eliminate, wipe out, destroy, stamp out, abolish]
+    synonymsTr: [yok etmek, ortadan kaldırmak, kökünü kurutmak, silip süpürmek]
+questions:
+  q1:
+    ask: The team in Nigeria developed its method because
+    options:
+      - local people had refused to be vaccinated
+      - the old vaccine had stopped working
+      - it had too little vaccine to protect everyone
+      - eighty per cent of villagers were already immune
+    answer: C
+    evidence: s3
+    why: “Short of vaccine” ekibin elinde yeterli aşı olmadığını söyler. Aşı etkisini yitirmiş değildi; yeni yöntemde de aynı aşı kullanıldı.
+  q2:
+    ask: Which feature of smallpox does the writer consider the most important for the campaign?
+    options:
+      - It could survive only in people.
+      - It was easy for anyone to identify.
+      - It was rarely caught twice.
+      - It was seldom spread by healthy-looking people.
+    answer: A
+    evidence: s7
+    why: “Above all” sözü en önemli etkeni, virüsün hayvan konağının olmamasını gösterir. Kolay tanınması da sayılır ama ilk sıraya konmaz.
+  q3:
+    ask: The passage suggests that polio has been harder to defeat because
+    options:
+      - it is carried by several animals
+      - it attracts far less money and effort
+      - its survivors can be infected again
+      - its cases are difficult to spot
+    answer: D
+    evidence: s9
+    why: Çocuk felci çoğu kişide fark edilmeden geçer; görünmeyen vakanın çevresine halka çizilemez. Daha az çaba harcandığı söylenmez, çaba “benzer” diye nitelenir.
+  q4:
+    ask: What is the main idea of the passage?
+    options:
+      - A newly invented vaccine ended an ancient disease.
+      - A targeted strategy suited a particular disease.
+      - Mass vaccination works best in crowded regions.
+      - One method can defeat most infections.
+    answer: B
+    evidence: s5
+    why: Halka yöntemi, çiçek hastalığının özelliklerine uyduğu için işe yaradı. Aşı yeni değildi; 1796’dan beri vardı.
+  g1:
+    gap: The ferry could not leave the port ____ strong winds.
+    options: [instead of, according to, apart from, owing to]
+    answer: D
+    why: Şiddetli rüzgâr, vapurun kalkamamasının nedenidir. “according to” da “to” ile biter ama neden değil, bilginin kaynağını bildirir.
+  g2:
+    gap: Unless young people learn the language, it will ____ when its last elderly speakers are gone.
+    options: [come up, track down, die out, set off]
+    answer: C
+    why: Son konuşanlarını yitiren dil yok olup gider. “come up” gündeme gelmek demektir; konuşanı kalmayan bir dilin sonunu anlatmaz.
+  g3:
+    gap: The heating was so ____ that pupils had to keep their coats on in class.
+    options: [distinctive, inadequate, intensive, lifelong]
+    answer: B
+    why: Öğrenciler sınıfta paltoyla oturuyorsa ısıtma yetersizdir. “intensive” olsaydı sınıf soğuk değil, sıcak olurdu.
+allowedSpellings: [yaymıyordu, rüzgâr]
