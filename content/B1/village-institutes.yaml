@@ -1,0 +1,196 @@
+id: village-institutes
+level: B1
+position: 16
+title: The students who built their own schools
+summary: Köy Enstitülerinde öğrenciler duvar ördü, ekin ekti, klasikleri okudu.
+topic: education
+exams: [YDT, YÖKDİL]
+topicTerms: [institute]
+paragraphs:
+  - s1:
+      en: "{1 In the 1930s}, {2s about three quarters of Turkey’s population} {3v lived} {4 in villages}, {5 most of which had no school}."
+      tr: "{1 1930’larda} {2 Türkiye nüfusunun yaklaşık dörtte üçü}, {5 çoğunda okul bulunmayan} {4 köylerde} {3 yaşıyordu}."
+      structure: relative-clause
+      note: "“most of which” hemen önceki adın bir bölümünden söz eder: “köylerin çoğu”. Okulu olmayan, nüfus değil köylerdir."
+    s2:
+      en: "{1sv There was} {2 a serious shortage of teachers}, and {3s those from the cities} {4v were often unwilling} {5 to stay in the countryside}."
+      tr: "{2 Ciddi bir öğretmen açığı} {1 vardı} ve {3 kentlerden gelenler} {5 kırsalda kalmaya} {4 çoğu zaman isteksizdi}."
+    s3:
+      en: "{1s The educator İsmail Hakkı Tonguç} {2v proposed} {3 training village children} {4 for the profession}, {5 as they were already used to rural life}."
+      tr: "{1 Eğitimci İsmail Hakkı Tonguç}, {5 kırsal yaşama zaten alışkın oldukları için} {3 köy çocuklarını} {4 bu meslek için} {3 yetiştirmeyi} {2 önerdi}."
+      structure: idiom
+      note: "“be used to + ad” alışkın olmak demektir. Önünde “be” bulunmayan ve geçmişteki alışkanlığı anlatan “used to + fiil” ile karıştırmayın."
+    s4:
+      en: "{1 With the support of Hasan Âli Yücel}, {2 the Minister of Education}, {3s the Village Institutes} {4v were established} {5 in 1940}."
+      tr: "{2 Maarif Vekili} {1 Hasan Âli Yücel’in desteğiyle} {5 1940’ta} {3 Köy Enstitüleri} {4 kuruldu}."
+  - s5:
+      en: "{1 Eventually} {2sv there were} {3 twenty-one of them}, {4 usually located} {5 on farmland near a railway}."
+      tr: "{1 Sonunda}, {4 çoğunlukla} {5 demir yoluna yakın tarım arazilerinde} {4 yer alan} {3 yirmi bir enstitü} {2 oldu}."
+    s6:
+      en: "{1 Because the budget was tiny}, {2s the first students} {3v had to construct} {4 their own classrooms and dormitories}."
+      tr: "{1 Bütçe çok küçük olduğundan} {2 ilk öğrenciler} {4 kendi dersliklerini ve yatakhanelerini} {3 inşa etmek zorunda kaldı}."
+    s7:
+      en: "{1s Half of the five-year course} {2v was spent} {3 on academic subjects}, and {4s the remainder} {5v went to} {6 agriculture and practical skills}."
+      tr: "{1 Beş yıllık öğrenimin yarısı} {3 kültür derslerine} {2 ayrılıyor}, {4 geri kalanı} {6 tarıma ve uygulamalı becerilere} {5 gidiyordu}."
+    s8:
+      en: "{1 In addition}, {2s the students} {3v read} {4 world classics in translation}, {5v performed plays} and {6v learned to play} {7 an instrument}."
+      tr: "{1 Ayrıca} {2 öğrenciler} {4 dünya klasiklerinin çevirilerini} {3 okuyor}, {5 oyunlar sahneliyor} ve {7 bir çalgı} {6 çalmayı öğreniyordu}."
+    s9:
+      en: "{1 At weekly meetings}, {2sv they were even encouraged} {3 to criticise} {4 the way the school was managed}."
+      tr: "{1 Haftalık toplantılarda} {4 okulun yönetiliş biçimini} {3 eleştirmeye} {2 bile teşvik ediliyorlardı}."
+    s10:
+      en: "{1s Graduates} {2v were expected} {3 to teach in villages} {4 for twenty years} {5 and to demonstrate modern farming methods}."
+      tr: "{1 Mezunların} {4 yirmi yıl boyunca} {3 köylerde öğretmenlik yapması} {5 ve modern tarım yöntemlerini göstermesi} {2 bekleniyordu}."
+      structure: passive
+      note: "“were expected to” kalıbında mezunlar bir şey beklemiyor; onlardan bir şey bekleniyor. İki “to” da bu fiile bağlıdır."
+  - s11:
+      en: "{1s Not everyone} {2v approved of} {3 the experiment}."
+      tr: "{3 Bu denemeyi} {1 herkes} {2 onaylamıyordu}."
+      structure: quantifier
+      note: "“Not everyone”, “hiç kimse” demek değildir. Onaylayanlar da vardır, onaylamayanlar da."
+    s12:
+      en: "{1s Some landowners} {2v feared} {3 losing their influence}, {4 while conservative families objected} {5 to boys and girls studying together}."
+      tr: "{1 Bazı toprak sahipleri} {3 nüfuzlarını yitirmekten} {2 korkuyor}, {4 muhafazakâr aileler ise} {5 kızlarla erkeklerin birlikte okumasına} {4 karşı çıkıyordu}."
+    s13:
+      en: "{1s Villagers} {2v complained} {3 about being forced to build local schools}, and {4s politicians} {5v accused} {6 the institutes} {7 of spreading communism}."
+      tr: "{1 Köylüler} {3 köy okullarını yapmaya zorlanmaktan} {2 yakınıyor}, {4 siyasetçiler} de {6 enstitüleri} {7 komünizmi yaymakla} {5 suçluyordu}."
+    s14:
+      en: "{1s Yücel and Tonguç} {2v left} {3 their posts} {4 in 1946}, and {5s the programme} {6v was weakened} {7 step by step} {8 until it was abolished in 1954}."
+      tr: "{1 Yücel ile Tonguç} {4 1946’da} {3 görevlerinden} {2 ayrıldı}; {5 program} da {8 1954’te kaldırılana dek} {7 adım adım} {6 zayıflatıldı}."
+  - s15:
+      en: "{1 By then}, {2s the institutes} {3v had produced} {4 around seventeen thousand teachers}."
+      tr: "{1 O tarihe kadar} {2 enstitüler} {4 yaklaşık on yedi bin öğretmen} {3 yetiştirmişti}."
+    s16:
+      en: "{1s Several}, {2 including Fakir Baykurt and Mahmut Makal}, {3v became} {4 well-known authors} and {5v described} {6 village poverty} {7 from the inside}."
+      tr: "{2 Aralarında Fakir Baykurt ile Mahmut Makal’ın da bulunduğu} {1 birkaçı} {4 tanınmış yazarlar} {3 oldu} ve {6 köy yoksulluğunu} {7 içeriden} {5 anlattı}."
+keyWords:
+  - lemma: shortage
+    pos: noun
+    in: s2
+    tr: açık, kıtlık
+    example: The dry summer caused a shortage of water.
+    pattern: a shortage of something
+    synonymsEn: [lack, scarcity, deficit, absence]
+    synonymsTr: [eksiklik, yetersizlik, sıkıntı, darlık, yokluk]
+  - lemma: unwilling
+    pos: adjective
+    in: s2
+    tr: isteksiz
+    example: The bank was unwilling to lend them any more money.
+    pattern: unwilling to do something
+    synonymsEn: [reluctant, hesitant, loath]
+    synonymsTr: [gönülsüz, hevessiz, razı olmayan, yanaşmayan]
+  - lemma: propose
+    pos: verb
+    in: s3
+    form: proposed
+    tr: önermek
+    example: The mayor proposed closing the square to traffic.
+    pattern: propose doing something
+    synonymsEn: [suggest, recommend, put forward, offer]
+    synonymsTr: [teklif etmek, öne sürmek, ileri sürmek, tavsiye etmek]
+    otherSensesTr: [evlenme teklif etmek, niyet etmek]
+  - lemma: establish
+    pos: verb
+    in: s4
+    form: established
+    tr: kurmak
+    example: The university was established in 1956.
+    synonymsEn: [found, set up, create, start, construct]
+    synonymsTr: [tesis etmek, oluşturmak, açmak, inşa etmek]
+    otherSensesTr: [saptamak, kanıtlamak, belirlemek]
+  - lemma: eventually
+    pos: adverb
+    in: s5
+    form: Eventually
+    tr: sonunda
+    example: We got lost twice but eventually found the hotel.
+    synonymsEn: [finally, in the end, at last, ultimately]
+    synonymsTr: [nihayet, en sonunda, zamanla, sonuçta]
+    otherSensesTr: [er geç, eninde sonunda]
+  - lemma: practical
+    pos: adjective
+    in: s7
+    tr: uygulamalı
+    example: Nurses get practical training in a hospital.
+    synonymsEn: [hands-on, applied, real-world]
+    synonymsTr: [pratik, uygulamaya dönük, tatbikî]
+    otherSensesTr: [kullanışlı, gerçekçi, uygulanabilir]
+  - lemma: in addition
+    pos: linker
+    in: s8
+    form: In addition
+    tr: ayrıca
+    example: The job is well paid; in addition, it comes with a flat.
+    synonymsEn: [moreover, furthermore, besides, also]
+    synonymsTr: [buna ek olarak, üstelik, bunun yanı sıra, dahası]
+  - lemma: approve
+    pos: verb
+    in: s11
+    form: approved
+    tr: onaylamak, uygun bulmak
+    example: Her parents did not approve of her new friends.
+    pattern: approve of something
+    synonymsEn: [support, favour, agree with, accept]
+    synonymsTr: [tasvip etmek, doğru bulmak, beğenmek, hoş karşılamak]
+    otherSensesTr: [kabul etmek, tasdik etmek]
+  - lemma: influence
+    pos: noun
+    in: s12
+    tr: nüfuz, etki
+    example: The newspaper has great influence over voters.
+    pattern: influence on or over someone
+    synonymsEn: [power, authority, impact, effect]
+    synonymsTr: [güç, ağırlık, tesir, sözü geçerlik]
+    otherSensesTr: [etkilemek]
+  - lemma: accuse
+    pos: verb
+    in: s13
+    form: accused
+    tr: suçlamak
+    example: They accused him of copying in the exam.
+    pattern: accuse someone of doing something
+    synonymsEn: [blame, charge, denounce]
+    synonymsTr: [itham etmek, suç yüklemek, sorumlu tutmak]
+questions:
+  q1:
+    ask: Why did Tonguç want the new teachers to come from villages?
+    options:
+      - They were more likely to remain where they were needed.
+      - They would accept lower pay than city teachers.
+      - They already knew how to put up buildings.
+      - They had done better at primary school.
+    answer: A
+    evidence: s3
+    why: Kentli öğretmenler kırsalda kalmak istemiyordu; köy çocukları ise o yaşama alışkındı. Öğrenciler binaları kendileri yaptı ama bunun nedeni bütçenin azlığıydı, seçilme gerekçeleri bu değildi.
+  q2:
+    ask: What does the text say about life at the institutes?
+    options:
+      - Farm work took up most of the timetable.
+      - Books were read in their original languages.
+      - Students could question how the school was run.
+      - Boys and girls followed their lessons separately.
+    answer: C
+    evidence: s9
+    why: Haftalık toplantılarda öğrenciler okulun yönetimini eleştirebiliyordu. Tarım programın çoğunu kaplamıyordu; sürenin yarısını uygulamalı becerilerle paylaşıyordu.
+  q3:
+    ask: What can be understood about the end of the institutes?
+    options:
+      - They were shut as soon as Yücel left office.
+      - They had opponents with different motives.
+      - They were closed for lack of students.
+      - They lost support because of Baykurt’s novels.
+    answer: B
+    evidence: s13
+    why: Toprak sahipleri, aileler, köylüler ve siyasetçiler ayrı ayrı gerekçelerle karşı çıkıyordu. Yücel 1946’da ayrıldı ama enstitüler hemen değil, 1954’te kapatıldı.
+  g1:
+    gap: The hospital had to close two floors because of a ____ of nurses.
+    options: [profession, budget, support, shortage]
+    answer: D
+    why: Katların kapanmasına hemşire eksikliği yol açar; bu “a shortage of” ile söylenir. “budget” hastaneyle ilgili görünür ama insanların değil, paranın miktarını anlatır.
+  g2:
+    gap: The shop owner ____ the boy of stealing a packet of biscuits.
+    options: [approved, blamed, accused, proposed]
+    answer: C
+    why: Birini bir şeyle suçlamak “accuse someone of” kalıbıyla kurulur. “blamed” anlamca yakındır ama “of” değil, “for” alır.
+allowedSpellings: [muhafazakâr, Yücel]
