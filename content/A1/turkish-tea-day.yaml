@@ -1,0 +1,143 @@
+id: turkish-tea-day
+level: A1
+position: 18
+title: Just one more glass
+summary: Kahvaltıdan gece misafirliğine, Türkiye’de bir gün çayla nasıl geçer?
+topic: society
+exams: []
+topicTerms: [teapot]
+paragraphs:
+  - s1:
+      en: "{1 In Türkiye}, {2 the day} {3 usually} {4 begins} {5 with two teapots}."
+      tr: "{1 Türkiye’de} {2 gün} {3 genellikle} {5 iki demlikle} {4 başlar}."
+    s2:
+      en: "{1 Water} {2 boils} {3 in the big one}, and {4 the tea} {5 waits} {6 in the small one}."
+      tr: "{3 Büyük olanda} {1 su} {2 kaynar}, {6 küçük olanda} da {4 çay} {5 bekler}."
+      structure: reference
+      note: "“one” burada sayı değildir, “teapot” sözcüğünü tekrar etmemek için kullanılır. “the big one” “büyük olan” demektir."
+    s3:
+      en: "{1 You pour} {2 from both}, {3 so} {4 each person} {5 gets} {6 the right colour}."
+      tr: "{2 İkisinden de} {1 dökersiniz}, {3 böylece} {4 herkes} {6 istediği rengi} {5 elde eder}."
+    s4:
+      en: "{1 Grandmother} {2 likes} {3 her tea} {4 light}; {5 Father} {6 likes it} {7 dark}."
+      tr: "{1 Babaanne} {3 çayını} {4 açık} {2 sever}; {5 baba} ise {7 koyu} {6 sever}."
+  - s5:
+      en: "{1 At work}, {2 tea} {3 comes} {4 to your desk}."
+      tr: "{1 İş yerinde} {2 çay} {4 masanıza} {3 gelir}."
+    s6:
+      en: "{1 In a small shop}, {2 the owner} {3 may give you} {4 a glass}."
+      tr: "{1 Küçük bir dükkânda} {2 dükkân sahibi} {3 size} {4 bir bardak} {3 ikram edebilir}."
+    s7:
+      en: "{1 You do not have to buy} {2 anything}."
+      tr: "{2 Bir şey} {1 satın almak zorunda değilsiniz}."
+      structure: modal
+      note: "“do not have to” yasak bildirmez, “zorunda değilsiniz” demektir. İsterseniz alırsınız, istemezseniz almazsınız."
+    s8:
+      en: "{1 It just means}, “{2 Let’s talk}.”"
+      tr: "{1 Bu yalnızca} “{2 Haydi konuşalım}” {1 anlamına gelir}."
+  - s9:
+      en: "{1 After dinner}, {2 guests} {3 arrive}."
+      tr: "{1 Akşam yemeğinden sonra} {2 misafirler} {3 gelir}."
+    s10:
+      en: "{1 Their glasses} {2 are never empty} {3 for long}."
+      tr: "{1 Bardakları} {2 hiçbir zaman} {3 uzun süre} {2 boş kalmaz}."
+    s11:
+      en: "{1 When they want no more}, {2 some people} {3 put} {4 their spoon} {5 on top of the glass}."
+      tr: "{2 Bazıları}, {1 daha fazla istemediklerinde} {4 kaşıklarını} {5 bardağın üstüne} {3 koyar}."
+    s12:
+      en: "{1 It} {2 does not} {3 always} {2 work}."
+      tr: "{1 Bu} {3 her zaman} {2 işe yaramaz}."
+keyWords:
+  - lemma: usually
+    pos: adverb
+    in: s1
+    tr: genellikle
+    example: I usually go to bed at eleven.
+    synonymsEn: [normally, generally, mostly, often]
+    synonymsTr: [genelde, çoğunlukla, çoğu zaman, sık sık]
+  - lemma: boil
+    pos: verb
+    in: s2
+    form: boils
+    tr: kaynamak
+    example: When the water boils, add the pasta.
+    synonymsEn: [bubble, simmer, heat up]
+    synonymsTr: [fokurdamak, kaynatmak, kaynar hâle gelmek]
+    otherSensesTr: [haşlamak, çıban]
+  - lemma: pour
+    pos: verb
+    in: s3
+    tr: dökmek
+    example: Pour the milk into a clean cup.
+    pattern: pour A into B
+    synonymsEn: [tip, serve, fill, spill]
+    synonymsTr: [doldurmak, boşaltmak, koymak, akıtmak]
+    otherSensesTr: [şiddetli yağmak, akmak]
+  - lemma: mean
+    pos: verb
+    in: s8
+    form: means
+    tr: anlamına gelmek
+    example: A red light means “Stop”.
+    synonymsEn: [signify, indicate, show, stand for]
+    synonymsTr: [demek olmak, ifade etmek, göstermek]
+    otherSensesTr: [kastetmek, niyet etmek, cimri, kaba, ortalama]
+  - lemma: guest
+    pos: noun
+    in: s9
+    form: guests
+    tr: misafir
+    example: We have six guests for dinner tonight.
+    synonymsEn: [visitor, caller, company]
+    synonymsTr: [konuk, davetli, ziyaretçi]
+    otherSensesTr: [otel müşterisi, müşteri]
+  - lemma: arrive
+    pos: verb
+    in: s9
+    tr: gelmek, varmak
+    example: Our train arrives in Ankara at six.
+    pattern: arrive in a city / arrive at a place
+    synonymsEn: [come, get to, reach, turn up]
+    synonymsTr: [ulaşmak, erişmek, çıkagelmek]
+questions:
+  q1:
+    ask: What is good about using two teapots?
+    options:
+      - The water boils fast.
+      - There is tea for the whole day.
+      - Each person has light or dark tea.
+      - Grandmother has her own teapot.
+    answer: C
+    evidence: s3
+    why: Su ile dem ayrı durduğu için herkes çayını açık ya da koyu içebilir. Babaanne açık çay seviyor ama ona ait ayrı bir demlik yok.
+  q2:
+    ask: What does the tea in a small shop tell you?
+    options:
+      - The owner has time for you.
+      - You must buy something now.
+      - The shop is closing soon.
+      - The owner wants to sell you tea.
+    answer: A
+    evidence: s8
+    why: Dükkânda ikram edilen çay bir sohbet davetidir. Metin, bir şey satın almak zorunda olmadığınızı özellikle belirtiyor.
+  q3:
+    ask: What does the writer mean by “It does not always work”?
+    options:
+      - The spoon sometimes falls off.
+      - Some guests do not like the tea.
+      - People do not work after dinner.
+      - You may still get more tea.
+    answer: D
+    evidence: s12
+    why: Kaşık “Artık içmeyeceğim” demektir ama bardak yine de doldurulabilir. Buradaki “work” bir işte çalışmayı değil, işe yaramayı anlatır.
+  g1:
+    gap: I don’t know this word. What does it ____?
+    options: [pour, mean, arrive, boil]
+    answer: B
+    why: Bilmediğimiz bir sözcüğün anlamını “What does it mean?” diye sorarız. “arrive” “varmak” demektir; Türkçedeki “anlamına gelmek” onunla kurulmaz.
+  g2:
+    gap: Our ____ is sleeping in the small bedroom, so please be quiet.
+    options: [spoon, guest, desk, colour]
+    answer: B
+    why: Odada uyuyan bir insan olmalıdır; “guest” “misafir” demektir. “desk” bir odada bulunabilir ama uyumaz.
+allowedSpellings: [dükkân, dükkânda, Dükkânda]

@@ -1,0 +1,142 @@
+id: washing-with-soap
+level: A1
+position: 14
+title: Twenty seconds with soap
+summary: Su tek başına elleri neden temizleyemez, sabun neyi değiştirir?
+topic: health
+exams: []
+topicTerms: [germ]
+paragraphs:
+  - s1:
+      en: "{1 Put} {2 a little olive oil} {3 on your hands} and {4 wash them} {5 with water}."
+      tr: "{3 Ellerinize} {2 biraz zeytinyağı} {1 sürün} ve {4 onları} {5 suyla} {4 yıkayın}."
+    s2:
+      en: "{1 The oil} {2 stays} {3 there}."
+      tr: "{1 Yağ} {3 orada} {2 kalır}."
+    s3:
+      en: "{1 Your skin} {2 makes} {3 its own oil}, and {4 germs} {5 stay} {6 in it}."
+      tr: "{1 Cildiniz} {3 kendi yağını} {2 üretir}, {4 mikroplar} da {6 bu yağın içinde} {5 kalır}."
+    s4:
+      en: "{1 They come} {2 from phones, doors and other dirty things}."
+      tr: "{2 Telefonlardan, kapılardan ve başka kirli şeylerden} {1 gelirler}."
+    s5:
+      en: "{1 Some of them} {2 can make you ill}."
+      tr: "{1 Bazıları} {2 sizi hasta edebilir}."
+  - s6:
+      en: "{1 Soap} {2 is made} {3 of very small pieces with two ends}."
+      tr: "{1 Sabun}, {3 iki ucu olan çok küçük parçalardan} {2 oluşur}."
+    s7:
+      en: "{1 One end} {2 holds} {3 oil}, and {4 the other} {5 holds} {6 water}."
+      tr: "{1 Bir uç} {3 yağı} {2 tutar}, {4 öteki} de {6 suyu} {5 tutar}."
+      structure: reference
+      note: "“one … the other” iki şeyi sırayla anlatır: “biri … öteki”. Buradaki “the other”, sabun parçasının öteki ucudur."
+    s8:
+      en: "{1 Now} {2 the water} {3 can pull} {4 the oil and the germs} {5 off your hands}."
+      tr: "{1 Artık} {2 su}, {4 yağı ve mikropları} {5 ellerinizden} {3 çekip alabilir}."
+  - s9:
+      en: "{1 This} {2 takes time}, and {3 five seconds} {4 is not enough}."
+      tr: "{1 Bu iş} {2 zaman alır} ve {3 beş saniye} {4 yeterli değildir}."
+    s10:
+      en: "{1 Rub} {2 your hands} {3 for twenty seconds}."
+      tr: "{2 Ellerinizi} {3 yirmi saniye boyunca} {1 ovun}."
+      structure: preposition
+      note: "“for” bir sürenin önüne gelince “için” değil, “boyunca” anlamındadır; işin ne kadar sürdüğünü gösterir."
+    s11:
+      en: "{1 Hot or cold water} {2 is fine}."
+      tr: "{1 Sıcak su da soğuk su da} {2 olur}."
+    s12:
+      en: "{1 And} {2 look} {3 at your thumbs}: {4 many people} {5 forget} {6 them}."
+      tr: "{1 Bir de} {3 başparmaklarınıza} {2 bakın}: {4 birçok kişi} {6 onları} {5 unutur}."
+keyWords:
+  - lemma: stay
+    pos: verb
+    in: s2
+    form: stays
+    tr: kalmak
+    example: The snow stays on the mountain until May.
+    synonymsEn: [remain, stick, stop, wait]
+    synonymsTr: [durmak, yerinde kalmak, ayrılmamak]
+    otherSensesTr: [konaklamak, kalış, konaklama]
+  - lemma: dirty
+    pos: adjective
+    in: s4
+    tr: kirli
+    example: Please put your dirty clothes in the machine.
+    synonymsEn: [unclean, filthy, muddy, dusty]
+    synonymsTr: [pis, kirlenmiş, lekeli]
+    otherSensesTr: [kirletmek, müstehcen]
+  - lemma: ill
+    pos: adjective
+    in: s5
+    tr: hasta
+    example: My daughter is ill, so she is in bed today.
+    synonymsEn: [sick, unwell, poorly]
+    synonymsTr: [rahatsız, keyifsiz, sağlıksız]
+    otherSensesTr: [kötü, zararlı]
+  - lemma: pull
+    pos: verb
+    in: s8
+    tr: çekmek
+    example: Two horses pull the car out of the river.
+    pattern: pull A off B / pull A out of B
+    synonymsEn: [draw, drag, tug, remove]
+    synonymsTr: [çekip almak, asılmak, sökmek, sürüklemek]
+  - lemma: enough
+    pos: adjective
+    in: s9
+    tr: yeterli
+    example: One pizza is enough for two people.
+    pattern: enough for something
+    synonymsEn: [sufficient, adequate, plenty]
+    synonymsTr: [kâfi, yeter, yeterince, yetecek kadar]
+  - lemma: rub
+    pos: verb
+    in: s10
+    form: Rub
+    tr: ovmak, ovuşturmak
+    example: The baby rubs her eyes when she is tired.
+    synonymsEn: [scrub, massage, wipe]
+    synonymsTr: [ovalamak, sürtmek, silmek]
+    otherSensesTr: [sürmek, sürtünmek]
+questions:
+  q1:
+    ask: Why does the writer tell you to put oil on your hands?
+    options:
+      - To show that water needs some help
+      - To make your skin soft
+      - To keep germs off your hands
+      - To show how people make soap
+    answer: A
+    evidence: s2
+    why: Yağ suyla çıkmaz; bu deneme suyun tek başına yetmediğini gösterir. Yağ mikropları uzak tutmaz, tersine mikroplar yağın içinde kalır.
+  q2:
+    ask: How does soap help?
+    options:
+      - It puts new oil on the skin.
+      - It cuts oil into two pieces.
+      - It joins oil to water.
+      - It closes the skin to germs.
+    answer: C
+    evidence: s7
+    why: Sabunun bir ucu yağa, öteki ucu suya tutunur ve ikisini birbirine bağlar. Metindeki “iki” yağ parçalarının değil, uçların sayısıdır.
+  q3:
+    ask: What is important when you wash your hands?
+    options:
+      - How hot the water is
+      - How long you do it
+      - How much soap you use
+      - Which hand is first
+    answer: B
+    evidence: s10
+    why: Beş saniye yetmiyor, yirmi saniye gerekiyor; demek ki önemli olan süredir. Suyun sıcak ya da soğuk olması fark etmiyor.
+  g1:
+    gap: These plates are ____. Can you wash them, please?
+    options: [ill, enough, clean, dirty]
+    answer: D
+    why: Yıkanması istenen tabaklar kirlidir. “clean” tabak için söylenebilir ama temiz tabağı yıkamak gerekmez.
+  g2:
+    gap: It is raining, so let’s ____ at home and watch a film.
+    options: [pull, stay, rub, put]
+    answer: B
+    why: “stay at home” “evde kalmak” demektir. “put” “koymak” anlamındadır ve ardından neyin konduğu söylenmelidir.
+allowedSpellings: [başparmaklarınıza]
