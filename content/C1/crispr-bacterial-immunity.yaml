@@ -1,0 +1,217 @@
+id: crispr-bacterial-immunity
+level: C1
+position: 25
+title: How bacteria remember their enemies
+summary: Tuz havuzlarından yoğurt mayasına, oradan gen düzenlemeye uzanan CRISPR öyküsü.
+topic: science
+exams: [YDS, YÖKDİL, TOEFL]
+topicTerms: [CRISPR, DNA, RNA, microbe, enzyme]
+paragraphs:
+  - s1:
+      en: "{1s Nobody studying the salt ponds near Alicante} {2 in the early 1990s} {3v could have foreseen} {4 that their microbes} {5 would have anything to offer medicine}."
+      tr: "{2 1990’ların başında} {1 Alicante yakınlarındaki tuz havuzlarını inceleyen hiç kimse}, {4 buradaki mikropların} {5 tıbba sunacak bir şeyi olacağını} {3 öngöremezdi}."
+      structure: modal-perfect
+      note: "Olumsuzluk öznededir: “Nobody … could have foreseen”. Türkçede fiili de olumsuz yapmak gerekir: “kimse öngöremezdi”."
+    s2:
+      en: "{1s Francisco Mojica}, {2 then a doctoral student}, {3v was intrigued} {4 by a peculiar stretch of their DNA}, {5 in which identical sequences were repeated} {6 with unrelated segments in between}."
+      tr: "{4 Bu mikropların DNA’sında} {5 özdeş dizilerin} {6 aralarında ilgisiz parçalarla} {5 yinelendiği} {4 tuhaf bir bölge}, {2 o sırada doktora öğrencisi olan} {1 Francisco Mojica’nın} {3 merakını uyandırdı}."
+    s3:
+      en: "{1s A similar pattern} {2v had been reported} {3 in a gut bacterium} {4 by Japanese researchers}, {5 and he reasoned that anything} {6 shared by such distant organisms} {7 must serve a vital purpose}."
+      tr: "{4 Japon araştırmacılar} {1 benzer bir örüntüyü} {3 bir bağırsak bakterisinde} {2 bildirmişti}; {5 Mojica da} {6 birbirine bu denli uzak canlılarda ortak olan} {5 bir şeyin} {7 yaşamsal bir amaca hizmet etmesi gerektiğini} {5 düşündü}."
+  - s4:
+      en: "{1 Not until 2003} {2sv did he discover} {3 that some of the intervening segments} {4 matched the genes of viruses}, {5 and that microbes carrying such a segment} {6 seemed immune to the corresponding virus}."
+      tr: "{3 Aradaki parçalardan bazılarının} {4 virüs genleriyle eşleştiğini} {5 ve böyle bir parça taşıyan mikropların} {6 ilgili virüse karşı bağışık göründüğünü} {1 ancak 2003’te} {2 keşfetti}."
+      structure: inversion
+      note: "“Not until 2003 did he discover” keşfin yapılmadığını değil, geç yapıldığını söyler. Olumlu fiille çevirin: “ancak 2003’te keşfetti”."
+    s5:
+      en: "{1s The structure}, {2 by then named CRISPR}, {3v was evidently} {4 an archive of past infections}."
+      tr: "{2 O tarihte artık CRISPR adını almış olan} {1 yapı}, {3 belli ki} {4 geçmiş enfeksiyonların bir arşiviydi}."
+    s5b:
+      en: "{1 Even so}, {2s several journals} {3v rejected} {4 his paper} {5 before one agreed to print it}."
+      tr: "{1 Yine de} {4 makalesini}, {5 sonunda biri basmayı kabul edene dek} {2 birkaç dergi} {3 geri çevirdi}."
+    s6:
+      en: "{1s Experimental proof} {2v came} {3 from the dairy industry}, {4 where viruses can ruin} {5 an entire batch of yoghurt} {6 by killing the bacteria that ferment it}."
+      tr: "{1 Deneysel kanıt}, {4 virüslerin} {6 mayalayıcı bakterileri öldürerek} {5 koca bir parti yoğurdu} {4 bozabildiği} {3 süt ürünleri sanayisinden} {2 geldi}."
+    s7:
+      en: "{1s Company scientists} {2v showed} {3 in 2007} {4 that bacteria surviving an attack} {5 had incorporated pieces of the intruder’s DNA}, {6 and that deleting those pieces} {7 left them defenceless again}."
+      tr: "{1 Şirket araştırmacıları} {3 2007’de}, {4 bir saldırıdan sağ çıkan bakterilerin} {5 davetsiz misafirin DNA’sından parçaları bünyelerine kattığını} {6 ve bu parçaları silmenin} {7 onları yeniden savunmasız bıraktığını} {2 gösterdi}."
+      structure: reduced-clause
+      note: "İki “-ing” farklı iş görür: “surviving” bakterileri niteler (“sağ çıkan”), “deleting” ise kendi cümleciğinin öznesidir (“silmek”)."
+  - s8:
+      en: "{1 To fend off a returning virus}, {2s the cell} {3v copies} {4 each stored piece} {5 into a short strand of RNA}, {6 which guides a cutting enzyme} {7 to any DNA that matches it}."
+      tr: "{2 Hücre}, {1 geri dönen bir virüsü savuşturmak için} {4 saklanan her parçayı} {5 kısa bir RNA ipliğine} {3 kopyalar}; {6 bu iplik de kesici bir enzimi} {7 kendisiyle eşleşen herhangi bir DNA’ya} {6 yönlendirir}."
+    s9:
+      en: "{1s What Emmanuelle Charpentier and Jennifer Doudna demonstrated} {2 in 2012} {3v was} {4 that the enzyme would cut} {5 wherever an artificial guide directed it}, {6 whether or not a virus was involved}."
+      tr: "{1 Emmanuelle Charpentier ile Jennifer Doudna’nın} {2 2012’de} {1 gösterdiği şey}, {6 ortada bir virüs olsun olmasın}, {4 enzimin} {5 yapay bir kılavuzun yönlendirdiği her yeri} {3 keseceğiydi}."
+      structure: cleft
+      note: "“What … demonstrated was that …” kalıbı bulguyu sona saklayarak vurgular. “whether or not” ise sonucu değiştirmeyen koşulu verir: “olsun olmasın”."
+    s10:
+      en: "{1s Editing genes} {2v had hitherto meant} {3 designing a new protein for every target}, {4 a task that could take months}; {5 now it required only} {6 a cheap, made-to-order molecule of RNA}."
+      tr: "{1 Gen düzenlemek} {2 o zamana dek} {3 her hedef için yeni bir protein tasarlamak} {2 demekti} ve {4 bu iş aylar sürebiliyordu}; {5 artık yalnızca} {6 siparişle üretilen ucuz bir RNA molekülü} {5 gerekiyordu}."
+  - s11:
+      en: "{1s So versatile a tool} {2v spread} {3 rapidly}, {4 paving the way for a treatment}, {5 approved in 2023}, {6 for two inherited blood disorders}."
+      tr: "{1 Bu kadar çok yönlü bir araç} {3 hızla} {2 yayıldı} ve {6 iki kalıtsal kan hastalığına yönelik}, {5 2023’te onaylanan} {4 bir tedavinin önünü açtı}."
+    s12:
+      en: "{1s The enzyme} {2v can still cut inadvertently} {3 at sites that resemble its target}, {4 which is one reason} {5 why the editing of embryos}, {6 whose descendants would inherit any error}, {7 remains so contentious}."
+      tr: "{1 Enzim} {2 hâlâ} {3 hedefine benzeyen yerlerde} {2 yanlışlıkla kesim yapabilmektedir}; {6 soyundan gelenlerin her hatayı miras alacağı} {5 embriyoları düzenlemenin} {7 bu denli tartışmalı kalmasının} {4 bir nedeni de budur}."
+      structure: relative-clause
+      note: "“which” önceki yargının tümünü, “whose” yalnızca embriyoları karşılar. “remains” fiilinin öznesi, ara sözden önceki “the editing” sözüdür."
+    s13:
+      en: "{1s Viruses}, {2 for their part}, {3v have had} {4 far longer than we have} {5 to study the system}, {6 and some produce proteins that disable it}."
+      tr: "{2 Öte yandan} {1 virüslerin}, {5 bu sistemi incelemek için} {4 bizden çok daha fazla zamanı} {3 olmuştur} {6 ve bazıları onu etkisiz kılan proteinler üretir}."
+    s14:
+      en: "{1s These too} {2v are now being borrowed} {3 by researchers}, {4 who hope to use them} {5 as a brake on their own invention}."
+      tr: "{4 Bunları} {5 kendi buluşları için bir fren olarak} {4 kullanmayı uman} {3 araştırmacılar}, {2 şimdi} {1 bu proteinleri de} {2 ödünç almaktadır}."
+keyWords:
+  - lemma: foresee
+    pos: verb
+    in: s1
+    form: foreseen
+    tr: öngörmek
+    example: Few economists foresaw the crash of 2008.
+    synonymsEn: [predict, anticipate, envisage, forecast]
+    synonymsTr: [önceden görmek, tahmin etmek, kestirmek, sezmek]
+  - lemma: intrigue
+    pos: verb
+    in: s2
+    form: intrigued
+    tr: merakını uyandırmak
+    example: The locked door at the end of the corridor intrigued the children.
+    synonymsEn: [fascinate, interest, captivate, puzzle]
+    synonymsTr: [ilgisini çekmek, meraklandırmak, cezbetmek]
+    otherSensesTr: [entrika, entrika çevirmek]
+  - lemma: peculiar
+    pos: adjective
+    in: s2
+    tr: tuhaf
+    example: The water had a peculiar taste, rather like metal.
+    synonymsEn: [strange, odd, unusual, curious]
+    synonymsTr: [garip, acayip, alışılmadık, sıra dışı]
+    otherSensesTr: [özgü, has]
+  - lemma: corresponding
+    pos: adjective
+    in: s4
+    tr: karşılık gelen, ilgili
+    example: Each key opens the locker with the corresponding number.
+    synonymsEn: [matching, equivalent, related, respective]
+    synonymsTr: [denk düşen, eşleşen, tekabül eden, uyan]
+    otherSensesTr: [yazışan]
+  - lemma: incorporate
+    pos: verb
+    in: s7
+    form: incorporated
+    tr: bünyesine katmak
+    example: The architect incorporated the old tower into the new museum.
+    pattern: incorporate A into B
+    synonymsEn: [include, integrate, absorb, take in]
+    synonymsTr: [dâhil etmek, içine almak, eklemek, birleştirmek]
+    otherSensesTr: [şirketleştirmek, içermek]
+  - lemma: intruder
+    pos: noun
+    in: s7
+    form: intruder’s
+    tr: davetsiz misafir
+    example: The dog barked at an intruder in the garden.
+    synonymsEn: [invader, trespasser, interloper, burglar]
+    synonymsTr: [izinsiz giren, istilacı, saldırgan, işgalci]
+  - lemma: fend off
+    pos: phrasal verb
+    in: s8
+    tr: savuşturmak
+    example: The plant makes a bitter chemical to fend off insects.
+    synonymsEn: [ward off, repel, fight off, stave off, deflect]
+    synonymsTr: [püskürtmek, uzak tutmak, defetmek, savmak]
+  - lemma: hitherto
+    pos: adverb
+    in: s10
+    tr: o zamana dek
+    example: The telescope revealed moons that had hitherto been invisible.
+    synonymsEn: [until then, previously, until now, formerly]
+    synonymsTr: [şimdiye dek, o güne kadar, daha önce, bugüne değin]
+  - lemma: versatile
+    pos: adjective
+    in: s11
+    tr: çok yönlü
+    example: Bamboo is a versatile material, used for everything from bridges to socks.
+    synonymsEn: [adaptable, flexible, multi-purpose, all-round]
+    synonymsTr: [çok amaçlı, kullanışlı, esnek, çok işlevli]
+  - lemma: pave the way for
+    pos: verb
+    in: s11
+    form: paving the way for
+    tr: önünü açmak
+    example: The ceasefire paved the way for peace talks.
+    synonymsEn: [lead to, make possible, prepare for, usher in, enable]
+    synonymsTr: [zemin hazırlamak, yolunu açmak, olanak sağlamak, kapı aralamak]
+  - lemma: inadvertently
+    pos: adverb
+    in: s12
+    tr: yanlışlıkla, istemeden
+    example: I inadvertently sent the message to the whole office.
+    synonymsEn: [accidentally, unintentionally, unwittingly, by mistake]
+    synonymsTr: [kazara, farkında olmadan, bilmeden, sehven]
+  - lemma: contentious
+    pos: adjective
+    in: s12
+    tr: tartışmalı
+    example: The retirement age is a contentious issue in many countries.
+    synonymsEn: [controversial, disputed, debatable, divisive]
+    synonymsTr: [ihtilaflı, çekişmeli, tartışma yaratan]
+    otherSensesTr: [kavgacı]
+questions:
+  q1:
+    ask: What first convinced Mojica that the repeated pattern was important?
+    options:
+      - It occurred in very different forms of life
+      - It closely resembled the genes of certain viruses
+      - It helped microbes to survive in salty water
+      - It had attracted the interest of doctors in Japan
+    answer: A
+    evidence: s3
+    why: Aynı örüntünün birbirine çok uzak canlılarda bulunması, ona önemli bir işlevi olduğunu düşündürdü. Virüs genleriyle eşleşmeyi ise yıllar sonra, 2003’te keşfetti.
+  q2:
+    ask: What did the work of 2007 add to Mojica’s findings?
+    options:
+      - It identified the enzyme that turns milk into yoghurt
+      - It showed that viruses delete part of a bacterium’s DNA
+      - It established that the stored pieces actually cause the immunity
+      - It revealed that the protection fades after one attack
+    answer: C
+    evidence: s7
+    why: Parçalar silinince korumanın kalkması, bağışıklığı bu parçaların sağladığını kanıtladı. Silme işini virüsler değil, deneyi yürüten araştırmacılar yaptı.
+  q3:
+    ask: The main advantage of CRISPR over earlier methods of editing is that it
+    options:
+      - works without the need for any protein
+      - leaves similar stretches of DNA untouched
+      - produces changes that cannot be inherited
+      - is easy to aim at a new target
+    answer: D
+    evidence: s10
+    why: Yeni hedef için protein tasarlamak gerekmiyor; ucuz bir RNA kılavuzu yetiyor. Kesme işini yine bir enzim yaptığından yöntem proteinsiz çalışıyor değildir.
+  q4:
+    ask: It can be inferred that the viral proteins mentioned at the end
+    options:
+      - have made the approved treatment ineffective
+      - might help to limit unwanted cuts in DNA
+      - evolved in response to laboratory experiments
+      - could replace RNA as a guide
+    answer: B
+    evidence: s14
+    why: Enzim yanlış yerleri kesebiliyor ve araştırmacılar bu proteinleri fren olarak kullanmayı umuyor. Proteinler deneylere tepki olarak doğmamıştır; virüsler sistemi bizden çok önce tanıyordu.
+  g1:
+    gap: The invention of the transistor ____ modern computers, none of which could exist without it.
+    options: [fended off, took the place of, paved the way for, put an end to]
+    answer: C
+    why: Bilgisayarlar onsuz var olamayacağına göre transistör onların önünü açmıştır (“paved the way for”). “took the place of” yerini almak demektir.
+  g2:
+    gap: While tidying the files, she ____ deleted the only copy of her thesis and was horrified when she noticed.
+    options: [deliberately, inadvertently, hitherto, reluctantly]
+    answer: B
+    why: Sonradan fark edip dehşete düştüğüne göre dosyayı yanlışlıkla (“inadvertently”) silmiştir. “reluctantly” gönülsüzce ama bilerek yapmayı anlatır.
+  g3:
+    gap: The proposal was so ____ that the committee argued about it for six hours without reaching agreement.
+    options: [versatile, corresponding, immune, contentious]
+    answer: D
+    why: Saatlerce anlaşmazlık yaratan öneri tartışmalıdır (“contentious”). “versatile” birçok işe yarayan şeyler için kullanılır.
+allowedSpellings: [öznededir, arşiviydi, yoghurt, Emmanuelle, keseceğiydi]

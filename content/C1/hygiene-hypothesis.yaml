@@ -1,0 +1,197 @@
+id: hygiene-hypothesis
+level: C1
+position: 26
+title: Can a childhood be too clean?
+summary: Enfeksiyonlar azalırken bağışıklık sistemi neden bedenin kendisine saldırıyor?
+topic: health
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [autoimmune, microbe, diabetes, allergy]
+paragraphs:
+  - s1:
+      en: "{1 As infectious diseases receded} {2 in wealthy countries}, {3s the incidence of allergies and autoimmune disorders}, {4 in which the body attacks its own tissues}, {5v climbed steadily} {6 for several decades}."
+      tr: "{2 Zengin ülkelerde} {1 bulaşıcı hastalıklar geriledikçe} {3 alerjilerin ve} {4 bedenin kendi dokularına saldırdığı} {3 otoimmün hastalıkların görülme sıklığı} {6 onlarca yıl boyunca} {5 düzenli biçimde arttı}."
+    s2:
+      en: "{1 Given that genes change little} {2 in two or three generations}, {3s the culprit} {4v is almost certainly} {5 something in the way we live}."
+      tr: "{1 Genlerin} {2 iki üç kuşakta} {1 pek değişmediği göz önüne alındığında}, {3 asıl sorumlu} {4 neredeyse kesin olarak} {5 yaşam biçimimizdeki bir şeydir}."
+      structure: cause-result
+      note: "“Given that” vermekle ilgili değildir; doğru kabul edilen bir gerekçeyi sunar. Çıkarılan sonuç virgülden sonra gelir."
+    s3:
+      en: "{1 Having found less hay fever} {2 among children with many older siblings}, {3s David Strachan} {4v proposed} {5 in 1989} {6 that infections caught at home} {7 might be protective}."
+      tr: "{2 Kendinden büyük çok sayıda kardeşi olan çocuklarda} {1 daha az saman nezlesi saptayan} {3 David Strachan}, {5 1989’da} {6 evde kapılan enfeksiyonların} {7 koruyucu olabileceğini} {4 öne sürdü}."
+      structure: reduced-clause
+      note: "“Having found” ana fiilden önce tamamlanmış bir işi bildirir: önce gözlem, sonra öneri. Saptayan kişi, virgülden sonraki öznedir."
+    s4:
+      en: "{1s His “hygiene hypothesis”} {2v gained credibility} {3 when childhood diabetes proved roughly six times commoner} {4 in Finland} {5 than in the adjacent, much poorer Russian Karelia}, {6 despite a similar genetic predisposition}."
+      tr: "{6 Benzer genetik yatkınlığa karşın} {3 çocukluk çağı diyabetinin} {4 Finlandiya’da}, {5 hemen bitişikteki çok daha yoksul Rus Karelyası’na göre} {3 yaklaşık altı kat yaygın olduğu anlaşılınca} {1 onun “hijyen hipotezi”} {2 inandırıcılık kazandı}."
+  - s5:
+      en: "{1s Many immunologists} {2v now consider} {3 the name} {4 a misnomer}, {5 since illnesses such as measles} {6 appear to confer no such protection}."
+      tr: "{5 Kızamık gibi hastalıklar} {6 böyle bir koruma sağlar görünmediğinden} {1 birçok bağışıklık uzmanı} {2 bugün} {3 bu adı} {4 yanlış bir adlandırma} {2 saymaktadır}."
+    s6:
+      en: "{1s What infants may lack} {2v is} {3 contact with the benign microbes} {4 of soil, animals and other people}, {5 which teach the immune system} {6 to discriminate between threats and harmless substances}."
+      tr: "{1 Bebeklerde eksik olabilecek şey}, {5 bağışıklık sistemine} {6 tehditlerle tehlikesiz maddeleri ayırt etmeyi} {5 öğreten}, {4 toprakta, hayvanlarda ve başka insanlarda yaşayan} {3 zararsız mikroplarla} {2 temastır}."
+      structure: hedging
+      note: "“may” bu açıklamanın henüz bir olasılık olduğunu gösterir. Çeviri sorusunda “eksik olan” diyen seçenek kesinliği artırdığı için yanlış olur."
+    s7:
+      en: "{1s The evidence} {2v remains more tentative} {3 for autoimmunity than for allergy}, {4 as prosperity alters diet, medication and diagnosis} {5 all at once}."
+      tr: "{4 Refah; beslenmeyi, ilaç kullanımını ve tanı koymayı} {5 aynı anda} {4 değiştirdiğinden} {1 kanıtlar} {3 otoimmünite konusunda, alerjiye kıyasla} {2 hâlâ kesinlikten daha uzaktır}."
+    s8:
+      en: "{1s Parents} {2 who grew lax about washing hands} {3v would probably bring back} {4 the old infections} {5 without preventing the new diseases}."
+      tr: "{2 El yıkama konusunda gevşek davranmaya başlayan} {1 anne babalar}, {3 büyük olasılıkla} {5 yeni hastalıkları önleyemeden} {4 eski enfeksiyonları} {3 geri getirirdi}."
+      structure: conditional
+      note: "Koşul, “who” cümleciğinde gizlidir: “If parents grew lax …”. Bu yüzden “grew” geçmişi değil, bir varsayımı anlatır."
+keyWords:
+  - lemma: recede
+    pos: verb
+    in: s1
+    form: receded
+    tr: gerilemek, çekilmek
+    example: The threat of war receded after the talks.
+    synonymsEn: [retreat, diminish, subside, decline, wane]
+    synonymsTr: [azalmak, geri çekilmek, uzaklaşmak, hafiflemek]
+  - lemma: incidence
+    pos: noun
+    in: s1
+    tr: görülme sıklığı
+    example: The incidence of lung cancer fell as fewer people smoked.
+    pattern: the incidence of A
+    synonymsEn: [rate, frequency, occurrence, prevalence]
+    synonymsTr: [sıklık, oran, yaygınlık, görülme oranı]
+  - lemma: given that
+    pos: linker
+    in: s2
+    form: Given that
+    tr: göz önüne alındığında
+    example: Given that she is only twelve, her playing is remarkable.
+    synonymsEn: [considering that, since, seeing that, inasmuch as]
+    synonymsTr: [düşünülürse, dikkate alındığında, mademki, olduğuna göre]
+  - lemma: culprit
+    pos: noun
+    in: s2
+    tr: asıl sorumlu, suçlu
+    example: When teeth decay, sugar is usually the culprit.
+    synonymsEn: [cause, offender, guilty party, source]
+    synonymsTr: [fail, kabahatli, neden, müsebbip]
+  - lemma: sibling
+    pos: noun
+    in: s3
+    form: siblings
+    tr: kardeş
+    example: As an only child, he envied friends who had siblings.
+    synonymsEn: [brother, sister, brother or sister]
+    synonymsTr: [kız kardeş, erkek kardeş, abla, ağabey]
+  - lemma: adjacent
+    pos: adjective
+    in: s4
+    tr: bitişik
+    example: The fire quickly spread to the adjacent buildings.
+    pattern: adjacent to A
+    synonymsEn: [neighbouring, adjoining, next, bordering]
+    synonymsTr: [komşu, yan yana, yanındaki, sınırdaş]
+  - lemma: predisposition
+    pos: noun
+    in: s4
+    tr: yatkınlık
+    example: Some families have a predisposition to heart disease.
+    pattern: a predisposition to A
+    synonymsEn: [tendency, susceptibility, inclination, propensity]
+    synonymsTr: [eğilim, meyil, istidat]
+  - lemma: confer
+    pos: verb
+    in: s5
+    tr: sağlamak, kazandırmak
+    example: A single dose of the vaccine confers lasting immunity.
+    pattern: confer A on B
+    synonymsEn: [give, grant, provide, bestow, impart]
+    synonymsTr: [vermek, bahşetmek, sunmak, tanımak]
+    otherSensesTr: [görüşmek, danışmak]
+  - lemma: benign
+    pos: adjective
+    in: s6
+    tr: zararsız
+    example: Most of the bacteria on our skin are entirely benign.
+    synonymsEn: [harmless, innocuous, safe, mild]
+    synonymsTr: [iyi huylu, tehlikesiz, selim, masum]
+    otherSensesTr: [iyi kalpli, ılıman]
+  - lemma: discriminate
+    pos: verb
+    in: s6
+    tr: ayırt etmek
+    example: Newborn babies can discriminate between familiar and strange voices.
+    pattern: discriminate between A and B
+    synonymsEn: [distinguish, differentiate, tell apart, separate]
+    synonymsTr: [ayırmak, farkı görmek, ayrım yapmak]
+    otherSensesTr: [ayrımcılık yapmak]
+  - lemma: tentative
+    pos: adjective
+    in: s7
+    tr: kesin olmayan
+    example: With so few patients, any conclusion must be tentative.
+    synonymsEn: [provisional, uncertain, preliminary, inconclusive]
+    synonymsTr: [geçici, belirsiz, kesinleşmemiş, ihtiyatlı]
+    otherSensesTr: [çekingen, tereddütlü]
+  - lemma: lax
+    pos: adjective
+    in: s8
+    tr: gevşek, özensiz
+    example: The hotel was criticised for being lax about fire safety.
+    pattern: lax about A
+    synonymsEn: [careless, slack, negligent, lenient]
+    synonymsTr: [ihmalkâr, savruk, umursamaz, dikkatsiz]
+questions:
+  q1:
+    ask: The comparison between Finland and Karelia is significant because the two populations
+    options:
+      - suffer from the same childhood infections
+      - are alike in inherited risk but not in living conditions
+      - have similar incomes but families of different sizes
+      - have both seen diabetes rise about six times
+    answer: B
+    evidence: s4
+    why: Genetik yatkınlık benzer, zenginlik ise çok farklı olduğundan aradaki fark çevreye bağlanabiliyor. “Altı kat” zaman içindeki bir artışı değil, iki bölge arasındaki farkı anlatır.
+  q2:
+    ask: How does the newer view differ from Strachan’s?
+    options:
+      - It applies to adults instead of young children
+      - It gives a larger role to genetic change
+      - It treats contact with animals as a danger
+      - It credits organisms that do not make us ill
+    answer: D
+    evidence: s6
+    why: Strachan enfeksiyonları koruyucu sayıyordu; yeni görüş bu rolü zararsız mikroplara veriyor. Hayvanlarla temas tehlike değil, bu mikropların kaynaklarından biridir.
+  q3:
+    ask: Why is the hypothesis hard to confirm for autoimmune disorders?
+    options:
+      - Several possible causes change together
+      - Their symptoms are easily confused with allergies
+      - Too few cases occur in prosperous countries
+      - Patients are unwilling to alter their diet
+    answer: A
+    evidence: s7
+    why: Refah beslenmeyi, ilaç kullanımını ve tanıyı birlikte değiştirdiği için tek bir etkeni ayırmak güçtür. Alerji, belirtileri karıştığı için değil, kanıtı daha güçlü olduğu için anılır.
+  q4:
+    ask: The writer would most likely describe relaxing household hygiene as
+    options:
+      - sensible for families with several children
+      - helpful against diabetes but not hay fever
+      - a risk with little to be gained
+      - a small price for lasting protection
+    answer: C
+    evidence: s8
+    why: Yazara göre el yıkamayı gevşetmek eski enfeksiyonları geri getirir, yeni hastalıkları da önlemez. Ortada bedeline değecek kalıcı bir koruma yoktur.
+  g1:
+    gap: ____ half the staff were ill, it is hardly surprising that the work was finished late.
+    options: [Given that, Even though, Unless, In case]
+    answer: A
+    why: Hastalık, gecikmeyi olağan kılan gerekçedir; bunu “Given that” verir. “Even though” beklenmedik bir sonuç gerektirirdi.
+  g2:
+    gap: The dates are still ____, so please do not book any flights until we confirm them.
+    options: [adjacent, benign, tentative, definite]
+    answer: C
+    why: Henüz onaylanmamış tarihler kesin değildir (“tentative”). “definite” olsaydı bilet için beklemek gerekmezdi.
+  g3:
+    gap: Once the floodwater had ____, the villagers were able to return to their homes.
+    options: [conferred, receded, discriminated, climbed]
+    answer: B
+    why: Köylüler ancak sular çekilince (“receded”) dönebilir. “climbed” suyun yükseldiğini anlatırdı.
+allowedSpellings: [otoimmün, otoimmünite, cümleciğinde, Strachan]
