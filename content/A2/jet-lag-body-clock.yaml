@@ -1,0 +1,162 @@
+id: jet-lag-body-clock
+level: A2
+position: 14
+title: Your body is still in Istanbul
+summary: Uçak Tokyo’ya bir gecede varır ama vücut saatinizin yetişmesi günler sürer.
+topic: health
+exams: [YDT]
+topicTerms: [jet, lag]
+paragraphs:
+  - s1:
+      en: "{1 Your plane} {2 takes off} {3 from Istanbul} {4 and} {5 lands in Tokyo} {6 about eleven hours later}."
+      tr: "{1 Uçağınız} {3 İstanbul’dan} {2 havalanıyor} {4 ve} {6 yaklaşık on bir saat sonra} {5 Tokyo’ya iniyor}."
+    s2:
+      en: "{1 At midnight}, {2 you are lying} {3 in your hotel bed}, {4 but} {5 you cannot fall asleep}."
+      tr: "{1 Gece yarısı} {3 oteldeki yatağınızda} {2 yatıyorsunuz} {4 ama} {5 uykuya dalamıyorsunuz}."
+    s3:
+      en: "{1 For your body}, {2 it is only six in the evening}."
+      tr: "{1 Vücudunuz için} {2 saat daha akşamın altısı}."
+    s4:
+      en: "{1 This common problem} {2 is called} {3 jet lag}."
+      tr: "{1 Bu yaygın soruna} {3 jet lag} {2 denir}."
+  - s5:
+      en: "{1 A tiny part of the brain} {2 works} {3 like a clock}."
+      tr: "{1 Beynin küçücük bir bölümü} {3 saat gibi} {2 çalışır}."
+    s6:
+      en: "{1 It tells you} {2 when to sleep}, {3 and} {4 it also affects} {5 your stomach and your body temperature}."
+      tr: "{2 Ne zaman uyuyacağınızı} {1 size söyler} {3 ve} {5 midenizi ve vücut sıcaklığınızı} {4 da etkiler}."
+      structure: noun-clause
+      note: "“when to sleep” bir soru değildir; “tells” fiilinin nesnesidir: “ne zaman uyuyacağınızı”."
+    s7:
+      en: "{1 You can change} {2 the time on your watch} {3 in seconds}."
+      tr: "{2 Kol saatinizin ayarını} {3 saniyeler içinde} {1 değiştirebilirsiniz}."
+    s8:
+      en: "{1 The clock in your head} {2 moves} {3 only about one hour} {4 each day}."
+      tr: "{1 Kafanızdaki saat} ise {4 her gün} {3 yalnızca bir saat kadar} {2 kayar}."
+    s9:
+      en: "{1 For most people}, {2 flying west} {3 is easier} {4 than flying east}."
+      tr: "{1 Çoğu insan için} {2 batıya uçmak} {4 doğuya uçmaktan} {3 daha kolaydır}."
+      structure: gerund-infinitive
+      note: "“flying” burada “uçuyor” demek değildir. “-ing” eki fiili ada çevirir ve “flying west” cümlenin öznesi olur: “batıya uçmak”."
+    s10:
+      en: "{1 The day} {2 becomes longer}, {3 and} {4 the body} {5 prefers a late night} {6 to an early one}."
+      tr: "{1 Gün} {2 uzar} {3 ve} {4 vücut} {5 geç yatmayı} {6 erken yatmaya} {5 tercih eder}."
+  - s11:
+      en: "{1 The body clock} {2 follows light}, {3 so} {4 time outside} {5 helps you} {6 get used to the new hours}."
+      tr: "{1 Vücut saati} {2 ışığı izler}, {3 bu yüzden} {4 dışarıda geçirilen zaman} {6 yeni saatlere alışmanıza} {5 yardım eder}."
+    s12:
+      en: "{1 Eat your meals} {2 at the local time}, {3 and} {4 avoid} {5 coffee} {6 in the evening}."
+      tr: "{1 Yemeklerinizi} {2 yerel saate göre} {1 yiyin} {3 ve} {6 akşamları} {5 kahveden} {4 kaçının}."
+  - s13:
+      en: "{1 Not every long flight} {2 causes jet lag}."
+      tr: "{1 Her uzun uçuş} {2 jet lag sorununa yol açmaz}."
+    s14:
+      en: "{1 The trip from Istanbul to Cape Town} {2 also takes} {3 about eleven hours}."
+      tr: "{1 İstanbul’dan Cape Town’a yolculuk} {2 da} {3 yaklaşık on bir saat} {2 sürer}."
+    s15:
+      en: "{1 But} {2 you fly south}, {3 and} {4 the clocks there} {5 are just one hour behind}."
+      tr: "{1 Ama} {2 güneye uçarsınız} {3 ve} {4 oradaki saatler} {5 yalnızca bir saat geridedir}."
+keyWords:
+  - lemma: take off
+    pos: phrasal verb
+    in: s1
+    form: takes off
+    tr: havalanmak
+    example: Our plane took off late because of the snow.
+    synonymsEn: [depart, lift off, leave, set off]
+    synonymsTr: [kalkmak, kalkış yapmak, yerden yükselmek]
+    otherSensesTr: [çıkarmak, izin almak, hızla yayılmak]
+  - lemma: fall asleep
+    pos: verb
+    in: s2
+    tr: uykuya dalmak
+    example: The baby fell asleep in the car.
+    synonymsEn: [go to sleep, drop off, doze off, sleep]
+    synonymsTr: [uyumak, uyuyakalmak, içi geçmek]
+  - lemma: common
+    pos: adjective
+    in: s4
+    tr: yaygın
+    example: Back pain is common among office workers.
+    synonymsEn: [usual, widespread, frequent, ordinary]
+    synonymsTr: [sık görülen, olağan, alışılmış, bilindik]
+    otherSensesTr: [ortak, sıradan, genel]
+  - lemma: tiny
+    pos: adjective
+    in: s5
+    tr: küçücük
+    example: Our kitchen is tiny, with space for only one person.
+    synonymsEn: [very small, little, minute, miniature]
+    synonymsTr: [minik, ufacık, minicik, çok küçük]
+  - lemma: affect
+    pos: verb
+    in: s6
+    form: affects
+    tr: etkilemek
+    example: The weather affects the price of vegetables.
+    synonymsEn: [influence, change, have an effect on]
+    synonymsTr: [etki etmek, tesir etmek, değiştirmek]
+    otherSensesTr: [duygulandırmak, dokunmak]
+  - lemma: get used to
+    pos: verb
+    in: s11
+    tr: alışmak
+    example: I soon got used to the noise of the city.
+    pattern: get used to + noun / -ing
+    synonymsEn: [adjust, adapt, become accustomed to]
+    synonymsTr: [uyum sağlamak, ayak uydurmak, kanıksamak]
+  - lemma: avoid
+    pos: verb
+    in: s12
+    tr: kaçınmak
+    example: The doctor told him to avoid salty food.
+    pattern: avoid + noun / -ing
+    synonymsEn: [stay away from, keep off, skip]
+    synonymsTr: [uzak durmak, sakınmak, kaçmak]
+    otherSensesTr: [önlemek, engellemek]
+  - lemma: flight
+    pos: noun
+    in: s13
+    tr: uçuş
+    example: The flight from Ankara to Van was short and comfortable.
+    synonymsEn: [plane trip, air journey, trip]
+    synonymsTr: [uçak yolculuğu, uçak seferi, sefer]
+    otherSensesTr: [kaçış, uçma]
+questions:
+  q1:
+    ask: About how long will your body clock need to reach Tokyo time?
+    options: [One night, Eleven days, Six days, Three weeks]
+    answer: C
+    evidence: s8
+    why: Tokyo’da gece yarısıyken vücut için saat akşamın altısı; fark altı saat ve vücut saati günde bir saat kadar kayıyor. On bir ise saat farkı değil, uçuşun süresi.
+  q2:
+    ask: Why is a journey to the west easier for most people?
+    options:
+      - Staying up late is not so hard.
+      - The plane gets there in fewer hours.
+      - There is more sunlight in the west.
+      - The body prefers a shorter day.
+    answer: A
+    evidence: s10
+    why: Batıya gidince gün uzar ve vücut geç yatmaya daha kolay uyar. Vücudun kısa günü yeğlediği düşüncesi metnin tam tersidir.
+  q3:
+    ask: What does the example of Cape Town show?
+    options:
+      - Warm weather is good for the body clock.
+      - Jet lag comes from the time difference.
+      - Flying south takes longer than flying east.
+      - Long flights make jet lag worse.
+    answer: B
+    evidence: s15
+    why: İki uçuş aynı uzunlukta ama Cape Town’da saat farkı çok az olduğundan sorun çıkmıyor. Demek ki belirleyici olan uçuşun uzunluğu değil, saat farkı.
+  g1:
+    gap: Please stay in your seat. The plane will ____ in five minutes.
+    options: [pick up, grow up, find out, take off]
+    answer: D
+    why: Uçağın havalanması “take off” ile anlatılır. “pick up” bir şeyi yerden almaktır ve burada bir nesne isterdi.
+  g2:
+    gap: I leave home very early to ____ the morning traffic, so the roads are empty.
+    options: [affect, cause, avoid, follow]
+    answer: C
+    why: Erken çıkmanın amacı trafiğe yakalanmamaktır; “avoid” kaçınmak demektir. “affect” etkilemek demektir ve yolların boş olmasını açıklamaz.
+allowedSpellings: [lag, alışmanıza]
