@@ -147,7 +147,7 @@ questions:
     ask: What does the writer think about this tradition?
     options:
       - It stops people from looking for a job.
-      - It is a small but real help to a family.
+      - It is a small but real help.
       - It works better with coffee than with bread.
       - It is the best answer to money problems.
     answer: B
