@@ -152,7 +152,7 @@ questions:
     ask: Why do some parks not clean under their trees?
     options:
       - They do not have enough workers.
-      - Visitors like the autumn colours.
+      - Visitors enjoy looking at the autumn colours.
       - The bags are bad for worms.
       - The leaves are good for the ground.
     answer: D
