@@ -11,29 +11,81 @@ export const YOKDIL_FIELDS = ["fen", "saglik", "sosyal"] as const;
 export type YokdilField = (typeof YOKDIL_FIELDS)[number];
 
 export const TOPICS = [
-  "science", "technology", "environment", "health", "psychology",
-  "society", "history", "economy", "arts", "education",
+  "science",
+  "technology",
+  "environment",
+  "health",
+  "psychology",
+  "society",
+  "history",
+  "economy",
+  "arts",
+  "education",
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
 export const FIELD_OF_TOPIC: Record<Topic, YokdilField> = {
-  science: "fen", technology: "fen", environment: "fen",
-  health: "saglik", psychology: "saglik",
-  society: "sosyal", history: "sosyal", economy: "sosyal", arts: "sosyal", education: "sosyal",
+  science: "fen",
+  technology: "fen",
+  environment: "fen",
+  health: "saglik",
+  psychology: "saglik",
+  society: "sosyal",
+  history: "sosyal",
+  economy: "sosyal",
+  arts: "sosyal",
+  education: "sosyal",
 };
 
 export const PARTS_OF_SPEECH = [
-  "noun", "verb", "phrasal verb", "adjective", "adverb", "linker", "preposition",
+  "noun",
+  "verb",
+  "phrasal verb",
+  "adjective",
+  "adverb",
+  "linker",
+  "preposition",
 ] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
 
 export const STRUCTURES = [
-  "present-simple", "there-is", "have", "imperative", "question", "continuous", "past-simple",
-  "future", "perfect", "modal", "modal-perfect", "passive", "causative", "comparison",
-  "quantifier", "preposition", "gerund-infinitive", "purpose", "cause-result", "time-clause",
-  "conditional", "concession", "contrast", "relative-clause", "noun-clause", "reduced-clause",
-  "dummy-it", "reference", "correlative", "apposition", "nominalisation", "hedging",
-  "inversion", "cleft", "ellipsis", "subjunctive", "idiom",
+  "present-simple",
+  "there-is",
+  "have",
+  "imperative",
+  "question",
+  "continuous",
+  "past-simple",
+  "future",
+  "perfect",
+  "modal",
+  "modal-perfect",
+  "passive",
+  "causative",
+  "comparison",
+  "quantifier",
+  "preposition",
+  "gerund-infinitive",
+  "purpose",
+  "cause-result",
+  "time-clause",
+  "conditional",
+  "concession",
+  "contrast",
+  "relative-clause",
+  "noun-clause",
+  "reduced-clause",
+  "dummy-it",
+  "reference",
+  "correlative",
+  "apposition",
+  "nominalisation",
+  "hedging",
+  "inversion",
+  "cleft",
+  "ellipsis",
+  "subjunctive",
+  "idiom",
 ] as const;
 export type Structure = (typeof STRUCTURES)[number];
 

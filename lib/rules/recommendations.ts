@@ -1,0 +1,63 @@
+import type { Article } from "./content";
+import type { ArticleStatus, Entitlement, Profile, Records } from "./records";
+import { completedArticles } from "./statistics";
+import { levelAbove, type Level } from "./taxonomy";
+
+const MAX_RECOMMENDATIONS = 5;
+const MAX_TOPIC_POINTS = 3;
+const STRONG_SCORE = 80;
+const STRONG_TESTS_TO_MOVE_UP = 5;
+
+export function hasPremium(entitlement: Entitlement | undefined, now: number): boolean {
+  return entitlement?.premium === true && now < (entitlement.expiresAt ?? Infinity);
+}
+
+export function isLocked(article: Article, premium: boolean): boolean {
+  return article.isPremium && !premium;
+}
+
+export function statusOf(progress: Records["progress"], articleId: string): ArticleStatus {
+  return progress.get(articleId)?.status ?? "new";
+}
+
+export function recommend(
+  articles: readonly Article[],
+  { level, exam }: Pick<Profile, "level" | "exam">,
+  progress: Records["progress"],
+  premium: boolean,
+): Article[] {
+  const completed = completedArticles(progress);
+  const scoreOf = (article: Article): number =>
+    (article.level === level ? 2 : 0) +
+    Math.min(MAX_TOPIC_POINTS, completed.filter(({ topic }) => topic === article.topic).length) +
+    (article.examTags.some((tag) => tag === exam) ? 1 : 0);
+
+  return articles
+    .filter(
+      (article) =>
+        [level, levelAbove(level)].includes(article.level) && statusOf(progress, article.id) === "new",
+    )
+    .map((article) => ({ article, locked: Number(isLocked(article, premium)), score: scoreOf(article) }))
+    .sort((a, b) => a.locked - b.locked || b.score - a.score || a.article.wordCount - b.article.wordCount)
+    .slice(0, MAX_RECOMMENDATIONS)
+    .map(({ article }) => article);
+}
+
+/** Articles in progress, the last one read first. */
+export function unfinished(articles: readonly Article[], progress: Records["progress"]): Article[] {
+  const readAt = ({ id }: Article): number => progress.get(id)?.readAt ?? 0;
+  return articles
+    .filter(({ id }) => statusOf(progress, id) === "in_progress")
+    .sort((a, b) => readAt(b) - readAt(a));
+}
+
+export function suggestedLevel(
+  { level, declinedLevel }: Profile,
+  progress: Records["progress"],
+): Level | undefined {
+  const strong = completedArticles(progress).filter(
+    (done) => done.level === level && done.bestScore >= STRONG_SCORE,
+  );
+  const next = levelAbove(level);
+  return strong.length >= STRONG_TESTS_TO_MOVE_UP && next !== declinedLevel ? next : undefined;
+}

@@ -1,0 +1,121 @@
+import type { Article, ArticleBody } from "./content";
+import { dayOf, splitAtMidnight, type Stretch } from "./days";
+import {
+  NO_TOTALS,
+  ONLY,
+  totalsOf,
+  type ArticleProgress,
+  type Attempt,
+  type Change,
+  type Records,
+  type Totals,
+} from "./records";
+import { percent, totalsWith } from "./statistics";
+
+export type OpenArticle = { article: Article; body: ArticleBody };
+
+function progressOf(records: Records, { article, body }: OpenArticle, now: number): ArticleProgress {
+  return {
+    status: "new",
+    lastSentenceIndex: 0,
+    lookedUp: [],
+    bestScore: 0,
+    ...records.progress.get(article.id),
+    articleId: article.id,
+    level: article.level,
+    topic: article.topic,
+    sentenceCount: body.sentences.length,
+    readAt: now,
+  };
+}
+
+export function readingChanges(
+  records: Records,
+  open: OpenArticle,
+  index: number,
+  lookedUp: readonly string[],
+  now: number,
+): Change[] {
+  const progress = progressOf(records, open, now);
+  const row: ArticleProgress = {
+    ...progress,
+    status: progress.status === "new" && index > 0 ? "in_progress" : progress.status,
+    lastSentenceIndex: index,
+    lastSentenceId: open.body.sentences[index]?.id,
+    lookedUp: [...new Set([...progress.lookedUp, ...lookedUp])],
+  };
+  return [{ table: "progress", key: row.articleId, row }];
+}
+
+/** Finds the place by id, since an update may have moved the sentence. */
+export function resumeIndex(progress: ArticleProgress | undefined, { sentences }: ArticleBody): number {
+  const sentence = sentences.find(({ id }) => id === progress?.lastSentenceId);
+  return sentence?.index ?? Math.min(progress?.lastSentenceIndex ?? 0, sentences.length - 1);
+}
+
+export function attemptChanges(records: Records, attempt: Attempt): Change[] {
+  return [
+    { table: "attempts", key: attempt.id, row: attempt },
+    {
+      table: "totals",
+      key: ONLY,
+      row: totalsWith(totalsOf(records), attempt, records.attempts.get(attempt.id)),
+    },
+  ];
+}
+
+export function countCorrect({ questions }: ArticleBody, answers: readonly (number | undefined)[]): number {
+  return questions.filter(({ correctIndex }, at) => answers[at] === correctIndex).length;
+}
+
+export function testChanges(
+  records: Records,
+  open: OpenArticle,
+  answers: readonly (number | undefined)[],
+  id: string,
+  now: number,
+): Change[] {
+  const progress = progressOf(records, open, now);
+  const correct = countCorrect(open.body, answers);
+  const total = open.body.questions.length;
+  const row: ArticleProgress = {
+    ...progress,
+    status: "completed",
+    bestScore: Math.max(progress.bestScore, percent(correct, Math.max(1, total))),
+    completedAt: progress.completedAt ?? now,
+  };
+  return [
+    { table: "progress", key: row.articleId, row },
+    ...attemptChanges(records, { id, kind: "test", articleId: row.articleId, correct, total, at: now }),
+  ];
+}
+
+export function studyTimeChanges(records: Records, studied: Stretch, newId: () => string): Change[] {
+  const totals = totalsOf(records);
+  const secondsIn = ({ start, end }: Stretch): number => Math.floor(end / 1000) - Math.floor(start / 1000);
+  const sessions = splitAtMidnight(studied).map((part): Change => {
+    const date = dayOf(part.start);
+    const session = [...records.sessions.values()].find((known) => known.date === date) ?? {
+      id: newId(),
+      date,
+      seconds: 0,
+      startedAt: part.start,
+    };
+    return {
+      table: "sessions",
+      key: session.id,
+      row: { ...session, seconds: session.seconds + secondsIn(part) },
+    };
+  });
+  return [
+    ...sessions,
+    { table: "totals", key: ONLY, row: { ...totals, seconds: totals.seconds + secondsIn(studied) } },
+  ];
+}
+
+export function totalsFromHistory({ attempts, sessions }: Records): Totals {
+  const seconds = [...sessions.values()].reduce((sum, session) => sum + session.seconds, 0);
+  return [...attempts.values()]
+    .sort((a, b) => a.at - b.at)
+    .reduce((totals, attempt) => totalsWith(totals, attempt), { ...NO_TOTALS, seconds });
+}
