@@ -23,22 +23,34 @@ function sentenceLabelled(sentences: Sentence[], label: string): Sentence {
   return sentence;
 }
 
-function compileKeyWord(id: string, typed: KeyWordSource, sentences: Sentence[], earlier: KeyWord[]): KeyWord {
+function compileKeyWord(
+  id: string,
+  typed: KeyWordSource,
+  sentences: Sentence[],
+  earlier: KeyWord[],
+): KeyWord {
   const { in: label, form = typed.lemma, ...entry } = typed;
   const { articleId, en, index } = sentenceLabelled(sentences, label);
   const spans = findKeyWordSpans(en, form);
   const overlapped = earlier.find(
-    (other) => other.sentenceIndex === index && other.spans.some((a) => spans.some((b) => rangesOverlap(a, b))),
+    (other) =>
+      other.sentenceIndex === index && other.spans.some((a) => spans.some((b) => rangesOverlap(a, b))),
   );
   if (overlapped) throw new AuthoringError(`key words "${typed.lemma}" and "${overlapped.lemma}" overlap`);
   return { id, articleId, ...entry, sentenceIndex: index, spans };
 }
 
-function compileQuestion(id: string, articleId: string, typed: QuestionSource, sentences: Sentence[]): Question {
+function compileQuestion(
+  id: string,
+  articleId: string,
+  typed: QuestionSource,
+  sentences: Sentence[],
+): Question {
   const { ask, gap, options, answer, evidence, why } = typed;
   const prompt = ask ?? gap?.replace(/_{2,}/g, GAP_MARK);
   if (!prompt || (ask && gap)) throw new AuthoringError("a question has either ask or gap");
-  if (gap && prompt.split(GAP_MARK).length !== 2) throw new AuthoringError(`a gap item needs one ${GAP_MARK}`);
+  if (gap && prompt.split(GAP_MARK).length !== 2)
+    throw new AuthoringError(`a gap item needs one ${GAP_MARK}`);
   if (ask && !evidence) throw new AuthoringError("a comprehension question needs its evidence sentence");
   if (new Set(options.map(fold)).size < options.length) throw new AuthoringError("two options are the same");
   return {
@@ -62,7 +74,13 @@ export function compileArticle(source: ArticleSource): { article: CompiledArticl
   const keyWords: KeyWord[] = [];
   const questions: Question[] = [];
 
-  function add<Item>(items: Item[], kind: string, name: string, path: FieldPath, make: (id: string) => Item): void {
+  function add<Item>(
+    items: Item[],
+    kind: string,
+    name: string,
+    path: FieldPath,
+    make: (id: string) => Item,
+  ): void {
     const id = `${articleId}.${kind}.${name}`;
     try {
       if (paths.has(id)) throw new AuthoringError(`"${name}" is used twice`);
@@ -79,7 +97,14 @@ export function compileArticle(source: ArticleSource): { article: CompiledArticl
       add(sentences, "s", label, ["paragraphs", paragraph, label], (id) => {
         if (!structure !== !note) throw new AuthoringError("note and structure go together");
         const tagged = structure && note && { note: { structure, text: note } };
-        return { id, articleId, index: sentences.length, paragraph, ...linkPhrases(en, tr), ...tagged } as Sentence;
+        return {
+          id,
+          articleId,
+          index: sentences.length,
+          paragraph,
+          ...linkPhrases(en, tr),
+          ...tagged,
+        } as Sentence;
       });
     }
   });
@@ -88,7 +113,9 @@ export function compileArticle(source: ArticleSource): { article: CompiledArticl
     add(keyWords, "w", name, ["keyWords", at], (id) => compileKeyWord(id, typed, sentences, keyWords));
   });
   for (const [label, typed] of Object.entries(source.questions)) {
-    add(questions, "q", label, ["questions", label], (id) => compileQuestion(id, articleId, typed, sentences));
+    add(questions, "q", label, ["questions", label], (id) =>
+      compileQuestion(id, articleId, typed, sentences),
+    );
   }
 
   const wordCount = sentences.reduce((sum, { en }) => sum + wordsOf(en).length, 0);

@@ -32,7 +32,10 @@ function stripMarks(marked: string): { text: string; pieces: Piece[] } {
 }
 
 /** Turns a marked pair of sentences into plain text and its phrases, in English order. */
-export function linkPhrases(markedEn: string, markedTr: string): { en: string; tr: string; phrases: Phrase[] } {
+export function linkPhrases(
+  markedEn: string,
+  markedTr: string,
+): { en: string; tr: string; phrases: Phrase[] } {
   const en = stripMarks(markedEn);
   const tr = stripMarks(markedTr);
   const all = [...en.pieces, ...tr.pieces];

@@ -32,19 +32,31 @@ function schemaFinding(issue: v.BaseIssue<unknown>): Finding {
 
 export function parseArticle(file: string, text: string): Reading {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text.normalize("NFC"), { schema: "failsafe", lineCounter, prettyErrors: false });
+  const document = parseDocument(text.normalize("NFC"), {
+    schema: "failsafe",
+    lineCounter,
+    prettyErrors: false,
+  });
   const lineAt = (offset: number): number => lineCounter.linePos(offset).line;
   const [syntaxError] = document.errors;
   if (syntaxError) {
-    return { problems: [{ file, line: lineAt(syntaxError.pos[0]), cause: `not valid YAML: ${syntaxError.message}` }] };
+    return {
+      problems: [{ file, line: lineAt(syntaxError.pos[0]), cause: `not valid YAML: ${syntaxError.message}` }],
+    };
   }
 
-  const locate = ({ path, cause }: Finding): Problem => ({ file, line: lineAt(offsetOf(document, path)), cause });
+  const locate = ({ path, cause }: Finding): Problem => ({
+    file,
+    line: lineAt(offsetOf(document, path)),
+    cause,
+  });
   const parsed = v.safeParse(sourceSchema, document.toJS({ maxAliasCount: 0 }));
   if (!parsed.success) return { problems: parsed.issues.map(schemaFinding).map(locate) };
 
   const { article, findings } = compileArticle(parsed.output);
-  return findings.length > 0 ? { problems: findings.map(locate) } : { article: { ...article, file, locate }, problems: [] };
+  return findings.length > 0
+    ? { problems: findings.map(locate) }
+    : { article: { ...article, file, locate }, problems: [] };
 }
 
 export function readArticle(file: string): Reading {
@@ -61,4 +73,15 @@ export function listArticleFiles(folder: string = CONTENT_FOLDER): string[] {
     .filter((name) => /\.ya?ml$/i.test(name))
     .sort()
     .map((name) => join(folder, name));
+}
+
+export function readLibrary(files: readonly string[] = listArticleFiles()): {
+  articles: ArticleFile[];
+  problems: Problem[];
+} {
+  const readings = files.map(readArticle);
+  return {
+    articles: readings.flatMap(({ article }) => article ?? []),
+    problems: readings.flatMap(({ problems }) => problems),
+  };
 }

@@ -20,11 +20,17 @@ function sharedWords(option: string, articleWords: Set<string>): string[] {
 }
 
 const STRATEGIES: Record<string, Strategy> = {
-  ...Object.fromEntries(ANSWER_LETTERS.map((letter, at): [string, Strategy] => [`always ${letter}`, (_, position) => Number(position === at)])),
+  ...Object.fromEntries(
+    ANSWER_LETTERS.map((letter, at): [string, Strategy] => [
+      `always ${letter}`,
+      (_, position) => Number(position === at),
+    ]),
+  ),
   longest: (option) => option.length,
   shortest: (option) => -option.length,
   "most shared words": (option, _, articleWords) => sharedWords(option, articleWords).length,
-  "most shared long words": (option, _, articleWords) => sharedWords(option, articleWords).filter((word) => word.length > 3).length,
+  "most shared long words": (option, _, articleWords) =>
+    sharedWords(option, articleWords).filter((word) => word.length > 3).length,
   hedged: (option) => Number(HEDGE.test(option)),
 };
 
@@ -32,7 +38,9 @@ const STRATEGIES: Record<string, Strategy> = {
 export function blindShares(articles: CompiledArticle[]): { questions: number; shares: [string, number][] } {
   const asked = articles.flatMap(({ sentences, questions }) => {
     const articleWords = new Set(sentences.flatMap(({ en }) => wordsOf(fold(en))));
-    return questions.filter(({ type }) => type === "comprehension").map((question) => ({ ...question, articleWords }));
+    return questions
+      .filter(({ type }) => type === "comprehension")
+      .map((question) => ({ ...question, articleWords }));
   });
   const shares = Object.entries(STRATEGIES).map(([name, strategy]): [string, number] => {
     const wins = asked.reduce((sum, { options, correctIndex, articleWords }) => {
@@ -52,12 +60,18 @@ export function describeShare([name, share]: [string, number]): string {
 export function checkAnswerBias(library: CompiledArticle[]): Problem[] {
   const groups: [string, CompiledArticle[]][] = [
     [CONTENT_FOLDER, library],
-    ...LEVELS.map((level): [string, CompiledArticle[]] => [`${CONTENT_FOLDER}/${level}`, library.filter(({ source }) => source.level === level)]),
+    ...LEVELS.map((level): [string, CompiledArticle[]] => [
+      `${CONTENT_FOLDER}/${level}`,
+      library.filter(({ source }) => source.level === level),
+    ]),
   ];
   return groups.flatMap(([file, articles]) => {
     const { questions, shares } = blindShares(articles);
     return shares
       .filter(([, share]) => questions >= LEAST_QUESTIONS && share > MAX_BLIND_SHARE)
-      .map((share) => ({ file, cause: `a blind guess is right too often: ${describeShare(share)}, over ${MAX_BLIND_SHARE * 100}%` }));
+      .map((share) => ({
+        file,
+        cause: `a blind guess is right too often: ${describeShare(share)}, over ${MAX_BLIND_SHARE * 100}%`,
+      }));
   });
 }

@@ -21,7 +21,11 @@ function claimsOf({ source, sentences, keyWords, questions, pathOf }: ArticleFil
   return [
     { key: `id:${source.id}`, path: ["id"], what: `the id ${source.id}` },
     { key: `title:${fold(source.title)}`, path: ["title"], what: "this title" },
-    { key: `${source.level}:${source.position}`, path: ["position"], what: `position ${source.position} of ${source.level}` },
+    {
+      key: `${source.level}:${source.position}`,
+      path: ["position"],
+      what: `position ${source.position} of ${source.level}`,
+    },
     ...sentences.flatMap(({ id, en }) => textClaims(en, pathOf(id))),
     ...keyWords.flatMap(({ id, example }) => textClaims(example, pathOf(id))),
     ...questions.flatMap(({ id, type, prompt }) => (type === "gap" ? textClaims(prompt, pathOf(id)) : [])),
@@ -30,12 +34,15 @@ function claimsOf({ source, sentences, keyWords, questions, pathOf }: ArticleFil
 
 /** Finds ids, titles, positions and text in `checked` that an earlier article already has. */
 export function checkRepeats(checked: ArticleFile[], others: ArticleFile[]): Problem[] {
-  const owners = new Map(others.flatMap((other) => claimsOf(other).map(({ key }) => [key, other.file] as const)));
+  const owners = new Map(
+    others.flatMap((other) => claimsOf(other).map(({ key }) => [key, other.file] as const)),
+  );
   return checked.flatMap((article) => {
     const problemsByField = new Map<string, Problem>();
     for (const { key, path, what } of claimsOf(article)) {
       const owner = owners.get(key);
-      if (owner) problemsByField.set(path.join(), article.locate({ path, cause: `${what} is already in ${owner}` }));
+      if (owner)
+        problemsByField.set(path.join(), article.locate({ path, cause: `${what} is already in ${owner}` }));
       else owners.set(key, article.file);
     }
     return [...problemsByField.values()];

@@ -12,7 +12,10 @@ export async function loadSpellers(): Promise<Spellers> {
   const factory = await loadModule();
   function load(dictionary: string): Speller {
     const mount = (extension: string): string =>
-      factory.mountBuffer(readFileSync(join(dirname(require.resolve(dictionary)), `index.${extension}`)), `${dictionary}.${extension}`);
+      factory.mountBuffer(
+        readFileSync(join(dirname(require.resolve(dictionary)), `index.${extension}`)),
+        `${dictionary}.${extension}`,
+      );
     const hunspell = factory.create(mount("aff"), mount("dic"));
     return (word) => hunspell.spell(word);
   }
@@ -26,14 +29,19 @@ function checkableWords(text: string): string[] {
     .flatMap((word) => word.replace(/’/g, "'").split("-"));
 }
 
-export function checkSpelling({ source, sentences, keyWords, questions, pathOf }: CompiledArticle, { en, tr }: Spellers): Finding[] {
+export function checkSpelling(
+  { source, sentences, keyWords, questions, pathOf }: CompiledArticle,
+  { en, tr }: Spellers,
+): Finding[] {
   const allowed = new Set(source.allowedSpellings.map((word) => word.replace(/’/g, "'")));
   // Notes and explanations are Turkish that quotes English.
   const either: Speller = (word) => tr(word) || word.split("'").slice(0, 1).every(en);
   const findings: Finding[] = [];
 
   function check(path: FieldPath, speller: Speller, ...texts: (string | undefined)[]): void {
-    const unknown = texts.flatMap((text) => checkableWords(text ?? "")).filter((word) => !allowed.has(word) && !speller(word));
+    const unknown = texts
+      .flatMap((text) => checkableWords(text ?? ""))
+      .filter((word) => !allowed.has(word) && !speller(word));
     for (const word of new Set(unknown)) {
       findings.push({ path, cause: `unknown spelling "${word}"; correct it or add it to allowedSpellings` });
     }

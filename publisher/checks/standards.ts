@@ -37,9 +37,15 @@ function sentenceVerdicts(sentence: Sentence, level: Level): Verdict[] {
         `the phrase "${phrase.en.map((range) => en.slice(...range)).join(" … ")}" is over ${MAX_PHRASE_WORDS} words`,
     ),
     ...(["en", "tr"] as const).map((side) => {
-      const linked = wordsWithin(sentence[side], phrases.flatMap((phrase) => phrase[side]));
+      const linked = wordsWithin(
+        sentence[side],
+        phrases.flatMap((phrase) => phrase[side]),
+      );
       const unlinked = wordsOf(sentence[side]).length - linked;
-      return unlinked > MAX_UNLINKED_WORDS && `${side} leaves ${unlinked} words unlinked; at most ${MAX_UNLINKED_WORDS}`;
+      return (
+        unlinked > MAX_UNLINKED_WORDS &&
+        `${side} leaves ${unlinked} words unlinked; at most ${MAX_UNLINKED_WORDS}`
+      );
     }),
     levelRank(level) >= levelRank("B1") &&
       !(flags("subject") && flags("verb")) &&
@@ -52,39 +58,66 @@ function keyWordVerdicts(word: KeyWord, sentences: Sentence[]): Verdict[] {
   return [
     /^\p{Lu}/u.test(lemma) || /^\p{Lu}/u.test(tr) ? "a lemma and its meaning start in lower case" : false,
     tr.length > MAX_MEANING_LETTERS && `the meaning is over ${MAX_MEANING_LETTERS} characters`,
-    isVerb(pos) && !meaningsOf(tr).every((meaning) => /m[ae]k$/.test(meaning)) && "a verb's meanings end in -mek or -mak",
+    isVerb(pos) &&
+      !meaningsOf(tr).every((meaning) => /m[ae]k$/.test(meaning)) &&
+      "a verb's meanings end in -mek or -mak",
     sentences.some(({ en }) => en === example) && "the example must be a new sentence",
     synonymsEn.length + synonymsTr.length === 0 && "give at least one near-synonym",
   ];
 }
 
 /** Holds an article to its level's length, counts and linking rules. */
-export function checkStandards({ source, sentences, keyWords, questions, wordCount, pathOf }: CompiledArticle): Finding[] {
+export function checkStandards({
+  source,
+  sentences,
+  keyWords,
+  questions,
+  wordCount,
+  pathOf,
+}: CompiledArticle): Finding[] {
   const standard = LEVEL_STANDARDS[source.level];
   const bands = standard[source.length];
   const notes = sentences.filter((sentence) => sentence.note).length;
-  const leastNotes = levelRank(source.level) < levelRank("B1") ? 2 : Math.max(2, Math.floor(sentences.length / 5));
-  const at = (path: FieldPath, verdicts: Verdict[]): Finding[] => verdicts.flatMap((cause) => (cause ? [{ path, cause }] : []));
+  const leastNotes =
+    levelRank(source.level) < levelRank("B1") ? 2 : Math.max(2, Math.floor(sentences.length / 5));
+  const at = (path: FieldPath, verdicts: Verdict[]): Finding[] =>
+    verdicts.flatMap((cause) => (cause ? [{ path, cause }] : []));
 
   return [
     ...at(["length"], [!bands && "exam length starts at B2"]),
-    ...at(["summary"], [source.summary.length > MAX_SUMMARY_LETTERS && `the summary is over ${MAX_SUMMARY_LETTERS} characters`]),
-    ...at(["paragraphs"], [
-      bands ? outside("the word count", wordCount, bands.words) : false,
-      bands ? outside("the mean sentence length", wordCount / sentences.length, bands.meanSentence) : false,
-      notes < leastNotes && `has ${notes} notes; needs at least ${leastNotes}`,
-    ]),
+    ...at(
+      ["summary"],
+      [
+        source.summary.length > MAX_SUMMARY_LETTERS &&
+          `the summary is over ${MAX_SUMMARY_LETTERS} characters`,
+      ],
+    ),
+    ...at(
+      ["paragraphs"],
+      [
+        bands ? outside("the word count", wordCount, bands.words) : false,
+        bands ? outside("the mean sentence length", wordCount / sentences.length, bands.meanSentence) : false,
+        notes < leastNotes && `has ${notes} notes; needs at least ${leastNotes}`,
+      ],
+    ),
     ...sentences.flatMap((sentence) => at(pathOf(sentence.id), sentenceVerdicts(sentence, source.level))),
     ...at(["keyWords"], [wrongCount("key words", keyWords.length, standard.keyWords)]),
     ...keyWords.flatMap((word) => at(pathOf(word.id), keyWordVerdicts(word, sentences))),
     ...at(
       ["questions"],
       (["comprehension", "gap"] as const).map((type) =>
-        wrongCount(`${type} questions`, questions.filter((question) => question.type === type).length, standard[type]),
+        wrongCount(
+          `${type} questions`,
+          questions.filter((question) => question.type === type).length,
+          standard[type],
+        ),
       ),
     ),
     ...questions.flatMap(({ id, explanation }) =>
-      at(pathOf(id), [/(^|[\s(])[A-D]\)? (şıkk|seçene)/.test(explanation) && "an explanation must not name an option by letter"]),
+      at(pathOf(id), [
+        /(^|[\s(])[A-D]\)? (şıkk|seçene)/.test(explanation) &&
+          "an explanation must not name an option by letter",
+      ]),
     ),
   ];
 }

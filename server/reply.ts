@@ -1,0 +1,48 @@
+import { createHash } from "node:crypto";
+import { gzipSync } from "node:zlib";
+import type { Context } from "hono";
+import { CHECKSUM_HEADER } from "@/lib/rules/edition";
+
+export const CORS_HEADERS = {
+  "Access-Control-Allow-Origin": "*",
+  "Access-Control-Expose-Headers": `ETag, ${CHECKSUM_HEADER}`,
+};
+
+export type Reply = (context: Context) => Response;
+
+/** Hashes and compresses a body once, so that a request only picks between ready answers. */
+export function prepareReply(
+  body: Buffer<ArrayBuffer>,
+  type: "application/json" | "application/zip",
+  cacheControl: string,
+): Reply {
+  const checksum = createHash("sha256").update(body).digest("hex");
+  const validators = {
+    ...CORS_HEADERS,
+    ETag: `W/"${checksum}"`,
+    "Cache-Control": cacheControl,
+    Vary: "Accept-Encoding",
+  };
+  const headers = {
+    ...validators,
+    "Content-Type": type,
+    "X-Content-Type-Options": "nosniff",
+    [CHECKSUM_HEADER]: checksum,
+  };
+  const gzipped = type === "application/json" ? gzipSync(body) : undefined;
+
+  return ({ req }) => {
+    if (req.header("If-None-Match")?.includes(checksum))
+      return new Response(null, { status: 304, headers: { ...validators } });
+    return gzipped && /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(req.header("Accept-Encoding") ?? "")
+      ? new Response(gzipped, { headers: { ...headers, "Content-Encoding": "gzip" } })
+      : new Response(body, { headers: { ...headers } });
+  };
+}
+
+export function errorReply(status: number, error: string, headers: Record<string, string> = {}): Response {
+  return Response.json(
+    { error },
+    { status, headers: { ...CORS_HEADERS, "Cache-Control": "no-store", ...headers } },
+  );
+}
