@@ -1,0 +1,1 @@
+export { ProfileOverview as default } from "@/lib/components/profile/profile";

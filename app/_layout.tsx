@@ -1,0 +1,48 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { AppShell } from "@/lib/components/shell/app-shell";
+import { profileOf } from "@/lib/rules/records";
+import { useRecords } from "@/lib/state/records";
+import { usePalette } from "@/lib/theme/palette";
+
+export { CrashScreen as ErrorBoundary } from "@/lib/components/base/crash-screen";
+
+const STUDY_ROUTES = [
+  "(tabs)",
+  "article/[id]/index",
+  "article/[id]/test",
+  "article/[id]/words",
+  "challenge",
+  "flashcards",
+  "paywall",
+  "plan",
+  "achievements",
+  "settings",
+  "terms",
+  "licences",
+  "+not-found",
+];
+
+function Routes(): ReactElement {
+  const onboarded = useRecords((records) => profileOf(records).onboarded);
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }}>
+      <Stack.Protected guard={onboarded}>
+        {STUDY_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!onboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppShell>
+      <Routes />
+    </AppShell>
+  );
+}

@@ -1,0 +1,1 @@
+export { DailyPlanForm as default } from "@/lib/components/profile/daily-plan";

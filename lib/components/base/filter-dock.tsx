@@ -1,0 +1,86 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput } from "react-native";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { IconAction, Touch } from "./button";
+import { Icon, type IconName } from "./icon";
+import { Line } from "./layout";
+import { AppText } from "./text";
+
+const MAX_QUERY_LENGTH = 100;
+
+type Props = PropsWithChildren<{ label: string; query: string; onQuery: (query: string) => void }>;
+
+/** Search and its buttons, in thumb reach above the tabs. */
+export function FilterDock({ label, query, onQuery, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Line style={[styles.dock, { borderColor: palette.line }]}>
+      <Line gap="xs" style={[styles.pill, { backgroundColor: palette.card }]}>
+        <Icon name="search" size={20} tone="muted" />
+        <TextInput
+          value={query}
+          onChangeText={onQuery}
+          aria-label={label}
+          placeholder={t("common.search")}
+          placeholderTextColor={palette.muted}
+          inputMode="search"
+          autoCorrect={false}
+          autoCapitalize="none"
+          maxLength={MAX_QUERY_LENGTH}
+          testID="search"
+          style={[styles.input, { color: palette.text }]}
+        />
+        {query !== "" && (
+          <IconAction icon="close" tone="muted" label={t("common.clearSearch")} onPress={() => onQuery("")} />
+        )}
+      </Line>
+      {children}
+    </Line>
+  );
+}
+
+type DockButtonProps = { icon: IconName; label: string; count?: number; onPress: () => void; testID: string };
+
+export function DockButton({ icon, label, count = 0, ...rest }: DockButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Touch
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      style={[styles.button, { backgroundColor: count > 0 ? palette.accent : palette.card }]}
+      {...rest}
+    >
+      <Icon name={icon} tone={count > 0 ? "onAccent" : "text"} />
+      {count > 0 && (
+        <AppText tone="onAccent" bold>
+          {count}
+        </AppText>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth },
+  pill: { flex: 1, paddingLeft: SPACE.m, borderRadius: RADIUS.pill },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.xs,
+    fontSize: 16,
+    borderRadius: RADIUS.pill,
+  },
+  button: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,104 @@
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette, type Tone } from "@/lib/theme/palette";
+import { IconAction } from "./button";
+import { Column, flex, Line } from "./layout";
+import { AppText } from "./text";
+import { useKeys } from "./use-keys";
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+type ScreenProps = PropsWithChildren<{
+  tone?: Tone;
+  /** The tab bar already clears the home indicator. */
+  inTabs?: boolean;
+  /** Called for any touch or key, for the study clock. */
+  onInteraction?: () => void;
+}>;
+
+export function Screen({ tone = "page", inTabs, onInteraction, children }: ScreenProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  useKeys(onInteraction);
+  function noteTouch(): boolean {
+    onInteraction?.();
+    return false;
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[flex.fill, { backgroundColor: usePalette()[tone] }]}>
+      <View
+        role="main"
+        style={[styles.frame, { marginTop: top, marginBottom: inTabs ? 0 : bottom }]}
+        onStartShouldSetResponderCapture={noteTouch}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode; onBack?: () => void }>;
+
+/** A pushed screen's bar: back on the left, a centred title, and actions as children on the right. */
+export function Header({ title, middle, onBack = goBack, children }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Line gap="xs" style={styles.header}>
+      <IconAction icon="back" label={t("common.back")} onPress={onBack} testID="back" />
+      <View style={flex.fill}>
+        {title ? (
+          <AppText variant="heading" centred>
+            {title}
+          </AppText>
+        ) : (
+          middle
+        )}
+      </View>
+      {children ?? <View style={styles.balance} />}
+    </Line>
+  );
+}
+
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <Line gap="xs" style={[styles.header, styles.tabHeader]}>
+      <AppText variant="title" style={flex.fill}>
+        {title}
+      </AppText>
+      {children}
+    </Line>
+  );
+}
+
+export function Body(props: ScrollViewProps): ReactElement {
+  // Focusable, so that a keyboard can scroll a page with no controls in it.
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={500}
+      contentContainerStyle={styles.body}
+      tabIndex={0}
+      {...props}
+    />
+  );
+}
+
+/** Keeps a screen's main action in thumb reach, under its scrolling body. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return <Column style={[styles.footer, { borderColor: usePalette().line }]}>{children}</Column>;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: "hidden" },
+  header: { minHeight: TOUCH_TARGET + SPACE.s, paddingHorizontal: SPACE.xs },
+  tabHeader: { paddingLeft: SPACE.l },
+  balance: { width: TOUCH_TARGET },
+  body: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth },
+});

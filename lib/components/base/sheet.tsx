@@ -1,0 +1,152 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { Portal } from "@rn-primitives/portal";
+import {
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { IconAction } from "./button";
+import { flex, Line } from "./layout";
+import { Footer } from "./screen";
+import { AppText } from "./text";
+import { useEscape } from "./use-keys";
+
+export const HANDLE_HEIGHT = 12;
+const ANIMATION = { duration: MOTION_MS.quick };
+/** Leaves sideways swipes to the content. */
+const DRAG_FROM: [number, number] = [-10, 10];
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[style, styles.background, { backgroundColor: palette.card, borderColor: palette.line }]} />
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: usePalette().line }]} />
+    </View>
+  );
+}
+
+type SheetProps = PropsWithChildren<{ open: boolean; height: number; onClose: () => void }>;
+
+/** Stays mounted while closed, which makes it open in a third of the time that a modal sheet takes. */
+export function Sheet({ open, height, onClose, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const snapPoints = useMemo(() => [height], [height]);
+  // The library ignores `snapToIndex` until it is laid out, so a sheet that opens early relies on `index`.
+  useEffect(() => {
+    if (!open) sheet.current?.close();
+  }, [open]);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      index={open ? 0 : -1}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      enableOverDrag={false}
+      activeOffsetY={DRAG_FROM}
+      animationConfigs={ANIMATION}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onClose}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+export function SheetHeader({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Line gap="xs" style={styles.header}>
+      {children}
+      <IconAction icon="close" label={t("common.close")} onPress={onClose} testID="sheet-close" />
+    </Line>
+  );
+}
+
+type ModalProps = PropsWithChildren<{
+  open: boolean;
+  title: string;
+  height: number;
+  onClose: () => void;
+  footer?: ReactNode;
+}>;
+
+/** A sheet of choices over a dimmed screen, tab bar included. */
+export function ModalSheet({
+  open,
+  title,
+  height,
+  onClose,
+  footer,
+  children,
+}: ModalProps): ReactElement | null {
+  const name = useId();
+  const { scrim } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const tallest = useWindowDimensions().height * 0.9 - top;
+  useEscape(open, onClose);
+  if (!open) return null;
+
+  return (
+    <Portal name={name}>
+      <View
+        style={StyleSheet.absoluteFill}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+      >
+        <Pressable
+          style={[flex.fill, { backgroundColor: scrim }]}
+          onPress={onClose}
+          aria-hidden
+          tabIndex={-1}
+        />
+        <Sheet open height={Math.min(tallest, height + bottom)} onClose={onClose}>
+          <View style={[flex.fill, { paddingBottom: bottom }]}>
+            <SheetHeader onClose={onClose}>
+              <AppText variant="heading" style={flex.fill}>
+                {title}
+              </AppText>
+            </SheetHeader>
+            <BottomSheetScrollView contentContainerStyle={styles.content}>{children}</BottomSheetScrollView>
+            {footer && <Footer>{footer}</Footer>}
+          </View>
+        </Sheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  grip: { width: 36, height: 4, borderRadius: RADIUS.pill },
+  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs },
+  content: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { usePalette, type Tone } from "@/lib/theme/palette";
+
+export type AppTextProps = TextProps & {
+  variant?: "display" | "title" | "heading" | "body" | "small";
+  tone?: Tone;
+  bold?: boolean;
+  centred?: boolean;
+  /** Marks the language for screen readers, where it may differ from the interface's. */
+  lang?: "en" | "tr";
+};
+
+export function AppText({
+  variant = "body",
+  tone = "text",
+  bold,
+  centred,
+  lang,
+  style,
+  ...rest
+}: AppTextProps): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      role={variant === "title" || variant === "heading" ? "heading" : undefined}
+      lang={lang}
+      accessibilityLanguage={lang}
+      style={[styles[variant], { color }, bold && styles.bold, centred && styles.centred, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { fontSize: 44, lineHeight: 52, fontWeight: "700" },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
+  heading: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 19 },
+  bold: { fontWeight: "700" },
+  centred: { textAlign: "center" },
+});

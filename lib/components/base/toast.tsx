@@ -1,0 +1,74 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { Touch } from "./button";
+import { Line } from "./layout";
+import { AppText } from "./text";
+
+const SHOW_MS = { plain: 2500, withAction: 6000 };
+
+type Toast = { text: string; action?: { label: string; run: () => void } };
+
+const useToast = create<{ toast?: Toast }>(() => ({}));
+
+export function showToast(text: string, action?: Toast["action"]): void {
+  useToast.setState({ toast: { text, action } });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+function hideToast(): void {
+  useToast.setState({ toast: undefined });
+}
+
+/** Under the top bar, since the foot of most screens holds a sheet or the dock. */
+export function ToastHost(): ReactElement {
+  const { toast } = useToast();
+  const { top } = useSafeAreaInsets();
+  const palette = usePalette();
+  const action = toast?.action;
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? SHOW_MS.withAction : SHOW_MS.plain);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.host, { top: top + TOUCH_TARGET + SPACE.m }]}>
+      {toast && (
+        <Line
+          style={[styles.toast, !action && styles.seeThrough, { backgroundColor: palette.text }]}
+          testID="toast"
+        >
+          <AppText tone="card" style={styles.text}>
+            {toast.text}
+          </AppText>
+          {action && (
+            <Touch
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.run();
+              }}
+            >
+              <AppText tone="tint" bold>
+                {action.label}
+              </AppText>
+            </Touch>
+          )}
+        </Line>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: "absolute", left: SPACE.l, right: SPACE.l, pointerEvents: "box-none" },
+  toast: { minHeight: TOUCH_TARGET, borderRadius: RADIUS.card },
+  seeThrough: { pointerEvents: "none" },
+  text: { flex: 1, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  action: { minHeight: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: SPACE.l },
+});

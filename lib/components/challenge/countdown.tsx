@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { QUESTION_MS } from "@/lib/rules/challenge/scoring";
+import { RADIUS } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { Icon } from "../base/icon";
+import { Line } from "../base/layout";
+import { AppText } from "../base/text";
+
+const URGENT_SECONDS = 5;
+const TICK_MS = 100;
+
+// Both keep their own time, so the countdown never renders the board. Give each question a new key.
+type Props = { running: boolean; elapsed: () => number };
+
+export function SecondsLeft({ running, elapsed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [seconds, setSeconds] = useState(QUESTION_MS / 1000);
+  const tick = useEffectEvent(() => setSeconds(Math.max(0, Math.ceil((QUESTION_MS - elapsed()) / 1000))));
+  useEffect(() => {
+    if (!running) return;
+    const timer = setInterval(tick, TICK_MS);
+    return () => {
+      clearInterval(timer);
+      tick();
+    };
+  }, [running]);
+
+  const tone = seconds <= URGENT_SECONDS ? "wrong" : "muted";
+  return (
+    <Line gap="xs" role="timer" accessible aria-label={t("challenge.secondsLeft", { count: seconds })}>
+      <Icon name="clock" tone={tone} />
+      <AppText bold tone={tone} testID="challenge-seconds">
+        {seconds}
+      </AppText>
+    </Line>
+  );
+}
+
+export function TimeBar({ running, elapsed }: Props): ReactElement {
+  const palette = usePalette();
+  const left = useSharedValue(1);
+  const sync = useEffectEvent(() => {
+    const remaining = Math.max(0, QUESTION_MS - elapsed());
+    left.set(remaining / QUESTION_MS);
+    // The bar tells the time, so reduced motion must not jump it to its end.
+    if (running)
+      left.set(
+        withTiming(0, { duration: remaining, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+      );
+  });
+  useEffect(() => sync(), [running]);
+  const style = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
+
+  return (
+    <View style={[styles.track, { backgroundColor: palette.line }]}>
+      <Animated.View
+        style={[styles.bar, { backgroundColor: palette.accent }, style]}
+        testID="challenge-time-bar"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.pill, overflow: "hidden" },
+  bar: { height: 6, transformOrigin: "left" },
+});

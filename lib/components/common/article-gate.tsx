@@ -1,0 +1,58 @@
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useArticleBody } from "@/lib/hooks/use-article-body";
+import type { Article } from "@/lib/rules/content";
+import { isLocked } from "@/lib/rules/recommendations";
+import type { OpenArticle } from "@/lib/rules/study-changes";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { useDevice } from "@/lib/state/device";
+import { usePremium } from "@/lib/state/premium";
+import { Button } from "../base/button";
+import { EmptyState, Loading } from "../base/notice";
+import { Header, Screen } from "../base/screen";
+
+type Props = { screen: ComponentType<OpenArticle> };
+
+function WithBody({ article, screen: Content }: Props & { article: Article }): ReactElement {
+  const { t } = useTranslation();
+  const online = useDevice((device) => device.online);
+  const { body, failed, retry } = useArticleBody(article);
+  if (body) return <Content article={article} body={body} />;
+  return (
+    <Screen>
+      <Header />
+      {failed ? (
+        <EmptyState icon="offline" text={t(online ? "article.openFailed" : "article.needsConnection")}>
+          <Button label={t("common.retry")} onPress={retry} />
+        </EmptyState>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+export function MissingPage({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header />
+      <EmptyState icon="search" text={text}>
+        <Button label={t("common.openLibrary")} onPress={() => router.dismissTo("/library")} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Every route under /article/{id} passes through here, so no link gets round the lock. */
+export function ArticleGate({ screen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const article = useCatalogue(({ catalogue }) => catalogue.articles.find((listed) => listed.id === id));
+  const premium = usePremium();
+  if (!article) return <MissingPage text={t("article.missing")} />;
+  if (isLocked(article, premium))
+    return <Redirect href={{ pathname: "/paywall", params: { article: id } }} />;
+  return <WithBody key={id} article={article} screen={screen} />;
+}

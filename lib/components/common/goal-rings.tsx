@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
+import { useShallow } from "zustand/react/shallow";
+import { useToday } from "@/lib/hooks/use-today";
+import { planOf } from "@/lib/rules/records";
+import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statistics";
+import { useRecords } from "@/lib/state/records";
+import { MOTION_MS } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { Icon } from "../base/icon";
+import { Card, Column, flex, Line } from "../base/layout";
+import { AppText } from "../base/text";
+
+const SIZE = 64;
+const STROKE = 7;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE, fill: "none" };
+const LENGTH = 2 * Math.PI * RING.r;
+const ICONS = { minutes: "clock", articles: "library", cards: "flashcards" } as const;
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+function Ring({ name, done, goal }: Goal): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const met = done >= goal;
+  const unfilled = LENGTH * (1 - Math.min(1, done / goal));
+  const offset = useSharedValue(unfilled);
+  useEffect(() => offset.set(withTiming(unfilled, { duration: MOTION_MS.calm })), [offset, unfilled]);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
+
+  return (
+    <Column style={styles.goal} accessible>
+      <View style={styles.ring}>
+        <Svg width={SIZE} height={SIZE} style={styles.fromTop}>
+          <Circle {...RING} stroke={palette.tint} />
+          <AnimatedCircle
+            {...RING}
+            stroke={met ? palette.right : palette.accent}
+            strokeDasharray={LENGTH}
+            animatedProps={animatedProps}
+          />
+        </Svg>
+        <Icon name={met ? "check" : ICONS[name]} tone={met ? "right" : "accent"} />
+      </View>
+      <AppText variant="small" bold centred>
+        {t(`goals.${name}`, { done, goal })}
+      </AppText>
+    </Column>
+  );
+}
+
+export function GoalRings(): ReactElement {
+  const { t } = useTranslation();
+  const history = useRecords(
+    useShallow(({ sessions, progress, attempts }) => ({ sessions, progress, attempts })),
+  );
+  const goals = goalsOn(history, useRecords(planOf), useToday());
+  return (
+    <Card>
+      <Line wrap style={flex.apart}>
+        <AppText variant="heading">{t("goals.title")}</AppText>
+        <AppText variant="small" tone="muted">
+          {t("goals.share", { share: percent(dailyProgress(goals), 1) })}
+        </AppText>
+      </Line>
+      <Line wrap style={flex.top}>
+        {goals.map((goal) => (
+          <Ring key={goal.name} {...goal} />
+        ))}
+      </Line>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  goal: { flexGrow: 1, minWidth: "28%", alignItems: "center" },
+  ring: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
+  fromTop: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+});

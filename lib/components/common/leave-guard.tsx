@@ -1,0 +1,34 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../base/button";
+import { Prompt } from "../base/dialog";
+
+/** Holds back a move away from this screen, by any means, until the learner has answered. */
+export function useLeaveGuard(
+  guarded: boolean,
+  about: "challenge" | "test" | "plan",
+): ReactElement | undefined {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction>();
+  usePreventRemove(guarded, ({ data }) => setHeldBack(data.action));
+  if (!heldBack) return undefined;
+
+  const stay = (): void => setHeldBack(undefined);
+  return (
+    <Prompt title={t(`leave.${about}.title`)} text={t(`leave.${about}.text`)} onDismiss={stay}>
+      <Button label={t("leave.stay")} onPress={stay} />
+      <Button
+        kind="danger"
+        label={t("leave.go")}
+        onPress={() => {
+          stay();
+          navigation.dispatch(heldBack);
+        }}
+        testID="leave"
+      />
+    </Prompt>
+  );
+}

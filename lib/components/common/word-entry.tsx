@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { WordSense } from "@/lib/rules/content";
+import { Column, flex, Line } from "../base/layout";
+import { AppText } from "../base/text";
+
+type Props = PropsWithChildren<{ word: WordSense; pattern?: string; example?: string; large?: boolean }>;
+
+/** A bold lemma, its part of speech, the meaning and a muted example. Children are its buttons. */
+export function WordEntry({ word, pattern, example, large, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Line gap="xs" style={flex.top}>
+      <Column gap="xs" style={flex.fill}>
+        <Line wrap style={styles.headword}>
+          <AppText variant={large ? "title" : "body"} bold lang="en" style={flex.shrink}>
+            {word.lemma}
+          </AppText>
+          <AppText variant="small" tone="muted" style={styles.italic}>
+            {t(`partsOfSpeech.${word.pos}`)}
+          </AppText>
+        </Line>
+        <AppText lang="tr" style={large && styles.largeMeaning}>
+          {word.tr}
+        </AppText>
+        {pattern && (
+          <AppText variant="small" tone="accent" bold lang="en">
+            {pattern}
+          </AppText>
+        )}
+        {example && (
+          <AppText variant={large ? "body" : "small"} tone="muted" lang="en">
+            {example}
+          </AppText>
+        )}
+      </Column>
+      {children}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  headword: { alignItems: "baseline", rowGap: 0 },
+  italic: { fontStyle: "italic" },
+  largeMeaning: { fontSize: 19, lineHeight: 26 },
+});

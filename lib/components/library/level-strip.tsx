@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { statusOf } from "@/lib/rules/recommendations";
+import { LEVELS, type Level } from "@/lib/rules/taxonomy";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { useRecords } from "@/lib/state/records";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { Touch } from "../base/button";
+import { Column, Line } from "../base/layout";
+import { AppText } from "../base/text";
+import { DownloadAll } from "../common/download-all";
+
+const STRIP_TEXT_SCALE = 1.3;
+
+/** All six levels, one tap away, each with how many of its articles are completed. */
+export const LevelStrip = memo(function LevelStrip({
+  chosen,
+  onChoose,
+}: {
+  chosen?: Level;
+  onChoose: (level: Level) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  const progress = useRecords((records) => records.progress);
+
+  return (
+    <Line gap="xs" role="radiogroup" aria-label={t("filters.level")} style={styles.strip}>
+      {LEVELS.map((level) => {
+        const own = articles.filter((article) => article.level === level);
+        const done = own.filter(({ id }) => statusOf(progress, id) === "completed").length;
+        const isChosen = level === chosen;
+        return (
+          <Touch
+            key={level}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={`${level}, ${t("library.completed", { done, total: own.length })}`}
+            onPress={() => onChoose(level)}
+            style={[styles.level, { backgroundColor: isChosen ? palette.accent : palette.card }]}
+            testID={`level-${level}`}
+          >
+            <AppText bold tone={isChosen ? "onAccent" : "text"} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+              {level}
+            </AppText>
+            <AppText
+              tone={isChosen ? "onAccent" : "muted"}
+              style={styles.count}
+              maxFontSizeMultiplier={STRIP_TEXT_SCALE}
+            >{`${done}/${own.length}`}</AppText>
+          </Touch>
+        );
+      })}
+    </Line>
+  );
+});
+
+export const LevelSummary = memo(function LevelSummary({ level }: { level: Level }): ReactElement {
+  const { t } = useTranslation();
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  return (
+    <Column testID="level-summary">
+      <AppText variant="small" tone="muted">
+        <AppText variant="small" bold>{`${t(`levels.${level}.name`)}. `}</AppText>
+        {`${t(`levels.${level}.meaning`)} ${t(`levels.${level}.exams`)}`}
+      </AppText>
+      <DownloadAll
+        articles={articles.filter((article) => article.level === level)}
+        label={t("downloads.level", { level })}
+      />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  level: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.card,
+  },
+  count: { fontSize: 12, lineHeight: 16 },
+});

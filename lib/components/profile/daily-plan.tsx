@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { parseClockTime } from "@/lib/rules/form-input";
+import { planOf } from "@/lib/rules/records";
+import { savePlan, type PlanOutcome } from "@/lib/state/preferences";
+import { useRecords } from "@/lib/state/records";
+import { Button } from "../base/button";
+import { Field } from "../base/field";
+import { Notice } from "../base/notice";
+import { Body, Footer, Header, Screen } from "../base/screen";
+import { useGoalFields } from "../common/goal-fields";
+import { useLeaveGuard } from "../common/leave-guard";
+
+export function DailyPlanForm(): ReactElement {
+  const { t } = useTranslation();
+  const { fields, goals, edited: goalsEdited } = useGoalFields(["minutesGoal", "articlesGoal", "reviewGoal"]);
+  const savedTime = useRecords((records) => planOf(records).reminderTime ?? "");
+  const [typedTime, setTypedTime] = useState<string>();
+  const [timeChecked, setTimeChecked] = useState(false);
+  const [outcome, setOutcome] = useState<PlanOutcome>();
+  const timeText = typedTime ?? savedTime;
+  const time = parseClockTime(timeText);
+  const badTime = !time && timeText.trim() !== "";
+  const edited = goalsEdited || timeText !== savedTime;
+  const leavePrompt = useLeaveGuard(edited, "plan");
+
+  async function save(): Promise<void> {
+    setTimeChecked(true);
+    if (!goals || badTime) return;
+    setOutcome(
+      await savePlan(
+        goals,
+        time ? { time, title: t("plan.reminderTitle"), body: t("plan.reminderBody") } : undefined,
+      ),
+    );
+    setTypedTime(undefined);
+  }
+
+  return (
+    <Screen>
+      <Header title={t("plan.title")} />
+      <Body>
+        {fields}
+        <Field
+          label={t("plan.reminder")}
+          value={timeText}
+          onChangeText={setTypedTime}
+          onBlur={() => setTimeChecked(true)}
+          placeholder="20:30"
+          keyboardType="numbers-and-punctuation"
+          hint={t("plan.reminderHint")}
+          error={badTime && timeChecked ? t("plan.badTime") : undefined}
+          testID="reminderTime"
+        />
+      </Body>
+      <Footer>
+        {outcome && !edited && (
+          <Notice text={t(`plan.saved.${outcome}`, { time: savedTime })} testID="plan-note" />
+        )}
+        <Button label={t("plan.save")} onPress={() => void save()} testID="plan-save" />
+      </Footer>
+      {leavePrompt}
+    </Screen>
+  );
+}

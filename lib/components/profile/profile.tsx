@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { profileOf, totalsOf } from "@/lib/rules/records";
+import { completedArticles, successRate } from "@/lib/rules/statistics";
+import { LEVELS } from "@/lib/rules/taxonomy";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { useRecords } from "@/lib/state/records";
+import { LinkLine } from "../base/button";
+import { Card, Column, Figure, flex, Line, Meter } from "../base/layout";
+import { Body, Screen, TabHeader } from "../base/screen";
+import { AppText } from "../base/text";
+import { GoalRings } from "../common/goal-rings";
+import { StudyPulse } from "../common/study-pulse";
+
+function CompletedByLevel(): ReactElement {
+  const { t } = useTranslation();
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  const completed = completedArticles(useRecords((records) => records.progress));
+  return (
+    <Card>
+      <AppText variant="heading">{t("profile.completed")}</AppText>
+      {LEVELS.map((level) => {
+        const done = completed.filter((article) => article.level === level).length;
+        const total = Math.max(done, articles.filter((article) => article.level === level).length);
+        return (
+          <Line key={level} gap="m" accessible testID={`completed-${level}`}>
+            <AppText bold>{level}</AppText>
+            <View style={flex.fill}>
+              <Meter fraction={done / Math.max(1, total)} />
+            </View>
+            <AppText variant="small" tone="muted">{`${done}/${total}`}</AppText>
+          </Line>
+        );
+      })}
+    </Card>
+  );
+}
+
+export function ProfileOverview(): ReactElement {
+  const { t } = useTranslation();
+  const totals = useRecords(totalsOf);
+  const { level } = useRecords(profileOf);
+  const rate = successRate(totals);
+  const minutes = Math.floor(totals.seconds / 60);
+  const time =
+    minutes < 60
+      ? t("common.minutes", { count: minutes })
+      : t("profile.hours", { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+
+  return (
+    <Screen inTabs>
+      <TabHeader title={t("tabs.profile")} />
+      <Body>
+        <Card>
+          <Line wrap>
+            <Figure value={time} label={t("profile.studyTime")} testID="study-time" />
+            <Figure
+              value={rate === undefined ? "—" : t("common.percent", { value: rate })}
+              label={t("profile.successRate")}
+              testID="success-rate"
+            />
+            <Figure value={level} label={t("filters.level")} testID="current-level" />
+          </Line>
+        </Card>
+        <GoalRings />
+        <StudyPulse form="chart" />
+        <Column>
+          <LinkLine
+            icon="plan"
+            label={t("plan.title")}
+            onPress={() => router.push("/plan")}
+            testID="open-plan"
+          />
+          <LinkLine
+            icon="badge"
+            label={t("achievements.title")}
+            onPress={() => router.push("/achievements")}
+            testID="open-achievements"
+          />
+          <LinkLine
+            icon="premium"
+            label={t("paywall.title")}
+            onPress={() => router.push("/paywall")}
+            testID="open-premium"
+          />
+          <LinkLine
+            icon="settings"
+            label={t("settings.title")}
+            onPress={() => router.push("/settings")}
+            testID="open-settings"
+          />
+        </Column>
+        <CompletedByLevel />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { meetWord } from "@/lib/rules/saved-words";
+import type { OpenArticle } from "@/lib/rules/study-changes";
+import { Button } from "../base/button";
+import { Card, Column } from "../base/layout";
+import { Body, Footer, Header, Screen } from "../base/screen";
+import { AppText } from "../base/text";
+import { SaveIcon } from "../common/save-word";
+import { WordEntry } from "../common/word-entry";
+
+export function KeyWordList({ article, body }: OpenArticle): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t("keyWords.title")} />
+      <Body>
+        <AppText tone="muted" lang="en">
+          {article.title}
+        </AppText>
+        <Column>
+          {body.keyWords.map((word) => (
+            <Card key={word.id}>
+              <WordEntry word={word} pattern={word.pattern} example={word.example}>
+                <SaveIcon word={meetWord(word, body.sentences)} />
+              </WordEntry>
+            </Card>
+          ))}
+        </Column>
+      </Body>
+      <Footer>
+        <Button
+          icon="challenge"
+          label={t("keyWords.challenge")}
+          onPress={() => router.push({ pathname: "/challenge", params: { article: article.id } })}
+          testID="article-challenge"
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, Text } from "react-native";
+import type { Phrase, Sentence } from "@/lib/rules/content";
+import { segmentText } from "@/lib/rules/sentence-layout";
+import { readingStyle } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { AppText } from "../base/text";
+import { InlineLink } from "./inline-link";
+
+export type PhraseLinks = {
+  active?: Phrase;
+  /** With no phrase, clears the highlight. */
+  onTouch: (phrase?: Phrase) => void;
+  /** Whether a phrase's Turkish, or with no phrase the unlinked Turkish, is still hidden. */
+  isCovered: (phrase?: Phrase) => boolean;
+};
+
+/** Replaced rather than painted over, so that neither a screen reader nor a copy gives it away. */
+export function covered(text: string): string {
+  return text.replace(/\S/g, "•");
+}
+
+type Props = PhraseLinks & { sentence: Sentence; side: "en" | "tr"; size: number; testID: string };
+
+/** One side of a sentence, reading as ordinary text, in which every phrase can be touched. */
+export function LinkedText({
+  sentence,
+  side,
+  size,
+  active,
+  onTouch,
+  isCovered,
+  testID,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const resting = { backgroundColor: side === "tr" ? palette.tint : palette.well };
+  const lit = { backgroundColor: palette.accent, color: palette.onAccent };
+
+  return (
+    <AppText
+      lang={side}
+      style={readingStyle(size)}
+      onPress={() => onTouch()}
+      role="none"
+      suppressHighlighting
+      testID={testID}
+    >
+      {segmentText(sentence[side], sentence.phrases, (phrase) => phrase[side]).map(
+        ({ text, start, owner }) => {
+          const hidden = side === "tr" && isCovered(owner);
+          if (!owner) return hidden ? <Text key={start}>{text.replace(/\p{L}/gu, "•")}</Text> : text;
+          return (
+            <InlineLink
+              key={start}
+              onPress={() => onTouch(owner)}
+              aria-current={owner === active ? "true" : undefined}
+              aria-label={hidden ? t("sheet.coveredPhrase") : undefined}
+              style={[styles.phrase, owner === active ? lit : resting, hidden && { color: palette.muted }]}
+              testID={`phrase-${side}-${sentence.phrases.indexOf(owner)}`}
+            >
+              {hidden ? covered(text) : text}
+            </InlineLink>
+          );
+        },
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  phrase: Platform.select({ web: { borderRadius: 4 }, default: {} }),
+});

@@ -1,0 +1,15 @@
+import type { RefObject } from "react";
+import type { ScrollView, TextProps } from "react-native";
+import type { Block, Extent } from "@/lib/rules/sentence-layout";
+
+export type SentenceLocator = {
+  /** Where a sentence lies in the scrolled content, once it has been laid out. */
+  extentOf: (index: number) => Extent | undefined;
+  /** For a block's Text, which must be a direct child of the scrolled content. */
+  blockProps: (block: Block) => TextProps;
+};
+
+export type CreateLocator = (
+  scroller: RefObject<ScrollView | null>,
+  onMeasured: () => void,
+) => SentenceLocator;

@@ -1,0 +1,93 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LANGUAGES, profileOf, SPEECH_RATES } from "@/lib/rules/records";
+import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
+import { logText } from "@/lib/services/log";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { updateProfile } from "@/lib/state/preferences";
+import { useRecords } from "@/lib/state/records";
+import { Button, LinkLine } from "../base/button";
+import { ChoiceChips } from "../base/choice";
+import { copyText } from "../base/copy-text";
+import { Card, Column } from "../base/layout";
+import { Body, Header, Screen } from "../base/screen";
+import { AppText } from "../base/text";
+import { DownloadAll } from "../common/download-all";
+import { ResetPrompt } from "./reset-prompt";
+
+/** Each in its own language, so that it can be found from the other. */
+const LANGUAGE_NAMES = { tr: "Türkçe", en: "English" };
+
+export function Settings(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const profile = useRecords(profileOf);
+  const catalogue = useCatalogue((state) => state.catalogue);
+  const [resetting, setResetting] = useState(false);
+  const version = t("settings.version", { app: Constants.expoConfig?.version, catalogue: catalogue.version });
+
+  return (
+    <Screen>
+      <Header title={t("settings.title")} />
+      <Body>
+        <Card gap="l">
+          <ChoiceChips
+            label={t("filters.exam")}
+            values={EXAMS}
+            chosen={profile.exam}
+            nameOf={(exam) => t(`exams.${exam}.name`)}
+            onChoose={(exam) => updateProfile({ exam })}
+          />
+          <ChoiceChips
+            label={t("filters.level")}
+            values={LEVELS}
+            chosen={profile.level}
+            nameOf={String}
+            onChoose={(level) => updateProfile({ level })}
+          />
+          <ChoiceChips
+            label={t("settings.speechRate")}
+            values={SPEECH_RATES}
+            chosen={profile.speechRate}
+            nameOf={(rate) => `${rate}×`}
+            onChoose={(speechRate) => updateProfile({ speechRate })}
+          />
+          <ChoiceChips
+            label={t("settings.language")}
+            values={LANGUAGES}
+            chosen={LANGUAGES.find((language) => language === i18n.language)}
+            nameOf={(language) => LANGUAGE_NAMES[language]}
+            onChoose={(language) => updateProfile({ language })}
+          />
+        </Card>
+        <DownloadAll
+          articles={catalogue.articles}
+          label={t("downloads.all")}
+          doneText={t("downloads.done")}
+        />
+        <Column>
+          <LinkLine icon="plan" label={t("plan.title")} onPress={() => router.push("/plan")} />
+          <LinkLine icon="document" label={t("terms.title")} onPress={() => router.push("/terms")} />
+          <LinkLine icon="info" label={t("licences.title")} onPress={() => router.push("/licences")} />
+          <LinkLine
+            icon="copy"
+            label={t("settings.copyLog")}
+            onPress={() => copyText(`${version}\n${logText()}`)}
+          />
+        </Column>
+        <Button
+          kind="danger"
+          icon="delete"
+          label={t("reset.title")}
+          onPress={() => setResetting(true)}
+          testID="open-reset"
+        />
+        <AppText variant="small" tone="muted" centred>
+          {version}
+        </AppText>
+      </Body>
+      {resetting && <ResetPrompt onDismiss={() => setResetting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { PortalHost } from "@rn-primitives/portal";
+import { SplashScreen } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { Platform, StyleSheet, useColorScheme, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useLaunch } from "@/lib/hooks/use-launch";
+import { DEVICE_LANGUAGE, i18n } from "@/lib/i18n";
+import { profileOf, type Records } from "@/lib/rules/records";
+import { useRecords } from "@/lib/state/records";
+import { COLUMN_WIDTH } from "@/lib/theme/metrics";
+import { PaletteContext, PALETTES } from "@/lib/theme/palette";
+import { useFontsReady } from "@/lib/theme/use-fonts-ready";
+import { flex } from "../base/layout";
+import { ToastHost } from "../base/toast";
+import { RecordsUnavailable, StorageBanner } from "./storage-problems";
+
+void SplashScreen.preventAutoHideAsync();
+
+function applyLanguage(records: Records): void {
+  const language = profileOf(records).language ?? DEVICE_LANGUAGE;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+  if (Platform.OS === "web" && document.documentElement.lang !== language)
+    document.documentElement.lang = language;
+}
+
+/** Everything around the screens: the launch, the look, the language, and what floats above them. */
+export function AppShell({ children }: PropsWithChildren): ReactElement {
+  const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
+  useEffect(() => useRecords.subscribe(applyLanguage), []);
+  const launch = useLaunch();
+  const phase = useFontsReady() ? launch : "loading";
+  useEffect(() => {
+    if (phase !== "loading") SplashScreen.hide();
+  }, [phase]);
+
+  return (
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
+        <StatusBar style="auto" />
+        <View style={styles.column}>
+          <StorageBanner />
+          {phase === "ready" && children}
+          {(phase === "unreadable" || phase === "newer") && <RecordsUnavailable reason={phase} />}
+          <PortalHost />
+          <ToastHost />
+        </View>
+      </GestureHandlerRootView>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center", overflow: "hidden" },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { loadRecords, store, useStorageStatus } from "@/lib/state/records";
+import { SPACE } from "@/lib/theme/metrics";
+import { Button } from "../base/button";
+import { EmptyState, Notice } from "../base/notice";
+
+/** Stands in for the whole app, so that nothing can be written over records that were not read. */
+export function RecordsUnavailable({ reason }: { reason: "unreadable" | "newer" }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="warning" text={t(`problems.${reason}`)} testID="records-unavailable">
+      {reason === "unreadable" && <Button label={t("common.retry")} onPress={() => void loadRecords()} />}
+    </EmptyState>
+  );
+}
+
+export function StorageBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { writeFailed, setAside } = useStorageStatus();
+  if (!writeFailed && setAside === 0) return null;
+  // The screen below leaves its own room for the status bar, which the banner now fills.
+  return (
+    <View style={[styles.banner, { marginTop: top, marginBottom: -top }]}>
+      <Notice
+        problem
+        text={writeFailed ? t("problems.writeFailed") : t("problems.setAside", { count: setAside })}
+        testID="storage-problem"
+      >
+        {writeFailed ? (
+          <Button label={t("common.retry")} onPress={() => void store()} />
+        ) : (
+          <Button label={t("common.close")} onPress={() => useStorageStatus.setState({ setAside: 0 })} />
+        )}
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { zIndex: 1, padding: SPACE.s },
+});

@@ -1,0 +1,87 @@
+import { router } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { SavedWord } from "@/lib/rules/records";
+import { indexWords, searchWords, WORD_SORTS, type WordSort } from "@/lib/rules/saved-words";
+import { useDevice } from "@/lib/state/device";
+import { useRecords } from "@/lib/state/records";
+import { SPACE } from "@/lib/theme/metrics";
+import { Button } from "../base/button";
+import { FilterDock } from "../base/filter-dock";
+import { flex, Line } from "../base/layout";
+import { LongList } from "../base/long-list";
+import { EmptyState } from "../base/notice";
+import { Screen, TabHeader } from "../base/screen";
+import { AppText } from "../base/text";
+import { SortButton } from "../common/sort-button";
+import { WordRow } from "./word-row";
+
+function renderRow({ item }: { item: SavedWord }): ReactElement {
+  return <WordRow word={item} />;
+}
+
+export function SavedWords(): ReactElement {
+  const { t } = useTranslation();
+  const words = useRecords((records) => records.words);
+  const [query, setQuery] = useState("");
+  const [sort, setSort] = useState<WordSort>("date");
+  const index = useMemo(() => indexWords(words.values(), sort), [words, sort]);
+  const shown = useMemo(() => searchWords(index, query), [index, query]);
+  const due = useDevice(({ now }) => index.filter(({ word }) => word.dueAt <= now).length);
+
+  return (
+    <Screen inTabs>
+      <TabHeader title={t("tabs.words")}>
+        {words.size > 0 && (
+          <AppText variant="small" tone="muted" style={styles.count}>
+            {t("words.summary", { saved: words.size, due })}
+          </AppText>
+        )}
+      </TabHeader>
+      <Line wrap style={styles.practice}>
+        <Button
+          icon="flashcards"
+          label={t("flashcards.title")}
+          onPress={() => router.push("/flashcards")}
+          style={flex.share}
+          testID="open-flashcards"
+        />
+        <Button
+          icon="challenge"
+          label={t("challenge.title")}
+          onPress={() => router.push("/challenge")}
+          style={flex.share}
+          testID="open-challenge"
+        />
+      </Line>
+      {words.size === 0 ? (
+        <EmptyState icon="words" text={t("words.empty")}>
+          <Button
+            kind="secondary"
+            label={t("common.openLibrary")}
+            onPress={() => router.navigate("/library")}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <LongList
+            data={shown}
+            question={`${sort} ${query}`}
+            renderItem={renderRow}
+            ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
+            testID="word-list"
+          />
+          <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
+            <SortButton sorts={WORD_SORTS} chosen={sort} onChoose={setSort} />
+          </FilterDock>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexShrink: 1, marginRight: SPACE.m },
+  practice: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+});

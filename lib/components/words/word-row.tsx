@@ -1,0 +1,77 @@
+import { memo, useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { formatTime } from "@/lib/i18n";
+import type { SavedWord } from "@/lib/rules/records";
+import { useDevice } from "@/lib/state/device";
+import { RADIUS, SPACE } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { IconAction } from "../base/button";
+import { Icon } from "../base/icon";
+import { Card } from "../base/layout";
+import { AppText } from "../base/text";
+import { removeWithUndo } from "../common/save-word";
+import { WordEntry } from "../common/word-entry";
+
+const DELETE_WIDTH = 120;
+
+function DeleteBackdrop(): ReactElement {
+  return (
+    <View style={[styles.backdrop, { backgroundColor: usePalette().wrongTint }]}>
+      <Icon name="delete" tone="wrong" />
+    </View>
+  );
+}
+
+const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
+
+export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const due = useDevice(({ now }) => word.dueAt <= now);
+  const when = due
+    ? t("words.dueNow")
+    : t("words.dueOn", { date: formatTime(word.dueAt, i18n.language, { day: "numeric", month: "short" }) });
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  // The list reuses this row for another word, so it is closed again before the word goes.
+  function onSwiped(): void {
+    swipeable.current?.reset();
+    removeWithUndo(word.lemma);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderBackdrop}
+      rightThreshold={DELETE_WIDTH * 0.75}
+      overshootRight={false}
+      onSwipeableWillOpen={onSwiped}
+    >
+      <Card gap="xs" style={styles.card} testID={`word-row-${word.lemma}`}>
+        <WordEntry word={word} example={word.example}>
+          <IconAction
+            icon="delete"
+            tone="muted"
+            label={t("words.delete", { lemma: word.lemma })}
+            onPress={() => removeWithUndo(word.lemma)}
+          />
+        </WordEntry>
+        <AppText
+          variant="small"
+          tone={due ? "accent" : "muted"}
+        >{`${t("words.box", { box: word.box })} · ${when}`}</AppText>
+      </Card>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.m, paddingRight: SPACE.xs },
+  backdrop: {
+    width: DELETE_WIDTH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,37 @@
+import { useEffect, useState } from "react";
+import { loadCatalogue } from "@/lib/state/catalogue";
+import { useDevice, watchDevice } from "@/lib/state/device";
+import { syncLibrary } from "@/lib/state/downloads";
+import { recheckPremium } from "@/lib/state/premium";
+import { loadRecords, loadWords, useStorageStatus, type StorageStatus } from "@/lib/state/records";
+
+/** Loads what the first screen needs, and starts the rest once that screen is up. */
+export function useLaunch(): StorageStatus["phase"] {
+  const [catalogueLoaded, setCatalogueLoaded] = useState(false);
+  const recordsPhase = useStorageStatus((status) => status.phase);
+  const phase = catalogueLoaded ? recordsPhase : "loading";
+
+  useEffect(() => {
+    void loadRecords();
+    void loadCatalogue().then(() => setCatalogueLoaded(true));
+    return watchDevice();
+  }, []);
+
+  useEffect(() => {
+    if (phase !== "ready") return;
+    const frame = requestAnimationFrame(() => {
+      void loadWords();
+      void recheckPremium();
+      void syncLibrary();
+    });
+    const stopWatching = useDevice.subscribe((device, before) => {
+      if (device.online && !before.online) void syncLibrary();
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      stopWatching();
+    };
+  }, [phase]);
+
+  return phase;
+}

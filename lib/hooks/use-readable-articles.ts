@@ -1,0 +1,27 @@
+import { useMemo } from "react";
+import type { Article } from "@/lib/rules/content";
+import { recommend } from "@/lib/rules/recommendations";
+import { profileOf } from "@/lib/rules/records";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { useDevice } from "@/lib/state/device";
+import { usePremium } from "@/lib/state/premium";
+import { useRecords } from "@/lib/state/records";
+
+/** The whole catalogue, or with no connection, only what is downloaded. */
+export function useReadableArticles(): Article[] {
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  const online = useDevice((device) => device.online);
+  const stored = useCatalogue((state) => (online ? undefined : state.stored));
+  return useMemo(() => (stored ? articles.filter(({ id }) => stored.has(id)) : articles), [articles, stored]);
+}
+
+export function useRecommendations(): Article[] {
+  const articles = useReadableArticles();
+  const profile = useRecords(profileOf);
+  const progress = useRecords((records) => records.progress);
+  const premium = usePremium();
+  return useMemo(
+    () => recommend(articles, profile, progress, premium),
+    [articles, profile, progress, premium],
+  );
+}

@@ -1,0 +1,60 @@
+import pack from "@/generated/pack.json";
+import type { ArticleBody, Catalogue } from "@/lib/rules/content";
+import { parseBody, parseCatalogue } from "./catalogue-client";
+import { listFiles, readFile, removeFile, writeFile } from "./files";
+import { logFailure } from "./log";
+
+const CATALOGUE_FILE = "catalogue.json";
+
+/** The version of each article whose text is on the device. */
+export type StoredVersions = ReadonlyMap<string, number>;
+
+function bodyFile(id: string, version: number): string {
+  return `${id}.v${version}.json`;
+}
+
+function bodyFiles(names: readonly string[]): { id: string; version: number }[] {
+  return names.flatMap((name) => {
+    const [, id, version] = /^(.+)\.v(\d+)\.json$/.exec(name) ?? [];
+    return id ? [{ id, version: Number(version) }] : [];
+  });
+}
+
+/** The newer of the app's own pack and what was cached. A cache that can't be read is only a cache. */
+export async function readCache(): Promise<{ catalogue: Catalogue; stored: StoredVersions }> {
+  const names = (await listFiles().catch(logFailure)) ?? [];
+  const cached = names.includes(CATALOGUE_FILE)
+    ? await readFile(CATALOGUE_FILE).then(parseCatalogue).catch(logFailure)
+    : undefined;
+  const oldestFirst = [...pack.articles, ...bodyFiles(names)].sort((a, b) => a.version - b.version);
+  return {
+    catalogue: cached && cached.version > pack.version ? cached : (JSON.parse(pack.catalogue) as Catalogue),
+    stored: new Map(oldestFirst.map(({ id, version }) => [id, version])),
+  };
+}
+
+export function cacheCatalogue(catalogue: Catalogue): Promise<void> {
+  return writeFile(CATALOGUE_FILE, JSON.stringify(catalogue));
+}
+
+export function packedBody(id: string, version?: number): ArticleBody | undefined {
+  const packed = pack.articles.find(
+    (article) => article.id === id && article.version === (version ?? article.version),
+  );
+  return packed && (JSON.parse(packed.json) as ArticleBody);
+}
+
+export async function readCachedBody(id: string, version: number): Promise<ArticleBody> {
+  return packedBody(id, version) ?? parseBody(await readFile(bodyFile(id, version)), id);
+}
+
+/** The version that this replaces goes only once the new one is whole. */
+export async function cacheBody(body: ArticleBody, replaces?: number): Promise<void> {
+  await writeFile(bodyFile(body.id, body.version), JSON.stringify(body));
+  if (replaces !== undefined && replaces < body.version) await discardBody(body.id, replaces);
+}
+
+export async function discardBody(id: string, version: number): Promise<void> {
+  const name = bodyFile(id, version);
+  if ((await listFiles()).includes(name)) await removeFile(name);
+}

@@ -1,0 +1,11 @@
+import type { ReminderOutcome } from "@/lib/rules/reminder";
+
+// A page can't wake itself at a set time, so the web has no reminder to set or cancel.
+
+export function cancelReminder(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function scheduleReminder(): Promise<ReminderOutcome> {
+  return Promise.resolve("unsupported");
+}

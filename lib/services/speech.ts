@@ -1,0 +1,68 @@
+import { setAudioModeAsync } from "expo-audio";
+import * as Speech from "expo-speech";
+import { logFailure } from "./log";
+
+const VOICE_TRIES = 3;
+const VOICE_WAIT_MS = 700;
+
+export type SpeechOutcome = "done" | "interrupted" | "failed";
+
+function pause(): Promise<[]> {
+  return new Promise((resolve) => setTimeout(() => resolve([]), VOICE_WAIT_MS));
+}
+
+/** Voices that work offline and send the text nowhere come first, then British and American ones. */
+function voiceRank(voice: Speech.Voice): number {
+  const remote =
+    (voice as Partial<Speech.WebVoice>).localService === false || voice.identifier.endsWith("-network");
+  const novelty = /eloquence|speech\.synthesis\.voice/.test(voice.identifier);
+  return 4 * Number(remote) + 2 * Number(novelty) + Number(!/^en[-_](GB|US)/i.test(voice.language));
+}
+
+/** The list can be empty while the engine starts, and on the web the question may never be answered. */
+export async function findEnglishVoice(): Promise<string | undefined> {
+  for (let attempt = 0; attempt < VOICE_TRIES; attempt += 1) {
+    const waited = pause();
+    const voices = await Promise.race([Speech.getAvailableVoicesAsync().catch(logFailure), waited]);
+    const [best] = (voices ?? [])
+      .filter(({ language }) => /^eng?([-_]|$)/i.test(language))
+      .sort((a, b) => voiceRank(a) - voiceRank(b));
+    if (best) {
+      // Otherwise the iPhone's silent switch mutes the voice.
+      setAudioModeAsync({ playsInSilentMode: true }).catch(logFailure);
+      return best.identifier;
+    }
+    await waited;
+  }
+  return undefined;
+}
+
+let endCurrent: ((outcome: SpeechOutcome) => void) | undefined;
+
+export function silence(): void {
+  if (!endCurrent) return;
+  endCurrent("interrupted");
+  Speech.stop().catch(logFailure);
+}
+
+/** One utterance at a time. `onEnd` is called once; anything that the engine reports after that is ignored. */
+export function speak(
+  text: string,
+  options: { voice: string; rate: number },
+  onEnd: (outcome: SpeechOutcome) => void,
+): void {
+  silence();
+  const end = (outcome: SpeechOutcome): void => {
+    if (endCurrent !== end) return;
+    endCurrent = undefined;
+    onEnd(outcome);
+  };
+  endCurrent = end;
+  Speech.speak(text, {
+    ...options,
+    language: "en",
+    onDone: () => end("done"),
+    onStopped: () => end("interrupted"),
+    onError: () => end("failed"),
+  });
+}

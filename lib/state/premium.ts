@@ -1,0 +1,43 @@
+import type { BillingService } from "@/lib/rules/billing";
+import { hasPremium } from "@/lib/rules/recommendations";
+import { ONLY, type Entitlement } from "@/lib/rules/records";
+import { logFailure } from "@/lib/services/log";
+import { sandboxBilling } from "@/lib/services/sandbox-billing";
+import { useDevice } from "./device";
+import { commit, useRecords } from "./records";
+
+/** The one line to change when store billing is connected. */
+export const billing: BillingService = sandboxBilling;
+
+export type BillingOutcome = "unlocked" | "cancelled" | "nothing" | "offline" | "failed";
+
+export function usePremium(): boolean {
+  const entitlement = useRecords((records) => records.entitlement.get(ONLY));
+  return useDevice(({ now }) => hasPremium(entitlement, now));
+}
+
+async function askStore(question: () => Promise<Entitlement | "cancelled">): Promise<BillingOutcome> {
+  if (!useDevice.getState().online) return "offline";
+  try {
+    const entitlement = await question();
+    if (entitlement === "cancelled") return entitlement;
+    commit(() => [{ table: "entitlement", key: ONLY, row: entitlement }]);
+    return entitlement.premium ? "unlocked" : "nothing";
+  } catch (error) {
+    logFailure(error);
+    return "failed";
+  }
+}
+
+export function buyPremium(productId: string): Promise<BillingOutcome> {
+  return askStore(() => billing.purchase(productId));
+}
+
+export function restorePremium(): Promise<BillingOutcome> {
+  return askStore(() => billing.restore());
+}
+
+/** Picks up a renewal or a lapse. Someone who has not bought on this install uses Restore. */
+export async function recheckPremium(): Promise<void> {
+  if (useRecords.getState().entitlement.has(ONLY)) await askStore(() => billing.getEntitlement());
+}

@@ -1,0 +1,143 @@
+import { create } from "zustand";
+import { newBadges } from "@/lib/rules/achievements";
+import { addDays } from "@/lib/rules/days";
+import { monthBucket, tableOf, type Bucket } from "@/lib/rules/record-layout";
+import {
+  applyChanges,
+  NO_RECORDS,
+  ONLY,
+  profileOf,
+  TABLES,
+  type Change,
+  type Records,
+  type Table,
+} from "@/lib/rules/records";
+import { totalsFromHistory } from "@/lib/rules/study-changes";
+import { logFailure } from "@/lib/services/log";
+import { eraseRecords, readBuckets, storeChanges, type StoredBucket } from "@/lib/services/record-storage";
+import { NewerFormatError, upgradeBuckets } from "@/lib/services/record-upgrades";
+import { useDevice } from "./device";
+
+const HISTORY_TABLES = ["attempts", "sessions"] as const;
+const WORD_TABLES: readonly Table[] = ["words", "recall"];
+/** Study Pulse looks back a week; a day more each way covers any time zone. */
+const RECENT_DAYS = [-8, 1];
+const WORD_BUCKETS_AT_ONCE = 4;
+
+export const useRecords = create<Records>(() => NO_RECORDS);
+
+export type StorageStatus = {
+  phase: "loading" | "ready" | "unreadable" | "newer";
+  /** Words load after the first screen, which does not need them. */
+  wordsLoaded: boolean;
+  setAside: number;
+  writeFailed: boolean;
+};
+
+export const useStorageStatus = create<StorageStatus>(() => ({
+  phase: "loading",
+  wordsLoaded: false,
+  setAside: 0,
+  writeFailed: false,
+}));
+
+let wordBuckets: Bucket[] = [];
+let wordsLoading: Promise<void> | undefined;
+
+/** With no changes, tries again whatever is still unsaved. */
+export async function store(changes: readonly Change[] = [], tidy?: readonly Bucket[]): Promise<void> {
+  try {
+    const found = await storeChanges(changes, tidy);
+    useStorageStatus.setState(({ setAside }) => ({ setAside: setAside + found, writeFailed: false }));
+  } catch (error) {
+    logFailure(error);
+    useStorageStatus.setState({ writeFailed: true });
+  }
+}
+
+/** Shows an action's changes at once, and stores them together with any badge that they earn. */
+export function commit(changesFor: (records: Records, now: number) => Change[]): void {
+  const now = Date.now();
+  const changes = changesFor(useRecords.getState(), now);
+  const changed = applyChanges(useRecords.getState(), changes);
+  const badges = newBadges(changed, now);
+  useRecords.setState(applyChanges(changed, badges));
+  // A word saved this instant must already count as due.
+  useDevice.setState({ now });
+  void store([...changes, ...badges]);
+}
+
+function withRows(records: Records, stored: readonly StoredBucket[]): Records {
+  const damaged = stored.filter(({ unreadable }) => unreadable.length > 0).map(({ bucket }) => bucket);
+  if (damaged.length > 0) void store([], damaged);
+  return applyChanges(
+    records,
+    stored.flatMap(({ rows }) => rows),
+  );
+}
+
+function stopLoading(error: unknown): void {
+  logFailure(error);
+  useStorageStatus.setState({ phase: error instanceof NewerFormatError ? "newer" : "unreadable" });
+}
+
+/** Reads what the first screen needs. Old months stay on disk, since the totals stand for them. */
+export async function loadRecords(): Promise<void> {
+  try {
+    const buckets = await upgradeBuckets();
+    const inTables = (tables: readonly string[]): Bucket[] =>
+      buckets.filter((bucket) => tables.includes(tableOf(bucket)));
+    const history = inTables(HISTORY_TABLES);
+    const recent = HISTORY_TABLES.flatMap((table) =>
+      RECENT_DAYS.map((days) => monthBucket(table, addDays(Date.now(), days))),
+    );
+    wordBuckets = inTables(WORD_TABLES);
+    wordsLoading = undefined;
+
+    const needed = inTables(TABLES).filter(
+      (bucket) => !wordBuckets.includes(bucket) && (!history.includes(bucket) || recent.includes(bucket)),
+    );
+    const records = withRows(NO_RECORDS, await readBuckets(needed));
+
+    const repairs: Change[] = [];
+    if (buckets.length > 0 && !records.profile.has(ONLY)) {
+      repairs.push({ table: "profile", key: ONLY, row: { ...profileOf(records), onboarded: true } });
+    }
+    if (history.length > 0 && !records.totals.has(ONLY)) {
+      repairs.push({
+        table: "totals",
+        key: ONLY,
+        row: totalsFromHistory(withRows(NO_RECORDS, await readBuckets(history))),
+      });
+    }
+    useRecords.setState(applyChanges(records, repairs));
+    useStorageStatus.setState({ phase: "ready", wordsLoaded: false });
+    await store(repairs);
+  } catch (error) {
+    stopLoading(error);
+  }
+}
+
+async function readWords(): Promise<void> {
+  const stored: StoredBucket[] = [];
+  for (let at = 0; at < wordBuckets.length; at += WORD_BUCKETS_AT_ONCE) {
+    // A break between batches lets taps through.
+    await new Promise((resolve) => setTimeout(resolve));
+    stored.push(...(await readBuckets(wordBuckets.slice(at, at + WORD_BUCKETS_AT_ONCE))));
+  }
+  useRecords.setState((records) => withRows(records, stored));
+  useStorageStatus.setState({ wordsLoaded: true });
+}
+
+/** Starts loading the saved words if need be, and says whether they are in. */
+export async function loadWords(): Promise<boolean> {
+  await (wordsLoading ??= readWords().catch(stopLoading));
+  return useStorageStatus.getState().wordsLoaded;
+}
+
+export async function resetRecords(): Promise<void> {
+  await loadWords();
+  await eraseRecords();
+  useRecords.setState(NO_RECORDS);
+  useStorageStatus.setState({ setAside: 0, writeFailed: false });
+}

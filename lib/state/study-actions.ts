@@ -1,0 +1,80 @@
+import type { QuizQuestion } from "@/lib/rules/challenge/round";
+import { recallAfter } from "@/lib/rules/challenge/recall";
+import type { Answer } from "@/lib/rules/challenge/scoring";
+import { dayOf, type Stretch } from "@/lib/rules/days";
+import type { Attempt } from "@/lib/rules/records";
+import { lemmaKey, newCard, reviewCard, type MetWord } from "@/lib/rules/saved-words";
+import {
+  attemptChanges,
+  readingChanges,
+  studyTimeChanges,
+  testChanges,
+  type OpenArticle,
+} from "@/lib/rules/study-changes";
+import { newId } from "@/lib/services/ids";
+import { commit, loadWords, useRecords } from "./records";
+
+export async function saveWord(word: MetWord): Promise<"saved" | "duplicate" | "failed"> {
+  const key = lemmaKey(word.lemma);
+  if (!(await loadWords())) return "failed";
+  if (useRecords.getState().words.has(key)) return "duplicate";
+  commit((_, now) => [{ table: "words", key, row: newCard(word, newId(), now) }]);
+  return "saved";
+}
+
+/** Deletes a word with its review state, and returns the way to undo that. */
+export function removeWord(lemma: string): () => void {
+  const key = lemmaKey(lemma);
+  const { words, recall } = useRecords.getState();
+  commit(() => [
+    { table: "words", key },
+    { table: "recall", key },
+  ]);
+  return () =>
+    commit(() => [
+      { table: "words", key, row: words.get(key) },
+      { table: "recall", key, row: recall.get(key) },
+    ]);
+}
+
+/** A sitting is one Attempt a day, so cards after midnight count for the new day. */
+export function answerCard(lemma: string, knew: boolean, sittingId: string): void {
+  commit((records, now) => {
+    const key = lemmaKey(lemma);
+    const card = records.words.get(key);
+    if (!card) return [];
+    const id = `${sittingId}.${dayOf(now)}`;
+    const { correct = 0, total = 0, at = now } = records.attempts.get(id) ?? {};
+    return [
+      { table: "words", key, row: reviewCard(card, knew, now) },
+      ...attemptChanges(records, {
+        id,
+        kind: "flashcard",
+        correct: correct + Number(knew),
+        total: total + 1,
+        at,
+      }),
+    ];
+  });
+}
+
+/** `attempt` is the round so far. A drill has none, and so leaves the success rate alone. */
+export function recordQuizAnswer({ word, options }: QuizQuestion, answer: Answer, attempt?: Attempt): void {
+  const chosen = answer.choice === undefined ? undefined : options[answer.choice];
+  commit((records) => [
+    { table: "recall", key: word.key, row: recallAfter(records.recall.get(word.key), word, answer, chosen) },
+    ...(attempt ? attemptChanges(records, attempt) : []),
+  ]);
+}
+
+export function recordReading(open: OpenArticle, index: number, lookedUp: readonly string[]): void {
+  commit((records, now) => readingChanges(records, open, index, lookedUp, now));
+}
+
+export function submitTest(open: OpenArticle, answers: readonly (number | undefined)[]): void {
+  commit((records, now) => testChanges(records, open, answers, newId(), now));
+}
+
+export function recordStudyTime(studied: Stretch): void {
+  commit((records) => studyTimeChanges(records, studied, newId));
+}
