@@ -16,9 +16,9 @@ paragraphs:
       tr: "{1 Oysa} {2 gündelik yaşam} {4 geri döndürülemez olaylarla} {3 doludur}: {5 Isı dağılıp gider}, {6 duman yayılır} {7 ve bir vazonun kırık parçaları} {8 asla kendiliğinden yeniden birleşmez}."
     s3:
       en: "{1s Ludwig Boltzmann} {2v reconciled the two} {3 by construing entropy} {4 as a measure of} {5 how many microscopic arrangements} {6 are compatible with a system’s outward appearance}."
-      tr: "{1 Ludwig Boltzmann}, {3 entropiyi} {6 bir sistemin dış görünümüyle} {5 kaç mikroskobik dizilimin} {6 bağdaştığının} {4 ölçüsü olarak} {3 yorumlayarak} {2 bu ikisini uzlaştırdı}."
+      tr: "{1 Ludwig Boltzmann}, {3 entropiyi} {6 bir sistemin dış görünümüyle} {5 kaç mikroskobik dizilimin} {6 bağdaştığının} {4 ölçüsü biçiminde} {3 yorumlayarak} {2 bu ikisini uzlaştırdı}."
       structure: reference
-      note: "“the two” önceki iki cümleye gönderir: zamanın yönünü ayırmayan yasalar ve tek yönlü gündelik olaylar."
+      note: "“the two” önceki iki cümleye gönderme yapar: zamanın yönünü ayırmayan yasalar ve tek yönlü gündelik olaylar."
     s4:
       en: "{1 So vastly do} {2s disordered arrangements} {3v outnumber orderly ones} {1 that} {4 an isolated system} {5 drifts inexorably towards equilibrium}, {6 the reverse being} {7 permissible but absurdly improbable}."
       tr: "{2 Düzensiz dizilimler} {3 düzenli olanlardan sayıca} {1 öylesine} {3 fazladır} {1 ki} {4 yalıtılmış bir sistem} {5 önlenemez biçimde dengeye doğru sürüklenir}; {6 bunun tersi ise} {7 mümkün ama akıl almaz ölçüde düşük olasılıklıdır}."
@@ -29,13 +29,13 @@ paragraphs:
       tr: "{2 Ne var ki} {1 bu açıklama} {3 bir muamma barındırır}; {4 çünkü aynı istatistiksel akıl yürütme}, {5 geriye doğru uygulandığında}, {7 dünün de bugünden daha düzensiz olduğu} {6 sonucunu verir}."
     s6:
       en: "{1 To escape a conclusion} {2 that every memory and fossil contradicts}, {3s physicists} {4v postulate} {5 that the universe began} {6 in a state of extraordinarily low entropy}."
-      tr: "{3 Fizikçiler}, {2 her anının ve her fosilin yalanladığı} {1 bir sonuçtan kaçınmak için} {5 evrenin} {6 olağanüstü düşük entropili bir durumda} {5 başladığını} {4 varsayar}."
+      tr: "{3 Fizikçiler}, {2 her hatıranın ve her fosilin yalanladığı} {1 bir sonuçtan kaçınmak için} {5 evrenin} {6 olağanüstü düşük entropili bir durumda} {5 başladığını} {4 varsayar}."
     s7:
       en: "{1 On this view}, {2s the arrow of time} {3v is a legacy} {4 of that primordial order}, {5 which stars, storms and living organisms} {6 have been depleting} {7 ever since}."
       tr: "{1 Bu görüşe göre} {2 zamanın oku}, {5 yıldızların, fırtınaların ve canlıların} {7 o zamandan beri} {6 tüketmekte olduğu} {4 o ilk düzenin} {3 mirasıdır}."
     s8:
       en: "{1s Why the cosmos should have started so improbably} {2v remains a matter of conjecture}, {3 and some suspect} {4 that the mystery}, {5 far from being solved}, {6 has merely been relocated}."
-      tr: "{1 Evrenin neden bu kadar olasılık dışı biçimde başladığı} {2 hâlâ tahmin konusudur} {3 ve kimileri}, {4 gizemin} {5 çözülmek şöyle dursun} {6 yalnızca başka yere taşındığından} {3 kuşkulanmaktadır}."
+      tr: "{1 Evrenin neden bu kadar olasılık dışı biçimde başladığı} {2 hâlâ tahmin konusudur} {3 ve kimileri}, {4 gizemin} {5 çözülmek şöyle dursun} {6 yalnızca başka yere taşınmış} {3 olabileceğini düşünmektedir}."
       structure: noun-clause
       note: "“Why” ile açılan bölüm soru değil, “remains” fiilinin öznesidir. İçindeki “should have” gereklilik bildirmez, şaşkınlık katar."
 keyWords:
@@ -155,7 +155,7 @@ questions:
       - It gives a false picture of the past.
     answer: D
     evidence: s5
-    why: Geriye uygulanınca dünün daha düzensiz olduğu sonucu çıkıyor; anılar ve fosiller bunu yalanlıyor. Geleceğe ilişkin öngörüde sorun yoktur, o da düzenin değil düzensizliğin artacağıdır.
+    why: Geriye uygulanınca dünün daha düzensiz olduğu sonucu çıkıyor; anılar ve fosiller bunu yalanlıyor. Gelecek için ise düzenin değil, düzensizliğin artacağı öngörülüyor ve bunda bir sorun yok.
   q3:
     ask: Stars, storms and living organisms are presented as
     options:
@@ -172,7 +172,7 @@ questions:
       - the universe began in a highly disordered state
       - time flows differently in distant parts of the cosmos
       - the accepted answer rests on something itself unexplained
-      - the question now belongs to philosophers of memory
+      - the puzzle has been handed over to a different discipline
     answer: C
     evidence: s8
     why: Zamanın yönü başlangıçtaki düzenle açıklanıyor ama o düzenin nedeni bilinmiyor. “relocated” mecazdır; uzayda başka bir bölgeyi değil, sorunun başlangıca kaydırılmasını anlatır.

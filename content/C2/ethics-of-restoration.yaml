@@ -9,7 +9,7 @@ topicTerms: [restorer, fresco]
 paragraphs:
   - s1:
       en: "{1s To restore a building}, {2 declared the French architect Viollet-le-Duc}, {3v is to bring it} {4 to a state of completeness} {5 that may never have existed} {6 at any given moment}."
-      tr: "{2 Fransız mimar Viollet-le-Duc’ün ilan ettiğine göre} {1 bir yapıyı restore etmek}, {3 onu} {6 herhangi bir anda} {5 belki de hiç var olmamış} {4 bir bütünlük durumuna} {3 kavuşturmaktır}."
+      tr: "{2 Fransız mimar Viollet-le-Duc’ün ifadesiyle} {1 bir yapıyı restore etmek}, {3 onu} {5 belki de} {6 hiçbir dönemde} {5 var olmamış} {4 bir bütünlük durumuna} {3 kavuşturmaktır}."
     s2:
       en: "{1sv He was as good as his word}, {2 adorning Notre-Dame} {3 with monsters of his own devising} {4 and giving the towers of Carcassonne} {5 slate roofs} {6 that critics thought incongruous} {7 in the south}."
       tr: "{1 Dediğini de yaptı}: {2 Notre-Dame’ı} {3 kendi tasarladığı canavarlarla} {2 bezedi} {4 ve Carcassonne’un kulelerine}, {6 eleştirmenlerin} {7 güneyde} {6 aykırı bulduğu} {5 arduvaz çatılar} {4 ekledi}."
@@ -27,7 +27,7 @@ paragraphs:
       note: "“the living being…” öbeğini “canlı varlık” diye okumayın. “the living” (yaşayanlar) özne, “being” ise neden bildiren ortaçtır."
   - s5:
       en: "{1s Professional opinion} {2v has largely sided with Ruskin}, {3 yet even cleaning}, {4 the least intrusive of treatments}, {5 involves a verdict} {6 on where the work ends} {7 and the dirt begins}."
-      tr: "{1 Meslek çevreleri} {2 büyük ölçüde Ruskin’in yanında yer almıştır}; {3 ancak} {4 işlemlerin en az müdahaleci olanı} {3 temizlik bile}, {6 eserin nerede bitip} {7 kirin nerede başladığı konusunda} {5 bir hüküm içerir}."
+      tr: "{1 Meslek çevreleri} {2 büyük ölçüde Ruskin’in yanında yer almıştır}; {3 ancak} {4 en az müdahaleci işlem olan} {3 temizlik bile}, {6 eserin nerede bitip} {7 kirin nerede başladığı konusunda} {5 bir hüküm içerir}."
     s6:
       en: "{1 When centuries of grime} {2 were removed from the Sistine Chapel ceiling} {3 in the 1980s}, {4s a painter long revered for his sombre tones} {5v emerged} {6 as a dazzling colourist}."
       tr: "{3 1980’lerde} {1 yüzyılların kiri} {2 Sistina Şapeli’nin tavanından temizlenince}, {4 uzun süre kasvetli tonlarıyla yüceltilmiş bir ressam} {6 göz kamaştırıcı bir renk ustası olarak} {5 ortaya çıktı}."
@@ -38,13 +38,13 @@ paragraphs:
       note: "“if any”, “if there was any” yerine kullanılır: “varsa bile”. Yazar böylece suçlamanın doğru olup olmadığı konusunda taraf tutmaz."
     s8:
       en: "{1s Ruins} {2v pose the problem} {3 in a still more acute form}, {4 for their later accretions} {5 are themselves history}, {6 and to expose one period} {7 is to obliterate another}."
-      tr: "{1 Harabeler} {2 sorunu} {3 daha da keskin bir biçimde} {2 ortaya koyar}; {4 çünkü sonradan aldıkları eklentiler} {5 de tarihin kendisidir} {6 ve bir dönemi açığa çıkarmak} {7 bir başkasını silip yok etmektir}."
+      tr: "{1 Harabeler} {2 sorunu} {3 daha da keskin bir biçimde} {2 ortaya koyar}; {4 çünkü sonradan aldıkları eklentiler} {5 de başlı başına tarihtir} {6 ve bir dönemi açığa çıkarmak} {7 bir başkasını silip yok etmektir}."
     s9:
       en: "{1s The Acropolis that visitors admire} {2v owes its classical purity} {3 to nineteenth-century archaeologists}, {4 who purged it} {5 of a Frankish tower and an Ottoman mosque} {6 in the service of a young nation’s self-image}."
-      tr: "{1 Ziyaretçilerin hayran kaldığı Akropolis}, {2 klasik saflığını}, {6 genç bir ulusun kendi imgesi uğruna} {4 onu} {5 bir Frank kulesinden ve bir Osmanlı camisinden} {4 arındıran} {3 on dokuzuncu yüzyıl arkeologlarına} {2 borçludur}."
+      tr: "{1 Ziyaretçilerin hayran kaldığı Akropolis}, {2 klasik saflığını}, {6 genç bir ulusun öz imgesi uğruna} {4 onu} {5 bir Frank kulesinden ve bir Osmanlı camisinden} {4 arındıran} {3 on dokuzuncu yüzyıl arkeologlarına} {2 borçludur}."
   - s10:
       en: "{1 Chastened by such episodes}, {2s conservators} {3v now require} {4 that any addition be distinguishable from the original} {5 and, where possible, reversible}, {6 so that posterity} {7 may undo their mistakes}."
-      tr: "{1 Bu tür olaylardan ders alan} {2 koruma uzmanları}, {6 gelecek kuşaklar} {7 hatalarını geri alabilsin diye} {3 artık} {4 her eklemenin özgün kısımdan ayırt edilebilir} {5 ve mümkünse geri döndürülebilir} {4 olmasını} {3 şart koşuyor}."
+      tr: "{1 Bu tür olaylardan ders alan} {2 koruma uzmanları}, {7 yaptıkları hataları} {6 gelecek kuşaklar} {7 geri alabilsin} {6 diye} {3 artık} {4 her eklemenin özgün kısımdan ayırt edilebilir} {5 ve mümkünse geri döndürülebilir} {4 olmasını} {3 şart koşuyor}."
       structure: subjunctive
       note: "“require that” sonrasında fiil yalın kalır; bu yüzden “is” yerine “be” görürsünüz. Türkçesi “olmasını şart koşmak” biçimindedir."
     s11:

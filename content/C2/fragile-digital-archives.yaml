@@ -11,10 +11,10 @@ paragraphs:
       en: "{1 In 1986}, {2 to commemorate the nine hundredth anniversary} {3 of the Domesday Book}, {4s the BBC} {5v published} {6 a new survey of British life} {7 on state-of-the-art laser discs}."
       tr: "{4 BBC}, {1 1986’da}, {3 Domesday Kitabı’nın} {2 dokuz yüzüncü yıl dönümünü anmak için} {6 Britanya’daki yaşama ilişkin yeni bir dökümü} {7 son teknoloji ürünü lazer disklerde} {5 yayımladı}."
     s2:
-      en: "{1 Scarcely had fifteen years elapsed} {2 when} {3s the machines needed to play them} {4v had all but disappeared}, {5 whereas the original}, {6 written on parchment for William the Conqueror}, {7 could still be consulted} {8 by anyone with the requisite Latin}."
-      tr: "{1 Aradan daha on beş yıl geçmişti} {2 ki} {3 bunları oynatmak için gereken makineler} {4 neredeyse tümüyle ortadan kalkmıştı}; {5 oysa} {6 Fatih William için parşömene yazılmış} {5 özgün kitaba}, {8 gerekli Latinceyi bilen herkes} {7 hâlâ başvurabiliyordu}."
+      en: "{1v Scarcely had} {2s fifteen years} {1 elapsed} {3 when} {4 the machines needed to play them} {5 had all but disappeared}, {6 whereas the original}, {7 written on parchment for William the Conqueror}, {8 could still be consulted} {9 by anyone with the requisite Latin}."
+      tr: "{1 Aradan} {2 on beş yıl} {1 ancak geçmişti} {3 ki} {4 bunları oynatmak için gereken makineler} {5 neredeyse tümüyle ortadan kalkmıştı}; {6 oysa} {7 Fatih William için parşömene yazılmış} {6 özgün kitaba}, {9 gerekli Latinceyi bilen herkes} {8 hâlâ başvurabiliyordu}."
       structure: inversion
-      note: "“Scarcely had … when …” kalıbı “daha … olmuştu ki” demektir. “all but” ise “hariç hepsi” değil, “neredeyse” anlamındadır."
+      note: "“Scarcely had … when …” kalıbı “… ancak olmuştu ki” demektir. “all but” ise “hariç hepsi” değil, “neredeyse” anlamındadır."
     s3:
       en: "{1s The contents} {2v were eventually retrieved}, {3 with considerable ingenuity}, {4 but the episode} {5 belies the popular belief} {6 that whatever is digitised} {7 is thereby made permanent}."
       tr: "{1 İçerik} {2 sonunda} {3 hatırı sayılır bir ustalıkla} {2 kurtarıldı}; {4 ancak bu olay}, {6 dijitalleştirilen her şeyin} {7 böylece kalıcı kılındığı yolundaki} {5 yaygın inancı yalanlıyor}."
@@ -36,10 +36,10 @@ paragraphs:
       note: "Sondaki “to pay” amaç bildirmez; araya giren öbeğin üzerinden “a commitment” ismine bağlanır: “ödeme taahhüdü”."
   - s8:
       en: "{1v Herein lies} {2s the real break with the past}, {3 for much of what we know about antiquity} {4 has reached us} {5 through sheer neglect}."
-      tr: "{2 Geçmişten asıl kopuş} {1 işte burada yatar}; {3 çünkü Antik Çağ hakkında bildiklerimizin birçoğu} {4 bize} {5 düpedüz ihmal sayesinde} {4 ulaşmıştır}."
+      tr: "{2 Geçmişten asıl kopuş} {1 işte burada yatar}; {3 çünkü Antik Çağ hakkında bildiklerimizin büyük bölümü} {4 bize} {5 düpedüz ihmal sayesinde} {4 ulaşmıştır}."
     s9:
       en: "{1s The receipts and private letters} {2 unearthed from the rubbish heaps of Roman Egypt} {3v were discarded as worthless}, {4 and lay undisturbed} {5 until scholars} {6 came along with questions} {7 that their authors could never have anticipated}."
-      tr: "{2 Roma dönemi Mısır’ının çöp yığınlarından çıkarılan} {1 makbuzlar ve özel mektuplar} {3 değersiz diye atılmış} {4 ve} {5 araştırmacılar}, {7 yazarlarının asla öngöremeyeceği} {6 sorularla çıkagelene} {5 dek} {4 el değmeden kalmıştı}."
+      tr: "{2 Roma dönemi Mısır’ının çöp yığınlarından çıkarılan} {1 makbuzlar ve özel mektuplar} {3 değersiz diye atılmış} {4 ve} {5 araştırmacılar}, {7 bunları yazanların asla öngöremeyeceği} {6 sorularla çıkagelene} {5 dek} {4 el değmeden kalmıştı}."
     s10:
       en: "{1 Had they been stored on a server}, {2sv they would not have outlived} {3 the first unpaid bill}, {4 since digital records} {5 survive only} {6 if every intervening generation} {7 thinks them worth the upkeep}."
       tr: "{1 Bir sunucuda saklanmış olsalardı} {3 ödenmeyen ilk faturadan} {2 daha uzun ömürlü olmazlardı}; {4 çünkü dijital kayıtlar} {5 ancak} {6 aradaki her kuşak} {7 onları bakım masrafına değer bulursa} {5 varlığını sürdürür}."
@@ -52,8 +52,8 @@ paragraphs:
       en: "{1s The social network Myspace} {2v admitted in 2019} {3 that twelve years of its users’ music} {4 had vanished}, {5 reportedly in a botched transfer between servers}."
       tr: "{1 Sosyal ağ Myspace}, {3 kullanıcılarının on iki yıllık müziğinin}, {5 bildirildiğine göre sunucular arasında beceriksizce yapılan bir aktarımda} {4 yok olduğunu} {2 2019’da kabul etti}."
   - s13:
-      en: "{1s Predictions of a digital dark age} {2v are probably overblown} {3 even so}, {4 given that} {5 a minute fraction of today’s output} {6 would exceed} {7 everything that remains from the Middle Ages}."
-      tr: "{3 Yine de} {5 bugün üretilenlerin çok küçük bir bölümünün bile} {7 Orta Çağ’dan kalan her şeyi} {6 aşacağı} {4 düşünülürse}, {1 dijital bir karanlık çağ öngörüleri} {2 büyük olasılıkla abartılıdır}."
+      en: "{1 Even so}, {2s predictions of a digital dark age} {3v are probably overblown}, {4 given that} {5 a minute fraction of today’s output} {6 would exceed} {7 everything that remains from the Middle Ages}."
+      tr: "{1 Yine de} {5 bugün üretilenlerin çok küçük bir bölümünün bile} {7 Orta Çağ’dan kalan her şeyi} {6 aşacağı} {4 düşünülürse}, {2 dijital karanlık çağ öngörüleri} {3 büyük olasılıkla abartılıdır}."
     s14:
       en: "{1s What should trouble us} {2v is not so much the quantity} {3 of what survives} {4 as its selection}, {5 which will be skewed towards} {6 whatever was popular, profitable} {7 or flattering to institutions with budgets}."
       tr: "{1 Bizi kaygılandırması gereken}, {3 geriye kalanların} {2 miktarından çok} {4 nasıl seçildiğidir}; {5 bu seçim}, {6 sevilen, kâr getiren} {7 ya da bütçesi olan kurumları iyi gösteren} {6 ne varsa} {5 ondan yana kayacaktır}."
@@ -61,13 +61,13 @@ paragraphs:
       note: "“not so much A as B” kalıbı “A’dan çok B” demektir. “as” sözcüğünü bulun; yazarın asıl kaygısı ondan sonra gelir."
     s15:
       en: "{1s Future historians} {2v may thus be inundated} {3 with what we wished them to see}, {4 while lacking the humble, ephemeral material} {5 with which their predecessors} {6 used to catch the past off its guard}."
-      tr: "{2 Böylece} {1 geleceğin tarihçileri} {3 görmelerini istediğimiz şeylere} {2 boğulabilir}, {4 ama} {5 kendilerinden öncekilerin} {6 geçmişi gafil avlamakta kullandığı} {4 sıradan, gelip geçici malzemeden yoksun kalabilir}."
+      tr: "{2 Böylece} {1 geleceğin tarihçileri} {3 görmelerini istediğimiz şeylere} {2 boğulabilir} {4 ama} {5 kendilerinden öncekilerin} {6 geçmişi gafil avlamakta kullandığı} {4 sıradan, gelip geçici malzemeden yoksun kalabilir}."
     s16:
       en: "{1s Some keepers of the world’s software} {2v appear to have drawn their own conclusions}."
-      tr: "{1 Dünyadaki yazılımları saklayanlardan bazıları} {2 kendi sonuçlarını çıkarmış görünüyor}."
+      tr: "{1 Dünyadaki yazılımları saklayanlardan bazıları} {2 kendilerince bir sonuç çıkarmış görünüyor}."
     s17:
       en: "{1 In 2020} {2s a vast collection of computer code} {3v was deposited} {4 in a disused Arctic mine}, {5 printed on reels of film}, {6 with instructions readable through a magnifying glass}."
-      tr: "{1 2020’de} {2 devasa bir bilgisayar kodu derlemesi}, {5 film makaralarına basılmış olarak} ve {6 büyüteçle okunabilen yönergelerle birlikte} {4 Kuzey Kutbu bölgesinde kullanılmayan bir madene} {3 yerleştirildi}."
+      tr: "{1 2020’de} {2 devasa bir bilgisayar kodu koleksiyonu}, {5 film makaralarına basılmış olarak} ve {6 büyüteçle okunabilen yönergelerle birlikte} {4 Kuzey Kutup bölgesindeki artık kullanılmayan bir madene} {3 yerleştirildi}."
 keyWords:
   - lemma: elapse
     pos: verb

@@ -16,15 +16,15 @@ paragraphs:
       tr: "{1 Bu görüşün en tanınmış savunucusu} {2 Benjamin Lee Whorf}, {5 dillerinde sözde zamana hiçbir gönderme bulunmayan} {4 Arizonalı Hopilerin} {7 bizimkinden çok farklı} {6 bir evrende yaşadığını} {3 ileri sürüyordu}."
     s3:
       en: "{1 For all its eloquence}, {2s the argument} {3v was circular}, {4 since the chief evidence} {5 that the Hopi thought differently} {6 was that they spoke differently}."
-      tr: "{1 Bütün etkileyici anlatımına rağmen} {2 bu sav} {3 döngüseldi}; {4 çünkü} {5 Hopilerin farklı düşündüğünün} {4 başlıca kanıtı} {6 farklı konuşmalarıydı}."
+      tr: "{1 Anlatımının bütün etkileyiciliğine rağmen} {2 bu sav} {3 döngüseldi}; {4 çünkü} {5 Hopilerin farklı düşündüğünün} {4 başlıca kanıtı} {6 farklı konuşmalarıydı}."
       structure: concession
       note: "Buradaki “for all”, “hepsi için” değil “despite” demektir. Bir üstünlük kabul edilir, asıl yargı virgülden sonra gelir."
     s4:
       en: "{1 When subsequent fieldwork} {2 documented} {3 an abundance of Hopi expressions for time}, {4s the whole enterprise} {5v fell into disrepute}, {6 and cautious scholars} {7 learnt to avoid it}."
-      tr: "{1 Sonraki saha çalışmaları} {3 Hopi dilinde zamanla ilgili bol sayıda ifade} {2 belgeleyince} {4 bu girişim bütünüyle} {5 itibarını yitirdi} {6 ve temkinli araştırmacılar} {7 ondan uzak durmayı öğrendi}."
+      tr: "{1 Sonraki saha çalışmaları} {3 Hopi dilinde zamanla ilgili çok sayıda ifade} {2 belgeleyince} {4 bu girişim bütünüyle} {5 itibarını yitirdi} {6 ve temkinli araştırmacılar} {7 ondan uzak durmayı öğrendi}."
   - s5:
       en: "{1s The strong version of the thesis} {2v is indeed untenable}: {3 were we unable to entertain concepts} {4 for which we had no words}, {5 nobody} {6 could ever learn} {7 a new term}."
-      tr: "{1 Tezin katı biçimi} {2 gerçekten de savunulamaz}: {4 Sözcük karşılığını bilmediğimiz} {3 kavramları aklımızdan geçiremeseydik} {5 hiç kimse} {7 yeni bir terim} {6 asla öğrenemezdi}."
+      tr: "{1 Tezin katı biçimi} {2 gerçekten de savunulamaz}: {4 Sözcük karşılığını bilmediğimiz} {3 kavramları aklımızdan geçiremeseydik} {5 hiç kimse} {6 hiçbir zaman} {7 yeni bir terim} {6 öğrenemezdi}."
       structure: inversion
       note: "“were we unable” soru değildir; “if we were unable” koşulunun devrik biçimidir. Sonucu “nobody could” ile başlar."
     s6:
@@ -37,18 +37,18 @@ paragraphs:
       tr: "{1 Geçmişteki bir olayı anlatan Türkçe konuşurları}, {3 olaya tanık mı olduklarını} {4 yoksa onu yalnızca dolaylı yoldan mı bildiklerini} {2 belirtmek zorundadır}; {6 İngilizce konuşurları} ise {5 bu konuyu} {7 işlerine geldiği gibi muğlak bırakabilir}."
     s8:
       en: "{1 Repeated over a lifetime}, {2s such obligations} {3v might plausibly instil} {4 habits of attention} {5 that persist} {6 even when nothing is being said}."
-      tr: "{2 Bu tür zorunlulukların}, {1 bir ömür boyu yinelendiğinde}, {6 hiçbir şey söylenmezken bile} {5 süren} {4 dikkat alışkanlıkları} {3 aşılaması akla yatkındır}."
+      tr: "{2 Bu tür zorunlulukların}, {1 bir ömür boyu yinelendiğinde}, {6 hiçbir şey söylenmezken bile} {5 süren} {4 dikkat alışkanlıkları} {3 aşılayabileceği akla yatkındır}."
   - s9:
       en: "{1s The most compelling evidence} {2v comes} {3 from Guugu Yimithirr}, {4 an Aboriginal language of northern Australia} {5 that uses compass directions} {6 where English would use left and right}."
       tr: "{1 En ikna edici kanıt}, {6 İngilizcenin sağ ve sol diyeceği yerde} {5 pusula yönlerini kullanan} {4 bir Kuzey Avustralya Aborjin dili olan} {3 Guugu Yimithirr dilinden} {2 gelir}."
     s10:
       en: "{1 Unable to locate so much as a cup} {2 without knowing where north lies}, {3s its traditional speakers} {4v keep track of their bearings} {5 with uncanny accuracy}, {6 even in unfamiliar terrain}."
-      tr: "{2 Kuzeyin nerede olduğunu bilmeden} {1 bir fincanın yerini bile tarif edemeyen} {3 geleneksel konuşurları}, {6 tanımadıkları arazide dahi} {5 akıl almaz bir isabetle} {4 yönlerini takip eder}."
+      tr: "{2 Kuzeyin nerede olduğunu bilmeden} {1 bir fincanın yerini bile tarif edemeyen} {3 bu dilin geleneksel konuşurları}, {6 tanımadıkları arazide dahi} {4 yön duygularını} {5 akıl almaz bir isabetle} {4 korur}."
       structure: idiom
       note: "Olumsuz bağlamda “so much as” miktar karşılaştırmaz, “bile” anlamı verir: “bir fincanı bile”."
     s11:
       en: "{1 In the laboratory}, {2 meanwhile}, {3s Russians}, {4 who have separate basic words} {5 for light and dark blue}, {6v have been found to discriminate} {7 marginally faster} {8 between shades} {9 that straddle this boundary}."
-      tr: "{2 Öte yandan} {1 laboratuvarda}, {5 açık ve koyu mavi için} {4 ayrı temel sözcükleri olan} {3 Rusların}, {9 bu sınırın iki yanına düşen} {8 tonları} {7 çok az farkla daha hızlı} {6 ayırt ettiği bulunmuştur}."
+      tr: "{2 Öte yandan} {1 laboratuvarda}, {5 açık ve koyu mavi için} {4 ayrı temel sözcükleri olan} {3 Rusların}, {9 bu sınırın iki yanına düşen} {8 tonları} {7 az da olsa daha hızlı} {6 ayırt ettiği bulunmuştur}."
     s12:
       en: "{1 Tellingly}, {2s the advantage} {3v vanished} {4 when participants} {5 had to rehearse a string of digits silently}, {6 which suggests} {7 that language was intervening in the task} {8 without having permanently altered perception}."
       tr: "{1 Manidar biçimde}, {4 katılımcılar} {5 bir rakam dizisini içlerinden yinelemek zorunda kalınca} {2 bu üstünlük} {3 ortadan kalkmıştır}; {6 bu da} {7 dilin}, {8 algıyı kalıcı olarak değiştirmiş olmaksızın} {7 göreve müdahale ettiğini} {6 düşündürmektedir}."
@@ -58,7 +58,7 @@ paragraphs:
       en: "{1s Sceptics} {2v retort} {3 that a fraction of a second} {4 hardly constitutes a worldview}, {5 and that several celebrated findings} {6 have failed to recur} {7 when the experiments were repeated}."
       tr: "{1 Kuşkucular}, {3 saniyenin küçük bir bölümünün} {4 pek de dünya görüşü sayılamayacağını} {5 ve ses getirmiş birkaç bulgunun} {7 deneyler tekrarlandığında} {6 yeniden elde edilemediğini} {2 söyleyerek karşı çıkıyor}."
     s14:
-      en: "{1v Nor is it easy} {2s to disentangle a language} {3 from the way of life that sustains it}, {4 for people who range across open country} {5 have ample reason} {6 to know where north is}, {7 whatever their grammar}."
+      en: "{1sv Nor is it easy} {2 to disentangle a language} {3 from the way of life that sustains it}, {4 for people who range across open country} {5 have ample reason} {6 to know where north is}, {7 whatever their grammar}."
       tr: "{2 Bir dili} {3 onu ayakta tutan yaşam biçiminden} {2 ayrıştırmak} {1 da kolay değildir}; {4 çünkü açık arazide dolaşan insanların}, {7 dil bilgileri ne olursa olsun}, {6 kuzeyin nerede olduğunu bilmek için} {5 bolca nedeni vardır}."
       structure: inversion
       note: "“Nor” yeni bir olumsuz yargı ekler ve “is it” sırasını getirir. Ortadaki “for” ise edat değil, “çünkü” anlamında bağlaçtır."
@@ -67,9 +67,9 @@ paragraphs:
       tr: "{1 Geriye kalan tartışmanın büyük kısmı}, {3 bir etkinin} {4 derin diye nitelenmeyi hak etmesi için} {3 ne kadar büyük olması gerektiğinden} {2 ibarettir}; {5 bu da} {6 hiçbir deneyin çözemeyeceği} {5 bir sorudur}."
     s16:
       en: "{1s Whorf}, {2 who earned his living} {3 inspecting factories for fire hazards}, {4v would presumably be gratified} {5 by the revival of his hypothesis}, {6 if somewhat dismayed} {7 to find it measured in milliseconds}."
-      tr: "{2 Geçimini} {3 fabrikaları yangın tehlikesine karşı denetleyerek} {2 sağlayan} {1 Whorf}, {7 hipotezinin milisaniyelerle ölçüldüğünü görünce} {6 biraz yıkılsa da} {5 onun yeniden canlanmasından} {4 herhâlde memnun olurdu}."
+      tr: "{2 Geçimini} {3 fabrikaları yangın tehlikesine karşı denetleyerek} {2 sağlayan} {1 Whorf}, {7 milisaniyelerle ölçüldüğünü görünce} {6 biraz hayal kırıklığına uğrasa da} {5 hipotezinin yeniden canlanmasından} {4 herhâlde memnun olurdu}."
       structure: concession
-      note: "“if + sıfat” burada koşul bildirmez; “though” gibi okunur: “biraz yıkılsa da”."
+      note: "“if + sıfat” burada koşul bildirmez; “though” gibi okunur: “biraz hayal kırıklığına uğrasa da”."
 keyWords:
   - lemma: seductive
     pos: adjective
@@ -111,7 +111,7 @@ keyWords:
     form: recounting
     tr: anlatmak
     example: The memoir recounts her childhood in a mining town.
-    synonymsEn: [narrate, relate, tell, describe]
+    synonymsEn: [narrate, relate, tell, describe, report]
     synonymsTr: [nakletmek, aktarmak, hikâye etmek]
     otherSensesTr: [yeniden saymak]
   - lemma: instil
@@ -128,7 +128,7 @@ keyWords:
     tr: akıl almaz
     example: He has an uncanny ability to guess what customers will want next.
     synonymsEn: [extraordinary, remarkable, eerie, astonishing]
-    synonymsTr: [şaşırtıcı, olağanüstü, esrarengiz]
+    synonymsTr: [şaşırtıcı, olağanüstü, esrarengiz, inanılmaz]
     otherSensesTr: [tekinsiz, ürkütücü]
   - lemma: straddle
     pos: verb
@@ -228,5 +228,5 @@ questions:
     gap: Good coaches try to ____ a sense of discipline in their youngest players.
     options: [recount, straddle, retort, instil]
     answer: D
-    why: “instil something in someone” birine bir duygu ya da alışkanlık aşılamaktır. “recount” olayları anlatmak için kullanılır; disiplin duygusu birinin içine anlatılmaz.
+    why: “instil something in someone” birine bir duygu ya da alışkanlık aşılamaktır. “recount” yaşanmış olayları anlatmaktır; birine bir özellik kazandırmayı karşılamaz.
 allowedSpellings: [aktarabildiklerinden, konuşurları, Whorf, milisaniyelerle, herhâlde]

@@ -22,7 +22,7 @@ paragraphs:
       tr: "{2 Siyaset bilimci James C. Scott’ın anlatımına göre} {1 modern devlet yönetiminin büyük bölümü}, {5 toplumun kendine özgü yanlarını} {7 uzaktaki bir kâtibin tabloya dökebileceği} {6 kategorilere} {5 indirgeyerek} {4 onu “okunaklı” kılma} {3 çabası olmuştur}."
     s5:
       en: "{1s The inherited surname}, {2 which now feels like the most intimate of possessions}, {3v was in many places foisted on people} {4 by officials} {5 intent on taxing or conscripting them}."
-      tr: "{2 Bugün sahip olduğumuz en kişisel şey gibi gelen} {1 aile soyadı}, {3 birçok yerde insanlara}, {5 onları vergilendirmeye ya da askere almaya kararlı} {4 görevlilerce} {3 dayatılmıştır}."
+      tr: "{2 Bugün insana sahip olduğu en kişisel şey gibi gelen}, {1 kuşaktan kuşağa geçen soyadı}, {3 birçok yerde insanlara}, {5 onları vergilendirmeye ya da askere almaya kararlı} {4 görevlilerce} {3 dayatılmıştır}."
     s6:
       en: "{1 In the Philippines}, {2s a Spanish decree of 1849} {3v had surnames allotted} {4 from an alphabetical catalogue}, {5 with the result that} {6 in certain towns} {7 many families bear names} {8 beginning with the same letter}."
       tr: "{1 Filipinler’de} {2 1849 tarihli bir İspanyol kararnamesi}, {4 alfabetik bir katalogdan} {3 soyadı dağıttırmıştır}; {5 bunun sonucunda} {6 bazı kasabalarda} {7 birçok aile} {8 aynı harfle başlayan} {7 adlar taşır}."
@@ -41,32 +41,32 @@ paragraphs:
       tr: "{3 Bir tarlanın kime ait olduğunu} {2 köy yaşlılarının hatırladıkları yerine} {1 bir kadastro haritası} {3 belirlemeye başlayınca}, {4 dul kadının} {5 orada ineğini otlatmaya ilişkin} {4 kayda geçmemiş hakkı} {6 fiilen ortadan kalkar}."
     s10:
       en: "{1s The censuses of British India}, {2 likewise}, {3v are widely thought to have hardened} {4 the caste distinctions} {5 they purported only to describe}, {6 as communities petitioned} {7 to be assigned a higher rank}."
-      tr: "{2 Aynı şekilde} {1 Britanya Hindistanı’ndaki nüfus sayımlarının}, {6 topluluklar} {7 daha yüksek bir sıraya yazılmak için} {6 dilekçe verdikçe}, {5 sözde yalnızca betimlediği} {4 kast ayrımlarını} {3 katılaştırdığı yaygın olarak düşünülür}."
+      tr: "{2 Aynı şekilde}, {6 topluluklar} {7 daha yüksek bir sıraya yazılmak için} {6 dilekçe verdikçe} {1 Britanya Hindistanı’ndaki nüfus sayımlarının}, {5 yalnızca betimleme iddiasında olduğu} {4 kast ayrımlarını} {3 katılaştırdığı yaygın olarak düşünülür}."
       structure: passive
       note: "“are thought to have hardened” yapısında düşünme bugüne, katılaştırma geçmişe aittir. “distinctions” ile “they” arasında “which” düşmüştür."
     s11:
       en: "{1s Those being counted} {2v adapt} {3 in less healthy ways too}."
-      tr: "{1 Sayıma konu olanlar} {3 pek sağlıklı olmayan biçimlerde de} {2 uyum sağlar}."
+      tr: "{1 Sayıma konu olanlar} {3 daha sağlıksız biçimlerde de} {2 uyum sağlar}."
     s11b:
       en: "{1 When France taxed doors and windows} {2 as a proxy for wealth}, {3s the poor} {4v built houses} {5 with fewer of them} {6 and breathed fouler air}."
-      tr: "{1 Fransa}, {2 servetin dolaylı göstergesi olarak} {1 kapı ve pencereleri vergilendirince} {3 yoksullar} {5 bunların daha az bulunduğu} {4 evler yapmış} {6 ve daha kirli hava solumuştur}."
+      tr: "{1 Fransa}, {2 servetin dolaylı göstergesi olarak} {1 kapı ve pencereleri vergilendirince} {3 yoksullar} {5 kapısı penceresi daha az olan} {4 evler yapmış} {6 ve daha kirli hava solumuştur}."
   - s12:
       en: "{1sv It would be facile}, {2 all the same}, {3 to romanticise obscurity}, {4 which shielded} {5 the local tyrant} {6 at least as often as his victims}."
       tr: "{2 Bununla birlikte}, {5 yerel zorbayı} {6 en az kurbanları kadar sık} {4 korumuş olan} {3 görünmezliği romantikleştirmek} {1 kolaycılık olur}."
     s13:
       en: "{1s Vaccination campaigns, pensions and universal suffrage} {2v all depend on lists}, {3 and the hundreds of millions} {4 who today lack official proof of identity} {5 seldom experience their condition} {6 as freedom}."
-      tr: "{1 Aşı kampanyaları, emekli aylıkları ve genel oy hakkı} {2 hep listelere dayanır} {3 ve} {4 bugün resmî bir kimlik belgesinden yoksun olan} {3 yüz milyonlarca insan}, {5 durumunu nadiren} {6 özgürlük olarak} {5 yaşar}."
+      tr: "{1 Aşı kampanyalarının, emekli aylıklarının ve genel oy hakkının} {2 hepsi listelere dayanır} {3 ve} {4 bugün resmî bir kimlik belgesinden yoksun olan} {3 yüz milyonlarca insan}, {5 durumunu nadiren} {6 özgürlük olarak} {5 yaşar}."
     s14:
       en: "{1s Scott himself} {2v conceded as much}, {3 reserving his alarm} {4 for cases in which} {5 administrative ambition was joined to authoritarian power} {6 and a population too weak to resist}."
-      tr: "{1 Scott’ın kendisi de} {2 bunu kabul etmiş}, {3 asıl kaygısını}, {5 idari hırsın otoriter iktidarla} {6 ve direnemeyecek kadar zayıf bir halkla} {5 bir araya geldiği} {4 durumlara} {3 saklamıştır}."
+      tr: "{1 Scott’ın kendisi de} {2 bunu kabul etmiş}, {3 kaygısını ise}, {5 idari hırsın otoriter iktidarla} {6 ve direnemeyecek kadar zayıf bir halkla} {5 bir araya geldiği} {4 durumlara} {3 saklamıştır}."
       structure: reference
       note: "“as much” burada miktar bildirmez; az önce söylenenin yerini tutar: “bunu, bu kadarını kabul etti”."
     s15:
       en: "{1s The difficulty} {2v is that} {3 records outlive} {4 the governments that compile them}, {5 and that nothing in a file} {6 restricts it} {7 to the benign purpose} {8 for which it was opened}."
-      tr: "{1 Güçlük} {2 şudur}: {3 Kayıtlar}, {4 onları derleyen hükûmetlerden} {3 uzun yaşar} {5 ve bir dosyadaki hiçbir şey} {6 onu} {8 açılmasına yol açan} {7 iyi niyetli amaçla} {6 sınırlı tutmaz}."
+      tr: "{1 Güçlük} {2 şudur}: {3 Kayıtlar}, {4 onları derleyen hükûmetlerden} {3 uzun yaşar} {5 ve bir dosyadaki hiçbir şey} {6 onu} {8 açılırken güdülen} {7 iyi niyetli amaçla} {6 sınırlı tutmaz}."
     s16:
       en: "{1s The Dutch population registers}, {2 among the finest in Europe}, {3v had been perfected} {4 by conscientious civil servants} {5 for the ordinary business of administration}; {6 after May 1940} {7 they were at the disposal of the Nazi occupiers}."
-      tr: "{2 Avrupa’nın en iyileri arasında yer alan} {1 Hollanda nüfus kayıtları}, {4 titiz memurlarca} {5 olağan yönetim işleri için} {3 kusursuzlaştırılmıştı}; {6 Mayıs 1940’tan sonra} ise {7 Nazi işgalcilerin emrindeydi}."
+      tr: "{2 Avrupa’nın en iyileri arasında yer alan} {1 Hollanda nüfus kayıtları}, {4 titiz memurlarca} {5 olağan yönetim işleri için} {3 kusursuzlaştırılmıştı}; {6 Mayıs 1940’tan sonra} ise {7 Nazi işgalcilerin elinin altındaydı}."
 keyWords:
   - lemma: pretension
     pos: noun
@@ -198,8 +198,8 @@ questions:
       - He agreed that authoritarian states keep better lists.
       - He granted that people without papers are the freest.
     answer: B
-    evidence: s14
-    why: “as much” önceki cümleye, yani aşının, emekliliğin ve oy hakkının listelere dayandığına gönderiyor. Scott’ın örneklerini abartılı bulduğuna dair bir şey söylenmiyor.
+    evidence: s13
+    why: “as much” önceki cümlede söylenenin, yani aşının, emekliliğin ve oy hakkının listelere dayandığının yerini tutuyor. Scott’ın örneklerini abartılı bulduğuna dair bir şey söylenmiyor.
   q4:
     ask: Why does the writer end with the Dutch registers?
     options:

@@ -14,13 +14,13 @@ paragraphs:
       en: "{1s Its premise} {2v is disarmingly simple}: {3 the seller knows} {4 whether a vehicle is sound}, {5 whereas the buyer}, {6 unable to ascertain this}, {7 will offer} {8 only a price reflecting average quality}."
       tr: "{1 Makalenin öncülü} {2 insanı şaşırtacak kadar basittir}: {3 Satıcı} {4 aracın sağlam olup olmadığını} {3 bilir}, {6 bunu saptayamayan} {5 alıcı ise} {8 ancak ortalama kaliteyi yansıtan bir fiyat} {7 önerir}."
     s3:
-      en: "{1s Owners of superior cars}, {2 loath to be undervalued}, {3v withdraw}, {4 whereupon} {5 the average deteriorates}, {6 offers fall further} {7 and trade may peter out altogether}."
-      tr: "{2 Değerinin altında fiyat biçilmesine gönlü olmayan} {1 iyi araba sahipleri} {3 piyasadan çekilir}; {4 bunun üzerine} {5 ortalama kötüleşir}, {6 teklifler daha da düşer} {7 ve alışveriş azala azala büsbütün bitebilir}."
+      en: "{1s Owners of superior cars}, {2 loath to see them undervalued}, {3v withdraw}, {4 whereupon} {5 the average deteriorates}, {6 offers fall further} {7 and trade may peter out altogether}."
+      tr: "{1 Daha iyi arabaların sahipleri}, {2 bunlara değerinin altında fiyat biçilmesine gönülleri razı olmadığından} {3 piyasadan çekilir}; {4 bunun üzerine} {5 ortalama kötüleşir}, {6 teklifler daha da düşer} {7 ve alışveriş azala azala büsbütün bitebilir}."
       structure: reduced-clause
       note: "İki virgül arasındaki “loath to…” öbeği, “who are” düşmüş bir açıklamadır ve neden bildirir. Öznenin fiili tek başına duran “withdraw”dur."
     s4:
-      en: "{1s What makes the outcome perverse} {2v is that nobody need} {3 tell a lie}; {4 the mere impossibility of proving honesty} {5 suffices} {6 to thwart mutually beneficial exchanges}."
-      tr: "{1 Sonucu bu kadar ters kılan şey}, {2 kimsenin} {3 yalan söylemesine} {2 gerek olmamasıdır}; {4 dürüstlüğü kanıtlamanın olanaksızlığı tek başına}, {6 iki tarafın da yararına olan alışverişleri engellemeye} {5 yeter}."
+      en: "{1s What makes the outcome perverse} {2v is that} {3 nobody need tell a lie}; {4 the mere impossibility of proving honesty} {5 suffices} {6 to thwart mutually beneficial exchanges}."
+      tr: "{1 Sonucu çarpık kılan} {2 şudur}: {3 Kimsenin yalan söylemesine gerek yoktur}; {4 dürüstlüğü kanıtlamanın olanaksızlığı tek başına}, {6 iki tarafın da yararına olan alışverişleri engellemeye} {5 yeter}."
       structure: modal
       note: "“nobody need tell” yapısında “need” kip fiilidir; -s ve “to” almaz: “kimsenin söylemesi gerekmez”."
   - s5:
@@ -30,7 +30,7 @@ paragraphs:
       note: "“on + -ing”, “-ince, -diğinde” demektir. Bu öbek “find” ile nesnesi olan “that” cümleciğinin arasına girmiştir."
     s6:
       en: "{1s Critics} {2v have objected} {3 that second-hand markets manifestly flourish}, {4 yet this} {5 is less damaging to the theory} {6 than it sounds}."
-      tr: "{1 Eleştirmenler}, {3 ikinci el piyasalarının açıkça gelişip büyüdüğünü} {2 söyleyerek itiraz etmiştir}; {4 ancak bu}, {5 kurama} {6 sanıldığı kadar} {5 zarar vermez}."
+      tr: "{1 Eleştirmenler}, {3 ikinci el piyasalarının açıkça gelişip büyüdüğünü} {2 söyleyerek itiraz etmiştir}; {4 ancak bu}, {5 kurama} {6 göründüğü kadar} {5 zarar vermez}."
     s7:
       en: "{1s Such markets} {2v owe their survival} {3 to warranties, inspections and brand names}, {4 costly devices} {5 that would be largely superfluous} {6 if quality were transparent}."
       tr: "{1 Bu piyasalar} {2 varlıklarını} {3 garantilere, muayenelere ve markalara} {2 borçludur}; {4 bunlar}, {6 kalite açıkça görülebilseydi} {5 büyük ölçüde gereksiz kalacak} {4 maliyetli araçlardır}."

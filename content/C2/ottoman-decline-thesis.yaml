@@ -16,8 +16,8 @@ paragraphs:
       structure: hedging
       note: "Araya giren “so the story ran” (anlatıya göre), yazarın bu yargıları aktardığını ama sahiplenmediğini gösterir. “so” burada sonuç bildirmez."
     s3:
-      en: "{1s That a state so afflicted} {2 should have survived} {3 for another three and a half centuries} {4v was treated} {5 as a curiosity}, {6 seldom as an objection}."
-      tr: "{1 Bunca derde tutulmuş bir devletin} {3 üç buçuk yüzyıl daha} {2 ayakta kalmış olması} {5 bir tuhaflık olarak} {4 görüldü}, {6 bir itiraz olarak ise nadiren} {4 ele alındı}."
+      en: "{1s That a state so afflicted should have survived} {2 for another three and a half centuries} {3v was treated} {4 as a curiosity}, {5 seldom as an objection}."
+      tr: "{1 Bunca derde tutulmuş bir devletin} {2 üç buçuk yüzyıl daha} {1 ayakta kalmış olması} {4 bir tuhaflık olarak} {3 görüldü}, {5 bir itiraz olarak ise nadiren} {3 ele alındı}."
       structure: noun-clause
       note: "Baştaki “That” “şu” demek değildir; “centuries”e kadar süren özne cümleciğini açar: “… ayakta kalmış olması”."
   - s4:
@@ -30,7 +30,7 @@ paragraphs:
       note: "“Only + zaman ifadesi” öne alındığı için “did historians begin” sırası gelir. Vurgu, sorunun ne kadar geç sorulduğundadır."
     s6:
       en: "{1s Many} {2v were disgruntled insiders}, {3 passed over for promotion} {4 or alarmed by the rise of newcomers}, {5 and they wrote} {6 within a genre of advice to princes} {7 that virtually required} {8 a vanished golden age}."
-      tr: "{1 Birçoğu}, {3 terfide atlanmış} {4 ya da yeni gelenlerin yükselişinden telaşa kapılmış} {2 küskün devlet adamlarıydı} {5 ve} {8 yitip gitmiş bir altın çağı} {7 neredeyse zorunlu kılan} {6 hükümdarlara öğüt türünde} {5 yazıyorlardı}."
+      tr: "{1 Birçoğu}, {3 terfilerde göz ardı edilmiş} {4 ya da yeni gelenlerin yükselişinden telaşa kapılmış}, {2 devletin içinden küskün kişilerdi} {5 ve} {8 yitip gitmiş bir altın çağı} {7 neredeyse zorunlu kılan} {6 hükümdarlara öğüt türünde} {5 yazıyorlardı}."
     s7:
       en: "{1s To take their grievances at face value} {2v is} {3 rather like reconstructing a modern country’s history} {4 from the speeches of its opposition}."
       tr: "{1 Şikâyetlerini olduğu gibi doğru kabul etmek}, {3 bir bakıma modern bir ülkenin tarihini} {4 muhalefetinin konuşmalarından} {3 yeniden kurmaya} {2 benzer}."
@@ -38,7 +38,7 @@ paragraphs:
       note: "“take something at face value”, bir sözü ardındaki niyeti sorgulamadan kabul etmektir. Öznenin tamamı “To take…” mastar öbeğidir."
   - s8:
       en: "{1 Read alongside tax registers and court records}, {2s the supposed symptoms} {3v began to look} {4 like pragmatic responses} {5 to pressures} {6 that were convulsing much of Eurasia} {7 at the time}."
-      tr: "{1 Vergi defterleri ve mahkeme kayıtlarıyla birlikte okununca} {2 sözde hastalık belirtileri}, {7 o sıralar} {6 Avrasya’nın büyük bölümünü sarsan} {5 baskılara verilmiş} {4 gerçekçi karşılıklar gibi} {3 görünmeye başladı}."
+      tr: "{1 Vergi defterleri ve mahkeme kayıtlarıyla birlikte okununca} {2 sözde hastalık belirtileri}, {7 o sıralar} {6 Avrasya’nın büyük bölümünü sarsan} {5 baskılara verilmiş} {4 pragmatik karşılıklar gibi} {3 görünmeye başladı}."
       structure: reduced-clause
       note: "Baştaki “Read” emir değil, fiilin üçüncü hâlidir: “when they were read”. Okunan şey, virgülden sonraki öznedir."
     s9:
@@ -52,12 +52,12 @@ paragraphs:
       tr: "{2 İmparatorluk} {1 askerî bakımdan bile} {3 can çekişmekten çok uzaktı}: {4 1669’da Girit’in fethini tamamladı}, {5 1711’de Büyük Petro’yu anlaşmaya zorladı} {6 ve 1739’da Belgrad’ı geri aldı}."
   - s12:
       en: "{1 If the old narrative proved so tenacious}, {2sv it was partly because} {3 it suited} {4 both Europeans seeking a pretext for intervention} {5 and republican reformers} {6 eager to repudiate the past}."
-      tr: "{1 Eski anlatının bu kadar inatçı çıkması}, {2 kısmen}, {4 hem müdahale için bahane arayan Avrupalıların} {5 hem de} {6 geçmişi reddetmeye hevesli} {5 cumhuriyetçi reformcuların} {3 işine gelmesinden} {2 kaynaklanıyordu}."
+      tr: "{1 Eski anlatının bu kadar dirençli çıkması}, {2 kısmen}, {4 hem müdahale için bahane arayan Avrupalıların} {5 hem de} {6 geçmişi reddetmeye hevesli} {5 cumhuriyetçi reformcuların} {3 işine gelmesinden} {2 kaynaklanıyordu}."
       structure: cleft
       note: "“If …, it was because …” gerçek bir koşul kurmaz. İlk bölüm olgudur; kalıp onun nedenini öne çıkarır."
     s13:
       en: "{1s Specialists} {2v now prefer} {3 to speak of crisis and adaptation}, {4 though this vocabulary} {5 is in some danger} {6 of becoming as automatic} {7 as the one it replaced}."
-      tr: "{1 Uzmanlar} {2 artık} {3 bunalım ve uyumdan söz etmeyi} {2 yeğliyor}; {4 gerçi bu söz dağarcığı da} {7 yerini aldığı dil kadar} {6 ezbere dönüşme} {5 tehlikesini bir ölçüde taşıyor}."
+      tr: "{1 Uzmanlar} {2 artık} {3 bunalım ve uyumdan söz etmeyi} {2 yeğliyor}; {4 gerçi bu söylem de} {7 yerini aldığı söylem kadar} {6 ezbere kullanılır olma} {5 tehlikesini bir ölçüde taşıyor}."
     s14:
       en: "{1s The empire} {2v did}, {3 after all}, {2 suffer} {4 calamitous defeats by Russia}, {5 fall behind north-western Europe in revenue per head} {6 and default on its debts in 1875}."
       tr: "{3 Ne de olsa} {1 imparatorluk} {2 gerçekten de} {4 Rusya karşısında felaket boyutunda yenilgilere} {2 uğradı}, {5 kişi başına devlet gelirinde Kuzeybatı Avrupa’nın gerisinde kaldı} {6 ve 1875’te borçlarını ödeyemedi}."
@@ -66,7 +66,7 @@ paragraphs:
       tr: "{1 Bir devlet} {3 hiç olmadığı kadar} {2 yetkinleşebilir} {4 ve yine de} {5 daha hızlı gelişen rakipleri karşısında} {4 mevzi kaybedebilir}; {7 on dokuzuncu yüzyılda} {6 olanın da bu olduğu söylenebilir}."
     s16:
       en: "{1s What the revisionists have demolished} {2v is the assumption} {3 that this outcome} {4 was already ordained} {5 on the night Süleyman died in his tent} {6 outside a Hungarian fortress}."
-      tr: "{1 Eski tezi sorgulayanların yıktığı şey}, {3 bu sonucun} {5 Süleyman’ın} {6 bir Macar kalesinin önünde} {5 çadırında öldüğü gece} {4 çoktan yazılmış olduğu} {2 varsayımıdır}."
+      tr: "{1 Eski tezi sorgulayanların yıktığı şey}, {3 bu sonucun} {5 Süleyman’ın} {6 bir Macar kalesinin önünde} {5 çadırında öldüğü gece} {4 çoktan kadere yazılmış olduğu} {2 varsayımıdır}."
 keyWords:
   - lemma: zenith
     pos: noun
@@ -202,7 +202,7 @@ questions:
     options:
       - The empire’s decay was real but began a century later than was thought.
       - The empire kept pace with its rivals until the moment it collapsed.
-      - The empire lost ground in relative terms, and that was not settled in 1566.
+      - The empire fell behind in relative terms, but was not doomed to do so.
       - The empire’s fate depended on the personal ability of its sultans.
     answer: C
     evidence: s16

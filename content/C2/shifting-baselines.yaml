@@ -10,15 +10,15 @@ topicTerms: [fisheries, baseline]
 paragraphs:
   - s1:
       en: "{1s Each generation of fisheries scientists}, {2 Daniel Pauly argued in 1995}, {3v unwittingly adopts} {4 as its benchmark} {5 the stocks it encountered} {6 when embarking on its career}."
-      tr: "{2 Daniel Pauly’nin 1995’te savunduğuna göre} {1 her balıkçılık bilimcisi kuşağı}, {6 meslek hayatına atılırken} {5 karşılaştığı stokları} {3 farkında olmadan} {4 ölçüt olarak} {3 benimser}."
+      tr: "{2 Daniel Pauly’nin 1995’te savunduğuna göre} {1 balıkçılık bilimcilerinin her kuşağı}, {6 meslek hayatına atılırken} {5 karşılaştığı stokları} {3 farkında olmadan} {4 ölçüt olarak} {3 benimser}."
       structure: noun-clause
       note: "Virgüller arasındaki “Pauly argued” aktarma cümlesidir; başa alıp “Pauly argued that each generation…” diye okuyun. Nesne, “as” öbeğinden sonra gelir."
     s2:
       en: "{1 Since its successors do likewise} {2 with an already diminished sea}, {3s a cumulative loss} {4 that would appal any single witness} {5v registers} {6 only as a series of tolerable disappointments}."
-      tr: "{1 Ardından gelenler de} {2 zaten yoksullaşmış bir denizle} {1 aynısını yaptığından}, {4 tamamına tanık olan herkesi dehşete düşürecek} {3 birikimli bir kayıp}, {6 yalnızca bir dizi katlanılır hayal kırıklığı olarak} {5 algılanır}."
+      tr: "{1 Ardından gelenler de} {2 zaten yoksullaşmış bir deniz için} {1 aynısını yaptığından}, {4 tamamına tanık olan herkesi dehşete düşürecek} {3 birikimli bir kayıp}, {6 yalnızca bir dizi katlanılır hayal kırıklığı olarak} {5 algılanır}."
     s3:
       en: "{1s Photographs of anglers’ prize catches} {2 at Key West in Florida} {3v show} {4 the fish dwindling} {5 over half a century} {6 from giants into specimens of paltry size}, {7 while their captors} {8 look no less jubilant}."
-      tr: "{2 Florida’daki Key West’te} {1 oltacıların gözde avlarını belgeleyen fotoğraflar}, {4 balıkların} {5 yarım yüzyılda} {6 devlerden kayda değmez boyda örneklere} {4 doğru küçüldüğünü} {3 gösterir}; {7 onları yakalayanlar ise} {8 hiç de daha az sevinçli görünmez}."
+      tr: "{2 Florida’daki Key West’te} {1 oltacıların ödüllük avlarını belgeleyen fotoğraflar}, {4 balıkların} {5 yarım yüzyılda} {6 devlerden kayda değmez boyda örneklere} {4 doğru küçüldüğünü} {3 gösterir}; {7 onları yakalayanlar ise} {8 hiç de daha az sevinçli görünmez}."
       structure: comparison
       note: "“no less + sıfat”, beklenen azalmanın olmadığını söyler: balıklar küçülmüştür ama yüzlerdeki sevinç aynıdır."
   - s4:
@@ -26,18 +26,18 @@ paragraphs:
       tr: "{1 Bu tür bir bellek yitimi} {2 sinsidir}; {3 çünkü çareyi de bozar}: {5 Kırk yıl önceki düzeyine döndürülen} {4 bir popülasyon}, {7 hâlâ bir kalıntıdan ibaretken} {6 zafer diye alkışlanabilir}."
     s5:
       en: "{1s Historical ecologists} {2v therefore scour} {3 ships’ logs, tax records and old menus} {4 for evidence of seas once teeming with life}, {5 evidence} {6 that their colleagues} {7 were trained to discount as anecdote}."
-      tr: "{2 Bu yüzden} {1 tarihsel ekologlar}, {4 bir zamanlar canlı kaynayan denizlerin kanıtlarını bulmak için} {3 seyir defterlerini, vergi kayıtlarını ve eski menüleri} {2 didik didik eder}; {5 bunlar}, {6 meslektaşlarının} {7 söylenti sayıp önemsememek üzere yetiştirildiği} {5 kanıtlardır}."
+      tr: "{2 Bu yüzden} {1 tarihsel ekologlar}, {4 bir zamanlar canlı kaynayan denizlerin kanıtlarını bulmak için} {3 seyir defterlerini, vergi kayıtlarını ve eski menüleri} {2 didik didik eder}; {5 bunlar}, {6 meslektaşlarının} {7 anekdot sayıp önemsememek üzere yetiştirildiği} {5 kanıtlardır}."
       structure: apposition
       note: "Virgülden sonra yinelenen “evidence” yeni bir özne değildir; ilkine açıklama eklemek için tekrarlanmıştır: “bunlar … kanıtlardır”."
     s6:
       en: "{1 Admittedly}, {2s fishermen} {3v embellish}, {4 and no date} {5 has a self-evident claim} {6 to represent nature untouched}, {7 least of all} {8 in waters that are now warming}."
-      tr: "{1 Kabul etmek gerekir ki} {2 balıkçılar} {3 anlattıklarını süsler} {4 ve hiçbir tarih}, {7 hele} {8 bugün ısınmakta olan sularda}, {6 el değmemiş doğayı temsil etme konusunda} {5 tartışmasız bir hak ileri süremez}."
+      tr: "{1 Kabul etmek gerekir ki} {2 balıkçılar} {3 anlattıklarını süsler} {4 ve hiçbir tarih}, {7 hele} {8 bugün ısınmakta olan sularda}, {6 el değmemiş doğayı temsil etme konusunda} {5 tartışmasız bir hakka sahip değildir}."
     s7:
       en: "{1s A baseline} {2v need not be attainable}, {3 however}, {4 to be instructive}."
       tr: "{3 Ancak} {1 bir başlangıç ölçütünün} {4 öğretici olması için} {2 ulaşılabilir olması gerekmez}."
     s8:
       en: "{1s A society} {2v may reasonably settle for} {3 a poorer ocean}, {4 provided it does not mistake it} {5 for the only one there has ever been}."
-      tr: "{1 Bir toplum} {3 daha yoksul bir okyanusla} {2 pekâlâ yetinebilir}; {4 yeter ki onu} {5 gelmiş geçmiş tek okyanus} {4 sanmasın}."
+      tr: "{1 Bir toplumun} {3 daha yoksul bir okyanusla} {2 yetinmesi makul olabilir}; {4 yeter ki onu} {5 gelmiş geçmiş tek okyanus} {4 sanmasın}."
       structure: conditional
       note: "“provided” burada “sağladı” değil, “-mek koşuluyla” anlamında bağlaçtır. İlk “it” toplumu, ikincisi okyanusu gösterir."
 keyWords:
@@ -146,7 +146,7 @@ questions:
       - Scientists leave the field too early to see any change.
     answer: B
     evidence: s2
-    why: Her kuşak kendi başlangıcını ölçüt aldığı için kayıp küçük parçalara bölünüyor. Bilim insanları değişimi hiç görmüyor değildir; yalnızca kendi dönemlerine düşen kısmını görürler.
+    why: Her kuşak kendi başlangıcını ölçüt aldığı için kayıp küçük parçalara bölünüyor. Bilim insanlarının hiçbir değişim görmediği doğru değil; görüyorlar ama yalnızca kendi dönemlerine düşen kısmını.
   q2:
     ask: The expressions of the people in the photographs suggest that
     options:
@@ -192,4 +192,4 @@ questions:
     options: [account for, stand for, call for, settle for]
     answer: D
     why: İstediğinden azıyla yetinmek “settle for” ile söylenir. “stand for” temsil etmek ya da hoş görmek demektir ve madalyayla anlam kurmaz.
-allowedSpellings: [Daniel, ekologlar, didik, pekâlâ, hâlde, hâline]
+allowedSpellings: [Daniel, ekologlar, didik, hâlde, hâline]

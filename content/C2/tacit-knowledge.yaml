@@ -10,7 +10,7 @@ topicTerms: [laser, apprenticeship]
 paragraphs:
   - s1:
       en: "{1s The chemist turned philosopher Michael Polanyi} {2v held} {3 that we know more than we can tell}, {4 and that expertise} {5 consequently has a tacit component} {6 which no manual}, {7 however exhaustive}, {6 can capture}."
-      tr: "{1 Kimyacılıktan felsefeye geçen Michael Polanyi}, {3 anlatabildiğimizden fazlasını bildiğimizi} {4 ve} {5 dolayısıyla} {4 uzmanlığın}, {7 ne kadar eksiksiz olursa olsun} {6 hiçbir kılavuzun yakalayamayacağı} {5 örtük bir bileşeni bulunduğunu} {2 savunuyordu}."
+      tr: "{1 Kimyacılıktan felsefeye geçen Michael Polanyi}, {3 anlatabildiğimizden fazlasını bildiğimizi} {4 ve} {5 dolayısıyla} {4 uzmanlığın}, {7 ne kadar kapsamlı olursa olsun} {6 hiçbir kılavuzun yakalayamayacağı} {5 örtük bir bileşeni bulunduğunu} {2 savunuyordu}."
       structure: apposition
       note: "“chemist turned philosopher” içindeki “turned” ana fiil değildir; “sonradan filozof olan kimyacı” demektir. Ana fiil “held” (savundu) sözcüğüdür."
     s2:
@@ -18,10 +18,10 @@ paragraphs:
       tr: "{2 Kilin hazır olduğunu nasıl anladığını} {1 söze dökmesi istenen} {3 usta bir çömlekçi}, {7 ancak artık onlara ihtiyacı kalmayanların} {6 anlayabileceği} {5 özlü sözlere} {4 başvurur}."
     s3:
       en: "{1v Nor is} {2s science} {1 exempt}: {3 the sociologist Harry Collins found} {4 that none of the laboratories he studied} {5 had built a new type of laser} {6 from published accounts alone}, {7 without personal contact with successful builders}."
-      tr: "{2 Bilim de} {1 bundan muaf değildir}: {3 Sosyolog Harry Collins}, {4 incelediği laboratuvarlardan hiçbirinin} {7 bunu başarmış kişilerle bizzat temas kurmadan}, {6 yalnızca yayımlanmış açıklamalarla} {5 yeni bir lazer türünü yapamadığını} {3 saptamıştır}."
+      tr: "{2 Bilim de} {1 bundan muaf değildir}: {3 Sosyolog Harry Collins}, {4 incelediği laboratuvarlardan hiçbirinin} {7 bunu başarmış kişilerle bizzat temas kurmadan}, {6 yalnızca yayımlanmış açıklamalarla} {5 yeni tür bir lazeri yapmadığını} {3 saptamıştır}."
   - s4:
       en: "{1v Hence} {2s the durability of apprenticeship}, {3 in which the novice}, {4 ostensibly occupied with menial chores}, {5 gleans} {6 by watching and imitating} {7 what the master is unaware of teaching}."
-      tr: "{2 Çıraklığın kalıcılığı} {1 da bundandır}: {3 Bu düzende}, {4 görünüşte ayak işleriyle uğraşan} {3 acemi}, {7 ustanın öğrettiğinin farkında olmadığı şeyleri} {6 izleyerek ve taklit ederek} {5 azar azar toplar}."
+      tr: "{2 Çıraklığın kalıcılığı} {1 da bundandır}: {3 Bu düzende}, {4 görünüşte ayak işleriyle uğraşan} {3 acemi}, {7 ustanın farkında olmadan öğrettiği şeyleri} {6 izleyerek ve taklit ederek} {5 azar azar toplar}."
       structure: ellipsis
       note: "“Hence + isim öbeği” fiilsiz bir ana cümledir; “Hence” tek başına “… bundan ileri gelir” yükleminin işini görür."
     s5:
@@ -29,12 +29,12 @@ paragraphs:
       tr: "{1 Bu düzen} {2 bir bedel ödetir}; {3 çünkü} {4 asıl olanı ikincil olandan henüz ayıramayan} {3 öğrenci}, {5 otoriteye uymak zorundadır} {6 ve} {7 becerilerle birlikte} {6 boş inançları da özümser}."
     s6:
       en: "{1s Guilds}, {2 moreover}, {3v have always found it convenient} {4 to declare inexpressible} {5 whatever they would rather not disclose}."
-      tr: "{2 Üstelik} {1 loncalar}, {5 açıklamak istemedikleri ne varsa} {4 anlatılamaz ilan etmeyi} {3 öteden beri işlerine uygun bulmuştur}."
+      tr: "{2 Üstelik} {5 açıklamak istemedikleri her şeyi} {4 anlatılamaz ilan etmek} {3 öteden beri} {1 loncaların} {3 işine gelmiştir}."
       structure: noun-clause
       note: "Olağan sıra “declare X inexpressible” biçimindedir. Nesne olan “whatever…” cümleciği uzun olduğu için sıfatın arkasına alınmıştır."
     s7:
       en: "{1 Yet} {2s institutions that codify whatever they can} {3 and discard the remainder} {4v run a graver risk}, {5 for a craft} {6 left unpractised for a single generation} {7 may be irretrievably lost}, {8 its documentation perfectly intact}."
-      tr: "{1 Yine de} {2 ellerinden geleni yazılı kurala bağlayıp} {3 gerisini bir kenara atan} {2 kurumlar} {4 daha ağır bir tehlikeyi göze alır}; {5 çünkü} {6 tek bir kuşak boyunca icra edilmeyen} {5 bir zanaat}, {8 belgeleri eksiksiz dururken} {7 geri gelmemecesine yitebilir}."
+      tr: "{1 Yine de} {2 mümkün olan her şeyi yazılı kurala bağlayıp} {3 gerisini bir kenara atan} {2 kurumlar} {4 daha ağır bir tehlikeyle karşı karşıyadır}; {5 çünkü} {6 tek bir kuşak boyunca icra edilmeyen} {5 bir zanaat}, {8 belgeleri eksiksiz dururken} {7 geri gelmemecesine yitebilir}."
       structure: reduced-clause
       note: "Son öbek, kendi öznesi olan fiilsiz bir yapıdır: “although its documentation is intact” diye açılır."
 keyWords:
@@ -98,7 +98,7 @@ keyWords:
     example: What we know of her life has been gleaned from a handful of letters.
     pattern: glean A from B
     synonymsEn: [gather, pick up, collect, extract]
-    synonymsTr: [derlemek, edinmek, devşirmek, kapmak]
+    synonymsTr: [derlemek, edinmek, devşirmek, kapmak, parça parça toplamak]
     otherSensesTr: [başak toplamak]
   - lemma: exact
     pos: verb
