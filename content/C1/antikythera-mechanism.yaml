@@ -2,19 +2,19 @@ id: antikythera-mechanism
 level: C1
 position: 4
 title: The sky in a box of gears
-summary: Bir batıktan çıkan paslı tunç yığını, antik teknoloji hakkında ne söylüyor?
+summary: Bir batıktan çıkan paslı tunç kütlesi, antik teknoloji hakkında ne söylüyor?
 topic: technology
 exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [gear, eclipse]
 paragraphs:
   - s1:
       en: "{1 Among the statues} {2 that sponge divers retrieved in 1901} {3 from a wreck off the Greek island of Antikythera} {4v lay} {5s an unpromising lump of corroded bronze}."
-      tr: "{2 Sünger dalgıçlarının 1901’de} {3 Yunan adası Antikitera açıklarındaki bir batıktan} {2 çıkardığı} {1 heykellerin arasında} {5 pek bir şey vaat etmeyen, paslanmış bir tunç yığını} {4 duruyordu}."
+      tr: "{2 Sünger dalgıçlarının 1901’de} {3 Yunan adası Antikitera açıklarındaki bir batıktan} {2 çıkardığı} {1 heykellerin arasında} {5 pek bir şey vaat etmeyen, paslanmış bir tunç kütlesi} {4 duruyordu}."
       structure: inversion
-      note: "Cümle uzun bir yer bildiren öbekle açıldığı için özne en sona kalmıştır. Ana fiil “lie” fiilinin geçmiş biçimi olan “lay”, özne ise “lump” sözcüğüdür."
+      note: "Cümle, yer bildiren uzun bir öbekle açıldığı için özne en sona kalmıştır. Ana fiil “lie” fiilinin geçmiş biçimi olan “lay”, özne ise “lump” sözcüğüdür."
     s2:
       en: "{1 Only months later} {2v did} {3s anyone} {2 notice} {4 that a gear wheel was embedded in it}."
-      tr: "{4 İçinde bir dişli çarkın gömülü olduğunu} {1 ancak aylar sonra} {3 birileri} {2 fark etti}."
+      tr: "{3 Birileri}, {4 kütlenin içinde bir dişli çarkın gömülü olduğunu} {1 ancak aylar sonra} {2 fark etti}."
       structure: inversion
       note: "“Only” ile başlayan zaman ifadesinden sonra soru dizilişi gelir (“did anyone notice”). Anlam olumludur: “ancak aylar sonra fark etti”."
     s2b:
@@ -43,7 +43,7 @@ paragraphs:
       tr: "{2 Usta}, {1 bu düzensizliği taklit etmek için} {4 iki çarkı} {5 birbirinden biraz farklı merkezlere} {3 oturtmuş} ve {6 onları kayan bir pimle bağlamıştı}; {7 böylece biri}, {8 öteki sabit hızla dönerken} {7 dönüşümlü olarak hızlanıp yavaşlıyordu}."
     s10:
       en: "{1sv He was drawing on} {2 both Babylonian observation and Greek geometry}, {3 unaware that the true cause} {4 lay in the oval shape of the Moon’s orbit}."
-      tr: "{3 Asıl nedenin} {4 Ay’ın yörüngesinin oval biçiminde yattığından} {3 habersiz}, {2 hem Babil gözlemlerinden hem Yunan geometrisinden} {1 yararlanıyordu}."
+      tr: "{3 Asıl nedenin} {4 Ay’ın yörüngesinin oval oluşunda yattığından} {3 habersiz}, {2 hem Babil gözlemlerinden hem Yunan geometrisinden} {1 yararlanıyordu}."
     s11:
       en: "{1s The inscriptions} {2v indicate} {3 that the five known planets were also displayed}, {4 but with the relevant parts missing}, {5 every reconstruction of that display} {6 remains partly a guess}."
       tr: "{1 Yazılar}, {3 bilinen beş gezegenin de gösterildiğine} {2 işaret etmektedir}; {4 ancak ilgili parçalar kayıp olduğundan} {5 bu göstergeyi yeniden kurmaya yönelik her deneme} {6 kısmen tahmin olarak kalmaktadır}."
@@ -117,7 +117,7 @@ keyWords:
     tr: okuyup çözmek
     example: Nobody has yet deciphered the script of the Indus cities.
     synonymsEn: [decode, interpret, work out, make out]
-    synonymsTr: [çözmek, deşifre etmek, sökmek, şifresini çözmek]
+    synonymsTr: [çözmek, yazıyı sökmek, deşifre etmek, sökmek, şifresini çözmek]
   - lemma: discard
     pos: verb
     in: s13

@@ -2,7 +2,7 @@ id: bronze-age-collapse
 level: C1
 position: 3
 title: What brought down the Bronze Age world?
-summary: Hititlerden Miken saraylarına, birbirine bağlı bir dünya elli yılda nasıl çöktü?
+summary: Hititlerden Miken saraylarına, birbirine bağlı bir dünya nasıl çöktü?
 topic: history
 exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
@@ -31,8 +31,8 @@ paragraphs:
       structure: noun-clause
       note: "Baştaki “That” “şu” demek değildir; “there was violence” cümlesini özne yapar: “şiddet yaşandığı”. Ana fiil ardından gelen “is” sözcüğüdür."
     s7:
-      en: "{1s Royal inscriptions, however}, {2v were designed} {3 to glorify the ruler}, and {4 those of Ramesses} {5 can hardly be treated} {6 as impartial testimony}."
-      tr: "{1 Ancak kraliyet yazıtları} {3 hükümdarı yüceltmek için} {2 tasarlanırdı} ve {4 Ramses’inkileri} {6 tarafsız bir tanıklık} {5 saymak pek mümkün değildir}."
+      en: "{1s Royal inscriptions}, {7 however}, {2v were designed} {3 to glorify the ruler}, and {4 those of Ramesses} {5 can hardly be treated} {6 as impartial testimony}."
+      tr: "{7 Ancak} {1 kraliyet yazıtları} {3 hükümdarı yüceltmek için} {2 tasarlanırdı} ve {4 Ramses’inkileri} {6 tarafsız bir tanıklık} {5 saymak pek mümkün değildir}."
     s8:
       en: "{1s The accompanying carvings} {2v show} {3 women and children travelling in carts}, {4 which suggests} {5 that some of the invaders} {6 may have been refugees} {7 displaced by the very crisis} {8 they are accused of causing}."
       tr: "{1 Yazıtlara eşlik eden kabartmalar}, {3 arabalarla yol alan kadın ve çocukları} {2 gösterir}; {4 bu da} {5 istilacılardan bazılarının}, {8 yol açmakla suçlandıkları} {7 krizin ta kendisi yüzünden yerinden olmuş} {6 mülteciler olabileceğini} {4 düşündürür}."
@@ -46,10 +46,10 @@ paragraphs:
       tr: "{1 Hitit yazışmaları} {2 bunu doğrulamakta}, {3 mesajlardan biri} {4 bir tahıl sevkiyatını} {5 ölüm kalım meselesi olarak} {3 nitelemektedir}."
     s11:
       en: "{1 Even so}, {2s these kingdoms} {3v had withstood} {4 famines, rebellions and earthquakes} {5 before}, {6 so no single disaster} {7 seems sufficient} {8 to explain their downfall}."
-      tr: "{1 Yine de} {2 bu krallıklar} {4 kıtlıklara, isyanlara ve depremlere} {5 daha önce} {3 dayanmıştı}; {6 dolayısıyla hiçbir felaket tek başına} {8 çöküşlerini açıklamaya} {7 yeterli görünmemektedir}."
+      tr: "{1 Yine de} {2 bu krallıklar} {5 daha önce} {4 kıtlıklara, isyanlara ve depremlere} {3 dayanmıştı}; {6 dolayısıyla hiçbir felaket tek başına} {8 çöküşlerini açıklamaya} {7 yeterli görünmemektedir}."
   - s12:
       en: "{1s Many historians} {2v now suspect} {3 that several shocks arrived in rapid succession} and {4 that the system’s own sophistication} {5 made them fatal}."
-      tr: "{1 Pek çok tarihçi} {2 artık}, {3 birkaç sarsıntının kısa aralıklarla art arda geldiğini} ve {4 bizzat sistemin gelişmişliğinin} {5 bunları ölümcül kıldığını} {2 düşünmektedir}."
+      tr: "{1 Pek çok tarihçi} {2 artık}, {3 birkaç sarsıntının kısa aralıklarla art arda geldiğini} ve {4 bizzat sistemin gelişmişliğinin} {5 bunları ölümcül kıldığını} {2 tahmin etmektedir}."
     s13:
       en: "{1 Because bronze required tin from distant mines}, and {2 kings needed bronze} {3 to equip their armies}, {4s the disruption of one route} {5v could set off} {6 a chain of failures} {7 far beyond it}."
       tr: "{1 Tunç için uzak madenlerden gelen kalay gerektiğinden} ve {2 krallar} {3 ordularını donatmak için} {2 tunca ihtiyaç duyduğundan}, {4 tek bir güzergâhın aksaması} {7 o güzergâhın çok ötesinde} {6 bir çöküşler zincirini} {5 başlatabilirdi}."
@@ -57,10 +57,10 @@ paragraphs:
       note: "“Because”, “and” ile bağlanan iki nedeni birden kapsar. Ana cümle ancak “the disruption” ile başlar."
     s14:
       en: "{1 For some}, {2s the demise of the great powers} {3v proved to be an opportunity}, and {4 Phoenician ports} {5 that had once paid them tribute} {6 began to trade on their own account}."
-      tr: "{2 Büyük güçlerin sona ermesi} {1 kimileri için} {3 bir fırsat oldu} ve {5 bir zamanlar onlara haraç ödeyen} {4 Fenike limanları} {6 kendi hesaplarına ticaret yapmaya başladı}."
+      tr: "{2 Büyük güçlerin yok oluşu} {1 kimileri için} {3 bir fırsat oldu} ve {5 bir zamanlar onlara haraç ödeyen} {4 Fenike limanları} {6 kendi hesaplarına ticaret yapmaya başladı}."
     s15:
       en: "{1 It was} {2s their alphabet} {1 that} {3 eventually} {4v taught} {5 the Greeks} {6 to write for a second time}."
-      tr: "{3 Sonunda} {5 Yunanlara} {6 ikinci kez yazmayı} {4 öğreten} {1 de} {2 onların alfabesi} {1 oldu}."
+      tr: "{3 Sonunda} {5 Yunanlara} {6 yazı yazmayı ikinci kez} {4 öğreten} {1 de} {2 onların alfabesi} {1 oldu}."
       structure: cleft
       note: "“It was … that” çerçevesini kaldırınca düz cümle kalır: “Their alphabet taught …”. Vurgulanan öge Türkçede yüklemin hemen önüne gelir."
 keyWords:

@@ -8,15 +8,15 @@ exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
   - s1:
       en: "{1 In an influential essay of 1968}, {2s the biologist Garrett Hardin} {3v invited} {4 his readers} {5 to imagine a pasture open to all}."
-      tr: "{2 Biyolog Garrett Hardin}, {1 1968 tarihli etkili bir denemesinde} {4 okurlarını} {5 herkese açık bir otlak düşlemeye} {3 çağırdı}."
+      tr: "{2 Biyolog Garrett Hardin}, {1 1968 tarihli etkili bir denemesinde} {4 okurlarını} {5 herkese açık bir otlak hayal etmeye} {3 çağırdı}."
     s2:
       en: "{1 Since each farmer reaps the whole profit} {2 from an extra animal} {3 while bearing only a fraction of the damage}, {4s all} {5v enlarge} {6 their herds} {7 until the grass is exhausted}."
       tr: "{1 Her çiftçi}, {3 zararın yalnızca küçük bir bölümünü üstlenirken} {2 fazladan bir hayvanın getirdiği} {1 kazancın tamamını elde ettiği için} {4 hepsi} {7 ot tükenene kadar} {6 sürülerini} {5 büyütür}."
       structure: reduced-clause
       note: "“while bearing”, “while he bears” yapısının kısaltmasıdır ve kazançla zararı karşılaştırır. Ana cümlenin öznesi tek başına duran “all” sözcüğüdür."
     s3:
-      en: "{1s Policymakers} {2v concluded} {3 that shared resources were doomed} {4 unless they were either sold to private owners} {5 or placed under state control}."
-      tr: "{1 Politika yapıcılar}, {3 ortak kaynakların}, {4 özel kişilere satılmadıkça} {5 ya da devlet denetimine alınmadıkça} {3 yok olmaya mahkûm olduğu} {2 sonucuna vardı}."
+      en: "{1s Many policymakers} {2v concluded} {3 that shared resources were doomed} {4 unless they were either sold to private owners} {5 or placed under state control}."
+      tr: "{1 Pek çok politika yapıcı}, {3 ortak kaynakların}, {4 özel kişilere satılmadıkça} {5 ya da devlet denetimine alınmadıkça} {3 yok olmaya mahkûm olduğu} {2 sonucuna vardı}."
   - s4:
       en: "{1s The political scientist Elinor Ostrom} {2v challenged} {3 this verdict} {4 on the grounds that} {5 Hardin had confused common property} {6 with the absence of any rules}."
       tr: "{1 Siyaset bilimci Elinor Ostrom}, {5 Hardin’in ortak mülkiyeti} {6 kuralsızlıkla} {5 karıştırdığı} {4 gerekçesiyle} {3 bu hükme} {2 karşı çıktı}."
@@ -28,12 +28,12 @@ paragraphs:
       tr: "{1 Daha yakın tarihli bir örnek}, {3 en iyi av yerleri için süren rekabetin} {5 1970’lerin başında} {4 zaman zaman şiddete dönüştüğü} {2 Alanya’dan geliyordu}."
     s7:
       en: "{1 After years of trial and error}, {2s the fishermen} {3v devised} {4 a scheme} {5 whereby sites were assigned by lot each September}, {6 with every boat then moving one place along daily}."
-      tr: "{1 Yıllar süren deneme yanılmanın ardından} {2 balıkçılar}, {5 av yerlerinin her eylülde kurayla dağıtıldığı}, {6 sonra da her teknenin günde bir yer kaydığı} {4 bir düzen} {3 geliştirdi}."
+      tr: "{1 Yıllar süren deneme yanılmanın ardından} {2 balıkçılar}, {5 av yerlerinin her eylülde kurayla dağıtıldığı}, {6 sonra da her teknenin her gün bir sonraki yere geçtiği} {4 bir düzen} {3 geliştirdi}."
       structure: relative-clause
       note: "“whereby”, “by which” demektir; “scheme”, “system” gibi isimlerden sonra o düzenin nasıl işlediğini anlatır."
     s8:
       en: "{1 Not only} {2v was} {3s the system} {2 equitable}, {4 but it virtually enforced itself}, {5 for whoever was entitled to a rich site} {6 would be sure to turn up} and {7 challenge any intruder}."
-      tr: "{3 Sistem} {2 hakkaniyetli olmakla} {1 kalmıyor}, {4 neredeyse kendi kendini uygulatıyordu}; {5 çünkü verimli bir yerde hakkı olan kişi} {6 mutlaka oraya gelir} ve {7 izinsiz gelen herkese karşı çıkardı}."
+      tr: "{3 Sistem} {2 hakkaniyetli olmakla} {1 kalmıyor}, {4 kendi denetimini de neredeyse kendisi sağlıyordu}; {5 çünkü verimli bir yerde hakkı olan kişi} {6 mutlaka oraya gelir} ve {7 izinsiz gelen herkese karşı çıkardı}."
       structure: correlative
       note: "Başa alınan “Not only”, “was” fiilini öznenin önüne çeker. İkinci yarıda “also” söylenmese de kalıp aynıdır: “… olmakla kalmıyor”."
   - s9:
@@ -44,10 +44,10 @@ paragraphs:
       tr: "{1 Üyelik} {2 açıkça tanımlanmıştı}, {3 kurallardan etkilenenler onları değiştirebiliyordu} ve {4 anlaşmazlıklar hızla ve az masrafla çözülüyordu}."
     s11:
       en: "{1s Penalties for a first offence} {2v were surprisingly lenient}, {3 serving mainly as a reminder} {4 that others were watching}, {5 but they grew harsher} {6 with each repetition}."
-      tr: "{1 İlk ihlalin cezaları} {2 şaşırtıcı ölçüde hafifti} ve {3 daha çok} {4 başkalarının izlediğini} {3 hatırlatmaya yarıyordu}; {5 ancak} {6 her tekrarda} {5 ağırlaşıyordu}."
+      tr: "{1 İlk ihlale verilen cezalar} {2 şaşırtıcı ölçüde hafifti} ve {3 daha çok} {4 başkalarının izlediğini} {3 hatırlatmaya yarıyordu}; {5 ancak} {6 her tekrarda} {5 ağırlaşıyordu}."
     s12:
       en: "{1 Where distant ministries overrode such customs}, {2 as happened when Nepal nationalised its forests}, {3s villagers} {4v often lost} {5 any reason to exercise restraint}."
-      tr: "{2 Nepal ormanlarını devletleştirdiğinde olduğu gibi}, {1 uzaktaki bakanlıkların bu tür gelenekleri geçersiz kıldığı yerlerde} {3 köylüler} {4 çoğu kez} {5 ölçülü davranmak için her türlü nedeni} {4 yitiriyordu}."
+      tr: "{2 Nepal kendi ormanlarını devletleştirdiğinde olduğu gibi}, {1 uzaktaki bakanlıkların bu tür gelenekleri geçersiz kıldığı yerlerde} {3 köylülerin} {4 çoğu kez} {5 ölçülü davranmak için hiçbir nedeni} {4 kalmıyordu}."
       structure: ellipsis
       note: "“as happened when …” öznesiz kurulur ve örnek verir: “… olduğunda görüldüğü gibi”. Araya “it” eklemek gerekmez."
   - s13:
@@ -55,7 +55,7 @@ paragraphs:
       tr: "{2 2009’da} {3 Nobel Ekonomi Ödülü’nü kazanan} {2 ilk kadın olan} {1 Ostrom}, {5 yerel denetimi} {4 hiçbir zaman} {6 her derde deva olarak} {4 sunmadı}."
     s14:
       en: "{1sv She documented} {2 failures too}, {3 among them the fishery at Bodrum}, {4 where the boats were more numerous} and {5 their owners’ interests more divided}."
-      tr: "{4 Teknelerin daha çok}, {5 sahiplerinin çıkarlarının da daha bölünmüş olduğu} {3 Bodrum’daki balıkçılık gibi} {2 başarısızlıkları da} {1 belgeledi}."
+      tr: "{4 Teknelerin sayıca daha fazla}, {5 sahiplerinin çıkarlarının da daha bölünmüş olduğu} {3 Bodrum’daki balıkçılık gibi} {2 başarısız örnekleri de} {1 belgeledi}."
     s15:
       en: "{1s Whether her principles can be extended} {2 to the atmosphere}, {3 whose eight billion users} {4 are mostly strangers to one another}, {5v remains an open question}."
       tr: "{1 İlkelerinin}, {3 sekiz milyar kullanıcısı} {4 çoğunlukla birbirine yabancı olan} {2 atmosfere} {1 uygulanıp uygulanamayacağı} {5 hâlâ yanıtlanmamış bir sorudur}."
@@ -185,7 +185,7 @@ questions:
     ask: The forests of Nepal are mentioned to show that
     options:
       - mild penalties may encourage people to offend again
-      - state control can weaken local reasons to protect a resource
+      - state control can weaken local incentives to protect a resource
       - villagers seldom agree on who counts as a member of the group
       - woodland is harder to manage than pasture
     answer: B

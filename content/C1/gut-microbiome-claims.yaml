@@ -23,15 +23,15 @@ paragraphs:
       note: "“a correlation” önceki yargının tümünü tek sözcükle özetler. Çeviride orada durup “bu ilişki …” diye devam etmek en rahat yoldur."
     s4:
       en: "{1s Experiments on mice} {2v are more suggestive}, {3 since germ-free animals gain extra fat} {4 when given microbes from obese donors}."
-      tr: "{1 Fareler üzerindeki deneyler} {2 daha fazla ipucu verir}; {3 çünkü mikropsuz hayvanlar}, {4 kendilerine obez vericilerin mikropları verildiğinde} {3 fazladan yağ depolar}."
+      tr: "{1 Fareler üzerindeki deneyler} {2 daha fazla ipucu verir}; {3 çünkü mikropsuz hayvanlar}, {4 kendilerine obez vericilerden alınan mikroplar verildiğinde} {3 fazladan yağ depolar}."
     s5:
       en: "{1 Striking as such results are}, {2sv it is hazardous} {3 to extrapolate} {4 from creatures reared in sterile cages}, and {5 transfers from lean people to obese ones} {6 have produced negligible weight loss}."
-      tr: "{1 Bu tür sonuçlar ne kadar çarpıcı olursa olsun}, {4 steril kafeslerde yetiştirilmiş canlılardan} {3 genelleme yapmak} {2 sakıncalıdır}; {5 zayıf insanlardan obez olanlara yapılan aktarımlar} da {6 yok denecek kadar az kilo kaybı sağlamıştır}."
+      tr: "{1 Bu tür sonuçlar ne kadar çarpıcı olursa olsun}, {4 steril kafeslerde yetiştirilmiş canlılardan yola çıkarak} {3 genelleme yapmak} {2 risklidir}; {5 zayıf insanlardan obez olanlara yapılan aktarımlar} da {6 yok denecek kadar az kilo kaybı sağlamıştır}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, karşıtlık kurar: “Although such results are striking”."
   - s6:
-      en: "{1s The one clear success} {2v concerns} {3 a recurrent bowel infection} {4 that takes hold} {5 after antibiotics have depleted the resident bacteria}."
-      tr: "{1 Tek açık başarı}, {5 antibiyotikler yerleşik bakterileri tükettikten sonra} {4 ortaya çıkan}, {3 yineleyen bir bağırsak enfeksiyonuyla} {2 ilgilidir}."
+      en: "{1s The clearest success} {2v concerns} {3 a recurrent bowel infection} {4 that takes hold} {5 after antibiotics have depleted the resident bacteria}."
+      tr: "{1 En belirgin başarı}, {5 antibiyotikler yerleşik bakterileri tükettikten sonra} {4 baş gösteren}, {3 yineleyen bir bağırsak enfeksiyonuyla} {2 ilgilidir}."
     s7:
       en: "{1s Transferring microbes from a healthy donor} {2v cures} {3 the great majority of these patients}, {4 including many whom drugs have repeatedly failed}."
       tr: "{1 Sağlıklı bir vericiden mikrop aktarmak}, {4 ilaçların defalarca çare olamadığı pek çok kişi dâhil}, {3 bu hastaların büyük çoğunluğunu} {2 iyileştirir}."
@@ -50,11 +50,11 @@ keyWords:
     pos: verb
     in: s1
     form: implicated
-    tr: payı olduğunu göstermek
+    tr: payı olduğunu öne sürmek
     example: Air pollution has been implicated in heart disease.
     pattern: be implicated in something
     synonymsEn: [link, involve, blame, associate]
-    synonymsTr: [ilişkilendirmek, sorumlu tutmak, bağlantılı göstermek]
+    synonymsTr: [payı olduğunu göstermek, ilişkilendirmek, sorumlu tutmak, bağlantılı göstermek]
     otherSensesTr: [suça bulaştırmak, ima etmek]
   - lemma: ailment
     pos: noun
@@ -117,7 +117,7 @@ keyWords:
     tr: yineleyen
     example: She has suffered from recurrent headaches since childhood.
     synonymsEn: [recurring, repeated, periodic, persistent]
-    synonymsTr: [tekrarlayan, nükseden, yinelenen, sık görülen]
+    synonymsTr: [tekrarlayan, nükseden, yinelenen, tekrar eden]
   - lemma: warrant
     pos: verb
     in: s8

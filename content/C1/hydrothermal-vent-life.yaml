@@ -10,20 +10,20 @@ topicTerms: [vent, sulphide, microbe, bacteria, worm]
 paragraphs:
   - s1:
       en: "{1 Until 1977}, {2sv it was widely presumed} {3 that life on the deep ocean floor} {4 must be sparse}, {5 sustained only by scraps} {6 sinking from the sunlit surface}."
-      tr: "{1 1977’ye kadar}, {3 derin okyanus tabanındaki yaşamın} {5 yalnızca} {6 güneş alan yüzeyden çöken} {5 kırıntılarla ayakta kaldığı}, dolayısıyla {4 seyrek olması gerektiği} {2 yaygın olarak varsayılıyordu}."
+      tr: "{1 1977’ye kadar}, {3 derin okyanus tabanındaki yaşamın} {4 seyrek olması} ve {5 yalnızca}, {6 güneş alan yüzeyden çöken} {5 kırıntılarla ayakta kalması} {4 gerektiği} {2 yaygın olarak varsayılıyordu}."
       structure: dummy-it
       note: "“it” hiçbir şeyin yerini tutmaz; varsayılan şey “that” ile başlayan bölümdür. Çeviride önce o bölümü, en sonda “varsayılıyordu” fiilini söyleyin."
     s2:
       en: "{1 That year}, {2s geologists} {3 investigating hot springs} {4 near the Galápagos Islands} {5v stumbled upon} {6 dense colonies of shellfish and giant worms} {7 some 2,500 metres down}."
-      tr: "{1 O yıl} {4 Galápagos Adaları yakınlarında} {3 sıcak su kaynaklarını inceleyen} {2 jeologlar}, {7 yaklaşık 2.500 metre derinlikte} {6 yoğun kabuklu hayvan ve dev solucan kolonilerine} {5 rastladı}."
+      tr: "{1 O yıl} {4 Galápagos Adaları yakınlarında} {3 sıcak su kaynaklarını inceleyen} {2 jeologlar}, {7 yaklaşık 2.500 metre derinlikte} {6 kabuklu hayvanlarla dev solucanlardan oluşan yoğun kolonilere} {5 rastladı}."
     s3:
       en: "{1s These springs, or vents}, {2v form} {3 where seawater seeps into the crust}, {4 is heated by volcanic rock} and {5 emerges} {6 laden with dissolved chemicals}."
       tr: "{1 Baca da denen bu kaynaklar}, {3 deniz suyunun yer kabuğuna sızdığı}, {4 volkanik kayaçlarca ısıtıldığı} ve {6 çözünmüş kimyasallarla yüklü olarak} {5 dışarı çıktığı} {3 yerlerde} {2 oluşur}."
   - s4:
       en: "{1 It is} {2s one of these, hydrogen sulphide}, {1 that} {3v fuels} {4 the community}, {5 for microbes harness its energy} {6 to make food} {7 much as plants use light}."
-      tr: "{4 Topluluğa} {3 enerji sağlayan}, {1 işte} {2 bunlardan biri olan hidrojen sülfürdür}; {5 çünkü mikroplar}, {7 tıpkı bitkilerin ışığı kullanması gibi}, {6 besin üretmek için} {5 onun enerjisinden yararlanır}."
+      tr: "{4 Canlı topluluğuna} {3 enerji sağlayan} {1 şey}, {2 bunlardan biri olan hidrojen sülfürdür}; {5 çünkü mikroplar}, {7 tıpkı bitkilerin ışığı kullanması gibi}, {6 besin üretmek için} {5 onun enerjisinden yararlanır}."
       structure: cleft
-      note: "“It is X that …” kalıbı X’i vurgular: “… sağlayan, işte X’tir”. Virgülden sonraki “for” burada “için” değil, “çünkü” demektir."
+      note: "“It is X that …” kalıbı X’i vurgular: “… sağlayan şey X’tir”. Virgülden sonraki “for” burada “için” değil, “çünkü” demektir."
     s5:
       en: "{1 Devoid of both mouth and gut}, {2s the adult tube worm} {3v houses} {4 billions of such bacteria}, {5 supplying them with raw materials} {6 in return for nourishment}."
       tr: "{1 Hem ağızdan hem bağırsaktan yoksun olan} {2 yetişkin tüp solucanı}, {4 bu tür milyarlarca bakteriyi} {3 barındırır} ve {6 besin karşılığında} {5 onlara ham madde sağlar}."
@@ -115,7 +115,7 @@ keyWords:
     in: s6
     tr: güvencesiz
     example: Seasonal workers lead a precarious existence.
-    synonymsEn: [insecure, unstable, uncertain, fragile, risky]
+    synonymsEn: [insecure, unstable, uncertain, fragile, risky, hazardous]
     synonymsTr: [istikrarsız, riskli, kırılgan, belirsiz, tehlikeli]
   - lemma: give rise to
     pos: phrasal verb
@@ -182,7 +182,7 @@ questions:
       - They understate how far the animals are independent of plants
     answer: C
     evidence: s8
-    why: Hayvanlar bitki ve alglerin ürettiği oksijene, dolayısıyla Güneş’e muhtaçtır. Popüler anlatılar bu bağımsızlığı küçümsemez, tersine abartır.
+    why: Hayvanlar bitki ve alglerin ürettiği oksijene, dolayısıyla Güneş’e muhtaçtır. Popüler anlatılar hayvanların bağımsızlığını olduğundan az göstermez, tersine abartır.
   g1:
     gap: The patient is recovering, ____ more slowly than her doctors had hoped.
     options: [despite, albeit, thereby, unless]

@@ -14,7 +14,7 @@ paragraphs:
       tr: "{1 Oysa sosyolog Mark Granovetter}, {2 Boston yakınlarında} {3 kişisel bağlantıları sayesinde iş bulmuş} {2 meslek sahipleriyle görüştüğünde} {5 bu mantığa ters düşen bir örüntü} {4 ortaya çıkardı}."
     s3:
       en: "{1s Only about one in six} {2v had been seeing} {3 the helpful person} {4 frequently}; {5 the rest were indebted to} {6 former colleagues, old classmates and other acquaintances} {7 with whom contact was sporadic}."
-      tr: "{1 Yalnızca yaklaşık altıda biri} {3 kendisine yardım eden kişiyle} {4 sık sık} {2 görüşüyordu}; {5 geri kalanlar} ise {7 arada bir temas kurdukları} {6 eski iş arkadaşlarına, sınıf arkadaşlarına ve başka tanıdıklara} {5 borçluydu}."
+      tr: "{1 Bunların yalnızca altıda bir kadarı} {3 kendisine yardım eden kişiyle} {4 sık sık} {2 görüşüyordu}; {5 geri kalanlar} ise işlerini {7 arada bir temas kurdukları} {6 eski iş arkadaşlarına, eski sınıf arkadaşlarına ve başka tanıdıklara} {5 borçluydu}."
   - s4:
       en: "{1s His explanation}, {2 published in 1973}, {3v had less to do with goodwill} {4 than with the structure of social networks}."
       tr: "{2 1973’te yayımlanan} {1 açıklaması}, {3 iyi niyetten çok} {4 toplumsal ağların yapısıyla} {3 ilgiliydi}."
@@ -25,7 +25,7 @@ paragraphs:
       tr: "{1 Yakın dostlarımız genellikle birbirini tanıdığından} {2 onların çevreleri} {4 bizimkiyle} {3 örtüşür} ve {5 getirdikleri her haber} {6 büyük olasılıkla gereksiz bir tekrardır}."
     s6:
       en: "{1s An acquaintance}, {2 by contrast}, {3v mingles} {4 with people we never meet} and {5 may therefore hear of a vacancy} {6 that would otherwise have escaped our notice}."
-      tr: "{2 Buna karşılık} {1 bir tanıdık}, {4 bizim hiç karşılaşmadığımız insanlarla} {3 bir araya gelir} ve {5 bu nedenle}, {6 aksi hâlde gözümüzden kaçacak} {5 bir açık kadrodan haberdar olabilir}."
+      tr: "{2 Buna karşılık} {1 bir tanıdık}, {4 bizim hiç karşılaşmadığımız insanlarla} {3 bir araya gelir} ve {5 bu nedenle}, {6 aksi hâlde gözümüzden kaçacak} {5 açık bir kadrodan haberdar olabilir}."
       structure: conditional
       note: "“otherwise” söylenmemiş bir koşulun yerini tutar: “o tanıdık olmasaydı”. “would have escaped” bu yüzden kullanılmıştır."
     s7:
@@ -40,7 +40,7 @@ paragraphs:
       note: "Ardından sıfat gelen “however” “ancak” değil, “ne kadar … olursa olsun” demektir. Burada “solidarity” öznesinin fiili (“may be”) de düşmüştür."
   - s9:
       en: "{1 For decades} {2s the theory} {3v was open to the objection} {4 that capable, outgoing people} {5 might simply collect} {6 both more acquaintances and more offers}."
-      tr: "{2 Kuram} {1 onlarca yıl boyunca}, {4 yetenekli ve girişken insanların} {6 hem daha çok tanıdık hem daha çok teklif} {5 topluyor olabileceği} {3 itirazına açık kaldı}."
+      tr: "{2 Kuram} {1 onlarca yıl boyunca}, {4 yetenekli ve girişken insanların} {5 zaten} {6 hem daha çok tanıdık hem daha çok teklif} {5 topluyor olabileceği} {3 itirazına açık kaldı}."
     s10:
       en: "{1s Firmer evidence} {2v arrived} {3 in 2022}, {4 from experiments in which LinkedIn} {5 had varied at random} {6 the contacts it recommended} {7 to some twenty million users}."
       tr: "{1 Daha sağlam kanıtlar} {3 2022’de}, {4 LinkedIn’in} {7 yaklaşık yirmi milyon kullanıcıya} {6 önerdiği bağlantıları} {5 rastgele değiştirdiği} {4 deneylerden} {2 geldi}."
@@ -52,7 +52,7 @@ paragraphs:
       tr: "{1 Bu üstünlük} {2 her yerde geçerli değildir}; {3 çünkü pek çok şey}, {4 iş arayanın bağlantısından ne beklediğine} {3 bağlıdır}."
     s13:
       en: "{1s Research in China}, {2 covering a period} {3 when posts were allocated by officials}, {4v found} {5 that people relied predominantly on strong ties}."
-      tr: "{1 Çin’de yapılan} ve {3 kadroların yetkililerce dağıtıldığı} {2 bir dönemi kapsayan} {1 araştırmalar}, {5 insanların ağırlıklı olarak güçlü bağlara güvendiğini} {4 saptamıştır}."
+      tr: "{1 Çin’de yapılan} ve {3 kadroların yetkililerce dağıtıldığı} {2 bir dönemi kapsayan} {1 araştırmalar}, {5 insanların ağırlıklı olarak güçlü bağlara başvurduğunu} {4 saptamıştır}."
     s14:
       en: "{1s Passing on a piece of news} {2v costs} {3 next to nothing}, {4 whereas bending the rules for someone} {5 entails a risk} {6 that few would run for an old classmate}."
       tr: "{1 Bir haberi iletmenin} {2 bedeli} {3 yok denecek kadar azdır}; {4 oysa biri için kuralları esnetmek}, {6 pek az kişinin eski bir sınıf arkadaşı uğruna göze alacağı} {5 bir riski beraberinde getirir}."
@@ -91,7 +91,7 @@ keyWords:
     tr: arada bir olan, düzensiz
     example: After he emigrated, his letters became sporadic.
     synonymsEn: [occasional, irregular, intermittent, infrequent]
-    synonymsTr: [seyrek, aralıklı, tek tük, ara sıra görülen]
+    synonymsTr: [seyrek, aralıklı, münferit, tek tük, ara sıra görülen]
   - lemma: overlap
     pos: verb
     in: s5

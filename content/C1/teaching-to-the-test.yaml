@@ -9,7 +9,7 @@ length: exam
 paragraphs:
   - s1:
       en: "{1 In 1975}, {2s the economist Charles Goodhart} {3v remarked} {4 that a statistical relationship tends to break down} {5 once the authorities exert pressure on it}."
-      tr: "{2 İktisatçı Charles Goodhart} {1 1975’te}, {4 istatistiksel bir ilişkinin}, {5 yetkililer ona baskı uygulamaya başlayınca} {4 bozulma eğilimi gösterdiğini} {3 belirtti}."
+      tr: "{2 İktisatçı Charles Goodhart} {1 1975’te}, {4 istatistiksel bir ilişkinin}, {5 yetkililer onun üzerinde baskı uygulayınca} {4 bozulma eğilimi gösterdiğini} {3 belirtti}."
     s2:
       en: "{1sv He had monetary policy in mind}, {2 but nowhere is his law more pertinent} {3 than in schools}."
       tr: "{1 Aklında para politikası vardı}; {2 ancak yasası hiçbir yerde} {3 okullarda olduğu kadar} {2 geçerli değildir}."
@@ -17,10 +17,10 @@ paragraphs:
       note: "“nowhere is … more … than in X” olumsuz ve devrik kurulur, ama üstünlük bildirir: yasa en çok okullarda geçerlidir."
     s3:
       en: "{1s An examination} {2v samples} {3 only a small part of a subject}, {4 so marks are a proxy for wider knowledge} {5 only as long as} {6 that part receives no special attention}."
-      tr: "{1 Bir sınav}, {3 bir dersin yalnızca küçük bir bölümünü} {2 yoklar}; {4 dolayısıyla notlar}, {5 ancak} {6 o bölüme özel bir ilgi gösterilmediği} {5 sürece} {4 daha geniş bilginin dolaylı göstergesidir}."
+      tr: "{1 Bir sınav}, {3 bir dersin yalnızca küçük bir bölümünü} {2 yoklar}; {4 dolayısıyla notlar}, {5 ancak} {6 o bölüme özel bir ilgi gösterilmediği} {5 sürece} {4 daha kapsamlı bilginin dolaylı göstergesidir}."
   - s4:
       en: "{1 When salaries and reputations are at stake}, {2s teachers} {3v understandably drill} {4 pupils} {5 in predictable questions}, {6 to the detriment of whatever goes untested}."
-      tr: "{1 Maaşlar ve itibar tehlikede olduğunda} {2 öğretmenler} {3 anlaşılır nedenlerle}, {6 sınavda sorulmayan her şeyin zararına olacak biçimde}, {4 öğrencilere} {5 tahmin edilebilir sorular üzerinde} {3 alıştırma yaptırır}."
+      tr: "{1 Maaşlar ve itibar tehlikede olduğunda} {2 öğretmenler}, {3 anlaşılır nedenlerle}, {4 öğrencilere} {5 tahmin edilebilir sorular üzerinde} {3 alıştırma yaptırır}; {6 bu da sınavda sorulmayan her şeyin zararına olur}."
     s5:
       en: "{1s Some} {2v concentrate} {3 on children just below the pass mark}, {4 neglecting both the ablest} and {5 those deemed unlikely to succeed}."
       tr: "{1 Bazıları} {3 geçme notunun hemen altındaki çocuklara} {2 yoğunlaşır}; {4 hem en yeteneklileri} {5 hem de başarma ihtimali düşük görülenleri} {4 ihmal eder}."
@@ -36,12 +36,12 @@ paragraphs:
       note: "“It would be rash to conclude …” kalıbıyla yazar, ardından gelen görüşü savunmaz; onu nazikçe reddeder."
     s8:
       en: "{1s Varying the questions from year to year} {2v mitigates} {3 the distortion}, {4 as does relying on several measures at once}."
-      tr: "{1 Soruları yıldan yıla çeşitlendirmek} {3 çarpıklığı} {2 hafifletir}; {4 aynı anda birkaç ölçüte dayanmak da öyle}."
+      tr: "{1 Soruları yıldan yıla çeşitlendirmek} {3 çarpıklığı} {2 hafifletir}; {4 aynı anda birkaç ölçüte dayanmak da aynı etkiyi yapar}."
       structure: ellipsis
       note: "“as does X”, “X de aynı şeyi yapar” demektir; “does”, “mitigates the distortion” sözünün yerini tutar."
     s9:
       en: "{1s The most trustworthy figures}, {2 ironically}, {3v may come} {4 from tests on which nobody’s career depends}."
-      tr: "{2 İşin ilginç yanı}, {1 en güvenilir rakamlar} {4 kimsenin kariyerinin bağlı olmadığı sınavlardan} {3 geliyor olabilir}."
+      tr: "{2 İşin ironik yanı}, {1 en güvenilir rakamlar} {4 kimsenin kariyerinin bağlı olmadığı sınavlardan} {3 geliyor olabilir}."
 keyWords:
   - lemma: exert
     pos: verb
@@ -186,7 +186,7 @@ questions:
     why: Yapı kuralları depremin etkilerini hafifletir (“mitigate”). “exert” etki ya da baskı uygulamak demektir; azaltma anlamı taşımaz.
   g2:
     gap: The region expanded its mines ____ its rivers, which are now badly polluted.
-    options: [to the detriment of, in the light of, by means of, for the sake of]
+    options: [to the detriment of, in the light of, on behalf of, for the sake of]
     answer: A
     why: Nehirler kirlendiğine göre madenler onların zararına (“to the detriment of”) büyümüştür. “for the sake of” nehirlerin iyiliği için demek olurdu.
   g3:

@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Bu zemin}, {5 art arda en az iki yıl} {4 donmuş kalan} {3 toprak ya da kaya olarak tanımlanan} {2 permafrosttur}."
     s3:
       en: "{1 Because cold inhibits decay}, {2s the remains of plants and animals} {3v have accumulated} {4 in it} {5 since the ice ages}, {6 largely intact}."
-      tr: "{1 Soğuk çürümeyi engellediği için} {2 bitki ve hayvan kalıntıları} {5 buzul çağlarından bu yana} {6 büyük ölçüde bozulmadan} {4 bu zeminde} {3 birikmiştir}."
+      tr: "{1 Soğuk, çürümeyi engellediği için} {2 bitki ve hayvan kalıntıları} {5 buzul çağlarından bu yana} {6 büyük ölçüde bozulmadan} {4 bu zeminde} {3 birikmiştir}."
     s4:
       en: "{1s The soils of the frozen north} {2v are consequently estimated to contain} {3 nearly twice as much carbon} {4 as does the entire atmosphere}."
       tr: "{2 Bunun sonucunda} {1 donmuş kuzeyin topraklarının}, {4 bütün atmosferdekinin} {3 neredeyse iki katı karbon} {2 içerdiği tahmin edilmektedir}."
@@ -23,7 +23,7 @@ paragraphs:
       note: "“as does the entire atmosphere” içindeki “does”, “contains” fiilinin yerini tutar ve öznenin önüne geçmiştir. Daha çok karbon içeren taraf topraklardır."
   - s5:
       en: "{1 As the Arctic warms}, {2 which it is doing} {3 far faster than the planet as a whole}, {4s microbes} {5 that have long been dormant} {6v resume} {7 their interrupted meal}."
-      tr: "{1 Kuzey Kutbu bölgesi ısındıkça} ({3 gezegenin genelinden çok daha hızlı} {2 ısınmaktadır}) {5 uzun süredir uyku hâlinde olan} {4 mikroplar} {7 yarım kalmış yemeklerine} {6 yeniden başlar}."
+      tr: "{1 Kuzey Kutbu bölgesi ısındıkça} ({2 ki} {3 gezegenin genelinden çok daha hızlı} {2 ısınmaktadır}) {5 uzun süredir uyku hâlinde olan} {4 mikroplar} {7 yarım kalmış yemeklerine} {6 yeniden başlar}."
       structure: reference
       note: "“which it is doing” bir isme değil, “warms” eylemine döner: “ki bunu … yapıyor”. Ara sözü çıkarınca ana cümle kalır: “microbes resume …”."
     s6:
@@ -31,12 +31,12 @@ paragraphs:
       tr: "{1 Suyu iyi süzülen toprakta} {3 çoğunlukla karbondioksit} {2 salarlar}; {4 su basmış zeminde ise} {6 daha kısa ömürlü ama çok daha güçlü bir sera gazı olan} {5 metanı da üretirler}."
     s7:
       en: "{1s Both gases} {2v trap} {3 heat}, {4 which thaws more ground}, {5 which in turn releases more gas}, {6 so that the original warming is amplified} {7 by its own consequences}."
-      tr: "{1 Her iki gaz da} {3 ısıyı} {2 hapseder}, {4 bu daha fazla zemini çözer}, {5 bu da daha fazla gaz açığa çıkarır}; {6 böylece başlangıçtaki ısınma} {7 kendi sonuçlarıyla} {6 güçlenir}."
+      tr: "{1 Her iki gaz da} {3 ısıyı} {2 hapseder}, {4 bu ısı daha fazla zemini çözer}, {5 bu da daha fazla gaz açığa çıkarır}; {6 böylece başlangıçtaki ısınma} {7 kendi sonuçlarıyla} {6 güçlenir}."
       structure: relative-clause
-      note: "Virgülden sonraki her “which” kendinden önceki olayın bütününü karşılar. Sondan başa dönmeden, “bu …, bu da …” diye sırayla çevirin."
+      note: "İlk “which” ısıyı, ikincisi zeminin çözülmesi olayının bütününü karşılar. Sondan başa dönmeden, “bu ısı …, bu da …” diye sırayla çevirin."
   - s8:
       en: "{1s How strong this feedback will prove} {2v is difficult to gauge}, {3 not least because the ground does not thaw uniformly}."
-      tr: "{1 Bu geri beslemenin ne kadar güçlü çıkacağını} {2 kestirmek}, {3 özellikle de zemin her yerde aynı biçimde çözülmediği için} {2 zordur}."
+      tr: "{1 Bu geri beslemenin ne kadar güçlü olacağını} {2 kestirmek}, {3 özellikle de zemin her yerde aynı biçimde çözülmediği için} {2 zordur}."
       structure: idiom
       note: "“not least because” olumsuz görünse de nedeni öne çıkarır: “özellikle de … olduğu için”."
     s9:
@@ -172,7 +172,7 @@ questions:
       - overstate the amount of ice in the soil
       - may underestimate how soon deep layers thaw
       - treat lakes and landslides as the main source of gas
-      - exaggerate the gradual softening of the surface
+      - expect the deepest layers of soil to soften first
     answer: B
     evidence: s10
     why: Modeller kademeli bir çözülme varsayıyor, oysa ani çökmeler derin katmanları birkaç yazda açığa çıkarabiliyor. Göller ve heyelanlar modellerin öne çıkardığı değil, atladığı olaylardır.
@@ -208,7 +208,7 @@ questions:
     why: Hiç kayıp olmadığına göre tasarruf fiyat farkını dengelemiştir (“offset”). “amplified” farkı büyütmek olurdu.
   g3:
     gap: The court agreed to reopen the case ____ fresh evidence that pointed to another suspect.
-    options: [at the expense of, on behalf of, in the light of, in return for]
+    options: [at the expense of, on behalf of, in the light of, in place of]
     answer: C
     why: Dava yeni kanıtlar ışığında (“in the light of”) yeniden açılır. “on behalf of” bir kişi ya da kurum adına davranmayı anlatır.
 allowedSpellings: [Sibirya, permafrosttur, hâlinde, varsayar, unburnt]

@@ -12,12 +12,12 @@ paragraphs:
       tr: "{1 Mayıs 1945’te} {2 Hollandalı ressam Han van Meegeren}, {4 bir Vermeer tablosunun} {5 Nazi lideri Hermann Göring’e} {4 satılmasındaki payı nedeniyle} {3 tutuklandı}."
     s2:
       en: "{1 Facing a charge of collaboration} {2 that could have cost him his life}, {3sv he confessed} {4 to a lesser crime}: {5 he had painted the picture himself}."
-      tr: "{2 Hayatına mal olabilecek} {1 düşmanla iş birliği suçlamasıyla karşı karşıya kalınca} {4 daha hafif bir suçu} {3 itiraf etti}: {5 Tabloyu kendisi yapmıştı}."
+      tr: "{1 Düşmanla iş birliği gibi}, {2 hayatına mal olabilecek} {1 bir suçlamayla karşı karşıya kalınca} {4 daha hafif bir suçu} {3 itiraf etti}: {5 Tabloyu kendisi yapmıştı}."
       structure: modal-perfect
       note: "“could have cost” geçmişte mümkün olan ama gerçekleşmeyen bir sonucu anlatır: suçlama ölümle bitebilirdi, bitmedi."
     s3:
-      en: "{1s His claim} {2v met with such disbelief} {3 that he produced another in custody}, {4 working under the scrutiny of official witnesses}."
-      tr: "{1 İddiası} {2 öyle bir kuşkuyla karşılandı} {3 ki gözaltındayken}, {4 resmî tanıkların yakın denetimi altında çalışarak} {3 bir tablo daha yaptı}."
+      en: "{1s His claim} {2v met with such disbelief} {3 that he produced another forgery in custody}, {4 working under the scrutiny of official witnesses}."
+      tr: "{1 İddiası} {2 öyle bir kuşkuyla karşılandı} {3 ki gözaltındayken}, {4 resmî tanıkların yakın denetimi altında çalışarak} {3 bir sahte tablo daha yaptı}."
   - s4:
       en: "{1 By his own account}, {2sv he had turned to fraud} {3 out of resentment} {4 towards critics} {5 who had dismissed his work as mediocre}."
       tr: "{1 Kendi anlatımına göre}, {5 eserlerini vasat bulup önemsemeyen} {4 eleştirmenlere} {3 duyduğu hınç yüzünden} {2 sahtekârlığa yönelmişti}."
@@ -28,13 +28,13 @@ paragraphs:
       en: "{1s His shrewdest move}, {2 however}, {3v was to supply} {4 what scholars already hoped to find}, {5 namely a large religious scene} {6 linking Vermeer to Italian art}."
       tr: "{2 Ancak} {1 en kurnazca hamlesi}, {4 uzmanların zaten bulmayı umduğu şeyi}, {5 yani} {6 Vermeer’i İtalyan sanatına bağlayan} {5 büyük bir dinî sahneyi} {3 sunmak oldu}."
     s7:
-      en: "{2 No sooner had} {1 the eminent historian Abraham Bredius} {2 examined it}, {3 in 1937}, {2 than} {4sv he hailed it} {5 as the finest thing Vermeer had ever done}."
-      tr: "{1 Seçkin tarihçi Abraham Bredius}, {3 1937’de} {2 tabloyu inceler incelemez} {4 onu} {5 Vermeer’in yaptığı en güzel eser diye} {4 göklere çıkardı}."
+      en: "{2 No sooner had} {1 the eminent art historian Abraham Bredius} {2 examined it}, {3 in 1937}, {2 than} {4sv he hailed it} {5 as the finest thing Vermeer had ever done}."
+      tr: "{1 Seçkin sanat tarihçisi Abraham Bredius}, {3 1937’de} {2 tabloyu inceler incelemez} {4 onu} {5 Vermeer’in yaptığı en güzel eser diye} {4 göklere çıkardı}."
       structure: inversion
       note: "“No sooner had … than …” olumsuzluk da karşılaştırma da bildirmez; iki olayın hemen art arda geldiğini söyler: “inceler incelemez”."
     s8:
       en: "{1 Once accepted}, {2s the picture} {3v became the yardstick} {4 against which his later, cruder efforts were judged}, {5 so each fake vouched for the next}."
-      tr: "{2 Tablo} {1 bir kez kabul görünce}, {4 sonraki daha kaba denemelerinin değerlendirilmesinde kullanılan} {3 ölçüt hâline geldi}; {5 böylece her sahte eser bir sonrakine kefil oldu}."
+      tr: "{2 Tablo} {1 bir kez kabul görünce}, {4 ressamın daha kaba olan sonraki denemelerinin değerlendirilmesinde kullanılan} {3 ölçüt hâline geldi}; {5 böylece her sahte eser bir sonrakine kefil oldu}."
       structure: reduced-clause
       note: "“Once accepted”, “Once it had been accepted” yerine geçer. Buradaki “once” “bir zamanlar” değil, “bir kez … -ince” anlamındadır."
   - s9:
@@ -45,21 +45,21 @@ paragraphs:
       tr: "{1 Tablo} {2 bir gün önce} {1 kalabalıkları duygulandırdıysa} {6 ertesi gün} {5 başköşeden} {3 neden} {4 sürülsün}?"
     s11:
       en: "{1s Some} {2v put the reversal down to} {3 sheer snobbery}, {4 maintaining that the public had been admiring a signature} {5 all along}."
-      tr: "{1 Kimileri}, {4 halkın} {5 başından beri} {4 bir imzaya hayranlık duyduğunu savunarak} {2 bu tersine dönüşü} {3 düpedüz züppeliğe} {2 bağlar}."
+      tr: "{1 Kimileri}, {4 halkın} {5 başından beri} {4 bir imzaya hayranlık duyduğunu savunarak} {2 bu tutum değişikliğini} {3 düpedüz züppeliğe} {2 bağlar}."
     s12:
       en: "{1s Others} {2v reply} {3 that a work of art is an achievement} {4 as well as an object}, and {5 that borrowing a vision} {6 is a smaller feat than creating one}."
-      tr: "{1 Başkaları} ise {3 bir sanat eserinin} {4 bir nesne olduğu kadar} {3 bir başarı da olduğu} ve {5 bir bakışı ödünç almanın} {6 onu yaratmaktan daha küçük bir hüner sayıldığı} {2 yanıtını verir}."
+      tr: "{1 Başkaları} ise {3 bir sanat eserinin} {4 bir nesne olduğu kadar} {3 bir başarı da olduğu} ve {5 bir sanat anlayışını ödünç almanın} {6 yenisini yaratmaktan daha küçük bir hüner olduğu} {2 yanıtını verir}."
       structure: noun-clause
       note: "İkinci “that” de “reply” fiiline bağlıdır; yani her iki yargı da yazara değil, “Others” öznesine aittir."
   - s13:
       en: "{1s What neither side fully explains} {2v is how ugly} {3 the pictures} {2 now look}, {4 even to visitors} {5 who know nothing of their history}."
-      tr: "{1 İki tarafın da tam açıklayamadığı şey}, {3 tabloların} {5 geçmişlerini hiç bilmeyen} {4 ziyaretçilere bile} {2 bugün ne kadar çirkin göründüğüdür}."
+      tr: "{1 İki tarafın da tam olarak açıklamadığı şey}, {3 tabloların}, {5 onların geçmişini hiç bilmeyen} {4 ziyaretçilere bile} {2 bugün ne kadar çirkin göründüğüdür}."
     s14:
       en: "{1 With hindsight}, {2s the hollow cheeks and heavy eyelids} {3v are plainly reminiscent} {4 of the film stars of the 1930s}."
       tr: "{1 Geriye dönüp bakıldığında} {2 çökük yanaklar ve ağır göz kapakları} {4 1930’ların film yıldızlarını} {3 açıkça andırmaktadır}."
     s15:
       en: "{1s A forger} {2v unwittingly paints} {3 the taste of his own age} {4 into the past}, {5 where his contemporaries}, {6 who share that taste}, {7 are the people least equipped to see it}."
-      tr: "{1 Bir sahteci}, {3 kendi çağının beğenisini} {2 farkında olmadan} {4 geçmişin içine} {2 resmeder}; {6 aynı beğeniyi paylaşan} {5 çağdaşları ise} {7 bunu görebilecek en son kişilerdir}."
+      tr: "{1 Bir sahteci}, {3 kendi çağının beğenisini} {2 farkında olmadan fırçasıyla} {4 geçmişe} {2 taşır}; {6 aynı beğeniyi paylaşan} {5 çağdaşları ise} {7 bunu görebilecek en son kişilerdir}."
 keyWords:
   - lemma: scrutiny
     pos: noun
@@ -172,7 +172,7 @@ questions:
   q2:
     ask: Why were his later forgeries accepted despite their poorer quality?
     options:
-      - They were compared with a fake that had already been accepted
+      - They were measured against an earlier fake of his own
       - They were sold abroad, where no expert could inspect them
       - They were baked for longer than his first attempts
       - They were copied from genuine Italian religious scenes

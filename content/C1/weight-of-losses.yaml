@@ -40,7 +40,7 @@ paragraphs:
       note: "“nothing but” içindeki “but” “ama” değil, “-den başka” demektir. Yani değişen tek şey ifade biçimidir."
   - s9:
       en: "{1s Expertise} {2v appears to offer} {3 little protection} {4 against such framing effects}, {5 as they are known}."
-      tr: "{1 Uzmanlık}, {5 bilinen adıyla} {4 bu tür çerçeveleme etkilerine karşı} {3 pek az koruma} {2 sağlıyor gibi görünmektedir}."
+      tr: "{1 Uzmanlık}, {4 çerçeveleme etkisi} {5 diye bilinen} {4 bu tür etkilere karşı} {3 pek az koruma} {2 sağlıyor gibi görünmektedir}."
     s10:
       en: "{1s Physicians} {2v have proved susceptible} {3 too}, {4 favouring surgery more often} {5 when its results are reported} {6 as survival rates} {7 than when they are given} {8 as mortality rates}."
       tr: "{1 Hekimlerin} {3 de} {2 bu etkiye açık olduğu görülmüştür}: {5 Ameliyatın sonuçları} {6 sağ kalım oranı olarak} {5 bildirildiğinde}, {8 ölüm oranı olarak} {7 verildiği duruma kıyasla} {4 ameliyatı daha sık yeğlemektedirler}."
@@ -56,12 +56,12 @@ paragraphs:
       en: "{1s The theory} {2v has its critics}, {3 who contend} {4 that the effect weakens or vanishes} {5 when the sums involved are trivial}, and {6 that mere habit explains some of the evidence}."
       tr: "{1 Kuramı} {2 eleştirenler de vardır}; {3 bu kişiler}, {5 söz konusu tutarlar önemsiz olduğunda} {4 etkinin zayıfladığını ya da kaybolduğunu} ve {6 kanıtların bir kısmını salt alışkanlığın açıkladığını} {3 ileri sürmektedir}."
     s14:
-      en: "{1 Nor} {2v is} {3s a dread of losses} {2 necessarily irrational}: {4 for a family on the edge of hunger}, {5 half a harvest lost} {6 matters far more} {7 than half a harvest gained}."
-      tr: "{1 Üstelik} {3 kayıp korkusu} {2 ille de akıl dışı değildir}: {4 Açlığın eşiğindeki bir aile için} {5 yitirilen yarım hasat}, {7 kazanılan yarım hasattan} {6 çok daha önemlidir}."
+      en: "{1v Nor is} {2s a dread of losses} {3 necessarily irrational}: {4 for a family on the edge of hunger}, {5 half a harvest lost} {6 matters far more} {7 than half a harvest gained}."
+      tr: "{2 Kayıp korkusu} {3 mutlaka akıl dışı} {1 da değildir}: {4 Açlığın eşiğindeki bir aile için} {5 yitirilen yarım hasat}, {7 kazanılan yarım hasattan} {6 çok daha önemlidir}."
       structure: inversion
       note: "“Nor” ile başlayan cümlede fiil öznenin önüne geçer, ama bu bir soru değildir. “not” görmeseniz de yargıyı olumsuz çevirin."
     s15:
-      en: "{1 Much harder to defend} {3sv is a preference} {4 that reverses itself} {5 whenever somebody describes the same harvest} {6 in different words}."
+      en: "{1v Much harder to defend is} {3s a preference} {4 that reverses itself} {5 whenever somebody describes the same harvest} {6 in different words}."
       tr: "{1 Savunulması çok daha güç olan} ise {5 biri aynı hasadı} {6 farklı sözcüklerle} {5 her anlattığında} {4 tersine dönen} {3 bir tercihtir}."
       structure: inversion
       note: "Sıfat öbeği vurgu için başa alınmıştır. Özne “is” fiilinden sonra gelen “a preference that …” bölümüdür."
@@ -131,7 +131,7 @@ keyWords:
     example: Young children are especially susceptible to advertising.
     pattern: susceptible to something
     synonymsEn: [vulnerable, prone, liable, sensitive]
-    synonymsTr: [kolay etkilenen, yatkın, duyarlı, savunmasız, hassas]
+    synonymsTr: [kolay etkilenen, yatkın, duyarlı, savunmasız, hassas, eğilimli]
   - lemma: thereby
     pos: linker
     in: s11
