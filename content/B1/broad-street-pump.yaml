@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 In the late summer of 1854}, {2s cholera} {3v struck} {4 Soho, a crowded district of London}."
       tr: "{1 1854 yazının sonunda} {2 kolera}, {4 Londra’nın kalabalık bir semti olan Soho’yu} {3 vurdu}."
     s2:
-      en: "{1 Within ten days}, {2s the epidemic} {3v had killed} {4 about five hundred residents} {5 of a few narrow streets}."
-      tr: "{2 Salgın} {1 on gün içinde} {5 birkaç dar sokağın} {4 yaklaşık beş yüz sakinini} {3 öldürmüştü}."
+      en: "{1 Within ten days}, {2s the epidemic} {3v had killed} {4 about five hundred} {5 residents of a few narrow streets}."
+      tr: "{2 Salgın} {1 on gün içinde} {5 birkaç dar sokağın sakinlerinden} {4 yaklaşık beş yüzünü} {3 öldürmüştü}."
     s3:
       en: "{1s Most experts} {2v were convinced} {3 that the disease} {4 was due to} {5 the city’s foul air}."
       tr: "{1 Uzmanların çoğu}, {3 hastalığın} {5 kentin pis havasından} {4 kaynaklandığından} {2 emindi}."
@@ -23,24 +23,24 @@ paragraphs:
       note: "“suspect that …” bir şeyin doğru olduğunu sezmek demektir. “doubt that …” ile karıştırmayın: Snow suyun suçlu olduğunu düşünüyordu."
   - s5:
       en: "{1 To investigate the deaths}, {2sv he obtained} {3 the addresses of the victims} and {4v interviewed their families}."
-      tr: "{1 Ölümleri araştırmak için} {3 kurbanların adreslerini} {2 edindi} ve {4 aileleriyle görüştü}."
+      tr: "{1 Ölümleri araştırmak için} {3 hayatını kaybedenlerin adreslerini} {2 edindi} ve {4 aileleriyle görüştü}."
     s6:
       en: "{1s The majority} {2v had drunk} {3 from the same public pump}, {4 which stood in Broad Street}."
-      tr: "{1 Çoğunluk}, {4 Broad Sokağı’nda bulunan} {3 aynı sokak tulumbasından} {2 su içmişti}."
+      tr: "{1 Çoğunluğu}, {4 Broad Sokağı’nda bulunan} {3 halka açık aynı tulumbadan} {2 su içmişti}."
     s7:
-      en: "{1s The exceptions} {2v were} {3 just as useful} {4 to him} {5 as the typical cases}."
-      tr: "{1 İstisnalar} da {4 onun için} {5 tipik vakalar} {3 kadar} {2 yararlıydı}."
+      en: "{1s The exceptions} {2v were just as useful} {3 to him} {4 as the typical cases}."
+      tr: "{1 İstisnalar} da {3 onun için} {4 tipik vakalar kadar} {2 yararlıydı}."
     s8:
       en: "{1s The workers at a nearby brewery}, {2 which had its own well}, {3v stayed healthy}."
       tr: "{2 Kendi kuyusu olan} {1 yakındaki bir bira fabrikasının işçileri} {3 sağlıklı kaldı}."
       structure: relative-clause
       note: "“which” işçileri değil, hemen önündeki “brewery” sözcüğünü niteler. Buradaki “well” de “iyi” değil, “kuyu” anlamında bir isimdir."
     s9:
-      en: "{1 Meanwhile}, {2s a widow} {3 who lived several kilometres away} {4v died} {5 without visiting Soho}."
-      tr: "{1 Öte yandan} {3 birkaç kilometre uzakta yaşayan} {2 dul bir kadın}, {5 Soho’ya uğramadan} {4 öldü}."
+      en: "{1 Meanwhile}, {2s a widow} {3 who lived several kilometres away} {4v died of cholera}, {5 although she had not visited Soho}."
+      tr: "{1 Öte yandan} {3 birkaç kilometre uzakta yaşayan} {2 dul bir kadın}, {5 Soho’ya uğramamış olmasına rağmen} {4 koleradan öldü}."
     s10:
       en: "{1sv It turned out} {2 that she liked the taste} {3 of Broad Street water} and {4 had it delivered} {5 to her home}."
-      tr: "Kadının {3 Broad Sokağı suyunun} {2 tadını sevdiği} ve {5 evine} {4 bu sudan getirttiği} {1 ortaya çıktı}."
+      tr: "{2 Kadının} {3 Broad Sokağı suyunun} {2 tadını sevdiği} ve {5 evine} {4 bu sudan getirttiği} {1 ortaya çıktı}."
       structure: causative
       note: "“had it delivered” işi başkasına yaptırmayı anlatır: “getirtti”. Sıra “had delivered it” olsaydı suyu kendisi götürmüş olurdu."
   - s11:
@@ -53,16 +53,16 @@ paragraphs:
       note: "“It is said that …” yaygın bir görüşü aktarır: “… olduğu söylenir”. Yazarın kendi görüşü çoğu kez ardından gelen “but” ile başlar."
     s13:
       en: "{1s Many inhabitants} {2v had fled}, {3 as Snow himself admitted}."
-      tr: "{3 Snow’un kendisinin de kabul ettiği gibi}, {1 semt halkının birçoğu} {2 kaçmıştı}."
+      tr: "{3 Snow’un kendisinin de kabul ettiği gibi}, {1 semt sakinlerinin birçoğu} {2 kaçmıştı}."
     s14:
       en: "{1s Later inquiries} {2v showed} {3 that sewage from a nearby house} {4 had leaked into the pump’s well}."
       tr: "{1 Sonraki incelemeler}, {3 yakındaki bir evin lağım suyunun} {4 tulumbanın kuyusuna sızmış olduğunu} {2 gösterdi}."
     s15:
       en: "{1 Even then}, {2s government officials} {3v rejected} {4 Snow’s theory}, and {5sv he died} {6 before it was widely accepted}."
-      tr: "{1 O zaman bile} {2 devlet görevlileri} {4 Snow’un kuramını} {3 reddetti} ve Snow, {6 kuramı geniş kabul görmeden} {5 öldü}."
+      tr: "{1 O zaman bile} {2 devlet görevlileri} {4 Snow’un kuramını} {3 reddetti} ve {5 Snow}, {6 kuramı yaygın olarak kabul görmeden} {5 öldü}."
     s16:
       en: "{1s His map of Soho}, {2 with a black bar for each death}, {3v is still shown} {4 to medical students}."
-      tr: "{2 Her ölüm için siyah bir çizgi içeren} {1 Soho haritası}, {4 tıp öğrencilerine} {3 bugün de gösteriliyor}."
+      tr: "{1 Snow’un}, {2 her ölüm için siyah bir çizgi içeren} {1 Soho haritası}, {4 tıp öğrencilerine} {3 bugün de gösteriliyor}."
 keyWords:
   - lemma: resident
     pos: noun
@@ -132,7 +132,7 @@ keyWords:
     example: It turned out that we had been at the same school.
     pattern: it turns out that … or turn out to be
     synonymsEn: [prove, emerge, become clear, come to light]
-    synonymsTr: [belli olmak, meydana çıkmak, açığa çıkmak]
+    synonymsTr: [belli olmak, meydana çıkmak, açığa çıkmak, çıkmak]
     otherSensesTr: [sonuçlanmak, katılmak, söndürmek, üretmek]
   - lemma: persuade
     pos: verb
@@ -156,7 +156,7 @@ questions:
     options:
       - It showed that the disease had reached other wells.
       - It proved that older people were in greater danger.
-      - She had shared Soho’s water without breathing its air.
+      - She had drunk Soho’s water without breathing its air.
       - She had caught the disease from a visitor to her home.
     answer: C
     evidence: s10
@@ -167,7 +167,7 @@ questions:
       - It made many families leave the area.
       - It was done without official permission.
       - It changed the minds of the government.
-      - It came when the number of cases had begun to drop.
+      - It happened after the worst was over.
     answer: D
     evidence: s12
     why: Kol söküldüğünde vaka sayısı zaten düşüyordu. İnsanların kaçtığı doğru, ama kol söküldüğü için değil; bundan önce kaçmışlardı.

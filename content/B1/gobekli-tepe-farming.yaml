@@ -34,7 +34,7 @@ paragraphs:
       tr: "{1 En eski çemberler} {3 yaklaşık 11.500 yıl önce}, {4 Mısır piramitlerinden çok önce} {2 inşa edildi}."
   - s8:
       en: "{1s The biggest surprise}, {2 however}, {3v came} {4 from the remains of ancient meals}."
-      tr: "{2 Ancak} {1 en büyük sürpriz}, {4 çok eski yemeklerin kalıntılarından} {3 geldi}."
+      tr: "{2 Ancak} {1 en büyük sürpriz}, {4 çok eski çağlara ait yemek kalıntılarından} {3 geldi}."
     s9:
       en: "{1s The bones and seeds} {2 at the site} {3v belonged} {4 to wild species}, {5 so} {6s the builders} {7v were not yet farmers}."
       tr: "{2 Alandaki} {1 kemikler ve tohumlar} {4 yabani türlere} {3 aitti}; {5 demek ki} {6 yapıları inşa edenler} {7 henüz çiftçi değildi}."
@@ -43,7 +43,7 @@ paragraphs:
       tr: "{3 2014’e kadar} {2 çalışmaları yöneten} {1 Klaus Schmidt}, {5 eski hikâyeyi tersine çevirmeyi} {4 önerdi}."
     s11:
       en: "{1 According to him}, {2s groups of hunters} {3v gathered} {4 on the hill} {5 to build and to hold ceremonies}."
-      tr: "{1 Ona göre} {2 avcı grupları}, {5 yapı yapmak ve tören düzenlemek için} {4 tepede} {3 toplanıyordu}."
+      tr: "{1 Ona göre} {2 avcı grupları}, {5 yapılar inşa etmek ve törenler düzenlemek için} {4 tepede} {3 toplanıyordu}."
     s12:
       en: "{1s The need} {2 to feed these crowds} {3v may have encouraged} {4 people} {5 to grow their own grain}."
       tr: "{2 Bu kalabalıkları doyurma} {1 ihtiyacı}, {4 insanları} {5 kendi tahıllarını yetiştirmeye} {3 teşvik etmiş olabilir}."
@@ -56,16 +56,16 @@ paragraphs:
       en: "{1s Researchers} {2v have found} {3 houses}, {4 everyday tools} and {5 a system for collecting rainwater}."
       tr: "{1 Araştırmacılar} {3 evler}, {4 günlük aletler} ve {5 yağmur suyunu toplamaya yarayan bir sistem} {2 buldu}."
     s15:
-      en: "{1 It now appears that} {2s the hill} {3v was a permanent home} {4 for at least some of its builders}."
-      tr: "{1 Bugün öyle görünüyor ki} {2 tepe}, {4 yapıları inşa edenlerin en azından bir kısmı için} {3 kalıcı bir yuvaydı}."
+      en: "{1sv It now appears} {2 that the hill} {3 was a permanent home} {4 for at least some of its builders}."
+      tr: "{1 Bugün öyle görünüyor} {2 ki tepe}, {4 yapıları inşa edenlerin en azından bir kısmı için} {3 kalıcı bir yaşam yeriydi}."
     s16:
       en: "{1 Although the debate continues}, {2s few experts} {3 still} {4v believe} {5 that only farmers could build monuments}."
-      tr: "{1 Tartışma sürse de} {5 yalnızca çiftçilerin anıt inşa edebildiğine} {3 hâlâ} {2 çok az uzman} {4 inanıyor}."
+      tr: "{1 Tartışma sürse de} {5 yalnızca çiftçilerin anıt inşa edebildiğine} {3 hâlâ} {4 inanan} {2 çok az uzman} var."
       structure: quantifier
       note: "Önünde “a” olmayan “few” olumsuza yakındır. “few experts believe”, uzmanların çoğunun artık buna inanmadığını anlatır."
     s17:
       en: "{1 Meanwhile}, {2s most of the hill} {3v has never been dug}, and {4s more circles} {5v are waiting} {6 under the soil}."
-      tr: "{1 Bu arada} {2 tepenin büyük bölümü} {3 bugüne dek hiç kazılmadı} ve {6 toprağın altında} {4 başka çemberler} {5 bekliyor}."
+      tr: "{1 Öte yandan} {2 tepenin büyük bölümü} {3 bugüne dek hiç kazılmadı} ve {6 toprağın altında} {4 başka çemberler} {5 bekliyor}."
 keyWords:
   - lemma: settle
     pos: verb
@@ -91,7 +91,7 @@ keyWords:
     form: revealed
     tr: ortaya çıkarmak
     example: The X-ray revealed a second painting under the first one.
-    synonymsEn: [uncover, show, expose, bring to light]
+    synonymsEn: [uncover, show, expose, bring to light, disclose, indicate]
     synonymsTr: [açığa çıkarmak, gün yüzüne çıkarmak, göstermek, ortaya koymak]
     otherSensesTr: [açıklamak, ifşa etmek]
   - lemma: carve
@@ -128,7 +128,7 @@ keyWords:
     form: gathered
     tr: toplanmak
     example: A crowd gathered outside the station to welcome the team.
-    synonymsEn: [meet, come together, assemble]
+    synonymsEn: [meet, come together, assemble, collect, get together]
     synonymsTr: [bir araya gelmek, buluşmak, birikmek]
     otherSensesTr: [toplamak, sonuç çıkarmak]
   - lemma: assume

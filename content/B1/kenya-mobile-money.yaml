@@ -8,16 +8,16 @@ exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
       en: "{1 In the early 2000s}, {2s a Kenyan working in Nairobi} {3v had few safe ways} {4 of sending money home}."
-      tr: "{1 2000’lerin başında}, {2 Nairobi’de çalışan bir Kenyalının} {4 evine para göndermek için} {3 pek az güvenli yolu vardı}."
+      tr: "{1 2000’lerin başında}, {2 Nairobi’de çalışan bir Kenyalının} {4 evine para göndermek için} {3 başvurabileceği güvenli yollar pek azdı}."
     s2:
       en: "{1s Most adults} {2v lacked} {3 a bank account}, and {4s branches} {5v were rare} {6 in rural areas}."
-      tr: "{1 Yetişkinlerin çoğu} {3 bir banka hesabından} {2 yoksundu} ve {6 kırsal bölgelerde} {4 şube} {5 çok azdı}."
+      tr: "{1 Yetişkinlerin çoğunun} {3 banka hesabı} {2 yoktu} ve {6 kırsal bölgelerde} {4 şube} {5 çok azdı}."
     s3:
       en: "{1s Many} {2 simply} {3v handed} {4 an envelope of cash} {5 to a bus driver} and {6v hoped} {7 that it would not disappear}."
       tr: "{1 Birçoğu}, {4 içinde para olan bir zarfı} {2 öylece} {5 bir otobüs şoförüne} {3 veriyor} ve {7 zarfın kaybolmamasını} {6 umuyordu}."
   - s4:
       en: "{1 In 2007}, {2s the country’s largest phone company} {3v set up} {4 a service called M-Pesa}."
-      tr: "{1 2007’de} {2 ülkenin en büyük telefon şirketi}, {4 M-Pesa adlı bir hizmet} {3 kurdu}."
+      tr: "{1 2007’de} {2 ülkenin en büyük telefon şirketi}, {4 M-Pesa adlı bir hizmet} {3 başlattı}."
     s5:
       en: "{1sv It had} {2 originally} {1 been designed} {3 to help borrowers repay small loans}."
       tr: "{1 Hizmet} {2 başlangıçta}, {3 borç alanların küçük kredileri geri ödemesine yardım etmek için} {1 tasarlanmıştı}."
@@ -25,7 +25,7 @@ paragraphs:
       note: "“originally” fiilin parçalarının arasına girmiş; “had been designed” bir bütündür. Bu biçim, tasarımın 2007’deki açılıştan önce yapıldığını gösterir."
     s6:
       en: "{1 During a trial}, {2 however}, {3s the designers} {4v noticed} {5 that participants were using it} {6 to pay one another}."
-      tr: "{2 Ancak} {1 bir deneme sırasında} {3 tasarımcılar}, {5 katılımcıların onu} {6 birbirlerine ödeme yapmak için} {5 kullandığını} {4 fark etti}."
+      tr: "{2 Ancak} {1 bir deneme sırasında} {3 tasarımcılar}, {5 katılımcıların hizmeti} {6 birbirlerine ödeme yapmak için} {5 kullandığını} {4 fark etti}."
     s7:
       en: "{1s The company} {2v changed} {3 its strategy} and {4v advertised} {5 the product} {6 with the slogan “Send money home”}."
       tr: "{1 Şirket} {3 stratejisini} {2 değiştirdi} ve {5 ürünü} {6 “Eve para gönder” sloganıyla} {4 tanıttı}."
@@ -36,21 +36,21 @@ paragraphs:
       note: "Virgülden sonraki “who” bazen sıradaki olayı anlatır. Böyle olduğunda başa dönmeden “o da …” diye sürdürebilirsiniz."
     s9:
       en: "{1s The money} {2v is sent} {3 by text message}, and {4s the other person} {5v withdraws it} {6 at another shop}."
-      tr: "{1 Para} {3 kısa mesajla} {2 gönderilir} ve {4 karşı taraf} {5 onu} {6 başka bir dükkândan} {5 çeker}."
+      tr: "{1 Para} {3 kısa mesajla} {2 gönderilir} ve {4 karşı taraf} {5 parayı} {6 başka bir dükkândan} {5 çeker}."
     s10:
       en: "{1s Neither a smartphone nor an internet connection} {2v is needed} {3 for the payment}."
       tr: "{3 Ödeme için} {1 ne akıllı telefon ne de internet bağlantısı} {2 gerekir}."
       structure: correlative
       note: "“Neither … nor …” iki şeyi birden olumsuzlar. Fiil olumlu görünse de anlam “ikisi de gerekmez” olur."
     s11:
-      en: "{1s The network} {2v expanded} {3 so rapidly that} {4s agents} {5 soon} {6v outnumbered} {7 bank branches}."
+      en: "{1s The network} {2v expanded} {3 so rapidly that} {4 agents} {5 soon} {6 outnumbered} {7 bank branches}."
       tr: "{1 Ağ} {3 o kadar hızlı} {2 genişledi} {3 ki} {4 temsilciler} {5 kısa sürede} {7 banka şubelerini} {6 sayıca geçti}."
   - s12:
       en: "{1s Economists} {2v have studied} {3 what happens} {4 when a household faces a crisis} {5 such as illness or a failed harvest}."
       tr: "{1 İktisatçılar}, {4 bir hane} {5 hastalık ya da kötü hasat gibi} {4 bir krizle karşılaştığında} {3 ne olduğunu} {2 inceledi}."
     s13:
       en: "{1s Families without the service} {2v had to reduce} {3 their spending}, {4 while users} {5 generally} {4 did not}."
-      tr: "{1 Hizmeti kullanmayan aileler} {3 harcamalarını} {2 kısmak zorunda kalırken} {4 kullananlar} {5 genellikle} {4 buna gerek duymadı}."
+      tr: "{1 Hizmeti kullanmayan aileler} {3 harcamalarını} {2 kısmak zorunda kaldı}; {4 kullananlar ise} {5 genellikle} {4 buna gerek duymadı}."
       structure: ellipsis
       note: "“did not” sözünden sonrası yinelenmemiş. Boşluğu ilk yarıdan doldurun: “did not have to reduce their spending”."
     s14:
@@ -67,11 +67,11 @@ keyWords:
     pos: verb
     in: s2
     form: lacked
-    tr: yoksun olmak
+    tr: sahip olmamak, yoksun olmak
     example: Many small schools lack a proper library.
     pattern: lack something
     synonymsEn: [be without, be short of, need, miss]
-    synonymsTr: [sahip olmamak, mahrum olmak, eksikliğini çekmek]
+    synonymsTr: [-i olmamak, mahrum olmak, eksikliğini çekmek]
     otherSensesTr: [eksiklik, yokluk]
   - lemma: rural
     pos: adjective
@@ -83,10 +83,10 @@ keyWords:
   - lemma: set up
     pos: phrasal verb
     in: s4
-    tr: kurmak
+    tr: kurmak, başlatmak
     example: She set up her own company at the age of twenty-five.
     synonymsEn: [establish, found, start, launch, create]
-    synonymsTr: [oluşturmak, başlatmak, açmak, tesis etmek]
+    synonymsTr: [oluşturmak, hayata geçirmek, açmak, tesis etmek]
     otherSensesTr: [ayarlamak, düzenlemek, tuzak kurmak]
   - lemma: originally
     pos: adverb
@@ -166,7 +166,7 @@ questions:
     options:
       - They had saved more in their bank accounts.
       - They paid lower fees when they were ill.
-      - More friends and relatives could help them quickly.
+      - They could get quick help from more people.
       - They could borrow from their local agent.
     answer: C
     evidence: s14

@@ -15,12 +15,12 @@ paragraphs:
       tr: "{1 Kuşköy’ün evleri}, {4 çay ve fındık bahçelerinin arasında} {3 dik yamaçlara} {2 dağılmıştır}."
     s3:
       en: "{1s A neighbour} {2 whose roof is clearly visible} {3v may be} {4 an exhausting hour’s walk away}."
-      tr: "{2 Çatısı açıkça görülebilen} {1 bir komşu}, {4 bir saatlik yorucu bir yürüyüş uzaklığında} {3 olabilir}."
+      tr: "{2 Çatısı net biçimde görülebilen} {1 bir komşu}, {4 bir saatlik yorucu bir yürüyüş mesafesinde} {3 olabilir}."
       structure: relative-clause
       note: "“whose roof”, komşunun çatısı demektir. Türkçede “whose” için ayrı bir sözcük aramayın; iyelik eki yeter: “çatısı görülebilen komşu”."
     s4:
       en: "{1s Shouts} {2v fade} {3 quickly} {4 in such a landscape}, {5 but} {6s a powerful whistle} {7v can carry} {8 for over a kilometre}."
-      tr: "{4 Böyle bir arazide} {1 bağırışlar} {3 çabucak} {2 zayıflar}, {5 ama} {6 güçlü bir ıslık} {8 bir kilometreden uzağa} {7 ulaşabilir}."
+      tr: "{4 Böyle bir arazide} {1 bağırışlar} {3 çabucak} {2 zayıflar}, {5 ama} {6 güçlü bir ıslık} {8 bir kilometreden daha uzağa} {7 ulaşabilir}."
     s5:
       en: "{1 For generations}, {2s the villagers} {3v have used} {4 whistles} {5 to exchange news and to summon help}."
       tr: "{2 Köylüler} {1 kuşaklardır}, {5 haber alıp vermek ve yardım çağırmak için} {4 ıslığı} {3 kullanıyor}."
@@ -60,10 +60,10 @@ paragraphs:
       tr: "{2 Yöre halkı} {1 onu korumak için} {4 çocuklara yönelik dersler} ve {5 yarışmaların yapıldığı yıllık bir festival} {3 düzenledi}."
     s16:
       en: "{1s Such events} {2v attract} {3 tourists and journalists}, {4 but} {5s a language} {6v needs} {7 daily use} {8 in order to stay alive}."
-      tr: "{1 Bu tür etkinlikler} {3 turistleri ve gazetecileri} {2 çekiyor}, {4 ama} {5 bir dil} {8 canlı kalmak için} {7 her gün kullanılmaya} {6 ihtiyaç duyar}."
+      tr: "{1 Bu tür etkinlikler} {3 turistleri ve gazetecileri} {2 çekiyor}, {4 ama} {5 bir dilin} {8 canlı kalması için} {7 her gün kullanılması} {6 gerekir}."
     s17:
-      en: "{1s Its best chance} {2v may be} {3 the high fields} {4 where phones still get no signal}."
-      tr: "{1 Bu dilin en büyük şansı}, {4 telefonların hâlâ çekmediği} {3 yüksek tarlalar} {2 olabilir}."
+      en: "{1s Its best chance} {2v may be} {3 the high fields} {4 where phones often get no signal}."
+      tr: "{1 Bu dilin en büyük şansı}, {4 telefonların çoğu zaman çekmediği} {3 yükseklerdeki tarlalar} {2 olabilir}."
       structure: relative-clause
       note: "“where” burada “nerede” diye sormaz, önündeki yeri tanımlar. Çeviriye sondan başlayın: “telefonların çekmediği tarlalar”."
 keyWords:
@@ -144,7 +144,7 @@ keyWords:
     in: s15
     tr: korumak
     example: The museum works to preserve old folk songs.
-    synonymsEn: [protect, conserve, maintain, save]
+    synonymsEn: [protect, conserve, maintain, save, keep, sustain]
     synonymsTr: [muhafaza etmek, yaşatmak, sürdürmek, saklamak]
     otherSensesTr: [konserve yapmak, reçel]
 questions:
@@ -171,7 +171,7 @@ questions:
   q3:
     ask: What does the writer think about the efforts to save the language?
     options:
-      - They have brought too many tourists to the village.
+      - They may bring too many tourists to the village.
       - They have already made its future safe.
       - They may not be enough on their own.
       - They should be left to international experts.

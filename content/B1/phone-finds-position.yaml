@@ -17,7 +17,7 @@ paragraphs:
       note: "Edilgen cümlede işi yapan “by” sözcüğünden sonra gelir: taşıyanlar uydulardır. “They” ise önceki cümledeki saatlerdir."
     s3:
       en: "{1s Each satellite} {2 constantly} {3v transmits} {4 a radio message} {5 giving its position and the exact time}."
-      tr: "{1 Her uydu}, {5 kendi konumunu ve tam saati bildiren} {4 bir radyo mesajını} {2 sürekli} {3 iletir}."
+      tr: "{1 Her uydu} {2 sürekli olarak}, {5 kendi konumunu ve tam saati bildiren} {4 bir radyo mesajı} {3 gönderir}."
     s4:
       en: "{1s Your phone} {2v merely listens}, {3 so} {4s the satellites} {5v have no idea} {6 who is using them}."
       tr: "{1 Telefonunuz} {2 yalnızca dinler}; {3 dolayısıyla} {4 uyduların}, {6 kendilerini kimin kullandığından} {5 haberi yoktur}."
@@ -48,13 +48,13 @@ paragraphs:
       tr: "{1 Bu nedenle} {2 telefon}, {5 ucuz saatini ayarlamak için} {4 dördüncü bir uydudan} {3 yararlanır}."
   - s12:
       en: "{1 Under an open sky}, {2s the result} {3v is} {4 typically} {3 accurate} {5 to about five metres}."
-      tr: "{1 Açık alanda} {2 sonuç} {4 genellikle} {5 yaklaşık beş metrelik bir payla} {3 doğrudur}."
+      tr: "{1 Açık alanda} {2 sonuç} {4 genellikle} {5 yaklaşık beş metrelik bir hata payıyla} {3 doğrudur}."
     s13:
       en: "{1 In city centres}, {2 though}, {3s signals} {4v bounce off skyscrapers} and {5v take a longer route} {6 to the receiver}."
       tr: "{1 Şehir merkezlerinde} {2 ise} {3 sinyaller} {4 gökdelenlerden yansır} ve {6 alıcıya} {5 daha uzun bir yoldan gelir}."
     s14:
       en: "{1sv That is why} {2 the dot} {3 occasionally} {4 jumps} {5 to the wrong side of the street}."
-      tr: "{2 Noktanın} {3 ara sıra} {5 sokağın yanlış tarafına} {4 sıçraması} {1 bundandır}."
+      tr: "{2 Noktanın} {3 ara sıra} {5 sokağın yanlış tarafına} {4 sıçraması} {1 bu yüzdendir}."
       structure: cause-result
       note: "“That is why” sonucu başlatır; neden bir önceki cümlededir. “That is because” olsaydı ardından neden gelirdi."
     s15:
@@ -83,13 +83,13 @@ keyWords:
     tr: yaklaşık
     example: The flight to Van takes approximately two hours.
     synonymsEn: [about, roughly, around, nearly]
-    synonymsTr: [aşağı yukarı, takriben, hemen hemen, kabaca]
+    synonymsTr: [yaklaşık olarak, aşağı yukarı, takriben, hemen hemen, kabaca]
   - lemma: slight
     pos: adjective
     in: s5
     tr: küçük, hafif
     example: There has been a slight rise in the price of bread.
-    synonymsEn: [small, minor, tiny]
+    synonymsEn: [small, minor, tiny, little, modest]
     synonymsTr: [ufak, az, önemsiz, belli belirsiz]
     otherSensesTr: [narin, ince yapılı]
   - lemma: device

@@ -16,13 +16,13 @@ paragraphs:
       tr: "{1 Hemen herkes}, {5 bedeli apaçık olduğunda bile} {3 önemli işleri} {4 zaman zaman} {2 erteler}."
     s3:
       en: "{1sv We} {2 usually} {1 call} {3 this behaviour} {4 laziness}, {5 but} {6s a lazy person} {7v would hardly choose} {8 to clean a fridge}."
-      tr: "{3 Bu davranışa} {2 genellikle} {4 tembellik} {1 deriz}, {5 ama} {6 tembel biri} {8 buzdolabı temizlemeyi} {7 pek tercih etmezdi}."
+      tr: "{3 Bu davranışa} {2 genellikle} {4 tembellik} {1 deriz}, {5 ama} {6 tembel biri} {8 buzdolabı temizlemeyi} {7 kolay kolay tercih etmezdi}."
   - s4:
       en: "{1s Many psychologists} {2v believe} {3 that the underlying problem} {4 lies in our emotions}."
       tr: "{1 Birçok psikolog}, {3 temeldeki sorunun} {4 duygularımızda yattığına} {2 inanıyor}."
     s5:
-      en: "{1s A demanding task} {2v can make} {3 us} {2 feel} {4 overwhelmed, anxious or unsure of our ability}."
-      tr: "{1 Zorlu bir iş}, {3 kendimizi} {4 bunalmış, kaygılı ya da yeteneğimizden kuşkulu} {2 hissetmemize yol açabilir}."
+      en: "{1s A demanding task} {2v can make us feel} {3 overwhelmed, anxious or unsure of our ability}."
+      tr: "{1 Zorlu bir iş}, {2 bizde} {3 bunalmışlık, kaygı ya da yeteneğimize güvensizlik} {2 duygusu uyandırabilir}."
     s6:
       en: "{1 When we find a distraction}, {2s the unpleasant feeling} {3v disappears} and {4sv we experience} {5 instant relief}."
       tr: "{1 Oyalanacak bir şey bulduğumuzda} {2 bu tatsız duygu} {3 kaybolur} ve {5 anında bir rahatlama} {4 yaşarız}."
@@ -37,15 +37,15 @@ paragraphs:
       tr: "{1 Tanınmış bir araştırma}, {3 bir grup Amerikalı lisans öğrencisini} {4 bütün bir dönem boyunca} {2 izledi}."
     s10:
       en: "{1 In the early weeks}, {2s those who delayed their work} {3v reported} {4 less stress} {5 than their classmates}."
-      tr: "{1 İlk haftalarda} {2 işlerini geciktirenler}, {5 sınıf arkadaşlarından} {4 daha az stres} {3 bildirdi}."
+      tr: "{1 İlk haftalarda} {2 işlerini geciktirenler}, {5 sınıf arkadaşlarına göre} {4 daha az stres} yaşadıklarını {3 bildirdi}."
       structure: relative-clause
       note: "“those who” kalıbını “şunlar” diye değil, “-enler” diye okuyun: “işlerini geciktirenler”. Ana fiil “delayed” değil, “reported”."
     s11:
-      en: "{1 By the end of the semester}, {2 however}, {3sv they were} {4 more stressed}, {5v were ill more often} and {6v had lower marks}."
-      tr: "{1 Dönem sonuna gelindiğinde} {2 ise} {4 daha stresli} {3 hâle gelmişlerdi}, {5 daha sık hastalanıyorlardı} ve {6 notları daha düşüktü}."
+      en: "{1 By the end of the semester}, {2 however}, {3sv they were more stressed}, {4v were ill more often} and {5v had lower marks}."
+      tr: "{1 Dönem sonuna gelindiğinde} {2 ise} {3 daha stresliydiler}, {4 daha sık hastalanıyorlardı} ve {5 notları daha düşüktü}."
   - s12:
       en: "{1 If the cause is a bad feeling}, {2s blaming yourself harshly} {3v will only add} {4 another one}."
-      tr: "{1 Neden kötü bir duyguysa}, {2 kendinizi acımasızca suçlamak} {3 buna yalnızca} {4 bir yenisini} {3 ekler}."
+      tr: "{1 Sebep kötü bir duyguysa}, {2 kendinizi acımasızca suçlamak} {3 buna yalnızca} {4 bir yenisini} {3 ekler}."
       structure: reference
       note: "“another one” içindeki “one”, “bad feeling” sözünü yinelememek için kullanılmış: “bir kötü duygu daha”."
     s13:
@@ -61,7 +61,7 @@ paragraphs:
       tr: "{2 Saat dokuzda üç cümle yazmak gibi} {1 belirli bir plan}, {4 belirsiz bir niyetten} {3 daha etkilidir}."
     s16:
       en: "{1 Once they have begun}, {2s people} {3 frequently} {4v discover} {5 that the job is less painful} {6 than they expected}."
-      tr: "{2 İnsanlar} {1 bir kez başladılar mı}, {5 işin} {6 beklediklerinden} {5 daha az zahmetli olduğunu} {3 sıklıkla} {4 fark eder}."
+      tr: "{2 İnsanlar} {1 bir kez başlayınca} {3 sıklıkla} {5 işin} {6 beklediklerinden} {5 daha az zahmetli olduğunu} {4 fark eder}."
     s17:
       en: "{1s The fridge}, {2 which has no deadline}, {3v can wait} {4 until Saturday}."
       tr: "{2 Son teslim tarihi olmayan} {1 buzdolabı} ise {4 cumartesiye kadar} {3 bekleyebilir}."
@@ -115,7 +115,7 @@ keyWords:
     tr: geçici
     example: The army built a temporary bridge after the flood.
     synonymsEn: [short-term, brief, short-lived]
-    synonymsTr: [kısa süreli, süreli, gelip geçici]
+    synonymsTr: [kısa süreli, süreli, gelip geçici, kısa vadeli]
   - lemma: deadline
     pos: noun
     in: s8
@@ -175,7 +175,7 @@ questions:
     options:
       - Do the hardest part of the job first.
       - Finish your small jobs before the big one.
-      - Forget the lost time and begin with something easy.
+      - Forget the lost time and take one easy step.
       - Remind yourself of what failure would cost.
     answer: C
     evidence: s14
@@ -190,4 +190,4 @@ questions:
     options: [forgive, reward, blame, thank]
     answer: C
     why: Yol buzlu olduğuna göre sürücüyü suçlamamak gerekir; kalıp “blame someone for” biçimindedir. “forgive” de “for” alır ama buzlu yol, sürücüyü affetmemek için gerekçe olamaz.
-allowedSpellings: [dahaki, hâle, hastalanıyorlardı]
+allowedSpellings: [dahaki, hastalanıyorlardı]

@@ -11,18 +11,18 @@ paragraphs:
       en: "{1s Sinan} {2v was nearly eighty} {3 when he began the building} {4 that is usually considered his masterpiece}."
       tr: "{1 Sinan}, {4 genellikle başyapıtı sayılan} {3 yapıya başladığında} {2 seksenine yaklaşmıştı}."
     s2:
-      en: "{1 As a young man}, {2sv he had served} {3 in the Ottoman army}, {4 building bridges and ships} {5 during military campaigns}."
-      tr: "{1 Gençliğinde} {3 Osmanlı ordusunda} {2 görev yapmış}, {5 askerî seferler sırasında} {4 köprüler ve gemiler inşa etmişti}."
+      en: "{1 For many years}, {2sv he had served} {3 in the Ottoman army}, {4 building bridges and ships} {5 during military campaigns}."
+      tr: "{1 Uzun yıllar} {3 Osmanlı ordusunda} {2 görev yapmış}, {5 askerî seferler sırasında} {4 köprüler ve gemiler inşa etmişti}."
     s3:
       en: "{1sv He was} {2 later} {1 appointed} {3 chief architect of the empire} and {4v supervised} {5 hundreds of projects}."
       tr: "{2 Daha sonra} {3 imparatorluğun başmimarı olarak} {1 atandı} ve {5 yüzlerce projeyi} {4 yönetti}."
     s4:
       en: "{1 Throughout his career}, {2 however}, {3sv he had} {4 one great rival}: {5 Hagia Sophia}, {6 completed a thousand years earlier}."
-      tr: "{2 Ancak} {1 meslek yaşamı boyunca} {4 büyük bir rakibi} {3 vardı}: {6 bin yıl önce tamamlanmış olan} {5 Ayasofya}."
+      tr: "{2 Ancak} {1 meslek yaşamı boyunca} {4 tek bir büyük rakibi} {3 vardı}: {6 ondan bin yıl önce tamamlanmış olan} {5 Ayasofya}."
     s5:
       en: "{1 According to his memoirs}, {2s some architects} {3v claimed} {4 that no Muslim could build} {5 such an enormous dome}."
-      tr: "{1 Anılarına göre} {2 bazı mimarlar}, {4 hiçbir Müslüman’ın} {5 böyle devasa bir kubbe} {4 yapamayacağını} {3 ileri sürüyordu}."
-      structure: noun-clause
+      tr: "{1 Sinan’ın anılarına göre} {2 bazı mimarlar}, {4 hiçbir Müslüman’ın} {5 böyle devasa bir kubbe} {4 yapamayacağını} {3 ileri sürüyordu}."
+      structure: quantifier
       note: "Olumsuzluk İngilizcede özneye (“no Muslim”) eklenmiş. Türkçede fiil de olumsuz olmalıdır: “hiçbir Müslüman’ın yapamayacağını”."
   - s6:
       en: "{1s His opportunity} {2v came} {3 when Sultan Selim II ordered} {4 a new mosque in Edirne}."
@@ -32,7 +32,7 @@ paragraphs:
       tr: "{2 Sinan}, {1 Süleymaniye gibi daha önceki eserlerinde} {4 ana kubbeyi}, {6 iç mekânı bölen} {5 yarım kubbelerle} {3 desteklemişti}."
     s8:
       en: "{1 At the Selimiye}, {2sv he placed} {3 it} {4 on eight massive pillars}, {5 which stand close to the walls}."
-      tr: "{1 Selimiye’de} ise {3 onu}, {5 duvarlara yakın duran} {4 sekiz iri ayağın üzerine} {2 yerleştirdi}."
+      tr: "{1 Selimiye’de} ise {3 kubbeyi}, {5 duvarlara yakın duran} {4 sekiz iri ayağın üzerine} {2 yerleştirdi}."
     s9:
       en: "{1s This arrangement} {2v enables} {3 visitors} {4 to see almost the whole space} {5 at a glance}."
       tr: "{1 Bu düzen}, {3 ziyaretçilerin} {4 mekânın neredeyse tamamını} {5 bir bakışta} {4 görmesine} {2 olanak tanır}."
@@ -40,30 +40,30 @@ paragraphs:
       note: "“enable someone to do” kalıbında ikinci işi yapan aradaki kişidir. Gören ziyaretçilerdir: “ziyaretçilerin görmesine olanak tanır”."
     s10:
       en: "{1 Since the walls carry little of the weight}, {2sv he could fill} {3 them} {4 with rows of windows}."
-      tr: "{1 Duvarlar ağırlığın çok azını taşıdığı için} {3 onları} {4 sıra sıra pencerelerle} {2 donatabildi}."
+      tr: "{1 Duvarlar ağırlığın çok azını taşıdığı için} {2 Sinan} {3 onları} {4 sıra sıra pencerelerle} {2 donatabildi}."
       structure: cause-result
       note: "“Since” burada “-den beri” değil, “-diği için” anlamındadır. Ardından bir başlangıç zamanı değil, bir gerekçe geliyor."
     s11:
       en: "{1 Outside}, {2s four slender minarets} {3v surround} {4 the dome} and {5v draw} {6 the eye} {7 upwards}."
       tr: "{1 Dışarıda} {2 dört ince minare} {4 kubbeyi} {3 çevreler} ve {6 bakışı} {7 yukarıya} {5 çeker}."
     s12:
-      en: "{1s Two of them} {2v contain} {3 three separate spiral staircases}, {4 so} {5s three people} {6v can climb} {7 without ever meeting}."
-      tr: "{1 Bunlardan ikisinin içinde} {3 üç ayrı sarmal merdiven} {2 bulunur}; {4 böylece} {5 üç kişi} {7 hiç karşılaşmadan} {6 yukarı çıkabilir}."
+      en: "{1s Two of them} {2v contain} {3 three separate spiral staircases each}, {4 so} {5s three people} {6v can climb} {7 without ever meeting}."
+      tr: "{1 Bunlardan ikisinin içinde} {3 birbirinden ayrı üçer sarmal merdiven} {2 bulunur}; {4 böylece} {5 üç kişi} {7 hiç karşılaşmadan} {6 yukarı çıkabilir}."
   - s13:
       en: "{1 After the mosque was finished in 1575}, {2s Sinan} {3v declared} {4 that his dome was wider and higher} {5 than its rival}."
       tr: "{1 Cami 1575’te bitirildikten sonra} {2 Sinan}, {4 kendi kubbesinin} {5 rakibinden} {4 daha geniş ve daha yüksek olduğunu} {3 ilan etti}."
     s14:
       en: "{1s Modern measurements} {2v do not entirely confirm} {3 this boast}."
-      tr: "{1 Günümüzdeki ölçümler} {3 bu övünmeyi} {2 tam olarak doğrulamıyor}."
+      tr: "{1 Günümüzdeki ölçümler} {3 övünerek söylenen bu sözü} {2 tam olarak doğrulamıyor}."
     s15:
       en: "{1s Both domes} {2v are roughly thirty-one metres in diameter}, and {3s the older one} {4v is further from the floor}."
-      tr: "{1 İki kubbenin de} {2 çapı kabaca otuz bir metredir} ve {3 eski olanı} {4 zeminden daha yüksektedir}."
+      tr: "{1 İki kubbenin de} {2 çapı kabaca otuz bir metredir} ve {3 eski olanın} {4 zeminden yüksekliği daha fazladır}."
     s16:
       en: "{1 On the other hand}, {2s Hagia Sophia’s dome} {3v has partly collapsed} {4 three times} {5 in its long history}."
       tr: "{1 Öte yandan} {2 Ayasofya’nın kubbesi} {5 uzun tarihi boyunca} {4 üç kez} {3 kısmen çöktü}."
     s17:
       en: "{1s Sinan’s}, {2 which has been through earthquakes and sieges}, {3v has never fallen}."
-      tr: "{2 Depremler ve kuşatmalar geçiren} {1 Sinan’ınki} ise {3 hiç yıkılmadı}."
+      tr: "{1 Sinan’ınki} ise {2 depremler ve kuşatmalar geçirdi} ama {3 hiç yıkılmadı}."
       structure: ellipsis
       note: "“Sinan’s” sözünden sonra “dome” düşmüştür. Türkçede bu boşluğu “-ki” eki doldurur: “Sinan’ınki”."
 keyWords:
@@ -116,7 +116,7 @@ keyWords:
     example: The new tunnel enables drivers to cross the city in minutes.
     pattern: enable someone to do something
     synonymsEn: [allow, permit, make possible, let]
-    synonymsTr: [sağlamak, mümkün kılmak, olanak vermek, izin vermek]
+    synonymsTr: [sağlamak, olanak sağlamak, fırsat vermek, mümkün kılmak, olanak vermek, izin vermek]
     otherSensesTr: [etkinleştirmek]
   - lemma: surround
     pos: verb
@@ -157,7 +157,7 @@ questions:
       - Its walls hold up most of the roof.
       - Its inside feels like a single room.
       - Its windows are fewer and smaller.
-      - Its dome rests on the four minarets.
+      - Its dome rests on two half domes.
     answer: B
     evidence: s9
     why: Süleymaniye’de yarım kubbeler iç mekânı bölüyordu; Selimiye’de mekânın neredeyse tamamı bir bakışta görülüyor. Ağırlığı duvarlar değil, sekiz ayak taşıyor.

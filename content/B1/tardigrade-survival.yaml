@@ -9,7 +9,7 @@ topicTerms: [tardigrade, tardigrades]
 paragraphs:
   - s1:
       en: "{1 If you examine some damp moss} {2 under a microscope}, {3sv you may see} {4 a plump creature with eight legs}."
-      tr: "{1 Biraz nemli yosunu} {2 mikroskop altında} {1 incelerseniz}, {4 sekiz bacaklı, tombul bir canlı} {3 görebilirsiniz}."
+      tr: "{1 Nemli bir yosun parçasını} {2 mikroskop altında} {1 incelerseniz}, {4 sekiz bacaklı, tombul bir canlı} {3 görebilirsiniz}."
     s2:
       en: "{1s This} {2v is a tardigrade}, {3 or water bear}, and {4sv it is} {5 usually} {4 less than a millimetre long}."
       tr: "{1 Bu}, {2 bir tardigrat}, {3 diğer adıyla su ayısıdır} ve {4 boyu} {5 genellikle} {4 bir milimetreden kısadır}."
@@ -38,7 +38,7 @@ paragraphs:
       tr: "{1 Kurumuş su ayıları}, {5 Antarktika’da görülenlerin hepsinden çok daha düşük} {4 sıcaklıklar dâhil}, {3 aşırı koşullardan} {2 sağ çıkabilir}."
     s10:
       en: "{1 In 2007}, {2s European scientists} {3v carried out} {4 an experiment} {5 to test their limits}."
-      tr: "{1 2007’de} {2 Avrupalı bilim insanları}, {5 onların sınırlarını sınamak için} {4 bir deney} {3 gerçekleştirdi}."
+      tr: "{1 2007’de} {2 Avrupalı bilim insanları}, {5 bu hayvanların sınırlarını sınamak için} {4 bir deney} {3 gerçekleştirdi}."
     s11:
       en: "{1sv They sent} {2 dried tardigrades} {3 into orbit} and {4v exposed them} {5 to the vacuum of space} {6 for ten days}."
       tr: "{2 Kurumuş su ayılarını} {3 yörüngeye} {1 gönderdiler} ve {6 on gün boyunca} {5 uzay boşluğuna} {4 maruz bıraktılar}."
@@ -49,7 +49,7 @@ paragraphs:
       note: "“that were protected” hangi hayvanlardan söz edildiğini sınırlar. Uyananlar bütün hayvanların çoğu değil, korunanların çoğudur."
     s13:
       en: "{1 Of those that received the Sun’s full radiation}, {2 however}, {3s very few} {4v lived}."
-      tr: "{1 Güneş ışınımının tamamını alanlardan} {2 ise} {3 pek azı} {4 hayatta kaldı}."
+      tr: "{1 Güneş ışınımının tamamına maruz kalanlardan} {2 ise} {3 pek azı} {4 hayatta kaldı}."
       structure: reference
       note: "Buradaki “those”, “the animals” yerine geçer. “Of” ile başlayan bölüm grubu verir; özne ise sondaki “very few” sözüdür."
   - s14:
@@ -60,7 +60,7 @@ paragraphs:
       tr: "{1 Etkin oldukları sırada} {2 nispeten dayanıksızdırlar} ve {3 sıcak suda geçen bir gün} {5 onları} {4 öldürebilir}."
     s16:
       en: "{1 Even so}, {2s their survival technique} {3v interests} {4 medical researchers}, {5 since many medicines must be kept cold}."
-      tr: "{1 Yine de} {5 birçok ilacın soğukta tutulması gerektiği için}, {2 onların hayatta kalma tekniği} {4 tıp araştırmacılarının} {3 ilgisini çekiyor}."
+      tr: "{1 Yine de} {2 bu hayvanların hayatta kalma tekniği} {4 tıp araştırmacılarının} {3 ilgisini çekiyor}, {5 çünkü birçok ilacın soğukta tutulması gerekiyor}."
     s17:
       en: "{1 If these medicines could be dried} {2 like a tardigrade}, {3sv they could reach} {4 villages that have no fridges}."
       tr: "{1 Bu ilaçlar} {2 bir su ayısı gibi} {1 kurutulabilseydi}, {4 buzdolabı olmayan köylere} {3 ulaşabilirdi}."
@@ -107,7 +107,7 @@ keyWords:
     example: It took her a week to recover from the long journey.
     pattern: recover from something
     synonymsEn: [get better, revive, get over, heal]
-    synonymsTr: [toparlanmak, düzelmek, canlanmak, atlatmak]
+    synonymsTr: [toparlanmak, düzelmek, canlanmak, atlatmak, eski hâline dönmek]
     otherSensesTr: [geri almak, kurtarmak, yeniden kazanmak]
   - lemma: extreme
     pos: adjective
@@ -165,7 +165,7 @@ questions:
   q2:
     ask: When is a tardigrade easiest to kill?
     options:
-      - When its cells are protected by proteins
+      - When its proteins have formed a kind of glass
       - When it has rolled into a ball
       - When it has been dry for a day
       - When it is wet and moving
@@ -184,9 +184,9 @@ questions:
     why: İlaçlar su ayısı gibi kurutulabilirse buzdolabına gerek kalmayacak. Işınım metinde geçiyor ama tıp araştırmalarıyla değil, uzay deneyiyle ilgili.
   g1:
     gap: The university will ____ a study of sleep among night workers.
-    options: [wake up, pull in, carry out, grow up]
+    options: [find out, break out, carry out, run out]
     answer: C
-    why: Araştırma ya da deney yapmak “carry out” ile anlatılır. “wake up” uyku konusunu çağrıştırır ama “a study” nesnesiyle anlam vermez.
+    why: Araştırma ya da deney yapmak “carry out” ile anlatılır. “find out” bir bilgiyi öğrenmek demektir; araştırmanın sonucu öğrenilir, kendisi ise yürütülür.
   g2:
     gap: Wool can ____ in hot water, so your sweater may come out too small.
     options: [shrink, recover, survive, remain]

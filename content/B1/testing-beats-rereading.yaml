@@ -16,7 +16,7 @@ paragraphs:
       tr: "{5 Her şey tanıdık görünene kadar} {4 paragrafları işaretleyerek} {2 ders kitaplarını} {3 tekrar tekrar} {1 gözden geçirirler}."
     s3:
       en: "{1sv It is} {2 a comforting routine}, {3 but} {4s a century of research} {5v indicates} {6 that it is inefficient}."
-      tr: "{1 Bu}, {2 iç rahatlatan bir alışkanlıktır}, {3 ama} {4 yüz yıllık araştırmalar} {6 bunun verimsiz olduğunu} {5 gösteriyor}."
+      tr: "{1 Bu}, {2 iç rahatlatan bir alışkanlıktır}, {3 ama} {4 yüz yıldır yapılan araştırmalar} {6 bunun verimsiz olduğunu} {5 gösteriyor}."
   - s4:
       en: "{1 In an experiment published in 2006}, {2s two American psychologists} {3v gave} {4 undergraduates} {5 a short scientific passage}."
       tr: "{1 2006’da yayımlanan bir deneyde} {2 iki Amerikalı psikolog}, {4 lisans öğrencilerine} {5 kısa bir bilimsel metin} {3 verdi}."
@@ -29,8 +29,8 @@ paragraphs:
       structure: ellipsis
       note: "Yinelenen isimler atılmış: “Another” sözünden sonra “group”, “one” ve “three” sözlerinden sonra “session” düşünün."
     s7:
-      en: "{1 Five minutes later}, {2s the first group} {3v remembered more}, and {4s its members} {5v were also more confident} {6 about the future}."
-      tr: "{1 Beş dakika sonra} {2 ilk grup} {3 daha çok şey hatırlıyordu}; {5 üstelik} {4 grubun üyeleri} {6 gelecek konusunda} {5 kendilerine daha çok güveniyordu}."
+      en: "{1 Five minutes later}, {2s the first group} {3v remembered more}, and {4s its members} {5v were also more confident} {6 about remembering it later}."
+      tr: "{1 Beş dakika sonra} {2 ilk grup} {3 daha çok şey hatırlıyordu}; {5 üstelik} {4 grubun üyeleri} {6 metni ileride hatırlama konusunda} {5 kendilerine daha çok güveniyordu}."
     s8:
       en: "{1 After a week}, {2 though}, {3s the outcome} {4v was reversed}."
       tr: "{1 Bir hafta sonra} {2 ise} {3 sonuç} {4 tersine döndü}."
@@ -56,7 +56,7 @@ paragraphs:
       tr: "{1 Bu teknik}, {4 boş bir kâğıt dışında} {3 hiçbir özel araç} {2 gerektirmez}."
     s15:
       en: "{1 After finishing a chapter}, {2sv summarise} {3 it} {4 from memory}, and {5v repeat} {6 the exercise} {7 a few days later}."
-      tr: "{1 Bir bölümü bitirdikten sonra} {3 onu} {4 kitaba bakmadan} {2 özetleyin} ve {6 bu alıştırmayı} {7 birkaç gün sonra} {5 yineleyin}."
+      tr: "{1 Bir bölümü bitirdikten sonra} {3 onu} {4 aklınızda kalanlarla} {2 özetleyin} ve {6 bu alıştırmayı} {7 birkaç gün sonra} {5 yineleyin}."
     s16:
       en: "{1sv It will feel} {2 slower and more frustrating than reading}, {3 which is why} {4 many learners abandon it} {5 too soon}."
       tr: "{1 Bu size} {2 okumaktan daha yavaş ve daha sinir bozucu} {1 gelecektir}; {4 birçok öğrenci} de {3 işte bu yüzden} {4 yöntemden} {5 çok erken} {4 vazgeçer}."
@@ -138,7 +138,7 @@ keyWords:
     in: s14
     tr: dışında
     example: The office was empty apart from one cleaner.
-    synonymsEn: [except for, other than, besides, aside from]
+    synonymsEn: [except, except for, other than, besides, aside from]
     synonymsTr: [hariç, -den başka, haricinde]
     otherSensesTr: [-in yanı sıra, -e ek olarak]
   - lemma: abandon
@@ -187,7 +187,7 @@ questions:
     why: Gerçek fiyat iki kat yüksekse reklam yanıltıcıdır, yani “misleading”. “familiar” bir reklamı niteleyebilir ama fiyat farkıyla ilgisi yoktur.
   g2:
     gap: Everyone came to the meeting ____ Deniz, who was ill in bed.
-    options: [as well as, along with, according to, apart from]
+    options: [as well as, along with, such as, apart from]
     answer: D
     why: Deniz hasta yattığına göre gelenlerin dışında kalıyor; “apart from” bunu anlatır. “as well as” Deniz’in de geldiğini söylerdi.
 allowedSpellings: [kırktı, kâğıt]

@@ -13,14 +13,14 @@ paragraphs:
       structure: perfect
       note: "“By + zaman” ile “had + fiilin üçüncü hâli” birlikte, işin o tarihe kadar bitmiş olduğunu gösterir: “gelindiğinde yok etmişti”."
     s2:
-      en: "{1 At the time}, {2s these predators} {3v were regarded} {4 as a threat} {5 to cattle and other wildlife}."
-      tr: "{1 O dönemde} {2 bu yırtıcılar}, {5 sığırlar ve diğer yaban hayvanları için} {4 bir tehdit olarak} {3 görülüyordu}."
+      en: "{1 At the time}, {2s these predators} {3v were regarded} {4 as a threat} {5 to both cattle and wildlife}."
+      tr: "{1 O dönemde} {2 bu yırtıcılar}, {5 hem sığırlar hem de yaban hayvanları için} {4 bir tehdit olarak} {3 görülüyordu}."
     s3:
       en: "{1 In their absence}, {2s large deer called elk} {3v multiplied} and {4v ate} {5 the young willows} {6 along the streams}."
       tr: "{1 Onların yokluğunda} {2 Kanada geyiği denen iri geyikler} {3 çoğaldı} ve {6 dere boylarındaki} {5 genç söğütleri} {4 yedi}."
     s4:
       en: "{1 As a result}, {2s beavers}, {3 which need willows for food and for their dams}, {4v became scarce}."
-      tr: "{1 Sonuç olarak}, {3 beslenmek ve bent kurmak için söğüde ihtiyaç duyan} {2 kunduzlar} {4 az bulunur oldu}."
+      tr: "{1 Sonuç olarak}, {3 beslenmek ve bent kurmak için söğüde ihtiyaç duyan} {2 kunduzlar} {4 az bulunur hâle geldi}."
   - s5:
       en: "{1 In 1995 and 1996}, {2s thirty-one wolves} {3v were captured} {4 in Canada} and {5v released} {6 in the park}."
       tr: "{1 1995 ve 1996’da} {2 otuz bir kurt} {4 Kanada’da} {3 yakalandı} ve {6 parka} {5 salındı}."
@@ -42,7 +42,7 @@ paragraphs:
       tr: "{1 Birçok çevre bilimci}, {3 bu çekici öykünün} {4 çok fazla şeyi atladığını} {2 düşünüyor}."
     s10:
       en: "{1s Bears and mountain lions} {2v were also increasing} {3 in those years}, and {4s people} {5v shot} {6 many elk} {7 outside the park}."
-      tr: "{3 O yıllarda} {1 ayılar ve dağ aslanları} {2 da çoğalıyordu}; {4 insanlar} da {7 parkın dışında} {6 çok sayıda geyik} {5 vuruyordu}."
+      tr: "{3 O yıllarda} {1 ayılar ve dağ aslanları} {2 da çoğalıyordu}; ayrıca {4 insanlar} {7 parkın dışında} {6 çok sayıda geyik} {5 vuruyordu}."
     s11:
       en: "{1sv It is hard} {2 to say} {3 how much of the change} {4 was caused by wolves alone}."
       tr: "{3 Değişimin ne kadarına} {4 tek başına kurtların yol açtığını} {2 söylemek} {1 zordur}."
@@ -97,7 +97,7 @@ keyWords:
     form: As a result
     tr: sonuç olarak
     example: It snowed all night. As a result, the roads were closed.
-    synonymsEn: [therefore, consequently, so, thus, hence]
+    synonymsEn: [therefore, consequently, so, thus, hence, accordingly, for this reason]
     synonymsTr: [bu yüzden, bu nedenle, dolayısıyla, bunun sonucunda]
   - lemma: scarce
     pos: adjective
@@ -175,19 +175,19 @@ questions:
     options:
       - It is partly true but too simple.
       - It was invented to attract visitors.
-      - It has been proved by later research.
+      - It is surprising but has been proved.
       - It is unfair to the cattle farmers.
     answer: A
     evidence: s9
     why: Yazar kurtların etkisini kabul ediyor ama öykünün başka nedenleri atladığını gösteriyor. Sonraki araştırmalar öyküyü kanıtlamıyor, sınırlarını ortaya koyuyor.
   g1:
     gap: Water is so ____ in the region that families walk for hours to find it.
-    options: [artificial, attractive, scarce, deep]
+    options: [artificial, attractive, scarce, plentiful]
     answer: C
-    why: Su bulmak için saatlerce yürünüyorsa su kıttır, yani “scarce”. “deep” su için sık kullanılır ama saatlerce yürüyüp aramayı açıklamaz.
+    why: Su bulmak için saatlerce yürünüyorsa su kıttır, yani “scarce”. “plentiful” su için sık kullanılır ama “bol” demektir; bol olan suyu saatlerce aramak gerekmez.
   g2:
     gap: The factory closed last spring. ____, two hundred people lost their jobs.
     options: [As a result, On the contrary, Otherwise, In contrast]
     answer: A
     why: İşlerin kaybedilmesi fabrikanın kapanmasının sonucudur. “Otherwise” “aksi hâlde” demektir ve gerçekleşmemiş bir olasılığı anlatır.
-allowedSpellings: [hâli, inkâr, yürünüyorsa, hâlde]
+allowedSpellings: [hâle, hâli, inkâr, yürünüyorsa, hâlde]
