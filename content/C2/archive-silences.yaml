@@ -10,12 +10,12 @@ topicTerms: [archive]
 paragraphs:
   - s1:
       en: "{1s An archive} {2v is apt to be mistaken for} {3 the impartial residue of the past}, {4 as though documents settled there} {5 like silt}, {6 without anyone’s having willed it}."
-      tr: "{4 Belgeler orada} {6 kimse öyle istemeden}, {5 alüvyon misali} {4 birikmiş gibi}, {1 arşiv} {3 geçmişin tarafsız tortusu} {2 sanılmaya yatkındır}."
+      tr: "{1 Arşiv}, {4 sanki belgeler orada} {6 kimsenin iradesi olmadan}, {5 alüvyon misali} {4 birikmiş gibi}, {3 geçmişin tarafsız tortusu} {2 sanılmaya yatkındır}."
       structure: subjunctive
       note: "“as though + geçmiş zaman” gerçek olmayan bir benzetme kurar. Yazar, belgelerin kendiliğinden birikmediğini daha ilk cümlede sezdiriyor."
     s2:
       en: "{1 In reality} {2s most records} {3v were compiled} {4 at the behest of authorities} {5 intent on taxing, conscripting or punishing}, {6 to whom the humble were of interest} {7 only when they owed something or transgressed}."
-      tr: "{1 Gerçekte} {2 kayıtların çoğu}, {5 vergi almayı, askere yazmayı ya da cezalandırmayı kafasına koymuş} {4 yetkililerin buyruğuyla} {3 derlenmiştir}; {6 sıradan insanlar onları} {7 ancak borçlandıklarında ya da kuralları çiğnediklerinde} {6 ilgilendirirdi}."
+      tr: "{1 Gerçekte} {2 kayıtların çoğu}, {5 vergi almayı, askere yazmayı ya da cezalandırmayı kafasına koymuş} {4 yetkililerin buyruğuyla} {3 derlenmiştir}; {6 sıradan insanlar onları} {7 ancak bir borçları olduğunda ya da kuralları çiğnediklerinde} {6 ilgilendirirdi}."
     s3:
       en: "{1s A plantation ledger} {2v will} {3 thus} {2 preserve} {4 an enslaved woman’s price} {5 for posterity} {6 while consigning to oblivion} {7 the name her mother gave her}."
       tr: "{3 Nitekim} {1 bir plantasyon defteri}, {4 köleleştirilmiş bir kadının fiyatını} {5 gelecek kuşaklar için} {2 saklar}; {7 annesinin ona verdiği adı} {6 ise unutuluşa terk eder}."
@@ -23,7 +23,7 @@ paragraphs:
       note: "Buradaki “will” gelecek zaman değildir; tipik, beklenen bir durumu anlatır ve geniş zamanla çevrilir."
     s4:
       en: "{1s Other silences} {2v are engineered} {3 after the event}, {4 as when British officials}, {5 on the eve of colonial independence}, {6 burnt or spirited away} {7 files that might incriminate them}."
-      tr: "{1 Başka sessizlikler ise} {3 olaydan sonra} {2 kasten yaratılır}; {5 sömürgelerin bağımsızlığının arifesinde} {4 Britanyalı görevlilerin} {7 kendilerini suçlu gösterebilecek dosyaları} {6 yakması ya da gizlice kaçırması} {4 böyledir}."
+      tr: "{1 Başka sessizlikler ise} {3 olaydan sonra} {2 kasten yaratılır}; {5 sömürgelerin bağımsızlığının arifesinde} {4 Britanyalı görevlilerin} {7 kendilerini suçlu gösterebilecek dosyaları} {6 yakması ya da gizlice kaçırması} {4 buna örnektir}."
   - s5:
       en: "{1s Historians} {2v have responded} {3 by reading against the grain}, {4 gleaning from trial records} {5 the beliefs of peasants} {6 whom the court had meant only to condemn}."
       tr: "{1 Tarihçiler} {2 buna} {3 belgeleri yazılış amaçlarının tersine okuyarak} {2 karşılık vermiş}, {6 mahkemenin yalnızca mahkûm etmek istediği} {5 köylülerin inançlarını} {4 dava kayıtlarından parça parça toplamıştır}."
@@ -118,7 +118,7 @@ keyWords:
     example: What we know of her childhood has been gleaned from a few letters.
     pattern: glean A from B
     synonymsEn: [gather, collect, extract, piece together]
-    synonymsTr: [derlemek, devşirmek, edinmek, toplamak]
+    synonymsTr: [azar azar toplamak, derlemek, devşirmek, edinmek, toplamak]
     otherSensesTr: [başak toplamak]
   - lemma: duress
     pos: noun

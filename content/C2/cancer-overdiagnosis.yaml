@@ -16,8 +16,8 @@ paragraphs:
       en: "{1 Yet} {2s the death rate from the disease} {3v barely stirred}, {4 for what had spread across the country} {5 was the habit of} {6 adding a cheap ultrasound scan} {7 to routine check-ups}."
       tr: "{1 Oysa} {2 hastalığa bağlı ölüm oranı} {3 neredeyse hiç kıpırdamadı}; {4 çünkü ülkeye yayılan şey}, {7 rutin sağlık kontrollerine} {6 ucuz bir ultrason taraması ekleme} {5 alışkanlığıydı}."
     s3:
-      en: "{1s Tens of thousands of people a year} {2v had the gland removed}, {3 most of them} {4 thereafter} {5 dependent on daily medication}, {6 in order to be rid of growths} {7 that would seldom have troubled them}."
-      tr: "{1 Yılda on binlerce kişi}, {7 kendilerine nadiren sorun çıkaracak} {6 kitlelerden kurtulmak için} {2 bu bezi aldırdı}; {3 çoğu} {4 o günden sonra} {5 her gün ilaç almaya bağımlı kaldı}."
+      en: "{8 At the peak}, {1s tens of thousands of people a year} {2v had the gland removed}, {3 most of them} {4 thereafter} {5 dependent on daily medication}, {6 in order to be rid of growths} {7 that would seldom have troubled them}."
+      tr: "{8 En yoğun dönemde} {1 yılda on binlerce kişi}, {7 kendilerine nadiren sorun çıkaracak} {6 kitlelerden kurtulmak için} {2 bu bezi aldırdı}; {3 çoğu} {4 o günden sonra} {5 her gün ilaç almak zorunda kaldı}."
       structure: causative
       note: "“had the gland removed” past perfect değildir: “have + nesne + V3” işi başkasına yaptırmayı anlatır (“bezi aldırdı”)."
   - s4:
@@ -25,18 +25,18 @@ paragraphs:
       tr: "{1 Bu tür aşırı tanı} {3 yanlış alarmla} {2 karıştırılmamalıdır}; {4 çünkü anormal hücreler gerçekten oradadır} {5 ve} {6 bir patoloğun uygulayabileceği her ölçütü} {5 karşılar}."
     s5:
       en: "{1sv The trouble is that} {2 the word “cancer”} {3 covers both} {4 tumours that kill within months} {5 and others so indolent that} {6 their owners will die of something else} {7 long before noticing them}."
-      tr: "{1 Sorun şu ki} {2 “kanser” sözcüğü} {3 hem} {4 birkaç ayda öldüren tümörleri} {5 hem de} {7 fark edilmelerinden çok önce} {6 sahiplerinin başka bir nedenle öleceği} {5 kadar yavaş seyredenleri} {3 kapsar}."
+      tr: "{1 Sorun şu ki} {2 “kanser” sözcüğü} {3 hem} {4 birkaç ayda öldüren tümörleri} {5 hem de} {6 sahiplerinin} {7 onları fark etmeden çok önce} {6 başka bir nedenle öleceği} {5 kadar yavaş seyredenleri} {3 kapsar}."
     s6:
       en: "{1s Autopsies} {2 of elderly men who died of unrelated causes}, {3 for instance}, {4v reveal} {5 latent prostate cancer} {6 in a proportion} {7 that dwarfs the share of men it actually kills}."
       tr: "{3 Örneğin} {2 başka nedenlerle ölen yaşlı erkeklere yapılan} {1 otopsiler}, {7 hastalığın gerçekten öldürdüğü erkeklerin payını gölgede bırakan} {6 bir oranda} {5 gizli prostat kanseri} {4 ortaya çıkarır}."
     s7:
       en: "{1 Perversely}, {2sv it is these sluggish cases that} {3 periodic testing is best at catching}, {4 because they linger for years}, {5 whereas the most aggressive} {6 may surface and spread} {7 between two appointments}."
-      tr: "{1 İşin tersliğine bakın ki} {3 düzenli aralıklarla yapılan testlerin en iyi yakaladığı}, {2 tam da bu ağır ilerleyen vakalardır}; {4 çünkü bunlar yıllarca olduğu yerde kalır}, {5 en saldırgan olanlar ise} {7 iki randevu arasında} {6 ortaya çıkıp yayılabilir}."
+      tr: "{1 İşin tersliğine bakın ki} {3 düzenli aralıklarla yapılan testlerin en iyi yakaladığı}, {2 tam da bu ağır ilerleyen vakalardır}; {4 çünkü bunlar yıllarca varlığını sürdürür}, {5 en saldırgan olanlar ise} {7 iki randevu arasında} {6 ortaya çıkıp yayılabilir}."
       structure: cleft
       note: "“it is … that” ile öne çekilen “these sluggish cases” aslında “catching” fiilinin nesnesidir. Vurguyu Türkçede “tam da” karşılar."
   - s8:
       en: "{1s The statistics most often cited} {2 in favour of screening} {3v are correspondingly treacherous}, {4 and survival rates} {5 can be inflated} {6 without a single death being postponed}."
-      tr: "{2 Tarama lehine} {1 en sık anılan istatistikler} {3 de aynı ölçüde yanıltıcıdır}; {6 tek bir ölüm bile ertelenmeden} {4 sağkalım oranları} {5 şişirilebilir}."
+      tr: "{2 Tarama lehine} {1 en sık anılan istatistikler} {3 de buna bağlı olarak yanıltıcıdır}; {6 tek bir ölüm bile ertelenmeden} {4 sağkalım oranları} {5 şişirilebilir}."
     s9:
       en: "{1s A woman destined to die at seventy} {2v counts as a five-year survivor} {3 if her tumour is detected at sixty-two}, {4 and as a failure} {5 if it is found at sixty-seven}."
       tr: "{1 Yetmişinde ölmesi kaçınılmaz olan bir kadın}, {3 tümörü altmış ikisinde saptanırsa} {2 beş yıl sağ kalmış bir hasta}, {5 altmış yedisinde bulunursa} {4 bir başarısızlık} {2 sayılır}."
@@ -49,11 +49,11 @@ paragraphs:
       en: "{1s Researchers} {2 therefore} {3v insist on} {4 comparing deaths} {5 in randomised trials}."
       tr: "{1 Araştırmacılar} {2 bu yüzden} {5 rastgele atamalı deneylerde} {4 ölümleri karşılaştırmakta} {3 ısrar eder}."
   - s11:
-      en: "{1s What makes the problem so intractable} {2v is that} {3 it can be discerned in populations} {4 but hardly ever in the individual patient}, {5 whose untreated future} {6 nobody gets to observe}."
-      tr: "{1 Sorunu böylesine çözümsüz kılan}, {3 toplum düzeyinde ayırt edilebilmesi} {4 ama} {5 tedavisiz geleceğini} {6 kimsenin gözlemleyemediği} {4 tek bir hastada neredeyse hiç} {2 ayırt edilememesidir}."
+      en: "{1s What makes the problem so intractable} {2v is that it can be discerned} {3 in populations} {4 but hardly ever in the individual patient}, {5 whose untreated future} {6 nobody gets to observe}."
+      tr: "{1 Sorunu böylesine çözümsüz kılan}, {3 toplum düzeyinde} {2 ayırt edilebilmesi}, {4 ama} {5 tedavisiz geleceğini} {6 kimsenin gözlemleyemediği} {4 tek bir hastada neredeyse hiç} {2 ayırt edilememesidir}."
     s12:
       en: "{1s Doctors} {2v operate} {3 lest} {4 this particular tumour} {3 prove to be} {5 the lethal exception}, {6 mindful that they may be sued} {7 for a cancer they missed} {8 but scarcely for one they needlessly cured}."
-      tr: "{1 Doktorlar}, {7 gözden kaçırdıkları bir kanser için} {6 dava edilebileceklerini}, {8 boş yere iyileştirdikleri biri için ise pek edilmeyeceklerini} {6 bilerek}, {4 karşılarındaki tümör} {5 ölümcül istisna} {3 çıkar korkusuyla} {2 ameliyat eder}."
+      tr: "{1 Doktorlar}, {7 gözden kaçırdıkları bir kanser için} {6 dava edilebileceklerini}, {8 boş yere iyileştirdikleri bir kanser için ise kolay kolay edilmeyeceklerini} {6 bilerek}, {4 karşılarındaki tümör} {5 ölümcül istisna} {3 çıkar korkusuyla} {2 ameliyat eder}."
       structure: subjunctive
       note: "“lest” “… olur korkusuyla, … olmasın diye” demektir ve ardından yalın fiil gelir: “proves” değil “prove”. Olumsuzluk eki aramayın; anlam “lest” içindedir."
     s13:
@@ -114,7 +114,7 @@ keyWords:
     tr: boşuna, sonuçsuz
     example: Every attempt to restart the engine proved futile.
     synonymsEn: [pointless, useless, vain, fruitless]
-    synonymsTr: [nafile, beyhude, yararsız, boş]
+    synonymsTr: [nafile, beyhude, yararsız, faydasız, boş]
   - lemma: pass for
     pos: phrasal verb
     in: s10

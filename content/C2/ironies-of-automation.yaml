@@ -10,15 +10,15 @@ topicTerms: [automation, autopilot]
 paragraphs:
   - s1:
       en: "{1s Engineers who automate a process} {2v commonly do so} {3 on the premise that} {4 the human operator is its most fallible component} {5 and one they would gladly do without}."
-      tr: "{1 Bir süreci otomatikleştiren mühendisler} {2 bunu genellikle}, {4 insan operatörün sürecin hataya en açık parçası olduğu} {5 ve onsuz seve seve idare edecekleri} {3 varsayımıyla} {2 yapar}."
+      tr: "{1 Bir süreci otomatikleştiren mühendisler} {2 bunu genellikle}, {4 insan operatörün, sürecin hataya en açık parçası} {5 ve seve seve vazgeçecekleri bir parça} {4 olduğu} {3 varsayımıyla} {2 yapar}."
     s2:
       en: "{1 Yet}, {2 as the psychologist Lisanne Bainbridge noted in 1983}, {3s that same operator} {4v is retained} {5 to handle whatever contingencies} {6 the designers were unable to foresee}."
       tr: "{1 Oysa} {2 psikolog Lisanne Bainbridge’in 1983’te belirttiği gibi}, {3 aynı operatör}, {6 tasarımcıların öngöremediği} {5 her türlü beklenmedik durumla baş etmesi için} {4 görevde tutulur}."
     s3:
       en: "{1 Relieved of the mundane work} {2 through which expertise is maintained}, {3sv he is relegated} {4 to watching a machine that seldom errs}, {5 a task at which} {6 even the most conscientious person’s vigilance} {7 soon wanes}."
-      tr: "{2 Uzmanlığı diri tutan} {1 sıradan işler üzerinden alınınca}, {4 nadiren hata yapan bir makineyi izleme konumuna} {3 indirgenir}; {5 bu işte} {6 en özenli kişinin uyanıklığı bile} {7 çok geçmeden azalır}."
+      tr: "{2 Uzmanlığı diri tutan} {1 sıradan işler kendisinden alınınca} {3 operatör}, {4 nadiren hata yapan bir makineyi izleme konumuna} {3 indirilir}; {5 bu işte} {6 en özenli kişinin dikkati bile} {7 çok geçmeden azalır}."
       structure: reduced-clause
-      note: "“Relieved of …” burada “rahatlamış” değil, “bir iş üzerinden alınmış” demektir. Öbek, virgülden sonraki “he” öznesini niteler."
+      note: "“Relieved of …” burada “rahatlamış” değil, “üzerindeki iş kendisinden alınmış” demektir. Öbek, virgülden sonraki “he” öznesini niteler."
     s4:
       en: "{1s His skills} {2 thus} {3v atrophy} {4 in proportion to the system’s reliability}, {5 only to be summoned}, {6 abruptly}, {7 in the very circumstances that tax them most}."
       tr: "{2 Böylece} {1 becerileri} {4 sistemin güvenilirliğiyle orantılı olarak} {3 körelir}; {5 sonra da} {7 tam onları en çok zorlayan koşullarda} {6 ansızın} {5 göreve çağrılır}."
@@ -26,10 +26,10 @@ paragraphs:
       note: "“only to + fiil” amaç değil, ters ve tatsız bir sonuç bildirir. “tax” burada fiildir: “zorlamak”."
   - s5:
       en: "{1 When ice blocked the speed sensors} {2 of an Air France jet in 2009}, {3s the autopilot} {4v duly relinquished control} {5 to a bewildered crew}, {6 who stalled an otherwise sound aircraft}."
-      tr: "{2 2009’da bir Air France uçağının} {1 hız algılayıcılarını buz tıkayınca} {3 otomatik pilot} {4 kumandayı, gerektiği gibi}, {5 şaşkına dönmüş mürettebata} {4 bıraktı}; {6 onlar da başka kusuru olmayan uçağın taşıma kuvvetini yitirmesine yol açtı}."
+      tr: "{2 2009’da bir Air France uçağının} {1 hız algılayıcılarını buz tıkayınca} {3 otomatik pilot} {4 kumandayı, gerektiği gibi}, {5 şaşkına dönmüş mürettebata} {4 bıraktı}; {6 mürettebat da başka kusuru olmayan uçağın taşıma kuvvetini yitirmesine yol açtı}."
     s6:
       en: "{1s To ascribe such disasters to human error} {2v is accurate enough}, {3 but it conveniently exonerates} {4 the arrangement that made the error likely}."
-      tr: "{1 Bu tür felaketleri insan hatasına bağlamak} {2 yanlış sayılmaz}; {3 ama} {4 hatayı olası kılan düzeni} {3 işe geldiği gibi aklar}."
+      tr: "{1 Bu tür felaketleri insan hatasına bağlamak} {2 yanlış sayılmaz}; {3 ama bu}, {4 hatayı olası kılan düzeni} {3 işe gelir bir biçimde aklar}."
     s7:
       en: "{1s Simulators} {2v offer} {3 only a partial remedy}, {4 since nobody can rehearse} {5 a failure that has yet to be imagined}."
       tr: "{1 Simülatörler} {3 ancak kısmi bir çare} {2 sunar}; {4 çünkü kimse} {5 henüz akla gelmemiş bir arızanın} {4 provasını yapamaz}."
@@ -59,10 +59,10 @@ keyWords:
   - lemma: do without
     pos: phrasal verb
     in: s1
-    tr: onsuz idare etmek
+    tr: vazgeçmek, onsuz idare etmek
     example: Few students today could do without a laptop.
     synonymsEn: [manage without, dispense with, forgo, go without]
-    synonymsTr: [onsuz yapmak, vazgeçmek, gerek duymamak, bir kenara bırakmak]
+    synonymsTr: [onsuz yapmak, yokluğuna katlanmak, gerek duymamak, bir kenara bırakmak]
   - lemma: contingency
     pos: noun
     in: s2
@@ -93,10 +93,10 @@ keyWords:
   - lemma: vigilance
     pos: noun
     in: s3
-    tr: uyanıklık, tetikte olma
+    tr: dikkat, tetikte olma
     example: Thanks to the vigilance of a night guard, the fire was spotted early.
     synonymsEn: [alertness, watchfulness, attentiveness]
-    synonymsTr: [dikkat, teyakkuz, ihtiyat]
+    synonymsTr: [uyanıklık, teyakkuz, ihtiyat]
   - lemma: atrophy
     pos: verb
     in: s4

@@ -9,13 +9,13 @@ topicTerms: [efficiency, rebound]
 paragraphs:
   - s1:
       en: "{1 To Victorians who fretted} {2 that Britain’s coal might run out}, {3s the obvious reassurance} {4v was that} {5 ever more frugal engines} {6 would eke out the reserves} {7 indefinitely}."
-      tr: "{2 Britanya’nın kömürü tükenebilir diye} {1 kaygılanan Viktorya dönemi insanları için} {3 ilk akla gelen teselli}, {5 gitgide daha tutumlu makinelerin} {6 rezervleri} {7 süresiz olarak} {6 idareyle yetireceği} {4 düşüncesiydi}."
+      tr: "{2 Britanya’nın kömürü tükenebilir diye} {1 kaygılanan Viktorya dönemi insanları için} {3 ilk akla gelen teselli}, {5 gitgide daha tutumlu makinelerin}, {6 rezervlerin} {7 süresiz olarak} {6 yetmesini sağlayacağı} {4 düşüncesiydi}."
     s2:
       en: "{1 In 1865} {2s the economist William Stanley Jevons} {3v set out to dispel} {4 this comforting notion}, {5 contending that} {6 the very opposite was true}."
-      tr: "{1 1865’te} {2 iktisatçı William Stanley Jevons}, {6 bunun tam tersinin doğru olduğunu} {5 ileri sürerek} {4 bu rahatlatıcı kanıyı} {3 dağıtmaya girişti}."
+      tr: "{1 1865’te} {2 iktisatçı William Stanley Jevons}, {6 bunun tam tersinin doğru olduğunu} {5 ileri sürerek} {4 bu rahatlatıcı kanıyı} {3 ortadan kaldırmaya girişti}."
     s3:
       en: "{1s James Watt’s steam engine} {2v had needed} {3 only a fraction of the fuel} {4 devoured by its predecessors}, {5 and for precisely that reason} {6 it had spread from the mines} {7 into mills and workshops of every description}."
-      tr: "{1 James Watt’ın buhar makinesi}, {4 öncellerinin yuttuğu} {3 yakıtın yalnızca küçük bir bölümüne} {2 ihtiyaç duymuş} {5 ve tam da bu nedenle} {6 madenlerden} {7 her türden fabrika ve atölyeye} {6 yayılmıştı}."
+      tr: "{1 James Watt’ın buhar makinesi}, {4 önceki makinelerin yuttuğu} {3 yakıtın yalnızca küçük bir bölümüne} {2 ihtiyaç duymuş} {5 ve tam da bu nedenle} {6 madenlerden} {7 her türden fabrika ve atölyeye} {6 yayılmıştı}."
     s4:
       en: "{1 Far from curbing} {2 the nation’s appetite for coal}, {3s economy in its use} {4v had made that appetite insatiable}."
       tr: "{3 Kömürün tasarruflu kullanılması}, {2 ülkenin kömür iştahını} {1 dizginlemek şöyle dursun}, {4 bu iştahı doymak bilmez kılmıştı}."
@@ -39,10 +39,10 @@ paragraphs:
       tr: "{3 Bunun klasik örneğini} {1 yapay ışık} {2 sunar}: {4 Mum yerini gaza, sonra da elektriğe bıraktıkça} {5 ışığın maliyeti hızla düştü} {6 ve Britanyalılar} {7 binlerce kat fazla ışık} {6 tüketir oldu}."
   - s9:
       en: "{1s Opponents of environmental regulation} {2v have seized on} {3 such cases} {4 as proof} {5 that efficiency standards are bound to backfire}, {6 which is a good deal more} {7 than the evidence warrants}."
-      tr: "{1 Çevre düzenlemelerinin karşıtları}, {3 bu tür örneklere}, {5 verimlilik standartlarının mutlaka geri tepeceğinin} {4 kanıtı diye} {2 dört elle sarılmıştır}; {6 bu ise} {7 bulguların haklı çıkardığından} {6 hayli fazlasını söylemektir}."
+      tr: "{1 Çevre düzenlemelerinin karşıtları}, {3 bu tür örneklere}, {5 verimlilik standartlarının mutlaka geri tepeceğinin} {4 kanıtı diye} {2 dört elle sarılmıştır}; {6 bu ise} {7 bulguların izin verdiğinden} {6 hayli fazlasını söylemektir}."
     s10:
       en: "{1s Some wants} {2v are} {3 readily} {2 sated}: {4 nobody runs the vacuum cleaner all afternoon}, {5 or heats the bedroom to forty degrees}, {6 merely because it has become affordable to do so}."
-      tr: "{1 Bazı istekler} {3 kolayca} {2 doyuma ulaşır}: {6 Sırf bunu yapmak ucuzladı diye} {4 kimse bütün öğleden sonra süpürge çalıştırmaz} {5 ya da yatak odasını kırk dereceye ısıtmaz}."
+      tr: "{1 Bazı istekler} {3 kolayca} {2 doyuma ulaşır}: {6 Sırf bunu yapmak ucuzladı diye} {4 kimse bütün öğleden sonra elektrikli süpürge çalıştırmaz} {5 ya da yatak odasını kırk dereceye ısıtmaz}."
     s11:
       en: "{1s Studies of households in affluent countries} {2v typically find} {3 that the direct rebound}, {4 as this extra use is known}, {5 cancels out} {6 between a tenth and a third} {7 of the expected saving}."
       tr: "{1 Varlıklı ülkelerdeki haneler üzerine yapılan çalışmalar} {2 genellikle}, {4 bu ek kullanıma verilen adla} {3 doğrudan geri sekmenin}, {7 beklenen tasarrufun} {6 onda biri ile üçte biri arasında bir bölümünü} {5 götürdüğünü} {2 ortaya koyar}."
@@ -56,18 +56,18 @@ paragraphs:
       note: "“as it was … and is today” bölümünde “pent up” iki kez düşmüştür: talep o zaman bastırılmıştı, bugün de bastırılmış durumda."
   - s14:
       en: "{1 In such places}, {2 moreover}, {3sv it seems churlish} {4 to call the rebound a failure}, {5 when it consists of} {6 children sleeping in cooler rooms} {7 and studying after dark}."
-      tr: "{2 Üstelik} {1 böyle yerlerde} {5 geri sekme}, {6 çocukların daha serin odalarda uyumasından} {7 ve hava karardıktan sonra ders çalışmasından} {5 ibaretken} {4 ona başarısızlık demek} {3 nobranlık gibi görünür}."
+      tr: "{2 Üstelik} {1 böyle yerlerde} {5 geri sekme}, {6 çocukların daha serin odalarda uyumasından} {7 ve hava karardıktan sonra ders çalışmasından} {5 ibaretken} {4 ona başarısızlık demek} {3 insafsızlık gibi görünür}."
     s15:
       en: "{1s Efficiency} {2v reliably enlarges} {3 what a society can do} {7 with a tonne of fuel}; {4 how many tonnes it then burns} {5 is a separate decision}, {6 and one that engineers cannot take on its behalf}."
       tr: "{1 Verimlilik}, {3 bir toplumun} {7 bir ton yakıtla} {3 yapabileceklerini} {2 şaşmaz biçimde artırır}; {4 toplumun bundan sonra kaç ton yakacağı} {5 ayrı bir karardır} {6 ve bu kararı mühendisler onun adına veremez}."
       structure: reference
-      note: "“one”, “a decision” yerine geçer. “it” ve “its” ise verimliliğe değil, “a society” sözüne gönderir."
+      note: "“one”, “a decision” yerine geçer. “it” ve “its” ise verimliliğe değil, “a society” sözüne gönderme yapar."
     s16:
       en: "{1s A tax that rose as machines improved}, {2 or a binding cap on emissions}, {3v would keep} {4 the gains} {3 from leaking away} {5 into extra consumption}."
       tr: "{1 Makineler geliştikçe artan bir vergi} {2 ya da salımlara konan bağlayıcı bir üst sınır}, {4 kazanımların} {5 ek tüketime} {3 akıp gitmesini önlerdi}."
     s17:
       en: "{1s Governments} {2v have been loath} {3 to adopt either with much conviction}, {4 efficiency having owed its popularity all along} {5 to the promise} {6 that nobody would be asked to give anything up}."
-      tr: "{1 Hükûmetler} {3 ikisinden birini kararlılıkla benimsemeye} {2 isteksiz olmuştur}; {4 çünkü verimlilik, gördüğü rağbeti baştan beri} {6 kimseden bir şeyden vazgeçmesinin istenmeyeceği} {5 vaadine} {4 borçludur}."
+      tr: "{1 Hükûmetler} {3 ikisinden birini kararlılıkla benimsemekte} {2 isteksiz davranmıştır}; {4 çünkü verimlilik, gördüğü rağbeti baştan beri} {6 kimseden herhangi bir özveri istenmeyeceği} {5 vaadine} {4 borçludur}."
       structure: reduced-clause
       note: "“efficiency having owed …” kendi öznesi olan bir ortaç öbeğidir ve neden bildirir: “because efficiency has owed …”."
 keyWords:
@@ -92,7 +92,7 @@ keyWords:
   - lemma: eke out
     pos: phrasal verb
     in: s1
-    tr: idareyle yetirmek
+    tr: idareli kullanıp yetmesini sağlamak
     example: The climbers eked out their food for another week.
     synonymsEn: [stretch, spin out, ration, make last]
     synonymsTr: [idareli kullanmak, yetirmek, idare etmek]
@@ -100,10 +100,10 @@ keyWords:
   - lemma: dispel
     pos: verb
     in: s2
-    tr: dağıtmak, gidermek
+    tr: ortadan kaldırmak, gidermek
     example: The president appeared in public to dispel rumours of his illness.
     synonymsEn: [banish, dissipate, allay, drive away]
-    synonymsTr: [ortadan kaldırmak, yok etmek, silmek, çürütmek]
+    synonymsTr: [dağıtmak, yok etmek, silmek, çürütmek]
   - lemma: insatiable
     pos: adjective
     in: s4

@@ -26,15 +26,15 @@ paragraphs:
       tr: "{1 Koşullar da} {3 cömertlik kadar} {2 önemliydi}; {4 çünkü geleceğine güvenilen yardım}, {6 kendisine ihtiyaç duyulmadan çok önce} {5 yararlanacak olanların davranışını değiştirir}."
     s6:
       en: "{1s Insurers}, {2 who had noticed} {3 that a well-covered warehouse is peculiarly liable to burn}, {4v called} {5 the phenomenon} {6 moral hazard}."
-      tr: "{3 İyi sigortalanmış bir deponun yanmaya tuhaf biçimde yatkın olduğunu} {2 fark etmiş olan} {1 sigortacılar}, {5 bu olguya} {6 ahlaki tehlike} {4 adını vermişti}."
+      tr: "{3 İyi sigortalanmış bir deponun yanmaya özellikle yatkın olduğunu} {2 fark etmiş olan} {1 sigortacılar}, {5 bu olguya} {6 ahlaki tehlike} {4 adını verdi}."
   - s7:
       en: "{1 In banking} {2sv it works} {3 less through the villainy of managers} {4 than through the indifference of creditors}, {5 who see no point in scrutinising a borrower} {6 that the state will never allow to default}."
-      tr: "{1 Bankacılıkta} {2 bu tehlike}, {3 yöneticilerin kötü niyetinden çok}, {6 devletin temerrüde düşmesine asla izin vermeyeceği} {5 bir borçluyu incelemekte yarar görmeyen} {4 alacaklıların kayıtsızlığı yoluyla} {2 işler}."
+      tr: "{1 Bankacılıkta} {2 bu tehlike}, {3 yöneticilerin kötü niyetinden çok}, {6 temerrüde düşmesine devletin asla izin vermeyeceği} {5 bir borçluyu incelemekte yarar görmeyen} {4 alacaklıların kayıtsızlığı yoluyla} {2 işler}."
       structure: comparison
       note: "“less A than B” kalıbında ağırlık ikinci bölümdedir: “A’dan çok B”. Yazar asıl etken olarak alacaklıları gösteriyor."
     s8:
-      en: "{1s The largest firms} {2v can consequently borrow} {3 more cheaply} {4 than their prudence deserves}, {5 an implicit subsidy} {6 that encourages them to grow larger still}."
-      tr: "{2 Sonuçta} {1 en büyük şirketler}, {4 gösterdikleri ihtiyatın hak ettiğinden} {3 daha ucuza} {2 borçlanabilir}; {5 bu}, {6 onları daha da büyümeye özendiren} {5 örtük bir devlet desteğidir}."
+      en: "{1s The largest firms} {2v can} {7 consequently} {2 borrow} {3 more cheaply} {4 than their prudence deserves}, {5 an implicit subsidy} {6 that encourages them to grow larger still}."
+      tr: "{7 Bunun sonucunda} {1 en büyük şirketler}, {4 gösterdikleri ihtiyatın hak ettiğinden} {3 daha ucuza} {2 borçlanabilir}; {5 bu}, {6 onları daha da büyümeye özendiren} {5 örtük bir devlet desteğidir}."
     s9:
       en: "{1s Profits} {2v accrue to shareholders} {3 in the good years}, {4 and the bill for the bad ones} {5 is forwarded to the taxpayer}."
       tr: "{3 İyi yıllarda} {1 kâr} {2 hissedarların hanesine yazılır}, {4 kötü yılların faturası ise} {5 vergi mükellefine gönderilir}."
@@ -45,7 +45,7 @@ paragraphs:
       en: "{1 Stern as ministers may sound} {2 in tranquil times}, {3s none of them}, {4 when the moment comes}, {5v will sacrifice} {6 the nation’s savings and jobs} {7 for the sake of teaching financiers a lesson}."
       tr: "{1 Bakanlar} {2 sakin dönemlerde} {1 ne kadar sert konuşursa konuşsun}, {4 o an geldiğinde} {3 hiçbiri} {7 finansçılara ders vermek uğruna} {6 ülkenin birikimlerini ve istihdamını} {5 feda etmez}."
       structure: concession
-      note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, ödünleme bildirir: “Although ministers may sound stern”."
+      note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, “-se de” anlamı taşır: “Although ministers may sound stern”."
     s12:
       en: "{1s Bagehot’s tidy distinction} {2v is of limited help} {3 here}, {4 given that whether a bank is solvent} {5 depends on the price of its assets}, {6 which depends in turn} {7 on whether the panic is stopped}."
       tr: "{1 Bagehot’ın derli toplu ayrımı} {3 burada} {2 pek işe yaramaz}; {4 çünkü bir bankanın ödeme gücünün olup olmadığı} {5 varlıklarının fiyatına}, {6 bu fiyat da} {7 paniğin durdurulup durdurulmadığına} {5 bağlıdır}."
@@ -59,15 +59,15 @@ paragraphs:
       tr: "{2 Hiçbir şirketin vazgeçilmez olmadığını kanıtlayabilecek} {1 bir olay}, {3 sonunda piyasaları} {4 bu deneyin bir daha asla yinelenmeyeceğine} {3 ikna etti}."
   - s15:
       en: "{1 Unable to make the threat credible}, {2s regulators} {3v have since concentrated on} {4 the years before the emergency}, {5 requiring banks to hold more capital} {6 and to draw up plans} {7 for their own orderly demise}."
-      tr: "{1 Tehdidi inandırıcı kılamayan} {2 düzenleyiciler}, {3 o zamandan beri} {4 krizden önceki yıllara} {3 odaklanıyor}; {5 bankalardan daha fazla sermaye bulundurmalarını} {6 ve} {7 kendi düzenli tasfiyeleri için} {6 plan hazırlamalarını} {5 istiyor}."
+      tr: "{1 Tehdidi inandırıcı kılamayan} {2 düzenleyiciler}, {3 o zamandan beri} {4 krizden önceki yıllara} {3 odaklanıyor}; {5 bankaları daha fazla sermaye bulundurmakla} {6 ve} {7 kendi düzenli tasfiyeleri için} {6 plan hazırlamakla} {5 yükümlü tutuyor}."
     s16:
       en: "{1s Such safeguards} {2v are onerous}, {3 however}, {4 and the longer they succeed in preventing trouble}, {5 the easier it becomes for lobbyists} {6 to portray them as unnecessary} {7 and have them whittled away}."
       tr: "{3 Ne var ki} {1 bu tür önlemler} {2 külfetlidir} {4 ve sorunları önlemeyi ne kadar uzun süre başarırlarsa} {5 lobicilerin} {6 onları gereksiz göstermesi} {7 ve azar azar budatması} {5 o kadar kolaylaşır}."
       structure: causative
       note: "“have them whittled away” ettirgen yapıdır: kuralları lobiciler değil, onların etkisiyle başkaları budar. “them”, “safeguards” yerine geçer."
     s17:
-      en: "{1 In 2018} {2s Congress} {3v relaxed} {4 the rules for medium-sized banks}, {5 on the argument that} {6 their failure would endanger nobody else}."
-      tr: "{1 2018’de} {2 Kongre}, {6 batmalarının başka kimseyi tehlikeye atmayacağı} {5 savıyla} {4 orta ölçekli bankalara ilişkin kuralları} {3 gevşetti}."
+      en: "{1 In 2018} {2s Congress} {3v relaxed} {4 the rules for medium-sized banks}, {5 on the argument that} {6 their failure would not endanger the wider economy}."
+      tr: "{1 2018’de} {2 Kongre}, {6 batmalarının ekonominin genelini tehlikeye atmayacağı} {5 savıyla} {4 orta ölçekli bankalara ilişkin kuralları} {3 gevşetti}."
     s18:
       en: "{1 When one of them, Silicon Valley Bank, collapsed} {2 five years later}, {3s officials} {4v took a single weekend} {5 to declare it a threat to the system} {6 and guarantee every deposit}."
       tr: "{2 Beş yıl sonra} {1 bunlardan biri olan Silicon Valley Bank çökünce} {3 yetkililerin} {5 onu sistem için tehdit ilan etmesi} {6 ve bütün mevduata güvence vermesi} {4 tek bir hafta sonu sürdü}."
@@ -206,7 +206,7 @@ questions:
       - assurances given in calm periods do not hold.
     answer: D
     evidence: s18
-    why: Batmasının kimseye zarar vermeyeceği söylenen bir banka, kriz gelince bir hafta sonunda sistem için tehdit sayıldı. Orta ölçekli bankaların büyüklerden daha pervasız olduğuna dair bir karşılaştırma yapılmıyor.
+    why: Batması ekonominin geneli için tehlikesiz sayılan bir banka, kriz gelince bir hafta sonunda sistem için tehdit ilan edildi. Orta ölçekli bankaların büyüklerden daha pervasız olduğuna dair bir karşılaştırma yapılmıyor.
   g1:
     gap: Emergency loans were used to ____ the failing airline, which would otherwise have closed within days.
     options: [shore up, whittle away, gloss over, phase out]

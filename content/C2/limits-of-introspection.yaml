@@ -15,9 +15,9 @@ paragraphs:
       note: "Hemen ardından sıfat gelen “However” “ancak” demek değildir: “ne kadar … olursa olsun”. Ana cümle virgülden sonra başlar."
     s2:
       en: "{1s That claim} {2v was dented} {3 in the 1970s}, {4 when Richard Nisbett and Timothy Wilson} {5 asked shoppers to appraise} {6 four pairs of stockings} {7 that were}, {8 unbeknown to them}, {7 identical}."
-      tr: "{1 Bu iddia}, {3 1970’lerde} {4 Richard Nisbett ile Timothy Wilson} {5 müşterilerden}, {8 onların haberi olmaksızın} {7 birbirinin aynısı olan} {6 dört çift çorabı} {5 değerlendirmelerini isteyince} {2 yara aldı}."
+      tr: "{1 Bu iddia}, {3 1970’lerde} {4 Richard Nisbett ile Timothy Wilson} {5 müşterilerden}, {8 onlar bilmese de} {7 birbirinin aynısı olan} {6 dört çift çorabı} {5 değerlendirmelerini isteyince} {2 yara aldı}."
     s3:
-      en: "{1s The shoppers} {2v showed a pronounced preference} {3 for the pair on the right}, {4 yet cited its superior texture} {5 and almost unanimously repudiated} {6 the suggestion that position had swayed them}."
+      en: "{1s The shoppers} {2v showed a pronounced preference} {3 for the pair on the far right}, {4 yet cited its superior texture} {5 and almost unanimously repudiated} {6 the suggestion that position had swayed them}."
       tr: "{1 Müşteriler} {3 en sağdaki çifti} {2 belirgin biçimde yeğledi}; {4 ama gerekçe olarak dokusunun üstünlüğünü gösterdi} {5 ve} {6 konumun kendilerini etkilediği fikrini} {5 neredeyse oy birliğiyle reddetti}."
     s4:
       en: "{1 In a later Swedish experiment}, {2s volunteers} {3 who had chosen the more attractive of two faces} {4v were surreptitiously handed} {5 the other photograph}; {6 most substitutions went unnoticed}, {7 and people fluently justified} {8 choices they had never made}."
@@ -35,7 +35,7 @@ paragraphs:
       tr: "{1 Bu}, {3 anlattıklarımızın genellikle asılsız olduğu} {2 anlamına gelmek zorunda değildir}; {4 çünkü akla yatkın açıklamalar çoğu kez doğrudur}."
     s8:
       en: "{1s What is disconcerting} {2v is that} {3 the true ones and the false} {2 arrive} {4 with an equal sense of certainty}, {5 leaving introspection} {6 no means of auditing itself}."
-      tr: "{1 Tedirgin edici olan}, {3 doğrularla yanlışların} {4 aynı kesinlik duygusuyla}, {5 içe bakışa} {6 kendini denetleyecek hiçbir yol} {5 bırakmadan} {2 gelmesidir}."
+      tr: "{1 Tedirgin edici olan}, {3 doğru olanların da yanlış olanların da} {4 aynı kesinlik duygusuyla} {2 gelmesi}, {5 bunun da içe bakışa} {6 kendini denetleyecek hiçbir yol} {5 bırakmamasıdır}."
       structure: ellipsis
       note: "“ones” önceki cümledeki açıklamaların yerini tutar; “the false” sözünden sonra o da düşmüştür: “the false ones”."
 keyWords:
@@ -68,7 +68,7 @@ keyWords:
     example: Unbeknown to her parents, she had applied to study abroad.
     pattern: unbeknown to someone
     synonymsEn: [unknown to, without the knowledge of, unbeknownst to]
-    synonymsTr: [habersiz, bilgisi dışında, gizlice]
+    synonymsTr: [habersiz, bilgisi dışında, gizlice, o bilmeden]
   - lemma: pronounced
     pos: adjective
     in: s3
@@ -172,7 +172,7 @@ questions:
       - Plausible explanations are rejected too readily.
     answer: A
     evidence: s8
-    why: Doğru ve yanlış açıklamalar aynı kesinlik duygusuyla geliyor. Açıklamaların çoğunun yanlış olduğu sonucunu ise yazar açıkça çıkarmıyor; akla yatkın olanlar çoğu kez doğru.
+    why: Doğru ve yanlış açıklamalar aynı kesinlik duygusuyla geliyor. Yazar, açıklamaların çoğunun yanlış olduğu sonucuna ise varmıyor; akla yatkın olanlar çoğu kez doğru.
   g1:
     gap: Cameras were forbidden, so he filmed the meeting ____, with a phone hidden in his sleeve.
     options: [unanimously, surreptitiously, conspicuously, fluently]

@@ -9,31 +9,31 @@ topicTerms: [meritocracy, merit]
 paragraphs:
   - s1:
       en: "{1s Few writers} {2v can have been misread} {3 as thoroughly as the sociologist Michael Young}, {4 who popularised the word “meritocracy”} {5 in 1958} {6 and lived to hear} {7 politicians adopt it as a slogan}."
-      tr: "{4 “Meritokrasi” sözcüğünü} {5 1958’de} {4 yaygınlaştıran} {6 ve} {7 siyasetçilerin onu slogan olarak benimsediğini} {6 duyacak kadar yaşayan} {3 sosyolog Michael Young kadar büsbütün} {2 yanlış anlaşılmış} {1 pek az yazar} {2 olsa gerek}."
+      tr: "{4 “Meritokrasi” sözcüğünü} {5 1958’de} {4 yaygınlaştıran} {6 ve} {7 siyasetçilerin onu slogan olarak benimsediğini} {6 duyacak kadar yaşayan} {3 sosyolog Michael Young kadar baştan sona} {2 yanlış anlaşılmış} {1 pek az yazar} {2 olsa gerek}."
       structure: modal-perfect
       note: "“Few … can have been …” geçmişe dönük güçlü bir tahmindir: “… olmuş pek az kişi olsa gerek”. Buradaki “can” yetenek bildirmez."
     s2:
       en: "{1s His book} {2v was a satire}, {3 set in a future Britain} {4 where intelligence and effort} {5 have supplanted birth} {6 as the route to power}, {7 and it ends} {8 with its complacent narrator} {9 killed in an uprising}."
       tr: "{1 Kitabı}, {6 iktidara giden yol olarak} {4 zekâ ile çabanın} {5 soyun yerini aldığı} {3 geleceğin Britanya’sında geçen} {2 bir hicivdi} {7 ve} {8 hâlinden fazlasıyla memnun anlatıcısının} {9 bir ayaklanmada öldürülmesiyle} {7 sona erer}."
     s3:
-      en: "{1 That the joke was lost on so many} {2v is understandable}, {3 since} {4 the principle he mocked} {5 seems beyond reproach} {6 when the alternative is} {7 handing out jobs to the minister’s nephews}."
-      tr: "{1s Şakayı bunca kişinin anlamamış olması} {2 doğaldır}; {3 çünkü} {6 öteki seçenek} {7 işleri bakanın yeğenlerine dağıtmak} {6 olunca} {4 alaya aldığı ilke} {5 kusursuz görünür}."
+      en: "{1s That the joke was lost on so many} {2v is understandable}, {3 since} {4 the principle he mocked} {5 seems beyond reproach} {6 when the alternative is} {7 handing out jobs to the minister’s nephews}."
+      tr: "{1 Şakayı bunca kişinin anlamamış olması} {2 anlaşılır bir şeydir}; {3 çünkü} {6 öteki seçenek} {7 işleri bakanın yeğenlerine dağıtmak} {6 olunca} {4 alaya aldığı ilke} {5 kusursuz görünür}."
       structure: noun-clause
       note: "Baştaki “That” “şu” demek değildir; “is” fiiline kadar uzanan özneyi başlatır. “be lost on someone” ise “birince anlaşılmamak” demektir."
   - s4:
       en: "{1s The first difficulty} {2v is that} {3 a fair contest} {4 tends to erode} {5 the conditions of its own fairness} {6 as soon as the winners have children}."
-      tr: "{1 İlk güçlük}, {6 kazananlar çocuk sahibi olur olmaz} {3 adil bir yarışın} {5 kendisini adil kılan koşulları} {4 aşındırma eğilimi} {2 göstermesidir}."
+      tr: "{1 İlk güçlük}, {6 kazananlar çocuk sahibi olur olmaz} {3 adil bir yarışın} {5 kendisini adil kılan koşulları} {4 aşındırma eğiliminde} {2 olmasıdır}."
     s5:
-      en: "{1 Parents who have risen} {2 by virtue of their own ability} {3v cannot bequeath} {4 their posts}, {5 but they can buy} {6 tutors, quiet bedrooms} {7 and houses near the most sought-after schools}."
-      tr: "{2 Kendi yetenekleri sayesinde} {1s yükselmiş anne babalar} {4 makamlarını} {3 miras bırakamaz}; {5 ama} {6 özel öğretmenlerin, sessiz odaların} {7 ve en gözde okullara yakın evlerin} {5 parasını ödeyebilirler}."
+      en: "{1s Parents who have risen} {2 by virtue of their own ability} {3v cannot bequeath} {4 their posts}, {5 but they can buy} {6 tutors, quiet bedrooms} {7 and houses near the most sought-after schools}."
+      tr: "{2 Kendi yetenekleri sayesinde} {1 yükselmiş anne babalar} {4 makamlarını} {3 miras bırakamaz}; {5 ama} {6 özel öğretmenlerin, sessiz odaların} {7 ve en gözde okullara yakın evlerin} {5 parasını ödeyebilirler}."
     s6:
       en: "{1s Their offspring} {2 then} {3v outperform} {4 poorer rivals} {5 in examinations that are scrupulously marked}, {6 so that} {7 privilege is entrenched} {8 without anyone having to cheat}."
-      tr: "{2 Ardından} {1 çocukları}, {5 titizlikle değerlendirilen sınavlarda} {4 daha yoksul rakiplerini} {3 geride bırakır}; {6 böylece} {8 kimsenin hile yapmasına gerek kalmadan} {7 ayrıcalık kökleştirilir}."
+      tr: "{2 Ardından} {1 çocukları}, {5 titizlikle değerlendirilen sınavlarda} {4 daha yoksul rakiplerini} {3 geride bırakır}; {6 böylece} {8 kimsenin hile yapmasına gerek kalmadan} {7 ayrıcalık kökleşir}."
       structure: cause-result
       note: "Virgülden sonra gelen “so that” burada amaç değil sonuç bildirir: “böylece”. “anyone”, “having to cheat” eyleminin öznesidir."
     s7:
-      en: "{1 What goes into the system} {2 as money} {3v comes out} {4 as merit}, {5 bearing a certificate} {6 that makes its origins} {7 awkward to mention} {8 and easy to forget}."
-      tr: "{2 Para olarak} {1s sisteme giren şey}, {6 kökenini} {7 anmayı yakışıksız}, {8 unutmayı ise kolay} {6 kılan} {5 bir belge taşıyarak} {4 liyakat olarak} {3 çıkar}."
+      en: "{1s What goes into the system} {2 as money} {3v comes out} {4 as merit}, {5 bearing a certificate} {6 that makes its origins} {7 awkward to mention} {8 and easy to forget}."
+      tr: "{1 Sisteme} {2 para olarak} {1 giren şey}, {6 kökenini} {7 anmayı yakışıksız}, {8 unutmayı ise kolay} {6 kılan} {5 bir belge taşıyarak} {4 liyakat olarak} {3 çıkar}."
   - s8:
       en: "{1 Even if} {2 every such advantage} {1 were abolished}, {3s a deeper objection} {4v would remain}, {5 namely that nobody earns} {6 the talents with which he or she is born}."
       tr: "{2 Bu türden her avantaj} {1 ortadan kaldırılsaydı bile} {3 daha derin bir itiraz} {4 geçerliliğini korurdu}: {5 Hiç kimse} {6 doğuştan getirdiği yetenekleri} {5 emeğiyle kazanmaz}."
@@ -50,7 +50,7 @@ paragraphs:
       tr: "{2 Ne var ki} {1 Young’ın en ciddi kaygısı}, {4 insanların} {7 sıralamanın adil olduğuna} {6 bir kez ikna olduktan sonra} {5 kendileri hakkında} {4 neye inanmaya başlayacaklarıyla} {3 ilgiliydi}."
     s12:
       en: "{1s An aristocrat} {2v might at least suspect} {3 that his estate was an accident}, {4 while the labourer who worked it} {5 could find solace} {6 in knowing himself the cleverer man}."
-      tr: "{1 Bir aristokrat}, {3 mülkünün bir rastlantı eseri olduğundan} {2 hiç değilse kuşkulanabilirdi}; {4 o toprağı işleyen ırgat ise} {6 kendisinin daha akıllı olduğunu bilmekte} {5 teselli bulabilirdi}."
+      tr: "{1 Bir aristokrat}, {3 mülkünün bir rastlantı eseri olduğundan} {2 hiç değilse kuşkulanabilirdi}; {4 o toprağı işleyen ırgat ise} {6 kendisinin daha akıllı olduğunu bilerek} {5 teselli bulabilirdi}."
     s13:
       en: "{1sv Remove} {2 the element of acknowledged luck}, {3 and the successful succumb to hubris}, {4 while the rest are invited} {5 to read their disappointments} {6 as an accurate verdict on their worth}."
       tr: "{2 Varlığı kabul edilen şans payını} {1 ortadan kaldırırsanız} {3 başarılı olanlar kibre yenik düşer}, {4 geri kalanlardan ise} {5 hayal kırıklıklarını} {6 değerleri hakkında isabetli bir hüküm olarak} {5 yorumlamaları} {4 beklenir}."
@@ -58,21 +58,21 @@ paragraphs:
       note: "“Emir + and + cümle” kalıbı gizli bir koşuldur: “Remove …, and …” = “If you remove …, …”. “the successful” çoğul bir addır: “başarılı olanlar”."
     s14:
       en: "{1 The more nearly} {2 a society} {1 approaches} {3 equality of opportunity}, {4 therefore}, {5 the less} {8s its elite} {9v feels it owes} {6 to those left behind}, {7 and the more bitterly they resent it}."
-      tr: "{4 Dolayısıyla} {2 bir toplum} {3 fırsat eşitliğine} {1 ne kadar yaklaşırsa}, {8 seçkinleri} {6 geride kalanlara} {9 kendini} {5 o kadar az} {9 borçlu hisseder}, {7 onlar da seçkinlere o kadar derinden içerler}."
+      tr: "{4 Dolayısıyla} {2 bir toplum} {3 fırsat eşitliğine} {1 ne kadar yaklaşırsa}, {8 o toplumun seçkinleri} {9 kendilerini} {6 geride kalanlara} {5 o kadar az} {9 borçlu hisseder}, {7 onlar da seçkinlere o kadar derinden içerler}."
       structure: correlative
       note: "“The more …, the less …, and the more …”: ilk bölüm koşuldur (“ne kadar”), sonraki iki bölüm onun sonuçlarıdır (“o kadar”). Sondaki “it”, “its elite” yerine geçer."
   - s15:
-      en: "{1s None of this} {2v is an argument for} {3 choosing surgeons by lottery}, {4 and even the sternest critics} {5 prefer their own operations to be performed} {6 by whoever came top of the class}."
-      tr: "{1 Bunların hiçbiri} {3 cerrahları kurayla seçmenin} {2 gerekçesi değildir}; {4 en sert eleştirmenler bile} {5 kendi ameliyatlarının} {6 sınıfı kim birincilikle bitirdiyse onun tarafından} {5 yapılmasını yeğler}."
+      en: "{1s None of this} {2v is an argument for} {3 choosing surgeons by lottery}, {4 and even the sternest critics} {5 would presumably prefer their own operations to be performed} {6 by whoever came top of the class}."
+      tr: "{1 Bunların hiçbiri} {3 cerrahları kurayla seçmenin} {2 gerekçesi değildir}; {4 en sert eleştirmenler bile} {5 herhâlde kendi ameliyatlarını} {6 sınıfını birincilikle bitirmiş kişinin} {5 yapmasını yeğlerdi}."
     s16:
       en: "{1sv Their complaint is that} {2 we conflate two questions}: {3 who should be given a job}, {4 and how much wealth, security and esteem} {5 ought to come with it}."
       tr: "{1 Onların şikâyeti}, {2 iki soruyu birbirine karıştırmamızdır}: {3 Bir iş kime verilmeli} {4 ve} {5 bu iş beraberinde} {4 ne kadar servet, güvence ve saygınlık} {5 getirmeli}?"
     s17:
       en: "{1s Competence} {2v settles} {3 the first} {4 tolerably well}, {5 but has nothing to say about whether} {6 the surgeon should earn} {7 three or thirty times as much} {8 as the person who disinfects the operating theatre}."
-      tr: "{1 Ehliyet} {3 ilk soruyu} {4 yeterince iyi} {2 çözer}; {5 ama} {6 cerrahın} {8 ameliyathaneyi dezenfekte eden kişinin} {7 üç katı mı yoksa otuz katı mı} {6 kazanması gerektiği} {5 konusunda söyleyecek sözü yoktur}."
+      tr: "{1 Yetkinlik} {3 ilk soruyu} {4 yeterince iyi} {2 çözer}; {5 ama} {6 cerrahın} {8 ameliyathaneyi dezenfekte eden kişinin} {7 üç katını mı yoksa otuz katını mı} {6 kazanması gerektiği} {5 konusunda söyleyecek sözü yoktur}."
     s18:
       en: "{1sv It is} {2 on that second question} {1 that} {3 the winners}, {4 so eloquent about the rules of the race}, {5 have been} {6 conspicuously} {5 reticent}."
-      tr: "{4 Yarışın kuralları konusunda dili onca güçlü olan} {3 kazananların} {6 göze batacak ölçüde} {5 ketum kaldığı} {1 konu, işte} {2 bu ikinci sorudur}."
+      tr: "{4 Yarışın kuralları konusunda onca güzel konuşan} {3 kazananların} {6 göze batacak ölçüde} {5 ketum kaldığı} {1 konu, işte} {2 bu ikinci sorudur}."
       structure: cleft
       note: "“It is … that” çerçevesi “on that second question” öbeğini vurgular. İlk “that” “o” anlamındadır; çerçeveyi kapatan ikincisidir."
 keyWords:
@@ -82,7 +82,7 @@ keyWords:
     form: supplanted
     tr: yerini almak
     example: Within a generation, the motor car had supplanted the horse.
-    synonymsEn: [replace, displace, supersede, oust]
+    synonymsEn: [replace, displace, supersede, oust, take over from]
     synonymsTr: [yerine geçmek, yerinden etmek, ayağını kaydırmak]
   - lemma: complacent
     pos: adjective
@@ -145,7 +145,7 @@ keyWords:
     example: After her husband’s death she found solace in music.
     pattern: find solace in something
     synonymsEn: [comfort, consolation, relief]
-    synonymsTr: [avuntu, avunma, huzur]
+    synonymsTr: [avuntu, avunma, huzur, avunç]
   - lemma: hubris
     pos: noun
     in: s13
@@ -226,4 +226,4 @@ questions:
     options: [reticent, eloquent, candid, complacent]
     answer: A
     why: Soruları yanıtlamayan kişi ketumdur (“reticent”). “candid” de “about” ile kullanılır ama “açık sözlü” demektir ve soruları reddetmekle çelişir.
-allowedSpellings: [Meritokrasi, zekâ, hâlinden, kökleştirilir, başlayacaklarıyla, şikâyeti, geçiştirmektir]
+allowedSpellings: [herhâlde, Meritokrasi, zekâ, hâlinden, başlayacaklarıyla, şikâyeti, geçiştirmektir]

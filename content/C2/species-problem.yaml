@@ -28,7 +28,7 @@ paragraphs:
       note: "“notwithstanding” nitelediği öbekten sonra da gelebilir: “Its elegance notwithstanding” = “Despite its elegance”."
     s6:
       en: "{1 Even among sexual organisms} {2s the barriers} {3v turn out to be porous}, {4 with oaks hybridising freely} {5 and polar bears producing fertile cubs with grizzlies}."
-      tr: "{1 Eşeyli üreyen canlılarda bile} {2 engellerin} {3 geçirgen olduğu anlaşılmaktadır}: {4 Meşeler serbestçe melezlenir}, {5 kutup ayıları boz ayılardan doğurgan yavrular edinir}."
+      tr: "{1 Eşeyli üreyen canlılarda bile} {2 engellerin} {3 geçirgen olduğu anlaşılmaktadır}: {4 Meşeler serbestçe melezlenir}, {5 kutup ayıları boz ayılarla çiftleşip doğurgan yavrular verir}."
     s7:
       en: "{1s Most people alive today} {2v carry} {3 vestiges of Neanderthal ancestry}, {4 which means that} {5 a strict application of the rule} {6 would call into question} {7 the boundaries of our own kind}."
       tr: "{1 Bugün yaşayan insanların çoğu} {3 Neandertal soyundan izler} {2 taşır}; {4 bu da demektir ki} {5 kuralın katı biçimde uygulanması} {7 kendi türümüzün sınırlarını} {6 tartışmalı kılardı}."
@@ -36,10 +36,10 @@ paragraphs:
       en: "{1s A rival school} {2v dispenses with} {3 the breeding test} {2 altogether}, {4 recognising as a species} {5 any lineage} {6 that can be consistently told apart from its neighbours} {7 by some inherited trait}."
       tr: "{1 Rakip bir ekol} {3 üreme ölçütünü} {2 tümüyle bir kenara bırakır} ve {7 kalıtsal bir özelliğiyle} {6 komşularından tutarlı biçimde ayırt edilebilen} {5 her soyu} {4 tür olarak tanır}."
       structure: reduced-clause
-      note: "Olağan sıra “recognising A as B” biçimindedir. Nesne (“any lineage that …”) uzun olduğu için sona atılmış, “as a species” öne alınmıştır."
+      note: "“recognising …” kısaltılmış bir cümleciktir: “and recognises …”. Olağan sıra “recognise A as B” olsa da uzun nesne (“any lineage that …”) sona atılmıştır."
     s9:
       en: "{1 Since} {2 DNA sequencing} {3 can detect minute differences almost anywhere}, {4s this approach} {5v causes species to proliferate}, {6 and it has helped to swell} {7 the number of recognised lemurs} {8 to around a hundred}."
-      tr: "{2 DNA dizileme} {3 hemen her yerde çok küçük farkları saptayabildiği} {1 için} {4 bu yaklaşım} {5 türlerin hızla çoğalmasına yol açar}; {7 tanınan lemur türlerinin sayısının} {8 yüz dolayına} {6 çıkmasında da payı olmuştur}."
+      tr: "{2 DNA dizileme} {3 hemen her yerde çok küçük farkları saptayabildiği} {1 için} {4 bu yaklaşım} {5 tür sayısının hızla artmasına yol açar}; {7 tanınan lemur türlerinin sayısının} {8 yüz dolayına} {6 çıkmasında da payı olmuştur}."
     s10:
       en: "{1s The dispute} {2v might be dismissed as pedantry} {3 were it not that} {4 conservation law allocates protection and money} {5 largely by species}."
       tr: "{4 Doğa koruma mevzuatı, korumayı ve parayı} {5 büyük ölçüde tür esasına göre} {4 dağıtıyor} {3 olmasaydı} {1 bu tartışma} {2 ukalaca bir ayrıntıcılık diye geçiştirilebilirdi}."
@@ -47,13 +47,13 @@ paragraphs:
       note: "“were it not that …” “… olmasaydı” demektir. Ardından gelen yargı gerçektir; dolayısıyla yazar tartışmanın önemsiz olmadığını söylüyor."
     s11:
       en: "{1 Split one widespread animal into four, and} {3s each fragment}, {4 being rarer than the whole}, {5v may qualify as endangered} {6 overnight}, {7 although nothing whatever has changed in the forest}."
-      tr: "{1 Yaygın bir hayvanı dört türe ayırdığınızda}, {7 ormanda hiçbir şey değişmediği hâlde} {3 her parça}, {4 bütünden daha nadir olduğu için} {6 bir gecede} {5 tehlike altında sayılabilir}."
+      tr: "{1 Yaygın bir hayvanı dört türe ayırdığınızda}, {7 ormanda hiçbir şey değişmediği hâlde} {3 her parça}, {4 bütünden daha nadir olduğu için} {6 bir gecede} {5 nesli tehlikede sayılabilir}."
   - s12:
       en: "{1s Darwin}, {2 who had spent eight years classifying barnacles} {3 and knew the exasperation at first hand}, {4v would hardly have been surprised} {5 by the stalemate}."
       tr: "{2 Sekiz yılını sülükayaklıları sınıflandırmaya vermiş} {3 ve bu bezginliği bizzat yaşamış olan} {1 Darwin}, {5 bu tıkanıklığa} {4 pek şaşırmazdı}."
     s13:
       en: "{1 If species arise} {2 through the gradual divergence of populations}, {3 then} {4 at any given moment} {5s some} {6v must be caught halfway}, {7 neither plainly one thing nor plainly two}."
-      tr: "{1 Türler} {2 popülasyonların yavaş yavaş ayrışmasıyla} {1 ortaya çıkıyorsa}, {3 o zaman} {4 herhangi bir anda} {5 bazılarının}, {7 ne açıkça tek ne de açıkça iki tür olarak}, {6 yarı yolda yakalanması gerekir}."
+      tr: "{1 Türler} {2 popülasyonların yavaş yavaş ayrışmasıyla} {1 ortaya çıkıyorsa}, {3 o zaman} {4 herhangi bir anda} {5 bazılarının}, {7 ne açıkça tek ne de açıkça iki tür olarak}, {6 yarı yolda bulunuyor olması gerekir}."
     s14:
       en: "{1s Separating lineages} {2v acquire} {3 different genes, different looks and mutual infertility} {4 at different times} {5 and in no fixed order}, {6 so that each definition merely selects} {7 its own milestone along the same road}."
       tr: "{1 Ayrılmakta olan soylar} {3 farklı genleri, farklı görünüşleri ve karşılıklı kısırlığı} {4 farklı zamanlarda} {5 ve belli bir sıra izlemeden} {2 edinir}; {6 dolayısıyla her tanım yalnızca} {7 aynı yol üzerinde kendi kilometre taşını} {6 seçer}."
@@ -64,7 +64,7 @@ paragraphs:
       note: "“not … any more than …” iki yargıyı birlikte reddeder. İkinci bölüm olumlu görünse de olumsuz okunur: “nasıl kaldırmıyorsa”."
     s16:
       en: "{1s What would really demand an explanation} {2v is a definition} {3 that sorted every living thing} {4 without remainder}, {5 for that is what one would expect to find} {6 had evolution never taken place}."
-      tr: "{1 Asıl açıklama gerektirecek olan}, {3 her canlıyı} {4 dışarıda hiçbirini bırakmadan} {3 sınıflandıran} {2 bir tanımdır}; {5 çünkü} {6 evrim hiç gerçekleşmemiş olsaydı} {5 bulmayı bekleyeceğimiz şey budur}."
+      tr: "{1 Asıl açıklama gerektirecek olan}, {3 bütün canlıları} {4 hiçbirini dışarıda bırakmadan} {3 sınıflandıran} {2 bir tanımdır}; {5 çünkü} {6 evrim hiç gerçekleşmemiş olsaydı} {5 bulmayı bekleyeceğimiz şey budur}."
       structure: inversion
       note: "Sondaki “had evolution never taken place”, “if” kullanılmadan kurulmuş koşuldur. Cümle sonunda ve virgülsüz geldiği için gözden kaçması kolaydır."
 keyWords:
@@ -221,4 +221,4 @@ questions:
     options: [vestige, conjecture, stalemate, lineage]
     answer: C
     why: İki tarafın da üstünlük kuramadığı durum “stalemate” ile anlatılır. “vestige” geçmişten kalan izdir; süren bir yenişememeyi anlatmaz.
-allowedSpellings: [reproductively, Ernst, melezlenir, lemur, hâlde, sülükayaklıları, üreyememesi, kâğıda]
+allowedSpellings: [cümleciktir, reproductively, Ernst, melezlenir, lemur, hâlde, sülükayaklıları, üreyememesi, kâğıda]

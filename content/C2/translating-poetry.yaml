@@ -17,12 +17,12 @@ paragraphs:
       tr: "{1 Umutsuzluğun gerekçeleri}, {2 kabul etmek gerekir ki güçlüdür}; {3 çünkü şiirde} {4 ses ile anlam öyle ayrılmaz biçimde iç içe geçmiştir ki} {5 aynı dilde başka sözcüklerle anlatmak bile} {6 ayakta pek az şey bırakır}."
     s3:
       en: "{1s No two languages} {2v distribute their rhymes alike}, {3 let alone} {4 their puns and connotations}, {5 and a pattern that comes effortlessly in Italian} {6 may sound contrived in English}."
-      tr: "{3 Bırakın} {4 söz oyunlarıyla çağrışımları}, {2 uyaklar bile} {1 hiçbir dilde bir ötekiyle} {2 aynı biçimde dağılmaz} {5 ve İtalyancada zahmetsizce kurulan bir örüntü} {6 İngilizcede kulağa zorlama gelebilir}."
+      tr: "{3 Bırakın} {4 söz oyunlarıyla çağrışımları}, {2 uyakları bile aynı biçimde dağılmış} {1 iki dil yoktur}; {5 İtalyancada zahmetsizce kurulan bir örüntü} {6 İngilizcede kulağa zorlama gelebilir}."
       structure: idiom
       note: "“let alone” olumsuz bir yargının ardından daha da olanaksız olanı ekler. Türkçede sıra tersine döner: “Bırakın B’yi, A bile …”."
     s4:
       en: "{1s Grammar}, {2 too}, {3v exacts a price}: {4 a Turkish love lyric} {5 need never divulge} {6 whether the beloved is a man or a woman}, {7 whereas an English pronoun} {8 gives the game away} {9 at once}."
-      tr: "{1 Dil bilgisi} {2 de} {3 bir bedel ödetir}: {4 Türkçe bir aşk şiiri}, {6 sevgilinin erkek mi kadın mı olduğunu} {5 hiç açığa vurmak zorunda değildir}; {7 oysa İngilizce bir zamir} {8 sırrı} {9 anında} {8 ele verir}."
+      tr: "{1 Dil bilgisi} {2 de} {3 bir bedel ödetir}: {4 Türkçe bir aşk şiiri}, {6 sevgilinin erkek mi kadın mı olduğunu} {5 hiçbir zaman açığa vurmak zorunda değildir}; {7 oysa İngilizce bir zamir} {8 sırrı} {9 anında} {8 ele verir}."
   - s5:
       en: "{1 Faced with} {2 this predicament}, {3s Vladimir Nabokov} {4v resolved} {5 to salvage the literal meaning} {6 of Pushkin’s Eugene Onegin} {7 and to throw almost everything else overboard}, {8 rhyme and elegance included}."
       tr: "{2 Bu açmazla} {1 karşı karşıya kalan} {3 Vladimir Nabokov}, {6 Puşkin’in Yevgeni Onegin’inin} {5 düz anlamını kurtarmaya}, {8 uyak ve zarafet dâhil} {7 geri kalan hemen her şeyi ise gözden çıkarmaya} {4 karar verdi}."
@@ -30,13 +30,13 @@ paragraphs:
       note: "“Faced with …” öbeğinin öznesi ana cümlenin öznesidir (Nabokov). Sondaki “rhyme and elegance included” ise “… dâhil” diye okunur."
     s6:
       en: "{1s The result}, {2 published in 1964} {3 with a commentary many times the poem’s length}, {4v is indispensable to scholars} {5 and so ungainly that} {6 few others get to the end of it}."
-      tr: "{2 1964’te} {3 şiirden kat kat uzun bir şerhle} {2 yayımlanan} {1 sonuç}, {4 araştırmacılar için vazgeçilmezdir}; {5 ama öyle hantaldır ki} {6 başka pek az kişi sonunu getirir}."
+      tr: "{1 Ortaya çıkan} {2 ve 1964’te} {3 şiirden kat kat uzun bir şerhle} {2 yayımlanan} {1 çeviri}, {4 araştırmacılar için vazgeçilmezdir}; {5 ama öyle hantaldır ki} {6 onlar dışında pek az kişi sonunu getirir}."
     s7:
       en: "{1s A reader} {2v learns from it} {3 precisely what Pushkin said} {4 while remaining at a loss to explain} {5 why generations of Russians} {6 should have wanted to learn it by heart}."
-      tr: "{1 Okur}, {3 Puşkin’in tam olarak ne söylediğini} {2 ondan öğrenir}; {4 ama} {5 kuşaklar boyu Rusların neden} {6 bunu ezberlemek istemiş olabileceğini} {4 bir türlü açıklayamaz}."
+      tr: "{1 Okur}, {3 Puşkin’in tam olarak ne söylediğini} {2 ondan öğrenir}; {4 ama} {5 Rusların kuşaklar boyunca neden} {6 bu şiiri ezberlemek istediğini} {4 bir türlü açıklayamaz}."
   - s8:
       en: "{1 At the opposite extreme} {2v stands} {3s Edward FitzGerald}, {4 who took such liberties} {5 with the Persian verses attributed to Omar Khayyam} {4 that} {6 some of his stanzas} {7 have no identifiable source}."
-      tr: "{1 Karşı uçta}, {5 Ömer Hayyam’a atfedilen Farsça şiirleri}, {6 bazı dörtlüklerinin} {7 belirlenebilir bir kaynağı olmayacak} {4 kadar serbestçe ele alan} {3 Edward FitzGerald} {2 durur}."
+      tr: "{1 Karşı uçta}, {5 Ömer Hayyam’a atfedilen Farsça şiirleri}, {6 bazı dörtlüklerinin} {7 belirlenebilir bir kaynağı olmayacak} {4 kadar serbestçe ele alan} {3 Edward FitzGerald} {2 yer alır}."
       structure: inversion
       note: "Yer bildiren öbek başa gelince fiil (“stands”) öznenin önüne geçmiştir. Özneyi fiilden sonra arayın: “Edward FitzGerald”."
     s9:
@@ -70,7 +70,7 @@ paragraphs:
       tr: "{1 Sone}, {3 Thomas Wyatt’ın Petrarca uyarlamalarıyla} {2 İngilizceye girdi}; {4 uyaksız ölçülü dize ise} {7 Vergilius’u çevirmek için pratik bir çare olarak} {6 Surrey Kontu tarafından} {5 geliştirildi}."
     s17:
       en: "{1 Had those two courtiers been deterred} {2 by the impossibility of their task}, {3s Shakespeare} {4v might have lacked} {5 both of the forms} {6 in which he is now said to be untranslatable}."
-      tr: "{1 Bu iki saraylı}, {2 giriştikleri işin olanaksızlığı karşısında} {1 yılmış olsaydı} {3 Shakespeare}, {6 bugün çevrilemez olduğu söylenen yapıtlarını yazdığı} {5 iki biçimden de} {4 yoksun kalabilirdi}."
+      tr: "{1 Bu iki saray adamı}, {2 giriştikleri işin olanaksızlığı karşısında} {1 yılmış olsaydı} {3 Shakespeare}, {6 bugün çevrilemez olduğu söylenen yapıtlarını yazdığı} {5 iki biçimden de} {4 yoksun kalabilirdi}."
       structure: conditional
       note: "“Had … been deterred”, “If … had been deterred” yerine kullanılan devrik koşuldur. Gerçekte yılmadılar; cümle olmamış bir geçmişi kurguluyor."
 keyWords:
