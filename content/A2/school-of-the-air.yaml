@@ -1,0 +1,164 @@
+id: school-of-the-air
+level: A2
+position: 28
+title: Good morning, class, can you hear me?
+summary: Avustralya’nın uzak çiftliklerinde çocuklar yıllarca okula telsizle bağlandı.
+topic: education
+exams: [YDT]
+paragraphs:
+  - s1:
+      en: "{1 In the middle of Australia}, {2 some families} {3 live} {4 very far from the nearest town}."
+      tr: "{1 Avustralya’nın ortasında} {2 bazı aileler} {4 en yakın kasabadan çok uzakta} {3 yaşar}."
+    s2:
+      en: "{1 Their children} {2 cannot attend} {3 an ordinary school}, {4 because} {5 the drive} {6 takes many hours}."
+      tr: "{1 Çocukları} {3 sıradan bir okula} {2 devam edemez}, {4 çünkü} {5 arabayla yol} {6 saatler sürer}."
+    s3:
+      en: "{1 In the past}, {2 they received} {3 their lessons} {4 by post} {5 and} {6 studied alone}."
+      tr: "{1 Eskiden} {3 derslerini} {4 postayla} {2 alır} {5 ve} {6 tek başlarına çalışırlardı}."
+    s4:
+      en: "{1 They sometimes waited} {2 for weeks} {3 for a teacher’s answer}."
+      tr: "{3 Öğretmenin yanıtını} {1 bazen} {2 haftalarca} {1 beklerlerdi}."
+      structure: preposition
+      note: "İki “for” farklı iş görür: “for weeks” süreyi (haftalarca), “for a teacher’s answer” ise beklenen şeyi gösterir."
+  - s5:
+      en: "{1 Many farms} {2 already} {3 used radios} {4 to communicate with doctors}."
+      tr: "{1 Birçok çiftlik}, {4 doktorlarla iletişim kurmak için} {2 zaten} {3 telsiz kullanıyordu}."
+    s6:
+      en: "{1 A teacher}, {2 Adelaide Miethke}, {3 saw} {4 that the same radios} {5 could help children too}."
+      tr: "{2 Adelaide Miethke} {1 adlı bir öğretmen}, {4 aynı telsizlerin} {5 çocuklara da yardımcı olabileceğini} {3 gördü}."
+      structure: noun-clause
+      note: "“saw that” sonrasında tam bir cümle gelir. Bu “that”, “şu” demek değildir; Türkçede “olabileceğini” sözündeki eke dönüşür."
+    s7:
+      en: "{1 In 1951}, {2 the first School of the Air} {3 opened} {4 in the town of Alice Springs}."
+      tr: "{1 1951’de} {4 Alice Springs kasabasında} {2 ilk Telsiz Okulu} {3 açıldı}."
+    s8:
+      en: "{1 Soon} {2 pupils} {3 could ask questions}, {4 read stories} {5 and} {6 hear each other’s voices}."
+      tr: "{1 Çok geçmeden} {2 öğrenciler} {3 soru sorabiliyor}, {4 öykü okuyabiliyor} {5 ve} {6 birbirlerinin sesini duyabiliyordu}."
+  - s9:
+      en: "{1 In the 2000s}, {2 the internet} {3 replaced} {4 the radio}."
+      tr: "{1 2000’li yıllarda} {2 internet} {4 telsizin} {3 yerini aldı}."
+    s9b:
+      en: "{1 Now} {2 the children} {3 can see their teacher} {4 too}."
+      tr: "{1 Artık} {2 çocuklar} {3 öğretmenlerini} {4 de} {3 görebiliyor}."
+    s10:
+      en: "{1 Online lessons} {2 fill} {3 only part of the day}, {4 so} {5 an adult at home} {6 helps} {7 with the other work}."
+      tr: "{1 Çevrim içi dersler} {3 günün yalnızca bir bölümünü} {2 doldurur}, {4 bu yüzden} {7 öteki çalışmalara} {5 evdeki bir yetişkin} {6 yardım eder}."
+    s11:
+      en: "{1 At least once a year}, {2 the families} {3 travel to town} {4 for a week of sport and lessons}."
+      tr: "{2 Aileler} {1 yılda en az bir kez}, {4 bir haftalık spor ve ders için} {3 kasabaya gider}."
+    s12:
+      en: "{1 For the youngest pupils}, {2 it may be} {3 their first football game} {4 with enough players for two teams}."
+      tr: "{1 En küçük öğrenciler için} {2 bu}, {4 iki takıma yetecek kadar oyuncuyla yaptıkları} {3 ilk futbol maçı} {2 olabilir}."
+keyWords:
+  - lemma: far from
+    pos: preposition
+    in: s1
+    tr: uzağında, uzakta
+    example: Our hotel was not far from the sea.
+    synonymsEn: [a long way from, distant from, away from]
+    synonymsTr: [uzak, uzağa, ötesinde]
+    otherSensesTr: [hiç de değil, şöyle dursun]
+  - lemma: attend
+    pos: verb
+    in: s2
+    tr: devam etmek, katılmak
+    example: She attends an English course on Saturdays.
+    synonymsEn: [go to, take part in, join, be present at]
+    synonymsTr: [gitmek, hazır bulunmak, iştirak etmek]
+    otherSensesTr: [ilgilenmek, bakmak]
+  - lemma: receive
+    pos: verb
+    in: s3
+    form: received
+    tr: almak
+    example: I received a letter from the bank this morning.
+    pattern: receive A from B
+    synonymsEn: [get, obtain, accept, collect]
+    synonymsTr: [teslim almak, eline geçmek, edinmek]
+    otherSensesTr: [kabul etmek, ağırlamak, karşılamak]
+  - lemma: alone
+    pos: adverb
+    in: s3
+    tr: tek başına
+    example: My grandmother lives alone in a small flat.
+    synonymsEn: [by yourself, on your own, individually, unaided]
+    synonymsTr: [yalnız, kendi başına, yalnız başına]
+    otherSensesTr: [sadece, yalnızca]
+  - lemma: communicate
+    pos: verb
+    in: s5
+    tr: iletişim kurmak
+    example: We communicate with our customers by email.
+    pattern: communicate with someone
+    synonymsEn: [talk, speak, keep in touch, connect]
+    synonymsTr: [haberleşmek, görüşmek, konuşmak, anlaşmak]
+    otherSensesTr: [iletmek, aktarmak, ifade etmek]
+  - lemma: pupil
+    pos: noun
+    in: s8
+    form: pupils
+    tr: öğrenci
+    example: There are twenty pupils in my daughter’s class.
+    synonymsEn: [student, schoolchild, learner]
+    synonymsTr: [talebe, okul çocuğu, çırak]
+    otherSensesTr: [göz bebeği]
+  - lemma: replace
+    pos: verb
+    in: s9
+    form: replaced
+    tr: yerini almak
+    example: Cars replaced horses on city streets.
+    synonymsEn: [take the place of, take over from, succeed, substitute]
+    synonymsTr: [yerine geçmek, yerini doldurmak, yerini tutmak]
+    otherSensesTr: [değiştirmek, yenilemek, yerine koymak]
+  - lemma: at least
+    pos: adverb
+    in: s11
+    form: At least
+    tr: en az
+    example: Try to sleep for at least seven hours.
+    synonymsEn: [no less than, a minimum of, no fewer than]
+    synonymsTr: [en azından, asgari, en aşağı]
+    otherSensesTr: [hiç olmazsa, bari]
+questions:
+  q1:
+    ask: Why was radio a good choice for the new school?
+    options:
+      - It was cheaper than sending letters.
+      - Doctors had time to give lessons.
+      - Lots of families had one at home.
+      - It worked in any weather.
+    answer: C
+    evidence: s5
+    why: Birçok çiftlikte doktorlarla konuşmak için zaten telsiz vardı. Doktorlar ders vermedi; yalnızca aynı cihazlardan yararlanıldı.
+  q2:
+    ask: What is true of the school today?
+    options:
+      - Children do some of their work without the teacher.
+      - Children sit in online lessons from morning to evening.
+      - Families drive to town every week.
+      - Most lessons still use the radio.
+    answer: A
+    evidence: s10
+    why: Çevrim içi dersler günün bir bölümünü dolduruyor; kalan çalışmaya evdeki bir yetişkin yardım ediyor. Kasabaya her hafta değil, yılda en az bir kez gidiliyor.
+  q3:
+    ask: What does the football game tell us about the pupils?
+    options:
+      - They like sport more than lessons.
+      - They are too young to travel alone.
+      - They do not get much exercise.
+      - They have few other children near them.
+    answer: D
+    evidence: s12
+    why: İki takım kuracak kadar çocuğu ilk kez bir arada bulmaları, çevrelerinde az çocuk olduğunu gösterir. Az hareket ettikleri sonucu çıkmaz; eksik olan oyun arkadaşıdır.
+  g1:
+    gap: Did you ____ my message? I sent it an hour ago.
+    options: [attend, travel, receive, arrive]
+    answer: C
+    why: Gönderilen bir mesaj alınır, yani “receive”. “arrive” varmak demektir; öznesi mesajın kendisi olur ve nesne almaz.
+  g2:
+    gap: You must be ____ eighteen to drive a car; younger people cannot get a licence.
+    options: [at first, at least, at most, at once]
+    answer: B
+    why: On sekiz alt sınır olduğu için “at least” (en az) gerekir. “at most” en çok demektir ve üst sınır bildirir.
+allowedSpellings: [Adelaide, internet]
