@@ -8,8 +8,8 @@ exams: [YDS, YÖKDİL, YDT]
 topicTerms: [antibiotic, bacteria, penicillin, microbes]
 paragraphs:
   - s1:
-      en: "{1 When Alexander Fleming accepted the Nobel Prize} {2 in 1945}, {3sv he ended his lecture} {4 with a warning}."
-      tr: "{1 Alexander Fleming} {2 1945’te} {1 Nobel Ödülü’nü alırken} {3 konuşmasını} {4 bir uyarıyla} {3 bitirdi}."
+      en: "{1 When Alexander Fleming accepted the Nobel Prize} {2 in 1945}, {3sv he ended} {5 his lecture} {4 with a warning}."
+      tr: "{1 Alexander Fleming} {2 1945’te} {1 Nobel Ödülü’nü alırken} {5 konuşmasını} {4 bir uyarıyla} {3 bitirdi}."
     s2:
       en: "{1s Anyone who took too little penicillin}, {2 he said}, {3v might teach} {4 the microbes in his body} {5 to survive it}."
       tr: "{2 Ona göre}, {1 gereğinden az penisilin alan biri} {4 vücudundaki mikroplara} {5 bu ilaca rağmen hayatta kalmayı} {3 öğretebilirdi}."
@@ -26,7 +26,7 @@ paragraphs:
       tr: "{1 Her büyük toplulukta} {2 birkaç hücre}, {5 belirli bir ilaca dayanmalarını sağlayan} {4 rastlantısal bir genetik değişiklik} {3 taşıyabilir}."
     s6:
       en: "{1s Treatment} {2v wipes out} {3 their vulnerable neighbours}, {4 leaving the survivors free} {5 to multiply} {6 without competition}."
-      tr: "{1 Tedavi} {3 bunların savunmasız komşularını} {2 yok eder}, {4 böylece sağ kalanlar} {6 rakipsiz bir ortamda} {4 serbestçe} {5 çoğalır}."
+      tr: "{1 Tedavi} {3 bunların savunmasız komşularını} {2 yok eder}, {4 böylece sağ kalanlar} {6 rakipsiz bir ortamda} {4 serbestçe} {5 çoğalabilir}."
       structure: reduced-clause
       note: "Virgülden sonraki “leaving”, ana cümledeki olayın sonucunu verir. Başına “böylece” ekleyerek okuyun."
     s7:
@@ -34,7 +34,7 @@ paragraphs:
       tr: "{1 Üstelik} {2 bakteriler} {5 doğrudan} {4 gen} {3 alışverişi yapabilir}; {6 bu yüzden bir türde gelişen savunma} {7 kısa sürede} {8 bir başkasında} {7 ortaya çıkabilir}."
   - s8:
       en: "{1s The process} {2v is natural}, {3 but human habits} {4 have accelerated it} {5 enormously}."
-      tr: "{1 Bu süreç} {2 doğaldır}, {3 ancak insanların alışkanlıkları} {4 onu} {5 büyük ölçüde} {4 hızlandırmıştır}."
+      tr: "{1 Bu süreç} {2 doğaldır}, {3 ancak insanların alışkanlıkları} {4 onu} {5 muazzam ölçüde} {4 hızlandırmıştır}."
     s9:
       en: "{1s Antibiotics} {2v are routinely prescribed} {3 for colds}, {4 even though they have no effect} {5 on the viruses responsible}."
       tr: "{1 Antibiyotikler}, {5 hastalığa yol açan virüsler üzerinde} {4 hiçbir etkileri olmadığı hâlde} {3 soğuk algınlığı için} {2 rutin olarak reçete ediliyor}."
@@ -51,10 +51,10 @@ paragraphs:
       note: "“whereas” iki durumu karşı karşıya koyar. İki yanda neyin kıyaslandığını arayın: burada “decades” ile “a week”."
     s13:
       en: "{1 Worse still for the manufacturer}, {2s doctors} {3v deliberately keep} {4 any powerful new antibiotic} {3 in reserve} {5 for the most severe cases}."
-      tr: "{1 Üretici açısından daha da kötüsü}, {2 doktorlar} {4 her güçlü yeni antibiyotiği} {5 en ağır vakalar için} {3 bilerek yedekte tutar}."
+      tr: "{1 Üretici açısından daha da kötüsü}, {2 doktorlar} {4 her yeni ve güçlü antibiyotiği} {5 en ağır vakalar için} {3 bilerek yedekte tutar}."
     s14:
-      en: "{1s The more responsibly it is used}, {2v the less money it earns}."
-      tr: "{1 İlaç ne kadar sorumlu biçimde kullanılırsa} {2 o kadar az para kazandırır}."
+      en: "{1 The more responsibly it is used}, {2 the less money} {3sv it earns}."
+      tr: "{1 İlaç ne kadar sorumlu biçimde kullanılırsa} {2 o kadar az para} {3 kazandırır}."
       structure: comparison
       note: "“The more …, the less …” kalıbı “ne kadar … o kadar az …” demektir. İlk yarı koşulu, ikinci yarı sonucu bildirir."
   - s15:
@@ -88,8 +88,8 @@ keyWords:
     tr: savunmasız
     example: Newborn babies are especially vulnerable to infection.
     pattern: vulnerable to A
-    synonymsEn: [defenceless, weak, exposed, susceptible]
-    synonymsTr: [korunmasız, zayıf, hassas, kırılgan, dayanıksız]
+    synonymsEn: [defenceless, weak, exposed, susceptible, prone]
+    synonymsTr: [korunmasız, zayıf, hassas, kırılgan, dayanıksız, yatkın]
   - lemma: moreover
     pos: linker
     in: s7

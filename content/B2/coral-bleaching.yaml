@@ -34,16 +34,16 @@ paragraphs:
       structure: reduced-clause
       note: "V3 ile başlayan öbek edilgendir ve burada neden bildirir: “Because it is deprived of …”. Yoksun kalan, virgülden sonraki özne, yani mercandır."
   - s8:
-      en: "{1s What alarms scientists most} {2v is} {3 the shrinking interval} {4 between one episode and the next}."
-      tr: "{1 Bilim insanlarını en çok kaygılandıran}, {4 bir beyazlama olayıyla bir sonraki arasındaki} {3 giderek kısalan} {2 süredir}."
+      en: "{1s What alarms scientists most} {2v is the shrinking interval} {3 between one episode and the next}."
+      tr: "{1 Bilim insanlarını en çok kaygılandıran}, {3 bir beyazlama olayıyla bir sonraki arasındaki} {2 sürenin giderek kısalmasıdır}."
       structure: cleft
       note: "Baştaki “What” soru sormaz; “is” fiiline kadar olan bölümün tamamı öznedir. Vurgulanan bilgi bu fiilden sonra gelir."
     s9:
       en: "{1 Even with fast-growing species}, {2s a badly damaged reef} {3v needs} {4 a decade or more} {5 to recover}, {6 yet the Great Barrier Reef} {7 suffered mass bleaching} {8 five times between 2016 and 2024}."
-      tr: "{2 Ağır hasar görmüş bir resif}, {1 hızlı büyüyen türlerle bile}, {5 toparlanmak için} {4 on yıla ya da daha fazlasına} {3 ihtiyaç duyar}; {6 oysa Büyük Set Resifi} {8 2016 ile 2024 arasında beş kez} {7 kitlesel beyazlamaya uğramıştır}."
+      tr: "{2 Ağır hasar görmüş bir resif}, {1 hızlı büyüyen türler barındırsa bile}, {5 toparlanmak için} {4 on yıl ya da daha uzun bir süreye} {3 ihtiyaç duyar}; {6 oysa Büyük Set Resifi} {8 2016 ile 2024 arasında beş kez} {7 kitlesel beyazlamaya uğramıştır}."
     s10:
       en: "{1s Limiting pollution and fishing} {2v makes} {3 reefs} {2 more resilient}, {4 though such local measures} {5 merely buy time} {6 while the oceans continue to warm}."
-      tr: "{1 Kirliliği ve balıkçılığı sınırlamak} {3 resifleri} {2 daha dirençli kılar}, {4 ancak bu tür yerel önlemler}, {6 okyanuslar ısınmayı sürdürdükçe} {5 yalnızca zaman kazandırır}."
+      tr: "{1 Kirliliği ve balıkçılığı sınırlamak} {3 resifleri} {2 daha dirençli kılar}, {4 ancak bu tür yerel önlemler}, {6 okyanuslar ısınmaya devam ettiği sürece} {5 yalnızca zaman kazandırır}."
 keyWords:
   - lemma: marine
     pos: adjective

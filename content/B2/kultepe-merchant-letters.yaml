@@ -8,16 +8,16 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [clay, tablet, merchant, tin]
 paragraphs:
   - s1:
-      en: "{1s Most ancient records} {2v were written} {3 to praise kings} {4 or to count their property}."
-      tr: "{1 Eski çağ kayıtlarının çoğu} {3 kralları övmek} {4 ya da onların mallarını saymak için} {2 yazılmıştır}."
+      en: "{1s Many ancient records} {2v were written} {3 to praise kings} {4 or to count their property}."
+      tr: "{1 Eski çağ kayıtlarının birçoğu} {3 kralları övmek} {4 ya da onların mallarını saymak için} {2 yazılmıştır}."
     s2:
       en: "{1s The clay tablets} {2 found at Kültepe, near Kayseri}, {3v are exceptional} {4 because the vast majority} {5 come from private homes}."
-      tr: "{2 Kayseri yakınlarındaki Kültepe’de bulunan} {1 kil tabletler} {3 ise sıra dışıdır}, {4 çünkü büyük çoğunluğu} {5 özel konutlardan çıkmıştır}."
+      tr: "{2 Kayseri yakınlarındaki Kültepe’de bulunan} {1 kil tabletler} ise {3 sıra dışıdır}, {4 çünkü büyük çoğunluğu} {5 özel konutlardan çıkmıştır}."
       structure: reduced-clause
       note: "“found” yüklem değildir; “which were found” yapısının kısalmış hâlidir ve tabletleri niteler. Asıl yüklem daha sonra gelir: “are exceptional”."
     s3:
       en: "{1 Numbering about 23,000}, {2sv they preserve} {3 the letters, contracts and legal disputes} {4 of merchants} {5 who settled there nearly four thousand years ago}."
-      tr: "{1 Sayıları 23.000 dolayında olan} {2 bu tabletler}, {5 yaklaşık dört bin yıl önce buraya yerleşen} {4 tüccarların} {3 mektuplarını, sözleşmelerini ve hukuki anlaşmazlıklarını} {2 saklıyor}."
+      tr: "{1 Sayıları 23.000 dolayında olan} {2 bu tabletler}, {5 yaklaşık dört bin yıl önce buraya yerleşen} {4 tüccarların} {3 mektuplarını, sözleşmelerini ve hukuki anlaşmazlıklarını} {2 günümüze taşıyor}."
   - s4:
       en: "{1s These traders} {2v came} {3 from Assur}, {4 a city on the Tigris} {5 roughly a thousand kilometres away}."
       tr: "{1 Bu tüccarlar}, {5 aşağı yukarı bin kilometre uzakta}, {4 Dicle kıyısında bir kent olan} {3 Asur’dan} {2 geliyordu}."
@@ -37,15 +37,15 @@ paragraphs:
       tr: "{1 Bazı tüccarlar} {5 “dar yol” diye bilinen} {4 riskli bir güzergâhı kullanarak} {3 bu vergilerden} {2 kaçıyordu}."
     s9:
       en: "{1sv They must have trusted} {2 their messengers}, {3 for they discussed such illegal plans} {4 quite openly} {5 in writing}."
-      tr: "{2 Ulaklarına} {1 güveniyor olmalıydılar}, {3 zira bu tür yasa dışı planları} {5 yazılı olarak} {4 gayet açıkça} {3 tartışıyorlardı}."
+      tr: "{2 Ulaklarına} {1 güvenmiş olmalılar}, {3 zira bu tür yasa dışı planları} {5 yazılı olarak} {4 gayet açıkça} {3 tartışıyorlardı}."
       structure: modal-perfect
       note: "“must have + V3” zorunluluk değil, geçmişe dair güçlü bir çıkarım bildirir. Çıkarımın dayanağı, “zira” anlamındaki “for” ile verilmiş."
   - s10:
       en: "{1s The business} {2v also relied on} {3 the women who remained in Assur}, {4 where they produced much of the cloth} {5 and negotiated with lenders} {6 on behalf of their absent husbands}."
-      tr: "{1 İşler}, {3 Asur’da kalan kadınlara} {2 da dayanıyordu}; {4 bu kadınlar orada kumaşın önemli bir bölümünü üretiyor} {5 ve} {6 uzaktaki kocaları adına} {5 alacaklılarla pazarlık ediyordu}."
+      tr: "{1 Bu ticaret}, {3 Asur’da kalan kadınlara} {2 da dayanıyordu}; {4 bu kadınlar orada kumaşın önemli bir bölümünü üretiyor} {5 ve} {6 uzaktaki kocaları adına} {5 alacaklılarla pazarlık ediyordu}."
     s11:
       en: "{1s Their letters} {2v can be} {3 remarkably frank}."
-      tr: "{1 Mektupları} {3 şaşılacak kadar açık sözlü} {2 olabiliyor}."
+      tr: "{1 Bu kadınların mektupları} {3 şaşılacak kadar açık sözlü} {2 olabiliyor}."
     s12:
       en: "{1s One wife} {2v observes} {3 that a neighbour has built two houses} {4 since her husband left}, {5 and demands to know} {6 when they will do the same}."
       tr: "{1 Bir kadın}, {4 kocası gittiğinden beri} {3 bir komşunun iki ev yaptırdığını} {2 belirtiyor} {5 ve} {6 kendilerinin aynısını ne zaman yapacağını} {5 ısrarla soruyor}."
@@ -59,7 +59,7 @@ paragraphs:
       note: "“If + had V3, would have V3” geçmişte gerçekleşmemiş bir durumu anlatır. Gerçek bunun tersidir: kâğıda yazmadılar ve belgeler kaldı."
     s15:
       en: "{1 Instead}, {2s the flames} {3v baked} {4 the clay} {3 hard}, {5 and some letters} {6 were still sealed in their clay envelopes} {7 when archaeologists lifted them from the ruins}."
-      tr: "{1 Oysa} {2 alevler} {4 kili} {3 pişirip sertleştirdi} {5 ve} {7 arkeologlar onları yıkıntılardan çıkardığında} {5 bazı mektuplar} {6 hâlâ kil zarflarının içinde mühürlü duruyordu}."
+      tr: "{1 Oysa} {2 alevler} {4 kili} {3 pişirip sertleştirdi} {5 ve bazı mektuplar}, {7 arkeologlar onları yıkıntılardan çıkardığında} {6 hâlâ kil zarflarının içinde mühürlü duruyordu}."
 keyWords:
   - lemma: dispute
     pos: noun
@@ -112,7 +112,7 @@ keyWords:
     tr: kaçmak, atlatmak
     example: The company was fined for trying to evade customs duties.
     synonymsEn: [avoid, dodge, escape, get around]
-    synonymsTr: [kaçınmak, sıyrılmak, kurtulmak, yan çizmek]
+    synonymsTr: [kaçınmak, sıyrılmak, kurtulmak, yan çizmek, vergi kaçırmak]
     otherSensesTr: [geçiştirmek, kaçamak cevap vermek]
   - lemma: rely on
     pos: phrasal verb

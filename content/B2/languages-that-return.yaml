@@ -9,7 +9,7 @@ topicTerms: [linguist]
 paragraphs:
   - s1:
       en: "{1 When Tevfik Esenç died} {2 in 1992}, {3s the Ubykh language} {4v lost} {5 its last fluent speaker}."
-      tr: "{1 Tevfik Esenç} {2 1992’de} {1 öldüğünde} {3 Ubıh dili}, {5 kendisini akıcı konuşan son kişiyi} {4 yitirdi}."
+      tr: "{1 Tevfik Esenç} {2 1992’de} {1 öldüğünde} {3 Ubıh dili}, {5 son akıcı konuşurunu} {4 yitirdi}."
     s2:
       en: "{1 Having been driven from the Caucasus} {2 in the 1860s}, {3s his ancestors} {4v had settled} {5 in Anatolia}, {6 where Turkish and Circassian} {7 proved more useful in daily life}."
       tr: "{3 Ataları}, {2 1860’larda} {1 Kafkasya’dan sürüldükten sonra}, {6 Türkçe ile Çerkesçenin} {7 günlük hayatta daha çok işe yaradığı} {5 Anadolu’ya} {4 yerleşmişti}."
@@ -17,13 +17,13 @@ paragraphs:
       note: "“Having been + V3”, ana olaydan önce olmuş edilgen bir eylemi verir: “sürüldükten sonra”. Kimin sürüldüğünü virgülden sonraki özne söyler."
     s3:
       en: "{1s Linguists} {2v estimate} {3 that around forty per cent} {4 of the world’s seven thousand languages} {5 are now threatened} {6 with a similar fate}."
-      tr: "{1 Dil bilimciler}, {4 dünyadaki yedi bin dilin} {3 yaklaşık yüzde kırkının} {5 bugün} {6 benzer bir akıbetin} {5 tehdidi altında olduğunu} {2 tahmin ediyor}."
+      tr: "{1 Dil bilimciler}, {4 dünyadaki yedi bin dilin} {3 yaklaşık yüzde kırkının} {5 bugün} {6 benzer bir akıbete uğrama} {5 tehlikesi altında olduğunu} {2 tahmin ediyor}."
   - s4:
       en: "{1s A language} {2v seldom vanishes} {3 because its people have disappeared}."
-      tr: "{1 Bir dil} {2 nadiren} {3 halkı ortadan kalktığı için} {2 yok olur}."
+      tr: "{1 Bir dilin}, {3 halkı ortadan kalktığı için} {2 yok olduğu nadiren görülür}."
     s5:
       en: "{1 More often}, {2s parents} {3 who were punished or mocked for speaking it} {4v become reluctant} {5 to pass it on}."
-      tr: "{1 Daha sık olarak}, {3 onu konuştuğu için cezalandırılmış ya da alaya alınmış} {2 anne babalar} {5 dili çocuklarına aktarmaya} {4 isteksiz olur}."
+      tr: "{1 Daha sık rastlanan durumda}, {3 o dili konuştuğu için cezalandırılmış ya da alaya alınmış} {2 anne babalar} {5 onu aktarma konusunda} {4 isteksiz hâle gelir}."
     s6:
       en: "{1s Their children} {2v understand it} {3 but reply in the dominant language}, {4 and their grandchildren} {5 inherit little} {6 apart from a few songs and names of dishes}."
       tr: "{1 Çocukları} {2 dili anlar} {3 ama baskın dilde yanıt verir}; {4 torunlarına ise} {6 birkaç şarkı ve yemek adı dışında} {5 pek bir şey miras kalmaz}."
@@ -36,14 +36,14 @@ paragraphs:
       en: "{1s Governments hoping to reverse the decline} {2v usually turn to} {3 schools}, {4 with mixed results}."
       tr: "{1 Bu gerilemeyi tersine çevirmeyi uman hükümetler} {2 genellikle} {3 okullara} {2 başvurur}, {4 sonuçlar ise değişkendir}."
     s9:
-      en: "{1s Irish} {2v has been a compulsory subject} {3 for about a century}, {4 yet only around two per cent of Ireland’s population} {5 use it daily} {6 outside education}."
-      tr: "{1 İrlandaca} {3 yaklaşık bir yüzyıldır} {2 zorunlu derstir}, {4 yine de İrlanda nüfusunun yalnızca yüzde iki kadarı} {5 onu} {6 eğitim dışında} {5 her gün kullanır}."
+      en: "{1s Irish} {2v has been a compulsory subject} {3 for about a century}, {4 yet less than two per cent of Ireland’s population} {5 use it daily} {6 outside education}."
+      tr: "{1 İrlandaca} {3 yaklaşık bir yüzyıldır} {2 zorunlu derstir}, {4 yine de İrlanda nüfusunun yüzde ikisinden azı} {5 onu} {6 eğitim dışında} {5 her gün kullanır}."
     s10:
       en: "{1s Hebrew}, {2 which had survived for centuries} {3 chiefly in prayer and writing}, {4v was revived} {5 far more successfully}."
-      tr: "{2 Yüzyıllarca} {3 esas olarak duada ve yazıda} {2 yaşamış olan} {1 İbranice} {4 ise} {5 çok daha başarılı biçimde} {4 canlandırıldı}."
+      tr: "{2 Yüzyıllarca} {3 esas olarak duada ve yazıda} {2 yaşamış olan} {1 İbranice} ise {5 çok daha başarılı biçimde} {4 canlandırıldı}."
     s11:
       en: "{1s Its new speakers}, {2 who came from many different countries}, {3v needed} {4 a common tongue} {5 for the market and the playground}, {6 while the Irish already shared English}."
-      tr: "{2 Pek çok farklı ülkeden gelen} {1 yeni konuşurları}, {5 çarşı ve oyun alanı için} {4 ortak bir dile} {3 ihtiyaç duyuyordu}; {6 İrlandalıların ise zaten ortak dili İngilizceydi}."
+      tr: "{2 Pek çok farklı ülkeden gelen} {1 yeni konuşurları}, {5 çarşı ve oyun alanı için} {4 ortak bir dile} {3 ihtiyaç duyuyordu}; {6 oysa İngilizce zaten İrlandalıların ortak diliydi}."
   - s12:
       en: "{1s Hawaii} {2v offers} {3 hope} {4 to communities that lack this advantage}."
       tr: "{1 Hawaii}, {4 bu avantajdan yoksun topluluklara} {3 umut} {2 veriyor}."
@@ -154,7 +154,7 @@ questions:
       - Its speakers are killed by war or disease.
       - Its children refuse to listen to their elders.
       - It borrows too many words from a dominant neighbour.
-      - Parents become unwilling to pass it on.
+      - Adults hesitate to use it with their children.
     answer: D
     evidence: s5
     why: Süreç, kötü deneyimler yaşamış anne babaların dili aktarmak istememesiyle başlar. Halkın ortadan kalkması, yazara göre nadir görülen bir nedendir.
@@ -173,7 +173,7 @@ questions:
     options:
       - Only one of them had a tradition of prayer and writing.
       - Only one of them was taught in schools.
-      - Only one of them was needed as a common tongue.
+      - Only one of them met a practical need.
       - Only one of them had government support.
     answer: C
     evidence: s11
@@ -195,7 +195,7 @@ questions:
     why: Derse gelmeyen sınava giremiyorsa devam zorunludur. “optional” isteğe bağlı demektir ve bu yaptırımla çelişir.
   g2:
     gap: The festival had not been held for fifty years when a group of students decided to ____ it.
-    options: [mock, vanish, postpone, revive]
+    options: [attend, vanish, postpone, revive]
     answer: D
     why: Elli yıldır yapılmayan bir şenlik “yeniden canlandırılır”. “postpone” ancak tarihi belirlenmiş bir etkinlik için kullanılabilir.
   g3:
@@ -203,4 +203,4 @@ questions:
     options: [apart from, in terms of, according to, instead of]
     answer: A
     why: Yaşlı çift, boş köydeki tek istisnadır; istisna “apart from” ile verilir. “instead of” bir şeyin başkasının yerini aldığını anlatır.
-allowedSpellings: [hükümetler, İrlandaca, konuşurları, Hawaii]
+allowedSpellings: [hükümetler, İrlandaca, konuşurları, konuşurunu, hâle, Hawaii]

@@ -9,15 +9,15 @@ topicTerms: [visual, verbal]
 paragraphs:
   - s1:
       en: "{1s Few ideas in education} {2v are as widespread as} {3 the theory of learning styles}."
-      tr: "{1 Eğitimde pek az fikir} {3 öğrenme stilleri kuramı} {2 kadar yaygındır}."
+      tr: "{1 Eğitimde pek az fikir}, {3 öğrenme stilleri kuramı} {2 kadar yaygındır}."
     s2:
       en: "{1sv It holds} {2 that some people learn best by seeing}, {3 others by listening} {4 and others by doing}, {5 and that lessons should be tailored} {6 to each type}."
-      tr: "{1 Bu kuram}, {2 bazı insanların en iyi görerek}, {3 bazılarının dinleyerek}, {4 bazılarının da yaparak} {2 öğrendiğini} {5 ve derslerin} {6 her tipe göre} {5 uyarlanması gerektiğini} {1 savunur}."
+      tr: "{1 Bu kuram}, {2 bazı insanların görerek}, {3 bazılarının dinleyerek}, {4 bazılarının da yaparak} {2 en iyi biçimde öğrendiğini} {5 ve derslerin} {6 her tipe göre} {5 uyarlanması gerektiğini} {1 savunur}."
       structure: noun-clause
       note: "“hold that” burada “tutmak” değil, “savunmak” demektir. “and that” ile başlayan ikinci yan cümle de aynı fiile bağlanır."
     s3:
       en: "{1 In surveys conducted in numerous countries}, {2 including Türkiye}, {3s roughly nine out of ten teachers} {4v have agreed} {5 with this notion}."
-      tr: "{2 Türkiye’nin de aralarında bulunduğu} {1 çok sayıda ülkede yapılan anketlerde} {3 yaklaşık her on öğretmenden dokuzu} {5 bu düşünceye} {4 katılmıştır}."
+      tr: "{2 Türkiye’nin de aralarında bulunduğu} {1 çok sayıda ülkede yapılan anketlerde} {3 her on öğretmenden yaklaşık dokuzu} {5 bu düşünceye} {4 katılmıştır}."
   - s4:
       en: "{1s Nobody} {2v denies} {3 that learners have preferences}; {4 the question is} {5 whether following them improves results}."
       tr: "{3 Öğrenenlerin tercihleri olduğunu} {1 kimse} {2 inkâr etmiyor}; {4 asıl soru}, {5 bu tercihlere uymanın sonuçları iyileştirip iyileştirmediğidir}."
@@ -33,10 +33,10 @@ paragraphs:
       structure: conditional
       note: "“If … were, … would” gerçeğe aykırı bir varsayım kurar. Sonucu okumadan da yazarın kuramı geçerli bulmadığını anlayabilirsiniz."
     s8:
-      en: "{1 When four psychologists reviewed the literature} {2 in 2008}, {3sv they found} {4 that very few studies had used this design}, {5 and that several of those which had} {6 flatly contradicted the prediction}."
-      tr: "{1 Dört psikolog} {2 2008’de} {1 alanyazını incelediğinde}, {4 pek az çalışmanın bu deseni kullandığını}, {5 kullananlardan birkaçının da} {6 öngörüyle açıkça çeliştiğini} {3 gördü}."
-      structure: ellipsis
-      note: "“had” ile “contradicted” birlikte okunmaz. “those which had”, “bu deseni kullanmış olanlar” demektir; “contradicted” ise bu öznenin yüklemidir."
+      en: "{1 When four psychologists reviewed the literature} {2 in 2008}, {3sv they found} {4 that very few studies had used this design}, {5 and that several of those which had done so} {6 flatly contradicted the prediction}."
+      tr: "{1 Dört psikolog} {2 2008’de} {1 literatürü incelediğinde}, {4 pek az çalışmanın bu deseni kullandığını}, {5 kullananlardan birkaçının da} {6 öngörüyle açıkça çeliştiğini} {3 gördü}."
+      structure: reference
+      note: "“those” “studies” yerine, “done so” ise “used this design” yerine geçer: “bu deseni kullanmış olanlar”. Bu öznenin yüklemi “contradicted” fiilidir."
     s9:
       en: "{1s Later experiments} {2v have yielded} {3 similarly disappointing results}."
       tr: "{1 Sonraki deneyler de} {3 benzer biçimde hayal kırıklığı yaratan sonuçlar} {2 vermiştir}."
@@ -53,18 +53,18 @@ paragraphs:
       note: "“may well” içindeki “well” “iyi” demek değildir; olasılığı güçlendirir: “pekâlâ … -ebilir”."
   - s13:
       en: "{1 Harmless as it may seem}, {2s the label} {3v can discourage} {4 children} {5 from practising the very skills they lack}."
-      tr: "{1 Her ne kadar zararsız görünse de} {2 bu etiket}, {4 çocukları} {5 tam da yoksun oldukları becerileri çalışmaktan} {3 caydırabilir}."
+      tr: "{1 Her ne kadar zararsız görünse de} {2 bu etiket}, {4 çocukları} {5 tam da yoksun oldukları beceriler üzerinde çalışmaktan} {3 caydırabilir}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” dizilişi “although” anlamı taşır: “Although it may seem harmless”. Buradaki “as” “gibi” ya da “çünkü” değildir."
     s14:
       en: "{1sv It also diverts} {2 time and money} {3 from techniques that benefit virtually everyone}, {4 such as testing oneself} {5 and spreading revision over several days}."
-      tr: "{1 Ayrıca} {2 zamanı ve parayı}, {4 kendini sınamak} {5 ve tekrarı birkaç güne yaymak} {4 gibi} {3 hemen herkese yarayan tekniklerden} {1 başka yöne kaydırır}."
+      tr: "{1 Bu etiket ayrıca} {2 zamanı ve parayı}, {4 kendini sınamak} {5 ve tekrarı birkaç güne yaymak} {4 gibi} {3 hemen herkese yarayan tekniklerden} {1 başka yöne kaydırır}."
     s15:
       en: "{1 As for choosing} {2 between pictures and sounds}, {3s the subject} {4v is usually a better guide} {5 than the student}."
       tr: "{2 Resimlerle sesler arasında} {1 seçim yapmaya gelince}, {3 konu} {5 öğrenciye kıyasla} {4 genellikle daha iyi bir kılavuzdur}."
     s16:
       en: "{1s Even the keenest listener} {2v needs} {3 a map} {4 to learn the shape of Africa}, {5 and no diagram can teach} {6 what a French vowel sounds like}."
-      tr: "{1 En hevesli dinleyici bile} {4 Afrika’nın biçimini öğrenmek için} {3 haritaya} {2 ihtiyaç duyar} {5 ve hiçbir şema} {6 Fransızca bir ünlünün kulağa nasıl geldiğini} {5 öğretemez}."
+      tr: "{1 En hevesli dinleyici bile} {4 Afrika’nın biçimini öğrenmek için} {3 haritaya} {2 ihtiyaç duyar} {5 ve hiçbir şema} {6 Fransızcadaki bir ünlü sesin kulağa nasıl geldiğini} {5 öğretemez}."
 keyWords:
   - lemma: widespread
     pos: adjective
@@ -156,7 +156,7 @@ questions:
       - Both groups do much better with pictures than with words.
       - Visual learners say that they enjoy pictures more.
       - Verbal learners score higher in both lessons.
-      - Each group does better in a different kind of lesson.
+      - Each group does best when the lesson matches its type.
     answer: D
     evidence: s7
     why: Kuram, her grubun kendi stiline uyan derste daha başarılı olmasını öngörür. Resimleri daha çok sevmek yalnızca bir tercihtir; daha iyi öğrenildiğini göstermez.
@@ -205,4 +205,4 @@ questions:
     options: [valid, straightforward, widespread, unique]
     answer: C
     why: Birkaç köyden bütün kıtaya geçen hastalık artık yaygındır. “valid” bir kural ya da belge için “geçerli” demektir; hastalığı nitelemez.
-allowedSpellings: [inkâr, iyileştirmediğidir, alanyazını, okşuyor, pekâlâ]
+allowedSpellings: [inkâr, iyileştirmediğidir, okşuyor, pekâlâ]

@@ -9,10 +9,10 @@ topicTerms: [lithium, ion, electrode, graphite]
 paragraphs:
   - s1:
       en: "{1s A phone} {2 that once ran all day} {3v may}, {4 three years later}, {3v need charging} {5 by the middle of the afternoon}."
-      tr: "{2 Bir zamanlar bütün gün çalışan} {1 bir telefon}, {4 üç yıl sonra} {5 daha ikindi vakti} {3 şarj gerektirebilir}."
+      tr: "{2 Bir zamanlar bütün gün çalışan} {1 bir telefon}, {4 üç yıl sonra} {5 daha ikindi vakti} {3 şarja ihtiyaç duyabilir}."
     s2:
-      en: "{1s Nothing} {2v has leaked} {3 out of its battery}, {4 which contains just as much lithium} {5 as it did on leaving the factory}."
-      tr: "{3 Pilinden dışarı} {1 hiçbir şey} {2 sızmamıştır}; {4 pil}, {5 fabrikadan çıkarken ne kadar lityum içeriyorsa} {4 yine o kadar içerir}."
+      en: "{1s Nothing} {2v has leaked} {3 out of its battery}, {4 which contains} {5 just as much} {4 lithium} {5 as it did} {6 on leaving the factory}."
+      tr: "{3 Pilinden dışarı} {1 hiçbir şey} {2 sızmamıştır}; {4 pil}, {6 fabrikadan çıkarken} {5 içerdiği kadar} {4 lityum içerir}."
       structure: ellipsis
       note: "“as it did” içindeki “did”, “contained” fiilinin yerini tutar. Yardımcı fiili tek başına görünce asıl fiili cümlenin öncesinde arayın."
     s3:
@@ -28,16 +28,16 @@ paragraphs:
       tr: "{1 Daha ilk şarj sırasında} {2 sıvı} {4 grafitle} {3 tepkimeye girer} {5 ve onu mikroskobik bir tabakayla kaplar}."
     s6:
       en: "{1s This film} {2v is beneficial}, {3 as it shields the electrode} {4 from further attack}, {5 but it is built partly from lithium} {6 that can never be used again}."
-      tr: "{1 Bu tabaka}, {3 elektrodu} {4 daha fazla aşınmaktan} {3 koruduğu için} {2 yararlıdır}, {5 ama kısmen} {6 bir daha asla kullanılamayacak} {5 lityumdan oluşur}."
+      tr: "{1 Bu tabaka}, {3 elektrodu} {4 daha fazla aşınmaktan} {3 koruduğu için} {2 yararlıdır}, {5 ama bir bölümü}, {6 bir daha asla kullanılamayacak} {5 lityumdan oluşur}."
     s7:
       en: "{1 Unfortunately}, {2s graphite} {3v swells} {4 each time it absorbs ions}, {5 so the film cracks} {6 and more lithium is consumed} {7 in repairing it}."
       tr: "{1 Ne yazık ki} {2 grafit} {4 iyonları her içine alışında} {3 şişer}; {5 bu yüzden tabaka çatlar} {6 ve} {7 onu onarmak için} {6 daha fazla lityum harcanır}."
     s8:
       en: "{1s Hundreds of these tiny repairs} {2v result in} {3 a noticeable loss of capacity}."
-      tr: "{1 Bu küçük onarımların yüzlercesi}, {3 gözle görülür bir kapasite kaybıyla} {2 sonuçlanır}."
+      tr: "{1 Bu türden yüzlerce küçük onarım}, {3 gözle görülür bir kapasite kaybıyla} {2 sonuçlanır}."
   - s9:
       en: "{1s How fast a battery deteriorates} {2v depends largely} {3 on the conditions in which it is kept}."
-      tr: "{1 Bir pilin ne kadar hızlı bozulduğu}, {3 tutulduğu koşullara} {2 büyük ölçüde bağlıdır}."
+      tr: "{1 Bir pilin ne kadar hızlı bozulduğu}, {2 büyük ölçüde} {3 hangi koşullarda tutulduğuna} {2 bağlıdır}."
       structure: noun-clause
       note: "“How” ile başlasa da bu bir soru değildir. “How fast … deteriorates” bütünüyle öznedir; yan yana duran iki fiilden ikincisi yüklemdir."
     s10:
@@ -50,19 +50,19 @@ paragraphs:
       tr: "{3 Dolayısıyla} {2 sıcak bir arabada bırakılan} {1 şarjı dolu bir telefon}, {4 kapalı olsa bile} {3 hızla yaşlanmaktadır}."
     s12:
       en: "{1s Charging in freezing weather} {2v poses} {3 a different risk}, {4 because the ions enter the graphite too slowly} {5 and accumulate on its surface} {6 as metal}."
-      tr: "{1 Dondurucu havada şarj etmek} {3 ise farklı bir risk} {2 oluşturur}, {4 çünkü iyonlar grafite fazla yavaş girer} {5 ve} {6 metal olarak} {5 yüzeyinde birikir}."
+      tr: "{1 Dondurucu havada şarj etmek} ise {3 farklı bir risk} {2 oluşturur}, {4 çünkü iyonlar grafite fazla yavaş girer} {5 ve} {6 metal olarak} {5 yüzeyinde birikir}."
   - s13:
-      en: "{1 In terms of basic chemistry}, {2s many electric car batteries} {3v differ little} {4 from those in phones}, {5 yet they commonly last} {6 considerably longer than a decade}."
-      tr: "{1 Temel kimyası bakımından} {2 birçok elektrikli otomobil pili} {4 telefonlardakilerden} {3 pek farklı değildir}, {5 yine de çoğu zaman} {6 on yıldan epey uzun süre} {5 dayanır}."
+      en: "{1 In terms of basic chemistry}, {2s many electric car batteries} {3v differ little} {4 from those in phones}, {5 yet they commonly last} {6 for a decade or more}."
+      tr: "{1 Temel kimyası bakımından} {2 birçok elektrikli otomobil pili} {4 telefonlardakilerden} {3 pek farklı değildir}, {5 yine de çoğu zaman} {6 on yıl ya da daha uzun süre} {5 dayanır}."
     s14:
-      en: "{1s Their temperature} {2v is} {3 carefully} {2 regulated}, {4 and their software prevents them} {5 from ever being completely filled or emptied}."
-      tr: "{1 Bu pillerin sıcaklığı} {3 özenle} {2 düzenlenir} {4 ve yazılımları} {5 tamamen dolmalarına ya da boşalmalarına asla} {4 izin vermez}."
+      en: "{1s Their temperature} {2v is} {3 carefully} {2 regulated}, {4 and their software usually prevents them} {5 from being completely filled or emptied}."
+      tr: "{1 Bu pillerin sıcaklığı} {3 özenle} {2 düzenlenir} {4 ve yazılımları genellikle} {5 tamamen dolmalarını ya da boşalmalarını} {4 önler}."
     s15:
       en: "{1s Phone makers} {2v have traditionally sacrificed} {3 this protection} {4 for a compact design} {5 and a few extra hours of use}."
       tr: "{1 Telefon üreticileri} {3 bu korumayı} {4 az yer kaplayan bir tasarım} {5 ve fazladan birkaç saatlik kullanım} {4 uğruna} {2 öteden beri feda etmiştir}."
     s16:
       en: "{1s Many recent models}, {2 however}, {3v let} {4 the owner} {5 stop the charge at eighty per cent}, {6 giving up part of today’s battery} {7 to keep more of next year’s}."
-      tr: "{2 Ancak} {1 birçok yeni model}, {4 kullanıcının} {5 şarjı yüzde seksende durdurmasına}, {6 böylece} {7 gelecek yılın pilinden daha fazlasını korumak için} {6 bugünkünün bir kısmından vazgeçmesine} {3 olanak tanıyor}."
+      tr: "{2 Ancak} {1 birçok yeni model}, {4 kullanıcının} {5 şarjı yüzde seksende durdurmasına}, {6 böylece} {7 gelecek yıla daha fazla pil kapasitesi saklamak için} {6 bugünkünün bir kısmından vazgeçmesine} {3 olanak tanıyor}."
 keyWords:
   - lemma: leak
     pos: verb
@@ -156,7 +156,7 @@ questions:
     options:
       - its lithium has slowly leaked away
       - its liquid has dried up in the heat
-      - much of its lithium is no longer free to move
+      - some of its lithium has become trapped
       - its graphite has become too thin to absorb any ions
     answer: C
     evidence: s3

@@ -18,7 +18,7 @@ paragraphs:
       tr: "{1 Kabul etmek gerekir ki} {3 sohbet ederken} {2 yürüyebiliriz}, {4 çünkü yürümek o kadar otomatiktir ki} {5 pek az bilinçli denetim gerektirir}."
     s3:
       en: "{1 When two activities both require thought}, {2 however}, {3s the brain} {4v alternates} {5 between them}, {6 rapidly enough to create} {7 the illusion of doing both}."
-      tr: "{2 Ancak} {1 iki etkinlik de düşünmeyi gerektirdiğinde} {3 beyin}, {7 ikisini birden yapıyormuş yanılsamasını} {6 yaratacak kadar hızlı biçimde} {5 bunlar arasında} {4 gidip gelir}."
+      tr: "{2 Ancak} {1 iki etkinlik de düşünmeyi gerektirdiğinde} {3 beyin}, {7 ikisini birden yaptığı yanılsamasını} {6 yaratacak kadar hızlı biçimde} {5 bunlar arasında} {4 gidip gelir}."
   - s4:
       en: "{1s Each switch} {2v carries a cost}, {3 since one set of rules must be put aside} {4 and another recalled}."
       tr: "{1 Her geçişin} {2 bir bedeli vardır}, {3 çünkü bir dizi kuralın bir kenara bırakılması} {4 ve bir başkasının hatırlanması} {3 gerekir}."
@@ -132,7 +132,7 @@ questions:
     ask: According to the passage, people can walk and chat at the same time because
     options:
       - they have learnt to switch unusually fast
-      - walking needs almost no conscious attention
+      - one of the two takes hardly any thought
       - both activities follow the same set of rules
       - movement helps the brain to think
     answer: B
@@ -151,7 +151,7 @@ questions:
   q3:
     ask: What did the Utah study find?
     options:
-      - Students who did the most multitasking tended to be worse at it.
+      - Frequent multitaskers did relatively badly.
       - Students who rated themselves highly got the best scores.
       - Most students improved after a little practice.
       - Most students were too modest about their ability.
@@ -170,7 +170,7 @@ questions:
     why: İlanlar dikkatin bölünebildiğini varsayar; parça ise beynin yalnızca geçiş yaptığını gösterir. Becerinin zamanla öğrenildiği de savunulmaz, çünkü en çok pratik yapanlar daha iyi değildir.
   g1:
     gap: The old roads were not designed to ____ such heavy traffic, and they are already breaking up.
-    options: [bring about, account for, put off, cope with]
+    options: [bring about, give off, look into, cope with]
     answer: D
     why: Yollar ağır trafikle “başa çıkamadığı” için bozuluyor. “bring about” yol açmak demektir; yollar trafik yaratmak için tasarlanmaz.
   g2:
@@ -183,4 +183,4 @@ questions:
     options: [gradually, separately, simultaneously, occasionally]
     answer: C
     why: İkisine de altın madalya verilmesi çizgiyi “aynı anda” geçtiklerini gösterir. “separately” olsaydı biri önde bitirirdi.
-allowedSpellings: [dilimlenebilirmiş, yineleyenlere, varsayar]
+allowedSpellings: [multitaskers, dilimlenebilirmiş, yineleyenlere, varsayar]

@@ -2,14 +2,14 @@ id: photography-and-painting
 level: B2
 position: 9
 title: What the camera did to painting
-summary: Fotoğrafın resmi öldüreceği sanılmıştı. Ressamlar ise rakiplerinden ders aldı.
+summary: Fotoğrafın resim sanatını öldüreceği sanılmıştı. Ressamlar ise ondan ders aldı.
 topic: arts
 exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [gallop]
 paragraphs:
   - s1:
       en: "{1 “From today, painting is dead,”} {2s the French artist Paul Delaroche} {3v is said to have declared} {4 on first seeing a photograph} {5 around 1839}."
-      tr: "{2 Fransız ressam Paul Delaroche’un}, {5 1839 dolaylarında} {4 ilk kez bir fotoğraf gördüğünde} {1 “Bugünden itibaren resim öldü”} {3 dediği söylenir}."
+      tr: "{2 Fransız ressam Paul Delaroche’un}, {5 1839 dolaylarında} {4 ilk kez bir fotoğraf gördüğünde} {1 “Bugünden itibaren resim ölmüştür”} {3 dediği söylenir}."
       structure: passive
       note: "“is said to have + V3” iki ayrı zaman taşır: söylenti bugüne, olay geçmişe aittir. Yazar bu kalıpla sözün doğruluğuna kefil olmaz."
     s2:
@@ -20,7 +20,7 @@ paragraphs:
       tr: "{1 Bir makine}, {5 ressamların ömür boyu peşinden koştuğu} {4 bir doğruluğa} {2 artık} {3 dakikalar içinde} {2 ulaşabiliyordu}."
   - s4:
       en: "{1 For one branch of the profession}, {2s the fear} {3v was justified}."
-      tr: "{1 Mesleğin bir kolu için} {2 bu korku} {3 yersiz değildi}."
+      tr: "{1 Mesleğin bir kolu için} {2 bu korku} {3 haklıydı}."
     s5:
       en: "{1s Painters of miniature portraits}, {2 whose customers simply wanted} {3 a faithful likeness of a loved one}, {4v lost} {5 most of their trade} {6 within two decades}."
       tr: "{2 Müşterileri yalnızca} {3 sevdikleri birinin aslına sadık bir suretini} {2 isteyen} {1 minyatür portre ressamları}, {6 yirmi yıl içinde} {5 işlerinin çoğunu} {4 kaybetti}."
@@ -28,10 +28,10 @@ paragraphs:
       note: "“whose” iyelik bildirir: “müşterileri … isteyen ressamlar”. İki virgül arasını atlarsanız ana cümle belirir: “Painters … lost”."
     s6:
       en: "{1 Unable to compete on price}, {2s many} {3v took up} {4 photography} {5 themselves} {6 or earned a living} {7 by colouring prints by hand}."
-      tr: "{1 Fiyatta rekabet edemeyen} {2 pek çoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {7 baskıları elle renklendirerek} {6 geçimini sağladı}."
+      tr: "{1 Fiyat konusunda rekabet edemedikleri için} {2 birçoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {7 baskıları elle renklendirerek} {6 geçimini sağladı}."
   - s7:
       en: "{1s Other artists} {2v treated} {3 their rival} {4 as a teacher}."
-      tr: "{1 Başka sanatçılar ise} {3 rakiplerini} {4 bir öğretmen olarak} {2 gördü}."
+      tr: "{1 Başka sanatçılar ise} {3 bu rakibi} {4 bir öğretmen olarak} {2 gördü}."
     s8:
       en: "{1s Galloping horses}, {2 for instance}, {3v had conventionally been depicted} {4 flying through the air} {5 with all four legs stretched out}."
       tr: "{2 Örneğin} {1 dörtnala giden atlar}, {3 geleneksel olarak} {5 dört bacağı da açılmış hâlde} {4 havada uçarken} {3 betimlenmişti}."
@@ -40,20 +40,20 @@ paragraphs:
       tr: "{1 1878’de} {3 Eadweard Muybridge’in çektiği} {2 bir fotoğraf dizisi}, {5 atın gerçekten de yerden kesildiğini}, {6 ama bunun yalnızca bacakları gövdesinin altında toplanmışken olduğunu} {4 gösterdi}."
     s10:
       en: "{1s Edgar Degas} {2v copied} {3 these images} {4 with care}, {5 and his own compositions often resemble snapshots}, {6 with figures cut in half} {7 by the edge of the frame}."
-      tr: "{1 Edgar Degas} {3 bu görüntüleri} {4 özenle} {2 kopyaladı}; {5 kendi kompozisyonları da}, {7 çerçevenin kenarıyla} {6 ikiye bölünmüş figürleriyle} {5 çoğu zaman anlık fotoğrafları andırır}."
+      tr: "{1 Edgar Degas} {3 bu görüntüleri} {4 özenle} {2 kopyaladı}; {5 kendi kompozisyonları da}, {7 çerçeve kenarının} {6 ikiye böldüğü figürlerle} {5 çoğu zaman anlık fotoğrafları andırır}."
   - s11:
       en: "{1s The most profound effect} {2v may have been} {3 an indirect one}."
-      tr: "{1 En derin etki} {2 ise} {3 dolaylı bir etki} {2 olmuş olabilir}."
+      tr: "{1 En derin etki} ise {3 dolaylı bir etki} {2 olmuş olabilir}."
       structure: modal-perfect
       note: "“may have been” geçmişle ilgili bir olasılık bildirir: “olmuş olabilir”. Yazar kesin bir yargı değil, bir yorum sunuyor."
     s12:
       en: "{1 Once the camera had assumed the duty} {2 of recording appearances}, {3s painters} {4v were free to concentrate} {5 on whatever it could not do}."
-      tr: "{1 Fotoğraf makinesi} {2 görünüşleri kaydetme} {1 görevini üstlenince} {3 ressamlar}, {5 onun yapamadığı ne varsa ona} {4 yoğunlaşmakta özgür kaldı}."
+      tr: "{1 Fotoğraf makinesi} {2 görünüşleri kaydetme} {1 görevini üstlenince} {3 ressamlar}, {5 onun yapamadığı ne varsa ona} {4 serbestçe yoğunlaşabildi}."
       structure: time-clause
       note: "Cümle başındaki “Once”, ardından özne ve fiil geliyorsa “bir zamanlar” değil, “-ince, -dikten sonra” anlamında bir bağlaçtır."
     s13:
       en: "{1s Early photographs} {2v were brown or grey}; {3 the Impressionists filled their canvases} {4 with vivid colour} {5 and left their brush marks plainly visible}."
-      tr: "{1 İlk fotoğraflar} {2 kahverengi ya da griydi}; {3 İzlenimciler ise tuvallerini} {4 canlı renklerle} {3 doldurdu} {5 ve fırça izlerini açıkça görünür bıraktı}."
+      tr: "{1 İlk fotoğraflar} {2 kahverengi ya da griydi}; {3 İzlenimciler ise tuvallerini} {4 canlı renklerle} {3 doldurdu} {5 ve fırça izlerini açıkça görünür hâlde bıraktı}."
     s14:
       en: "{1s Subsequent generations} {2v distorted} {3 shapes} {4 to convey emotion}, {5 and eventually some gave up recognisable objects} {6 altogether}."
       tr: "{1 Sonraki kuşaklar} {4 duyguyu iletmek için} {3 biçimleri} {2 çarpıttı} {5 ve sonunda bazıları tanınabilir nesnelerden} {6 büsbütün} {5 vazgeçti}."
@@ -62,7 +62,7 @@ paragraphs:
       tr: "{1 Fotoğraf}, {5 Japon baskılarına} {6 ve taşınabilir boya tüplerine} {4 de çok şey borçlu olan} {3 bu dönüşümün} {2 tek nedeni değildi}."
     s16:
       en: "{1sv It is fitting}, {2 all the same}, {3 that the first Impressionist exhibition}, {4 in 1874}, {5 was held in a photographer’s former studio}."
-      tr: "{2 Yine de} {4 1874’teki} {3 ilk İzlenimci serginin} {5 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 yerinde bir rastlantıdır}."
+      tr: "{2 Yine de} {4 1874’teki} {3 ilk İzlenimci serginin} {5 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 duruma uygun düşer}."
 keyWords:
   - lemma: genuine
     pos: adjective
@@ -205,4 +205,4 @@ questions:
     options: [pursue, distort, declare, preserve]
     answer: B
     why: Bir yeri olduğundan farklı göstermek biçimini “çarpıtmak” demektir. “preserve” korumak anlamındadır ve cümlenin devamıyla çelişir.
-allowedSpellings: [hâlde, Edgar, yegâne]
+allowedSpellings: [yoğunlaşabildi, hâlde, Edgar, yegâne]

@@ -13,10 +13,10 @@ paragraphs:
       tr: "{1 Resmî enflasyon oranı}, {4 gerçekte hiçbir hanenin satın almadığı} {3 ortalama bir mal sepetinin fiyatını} {2 izler}."
     s2:
       en: "{1s Poorer families} {2v devote} {3 a larger proportion of their income} {4 to food, rent and heating}, {5 so when these prices soar}, {6 their personal rate} {7 exceeds the published one}."
-      tr: "{1 Daha yoksul aileler} {3 gelirlerinin daha büyük bir bölümünü} {4 gıdaya, kiraya ve ısınmaya} {2 ayırır}; {5 bu yüzden bu fiyatlar fırladığında} {6 onların kişisel oranı} {7 açıklanan oranı aşar}."
+      tr: "{1 Daha yoksul aileler} {3 gelirlerinin daha büyük bir bölümünü} {4 gıdaya, kiraya ve ısınmaya} {2 ayırır}; {5 dolayısıyla bu fiyatlar fırladığında} {6 onların kişisel enflasyon oranı} {7 açıklanan oranı aşar}."
     s3:
       en: "{1sv They also have} {2 fewer ways of adapting}."
-      tr: "{1 Ayrıca ellerinde} {2 uyum sağlamak için daha az yol} {1 vardır}."
+      tr: "{1 Ayrıca bu aileler} {2 uyum sağlamak için daha az seçeneğe} {1 sahiptir}."
     s4:
       en: "{1 While a wealthy shopper} {2 can switch to a cheaper brand} {3 or postpone a holiday}, {4s someone already buying the cheapest bread} {5v can only} {6 buy less of it}."
       tr: "{1 Varlıklı bir tüketici} {2 daha ucuz bir markaya geçebilir} {3 ya da tatilini erteleyebilirken}, {4 zaten en ucuz ekmeği alan birinin} {5 tek yapabileceği} {6 daha az ekmek almaktır}."
@@ -24,7 +24,7 @@ paragraphs:
       note: "“someone already buying …”, “someone who is already buying …” demektir. Özne “bread” sözcüğüne kadar uzanır; yüklem “can” ile başlar."
   - s5:
       en: "{1s What people own} {2v matters} {3 as much as what they spend}."
-      tr: "{1 İnsanların neye sahip olduğu} {3 da neye para harcadığı kadar} {2 önemlidir}."
+      tr: "{1 İnsanların neye sahip olduğu} da {3 neye para harcadığı kadar} {2 önemlidir}."
       structure: noun-clause
       note: "“own matters” bir tamlama değildir. “own” özne olan yan cümlenin fiili (sahip olmak), “matters” ise ana yüklemdir (önemli olmak)."
     s6:
@@ -35,7 +35,7 @@ paragraphs:
       tr: "{1 Sabit faizli kredisi olanlar} {2 kazançlı bile çıkabilir}, {3 çünkü borçlarını} {5 kredi verenin öngördüğünden} {4 daha değersiz bir parayla} {3 geri öderler}."
   - s8:
       en: "{1 Finally}, {2sv there is} {3 the question of timing}."
-      tr: "{1 Son olarak} {3 zamanlama sorunu} {2 vardır}."
+      tr: "{1 Son olarak} {3 zamanlama meselesi} {2 vardır}."
     s9:
       en: "{1s A shop owner} {2v can revise} {3 her prices} {4 overnight}, {5 but wages and pensions} {6 are typically adjusted once or twice a year}."
       tr: "{1 Bir dükkân sahibi} {3 fiyatlarını} {4 bir gecede} {2 güncelleyebilir}, {5 ama ücretler ve emekli aylıkları} {6 genellikle yılda bir ya da iki kez ayarlanır}."
@@ -154,7 +154,7 @@ questions:
       - It forces shops to raise their prices.
       - It is rarely offered to pensioners.
       - It restores the value of an employee’s savings.
-      - It leaves earlier losses unpaid.
+      - It fails to make up for earlier losses.
     answer: D
     evidence: s10
     why: Zam gelene kadar yeni fiyatlar eski maaşla ödenmiştir ve zam bu kaybı geri vermez. Ücret artışının fiyatları yükselttiği sık duyulan bir görüştür ama parçada yer almaz.

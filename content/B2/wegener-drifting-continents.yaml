@@ -21,12 +21,12 @@ paragraphs:
       tr: "{1 Sonraki yıllarda} {4 çeşitli bilim dallarından} {3 kanıt} {2 topladı}."
     s5:
       en: "{1s Identical fossils} {2v had been found} {3 on both sides of the Atlantic}, {4 including those of a small reptile} {5 that could not have swum across an ocean}."
-      tr: "{3 Atlas Okyanusu’nun iki yakasında da} {1 birbirinin aynısı olan fosiller} {2 bulunmuştu}; {5 bir okyanusu yüzerek geçmiş olamayacak} {4 küçük bir sürüngenin fosilleri de bunlar arasındaydı}."
+      tr: "{3 Atlas Okyanusu’nun iki yakasında da} {1 birbirinin aynısı olan fosiller} {2 bulunmuştu}; {5 bir okyanusu yüzerek geçmiş olması imkânsız} {4 küçük bir sürüngenin fosilleri de bunlar arasındaydı}."
       structure: modal-perfect
       note: "“could not have + V3”, geçmişte bir şeyin olmuş olmasını imkânsız görür: “geçmiş olamaz”. Yalnızca “geçemedi” demekten farklıdır; bir çıkarımdır."
     s6:
       en: "{1s Rocks in tropical India} {2v bore} {3 the scratches of ancient glaciers}, {4 while Arctic islands} {5 contained coal} {6 formed from the plants of warm forests}."
-      tr: "{1 Tropikal Hindistan’daki kayalar} {3 eski buzulların çiziklerini} {2 taşıyordu}, {4 Kuzey Kutbu’ndaki adalarda ise} {6 sıcak ormanların bitkilerinden oluşmuş} {5 kömür vardı}."
+      tr: "{1 Tropikal Hindistan’daki kayalar} {3 eski buzulların çiziklerini} {2 taşıyordu}, {4 Kuzey Kutup bölgesindeki adalarda ise} {6 sıcak ormanların bitkilerinden oluşmuş} {5 kömür vardı}."
   - s7:
       en: "{1s Most geologists} {2v remained sceptical}, {3 and some} {4 were openly hostile} {5 to the outsider}."
       tr: "{1 Jeologların çoğu} {2 kuşkucu tutumunu sürdürdü}, {3 bazıları ise} {5 alanın dışından gelen bu adama} {4 açıkça düşmanca davrandı}."
@@ -43,10 +43,10 @@ paragraphs:
       tr: "{1 Wegener}, {3 kıtaların katı okyanus tabanını}, {4 buzu yaran gemiler gibi} {3 yararak ilerlediğini} {2 düşünüyordu}; {5 fizikçiler ise} {6 onun önerdiği kuvvetlerin} {7 fazlasıyla zayıf olduğunu} {5 gösterdi}."
     s11:
       en: "{1 When he died} {2 on an expedition to Greenland} {3 in 1930}, {4sv he still lacked} {5 a plausible mechanism}."
-      tr: "{3 1930’da} {2 Grönland’a yapılan bir keşif gezisinde} {1 öldüğünde} {4 hâlâ} {5 akla yatkın bir mekanizmadan} {4 yoksundu}."
+      tr: "{3 1930’da} {2 Grönland’a yapılan bir keşif gezisinde} {1 öldüğünde} {4 elinde hâlâ} {5 akla yatkın bir mekanizma} {4 yoktu}."
   - s12:
       en: "{1s The missing explanation} {2v lay} {3 under the sea}, {4 where hardly anyone had been able to look}."
-      tr: "{1 Eksik olan açıklama}, {4 o güne dek neredeyse kimsenin bakamadığı} {3 deniz dibinde} {2 yatıyordu}."
+      tr: "{1 Eksik olan açıklama}, {4 o güne dek neredeyse hiç kimsenin bakamadığı} {3 deniz dibinde} {2 yatıyordu}."
       structure: quantifier
       note: "“hardly anyone” “neredeyse hiç kimse” demektir. İngilizcede “not” görünmese de Türkçede fiil olumsuz olur."
     s13:
@@ -54,7 +54,7 @@ paragraphs:
       tr: "{1 1950’li ve 1960’lı yıllardaki araştırmalar}, {3 sıcak kayaların} {4 su altı sıradağları boyunca} {3 yükseldiğini} {5 ve} {6 yavaşça iki yana yayılan} {5 yeni bir kabuk oluşturduğunu} {2 ortaya koydu}."
     s14:
       en: "{1s The continents} {2v have no need to force a path} {3 through the ocean floor}, {4 because they travel with it} {5 as parts of enormous plates}."
-      tr: "{1 Kıtaların} {3 okyanus tabanını yarıp} {2 kendine yol açması gerekmez}, {4 çünkü} {5 dev levhaların parçaları olarak} {4 onunla birlikte hareket ederler}."
+      tr: "{1 Kıtaların} {3 okyanus tabanını yarıp} {2 kendilerine yol açması gerekmez}, {4 çünkü} {5 dev levhaların parçaları olarak} {4 onunla birlikte hareket ederler}."
     s15:
       en: "{1 Within about a decade}, {2s these findings} {3v had brought about} {4 a revolution in geology}."
       tr: "{2 Bu bulgular} {1 yaklaşık on yıl içinde} {4 jeolojide bir devrime} {3 yol açmıştı}."
@@ -174,7 +174,7 @@ questions:
     ask: In what respect was Wegener mistaken?
     options:
       - He believed that the Atlantic was getting narrower.
-      - He thought that continents pushed through the ocean floor.
+      - He thought that land cut its way through the seabed.
       - He claimed that coal could form in a cold climate.
       - He assumed that new crust rose along underwater mountains.
     answer: B
@@ -196,7 +196,7 @@ questions:
     answer: D
     why: Buhar makinesi değişimin nedenidir, bu yüzden “brought about” uyar. “relied on” ilişkiyi tersine çevirir ve icadı değişime bağımlı kılar.
   g2:
-    gap: The copy is so nearly ____ to the original that even experts cannot tell them apart.
+    gap: The copy is almost ____ to the original, so even experts cannot tell them apart.
     options: [hostile, identical, opposite, relevant]
     answer: B
     why: Uzmanların ayıramadığı iki şey neredeyse özdeştir. “opposite” de “to” alır ama zıt olan şeyler kolayca ayırt edilirdi.
