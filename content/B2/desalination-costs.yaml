@@ -1,0 +1,185 @@
+id: desalination-costs
+level: B2
+position: 22
+title: The price of drinking the sea
+summary: Deniz suyunu içme suyuna çevirmek mümkün; peki faturası kime, nasıl çıkıyor?
+topic: technology
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+topicTerms: [desalination, seawater, membrane, brine]
+paragraphs:
+  - s1:
+      en: "{1s Desalination}, {2 the removal of salt from seawater}, {3v provides} {4 most of the drinking water} {5 in countries such as Kuwait and Qatar}."
+      tr: "{1 Tuzdan arındırma}, yani {2 deniz suyundaki tuzun giderilmesi}, {5 Kuveyt ve Katar gibi ülkelerde} {4 içme suyunun çoğunu} {3 sağlar}."
+    s2:
+      en: "{1 Whereas early plants obtained fresh water} {2 by boiling}, {3s most new facilities} {4v force} {5 seawater} {6 through a membrane that holds the salt back}."
+      tr: "{1 İlk tesisler tatlı suyu} {2 kaynatma yoluyla} {1 elde ederken} {3 yeni tesislerin çoğu} {5 deniz suyunu}, {6 tuzu tutan bir zardan} {4 basınçla geçirir}."
+      structure: contrast
+      note: "“Whereas” eski ve yeni yöntemi karşı karşıya koyar. “plants” burada “bitkiler” değil, “tesisler” demektir; “force” ise fiildir."
+    s3:
+      en: "{1s This method} {2v has cut} {3 energy use} {4 dramatically}, {5 but further savings will be limited}, {6 since the best plants are approaching} {7 the minimum that physics allows}."
+      tr: "{1 Bu yöntem} {3 enerji kullanımını} {4 çarpıcı biçimde} {2 azaltmıştır}; {5 ancak bundan sonraki tasarruf sınırlı kalacaktır}, {6 çünkü en iyi tesisler} {7 fiziğin izin verdiği alt sınıra} {6 yaklaşmaktadır}."
+    s4:
+      en: "{1 As long as the electricity comes from fossil fuels}, {2s every litre} {3v will also add} {4 to carbon emissions}."
+      tr: "{1 Elektrik fosil yakıtlardan elde edildiği sürece} {2 her litre}, {4 karbon salımını} {3 da artıracaktır}."
+      structure: conditional
+      note: "“As long as” burada uzunluk karşılaştırmaz, koşul koyar: “-dığı sürece”. Ana cümle virgülden sonra başlar."
+  - s5:
+      en: "{1s A less obvious cost} {2v lies} {3 in what is left behind}."
+      tr: "{1 Daha az göze çarpan bir bedel ise} {3 geride kalan şeyde} {2 yatar}."
+    s6:
+      en: "{1 For each litre of fresh water}, {2s a typical plant} {3v discharges} {4 at least a litre of brine}, {5 a concentrated salt solution}, {6 into the sea}."
+      tr: "{2 Tipik bir tesis}, {1 her bir litre tatlı su için} {6 denize} {4 en az bir litre salamura}, yani {5 yoğun bir tuz çözeltisi} {3 boşaltır}."
+    s7:
+      en: "{1 Being heavier than ordinary seawater}, {2s brine} {3v sinks} {4 and can harm life on the bottom}, {5 particularly where currents are too weak} {6 to disperse it}."
+      tr: "{1 Normal deniz suyundan ağır olduğu için} {2 salamura} {3 dibe çöker} ve {5 özellikle akıntıların} {6 onu dağıtamayacak kadar} {5 zayıf olduğu yerlerde} {4 dipteki canlılara zarar verebilir}."
+      structure: reduced-clause
+      note: "“Being heavier”, “Because it is heavier” cümlesinin kısaltılmışıdır. Ağır olanın ne olduğunu virgülden sonraki özne söyler."
+  - s8:
+      en: "{1 Even so}, {2s a wealthy coastal city} {3v may consider} {4 the expense} {3 worthwhile}, {5 because the supply continues} {6 regardless of rainfall}."
+      tr: "{1 Yine de} {2 varlıklı bir kıyı kenti} {4 bu masrafı} {3 yapmaya değer bulabilir}; {5 çünkü su}, {6 yağıştan bağımsız olarak} {5 gelmeye devam eder}."
+    s9:
+      en: "{1s Farmers}, {2 who need vast quantities at a low price}, {3v can rarely afford} {4 it}, {5 and pumping it uphill to inland regions} {6 can cost as much as producing it}."
+      tr: "{2 Düşük fiyata çok büyük miktarda suya ihtiyaç duyan} {1 çiftçiler} {4 bu suyun bedelini} {3 nadiren karşılayabilir}; {5 suyu yokuş yukarı iç bölgelere pompalamak da} {6 onu üretmek kadar pahalıya mal olabilir}."
+    s10:
+      en: "{1 In many places}, {2s repairing old pipes and recycling waste water} {3v would deliver} {4 the same amount} {5 for considerably less money}."
+      tr: "{1 Pek çok yerde} {2 eski boruları onarmak ve atık suyu geri kazanmak}, {4 aynı miktarı} {5 çok daha az parayla} {3 sağlayabilir}."
+keyWords:
+  - lemma: obtain
+    pos: verb
+    in: s2
+    form: obtained
+    tr: elde etmek
+    example: Sugar is obtained from two quite different crops.
+    pattern: obtain A from B
+    synonymsEn: [get, acquire, gain, extract, derive]
+    synonymsTr: [edinmek, sağlamak, temin etmek, almak]
+  - lemma: facility
+    pos: noun
+    in: s2
+    form: facilities
+    tr: tesis
+    example: The city is building a new recycling facility.
+    synonymsEn: [plant, installation, site, amenity]
+    synonymsTr: [işletme, kuruluş, merkez]
+    otherSensesTr: [olanak, imkân, kolaylık, yetenek]
+  - lemma: as long as
+    pos: linker
+    in: s4
+    form: As long as
+    tr: -dığı sürece
+    example: The plants will survive as long as you water them.
+    synonymsEn: [provided that, so long as, on condition that, while, if]
+    synonymsTr: [-dığı müddetçe, -dıkça, koşuluyla, şartıyla, yeter ki]
+  - lemma: emission
+    pos: noun
+    in: s4
+    form: emissions
+    tr: salım
+    example: Emissions from cars have fallen since the law was passed.
+    synonymsEn: [release, discharge, output, exhaust]
+    synonymsTr: [emisyon, gaz çıkışı, yayılım, salınım]
+  - lemma: discharge
+    pos: verb
+    in: s6
+    form: discharges
+    tr: boşaltmak
+    example: The factory was fined for discharging oil into the river.
+    pattern: discharge A into B
+    synonymsEn: [release, emit, pour out, expel, dump]
+    synonymsTr: [salmak, akıtmak, dökmek, tahliye etmek]
+    otherSensesTr: [taburcu etmek, terhis etmek, yerine getirmek]
+  - lemma: concentrated
+    pos: adjective
+    in: s6
+    tr: yoğun, derişik
+    example: Mix the concentrated juice with four parts of water.
+    synonymsEn: [strong, condensed, undiluted, dense]
+    synonymsTr: [yoğunlaştırılmış, konsantre, koyu]
+    otherSensesTr: [odaklanmış, bir yerde toplanmış]
+  - lemma: disperse
+    pos: verb
+    in: s7
+    tr: dağıtmak
+    example: A strong wind soon dispersed the smoke.
+    synonymsEn: [scatter, spread, dissipate, dispel]
+    synonymsTr: [yaymak, saçmak, seyreltmek]
+    otherSensesTr: [dağılmak, yayılmak]
+  - lemma: worthwhile
+    pos: adjective
+    in: s8
+    tr: yapmaya değer
+    example: The climb is hard, but the view makes it worthwhile.
+    synonymsEn: [valuable, rewarding, beneficial, justified]
+    synonymsTr: [zahmete değer, yararlı, faydalı, değerli]
+  - lemma: regardless of
+    pos: preposition
+    in: s8
+    tr: -den bağımsız olarak
+    example: The club welcomes everyone, regardless of age.
+    synonymsEn: [irrespective of, whatever, despite, in spite of, notwithstanding]
+    synonymsTr: [-e bakılmaksızın, ne olursa olsun, gözetmeksizin, -e aldırmadan, -e rağmen]
+  - lemma: vast
+    pos: adjective
+    in: s9
+    tr: çok büyük, muazzam
+    example: The project has already consumed vast sums of money.
+    synonymsEn: [huge, enormous, immense, massive]
+    synonymsTr: [devasa, kocaman, çok fazla, engin]
+    otherSensesTr: [geniş, uçsuz bucaksız]
+questions:
+  q1:
+    ask: What does the passage say about the energy used in desalination?
+    options:
+      - It has risen since membranes replaced boiling.
+      - It is unlikely to fall a great deal further.
+      - It is mostly spent on getting rid of the waste.
+      - It now comes mainly from clean sources.
+    answer: B
+    evidence: s3
+    why: En iyi tesisler fiziksel alt sınıra yaklaştığı için bundan sonraki tasarruf sınırlı olacak. Zar yöntemi enerji kullanımını artırmadı, çok azalttı.
+  q2:
+    ask: It can be inferred that a plant would do the least harm to sea life
+    options:
+      - in a calm, sheltered bay
+      - by releasing its waste at the bottom
+      - by making its waste heavier
+      - where the water moves fast
+    answer: D
+    evidence: s7
+    why: Zarar, akıntının salamurayı dağıtamadığı yerlerde artıyor; öyleyse güçlü akıntı zararı azaltır. Sakin bir koy, tam da salamuranın birikeceği yerdir.
+  q3:
+    ask: According to the passage, rich coastal cities value desalinated water for its
+    options:
+      - reliability
+      - exceptional purity
+      - low running costs
+      - usefulness to nearby farms
+    answer: A
+    evidence: s8
+    why: Yağmur yağsa da yağmasa da su gelmeye devam ediyor; çekici olan bu güvence. Maliyet düşük değildir, kentler masrafa bu güvence için katlanır.
+  q4:
+    ask: Which of the following best describes the writer’s view of desalination?
+    options:
+      - It should be stopped until it can be made cleaner.
+      - It will soon solve the problems of dry inland areas.
+      - It suits some places but is often not the cheapest answer.
+      - It has been unfairly blamed for damage to the sea.
+    answer: C
+    evidence: s10
+    why: Yazar yöntemi varlıklı kıyı kentleri için makul buluyor ama pek çok yerde daha ucuz yollar olduğunu söylüyor. Çevreye zararını anlatsa da durdurulmasını istemiyor.
+  g1:
+    gap: Every passenger pays the same fare, ____ the distance travelled.
+    options: [owing to, regardless of, in addition to, by means of]
+    answer: B
+    why: Herkes aynı ücreti ödüyorsa mesafe dikkate alınmıyor demektir. “owing to” mesafeyi ücretin nedeni yapar; o zaman ücretler farklı olurdu.
+  g2:
+    gap: You are welcome to borrow my car ____ you bring it back by six.
+    options: [whereas, even though, as long as, as if]
+    answer: C
+    why: Arabayı altıya kadar getirmek, iznin koşuludur. “even though” karşıtlık ister; oysa zamanında getirmek izne engel bir durum değildir.
+  g3:
+    gap: Ships are not allowed to ____ dirty water into the harbour.
+    options: [discharge, obtain, afford, approach]
+    answer: A
+    why: “discharge A into B” bir sıvıyı bir yere boşaltmaktır. “obtain” suyu nesne alabilir ama elde etmeyi anlatır ve “into” ile değil, “from” ile kullanılır.

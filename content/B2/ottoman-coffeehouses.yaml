@@ -1,0 +1,202 @@
+id: ottoman-coffeehouses
+level: B2
+position: 30
+title: What the sultan feared in a cup of coffee
+summary: Osmanlı kahvehaneleri önce yasaklandı, sonra devletin kulağı oldu.
+topic: society
+exams: [YDS, YÖKDİL, YDT]
+topicTerms: [coffeehouse]
+paragraphs:
+  - s1:
+      en: "{1 According to the Ottoman historian Peçevi}, {2s Istanbul’s first coffeehouses} {3v were opened} {4 in the 1550s} {5 by two men from Syria}."
+      tr: "{1 Osmanlı tarihçisi Peçevi’ye göre} {2 İstanbul’un ilk kahvehaneleri} {4 1550’lerde} {5 Suriye’den gelen iki kişi tarafından} {3 açıldı}."
+    s2:
+      en: "{1 Within a few decades}, {2s hundreds more} {3v had sprung up}, {4 for they offered something} {5 that the city had lacked}."
+      tr: "{1 Birkaç on yıl içinde} {2 yüzlercesi daha} {3 türemişti}; {4 çünkü} {5 kentte o güne dek bulunmayan} {4 bir şey sunuyorlardı}."
+    s3:
+      en: "{1s The mosque} {2v was meant for worship}, {3 the wine shop was not respectable}, {4 and entertaining at home} {5 required servants and a generous table}."
+      tr: "{1 Cami} {2 ibadet içindi}, {3 meyhane saygın bir yer değildi}, {4 evde konuk ağırlamak ise} {5 hizmetkâr ve zengin bir sofra gerektiriyordu}."
+    s4:
+      en: "{1 Now} {2s a man of modest means} {3v could treat} {4 his friends} {5 for a couple of small coins}."
+      tr: "{1 Artık} {2 dar gelirli bir adam}, {5 birkaç ufak sikkeyle} {4 dostlarını} {3 ağırlayabiliyordu}."
+  - s5:
+      en: "{1s Judges, soldiers and unemployed officials} {2v shared} {3 the same benches}, {4 paying less attention to rank} {5 than they would have done elsewhere}."
+      tr: "{1 Kadılar, askerler ve işsiz memurlar} {3 aynı sedirleri} {2 paylaşıyor}, {4 mevkiye} {5 başka yerde vereceklerinden} {4 daha az önem veriyordu}."
+      structure: ellipsis
+      note: "“would have done” içindeki “done”, “paid attention” sözünü yinelememek için kullanılmıştır. Çevirirken asıl fiili yerine koyun."
+    s6:
+      en: "{1s Poets} {2v recited} {3 new verses}, {4 storytellers performed}, {5 and those who could read} {6 read aloud to those who could not}."
+      tr: "{1 Şairler} {3 yeni dizelerini} {2 okuyor}, {4 meddahlar gösteri yapıyor}, {5 okuma bilenler de} {6 bilmeyenlere yüksek sesle okuyordu}."
+    s7:
+      en: "{1s The gathering} {2v was never open} {3 to everyone}, {4 however}, {5 since women were excluded}."
+      tr: "{4 Bununla birlikte} {1 bu meclis} {2 hiçbir zaman} {3 herkese} {2 açık olmadı}; {5 çünkü kadınlar dışarıda tutuluyordu}."
+  - s8:
+      en: "{1s Some religious scholars} {2v condemned} {3 the beverage itself}, {4 but it was the conversation that} {5 worried the authorities}."
+      tr: "{1 Bazı din bilginleri} {3 içeceğin kendisini} {2 kınadı}; {4 ama} {5 yetkilileri kaygılandıran} {4 asıl şey sohbetti}."
+      structure: cleft
+      note: "“it was … that” kalıbı aradaki sözü vurgular. Sondan başlayın: “yetkilileri kaygılandıran asıl şey sohbetti”."
+    s9:
+      en: "{1s Rumours about wars and ministers} {2v circulated} {3 freely}, {4 and among armed soldiers} {5 a complaint could grow into a rebellion}."
+      tr: "{1 Savaşlar ve vezirler hakkındaki söylentiler} {3 serbestçe} {2 dolaşıyordu} {4 ve silahlı askerler arasında} {5 bir yakınma büyüyüp isyana dönüşebiliyordu}."
+    s10:
+      en: "{1 In 1633}, {2 using a great fire as his excuse}, {3s Murad IV} {4v resolved to do away with} {5 the capital’s coffeehouses}, {6 and some who disobeyed him were executed}."
+      tr: "{1 1633’te} {3 IV. Murad}, {2 büyük bir yangını bahane ederek} {5 başkentin kahvehanelerini} {4 ortadan kaldırmaya karar verdi} {6 ve ona karşı gelenlerin bazıları idam edildi}."
+    s11:
+      en: "{1 Like earlier bans}, {2s his} {3v was ultimately in vain}: {4 customers were loyal}, {5 and the trade brought in taxes}."
+      tr: "{1 Önceki yasaklar gibi} {2 onunki de} {3 sonuçta boşunaydı}: {4 müşteriler sadıktı}, {5 bu ticaret de vergi getiriyordu}."
+      structure: reference
+      note: "“his” ardında isim yoksa “onunki” demektir ve tek başına özne olur. Burada “his ban” yerine geçiyor."
+  - s12:
+      en: "{1s Later governments} {2v found} {3 a better use} {4 for all that talk}."
+      tr: "{1 Sonraki yönetimler}, {4 bütün bu konuşmalardan} {3 yararlanmanın daha iyi bir yolunu} {2 buldu}."
+    s13:
+      en: "{1 In the 1840s}, {2s paid informers} {3v sat} {4 among the customers} {5 and wrote down what they overheard}, {6 from gossip about officials to complaints about prices}."
+      tr: "{1 1840’larda} {2 ücretli muhbirler} {4 müşterilerin arasında} {3 oturuyor} ve {6 memurlarla ilgili dedikodulardan fiyat şikâyetlerine kadar} {5 kulak misafiri oldukları şeyleri yazıyordu}."
+    s14:
+      en: "{1s The aim} {2v seems to have been} {3 less to punish individuals} {4 than to discover what the public thought}."
+      tr: "{2 Öyle görünüyor ki} {1 amaç}, {3 kişileri cezalandırmaktan çok} {4 halkın ne düşündüğünü öğrenmekti}."
+      structure: comparison
+      note: "“less A than B”, “A’dan çok B” demektir. Ağır basan, “than” sözcüğünden sonra gelendir."
+    s15:
+      en: "{1s Their reports} {2v survive} {3 in the archives}, {4 preserving the opinions of barbers and boatmen} {5 who never wrote a line themselves}."
+      tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} ve {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini saklıyor}."
+keyWords:
+  - lemma: spring up
+    pos: phrasal verb
+    in: s2
+    form: sprung up
+    tr: türemek, hızla ortaya çıkmak
+    example: New hotels are springing up all along the coast.
+    synonymsEn: [appear, emerge, pop up, proliferate]
+    synonymsTr: [mantar gibi bitmek, belirmek, peyda olmak, çoğalmak]
+    otherSensesTr: [ayağa fırlamak]
+  - lemma: respectable
+    pos: adjective
+    in: s3
+    tr: saygın
+    example: Acting was not then considered a respectable profession.
+    synonymsEn: [decent, reputable, proper, honourable]
+    synonymsTr: [saygıdeğer, itibarlı, muteber, edepli]
+    otherSensesTr: [hatırı sayılır, fena olmayan]
+  - lemma: rank
+    pos: noun
+    in: s5
+    tr: mevki, rütbe
+    example: Guests were seated according to their rank.
+    synonymsEn: [status, position, standing, grade]
+    synonymsTr: [makam, konum, statü, derece]
+    otherSensesTr: [sıra, saf, sıralamak]
+  - lemma: recite
+    pos: verb
+    in: s6
+    form: recited
+    tr: ezberden okumak
+    example: Each child had to recite a poem in front of the class.
+    synonymsEn: [say aloud, perform, deliver, repeat]
+    synonymsTr: [okumak, şiir okumak, yüksek sesle söylemek]
+    otherSensesTr: [sayıp dökmek, sıralamak]
+  - lemma: beverage
+    pos: noun
+    in: s8
+    tr: içecek
+    example: Tea is the most popular hot beverage in the country.
+    synonymsEn: [drink, refreshment, liquid]
+    synonymsTr: [meşrubat, içki, içilecek şey]
+  - lemma: rumour
+    pos: noun
+    in: s9
+    form: Rumours
+    tr: söylenti
+    example: There is a rumour that the factory is going to close.
+    pattern: a rumour about A / that …
+    synonymsEn: [gossip, hearsay, talk, speculation]
+    synonymsTr: [dedikodu, rivayet, şayia, duyum]
+  - lemma: circulate
+    pos: verb
+    in: s9
+    form: circulated
+    tr: dolaşmak, yayılmak
+    example: False stories circulate quickly on the internet.
+    synonymsEn: [spread, go round, travel, be passed on]
+    synonymsTr: [ağızdan ağıza dolaşmak, elden ele geçmek, dolaşımda olmak]
+    otherSensesTr: [dağıtmak, dolaştırmak, yaymak]
+  - lemma: do away with
+    pos: phrasal verb
+    in: s10
+    tr: ortadan kaldırmak
+    example: The company has done away with paper tickets.
+    synonymsEn: [abolish, get rid of, eliminate, dispense with, scrap]
+    synonymsTr: [kaldırmak, son vermek, yok etmek, feshetmek]
+    otherSensesTr: [öldürmek]
+  - lemma: in vain
+    pos: adverb
+    in: s11
+    tr: boşuna
+    example: We searched in vain for the missing key.
+    synonymsEn: [without success, to no avail, fruitlessly, futile]
+    synonymsTr: [boş yere, nafile, sonuçsuz, beyhude]
+  - lemma: overhear
+    pos: verb
+    in: s13
+    form: overheard
+    tr: kulak misafiri olmak
+    example: I overheard two nurses discussing my test results.
+    synonymsEn: [hear, catch, listen in on, eavesdrop]
+    synonymsTr: [kulağına çalınmak, tesadüfen duymak, işitmek, gizlice dinlemek]
+questions:
+  q1:
+    ask: According to the article, coffeehouses spread quickly because they
+    options:
+      - were supported by religious scholars
+      - sold wine as well as coffee
+      - made socialising cheap and acceptable
+      - gave work to officials who had lost their posts
+    answer: C
+    evidence: s4
+    why: Meyhane saygın değildi, evde ağırlamak pahalıydı; kahvehane iki sorunu da çözdü. İşsiz memurlar orada çalışmıyor, müşteri olarak oturuyordu.
+  q2:
+    ask: What does the writer imply about the fire of 1633?
+    options:
+      - It was not the real reason for the ban.
+      - It was started by rebel soldiers.
+      - It destroyed most of the city’s coffeehouses.
+      - It made Murad regret his decision.
+    answer: A
+    evidence: s10
+    why: Yangın bir bahaneydi; asıl kaygı isyana dönüşebilecek sohbetlerdi. İsyancı askerlerden söz ediliyor ama yangını onların çıkardığı söylenmiyor.
+  q3:
+    ask: How had official policy changed by the 1840s?
+    options:
+      - From taxing coffee to controlling its price
+      - From closing the shops to opening them to women
+      - From ignoring gossip to punishing it
+      - From silencing people to listening to them
+    answer: D
+    evidence: s14
+    why: Devlet kahvehaneleri kapatmak yerine orada konuşulanlardan halkın düşüncesini öğrenmeye başladı. Muhbirler cezayı çağrıştırsa da asıl amaç cezalandırmak değildi.
+  q4:
+    ask: The last sentence suggests that the reports are valuable because they
+    options:
+      - were written by the customers themselves
+      - record voices that would otherwise have been lost
+      - prove that the rumours were mostly true
+      - list the prices charged by barbers and boatmen
+    answer: B
+    evidence: s15
+    why: Hiç yazı bırakmamış sıradan insanların görüşleri bu raporlar sayesinde biliniyor. Raporları müşteriler değil, onları dinleyen muhbirler yazdı.
+  g1:
+    gap: The school has decided to ____ uniforms, so pupils may now wear what they like.
+    options: [come up with, bring in, do away with, rely on]
+    answer: C
+    why: Öğrenciler istediğini giyebiliyorsa forma kaldırılmış demektir. “bring in” yeni bir kural getirmektir ve tam tersi sonucu doğurur.
+  g2:
+    gap: The firefighters tried ____ to save the building, which burnt to the ground.
+    options: [in vain, in turn, in common, in return]
+    answer: A
+    why: Bina tamamen yandığına göre çaba boşa gitmiştir. “in return” bir şeyin karşılığı olarak demektir; cümlede böyle bir alışveriş yok.
+  g3:
+    gap: The minister denied the ____ that she was planning to resign.
+    options: [rank, rumour, beverage, archive]
+    answer: B
+    why: Yalanlanan ve “that” ile içeriği verilen şey söylentidir. “rank” bakanlıkla ilgili görünür ama mevki, içeriği olan bir iddia değildir.
+allowedSpellings: [hizmetkâr, ağırlayabiliyordu, şikâyetlerine]

@@ -1,0 +1,182 @@
+id: railway-time-zones
+level: B2
+position: 27
+title: When noon stopped following the Sun
+summary: Her kentin kendi saati vardı; saat dilimlerini hükûmetlerden önce demiryolları getirdi.
+topic: history
+exams: [YDS, YÖKDİL, TOEFL]
+length: exam
+paragraphs:
+  - s1:
+      en: "{1 Until the nineteenth century}, {2s every town} {3v set} {4 its clocks} {5 by the Sun}, {6 so Bristol was ten minutes behind London}."
+      tr: "{1 On dokuzuncu yüzyıla kadar} {2 her kent} {4 saatlerini} {5 Güneş’e göre} {3 ayarlıyordu}; {6 bu yüzden Bristol, Londra’dan on dakika gerideydi}."
+    s2:
+      en: "{1s Such differences} {2v were easily tolerated} {3 while journeys took days}, {4 but on the railways} {5 they caused confusion} {6 and increased the risk of collisions}."
+      tr: "{3 Yolculuklar günlerce sürerken} {1 bu tür farklar} {2 kolayca hoş görülüyordu}; {4 ancak demiryollarında} {5 karışıklığa yol açtı} {6 ve çarpışma riskini artırdı}."
+    s3:
+      en: "{1 In the 1840s}, {2s most British railway companies} {3 therefore} {4v adopted} {5 London time} {6 at all their stations}."
+      tr: "{3 Bu nedenle} {1 1840’larda} {2 Britanya’daki demiryolu şirketlerinin çoğu}, {6 bütün istasyonlarında} {5 Londra saatini} {4 benimsedi}."
+    s4:
+      en: "{1s The change} {2v met} {3 resistance}, {4 and one prominent public clock in Bristol} {5 still displays the compromise of the period}: {6 two minute hands}."
+      tr: "{1 Değişiklik} {3 direnişle} {2 karşılaştı}; {4 Bristol’de göz önündeki bir meydan saati} {5 o dönemin uzlaşmasını hâlâ sergiliyor}: {6 iki yelkovan}."
+  - s5:
+      en: "{1s A uniform time} {2v would have been impractical} {3 in the United States}, {4 where the Sun rises on one coast} {5 three hours earlier than on the other}."
+      tr: "{4 Güneş’in bir kıyıda} {5 ötekinden üç saat önce} {4 doğduğu} {3 Amerika Birleşik Devletleri’nde} {1 tek tip bir saat} {2 kullanışsız olurdu}."
+      structure: modal-perfect
+      note: "“would have been”, denenmemiş bir seçeneği tartar: “uygulansaydı kullanışsız olurdu”. Koşul ayrı bir cümlede değil, öznenin içinde saklıdır."
+    s6:
+      en: "{1 Instead}, {2s each company} {3v kept} {4 its own}, {5 leaving passengers to coordinate their journeys} {6 across some fifty different standards}."
+      tr: "{1 Bunun yerine} {2 her şirket} {4 kendi saatini} {3 kullanıyor}, {6 elli kadar farklı standart arasında} {5 yolculuklarını ayarlamayı yolculara bırakıyordu}."
+      structure: quantifier
+      note: "Sayıdan önce gelen “some”, “bazı” değil, “yaklaşık” demektir: “some fifty”, “elli kadar”."
+    s7:
+      en: "{1 Fearing that the government might intervene}, {2s the companies} {3v voluntarily divided} {4 the country} {5 into four zones} {6 in November 1883}."
+      tr: "{1 Hükûmetin müdahale edebileceğinden korkan} {2 şirketler}, {6 Kasım 1883’te} {4 ülkeyi} {3 kendi istekleriyle} {5 dört dilime} {3 ayırdı}."
+    s8:
+      en: "{1s Most large cities} {2v followed} {3 almost immediately}, {4 since it was more convenient} {5 to agree with the station clock} {6 than with the sky}."
+      tr: "{1 Büyük kentlerin çoğu} {3 neredeyse hemen} {2 buna uydu}; {4 çünkü} {6 gökyüzü yerine} {5 istasyon saatini izlemek} {4 daha pratikti}."
+    s9:
+      en: "{1 Not until 1918} {2v did} {3s Congress} {2v make} {4 the zones} {2v official}, {5 by which time} {6 a whole generation had grown up} {7 with hours invented by private businesses}."
+      tr: "{3 Kongre} {4 dilimleri} {1 ancak 1918’de} {2 resmîleştirdi}; {5 o zamana kadar} {6 koca bir kuşak}, {7 özel şirketlerin icat ettiği saatlerle} {6 büyümüştü}."
+      structure: inversion
+      note: "“Not until 1918” başa gelince “did” öznenin önüne geçer. Cümleyi olumlu çevirin ve tarihin önüne “ancak” koyun."
+keyWords:
+  - lemma: tolerate
+    pos: verb
+    in: s2
+    form: tolerated
+    tr: hoş görmek
+    example: The school does not tolerate rude behaviour.
+    synonymsEn: [put up with, accept, bear, endure, allow]
+    synonymsTr: [katlanmak, göz yummak, tahammül etmek, idare etmek]
+    otherSensesTr: [dayanmak, kaldırabilmek]
+  - lemma: confusion
+    pos: noun
+    in: s2
+    tr: karışıklık
+    example: The two streets have similar names, which often leads to confusion.
+    synonymsEn: [muddle, disorder, misunderstanding, uncertainty]
+    synonymsTr: [kafa karışıklığı, kargaşa, karmaşa, belirsizlik]
+    otherSensesTr: [şaşkınlık, bilinç bulanıklığı]
+  - lemma: adopt
+    pos: verb
+    in: s3
+    form: adopted
+    tr: benimsemek
+    example: Turkey adopted the metric system in the 1930s.
+    synonymsEn: [take up, embrace, accept, take on]
+    synonymsTr: [kabul etmek, kullanmaya başlamak, uygulamaya koymak]
+    otherSensesTr: [evlat edinmek, sahiplenmek]
+  - lemma: resistance
+    pos: noun
+    in: s4
+    tr: direniş, direnç
+    example: There was strong resistance to the new tax.
+    pattern: resistance to A
+    synonymsEn: [opposition, objection, defiance, hostility]
+    synonymsTr: [karşı koyma, muhalefet, karşı çıkma, tepki]
+    otherSensesTr: [dayanıklılık, bağışıklık]
+  - lemma: compromise
+    pos: noun
+    in: s4
+    tr: uzlaşma, orta yol
+    example: After hours of argument, the two sides reached a compromise.
+    pattern: a compromise between A and B
+    synonymsEn: [middle ground, settlement, agreement, deal]
+    synonymsTr: [uzlaşı, anlaşma, ara çözüm]
+    otherSensesTr: [ödün, taviz, tehlikeye atmak]
+  - lemma: uniform
+    pos: adjective
+    in: s5
+    tr: tek tip
+    example: The chain charges a uniform price in all its shops.
+    synonymsEn: [standard, identical, consistent, unvarying]
+    synonymsTr: [bir örnek, her yerde aynı, değişmez, standart, tekdüze]
+    otherSensesTr: [üniforma, forma]
+  - lemma: impractical
+    pos: adjective
+    in: s5
+    tr: kullanışsız
+    example: A white carpet is impractical in a house with three dogs.
+    synonymsEn: [unworkable, unrealistic, unsuitable, inconvenient]
+    synonymsTr: [uygulanamaz, elverişsiz, pratik olmayan, gerçekçi olmayan]
+  - lemma: intervene
+    pos: verb
+    in: s7
+    tr: müdahale etmek
+    example: The central bank intervened to stop the currency from falling.
+    pattern: intervene in A
+    synonymsEn: [step in, interfere, get involved, mediate]
+    synonymsTr: [araya girmek, karışmak, devreye girmek, el atmak]
+  - lemma: voluntarily
+    pos: adverb
+    in: s7
+    tr: kendi isteğiyle
+    example: Nobody forced him out; he left the job voluntarily.
+    synonymsEn: [willingly, freely, by choice, of one’s own accord]
+    synonymsTr: [gönüllü olarak, isteyerek, kendi rızasıyla, kendiliğinden]
+  - lemma: convenient
+    pos: adjective
+    in: s8
+    tr: pratik, elverişli
+    example: Paying by card is more convenient than carrying cash.
+    synonymsEn: [handy, practical, easy, suitable]
+    synonymsTr: [kullanışlı, uygun, kolay, rahat]
+    otherSensesTr: [müsait, yakın]
+questions:
+  q1:
+    ask: Local times had caused little trouble before the railways because
+    options:
+      - few towns had public clocks
+      - London time was already widely known
+      - travel was slow
+      - neighbouring towns shared one standard
+    answer: C
+    evidence: s2
+    why: Günlerce süren bir yolculukta on dakikalık farkın önemi yoktu. Londra saati demiryollarından önce değil, onlarla birlikte yayıldı.
+  q2:
+    ask: The clock in Bristol suggests that the city
+    options:
+      - used two systems side by side for a while
+      - was the first to accept London time
+      - refused to allow a station to be built
+      - could not measure its own time accurately
+    answer: A
+    evidence: s4
+    why: İki yelkovan, yerel saatle Londra saatinin birlikte gösterildiği bir uzlaşmadır. Saat, kentin değişikliği ilk kabul eden olduğuna değil, ona direndiğine örnek veriliyor.
+  q3:
+    ask: According to the passage, why did the American companies act in 1883?
+    options:
+      - A serious collision had just taken place.
+      - The large cities had demanded a change.
+      - Congress had passed a law on the subject.
+      - They wanted to keep the government out.
+    answer: D
+    evidence: s7
+    why: Şirketler hükûmetin müdahalesinden çekindiği için kendileri harekete geçti. Kongre’nin yasası bu kararın nedeni olamaz; otuz beş yıl sonra çıktı.
+  q4:
+    ask: Which conclusion does the American case best support?
+    options:
+      - A large country works best with a single time.
+      - Everyday practice can run far ahead of the law.
+      - Competition between firms makes travel simpler.
+      - People ignore changes that are not official.
+    answer: B
+    evidence: s9
+    why: Dilimler 1883’te kullanılmaya başladı ama 1918’de resmîleşti. İnsanlar resmî olmayan değişikliği yok saymadı; büyük kentler ona hemen uydu.
+  g1:
+    gap: She wanted the coast and he wanted the mountains, so a lakeside hotel was a sensible ____.
+    options: [collision, confusion, compromise, resistance]
+    answer: C
+    why: İki farklı isteğin ortasında bulunan çözüm uzlaşmadır. “collision” isteklerin çatışmasını çağrıştırır ama otel çatışmanın kendisi değil, çözümüdür.
+  g2:
+    gap: The referee had to ____ when two players began to fight.
+    options: [adopt, tolerate, display, intervene]
+    answer: D
+    why: Hakem kavgaya müdahale eder; “intervene” nesne de istemez. “tolerate” hem nesne gerektirir hem de hakemin kavgaya göz yumması anlamına gelir.
+  g3:
+    gap: The method proved so successful that hospitals around the world soon ____ it.
+    options: [adopted, divided, intervened, feared]
+    answer: A
+    why: Başarılı bir yöntemi başka hastaneler de benimser. “feared” dil bilgisi bakımından uyar ama başarı, hastanelerin yöntemden korkmasına neden olmaz.
+allowedSpellings: [hükûmetlerden, demiryolları, demiryollarında, demiryolu, Hükûmetin, hükûmetin, resmîleştirdi, demiryollarından, resmîleşti, resmî]
