@@ -14,10 +14,10 @@ paragraphs:
       note: "Buradaki “must” zorunluluk değil, kanıta dayanan bir çıkarım bildirir: kalori yoksa kaynak başka bir şey “olsa gerek”."
     s2:
       en: "{1s The explanation} {2v involves} {3 a chemical called adenosine}, {4 which accumulates in the brain} {5 while you are awake}."
-      tr: "{1 Açıklama}, {5 siz uyanıkken} {4 beyinde biriken} {3 adenozin adlı bir kimyasalla} {2 ilgilidir}."
+      tr: "{1 Bunun açıklaması}, {5 siz uyanıkken} {4 beyinde biriken} {3 adenozin adlı bir kimyasalla} {2 ilgilidir}."
     s3:
       en: "{1sv It binds} {2 to special points on nerve cells}, {3 known as receptors}, and {4v slows down} {5 their activity}."
-      tr: "Bu madde, {2 sinir hücrelerindeki} {3 reseptör denen} {2 özel noktalara} {1 bağlanır} ve {5 hücrelerin etkinliğini} {4 yavaşlatır}."
+      tr: "{1 Bu madde}, {2 sinir hücrelerindeki} {3 reseptör denen} {2 özel noktalara} {1 bağlanır} ve {5 hücrelerin etkinliğini} {4 yavaşlatır}."
     s4:
       en: "{1 By late evening}, {2s so much of it} {3v has built up} {4 that you can hardly keep your eyes open}."
       tr: "{1 Akşamın geç saatlerine gelindiğinde} {2 o kadar çok adenozin} {3 birikmiştir} {4 ki gözlerinizi güçlükle açık tutabilirsiniz}."
@@ -31,19 +31,19 @@ paragraphs:
       note: "“that of” içindeki “that”, “structure” sözcüğünün yerini tutar. Türkçede bu işi “-inki” eki görür: “adenozininki”."
     s7:
       en: "{1sv You feel} {2 more alert}, {3 simply because the signal to rest} {4 is no longer getting through}."
-      tr: "{3 Sırf dinlenme sinyali} {4 artık yerine ulaşmadığı} {3 için} {2 daha dinç} {1 hissedersiniz}."
+      tr: "{3 Sırf dinlenme sinyali} {4 artık yerine ulaşmadığı} {3 için} {1 kendinizi} {2 daha dinç} {1 hissedersiniz}."
     s8:
       en: "{1 Meanwhile}, {2s the brain} {3v goes on producing} {4 adenosine} {5 as usual}."
       tr: "{1 Bu sırada} {2 beyin} {5 her zamanki gibi} {4 adenozin} {3 üretmeyi sürdürür}."
     s9:
       en: "{1 When the drug wears off}, {2s the receptors} {3v become available} {4 again}, and {5sv you may suddenly feel} {6 exhausted}."
-      tr: "{1 Madde etkisini yitirince} {2 reseptörler} {4 yeniden} {3 boşalır} ve {5 kendinizi birden} {6 bitkin} {5 hissedebilirsiniz}."
+      tr: "{1 Madde etkisini yitirince} {2 reseptörler} {4 yeniden} {3 serbest kalır} ve {5 kendinizi birden} {6 bitkin} {5 hissedebilirsiniz}."
   - s10:
       en: "{1s The liver} {2v breaks down} {3 caffeine} {4 quite slowly}, {5 needing about five hours} {6 to eliminate half of it}."
       tr: "{1 Karaciğer} {3 kafeini} {4 oldukça yavaş} {2 parçalar}; {6 yarısını temizlemek için} {5 yaklaşık beş saate gerek duyar}."
     s11:
-      en: "{1 If you drink two cups} {2 at six in the evening}, {3s the caffeine from one of them} {4v will still be} {5 in your body} {6 at eleven}."
-      tr: "{2 Akşam altıda} {1 iki fincan içerseniz} {3 bunlardan birinin kafeini} {6 saat on birde} {4 hâlâ} {5 vücudunuzda} {4 olacaktır}."
+      en: "{1 If you drink two cups} {2 at six in the evening}, {3s about one cup’s worth of caffeine} {4v will still be} {5 in your body} {6 at eleven}."
+      tr: "{2 Akşam altıda} {1 iki fincan içerseniz} {3 yaklaşık bir fincanlık kafein} {6 saat on birde} {4 hâlâ} {5 vücudunuzda} {4 olacaktır}."
     s12:
       en: "{1s That amount} {2v can disturb} {3 deep sleep}, {4 even in people} {5 who have no trouble falling asleep}."
       tr: "{1 Bu miktar}, {5 uykuya dalmakta hiç zorlanmayan} {4 kişilerde bile} {3 derin uykuyu} {2 bozabilir}."
@@ -51,7 +51,7 @@ paragraphs:
       note: "“have trouble + -ing” bir işi yapmakta zorlanmak demektir. Araya giren “no” anlamı tersine çevirir: “hiç zorlanmamak”."
     s13:
       en: "{1s The precise rate} {2v depends on} {3 your genes and lifestyle}; {4s smokers}, {5 for instance}, {6v process} {7 the drug} {8 much faster}."
-      tr: "{1 Kesin hız} {3 genlerinize ve yaşam tarzınıza} {2 bağlıdır}; {5 örneğin} {4 sigara içenler} {7 bu maddeyi} {8 çok daha hızlı} {6 işler}."
+      tr: "{1 Bunun tam olarak ne hızda gerçekleştiği} {3 genlerinize ve yaşam tarzınıza} {2 bağlıdır}; {5 örneğin} {4 sigara içenler} {7 bu maddeyi} {8 çok daha hızlı} {6 işler}."
   - s14:
       en: "{1 If you consume caffeine daily}, {2s your brain} {3v adapts} and {4v becomes} {5 more sensitive to adenosine}."
       tr: "{1 Her gün kafein tüketirseniz} {2 beyniniz} {3 uyum sağlar} ve {5 adenozine daha duyarlı} {4 hâle gelir}."
@@ -76,7 +76,7 @@ keyWords:
   - lemma: occupy
     pos: verb
     in: s6
-    tr: yerleşmek, yerini tutmak
+    tr: yerleşmek, yer kaplamak
     example: Two students occupied the only free seats on the bus.
     synonymsEn: [take up, fill, take, hold]
     synonymsTr: [kaplamak, doldurmak, işgal etmek, yer tutmak]
@@ -181,7 +181,7 @@ questions:
     evidence: s16
     why: Beyinleri kafeine uyum sağladığından ilk fincan onları belki yalnızca normale döndürüyor. Adenozine tepkileri azalmaz; tersine, ona daha duyarlı olurlar.
   g1:
-    gap: Take another tablet when the effect of the first one begins to ____ and the pain returns.
+    gap: The pain slowly returned as the effect of the tablet began to ____.
     options: [go on, wear off, set up, take over]
     answer: B
     why: Bir ilacın etkisinin geçmesi “wear off” ile anlatılır; ağrının geri dönmesi de bunu gösteriyor. “go on” etkinin sürmesi demektir, o durumda ağrı dönmezdi.

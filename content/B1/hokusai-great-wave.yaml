@@ -7,8 +7,8 @@ topic: arts
 exams: [YDT]
 paragraphs:
   - s1:
-      en: "{1s A giant wave} {2v curls} {3 over three narrow boats}, {4 and its white foam} {5 reaches out like claws}."
-      tr: "{1 Dev bir dalga} {3 üç dar kayığın üzerine} {2 kıvrılıyor}, {4 beyaz köpükleri} {5 pençe gibi uzanıyor}."
+      en: "{1s A giant wave} {2v curls} {3 over three narrow boats}, and {4s its white foam} {5v reaches out} {6 like claws}."
+      tr: "{1 Dev bir dalga} {3 üç dar kayığın üzerine} {2 kıvrılıyor}, {4 beyaz köpükleri} {6 pençe gibi} {5 uzanıyor}."
     s2:
       en: "{1 In the distance} {2v stands} {3s Mount Fuji}, {4 which looks so small} {5 that some viewers mistake it} {6 for another wave}."
       tr: "{1 Uzakta} {3 Fuji Dağı} {2 yükseliyor}; {4 o kadar küçük görünüyor} {5 ki bakanların bazıları onu} {6 başka bir dalga} {5 sanıyor}."
@@ -18,8 +18,8 @@ paragraphs:
       en: "{1s Katsushika Hokusai} {2v was about seventy} and {3v was struggling with debt} {4 when he designed this scene}, {5 around 1831}."
       tr: "{1 Katsushika Hokusai}, {5 1831 dolaylarında} {4 bu sahneyi tasarladığında} {2 yetmiş yaşlarındaydı} ve {3 borçlarla boğuşuyordu}."
   - s4:
-      en: "{1s The Great Wave} {2v is a print}, {3 so} {4sv there is no} {5 single original} {6 in any museum}."
-      tr: "{1 Büyük Dalga} {2 bir baskıdır}; {3 bu yüzden} {6 hiçbir müzede} {5 tek bir özgün nüshası} {4 yoktur}."
+      en: "{1s The Great Wave} {2v is a print}, {3 so} {4sv it exists} {5 in many copies} {6 rather than as one original}."
+      tr: "{1 Büyük Dalga} {2 bir baskıdır}; {3 bu yüzden} {6 tek bir özgün eser olarak değil}, {5 birçok kopya olarak} {4 bulunur}."
     s5:
       en: "{1s A craftsman} {2v glued} {3 the artist’s drawing} {4 onto cherry wood} and {5v carved through it}, {6 destroying it in the process}."
       tr: "{1 Bir usta}, {3 sanatçının çizimini} {4 kiraz ağacından bir levhaya} {2 yapıştırıp} {5 üzerinden oydu} ve {6 bu sırada çizimi yok etti}."
@@ -28,7 +28,7 @@ paragraphs:
       tr: "{3 Farklı renkler için} {1 ayrı kalıplar} {2 hazırlandı} ve {6 elle} {4 binlerce kopya} {5 basıldı}."
     s7:
       en: "{1s Ordinary people} {2v could afford one}, {3 since it cost} {4 little more than a meal of noodles}."
-      tr: "{1 Sıradan insanların} {2 bir tane almaya gücü yetiyordu}, {3 çünkü fiyatı} {4 bir öğün erişteden ancak biraz fazlaydı}."
+      tr: "{1 Sıradan insanların} {2 bir tane almaya gücü yetiyordu}, {3 çünkü fiyatı} {4 bir öğünlük erişte parasından ancak biraz fazlaydı}."
       structure: quantifier
       note: "“little more than” farkın çok küçük olduğunu vurgular: “ancak biraz fazla”. Yazar fiyatın düşüklüğüne dikkat çekiyor."
     s8:
@@ -46,7 +46,7 @@ paragraphs:
       tr: "{1 Hokusai}, {5 alçak bir ufuk çizgisiyle} {4 nasıl derinlik yaratılacağını} {3 Hollanda resimlerinden} {2 öğrenmişti}."
     s11:
       en: "{1s His intense blue}, {2 a colour invented in Berlin}, {3v was imported} {4 by Dutch and Chinese merchants}."
-      tr: "{2 Berlin’de icat edilmiş bir renk olan} {1 yoğun mavisi}, {4 Hollandalı ve Çinli tüccarlarca} {3 ithal ediliyordu}."
+      tr: "{1 Onun kullandığı yoğun mavi}, {2 Berlin’de icat edilmiş bir renk olup} {4 Hollandalı ve Çinli tüccarlarca} {3 ithal ediliyordu}."
     s12:
       en: "{1 After Japan opened its ports} {2 in the 1850s}, {3s the ideas} {4v flowed} {5 in the opposite direction}."
       tr: "{1 Japonya} {2 1850’lerde} {1 limanlarını açtıktan sonra} {3 fikirler} {5 ters yönde} {4 aktı}."
@@ -61,10 +61,10 @@ paragraphs:
       tr: "{3 Yetmiş yaşından önce} {2 çizdiği hiçbir şeyin} {4 dikkate değer olmadığını} {1 yazdı}."
     s16:
       en: "{1 At a hundred and ten}, {2 he believed}, {3s every dot and every stroke} {4v would be alive}."
-      tr: "{2 İnancına göre} {1 yüz on yaşına geldiğinde} {3 her noktası ve her fırça darbesi} {4 canlı olacaktı}."
+      tr: "{2 İnancına göre} {1 yüz on yaşına geldiğinde} {3 her nokta ve her fırça darbesi} {4 canlı olacaktı}."
     s17:
       en: "{1sv He died} {2 at eighty-eight}, {3 reportedly} {4 begging heaven} {5 for just five more years}."
-      tr: "{3 Anlatılanlara göre} {5 yalnızca beş yıl daha vermesi için} {4 göklere yalvararak} {2 seksen sekiz yaşında} {1 öldü}."
+      tr: "{2 Seksen sekiz yaşında}, {3 anlatılanlara göre} {5 yalnızca beş yıl daha vermesi için} {4 göklere yalvararak} {1 öldü}."
 keyWords:
   - lemma: in the distance
     pos: adverb
@@ -117,6 +117,14 @@ keyWords:
     synonymsEn: [deepness, perspective, distance]
     synonymsTr: [derinlik duygusu, perspektif, boyut]
     otherSensesTr: [yoğunluk, dip]
+  - lemma: intense
+    pos: adjective
+    in: s11
+    tr: yoğun
+    example: The sky turned an intense red just before sunset.
+    synonymsEn: [strong, deep, vivid, bright, powerful, extreme]
+    synonymsTr: [koyu, canlı, güçlü, keskin]
+    otherSensesTr: [şiddetli, aşırı, hararetli]
   - lemma: import
     pos: verb
     in: s11
@@ -127,16 +135,6 @@ keyWords:
     synonymsEn: [bring in, buy from abroad, ship in]
     synonymsTr: [dışarıdan getirmek, yurt dışından almak, ithalat yapmak]
     otherSensesTr: [ithalat, içe aktarmak]
-  - lemma: admire
-    pos: verb
-    in: s13
-    form: admired
-    tr: hayran olmak
-    example: I admire her for speaking so honestly.
-    pattern: admire someone for something
-    synonymsEn: [respect, appreciate, look up to, praise]
-    synonymsTr: [hayranlık duymak, takdir etmek, çok beğenmek]
-    otherSensesTr: [hayranlıkla seyretmek]
   - lemma: inspire
     pos: verb
     in: s13
@@ -162,7 +160,7 @@ questions:
     options:
       - It was sold abroad to pay his debts.
       - He threw it away because he disliked it.
-      - The carving process destroyed it.
+      - It was cut up to make the block.
       - Its colours have faded completely.
     answer: C
     evidence: s5

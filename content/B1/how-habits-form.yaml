@@ -15,10 +15,10 @@ paragraphs:
       tr: "{1 Mısırın bir kısmı} {2 tazeydi}; {3 geri kalanı ise} {5 bir hafta önce} {4 yapılmıştı} {6 ve bayattı}."
     s3:
       en: "{1s Those who rarely bought popcorn} {2v ate less} {3 when it was old}, {4 but} {5s regular buyers} {6v ate} {7 roughly the same quantity} {8 either way}."
-      tr: "{1 Nadiren mısır alanlar}, {3 mısır bayat olduğunda} {2 daha az yedi}; {4 ama} {5 düzenli alanlar} {8 her iki durumda da} {7 aşağı yukarı aynı miktarı} {6 yedi}."
+      tr: "{1 Nadiren mısır alanlar}, {3 mısır bayat olduğunda} {2 daha az yedi}; {4 ama} {5 düzenli olarak alanlar} {8 her iki durumda da} {7 aşağı yukarı aynı miktarı} {6 yedi}."
     s4:
       en: "{1 When the experiment was repeated} {2 in a meeting room}, {3s even regular buyers} {4v ate} {5 less of the stale food}."
-      tr: "{1 Deney} {2 bir toplantı odasında} {1 yinelendiğinde} {3 düzenli alanlar bile} {5 bayat yiyecekten daha az} {4 yedi}."
+      tr: "{1 Deney} {2 bir toplantı odasında} {1 yinelendiğinde} {3 düzenli olarak mısır alanlar bile} {5 bayat yiyecekten daha az} {4 yedi}."
   - s5:
       en: "{1s A habit} {2v forms} {3 when we repeat an action} {4 in the same surroundings} {5 and receive a reward}."
       tr: "{1 Alışkanlık}, {3 bir eylemi} {4 aynı ortamda} {3 yineleyip} {5 bir ödül aldığımızda} {2 oluşur}."
@@ -37,7 +37,7 @@ paragraphs:
       note: "“It is claimed that” iddianın sahibini söylemez. Önce “that” sonrasını çevirin, cümleyi “ileri sürülür” diye bitirin."
     s9:
       en: "{1s Ninety-six volunteers} {2v took part in} {3 a London study} {4 that measured how long it really takes}."
-      tr: "{4 Bunun gerçekte ne kadar sürdüğünü ölçen} {3 Londra’daki bir araştırmaya} {1 doksan altı gönüllü} {2 katıldı}."
+      tr: "{3 Londra’da yapılan} ve {4 bunun gerçekte ne kadar sürdüğünü ölçen} {3 bir araştırmaya} {1 doksan altı gönüllü} {2 katıldı}."
     s10:
       en: "{1s Each participant} {2v chose} {3 one daily activity}, {4 such as drinking water with lunch} {5 or running before dinner}."
       tr: "{1 Her katılımcı}, {4 öğle yemeğinde su içmek} {5 ya da akşam yemeğinden önce koşmak} {4 gibi} {3 günlük bir etkinlik} {2 seçti}."
@@ -46,7 +46,7 @@ paragraphs:
       tr: "{5 Süre} {7 kişiden kişiye} {6 çok büyük ölçüde} {5 değişse de} {1 yeni rutin} {2 genellikle} {4 yaklaşık altmış altı gün sonra} {3 otomatikleşti}."
     s12:
       en: "{1s Missing a single day} {2v made} {3 almost no difference} {4 to the outcome}."
-      tr: "{1 Tek bir günü kaçırmak} {4 sonuçta} {3 neredeyse hiç fark} {2 yaratmadı}."
+      tr: "{1 Tek bir günü kaçırmak} {4 sonuç üzerinde} {3 neredeyse hiç fark} {2 yaratmadı}."
       structure: gerund-infinitive
       note: "Cümle başındaki “Missing” burada “-mek” anlamı verir ve özneyi kurar: “kaçırmak”. Ana fiil “made”."
   - s13:
@@ -54,10 +54,10 @@ paragraphs:
       tr: "{3 İstenmeyen bir alışkanlıktan} {4 yalnızca iradeyle} {2 kurtulmak} {1 zordur}, {5 çünkü alışkanlık} {6 biz daha düşünmeden} {5 başlar}."
     s14:
       en: "{1s A more promising strategy} {2v is to change} {3 the situation} {4 so that the action} {5 takes more effort}."
-      tr: "{1 Daha umut verici bir strateji}, {3 koşulları} {4 eylemin} {5 daha çok çaba gerektireceği} {4 biçimde} {2 değiştirmektir}."
+      tr: "{1 Daha umut verici bir strateji}, {3 koşulları}, {4 eylem} {5 daha çok çaba gerektirecek} {4 biçimde} {2 değiştirmektir}."
     s15:
       en: "{1 In a second cinema experiment}, {2s some people} {3v were instructed} {4 to eat with their weaker hand} {5 instead of their usual one}."
-      tr: "{1 İkinci bir sinema deneyinde} {2 bazı kişilere}, {5 her zamanki elleri yerine} {4 zayıf elleriyle yemeleri} {3 söylendi}."
+      tr: "{1 İkinci bir sinema deneyinde} {2 bazı kişilere}, {5 her zaman kullandıkları el yerine} {4 daha zayıf olan elleriyle yemeleri} {3 söylendi}."
       structure: passive
       note: "“were instructed” yapısında özne söyleyen değil, kendisine söylenendir. Bu yüzden “some people” Türkçede “bazı kişilere” olur."
     s16:
@@ -93,7 +93,7 @@ keyWords:
     in: s7
     tr: tetiklemek
     example: Bright lights can trigger a headache.
-    synonymsEn: [cause, set off, start, lead to, bring on]
+    synonymsEn: [cause, set off, start, lead to, bring on, spark, prompt]
     synonymsTr: [başlatmak, harekete geçirmek, yol açmak, neden olmak]
     otherSensesTr: [tetik, tetikleyici]
   - lemma: take part in

@@ -13,11 +13,11 @@ paragraphs:
       en: "{1s The two-day break} {2 that many employees take for granted} {3v is} {4 barely} {3 a century old}."
       tr: "{2 Birçok çalışanın doğal karşıladığı} {1 iki günlük tatil} {4 ancak} {3 bir asırlıktır}."
   - s3:
-      en: "{1 In early industrial Britain}, {2s the only official day of rest} {3v was Sunday}."
-      tr: "{1 Sanayileşmenin ilk dönemindeki Britanya’da} {2 tek resmî dinlenme günü} {3 pazardı}."
+      en: "{1 In early industrial Britain}, {2s the only official day of rest in the week} {3v was Sunday}."
+      tr: "{1 Sanayileşmenin ilk dönemindeki Britanya’da} {2 haftanın tek resmî dinlenme günü} {3 pazardı}."
     s4:
       en: "{1s Skilled craftsmen}, {2 who received their wages on Saturday}, {3 often} {4v spent} {5 Sunday} {6 drinking} and {7v were absent} {8 the following day}."
-      tr: "{2 Ücretlerini cumartesi alan} {1 usta zanaatkârlar} {3 çoğu zaman} {5 pazarı} {6 içerek} {4 geçirir}, {8 ertesi gün de} {7 işe gelmezdi}."
+      tr: "{2 Ücretlerini cumartesi alan} {1 usta zanaatkârlar} {3 çoğu zaman} {5 pazar gününü} {6 içki içerek} {4 geçirir}, {8 ertesi gün de} {7 işe gelmezdi}."
     s5:
       en: "{1s The custom} {2v was so common} {3 that people jokingly called it} {4 “Saint Monday”}, {5 as if it were a religious holiday}."
       tr: "{1 Bu âdet} {2 o kadar yaygındı} {3 ki insanlar ona}, {5 sanki dinî bir bayrammış gibi}, {3 şaka yollu} {4 “Aziz Pazartesi”} {3 diyordu}."
@@ -28,7 +28,7 @@ paragraphs:
       tr: "{1 Fabrika sahipleri} {3 buna} {2 göz yumamazdı}, {4 çünkü pahalı makineleri} {5 güvenilir bir iş gücü gerektiriyordu}."
     s7:
       en: "{1 From the 1840s}, {2s a growing number of them} {3v offered} {4 a free Saturday afternoon} {5 in return for} {6 regular attendance on Monday}."
-      tr: "{1 1840’lardan itibaren} {2 giderek daha çoğu}, {6 pazartesi düzenli işe gelinmesi} {5 karşılığında} {4 cumartesi öğleden sonra izin} {3 önerdi}."
+      tr: "{1 1840’lardan itibaren} {2 bunların giderek artan bir bölümü}, {6 pazartesi günleri düzenli olarak işe gelinmesi} {5 karşılığında} {4 cumartesi öğleden sonra için izin} {3 teklif etti}."
     s8:
       en: "{1s Church leaders} {2v welcomed} {3 the compromise}, {4 hoping} {5 that people who had enjoyed Saturday} {6 would pray on Sunday}."
       tr: "{1 Kilise önderleri}, {5 cumartesinin tadını çıkaranların} {6 pazar günü ibadet edeceğini} {4 umarak} {3 bu uzlaşmayı} {2 memnuniyetle karşıladı}."
@@ -39,7 +39,7 @@ paragraphs:
       tr: "{1 Tam hafta sonu tatili} {3 ilk olarak} {4 Amerika Birleşik Devletleri’nde} {2 ortaya çıktı}."
     s10:
       en: "{1 In 1908}, {2s a New England mill} {3v closed} {4 for both days} {5 so that its Jewish workers could keep} {6 their holy day, Saturday}."
-      tr: "{1 1908’de} {2 New England’daki bir dokuma fabrikası}, {5 Yahudi işçileri} {6 kutsal günleri olan cumartesinin} {5 gereklerini yerine getirebilsin diye} {4 iki gün de} {3 kapandı}."
+      tr: "{1 1908’de} {2 New England’daki bir dokuma fabrikası}, {5 Yahudi işçileri} {6 kutsal günleri olan cumartesinin} {5 gereklerini yerine getirebilsin diye} {4 her iki gün de} {3 kapalı kaldı}."
       structure: purpose
       note: "“so that … could” amaç bildirir ve “-ebilsin diye” ile karşılanır. Sonuç bildiren “so common that” yapısından farklıdır."
     s11:
@@ -55,13 +55,13 @@ paragraphs:
       tr: "{1 Büyük Buhran sırasında} {2 kısa çalışma haftası}, {5 eldeki az sayıda işi} {4 paylaştırmanın bir yolu} {3 da oldu}."
     s14:
       en: "{1 By 1940}, {2s American law} {3v had made} {4 forty hours} {5 the standard}, and {6s the idea} {7 later} {8v spread} {9 worldwide}."
-      tr: "{1 1940’a gelindiğinde} {2 Amerikan yasaları} {4 kırk saati} {5 standart} {3 yapmıştı}; {6 bu fikir} {7 sonradan} {9 bütün dünyaya} {8 yayıldı}."
+      tr: "{1 1940’a gelindiğinde} {2 Amerikan yasaları} {4 kırk saati} {5 standart} {3 hâline getirmişti}; {6 bu fikir} {7 sonradan} {9 bütün dünyaya} {8 yayıldı}."
   - s15:
       en: "{1s The old British arrangement} {2v has not entirely disappeared}, {3 though}."
       tr: "{3 Yine de} {1 Britanya’daki eski düzen} {2 tümüyle ortadan kalkmış değil}."
     s16:
       en: "{1s Many English football matches} {2v still begin} {3 at three on Saturday}, {4 a time that once suited} {5 men leaving the factories at lunchtime}."
-      tr: "{1 İngiltere’de birçok futbol maçı} {2 hâlâ}, {5 öğle vakti fabrikadan çıkan erkeklere} {4 bir zamanlar uygun düşen bir saatte}, {3 cumartesi üçte} {2 başlıyor}."
+      tr: "{1 İngiltere’de birçok futbol maçı} {2 hâlâ}, {5 öğle vakti fabrikadan çıkan erkeklere} {4 bir zamanlar uygun düşen bir saatte}, {3 cumartesi saat üçte} {2 başlıyor}."
 keyWords:
   - lemma: take for granted
     pos: verb
@@ -152,10 +152,10 @@ questions:
       - Their machines had to be cleaned every week.
       - They wanted to end an unofficial Monday holiday.
       - Their workers needed time to collect their pay.
-      - They hoped to sell more goods.
+      - They hoped workers would buy more.
     answer: B
     evidence: s7
-    why: Yarım günlük izin, işçiler pazartesi işe gelsin, yani “Aziz Pazartesi” bitsin diye verildi. Daha çok mal satma umudu Britanyalı fabrikatörlerin değil, Ford’un gerekçesiydi.
+    why: Yarım günlük izin, işçiler pazartesi işe gelsin, yani “Aziz Pazartesi” bitsin diye verildi. Çalışanların daha çok alışveriş yapacağı umudu Britanyalı fabrikatörlerin değil, Ford’un gerekçesiydi.
   q2:
     ask: What does the text suggest about Henry Ford?
     options:
@@ -186,4 +186,4 @@ questions:
     options: [demand, spread, adopt, suit]
     answer: B
     why: Yangın bir evden ötekine yayılır; “spread from … to …” bunu anlatır. “adopt” bir fikri benimsemek demektir ve nesne ister.
-allowedSpellings: [resmî, zanaatkârlar, âdet, dinî, Henry, Deniz]
+allowedSpellings: [hâline, resmî, zanaatkârlar, âdet, dinî, Henry, Deniz]

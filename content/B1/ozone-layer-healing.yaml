@@ -40,10 +40,10 @@ paragraphs:
       tr: "{1 Derken 1985’te} {2 Britanyalı bilim insanları}, {5 Antarktika üzerindeki} {4 ozonun yaklaşık üçte birinin} {6 her ilkbaharda kaybolduğunu} {3 bildirdi}."
     s10:
       en: "{1s Satellite images of the “hole”} {2v alarmed} {3 the public} and {4v made} {5 the problem} {4 urgent}."
-      tr: "{1 “Deliğin” uydu görüntüleri} {3 kamuoyunu} {2 telaşlandırdı} ve {5 sorunu} {4 acil kıldı}."
+      tr: "{1 “Deliğin” uydu görüntüleri} {3 kamuoyunu} {2 telaşlandırdı} ve {5 sorunu} {4 acil bir duruma getirdi}."
     s11:
-      en: "{1 Two years later}, {2s governments} {3v signed} {4 an agreement} {5 in Montreal} {6 to cut CFC production by half}."
-      tr: "{1 İki yıl sonra} {2 hükûmetler}, {6 CFC üretimini yarıya indirmek için} {5 Montreal’de} {4 bir anlaşma} {3 imzaladı}."
+      en: "{1 In 1987}, {2s governments} {3v signed} {4 an agreement} {5 in Montreal} {6 to cut CFC production by half}."
+      tr: "{1 1987’de} {2 hükûmetler}, {6 CFC üretimini yarıya indirmek için} {5 Montreal’de} {4 bir anlaşma} {3 imzaladı}."
     s12:
       en: "{1 As companies found substitutes}, {2s the rules} {3v were tightened} {4 until the gases were banned completely}."
       tr: "{1 Şirketler bunların yerini tutacak maddeler buldukça} {2 kurallar}, {4 gazlar tümüyle yasaklanana dek} {3 sıkılaştırıldı}."
@@ -147,7 +147,7 @@ keyWords:
     tr: öngörmek
     example: Nobody can predict exactly when an earthquake will happen.
     synonymsEn: [forecast, foresee, expect, estimate]
-    synonymsTr: [tahmin etmek, kestirmek, önceden bilmek]
+    synonymsTr: [tahmin etmek, kestirmek, önceden bilmek, önceden söylemek]
 questions:
   q1:
     ask: Why did the stability of CFCs turn out to be a problem?

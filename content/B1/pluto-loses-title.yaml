@@ -9,7 +9,7 @@ topicTerms: [astronomer, dwarf]
 paragraphs:
   - s1:
       en: "{1 In 1930}, {2s a young American named Clyde Tombaugh} {3v noticed} {4 a faint dot} {5 that had shifted} {6 between two photographs of the night sky}."
-      tr: "{1 1930’da} {2 Clyde Tombaugh adında genç bir Amerikalı}, {6 gece göğünün iki fotoğrafı arasında} {5 yer değiştirmiş} {4 soluk bir nokta} {3 fark etti}."
+      tr: "{1 1930’da} {2 Clyde Tombaugh adında genç bir Amerikalı}, {6 gece gökyüzünün iki fotoğrafı arasında} {5 yer değiştirmiş} {4 soluk bir nokta} {3 fark etti}."
     s2:
       en: "{1s The object} {2v was named Pluto}, and {3 for seventy-six years} {4s children} {5v learned} {6 that it was the ninth planet}."
       tr: "{1 Bu cisme} {2 Plüton adı verildi} ve {4 çocuklar} {3 yetmiş altı yıl boyunca} {6 onun dokuzuncu gezegen olduğunu} {5 öğrendi}."
@@ -18,7 +18,7 @@ paragraphs:
       tr: "{1 Gök bilimciler} {2 başlangıçta} {4 onun} {5 Dünya kadar büyük} {4 olabileceğini} {3 tahmin etti}."
     s4:
       en: "{1 But} {2 the more accurately they measured it}, {3sv the smaller it turned out to be}."
-      tr: "{1 Ancak} {2 onu ne kadar hassas ölçtülerse} Plüton {3 o kadar küçük çıktı}."
+      tr: "{1 Ancak} {2 Plüton’u ne kadar hassas ölçtülerse} {3 o kadar küçük olduğu ortaya çıktı}."
       structure: comparison
       note: "“the more …, the smaller …” birlikte değişen iki şeyi anlatır. İlk yarıyı “ne kadar”, ikinci yarıyı “o kadar” ile kurun."
     s5:
@@ -26,10 +26,10 @@ paragraphs:
       tr: "{2 Plüton’un} {3 Ay’ımız kadar} {2 bile} {3 geniş} {2 olmadığını} {1 artık biliyoruz}."
   - s6:
       en: "{1 From 1992}, {2s powerful telescopes} {3v began to detect} {4 many other icy bodies} {5 in the region beyond Neptune}."
-      tr: "{1 1992’den itibaren} {2 güçlü teleskoplar}, {5 Neptün’ün ötesindeki bölgede} {4 başka birçok buzlu cismi} {3 saptamaya başladı}."
+      tr: "{1 1992’den itibaren} {2 güçlü teleskoplar}, {5 Neptün’ün ötesindeki bölgede} {4 başka birçok buzlu cisim} {3 saptamaya başladı}."
     s7:
       en: "{1s One of them}, {2 which was identified in 2005} {3 and later called Eris}, {4v was similar} {5 to Pluto} {6 in size}."
-      tr: "{1 Bunlardan} {2 2005’te belirlenen} {3 ve sonradan Eris adı verilen} {1 biri}, {6 büyüklük bakımından} {5 Plüton’a} {4 benziyordu}."
+      tr: "{1 Bunlardan} {2 2005’te tespit edilen} {3 ve sonradan Eris adı verilen} {1 biri}, {6 büyüklük bakımından} {5 Plüton’a} {4 benziyordu}."
       structure: relative-clause
       note: "İki virgül arasındaki “which” bölümünü önce atlayın: “One of them … was similar to Pluto”. Sonra atladığınız bilgiyi öznenin önüne ekleyin."
     s8:
@@ -49,6 +49,8 @@ paragraphs:
     s12:
       en: "{1sv It must also have cleared} {2 most other objects} {3 from the area around its orbit}."
       tr: "{1 Ayrıca} {3 yörüngesinin çevresindeki alanı} {2 öteki cisimlerin çoğundan} {1 temizlemiş olmalıdır}."
+      structure: modal-perfect
+      note: "“must have + üçüncü hâl” burada geçmişe dönük bir tahmin değildir; önceden yerine gelmiş olması gereken bir koşulu bildirir."
     s13:
       en: "{1s Pluto} {2v meets} {3 the first two criteria}, {4 but} {5sv it shares} {6 its zone} {7 with thousands of neighbours}."
       tr: "{1 Plüton} {3 ilk iki ölçütü} {2 karşılıyor}, {4 ama} {6 bölgesini} {7 binlerce komşuyla} {5 paylaşıyor}."
@@ -65,7 +67,7 @@ paragraphs:
       tr: "{2 Bir gök cisminin}, {4 konumu ne olursa olsun}, {3 kendi özelliklerine göre} {2 değerlendirilmesi gerektiğini} {1 savunuyorlar}."
     s17:
       en: "{1 When a spacecraft finally flew past} {2 in 2015}, {3sv it photographed} {4 mountains of ice}, {5 a thin blue atmosphere} and {6 a vast plain shaped like a heart}."
-      tr: "{1 Bir uzay aracı nihayet} {2 2015’te} {1 yakınından geçtiğinde} {4 buzdan dağları}, {5 ince ve mavi bir atmosferi} ve {6 kalp biçiminde uçsuz bucaksız bir ovayı} {3 görüntüledi}."
+      tr: "{1 Bir uzay aracı nihayet} {2 2015’te} {1 Plüton’un yakınından geçtiğinde} {4 buzdan dağları}, {5 ince ve mavi bir atmosferi} ve {6 kalp biçiminde uçsuz bucaksız bir ovayı} {3 görüntüledi}."
 keyWords:
   - lemma: faint
     pos: adjective
@@ -173,23 +175,23 @@ questions:
     evidence: s13
     why: Plüton bölgesini binlerce cisimle paylaştığı için üçüncü koşulu sağlamıyor. Ay’dan küçük olduğu doğru, ancak bu üç koşuldan biri değil.
   q3:
-    ask: Which part of the definition would the researchers in the last paragraph most want to remove?
+    ask: Which kind of rule would the researchers in the last paragraph be most likely to oppose?
     options:
-      - The rule about nearby objects
-      - The rule about a body’s shape
-      - The rule about having an atmosphere
-      - The rule about a minimum width
+      - A rule about nearby objects
+      - A rule about a body’s shape
+      - A rule about having an atmosphere
+      - A rule about a minimum width
     answer: A
     evidence: s16
     why: Bu araştırmacılar bir cismin konumuna değil, kendi özelliklerine bakılmasını istiyor; komşularla ilgili koşul ise konuma bağlı. Biçim cismin kendi özelliği olduğundan ona itiraz etmeleri beklenmez.
   g1:
     gap: The road was blocked by snow; ____, the school bus could not reach the village.
-    options: [however, therefore, otherwise, for example]
+    options: [however, therefore, otherwise, instead]
     answer: B
     why: Otobüsün köye ulaşamaması yolun kapanmasının sonucudur; sonucu “therefore” bağlar. “however” karşıtlık ister, oysa burada beklenmedik bir şey yok.
   g2:
     gap: Nobody has counted the birds, but experts ____ that there are about two thousand.
-    options: [deserve, define, estimate, reject]
+    options: [deserve, define, estimate, describe]
     answer: C
     why: Sayım yapılmadığına göre “about two thousand” bir tahmindir. “define” sayı kestirmek için değil, bir kavramın anlamını belirlemek için kullanılır.
 allowedSpellings: [Plüton, hâl, tanımlamamışlardı]

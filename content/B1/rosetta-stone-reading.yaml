@@ -9,7 +9,7 @@ topicTerms: [hieroglyph]
 paragraphs:
   - s1:
       en: "{1 In July 1799}, {2s French soldiers} {3v were repairing} {4 a fort near Rosetta in Egypt} {5 when they uncovered a broken stone}."
-      tr: "{1 Temmuz 1799’da} {2 Fransız askerleri}, {4 Mısır’da Reşid yakınlarındaki bir kaleyi} {3 onarırken} {5 kırık bir taşı gün yüzüne çıkardı}."
+      tr: "{1 Temmuz 1799’da} {2 Fransız askerleri}, {4 Mısır’da Rosetta yakınlarındaki bir kaleyi} {3 onarırken} {5 kırık bir taşı gün yüzüne çıkardı}."
       structure: time-clause
       note: "“were repairing … when” süren bir işin ortasında olan olayı anlatır. Türkçede “-ken” eki süren işe gelir: “onarırken”."
     s2:
@@ -37,7 +37,7 @@ paragraphs:
       note: "İki virgül arasındaki “an English physician” ikinci bir kişi değil, Young’ın tanıtımıdır. Türkçede adın önüne geçer."
     s9:
       en: "{1sv He showed} {2 that they spelled the name Ptolemy} {3 sound by sound}."
-      tr: "{2 Bunların Ptolemaios adını} {3 ses ses} {2 yazdığını} {1 gösterdi}."
+      tr: "{2 Bu işaretlerle Ptolemaios adının} {3 ses ses} {2 yazıldığını} {1 gösterdi}."
     s10:
       en: "{1 However}, {2sv he concluded} {3 that the Egyptians had used this method} {4 only for foreign names}, {5 since Ptolemy’s family was Greek}."
       tr: "{1 Ancak} {5 Ptolemaios’un ailesi Yunan olduğundan}, {3 Mısırlıların bu yöntemi} {4 yalnızca yabancı adlar için} {3 kullandığı} {2 sonucuna vardı}."
@@ -54,7 +54,7 @@ paragraphs:
       note: "“while studying” içinde “he was” düşmüştür. İnceleyenin kim olduğunu virgülden sonraki özne söyler."
     s14:
       en: "{1s The Coptic word for sun} {2v was “ra”}, and {3 with that clue} {4sv he read} {5 “Ramesses”}, {6 a native ruler} {7 who lived long before the Greeks arrived}."
-      tr: "{1 Güneşin Kıpticedeki karşılığı} {2 “ra” idi} ve Champollion {3 bu ipucuyla}, {7 Yunanlar gelmeden çok önce yaşamış} {6 yerli bir hükümdar olan} {5 “Ramses”} adını {4 okudu}."
+      tr: "{1 Güneşin Kıpticedeki karşılığı} {2 “ra” idi} ve {4 Champollion} {3 bu ipucuyla}, {7 Yunanlar gelmeden çok önce yaşamış} {6 yerli bir hükümdar olan} {5 Ramses’in adını} {4 okudu}."
     s15:
       en: "{1s This breakthrough} {2v proved} {3 that hieroglyphs had recorded sounds} {4 as well as ideas} {5 for many centuries}."
       tr: "{1 Bu çığır açan buluş}, {3 hiyerogliflerin} {5 yüzyıllar boyunca} {4 kavramların yanı sıra} {3 sesleri de kaydetmiş olduğunu} {2 kanıtladı}."
@@ -162,7 +162,7 @@ questions:
       - Few Europeans knew enough Greek.
     answer: B
     evidence: s7
-    why: Bilginler her işaretin sesle ilgisiz bir kavram olduğunu sanıyordu; onları durduran bu yanlış inançtı. Taş Londra’daydı ama kopyaları bütün Avrupa’da dolaşıyordu.
+    why: Bilginler her işaretin sesle ilgisi olmadan bir kavramı gösterdiğini sanıyordu; onları durduran bu yanlış inançtı. Taş Londra’daydı ama kopyaları bütün Avrupa’da dolaşıyordu.
   q2:
     ask: Which statement best describes Young’s work?
     options:

@@ -17,32 +17,32 @@ paragraphs:
       tr: "{1 Liman işçisi ekipleri} {3 her çuval, fıçı ve sandıkla} {4 tek tek} {2 uğraşmak zorundaydı}."
     s3:
       en: "{1s Goods} {2v were often damaged or stolen}, and {3s the expense} {4v discouraged} {5 many firms} {6 from selling abroad}."
-      tr: "{1 Mallar} {2 sık sık zarar görüyor ya da çalınıyor}, {3 masraf} da {5 birçok firmayı} {6 yurt dışına satış yapmaktan} {4 caydırıyordu}."
+      tr: "{1 Mallar} {2 sık sık zarar görüyor ya da çalınıyor}, {3 bu işin masrafı} da {5 birçok firmayı} {6 yurt dışına satış yapmaktan} {4 caydırıyordu}."
   - s4:
       en: "{1s Malcom McLean}, {2 who owned an American lorry company}, {3v had} {4 no experience of ships}."
       tr: "{2 Amerika’da bir kamyon şirketinin sahibi olan} {1 Malcom McLean’in} {4 gemiler konusunda hiç deneyimi} {3 yoktu}."
     s5:
       en: "{1sv He wondered} {2 why the entire back of a lorry} {3 could not be lifted on board} {4 with its contents still inside}."
-      tr: "{2 Bir kamyonun kasasının bütün olarak}, {4 içindekilerle birlikte} {3 neden gemiye kaldırılamayacağını} {1 merak ediyordu}."
+      tr: "{2 Bir kamyonun bütün kasasının}, {4 içindekilerle birlikte} {2 neden} {3 kaldırılıp gemiye konamayacağını} {1 merak ediyordu}."
       structure: noun-clause
       note: "“wondered why” dolaylı bir soru başlatır; söz dizimi düz cümledeki gibidir. Türkçede “neden … -acağını” ile kurulur."
     s6:
       en: "{1 In April 1956}, {2s his converted oil tanker} {3v sailed} {4 from Newark to Houston} {5 carrying fifty-eight metal boxes}."
-      tr: "{1 Nisan 1956’da} {2 dönüştürdüğü petrol tankeri}, {5 elli sekiz metal kutu taşıyarak} {4 Newark’tan Houston’a} {3 gitti}."
+      tr: "{1 Nisan 1956’da} {2 onun dönüştürülmüş petrol tankeri}, {5 elli sekiz metal kutu taşıyarak} {4 Newark’tan Houston’a} {3 gitti}."
     s7:
       en: "{1s A crane} {2v had loaded them} {3 in less than a day}, {4 at a tiny fraction of the usual cost}."
-      tr: "{1 Bir vinç}, {4 olağan maliyetin çok küçük bir bölümüne}, {3 bir günden kısa sürede} {2 onları yüklemişti}."
+      tr: "{1 Bir vinç} {2 bunları} {3 bir günden kısa sürede}, {4 olağan maliyetin çok küçük bir bölümü karşılığında} {2 yüklemişti}."
   - s8:
       en: "{1s Competitors} {2v soon copied} {3 the idea}, {4 but} {5s each} {6v chose} {7 its own dimensions}."
       tr: "{1 Rakipler} {3 fikri} {2 kısa sürede kopyaladı}, {4 ama} {5 her biri} {7 kendi ölçülerini} {6 seçti}."
     s9:
       en: "{1s A box that fitted one company’s ships} {2v was useless} {3 on another’s}."
-      tr: "{1 Bir şirketin gemilerine uyan kutu}, {3 başka bir şirketinkilerde} {2 işe yaramıyordu}."
+      tr: "{1 Bir şirketin gemilerine uyan kutu}, {3 başka bir şirketin gemilerinde} {2 işe yaramıyordu}."
       structure: ellipsis
       note: "“another’s” sonrasında “ships” sözcüğü düşmüştür. Eksik adı cümlenin ilk yarısından tamamlayın: “başka bir şirketin gemileri”."
     s10:
       en: "{1s The system} {2v became truly efficient} {3 only after international sizes were agreed} {4 in the late 1960s}."
-      tr: "{1 Sistem}, {3 ancak} {4 1960’ların sonunda} {3 uluslararası ölçülerde anlaşıldıktan sonra} {2 gerçekten verimli oldu}."
+      tr: "{1 Sistem}, {3 ancak} {4 1960’ların sonunda} {3 uluslararası ölçüler üzerinde anlaşmaya varıldıktan sonra} {2 gerçekten verimli oldu}."
       structure: time-clause
       note: "“only after”, “ancak … -dikten sonra” demektir. Sistemin o tarihten önce tam verimli olmadığını da söylemiş olur."
     s11:
@@ -53,7 +53,7 @@ paragraphs:
       tr: "{1 Sonuçlar}, {4 kentlerin ortasındaki} {3 geleneksel limanlar için} {2 acı oldu}."
     s13:
       en: "{1sv They ran out of} {2 space for storage}, and {3s their water} {4v was too shallow} {5 for the new vessels}."
-      tr: "{2 Depolama alanları} {1 tükendi}; {3 suları} da {5 yeni gemiler için} {4 fazla sığdı}."
+      tr: "{2 Depolama alanları} {1 tükendi}; {3 suları} da {5 yeni gemiler için} {4 fazla sığ kalıyordu}."
       structure: comparison
       note: "“too + sıfat + for” yalnızca “çok” demek değildir; işe engel olan bir fazlalık bildirir. Yeni gemiler bu sulara giremiyordu."
     s14:
@@ -153,7 +153,7 @@ keyWords:
     tr: dönüştürmek
     example: Tourism has transformed the fishing village into a busy town.
     pattern: transform A into B
-    synonymsEn: [change, convert, alter, revolutionise]
+    synonymsEn: [change, convert, alter, revolutionise, turn into, reshape]
     synonymsTr: [kökten değiştirmek, değiştirmek, çevirmek, başkalaştırmak]
 questions:
   q1:
@@ -196,4 +196,4 @@ questions:
     options: [efficient, entire, deep, shallow]
     answer: D
     why: Küçük çocuklar bile ayakta durabiliyorsa su sığdır. “deep” de havuz için kullanılır ama tam tersini söyler.
-allowedSpellings: [caydırıyordu, Malcom, another’s, şirketinkilerde, basılamadığına, kâğıt]
+allowedSpellings: [caydırıyordu, Malcom, another’s, basılamadığına, kâğıt]

@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Mağazayı tasarlayanlar} buna {2 şaşırmazdı}."
     s3:
       en: "{1s Supermarkets} {2v make} {3 only a small profit} {4 on most items}, {5 so} {6s every extra purchase} {7v matters} {8 to them}."
-      tr: "{1 Marketler} {4 çoğu üründen} {3 ancak küçük bir kâr} {2 elde eder}; {5 bu yüzden} {6 fazladan her alışveriş} {8 onlar için} {7 önemlidir}."
+      tr: "{1 Marketler} {4 çoğu üründen} {3 ancak küçük bir kâr} {2 elde eder}; {5 bu yüzden} {6 fazladan yapılan her alışveriş} {8 onlar için} {7 önemlidir}."
   - s4:
       en: "{1s Fruit, vegetables and flowers} {2v are usually displayed} {3 near the entrance}, {4 where their colours} {5 create an impression of freshness}."
       tr: "{1 Meyve, sebze ve çiçekler} {2 genellikle} {3 girişin yakınında} {2 sergilenir}; {4 burada renkleri} {5 bir tazelik izlenimi yaratır}."
@@ -26,10 +26,10 @@ paragraphs:
       tr: "{2 Süt ve yumurta gibi} {1 temel gıdalar} {3 ise} {4 çoğu zaman} {5 en arkada} {4 tutulur}."
     s6:
       en: "{1sv This is} {2 partly} {1 because} {3 chilled goods} {4 need to stay} {5 close to the delivery doors}."
-      tr: "{1 Bunun nedeni} {2 kısmen}, {3 soğuk ürünlerin} {5 mal kabul kapılarına yakın} {4 durması gerekmesidir}."
+      tr: "{1 Bunun nedeni} {2 kısmen}, {3 soğutulmuş ürünlerin} {5 mal kabul kapılarına yakın} {4 durması gerekmesidir}."
     s7:
       en: "{1 But} {2s the arrangement} {3v also leads} {4 customers} {5 past hundreds of products} {6 that might tempt them}."
-      tr: "{1 Ancak} {2 bu düzen}, {4 müşterileri} {6 onları cezbedebilecek} {5 yüzlerce ürünün önünden} {3 de geçirir}."
+      tr: "{1 Ancak} {2 bu düzen}, {4 müşterileri}, {6 kendilerini cezbedebilecek} {5 yüzlerce ürünün önünden} {3 de geçirir}."
   - s8:
       en: "{1s Height} {2v counts too}, {3 since shoppers mainly notice} {4 what is directly in front of them}."
       tr: "{1 Yükseklik} {2 de önemlidir}, {3 çünkü müşteriler daha çok} {4 tam karşılarında duranı} {3 fark eder}."
@@ -95,9 +95,9 @@ keyWords:
     pos: adjective
     in: s5
     tr: temel, zorunlu
-    example: Trucks brought water and other essential supplies to the town.
+    example: Lorries brought water and other essential supplies to the town.
     synonymsEn: [basic, necessary, vital, indispensable, crucial]
-    synonymsTr: [gerekli, vazgeçilmez, şart, hayati, elzem]
+    synonymsTr: [gerekli, vazgeçilmez, şart, hayati, elzem, başlıca, ana]
     otherSensesTr: [esas, asıl]
   - lemma: partly
     pos: adverb
@@ -169,7 +169,7 @@ questions:
   q3:
     ask: What can be concluded from the change made by the British chains?
     options:
-      - Many sweets were bought without planning.
+      - Many sweets had been bought without planning.
       - Shoppers moved from small packets to large ones.
       - Queues became shorter once the snacks had gone.
       - Customers went to other stores for their chocolate.

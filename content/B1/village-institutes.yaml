@@ -22,16 +22,16 @@ paragraphs:
       note: "“be used to + ad” alışkın olmak demektir. Önünde “be” bulunmayan ve geçmişteki alışkanlığı anlatan “used to + fiil” ile karıştırmayın."
     s4:
       en: "{1 With the support of Hasan Âli Yücel}, {2 the Minister of Education}, {3s the Village Institutes} {4v were established} {5 in 1940}."
-      tr: "{2 Maarif Vekili} {1 Hasan Âli Yücel’in desteğiyle} {5 1940’ta} {3 Köy Enstitüleri} {4 kuruldu}."
+      tr: "{2 Eğitim Bakanı} {1 Hasan Âli Yücel’in desteğiyle} {5 1940’ta} {3 Köy Enstitüleri} {4 kuruldu}."
   - s5:
       en: "{1 Eventually} {2sv there were} {3 twenty-one of them}, {4 usually located} {5 on farmland near a railway}."
-      tr: "{1 Sonunda}, {4 çoğunlukla} {5 demir yoluna yakın tarım arazilerinde} {4 yer alan} {3 yirmi bir enstitü} {2 oldu}."
+      tr: "{4 Genellikle} {5 demir yoluna yakın tarım arazilerinde} {4 yer alan} {3 bu enstitülerin} {2 sayısı} {1 sonunda} {3 yirmi bir} {2 oldu}."
     s6:
       en: "{1 Because the budget was tiny}, {2s the first students} {3v had to construct} {4 their own classrooms and dormitories}."
       tr: "{1 Bütçe çok küçük olduğundan} {2 ilk öğrenciler} {4 kendi dersliklerini ve yatakhanelerini} {3 inşa etmek zorunda kaldı}."
     s7:
       en: "{1s Half of the five-year course} {2v was spent} {3 on academic subjects}, and {4s the remainder} {5v went to} {6 agriculture and practical skills}."
-      tr: "{1 Beş yıllık öğrenimin yarısı} {3 kültür derslerine} {2 ayrılıyor}, {4 geri kalanı} {6 tarıma ve uygulamalı becerilere} {5 gidiyordu}."
+      tr: "{1 Beş yıllık öğrenimin yarısı} {3 akademik derslerle} {2 geçiyor}, {4 geri kalanı} {6 tarıma ve uygulamalı becerilere} {5 ayrılıyordu}."
     s8:
       en: "{1 In addition}, {2s the students} {3v read} {4 world classics in translation}, {5v performed plays} and {6v learned to play} {7 an instrument}."
       tr: "{1 Ayrıca} {2 öğrenciler} {4 dünya klasiklerinin çevirilerini} {3 okuyor}, {5 oyunlar sahneliyor} ve {7 bir çalgı} {6 çalmayı öğreniyordu}."
@@ -67,11 +67,11 @@ keyWords:
   - lemma: shortage
     pos: noun
     in: s2
-    tr: açık, kıtlık
+    tr: eksiklik, açık
     example: The dry summer caused a shortage of water.
     pattern: a shortage of something
     synonymsEn: [lack, scarcity, deficit, absence]
-    synonymsTr: [eksiklik, yetersizlik, sıkıntı, darlık, yokluk]
+    synonymsTr: [kıtlık, yetersizlik, sıkıntı, darlık, yokluk]
   - lemma: unwilling
     pos: adjective
     in: s2
@@ -174,7 +174,7 @@ questions:
     evidence: s9
     why: Haftalık toplantılarda öğrenciler okulun yönetimini eleştirebiliyordu. Tarım programın çoğunu kaplamıyordu; sürenin yarısını uygulamalı becerilerle paylaşıyordu.
   q3:
-    ask: What can be understood about the end of the institutes?
+    ask: What can be understood about the institutes from the text?
     options:
       - They were shut as soon as Yücel left office.
       - They had opponents with different motives.
