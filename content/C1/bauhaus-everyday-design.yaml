@@ -8,7 +8,7 @@ exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
   - s1:
       en: "{1s The flat cupboard doors and plain metal lamps} {2 of an ordinary modern home} {3v are so unobtrusive} {4 that they scarcely seem} {5 to have been designed at all}."
-      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze batar} {4 ki} {5 tasarlanmış oldukları bile} {4 pek anlaşılmaz}."
+      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze çarpar} {4 ki} {5 tasarlanmış} {4 gibi bile pek görünmez}."
     s2:
       en: "{1 Yet} {2sv they owe much} {3 to the Bauhaus}, {4 a German art school} {5 that lasted only fourteen years} {6 and was denounced as subversive} {7 for most of them}."
       tr: "{1 Oysa} {2 bunlar}, {5 yalnızca on dört yıl ayakta kalan} {6 ve} {7 bu yılların çoğunda} {6 bozguncu olmakla suçlanan} {4 Alman sanat okulu} {3 Bauhaus’a} {2 çok şey borçludur}."
@@ -19,7 +19,7 @@ paragraphs:
       tr: "{1 Mimar Walter Gropius okulu} {2 1919’da Weimar’da} {1 kurduğunda} {3 amacı}, {5 sanatçı ile zanaatkâr arasındaki ayrımı} {4 ortadan kaldırmaktı}."
     s4:
       en: "{1s Students} {2v spent} {3 a preliminary course} {4 experimenting with colour, form and materials} {5 before entering workshops} {6 in which painters such as Paul Klee} {7 taught alongside master craftsmen}."
-      tr: "{1 Öğrenciler}, {6 Paul Klee gibi ressamların} {7 usta zanaatkârlarla yan yana ders verdiği} {5 atölyelere girmeden önce} {3 bir hazırlık kursunu} {4 renk, biçim ve malzemeyle denemeler yaparak} {2 geçirirdi}."
+      tr: "{1 Öğrenciler}, {6 Paul Klee gibi ressamların} {7 usta zanaatkârlarla yan yana ders verdiği} {5 atölyelere girmeden önce} {3 hazırlık kursundaki} {2 zamanlarını} {4 renk, biçim ve malzemeyle denemeler yaparak} {2 geçirirdi}."
     s5:
       en: "{1 Initially nostalgic about medieval craft}, {2s the school} {3v had embraced} {4 industry} {5 by 1923}, {6 and its workshops began producing} {7 prototypes for mass manufacture}."
       tr: "{1 Başlangıçta Orta Çağ zanaatına özlem duyan} {2 okul}, {5 1923’e gelindiğinde} {4 sanayiyi} {3 benimsemişti} {6 ve atölyeleri} {7 seri üretim için ilk örnekler} {6 hazırlamaya başladı}."
@@ -27,21 +27,21 @@ paragraphs:
       note: "Cümle özneyle değil, onu niteleyen bir sıfat öbeğiyle açılıyor. “Although it was initially nostalgic …” diye düşünün; özne virgülden sonradır."
     s6:
       en: "{1s Ornament} {2v was discarded} {3 in the conviction} {4 that an object’s shape should follow from its purpose} {5 and that simplicity would put good design} {6 within reach of working families}."
-      tr: "{4 Bir nesnenin biçiminin amacından doğması gerektiği} {5 ve yalınlığın iyi tasarımı} {6 emekçi aileler için erişilebilir} {5 kılacağı} {3 inancıyla} {1 süsleme} {2 bir yana bırakıldı}."
+      tr: "{4 Bir nesnenin biçiminin, kullanım amacından doğması gerektiği} {5 ve yalınlığın iyi tasarımı} {6 emekçi aileler için erişilebilir} {5 kılacağı} {3 inancıyla} {1 süsleme} {2 bir yana bırakıldı}."
       structure: noun-clause
       note: "İki “that” cümlesi de “conviction” sözcüğünün içeriğini verir. Türkçede ikisi de “inancıyla” sözcüğünden önce gelir."
     s7:
       en: "{1s Marcel Breuer}, {2 reportedly inspired by his bicycle}, {3v bent} {4 steel tubing} {5 to make chairs} {6 that were light, sturdy and easy to clean}."
-      tr: "{2 Söylendiğine göre bisikletinden esinlenen} {1 Marcel Breuer}, {4 çelik boruları} {3 bükerek} {6 hafif, sağlam ve temizlemesi kolay} {5 sandalyeler yaptı}."
+      tr: "{2 Söylendiğine göre bisikletinden esinlenen} {1 Marcel Breuer}, {6 hafif, sağlam ve temizlemesi kolay} {5 sandalyeler yapmak için} {4 çelik boruları} {3 büktü}."
   - s8:
       en: "{1s The reality}, {2 admittedly}, {3v often fell short of} {4 the rhetoric}, {5 since many objects that looked machine-made} {6 were in fact laboriously assembled by hand}."
-      tr: "{2 Kabul etmek gerekir ki} {1 gerçekler} {3 çoğu kez} {4 söylemin} {3 gerisinde kaldı}; {5 çünkü makine yapımı gibi görünen birçok nesne} {6 aslında büyük zahmetle elde birleştiriliyordu}."
+      tr: "{2 Kabul etmek gerekir ki} {1 gerçekler} {3 çoğu kez} {4 söylemin} {3 gerisinde kaldı}; {5 çünkü makine yapımı gibi görünen birçok nesne} {6 aslında büyük zahmetle, elle birleştiriliyordu}."
     s9:
       en: "{1s The celebrated table lamp of 1924} {2v cost} {3 far more than a labourer could afford}, {4 and the school’s most profitable product turned out} {5 to be a range of wallpaper}."
       tr: "{1 1924 tarihli ünlü masa lambası}, {3 bir işçinin karşılayabileceğinden çok daha pahalıya} {2 mal oluyordu}; {4 okulun en kârlı ürünü ise} {5 bir duvar kâğıdı serisi} {4 oldu}."
     s10:
       en: "{1v Nor did} {2s the institution} {1v practise} {3 the equality it proclaimed}, {4 for women were regularly directed} {5 towards the weaving workshop}, {6 whatever their talents}."
-      tr: "{2 Kurum}, {3 ilan ettiği eşitliği} {1 de uygulamıyordu}; {4 çünkü kadınlar}, {6 yetenekleri ne olursa olsun}, {4 sürekli} {5 dokuma atölyesine} {4 yönlendiriliyordu}."
+      tr: "{2 Kurum}, {3 ilan ettiği eşitliği} {1 de uygulamıyordu}; {4 çünkü kadınlar}, {6 yetenekleri ne olursa olsun}, {4 sıklıkla} {5 dokuma atölyesine} {4 yönlendiriliyordu}."
       structure: inversion
       note: "“Nor did …” önceki eleştirilere bir olumsuz yargı daha ekler. Ayrı bir “not” aramayın: “eşitliği de uygulamıyordu”."
   - s11:
@@ -52,10 +52,10 @@ paragraphs:
       tr: "{1 Ne gariptir ki} {4 okulun etkisini} {3 güvence altına alan} {2 bu zulüm oldu}; {5 çünkü öğretmenler ve öğrenciler yurt dışına gidip} {6 onun yöntemlerini} {7 Chicago’dan Tel Aviv’e kadar} {6 yaydılar}."
     s13:
       en: "{1s Versions of the preliminary course} {2v are still taught} {3 in art schools worldwide}, {4 and cheap, simple furniture became normal} {5 once manufacturing caught up with the idea}."
-      tr: "{1 Hazırlık kursunun çeşitli biçimleri} {3 dünyanın dört bir yanındaki sanat okullarında} {2 hâlâ okutuluyor}; {4 ucuz ve yalın mobilyalar da} {5 imalat bu fikre yetişince} {4 olağanlaştı}."
+      tr: "{1 Hazırlık kursunun çeşitli biçimleri} {3 dünyanın dört bir yanındaki sanat okullarında} {2 hâlâ okutuluyor}; {4 ucuz ve yalın mobilyalar da} {5 imalat bu fikri uygulayacak düzeye gelince} {4 olağanlaştı}."
     s14:
       en: "{1s The original pieces}, {2 meanwhile}, {3v have become} {4 coveted antiques}, {5 and collectors pay a fortune} {6 for a teapot} {7 from a school that hoped to supply everyone}."
-      tr: "{1 Özgün parçalar} {2 ise} {4 herkesin gözünü diktiği antikalara} {3 dönüştü}; {5 koleksiyoncular}, {7 herkese ürün sunmayı uman bir okuldan çıkma} {6 bir demlik için} {5 servet ödüyor}."
+      tr: "{1 Özgün parçalar} {2 ise} {4 çok arzulanan antikalara} {3 dönüştü}; {5 koleksiyoncular}, {7 herkese ürün sunmayı uman bir okulun elinden çıkmış} {6 bir demlik için} {5 servet ödüyor}."
 keyWords:
   - lemma: unobtrusive
     pos: adjective
@@ -157,7 +157,7 @@ questions:
       - It had begun to value painting above craft.
       - It had dropped its preliminary course.
       - It had come to see some ornament as necessary after all.
-      - It had turned from handwork to factory production.
+      - It had come to favour designing for factories.
     answer: D
     evidence: s5
     why: Başta Orta Çağ zanaatına özlem duyan okul sanayiyi benimsedi. Ressamlar ders veriyordu, ama amaç resmi üstün tutmak değil, sanatçı ile zanaatkârı eşitlemekti.

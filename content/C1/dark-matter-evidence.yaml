@@ -47,7 +47,7 @@ paragraphs:
       note: "“appears to have passed” geçmişteki bir olay hakkında bugünkü izlenimi verir: “geçmiş görünüyor”. Olay gözlenmemiş, izlerinden çıkarılmıştır."
     s11:
       en: "{1s Faint patterns} {2 in the radiation left by the early universe} {3v likewise indicate} {4 that dark matter outweighs the ordinary kind} {5 by about five to one}."
-      tr: "{2 Erken evrenden kalan ışınımdaki} {1 belli belirsiz örüntüler} {3 de aynı şekilde}, {4 karanlık maddenin sıradan maddeden} {5 yaklaşık beş kat} {4 ağır bastığını} {3 göstermektedir}."
+      tr: "{2 Erken evrenden kalan ışınımdaki} {1 belli belirsiz örüntüler} {3 de aynı şekilde}, {4 karanlık maddenin kütlece sıradan maddenin} {5 yaklaşık beş katı} {4 olduğunu} {3 göstermektedir}."
   - s12:
       en: "{1s The substance itself} {2 nonetheless} {3v remains elusive}, {4 for decades of searching} {5 with detectors buried deep underground} {6 have produced no confirmed particle}."
       tr: "{1 Maddenin kendisi} {2 yine de} {3 bir türlü ele geçmemektedir}; {4 çünkü} {5 yerin derinliklerine gömülü algılayıcılarla} {4 onlarca yıldır süren aramalar} {6 doğrulanmış tek bir parçacık bile ortaya çıkarmamıştır}."
@@ -55,13 +55,13 @@ paragraphs:
       note: "Buradaki “for”, “decades” ile birleşip “onlarca yıldır” olmaz; “çünkü” anlamında bağlaçtır. “decades of searching” yeni cümlenin öznesidir."
     s13:
       en: "{1s A minority of physicists} {2 therefore} {3v prefer to modify} {4 the law of gravity}, {5 an approach that describes individual galaxies} {6 with remarkable accuracy}."
-      tr: "{2 Bu yüzden} {1 fizikçilerin küçük bir bölümü} {4 kütle çekimi yasasını} {3 değiştirmeyi yeğler}; {5 bu yaklaşım tek tek gök adaları} {6 dikkate değer bir doğrulukla} {5 betimler}."
+      tr: "{2 Bu yüzden} {1 azınlıktaki bir grup fizikçi} {4 kütle çekimi yasasını} {3 değiştirmeyi yeğler}; {5 bu yaklaşım tek tek gök adaları} {6 dikkate değer bir doğrulukla} {5 betimler}."
     s14:
       en: "{1 Applied to clusters}, {2 though}, {3s their equations} {4v still require} {5 some unseen mass}, {6 which is precisely what they were devised to avoid}."
-      tr: "{2 Ancak} {3 denklemleri}, {1 kümelere uygulandığında} {5 bir miktar görünmeyen kütleyi} {4 yine gerektirir}; {6 oysa bu denklemler tam da bundan kaçınmak için tasarlanmıştır}."
+      tr: "{2 Ancak} {3 bu fizikçilerin denklemleri}, {1 kümelere uygulandığında} {5 bir miktar görünmeyen kütleyi} {4 yine gerektirir}; {6 oysa bu denklemler tam da bundan kaçınmak için tasarlanmıştır}."
     s15:
       en: "{1 For the present}, {2s astronomers} {3v can map} {4 dark matter} {5 across billions of light years} {6 without being able to say} {7 what it is made of}."
-      tr: "{1 Şimdilik} {2 gök bilimciler}, {7 neden oluştuğunu} {6 söyleyemeseler de} {4 karanlık maddenin} {5 milyarlarca ışık yılı boyunca} {3 haritasını çıkarabilmektedir}."
+      tr: "{2 Gök bilimciler} {1 şimdilik}, {7 nelerden oluştuğunu} {6 söyleyemeseler de} {4 karanlık maddenin} {5 milyarlarca ışık yılı boyunca} {3 haritasını çıkarabilmektedir}."
 keyWords:
   - lemma: infer
     pos: verb
@@ -86,7 +86,7 @@ keyWords:
     tr: titiz
     example: The captain kept meticulous records of every voyage.
     synonymsEn: [careful, thorough, painstaking, scrupulous]
-    synonymsTr: [özenli, dikkatli, kılı kırk yaran]
+    synonymsTr: [özenli, dikkatli, kılı kırk yaran, itinalı]
   - lemma: luminous
     pos: adjective
     in: s5
@@ -209,7 +209,7 @@ questions:
     why: Farklı saatler veren ifadeler arasında tutarsızlık (“discrepancy”) vardır. “consensus” da “between” alabilir ama görüş birliği demektir.
   g2:
     gap: The telescope was small and badly made; it ____ allowed its owner to make several major discoveries.
-    options: [therefore, likewise, nonetheless, otherwise]
+    options: [therefore, likewise, nonetheless, moreover]
     answer: C
     why: Kötü bir araçla büyük keşif yapmak beklentiye aykırıdır; “nonetheless” bu karşıtlığı kurar. “therefore” kusuru keşiflerin nedeni yapardı.
   g3:

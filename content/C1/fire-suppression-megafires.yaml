@@ -16,13 +16,13 @@ paragraphs:
       structure: subjunctive
       note: "“require that” ardından fiil yalın kalır; “be brought” bu yüzden çekimsizdir. Olmuş bir şeyi değil, isteneni anlatır: “alınmasını”."
     s3:
-      en: "{1 So effective was the campaign} {2 that} {3s the area burnt each year} {4v dwindled} {5 to a fraction of its former size}."
-      tr: "{1 Bu mücadele o kadar etkili oldu} {2 ki} {3 her yıl yanan alan}, {5 eski büyüklüğünün küçük bir bölümüne} {4 geriledi}."
+      en: "{1v So effective was} {2s the campaign} {3 that the area burnt each year} {4 dwindled} {5 to a fraction of its former size}."
+      tr: "{2 Bu mücadele} {1 o kadar etkili oldu} {3 ki her yıl yanan alan}, {5 eski büyüklüğünün küçük bir bölümüne} {4 geriledi}."
       structure: inversion
       note: "Düz sıra “The campaign was so effective that …” olurdu. Sıfat vurgu için başa çekilince “was” da öznenin önüne geçer."
   - s4:
       en: "{1s What the foresters had overlooked} {2v was} {3 that many dry western forests} {4 had evolved with fire} {5 and depended on its regular return}."
-      tr: "{1 Ormancıların gözden kaçırdığı şey}, {3 batıdaki birçok kuru ormanın} {4 ateşle birlikte evrimleştiği} {5 ve onun düzenli olarak geri gelmesine bağımlı olduğu} {2 gerçeğiydi}."
+      tr: "{1 Ormancıların gözden kaçırdığı şey}, {3 batıdaki birçok kuru ormanın} {4 yangınla birlikte evrimleştiği} {5 ve yangının düzenli olarak yinelenmesine bağımlı olduğu} {2 gerçeğiydi}."
     s5:
       en: "{1s Scars preserved in tree rings} {2v reveal} {3 that low flames once crept} {4 through these pine woods} {5 every decade or so}, {6 ignited by lightning or by Indigenous peoples}."
       tr: "{1 Ağaç halkalarında korunmuş yanık izleri}, {6 yıldırımın ya da yerli halkların tutuşturduğu} {3 alçak alevlerin bir zamanlar} {5 aşağı yukarı on yılda bir} {4 bu çam ormanlarının içinde} {3 ağır ağır ilerlediğini} {2 ortaya koyuyor}."
@@ -55,8 +55,8 @@ paragraphs:
       en: "{1s Residents} {2v object to the smoke}, {3 suitable days are few}, {4 and houses have proliferated} {5 along the forest edge}, {6 where a single mistake could be ruinous}."
       tr: "{1 Bölge sakinleri} {2 dumana itiraz ediyor}, {3 uygun günler az} {4 ve} {6 tek bir hatanın yıkıcı olabileceği} {5 orman kıyısı boyunca} {4 evler hızla çoğalmış durumda}."
     s14:
-      en: "{1s An official} {2 whose planned fire escapes} {3v will be held personally responsible}, {4 whereas one who lets the fuel pile up} {5 will probably have retired} {6 before it burns}."
-      tr: "{2 Planladığı yangın denetimden çıkan} {1 bir yetkili} {3 bizzat sorumlu tutulacak}; {4 oysa yakıtın birikmesine göz yuman bir yetkili}, {6 o yakıt yanmadan önce} {5 muhtemelen emekli olmuş olacaktır}."
+      en: "{1s An official} {2 whose planned fire gets out of control} {3v will be held personally responsible}, {4 whereas one who lets the fuel pile up} {5 will probably have retired} {6 before it burns}."
+      tr: "{2 Planladığı yangın denetimden çıkan} {1 bir yetkili} {3 bizzat sorumlu tutulacaktır}; {4 oysa yakıtın birikmesine göz yuman bir yetkili}, {6 o yakıt yanmadan önce} {5 muhtemelen emekli olmuş olacaktır}."
 keyWords:
   - lemma: ravage
     pos: verb
@@ -175,7 +175,7 @@ questions:
       - To show where deliberate burning may work best
       - To give an example of the damage done in 1910
       - To show that the fire season has grown longer
-      - To limit the main claim
+      - To show that some severe fires have other causes
     answer: D
     evidence: s10
     why: Bu ormanlar zaten hep şiddetli yandığı için her felaket söndürme politikasına bağlanamaz; yazar savını sınırlıyor. Yangın mevsiminin uzaması ise iklimle ilgili ayrı bir noktadır.
@@ -198,7 +198,7 @@ questions:
       - They are rewarded for taking bold action.
     answer: C
     evidence: s14
-    why: Planladığı yangın büyüyen yetkili suçlanıyor, hiçbir şey yapmayan ise bedel ödemiyor. Emeklilik, işin yıpratıcılığını değil, sonucun ne kadar geç ortaya çıktığını anlatmak için anılıyor.
+    why: Planladığı yangın denetimden çıkan yetkili suçlanıyor, hiçbir şey yapmayan ise bedel ödemiyor. Emeklilik, işin yıpratıcılığını değil, sonucun ne kadar geç ortaya çıktığını anlatmak için anılıyor.
   g1:
     gap: With no medicine left, the doctors had to ____ traditional herbal remedies to treat the wounded.
     options: [object to, resort to, amount to, belong to]

@@ -21,7 +21,7 @@ paragraphs:
       note: "Sıfat “though” bağlacının önüne alınmıştır. “Though this accusation is plausible” sırasına çevirip okuyun."
     s4:
       en: "{1s Several American studies} {2v have found} {3 that poor tenants in gentrifying areas} {4 are only marginally more likely to move}, {5 if at all}, {6 than their counterparts in districts that stay poor}."
-      tr: "{1 ABD’de yapılan birkaç çalışma}, {3 soylulaşan bölgelerdeki yoksul kiracıların} {4 taşınma olasılığının}, {6 yoksul kalan semtlerdeki benzerlerine göre}, {5 arada bir fark varsa bile}, {4 yalnızca çok az yüksek olduğunu} {2 bulmuştur}."
+      tr: "{1 ABD’de yapılan birkaç çalışma}, {3 soylulaşan bölgelerdeki yoksul kiracıların} {4 taşınma olasılığının}, {6 yoksul kalan semtlerdeki benzerlerine göre}, {5 arada bir fark varsa bile}, {4 ancak çok az daha yüksek olduğunu} {2 bulmuştur}."
       structure: ellipsis
       note: "“if at all”, zaten küçük olan farkın hiç olmayabileceğini ekler. Açık hâli “if they are more likely to move at all” olur."
     s5:
@@ -29,10 +29,10 @@ paragraphs:
       tr: "{1 Bu bulgu} {2 kulağa geldiği kadar iç rahatlatıcı değildir}; {3 çünkü düşük gelirli haneler her yerde}, {4 çoğu kez tahliye tehdidi altında}, {3 sık sık taşınır}."
     s6:
       en: "{1s What distinguishes a gentrifying street} {2v is who arrives} {3 next}: {4 a flat vacated by one poor family} {5 is no longer affordable} {6 to another}."
-      tr: "{1 Soylulaşan bir sokağı farklı kılan}, {3 ardından} {2 kimin geldiğidir}: {4 Yoksul bir ailenin boşalttığı daire}, {6 bir başkası için} {5 artık karşılanabilir olmaktan çıkar}."
+      tr: "{1 Soylulaşan bir sokağı farklı kılan}, {3 gidenin ardından} {2 kimin geldiğidir}: {4 Yoksul bir ailenin boşalttığı daireye} {6 başka bir yoksul ailenin} {5 artık gücü yetmez}."
   - s7:
       en: "{1s Those who do remain} {2v may enjoy} {3 safer streets and better amenities}, {4 yet feel alienated} {5 as familiar shops and neighbours disappear}."
-      tr: "{1 Kalmayı başaranlar} {3 daha güvenli sokaklardan ve daha iyi olanaklardan} {2 yararlanabilir}; {4 ama} {5 tanıdık dükkânlar ve komşular kayboldukça} {4 kendilerini yabancılaşmış hissedebilir}."
+      tr: "{1 Kalanlar ise} {3 daha güvenli sokaklardan ve daha iyi olanaklardan} {2 yararlanabilir}; {4 ama} {5 tanıdık dükkânlar ve komşular kayboldukça} {4 kendilerini yabancılaşmış hissedebilir}."
     s8:
       en: "{1s Whether they gain financially} {2v comes down to} {3 ownership}, {4 since the rising prices that enrich a homeowner} {5 merely add to a tenant’s bills}."
       tr: "{1 Maddi açıdan kazançlı çıkıp çıkmayacakları} {3 mülk sahipliğine} {2 bağlıdır}; {4 çünkü ev sahibini zenginleştiren fiyat artışı}, {5 kiracının yalnızca giderlerini artırır}."
@@ -144,18 +144,18 @@ questions:
     options:
       - They usually leave as soon as rents begin to rise.
       - They are more likely to buy their own homes.
-      - They move little more than poor tenants in other districts.
+      - They move hardly more often than poor tenants elsewhere.
       - They face eviction less than they used to.
     answer: C
     evidence: s4
-    why: Taşınma olasılıkları, yoksul kalan semtlerdeki kiracılardan en fazla çok az yüksek çıkmış. Kiraların insanları yerinden ettiği ise eleştirenlerin savıdır, bu çalışmaların bulgusu değil.
+    why: Taşınma olasılıkları, yoksul kalan semtlerdeki kiracılarınkinden olsa olsa biraz yüksek çıkmış. Kiraların insanları yerinden ettiği ise eleştirenlerin savıdır, bu çalışmaların bulgusu değil.
   q2:
     ask: According to the writer, how does a gentrifying street mainly change?
     options:
       - Departing poor families are replaced by richer ones.
       - Its flats tend to be left empty for long periods.
       - Its homeowners are forced to become tenants.
-      - Its original residents are all evicted within a few years.
+      - Its original residents are evicted within a few years.
     answer: A
     evidence: s6
     why: Boşalan daireyi başka bir yoksul aile tutamadığı için gelenler daha varlıklı oluyor. Yazar değişimi toplu tahliyeyle değil, gidenin yerine kimin geldiğiyle açıklıyor.
@@ -194,4 +194,4 @@ questions:
     options: [oust, vacate, substantiate, coin]
     answer: B
     why: Kiracılar binayı boşaltır (“vacate”). “oust” birini yerinden etmek demektir; nesnesi bina değil, oradan çıkarılan kişi olur.
-allowedSpellings: [hâli, dükkânlar, taşınamayanları, metruktur]
+allowedSpellings: [hâli, dükkânlar, taşınamayanları, metruktur, kiracılarınkinden]

@@ -11,7 +11,7 @@ paragraphs:
       en: "{1s Patients} {2 who are given a placebo}, {3 a pill or injection with no active ingredient}, {4v frequently report} {5 that their symptoms have subsided}."
       tr: "{2 Plasebo}, {3 yani etken madde içermeyen bir hap ya da iğne} {2 verilen} {1 hastalar}, {5 belirtilerinin yatıştığını} {4 sık sık bildirir}."
       structure: apposition
-      note: "İki virgül arasındaki öbek yeni bir öğe değil, “placebo” sözcüğünün tanımıdır. Başına “yani” ekleyerek okuyun."
+      note: "İki virgül arasındaki öbek yeni bir öge değil, “placebo” sözcüğünün tanımıdır. Başına “yani” ekleyerek okuyun."
     s2:
       en: "{1s Much of this improvement} {2v would have occurred anyway}, {3 since people tend to seek help} {4 when an ailment is at its worst} {5 and spontaneous recovery is common}."
       tr: "{3 İnsanlar genellikle} {4 rahatsızlık en ağır hâlindeyken} {3 yardım aradığı} {5 ve kendiliğinden iyileşme yaygın olduğu} {3 için} {1 bu düzelmenin büyük kısmı} {2 zaten gerçekleşirdi}."
@@ -27,10 +27,10 @@ paragraphs:
       tr: "{1 Bu tür karşılaştırmalar}, {3 etkinin gerçek olduğunu} {4 ama büyük ölçüde} {6 ağrı ve bulantı gibi} {5 öznel yakınmalarla} {4 sınırlı kaldığını} {2 düşündürmektedir}."
     s5:
       en: "{1 In one study of asthma}, {2s participants} {3v felt almost as much relief} {4 from a dummy inhaler} {5 as from a real one}, {6 although only the drug} {7 substantially improved} {8 their lung function}."
-      tr: "{1 Astım üzerine bir çalışmada}, {8 akciğer işlevlerini} {6 yalnızca ilaç} {7 önemli ölçüde iyileştirdiği} {6 hâlde} {2 katılımcılar} {4 sahte bir spreyle} {3 neredeyse} {5 gerçeğiyle olduğu kadar} {3 rahatlama hissetti}."
+      tr: "{1 Astım üzerine bir çalışmada}, {8 akciğer işlevlerini} {6 yalnızca ilaç} {7 önemli ölçüde iyileştirdiği} {6 hâlde} {2 katılımcılar} {4 sahte bir spreyle de} {3 neredeyse} {5 gerçek spreydeki kadar} {3 rahatlama hissetti}."
     s6:
       en: "{1s This} {2v does not make} {3 the relief} {2v imaginary}, {4 for the anticipation of treatment} {5 can prompt the brain} {6 to release its own painkillers}."
-      tr: "{1 Bu durum} {3 rahatlamayı} {2 hayal ürünü kılmaz}; {4 çünkü tedavi beklentisi} {5 beyni} {6 kendi ağrı kesicilerini salgılamaya} {5 yöneltebilir}."
+      tr: "{1 Bu}, {3 rahatlamanın} {2 hayal ürünü olduğu anlamına gelmez}; {4 çünkü tedavi beklentisi} {5 beyni} {6 kendi ağrı kesicilerini salgılamaya} {5 yöneltebilir}."
     s7:
       en: "{1 When volunteers are secretly given} {2 a drug that blocks these chemicals}, {3s the placebo} {4v often loses} {5 much of its power} {6 to alleviate pain}."
       tr: "{1 Gönüllülere} {2 bu kimyasalları engelleyen bir ilaç} {1 gizlice verildiğinde} {3 plasebo}, {6 ağrıyı hafifletme} {5 gücünün büyük bölümünü} {4 çoğu kez yitirir}."
@@ -39,7 +39,7 @@ paragraphs:
       tr: "{1 Beklenti}, {3 tam da} {4 hastanın çok korktuğu} {3 belirtilere} {2 de yol açabilir}; {5 bu olgu nosebo etkisi olarak bilinir}."
     s9:
       en: "{1 In clinical trials}, {2s people receiving an inert tablet} {3v regularly complain} {4 of the adverse reactions} {5 they have been warned about}, {6 and some withdraw from the trial} {7 as a result}."
-      tr: "{1 Klinik deneylerde} {2 etkisiz bir tablet alan kişiler}, {5 hakkında uyarıldıkları} {4 olumsuz tepkilerden} {3 sık sık yakınır} {6 ve bazıları} {7 bu yüzden} {6 deneyden çekilir}."
+      tr: "{1 Klinik deneylerde} {2 etkisiz bir tablet alan kişiler}, {5 hakkında uyarıldıkları} {4 istenmeyen etkilerden} {3 sık sık yakınır} {6 ve bazıları} {7 bu yüzden} {6 deneyden çekilir}."
       structure: relative-clause
       note: "“reactions” ile “they” arasında “that” düşmüştür. Sonda kalan “about” geriye, “reactions” sözcüğüne bağlanır."
     s10:
@@ -57,8 +57,8 @@ paragraphs:
       en: "{1s Withholding the information} {2v would violate} {3 the principle of informed consent}, {4 yet reciting every conceivable side effect} {5 may help to produce it}."
       tr: "{1 Bilgiyi saklamak} {3 aydınlatılmış onam ilkesini} {2 çiğnemek olur}; {4 öte yandan akla gelebilecek her yan etkiyi sıralamak} {5 o etkinin doğmasına katkıda bulunabilir}."
     s14:
-      en: "{1s One proposed compromise} {2v is to give} {3 the same facts} {4 a different emphasis}, {5 telling patients} {6 that nine people in ten} {7 tolerate a medicine well} {8 instead of that one in ten does not}."
-      tr: "{1 Önerilen bir orta yol}, {5 hastalara} {8 on kişiden birine ilacın dokunduğunu değil}, {6 on kişiden dokuzunun} {7 ilacı iyi kaldırdığını} {5 söyleyerek} {3 aynı gerçekleri} {4 farklı bir vurguyla} {2 sunmaktır}."
+      en: "{1s One proposed compromise} {2v is to give} {3 the same facts} {4 a different emphasis}, {5 telling patients} {6 that nine people in ten} {7 tolerate a medicine well} {8 rather than that one in ten does not}."
+      tr: "{1 Önerilen bir orta yol}, {5 hastalara} {8 on kişiden birinin ilacı iyi tolere etmediğini değil}, {6 on kişiden dokuzunun} {7 ilacı iyi tolere ettiğini} {5 söyleyerek} {3 aynı gerçekleri} {4 farklı bir vurguyla} {2 sunmaktır}."
     s15:
       en: "{1s Early experiments with such wording} {2v are encouraging}, {3 though it remains unclear} {4 how long the benefit lasts} {5 once the patient gets home} {6 and reads the leaflet}."
       tr: "{1 Bu tür ifadelerle yapılan ilk deneyler} {2 umut vericidir}; {3 ancak} {5 hasta eve varıp} {6 kullanma talimatını okuduktan sonra} {4 yararın ne kadar sürdüğü} {3 henüz belli değildir}."
@@ -132,11 +132,11 @@ keyWords:
   - lemma: adverse
     pos: adjective
     in: s9
-    tr: olumsuz
+    tr: olumsuz, istenmeyen
     example: Noise has an adverse effect on children’s concentration.
     pattern: an adverse effect on A
     synonymsEn: [harmful, negative, unfavourable, detrimental]
-    synonymsTr: [ters, zararlı, istenmeyen, kötü]
+    synonymsTr: [ters, zararlı, kötü, aleyhte]
     otherSensesTr: [elverişsiz]
   - lemma: markedly
     pos: adverb
@@ -189,7 +189,7 @@ questions:
       - They had been given too high a dose.
       - They had invented their complaints to avoid treatment.
       - They felt worst in the months when they went without tablets.
-      - Taking any tablet caused much of their trouble.
+      - The act of taking a tablet caused much of their trouble.
     answer: D
     evidence: s11
     why: Yakınmalar plaseboyla da neredeyse aynıydı, hapsız aylarda ise azaldı; demek ki asıl etken hap almaktı. Bu, yakınmaların uydurma olduğunu göstermez; rahatsızlık gerçekten hissediliyordu.
@@ -218,4 +218,4 @@ questions:
     options: [even though, so that, insofar as, as if]
     answer: C
     why: İstatistikler gerçeği yansıttıkları ölçüde (“insofar as”) yararlıdır. “so that” amaç bildirir; oysa cümle yararın sınırını çiziyor.
-allowedSpellings: [Plasebo, öğe, hâlindeyken, plasebonun, hâli, hâlde, plasebo, nocebo, nosebo, plasebolu, alırkenki, yutmadıklarında, onam, hâldedir, plaseboyla]
+allowedSpellings: [Plasebo, öge, hâlindeyken, plasebonun, hâli, hâlde, plasebo, nocebo, nosebo, plasebolu, alırkenki, yutmadıklarında, onam, hâldedir, plaseboyla, tolere]

@@ -8,14 +8,14 @@ exams: [YDS, YÖKDİL, TOEFL]
 length: exam
 paragraphs:
   - s1:
-      en: "{1 In 1490}, {2s the printer William Caxton} {3v recounted} {4 how a merchant had asked for eggs} {5 and been misunderstood by an Englishwoman}, {6 who assumed he was speaking French}."
-      tr: "{2 Matbaacı William Caxton} {1 1490’da}, {4 bir tüccarın yumurta istediğini} {5 ve}, {6 onun Fransızca konuştuğunu sanan} {5 bir İngiliz kadın tarafından yanlış anlaşıldığını} {3 anlattı}."
+      en: "{1 In 1490}, {2s the printer William Caxton} {3v recounted} {4 how an English merchant had asked for eggs} {5 and been misunderstood by an Englishwoman}, {6 who assumed he was speaking French}."
+      tr: "{2 Matbaacı William Caxton} {1 1490’da}, {4 İngiliz bir tüccarın yumurta istediğini} {5 ve}, {6 onun Fransızca konuştuğunu sanan} {5 bir İngiliz kadın tarafından yanlış anlaşıldığını} {3 anlattı}."
     s2:
       en: "{1s The anecdote} {2v captured} {3 his own predicament}: {4 dialects diverged so widely} {5 that no choice of words} {6 could satisfy every reader}."
-      tr: "{1 Bu kısa öykü} {3 onun kendi açmazını} {2 yansıtıyordu}: {4 Lehçeler birbirinden öylesine ayrışmıştı ki} {5 hiçbir sözcük seçimi} {6 her okuru memnun edemezdi}."
+      tr: "{1 Bu kısa öykü} {3 Caxton’ın kendi açmazını} {2 yansıtıyordu}: {4 Lehçeler birbirinden öylesine ayrışmıştı ki} {5 hiçbir sözcük seçimi} {6 her okuru memnun edemezdi}."
   - s3:
       en: "{1 Whereas a scribe could adapt} {2 each manuscript} {3 to local usage}, {4s a printer} {5v had to sell} {6 hundreds of identical copies} {7 to recoup his investment}."
-      tr: "{1 Bir yazıcı} {2 her el yazmasını} {3 yerel kullanıma} {1 uyarlayabilirken} {4 bir matbaacı}, {7 yatırımını geri kazanmak için} {6 birbirinin aynı yüzlerce nüsha} {5 satmak zorundaydı}."
+      tr: "{1 Bir kâtip} {2 her el yazmasını} {3 yerel kullanıma} {1 uyarlayabilirken} {4 bir matbaacı}, {7 yatırımını geri kazanmak için} {6 birbirinin aynı yüzlerce nüsha} {5 satmak zorundaydı}."
     s4:
       en: "{1s It was this commercial pressure}, {2 more than any official decree}, {1 that} {3v favoured} {4 the varieties intelligible to the largest market}."
       tr: "{4 En geniş pazarın anlayabileceği dil biçimlerini} {3 öne çıkaran}, {2 herhangi bir resmî fermandan çok}, {1 bu ticari baskıydı}."
@@ -28,7 +28,7 @@ paragraphs:
       note: "“as did the German …” içindeki “did”, “spread” fiilinin yerini tutar ve özneden önce gelir: “Almanca da öyle yayıldı”."
   - s6:
       en: "{1s Uniformity} {2v came slowly}, {3 however}, {4 particularly with regard to spelling}, {5 which early printers altered at will} {6 to make a line fit the page}."
-      tr: "{3 Ne var ki} {1 tek biçimlilik}, {4 özellikle} {5 ilk matbaacıların} {6 bir satırı sayfaya uydurmak için} {5 diledikleri gibi değiştirdiği} {4 yazım bakımından}, {2 yavaş sağlandı}."
+      tr: "{3 Ne var ki} {1 tek biçimlilik} {2 yavaş sağlandı}; {4 bu durum özellikle}, {5 ilk matbaacıların} {6 bir satırı sayfaya uydurmak için} {5 diledikleri gibi değiştirdiği} {4 yazım konusunda geçerliydi}."
     s7:
       en: "{1 Not until the mid-seventeenth century} {2v were} {3s English printing conventions} {2v broadly settled}, {4 and private letters remained erratic} {5 for much longer}."
       tr: "{3 İngilizcenin basımdaki yazım kuralları} {1 ancak on yedinci yüzyılın ortasında} {2 büyük ölçüde oturdu}; {4 özel mektuplar ise} {5 çok daha uzun süre} {4 tutarsız kaldı}."
@@ -36,7 +36,7 @@ paragraphs:
       note: "“Not until” olumsuz görünür ama en doğal çevirisi olumludur: “ancak … oturdu”. “were” özneden önce gelmiştir."
     s8:
       en: "{1 By then}, {2s pronunciation} {3v had shifted dramatically}, {4 leaving the written language} {5 full of letters} {6 that recorded obsolete sounds}."
-      tr: "{1 O zamana gelindiğinde} {2 söyleyiş} {3 çarpıcı biçimde değişmiş}, {4 yazı dilini} {6 kullanımdan kalkmış sesleri gösteren} {5 harflerle dolu} {4 bırakmıştı}."
+      tr: "{1 O zamana gelindiğinde} {2 söyleyiş} {3 çarpıcı biçimde değişmiş}, {4 böylece yazı dili} {6 kullanımdan kalkmış sesleri gösteren} {5 harflerle dolu} {4 kalmıştı}."
     s9:
       en: "{1s Every learner} {2 who puzzles over the silent letters in “knight”} {3v is looking} {4 at a fairly faithful record} {5 of medieval speech}."
       tr: "{2 “knight” sözcüğündeki okunmayan harflere kafa yoran} {1 her öğrenci}, {5 Orta Çağ konuşmasının} {4 oldukça sadık bir kaydına} {3 bakmaktadır}."
@@ -141,13 +141,13 @@ questions:
   q1:
     ask: Why does the writer include the story about the eggs?
     options:
-      - To show how widely English dialects differed
+      - To show how much English varied by region
       - To show that French was still the language of trade
       - To show how few women could read
       - To show that merchants spread London English
     answer: A
     evidence: s2
-    why: Öykü, lehçelerin birbirini anlamayı güçleştirecek kadar ayrıştığını gösteriyor. Tüccar Fransızca konuşmuyordu; kadın yalnızca öyle sanmıştı.
+    why: Öykü, lehçelerin anlaşmayı güçleştirecek kadar ayrıştığını gösteriyor. Tüccar Fransızca konuşmuyordu; kadın yalnızca öyle sanmıştı.
   q2:
     ask: According to the passage, what chiefly led printers to prefer certain varieties of a language?
     options:
@@ -193,4 +193,4 @@ questions:
     options: [on behalf of, with regard to, in exchange for, in charge of]
     answer: B
     why: Farkın hangi bakımdan olduğunu “with regard to” belirtir. “in exchange for” karşılığında demektir; cümlede bir takas yoktur.
-allowedSpellings: [uyarlayabilirken, resmî, Londra, knight]
+allowedSpellings: [uyarlayabilirken, resmî, Londra, knight, kâtip]

@@ -11,25 +11,25 @@ paragraphs:
       tr: "{3 Yoksul bir ülke için}, {5 topraklarının altında} {4 petrol, bakır ya da elmas bulunmasından} {2 daha talihli görünecek} {1 pek az olay vardır}."
     s2:
       en: "{1 Yet} {2s many nations} {3 richly endowed with minerals} {4v have grown more slowly} {5 than neighbours with none}, {6 a pattern that economists call the resource curse}."
-      tr: "{1 Oysa} {3 maden bakımından zengin kaynaklara sahip} {2 birçok ülke}, {5 hiç madeni olmayan komşularından} {4 daha yavaş büyümüştür}; {6 iktisatçılar bu tabloya kaynak laneti adını verir}."
+      tr: "{1 Oysa} {3 zengin maden kaynaklarına sahip} {2 birçok ülke}, {5 hiç madeni olmayan komşularından} {4 daha yavaş büyümüştür}; {6 iktisatçılar bu tabloya kaynak laneti adını verir}."
       structure: apposition
       note: "Virgülden sonraki “a pattern that …” önceki cümlenin tamamını adlandırır. Türkçede “bu tabloya … denir” gibi ayrı bir yargıyla karşılanır."
   - s3:
-      en: "{1s Part of the explanation} {2v lies in the exchange rate}, {3 which tends to rise} {4 when foreign buyers rush to purchase} {5 a country’s raw materials}."
-      tr: "{1 Açıklamanın bir bölümü}, {4 yabancı alıcılar} {5 bir ülkenin ham maddelerini} {4 satın almaya koştuğunda} {3 genellikle yükselen} {2 ulusal para değerinde yatar}."
+      en: "{1s Part of the explanation} {2v lies in the value of the national currency}, {3 which tends to rise} {4 when foreign buyers rush to purchase} {5 a country’s raw materials}."
+      tr: "{1 Açıklamanın bir bölümü}, {4 yabancı alıcılar} {5 bir ülkenin ham maddelerini} {4 satın almak için akın ettiğinde} {3 genellikle yükselen} {2 ulusal para değerinde yatar}."
     s4:
       en: "{1s A stronger currency} {2v makes} {3 every other export} {2v dearer}, {4 so that mining expands} {5 at the expense of farming and manufacturing}, {6 which employ far more people}."
       tr: "{1 Güçlenen para birimi} {3 diğer bütün ihraç ürünlerini} {2 pahalılaştırır}; {4 böylece madencilik}, {6 çok daha fazla insan çalıştıran} {5 tarım ve imalat pahasına} {4 büyür}."
     s5:
       en: "{1s Commodity prices} {2v are also notoriously volatile}, {3 tempting governments to borrow heavily} {4 during a boom} {5 and forcing them to cut spending} {6 in the slump that follows}."
-      tr: "{1 Emtia fiyatları} {2 ayrıca oynaklığıyla kötü bir ün salmıştır}; bu durum {4 canlanma döneminde} {3 hükûmetleri aşırı borçlanmaya özendirir}, {6 ardından gelen çöküşte} ise {5 onları harcamaları kısmaya zorlar}."
+      tr: "{2 Ayrıca} {1 emtia fiyatları} {2 oynaklığıyla kötü bir üne sahiptir}; bu durum {4 canlanma döneminde} {3 hükûmetleri yüklü miktarda borçlanmaya özendirir}, {6 ardından gelen çöküşte} ise {5 onları harcamaları kısmaya zorlar}."
       structure: reduced-clause
       note: "“tempting” ve “forcing” ana cümlenin iki sonucunu sıralar. Önlerine “bu durum” öznesini koyarak okuyun."
   - s6:
       en: "{1 It is the political effects}, {2 however}, {1 that} {3s many scholars} {4v regard as the most damaging} {5 and the hardest to reverse}."
-      tr: "{2 Bununla birlikte} {3 birçok araştırmacının} {4 en zararlı} {5 ve geri çevrilmesi en zor} {4 bulduğu}, {1 siyasi etkilerdir}."
+      tr: "{2 Bununla birlikte} {3 birçok araştırmacının} {4 en zararlı} {5 ve tersine çevrilmesi en zor} {4 bulduğu} {1 etkiler, siyasi olanlardır}."
       structure: cleft
-      note: "“It is … that” çerçevesi “the political effects” öbeğini vurgular. Vurgulanan öğeyi Türkçede sona, yüklem yerine koyun."
+      note: "“It is … that” çerçevesi “the political effects” öbeğini vurgular. Vurgulanan ögeyi Türkçede sona, yüklem yerine koyun."
     s7:
       en: "{1s A state that depends on taxation} {2v must bargain} {3 with its citizens}, {4 who generally demand} {5 some influence over policy} {6 in return for their money}."
       tr: "{1 Vergiye bağımlı bir devlet}, {6 paralarının karşılığında} {4 genellikle} {5 politikalarda bir ölçüde söz hakkı} {4 isteyen} {3 yurttaşlarıyla} {2 pazarlık etmek zorundadır}."
@@ -40,7 +40,7 @@ paragraphs:
       note: "“hence” ardından fiilsiz bir isim öbeği gelebilir. Eksik yüklemi siz tamamlayın: “… bundan ileri gelir”."
     s9:
       en: "{1 Where control of the state is so lucrative}, {2s ambitious people} {3v devote} {4 their talents} {5 to capturing it}, {6 and the windfall is squandered} {7 on weapons and prestige projects}."
-      tr: "{1 Devleti elde tutmanın bu kadar kazançlı olduğu yerlerde} {2 hırslı insanlar} {4 yeteneklerini} {5 onu ele geçirmeye} {3 adar} {6 ve beklenmedik kazanç} {7 silahlara ve itibar projelerine} {6 çarçur edilir}."
+      tr: "{1 Devleti elde tutmanın bu kadar kazançlı olduğu yerlerde} {2 hırslı insanlar} {4 yeteneklerini} {5 onu ele geçirmeye} {3 adar} {6 ve beklenmedik kazanç} {7 silahlara ve prestij projelerine} {6 harcanarak çarçur edilir}."
   - s10:
       en: "{1s The curse} {2v is by no means inevitable}, {3 as two countries} {4 with little else in common} {3 have demonstrated}."
       tr: "{4 Başka pek az ortak yanı olan} {3 iki ülkenin gösterdiği gibi}, {1 bu lanet} {2 hiç de kaçınılmaz değildir}."
@@ -52,7 +52,7 @@ paragraphs:
       tr: "{3 1966’da bağımsızlığını kazandığında} {2 dünyanın en yoksul ülkelerinden olan} {1 Botsvana}, {5 elmas kazancını} {6 yollara, okullara ve kliniklere} {4 aktardı} {7 ve onlarca yıl hızla büyüdü}."
     s13:
       en: "{1 Significantly}, {2s both} {3v had} {4 reasonably accountable governments} {5 before the money arrived}, {6 which implies} {7 that sudden wealth magnifies} {8 whatever strengths or weaknesses already exist}."
-      tr: "{1 Dikkat çekici olan şu ki} {2 ikisinin de} {5 para gelmeden önce} {4 oldukça hesap verebilir hükûmetleri} {3 vardı}; {6 bu da} {7 ani zenginliğin}, {8 zaten var olan güçlü ya da zayıf yanları} {7 büyüttüğüne} {6 işaret eder}."
+      tr: "{1 Dikkat çekici olan şu ki} {2 ikisinin de} {5 para gelmeden önce} {4 makul ölçüde hesap verebilir hükûmetleri} {3 vardı}; {6 bu da} {7 ani zenginliğin}, {8 önceden hangi güçlü ya da zayıf yanlar varsa onları} {7 büyüttüğüne} {6 işaret eder}."
   - s14:
       en: "{1s Some economists} {2v go further} {3 and question} {4 whether the statistics have been read} {5 the right way round}."
       tr: "{1 Bazı iktisatçılar} {2 daha da ileri gider} {3 ve} {4 istatistiklerin} {5 doğru yönden} {4 okunup okunmadığını} {3 sorgular}."
@@ -61,7 +61,7 @@ paragraphs:
       tr: "{1 İlk çalışmalar} {3 maden ihracatını} {4 ulusal gelirdeki payıyla} {2 ölçmüştü}; {5 bu rakamın}, {6 diğer sektörlerin gelişemediği her yerde} {5 yüksek çıkması kaçınılmazdır}."
     s16:
       en: "{1 Should these critics be right}, {2s heavy dependence on minerals} {3v may be} {4 as much a symptom of economic failure} {5 as a cause of it}."
-      tr: "{1 Bu eleştirmenler haklıysa} {2 madenlere aşırı bağımlılık}, {5 ekonomik başarısızlığın nedeni olduğu kadar} {4 belirtisi de} {3 olabilir}."
+      tr: "{1 Bu eleştiriyi yöneltenler haklıysa} {2 madenlere yüksek düzeyde bağımlılık}, {5 ekonomik başarısızlığın nedeni olduğu kadar} {4 belirtisi de} {3 olabilir}."
       structure: inversion
       note: "Baştaki “Should” öğüt ya da soru bildirmez; “If these critics are right” koşulunun devrik ve resmî biçimidir."
 keyWords:
@@ -144,7 +144,7 @@ keyWords:
     tr: ihtiyatlı
     example: It is prudent to keep some savings for emergencies.
     synonymsEn: [cautious, sensible, wise, careful]
-    synonymsTr: [tedbirli, sağduyulu, akıllıca, temkinli]
+    synonymsTr: [tedbirli, sağduyulu, akıllıca, temkinli, basiretli]
     otherSensesTr: [tutumlu]
   - lemma: restrain
     pos: verb
@@ -220,4 +220,4 @@ questions:
     options: [restrained, magnified, preserved, squandered]
     answer: D
     why: Araştırmaya para kalmadığına göre kâr çarçur edilmiş; kalıp “squander A on B” biçimindedir. “preserved” olsaydı para hâlâ şirkette olurdu.
-allowedSpellings: [hükûmetleri, hükûmetlere, öğeyi, resmî, susturabilenler]
+allowedSpellings: [hükûmetleri, hükûmetlere, ögeyi, resmî, susturabilenler]

@@ -10,12 +10,12 @@ topicTerms: [hippocampus, cortex]
 paragraphs:
   - s1:
       en: "{1s A newly formed memory} {2v is fragile}, and {3 whether it endures} {4v depends partly} {5 on what happens} {6 after its owner has fallen asleep}."
-      tr: "{1 Yeni oluşmuş bir anı} {2 kırılgandır} ve {3 kalıcı olup olmayacağı}, {6 sahibi uykuya daldıktan sonra} {5 olanlara} {4 kısmen bağlıdır}."
+      tr: "{1 Yeni oluşmuş bir anı} {2 kırılgandır} ve {3 kalıcı olup olmayacağı} {4 kısmen}, {6 sahibi uykuya daldıktan sonra} {5 olanlara} {4 bağlıdır}."
       structure: noun-clause
       note: "“whether it endures” ikinci cümlenin öznesidir: “kalıcı olup olmayacağı”. Bu öznenin yüklemi hemen ardından gelen “depends” fiilidir."
     s2:
       en: "{1s Experiments in the 1920s} {2v showed} {3 that people retained} {4 more meaningless syllables} {5 after sleeping} {6 than after an equivalent interval spent awake}."
-      tr: "{1 1920’lerde yapılan deneyler}, {3 insanların} {5 uyuduktan sonra}, {6 uyanık geçirilen eş değer bir sürenin sonundakine kıyasla} {4 daha fazla anlamsız heceyi} {3 aklında tuttuğunu} {2 gösterdi}."
+      tr: "{1 1920’lerde yapılan deneyler}, {3 insanların} {5 uyuduktan sonra}, {6 aynı süreyi uyanık geçirdikleri duruma kıyasla} {4 daha fazla anlamsız heceyi} {3 akılda tuttuğunu} {2 gösterdi}."
     s3:
       en: "{1 For decades}, {2s this advantage} {3v was attributed} {4 to the mere absence of interference}, {5 since a sleeper encounters nothing new} {6 that might displace} {7 earlier learning}."
       tr: "{5 Uyuyan kişi}, {7 önceden öğrenilenlerin} {6 yerini alabilecek} {5 yeni hiçbir şeyle karşılaşmadığından} {2 bu üstünlük} {1 onlarca yıl boyunca} {4 yalnızca bozucu etkinin yokluğuna} {3 bağlandı}."
@@ -29,7 +29,7 @@ paragraphs:
       tr: "{1 Kısa süre önce bir labirentte dolaşmış sıçanlarda} {2 hipokampustaki hücreler} {4 derin uyku sırasında} {5 aynı sırayla} {6 ama çok daha hızlı biçimde} {3 yeniden ateşlenir}."
     s6:
       en: "{1s This rehearsal} {2v is thought} {3 to consolidate memories} {4 by gradually strengthening} {5 their connections in the cortex}, {6 where they are stored for the long term}."
-      tr: "{1 Bu tekrarın}, {6 uzun süreli olarak saklandıkları} {5 korteksteki bağlantılarını} {4 yavaş yavaş güçlendirerek} {3 anıları pekiştirdiği} {2 düşünülmektedir}."
+      tr: "{1 Bu tekrarın} {3 anıları}, {6 uzun süreli olarak saklandıkları} {5 korteksteki bağlantılarını} {4 yavaş yavaş güçlendirerek} {3 pekiştirdiği} {2 düşünülmektedir}."
       structure: hedging
       note: "“is thought to” kesin bilgi değil, yaygın bir görüş bildirir. Türkçede özne tamlayan eki alır: “tekrarın … pekiştirdiği düşünülmektedir”."
     s7:
@@ -37,7 +37,7 @@ paragraphs:
       tr: "{1 Bu tekrarın sekteye uğratılması} {3 hayvanların sonraki performansını} {2 zayıflatır}; {4 bu da} {5 tekrarın, günün rastlantısal bir yankısı olmadığını} {4 düşündürür}."
   - s8:
       en: "{1 In humans}, {2s the process} {3v can even be steered}: {4 an odour present during study}, {5 if released again in deep sleep}, {6 acts as a cue} {7 and improves later recall}."
-      tr: "{1 İnsanlarda} {2 bu süreç} {3 yönlendirilebilir bile}: {4 Çalışma sırasında ortamda bulunan bir koku}, {5 derin uykuda yeniden verilirse} {6 ipucu işlevi görür} {7 ve sonraki hatırlamayı artırır}."
+      tr: "{3 Hatta} {1 insanlarda} {2 bu süreç} {3 yönlendirilebilir}: {4 Ders çalışırken ortamda bulunan bir koku}, {5 derin uykuda yeniden verilirse} {6 ipucu işlevi görür} {7 ve daha sonra hatırlamayı kolaylaştırır}."
       structure: reduced-clause
       note: "“if released”, “if it is released” yapısının kısasıdır. Virgüller arasını atlarsanız “an odour” öznesi “acts” yüklemiyle buluşur."
     s9:
@@ -140,7 +140,7 @@ keyWords:
     tr: sınırlı, mütevazı
     example: The campaign produced only a modest rise in sales.
     synonymsEn: [small, limited, moderate, slight]
-    synonymsTr: [küçük, az, ılımlı]
+    synonymsTr: [küçük, az, ılımlı, ufak, cüzi]
     otherSensesTr: [alçak gönüllü, gösterişsiz]
   - lemma: in all probability
     pos: adverb
@@ -194,7 +194,7 @@ questions:
     gap: Years of working beside loud machinery can permanently ____ a person’s hearing, making conversation difficult.
     options: [steer, impair, consolidate, attribute]
     answer: B
-    why: Konuşmaları izlemek zorlaştığına göre gürültü işitmeyi zayıflatıyor (“impair”). “consolidate” pekiştirmek demektir ve bu sonuçla çelişir.
+    why: Sohbet etmek zorlaştığına göre gürültü işitmeyi zayıflatıyor (“impair”). “consolidate” pekiştirmek demektir ve bu sonuçla çelişir.
   g2:
     gap: Historians ____ the town’s sudden decline to the closure of its harbour.
     options: [endure, accuse, explain, attribute]
@@ -202,7 +202,7 @@ questions:
     why: Bir sonucu nedenine bağlarken “attribute A to B” kalıbı kullanılır. “explain” anlamca yakındır ama nedeni “by” ile verir; “to” ile açıklamanın kime yapıldığını söyler.
   g3:
     gap: We had hoped for a dramatic improvement, but the rise in scores was a ____ one of just two per cent.
-    options: [modest, drastic, fragile, massive]
+    options: [modest, drastic, frequent, massive]
     answer: A
     why: “just two per cent” artışın küçük kaldığını gösterir; karşılığı “modest” olur. “drastic” büyük ve sert bir değişimi anlatır, “but” ile kurulan karşıtlığı bozar.
 allowedSpellings: [hipokampustaki, yüklemiyle]

@@ -22,7 +22,7 @@ paragraphs:
       tr: "{1 Bunlar}, {3 her gün doldurulup boşaltıldıkları} {5 ve binlerce döngünün her birinde} {4 küçük bir tutar kazandırdıkları} {3 için} {2 ekonomik açıdan uygulanabilirdir}."
     s5:
       en: "{1 Were the same equipment reserved} {2 for a rare spell of dark, windless weather}, {3sv it would stand idle} {4 most of the year}, {5 and each unit delivered} {6 would be prohibitively expensive}."
-      tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın çoğunda} {3 atıl kalır} {5 ve sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
+      tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın büyük bölümünde} {3 atıl kalır} {5 ve sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
       structure: conditional
       note: "“if” atılmış, “Were” başa geçmiştir: “ayrılsaydı”. Ardından gelen iki “would” bu varsayımın iki sonucunu verir."
     s6:
@@ -32,15 +32,15 @@ paragraphs:
       note: "“one” sayı değildir, “an alternative” yerine geçer. “constrained” da yüklem değil, onu niteleyen ortaçtır."
   - s7:
       en: "{1s Hydrogen}, {2 made by splitting water with electricity}, {3v looks unpromising at first}, {4 as well over half the energy} {5 is typically lost} {6 in conversion and reconversion}."
-      tr: "{2 Suyun elektrikle ayrıştırılmasıyla elde edilen} {1 hidrojen} {3 ilk bakışta umut vermez}; {4 çünkü enerjinin yarısından epey fazlası} {6 dönüştürme ve geri çevirme sırasında} {5 genellikle kaybolur}."
+      tr: "{2 Suyun elektrikle ayrıştırılmasıyla elde edilen} {1 hidrojen} {3 ilk bakışta umut vermez}; {4 çünkü enerjinin yarısından epey fazlası} {6 dönüştürme ve yeniden elektriğe çevirme sırasında} {5 genellikle kaybolur}."
       structure: cause-result
       note: "Buradaki “as well”, “de, da” anlamındaki kalıp değildir. “as” çünkü demektir; “well over half” ise “yarısından epey fazlası”."
     s8:
       en: "{1s It} {2v can}, {3 however}, {2v be kept} {4 in underground salt caverns} {5 in vast quantities} {6 at comparatively little cost}."
       tr: "{3 Bununla birlikte} {1 hidrojen}, {4 yer altındaki tuz mağaralarında} {5 çok büyük miktarlarda} {6 görece düşük bir maliyetle} {2 saklanabilir}."
     s9:
-      en: "{1 The more rarely a reserve is used}, {2s the less its efficiency} {3v matters} {4 relative to the cost of holding it}, {5 so future grids may well combine} {6 efficient batteries with this wasteful gas}."
-      tr: "{1 Bir yedek ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {2 o kadar az} {3 önem taşır}; {5 dolayısıyla geleceğin şebekeleri} {6 verimli bataryalarla bu savurgan gazı} {5 pekâlâ bir arada kullanabilir}."
+      en: "{1 The more rarely a reserve is used}, {3v the less} {2s its efficiency} {3v matters} {4 relative to the cost of holding it}, {5 so future grids may well combine} {6 efficient batteries with this wasteful gas}."
+      tr: "{1 Bir rezerv ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {3 o kadar az önem taşır}; {5 dolayısıyla geleceğin şebekeleri} {6 verimli bataryalarla bu yüksek kayıplı gazı} {5 pekâlâ bir arada kullanabilir}."
 keyWords:
   - lemma: phase out
     pos: phrasal verb
@@ -87,7 +87,7 @@ keyWords:
     tr: uygulanabilir
     example: The ferry route is viable only during the tourist season.
     synonymsEn: [feasible, workable, practicable, sustainable]
-    synonymsTr: [sürdürülebilir, yapılabilir, elverişli, kârlı]
+    synonymsTr: [sürdürülebilir, yapılabilir, elverişli, kârlı, ekonomik]
     otherSensesTr: [yaşayabilir]
   - lemma: spell
     pos: noun
@@ -167,7 +167,7 @@ questions:
     ask: What is said to limit storage by pumping water?
     options:
       - Its untested technology
-      - The landscape
+      - The need for suitable land
       - The cost of turbines
       - Competition for drinking water
     answer: B
@@ -177,12 +177,12 @@ questions:
     ask: Which statement would the writer most probably agree with?
     options:
       - Hydrogen is likely to replace batteries for daily use.
-      - Efficiency should decide every choice of storage.
+      - Efficiency should be the main test for long-term storage.
       - Countries should keep coal until storage improves.
       - An inefficient reserve is sensible if rarely used.
     answer: D
     evidence: s9
-    why: Seyrek kullanılan yedekte saklama maliyeti verimlilikten daha önemli. Yazar hidrojenin bataryaların yerini almasını değil, ikisinin birlikte kullanılmasını bekliyor.
+    why: Seyrek kullanılan rezervde saklama maliyeti verimlilikten daha önemli. Yazar hidrojenin bataryaların yerini almasını değil, ikisinin birlikte kullanılmasını bekliyor.
   g1:
     gap: The government plans to ____ plastic bags, reducing their use each year until none are sold.
     options: [stock up on, phase out, bring in, hand out]

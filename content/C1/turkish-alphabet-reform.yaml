@@ -14,7 +14,7 @@ paragraphs:
       note: "“Seldom” başa gelince “has” öznenin önüne geçer. Cümle soru sormaz; böyle bir şeyin “nadiren görüldüğünü” söyler."
     s2:
       en: "{1s Advisers} {2v had envisaged} {3 a transition lasting five years or more}, {4 but Mustafa Kemal insisted on months}, {5 and newspapers were obliged to comply} {6 by December}."
-      tr: "{1 Danışmanlar} {3 beş yıl ya da daha uzun sürecek bir geçiş} {2 öngörmüştü}; {4 ancak Mustafa Kemal aylarla sınırlı kalmasında ısrar etti} {5 ve gazeteler} {6 aralık ayına kadar} {5 karara uymak zorunda bırakıldı}."
+      tr: "{1 Danışmanlar} {3 beş yıl ya da daha uzun sürecek bir geçiş} {2 öngörmüştü}; {4 ancak Mustafa Kemal bunun aylarla sınırlı kalmasında ısrar etti} {5 ve gazeteler} {6 aralık ayına kadar} {5 karara uymak zorunda bırakıldı}."
   - s3:
       en: "{1s The linguistic case for reform}, {2 which Ottoman intellectuals had debated} {3 since the nineteenth century}, {4v was a formidable one}."
       tr: "{2 Osmanlı aydınlarının} {3 on dokuzuncu yüzyıldan beri} {2 tartıştığı} {1 reformun dil bilimsel gerekçesi} {4 çok güçlüydü}."
@@ -23,7 +23,7 @@ paragraphs:
       tr: "{1 Arap yazısı} {2 ünsüzler bakımından zengindir} {3 ama} {4 Türkçenin sekiz ünlüsünü göstermeye} {3 pek elverişli değildir}; {5 bu yüzden tek bir yazılış} {6 birbiriyle ilgisiz birkaç sözcüğü karşılayabiliyordu}."
     s5:
       en: "{1s Experienced readers} {2v resolved} {3 such ambiguity} {4 from context}, {5 but beginners were held back} {6 by having to know a word} {7 before they could decipher it}."
-      tr: "{1 Deneyimli okurlar} {3 bu tür belirsizliği} {4 bağlamdan} {2 gideriyordu}; {5 ancak yeni başlayanları}, {6 bir sözcüğü} {7 sökebilmek için önce} {6 onu bilmek zorunda olmaları} {5 engelliyordu}."
+      tr: "{1 Deneyimli okurlar} {3 bu tür belirsizliği} {4 bağlam yardımıyla} {2 gideriyordu}; {5 ancak} {6 bir sözcüğü} {7 sökebilmek için önce} {6 onu bilmek zorunda olmaları}, {5 yeni başlayanların ilerlemesini engelliyordu}."
       structure: passive
       note: "“by” ardından kişi değil, bir durum geliyor: “having to know”, yani “bilmek zorunda olmak”. Bu öbeği özne yapıp cümleyi etken çevirebilirsiniz."
     s6:
@@ -31,7 +31,7 @@ paragraphs:
       tr: "{2 Her harfin} {3 hemen hemen her zaman} {4 tek bir sese} {2 karşılık geldiği} {1 yeni alfabe}, {6 eskisinden çok daha kısa sürede} {5 öğrenilebiliyordu}."
   - s7:
       en: "{1 To spread it}, {2s the government} {3v mobilised} {4 teachers} {5 for a nationwide campaign of adult classes}, {6 from which over a million people} {7 eventually obtained certificates}."
-      tr: "{2 Hükûmet}, {1 alfabeyi yaymak için} {4 öğretmenleri} {5 ülke çapında bir yetişkin kursları kampanyasında} {3 seferber etti}; {6 bir milyonu aşkın kişi bu kurslardan} {7 zamanla belge aldı}."
+      tr: "{2 Hükûmet}, {1 alfabeyi yaymak amacıyla} {4 öğretmenleri} {5 yetişkin kurslarından oluşan ülke çapında bir kampanya için} {3 seferber etti}; {6 bir milyonu aşkın kişi bu kurslardan} {7 zamanla belge aldı}."
     s8:
       en: "{1s Literacy}, {2 recorded at roughly one in ten} {3 in the census of 1927}, {4v had almost doubled} {5 by 1935}."
       tr: "{3 1927 nüfus sayımında} {2 kabaca onda bir olarak kaydedilen} {1 okuryazarlık oranı}, {5 1935’e gelindiğinde} {4 neredeyse iki katına çıkmıştı}."
@@ -53,7 +53,7 @@ paragraphs:
       tr: "{1 Japonya} {2 ise} {6 esas olarak ilköğretimi herkese ulaştırarak}, {5 çok daha külfetli bir yazı sistemiyle} {4 kitlesel okuryazarlığa} {3 erişmişti}."
     s13:
       en: "{1sv It seems reasonable to conclude} {2 that the alphabet lowered} {3 the cost of learning to read}, {4 while schooling determined} {5 who had the opportunity}."
-      tr: "{2 Alfabenin} {3 okuma öğrenmenin maliyetini} {2 düşürdüğü}, {5 bu fırsatı kimin bulacağını} {4 ise okullaşmanın belirlediği} {1 sonucuna varmak makul görünüyor}."
+      tr: "{2 Alfabenin} {3 okumayı öğrenmenin maliyetini} {2 düşürdüğü}, {5 bu fırsatı kimin bulacağını} {4 ise okullaşmanın belirlediği} {1 sonucuna varmak makul görünüyor}."
   - s14:
       en: "{1v Nor was} {2s literacy} {3 the sole objective}, {4 since the reformers also intended} {5 to turn the country towards Europe} {6 and loosen its ties to the Ottoman past}."
       tr: "{1 Üstelik} {2 okuryazarlık} {3 tek amaç} {1 da değildi}; {4 çünkü reformcular aynı zamanda} {5 ülkenin yönünü Avrupa’ya çevirmeyi} {6 ve Osmanlı geçmişiyle bağlarını gevşetmeyi} {4 hedefliyordu}."
@@ -92,7 +92,7 @@ keyWords:
     tr: çok güçlü, zorlu
     example: The prosecution assembled a formidable body of evidence.
     synonymsEn: [powerful, impressive, daunting, compelling]
-    synonymsTr: [çetin, müthiş, yaman, etkileyici]
+    synonymsTr: [güçlü, çetin, müthiş, yaman, etkileyici]
     otherSensesTr: [ürkütücü, heybetli]
   - lemma: hold back
     pos: phrasal verb
