@@ -14,24 +14,24 @@ paragraphs:
       note: "Virgülden sonraki “a higher proportion” yeni bir özne değildir; önceki bilginin tamamını özetler. “bu oran …” diye bağlayın."
     s2:
       en: "{1s High life expectancy} {2v is only part} {3 of the explanation}, {4 for the birth rate} {5 has been too low} {6 to sustain the population} {7 since the mid-1970s}."
-      tr: "{1 Yüksek yaşam beklentisi} {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde sürdürmeye} {5 yetmeyecek kadar düşüktür}."
+      tr: "{1 Beklenen yaşam süresinin uzunluğu}, {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde tutmaya} {5 yetmeyecek kadar düşüktür}."
       structure: comparison
-      note: "“too + sıfat + to” içinde “not” olmasa da anlam olumsuzdur: “sürdürmeye yetmeyecek kadar düşük”."
+      note: "“too + sıfat + to” içinde “not” olmasa da anlam olumsuzdur: “aynı düzeyde tutmaya yetmeyecek kadar düşük”."
     s3:
       en: "{1 As the workforce contracts}, {2s the burden of pensions and medical care} {3v falls} {4 on ever fewer shoulders}, {5 while in the countryside} {6 schools close and houses stand empty}."
-      tr: "{1 İş gücü daraldıkça} {2 emekli aylıklarının ve sağlık hizmetlerinin yükü} {4 gitgide daha az omza} {3 biniyor}; {5 kırsalda ise} {6 okullar kapanıyor, evler boş duruyor}."
+      tr: "{1 İş gücü daraldıkça} {2 emekli aylıklarının ve sağlık hizmetlerinin yükü} {4 gitgide daha az kişinin omzuna} {3 biniyor}; {5 kırsalda ise} {6 okullar kapanıyor, evler boş duruyor}."
   - s4:
       en: "{1 Long reluctant to accept immigrants}, {2s Japan} {3v turned first} {4 to its own citizens}."
-      tr: "{1 Göçmen kabul etmeye uzun süre isteksiz olan} {2 Japonya}, {3 önce} {4 kendi yurttaşlarına} {3 yöneldi}."
+      tr: "{1 Göçmen kabul etmekte uzun süre isteksiz davranan} {2 Japonya}, {3 önce} {4 kendi yurttaşlarına} {3 yöneldi}."
     s5:
       en: "{1s Female employment} {2v has risen substantially}, {3 and about half of those} {4 in their late sixties} {5 still work}."
-      tr: "{1 Kadın istihdamı} {2 önemli ölçüde arttı}; {4 altmışlı yaşlarının sonundakilerin} {3 de yaklaşık yarısı} {5 hâlâ çalışıyor}."
+      tr: "{1 Kadın istihdamı} {2 önemli ölçüde arttı}; {4 altmışlı yaşlarının sonlarında olanların} {3 da yaklaşık yarısı} {5 hâlâ çalışıyor}."
     s6:
       en: "{1 Since these reserves can be used only once}, {2 however}, {3s employers} {4v have called for} {5 looser immigration rules}, {6 and the number of foreign workers} {7 has quietly passed two million}."
       tr: "{2 Ancak} {1 bu yedek kaynaklar yalnızca bir kez kullanılabildiğinden} {3 işverenler} {5 daha gevşek göç kuralları} {4 talep etti} {6 ve yabancı işçilerin sayısı} {7 sessiz sedasız iki milyonu aştı}."
   - s7:
       en: "{1s Subsidies} {3 designed to encourage larger families} {2v have so far achieved little}."
-      tr: "{3 Daha kalabalık aileleri özendirmek için tasarlanan} {1 devlet destekleri} {2 şimdiye dek pek az sonuç verdi}."
+      tr: "{3 Daha kalabalık aileler kurmayı özendirmek için tasarlanan} {1 devlet destekleri} {2 şimdiye dek pek az sonuç verdi}."
     s8:
       en: "{1 Even if births doubled tomorrow}, {2sv it would take twenty years} {3 for those babies to start paying taxes}, {4 and until then} {5 they too would need support}."
       tr: "{1 Doğumlar yarın iki katına çıksa bile} {3 o bebeklerin vergi ödemeye başlaması} {2 yirmi yıl alırdı} {4 ve o zamana kadar} {5 onların da desteğe ihtiyacı olurdu}."
@@ -60,7 +60,7 @@ keyWords:
   - lemma: sustain
     pos: verb
     in: s2
-    tr: sürdürmek
+    tr: aynı düzeyde tutmak, sürdürmek
     example: The economy cannot sustain this rate of growth for long.
     synonymsEn: [maintain, keep up, support, preserve]
     synonymsTr: [devam ettirmek, korumak, ayakta tutmak]
@@ -143,7 +143,7 @@ questions:
       - foreign workers may stay for only one contract
       - the country’s savings will soon be spent
       - people who retire are not allowed to return
-      - few people are left to add once most are working
+      - the supply of extra workers at home is limited
     answer: D
     evidence: s6
     why: “reserves” henüz çalışmayan kadınlar ve yaşlılardır; işe girdiklerinde bu kaynak tükenir. Sözcük burada para birikimini anlatmaz.
@@ -160,7 +160,7 @@ questions:
   q4:
     ask: The passage is mainly concerned with
     options:
-      - how far Japan’s answers to ageing can go
+      - the limits of Japan’s responses to ageing
       - what Japan could learn from its neighbours
       - why Japanese people live so long
       - how immigration has changed Japanese villages
@@ -182,4 +182,3 @@ questions:
     options: [burden, subsidy, proportion, pension]
     answer: B
     why: Fiyatı düşük tutmak için devletin şirkete verdiği paraya “subsidy” denir. “pension” da devletten alınır ama şirketlere değil, emeklilere ödenir.
-allowedSpellings: [sonundakilerin]

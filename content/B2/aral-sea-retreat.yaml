@@ -9,7 +9,7 @@ topicTerms: [cotton, dam]
 paragraphs:
   - s1:
       en: "{1 At Moynaq, in Uzbekistan}, {2s a row of rusting fishing boats} {3v lies stranded} {4 in the desert}, {5 more than a hundred kilometres from the shore}."
-      tr: "{1 Özbekistan’ın Moynak kentinde} {2 paslanan bir sıra balıkçı teknesi}, {5 kıyıdan yüz kilometreyi aşkın uzaklıkta}, {4 çölde} {3 karaya oturmuş hâlde yatıyor}."
+      tr: "{1 Özbekistan’ın Moynak kentinde} {2 paslanmakta olan bir dizi balıkçı teknesi}, {5 kıyıdan yüz kilometreyi aşkın uzaklıkta}, {4 çölde} {3 karaya oturmuş hâlde yatıyor}."
     s2:
       en: "{1 In 1960} {2s this} {3v was a thriving port} {4 on the Aral Sea}, {5 then the fourth largest lake in the world}."
       tr: "{1 1960’ta} {2 burası}, {5 o zamanlar dünyanın dördüncü büyük gölü olan} {4 Aral Gölü’nün kıyısında} {3 canlı bir limandı}."
@@ -41,7 +41,7 @@ paragraphs:
       note: "“and with them” sonrasında fiil yoktur; “disappeared” ikinci özne için de geçerlidir."
     s9:
       en: "{1s Storms} {2v lifted} {3 salt} {4 from the dry bed}, {5 together with dust contaminated by farm chemicals}, {6 and scattered it over fields and villages}."
-      tr: "{1 Fırtınalar}, {4 kuruyan göl yatağından} {3 tuzu} {5 tarım kimyasallarıyla kirlenmiş tozla birlikte} {2 kaldırdı} {6 ve tarlaların, köylerin üzerine saçtı}."
+      tr: "{1 Fırtınalar}, {3 tuzu} {5 tarım kimyasallarıyla kirlenmiş tozla birlikte} {4 kuru göl yatağından} {2 kaldırdı} {6 ve tarlaların, köylerin üzerine saçtı}."
     s10:
       en: "{1s Lung diseases} {2v became common}, {3 and without a large body of water} {4 to moderate the climate}, {5 summers turned hotter and winters colder}."
       tr: "{1 Akciğer hastalıkları} {2 yaygınlaştı}; {4 iklimi yumuşatacak} {3 büyük bir su kütlesi kalmayınca da} {5 yazlar daha sıcak, kışlar daha soğuk oldu}."
@@ -50,7 +50,7 @@ paragraphs:
       tr: "{1 2007’ye gelindiğinde} {2 göl}, {4 eski alanının onda birine} {3 inmişti}."
   - s12:
       en: "{1s One part} {2v has been rescued}."
-      tr: "{1 Bir bölümü} {2 kurtarıldı}."
+      tr: "{1 Gölün bir bölümü} {2 kurtarıldı}."
     s13:
       en: "{1 In 2005}, {2s Kazakhstan} {3v completed} {4 a dam} {5 that stops the small northern section} {6 from draining southwards}."
       tr: "{1 2005’te} {2 Kazakistan}, {5 kuzeydeki küçük kesimin} {6 güneye boşalmasını} {5 önleyen} {4 bir barajı} {3 tamamladı}."
@@ -70,7 +70,7 @@ keyWords:
     tr: canlı, gelişen
     example: What began as one stall is now a thriving business.
     synonymsEn: [flourishing, prosperous, booming, successful]
-    synonymsTr: [işlek, büyüyen, başarılı, refah içinde]
+    synonymsTr: [işlek, büyüyen, başarılı, refah içinde, hareketli]
   - lemma: evaporate
     pos: verb
     in: s3

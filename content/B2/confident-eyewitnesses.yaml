@@ -17,10 +17,10 @@ paragraphs:
       note: "“Determined” burada çekimli fiil değil, öznenin durumunu anlatan sıfattır. Başına “Because she was” koyarak okuyun."
     s3:
       en: "{1sv He was convicted} {2 largely on her testimony} {3 and spent} {4 over ten years} {5 in prison} {6 before a DNA test proved} {7 that he was innocent}."
-      tr: "{1 Cotton}, {2 büyük ölçüde onun ifadesine dayanılarak} {1 mahkûm edildi} {3 ve} {6 bir DNA testi} {7 suçsuz olduğunu} {6 kanıtlayana kadar} {5 hapiste} {4 on yıldan fazla zaman} {3 geçirdi}."
+      tr: "{1 Cotton}, {2 büyük ölçüde Thompson’ın ifadesine dayanılarak} {1 mahkûm edildi} {3 ve} {6 bir DNA testi} {7 suçsuz olduğunu} {6 kanıtlayana kadar} {4 on yılı aşkın bir süreyi} {5 hapiste} {3 geçirdi}."
     s4:
-      en: "{1s Thompson} {2v had not lied}; {3 even after learning the truth}, {4 she still saw his face} {5 when she recalled that night}."
-      tr: "{1 Thompson} {2 yalan söylememişti}; {3 gerçeği öğrendikten sonra bile} {5 o geceyi hatırladığında} {4 hâlâ onun yüzünü görüyordu}."
+      en: "{1s Thompson} {2v had not lied}; {3 even after learning the truth}, {4 she still saw Cotton’s face} {5 when she recalled that night}."
+      tr: "{1 Thompson} {2 yalan söylememişti}; {3 gerçeği öğrendikten sonra bile} {5 o geceyi hatırladığında} {4 hâlâ Cotton’ın yüzünü görüyordu}."
   - s5:
       en: "{1s Such errors} {2v occur} {3 because the brain stores only fragments of an event} {4 and reconstructs the rest} {5 each time we remember it}."
       tr: "{1 Bu tür hatalar}, {3 beyin bir olayın yalnızca parçalarını sakladığı} {4 ve} {5 olayı her hatırlayışımızda} {4 geri kalanını yeniden kurduğu için} {2 ortaya çıkar}."
@@ -54,7 +54,7 @@ paragraphs:
       tr: "{1 Yine de} {3 görgü tanıklarının anlattıklarını tümüyle göz ardı etmek} {2 hata olur}."
     s14:
       en: "{1s Research} {2v suggests} {3 that confidence is a fairly good guide to accuracy}, {4 provided that it is recorded} {5 at the very first identification}."
-      tr: "{1 Araştırmalar}, {5 daha ilk teşhiste} {4 kayda geçirilmesi koşuluyla}, {3 emin olma derecesinin doğruluğun oldukça iyi bir göstergesi olduğuna} {2 işaret ediyor}."
+      tr: "{1 Araştırmalar}, {5 daha ilk teşhiste} {4 kayda geçirilmesi koşuluyla}, {3 emin olma derecesinin doğruluk konusunda oldukça iyi bir gösterge olduğuna} {2 işaret ediyor}."
       structure: conditional
       note: "“provided that” burada “sağlamak” fiili değil, “only if” gücünde bir koşul bağlacıdır. Önceki yargı ancak bu koşulla geçerlidir."
     s15:
@@ -85,7 +85,7 @@ keyWords:
     pattern: convict A of B
     synonymsEn: [find guilty, condemn, sentence]
     synonymsTr: [suçlu bulmak, hüküm giydirmek, cezaya çarptırmak]
-    otherSensesTr: [hükümlü, mahkûm]
+    otherSensesTr: [hükümlü, mahkûm, suçlu]
   - lemma: testimony
     pos: noun
     in: s3
@@ -146,7 +146,7 @@ keyWords:
     pattern: dismiss A as B
     synonymsEn: [reject, disregard, ignore, rule out, discount]
     synonymsTr: [reddetmek, yok saymak, önemsememek, dikkate almamak]
-    otherSensesTr: [işten çıkarmak, kovmak, görevden almak]
+    otherSensesTr: [işten çıkarmak, kovmak, görevden almak, dağıtmak, davayı düşürmek]
   - lemma: provided that
     pos: linker
     in: s14
@@ -161,7 +161,7 @@ questions:
     options:
       - She asked for the DNA test herself.
       - She told the court that she had doubts.
-      - The wrong face stayed in her memory once she knew the facts.
+      - Knowing the facts did not change her memory.
       - She had been unable to get a proper look at her attacker.
     answer: C
     evidence: s4
@@ -190,12 +190,12 @@ questions:
     ask: Which statement best expresses the writer’s view of a witness’s confidence?
     options:
       - It tells us almost nothing about what really happened.
-      - It is a useful guide when it is recorded early.
+      - It is worth most before others can affect it.
       - It fades as the trial comes closer.
       - It is more reliable after a week of thought.
     answer: B
     evidence: s14
-    why: Yazara göre ilk teşhiste kaydedilen emin olma derecesi iyi bir göstergedir. Hemen hiçbir şey göstermediğini söylemek, yazarın “hata” dediği toptan ret olur.
+    why: Yazara göre emin olma derecesi, dış etkilerle değişmeden, daha ilk teşhiste kaydedilirse iyi bir göstergedir. Hemen hiçbir şey göstermediğini söylemek, yazarın “hata” dediği toptan ret olur.
   g1:
     gap: Students may use a dictionary in the exam ____ it contains no handwritten notes.
     options: [in case, as though, so that, provided that]

@@ -31,7 +31,7 @@ paragraphs:
       tr: "{1 Tasarımcılar} {4 hasarın nerede oluşacağını} {2 bile} {3 önceden} {2 seçer}."
     s7:
       en: "{1s The beams} {2v are made} {3 weaker than the columns} {4 so that they give way first}, {5 since a damaged beam affects one floor}, {6 whereas a failed column} {7 can bring down everything above it}."
-      tr: "{1 Kirişler}, {4 önce onlar dayanımını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
+      tr: "{1 Kirişler}, {4 önce onlar dayanımlarını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
     s8:
       en: "{1s A building} {2 that has to be demolished afterwards} {3v may therefore have performed} {4 exactly as intended}, {5 provided everyone got out alive}."
       tr: "{3 Dolayısıyla} {2 sonradan yıkılması gereken} {1 bir bina}, {5 herkes sağ çıkmışsa}, {4 tam da amaçlandığı gibi} {3 davranmış olabilir}."
@@ -42,7 +42,7 @@ paragraphs:
       tr: "{2 Afetin hemen ardından çalışması gereken} {1 bir hastane için} {3 bu} {4 yeterli değildir}."
     s10:
       en: "{1s Such buildings} {2v are increasingly placed} {3 on flexible or sliding supports}, {4 which let the ground move beneath them} {5 and transmit only part of the shaking}."
-      tr: "{1 Bu tür binalar} {2 giderek daha sık}, {4 zeminin altlarında hareket etmesine izin veren} {5 ve sarsıntının yalnızca bir bölümünü ileten} {3 esnek ya da kayar mesnetlerin üzerine} {2 oturtuluyor}."
+      tr: "{1 Bu tür binalar} {2 giderek daha sık}, {4 altlarındaki zeminin hareket etmesine izin veren} {5 ve sarsıntının yalnızca bir bölümünü ileten} {3 esnek ya da kayar mesnetlerin üzerine} {2 oturtuluyor}."
     s11:
       en: "{1 When two powerful earthquakes struck southern Türkiye} {2 in February 2023}, {3s several hospitals built in this way} {4v remained intact} {5 and continued to treat patients}."
       tr: "{2 Şubat 2023’te} {1 iki şiddetli deprem Türkiye’nin güneyini vurduğunda} {3 bu yöntemle yapılmış birkaç hastane} {4 sapasağlam kaldı} {5 ve hastaları tedavi etmeyi sürdürdü}."
@@ -51,7 +51,7 @@ paragraphs:
       tr: "{1 Çöken apartmanların birçoğunda}, {4 mühendislerin onlarca yıldır bildiği} {3 kusurlar} {2 vardı}."
     s13:
       en: "{1s Some} {2v were built} {3 with poor concrete or too little steel}; {4 in others}, {5 open shop fronts} {6 had left the ground floor} {7 far weaker than the flats above}."
-      tr: "{1 Bazıları} {3 kalitesiz betonla ya da çok az çelikle} {2 yapılmıştı}; {4 diğerlerinde} {5 açık dükkân cepheleri} {6 zemin katı} {7 üstteki dairelerden çok daha zayıf} {6 bırakmıştı}."
+      tr: "{1 Bazıları} {3 kalitesiz betonla ya da gereğinden az çelikle} {2 yapılmıştı}; {4 diğerlerinde} {5 açık dükkân cepheleri} {6 zemin katı} {7 üstteki dairelerden çok daha zayıf} {6 duruma getirmişti}."
     s14:
       en: "{1s The country’s current regulations} {2v are strict} {3 by international standards}."
       tr: "{1 Ülkenin yürürlükteki yönetmelikleri} {3 uluslararası ölçütlere göre} {2 sıkıdır}."
@@ -62,7 +62,7 @@ paragraphs:
       note: "“and little for new ones” öbeğinde “they do” yinelenmemiştir. “ones” ise “buildings” yerine geçer."
     s15:
       en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible} {4 to the family buying the flat}."
-      tr: "{1 Beton bir kez döküldü mü} {2 eksik bir çelik çubuğu} {4 daireyi satın alan aile} {3 göremez}."
+      tr: "{1 Beton döküldükten sonra}, {4 daireyi satın alan aile} {2 bir çelik çubuğun eksik olduğunu} {3 göremez}."
 keyWords:
   - lemma: horizontal
     pos: adjective
@@ -87,7 +87,7 @@ keyWords:
     tr: soğurmak, emmek
     example: A helmet absorbs much of the shock in a fall.
     synonymsEn: [soak up, take in, cushion]
-    synonymsTr: [içine çekmek, yutmak, sönümlemek]
+    synonymsTr: [içine çekmek, yutmak, sönümlemek, absorbe etmek]
     otherSensesTr: [özümsemek, kavramak, bünyesine katmak]
   - lemma: in advance
     pos: adverb
@@ -153,7 +153,7 @@ questions:
     options:
       - They leave too little room for steel bars.
       - They stop the foundations from sliding.
-      - A heavier structure meets a greater force.
+      - Extra weight increases the sideways push.
       - Thick concrete takes longer to harden.
     answer: C
     evidence: s3
@@ -164,7 +164,7 @@ questions:
       - can be used again the next day
       - keeps its beams free of any damage
       - stands long enough for people to escape
-      - does not move at all during the shaking itself
+      - stays still while the ground is shaking
     answer: C
     evidence: s8
     why: Herkes sağ çıkmışsa, sonradan yıkılması gereken bina bile görevini yapmıştır. Hemen yeniden kullanılabilmek hastanelerden beklenen ölçüttür.
@@ -177,14 +177,14 @@ questions:
       - created one especially weak level
     answer: D
     evidence: s13
-    why: Açık dükkân cepheleri zemin katı üst katlardan çok daha zayıf bırakmıştı. Çelik eksikliği ayrı bir kusur olarak sayılır; dükkânlara bağlanmaz.
+    why: Açık dükkân cepheleri zemin katı üst katlardan çok daha zayıf duruma getirmişti. Çelik eksikliği ayrı bir kusur olarak sayılır; dükkânlara bağlanmaz.
   q4:
-    ask: The writer would most probably agree that the greatest need is for
+    ask: The writer would most probably agree that the greatest need is to
     options:
-      - applying what engineers already know
-      - writing far stricter building regulations
-      - more research into why blocks collapse
-      - teaching buyers to spot missing steel
+      - apply what engineers already know
+      - write far stricter building regulations
+      - find out why blocks collapse
+      - teach buyers to spot missing steel
     answer: A
     evidence: s14b
     why: Kusurlar biliniyor, kurallar da sıkı; eksik olan güçlendirme ve denetimdir. Yazar yönetmelikleri zaten yeterince sıkı bulur.

@@ -29,7 +29,7 @@ paragraphs:
       tr: "{1 Yöntem}, {3 büyük ölçüde hastalığın doğası nedeniyle} {2 başarılı oldu}."
     s6:
       en: "{1s Its distinctive spots} {2v could be recognised} {3 by any villager}, {4 people without symptoms} {5 hardly ever spread it}, {6 and survivors had lifelong immunity}."
-      tr: "{1 Kendine özgü döküntülerini} {3 herhangi bir köylü} {2 tanıyabiliyordu}, {4 belirti göstermeyenler} {5 hastalığı neredeyse hiç yaymıyordu} {6 ve atlatanların ömür boyu bağışıklığı oluyordu}."
+      tr: "{1 Hastalığın kendine özgü döküntülerini} {3 her köylü} {2 tanıyabiliyordu}, {4 belirti göstermeyenler} {5 hastalığı neredeyse hiç yaymıyordu} {6 ve hayatta kalanlar ömür boyu bağışıklık kazanıyordu}."
     s7:
       en: "{1 Above all}, {2s the virus} {3v had no animal host}, {4 so it died out} {5 wherever it failed to find} {6 a new human victim}."
       tr: "{1 En önemlisi}, {2 virüsün} {3 hayvan konağı yoktu}; {4 bu yüzden} {6 insanlar arasında yeni bir kurban} {5 bulamadığı her yerde} {4 yok olup gidiyordu}."
@@ -40,7 +40,7 @@ paragraphs:
       en: "{1s Polio}, {2 which passes unnoticed} {3 through most of the people it infects}, {4v has resisted} {5 a similar effort} {6 for decades}."
       tr: "{3 Bulaştığı insanların çoğunda} {2 fark edilmeden geçen} {1 çocuk felci} ise {5 benzer bir çabaya} {6 onlarca yıldır} {4 direniyor}."
       structure: relative-clause
-      note: "“the people it infects” öbeğinde “whom” düşmüştür: “bulaştığı insanlar”. Ana yüklemi bulmak için iki virgülün arasını atlayın."
+      note: "“the people it infects” öbeğinde “that” (ya da “whom”) düşmüştür: “bulaştığı insanlar”. Ana yüklemi bulmak için iki virgülün arasını atlayın."
 keyWords:
   - lemma: launch
     pos: verb
@@ -50,7 +50,7 @@ keyWords:
     example: The city has launched a programme to plant a million trees.
     pattern: launch a campaign / an inquiry
     synonymsEn: [start, begin, initiate, set up, embark on]
-    synonymsTr: [girişmek, hayata geçirmek, başlamak]
+    synonymsTr: [girişmek, hayata geçirmek, başlamak, yürürlüğe koymak]
     otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek]
   - lemma: densely
     pos: adverb

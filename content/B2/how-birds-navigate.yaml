@@ -16,7 +16,7 @@ paragraphs:
       tr: "{1 Gündüzleri} {3 güneşe göre} {2 yön bulurlar}; {5 güneşin gökyüzündeki hareketini hesaba katmak için de} {4 bir iç saatten yararlanırlar}."
     s3:
       en: "{1s Those that travel at night} {2v locate} {3 north} {4 by finding the point} {5 around which the stars appear to rotate}."
-      tr: "{1 Gece yol alanlar}, {5 yıldızların çevresinde dönüyor göründüğü} {4 noktayı bularak} {3 kuzeyin} {2 yerini belirler}."
+      tr: "{1 Gece yol alanlar}, {5 çevresinde yıldızların dönüyormuş gibi göründüğü} {4 noktayı bularak} {3 kuzeyin} {2 yerini belirler}."
       structure: relative-clause
       note: "“around which” içindeki “which”, “the point” demektir. Önce “yıldızlar bu noktanın çevresinde döner” diye kurun, sonra adın önüne taşıyın."
     s4:
@@ -26,19 +26,19 @@ paragraphs:
       en: "{1s A compass}, {2 though}, {3v cannot tell} {4 travellers} {5 where they are}, {6 as a famous experiment made clear}."
       tr: "{2 Ne var ki}, {6 ünlü bir deneyin açıkça gösterdiği gibi}, {1 pusula} {4 yolculara} {5 nerede olduklarını} {3 söyleyemez}."
     s6:
-      en: "{1 In the 1950s}, {2s about 11,000 starlings} {3 heading for Britain and northern France} {4v were captured} {5 in the Netherlands}, {7 transported by plane} {6 and released in Switzerland}."
-      tr: "{1 1950’lerde}, {3 Britanya’ya ve Kuzey Fransa’ya gitmekte olan} {2 yaklaşık 11.000 sığırcık} {5 Hollanda’da} {4 yakalandı}, {7 uçakla taşındı} {6 ve İsviçre’de salıverildi}."
+      en: "{1 In the mid-twentieth century}, {2s about 11,000 starlings} {3 heading for Britain and northern France} {4v were captured} {5 in the Netherlands}, {7 transported by plane} {6 and released in Switzerland}."
+      tr: "{1 Yirminci yüzyılın ortalarında}, {3 Britanya’ya ve Kuzey Fransa’ya gitmekte olan} {2 yaklaşık 11.000 sığırcık} {5 Hollanda’da} {4 yakalandı}, {7 uçakla taşındı} {6 ve İsviçre’de salıverildi}."
       structure: reduced-clause
       note: "“heading for …” yüklem değildir; “which were heading” yerine geçer ve sığırcıkları niteler. Asıl yüklem “were captured” ile başlar."
     s7:
       en: "{1s The young birds}, {2 which had never made the journey}, {3v kept to} {4 their original direction} {5 and ended up} {6 as far south as Spain}."
-      tr: "{2 Bu yolculuğu daha önce hiç yapmamış olan} {1 genç kuşlar} {4 başlangıçtaki yönlerini} {3 korudu} {5 ve sonunda kendilerini} {6 İspanya kadar güneyde} {5 buldu}."
+      tr: "{2 Bu yolculuğu daha önce hiç yapmamış olan} {1 genç kuşlar} {4 başlangıçtaki yönlerini} {3 korudu} {5 ve sonunda} {6 güneye, ta İspanya’ya kadar} {5 indi}."
     s8:
       en: "{1s The adults}, {2 in contrast}, {3v changed course} {4 and flew north-west} {5 towards their usual winter destination}."
-      tr: "{2 Buna karşılık} {1 yetişkinler} {3 rota değiştirdi} {4 ve} {5 kışın her zamanki varış yerlerine doğru}, {4 kuzeybatıya uçtu}."
+      tr: "{2 Buna karşılık} {1 yetişkinler} {3 rota değiştirdi} {4 ve} {5 kışın her zaman gittikleri yere doğru}, {4 kuzeybatıya uçtu}."
     s9:
       en: "{1sv It seems} {2 that the direction is innate}, {3 whereas the map has to be learnt}, {4 perhaps from landmarks, smells and magnetic patterns} {5 noticed along the way}."
-      tr: "{1 Görünüşe göre} {2 yön doğuştan geliyor}; {3 haritanın ise}, {4 belki} {5 yol boyunca fark edilen} {4 belirgin yerlerden, kokulardan ve manyetik örüntülerden} {3 öğrenilmesi gerekiyor}."
+      tr: "{1 Görünüşe göre} {2 yön doğuştan geliyor}; {3 haritanın ise}, {4 belki} {5 yol boyunca fark edilen} {4 belirgin yer işaretlerinden, kokulardan ve manyetik örüntülerden} {3 öğrenilmesi gerekiyor}."
       structure: hedging
       note: "“It seems” ve “perhaps” iki ayrı yerde ihtiyat payı bırakır. Bu cümleyi kesin bir bulgu gibi veren çeviri yanlış olur."
 keyWords:
@@ -69,10 +69,10 @@ keyWords:
   - lemma: rotate
     pos: verb
     in: s3
-    tr: ekseni çevresinde dönmek
-    example: The Earth rotates once every twenty-four hours.
+    tr: bir merkez çevresinde dönmek
+    example: The hands of a clock rotate around a small metal pin.
     synonymsEn: [turn, spin, revolve, circle]
-    synonymsTr: [dönmek, deveran etmek, devir yapmak]
+    synonymsTr: [dönmek, ekseni çevresinde dönmek, deveran etmek, devir yapmak]
     otherSensesTr: [döndürmek, dönüşümlü yapmak, nöbetleşmek]
   - lemma: make up for
     pos: phrasal verb
@@ -100,7 +100,7 @@ keyWords:
   - lemma: destination
     pos: noun
     in: s8
-    tr: varış yeri
+    tr: varış yeri, gidilen yer
     example: We reached our destination shortly before midnight.
     synonymsEn: [goal, end point, target]
     synonymsTr: [gidilecek yer, hedef, varış noktası, menzil]

@@ -26,7 +26,7 @@ paragraphs:
       note: "“With + ad + -ing” kalıbında “with”, “ile” diye çevrilmez. Olayın hangi koşullarda geçtiğini anlatır: “ekinler çürürken”."
     s6:
       en: "{1s A labourer} {2 who was refused higher wages} {3v could simply walk} {4 to the next village}, {5 where another desperate landowner} {6 would gladly hire him}."
-      tr: "{2 Daha yüksek ücret isteği geri çevrilen} {1 bir ırgat}, {4 komşu köye} {3 yürüyüp gidebiliyordu}; {5 orada çaresiz kalmış başka bir toprak sahibi} {6 onu seve seve işe alırdı}."
+      tr: "{2 Daha yüksek ücret isteği geri çevrilen} {1 bir ırgat}, {4 komşu köye} {3 pekâlâ yürüyüp gidebilirdi}; {5 orada çaresiz kalmış başka bir toprak sahibi} {6 onu seve seve işe alırdı}."
   - s7:
       en: "{1s The ruling class} {2v reacted} {3 swiftly}."
       tr: "{1 Yönetici sınıf} {3 hızla} {2 tepki gösterdi}."
@@ -40,7 +40,7 @@ paragraphs:
       tr: "{1 Binlerce kişi} {2 para cezasına çarptırıldı}, {3 ama yasayı uygulatmanın zor olduğu görüldü}; {4 çünkü yasa}, {6 onu istemiş olan} {5 işverenlerin ta kendileri tarafından} {4 baltalanıyordu}."
     s10:
       en: "{1s Many} {2v recorded} {3 the legal rate} {4 in their accounts} {5 while quietly adding food, clothing or cash}."
-      tr: "{1 Birçoğu} {4 hesap defterlerine} {3 yasal ücreti} {2 yazıyor}, {5 bir yandan da sessizce yiyecek, giyecek ya da para ekliyordu}."
+      tr: "{1 Birçoğu} {4 hesap defterlerine} {3 yasal ücreti} {2 yazıyor}, {5 bir yandan da el altından yiyecek, giyecek ya da para ekliyordu}."
     s11:
       en: "{1s Anger at these controls} {2v must have contributed} {3 to the great revolt of 1381}, {4 although its immediate cause} {5 was a new tax}."
       tr: "{4 Doğrudan nedeni} {5 yeni bir vergi olsa da} {3 1381’deki büyük ayaklanmada} {1 bu kısıtlamalara duyulan öfkenin} {2 payı olmuş olmalı}."
@@ -51,7 +51,7 @@ paragraphs:
       tr: "{1 Kazanımlar} {3 hemen} {2 gelmedi}; {4 çünkü bir kuşak boyunca} {5 yüksek gıda fiyatları} {6 ek ücretin büyük bölümünü} {5 yuttu}."
     s13:
       en: "{1 By the mid-fifteenth century}, {2 however}, {3s a day’s work} {4v bought} {5 roughly twice as much as before the plague}."
-      tr: "{2 Ancak} {1 on beşinci yüzyılın ortalarına gelindiğinde} {3 bir günlük emekle} {5 veba öncesinin kabaca iki katı kadar şey} {4 satın alınabiliyordu}."
+      tr: "{2 Ancak} {1 on beşinci yüzyılın ortalarına gelindiğinde} {3 bir günlük emekle} {5 veba öncesindekinin kabaca iki katı kadar mal} {4 satın alınabiliyordu}."
     s14:
       en: "{1s Ambitious families} {2v had taken over} {3 the farms of their dead neighbours}, {4 and unpaid service} {5 had virtually disappeared}."
       tr: "{1 Hırslı aileler} {3 ölen komşularının çiftliklerini} {2 devralmış}, {4 angarya ise} {5 neredeyse tümüyle ortadan kalkmıştı}."
@@ -60,7 +60,7 @@ paragraphs:
       tr: "{1 Bu sonuç} {2 kaçınılmaz değildi}."
     s16:
       en: "{1 In much of eastern Europe}, {2 where workers were also scarce} {3 but landowners were more united}, {4s the following centuries} {5v saw} {6 peasants tied to the soil} {7 more tightly than ever}."
-      tr: "{2 İşçinin yine kıt}, {3 ama toprak sahiplerinin daha çok birlik içinde olduğu} {1 Doğu Avrupa’nın büyük bölümünde} {4 sonraki yüzyıllar}, {6 köylülerin toprağa} {7 her zamankinden daha sıkı} {6 bağlanmasına} {5 sahne oldu}."
+      tr: "{1 Doğu Avrupa’nın}, {2 işçinin aynı şekilde kıt olduğu} {3 ama toprak sahiplerinin daha çok birlik içinde bulunduğu} {1 büyük bölümünde} {4 sonraki yüzyıllar}, {6 köylülerin toprağa} {7 her zamankinden daha sıkı} {6 bağlanmasına} {5 sahne oldu}."
       structure: idiom
       note: "Özne bir dönem olduğunda “see”, “sahne olmak, tanık olmak” demektir. Yaşanan olay fiilin ardından gelir."
 keyWords:
@@ -152,7 +152,7 @@ questions:
     ask: Why was the law of 1351 difficult to apply?
     options:
       - Nobody was ever punished for breaking it.
-      - Employers who had demanded it secretly paid more.
+      - Its own supporters secretly paid more than it allowed.
       - Few employers kept any written accounts of wages.
       - It was soon replaced by a new tax.
     answer: B
@@ -171,7 +171,7 @@ questions:
   q3:
     ask: What does the writer say about the revolt of 1381?
     options:
-      - It was set off directly by the price of food.
+      - It was most likely set off by the high price of food.
       - Limits on pay were very probably one of its causes.
       - It forced the lords to give up unpaid service.
       - It had little to do with taxation.
@@ -203,4 +203,4 @@ questions:
     options: [plentiful, inevitable, ambitious, desperate]
     answer: B
     why: Hiçbir şeyin durduramadığı kayıp kaçınılmazdır. “desperate” çaresiz kalan kişiyi ya da çok ağır bir durumu anlatır; olağan bir süreci nitelemez.
-allowedSpellings: [yüklemdir]
+allowedSpellings: [yüklemdir, pekâlâ]

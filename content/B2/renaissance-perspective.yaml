@@ -12,12 +12,12 @@ paragraphs:
       tr: "{1 On beşinci yüzyılın başlarında} {2 mimar Filippo Brunelleschi}, {5 Floransalılar için} {4 ilginç bir gösteri} {3 tasarladı}."
     s2:
       en: "{1 Having painted the building opposite the cathedral} {2 on a small panel}, {3sv he drilled} {4 a hole} {5 through the picture}."
-      tr: "{1 Katedralin karşısındaki yapıyı} {2 küçük bir levhaya} {1 resmettikten sonra} {5 resme} {4 bir delik} {3 açtı}."
+      tr: "{1 Katedralin karşısındaki yapıyı} {2 küçük bir levhaya} {1 resmettikten sonra} {5 resimde} {4 bir delik} {3 açtı}."
       structure: reduced-clause
       note: "“Having + V3”, ana fiilden önce bitmiş işi gösterir: “-dikten sonra”. İki işi de yapan, virgülün ardındaki öznedir."
     s3:
       en: "{1s The spectator} {2v looked} {3 through it from behind} {4 and saw the painting} {5 reflected in a mirror}."
-      tr: "{1 İzleyici} {3 arkadan bu delikten} {2 bakıyor} {4 ve resmi} {5 bir aynaya yansımış olarak} {4 görüyordu}."
+      tr: "{1 İzleyici} {3 arka taraftan, bu deliğin içinden} {2 bakıyor} {4 ve resmi} {5 bir aynaya yansımış olarak} {4 görüyordu}."
     s4:
       en: "{1s The image} {2v is said to have resembled} {3 the real building} {4 so closely} {5 that the two could hardly be told apart}."
       tr: "{2 Söylendiğine göre} {1 görüntü} {3 gerçek yapıya} {4 öylesine} {2 benziyordu} {5 ki ikisi birbirinden neredeyse ayırt edilemiyordu}."
@@ -25,7 +25,7 @@ paragraphs:
       note: "“is said to have + V3” geçmişe ait bir rivayeti aktarır. Görüntü bir şey söylemez; “söylendiğine göre … benziyordu” diye okuyun."
   - s5:
       en: "{1s Medieval painters} {2v knew} {3 that objects seem to diminish with distance}, {4 but they had no consistent rule} {5 for deciding by how much}."
-      tr: "{1 Orta Çağ ressamları} {3 nesnelerin uzaklaştıkça küçülüyor göründüğünü} {2 biliyordu}; {4 ama} {5 ne kadar küçüleceklerini belirlemek için} {4 tutarlı bir kuralları yoktu}."
+      tr: "{1 Orta Çağ ressamları} {3 nesnelerin uzaklaştıkça küçülüyormuş gibi göründüğünü} {2 biliyordu}; {4 ama} {5 ne kadar küçüleceklerini belirlemek için} {4 tutarlı bir kuralları yoktu}."
     s6:
       en: "{1 Besides}, {2sv they often used} {3 size} {4 to convey importance}, {5 so a saint might be twice as tall} {6 as the merchant kneeling beside him}."
       tr: "{1 Üstelik} {3 büyüklüğü} {2 çoğu zaman} {4 önemi aktarmak için} {2 kullanıyorlardı}; {5 bu yüzden bir aziz}, {6 yanında diz çöken tüccarın} {5 iki katı boyunda olabiliyordu}."
@@ -47,11 +47,11 @@ paragraphs:
       en: "{1 Because it involved mathematics}, {2s perspective} {3v also raised} {4 the status of painters}, {5 who had traditionally been ranked with craftsmen}."
       tr: "{2 Perspektif}, {1 matematik gerektirdiği için}, {5 öteden beri zanaatkârlarla bir tutulan} {4 ressamların konumunu} {3 da yükseltti}."
   - s12:
-      en: "{1 Yet} {2s the method} {3v has} {4 a limitation} {5 that Brunelleschi’s hole had neatly concealed}."
-      tr: "{1 Ne var ki} {2 yöntemin}, {5 Brunelleschi’nin açtığı deliğin ustaca gizlediği} {4 bir sınırı} {3 vardır}."
+      en: "{1 Yet} {2s the method} {3v has} {4 a limitation} {5 that the hole in Brunelleschi’s panel had neatly concealed}."
+      tr: "{1 Ne var ki} {2 yöntemin}, {5 Brunelleschi’nin levhasındaki deliğin ustaca gizlediği} {4 bir sınırlılığı} {3 vardır}."
     s13:
       en: "{1sv It is strictly accurate} {2 only for one motionless eye} {3 in one particular spot}, {4 whereas real people} {5 have two eyes and wander about}."
-      tr: "{2 Yalnızca} {3 belirli bir noktadaki} {2 tek ve hareketsiz bir göz için} {1 tam anlamıyla doğrudur}; {4 oysa gerçek insanların} {5 iki gözü vardır ve ortalıkta dolaşırlar}."
+      tr: "{1 Yöntem}, {2 yalnızca} {3 belirli bir noktadaki} {2 tek ve hareketsiz bir göz için} {1 tam anlamıyla doğrudur}; {4 oysa gerçek insanlar} {5 iki göze sahiptir ve etrafta dolaşır}."
     s14:
       en: "{1s Ottoman miniature painters}, {2 who could show} {3 a city’s streets from above} {4 and its buildings from the side} {5 on the same page}, {6v followed} {7 a different convention}."
       tr: "{5 Aynı sayfada} {3 bir kentin sokaklarını yukarıdan}, {4 yapılarını ise yandan} {2 gösterebilen} {1 Osmanlı nakkaşları} {7 farklı bir geleneği} {6 izliyordu}."
@@ -74,14 +74,23 @@ keyWords:
     example: Thousands of spectators lined the streets to watch the race.
     synonymsEn: [viewer, onlooker, observer, watcher]
     synonymsTr: [seyirci, gözlemci, bakan kişi]
-  - lemma: resemble
-    pos: verb
+  - lemma: tell apart
+    pos: phrasal verb
     in: s4
-    form: resembled
-    tr: benzemek
-    example: From the air, the island resembles a fish.
-    synonymsEn: [look like, take after, be similar to]
-    synonymsTr: [andırmak, çağrıştırmak, gibi görünmek]
+    form: told apart
+    tr: birbirinden ayırt etmek
+    example: The two kinds of mushroom are hard to tell apart.
+    pattern: tell A and B apart
+    synonymsEn: [distinguish, differentiate, discriminate, separate]
+    synonymsTr: [ayırt etmek, ayırmak, farkını görmek, ayrım yapmak]
+  - lemma: diminish
+    pos: verb
+    in: s5
+    tr: küçülmek, azalmak
+    example: The ship slowly diminished until it was a dot on the horizon.
+    synonymsEn: [shrink, decrease, lessen, dwindle, decline, contract]
+    synonymsTr: [ufalmak, eksilmek, daralmak, zayıflamak]
+    otherSensesTr: [azaltmak, küçültmek, önemini azaltmak]
   - lemma: consistent
     pos: adjective
     in: s5
@@ -90,15 +99,6 @@ keyWords:
     synonymsEn: [coherent, uniform, steady, constant]
     synonymsTr: [istikrarlı, değişmez, çelişkisiz]
     otherSensesTr: [uyumlu, bağdaşan, sürekli]
-  - lemma: convey
-    pos: verb
-    in: s6
-    tr: aktarmak, iletmek
-    example: A short message cannot convey how grateful I am.
-    pattern: convey A to B
-    synonymsEn: [communicate, express, impart, indicate]
-    synonymsTr: [ifade etmek, anlatmak, yansıtmak, belirtmek]
-    otherSensesTr: [taşımak, nakletmek]
   - lemma: converge
     pos: verb
     in: s8
@@ -148,7 +148,7 @@ questions:
       - the result of a mistake in geometry
       - the person closest to the viewer
       - the merchant who had paid for it
-      - someone of especially high rank
+      - someone who mattered more than others
     answer: D
     evidence: s6
     why: Orta Çağ ressamları büyüklükle önemi anlatırdı. Büyüklüğün bakana yakınlıkla belirlenmesi yeni sistemin kuralıdır.
@@ -171,7 +171,7 @@ questions:
       - hide the picture from rival painters
     answer: A
     evidence: s13
-    why: Perspektif yalnızca belirli bir noktadaki tek göz için tam doğrudur; delik gözü orada tutuyordu. Deliğin gizlediği şey resim değil, yöntemin bu sınırıdır.
+    why: Perspektif yalnızca belirli bir noktadaki tek göz için tam doğrudur; delik gözü orada tutuyordu. Deliğin gizlediği şey resim değil, yöntemin bu sınırlılığıdır.
   q4:
     ask: How does the writer view Ottoman miniatures?
     options:

@@ -26,7 +26,7 @@ paragraphs:
       tr: "{3 Osmanlı İmparatorluğu’ndan} {2 Avrupa’ya ulaşmış olan} {1 laleler} {4 gözde bir lükstü} {5 ve koleksiyoncular özellikle} {6 çiçekleri çizgili olanlara} {5 meraklıydı}."
     s6:
       en: "{1s The stripes} {2v were caused} {3 by a virus} {4 that also weakened the plant}, {5 so the finest varieties} {6 multiplied slowly} {7 and could fetch as much as a house}."
-      tr: "{1 Çizgilere}, {4 bitkiyi aynı zamanda zayıflatan} {3 bir virüs} {2 yol açıyordu}; {5 bu yüzden en güzel çeşitler} {6 yavaş çoğalıyor} {7 ve bir ev fiyatına alıcı bulabiliyordu}."
+      tr: "{1 Çizgilere}, {4 bitkiyi aynı zamanda zayıflatan} {3 bir virüs} {2 yol açıyordu}; {5 bu yüzden en seçkin çeşitler} {6 yavaş çoğalıyor} {7 ve bir ev fiyatına alıcı bulabiliyordu}."
     s7:
       en: "{1 Since bulbs spend the winter underground}, {2s traders} {3v bought and sold} {4 written promises}, {5 with payment due} {6 on delivery in summer}."
       tr: "{1 Soğanlar kışı toprak altında geçirdiğinden} {2 tüccarlar}, {5 ödemesi} {6 yazın teslimatta} {5 yapılacak} {4 yazılı taahhütler} {3 alıp satıyordu}."
@@ -78,7 +78,7 @@ keyWords:
     example: The painting is expected to fetch two million pounds.
     pattern: fetch + price
     synonymsEn: [sell for, bring in, earn, go for]
-    synonymsTr: [satılmak, para etmek, para getirmek]
+    synonymsTr: [satılmak, para etmek, para getirmek, alıcı bulmak]
     otherSensesTr: [gidip getirmek, getirmek, alıp gelmek]
   - lemma: vanish
     pos: verb
@@ -194,18 +194,18 @@ questions:
     evidence: s15
     why: Herkesin inandığına inanmamayı öğütleyen kitap, yaygın söylentileri gerçek diye aktarmıştır. Arşivlerde çalışan kişi Mackay değil, Goldgar’dır.
   g1:
-    gap: It was only a small cut, but he tends to ____ and told everyone that he had nearly lost a finger.
+    gap: He loves to ____, so after one small cut he told everyone that he had nearly lost a finger.
     options: [vanish, circulate, exaggerate, recover]
     answer: C
     why: Küçük bir kesiği parmağını kaybediyormuş gibi anlatmak abartmaktır. “recover” yarayla ilgili görünür ama anlatılanla gerçek arasındaki farkı açıklamaz.
   g2:
     gap: Fortunately, the fire was ____ to the kitchen and never reached the other rooms.
-    options: [confined, traced, fetched, exposed]
+    options: [confined, devoted, compared, exposed]
     answer: A
-    why: Öteki odalara ulaşmayan yangın mutfakla sınırlı kalmıştır. “traced to” çıkış yerinin bulunmasını anlatır; yangının yayılmamasıyla ilgisi yoktur.
+    why: Öteki odalara ulaşmayan yangın mutfakla sınırlı kalmıştır. “exposed to” da aynı edatı alır ama maruz kalmak demektir; yangına maruz kalan mutfaktır, tersi değil.
   g3:
     gap: Unable to pay its debts, the firm was declared ____ and closed its doors.
     options: [prosperous, fashionable, innocent, bankrupt]
     answer: D
     why: Borcunu ödeyemeyen şirketin iflası ilan edilir. “prosperous” da mali durumu anlatır ama tam tersini söyler.
-allowedSpellings: [zanaatkârlardan, yayılmamasıyla]
+allowedSpellings: [zanaatkârlardan]

@@ -9,7 +9,7 @@ topicTerms: [bilingual, monolingual]
 paragraphs:
   - s1:
       en: "{1s A three-year-old in Berlin} {2v begins} {3 a sentence} {4 in Turkish} {5 and finishes it in German}."
-      tr: "{1 Berlin’de üç yaşında bir çocuk} {3 cümleye} {4 Türkçe} {2 başlıyor} {5 ve onu Almanca bitiriyor}."
+      tr: "{1 Berlin’de üç yaşında bir çocuk} {3 bir cümleye} {4 Türkçe} {2 başlıyor} {5 ve onu Almanca bitiriyor}."
     s2:
       en: "{1 Fifty years ago}, {2s her teacher} {3v might have taken} {4 this} {5 as a sign of confusion} {6 and urged the parents} {7 to speak only German at home}."
       tr: "{1 Elli yıl önce olsa} {2 öğretmeni} {4 bunu} {5 kafa karışıklığının belirtisi} {3 sayabilir} {6 ve anne babasına} {7 evde yalnızca Almanca konuşmalarını} {6 ısrarla öğütleyebilirdi}."
@@ -25,7 +25,7 @@ paragraphs:
       tr: "{1 Aslında} {2 bebekler}, {6 konuşmaya başlamadan çok önce} {4 iki dili} {5 ritimlerinden} {3 ayırt edebilir}."
     s5:
       en: "{1 When older children mix them}, {2sv they are usually borrowing} {3 a word} {4 to fill a gap}, {5 and they do it far less} {6 with a grandmother who understands only one}."
-      tr: "{1 Daha büyük çocuklar dilleri karıştırdığında} {2 genellikle} {4 bir boşluğu doldurmak için} {3 bir sözcüğü} {2 ödünç alıyordur}; {5 üstelik} {6 dillerden yalnızca birini anlayan bir büyükanneyle} {5 bunu çok daha az yaparlar}."
+      tr: "{1 Daha büyük çocuklar dilleri karıştırdığında} {2 genellikle} {4 bir boşluğu doldurmak için} {3 bir sözcük} {2 ödünç almaktadır}; {5 üstelik} {6 dillerden yalnızca birini anlayan bir büyükanneyle konuşurken} {5 bunu çok daha az yaparlar}."
     s6:
       en: "{1 Admittedly}, {2s a bilingual child} {3v often knows} {4 fewer words in each language} {5 than a monolingual classmate does}."
       tr: "{1 Kabul etmek gerekir ki} {2 iki dilli bir çocuk} {3 çoğu zaman}, {5 tek dilli bir sınıf arkadaşına kıyasla} {4 her bir dilde daha az sözcük} {3 bilir}."
@@ -36,7 +36,7 @@ paragraphs:
       note: "Ardından özne ve yüklem gelen “once”, “bir kez” anlamında zarf değil, bağlaçtır: “-diğinde, -ince”."
     s7b:
       en: "{1s A boy} {2 who can name kitchen utensils only in Turkish} {3 and geometric shapes only in German} {4v has no disorder}; {5 his knowledge merely reflects} {6 where he encountered each word}."
-      tr: "{2 Mutfak gereçlerinin adını yalnızca Türkçe}, {3 geometrik şekillerinkini yalnızca Almanca} {2 söyleyebilen} {1 bir çocukta} {4 herhangi bir bozukluk yoktur}; {5 bildikleri sadece} {6 her sözcükle nerede karşılaştığını} {5 yansıtır}."
+      tr: "{2 Mutfak gereçlerinin adını yalnızca Türkçe}, {3 geometrik şekillerinkini yalnızca Almanca} {2 söyleyebilen} {1 bir erkek çocukta} {4 herhangi bir bozukluk yoktur}; {5 bildikleri sadece} {6 her sözcükle nerede karşılaştığını} {5 yansıtır}."
   - s8:
       en: "{1 More recently}, {2s opinion} {3v has swung} {4 to the opposite extreme}."
       tr: "{1 Son dönemde} {2 genel kanı} {4 öbür uca} {3 savruldu}."
@@ -45,7 +45,7 @@ paragraphs:
       tr: "{2 İddiaya göre} {1 diller arasında sürekli geçiş yapmak} {4 beyni} {3 çalıştırıyor} {5 ve dikkati toplama gücünü artırıyor}."
     s10:
       en: "{1 While some small experiments support this idea}, {2s larger ones} {3v have repeatedly failed to find} {4 the effect}, {5 and the matter remains controversial}."
-      tr: "{1 Bazı küçük deneyler bu görüşü desteklese de} {2 daha büyük olanlar} {4 söz konusu etkiyi} {3 defalarca arayıp bulamadı} {5 ve konu hâlâ tartışmalı}."
+      tr: "{1 Bazı küçük deneyler bu görüşü desteklese de} {2 daha büyük deneyler} {4 söz konusu etkiyi} {3 bulmakta defalarca başarısız oldu} {5 ve konu hâlâ tartışmalı}."
       structure: concession
       note: "Cümle başındaki “While” burada zaman değil, “although” gibi karşıtlık bildirir. Yazarın ağırlık verdiği bilgi virgülden sonradır."
   - s11:
@@ -133,7 +133,7 @@ keyWords:
     example: Early exposure to music may shape a child’s tastes.
     pattern: exposure to A
     synonymsEn: [contact, experience, acquaintance]
-    synonymsTr: [temas, karşılaşma, etkisinde kalma]
+    synonymsTr: [temas, karşılaşma, etkisinde kalma, maruziyet]
     otherSensesTr: [ifşa, açığa çıkma, pozlama]
   - lemma: substitute
     pos: noun
