@@ -1,7 +1,7 @@
 id: baghdad-translation-movement
 level: C1
 position: 27
-title: Why Baghdad paid so well for Greek books
+title: Why Baghdad wanted Greek books
 summary: Abbasiler iki yüzyıl boyunca Yunan bilimini Arapçaya neden ve nasıl çevirtti?
 topic: history
 exams: [YDS, YÖKDİL, TOEFL]
@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Ünlü bir anlatıya göre} {2 bu girişim}, {4 Aristoteles’in} {5 Abbasi halifesi Memun’un} {4 rüyasına girmesiyle} {3 başlamıştır}."
     s3:
       en: "{1 In reality} {2sv it was already under way} {3 in the reign of his great-grandfather}, {4 the founder of Baghdad}, {5 and its motives were largely pragmatic}."
-      tr: "{1 Gerçekte ise} {2 girişim}, {3 onun} {4 Bağdat’ı kuran} {3 büyük dedesinin saltanatında} {2 çoktan başlamıştı} {5 ve ardındaki nedenler büyük ölçüde faydacıydı}."
+      tr: "{1 Gerçekte ise} {2 girişim}, {3 halifenin}, {4 Bağdat’ı kuran} {3 büyük dedesinin saltanatında} {2 çoktan başlamıştı} {5 ve ardındaki nedenler büyük ölçüde uygulamaya dönüktü}."
   - s4:
       en: "{1s An empire stretching from North Africa to Central Asia} {2v needed} {3 geometry for surveying land}, {4 arithmetic for calculating revenue} {5 and logic for refuting religious opponents}."
       tr: "{1 Kuzey Afrika’dan Orta Asya’ya uzanan bir imparatorluk}, {3 arazi ölçmek için geometriye}, {4 devlet gelirlerini hesaplamak için aritmetiğe} {5 ve din konusundaki hasımlarının savlarını çürütmek için mantığa} {2 ihtiyaç duyuyordu}."
@@ -39,16 +39,16 @@ paragraphs:
       note: "“It was … that” çerçevesindeki “It” hiçbir şeyi karşılamaz. Yapı, önceki cümledeki akademinin yerine asıl etkeni, hamileri koyar."
     s9:
       en: "{1s The best-known translator}, {2 the Christian doctor Hunayn ibn Ishaq}, {3v searched} {4 Syria, Palestine and Egypt} {5 for a single treatise by Galen} {6 and managed to procure only half of it}."
-      tr: "{1 Çevirmenlerin en tanınmışı olan} {2 Hristiyan hekim Huneyn bin İshak}, {5 Galen’in tek bir risalesi için} {4 Suriye’yi, Filistin’i ve Mısır’ı} {3 taradı} {6 ve ancak yarısını temin edebildi}."
+      tr: "{1 Çevirmenlerin en tanınmışı olan} {2 Hristiyan hekim Huneyn bin İshak}, {5 Galen’in tek bir risalesini bulmak için} {4 Suriye’yi, Filistin’i ve Mısır’ı} {3 taradı} {6 ve ancak yarısını temin edebildi}."
     s10:
       en: "{1 Wherever he could}, {2sv he collated} {3 several manuscripts} {4 to remove copying mistakes}, {5 and then translated the sense of each sentence} {6 instead of producing a literal version}."
       tr: "{1 Olanak buldukça}, {4 kopyalama hatalarını ayıklamak için} {3 birkaç el yazmasını} {2 karşılaştırır}, {5 ardından} {6 sözcüğü sözcüğüne bir çeviri yapmak yerine} {5 her cümlenin anlamını aktarırdı}."
   - s11:
       en: "{1s Western histories} {2v have tended to cast} {3 these scholars} {4 as intermediaries} {5 who merely stored Greek thought} {6 until Europe was ready to take it back}."
-      tr: "{1 Batılı tarih kitapları} {3 bu bilginleri}, {6 Avrupa onu geri almaya hazır olana dek} {5 Yunan düşüncesini yalnızca saklayan} {4 aracılar olarak} {2 gösterme eğiliminde olmuştur}."
+      tr: "{1 Batılı tarih kitapları} {3 bu bilginleri}, {5 Yunan düşüncesini} {6 Avrupa onu geri almaya hazır olana dek} {5 saklamakla yetinen} {4 aracılar olarak} {2 gösterme eğiliminde olmuştur}."
     s12:
       en: "{1 Far from being passive recipients}, {2 however}, {3s those who commissioned translations} {4v were often researchers} {5 who needed a particular book} {6 to solve a problem of their own}."
-      tr: "{2 Oysa} {3 çeviri ısmarlayanlar}, {1 edilgen alıcılar olmak şöyle dursun}, {4 çoğu zaman} {6 kendi sorunlarını çözmek için} {5 belirli bir kitaba ihtiyaç duyan} {4 araştırmacılardı}."
+      tr: "{2 Oysa} {3 çeviri ısmarlayanlar}, {1 edilgen alıcılar olmak şöyle dursun}, {4 çoğu zaman} {6 kendi uğraştıkları bir problemi çözmek için} {5 belirli bir kitaba ihtiyaç duyan} {4 araştırmacılardı}."
       structure: contrast
       note: "“Far from + -ing” uzaklık anlatmaz; ardından geleni reddeder: “… olmak şöyle dursun”. Doğru olan, ana cümlede söylenir."
     s13:
@@ -73,7 +73,7 @@ keyWords:
   - lemma: pragmatic
     pos: adjective
     in: s3
-    tr: faydacı, uygulamaya dönük
+    tr: uygulamaya dönük, faydacı
     example: The two parties cooperated for purely pragmatic reasons.
     synonymsEn: [practical, realistic, down-to-earth, utilitarian]
     synonymsTr: [pratik, yararcı, gerçekçi, pragmatik]
@@ -147,7 +147,7 @@ keyWords:
     example: The city commissioned a statue for the main square.
     synonymsEn: [order, request, contract, engage]
     synonymsTr: [sipariş etmek, yaptırmak, sipariş vermek, görevlendirmek]
-    otherSensesTr: [komisyon, kurul]
+    otherSensesTr: [komisyon, kurul, hizmete sokmak]
   - lemma: dwindle
     pos: verb
     in: s14
@@ -212,4 +212,4 @@ questions:
     options: [patron, intermediary, opponent, heir]
     answer: B
     why: İki taraf arasında haber taşıyan kişi aracıdır (“intermediary”). “patron” parasıyla ya da nüfuzuyla destek olan hamidir.
-allowedSpellings: [Abbasiler, al, Mamun, faydacıydı, vârisi, kâğıt, ibn]
+allowedSpellings: [Abbasiler, al, Mamun, vârisi, kâğıt, ibn]

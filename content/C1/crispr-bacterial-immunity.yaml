@@ -14,21 +14,21 @@ paragraphs:
       note: "Olumsuzluk öznededir: “Nobody … could have foreseen”. Türkçede fiili de olumsuz yapmak gerekir: “kimse öngöremezdi”."
     s2:
       en: "{1s Francisco Mojica}, {2 then a doctoral student}, {3v was intrigued} {4 by a peculiar stretch of their DNA}, {5 in which identical sequences were repeated} {6 with unrelated segments in between}."
-      tr: "{4 Bu mikropların DNA’sında} {5 özdeş dizilerin} {6 aralarında ilgisiz parçalarla} {5 yinelendiği} {4 tuhaf bir bölge}, {2 o sırada doktora öğrencisi olan} {1 Francisco Mojica’nın} {3 merakını uyandırdı}."
+      tr: "{4 Bu mikropların DNA’sında} {5 özdeş dizilerin} {6 aralarında ilgisiz parçalar bulunacak biçimde} {5 yinelendiği} {4 tuhaf bir bölge}, {2 o sırada doktora öğrencisi olan} {1 Francisco Mojica’nın} {3 merakını uyandırdı}."
     s3:
       en: "{1s A similar pattern} {2v had been reported} {3 in a gut bacterium} {4 by Japanese researchers}, {5 and he reasoned that anything} {6 shared by such distant organisms} {7 must serve a vital purpose}."
-      tr: "{4 Japon araştırmacılar} {1 benzer bir örüntüyü} {3 bir bağırsak bakterisinde} {2 bildirmişti}; {5 Mojica da} {6 birbirine bu denli uzak canlılarda ortak olan} {5 bir şeyin} {7 yaşamsal bir amaca hizmet etmesi gerektiğini} {5 düşündü}."
+      tr: "{4 Japon araştırmacılar} {1 benzer bir örüntüyü} {3 bir bağırsak bakterisinde} {2 bildirmişti}; {5 Mojica da} {6 birbirine bu denli uzak canlılarda ortak olan} {5 her şeyin} {7 yaşamsal bir amaca hizmet ediyor olması gerektiğini} {5 düşündü}."
   - s4:
       en: "{1 Not until 2003} {2sv did he discover} {3 that some of the intervening segments} {4 matched the genes of viruses}, {5 and that microbes carrying such a segment} {6 seemed immune to the corresponding virus}."
       tr: "{3 Aradaki parçalardan bazılarının} {4 virüs genleriyle eşleştiğini} {5 ve böyle bir parça taşıyan mikropların} {6 ilgili virüse karşı bağışık göründüğünü} {1 ancak 2003’te} {2 keşfetti}."
       structure: inversion
       note: "“Not until 2003 did he discover” keşfin yapılmadığını değil, geç yapıldığını söyler. Olumlu fiille çevirin: “ancak 2003’te keşfetti”."
     s5:
-      en: "{1s The structure}, {2 by then named CRISPR}, {3v was evidently} {4 an archive of past infections}."
-      tr: "{2 O tarihte artık CRISPR adını almış olan} {1 yapı}, {3 belli ki} {4 geçmiş enfeksiyonların bir arşiviydi}."
+      en: "{1s The structure}, {2 by then named CRISPR}, {3v was evidently an archive} {4 of past infections}."
+      tr: "{2 O tarihte artık CRISPR adını almış olan} {1 yapı}, {3 belli ki} {4 geçmiş enfeksiyonların} {3 bir arşiviydi}."
     s5b:
       en: "{1 Even so}, {2s several journals} {3v rejected} {4 his paper} {5 before one agreed to print it}."
-      tr: "{1 Yine de} {4 makalesini}, {5 sonunda biri basmayı kabul edene dek} {2 birkaç dergi} {3 geri çevirdi}."
+      tr: "{1 Yine de} {4 Mojica’nın makalesini}, {5 bir dergi basmayı kabul etmeden önce} {2 birkaç dergi} {3 geri çevirdi}."
     s6:
       en: "{1s Experimental proof} {2v came} {3 from the dairy industry}, {4 where viruses can ruin} {5 an entire batch of yoghurt} {6 by killing the bacteria that ferment it}."
       tr: "{1 Deneysel kanıt}, {4 virüslerin} {6 mayalayıcı bakterileri öldürerek} {5 koca bir parti yoğurdu} {4 bozabildiği} {3 süt ürünleri sanayisinden} {2 geldi}."
@@ -41,8 +41,8 @@ paragraphs:
       en: "{1 To fend off a returning virus}, {2s the cell} {3v copies} {4 each stored piece} {5 into a short strand of RNA}, {6 which guides a cutting enzyme} {7 to any DNA that matches it}."
       tr: "{2 Hücre}, {1 geri dönen bir virüsü savuşturmak için} {4 saklanan her parçayı} {5 kısa bir RNA ipliğine} {3 kopyalar}; {6 bu iplik de kesici bir enzimi} {7 kendisiyle eşleşen herhangi bir DNA’ya} {6 yönlendirir}."
     s9:
-      en: "{1s What Emmanuelle Charpentier and Jennifer Doudna demonstrated} {2 in 2012} {3v was} {4 that the enzyme would cut} {5 wherever an artificial guide directed it}, {6 whether or not a virus was involved}."
-      tr: "{1 Emmanuelle Charpentier ile Jennifer Doudna’nın} {2 2012’de} {1 gösterdiği şey}, {6 ortada bir virüs olsun olmasın}, {4 enzimin} {5 yapay bir kılavuzun yönlendirdiği her yeri} {3 keseceğiydi}."
+      en: "{1s What Emmanuelle Charpentier and Jennifer Doudna demonstrated} {2 in 2012} {3v was} {4 that the enzyme would cut} {5 almost anywhere an artificial guide directed it}, {6 whether or not a virus was involved}."
+      tr: "{1 Emmanuelle Charpentier ile Jennifer Doudna’nın} {2 2012’de} {1 gösterdiği şey} {3 şuydu}: {6 Ortada bir virüs olsun olmasın}, {4 enzim} {5 yapay bir kılavuzun kendisini yönlendirdiği hemen her yeri} {4 kesiyordu}."
       structure: cleft
       note: "“What … demonstrated was that …” kalıbı bulguyu sona saklayarak vurgular. “whether or not” ise sonucu değiştirmeyen koşulu verir: “olsun olmasın”."
     s10:
@@ -53,15 +53,15 @@ paragraphs:
       tr: "{1 Bu kadar çok yönlü bir araç} {3 hızla} {2 yayıldı} ve {6 iki kalıtsal kan hastalığına yönelik}, {5 2023’te onaylanan} {4 bir tedavinin önünü açtı}."
     s12:
       en: "{1s The enzyme} {2v can still cut inadvertently} {3 at sites that resemble its target}, {4 which is one reason} {5 why the editing of embryos}, {6 whose descendants would inherit any error}, {7 remains so contentious}."
-      tr: "{1 Enzim} {2 hâlâ} {3 hedefine benzeyen yerlerde} {2 yanlışlıkla kesim yapabilmektedir}; {6 soyundan gelenlerin her hatayı miras alacağı} {5 embriyoları düzenlemenin} {7 bu denli tartışmalı kalmasının} {4 bir nedeni de budur}."
+      tr: "{1 Enzim} {2 hâlâ} {3 hedefine benzeyen yerlerde} {2 yanlışlıkla kesim yapabilmektedir}; {6 olası her hatayı soyuna aktaracak olan} {5 embriyoları düzenlemenin} {7 bu denli tartışmalı kalmasının} {4 bir nedeni de budur}."
       structure: relative-clause
       note: "“which” önceki yargının tümünü, “whose” yalnızca embriyoları karşılar. “remains” fiilinin öznesi, ara sözden önceki “the editing” sözüdür."
     s13:
       en: "{1s Viruses}, {2 for their part}, {3v have had} {4 far longer than we have} {5 to study the system}, {6 and some produce proteins that disable it}."
-      tr: "{2 Öte yandan} {1 virüslerin}, {5 bu sistemi incelemek için} {4 bizden çok daha fazla zamanı} {3 olmuştur} {6 ve bazıları onu etkisiz kılan proteinler üretir}."
+      tr: "{1 Virüslerin} {2 ise} {5 bu sistemi incelemek için} {4 bizden çok daha fazla zamanı} {3 olmuştur} {6 ve bazıları onu etkisiz kılan proteinler üretir}."
     s14:
       en: "{1s These too} {2v are now being borrowed} {3 by researchers}, {4 who hope to use them} {5 as a brake on their own invention}."
-      tr: "{4 Bunları} {5 kendi buluşları için bir fren olarak} {4 kullanmayı uman} {3 araştırmacılar}, {2 şimdi} {1 bu proteinleri de} {2 ödünç almaktadır}."
+      tr: "{3 Araştırmacılar} {2 şimdi} {1 bu proteinleri de} {2 ödünç almakta} ve {4 onları} {5 kendi buluşları için bir fren olarak} {4 kullanmayı ummaktadır}."
 keyWords:
   - lemma: foresee
     pos: verb
@@ -214,4 +214,4 @@ questions:
     options: [versatile, corresponding, immune, contentious]
     answer: D
     why: Saatlerce anlaşmazlık yaratan öneri tartışmalıdır (“contentious”). “versatile” birçok işe yarayan şeyler için kullanılır.
-allowedSpellings: [öznededir, arşiviydi, yoghurt, Emmanuelle, keseceğiydi]
+allowedSpellings: [öznededir, arşiviydi, yoghurt, Emmanuelle]

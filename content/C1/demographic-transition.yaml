@@ -9,7 +9,7 @@ topicTerms: [demographer, demographic]
 paragraphs:
   - s1:
       en: "{1 In the 1950s} {2s a woman in Türkiye} {3v could expect to bear} {4 about six children}, {5 whereas her great-granddaughter} {6 is likely to have one or two}."
-      tr: "{1 1950’lerde} {2 Türkiye’de bir kadının} {4 yaklaşık altı çocuk} {3 doğurması beklenirdi}; {5 torununun kızı ise} {6 büyük olasılıkla bir ya da iki çocuk sahibi olacak}."
+      tr: "{1 1950’lerde} {2 Türkiye’de bir kadının} {4 yaklaşık altı çocuk} {3 doğurması beklenebilirdi}; {5 torununun kızı ise} {6 büyük olasılıkla bir ya da iki çocuk sahibi olacak}."
     s2:
       en: "{1s Much the same trajectory}, {2 known as the demographic transition}, {3v has been followed} {4 by countries that have almost nothing else in common}."
       tr: "{4 Başka hemen hiçbir ortak yanı olmayan ülkeler} de {2 demografik geçiş diye bilinen}, {1 aşağı yukarı aynı seyri} {3 izlemiştir}."
@@ -46,7 +46,7 @@ paragraphs:
       note: "“Were income …”, “If income were …” koşulunun devrik biçimidir. Cümleden çıkan sonuç şudur: Fransa gerçekten daha erken başladı, demek ki gelir tek etken değil."
     s10:
       en: "{1s Demographers} {2v therefore give weight} {3 to the spread of ideas as well}, {4 and above all to the education of girls}, {5 which is among the best predictors of lower fertility}."
-      tr: "{2 Bu yüzden} {1 nüfus bilimciler} {3 fikirlerin yayılmasına da}, {4 en başta da} {5 düşük doğurganlığın en iyi göstergelerinden biri olan} {4 kız çocuklarının eğitimine} {2 ağırlık verir}."
+      tr: "{2 Bu yüzden} {1 nüfus bilimciler} {3 fikirlerin yayılmasına da}, {4 en başta da} {5 düşük doğurganlığın en iyi habercilerinden biri olan} {4 kız çocuklarının eğitimine} {2 ağırlık verir}."
   - s11:
       en: "{1 As families shrink}, {2s a country} {3v passes through} {4 a few decades} {5 in which workers are plentiful} {6 and dependants comparatively few}."
       tr: "{1 Aileler küçüldükçe} {2 ülke}, {5 çalışanların bol}, {6 bakmakla yükümlü olunanların görece az} {5 olduğu} {4 birkaç on yıllık bir dönemden} {3 geçer}."
@@ -54,16 +54,16 @@ paragraphs:
       note: "“dependants” sözcüğünden sonra “are” yinelenmemiştir: “and dependants are comparatively few”."
     s12:
       en: "{1s South Korea} {2v exploited} {3 this transient advantage} {4 to spectacular effect}, {5 but it pays off only if} {6 there are jobs for the young to fill}."
-      tr: "{1 Güney Kore} {3 bu gelip geçici üstünlükten} {4 göz kamaştırıcı biçimde} {2 yararlandı}; {5 ama bu üstünlük ancak} {6 gençlerin girebileceği işler varsa} {5 karşılığını verir}."
+      tr: "{1 Güney Kore} {3 bu gelip geçici üstünlükten} {4 göz kamaştırıcı bir başarıyla} {2 yararlandı}; {5 ama bu üstünlük ancak} {6 gençlerin girebileceği işler varsa} {5 karşılığını verir}."
     s13:
       en: "{1s The same large generation} {2v later retires}, {3 putting pensions and hospitals under strain} {4 just as the number of taxpayers begins to fall}."
       tr: "{1 Aynı kalabalık kuşak} {2 daha sonra emekli olur} ve {4 tam da vergi ödeyenlerin sayısı düşmeye başlarken} {3 emeklilik sistemini ve hastaneleri baskı altına sokar}."
     s14:
       en: "{1s The theory’s founders} {2v assumed} {3 that fertility would level off} {4 at about two children per woman}, {5 just enough to keep numbers stable}."
-      tr: "{1 Kuramın kurucuları}, {3 doğurganlığın}, {5 nüfusu sabit tutmaya ancak yetecek düzeyde}, {4 kadın başına yaklaşık iki çocukta} {3 durulacağını} {2 varsaymıştı}."
+      tr: "{1 Kuramın kurucuları}, {3 doğurganlığın}, {5 nüfusun aynı kalmasına ancak yetecek düzeyde}, {4 kadın başına yaklaşık iki çocukta} {3 sabitleneceğini} {2 varsaymıştı}."
     s15:
       en: "{1 In South Korea} {2sv it has sunk} {3 below one}, {4 despite generous subsidies for parents}, {5 and nobody can yet say} {6 what the final stage of the transition looks like}."
-      tr: "{1 Güney Kore’de} {2 bu oran}, {4 anne babalara verilen cömert devlet desteklerine karşın} {3 birin altına} {2 inmiştir} {5 ve henüz kimse} {6 geçişin son evresinin neye benzediğini} {5 söyleyememektedir}."
+      tr: "{1 Güney Kore’de} {2 bu oran}, {4 anne babalara verilen cömert devlet desteklerine karşın} {3 birin altına} {2 inmiştir} {5 ve henüz kimse} {6 geçişin son evresinin nasıl olduğunu} {5 söyleyememektedir}."
 keyWords:
   - lemma: trajectory
     pos: noun
@@ -148,7 +148,7 @@ keyWords:
   - lemma: level off
     pos: phrasal verb
     in: s14
-    tr: durulmak, sabitlenmek
+    tr: sabitlenmek, durulmak
     example: House prices levelled off after rising for a decade.
     pattern: level off at A
     synonymsEn: [stabilise, plateau, flatten out, settle]
@@ -202,7 +202,7 @@ questions:
       - It correctly predicted that the population would stabilise
     answer: B
     evidence: s15
-    why: Kuram doğurganlığın iki çocukta durulmasını bekliyordu, oysa oran birin altına indi. Devlet destekleri kuramın bir öngörüsü olarak değil, düşüşü durduramayan bir önlem olarak geçer.
+    why: Kuram doğurganlığın iki çocukta sabitlenmesini bekliyordu, oysa oran birin altına indi. Devlet destekleri kuramın bir öngörüsü olarak değil, düşüşü durduramayan bir önlem olarak geçer.
   g1:
     gap: Nothing like it had ever happened before; the scale of the protest was entirely ____.
     options: [transient, plentiful, stable, unprecedented]
@@ -212,7 +212,7 @@ questions:
     gap: After climbing steeply for months, unemployment has begun to ____ and is now neither rising nor falling.
     options: [pay off, take off, level off, show off]
     answer: C
-    why: Ne artan ne azalan bir oran durulmuştur (“level off”). “take off” hızla yükselmeye başlamaktır.
+    why: Ne artan ne azalan bir oran sabitlenmiştir (“level off”). “take off” hızla yükselmeye başlamaktır.
   g3:
     gap: Restoring the palace will ____ closing it to visitors for at least two years.
     options: [entail, rear, exploit, bear]

@@ -12,19 +12,19 @@ paragraphs:
       tr: "{1 Azot} {2 havanın} {1 neredeyse beşte dördünü oluştursa da} {3 atomları} {4 birbirine öyle sıkı bağlıdır ki} {5 ekinler} {6 onunla çevriliyken} {5 besinsiz kalabilir}."
     s2:
       en: "{1s Every harvest} {2v depletes} {3 the soil’s small store of usable nitrogen}, {4 which farmers traditionally replenished} {5 with manure} {6 or by planting beans and clover}."
-      tr: "{1 Her hasat}, {4 çiftçilerin öteden beri} {5 hayvan gübresiyle} {6 ya da fasulye ve yonca ekerek} {4 yenilediği}, {3 topraktaki küçük kullanılabilir azot stokunu} {2 tüketir}."
+      tr: "{1 Her hasat}, {3 toprağın az miktardaki kullanılabilir azot stokunu} {2 tüketir}; {4 çiftçiler bu stoku geleneksel olarak} {5 hayvan gübresiyle} {6 ya da fasulye ve yonca ekerek} {4 yenilerdi}."
     s3:
       en: "{1 By 1900} {2s Europe} {3v had come to depend on} {4 nitrate shipped from the Chilean desert}, {5 and leading chemists were warning} {6 that a shortage of wheat was imminent}."
       tr: "{1 1900’e gelindiğinde} {2 Avrupa}, {4 Şili çölünden gemilerle getirilen nitrata} {3 bağımlı hâle gelmişti} {5 ve önde gelen kimyacılar} {6 buğday kıtlığının kapıda olduğu} {5 uyarısında bulunuyordu}."
   - s4:
       en: "{1 In 1909} {2s Fritz Haber} {3v demonstrated} {4 that nitrogen could be combined with hydrogen} {5 to form ammonia} {6 by means of heat, immense pressure and a catalyst}."
-      tr: "{2 Fritz Haber} {1 1909’da}, {6 ısı, muazzam bir basınç ve bir katalizör aracılığıyla} {4 azotun hidrojenle birleştirilip} {5 amonyak elde edilebileceğini} {3 gösterdi}."
+      tr: "{2 Fritz Haber} {1 1909’da}, {6 ısı, muazzam bir basınç ve bir katalizör aracılığıyla} {4 azotun} {5 amonyak oluşturacak biçimde} {4 hidrojenle birleştirilebileceğini} {3 gösterdi}."
     s5:
       en: "{1s His apparatus}, {2 however}, {3v delivered} {4 the liquid} {5 drop by drop}, {6 and many engineers doubted} {7 whether any industrial vessel} {8 could survive such conditions}."
-      tr: "{2 Ne var ki} {1 düzeneği} {4 sıvıyı} {5 damla damla} {3 veriyor}, {6 birçok mühendis de} {7 herhangi bir sanayi kazanının} {8 böyle koşullara dayanabileceğinden} {6 kuşku duyuyordu}."
+      tr: "{2 Ne var ki} {1 onun düzeneği} {4 sıvıyı} {5 damla damla} {3 veriyor}, {6 birçok mühendis de} {7 herhangi bir sanayi kazanının} {8 böyle koşullara dayanabileceğinden} {6 kuşku duyuyordu}."
     s6:
       en: "{1 Only after Carl Bosch had redesigned the steel reactors}, {2 which the hot hydrogen kept cracking}, {3v did} {4s mass production} {3 become feasible}."
-      tr: "{4 Seri üretim}, {1 ancak Carl Bosch}, {2 sıcak hidrojenin sürekli çatlattığı} {1 çelik reaktörleri yeniden tasarladıktan sonra} {3 yapılabilir hâle geldi}."
+      tr: "{4 Seri üretim}, {1 ancak Carl Bosch}, {2 sıcak hidrojenin sürekli çatlattığı} {1 çelik reaktörleri yeniden tasarladıktan sonra} {3 mümkün hâle geldi}."
       structure: inversion
       note: "“Only after” yan cümleyi değil, ana cümleyi devrik yapar. Özneyi bulmak için “did” sözcüğüne kadar ilerleyin: “mass production became feasible”."
     s7:
@@ -32,7 +32,7 @@ paragraphs:
       tr: "{4 1914’te savaş patlak verip} {5 İngiliz ablukası} {6 Almanya’nın Şili’yle bağlantısını kopardığında} {1 ilk fabrika} {3 bir yıldan kısa bir süredir} {2 çalışıyordu}."
     s8:
       en: "{1 Had ammonia not been diverted} {2 from fertiliser to explosives}, {3s the army} {4v might soon have run short of ammunition}."
-      tr: "{1 Amonyak} {2 gübreden patlayıcıya} {1 kaydırılmasaydı} {3 ordu} {4 kısa sürede cephanesiz kalabilirdi}."
+      tr: "{1 Amonyak} {2 gübreden patlayıcıya} {1 kaydırılmasaydı} {3 ordu} {4 kısa sürede cephane sıkıntısına düşebilirdi}."
       structure: conditional
       note: "“Had ammonia not been …” aslında “If ammonia had not been …” demektir. Gerçekte amonyak patlayıcıya ayrılmış, cephane de tükenmemiştir."
     s8b:
@@ -40,18 +40,18 @@ paragraphs:
       tr: "{1 Bu yüzden} {2 buluşun} {4 kıyımı uzattığı} {3 sık sık söylenir}."
   - s9:
       en: "{1s The full effect on farming} {2v was felt} {3 only after 1950}, {4 with the spread of new cereal varieties} {5 whose yields soared} {6 when they were heavily fertilised}."
-      tr: "{1 Tarım üzerindeki asıl etki} {3 ancak 1950’den sonra}, {6 bolca gübrelendiğinde} {5 verimi hızla yükselen} {4 yeni tahıl çeşitlerinin yayılmasıyla} {2 hissedildi}."
+      tr: "{1 Buluşun tarım üzerindeki tam etkisi} {3 ancak 1950’den sonra}, {6 bolca gübrelendiğinde} {5 verimi hızla yükselen} {4 yeni tahıl çeşitlerinin yayılmasıyla} {2 hissedildi}."
     s10:
       en: "{1s Close to half of humanity} {2v is now thought to be sustained} {3 by food grown with synthetic nitrogen}, {4 and much of the nitrogen in our own muscles} {5 has passed through a factory}."
-      tr: "{2 Bugün} {1 insanlığın yarıya yakınının} {3 yapay azotla yetiştirilen gıdalarla} {2 yaşatıldığı düşünülmektedir}; {4 kendi kaslarımızdaki azotun önemli bir bölümü de} {5 bir fabrikadan geçmiştir}."
+      tr: "{2 Bugün} {1 insanlığın yarıya yakınının} {3 yapay azotla yetiştirilen gıdalarla} {2 yaşamını sürdürdüğü düşünülmektedir}; {4 kendi kaslarımızdaki azotun önemli bir bölümü de} {5 bir fabrikadan geçmiştir}."
       structure: passive
       note: "“is thought to be …” kalıbında düşünen, cümlenin öznesi değildir. Özneye “-in” ekleyip “… olduğu düşünülmektedir” diye çevirin."
   - s11:
       en: "{1s The process} {2v has nevertheless left} {3 a troubling legacy}, {4 chiefly because crops absorb} {5 only about half of what is applied}."
-      tr: "{2 Yine de} {1 bu yöntem}, {4 en başta ekinler} {5 verilen gübrenin yalnızca yarısı kadarını} {4 emdiği için}, {3 kaygı verici bir miras} {2 bırakmıştır}."
+      tr: "{2 Yine de} {1 bu yöntem}, {4 esas olarak ekinler} {5 verilen gübrenin yalnızca yarısı kadarını} {4 emdiği için}, {3 kaygı verici bir miras} {2 bırakmıştır}."
     s12:
       en: "{1s Much of the remainder} {2v builds up} {3 in lakes and coastal waters}, {4 feeding algae} {5 whose decay strips the water of oxygen}, {6 while some escapes as a powerful greenhouse gas}."
-      tr: "{1 Geri kalanın büyük bölümü} {3 göllerde ve kıyı sularında} {2 birikerek}, {5 çürüdüğünde suyu oksijensiz bırakan} {4 algleri besler}; {6 bir kısmı ise güçlü bir sera gazı olarak havaya karışır}."
+      tr: "{1 Geri kalanın önemli bir bölümü} {3 göllerde ve kıyı sularında} {2 birikir} ve {5 çürüdüğünde suyu oksijensiz bırakan} {4 algleri besler}; {6 bir kısmı ise güçlü bir sera gazı olarak havaya karışır}."
       structure: reduced-clause
       note: "Virgülden sonraki “feeding” birikmenin sonucunu verir. “whose decay” alglere bağlanır: oksijeni tüketen, alglerin çürümesidir."
     s13:
@@ -59,12 +59,12 @@ paragraphs:
       tr: "{2 Üstelik} {1 hidrojen} {3 hâlâ} {4 çoğunlukla doğal gazdan} {3 elde edilmektedir}; {5 bu da ekmeğin fiyatını} {6 yakıtın fiyatına} {5 bağlar}."
     s14:
       en: "{1s Obtaining it from water} {2 with renewable electricity} {3v would cut} {4 the factories’ emissions}, {5 though it would do nothing for the rivers}, {6 since ammonia behaves identically} {7 however it is made}."
-      tr: "{1 Hidrojeni} {2 yenilenebilir elektrikle} {1 sudan elde etmek} {4 fabrikaların salımlarını} {3 azaltır}, {5 ama ırmaklara hiçbir yarar sağlamazdı}; {6 çünkü amonyak} {7 nasıl üretilirse üretilsin} {6 aynı biçimde davranır}."
+      tr: "{1 Hidrojeni} {2 yenilenebilir elektrikle} {1 sudan elde etmek} {4 fabrikaların salımlarını} {3 azaltırdı} {5 ama ırmaklara hiçbir yarar sağlamazdı}; {6 çünkü amonyak} {7 nasıl üretilirse üretilsin} {6 aynı biçimde davranır}."
       structure: concession
       note: "Sondaki “however” “ancak” anlamında değildir; ardından özne ve fiil geldiğinde “nasıl … olursa olsun” demektir."
     s15:
-      en: "{1 Meanwhile}, {2 in much of Africa}, {3s farmers} {4v still harvest} {5 a fraction of what their land could produce} {6 because they cannot afford a sack of it}."
-      tr: "{1 Bu arada} {2 Afrika’nın büyük bölümünde} {3 çiftçiler}, {6 bir çuval gübreye güçleri yetmediği için} {4 hâlâ} {5 topraklarının verebileceğinin küçük bir kısmını} {4 hasat etmektedir}."
+      en: "{1 Meanwhile}, {2 in much of Africa}, {3s farmers} {4v still harvest} {5 a fraction of what their land could produce} {6 because they cannot afford a sack of fertiliser}."
+      tr: "{1 Bu arada} {2 Afrika’nın büyük bölümünde} {3 çiftçiler}, {6 bir çuval gübreye güçleri yetmediği için} {4 hâlâ} {5 topraklarının verebileceği ürünün ancak küçük bir kısmını} {4 hasat etmektedir}."
 keyWords:
   - lemma: deplete
     pos: verb
@@ -106,10 +106,10 @@ keyWords:
   - lemma: feasible
     pos: adjective
     in: s6
-    tr: yapılabilir
+    tr: yapılabilir, mümkün
     example: A tunnel is technically feasible but would cost too much.
     synonymsEn: [practicable, viable, possible, workable, achievable]
-    synonymsTr: [uygulanabilir, mümkün, olanaklı, gerçekleştirilebilir]
+    synonymsTr: [uygulanabilir, elverişli, olanaklı, gerçekleştirilebilir]
   - lemma: break out
     pos: phrasal verb
     in: s7
@@ -179,7 +179,7 @@ questions:
       - needed imported nitrate in order to make explosives
     answer: D
     evidence: s8
-    why: Şili’yle bağlantı kopunca cephane tehlikeye girdiğine göre patlayıcılar ithal nitrata dayanıyordu. Uzun bir savaşa yetecek stok olsaydı ordu kısa sürede cephanesiz kalma riski taşımazdı.
+    why: Şili’yle bağlantı kopunca cephane tehlikeye girdiğine göre patlayıcılar ithal nitrata dayanıyordu. Uzun bir savaşa yetecek stok olsaydı ordu kısa sürede cephane sıkıntısına düşme tehlikesi yaşamazdı.
   q3:
     ask: Why did the invention transform agriculture only after several decades?
     options:

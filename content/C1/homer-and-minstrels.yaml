@@ -5,7 +5,7 @@ title: What Homer shares with the minstrels of Kars
 summary: Binlerce dizelik bir destan, yazıya dökülmeden ve ezberlenmeden nasıl söylenir?
 topic: arts
 exams: [YDS, YÖKDİL, TOEFL]
-topicTerms: [minstrel, epic, verse]
+topicTerms: [minstrel, epic]
 paragraphs:
   - s1:
       en: "{1 In Homer’s Iliad}, {2s Achilles} {3v is called “swift-footed”} {4 even when he is sitting down}, and {5 such labels recur so persistently} {6 that a modern editor} {7 would strike most of them out}."
@@ -14,7 +14,7 @@ paragraphs:
       en: "{1v It was} {2s a young American scholar, Milman Parry}, {1 who showed} {3 in the 1920s} {4 that they were chosen} {5 less for their meaning} {6 than for their rhythm}."
       tr: "{4 Bunların} {5 anlamlarından çok} {6 ritimleri için} {4 seçildiğini} {3 1920’lerde} {1 gösteren kişi}, {2 genç bir Amerikalı araştırmacı olan Milman Parry’ydi}."
       structure: comparison
-      note: "“less for A than for B” kalıbında ağırlık ikinci öğededir: “A’dan çok B için”. Seçimi belirleyen anlam değil, ritimdir."
+      note: "“less for A than for B” kalıbında ağırlık ikinci kısımdadır: “A’dan çok B için”. Seçimi belirleyen anlam değil, ritimdir."
     s3:
       en: "{1s Each hero} {2v came with} {3 a stock of ready-made phrases} {4 of different lengths}, {5 so that whatever gap remained in a line} {6 could be filled instantly}."
       tr: "{1 Her kahramanın} {4 farklı uzunluklarda} {3 hazır sözlerden oluşan bir dağarcığı} {2 vardı}; {5 böylece dizede kalan boşluk ne olursa olsun} {6 anında doldurulabiliyordu}."
@@ -28,7 +28,7 @@ paragraphs:
       tr: "{2 Parry ile yardımcısı Albert Lord}, {1 bu fikri sınamak için}, {5 okuma yazma bilmeyen ozanların} {7 binlerce dizelik} {6 destanları hâlâ söylediği} {4 Yugoslavya’ya} {3 gitti}."
     s6:
       en: "{1s These men} {2v insisted} {3 that they could repeat a song verbatim}, {4 yet the recordings revealed} {5 that no two renditions were alike}."
-      tr: "{1 Bu adamlar}, {3 bir destanı kelimesi kelimesine tekrarlayabildiklerini} {2 ısrarla söylüyordu}; {4 oysa kayıtlar}, {5 hiçbir icranın bir diğerine benzemediğini} {4 ortaya koydu}."
+      tr: "{1 Bu adamlar}, {3 bir destanı kelimesi kelimesine tekrarlayabildiklerini} {2 ısrarla söylüyordu}; {4 oysa kayıtlar}, {5 hiçbir icranın bir diğeriyle aynı olmadığını} {4 ortaya koydu}."
     s7:
       en: "{1s What they had retained} {2v was a plot and a technique}, {3 from which the poem was rebuilt} {4 on each occasion}, {5 and to them} {6 that counted as the same song}."
       tr: "{1 Akıllarında tuttukları şey} {2 bir olay örgüsü ile bir teknikti}; {3 şiir} {4 her seferinde} {3 bunlardan yeniden kuruluyor}, {5 onların gözünde de} {6 bu, aynı destan sayılıyordu}."
@@ -36,7 +36,7 @@ paragraphs:
       note: "Baştaki “What” soru sormaz; “What they had retained” bütünüyle öznedir: “akıllarında tuttukları şey”. Vurgulanan bilgi “was” sözcüğünden sonra gelir."
   - s8:
       en: "{1s Something akin to this method} {2v survived} {3 well into the twentieth century} {4 in the coffee houses of Kars and Erzurum}, {5 where minstrels told long romances} {6 in a mixture of prose and song}."
-      tr: "{1 Bu yönteme benzer bir şey}, {5 âşıkların} {6 düzyazıyla türküyü harmanlayarak} {5 uzun halk hikâyeleri anlattığı} {4 Kars ve Erzurum kahvehanelerinde} {3 yirminci yüzyılın ileri yıllarına dek} {2 yaşadı}."
+      tr: "{1 Bu yönteme benzer bir şey}, {5 âşıkların} {6 düzyazıyla türküyü harmanlayarak} {5 uzun halk hikâyeleri anlattığı} {4 Kars ve Erzurum kahvehanelerinde} {3 yirminci yüzyılın hayli ileri bir dönemine dek} {2 varlığını sürdürdü}."
     s9:
       en: "{1s An apprentice} {2v would accompany} {3 his master} {4 for years}, {5 absorbing a repertoire of tales, tunes and rhymes} {6 until he could handle them alone}."
       tr: "{1 Bir çırak} {3 ustasına} {4 yıllarca} {2 eşlik eder}, {6 bunları tek başına kullanabilene dek} {5 hikâye, ezgi ve uyaklardan oluşan bir dağarcığı özümserdi}."
@@ -47,15 +47,15 @@ paragraphs:
       tr: "{1 Usta bir anlatıcı}, {6 dinleyicilerinin isteklerine uygun olarak} {3 bir hikâyeyi} {4 birkaç akşama} {2 yayabilir} {5 ya da tek akşama sığdırabilirdi}."
     s11:
       en: "{1 When the folklorist İlhan Başgöz} {2 had one minstrel tell the same tale} {3 to ordinary coffee-house customers and to teachers}, {4s the two versions} {5v differed} {6 strikingly}."
-      tr: "{1 Halk bilimci İlhan Başgöz}, {2 bir âşığa aynı hikâyeyi} {3 sıradan kahvehane müşterilerine ve öğretmenlere} {2 anlattırdığında} {4 iki anlatım} {6 çarpıcı biçimde} {5 farklı çıktı}."
+      tr: "{1 Halk bilimci İlhan Başgöz}, {2 bir âşığa aynı hikâyeyi} {3 hem sıradan kahvehane müşterilerine hem de öğretmenlere} {2 anlattırdığında} {4 iki anlatım} {6 çarpıcı biçimde} {5 farklı çıktı}."
       structure: causative
       note: "“have someone do something” işi başkasına yaptırmaktır. “had … tell” bir past perfect değildir: “anlattırdı”."
   - s12:
       en: "{1s The parallel} {2v should not be pressed too far}, {3 since the minstrels lived alongside books} {4 and generally memorised the songs} {5 that punctuated their flexible prose}."
-      tr: "{1 Bu benzerlik} {2 fazla zorlanmamalıdır}; {3 çünkü âşıklar kitaplarla iç içe yaşıyor} ve {5 esnek düzyazı anlatımlarının arasına giren} {4 türküleri genellikle ezberliyordu}."
+      tr: "{1 Bu benzerlik} {2 fazla zorlanmamalıdır}; {3 çünkü âşıklar kitapların da bulunduğu bir ortamda yaşıyor} ve {5 esnek düzyazı anlatımlarının arasına giren} {4 türküleri genellikle ezberliyordu}."
     s13:
       en: "{1v Nor does} {2s any living tradition} {1 explain} {3 how a poem of over fifteen thousand lines} {4 came to be written down}."
-      tr: "{3 On beş bini aşkın dizelik bir şiirin nasıl olup da} {4 yazıya geçirildiğini} ise {2 yaşayan hiçbir gelenek} {1 açıklamaz}."
+      tr: "{1 Üstelik} {2 yaşayan hiçbir gelenek}, {3 on beş binden fazla dizeden oluşan bir şiirin nasıl olup da} {4 yazıya geçirildiğini} {1 açıklamaz}."
       structure: inversion
       note: "“Nor” ile başlayan cümle soru gibi dizilir ama olumsuz bir yargıdır. Önceki çekinceye bir yenisini ekler."
     s14:
@@ -81,7 +81,7 @@ keyWords:
     tr: incelikli, ayrıntılı
     example: The thieves had devised an elaborate plan to get past the guards.
     synonymsEn: [intricate, complex, detailed, sophisticated]
-    synonymsTr: [karmaşık, girift, özenli, detaylı]
+    synonymsTr: [karmaşık, girift, özenli, detaylı, gelişkin]
     otherSensesTr: [ayrıntıya girmek, süslü]
   - lemma: improvise
     pos: verb
@@ -161,7 +161,8 @@ keyWords:
     tr: şaşırtmak, aklını karıştırmak
     example: The illness baffled every doctor who examined him.
     synonymsEn: [puzzle, perplex, bewilder, mystify, confuse]
-    synonymsTr: [afallatmak, şaşkına çevirmek, kafasını karıştırmak]
+    synonymsTr: [afallatmak, şaşkına çevirmek, kafasını karıştırmak, hayrete düşürmek]
+    otherSensesTr: [engellemek, boşa çıkarmak]
 questions:
   q1:
     ask: According to Parry, what mainly decided which label a hero received in a given line?
@@ -218,4 +219,4 @@ questions:
     options: [improvise, recur, memorise, withdraw]
     answer: A
     why: Konuşmayı o anda kurmak doğaçlama yapmaktır (“improvise”). “memorise” önceden hazırlanmış bir metin gerektirir.
-allowedSpellings: [ezberlenmeden, öğededir, Parry, tekrarlayabildiklerini, âşıkların, düzyazıyla, hikâyeleri, hikâye, özümserdi, âdet, hikâyeyi, âşığa, anlattırdığında, âşıklar, düzyazı, Lord, kâtibe, herhâlde, âşık, âşıklarla, Âşıklar]
+allowedSpellings: [ezberlenmeden, Parry, tekrarlayabildiklerini, âşıkların, düzyazıyla, hikâyeleri, hikâye, özümserdi, âdet, hikâyeyi, âşığa, anlattırdığında, âşıklar, düzyazı, Lord, kâtibe, herhâlde, âşık, âşıklarla, Âşıklar]

@@ -10,10 +10,10 @@ topicTerms: [autoimmune, microbe, diabetes, allergy]
 paragraphs:
   - s1:
       en: "{1 As infectious diseases receded} {2 in wealthy countries}, {3s the incidence of allergies and autoimmune disorders}, {4 in which the body attacks its own tissues}, {5v climbed steadily} {6 for several decades}."
-      tr: "{2 Zengin ülkelerde} {1 bulaşıcı hastalıklar geriledikçe} {3 alerjilerin ve} {4 bedenin kendi dokularına saldırdığı} {3 otoimmün hastalıkların görülme sıklığı} {6 onlarca yıl boyunca} {5 düzenli biçimde arttı}."
+      tr: "{2 Zengin ülkelerde} {1 bulaşıcı hastalıklar geriledikçe} {3 alerjilerin ve} {4 bedenin kendi dokularına saldırdığı} {3 otoimmün hastalıkların görülme sıklığı} {6 onlarca yıl boyunca} {5 istikrarlı biçimde arttı}."
     s2:
-      en: "{1 Given that genes change little} {2 in two or three generations}, {3s the culprit} {4v is almost certainly} {5 something in the way we live}."
-      tr: "{1 Genlerin} {2 iki üç kuşakta} {1 pek değişmediği göz önüne alındığında}, {3 asıl sorumlu} {4 neredeyse kesin olarak} {5 yaşam biçimimizdeki bir şeydir}."
+      en: "{1 Given that genes change little} {2 in two or three generations}, {3s the culprit} {4v is almost certainly something} {5 in the way we live}."
+      tr: "{1 Genlerin} {2 iki üç kuşakta} {1 pek değişmediği göz önüne alındığında}, {3 asıl sorumlu} {4 neredeyse kesin olarak} {5 yaşam biçimimizdeki} {4 bir şeydir}."
       structure: cause-result
       note: "“Given that” vermekle ilgili değildir; doğru kabul edilen bir gerekçeyi sunar. Çıkarılan sonuç virgülden sonra gelir."
     s3:
@@ -23,21 +23,21 @@ paragraphs:
       note: "“Having found” ana fiilden önce tamamlanmış bir işi bildirir: önce gözlem, sonra öneri. Saptayan kişi, virgülden sonraki öznedir."
     s4:
       en: "{1s His “hygiene hypothesis”} {2v gained credibility} {3 when childhood diabetes proved roughly six times commoner} {4 in Finland} {5 than in the adjacent, much poorer Russian Karelia}, {6 despite a similar genetic predisposition}."
-      tr: "{6 Benzer genetik yatkınlığa karşın} {3 çocukluk çağı diyabetinin} {4 Finlandiya’da}, {5 hemen bitişikteki çok daha yoksul Rus Karelyası’na göre} {3 yaklaşık altı kat yaygın olduğu anlaşılınca} {1 onun “hijyen hipotezi”} {2 inandırıcılık kazandı}."
+      tr: "{6 Benzer genetik yatkınlığa karşın} {3 çocukluk çağı diyabetinin} {4 Finlandiya’da}, {5 hemen bitişikteki çok daha yoksul Rus Karelyası’na göre} {3 yaklaşık altı kat daha yaygın olduğu anlaşılınca} {1 onun “hijyen hipotezi”} {2 inandırıcılık kazandı}."
   - s5:
       en: "{1s Many immunologists} {2v now consider} {3 the name} {4 a misnomer}, {5 since illnesses such as measles} {6 appear to confer no such protection}."
-      tr: "{5 Kızamık gibi hastalıklar} {6 böyle bir koruma sağlar görünmediğinden} {1 birçok bağışıklık uzmanı} {2 bugün} {3 bu adı} {4 yanlış bir adlandırma} {2 saymaktadır}."
+      tr: "{5 Kızamık gibi hastalıklar} {6 böyle bir koruma sağlıyor gibi görünmediğinden} {1 birçok bağışıklık uzmanı} {2 bugün} {3 bu adı} {4 yanlış bir adlandırma} {2 saymaktadır}."
     s6:
-      en: "{1s What infants may lack} {2v is} {3 contact with the benign microbes} {4 of soil, animals and other people}, {5 which teach the immune system} {6 to discriminate between threats and harmless substances}."
+      en: "{1s What infants may lack} {2v is contact} {3 with the benign microbes} {4 of soil, animals and other people}, {5 which teach the immune system} {6 to discriminate between threats and harmless substances}."
       tr: "{1 Bebeklerde eksik olabilecek şey}, {5 bağışıklık sistemine} {6 tehditlerle tehlikesiz maddeleri ayırt etmeyi} {5 öğreten}, {4 toprakta, hayvanlarda ve başka insanlarda yaşayan} {3 zararsız mikroplarla} {2 temastır}."
       structure: hedging
       note: "“may” bu açıklamanın henüz bir olasılık olduğunu gösterir. Çeviri sorusunda “eksik olan” diyen seçenek kesinliği artırdığı için yanlış olur."
     s7:
-      en: "{1s The evidence} {2v remains more tentative} {3 for autoimmunity than for allergy}, {4 as prosperity alters diet, medication and diagnosis} {5 all at once}."
-      tr: "{4 Refah; beslenmeyi, ilaç kullanımını ve tanı koymayı} {5 aynı anda} {4 değiştirdiğinden} {1 kanıtlar} {3 otoimmünite konusunda, alerjiye kıyasla} {2 hâlâ kesinlikten daha uzaktır}."
+      en: "{1s The evidence} {2v remains more tentative} {3 for autoimmunity} {6 than for allergy}, {4 as prosperity alters diet, medication and diagnosis} {5 all at once}."
+      tr: "{4 Refah; beslenmeyi, ilaç kullanımını ve tanı koymayı} {5 aynı anda} {4 değiştirdiğinden} {3 otoimmünite konusundaki} {1 kanıtlar}, {6 alerji konusundakilere göre} {2 hâlâ daha az kesindir}."
     s8:
       en: "{1s Parents} {2 who grew lax about washing hands} {3v would probably bring back} {4 the old infections} {5 without preventing the new diseases}."
-      tr: "{2 El yıkama konusunda gevşek davranmaya başlayan} {1 anne babalar}, {3 büyük olasılıkla} {5 yeni hastalıkları önleyemeden} {4 eski enfeksiyonları} {3 geri getirirdi}."
+      tr: "{2 El yıkama konusunda gevşek davranmaya başlayan} {1 anne babalar}, {3 büyük olasılıkla} {5 yeni hastalıkları önlemeksizin} {4 eski enfeksiyonları} {3 geri getirirdi}."
       structure: conditional
       note: "Koşul, “who” cümleciğinde gizlidir: “If parents grew lax …”. Bu yüzden “grew” geçmişi değil, bir varsayımı anlatır."
 keyWords:
@@ -128,7 +128,7 @@ keyWords:
     tr: kesin olmayan
     example: With so few patients, any conclusion must be tentative.
     synonymsEn: [provisional, uncertain, preliminary, inconclusive]
-    synonymsTr: [geçici, belirsiz, kesinleşmemiş, ihtiyatlı]
+    synonymsTr: [geçici, belirsiz, kesinleşmemiş, ihtiyatlı, deneme niteliğinde]
     otherSensesTr: [çekingen, tereddütlü]
   - lemma: lax
     pos: adjective
@@ -194,4 +194,4 @@ questions:
     options: [conferred, receded, discriminated, climbed]
     answer: B
     why: Köylüler ancak sular çekilince (“receded”) dönebilir. “climbed” suyun yükseldiğini anlatırdı.
-allowedSpellings: [otoimmün, otoimmünite, cümleciğinde, Strachan]
+allowedSpellings: [konusundakilere, önlemeksizin, otoimmün, otoimmünite, cümleciğinde, Strachan]

@@ -6,7 +6,7 @@ summary: Mangrovlar kıyıyı dalgalardan nasıl korur, dikim projeleri neden s�
 topic: environment
 exams: [YDS, YÖKDİL, TOEFL]
 length: exam
-topicTerms: [mangrove, tide, tidal, shrimp]
+topicTerms: [mangrove, tide, shrimp]
 paragraphs:
   - s1:
       en: "{1 Long dismissed as worthless swamp} {2 and cleared for shrimp ponds}, {3s mangrove forests} {4v are increasingly valued} {5 as a buffer} {6 between tropical villages and the sea}."
@@ -19,19 +19,19 @@ paragraphs:
       structure: conditional
       note: "“otherwise” söylenmeyen bir koşulun yerini tutar: “kökler olmasaydı”. “would” bu yüzden gerçekleşmeyen bir sonucu gösterir."
     s3:
-      en: "{1 Unlike a concrete wall}, {2 which starts to crumble once it is erected}, {3s a forest well supplied with mud} {4v can thus keep pace with} {5 a slowly rising sea}."
-      tr: "{4 Böylece} {3 yeterince çamurla beslenen bir orman}, {2 dikildiği andan itibaren ufalanmaya başlayan} {1 beton bir duvarın aksine}, {5 yavaşça yükselen denize} {4 ayak uydurabilir}."
+      en: "{1 Unlike a concrete wall}, {2 which gradually crumbles once it is erected}, {3s a forest well supplied with mud} {4v can thus keep pace with} {5 a slowly rising sea}."
+      tr: "{4 Böylece} {3 yeterince çamurla beslenen bir orman}, {2 dikildikten sonra zamanla ufalanan} {1 beton bir duvarın aksine}, {5 yavaşça yükselen denize} {4 ayak uydurabilir}."
   - s4:
       en: "{1s The protection} {2v is easily exaggerated}, {3 however}, {4 since a storm surge raises the water for hours} {5 and simply flows through a narrow fringe of trees}."
-      tr: "{3 Ancak} {1 bu korumayı} {2 abartmak kolaydır}; {4 çünkü fırtına kabarması suyu saatlerce yükseltir} {5 ve dar bir ağaç şeridinin içinden akıp gider}."
+      tr: "{3 Ancak} {1 bu korumayı} {2 abartmak kolaydır}; {4 çünkü fırtına kabarması suyu saatlerce yükseltir} {5 ve dar bir ağaç şeridinin içinden öylece akıp gider}."
     s5:
       en: "{1 Only where the forest is kilometres deep} {2v is} {3s such flooding} {2 appreciably reduced}, {4 so no official should call off an evacuation} {5 on the strength of a few trees}."
       tr: "{3 Bu tür taşkınlar} {1 ancak ormanın kilometrelerce içeri uzandığı yerlerde} {2 hissedilir ölçüde azalır}; {4 dolayısıyla hiçbir yetkili} {5 birkaç ağaca güvenerek} {4 bir tahliyeyi iptal etmemelidir}."
       structure: inversion
-      note: "Yan yana duran iki “is” sözcüğünden ilki “where” cümleciğine aittir; ikincisi, “Only” yüzünden öznenin önüne geçen ana fiildir."
+      note: "Cümledeki iki “is” sözcüğünden ilki “where” cümleciğine aittir; ikincisi, “Only” yüzünden öznenin önüne geçen ana fiildir."
   - s6:
-      en: "{1s Restoration} {2v has a similarly mixed record}, {3 largely because projects are rewarded} {4 for the number of seedlings planted} {5 instead of the number that survive}."
-      tr: "{1 Ormanları geri kazanma çabalarının} {2 sicili de benzer biçimde karışıktır}; {3 bunun başlıca nedeni, projelerin} {5 yaşayan fide sayısı yerine} {4 dikilen fide sayısına göre} {3 ödüllendirilmesidir}."
+      en: "{1s Restoration} {2v has a similarly mixed record}, {3 largely because projects are often rewarded} {4 for the number of seedlings planted} {5 instead of the number that survive}."
+      tr: "{1 Ormanları geri kazanma çabalarının} {2 karnesi de benzer biçimde inişli çıkışlıdır}; {3 bunun başlıca nedeni, projelerin çoğu zaman} {5 hayatta kalan fide sayısı yerine} {4 dikilen fide sayısına göre} {3 ödüllendirilmesidir}."
     s7:
       en: "{1s Millions} {2v have been put} {3 into open mudflats}, {4 where land is unclaimed} {5 but the young trees are submerged} {6 too long to live}."
       tr: "{1 Milyonlarca fide}, {4 arazinin sahipsiz olduğu} {5 ama genç ağaçların} {6 yaşayamayacak kadar uzun süre} {5 su altında kaldığı} {3 açık çamur düzlüklerine} {2 dikilmiştir}."
@@ -66,6 +66,7 @@ keyWords:
   - lemma: crumble
     pos: verb
     in: s3
+    form: crumbles
     tr: ufalanmak
     example: The old bricks crumbled as soon as we touched them.
     synonymsEn: [disintegrate, fall apart, break up, decay]
@@ -166,7 +167,7 @@ questions:
       - young trees there are safe from shrimp farming
     answer: C
     evidence: s7
-    why: Bu alanların tek üstünlüğü sahipsiz olmalarıdır. Gelgitin tohum getirmesi çamur düzlükleri için değil, terk edilmiş havuzlar için söylenir.
+    why: Bu alanların metinde geçen tek üstünlüğü sahipsiz olmalarıdır. Gelgitin tohum getirmesi çamur düzlükleri için değil, terk edilmiş havuzlar için söylenir.
   q4:
     ask: Which statement best expresses the main idea of the passage?
     options:
@@ -183,10 +184,10 @@ questions:
     answer: A
     why: Talepler karşılanınca grev iptal edilir (“call off”). “carry on” sürdürmek demektir ve bunun için bir neden kalmamıştır.
   g2:
-    gap: The city is growing so fast that its schools cannot ____ the demand for places.
-    options: [make fun of, take pride in, keep pace with, lose sight of]
+    gap: The city is growing so fast that its schools cannot ____ the demand for places, and classes get larger every year.
+    options: [give rise to, take part in, keep pace with, find fault with]
     answer: C
-    why: Okullar hızla artan talebe ayak uyduramıyor (“keep pace with”). “lose sight of” gözden kaçırmak demektir ve büyümenin hızıyla bir sonuç ilişkisi kurmaz.
+    why: Okullar hızla artan talebe ayak uyduramıyor (“keep pace with”). “give rise to” yol açmak demektir; oysa talebi doğuran okullar değil, kentin büyümesidir.
   g3:
     gap: At high tide the rocks are completely ____, so passing sailors cannot see them.
     options: [erected, submerged, breached, tangled]

@@ -15,14 +15,14 @@ paragraphs:
       tr: "{3 1977’de Managua’da} {1 bir özel eğitim okulu} {2 açıldı}; {4 iki yıl sonraki devrimin ardından da} {6 buraya ve bir meslek merkezine} {5 birkaç yüz öğrenci kaydedildi}."
     s3:
       en: "{1 Judged by its own objectives}, {2 which were lip-reading and spoken Spanish}, {3s the programme} {4v achieved} {5 very little}."
-      tr: "{2 Dudak okuma ve İspanyolca konuşma olan} {1 kendi hedefleriyle değerlendirildiğinde} {3 program} {5 pek az şey} {4 başardı}."
+      tr: "{3 Program}, {1 kendi hedefleri}, {2 yani dudak okuma ve İspanyolca konuşma} {1 açısından değerlendirildiğinde} {5 pek az şey} {4 başardı}."
       structure: reduced-clause
       note: "“Judged by …”, “If it is judged by …” yapısının kısa biçimidir ve edilgendir. Program değerlendiren değil, değerlendirilendir."
   - s4:
       en: "{1 On the buses and in the playground}, {2 meanwhile}, {3s the children} {4v were pooling} {5 their private signs}, {6 which gradually converged on a common vocabulary}."
       tr: "{2 Bu arada} {3 çocuklar} {1 otobüslerde ve okul bahçesinde} {5 kendilerine özgü işaretleri} {4 bir araya getiriyordu}; {6 bunlar zamanla ortak bir söz varlığında buluştu}."
     s5:
-      en: "{1 So little could} {2s the staff} {3v make of it} {4 that in 1986 the education ministry} {5 called in an American linguist, Judy Kegl}."
+      en: "{1 So little} {3v could} {2s the staff} {3 make of it} {4 that in 1986 the education ministry} {5 called in an American linguist, Judy Kegl}."
       tr: "{2 Okul çalışanları} {3 bundan} {1 o kadar az şey} {3 anlayabiliyordu} {4 ki eğitim bakanlığı 1986’da} {5 Amerikalı dil bilimci Judy Kegl’ı yardıma çağırdı}."
       structure: inversion
       note: "“So little” başa alınınca “could” öznenin önüne geçer. Düz biçimi: “The staff could make so little of it that …”. “make of” burada “anlam çıkarmak” demektir."
@@ -40,14 +40,14 @@ paragraphs:
     s9:
       en: "{1 Asked to describe a cartoon cat} {2 rolling down a hill}, {3s the earliest signers} {4v typically conveyed} {5 the rolling and the descent} {6 in a single movement}, {7 just as hearing people do when they gesture}."
       tr: "{2 Yokuş aşağı yuvarlanan} {1 bir çizgi film kedisini anlatmaları istendiğinde} {3 dilin ilk kullanıcıları}, {7 tıpkı işiten insanların el hareketlerinde olduğu gibi}, {5 yuvarlanmayı ve inişi} {4 genellikle} {6 tek bir hareketle} {4 aktarıyordu}."
-      structure: passive
+      structure: reduced-clause
       note: "Baştaki “Asked” geçmiş zaman değil, edilgen ortaçtır: “When they were asked”. Özne soruyu soran değil, kendisine sorulandır."
     s10:
       en: "{1s Later arrivals} {2v split} {3 the event} {4 into two components}, {5 signing first “roll” and then “down”}."
       tr: "{1 Sonradan gelenler} {3 olayı} {4 iki bileşene} {2 ayırıyor}, {5 önce “yuvarlanmak”, sonra “aşağı” işaretini yapıyordu}."
     s11:
       en: "{1 Less vivid though the result may be}, {2sv it is far more productive}, {3 since discrete elements can be recombined} {4 to express things} {5 that nobody has ever witnessed}."
-      tr: "{1 Sonuç daha az canlı olsa da} {2 çok daha üretkendir}; {3 çünkü ayrık öğeler}, {5 hiç kimsenin tanık olmadığı} {4 şeyleri anlatmak üzere} {3 yeniden birleştirilebilir}."
+      tr: "{1 Sonuç daha az canlı olsa da} {2 çok daha üretkendir}; {3 çünkü ayrık birimler}, {5 hiç kimsenin tanık olmadığı} {4 şeyleri anlatmak üzere} {3 yeniden birleştirilebilir}."
       structure: concession
       note: "Sıfat “though” bağlacının önüne çekilmiştir. “Though the result may be less vivid” diye okuyun; yazarın ağırlık verdiği yargı virgülden sonradır."
   - s12:
@@ -55,13 +55,13 @@ paragraphs:
       tr: "{1 Bazı araştırmacılar} {3 bu örneği}, {5 dil bilgisinin temellerinin doğuştan geldiğine dair} {4 ikna edici bir kanıt} {2 sayar}."
     s13:
       en: "{1s Others} {2v point out} {3 that no child managed the feat unaided}, {4 and that deaf Nicaraguans who never met their peers} {5 did not develop a full language} {6 even in a lifetime}."
-      tr: "{1 Başkaları ise} {3 hiçbir çocuğun bu işi yardımsız başaramadığına} {4 ve akranlarıyla hiç karşılaşmayan sağır Nikaragualıların} {6 bir ömür boyunca bile} {5 eksiksiz bir dil geliştiremediğine} {2 dikkat çeker}."
+      tr: "{1 Başkaları ise} {3 hiçbir çocuğun bu işi yardımsız başaramadığına} {4 ve akranlarıyla hiç karşılaşmayan sağır Nikaragualıların} {6 bir ömür boyunca bile} {5 eksiksiz bir dil geliştirmediğine} {2 dikkat çeker}."
     s14:
-      en: "{1s What seems to have been required} {2v was} {3 both a community} {2 and a steady supply} {6 of young minds}, {4 each group refining} {5 what the previous one had left}."
-      tr: "{1 Görünüşe göre gereken şey}, {3 hem bir topluluk} {2 hem de} {6 genç zihinlerin} {2 kesintisiz akışıydı}; {4 her grup} {5 bir öncekinin bıraktığını} {4 geliştiriyordu}."
+      en: "{1s What seems to have been required} {2v was both a community and a steady supply} {3 of young minds}, {4 each group refining} {5 what the previous one had left}."
+      tr: "{1 Görünüşe göre gereken şey}, {2 hem bir topluluk hem de} {3 genç zihinlerin} {2 kesintisiz akışıydı}; {4 her grup} {5 bir öncekinin bıraktığını} {4 geliştiriyordu}."
     s15:
       en: "{1s The school} {2v supplied} {3 both} {4 without intending to}, {5 simply by admitting a new class every year}."
-      tr: "{1 Okul}, {5 yalnızca her yıl yeni bir sınıf alarak}, {4 böyle bir niyeti olmadan} {3 ikisini de} {2 sağladı}."
+      tr: "{1 Okul}, {4 böyle bir niyeti olmadan}, {5 sırf her yıl yeni bir sınıf alarak} {3 ikisini de} {2 sağladı}."
       structure: ellipsis
       note: "“intending to” sözünden sonra “supply them” düşmüştür. Tek başına kalan “to”, az önce geçen fiili hatırlatır."
 keyWords:
@@ -193,7 +193,7 @@ questions:
       - They may take less time for beginners to learn
     answer: A
     evidence: s11
-    why: Ayrık öğeler yeniden birleştirilerek yeni anlamlar kurulabilir. Daha canlı olan ve işitenlerin hareketlerine benzeyen ise eski, tek parçalı anlatımdır.
+    why: Ayrık birimler yeniden birleştirilerek yeni anlamlar kurulabilir. Daha canlı olan ve işitenlerin hareketlerine benzeyen ise eski, tek parçalı anlatımdır.
   q4:
     ask: In the writer’s view, the school’s real contribution was to
     options:
@@ -219,4 +219,4 @@ questions:
     options: [give in, break down, drop out, get by]
     answer: D
     why: Az parayla yaşamı sürdürmek “get by” ile anlatılır. “give in” pes etmektir ve “but they managed to” ile çelişir.
-allowedSpellings: [değerlendirilendir, Kegl, işaretleşmesinin, karşılaştırabilmektedir, öğeler, işaretleşiyordu]
+allowedSpellings: [değerlendirilendir, Kegl, işaretleşmesinin, karşılaştırabilmektedir, işaretleşiyordu]

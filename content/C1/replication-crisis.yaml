@@ -22,7 +22,7 @@ paragraphs:
       note: "“there is no telling” söylemekle ilgili değildir; “bilinemez, kestirilemez” anlamına gelen bir kalıptır."
   - s4:
       en: "{1 In the wake of this embarrassment}, {2s some 270 researchers} {3v set out to replicate} {4 a hundred published studies}, {5 consulting the original authors} {6 wherever possible}."
-      tr: "{1 Bu utancın ardından} {2 yaklaşık 270 araştırmacı}, {6 mümkün olan her durumda} {5 özgün çalışmaların yazarlarına danışarak} {4 yayımlanmış yüz çalışmayı} {3 yinelemeye girişti}."
+      tr: "{1 Bu utandırıcı olayın ardından} {2 yaklaşık 270 araştırmacı}, {6 mümkün olan her durumda} {5 özgün çalışmaların yazarlarına danışarak} {4 yayımlanmış yüz çalışmayı} {3 yinelemeye girişti}."
     s5:
       en: "{1s The results}, {2 reported in 2015}, {3v were sobering}: {4 well under half of the attempts succeeded}, {5 and the effects were on average} {6 only half as large as before}."
       tr: "{2 2015’te açıklanan} {1 sonuçlar} {3 düşündürücüydü}: {4 Denemelerin yarısından epey azı başarılı olmuştu} {5 ve etkiler ortalama olarak} {6 öncekinin ancak yarısı büyüklüğündeydi}."
@@ -39,10 +39,10 @@ paragraphs:
       tr: "{3 İlginç bir şey ortaya çıkana dek} {2 bu tercihlerde ufak ayarlar yapan} {1 bir araştırmacı}, {7 özellikle örneklem küçükse}, {5 bir rastlantıyı} {4 kolayca} {6 keşif} {4 sanabilir}."
     s9:
       en: "{1s Journals} {2v compounded} {3 the problem} {4 by favouring novel, positive results}, {5 so that experiments which found nothing} {6 were quietly shelved}."
-      tr: "{1 Dergiler} {4 yeni ve olumlu sonuçları kayırarak} {3 sorunu} {2 ağırlaştırdı}; {5 öyle ki hiçbir şey bulamayan deneyler} {6 sessizce rafa kaldırılıyordu}."
+      tr: "{1 Dergiler} {4 yeni ve olumlu sonuçları kayırarak} {3 sorunu} {2 ağırlaştırdı}; {5 öyle ki hiçbir bulguya ulaşılamayan deneyler} {6 sessizce rafa kaldırılıyordu}."
     s10:
       en: "{1s The published record} {2v was thus skewed} {3 in much the same way as a gambler’s memory}, {4 which preserves every lucky evening} {5 and none of the others}."
-      tr: "{1 Yayımlanmış literatür} {2 böylece}, {4 her şanslı akşamı saklayıp} {5 ötekilerin hiçbirini saklamayan} {3 bir kumarbaz belleğine çok benzer biçimde} {2 çarpıtılmış oldu}."
+      tr: "{2 Böylece} {1 yayımlanmış literatür}, {4 her şanslı akşamı saklayıp} {5 ötekilerin hiçbirini saklamayan} {3 bir kumarbaz belleğine çok benzer biçimde} {2 çarpıtılmış oldu}."
   - s11:
       en: "{1s Defenders of the older work} {2v object} {3 that behaviour is sensitive to context}, {4 and that an effect observed among American students} {5 need not reappear} {6 in another country a decade later}."
       tr: "{1 Eski çalışmaları savunanlar}, {3 davranışın bağlama duyarlı olduğunu} {4 ve Amerikalı öğrencilerde gözlenen bir etkinin} {6 on yıl sonra başka bir ülkede} {5 yeniden görülmesinin şart olmadığını} {2 söyleyerek itiraz eder}."
@@ -50,7 +50,7 @@ paragraphs:
       note: "“need not” yasak değil, zorunluluk yokluğu bildirir: “görülmesi şart değil”. İki “that” cümleciği de “object” fiiline bağlıdır."
     s12:
       en: "{1 Reasonable as this sounds}, {2s projects} {3 that ran identical experiments in dozens of laboratories} {4v have generally found} {5 that robust effects appear almost everywhere} {6 and doubtful ones almost nowhere}."
-      tr: "{1 Bu kulağa ne kadar makul gelse de} {3 aynı deneyleri onlarca laboratuvarda yürüten} {2 projeler}, {5 sağlam etkilerin hemen her yerde görüldüğünü}, {6 kuşkulu olanların ise hemen hiçbir yerde görülmediğini} {4 genel olarak saptamıştır}."
+      tr: "{1 Bu kulağa ne kadar makul gelse de} {3 aynı deneyleri onlarca laboratuvarda yürüten} {2 projeler} {4 genellikle}, {5 sağlam etkilerin hemen her yerde görüldüğünü}, {6 kuşkulu olanların ise hemen hiçbir yerde görülmediğini} {4 saptamıştır}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” dizilişi “although” anlamı taşır. Sondaki “doubtful ones almost nowhere” bölümünde “appear” yinelenmeden düşürülmüştür."
   - s13:
@@ -60,7 +60,7 @@ paragraphs:
       note: "“whereby”, “by which” demektir ve bir düzenin nasıl işlediğini açıklar. Türkçede çoğu zaman “-diği” ekiyle karşılanır."
     s14:
       en: "{1s Studies published in this way} {2v confirm} {3 their authors’ predictions} {4 far less often} {5 than conventional ones do}, {6 a record of disappointment} {7 that the reformers cite with some pride}."
-      tr: "{1 Bu yolla yayımlanan çalışmalar}, {3 yazarlarının öngörülerini} {5 geleneksel çalışmalara göre} {4 çok daha seyrek} {2 doğrulamaktadır}; bu, {7 reformcuların biraz da gururla andığı} {6 bir hayal kırıklığı sicilidir}."
+      tr: "{1 Bu yolla yayımlanan çalışmalar}, {3 yazarlarının öngörülerini} {5 geleneksel çalışmalara göre} {4 çok daha seyrek} {2 doğrulamaktadır}; bu, {7 reformcuların biraz da gururla andığı} {6 bir hayal kırıklığı tablosudur}."
 keyWords:
   - lemma: conventional
     pos: adjective
@@ -92,7 +92,7 @@ keyWords:
     tr: düşündürücü
     example: The accident was a sobering reminder of how dangerous the job is.
     synonymsEn: [worrying, serious, chastening, unsettling]
-    synonymsTr: [ibret verici, ayıltıcı, kaygı verici, aklını başına getiren]
+    synonymsTr: [ibret verici, ayıltıcı, ciddi, kaygı verici, aklını başına getiren]
   - lemma: outright
     pos: adjective
     in: s6
@@ -143,7 +143,8 @@ keyWords:
     tr: çarpıtmak
     example: A few very high salaries can skew the average.
     synonymsEn: [distort, bias, slant, warp]
-    synonymsTr: [saptırmak, yanlı kılmak, eğmek, kaydırmak]
+    synonymsTr: [saptırmak, yanlı kılmak, eğmek, kaydırmak, bozmak]
+    otherSensesTr: [eğri, çarpık]
   - lemma: robust
     pos: adjective
     in: s12
@@ -155,7 +156,7 @@ keyWords:
   - lemma: whereby
     pos: linker
     in: s13
-    tr: ki bu yolla, ki buna göre
+    tr: bu yolla, buna göre
     example: They run a scheme whereby staff can buy shares in the company.
     pattern: a system / process whereby + clause
     synonymsEn: [by which, through which, according to which, thereby]

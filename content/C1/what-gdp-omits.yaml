@@ -15,16 +15,16 @@ paragraphs:
       note: "“scarcely” cümlede “not” olmadan olumsuzluk kurar: “pek çıkarılamaz”. Bu sözcüğü atlayan okur, uyarıyı tam tersinden anlar."
     s2:
       en: "{1s Gross domestic product, or GDP}, {2v has nevertheless become} {3 the figure by which governments are judged}, {4 even though it omits} {5 most things that have no price}."
-      tr: "{2 Buna karşın} {1 gayrisafi yurt içi hasıla, yani GSYH}, {5 fiyatı olmayan çoğu şeyi} {4 dışarıda bıraktığı hâlde} {3 hükûmetleri değerlendirmede esas alınan rakam} {2 olmuştur}."
+      tr: "{2 Buna karşın} {1 gayrisafi yurt içi hasıla, yani GSYH}, {5 fiyatı olmayan çoğu şeyi} {4 dışarıda bıraktığı hâlde} {3 hükûmetleri değerlendirmede esas alınan rakam} {2 hâline gelmiştir}."
     s3:
       en: "{1s A man who nurses his elderly mother} {2v contributes nothing} {3 to the total}, {4 whereas the same care counts as output} {5 once a stranger is paid to provide it}."
-      tr: "{1 Yaşlı annesine bakan bir adam} {3 toplama} {2 hiçbir katkıda bulunmaz}; {4 oysa aynı bakım}, {5 karşılığında bir yabancıya para ödendiği anda} {4 üretim sayılır}."
+      tr: "{1 Yaşlı annesine bakan bir adam} {3 bu toplama} {2 hiçbir katkıda bulunmaz}; {4 oysa aynı bakım}, {5 karşılığında bir yabancıya para ödendiği anda} {4 üretim sayılır}."
     s4:
       en: "{1 Conversely}, {2s spending that merely repairs damage}, {3 such as the cost of disposing of toxic waste}, {4v can register as growth}."
-      tr: "{1 Buna karşılık}, {3 zehirli atıkları bertaraf etmenin maliyeti gibi} {2 yalnızca zararı gideren harcamalar} {4 büyüme olarak kayda geçebilir}."
+      tr: "{1 Buna karşılık}, {3 zehirli atıkları bertaraf etmenin maliyeti gibi}, {2 yalnızca zararı gideren harcamalar} {4 büyüme olarak kayda geçebilir}."
   - s5:
       en: "{1v Nor is} {2s anything} {1 deducted} {3 for the loss of an ancient forest}, {4 or for the noise and congestion} {5 that city dwellers have to put up with}."
-      tr: "{3 Kadim bir ormanın yitirilmesi için de} {5 kentlilerin katlanmak zorunda olduğu} {4 gürültü ve trafik sıkışıklığı için de} hesaptan {2 hiçbir şey} {1 düşülmez}."
+      tr: "{3 Kadim bir ormanın yitirilmesi için de} {5 kentlilerin katlanmak zorunda olduğu} {4 gürültü ve trafik sıkışıklığı için de} {1 hesaptan} {2 hiçbir şey} {1 düşülmez}."
       structure: inversion
       note: "Düz sırası “Nothing is deducted either” olurdu. Sondaki “with” boşta kalmış değildir; nesnesi önceden geçen “noise and congestion” sözüdür."
     s6:
@@ -42,7 +42,7 @@ paragraphs:
       note: "“would rather A than B” kalıbında yeğlenen ilk eylemdir. Türkçede sıra ters döner: “B yapmaktansa A yapmayı yeğler”."
     s9:
       en: "{1s The drawback} {2v is} {3 that a table of thirty indicators} {4 makes a poor headline}."
-      tr: "{1 Bunun sakıncası}, {3 otuz göstergelik bir tablodan} {4 iyi manşet} {2 çıkmamasıdır}."
+      tr: "{1 Bunun sakıncası} {2 şudur}: {3 Otuz göstergelik bir tablodan} {4 iyi manşet çıkmaz}."
 keyWords:
   - lemma: caution
     pos: verb
@@ -144,7 +144,7 @@ keyWords:
     tr: sakınca
     example: The only drawback of the flat is its distance from the station.
     synonymsEn: [disadvantage, downside, snag, shortcoming]
-    synonymsTr: [dezavantaj, olumsuz yan, mahzur, kusur]
+    synonymsTr: [dezavantaj, olumsuz yan, mahzur, kusur, eksiklik]
 questions:
   q1:
     ask: The example of the man and his mother shows that
@@ -162,10 +162,10 @@ questions:
       - may leave ordinary families no better off than before
       - is revised downwards when forests are cleared
       - narrows the gap between rich and poor after some decades
-      - says nothing about the health of a population
+      - reflects the care that relatives give one another
     answer: A
     evidence: s6
-    why: GSYH yükselirken tipik hanenin geliri yerinde sayabiliyor. Sağlık hakkında hiçbir şey söylemediği ise çıkarılamaz; savunucuları zengin ülkelerin genellikle daha sağlıklı olduğunu belirtiyor.
+    why: GSYH yükselirken tipik hanenin geliri yerinde sayabiliyor. Orman kaybı metinde geçer ama bunun için hesaptan hiçbir şey düşülmez; yani rakam aşağı çekilmez.
   q3:
     ask: What do supporters of GDP hold against the alternatives?
     options:
@@ -201,4 +201,4 @@ questions:
     options: [deduct, supplement, caution, conceal]
     answer: A
     why: Yanlış yanıt için puandan düşülür (“deduct … from”). “conceal … from” da aynı edatı alır ama gizlemek demektir.
-allowedSpellings: [Millî, millî, hâlde, hükûmetleri, GSYH, keyfî]
+allowedSpellings: [hâline, Millî, millî, hâlde, hükûmetleri, GSYH, keyfî]
