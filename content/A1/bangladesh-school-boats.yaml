@@ -1,0 +1,150 @@
+id: bangladesh-school-boats
+level: A1
+position: 28
+title: Here comes the school
+summary: Bangladeş’te yollar su altında kalınca okul, çocukların kapısına geliyor.
+topic: education
+exams: []
+topicTerms: [flood, architect]
+paragraphs:
+  - s1:
+      en: "{1 Bangladesh} {2 is a low country} {3 with hundreds of rivers}."
+      tr: "{1 Bangladeş}, {3 yüzlerce nehri olan} {2 alçak rakımlı bir ülkedir}."
+    s2:
+      en: "{1 In the rainy season}, {2 the rivers} {3 rise}."
+      tr: "{1 Yağmur mevsiminde} {2 nehirler} {3 yükselir}."
+    s3:
+      en: "{1 Many roads} {2 are under water} {3 for months}."
+      tr: "{1 Birçok yol} {3 aylarca} {2 su altında kalır}."
+    s4:
+      en: "{1 Children} {2 can’t walk} {3 to school}, and {4 some} {5 never go back}."
+      tr: "{1 Çocuklar} {3 okula} {2 yürüyerek gidemez}, {4 bazıları} da {5 bir daha hiç dönmez}."
+      structure: reference
+      note: "Ardında isim olmayan “some”, az önce geçen ismin yerini tutar: “some children”, yani “çocukların bazıları”."
+  - s5:
+      en: "{1 Mohammed Rezwan}, {2 an architect}, {3 knows} {4 these floods} {5 well}."
+      tr: "{2 Mimar} {1 Mohammed Rezwan} {4 bu selleri} {5 iyi} {3 bilir}."
+    s6:
+      en: "{1 He builds} {2 schools} {3 on boats}."
+      tr: "{3 Teknelerin üzerine} {2 okullar} {1 inşa eder}."
+    s7:
+      en: "{1 In the morning}, {2 a boat} {3 goes} {4 from village to village}."
+      tr: "{1 Sabahleyin} {2 bir tekne} {4 köy köy} {3 dolaşır}."
+    s8:
+      en: "{1 About thirty children} {2 get on}."
+      tr: "{1 Otuz kadar çocuk} {2 biner}."
+      structure: quantifier
+      note: "Sayının önündeki “about”, “hakkında” demek değildir; sayının yaklaşık olduğunu gösterir: “otuz kadar”."
+    s9:
+      en: "{1 Then} {2 the boat} {3 stops}, and {4 the lesson} {5 begins}."
+      tr: "{1 Sonra} {2 tekne} {3 durur} ve {4 ders} {5 başlar}."
+    s10:
+      en: "{1 There are} {2 desks, books and a computer}."
+      tr: "{2 Sıralar, kitaplar ve bir bilgisayar} {1 vardır}."
+    s11:
+      en: "{1 The electricity} {2 comes} {3 from the sun}."
+      tr: "{1 Elektrik} {3 güneşten} {2 gelir}."
+  - s12:
+      en: "{1 Later}, {2 the boat} {3 takes} {4 them} {5 home} and {6 gets} {7 another class}."
+      tr: "{1 Daha sonra} {2 tekne} {4 onları} {5 evlerine} {3 götürür} ve {7 başka bir sınıfı} {6 alır}."
+    s13:
+      en: "{1 The school} {2 is free}, and {3 girls} {4 can study} {5 near their families}."
+      tr: "{1 Okul} {2 ücretsizdir} ve {3 kızlar} {5 ailelerinin yakınında} {4 okuyabilir}."
+    s14:
+      en: "{1 Some boats} {2 have} {3 classes for parents} {4 too}."
+      tr: "{1 Bazı teknelerde} {3 anne babalar için dersler} {4 de} {2 vardır}."
+    s15:
+      en: "{1 They learn} {2 how to grow food} {3 on the water}."
+      tr: "{3 Suyun üzerinde} {2 yiyecek yetiştirmeyi} {1 öğrenirler}."
+keyWords:
+  - lemma: low
+    pos: adjective
+    in: s1
+    tr: alçak
+    example: The wall is low, so the dog can jump over it.
+    synonymsEn: [not high, low-lying, flat, short]
+    synonymsTr: [basık, engin, aşağıda, alçakta]
+    otherSensesTr: [düşük, az, kısık, keyifsiz]
+  - lemma: season
+    pos: noun
+    in: s2
+    tr: mevsim
+    example: Spring is my favourite season.
+    synonymsEn: [time of year, period, time]
+    synonymsTr: [sezon, dönem, zaman]
+    otherSensesTr: [baharat katmak]
+  - lemma: rise
+    pos: verb
+    in: s2
+    tr: yükselmek
+    example: The lake rises by a metre every spring.
+    synonymsEn: [go up, climb, increase, grow]
+    synonymsTr: [kabarmak, artmak, yukarı çıkmak]
+    otherSensesTr: [doğmak, ayağa kalkmak, artış]
+  - lemma: build
+    pos: verb
+    in: s6
+    form: builds
+    tr: inşa etmek
+    example: They want to build a hospital in our town.
+    synonymsEn: [construct, make, put up, create]
+    synonymsTr: [yapmak, kurmak, dikmek]
+    otherSensesTr: [geliştirmek, vücut yapısı]
+  - lemma: village
+    pos: noun
+    in: s7
+    tr: köy
+    example: Only sixty people live in our village.
+    synonymsEn: [hamlet, small town, settlement]
+    synonymsTr: [mezra, belde, küçük yerleşim]
+  - lemma: later
+    pos: adverb
+    in: s12
+    form: Later
+    tr: daha sonra
+    example: I am busy now, but I can call you later.
+    synonymsEn: [afterwards, then, after that, next]
+    synonymsTr: [sonra, sonradan, ardından, ileride]
+    otherSensesTr: [daha geç, sonraki]
+questions:
+  q1:
+    ask: Why do some children stop going to school?
+    options:
+      - They have to work on boats.
+      - The schools cost a lot of money.
+      - The teachers leave the villages.
+      - They can’t get there.
+    answer: D
+    evidence: s4
+    why: Yollar su altında kalınca çocuklar okula ulaşamıyor. Tekne okulun ücretsiz olduğu yazıyor ama öteki okulların pahalı olduğu söylenmiyor.
+  q2:
+    ask: Which two jobs does one boat do?
+    options:
+      - It is a home and a school.
+      - It is a school bus and a classroom.
+      - It is a farm and a library.
+      - It is a classroom and a shop.
+    answer: B
+    evidence: s9
+    why: Tekne önce servis gibi çocukları toplar, sonra durup sınıf olur. Ev değildir; dersten sonra çocukları evlerine götürür.
+  q3:
+    ask: What is true about the lessons?
+    options:
+      - Only girls can come to them.
+      - Parents pay a little for them.
+      - More than one group has them each day.
+      - They start when the boat is moving.
+    answer: C
+    evidence: s12
+    why: Tekne bir grubu eve bırakıp başka bir sınıfı alıyor. Ders tekne giderken değil, durduktan sonra başlıyor.
+  g1:
+    gap: Winter is the coldest ____ of the year.
+    options: [season, village, river, lesson]
+    answer: A
+    why: Kış, yılın dört mevsiminden biridir. “lesson” da bir zaman dilimini kaplar ama “ders” demektir.
+  g2:
+    gap: There is no bridge here now, but they want to ____ one next year.
+    options: [rise, learn, build, walk]
+    answer: C
+    why: Olmayan bir köprü inşa edilir. “rise” kendiliğinden yükselmeyi anlatır ve nesne almaz.
+allowedSpellings: [Mohammed]
