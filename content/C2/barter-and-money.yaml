@@ -20,7 +20,7 @@ paragraphs:
       note: "“anyone’s having designed” içindeki iyelik eki, eylemi yapanı gösterir. “without” ile birlikte “kimse tasarlamış olmadan” diye okunur."
   - s4:
       en: "{1s Its drawback} {2v is that} {3 it is at odds with} {4 nearly everything} {5 that anthropologists have observed} {6 among people who actually live without coins}."
-      tr: "{1 Sakıncası}, {5 antropologların} {6 gerçekten sikkesiz yaşayan insanlar arasında} {5 gözlemlediği} {4 hemen her şeyle} {3 çelişiyor} {2 olmasıdır}."
+      tr: "{1 Anlatının zayıf yanı}, {5 antropologların} {6 gerçekten sikkesiz yaşayan insanlar arasında} {5 gözlemlediği} {4 hemen her şeyle} {3 çelişiyor} {2 olmasıdır}."
     s5:
       en: "{1 Nowhere} {2v have} {3s ethnographers} {2 come upon} {4 a community} {5 whose members habitually obtain their necessities} {6 by haggling with one another} {7 over goods swapped on the spot}."
       tr: "{3 Etnograflar}, {5 üyelerinin temel ihtiyaçlarını düzenli olarak}, {7 oracıkta değiş tokuş edilen mallar üzerinde} {6 birbirleriyle pazarlık ederek} {5 karşıladığı} {4 bir topluluğa} {1 hiçbir yerde} {2 rastlamamıştır}."
@@ -33,13 +33,13 @@ paragraphs:
       note: "“should he fail to” = “if he fails to reciprocate”. Hem “if” atılmış hem de “to” ardındaki fiil düşmüştür."
     s7:
       en: "{1s Barter} {2v does occur}, {3 but typically between strangers} {4 who may never meet again}, {5 or among people already accustomed to money} {6 who are obliged to improvise} {7 for want of a reliable currency}."
-      tr: "{1 Takas} {2 gerçekten de görülür}; {3 ama genellikle} {4 bir daha hiç karşılaşmayabilecek} {3 yabancılar arasında} {5 ya da} {7 güvenilir bir para birimi bulunmadığından} {6 eldekiyle çözüm uydurmak zorunda kalan}, {5 paraya zaten alışkın insanlar arasında} olur."
+      tr: "{1 Takas} {2 gerçekten de görülür}; {3 ama genellikle} {4 bir daha hiç karşılaşmayabilecek} {3 yabancılar arasında} {5 ya da} {7 güvenilir bir para birimi bulunmadığından} {6 eldekiyle idare etmek zorunda kalan}, {5 paraya zaten alışkın insanlar arasında} olur."
     s8:
       en: "{1 When Russian factories paid one another in goods} {2 during the 1990s}, {3 for instance}, {4sv they were coping} {5 with the breakdown of a monetary system}, {6 and they continued to reckon in roubles}."
       tr: "{3 Örneğin} {1 Rus fabrikaları} {2 1990’larda} {1 birbirlerine malla ödeme yaparken} {5 bir para sisteminin çöküşüyle} {4 baş etmeye çalışıyor} {6 ve hesaplarını rubleyle tutmayı sürdürüyordu}."
   - s9:
       en: "{1s The written record} {2v is equally unhelpful} {3 to the textbook}, {4 since Mesopotamian documents concerning loans and rents} {5 predate the earliest coins} {6 by well over a thousand years}."
-      tr: "{1 Yazılı kayıtlar da} {3 ders kitabına} {2 aynı ölçüde az yardımcı olur}; {4 çünkü borç ve kiralara ilişkin Mezopotamya belgeleri} {6 bin yılı hayli aşan bir farkla} {5 ilk sikkelerden öncesine uzanır}."
+      tr: "{1 Yazılı kayıtlar da} {2 aynı şekilde} {3 ders kitabının} {2 işine yaramaz}; {4 çünkü borç ve kiralara ilişkin Mezopotamya belgeleri} {5 ilk sikkelerden} {6 bin yılı hayli aşkın bir süre} {5 öncesine uzanır}."
     s10:
       en: "{1s Temple and palace scribes} {2v expressed obligations} {3 in weights of silver}, {4 yet the metal itself often stayed put}, {5 debts being settled in barley} {6 once the harvest was in}."
       tr: "{1 Tapınak ve saray yazıcıları} {2 yükümlülükleri} {3 gümüş ağırlığı cinsinden} {2 ifade ederdi}; {4 oysa madenin kendisi çoğu kez yerinden oynamaz}, {6 hasat kaldırılınca} {5 borçlar arpayla kapatılırdı}."
@@ -64,13 +64,13 @@ paragraphs:
       tr: "{1 Belirleyici adımlar}, {2 henüz kimse onları yazıya geçiremezken} {1 atıldığından} {3 iki taraftan hiçbiri} {4 tartışmayı kesin sonuca bağlayacak gibi görünmüyor}; {6 paranın birkaç ayrı kökeni olması} {5 da gayet akla yatkındır}."
   - s16:
       en: "{1s What keeps the controversy alive} {2v is that} {3 each version of the past} {4 smuggles in} {5 a recommendation for the present}."
-      tr: "{1 Tartışmayı canlı tutan şey}, {3 geçmişe ilişkin her anlatının} {5 bugüne dönük bir öneriyi} {4 gizlice içeri} {2 sokmasıdır}."
+      tr: "{1 Tartışmayı canlı tutan şey}, {3 geçmişe ilişkin her anlatının} {5 bugüne dönük bir öneriyi} {4 gizlice içeri sokuyor} {2 olmasıdır}."
     s17:
       en: "{1 If money is a commodity thrown up by trade}, {2s governments that manipulate it} {3v are trespassers}; {4 if it is a public tally of promises}, {5 they may legitimately expand it} {6 or cancel debts}, {7 as Babylonian kings periodically did}."
-      tr: "{1 Para ticaretin ortaya çıkardığı bir malsa} {2 onunla oynayan hükûmetler} {3 başkasının alanına girmiş olur}; {4 verilen sözlerin kamusal bir çetelesiyse} {5 onu meşru biçimde çoğaltabilir} {6 ya da} {7 Babil krallarının zaman zaman yaptığı gibi} {6 borçları silebilirler}."
+      tr: "{1 Para ticaretin ortaya çıkardığı bir malsa} {2 onunla oynayan hükûmetler} {3 başkasının alanına izinsiz girmiş olur}; {4 verilen sözlerin kamusal bir çetelesiyse} {5 onu meşru biçimde çoğaltabilir} {6 ya da} {7 Babil krallarının zaman zaman yaptığı gibi} {6 borçları silebilirler}."
     s18:
       en: "{1s The inference} {2v is shaky} {3 in both cases}, {4 for the origin of an institution} {5 no more dictates its proper use} {6 than the etymology of a word} {7 dictates its meaning}."
-      tr: "{1 Bu çıkarım} {3 her iki durumda da} {2 çürüktür}; {4 çünkü} {6 bir sözcüğün kökeni} {7 anlamını nasıl belirlemiyorsa} {4 bir kurumun kökeni de} {5 onun doğru kullanımını öyle belirlemez}."
+      tr: "{1 Bu çıkarım} {3 her iki durumda da} {2 zayıftır}; {4 çünkü} {6 bir sözcüğün kökeni} {7 anlamını nasıl belirlemiyorsa} {4 bir kurumun kökeni de} {5 onun doğru kullanımını öyle belirlemez}."
       structure: comparison
       note: "“no more A than B” iki yargıyı birden reddeder: “B nasıl doğru değilse A da değildir”. İkinci yarıda “not” olmasa da anlam olumsuzdur."
 keyWords:

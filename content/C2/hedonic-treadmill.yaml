@@ -9,10 +9,10 @@ topicTerms: [hedonic, adaptation, lottery]
 paragraphs:
   - s1:
       en: "{1 In 1978} {2s three psychologists} {3v reported} {4 that a small group of lottery winners} {5 were scarcely happier than their neighbours} {6 and took less pleasure} {7 in ordinary things such as breakfast}."
-      tr: "{1 1978’de} {2 üç psikolog}, {4 piyango kazanmış küçük bir grubun} {5 komşularından pek de mutlu olmadığını} {6 ve} {7 kahvaltı gibi sıradan şeylerden} {6 daha az zevk aldığını} {3 bildirdi}."
+      tr: "{1 1978’de} {2 üç psikolog}, {4 piyango kazanmış küçük bir grubun} {5 komşularından pek de daha mutlu olmadığını} {6 ve} {7 kahvaltı gibi sıradan şeylerden} {6 daha az zevk aldığını} {3 bildirdi}."
     s2:
       en: "{1s People paralysed in accidents}, {2 whom they also interviewed}, {3v were distinctly less happy}, {4 though not nearly as wretched} {5 as an onlooker might have imagined}."
-      tr: "{2 Yine onların görüştüğü}, {1 kazada felç olmuş kişiler} {3 belirgin biçimde daha mutsuzdu}; {4 ama} {5 dışarıdan bakan birinin sanabileceği kadar} {4 perişan hiç değildi}."
+      tr: "{2 Aynı psikologların görüştüğü}, {1 kazada felç olmuş kişiler} {3 belirgin biçimde daha mutsuzdu}; {4 ama hiç de} {5 dışarıdan bakan birinin sanabileceği kadar} {4 perişan değildi}."
       structure: comparison
       note: "“not nearly as … as” “neredeyse o kadar” demek değildir; aradaki farkın büyük olduğunu söyler: “hiç de o kadar … değil”."
     s3:
@@ -23,7 +23,7 @@ paragraphs:
       tr: "{1 Böyle bir düzenek} {2 evrim açısından akla yatkın olurdu}; {3 çünkü} {4 dünkü başarısından sürekli hoşnut kalan} {3 bir canlının} {6 yarın çaba harcamak için} {5 pek nedeni olmazdı}."
     s5:
       en: "{1sv It would also explain} {2 why our forecasts go astray}: {3 contemplating a promotion or a divorce}, {4 we dwell on what will change} {5 and neglect the innumerable things that will not}."
-      tr: "{2 Öngörülerimizin neden şaştığını} {1 da açıklardı}: {3 Bir terfiyi ya da boşanmayı düşünürken} {4 değişecek olanın üzerinde uzun uzun durur}, {5 değişmeyecek sayısız şeyi ihmal ederiz}."
+      tr: "{2 Öngörülerimizin neden şaştığını} {1 da açıklardı}: {3 Bir terfiyi ya da boşanmayı düşünürken} {4 değişecek olanın üzerinde uzun uzun durur}, {5 değişmeyecek sayısız şeyi göz ardı ederiz}."
       structure: ellipsis
       note: "Sondaki “will not” ardında “change” fiili düşmüştür. Eksik fiili önceki “what will change” bölümünden alın."
     s6:
@@ -67,10 +67,10 @@ paragraphs:
       tr: "{4 Dolayısıyla} {2 kaynaklarını} {3 yalnızca beyan edilen hoşnutluğa göre} {2 dağıtan} {1 bir hükûmet}, {6 mızmız zenginleri avutmak uğruna} {5 metanetli yoksulları cezalandırma} {4 tehlikesine düşerdi}."
     s17:
       en: "{1s None of this} {2v makes the surveys worthless}, {3 as the answers correspond tolerably well} {4 to the judgements of friends} {5 and help to predict who will quit a job}."
-      tr: "{1 Bunların hiçbiri} {2 anketleri değersiz kılmaz}; {3 çünkü yanıtlar} {4 arkadaşların yargılarıyla} {3 az çok örtüşür} {5 ve kimin işinden ayrılacağını öngörmeye yardımcı olur}."
+      tr: "{1 Bunların hiçbiri} {2 anketleri değersiz kılmaz}; {3 çünkü yanıtlar} {4 arkadaşların yargılarıyla} {3 makul ölçüde örtüşür} {5 ve kimin işinden ayrılacağını öngörmeye yardımcı olur}."
     s18:
       en: "{1sv It does mean} {2 that a flat line on the graph} {3 admits of two interpretations}, {4 and that} {5 the person who ticked the boxes} {6 may be unable to tell us} {7 which is correct}."
-      tr: "{1 Ama şu anlama gelir}: {2 Grafikteki düz bir çizgi} {3 iki yoruma açıktır} {4 ve} {5 kutucukları işaretleyen kişi} {7 hangisinin doğru olduğunu} {6 bize söyleyemeyebilir}."
+      tr: "{1 Ama bütün bunlar şu anlama gelir}: {2 Grafikteki düz bir çizgi} {3 iki yoruma açıktır} {4 ve} {5 kutucukları işaretleyen kişi} {7 hangisinin doğru olduğunu} {6 bize söyleyemeyebilir}."
 keyWords:
   - {lemma: wretched, pos: adjective, in: s2, tr: perişan, example: He felt wretched for weeks after the quarrel., synonymsEn: [miserable, unhappy, desolate, dejected], synonymsTr: [bedbaht, mutsuz, acınası, bitkin], otherSensesTr: [sefil, berbat, kahrolası]}
   - {lemma: elation, pos: noun, in: s3, tr: büyük sevinç, example: Her elation at passing the exam lasted all weekend., synonymsEn: [joy, euphoria, delight, jubilation], synonymsTr: [coşku, mutluluk, neşe, kıvanç]}
@@ -83,7 +83,7 @@ keyWords:
   - {lemma: lurk, pos: verb, in: s11, form: lurks, tr: "gizlenmek, pusuda beklemek", example: Several dangers lurk beneath the calm surface of the lake., synonymsEn: [hide, lie hidden, lie in wait, skulk], synonymsTr: [saklanmak, pusuya yatmak, sinsice beklemek]}
   - {lemma: yardstick, pos: noun, in: s13, tr: ölçüt, example: Profit is a poor yardstick for judging a hospital., synonymsEn: [criterion, benchmark, standard, measure, gauge], synonymsTr: [kıstas, ölçü, kriter, mihenk taşı], otherSensesTr: [ölçü çubuğu]}
   - {lemma: destitute, pos: adjective, in: s15, tr: çok yoksul, example: The floods left thousands of families destitute., synonymsEn: [penniless, impoverished, poverty-stricken, needy], synonymsTr: [muhtaç, sefil, beş parasız, düşkün], otherSensesTr: [yoksun, mahrum]}
-  - {lemma: stoical, pos: adjective, in: s16, tr: metanetli, example: She remained stoical throughout months of painful treatment., synonymsEn: [uncomplaining, long-suffering, resigned, patient], synonymsTr: [sabırlı, dayanıklı, metin, tevekküllü]}
+  - {lemma: stoical, pos: adjective, in: s16, tr: metanetli, example: She remained stoical throughout months of painful treatment., synonymsEn: [stoic, uncomplaining, long-suffering, resigned, patient], synonymsTr: [sabırlı, dayanıklı, metin, tevekküllü]}
 questions:
   q1:
     ask: What troubling consequence does the writer draw from a strict belief in adaptation?
@@ -99,7 +99,7 @@ questions:
     ask: What did the Swedish research reveal about those who won?
     options:
       - They felt more cheerful from day to day but no more successful.
-      - Their overall verdict improved more than their daily feelings.
+      - Their verdict on life improved more than their daily feelings.
       - Their gains in satisfaction had vanished within ten years.
       - They found small pleasures less enjoyable than before.
     answer: B

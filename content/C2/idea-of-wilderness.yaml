@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 On sekizinci yüzyılın epey ilerleyen yıllarına dek} {2 okumuş Avrupalılar} {4 dağları}, {6 ancak kurtlara ve kanun kaçaklarına yaraşır} {5 ve yeryüzünü çirkinleştiren kusurlar sayarak} {3 onlardan uzak durma eğilimindeydi}."
     s2:
       en: "{1 Not until roads and cities had made nature optional} {2v did} {3s poets} {2 begin to extol} {4 the very desolation} {5 that had appalled their grandparents}."
-      tr: "{3 Şairler}, {5 dedelerini ve ninelerini dehşete düşürmüş olan} {4 o ıssızlığın ta kendisini} {1 ancak yollar ve kentler doğayı isteğe bağlı kıldıktan sonra} {2 göklere çıkarmaya başladı}."
+      tr: "{3 Şairler}, {5 dedelerini ve ninelerini dehşete düşürmüş olan} {4 o ıssızlığın ta kendisini} {1 ancak yollar ve kentler doğayı bir zorunluluk olmaktan çıkardıktan sonra} {2 göklere çıkarmaya başladı}."
       structure: inversion
       note: "“Not until X did Y …” kalıbını olumlu çevirmek en kolayıdır: “Y ancak X’ten sonra … başladı”."
     s3:
@@ -20,10 +20,10 @@ paragraphs:
       tr: "{2 Avrupa’dakilerle boy ölçüşecek katedralleri olmayan} {1 Amerika Birleşik Devletleri’nde} {3 kanyonlar ve dev ağaçlar} {5 kutsal sayılan ulusal anıtlara} {4 dönüştü}; {6 savunucuları da} {7 onlardan ibadet diliyle söz etti}."
     s4:
       en: "{1s The Wilderness Act of 1964} {2v enshrined} {3 the sentiment} {4 in law}, {5 defining its subject as an area} {6 “where man himself is a visitor} {7 who does not remain”}."
-      tr: "{1 1964 tarihli Yaban Alanları Yasası}, {5 konusunu} {6 “insanın kendisinin}, {7 kalıcı olmayan} {6 bir ziyaretçi olduğu”} {5 bir alan diye tanımlayarak} {3 bu duyguyu} {4 hukukta} {2 güvence altına aldı}."
+      tr: "{1 1964 tarihli Yaban Alanları Yasası}, {5 konusunu} {6 “insanın kendisinin}, {7 kalıcı olmayan} {6 bir ziyaretçi olduğu”} {5 bir alan diye tanımlayarak} {3 bu anlayışı} {4 yasal} {2 güvence altına aldı}."
   - s5:
       en: "{1s The awkward fact} {2v was that} {3 people had remained} {4 in many such places} {5 for thousands of years}, {6 and had to be removed} {7 before the scenery could be certified as pristine}."
-      tr: "{1 İşin tatsız yanı}, {3 insanların} {4 bu tür yerlerin birçoğunda} {5 binlerce yıldır} {3 kalıyor olması} {6 ve} {7 manzaranın el değmemiş diye tescil edilebilmesi için önce} {6 oradan çıkarılmalarının} {2 gerekmesiydi}."
+      tr: "{1 İşin tatsız yanı}, {3 insanların} {4 bu tür yerlerin birçoğunda} {5 binlerce yıl boyunca} {3 kalmış olması} {6 ve} {7 manzaranın el değmemiş diye tescil edilebilmesi için önce} {6 oradan çıkarılmalarının gerekmiş} {2 olmasıydı}."
     s6:
       en: "{1s The militia} {2 that entered Yosemite Valley in 1851} {3v had come} {4 to burn the villages there}, {5 and the open meadows} {6 that later enchanted tourists} {7 were partly the handiwork of the dispossessed}."
       tr: "{2 1851’de Yosemite Vadisi’ne giren} {1 milis birliği} {4 oradaki köyleri yakmaya} {3 gelmişti}; {6 sonradan turistleri büyüleyen} {5 açık çayırlar da} {7 kısmen, toprağından edilenlerin eseriydi}."
@@ -46,10 +46,10 @@ paragraphs:
       tr: "{2 Gönlü dağlarda olan} {1 kentli} {3 kendini}, {6 doğadan bile saymayıp} {5 küçümsediği}, {4 evinin arkasındaki kirli dereye ilişkin} {3 sorumluluktan kurtulmuş hisseder}."
     s12:
       en: "{1s A taste for the sublime} {2v has} {3 also} {2 skewed} {4 the map of protection} {5 towards rock and ice}, {6 which nobody wanted to plough}, {7 and away from marshes and prairies} {8 far richer in species}."
-      tr: "{1 Yüce olana düşkünlük} {3 ayrıca} {4 koruma haritasını}, {8 tür bakımından çok daha zengin} {7 bataklıklardan ve bozkırlardan uzağa}, {6 kimsenin sürmek istemediği} {5 kaya ve buza doğru} {2 çarpıtmıştır}."
+      tr: "{1 Yüce olana düşkünlük} {3 ayrıca} {4 koruma haritasını}, {8 tür bakımından çok daha zengin} {7 bataklıklardan ve bozkırlardan uzaklaştırıp}, {6 kimsenin sürmek istemediği} {5 kaya ve buza doğru} {2 kaydırmıştır}."
   - s13:
-      en: "{1s Conservationists} {2v replied} {3 that, whatever the history of the word}, {4 the thing itself is no figment}: {5 large carnivores need vast tracts without roads}, {6 and are indifferent to how professors describe them}."
-      tr: "{1 Doğa korumacılar}, {3 sözcüğün tarihi ne olursa olsun} {4 şeyin kendisinin bir hayal ürünü olmadığı} {2 yanıtını verdi}: {5 Büyük etçiller yolsuz, uçsuz bucaksız arazilere gereksinim duyar} {6 ve profesörlerin buraları nasıl betimlediğini umursamaz}."
+      en: "{1s Conservationists} {2v replied} {3 that, whatever the history of the word}, {4 the thing itself is no figment}: {5 large carnivores need vast tracts without roads}, {6 and are indifferent to how professors describe such places}."
+      tr: "{1 Doğa korumacılar}, {3 sözcüğün tarihi ne olursa olsun} {4 şeyin kendisinin bir hayal ürünü olmadığı} {2 yanıtını verdi}: {5 Büyük etçiller yol geçmeyen, uçsuz bucaksız arazilere gereksinim duyar} {6 ve profesörlerin buraları nasıl betimlediğini umursamaz}."
     s14:
       en: "{1sv They feared}, {2 with some justice}, {3 that the news that no forest is untouched} {4 would be gleefully received} {5 by companies proposing to touch one with bulldozers}."
       tr: "{3 Hiçbir ormanın el değmemiş olmadığı haberinin}, {5 bir ormana buldozerlerle el değdirmeyi tasarlayan şirketlerce} {4 sevinçle karşılanacağından} {1 korkuyorlardı}, {2 pek haksız da değillerdi}."
@@ -62,10 +62,10 @@ paragraphs:
       note: "Yazar açıkça saçma bir örneği (“than” sonrası) ölçü alıp ilk savı da reddeder. “no more … than” gördüğünüzde iki yarıyı da olumsuz okuyun."
   - s16:
       en: "{1s Practice} {2v has since begun to separate} {3 two things that the old ideal had fused}, {4 namely freedom from industry} {5 and freedom from people}."
-      tr: "{1 Uygulama}, {3 eski ülkünün kaynaştırdığı iki şeyi}, {4 yani sanayiden arınmışlık} {5 ile insandan arınmışlığı} {2 o zamandan beri ayırmaya başlamıştır}."
+      tr: "{1 Uygulama}, {3 eski ülkünün kaynaştırdığı iki şeyi}, {4 yani sanayiden arınmışlık} {5 ile insandan arınmışlığı} {2 o zamandan beri birbirinden ayırmaya başlamıştır}."
     s17:
       en: "{1s Satellite images of the Amazon} {2v show} {3 that indigenous territories often resist clearance} {4 at least as well as uninhabited reserves}, {5 their residents having every reason to report trespassers}."
-      tr: "{1 Amazon’un uydu görüntüleri}, {3 yerli topraklarının ormansızlaştırmaya çoğu kez} {4 en az ıssız koruma alanları kadar iyi} {3 direndiğini} {2 gösteriyor}; {5 çünkü sakinlerinin izinsiz girenleri bildirmek için her türlü nedeni var}."
+      tr: "{1 Amazon’un uydu görüntüleri}, {3 yerli topraklarının ormansızlaştırmaya çoğu kez} {4 en az yerleşimsiz koruma alanları kadar iyi} {3 direndiğini} {2 gösteriyor}; {5 çünkü sakinlerinin izinsiz girenleri bildirmek için fazlasıyla nedeni var}."
     s18:
       en: "{1 In northern Australia}, {2 meanwhile}, {3s Aboriginal rangers} {4v are now paid} {5 to light the small seasonal fires} {6 that officials once did their utmost to prevent}."
       tr: "{2 Bu arada} {1 Avustralya’nın kuzeyinde} {3 Aborjin koruculara}, {6 yetkililerin bir zamanlar önlemek için ellerinden geleni yaptığı} {5 küçük mevsimlik ateşleri yakmaları için} {4 artık para ödeniyor}."

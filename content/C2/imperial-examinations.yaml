@@ -12,10 +12,10 @@ paragraphs:
       tr: "{1 1905’ten önceki on üç yüzyılın büyük bölümünde} {2 Çin’de iktidara giden en saygın yol}, {5 son dönemlerde} {6 içinde rahatça uzanılamayacak kadar dar} {5 tuğla bir hücrede girilen} {4 bir sınavdan} {3 geçiyordu}."
     s2:
       en: "{1s Aspirants} {2v brought} {3 their own food, bedding and candles}, {4 submitted to a humiliating search} {5 and were then confined for days} {6 in compounds that could hold thousands}."
-      tr: "{1 Adaylar} {3 yiyeceklerini, yataklarını ve mumlarını kendileri} {2 getirir}, {4 aşağılayıcı bir üst aramasına katlanır}, {5 ardından} {6 binlerce kişi alabilen yerleşkelere} {5 günlerce kapatılırdı}."
+      tr: "{1 Adaylar} {3 yiyeceklerini, yatak takımlarını ve mumlarını kendileri} {2 getirir}, {4 aşağılayıcı bir üst aramasına katlanır}, {5 ardından} {6 binlerce kişi alabilen yerleşkelere} {5 günlerce kapatılırdı}."
     s3:
       en: "{1 Behind them} {2v lay} {3s an arduous apprenticeship}, {4 begun in early childhood}, {5 during which they had learnt by rote} {6 some four hundred thousand characters} {7 of the Confucian classics}."
-      tr: "{1 Arkalarında}, {4 küçük yaşta başlayan} {5 ve} {7 Konfüçyüsçü klasiklerin} {6 yaklaşık dört yüz bin karakterini} {5 ezbere öğrendikleri} {3 çetin bir çıraklık dönemi} {2 vardı}."
+      tr: "{1 Arkalarında}, {4 küçük yaşta başlayan} {5 ve} {7 Konfüçyüsçü klasiklerin} {6 yaklaşık dört yüz bin yazı karakterini} {5 ezbere öğrendikleri} {3 çetin bir çıraklık dönemi} {2 vardı}."
       structure: inversion
       note: "“lay” burada “lie” fiilinin geçmiş biçimidir ve nesne almaz. Ardından gelen “an arduous apprenticeship” cümlenin öznesidir."
   - s4:
@@ -33,13 +33,13 @@ paragraphs:
       en: "{1s Officials caught tampering with the results} {2v could be executed}, {3 yet the miniature books} {4 and closely inscribed undergarments} {5 preserved in museums} {6 show that ingenuity kept pace with supervision}."
       tr: "{1 Sonuçlarla oynarken yakalanan memurlar} {2 idam edilebilirdi}; {3 yine de} {5 müzelerde saklanan} {3 minyatür kitaplar} {4 ve sık yazılarla kaplı iç çamaşırları}, {6 yaratıcılığın denetime ayak uydurduğunu gösterir}."
   - s8:
-      en: "{1s Whether the system lived up to its reputation} {2 for openness} {3v is} {4 a question on which} {5 the same records have yielded opposite answers}."
-      tr: "{1 Sistemin}, {2 herkese açık olduğu yolundaki} {1 ününün hakkını verip vermediği}, {5 aynı kayıtlardan zıt yanıtların çıktığı} {4 bir soru} {3 olarak duruyor}."
+      en: "{1s Whether the system lived up to its reputation} {2 for openness} {3v is a question} {4 on which the same records} {5 have yielded opposite answers}."
+      tr: "{1 Sistemin}, {2 herkese açık olduğu yolundaki} {1 ününün hakkını verip vermediği}, {4 aynı kayıtlardan} {5 zıt yanıtların çıktığı} {3 bir sorudur}."
       structure: noun-clause
       note: "Cümle başındaki “Whether …” koşul değil, öznedir: “… verip vermediği”. Ana fiil “is” gelene kadar özne sürer."
     s9:
       en: "{1s Two surviving lists of Song graduates} {2v show} {3 that over half had no official} {4 among their three immediate paternal ancestors}, {5 but the newcomers dwindle} {6 once uncles and relatives by marriage are counted}."
-      tr: "{1 Song dönemi mezunlarının günümüze ulaşan iki listesi}, {3 yarıdan fazlasının} {4 baba tarafından en yakın üç atası arasında} {3 hiç memur bulunmadığını} {2 gösterir}; {5 ama} {6 amcalar, dayılar ve hısımlar da sayılınca} {5 yeni gelenler giderek azalır}."
+      tr: "{1 Song dönemi mezunlarının günümüze ulaşan iki listesi}, {3 yarıdan fazlasının} {4 baba tarafından en yakın üç atası arasında} {3 hiç memur bulunmadığını} {2 gösterir}; {5 ama} {6 amcalar, dayılar ve hısımlar da sayılınca} {5 yeni gelenlerin sayısı iyice azalır}."
     s10:
       en: "{1s Women} {2v were excluded outright}, {3 and although most men were nominally eligible}, {4 few peasants could spare a son from the fields} {5 for twenty years} {6 on the remote chance of a return}."
       tr: "{1 Kadınlar} {2 büsbütün dışlanmıştı}; {3 erkeklerin çoğu kâğıt üzerinde sınava girebilse de} {6 uzak bir kazanç olasılığı uğruna} {4 pek az köylü bir oğlunu} {5 yirmi yıl boyunca} {4 tarladan ayırabilirdi}."
@@ -48,7 +48,7 @@ paragraphs:
       tr: "{2 Ancak} {1 hükümdar açısından} {4 başarının hayal edilebilir olması} {3 yeterliydi}; {5 çünkü kabahati oğlunun üslubunda bulan bir ailenin} {6 düzeni suçlaması pek olası değildi}."
   - s12:
       en: "{1 Indeed}, {2s the institution’s greatest achievement} {3v may have been} {4 its failures}, {5 who outnumbered the winners} {6 at provincial level} {7 by anything up to a hundred to one}."
-      tr: "{1 Hatta} {2 kurumun en büyük başarısı}, {6 eyalet düzeyinde} {5 sayıca kazananların} {7 yüz katını bulabilen} {4 başarısızları} {3 olmuş olabilir}."
+      tr: "{1 Hatta} {2 kurumun en büyük başarısı}, {6 eyalet düzeyinde} {5 sayıları kazananların} {7 yüz katını bulabilen} {4 başarısız adayları} {3 olmuş olabilir}."
       structure: reference
       note: "“failures” ardından gelen “who”, sözcüğün burada “başarısızlıklar” değil, “başarısız olan kişiler” anlamına geldiğini gösterir."
     s13:
@@ -84,7 +84,7 @@ questions:
     ask: What chiefly attracted the Song emperors to examinations?
     options:
       - The prospect of raising talented peasants out of poverty
-      - The dependence on the throne of the men selected
+      - The reliance of those selected on imperial favour
       - The saving on the salaries of military commanders
       - The chance to spread a single spoken language
     answer: B

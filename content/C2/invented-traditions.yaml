@@ -13,13 +13,13 @@ paragraphs:
       tr: "{4 Eric Hobsbawm ile meslektaşlarının 1983’te gösterdiği gibi}, {2 ezelden beri varmış gibi görünen} {1 âdetlerin} {5 demir yollarından pek de eski olmadığı} {3 sık sık ortaya çıkar}."
     s2:
       en: "{1s The notion} {2 that each Scottish clan possessed its own venerable tartan} {3v owes much} {4 to enterprising weavers} {5 and to two brothers who fabricated a manuscript} {6 attesting to its antiquity}."
-      tr: "{2 Her İskoç klanının kendine ait köklü bir ekose deseni olduğu} {1 düşüncesi}, {4 girişken dokumacılara} {5 ve} {6 bunun eskiliğine tanıklık eden} {5 bir el yazması uyduran iki kardeşe} {3 çok şey borçludur}."
+      tr: "{2 Her İskoç klanının kendine ait köklü bir ekose deseni olduğu} {1 düşüncesi}, {4 girişimci dokumacılara} {5 ve} {6 bunun eskiliğine tanıklık eden} {5 bir el yazması uyduran iki kardeşe} {3 çok şey borçludur}."
     s3:
       en: "{1s British royal pageantry}, {2 once notoriously inept}, {3v attained} {4 its present polish} {5 only as the monarch’s actual power was ebbing away}."
-      tr: "{2 Bir zamanlar beceriksizliğiyle ün salmış olan} {1 Britanya kraliyet törenleri}, {4 bugünkü kusursuzluğuna} {5 ancak hükümdarın gerçek gücü eriyip giderken} {3 ulaştı}."
+      tr: "{2 Bir zamanlar beceriksizliğiyle ün salmış olan} {1 Britanya kraliyet törenleri}, {4 bugünkü inceliğine} {5 ancak hükümdarın gerçek gücü eriyip giderken} {3 ulaştı}."
     s4:
-      en: "{1v It is} {2 precisely when industry and migration have dissolved older loyalties} {1 that} {3s rulers} {4v hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
-      tr: "{3 Yöneticilerin}, {7 değişimin uyandırdığı} {6 tedirginliği yatıştırma umuduyla} {5 hayalî bir geçmişe} {4 dönüp onu anması}, {2 tam da sanayi ile göçün eski bağlılıkları çözdüğü zamanlarda} {1 olur}."
+      en: "{1 It is precisely} {2 when industry and migration have dissolved older loyalties} {1 that} {3s rulers} {4v hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
+      tr: "{3 Yöneticiler}, {1 tam da} {2 sanayi ile göç eski bağlılıkları çözdüğünde}, {7 değişimin uyandırdığı} {6 tedirginliği yatıştırma umuduyla} {5 hayalî bir geçmişi} {4 anmaya yönelir}."
       structure: cleft
       note: "“It is … that” çerçevesi burada bir zaman cümleciğini vurgular. Çerçeveyi atınca asıl cümle kalır: “rulers hark back … when …”."
   - s5:
@@ -28,16 +28,16 @@ paragraphs:
       structure: concession
       note: "“Sıfat + though + özne + be” dizilişinde sıfat vurgu için öne çekilmiştir: “Though such revelations are entertaining”."
     s6:
-      en: "{1s Most official inventions} {2 in fact} {3v fail to catch on}, {4 the French revolutionary calendar being a conspicuous casualty}, {5 and those that endure} {6 generally resonate with memories already in circulation}."
-      tr: "{2 Aslında} {1 resmî icatların çoğu} {3 tutmaz} ({4 Fransız devrim takvimi göze çarpan kurbanlardan biridir}); {5 kalıcı olanlar ise} {6 genellikle zaten dolaşımda olan anılarda yankı bulur}."
+      en: "{1s Many official inventions} {2 in fact} {3v fail to catch on}, {4 the French revolutionary calendar being a conspicuous casualty}, {5 and those that endure} {6 generally resonate with memories already in circulation}."
+      tr: "{2 Aslında} {1 birçok resmî icat} {3 tutmaz} ({4 Fransız devrim takvimi göze çarpan kurbanlardan biridir}); {5 kalıcı olanlar ise} {6 genellikle zaten dolaşımda olan anılarda yankı bulur}."
     s7:
       en: "{1 Nor} {2v is it obvious} {3s what a genuine tradition would be}, {4 since every custom was once an innovation} {5 and the older ones} {6 have merely had time to mislay their provenance}."
-      tr: "{3 Sahici bir geleneğin ne olacağı} {1 da} {2 belli değildir}; {4 çünkü her âdet bir zamanlar yenilikti}, {5 daha eski olanlar ise} {6 yalnızca kökenlerini kaybedecek zamanı bulmuştur}."
+      tr: "{3 Sahici bir geleneğin nasıl bir şey olacağı} {1 da} {2 belli değildir}; {4 çünkü her âdet bir zamanlar yenilikti}, {5 daha eski olanlar ise} {6 yalnızca kökenlerini kaybedecek zamanı bulmuştur}."
       structure: dummy-it
       note: "“it” boş öznedir; belli olmayan şey “what” ile başlayan bölümdür. “Nor”, önceki eleştiriye ikinci bir olumsuz yargı ekler."
     s8:
       en: "{1s A Scot} {2 who marries in the tartan his grandfather wore} {3v is honouring} {4 a real inheritance}, {5 however bogus the pedigree} {6 with which it was originally sold}."
-      tr: "{2 Dedesinin giydiği ekoseyle evlenen} {1 bir İskoç}, {6 o desen ilk satılırken öne sürülen} {5 soy kütüğü ne denli düzmece olursa olsun}, {4 gerçek bir mirasa} {3 saygı göstermektedir}."
+      tr: "{2 Dedesinin giydiği ekoseyi kuşanarak evlenen} {1 bir İskoç}, {6 o desen ilk satılırken öne sürülen} {5 soy kütüğü ne denli düzmece olursa olsun}, {4 gerçek bir mirasa} {3 saygı göstermektedir}."
 keyWords:
   - {lemma: from time immemorial, pos: adverb, in: s1, tr: ezelden beri, example: Shepherds have used this pass from time immemorial., synonymsEn: [since ancient times, for ages, always], synonymsTr: [çok eskiden beri, oldum olası, kadimden beri, öteden beri]}
   - {lemma: venerable, pos: adjective, in: s2, tr: "köklü, saygıdeğer", example: The bank is one of the city’s most venerable institutions., synonymsEn: [respected, time-honoured, revered, hallowed], synonymsTr: [saygın, kadim, muhterem, asırlık]}
@@ -61,7 +61,7 @@ questions:
       - They improved as the crown’s authority declined.
     answer: D
     evidence: s3
-    why: Törenler, hükümdarın gerçek gücü azalırken kusursuzlaştı. Eskiden daha görkemli oldukları doğru değil; o zamanlar beceriksizlikleriyle tanınıyorlardı.
+    why: Törenler, hükümdarın gerçek gücü azalırken incelik kazandı. Eskiden daha görkemli oldukları doğru değil; o zamanlar beceriksizlikleriyle tanınıyorlardı.
   q2:
     ask: Traditions are said to be invented above all when
     options:
@@ -107,4 +107,4 @@ questions:
     options: [venerable, bogus, impartial, certified]
     answer: B
     why: Sahte kart gösteren denetçiler düzmecedir (“bogus”). “certified” belgeli demektir; gerçekten belgeli olanın sahte karta ihtiyacı olmaz.
-allowedSpellings: [Eric, âdetlerin, hayalî, resmî, âdet, kusursuzlaştı, Hobsbawm]
+allowedSpellings: [Eric, âdetlerin, hayalî, resmî, âdet, Hobsbawm]

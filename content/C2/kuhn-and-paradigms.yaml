@@ -14,7 +14,7 @@ paragraphs:
       note: "Baştaki “Asked” edilgendir: İsteyen Kuhn değildir, ders hazırlaması ondan istenmiştir. Özne virgülden sonra gelir."
     s2:
       en: "{1 Then} {2v it dawned on him} {3s that Aristotle meant by “motion” change in general}, {4 including growth and ripening}, {5 and the apparent blunders} {6 arranged themselves into a coherent system}."
-      tr: "{1 Derken} {3 Aristoteles’in “hareket” sözüyle}, {4 büyüme ve olgunlaşma da içinde olmak üzere} {3 genel olarak değişimi kastettiği} {2 kafasına dank etti} {5 ve yanlış gibi görünen şeyler} {6 tutarlı bir sistem içinde yerli yerine oturdu}."
+      tr: "{1 Derken} {3 Aristoteles’in “hareket” sözüyle}, {4 büyüme ve olgunlaşma da içinde olmak üzere} {3 genel olarak değişimi kastettiği} {2 kafasına dank etti} {5 ve büyük birer yanlış gibi görünen şeyler} {6 tutarlı bir sistem içinde yerli yerine oturdu}."
     s3:
       en: "{1 From that experience} {2v grew} {3s The Structure of Scientific Revolutions}, {4 the seminal book of 1962} {5 which denied that science advances} {6 by steadily adding one truth to another}."
       tr: "{5 Bilimin} {6 doğruları durmadan üst üste koyarak} {5 ilerlediğini yadsıyan} {4 1962 tarihli çığır açıcı kitap} {3 Bilimsel Devrimlerin Yapısı} {1 bu deneyimden} {2 doğdu}."
@@ -31,32 +31,32 @@ paragraphs:
       tr: "{1 Bu tür bir inat} {2 sık sık ödüllendirilir}: {3 Uranüs öngörülen yörüngesinden sapınca} {4 gök bilimciler Newton’a bağlı kaldı}, {5 buna görünmeyen bir gezegenin yol açtığını varsaydı} {6 ve çok geçmeden Neptün’ü keşfetti}."
     s7:
       en: "{1s The same manoeuvre} {2v failed} {3 with Mercury}, {4 whose irregularities were explained} {5 only when Einstein recast gravity itself}, {6 yet nothing at the time} {7 marked one puzzle as routine} {8 and the other as fatal}."
-      tr: "{1 Aynı manevra}, {4 düzensizlikleri} {5 ancak Einstein kütle çekiminin kendisini yeniden biçimlendirince} {4 açıklanabilen} {3 Merkür’de} {2 sonuç vermedi}; {6 oysa o sırada hiçbir şey} {7 bir bulmacanın sıradan}, {8 ötekinin ölümcül} {7 olduğunu göstermiyordu}."
+      tr: "{1 Aynı manevra}, {4 düzensizlikleri} {5 ancak Einstein kütle çekiminin kendisini yeniden biçimlendirince} {4 açıklanabilen} {3 Merkür’de} {2 sonuç vermedi}; {6 oysa o sırada hiçbir şey} {7 bulmacalardan birinin sıradan}, {8 ötekinin ölümcül} {7 olduğunu göstermiyordu}."
   - s8:
       en: "{1s A paradigm} {2v is discarded}, {3 on this account}, {4 only when confidence has ebbed} {5 and a rival is at hand}, {6 and even then} {7 no neutral procedure} {8 can compel the doubters to capitulate}."
       tr: "{3 Bu anlayışa göre} {1 bir paradigma}, {4 ancak güven azaldığında} {5 ve elde bir rakip bulunduğunda} {2 bir kenara atılır}; {6 o zaman bile} {7 hiçbir tarafsız yöntem} {8 kuşkucuları teslim olmaya zorlayamaz}."
     s9:
       en: "{1s The two sides} {2v attach} {3 different meanings} {4 to the same terms} {5 and disagree about which problems matter}, {6 so that they talk past each other} {7 just as Kuhn had initially misread Aristotle}."
-      tr: "{1 İki taraf} {4 aynı terimlere} {3 farklı anlamlar} {2 yükler} {5 ve hangi sorunların önemli olduğunda anlaşamaz}; {6 öyle ki}, {7 tıpkı Kuhn’un başta Aristoteles’i yanlış anlaması gibi}, {6 ayrı tellerden çalarlar}."
+      tr: "{1 İki taraf} {4 aynı terimlere} {3 farklı anlamlar} {2 yükler} {5 ve hangi sorunların önemli olduğunda anlaşamaz}; {6 öyle ki}, {7 tıpkı Kuhn’un başta Aristoteles’i yanlış anlaması gibi}, {6 birbirlerini anlamadan konuşurlar}."
     s10:
       en: "{1 Provocatively}, {2sv he likened} {3 the transfer of allegiance} {4 to a religious conversion}, {5 and remarked that scientists after a revolution} {6 work in a different world}."
       tr: "{1 Kışkırtıcı bir tavırla}, {3 bağlılığın bir taraftan ötekine geçmesini} {4 din değiştirmeye} {2 benzetti} {5 ve bilim insanlarının bir devrimden sonra} {6 başka bir dünyada çalıştığını} {5 söyledi}."
   - s11:
-      en: "{1 To Karl Popper}, {2 for whom relentless criticism was the hallmark of science}, {3s the docile specialist Kuhn described} {4v was} {5 a victim of bad teaching} {6 who deserved to be pitied}."
-      tr: "{2 Amansız eleştiriyi bilimin ayırt edici özelliği sayan} {1 Karl Popper’a göre}, {3 Kuhn’un betimlediği uysal uzman}, {6 acınmayı hak eden} {5 bir kötü eğitim kurbanından} {4 ibaretti}."
+      en: "{1 To Karl Popper}, {2 for whom relentless criticism was the hallmark of science}, {3s the docile specialist Kuhn described} {4v was a victim} {5 of bad teaching} {6 who deserved to be pitied}."
+      tr: "{2 Amansız eleştiriyi bilimin ayırt edici özelliği sayan} {1 Karl Popper’a göre}, {3 Kuhn’un betimlediği uysal uzman}, {5 kötü eğitimin} {6 acınmayı hak eden} {4 bir kurbanıydı}."
       structure: relative-clause
       note: "“specialist” ile “Kuhn” arasında “whom” düşmüştür. “Kuhn described” uzmanı niteler; ana fiil hemen ardındaki “was” sözcüğüdür."
     s12:
       en: "{1s Imre Lakatos} {2v complained} {3 that the choice between theories} {4 had been reduced to mob psychology}, {5 while a sympathetic reader counted} {6 twenty-one distinct senses} {7 in which the nebulous word “paradigm” was used}."
       tr: "{1 Imre Lakatos}, {3 kuramlar arasındaki seçimin} {4 güruh psikolojisine indirgendiğinden} {2 yakındı}; {5 kitaba yakınlık duyan bir okur ise} {7 muğlak “paradigma” sözcüğünün kullanıldığı} {6 yirmi bir ayrı anlam} {5 saydı}."
     s13:
-      en: "{1 More damaging, perhaps}, {2v is} {3s the objection} {4 that a historian who explains Aristotle} {5 to modern readers} {6 has thereby shown} {7 that the gulf between paradigms can be bridged}."
-      tr: "{1 Belki daha yıkıcı olanı}, {5 günümüz okurlarına} {4 Aristoteles’i açıklayan bir tarihçinin} {7 paradigmalar arasındaki uçurumun aşılabileceğini} {6 böylece göstermiş olduğu} {3 yolundaki} {2 itirazdır}."
+      en: "{1v More damaging}, {2 perhaps}, {1 is} {3s the objection} {4 that a historian who explains Aristotle} {5 to modern readers} {6 has thereby shown} {7 that the gulf between paradigms can be bridged}."
+      tr: "{5 Günümüz okurlarına} {4 Aristoteles’i açıklayan bir tarihçinin} {7 paradigmalar arasındaki uçurumun aşılabileceğini} {6 böylece göstermiş olduğu} {4 yolundaki} {3 itiraz} ise {2 belki} {1 daha da yıkıcıdır}."
       structure: inversion
       note: "Sıfat öbeği başa alınmış, uzun özne sona bırakılmıştır. Düz sırası: “The objection that … is perhaps more damaging”."
   - s14:
       en: "{1s Kuhn} {2v was dismayed} {3 less by these opponents} {4 than by admirers} {5 who took him to have proved} {6 that science is merely politics conducted in laboratories}."
-      tr: "{1 Kuhn’u} {3 bu karşıtlarından çok}, {6 bilimin laboratuvarlarda yürütülen siyasetten ibaret olduğunu} {5 kanıtladığını sanan} {4 hayranları} {2 üzdü}."
+      tr: "{1 Kuhn’u} {3 bu karşıtlarından çok}, {5 onun} {6 bilimin laboratuvarlarda yürütülen siyasetten ibaret olduğunu} {5 kanıtladığını sanan} {4 hayranları} {2 üzdü}."
       structure: gerund-infinitive
       note: "“take someone to have + V3” “birinin … yapmış olduğunu sanmak” demektir. Buradaki “take” fiilinin götürmekle ilgisi yoktur."
     s15:

@@ -17,12 +17,12 @@ paragraphs:
       note: "“may well have + V3” geçmiş için güçlü bir olasılık bildirir. Buradaki “well” “iyi” değil, “pekâlâ” demektir."
     s3:
       en: "{1 Whatever his motives}, {2s QWERTY} {3v has outlived} {4 the typewriter} {5 and migrated intact} {6 to glass screens}, {7 where it is operated with two thumbs} {8 and there is nothing left to jam}."
-      tr: "{1 Niyeti ne olursa olsun} {2 QWERTY} {4 daktilodan} {3 uzun yaşamış} {5 ve} {7 iki başparmakla kullanıldığı}, {8 sıkışacak hiçbir şeyin de kalmadığı} {6 cam ekranlara} {5 hiç değişmeden göç etmiştir}."
+      tr: "{1 Mucidin niyeti ne olursa olsun} {2 QWERTY} {4 daktilodan} {3 uzun yaşamış} {5 ve} {7 iki başparmakla kullanıldığı}, {8 sıkışacak hiçbir şeyin de kalmadığı} {6 cam ekranlara} {5 hiç değişmeden göç etmiştir}."
       structure: ellipsis
       note: "“Whatever his motives” sonunda “were” düşmüştür. Fiilsiz bu kalıbı “… ne olursa olsun” diye tamamlayın."
   - s4:
       en: "{1 In 1985} {2s the economic historian Paul David} {3v turned} {4 this curiosity} {5 into a parable of path dependence}, {6 the process whereby} {7 a fortuitous early lead} {8 hardens into permanent supremacy}."
-      tr: "{1 1985’te} {2 iktisat tarihçisi Paul David} {4 bu tuhaflığı}, {7 başta rastlantıyla elde edilmiş bir üstünlüğün} {8 katılaşıp kalıcı bir egemenliğe dönüştüğü} {6 süreç olan} {5 patika bağımlılığının kıssası hâline} {3 getirdi}."
+      tr: "{1 1985’te} {2 iktisat tarihçisi Paul David} {4 bu tuhaflığı}, {7 başta rastlantıyla elde edilmiş bir üstünlüğün} {8 katılaşıp kalıcı bir egemenliğe dönüştüğü} {6 süreç olan} {5 patika bağımlılığını anlatan bir kıssaya} {3 çevirdi}."
     s5:
       en: "{1s Employers} {2v bought} {3 the machines that typists had mastered}, {4 while aspiring typists mastered} {5 the machines that employers had bought}, {6 so that each sensible decision} {7 reinforced the one before}."
       tr: "{1 İşverenler} {3 daktilo yazanların ustalaştığı makineleri} {2 satın alıyor}, {4 bu mesleğe heveslenenler ise} {5 işverenlerin satın aldığı makinelerde} {4 ustalaşıyordu}; {6 böylece her makul karar} {7 bir öncekini pekiştiriyordu}."
@@ -31,7 +31,7 @@ paragraphs:
       tr: "{2 David’in mantığına göre}, {1 böyle bir döngü bir kez kurulunca} {3 yaygın standart}, {5 özündeki üstünlüklere bakılmaksızın} {4 varlığını sürdürür}; {6 çünkü} {7 herkes aynı şeyi yapmadıkça} {6 kimse saf değiştirerek kazançlı çıkamaz}."
     s7:
       en: "{1s His prize exhibit} {2v was the layout} {3 patented by August Dvorak in 1936}, {4 which had languished in obscurity} {5 despite wartime trials by the American navy} {6 purporting to show} {7 that retraining paid for itself within days}."
-      tr: "{1 En gözde kanıtı}, {7 yeniden eğitimin masrafını birkaç günde çıkardığını} {6 gösterdiği iddiasındaki} {5 savaş dönemi Amerikan donanması denemelerine karşın} {4 bir köşede unutulup kalmış olan}, {3 August Dvorak’ın 1936’da patentini aldığı} {2 dizilişti}."
+      tr: "{1 En gözde kanıtı}, {5 Amerikan donanmasının savaş sırasında yaptığı} ve {7 yeniden eğitimin kendi masrafını günler içinde çıkardığını} {6 gösterme iddiasında olan} {5 denemelere karşın} {4 bir köşede unutulup kalmış olan}, {3 August Dvorak’ın 1936’da patentini aldığı} {2 dizilişti}."
       structure: reduced-clause
       note: "“purporting to show” (= which purported to show) “trials” adını niteler. Yazar bu fiille, denemelerin sonucuna kefil olmadığını belli eder."
   - s8:
@@ -39,23 +39,23 @@ paragraphs:
       tr: "{1 Beş yıl sonra} {2 Stan Liebowitz ile Stephen Margolis}, {4 masal diye niteledikleri bu anlatıyı} {3 çürütmeye giriştiler} {5 ve} {6 temellerinin} {7 üstünkörü bir incelemede bile} {6 çöktüğünü} {5 gördüler}."
     s9:
       en: "{1s The naval experiments} {2v had been poorly controlled} {3 and were apparently overseen by Dvorak himself}, {4 who, as the holder of the patent}, {5 had a vested interest} {6 in their outcome}."
-      tr: "{1 Donanma deneyleri} {2 yeterince kontrollü yapılmamıştı} {3 ve görünüşe göre bunları}, {4 patentin sahibi olarak} {6 sonuçta} {5 kişisel çıkarı bulunan} {3 Dvorak’ın kendisi yönetmişti}."
+      tr: "{1 Donanma deneyleri} {2 yeterince kontrollü yapılmamıştı} {3 ve görünüşe göre bunları}, {4 patentin sahibi olduğu için} {6 alınacak sonuçta} {5 kişisel çıkarı bulunan} {3 Dvorak’ın kendisi yönetmişti}."
     s10:
       en: "{1s A government study in the 1950s} {2v had concluded} {3 that staff converted to the new layout} {4 fared no better than} {5 colleagues given additional practice on the old one}."
       tr: "{1 1950’lerde yapılan resmî bir araştırma}, {3 yeni dizilişe geçirilen personelin} {5 eskisinde ek alıştırma yaptırılan meslektaşlarından} {4 daha başarılı olmadığı} {2 sonucuna varmıştı}."
       structure: reduced-clause
-      note: "“converted” ve “given” çekimli fiil değil, önlerindeki adı niteleyen edilgen ortaçlardır. “that” cümleciğinin fiili “fared” sözcüğüdür."
+      note: "“converted” ve “given” çekimli fiil değil, kendilerinden önceki adı niteleyen edilgen ortaçlardır. “that” cümleciğinin fiili “fared” sözcüğüdür."
     s11:
       en: "{1 Had the gains been as great as claimed}, {2 the sceptics added}, {3s firms employing armies of typists} {4v would hardly have forgone them}, {5 being perfectly capable of} {6 converting their offices on their own}."
-      tr: "{2 Kuşkucuların eklediğine göre}, {1 kazanımlar öne sürüldüğü kadar büyük olsaydı} {3 ordular dolusu daktilo memuru çalıştıran şirketler}, {6 bürolarını kendi başlarına dönüştürmeye} {5 pekâlâ güçleri yettiğinden}, {4 bunlardan kolay kolay vazgeçmezdi}."
+      tr: "{2 Kuşkucuların eklediğine göre}, {1 kazanımlar öne sürüldüğü kadar büyük olsaydı} {3 ordular dolusu daktilo memuru çalıştıran şirketler}, {6 bürolarını kendi başlarına dönüştürmeye} {5 pekâlâ güçleri yettiğinden}, {4 bu kazanımlardan kolay kolay vazgeçmezdi}."
       structure: inversion
       note: "“Had the gains been …” soru değil, “if” atılarak kurulmuş bir koşuldur: “If the gains had been …”."
   - s12:
       en: "{1s The acrimony} {2 that followed} {3v seems} {4 out of all proportion to its subject} {5 until one realises} {6 that the keyboard was a proxy} {7 for a quarrel about government intervention}."
-      tr: "{2 Ardından gelen} {1 hırçınlık}, {6 klavyenin} {7 devlet müdahalesine ilişkin bir kavganın} {6 yerini tuttuğu} {5 anlaşılıncaya dek} {4 konusuyla büsbütün orantısız} {3 görünür}."
+      tr: "{2 Ardından gelen} {1 husumet}, {6 klavyenin} {7 devlet müdahalesine ilişkin bir kavganın} {6 yerini tuttuğu} {5 anlaşılıncaya dek} {4 konusuyla büsbütün orantısız} {3 görünür}."
     s13:
       en: "{1 If markets can blunder into an inferior technology} {2 and remain trapped there}, {3s regulators} {4v have a plausible mandate} {5 to dislodge entrenched firms}, {6 including those that dominate software}."
-      tr: "{1 Piyasalar yanılıp daha kötü bir teknolojiye saplanabiliyor} {2 ve orada sıkışıp kalabiliyorsa} {3 düzenleyici kurumların}, {6 yazılıma egemen olanlar da dâhil}, {5 kökleşmiş şirketleri yerinden etmek için} {4 makul bir yetki gerekçesi vardır}."
+      tr: "{1 Piyasalar yanılıp daha kötü bir teknolojiye saplanabiliyor} {2 ve orada sıkışıp kalabiliyorsa} {3 düzenleyici kurumların}, {6 yazılıma egemen olanlar da dâhil}, {5 kökleşmiş şirketleri yerinden etmek için} {4 makul görünen bir yetkisi vardır}."
     s14:
       en: "{1 If, on the contrary}, {2 any serious waste} {3 is an invitation to some entrepreneur to grow rich}, {4s the survival of a standard} {5v suggests} {6 that replacing it} {7 is not worth the disruption}."
       tr: "{1 Yok eğer} {2 her ciddi israf} {3 bir girişimciye zengin olma daveti demekse}, {4 bir standardın ayakta kalması}, {6 onu değiştirmenin} {7 doğacak aksamaya değmediğini} {5 düşündürür}."
@@ -72,7 +72,7 @@ paragraphs:
       tr: "{1 Eleştirmenler} {3 QWERTY’nin daha kötü olduğuna ilişkin kanıtların zayıf olduğunu} {2 gösterdiler}; {4 ama} {6 ataletin keyfî bir uzlaşımı koruyabileceği yolundaki} {5 daha genel önermeyi} {4 çürüttükleri pek söylenemez}."
     s18:
       en: "{1s Turkey}, {2 which in 1955 adopted the F keyboard} {3 after analysing the letter frequencies of Turkish}, {4v saw it marginalised} {5 within a generation} {6 of the arrival of imported computers}."
-      tr: "{3 Türkçenin harf sıklıklarını inceledikten sonra} {2 1955’te F klavyeyi benimseyen} {1 Türkiye}, {6 ithal bilgisayarların gelişinin üzerinden} {5 bir kuşak geçmeden} {4 onun kenara itildiğini gördü}."
+      tr: "{3 Türkçenin harf sıklıklarını inceledikten sonra} {2 1955’te F klavyeyi benimseyen} {1 Türkiye}, {6 ithal bilgisayarların gelişinin üzerinden} {5 bir kuşak geçmeden} {4 bu klavyenin kenara itildiğine tanık oldu}."
 keyWords:
   - {lemma: hamper, pos: verb, in: s2, tr: "kösteklemek, engellemek", example: Thick fog hampered the search for survivors., synonymsEn: [hinder, impede, obstruct, inhibit, thwart], synonymsTr: [güçleştirmek, aksatmak, zorlaştırmak, ket vurmak], otherSensesTr: [sepet]}
   - {lemma: apocryphal, pos: adjective, in: s2, tr: "uydurma, doğruluğu kuşkulu", example: "The story of the king and the spider is charming, but it is almost certainly apocryphal.", synonymsEn: [fictitious, unverified, dubious, spurious, bogus], synonymsTr: [asılsız, şüpheli, sahte, düzmece]}
@@ -83,7 +83,7 @@ keyWords:
   - {lemma: debunk, pos: verb, in: s8, form: debunking, tr: "çürütmek, asılsızlığını göstermek", example: Doctors have repeatedly debunked the claim that the diet cures asthma., synonymsEn: [refute, disprove, discredit, expose, dispel], synonymsTr: [yanlışlamak, foyasını çıkarmak, yalanlamak]}
   - {lemma: cursory, pos: adjective, in: s8, tr: üstünkörü, example: The guard gave our passports only a cursory glance., synonymsEn: [superficial, hasty, perfunctory, brief], synonymsTr: [yüzeysel, gelişigüzel, baştan savma, alelacele]}
   - {lemma: vested interest, pos: noun, in: s9, tr: kişisel çıkar, example: Landlords have a vested interest in keeping housing scarce., pattern: have a vested interest in something, synonymsEn: [stake, personal interest, self-interest], synonymsTr: [menfaat, çıkar, pay], otherSensesTr: [kazanılmış hak, çıkar grubu]}
-  - {lemma: acrimony, pos: noun, in: s12, tr: "hırçınlık, husumet", example: The partnership ended in acrimony and two lawsuits., synonymsEn: [bitterness, rancour, hostility, animosity], synonymsTr: [düşmanlık, kin, sertlik, hınç]}
+  - {lemma: acrimony, pos: noun, in: s12, tr: "husumet, hırçınlık", example: The partnership ended in acrimony and two lawsuits., synonymsEn: [bitterness, rancour, hostility, animosity], synonymsTr: [düşmanlık, kin, sertlik, hınç]}
   - {lemma: perilously, pos: adverb, in: s15, tr: tehlikeli ölçüde, example: The bus came perilously close to the edge of the cliff., pattern: perilously close to something, synonymsEn: [dangerously, precariously, alarmingly], synonymsTr: [tehlikeli biçimde, riskli biçimde, korkutucu derecede]}
   - {lemma: inertia, pos: noun, in: s17, tr: atalet, example: Many customers stay with the same bank out of sheer inertia., synonymsEn: [inaction, passivity, inactivity, sluggishness], synonymsTr: [eylemsizlik, durağanlık, hareketsizlik, uyuşukluk]}
 questions:
@@ -106,7 +106,7 @@ questions:
       - employed the fastest typists.
     answer: C
     evidence: s11
-    why: Büyük şirketler başkalarını beklemeden geçiş yapabilirdi; yapmamaları kazancın küçük olduğunu düşündürüyor. 1950’lerdeki yeniden eğitim ise şirketlerin zararına değil, resmî bir araştırmaya ilişkindir.
+    why: Büyük şirketler başkalarını beklemeden geçiş yapabilirdi; yapmamaları kazancın küçük olduğunu düşündürüyor. 1950’lerdeki yeniden eğitim resmî bir araştırmanın parçasıydı; şirketlerin bunu deneyip zarar ettiği söylenmiyor.
   q3:
     ask: Why, according to the writer, did the dispute become so heated?
     options:
@@ -142,4 +142,4 @@ questions:
     options: [hampers, languishes, debunks, purports]
     answer: D
     why: “purport to” bir şey olma iddiasını taşımak demektir. “debunk” sahtelikle ilgili görünür ama nesne alır ve bir iddiayı çürütmeyi anlatır.
-allowedSpellings: [QWERTY, hikâyesi, pekâlâ, hâline, ustalaşıyordu, resmî, ortaçlardır, dâhil, kârlı, keyfî]
+allowedSpellings: [QWERTY, hikâyesi, pekâlâ, ustalaşıyordu, resmî, ortaçlardır, dâhil, kârlı, keyfî]

@@ -9,7 +9,7 @@ topicTerms: [satire, institute]
 paragraphs:
   - s1:
       en: "{1s A state} {2 that has replaced its calendar}, {3 its alphabet and its headgear} {4 within a few years} {5v might be forgiven for supposing} {6 that the inner lives of its citizens} {7 can likewise be adjusted by decree}."
-      tr: "{4 Birkaç yıl içinde} {2 takvimini}, {3 alfabesini ve başlığını} {2 değiştirmiş} {1 bir devletin}, {6 yurttaşlarının iç dünyasının da} {7 aynı şekilde kararnameyle ayarlanabileceğini} {5 sanması hoş görülebilir}."
+      tr: "{4 Birkaç yıl içinde} {2 takvimini}, {3 alfabesini ve şapkasını} {2 değiştirmiş} {1 bir devletin}, {6 yurttaşlarının iç dünyasının da} {7 aynı şekilde kararnameyle ayarlanabileceğini} {5 sanması hoş görülebilir}."
       structure: idiom
       note: "“might be forgiven for supposing” gerçek bir aftan söz etmez; sanının anlaşılır ama yanlış olduğunu sezdirir."
     s2:
@@ -20,7 +20,7 @@ paragraphs:
       tr: "{1 Romanın anlatıcısı bahtsız Hayri İrdal}, {7 gerçekleri} {8 bir hayal gücü eksikliği} {7 sayan} {6 coşkulu girişimci} {5 Halit Ayarcı tarafından} {4 kurtarılana dek} {3 bir aşağılanmadan ötekine} {2 sürüklenir}."
   - s4:
       en: "{1 Together} {2sv they found} {3 an agency} {4 whose ostensible purpose} {5 is to synchronise the nation’s clocks}, {6 and so to reclaim} {7 the countless hours} {8 forfeited through inaccurate watches}."
-      tr: "{1 İkisi birlikte}, {4 görünürdeki amacı} {5 ülkenin saatlerini birbirine uydurmak}, {6 böylece} {8 ayarsız saatler yüzünden yitirilen} {7 onca zamanı} {6 geri kazanmak} {5 olan} {3 bir kurum} {2 kurarlar}."
+      tr: "{1 İkisi birlikte}, {4 görünürdeki amacı} {5 ülkenin saatlerini birbirine uydurmak}, {6 böylece} {8 ayarsız saatler yüzünden yitirilen} {7 sayısız saati} {6 geri kazanmak} {5 olan} {3 bir kurum} {2 kurarlar}."
     s5:
       en: "{1 Having no discernible function}, {2s the institute} {3v flourishes}: {4 departments proliferate}, {5 relatives are installed in sinecures}, {6 and the public cheerfully submits} {7 to a preposterous system of fines} {8 that offers discounts to repeat offenders}."
       tr: "{1 Gözle görülür hiçbir işlevi olmadığından} {2 enstitü} {3 gelişip serpilir}: {4 Şubeler hızla çoğalır}, {5 akrabalar arpalıklara yerleştirilir}, {6 halk da} {8 suçu yineleyenlere indirim sunan} {7 akıl almaz bir para cezası sistemine} {6 seve seve boyun eğer}."
@@ -42,7 +42,7 @@ paragraphs:
       tr: "{2 Gerçi} {6 Hayri’nin yanında çıraklık ettiği} {7 ve bozuk saatlere} {8 hasta ruhlarmış gibi} {7 davranan} {5 yaşlı muvakkit} {4 Nuri Efendi’nin portresinde} {3 özlem dolu bir şefkat} {1 vardır}."
     s10:
       en: "{1 Yet} {2 much as Tanpınar cherished the old culture}, {3sv he populates} {4 his narrator’s childhood} {5 with alchemists, treasure hunters and parasites} {6 who are every bit as deluded} {7 as the bureaucrats who succeed them}."
-      tr: "{1 Ne var ki} {2 Tanpınar eski kültürü her ne kadar el üstünde tutsa da} {4 anlatıcısının çocukluğunu}, {7 sonradan yerlerini alan bürokratlar kadar} {6 kuruntulu} {5 simyacılar, define avcıları ve asalaklarla} {3 doldurur}."
+      tr: "{1 Ne var ki} {2 Tanpınar eski kültürü her ne kadar el üstünde tutsa da} {4 anlatıcısının çocukluğunu}, {7 sonradan yerlerini alan bürokratlar kadar} {6 hayale kapılmış} {5 simyacılar, define avcıları ve asalaklarla} {3 doldurur}."
       structure: concession
       note: "Cümleciğin başındaki “much as” miktar karşılaştırmaz; “although … very much” demektir: “her ne kadar çok … -sa da”."
     s11:
@@ -55,7 +55,7 @@ paragraphs:
       note: "“less A than B” yapısında ağırlık B’dedir: “A’dan çok B”. “less” sözcüğünü “daha az modernlik” diye çevirmeyin."
     s13:
       en: "{1 Nor} {2v is} {3s anyone} {2 simply a victim}, {4 for the pretence survives} {5 only because} {6 clerks, journalists and dignitaries} {7 all find it profitable} {8 to connive at it}."
-      tr: "{1 Üstelik} {3 kimse} {2 salt kurban da değildir}; {4 çünkü bu aldatmaca}, {5 ancak} {6 memurlar, gazeteciler ve ileri gelenler} {8 ona göz yummayı} {7 hep birlikte kârlı bulduğu} {5 için} {4 ayakta kalır}."
+      tr: "{1 Üstelik} {3 kimse} {2 salt kurban da değildir}; {4 çünkü bu aldatmaca}, {5 ancak} {6 memurların, gazetecilerin ve ileri gelenlerin} {7 hepsi} {8 ona göz yummayı} {7 kârlı bulduğu} {5 için} {4 ayakta kalır}."
     s14:
       en: "{1s Hayri himself}, {2 who protests his scepticism} {3 while pocketing his salary}, {4v is} {5 so plausible and so self-pitying} {4 a witness} {6 that the reader ends up} {7 making excuses for him}."
       tr: "{3 Bir yandan maaşını cebe indirirken} {2 bir yandan da bu işe inanmadığını ısrarla söyleyen} {1 Hayri’nin kendisi}, {5 öyle inandırıcı ve kendine öyle acıyan} {4 bir tanıktır} {6 ki okur sonunda kendini} {7 ona mazeret ararken} {6 bulur}."
@@ -64,7 +64,7 @@ paragraphs:
       tr: "{1 Bu ortak coşkunun sınırları}, {4 merkez binaları için çizilen tuhaf tasarımı alkışlamış olan} {3 çalışanlar}, {6 benzer bir şeyin} {7 kendi evlerine dayatılmasını} {5 öfkeyle reddedince} {2 ortaya çıkar}."
     s16:
       en: "{1s Innovation}, {2 it appears}, {3v commands} {4 their wholehearted devotion} {5 for precisely as long as} {6 it is conducted at public expense} {7 and at a safe distance from the kitchen}."
-      tr: "{2 Anlaşılan} {1 yenilik}, {6 kamu parasıyla} {7 ve mutfaktan güvenli bir uzaklıkta} {6 yürütüldüğü} {5 sürece, yalnızca o sürece}, {4 onların yürekten bağlılığını} {3 kazanmaktadır}."
+      tr: "{2 Anlaşılan} {1 yenilik}, {5 ancak ve ancak} {6 kamu parasıyla} {7 ve mutfaktan güvenli bir uzaklıkta} {6 yürütüldüğü} {5 sürece} {4 onların yürekten bağlılığını} {3 kazanmaktadır}."
     s17:
       en: "{1 When the authorities finally order} {2 that the institute be dissolved}, {3s Ayarcı} {4v secures} {5 one last concession} {6 that any seasoned civil servant would appreciate}."
       tr: "{1 Yetkililer sonunda} {2 enstitünün kapatılmasını} {1 emredince} {3 Ayarcı}, {6 her deneyimli memurun değerini bileceği} {5 son bir ödün} {4 koparır}."
@@ -80,7 +80,7 @@ keyWords:
   - {lemma: proliferate, pos: verb, in: s5, tr: hızla çoğalmak, example: Private language schools proliferated as demand for English grew., synonymsEn: [multiply, mushroom, spread, propagate], synonymsTr: [türemek, artmak, yayılmak, üremek]}
   - {lemma: sinecure, pos: noun, in: s5, form: sinecures, tr: "arpalık, zahmetsiz makam", example: The former mayor was rewarded with a sinecure on the harbour board., synonymsEn: [easy job, cushy post, soft option], synonymsTr: [kolay iş, rahat görev, yemlik]}
   - {lemma: preposterous, pos: adjective, in: s5, tr: "akıl almaz, saçma", example: It is preposterous to charge guests for using the stairs., synonymsEn: [absurd, ridiculous, ludicrous, outlandish], synonymsTr: [abes, gülünç, mantıksız, akıl dışı]}
-  - {lemma: credulous, pos: adjective, in: s7, tr: "safdil, kolay inanan", example: Credulous investors handed over their savings without a question., synonymsEn: [gullible, naive, trusting, unsuspecting], synonymsTr: [saf, bön, çabuk kanan]}
+  - {lemma: credulous, pos: adjective, in: s7, tr: "safdil, kolay inanan", example: Credulous investors handed over their savings without a question., synonymsEn: [gullible, naive, trusting, unsuspecting], synonymsTr: [saf, bön, çabuk kanan, her şeye inanan]}
   - {lemma: wistful, pos: adjective, in: s9, tr: özlem dolu, example: She gave a wistful smile as the train passed her old village., synonymsEn: [nostalgic, yearning, melancholy, longing], synonymsTr: [hasretli, hüzünlü, buruk, nostaljik], otherSensesTr: [dalgın]}
   - {lemma: much as, pos: linker, in: s10, tr: her ne kadar … olsa da, example: "Much as I admire her courage, I cannot support her plan.", pattern: much as + subject + verb, synonymsEn: [although, even though, though, albeit, for all], synonymsTr: [-e rağmen, -e karşın, gerçi, olsa da], otherSensesTr: [tıpkı, gibi]}
   - {lemma: trappings, pos: noun, in: s12, tr: dış göstergeler, example: "He enjoyed the trappings of power, especially the official car.", pattern: the trappings of something, synonymsEn: [outward signs, accessories, trimmings, symbols], synonymsTr: [simgeler, süsler, şatafat, alametler], otherSensesTr: [koşum takımı]}
@@ -106,14 +106,14 @@ questions:
       - The reformers are shown to achieve most of their aims.
     answer: A
     evidence: s10
-    why: Hayri’nin çocukluğundaki insanlar da bürokratlar kadar kuruntuludur. Tanpınar’ın eski kültürü sevmediği doğru değil; metin onu el üstünde tuttuğunu söylüyor.
+    why: Hayri’nin çocukluğundaki insanlar da bürokratlar kadar hayale kapılmıştır. Tanpınar’ın eski kültürü sevmediği doğru değil; metin onu el üstünde tuttuğunu söylüyor.
   q3:
     ask: What does the remark about Vienna imply about the psychoanalyst?
     options:
       - His years abroad have left him unable to follow his patient’s speech.
       - His training lets him see through the alchemists.
       - His ideas are too advanced for his colleagues.
-      - His credentials are all that sets him apart from a fraud.
+      - Little but his credentials sets him apart from a fraud.
     answer: D
     evidence: s11
     why: Psikanalisti şarlatanlardan ayıran başlıca şey Viyana’da okumuş olmasıdır; yaptığı iş onlarınkinden farksızdır. Eğitiminin ona üstün bir kavrayış kazandırdığını düşünmek ironiyi kaçırmak olur.
@@ -142,4 +142,4 @@ questions:
     options: [proliferate, connive, dwindle, stagnate]
     answer: A
     why: Sayının üçe katlanması hızla çoğalmayı (“proliferate”) gösterir. “dwindle” de sayı için kullanılır ama azalmak demektir.
-allowedSpellings: [Tanpınar, Ahmet, yineleyenlere, ruhlarmış, psikanalist, kârlı, Hayri, daimî, Nuri, kuruntuludur, Psikanalisti, imkânsızlık]
+allowedSpellings: [Tanpınar, Ahmet, yineleyenlere, ruhlarmış, psikanalist, kârlı, Hayri, daimî, Nuri, Psikanalisti, imkânsızlık]

@@ -14,61 +14,61 @@ paragraphs:
       note: "“A traveller asked” ilk bakışta “bir gezgin sordu” gibi görünür. Oysa “asked” edilgen ortaçtır; ana fiil “might have chosen” öbeğidir."
     s2:
       en: "{1 Only with hindsight} {2v does} {3s Britain’s ascent} {2 look preordained}, {4 and the Victorian habit} {5 of ascribing it to national character} {6 has given way to} {7 a crowd of less flattering explanations}."
-      tr: "{3 Britanya’nın yükselişi} {1 ancak geriye dönüp bakınca} {2 önceden yazılmış gibi görünür}; {5 bunu ulusal karaktere bağlama yönündeki} {4 Viktorya dönemi alışkanlığı da} {6 yerini} {7 daha az gurur okşayan bir yığın açıklamaya} {6 bırakmıştır}."
+      tr: "{3 Britanya’nın yükselişi} {1 ancak geriye dönüp bakınca} {2 önceden belirlenmiş gibi görünür}; {5 bunu ulusal karaktere bağlama yönündeki} {4 Viktorya dönemi alışkanlığı da} {6 yerini} {7 daha az gurur okşayan bir yığın açıklamaya} {6 bırakmıştır}."
   - s3:
       en: "{1s The most economical of these}, {2 advanced by Robert Allen}, {3v starts from the observation} {4 that British labour was exceptionally dear} {5 while fuel, near the mines}, {6 was exceptionally cheap}."
-      tr: "{1 Bunların}, {2 Robert Allen’ın ortaya attığı} {1 en yalın olanı}, {4 Britanya’da emeğin olağanüstü pahalı}, {5 yakıtın ise madenlerin yakınında} {6 olağanüstü ucuz olduğu} {3 gözleminden yola çıkar}."
+      tr: "{1 Bunların en yalını olan} ve {2 Robert Allen’ın ortaya attığı} {1 açıklama}, {4 Britanya’da emeğin olağanüstü pahalı}, {5 yakıtın ise madenlerin yakınında} {6 olağanüstü ucuz olduğu} {3 gözleminden yola çıkar}."
     s4:
       en: "{1s The earliest steam engines} {2v had} {3 so voracious an appetite for coal} {4 that they were worth installing chiefly at collieries}, {5 where they could be fed} {6 on scraps that nobody would buy}."
-      tr: "{1 İlk buhar makinelerinin} {3 öyle doymak bilmez bir kömür iştahı} {2 vardı} {4 ki onları kurmaya en çok}, {6 kimsenin satın almayacağı kırıntılarla} {5 beslenebildikleri} {4 kömür ocaklarında değiyordu}."
+      tr: "{1 İlk buhar makinelerinin} {3 öyle doymak bilmez bir kömür iştahı} {2 vardı} {4 ki bunları kurmak esas olarak}, {6 kimsenin satın almayacağı döküntülerle} {5 beslenebildikleri} {4 kömür ocaklarında masrafına değiyordu}."
       structure: cause-result
       note: "“so + sıfat + a/an + ad + that” dizilişi “such a voracious appetite that” ile aynı anlamdadır; sonuç “that” ile başlar."
     s5:
       en: "{1s Foreigners} {2 who declined to emulate such contraptions} {3v were therefore displaying} {4 sound arithmetic}, {5 and changed their minds} {6 once decades of tinkering} {7 had made the machines profitable anywhere}."
-      tr: "{3 Dolayısıyla} {2 bu acayip düzenekleri örnek almaya yanaşmayan} {1 yabancılar} {4 sağlam bir hesap becerisi} {3 sergiliyordu}; {6 onlarca yıllık kurcalama} {7 makineleri her yerde kârlı kılınca} {5 da fikirlerini değiştirdiler}."
+      tr: "{3 Dolayısıyla} {2 bu acayip düzenekleri örnek almaya yanaşmayan} {1 yabancılar} {4 sağlam bir hesap becerisi} {3 sergiliyordu}; {6 onlarca yıl süren ufak tefek iyileştirmeler} {7 makineleri her yerde kârlı kılınca} {5 da fikirlerini değiştirdiler}."
     s6:
       en: "{1s The wage figures}, {2 however}, {3v have been contested}, {4 notably by historians who point out} {5 that the women and children who spun by hand} {6 earned a pittance}."
       tr: "{2 Ne var ki} {1 ücret rakamlarına}, {4 özellikle} {5 elle iplik eğiren kadın ve çocukların} {6 üç kuruş kazandığına} {4 dikkat çeken tarihçilerce} {3 itiraz edilmiştir}."
   - s7:
       en: "{1s Joel Mokyr} {2v objects} {3 on different grounds}, {4 arguing that an incentive to invent} {5 is useless without the capacity}, {6 and that people have always wished to save labour}."
-      tr: "{1 Joel Mokyr}, {4 icat etme dürtüsünün} {5 icat etme yetisi olmadan işe yaramadığını} {6 ve insanların emekten tasarruf etmeyi hep istediğini} {4 savunarak} {3 başka bir gerekçeyle} {2 karşı çıkar}."
+      tr: "{1 Joel Mokyr}, {4 icat etmeye yönelik bir teşvikin} {5 icat etme yetisi olmadan işe yaramadığını} {6 ve insanların emekten tasarruf etmeyi hep istediğini} {4 savunarak} {3 başka bir gerekçeyle} {2 karşı çıkar}."
     s8:
       en: "{1s What distinguished Britain}, {2 in his view}, {3v was} {4 a culture} {5 in which scholars and manufacturers dined together}, {6 and a workforce that abounded in mechanics} {7 able to turn a sketch into a working mechanism}."
-      tr: "{2 Ona göre} {1 Britanya’yı farklı kılan}, {5 bilginlerle imalatçıların aynı sofraya oturduğu} {4 bir kültür} {6 ile} {7 bir taslağı işleyen bir düzeneğe dönüştürebilen} {6 ustalarla dolup taşan bir iş gücü} {3 olmuştu}."
+      tr: "{2 Ona göre} {1 Britanya’yı farklı kılan}, {5 bilginlerle imalatçıların aynı sofraya oturduğu} {4 bir kültür} {6 ile} {7 bir taslağı işleyen bir düzeneğe dönüştürebilen} {6 ustalarla dolup taşan bir iş gücü} {3 olmuştur}."
     s9:
       en: "{1s Others} {2v credit} {3 the settlement of 1688}, {4 which curbed the monarchy} {5 and supposedly created a climate} {6 conducive to investment}, {7 although property had been fairly secure long before} {8 and taxes subsequently soared}."
-      tr: "{1 Başkaları ise} {2 başarıyı}, {4 monarşiyi dizginleyen} {5 ve sözde} {6 yatırıma elverişli} {5 bir ortam yaratan} {3 1688 uzlaşmasına} {2 mal eder}; {7 oysa mülkiyet çok önceden beri hayli güvendeydi}, {8 vergiler de sonrasında fırlamıştı}."
+      tr: "{1 Başkaları ise} {2 başarıyı}, {4 monarşiyi dizginleyen} {5 ve sözde} {6 yatırıma elverişli} {5 bir ortam yaratan} {3 1688 uzlaşmasına} {2 mal eder}; {7 oysa mülkiyet çok önceden beri hayli güvendeydi}, {8 vergiler de sonrasında fırladı}."
       structure: hedging
       note: "“supposedly” savı başkasına bırakır ve yazarın inanmadığını sezdirir. Kuşkunun gerekçesi “although” ile başlayan bölümdedir."
   - s10:
       en: "{1s Evidence from Asia} {2v bears on} {3 all these theories}, {4 for if the richest parts of China} {5 had comparable markets and living standards}, {6 as Kenneth Pomeranz has claimed}, {7 domestic virtues cannot be the whole story}."
-      tr: "{1 Asya’dan gelen kanıtlar} {3 bütün bu kuramları} {2 ilgilendirir}; {4 çünkü} {6 Kenneth Pomeranz’ın öne sürdüğü gibi} {4 Çin’in en zengin yörelerinde} {5 benzer piyasalar ve yaşam standartları} {4 bulunuyorduysa} {7 ülke içindeki erdemler her şeyi açıklayamaz}."
+      tr: "{1 Asya’dan gelen kanıtlar} {3 bütün bu kuramları} {2 ilgilendirir}; {4 çünkü} {6 Kenneth Pomeranz’ın öne sürdüğü gibi} {4 Çin’in en zengin yörelerinde} {5 benzer piyasalar ve yaşam standartları} {4 bulunuyorduysa} {7 Britanya’nın kendi meziyetleri her şeyi açıklayamaz}."
     s11:
       en: "{1sv He stresses} {2 two strokes of luck}: {3 coal that lay conveniently close to navigable water}, {4 and American land} {5 that spared Britain} {6 the necessity of growing its own fibre}."
-      tr: "{1 Pomeranz} {2 iki talihli rastlantıyı} {1 vurgular}: {3 ulaşıma elverişli sulara yakın yatan kömür} {4 ve} {5 Britanya’yı} {6 kendi elyafını yetiştirme zorunluluğundan} {5 kurtaran} {4 Amerika toprakları}."
+      tr: "{1 Pomeranz} {2 iki talihli rastlantıyı} {1 vurgular}: {3 gemilerin işleyebildiği sulara elverişli bir yakınlıkta bulunan kömür} {4 ve} {5 Britanya’yı} {6 kendi elyafını yetiştirme zorunluluğundan} {5 kurtaran} {4 Amerika toprakları}."
     s12:
       en: "{1s “Luck”} {2v is something of a euphemism} {3 here}, {4 given that the land was seized by force}, {5 the cotton was picked by slaves} {6 and the mills grew up} {7 behind barriers erected against Indian cloth}."
-      tr: "{4 Toprağın zorla ele geçirildiği}, {5 pamuğu kölelerin topladığı} {6 ve fabrikaların} {7 Hint kumaşına karşı dikilen duvarların ardında} {6 büyüdüğü} {4 düşünülürse} {1 “talih”} {3 burada} {2 bir tür örtmecedir}."
+      tr: "{4 Toprağın zorla ele geçirildiği}, {5 pamuğu kölelerin topladığı} {6 ve fabrikaların} {7 Hint kumaşına karşı konan engellerin ardında} {6 büyüdüğü} {4 düşünülürse} {1 “talih”} {3 burada} {2 bir tür örtmecedir}."
     s13:
       en: "{1 Yet} {2s plunder alone} {3v will not suffice} {4 either}, {5 or the silver of the Andes} {6 would have filled Spain with factories} {7 two centuries earlier}."
-      tr: "{1 Ama} {2 tek başına yağma} {4 da} {3 yeterli değildir}; {5 öyle olsaydı And Dağları’nın gümüşü} {7 iki yüzyıl önce} {6 İspanya’yı fabrikalarla doldururdu}."
+      tr: "{1 Ama} {2 tek başına yağma} {4 da} {3 yeterli değildir}; {5 öyle olsaydı And Dağları’nın gümüşü} {6 İspanya’yı} {7 iki yüzyıl daha erken} {6 fabrikalarla doldurmuş olurdu}."
       structure: conditional
       note: "Buradaki “or” seçenek sunmaz; “otherwise” gibi gizli bir koşul kurar: “öyle olsaydı”. Ardından gelen sonuç gerçekleşmemiştir."
   - s14:
       en: "{1s The underlying difficulty} {2v is that} {3 industrialisation began spontaneously only once}, {4 every later instance having been contaminated} {5 by the example of the first}."
-      tr: "{1 Temeldeki güçlük}, {3 sanayileşmenin kendiliğinden yalnızca bir kez başlamış} {2 olmasıdır}; {4 sonraki her örneğe} {5 ilkinin etkisi} {4 bulaşmıştır}."
+      tr: "{1 Temeldeki güçlük}, {3 sanayileşmenin kendiliğinden yalnızca bir kez başlamış} {2 olmasıdır}; {4 çünkü sonraki her örneğe} {5 ilkinin etkisi} {4 bulaşmıştır}."
     s15:
       en: "{1 With a single case and a dozen peculiarities}, {2s historians} {3v can seldom establish} {4 which were prerequisites} {5 and which merely happened to be present}, {6 like the national fondness for tea}."
       tr: "{1 Elde tek bir vaka ve bir düzine özgül nitelik varken} {2 tarihçiler}, {4 bunlardan hangilerinin ön koşul olduğunu}, {5 hangilerinin ise} {6 ulusal çay düşkünlüğü gibi} {5 yalnızca rastlantıyla orada bulunduğunu} {3 nadiren saptayabilir}."
     s16:
       en: "{1s Many} {2v now settle for} {3 a confluence of causes}, {4 noting that Holland had high wages but little coal}, {5 while France had brilliant scientists} {6 but cheaper hands}."
-      tr: "{1 Birçoğu}, {4 Hollanda’da ücretlerin yüksek ama kömürün az olduğunu}, {5 Fransa’da ise parlak bilim insanları bulunduğunu} {6 ama emeğin daha ucuz olduğunu} {4 belirterek} {2 artık} {3 nedenlerin bir araya gelmesi açıklamasıyla} {2 yetiniyor}."
+      tr: "{1 Birçoğu}, {4 Hollanda’da ücretlerin yüksek ama kömürün az olduğunu}, {5 Fransa’da ise parlak bilim insanları bulunduğunu} {6 ama emeğin daha ucuz olduğunu} {4 belirterek} {2 artık} {3 çeşitli nedenlerin bir araya geldiği görüşüyle} {2 yetiniyor}."
     s17:
       en: "{1 As for the people who lived through it}, {2s few} {3v can have suspected} {4 that they were to be envied}, {5 since workers’ earnings largely stagnated} {6 for two generations} {7 while output climbed}."
       tr: "{1 O dönemi yaşayanlara gelince}, {4 imrenilecek durumda oldukları} {2 pek azının} {3 aklından geçmiş olsa gerek}; {5 çünkü} {7 üretim tırmanırken} {5 işçilerin kazançları} {6 iki kuşak boyunca} {5 büyük ölçüde yerinde saydı}."
 keyWords:
   - {lemma: turmoil, pos: noun, in: s1, tr: çalkantı, example: The country was in turmoil after the disputed election., pattern: in turmoil, synonymsEn: [upheaval, unrest, chaos, disorder], synonymsTr: [kargaşa, karışıklık, karmaşa, altüst oluş]}
-  - {lemma: preordained, pos: adjective, in: s2, tr: önceden yazılmış, example: There was nothing preordained about the champion’s victory., synonymsEn: [predestined, fated, inevitable, predetermined], synonymsTr: [kaçınılmaz, mukadder, önceden belirlenmiş, alna yazılmış]}
+  - {lemma: preordained, pos: adjective, in: s2, tr: "önceden belirlenmiş, mukadder", example: There was nothing preordained about the champion’s victory., synonymsEn: [predestined, fated, inevitable, predetermined], synonymsTr: [kaçınılmaz, kaderde yazılı, önceden yazılmış, alna yazılmış]}
   - {lemma: voracious, pos: adjective, in: s4, tr: doymak bilmez, example: Data centres have a voracious appetite for electricity., synonymsEn: [insatiable, ravenous, greedy, gluttonous], synonymsTr: [obur, açgözlü, doyumsuz]}
   - {lemma: emulate, pos: verb, in: s5, tr: örnek almak, example: Other cities hope to emulate the success of the scheme., synonymsEn: [imitate, copy, follow, match], synonymsTr: [öykünmek, taklit etmek, izinden gitmek], otherSensesTr: [aşık atmak]}
   - {lemma: pittance, pos: noun, in: s6, tr: "üç kuruş, çok az para", example: The pickers work twelve hours a day for a pittance., synonymsEn: [tiny sum, trifle, peanuts], synonymsTr: [cüzi ücret, boğaz tokluğu, düşük ücret]}
@@ -99,7 +99,7 @@ questions:
       - British scholars despised practical work.
     answer: B
     evidence: s7
-    why: Mokyr’e göre icat dürtüsü her yerde vardı; eksik olan onu gerçekleştirecek bilgi ve beceriydi. Ücret rakamlarına itiraz edenler ise başka tarihçilerdir.
+    why: Mokyr’e göre emekten tasarruf etme isteği hep vardı; belirleyici olan, icadı gerçekleştirecek bilgi ve beceriydi. Ücret rakamlarına itiraz edenler ise başka tarihçilerdir.
   q3:
     ask: Spain is mentioned in order to
     options:

@@ -10,7 +10,7 @@ topicTerms: [mutation, opossum, predator]
 paragraphs:
   - s1:
       en: "{1s That an organism able to build itself} {2 from a single cell} {3 should prove incapable of merely maintaining itself} {4v is}, {5 on reflection}, {4 thoroughly perplexing}."
-      tr: "{2 Tek bir hücreden} {1 kendini kurabilen bir organizmanın} {3 kendini yalnızca korumaktan aciz çıkması}, {5 şöyle bir düşününce}, {4 son derece şaşırtıcıdır}."
+      tr: "{2 Tek bir hücreden} {1 kendini kurabilen bir organizmanın} {3 kendini ayakta tutmaktan bile aciz kalması}, {5 şöyle bir düşününce}, {4 son derece şaşırtıcıdır}."
       structure: noun-clause
       note: "“is” fiiline kadar her şey öznedir. İçindeki “should” zorunluluk değil, şaşkınlık bildirir; “-meli” diye çevrilmez."
     s2:
@@ -31,7 +31,7 @@ paragraphs:
       note: "“however + sıfat” “ancak” değil, “ne kadar … olursa olsun” demektir. Cümlenin sonundaki “may be” düşmüştür."
     s6:
       en: "{1s A third theory} {2v holds} {3 that energy spent on staving off decay} {4 is diverted from reproduction}, {5 making lavish repair a poor investment} {6 for anything likely to be eaten}."
-      tr: "{1 Üçüncü bir kuram}, {3 yıpranmayı savuşturmaya harcanan enerjinin} {4 üremeden başka yöne aktarıldığını}, {5 bunun da bol keseden onarımı} {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
+      tr: "{1 Üçüncü bir kuram}, {3 yıpranmayı savuşturmaya harcanan enerjinin} {4 üremenin payından kesildiğini}, {5 bunun da bol keseden onarımı} {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
     s7:
       en: "{1s Longevity} {2v should therefore evolve} {3 wherever life is comparatively safe}, {4 and bats, which can fly from danger}, {5 do indeed outlive mice of similar weight} {6 several times over}."
       tr: "{2 O hâlde} {3 yaşamın görece güvenli olduğu her yerde} {1 uzun ömrün} {2 evrimleşmesi beklenir}; {4 tehlikeden uçarak kaçabilen yarasalar} {5 gerçekten de benzer ağırlıktaki farelerden} {6 kat kat} {5 uzun yaşar}."
@@ -40,7 +40,7 @@ paragraphs:
       tr: "{2 Büyük yırtıcıların bulunmadığı bir adadaki} {1 keseli sıçanlar} {3 da aynı şekilde} {4 ana karadaki akrabalarından daha yavaş} {3 yıpranır}; {5 gerçi bazı balıklar} {6 bu öngörüye uymamıştır}."
     s9:
       en: "{1 If ageing reflects a multitude of separate oversights} {2 and compromises}, {3s those seeking a single master switch} {4v may be hunting for} {5 something that evolution had no reason to install}."
-      tr: "{1 Yaşlanma çok sayıda ayrı ihmalin} {2 ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin takmak için hiçbir nedeninin olmadığı bir şeyin} {4 peşinde olabilir}."
+      tr: "{1 Yaşlanma çok sayıda ayrı ihmalin} {2 ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin yerleştirmesi için hiçbir neden bulunmayan bir şeyin} {4 peşinde olabilir}."
 keyWords:
   - {lemma: perplexing, pos: adjective, in: s1, tr: "şaşırtıcı, kafa karıştırıcı", example: The doctors found her symptoms perplexing., synonymsEn: [puzzling, baffling, bewildering, confusing], synonymsTr: [anlaşılmaz, hayret verici, akıl karıştırıcı]}
   - {lemma: decrepit, pos: adjective, in: s2, tr: elden ayaktan düşmüş, example: The dog was too decrepit to climb the stairs., synonymsEn: [frail, infirm, feeble, worn out], synonymsTr: [düşkün, çökmüş, dermansız, yıpranmış], otherSensesTr: [köhne, harap, döküntü]}
@@ -50,7 +50,7 @@ keyWords:
   - {lemma: accordingly, pos: linker, in: s4, tr: dolayısıyla, example: The road was flooded; the race was accordingly postponed., synonymsEn: [therefore, consequently, hence, thus, as a result], synonymsTr: [bu nedenle, bu yüzden, sonuç olarak, böylece], otherSensesTr: [buna göre, gereğince, ona uygun olarak]}
   - {lemma: confer, pos: verb, in: s5, form: conferring, tr: kazandırmak, example: A single dose confers protection for ten years., pattern: confer A on B, synonymsEn: [bestow, grant, give, impart], synonymsTr: [sağlamak, vermek, bahşetmek], otherSensesTr: [danışmak, görüşmek, tevcih etmek]}
   - {lemma: vigour, pos: noun, in: s5, tr: dinçlik, example: At eighty she still has the vigour of a much younger woman., synonymsEn: [vitality, energy, strength, robustness], synonymsTr: [zindelik, canlılık, güç, kuvvet], otherSensesTr: [gayret, şiddet]}
-  - {lemma: stave off, pos: phrasal verb, in: s6, form: staving off, tr: savuşturmak, example: The company sold its offices to stave off bankruptcy., synonymsEn: [ward off, avert, fend off, delay, hold back], synonymsTr: [önlemek, geciktirmek, uzak tutmak, defetmek]}
+  - {lemma: stave off, pos: phrasal verb, in: s6, form: staving off, tr: savuşturmak, example: The company sold its offices to stave off bankruptcy., synonymsEn: [ward off, avert, fend off, delay, hold back], synonymsTr: [önlemek, geciktirmek, uzak tutmak, defetmek, ertelemek, engellemek]}
   - {lemma: lavish, pos: adjective, in: s6, tr: "bol keseden, cömert", example: The project survived thanks to lavish state funding., synonymsEn: [generous, extravagant, abundant, profuse], synonymsTr: [bol, savurgan, müsrif, aşırı], otherSensesTr: [gösterişli, şatafatlı, bol bol vermek]}
   - {lemma: longevity, pos: noun, in: s7, form: Longevity, tr: uzun ömür, example: The islanders attribute their longevity to a simple diet., synonymsEn: [long life, lifespan, durability], synonymsTr: [uzun yaşam, uzun ömürlülük, yaşam süresi], otherSensesTr: [kalıcılık, dayanıklılık]}
   - {lemma: oversight, pos: noun, in: s9, form: oversights, tr: "ihmal, gözden kaçırma", example: Her name was left off the list through an oversight., synonymsEn: [omission, lapse, slip, error], synonymsTr: [dikkatsizlik, dalgınlık, atlama, hata], otherSensesTr: [gözetim, denetim]}
