@@ -8,8 +8,8 @@ exams: [YDT]
 topicTerms: [barcode, laser, lasers, gum]
 paragraphs:
   - s1:
-      en: "{1 Supermarket workers} {2 once} {3 had to put} {4 a price} {5 on every product} {6 by hand}."
-      tr: "{1 Süpermarket çalışanları} {2 bir zamanlar} {5 her ürünün üzerine} {6 elle} {4 fiyat} {3 koymak zorundaydı}."
+      en: "{1 Supermarket workers} {2 once} {3 had to put} {4 a price label} {5 on every product} {6 by hand}."
+      tr: "{1 Süpermarket çalışanları} {2 bir zamanlar} {5 her ürünün üzerine} {6 elle} {4 fiyat etiketi} {3 koymak zorundaydı}."
       structure: modal
       note: "“had to” sahip olmayı anlatmaz; geçmişteki bir zorunluluğu bildirir: “koymak zorundaydı”."
     s2:
@@ -29,7 +29,7 @@ paragraphs:
       tr: "{1 Belki de} {2 kalın ve ince çizgiler} {4 bilgi} {3 taşıyabilirdi}!"
     s7:
       en: "{1 He and a friend} {2 invented} {3 the barcode}."
-      tr: "{1 O ve bir arkadaşı} {3 barkodu} {2 icat etti}."
+      tr: "{1 Bir arkadaşıyla birlikte} {3 barkodu} {2 icat etti}."
     s7b:
       en: "{1 But} {2 the idea} {3 was not very useful} {4 without lasers and cheap computers}."
       tr: "{1 Ama} {4 lazerler ve ucuz bilgisayarlar olmadan} {2 bu fikir} {3 pek kullanışlı değildi}."
@@ -41,7 +41,7 @@ paragraphs:
       tr: "{1 1974’te} {2 Ohio’daki bir süpermarket} {3 nihayet} {5 ilk barkodlu ürününü} {4 sattı}: {6 bir paket sakız}."
   - s9:
       en: "{1 The stripes} {2 usually} {3 do not show the price}; {4 they are only a number}."
-      tr: "{1 Çizgiler} {2 genellikle} {3 fiyatı göstermez}; {4 yalnızca bir numaradan ibarettir}."
+      tr: "{1 Çizgiler} {2 genellikle} {3 fiyatı göstermez}; {4 yalnızca bir numaradır}."
     s10:
       en: "{1 The shop’s computer} {2 checks} {3 this number} {4 and} {5 finds today’s price}."
       tr: "{1 Mağazanın bilgisayarı} {3 bu numarayı} {2 kontrol eder} {4 ve} {5 o günkü fiyatı bulur}."
@@ -109,7 +109,7 @@ keyWords:
     form: checks
     tr: kontrol etmek
     example: A man at the gate checked our tickets.
-    synonymsEn: [examine, inspect, look at, confirm]
+    synonymsEn: [examine, inspect, look at, confirm, test]
     synonymsTr: [denetlemek, bakmak, incelemek, doğrulamak]
     otherSensesTr: [hesap, çek, işaretlemek, durdurmak]
   - lemma: exactly

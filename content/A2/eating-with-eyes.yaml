@@ -8,7 +8,7 @@ exams: [YDT]
 topicTerms: [strawberry, cherry]
 paragraphs:
   - s1:
-      en: "{1 Add} {2 a little red food colour} {3 to a lemon drink} {4 and} {5 give it to a friend}."
+      en: "{1 Add} {2 a little red food colouring} {3 to a lemon drink} {4 and} {5 give it to a friend}."
       tr: "{3 Limonlu bir içeceğe} {2 biraz kırmızı gıda boyası} {1 katın} {4 ve} {5 bunu bir arkadaşınıza verin}."
     s2:
       en: "{1 Then} {2 ask} {3 about its flavour}."
@@ -29,10 +29,10 @@ paragraphs:
       tr: "{3 Tat çok güçlü olmadığında} {1 renk} {2 özellikle önemlidir}."
     s7:
       en: "{1 Food companies} {2 know this well}, {3 and} {4 some of them} {5 make their butter more yellow}."
-      tr: "{1 Gıda şirketleri} {2 bunu iyi bilir} {3 ve} {4 bazıları} {5 tereyağını daha sarı hâle getirir}."
+      tr: "{1 Gıda şirketleri} {2 bunu iyi bilir} {3 ve} {4 bazıları} {5 ürettikleri tereyağını daha sarı hâle getirir}."
   - s8:
-      en: "{1 Plates} {2 can also} {3 play games with our eyes}."
-      tr: "{1 Tabaklar} {2 da} {3 gözümüze oyun oynayabilir}."
+      en: "{1 Plates} {3 can} {2 also} {3 play tricks} {4 on our eyes}."
+      tr: "{1 Tabaklar} {2 da} {4 gözümüze} {3 oyun oynayabilir}."
     s9:
       en: "{1 Serve} {2 the same amount of rice} {3 on a large plate} {4 and} {5 on a small one}."
       tr: "{2 Aynı miktarda pilavı} {3 bir büyük tabakta}, {4 bir de} {5 küçük tabakta} {1 sunun}."
@@ -42,7 +42,7 @@ paragraphs:
       en: "{1 The meal on the large plate} {2 will seem smaller}, {3 because} {4 there is more empty space} {5 around it}."
       tr: "{1 Büyük tabaktaki yemek} {2 daha az görünecektir}, {3 çünkü} {5 çevresinde} {4 daha fazla boş yer vardır}."
   - s11:
-      en: "{1 So} {2 will small plates} {3 help you} {4 to eat less}?"
+      en: "{1 So} {3 will} {2 small plates} {3 help} {4 you to eat less}?"
       tr: "{1 Peki}, {2 küçük tabaklar} {4 daha az yemenize} {3 yardımcı olur mu}?"
     s12:
       en: "{1 Many diet books} {2 say yes}, {3 but} {4 scientists} {5 are not sure}."
@@ -51,8 +51,8 @@ paragraphs:
       en: "{1 In fact}, {2 several careful studies} {3 found} {4 almost no difference}."
       tr: "{1 Hatta} {2 özenle yapılmış birkaç araştırma} {4 neredeyse hiçbir fark} {3 bulamadı}."
     s14:
-      en: "{1 A hungry person} {2 can always} {3 fill a small plate} {4 twice}."
-      tr: "{1 Aç bir insan} {3 küçük bir tabağı} {2 pekâlâ} {4 iki kez} {3 doldurabilir}."
+      en: "{1 A hungry person} {3 can} {2 always} {3 fill} {5 a small plate} {4 twice}."
+      tr: "{1 Aç bir insan} {5 küçük bir tabağı} {2 her zaman} {4 iki kez} {3 doldurabilir}."
 keyWords:
   - lemma: flavour
     pos: noun
@@ -76,7 +76,7 @@ keyWords:
     form: expects
     tr: beklemek, ummak
     example: We expected rain, but the day was sunny.
-    synonymsEn: [anticipate, predict, await, hope for]
+    synonymsEn: [anticipate, predict, await, hope for, wait for]
     synonymsTr: [tahmin etmek, öngörmek, beklenti içinde olmak]
     otherSensesTr: [sanmak, istemek]
   - lemma: especially
@@ -111,7 +111,7 @@ keyWords:
     tr: görünmek, gibi gelmek
     example: The room seems bigger with white walls.
     pattern: seem + adjective
-    synonymsEn: [appear, look, look like, feel]
+    synonymsEn: [appear, look, look like, feel, sound]
     synonymsTr: [gözükmek, gibi görünmek, benzemek, izlenimi vermek]
   - lemma: in fact
     pos: linker
@@ -136,7 +136,7 @@ questions:
     ask: Why does the rice look different on the two plates?
     options:
       - The plates are different colours.
-      - Less of one plate is covered.
+      - It covers less of one plate.
       - One plate holds more rice.
       - One plate is deeper than the other.
     answer: B
@@ -146,7 +146,7 @@ questions:
     ask: What does the writer think about using small plates to eat less?
     options:
       - It works best for very hungry people.
-      - It is less certain to work than the books say.
+      - It may not make much difference.
       - It may be better than changing colours.
       - It makes meals less tasty.
     answer: B
@@ -162,4 +162,4 @@ questions:
     options: [amount, flavour, number, brain]
     answer: A
     why: Para gibi sayılamayan adlarla “amount of” kullanılır. “number of” ise yalnızca çoğul, sayılabilen adlarla gelir.
-allowedSpellings: [hâle, pekâlâ]
+allowedSpellings: [hâle]

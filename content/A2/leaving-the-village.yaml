@@ -19,20 +19,20 @@ paragraphs:
       structure: quantifier
       note: "“three out of four” oran bildirir. Türkçede sayıların sırası değişir: “dört kişiden üçü”."
     s3b:
-      en: "{1 Today} {2 most people} {3 live in cities}, {4 and} {5 the young} {6 are still leaving}."
-      tr: "{1 Bugün} {2 çoğu insan} {3 şehirlerde yaşıyor} {4 ve} {5 gençler} {6 hâlâ köyden ayrılıyor}."
+      en: "{1 Today} {2 most people} {3 live in cities}, {4 and} {5 young people} {6 are still leaving the villages}."
+      tr: "{1 Bugün} {2 çoğu insan} {3 şehirlerde yaşıyor} {4 ve} {5 gençler} {6 hâlâ köylerden ayrılıyor}."
   - s4:
       en: "{1 Because of tractors and other machines}, {2 farms} {3 need fewer workers} {4 than before}."
-      tr: "{1 Traktörler ve başka makineler yüzünden} {2 çiftlikler} {4 eskisinden} {3 daha az işçiye ihtiyaç duyuyor}."
+      tr: "{1 Traktörler ve başka makineler nedeniyle} {2 çiftlikler} {4 eskisinden} {3 daha az işçiye ihtiyaç duyuyor}."
     s5:
       en: "{1 Fields} {2 also get smaller} {3 when brothers and sisters share their parents’ land}."
       tr: "{3 Kardeşler anne babalarının toprağını paylaşınca} {1 tarlalar} {2 da küçülüyor}."
     s6:
-      en: "{1 A farmer} {2 can lose a year’s money} {3 in one cold night}, {4 but} {5 a salary} {6 comes every month}."
+      en: "{1 A farmer} {2 can lose a year’s income} {3 in one cold night}, {4 but} {5 a salary} {6 comes every month}."
       tr: "{1 Bir çiftçi} {3 tek bir soğuk gecede} {2 bir yıllık kazancını kaybedebilir}, {4 oysa} {5 maaş} {6 her ay gelir}."
     s7:
       en: "{1 Cities} {2 offer} {3 more opportunities to study}, {4 too}, {5 and} {6 many students} {7 decide to stay there}."
-      tr: "{1 Şehirler} {3 okumak için daha çok fırsat} {4 da} {2 sunuyor} {5 ve} {6 birçok öğrenci} {7 orada kalmaya karar veriyor}."
+      tr: "{4 Ayrıca} {1 şehirler} {3 okumak için daha çok fırsat} {2 sunuyor} {5 ve} {6 birçok öğrenci} {7 orada kalmaya karar veriyor}."
   - s8:
       en: "{1 When a few young families move to the city}, {2 the village school} {3 may close}."
       tr: "{1 Birkaç genç aile şehre taşınınca} {2 köy okulu} {3 kapanabiliyor}."
@@ -49,7 +49,7 @@ paragraphs:
       tr: "{1 Kalabalık bir şehirde hayat} {2 pahalı} {3 ve} {4 bazı insanlar} {5 gerçekten de geri dönüyor}."
     s12:
       en: "{1 But} {2 they are usually over sixty}, {3 and} {4 their grandchildren} {5 will only come} {6 in August}."
-      tr: "{1 Ama} {2 bunlar genellikle altmış yaşın üzerinde} {3 ve} {4 torunları} {5 yalnızca} {6 ağustosta} {5 gelecek}."
+      tr: "{1 Ama} {2 bu kişiler genellikle altmış yaşın üzerinde} {3 ve} {4 torunları} {5 yalnızca} {6 ağustosta} {5 gelecek}."
 keyWords:
   - lemma: because of
     pos: preposition
@@ -108,7 +108,7 @@ keyWords:
     in: s9
     tr: yakınlarda
     example: Is there a chemist nearby?
-    synonymsEn: [close by, near, close, in the area]
+    synonymsEn: [close by, near, close, in the area, locally]
     synonymsTr: [yakında, civarda, çevrede]
     otherSensesTr: [yakındaki]
   - lemma: crowded
@@ -125,7 +125,7 @@ questions:
       - To show that village houses are hard to heat
       - To explain why visitors come in summer
       - To describe the long hours of farm work
-      - To show that a farmer’s income is not safe
+      - To show that farming is a risky business
     answer: D
     evidence: s6
     why: Tek bir soğuk gece çiftçinin bir yıllık kazancını yok edebilir; maaş ise her ay gelir. Konu evlerin ısınması değil, gelirin belirsizliğidir.
@@ -138,7 +138,7 @@ questions:
       - Village shops are too expensive.
     answer: A
     evidence: s9
-    why: Birkaç aile gidince okul kapanıyor, okul kapanınca başkaları da gitmeyi düşünüyor. Köy okullarının niteliği şehirdekilerle karşılaştırılmıyor.
+    why: Birkaç aile gidince okul kapanabiliyor, okul kapanınca başkaları da gitmeyi düşünüyor. Köy okullarının niteliği şehirdekilerle karşılaştırılmıyor.
   q3:
     ask: Who usually comes back to live in the village?
     options:

@@ -25,7 +25,7 @@ paragraphs:
       tr: "{2 Artık üniversitede hoca olan} {1 Maathai} {4 basit bir çözüm} {3 önerdi}."
     s6:
       en: "{1 In 1977}, {2 she and a small group} {3 planted} {4 seven trees} {5 in Nairobi}."
-      tr: "{1 1977’de} {2 o ve küçük bir grup} {5 Nairobi’de} {4 yedi ağaç} {3 dikti}."
+      tr: "{1 1977’de} {2 küçük bir grupla birlikte} {5 Nairobi’de} {4 yedi ağaç} {3 dikti}."
     s7:
       en: "{1 Then} {2 she asked village women} {3 to collect seeds} {4 from local forests} {5 and grow them in old cans}."
       tr: "{1 Ardından} {2 köylü kadınlardan}, {4 yerel ormanlardan} {3 tohum toplamalarını} {5 ve bunları eski tenekelerde yetiştirmelerini} {2 istedi}."
@@ -39,7 +39,7 @@ paragraphs:
       tr: "{1 Bu yüzden} {3 fidanlara} {4 büyük bir özenle} {2 bakıyorlardı}."
   - s10:
       en: "{1 Later}, {2 the government} {3 wanted to put} {4 a huge building} {5 in a city park}, {6 and} {7 Maathai} {8 fought against the plan}."
-      tr: "{1 Daha sonra} {2 hükûmet} {5 bir şehir parkına} {4 dev bir bina} {3 yapmak istedi}, {7 Maathai} {6 de} {8 bu plana karşı mücadele etti}."
+      tr: "{1 Daha sonra} {2 hükûmet} {5 bir şehir parkına} {4 dev bir bina} {3 yapmak istedi} {6 ve} {7 Maathai} {8 bu plana karşı mücadele etti}."
     s11:
       en: "{1 In those years} {2 the police} {3 beat her} {4 and} {5 locked her up}, {6 but} {7 she did not give up}."
       tr: "{1 O yıllarda} {2 polis} {3 onu dövdü} {4 ve} {5 hapse attı} {6 ama} {7 o vazgeçmedi}."
@@ -77,7 +77,7 @@ keyWords:
     tr: önermek
     example: The waiter suggested the fish soup.
     pattern: suggest + noun / doing something
-    synonymsEn: [propose, recommend, put forward, offer]
+    synonymsEn: [propose, recommend, put forward, offer, advise]
     synonymsTr: [teklif etmek, tavsiye etmek, öneride bulunmak, ileri sürmek]
     otherSensesTr: [göstermek, ima etmek, düşündürmek]
   - lemma: seed
@@ -116,7 +116,7 @@ keyWords:
     in: s11
     tr: vazgeçmek, pes etmek
     example: The puzzle was so hard that I gave up.
-    synonymsEn: [quit, stop trying, surrender, abandon]
+    synonymsEn: [quit, stop, stop trying, surrender, abandon]
     synonymsTr: [bırakmak, yılmak, teslim olmak, caymak]
     otherSensesTr: [terk etmek, feda etmek]
 questions:
@@ -145,7 +145,7 @@ questions:
     options:
       - Maathai liked it at first.
       - It was stopped in the end.
-      - It moved the park to a new place.
+      - It was for a new university.
       - The police were against it.
     answer: B
     evidence: s12

@@ -11,7 +11,7 @@ paragraphs:
       tr: "{1 Avustralya’nın ortasında} {2 bazı aileler} {4 en yakın kasabadan çok uzakta} {3 yaşar}."
     s2:
       en: "{1 Their children} {2 cannot attend} {3 an ordinary school}, {4 because} {5 the drive} {6 takes many hours}."
-      tr: "{1 Çocukları} {3 sıradan bir okula} {2 devam edemez}, {4 çünkü} {5 arabayla yol} {6 saatler sürer}."
+      tr: "{1 Çocukları} {3 normal bir okula} {2 devam edemez}, {4 çünkü} {5 araba yolculuğu} {6 saatler sürer}."
     s3:
       en: "{1 In the past}, {2 they received} {3 their lessons} {4 by post} {5 and} {6 studied alone}."
       tr: "{1 Eskiden} {3 derslerini} {4 postayla} {2 alır} {5 ve} {6 tek başlarına çalışırlardı}."
@@ -38,17 +38,17 @@ paragraphs:
       en: "{1 In the 2000s}, {2 the internet} {3 replaced} {4 the radio}."
       tr: "{1 2000’li yıllarda} {2 internet} {4 telsizin} {3 yerini aldı}."
     s9b:
-      en: "{1 Now} {2 the children} {3 can see their teacher} {4 too}."
-      tr: "{1 Artık} {2 çocuklar} {3 öğretmenlerini} {4 de} {3 görebiliyor}."
+      en: "{1 Now} {2 the children} {3 can see their teacher} {4 on a screen}."
+      tr: "{1 Artık} {2 çocuklar} {3 öğretmenlerini} {4 ekranda} {3 görebiliyor}."
     s10:
       en: "{1 Online lessons} {2 fill} {3 only part of the day}, {4 so} {5 an adult at home} {6 helps} {7 with the other work}."
-      tr: "{1 Çevrim içi dersler} {3 günün yalnızca bir bölümünü} {2 doldurur}, {4 bu yüzden} {7 öteki çalışmalara} {5 evdeki bir yetişkin} {6 yardım eder}."
+      tr: "{1 Çevrim içi dersler} {3 günün yalnızca bir bölümünü} {2 doldurur}, {4 bu yüzden} {7 öteki çalışmalarda} {5 evdeki bir yetişkin} {6 yardım eder}."
     s11:
       en: "{1 At least once a year}, {2 the families} {3 travel to town} {4 for a week of sport and lessons}."
-      tr: "{2 Aileler} {1 yılda en az bir kez}, {4 bir haftalık spor ve ders için} {3 kasabaya gider}."
+      tr: "{2 Aileler} {1 yılda en az bir kez}, {4 spor ve derslerle geçen bir hafta için} {3 kasabaya gider}."
     s12:
-      en: "{1 For the youngest pupils}, {2 it may be} {3 their first football game} {4 with enough players for two teams}."
-      tr: "{1 En küçük öğrenciler için} {2 bu}, {4 iki takıma yetecek kadar oyuncuyla yaptıkları} {3 ilk futbol maçı} {2 olabilir}."
+      en: "{5 There}, {1 the youngest pupils} {2 may play} {3 their first football game} {4 with enough players for two teams}."
+      tr: "{1 En küçük öğrenciler}, {4 iki takıma yetecek kadar oyuncunun bulunduğu} {3 ilk futbol maçlarını} {2 belki de} {5 orada} {2 oynar}."
 keyWords:
   - lemma: far from
     pos: preposition
@@ -73,7 +73,7 @@ keyWords:
     tr: almak
     example: I received a letter from the bank this morning.
     pattern: receive A from B
-    synonymsEn: [get, obtain, accept, collect]
+    synonymsEn: [get, obtain, accept, collect, take]
     synonymsTr: [teslim almak, eline geçmek, edinmek]
     otherSensesTr: [kabul etmek, ağırlamak, karşılamak]
   - lemma: alone
@@ -108,7 +108,7 @@ keyWords:
     form: replaced
     tr: yerini almak
     example: Cars replaced horses on city streets.
-    synonymsEn: [take the place of, take over from, succeed, substitute]
+    synonymsEn: [take the place of, take over from, succeed, substitute, change]
     synonymsTr: [yerine geçmek, yerini doldurmak, yerini tutmak]
     otherSensesTr: [değiştirmek, yenilemek, yerine koymak]
   - lemma: at least
@@ -122,7 +122,7 @@ keyWords:
     otherSensesTr: [hiç olmazsa, bari]
 questions:
   q1:
-    ask: Why was radio a good choice for the new school?
+    ask: Why was the radio a good choice for the new school?
     options:
       - It was cheaper than sending letters.
       - Doctors had time to give lessons.

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 Eskiden} {2 birçok insan} {4 sırf yoksul olduğu için} {3 ikinci el giysi giyerdi}."
     s2:
       en: "{1 Today} {2 these clothes} {3 are popular} {4 with students, doctors and even film stars}."
-      tr: "{1 Bugün} {2 bu giysiler} {4 öğrenciler, doktorlar, hatta film yıldızları arasında} {3 çok seviliyor}."
+      tr: "{1 Bugün} {2 bu giysiler} {4 öğrenciler, doktorlar, hatta film yıldızları arasında} {3 rağbet görüyor}."
   - s3:
       en: "{1 Price} {2 is still the main reason}."
       tr: "{2 Başlıca neden hâlâ} {1 fiyat}."
@@ -31,13 +31,13 @@ paragraphs:
       note: "“If” fiile “-se” eki katar. “no longer” da fiili olumsuz yaptığı için ikisi birlikte “artık giymiyorsanız” olur."
   - s7:
       en: "{1 Other buyers} {2 are worried} {3 about the environment}."
-      tr: "{1 Bazı alıcılar ise} {3 çevre için} {2 endişeleniyor}."
+      tr: "{1 Başka alıcılar ise} {3 çevre konusunda} {2 endişeleniyor}."
     s8:
-      en: "{1 Fashion} {2 changes fast}, {3 and} {4 people} {5 throw away} {6 millions of good clothes} {7 every year}."
-      tr: "{1 Moda} {2 hızla değişiyor} {3 ve} {4 insanlar} {7 her yıl} {6 milyonlarca sağlam giysiyi} {5 çöpe atıyor}."
+      en: "{1 Fashion} {2 changes fast}, {3 and} {4 people} {5 throw away} {6 millions of tonnes of clothes} {7 every year}."
+      tr: "{1 Moda} {2 hızla değişiyor} {3 ve} {4 insanlar} {7 her yıl} {6 milyonlarca ton giysiyi} {5 çöpe atıyor}."
     s9:
       en: "{1 Making new ones} {2 takes} {3 a lot of water and energy}."
-      tr: "{1 Yenilerini üretmek} {3 çok fazla su ve enerji} {2 gerektiriyor}."
+      tr: "{1 Yenilerini üretmek} {3 çok miktarda su ve enerji} {2 gerektiriyor}."
     s10:
       en: "{1 When we use clothes for longer}, {2 we reduce} {3 this waste}."
       tr: "{1 Giysileri daha uzun süre kullandığımızda} {3 bu israfı} {2 azaltıyoruz}."
@@ -51,8 +51,8 @@ paragraphs:
       en: "{1 Low prices} {2 also} {3 make it easy} {4 to buy too much}."
       tr: "{1 Düşük fiyatlar} {4 gereğinden fazla alışveriş yapmayı} {2 da} {3 kolaylaştırıyor}."
     s14:
-      en: "{1 Some people} {2 go online} {3 to sell one old shirt} {4 and} {5 buy three more} {6 the same evening}."
-      tr: "{1 Kimileri} {3 eski bir gömleğini satmak için} {2 internete giriyor} {4 ve} {6 aynı akşam} {5 üç tane daha alıyor}."
+      en: "{1 Some people} {2 go online} {3 to sell one old shirt}, {4 but} {5 they buy three more} {6 the same evening}."
+      tr: "{1 Kimileri} {3 tek bir eski gömleği satmak için} {2 internete giriyor} {4 ama} {6 aynı akşam} {5 üç tane daha alıyor}."
 keyWords:
   - lemma: popular
     pos: adjective
@@ -109,7 +109,7 @@ keyWords:
     in: s10
     tr: azaltmak
     example: Walking every day can reduce stress.
-    synonymsEn: [cut, lower, decrease, lessen]
+    synonymsEn: [cut, cut down, lower, decrease, lessen]
     synonymsTr: [düşürmek, indirmek, eksiltmek, kısmak]
     otherSensesTr: [küçültmek, indirgemek]
   - lemma: try on
@@ -156,7 +156,7 @@ questions:
     answer: B
     why: Bozulmuş süt çöpe atılır, yani “throw away”. “try on” yalnızca giysi, ayakkabı gibi şeyleri giyip denemektir.
   g2:
-    gap: The shop will ____ its prices from 500 lira to 300 lira.
+    gap: The shop will ____ the price of this shirt from 500 lira to 300 lira.
     options: [wear, cost, raise, reduce]
     answer: D
     why: Fiyat 500 liradan 300 liraya indiğine göre “reduce” gerekir. “raise” da fiyatla kullanılır ama yükseltmek demektir.

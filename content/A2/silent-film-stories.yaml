@@ -19,7 +19,7 @@ paragraphs:
       tr: "{1 Bunun yerine} {2 oyuncular} {4 duygularını} {5 yüzleriyle ve bedenleriyle} {3 ifade ederdi}."
     s4:
       en: "{1 In one film}, {2 Charlie Chaplin} {3 cooks his shoe} {4 and} {5 eats it} {6 like a fine dinner}."
-      tr: "{1 Bir filmde} {2 Charlie Chaplin} {3 ayakkabısını pişirir} {4 ve} {5 onu} {6 güzel bir akşam yemeği gibi} {5 yer}."
+      tr: "{1 Bir filmde} {2 Charlie Chaplin} {3 ayakkabısını pişirir} {4 ve} {5 onu} {6 güzel bir akşam yemeğiymiş gibi} {5 yer}."
     s5:
       en: "{1 He does not need to tell us} {2 that he is hungry}."
       tr: "{2 Aç olduğunu} {1 bize söylemesine gerek yoktur}."
@@ -33,7 +33,7 @@ paragraphs:
       tr: "{1 Renk} {2 de işe yarardı}: {3 Mavi bir görüntü} {4 genellikle gece demekti}."
     s8:
       en: "{1 And the cinema itself} {2 was not quiet}, {3 because} {4 musicians} {5 performed} {6 during the film}."
-      tr: "{1 Üstelik salonun kendisi} {2 sessiz değildi}, {3 çünkü} {6 film boyunca} {4 müzisyenler} {5 çalardı}."
+      tr: "{1 Üstelik sinema salonunun kendisi} {2 sessiz değildi}, {3 çünkü} {6 film boyunca} {4 müzisyenler} {5 çalardı}."
     s9:
       en: "{1 They played} {2 fast} {3 for danger} {4 and} {5 slowly} {6 for a sad goodbye}."
       tr: "{3 Tehlike anında} {2 hızlı}, {6 hüzünlü bir vedada} {4 ise} {5 yavaş} {1 çalarlardı}."
@@ -103,7 +103,7 @@ keyWords:
     tr: çalmak, sahne almak
     example: Her band will perform in the park on Saturday.
     synonymsEn: [play, act, sing, entertain]
-    synonymsTr: [icra etmek, sahneye çıkmak, gösteri yapmak, seslendirmek]
+    synonymsTr: [icra etmek, sergilemek, sahneye çıkmak, gösteri yapmak, seslendirmek]
     otherSensesTr: [yapmak, yerine getirmek, gerçekleştirmek, oynamak]
   - lemma: foreign
     pos: adjective

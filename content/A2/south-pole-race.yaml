@@ -23,12 +23,12 @@ paragraphs:
       note: "“learn how to” bir işi yapmayı öğrenmektir. “how to” hem “dress” hem de “use” fiiline bağlanır."
     s5:
       en: "{1 His men} {2 were} {3 also} {2 very good on skis}."
-      tr: "{1 Adamları} {3 ayrıca} {2 kayakta çok iyiydi}."
+      tr: "{3 Ayrıca} {1 adamları} {2 kayakta çok iyiydi}."
     s6:
       en: "{1 Scott} {2 took} {3 ponies and machines} {4 as well as dogs}."
       tr: "{1 Scott}, {4 köpeklerin yanı sıra} {3 midilliler ve makineler de} {2 götürdü}."
     s7:
-      en: "{1 The machines} {2 broke}, {3 and} {4 the ponies} {5 were slow} {6 in deep snow}."
+      en: "{1 The machines} {2 broke down}, {3 and} {4 the ponies} {5 were slow} {6 in deep snow}."
       tr: "{1 Makineler} {2 bozuldu}, {4 midilliler} {3 ise} {6 derin karda} {5 yavaş kaldı}."
     s8:
       en: "{1 For much of the way}, {2 his men} {3 had to pull} {4 everything} {5 themselves}."
@@ -68,7 +68,7 @@ keyWords:
     form: led
     tr: yönetmek, önderlik etmek
     example: A young doctor leads the research team.
-    synonymsEn: [head, guide, direct, command]
+    synonymsEn: [head, guide, direct, command, manage]
     synonymsTr: [liderlik etmek, başında olmak, idare etmek, yol göstermek]
     otherSensesTr: [götürmek, yol açmak, önde olmak, kurşun]
   - lemma: prepare
@@ -138,18 +138,18 @@ questions:
     options:
       - They lost their way in deep snow.
       - They had to carry the broken machines.
-      - They moved their things with their own strength.
+      - They did the work of the animals and machines.
       - They brought no dogs with them.
     answer: C
     evidence: s8
-    why: Makineler ve midilliler işe yaramayınca yükü kendileri çektiler. Köpekleri yok değildi; Scott köpek de götürmüştü.
+    why: Makineler bozulmuş, midilliler yavaş kalmıştı; yükü adamlar kendileri çekti. Makinelerin bozulduğu doğru ama onları taşıdıkları söylenmiyor.
   q3:
     ask: What do we learn about Scott’s death?
     options:
       - He was alone at the end.
       - It happened before he saw the Pole.
       - The Norwegians found his tent.
-      - He was quite near more food.
+      - There was food not very far away.
     answer: D
     evidence: s13
     why: Çadırı bir yiyecek deposuna yaklaşık yirmi kilometre uzaklıktaydı. Çadırda tek başına değildi; iki arkadaşı da oradaydı.
@@ -160,7 +160,7 @@ questions:
     why: Daha önce gidilen bir yere yeniden gitmek “go back” ile anlatılır. “find out” bir bilgiyi öğrenmektir, bir yere gitmeyi anlatmaz.
   g2:
     gap: The children were ____ because the zoo was closed and they saw no animals.
-    options: [deep, disappointed, prepared, useful]
+    options: [excited, disappointed, prepared, proud]
     answer: B
-    why: Umduğunu bulamayan kişi hayal kırıklığına uğrar, yani “disappointed”. “prepared” hazırlıklı demektir ve kapalı kapının sonucu olamaz.
+    why: Umduğunu bulamayan kişi hayal kırıklığına uğrar, yani “disappointed”. “excited” sevinçli bir heyecanı anlatır; hiç hayvan göremeyen çocuklara uymaz.
 allowedSpellings: [Roald, Amundsen, Scott]

@@ -12,13 +12,13 @@ paragraphs:
       tr: "{2 Saat dörtte} {1 plajdan ayrılırsınız} {3 ve} {4 sırtınız} {5 gayet iyi görünür}."
     s2:
       en: "{1 By dinner time}, {2 it is red, hot and painful}."
-      tr: "{1 Akşam yemeği vakti geldiğinde ise} {2 kırmızı, sıcak ve ağrılıdır}."
+      tr: "{1 Akşam yemeği vakti geldiğinde ise} {2 sırtınız kızarmış, sıcak ve ağrılı bir hâldedir}."
     s3:
-      en: "{1 Why} {2 does sunburn} {3 come so late}?"
+      en: "{1 Why} {3 does} {2 sunburn} {3 come so late}?"
       tr: "{2 Güneş yanığı} {1 neden} {3 bu kadar geç ortaya çıkar}?"
   - s4:
       en: "{1 The sun’s heat} {2 does not cause} {3 the burn}."
-      tr: "{3 Yanığa} {1 güneşin sıcaklığı} {2 neden olmaz}."
+      tr: "{3 Yanığa} {2 neden olan}, {1 güneşin sıcaklığı} {2 değildir}."
     s5:
       en: "{1 The problem} {2 is ultraviolet light}, {3 and} {4 we cannot see or feel it}."
       tr: "{1 Sorun} {2 morötesi ışıktır} {3 ve} {4 biz onu ne görebilir ne de hissedebiliriz}."
@@ -43,19 +43,19 @@ paragraphs:
       tr: "{1 Ağrı} {2 kısa sürede geçer} {3 ama} {4 hasarın bir kısmı} {5 kalır}."
     s11:
       en: "{1 Every bad burn} {2 increases} {3 the risk of skin cancer} {4 later in life}."
-      tr: "{1 Her ciddi yanık}, {4 ileriki yaşlarda} {3 cilt kanseri riskini} {2 artırır}."
+      tr: "{1 Her ciddi yanık}, {4 ilerleyen yaşlarda} {3 cilt kanseri riskini} {2 artırır}."
     s12:
-      en: "{1 Sun cream}, {2 a hat} {3 and a long shirt} {4 help to prevent} {5 sunburn}."
-      tr: "{1 Güneş kremi}, {2 şapka} {3 ve uzun bir gömlek} {5 güneş yanığını} {4 önlemeye yardımcı olur}."
+      en: "{1 Sun cream}, {2 a hat} {3 and a shirt with long sleeves} {4 help to prevent} {5 sunburn}."
+      tr: "{1 Güneş kremi}, {2 şapka} {3 ve uzun kollu bir gömlek} {5 güneş yanığını} {4 önlemeye yardımcı olur}."
     s13:
       en: "{1 It is also a good idea} {2 to sit in the shade} {3 in the middle of the day}."
       tr: "{3 Gün ortasında} {2 gölgede oturmak} {1 da iyi bir fikirdir}."
     s14:
       en: "{1 Be careful} {2 in cool or cloudy weather too}, {3 because} {4 a lot of ultraviolet light} {5 passes through thin clouds}."
-      tr: "{2 Serin ya da bulutlu havada da} {1 dikkatli olun}, {3 çünkü} {4 morötesi ışığın büyük bölümü} {5 ince bulutlardan geçer}."
+      tr: "{2 Serin ya da bulutlu havada da} {1 dikkatli olun}, {3 çünkü} {5 ince bulutlardan} {4 bol miktarda morötesi ışık} {5 geçer}."
     s15:
       en: "{1 Snow} {2 sends it back up} {3 like a mirror}, {4 so} {5 people on skiing holidays} {6 sometimes} {7 get burnt} {8 under their noses}."
-      tr: "{1 Kar} {2 bu ışığı} {3 ayna gibi} {2 yukarı geri gönderir}, {4 bu yüzden} {5 kayak tatiline çıkanların} {6 bazen} {8 burunlarının altı} {7 yanar}."
+      tr: "{1 Kar} {2 bu ışığı} {3 ayna gibi} {2 yukarı doğru geri yansıtır}, {4 bu yüzden} {5 kayak tatiline çıkanların} {6 bazen} {8 burunlarının altı} {7 yanar}."
 keyWords:
   - lemma: painful
     pos: adjective
@@ -70,7 +70,7 @@ keyWords:
     in: s4
     tr: neden olmak
     example: Ice on the road caused the accident.
-    synonymsEn: [lead to, bring about, produce, result in]
+    synonymsEn: [lead to, bring about, produce, result in, create]
     synonymsTr: [yol açmak, sebep olmak, doğurmak, meydana getirmek]
     otherSensesTr: [neden, sebep, dava, amaç]
   - lemma: harm
@@ -138,7 +138,7 @@ questions:
   q2:
     ask: What does the writer say about a burn that has stopped hurting?
     options:
-      - It is still bad for your health in the future.
+      - It can bring health problems years later.
       - It can protect you from the next burn.
       - It needs sun cream for a few more days.
       - It leaves the skin thinner.
@@ -165,4 +165,4 @@ questions:
     options: [shade, heat, risk, pain]
     answer: A
     why: Güneşten kaçan kişi duvarın gölgesine oturur, yani “shade”. “heat” sıcaklık demektir ve kaçılan şeyin ta kendisidir.
-allowedSpellings: [kâğıt, kâğıda, ileriki]
+allowedSpellings: [kâğıt, kâğıda, hâldedir]
