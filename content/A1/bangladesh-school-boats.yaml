@@ -18,7 +18,7 @@ paragraphs:
       tr: "{1 Birçok yol} {3 aylarca} {2 su altında kalır}."
     s4:
       en: "{1 Children} {2 can’t walk} {3 to school}, and {4 some} {5 never go back}."
-      tr: "{1 Çocuklar} {3 okula} {2 yürüyerek gidemez}, {4 bazıları} da {5 bir daha hiç dönmez}."
+      tr: "{1 Çocuklar} {3 okula} {2 yürüyerek gidemez}, {4 bazıları} da {5 okula bir daha hiç dönmez}."
       structure: reference
       note: "Ardında isim olmayan “some”, az önce geçen ismin yerini tutar: “some children”, yani “çocukların bazıları”."
   - s5:
@@ -32,21 +32,21 @@ paragraphs:
       tr: "{1 Sabahleyin} {2 bir tekne} {4 köy köy} {3 dolaşır}."
     s8:
       en: "{1 About thirty children} {2 get on}."
-      tr: "{1 Otuz kadar çocuk} {2 biner}."
+      tr: "{1 Otuz kadar çocuk} {2 tekneye biner}."
       structure: quantifier
       note: "Sayının önündeki “about”, “hakkında” demek değildir; sayının yaklaşık olduğunu gösterir: “otuz kadar”."
     s9:
       en: "{1 Then} {2 the boat} {3 stops}, and {4 the lesson} {5 begins}."
       tr: "{1 Sonra} {2 tekne} {3 durur} ve {4 ders} {5 başlar}."
     s10:
-      en: "{1 There are} {2 desks, books and a computer}."
-      tr: "{2 Sıralar, kitaplar ve bir bilgisayar} {1 vardır}."
+      en: "{1 Inside}, {2 there are} {3 desks, books and a computer}."
+      tr: "{1 İçeride} {3 sıralar, kitaplar ve bir bilgisayar} {2 vardır}."
     s11:
       en: "{1 The electricity} {2 comes} {3 from the sun}."
       tr: "{1 Elektrik} {3 güneşten} {2 gelir}."
   - s12:
-      en: "{1 Later}, {2 the boat} {3 takes} {4 them} {5 home} and {6 gets} {7 another class}."
-      tr: "{1 Daha sonra} {2 tekne} {4 onları} {5 evlerine} {3 götürür} ve {7 başka bir sınıfı} {6 alır}."
+      en: "{1 Later}, {2 the boat} {3 takes} {4 the children} {5 home} and {6 gets} {7 another class}."
+      tr: "{1 Daha sonra} {2 tekne} {4 çocukları} {5 evlerine} {3 götürür} ve {7 başka bir sınıfı} {6 alır}."
     s13:
       en: "{1 The school} {2 is free}, and {3 girls} {4 can study} {5 near their families}."
       tr: "{1 Okul} {2 ücretsizdir} ve {3 kızlar} {5 ailelerinin yakınında} {4 okuyabilir}."
@@ -116,7 +116,7 @@ questions:
       - They can’t get there.
     answer: D
     evidence: s4
-    why: Yollar su altında kalınca çocuklar okula ulaşamıyor. Tekne okulun ücretsiz olduğu yazıyor ama öteki okulların pahalı olduğu söylenmiyor.
+    why: Yollar su altında kalınca çocuklar okula ulaşamıyor. Teknedeki okulun ücretsiz olduğu yazıyor ama öteki okulların pahalı olduğu söylenmiyor.
   q2:
     ask: Which two jobs does one boat do?
     options:
@@ -141,7 +141,7 @@ questions:
     gap: Winter is the coldest ____ of the year.
     options: [season, village, river, lesson]
     answer: A
-    why: Kış, yılın dört mevsiminden biridir. “lesson” da bir zaman dilimini kaplar ama “ders” demektir.
+    why: Kış, yılın dört mevsiminden biridir. “lesson” görünüşte “season” sözcüğüne benzer ama “ders” demektir.
   g2:
     gap: There is no bridge here now, but they want to ____ one next year.
     options: [rise, learn, build, walk]

@@ -5,7 +5,7 @@ title: A hand, a kiss or a nose?
 summary: Japonya’dan Yeni Zelanda’ya, insanlar birbirini nasıl selamlıyor?
 topic: society
 exams: []
-topicTerms: [bow, cheek, forehead]
+topicTerms: [bow, cheek, chin, forehead]
 paragraphs:
   - s1:
       en: "{1 “Hello”} {2 is an easy word}, but {3 what} {4 do you do} {5 with your body}?"
@@ -19,10 +19,10 @@ paragraphs:
       note: "“each other” sözcük sözcük çevrilmez. İkisi birlikte “birbirini” demektir ve işin karşılıklı yapıldığını gösterir."
     s3:
       en: "{1 The bow} {2 is small} {3 for a friend} and {4 deep} {5 for a boss}."
-      tr: "{1 Bu selam} {3 arkadaş karşısında} {2 hafif}, {5 patron karşısında} {4 derin olur}."
+      tr: "{1 Bu eğilme} {3 arkadaş karşısında} {2 hafif}, {5 patron karşısında} {4 derin} {2 olur}."
     s4:
-      en: "{1 In Thailand}, {2 you put} {3 both hands} {2 together} {4 under your face}."
-      tr: "{1 Tayland’da} {3 iki elinizi de} {4 yüzünüzün altında} {2 birleştirirsiniz}."
+      en: "{1 In Thailand}, {2 you put} {3 both hands} {2 together} {4 under your chin}."
+      tr: "{1 Tayland’da} {3 her iki elinizi} {4 çenenizin altında} {2 birleştirirsiniz}."
     s5:
       en: "{1 The younger person} {2 does} {3 this} {4 first}."
       tr: "{3 Bunu} {4 önce} {1 yaşı küçük olan} {2 yapar}."
@@ -40,19 +40,19 @@ paragraphs:
       tr: "{1 Fransızlar bile} {2 bazen} {3 sayıyı şaşırır}."
     s10:
       en: "{1 In New Zealand}, {2 Maori people} {3 touch noses} {4 with their guests}."
-      tr: "{1 Yeni Zelanda’da} {2 Maoriler} {4 konuklarıyla} {3 burunlarını birbirine değdirir}."
+      tr: "{1 Yeni Zelanda’da} {2 Maoriler} {3 burunlarını} {4 konuklarının burnuna} {3 değdirir}."
   - s11:
       en: "{1 Visitors to Türkiye} {2 get a surprise} {3 too}."
       tr: "{1 Türkiye’ye gelen ziyaretçiler} {3 de} {2 bir sürprizle karşılaşır}."
     s12:
       en: "{1 A boy} {2 kisses} {3 his grandmother’s hand}."
-      tr: "{1 Bir çocuk} {3 büyükannesinin elini} {2 öper}."
+      tr: "{1 Bir erkek çocuk} {3 büyükannesinin elini} {2 öper}."
     s13:
       en: "{1 Then} {2 he puts} {3 it} {4 on his forehead}."
       tr: "{1 Sonra} {3 o eli} {4 alnına} {2 koyar}."
     s14:
-      en: "{1 It shows} {2 respect}, and {3 on holidays} {4 it brings} {5 pocket money}."
-      tr: "{1 Bu}, {2 saygıyı} {1 gösterir}; {3 bayramlarda} da {5 harçlık} {4 getirir}."
+      en: "{1 This} {2 shows} {3 respect}, and {4 on holidays} {5 it brings} {6 pocket money}."
+      tr: "{1 Bu hareket} {3 saygı} {2 ifade eder}, {4 bayramlarda} da {6 harçlık} {5 kazandırır}."
 keyWords:
   - lemma: greet
     pos: verb
@@ -116,7 +116,7 @@ questions:
     evidence: s3
     why: Arkadaş karşısında az, patron karşısında çok eğilirler; belirleyici olan karşıdaki kişidir. Kentten kente değişen şey ise Fransa’daki öpücük sayısıdır.
   q2:
-    ask: A student meets an old teacher in Thailand. What happens?
+    ask: A young student meets an old teacher in Thailand. What happens?
     options:
       - The teacher starts the greeting.
       - The student starts the greeting.

@@ -12,16 +12,16 @@ paragraphs:
       tr: "{1 Elif} {2 Trabzonlu} ama {3 artık} {5 Manchester’da} {4 çalışıyor}."
     s2:
       en: "{1 From Monday to Saturday}, {2 she is busy}."
-      tr: "{1 Pazartesiden cumartesiye kadar} {2 işi başından aşkın}."
+      tr: "{1 Pazartesiden cumartesiye kadar} {2 meşgul}."
     s3:
       en: "{1 On Sundays}, {2 she has} {3 time to think}, and {4 she feels homesick}."
       tr: "{1 Pazar günleri} {3 düşünmeye vakti} {2 oluyor} ve {4 evini özlüyor}."
     s4:
       en: "{1 Here}, {2 even the bread} {3 is strange}."
-      tr: "{1 Burada} {2 ekmek bile} {3 yabancı}."
+      tr: "{1 Burada} {2 ekmek bile} {3 yabancı geliyor}."
     s5:
       en: "{1 She} {2 often} {1 looks} {3 at old photos} {4 for hours}, but {5 they don’t help}."
-      tr: "{2 Sık sık} {4 saatlerce} {3 eski fotoğraflara} {1 bakıyor} ama {5 fotoğraflar işe yaramıyor}."
+      tr: "{2 Sık sık} {3 eski fotoğraflara} {4 saatlerce} {1 bakıyor} ama {5 bunlar işe yaramıyor}."
       structure: present-simple
       note: "“often” özneyle fiilin arasına girer ve işin ne sıklıkla yapıldığını söyler. Önce “she looks” bölümünü bulun, sonra “sık sık” anlamını ekleyin."
   - s6:
@@ -40,19 +40,19 @@ paragraphs:
       tr: "{2 Pencerenin yanına} {1 oturuyor} ve {4 çay} {3 içiyor}."
   - s10:
       en: "{1 After a month}, {2 the waiter} {3 knows} {4 her name}."
-      tr: "{1 Bir ay sonra} {2 garson} {4 onun adını} {3 biliyor}."
+      tr: "{1 Bir ay sonra} {2 garson} artık {4 onun adını} {3 biliyor}."
     s11:
       en: "{1 One day}, {2 a woman at the next table} {3 smiles} {4 at her}."
       tr: "{1 Bir gün} {2 yan masadaki bir kadın} {4 ona} {3 gülümsüyor}."
     s12:
-      en: "{1 She is new} {2 here} {3 too}."
-      tr: "{1 O} {3 da} {2 burada} {1 yeni}."
+      en: "{1 The woman} {2 is new} {3 in Manchester} {4 too}."
+      tr: "{1 Kadın} {4 da} {3 Manchester’da} {2 yeni}."
     s13:
       en: "{1 They talk}, and {2 Elif} {3 invites} {4 her} {5 to dinner}."
       tr: "{1 Konuşuyorlar} ve {2 Elif} {4 onu} {5 akşam yemeğine} {3 davet ediyor}."
     s14:
       en: "{1 Now} {2 she has} {3 a new problem}: {4 where} {5 can she find} {6 Black Sea fish}?"
-      tr: "{1 Şimdi} {3 yeni bir derdi} {2 var}: {6 Karadeniz balığını} {4 nerede} {5 bulabilir}?"
+      tr: "{1 Şimdi} {3 yeni bir derdi} {2 var}: {4 Nerede} {6 Karadeniz balığı} {5 bulabilir}?"
 keyWords:
   - lemma: strange
     pos: adjective
@@ -60,7 +60,7 @@ keyWords:
     tr: yabancı, tuhaf
     example: I can’t sleep well in a strange bed.
     synonymsEn: [unfamiliar, odd, unusual, foreign, different]
-    synonymsTr: [garip, alışılmadık, değişik, acayip, farklı]
+    synonymsTr: [garip, alışılmadık, değişik, acayip, farklı, bilinmedik]
   - lemma: often
     pos: adverb
     in: s5
@@ -110,7 +110,7 @@ questions:
     ask: Why is Sunday hard for Elif at first?
     options:
       - She works for many hours.
-      - She has little to do.
+      - She isn’t busy that day.
       - She can’t buy any bread.
       - Her family doesn’t call her.
     answer: B
@@ -130,9 +130,9 @@ questions:
     ask: What do we know about the woman at the next table?
     options:
       - She is from Trabzon too.
-      - She is a friend of the waiter.
+      - She is an old friend of the waiter.
       - She cooks fish for Elif.
-      - She comes from another place.
+      - Her home town is not Manchester.
     answer: D
     evidence: s12
     why: Kadın da şehirde yeni olduğuna göre başka bir yerden gelmiştir. Nereli olduğu söylenmiyor; Trabzonlu olan Elif’tir.
@@ -140,7 +140,7 @@ questions:
     gap: I want to ____ all my friends to my birthday party.
     options: [smile, feel, invite, talk]
     answer: C
-    why: “invite someone to a party” birini partiye davet etmektir. “talk” da “to” ile kullanılır ama “talk to my friends” biçiminde, kişiden önce.
+    why: “invite someone to a party” birini partiye davet etmektir. “talk” ise kişiyi doğrudan nesne almaz; “talk to my friends” denir.
   g2:
     gap: He drinks coffee at seven every morning. It is an old ____.
     options: [habit, photo, waiter, window]

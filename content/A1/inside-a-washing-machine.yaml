@@ -25,8 +25,8 @@ paragraphs:
       en: "{1 At first}, {2 the drum} {3 turns} {4 slowly}."
       tr: "{1 Başta} {2 tambur} {4 yavaşça} {3 döner}."
     s6:
-      en: "{1 It takes} {2 the clothes} {3 up}, and {4 they fall} {5 into the water}."
-      tr: "{2 Giysileri} {3 yukarı} {1 taşır}, {4 onlar} da {5 suya} {4 düşer}."
+      en: "{1 It takes} {2 the clothes} {3 up}, and {4 they} {5 fall} {6 into the water}."
+      tr: "{2 Giysileri} {3 yukarı} {1 taşır}, {4 onlar} da {6 suya} {5 düşer}."
     s7:
       en: "{1 This} {2 happens} {3 again and again}, and {4 it cleans} {5 them}."
       tr: "{1 Bu hareket} {3 tekrar tekrar} {2 olur} ve {5 giysileri} {4 temizler}."
@@ -35,7 +35,7 @@ paragraphs:
       tr: "{1 Ardından} {2 temiz su} {4 sabunu} {3 alıp götürür}."
   - s9:
       en: "{1 Now} {2 everything} {3 is very wet}."
-      tr: "{1 Artık} {2 her şey} {3 çok ıslaktır}."
+      tr: "{1 Şimdi} {2 her şey} {3 çok ıslaktır}."
     s10:
       en: "{1 The drum} {2 turns} {3 fast}, {4 about a thousand times} {5 a minute}."
       tr: "{1 Tambur} {3 hızla}, {5 dakikada} {4 yaklaşık bin kez} {2 döner}."
@@ -61,7 +61,7 @@ keyWords:
     example: It is dark in here, so please turn on the light.
     pattern: turn on something / turn something on
     synonymsEn: [switch on, start, put on, activate]
-    synonymsTr: [başlatmak, devreye sokmak, yakmak]
+    synonymsTr: [başlatmak, devreye sokmak, yakmak, düğmesine basmak]
   - lemma: happen
     pos: verb
     in: s2
@@ -110,7 +110,7 @@ questions:
   q1:
     ask: What happens when the drum turns slowly?
     options:
-      - The holes get bigger.
+      - The water flies out of the drum.
       - The clothes go up and down.
       - The machine moves across the floor.
       - The clothes get dry.
@@ -122,7 +122,7 @@ questions:
     options:
       - To make the water hot
       - To mix the soap and water
-      - To open the round door
+      - To stop the machine from moving
       - To get water out of the clothes
     answer: D
     evidence: s11

@@ -9,7 +9,7 @@ topicTerms: [candle, shadow, bell]
 paragraphs:
   - s1:
       en: "{1 Imagine} {2 a village in England}, {3 a thousand years ago}."
-      tr: "{3 Bin yıl önce} {2 İngiltere’de bir köy} {1 hayal edin}."
+      tr: "{3 Bin yıl öncesinin} {2 İngiltere’sinde bir köy} {1 hayal edin}."
     s2:
       en: "{1 Nobody} {2 here} {3 has} {4 a clock}."
       tr: "{2 Burada} {1 kimsenin} {4 saati} {3 yoktur}."
@@ -36,14 +36,14 @@ paragraphs:
       en: "{1 They watch} {2 the stars}, or {3 they use} {4 a candle with lines}."
       tr: "{2 Yıldızları} {1 izlerler} ya da {4 çizgili bir mum} {3 kullanırlar}."
     s9:
-      en: "{1 It burns} {2 slowly}, {3 from line to line}."
-      tr: "Mum, {3 bir çizgiden ötekine} {2 yavaş yavaş} {1 yanar}."
+      en: "{1 It} {2 burns} {3 slowly}, {4 from line to line}."
+      tr: "{1 Mum}, {4 bir çizgiden ötekine} {3 yavaş yavaş} {2 yanar}."
     s10:
       en: "{1 At the right line}, {2 someone} {3 rings} {4 a bell}."
       tr: "{1 Doğru çizgiye gelince} {2 biri} {4 çan} {3 çalar}."
   - s11:
-      en: "{1 Every day} {2 has} {3 twelve hours of light}, {4 in summer and in winter}."
-      tr: "{4 Yazın da kışın da} {1 her günün} {3 on iki aydınlık saati} {2 vardır}."
+      en: "{1 For them}, {2 every day} {3 has} {4 twelve hours of light}, {5 in summer and in winter}."
+      tr: "{1 Onlara göre} {5 yazın da kışın da} {2 her gün} {4 on iki saat gün ışığı} {3 vardır}."
     s12:
       en: "{1 How} {2 is that possible}?"
       tr: "{2 Bu} {1 nasıl} {2 mümkün olur}?"
@@ -128,12 +128,12 @@ questions:
     evidence: s7
     why: Gece de vakti bilmeleri gerekir; mumdaki çizgiler ne kadar zaman geçtiğini gösterir. Mum ışığında kitap okunabilir ama metinde böyle bir amaç yok.
   q3:
-    ask: What is true about a summer day in this village?
+    ask: For these people, what is true about a summer day?
     options:
       - Its hours are longer than in winter.
       - It has more hours than a winter day.
       - It starts with the church bell.
-      - It has sixteen hours of light.
+      - Its hours are shorter than in December.
     answer: A
     evidence: s14
     why: Haziranda bir saat, aralıktakinden uzundur. Saatlerin sayısı ise artmaz; gündüz yazın da kışın da on iki saat sayılır.

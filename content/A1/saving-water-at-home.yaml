@@ -35,24 +35,24 @@ paragraphs:
       tr: "{2 Büyük sorun} ise {1 tuvalet}."
     s9:
       en: "{1 An old toilet} {2 can lose} {3 hundreds of litres} {4 a day}."
-      tr: "{1 Eski bir tuvalet} {4 günde} {3 yüzlerce litre} {2 kaybedebilir}."
+      tr: "{1 Eski bir tuvalet} {4 günde} {3 yüzlerce litre su} {2 kaybedebilir}."
       structure: modal
       note: "Buradaki “can” bir beceriyi değil, olasılığı anlatır: her eski tuvalet su kaçırmaz ama bazıları kaçırabilir."
     s10:
       en: "{1 Often} {2 you can’t hear} {3 anything}."
       tr: "{1 Çoğu zaman} {3 hiçbir şey} {2 duyamazsınız}."
     s11:
-      en: "{1 So} {2 I check} {3 it} {4 with a little food colouring}."
-      tr: "{1 Bu yüzden} {3 onu} {4 biraz gıda boyasıyla} {2 kontrol ediyorum}."
+      en: "{1 So} {2 I check} {3 it} {4 with a little blue food colouring}."
+      tr: "{1 Bu yüzden} {3 tuvaleti} {4 biraz mavi gıda boyasıyla} {2 kontrol ediyorum}."
     s12:
       en: "{1 I put} {2 some} {3 in the tank} and {4 wait} {5 twenty minutes}."
-      tr: "{3 Rezervuara} {2 biraz} {1 koyuyorum} ve {5 yirmi dakika} {4 bekliyorum}."
+      tr: "{3 Rezervuara} {2 biraz boya} {1 koyuyorum} ve {5 yirmi dakika} {4 bekliyorum}."
     s13:
       en: "{1 Today} {2 the water in the toilet} {3 is blue}."
       tr: "{1 Bugün} {2 klozetteki su} {3 mavi}."
     s14:
-      en: "{1 I can’t repair} {2 it}, but {3 my neighbour} {4 can}."
-      tr: "{1 Ben} {2 onu} {1 tamir edemem} ama {3 komşum} {4 edebilir}."
+      en: "{1 I can’t repair} {2 the toilet}, but {3 my neighbour} {4 can}."
+      tr: "{2 Tuvaleti} {1 ben tamir edemem} ama {3 komşum} {4 edebilir}."
 keyWords:
   - lemma: fill
     pos: verb
@@ -86,9 +86,9 @@ keyWords:
     in: s9
     tr: kaybetmek
     example: A house loses a lot of heat through old windows.
-    synonymsEn: [leak, waste, let out]
+    synonymsEn: [leak, waste, let out, misplace]
     synonymsTr: [yitirmek, kaçırmak, sızdırmak]
-    otherSensesTr: [yenilmek]
+    otherSensesTr: [yenilmek, kayıp vermek]
   - lemma: check
     pos: verb
     in: s11
@@ -122,7 +122,7 @@ questions:
       - To clean the tank
       - To make the bathroom look nice
       - To wash the vegetables
-      - To find a quiet problem
+      - To look for a problem
     answer: D
     evidence: s11
     why: Tuvaletin su kaçırdığı çoğu zaman duyulmaz; boya bu sessiz sorunu görünür kılar. Boya rezervuara konuyor ama amaç onu temizlemek değil.
@@ -132,7 +132,7 @@ questions:
       - The tank is empty.
       - Water is getting out of the tank.
       - The toilet is working well.
-      - The neighbour has no water.
+      - The water from the tap is not clean.
     answer: B
     evidence: s13
     why: Rezervuara konan boya klozette görünüyorsa rezervuar su kaçırıyordur. Tuvalet iyi çalışsaydı yazar tamirden söz etmezdi.

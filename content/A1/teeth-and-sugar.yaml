@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Her biri} {4 günde} {3 on şeker} {2 yiyor}."
     s3:
       en: "{1 Anna} {2 eats} {3 all ten} {4 with her lunch}."
-      tr: "{1 Anna} {3 on tanesini de} {4 öğle yemeğiyle birlikte} {2 yiyor}."
+      tr: "{1 Anna} {3 on şekerin hepsini} {4 öğle yemeğiyle birlikte} {2 yiyor}."
     s4:
       en: "{1 Maria} {2 eats} {3 one} {4 every hour}, and {5 now} {6 her tooth} {7 hurts}."
       tr: "{1 Maria} ise {4 her saat} {3 bir tane} {2 yiyor} ve {5 şimdi} {6 dişi} {7 ağrıyor}."
@@ -34,22 +34,24 @@ paragraphs:
       en: "{1 Teeth} {2 can get strong} {3 again} {4 between meals}, but {5 they need time}."
       tr: "{1 Dişler} {4 öğünler arasında} {3 yeniden} {2 güçlenebilir} ama {5 zamana ihtiyaçları vardır}."
       structure: modal
-      note: "“get” bir sıfatın önünde “almak” demek değildir, değişim bildirir: “get strong” “güçlenmek”, “can get strong” “güçlenebilir”."
+      note: "“can” fiile “-ebilir” anlamı katar. “get” ise sıfatın önünde “almak” demek değildir, değişim bildirir: “can get strong”, “güçlenebilir”."
     s9:
       en: "{1 Anna’s teeth} {2 have} {3 this time}, and {4 Maria’s} {5 don’t}."
-      tr: "{1 Anna’nın dişlerinin} {3 bu zamanı} {2 var}, {4 Maria’nınkilerin} ise {5 yok}."
+      tr: "{1 Anna’nın dişlerinin} {3 buna zamanı} {2 var}, {4 Maria’nınkilerin} ise {5 yok}."
+      structure: ellipsis
+      note: "“Maria’s don’t”, “Maria’s teeth don’t have this time” cümlesinin kısasıdır. “this time” burada “bu kez” değil, dişlere gereken süredir."
   - s10:
       en: "{1 The dentist} {2 gives} {3 her} {4 some advice}."
       tr: "{1 Diş hekimi} {3 ona} {4 birkaç tavsiye} {2 veriyor}."
     s11:
       en: "“{1 Brush} {2 your teeth} {3 for two minutes}, {4 morning and night}.”"
-      tr: "“{2 Dişlerinizi} {4 sabah akşam} {3 iki dakika} {1 fırçalayın}.”"
+      tr: "“{2 Dişlerinizi} {4 sabah akşam} {3 ikişer dakika} {1 fırçalayın}.”"
     s12:
       en: "“{1 At your desk}, {2 drink} {3 only water}.”"
       tr: "“{1 Masanızda} {3 yalnızca su} {2 için}.”"
     s13:
       en: "“{1 And} {2 tell} {3 your sister}: {4 ten sweets} {5 is too many} {6 for her too}.”"
-      tr: "“{1 Bir de} {3 kardeşinize} {2 söyleyin}: {4 On şeker} {6 onun için de} {5 çok fazla}.”"
+      tr: "“{1 Bir de} {3 kız kardeşinize} {2 söyleyin}: {4 On şeker} {6 onun için de} {5 çok fazla}.”"
 keyWords:
   - lemma: hurt
     pos: verb

@@ -9,7 +9,7 @@ topicTerms: [sunflower, painter]
 paragraphs:
   - s1:
       en: "{1 It is August 1888}, {2 in the south of France}."
-      tr: "{2 Fransa’nın güneyinde}, {1 1888’in ağustos ayındayız}."
+      tr: "{2 Fransa’nın güneyinde}, {1 1888 yılının Ağustos ayındayız}."
     s2:
       en: "{1 Vincent van Gogh} {2 is poor}, and {3 he works} {4 alone}."
       tr: "{1 Vincent van Gogh} {2 yoksul} ve {4 tek başına} {3 çalışıyor}."
@@ -19,8 +19,8 @@ paragraphs:
       structure: apposition
       note: "Virgülden sonraki “another painter” üçüncü bir kişi değildir; Gauguin’in kim olduğunu açıklar."
     s4:
-      en: "{1 He wants} {2 some pictures} {3 for the walls}, {4 so} {5 he paints sunflowers}."
-      tr: "{3 Duvarlar için} {2 birkaç resim} {1 istiyor}, {4 bu yüzden} {5 ayçiçeği resimleri yapıyor}."
+      en: "{1 Vincent} {2 wants} {3 some pictures} {4 for his walls}, {5 so} {6 he paints sunflowers}."
+      tr: "{1 Vincent} {4 duvarları için} {3 birkaç resim} {2 istiyor}, {5 bu yüzden} {6 ayçiçeği resimleri yapıyor}."
   - s5:
       en: "{1 Sunflowers} {2 die} {3 quickly} {4 in a vase}."
       tr: "{1 Ayçiçekleri} {4 vazoda} {3 çabuk} {2 ölür}."
@@ -79,7 +79,7 @@ keyWords:
     tr: resmini yapmak
     example: She paints boats and sells the pictures to tourists.
     synonymsEn: [draw, depict, portray, colour]
-    synonymsTr: [resmetmek, resim yapmak, çizmek]
+    synonymsTr: [resmetmek, resim yapmak, çizmek, resmini çizmek]
     otherSensesTr: [boyamak, boya]
   - lemma: die
     pos: verb
@@ -112,7 +112,7 @@ questions:
     options:
       - He needs money for a trip to Paris.
       - His friend asks for some flowers.
-      - He wants a nice house for a visitor.
+      - He is getting ready for a visitor.
       - A shop in London wants to buy them.
     answer: C
     evidence: s4

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{3 Bir bardak suya} {2 bir taş ve biraz buz} {1 koyun}."
     s2:
       en: "{1 The stone} {2 goes} {3 to the bottom}, but {4 the ice} {5 floats}."
-      tr: "{1 Taş} {3 dibe} {2 gider} ama {4 buz} {5 yüzer}."
+      tr: "{1 Taş} {3 dibe} {2 iner} ama {4 buz} {5 yüzer}."
     s3:
       en: "{1 Ice} {2 is only water}, so {3 why} {4 does it stay} {5 on top}?"
       tr: "{1 Buz} {2 yalnızca sudur}; öyleyse {3 neden} {5 üstte} {4 kalır}?"
@@ -22,11 +22,11 @@ paragraphs:
       en: "{1 Water} {2 is made} {3 of very small parts}."
       tr: "{1 Su}, {3 çok küçük parçalardan} {2 oluşur}."
     s5:
-      en: "{1 In your glass}, {2 they are close together}."
-      tr: "{1 Bardağınızda} {2 bu parçalar birbirine yakındır}."
+      en: "{1 In your glass}, {2 they} {3 are close together}."
+      tr: "{1 Bardağınızda} {2 bu parçalar} {3 birbirine yakındır}."
     s6:
-      en: "{1 When water freezes}, {2 they make} {3 rings}."
-      tr: "{1 Su donduğunda} {3 halkalar} {2 oluştururlar}."
+      en: "{1 When water freezes}, {2 the parts} {3 make} {4 rings}."
+      tr: "{1 Su donduğunda} {2 parçalar} {4 halkalar} {3 oluşturur}."
       structure: time-clause
       note: "Cümle soru değilse baştaki “when”, “ne zaman” diye değil, “-dığında” diye okunur: “su donduğunda”."
     s7:
@@ -40,13 +40,13 @@ paragraphs:
       tr: "{1 Bu yüzden} {2 bir fincan buz}, {4 bir fincan sudan} {3 daha hafiftir}."
   - s10:
       en: "{1 This} {2 is good news} {3 for fish}."
-      tr: "{1 Bu}, {3 balıklar için} {2 iyi haberdir}."
+      tr: "{1 Bu}, {3 balıklar için} {2 iyi bir haberdir}."
     s11:
       en: "{1 In winter}, {2 ice} {3 covers} {4 Lake Çıldır}, {5 near Kars}."
       tr: "{1 Kışın} {5 Kars yakınlarındaki} {4 Çıldır Gölü’nü} {2 buz} {3 kaplar}."
     s12:
-      en: "{1 It keeps} {2 the cold air} {1 away} {3 from the water below}."
-      tr: "Buz, {2 soğuk havayı} {3 alttaki sudan} {1 uzak tutar}."
+      en: "{1 It} {2 keeps} {3 the cold air} {2 away} {4 from the water below}."
+      tr: "{1 Buz}, {3 soğuk havayı} {4 alttaki sudan} {2 uzak tutar}."
     s13:
       en: "{1 Horses} {2 run} {3 on the lake}."
       tr: "{3 Gölün üstünde} {1 atlar} {2 koşar}."
@@ -112,16 +112,16 @@ questions:
   q1:
     ask: What happens to water when it freezes?
     options:
-      - It gets heavy.
+      - It gets heavier.
       - Its parts get smaller.
       - Its parts come closer together.
-      - It needs more room.
+      - It needs more space.
     answer: D
     evidence: s8
     why: On fincan sudan yaklaşık on bir fincan buz çıkıyor, yani su donunca daha çok yer kaplıyor. Parçalar buzda değil, sıvı suda birbirine yakındır.
   q2:
     ask: What is in the middle of the rings?
-    options: [Cold air, Nothing, Warm water, Small stones]
+    options: [Cold air, Nothing, Warm water, More small parts]
     answer: B
     evidence: s7
     why: Halkaların içi boştur. Soğuk hava metinde geçiyor ama halkaların içinde değil, gölün üstündedir.
