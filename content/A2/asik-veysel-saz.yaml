@@ -8,11 +8,11 @@ exams: [YDT]
 topicTerms: [saz]
 paragraphs:
   - s1:
-      en: "{1 Veysel} {2 was born} {3 in 1894} {4 in a small village near Sivas}."
-      tr: "{1 Veysel}, {3 1894’te} {4 Sivas yakınlarındaki küçük bir köyde} {2 doğdu}."
+      en: "{1 Veysel} {2 was born} {3 in 1894} {4 in a small village in Sivas}."
+      tr: "{1 Veysel}, {3 1894’te} {4 Sivas’ın küçük bir köyünde} {2 doğdu}."
     s2:
       en: "{1 When he was seven}, {2 a serious illness} {3 damaged his eyes}, {4 and} {5 he became blind}."
-      tr: "{1 Yedi yaşındayken} {2 ağır bir hastalık} {3 gözlerine zarar verdi} {4 ve} {5 görme yetisini kaybetti}."
+      tr: "{1 Yedi yaşındayken} {2 ağır bir hastalık} {3 gözlerine zarar verdi} {4 ve} {5 Veysel görme yetisini kaybetti}."
     s3:
       en: "{1 The other children} {2 played and worked} {3 outside}, {4 and} {5 he was often lonely}."
       tr: "{1 Öteki çocuklar} {3 dışarıda} {2 oynayıp çalışıyor}, {5 o} {4 ise} {5 çoğu zaman yalnızlık çekiyordu}."
@@ -35,7 +35,7 @@ paragraphs:
       tr: "{2 Veysel’in müziğine} {1 hayran kaldı} {3 ve} {5 devam etmesi için} {4 onu yüreklendirdi}."
     s9:
       en: "{1 Veysel} {2 did not become known for his own poems} {3 until he was about forty}."
-      tr: "{1 Veysel}, {3 kırk yaşlarına gelene kadar} {2 kendi şiirleriyle tanınmadı}."
+      tr: "{1 Veysel}, {3 yaklaşık kırk yaşına gelene kadar} {2 kendi şiirleriyle tanınmadı}."
       structure: time-clause
       note: "“not … until” bir şeyin geç gerçekleştiğini anlatır: Veysel tanındı, ama ancak kırk yaşlarında."
     s10:
@@ -150,16 +150,16 @@ questions:
     options:
       - They are mostly about his illness.
       - They came from Tecer’s poems.
-      - They put deep ideas in simple words.
+      - They say deep things in easy language.
       - They teach farmers how to plant trees.
     answer: C
     evidence: s11
     why: Türküleri büyük düşünceleri yalın sözlerle anlatıyor. Metinde “çiftçi” onun dilini anlatmak için geçiyor; türküler çiftçilere iş öğretmiyor.
   g1:
-    gap: The actor does not need the book any more. He knows all his words ____.
+    gap: The singer does not need to read the words any more. She knows the whole song ____.
     options: [by heart, in return, at first, by hand]
     answer: A
-    why: Kitaba gerek duymadığına göre sözlerini ezbere biliyor. “by hand” biçimce benzer ama “elle” demektir.
+    why: Sözleri okumasına gerek kalmadığına göre şarkıyı ezbere biliyor. “by hand” biçimce benzer ama “elle” demektir.
   g2:
     gap: Good parents ____ their children to ask questions.
     options: [describe, encourage, admire, continue]

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{2 Dünyadaki fındığın} {1 yarısından fazlası} {3 Türkiye’den gelir}."
     s2:
       en: "{1 Many of them} {2 grow} {3 on the wet, green hills} {4 of Ordu and Giresun}."
-      tr: "{1 Bunun büyük bir bölümü} {4 Ordu ve Giresun’un} {3 nemli, yeşil tepelerinde} {2 yetişir}."
+      tr: "{1 Bu fındıkların birçoğu} {4 Ordu ve Giresun’un} {3 yağışlı, yeşil tepelerinde} {2 yetişir}."
     s3:
       en: "{1 The harvest} {2 begins} {3 in August}, {4 when the nuts are ripe}."
       tr: "{1 Hasat}, {4 fındıkların olgunlaştığı} {3 ağustos ayında} {2 başlar}."
@@ -21,7 +21,7 @@ paragraphs:
       tr: "{1 Tepeler} {3 büyük makineler için} {2 fazla diktir}, {4 bu yüzden} {5 insanlar} {6 işi} {7 elle} {6 yapar}."
     s5:
       en: "{1 They pull} {2 some nuts} {3 from the branches} {4 and} {5 pick up} {6 others} {7 from the ground}."
-      tr: "{2 Fındıkların bir kısmını} {3 dallardan} {1 koparırlar} {4 ve} {6 bir kısmını da} {7 yerden} {5 toplarlar}."
+      tr: "{2 Fındıkların bir kısmını} {3 dallardan} {1 koparırlar}, {6 bir kısmını} {4 da} {7 yerden} {5 toplarlar}."
       structure: reference
       note: "“some … others …” bir bütünü gruplara ayırır: “bir kısmı … bir kısmı da …”. Burada “others”, “other nuts” yerine geçer."
   - s6:
@@ -140,7 +140,7 @@ questions:
       - Farmers put them under their trees.
       - Factories send them to Italy.
       - Buyers give them back to the families.
-      - They give heat to ovens.
+      - People use them to heat their ovens.
     answer: D
     evidence: s9
     why: Fırıncılar kabukları fırınlarında yakıyor, yani kabuk yakıt oluyor. İtalya’ya giden ise kabuk değil, fındığın içi.
@@ -149,7 +149,7 @@ questions:
     options:
       - Some families lost all of their hazelnuts.
       - Chocolate makers paid less than usual.
-      - The summer was too cold for the workers to go out.
+      - The summer was much colder than in other years.
       - Farmers kept their nuts for the next year.
     answer: A
     evidence: s14

@@ -103,7 +103,7 @@ keyWords:
     example: I was embarrassed because I forgot her name.
     pattern: embarrassed about something
     synonymsEn: [ashamed, uncomfortable, awkward, shy]
-    synonymsTr: [sıkılmış, utanç içinde, utangaç, ezik]
+    synonymsTr: [sıkılmış, utanç içinde, utangaç, utanan]
   - lemma: in return
     pos: adverb
     in: s9
@@ -160,7 +160,7 @@ questions:
     why: Daire çok pahalı olduğuna göre paraları yetmiyor; “cannot afford” bunu anlatır. “meet” bir ihtiyacı karşılamak için kullanılır ama daireyle kullanılmaz.
   g2:
     gap: Ali lost his job in May, and he is still ____. He looks for work every day.
-    options: [similar, important, unemployed, expensive]
+    options: [retired, successful, unemployed, famous]
     answer: C
-    why: İşini kaybetmiş ve hâlâ iş arıyor; “unemployed” işsiz demektir. “important” da kişiler için kullanılır ama neden iş aradığını açıklamaz.
+    why: İşini kaybetmiş ve hâlâ iş arıyor; “unemployed” işsiz demektir. “retired” emekli demektir; oysa Ali emekli olmadı, işini kaybetti.
 allowedSpellings: [askıda, ekmek, âdet, internete]

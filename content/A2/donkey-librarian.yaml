@@ -38,7 +38,7 @@ paragraphs:
       tr: "{1 Zamanla} {2 birkaç eşek} {4 otuzdan fazla köye} {3 kitap taşır oldu}."
   - s10:
       en: "{1 Women} {2 still} {3 did not come} {4 to the library}, {5 so} {6 he tried something else}."
-      tr: "{1 Kadınlar} {2 hâlâ} {4 kütüphaneye} {3 gelmiyordu}, {5 bu yüzden} {6 başka bir şey denedi}."
+      tr: "{1 Kadınlar} {2 hâlâ} {4 kütüphaneye} {3 gelmiyordu}, {5 bu yüzden} {6 Güzelgöz başka bir şey denedi}."
     s11:
       en: "{1 He put} {2 some sewing machines} {3 near the bookshelves}."
       tr: "{3 Kitap raflarının yakınına} {2 birkaç dikiş makinesi} {1 koydu}."
@@ -55,7 +55,7 @@ paragraphs:
       tr: "{2 Dokuz yıl sonra} {1 emekli oldu} {3 ama} {4 kasaba} {5 onu unutmadı}."
     s15:
       en: "{1 Today} {2 Ürgüp has} {3 a statue of him}, {4 and} {5 the donkey} {6 is there too}."
-      tr: "{1 Bugün} {2 Ürgüp’te} {3 bir heykeli} {2 var} {4 ve} {5 eşek} {6 de orada}."
+      tr: "{1 Bugün} {2 Ürgüp’te} {3 onun bir heykeli} {2 var} {4 ve} {5 eşek} {6 de orada}."
 keyWords:
   - lemma: unusual
     pos: adjective
@@ -132,7 +132,7 @@ questions:
       - It was closed in the mornings.
       - It was a long way from their homes and work.
       - It had very few books about farming.
-      - It asked them to pay for every book.
+      - They had to pay for every book.
     answer: B
     evidence: s4
     why: İnsanlar köyde yaşayıp tarlada çalışıyordu ve kasabaya yürüyecek vakitleri yoktu. Kütüphane sabahları kapalı değildi; Güzelgöz kapıları her sabah açıyordu.

@@ -2,7 +2,7 @@ id: jet-lag-body-clock
 level: A2
 position: 14
 title: Your body is still in Istanbul
-summary: Uçak Tokyo’ya bir gecede varır ama vücut saatinizin yetişmesi günler sürer.
+summary: Uçak Tokyo’ya on bir saatte varır ama vücut saatinizin yetişmesi günler sürer.
 topic: health
 exams: [YDT]
 topicTerms: [jet, lag]
@@ -43,13 +43,15 @@ paragraphs:
       tr: "{1 Gün} {2 uzar} {3 ve} {4 vücut} {5 geç yatmayı} {6 erken yatmaya} {5 tercih eder}."
   - s11:
       en: "{1 The body clock} {2 follows light}, {3 so} {4 time outside} {5 helps you} {6 get used to the new hours}."
-      tr: "{1 Vücut saati} {2 ışığı izler}, {3 bu yüzden} {4 dışarıda geçirilen zaman} {6 yeni saatlere alışmanıza} {5 yardım eder}."
+      tr: "{1 Vücut saati} {2 ışığa göre işler}, {3 bu yüzden} {4 dışarıda geçirilen zaman} {6 yeni saatlere alışmanıza} {5 yardım eder}."
     s12:
       en: "{1 Eat your meals} {2 at the local time}, {3 and} {4 avoid} {5 coffee} {6 in the evening}."
       tr: "{1 Yemeklerinizi} {2 yerel saate göre} {1 yiyin} {3 ve} {6 akşamları} {5 kahveden} {4 kaçının}."
   - s13:
       en: "{1 Not every long flight} {2 causes jet lag}."
       tr: "{1 Her uzun uçuş} {2 jet lag sorununa yol açmaz}."
+      structure: quantifier
+      note: "“Not every”, “hiçbir” demek değildir: bazı uzun uçuşlar bu soruna yol açar, bazıları açmaz. Baştaki “not” Türkçede fiile geçer."
     s14:
       en: "{1 The trip from Istanbul to Cape Town} {2 also takes} {3 about eleven hours}."
       tr: "{1 İstanbul’dan Cape Town’a yolculuk} {2 da} {3 yaklaşık on bir saat} {2 sürer}."
@@ -151,12 +153,12 @@ questions:
     why: İki uçuş aynı uzunlukta ama Cape Town’da saat farkı çok az olduğundan sorun çıkmıyor. Demek ki belirleyici olan uçuşun uzunluğu değil, saat farkı.
   g1:
     gap: Please stay in your seat. The plane will ____ in five minutes.
-    options: [pick up, grow up, find out, take off]
+    options: [pick up, get up, put on, take off]
     answer: D
     why: Uçağın havalanması “take off” ile anlatılır. “pick up” bir şeyi yerden almaktır ve burada bir nesne isterdi.
   g2:
-    gap: I leave home very early to ____ the morning traffic, so the roads are empty.
+    gap: I hate busy roads, so I leave home very early to ____ the morning traffic.
     options: [affect, cause, avoid, follow]
     answer: C
-    why: Erken çıkmanın amacı trafiğe yakalanmamaktır; “avoid” kaçınmak demektir. “affect” etkilemek demektir ve yolların boş olmasını açıklamaz.
+    why: Erken çıkmanın amacı trafiğe yakalanmamaktır; “avoid” kaçınmak demektir. “affect” etkilemek demektir ama kalabalık yolları sevmeyen biri trafiği etkilemek için değil, ondan kaçmak için erken çıkar.
 allowedSpellings: [lag, alışmanıza]

@@ -9,10 +9,10 @@ topicTerms: [lightning, thunder]
 paragraphs:
   - s1:
       en: "{1 On a stormy night}, {2 the sky} {3 turns white} {4 for a moment}."
-      tr: "{1 Fırtınalı bir gecede} {2 gökyüzü} {4 bir anlığına} {3 bembeyaz olur}."
+      tr: "{1 Fırtınalı bir gecede} {2 gökyüzü} {4 bir anlığına} {3 beyaza bürünür}."
     s2:
       en: "{1 Everything is quiet}, {2 and then} {3 a loud noise} {4 shakes the windows}."
-      tr: "{1 Her yer sessizdir}, {2 derken} {3 büyük bir gürültü} {4 pencereleri sarsar}."
+      tr: "{1 Her yer sessizdir}, {2 derken} {3 şiddetli bir gürültü} {4 pencereleri sarsar}."
     s3:
       en: "{1 Lightning and thunder} {2 seem to be two different events}, {3 but} {4 they actually begin} {5 together}."
       tr: "{1 Şimşek ve gök gürültüsü} {2 iki farklı olay gibi görünür} {3 ama} {4 aslında} {5 birlikte} {4 başlar}."
@@ -29,7 +29,7 @@ paragraphs:
       tr: "{2 Sonra} {1 ışık ve ses} {4 çok farklı hızlarla} {3 size doğru yol alır}."
     s7:
       en: "{1 Light} {2 is nearly a million times faster}, {3 so} {4 it reaches you} {5 almost immediately}."
-      tr: "{1 Işık} {2 yaklaşık bir milyon kat daha hızlıdır}, {3 bu yüzden} {5 neredeyse anında} {4 size ulaşır}."
+      tr: "{1 Işık} {2 neredeyse bir milyon kat daha hızlıdır}, {3 bu yüzden} {4 size} {5 hemen hemen anında} {4 ulaşır}."
     s8:
       en: "{1 Sound} {2 needs} {3 about three seconds} {4 for each kilometre}."
       tr: "{1 Ses} ise {4 her kilometre için} {3 yaklaşık üç saniyeye} {2 ihtiyaç duyar}."
@@ -49,7 +49,9 @@ paragraphs:
       tr: "{2 Bir sonraki sefer} {1 sayı daha küçükse} {3 fırtına} {4 muhtemelen yaklaşıyordur}."
   - s13:
       en: "{1 Do your counting} {2 indoors}, {3 because} {4 lightning} {5 can hit the ground} {6 far from the rain}."
-      tr: "{1 Sayma işini} {2 içeride} {1 yapın}, {3 çünkü} {4 yıldırım} {6 yağmurdan çok uzakta da} {5 yere düşebilir}."
+      tr: "{1 Sayma işini} {2 içeride} {1 yapın}, {3 çünkü} {4 yıldırım} {6 yağmurun çok uzağında} {5 yere düşebilir}."
+      structure: modal
+      note: "“can” burada beceri değil, olasılık bildirir: “düşebilir”. “lightning” gökte çakınca “şimşek”, yere düşünce “yıldırım” diye çevrilir."
     s14:
       en: "{1 A building or a closed car} {2 will protect you}, {3 but} {4 a tree} {5 will not}."
       tr: "{1 Bir bina ya da kapalı bir araba} {2 sizi korur} {3 ama} {4 bir ağaç} {5 korumaz}."
@@ -60,10 +62,10 @@ keyWords:
   - lemma: loud
     pos: adjective
     in: s2
-    tr: yüksek sesli, gürültülü
+    tr: şiddetli (ses), yüksek sesli
     example: The music was too loud, so we could not talk.
     synonymsEn: [noisy, deafening, booming]
-    synonymsTr: [gür, şiddetli, yüksek, patırtılı]
+    synonymsTr: [gürültülü, gür, şiddetli, yüksek, patırtılı]
     otherSensesTr: [cafcaflı, göze batan]
   - lemma: actually
     pos: adverb

@@ -17,7 +17,7 @@ paragraphs:
       note: "“there is” var demektir ama “nothing” ile “yok”a döner. “to see”, “nothing”i niteler: “görülecek hiçbir şey”."
     s3:
       en: "{1 This is Marmaray}, {2 and} {3 it connects} {4 the two sides of Istanbul}."
-      tr: "{1 Bu, Marmaray} {2 ve} {4 İstanbul’un iki yakasını} {3 birbirine bağlıyor}."
+      tr: "{1 Bu, Marmaray’dır} {2 ve} {4 İstanbul’un iki yakasını} {3 birbirine bağlıyor}."
     s4:
       en: "{1 People} {2 dreamed of} {3 such a tunnel} {4 in Ottoman times}, {5 but} {6 work} {7 only began in 2004}."
       tr: "{1 İnsanlar} {4 Osmanlı döneminde} {3 böyle bir tünelin} {2 hayalini kurdu} {5 ama} {6 çalışmalar} {7 ancak 2004’te başladı}."
@@ -26,10 +26,10 @@ paragraphs:
       tr: "{1 Mühendisler} {3 orta bölümü} {4 kıyıya yakın bir yerde}, {5 on bir dev parça hâlinde} {2 inşa etti}."
     s6:
       en: "{1 Boats} {2 pulled} {3 each piece} {4 to the right place}, {5 and} {6 workers} {7 slowly let it sink}."
-      tr: "{1 Tekneler} {3 her parçayı} {4 doğru yere} {2 çekti} {5 ve} {6 işçiler} {7 onun yavaşça batmasını sağladı}."
+      tr: "{1 Tekneler} {3 her parçayı} {4 doğru yere} {2 çekti} {5 ve} {6 işçiler} {7 parçanın yavaşça batmasını sağladı}."
     s7:
       en: "{1 At the bottom}, {2 they joined the pieces} {3 to make one long tube}."
-      tr: "{1 Dipte}, {3 tek bir uzun tüp oluşturmak için} {2 parçaları birleştirdiler}."
+      tr: "{1 Dipte}, {3 uzun, tek bir tüp oluşturmak için} {2 parçaları birleştirdiler}."
     s8:
       en: "{1 Its deepest point} {2 is about sixty metres} {3 below the waves}."
       tr: "{1 Tüpün en derin noktası}, {3 dalgaların} {2 yaklaşık altmış metre} {3 altındadır}."
@@ -124,7 +124,7 @@ questions:
     ask: How did engineers make the middle part of the tunnel?
     options:
       - They made pieces and then put them under the water.
-      - They dug from both sides and met in the centre.
+      - They dug from the two sides of the city and met in the centre.
       - They repaired an old tunnel from Ottoman times.
       - They pulled one long tube out to sea.
     answer: A
@@ -136,7 +136,7 @@ questions:
       - An earthquake broke part of the tunnel.
       - Some of the workers’ boats sank.
       - The sea was deeper than people thought.
-      - Very old things lay in the ground.
+      - People discovered very old things.
     answer: D
     evidence: s14
     why: Yenikapı’da çıkan antik liman, gemiler ve ayak izleri işi geciktirdi. Deprem bir tehlike olarak anılıyor ama tünele zarar verdiği söylenmiyor.
@@ -157,7 +157,7 @@ questions:
     why: Delik tekne su alır ve batar; “sink” batmak demektir. “connect” bağlamak demektir ve deliğin sonucu olamaz.
   g2:
     gap: You must buy a ticket before you ____ the train.
-    options: [take off, turn into, grow up, get on]
+    options: [take off, put on, get up, get on]
     answer: D
     why: Trene binmek “get on” ile söylenir. “take off” yolculukla ilgilidir ama uçağın havalanmasını anlatır.
 allowedSpellings: [Marmaray, hâlinde]

@@ -18,7 +18,7 @@ paragraphs:
       tr: "{3 Dağın bir yanardağ olduğunu} {1 çok az kişi} {2 biliyordu}."
     s4:
       en: "{1 There were small earthquakes} {2 that week}, {3 but} {4 people} {5 ignored them} {6 because they happened so often}."
-      tr: "{2 O hafta} {1 küçük depremler olmuştu} {3 ama} {4 insanlar}, {6 çok sık yaşandıkları için} {5 bunları önemsemedi}."
+      tr: "{2 O hafta} {1 küçük depremler olmuştu} {3 ama} {6 bunlar çok sık yaşandığı için} {4 insanlar} {5 önemsemedi}."
   - s5:
       en: "{1 Around midday}, {2 a huge cloud} {3 rose} {4 from the top of Vesuvius}."
       tr: "{1 Öğle sularında} {4 Vezüv’ün tepesinden} {2 dev bir bulut} {3 yükseldi}."
@@ -38,10 +38,10 @@ paragraphs:
       tr: "{1 Diğerleri} {3 evde} {2 kendini daha güvende hissetti} {4 ve} {5 beklemeye karar verdi}."
   - s10:
       en: "{1 The stones} {2 fell} {3 all night}, {4 and} {5 many roofs} {6 broke} {7 under their weight}."
-      tr: "{1 Taşlar} {3 bütün gece} {2 yağdı} {4 ve} {5 birçok çatı} {7 onların ağırlığı altında} {6 çöktü}."
+      tr: "{1 Taşlar} {3 bütün gece} {2 yağdı} {4 ve} {5 birçok çatı} {7 bunların ağırlığı altında} {6 çöktü}."
     s11:
       en: "{1 Early the next morning}, {2 very hot gas} {3 came down the mountain}."
-      tr: "{1 Ertesi sabah erkenden} {2 çok sıcak gazlar} {3 dağdan aşağı indi}."
+      tr: "{1 Ertesi sabah erkenden} {2 çok sıcak bir gaz} {3 dağdan aşağı indi}."
     s12:
       en: "{1 It moved} {2 faster than a horse}, {3 and} {4 nobody in the town} {5 survived}."
       tr: "{2 Bir attan daha hızlı} {1 ilerliyordu} {3 ve} {4 kentteki hiç kimse} {5 hayatta kalmadı}."
@@ -133,7 +133,7 @@ questions:
       - They were a normal part of life.
     answer: D
     evidence: s4
-    why: Küçük depremler çok sık yaşandığı için kimse bunları önemsemedi. Çatıların sağlam olduğu söylenmiyor; tersine, birçoğu çöktü.
+    why: Küçük depremler çok sık yaşandığı için insanlar bunları önemsemedi. Çatıların sağlam olduğu söylenmiyor; tersine, birçoğu çöktü.
   q2:
     ask: What can we understand about the first afternoon?
     options:
@@ -156,7 +156,7 @@ questions:
     why: Ekmekler fırına verilmiş ama kimse onları çıkarmamış; demek ki iş yarıda kalmış. Somunların kara olması Romalıların damak zevkini değil, fırında kaldıklarını gösterir.
   g1:
     gap: My phone rang ____ I was cooking dinner.
-    options: [during, while, than, such as]
+    options: [during, while, unless, so that]
     answer: B
     why: Boşluktan sonra özne ve fiil geldiği için “while” gerekir. “during” anlamca yakındır ama ardından yalnızca isim alır.
   g2:

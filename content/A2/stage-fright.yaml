@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Ağzınız kuru}, {2 elleriniz titriyor} {3 ve} {5 ilk cümlenizi} {4 hatırlayamıyorsunuz}."
     s3:
       en: "{1 This is stage fright}, {2 and} {3 even famous artists} {4 know it well}."
-      tr: "{1 Bu, sahne korkusudur} {2 ve} {3 ünlü sanatçılar bile} {4 onu iyi bilir}."
+      tr: "{1 Bu, sahne korkusudur} {2 ve} {3 ünlü sanatçılar bile} {4 bu korkuyu iyi bilir}."
     s4:
       en: "{1 For example}, {2 the singer Barbra Streisand} {3 once} {4 forgot} {5 the words of her songs} {6 at a concert}."
       tr: "{1 Örneğin} {2 şarkıcı Barbra Streisand} {3 bir keresinde} {6 bir konserde} {5 şarkılarının sözlerini} {4 unuttu}."
@@ -43,10 +43,10 @@ paragraphs:
       note: "“than you think” Türkçede tek sözcük olur: “sandığınızdan”. “less” önündeki “much” aradaki farkı büyütür: “çok daha az”."
     s11:
       en: "{1 They cannot hear} {2 your heart} {3 or} {4 feel} {5 your cold hands}."
-      tr: "{2 Kalbinizi} {1 duyamaz} {3 ya da} {5 soğuk ellerinizi} {4 hissedemezler}."
+      tr: "{2 Kalbinizin sesini} {1 duyamazlar}, {5 soğuk ellerinizi} {3 de} {4 hissedemezler}."
     s12:
       en: "{1 A nervous speaker} {2 often} {3 looks quite calm} {4 from their seats}."
-      tr: "{1 Gergin bir konuşmacı}, {4 onların koltuklarından} {2 çoğu zaman} {3 oldukça sakin görünür}."
+      tr: "{1 Gergin bir konuşmacı}, {4 onların oturduğu yerden} {2 çoğu zaman} {3 oldukça sakin görünür}."
   - s13:
       en: "{1 For most people}, {2 the first minute} {3 is the worst}."
       tr: "{1 Çoğu insan için} {3 en kötüsü} {2 ilk dakikadır}."
@@ -115,8 +115,8 @@ keyWords:
     example: I was very nervous before my driving test.
     pattern: nervous about something
     synonymsEn: [anxious, worried, tense, afraid]
-    synonymsTr: [endişeli, kaygılı, tedirgin, huzursuz]
-    otherSensesTr: [sinirsel, ürkek]
+    synonymsTr: [endişeli, kaygılı, tedirgin, huzursuz, stresli]
+    otherSensesTr: [sinirsel, sinirli, ürkek]
   - lemma: breathe
     pos: verb
     in: s14

@@ -8,8 +8,8 @@ exams: [YDT]
 topicTerms: [worms, fungi]
 paragraphs:
   - s1:
-      en: "{1 A large tree} {2 drops} {3 thousands of leaves} {4 every autumn}."
-      tr: "{1 Büyük bir ağaç} {4 her sonbaharda} {3 binlerce yaprak} {2 döker}."
+      en: "{1 A large oak tree} {2 drops} {3 thousands of leaves} {4 every autumn}."
+      tr: "{1 Büyük bir meşe ağacı} {4 her sonbaharda} {3 binlerce yaprak} {2 döker}."
     s2:
       en: "{1 This} {2 looks like a waste}, {3 but} {4 it helps the tree} {5 to live through the winter}."
       tr: "{1 Bu}, {2 israf gibi görünür} {3 ama} {4 ağacın} {5 kışı atlatmasına} {4 yardım eder}."
@@ -40,13 +40,13 @@ paragraphs:
       tr: "{3 Ormanı} {1 kimse} {2 temizlemez} {4 ama} {5 yapraklar} {6 hiçbir zaman dağ gibi birikmez}."
     s10:
       en: "{1 Worms, insects and fungi} {2 eat them} {3 on the damp ground}."
-      tr: "{1 Solucanlar, böcekler ve mantarlar} {3 nemli zeminde} {2 onları yer}."
+      tr: "{1 Solucanlar, böcekler ve mantarlar} {2 onları} {3 nemli zeminde} {2 yer}."
     s11:
       en: "{1 In a year or two}, {2 most of the leaves} {3 turn into} {4 dark, soft soil}."
       tr: "{1 Bir iki yıl içinde} {2 yaprakların çoğu} {4 koyu renkli, yumuşak bir toprağa} {3 dönüşür}."
     s12:
       en: "{1 This soil} {2 holds rain well} {3 and} {4 provides food} {5 for the same tree}."
-      tr: "{1 Bu toprak} {2 yağmuru iyi tutar} {3 ve} {5 aynı ağaca} {4 besin sağlar}."
+      tr: "{1 Bu toprak} {2 yağmur suyunu iyi tutar} {3 ve} {5 aynı ağaca} {4 besin sağlar}."
   - s13:
       en: "{1 In cities}, {2 workers} {3 usually} {4 put the leaves in bags} {5 and} {6 take them away}."
       tr: "{1 Şehirlerde} {2 işçiler} {3 genellikle} {4 yaprakları torbalara doldurur} {5 ve} {6 götürür}."
@@ -54,8 +54,8 @@ paragraphs:
       en: "{1 The streets} {2 look tidy}, {3 but} {4 the ground under the trees} {5 slowly} {6 becomes poorer}."
       tr: "{1 Sokaklar} {2 derli toplu görünür} {3 ama} {4 ağaçların altındaki toprak} {5 yavaş yavaş} {6 fakirleşir}."
     s15:
-      en: "{1 For this reason}, {2 some parks} {3 now} {4 clean} {5 only the paths and the grass}."
-      tr: "{1 Bu nedenle} {2 bazı parklar} {3 artık} {5 yalnızca yolları ve çimleri} {4 temizliyor}."
+      en: "{1 For this reason}, {2 workers in some parks} {3 now} {4 clean} {5 only the paths and the grass}."
+      tr: "{1 Bu nedenle} {2 bazı parklardaki işçiler} {3 artık} {5 yalnızca yolları ve çimleri} {4 temizliyor}."
 keyWords:
   - lemma: waste
     pos: noun
@@ -133,7 +133,7 @@ questions:
     options:
       - Its roots stay warm under them.
       - It gets more light in the short days.
-      - It does not lose a lot of water.
+      - It keeps more of its water.
       - Insects cannot find it so easily.
     answer: C
     evidence: s3
@@ -149,17 +149,17 @@ questions:
     evidence: s8
     why: Sarı bütün yaz yapraktadır, ancak yeşil kaybolunca görünür. Yani soğuk gecelerin sonradan ürettiği bir renk değildir.
   q3:
-    ask: Why do some parks not clean under their trees?
+    ask: Why do workers in some parks not clean under the trees?
     options:
-      - They do not have enough workers.
+      - They do not have enough time.
       - Visitors enjoy looking at the autumn colours.
       - The bags are bad for worms.
       - The leaves are good for the ground.
     answer: D
     evidence: s14
-    why: Yapraklar götürülünce toprak fakirleşiyor; parklar bunu önlemek için onları yerinde bırakıyor. İşçilerden söz ediliyor ama sayılarının yetmediği söylenmiyor.
+    why: Yapraklar götürülünce toprak fakirleşiyor; işçiler bunu önlemek için onları yerinde bırakıyor. Vakitlerinin yetmediği akla yatkın olsa da metinde söylenmiyor.
   g1:
-    gap: Water will ____ ice if you leave it outside tonight.
+    gap: It is very cold tonight, so the water on the roads will ____ ice.
     options: [turn into, pick up, take off, look for]
     answer: A
     why: Su soğukta buza dönüşür; “turn into” dönüşmek demektir. “pick up” bir şeyi yerden almaktır ve bu değişimi anlatmaz.
