@@ -33,11 +33,14 @@ paragraphs:
       structure: contrast
       note: "“while” burada “-iken, sırasında” anlamında değildir; iki farklı sonucu karşılaştırır ve Türkçeye “ise” ile aktarılır."
     s8:
-      en: "{1s The pattern} {2v showed} {3 that people belong to different groups}, {4 now known as A, B, AB and O}."
-      tr: "{1 Ortaya çıkan tablo}, {3 insanların} {4 bugün A, B, AB ve 0 diye bilinen} {3 farklı gruplara ait olduğunu} {2 gösteriyordu}."
+      en: "{1s The pattern} {2v showed} {3 that there were three blood groups}, {4 now known as A, B and O}."
+      tr: "{1 Ortaya çıkan tablo}, {4 bugün A, B ve 0 diye bilinen} {3 üç kan grubu olduğunu} {2 gösteriyordu}."
+    s8b:
+      en: "{1s A fourth group}, {2 which we call AB}, {3v was found} {4 a year later}."
+      tr: "{2 AB dediğimiz} {1 dördüncü bir grup} ise {4 bir yıl sonra} {3 bulundu}."
   - s9:
-      en: "{1s The letters} {2v refer to} {3 tiny markers on red cells}, {4 which we inherit from our parents}."
-      tr: "{1 Bu harfler}, {4 anne babamızdan kalıtım yoluyla aldığımız}, {3 alyuvarların üzerindeki minik işaretleri} {2 ifade eder}."
+      en: "{1s The letters A and B} {2v refer to} {3 tiny markers on red cells}, {4 which we inherit from our parents}."
+      tr: "{1 A ve B harfleri}, {3 alyuvarların üzerinde bulunan} ve {4 anne babamızdan kalıtım yoluyla aldığımız} {3 minik işaretleri} {2 ifade eder}."
     s10:
       en: "{1s The body} {2v makes} {3 antibodies} {4 against whichever marker} {5 its own cells do not have}."
       tr: "{1 Vücut}, {5 kendi hücrelerinde bulunmayan} {4 işaret hangisiyse ona karşı} {3 antikor} {2 üretir}."
@@ -60,7 +63,7 @@ paragraphs:
       tr: "{2 Buna vakit olmayan} {1 acil bir durumda} ise {5 hemen herkese uygun olan} {4 0 negatif kanı} {3 kullanırlar}."
     s16:
       en: "{1s The people} {2 who supply this blood} {3v are less fortunate}, {4 because they can safely receive} {5 only their own type}."
-      tr: "{2 Bu kanı sağlayan} {1 kişiler} {3 o kadar şanslı değildir}, {4 çünkü} {5 yalnızca kendi gruplarından kanı} {4 güvenle alabilirler}."
+      tr: "{2 Bu kanı sağlayan} {1 kişiler} {3 daha az şanslıdır}, {4 çünkü} {5 yalnızca kendi gruplarına ait kanı} {4 güvenle alabilirler}."
       structure: relative-clause
       note: "Özne “The people who supply this blood” bölümünün tamamıdır. “supply” yan cümleye aittir; ana fiil, ondan sonra gelen “are” sözcüğüdür."
 keyWords:
@@ -86,7 +89,7 @@ keyWords:
     tr: ölümcül
     example: The bite of this snake can be fatal to a child.
     synonymsEn: [deadly, lethal, mortal, life-threatening]
-    synonymsTr: [öldürücü, ölümle sonuçlanan, can alıcı]
+    synonymsTr: [öldürücü, ölümle sonuçlanan, ölüme yol açan]
     otherSensesTr: [vahim, yıkıcı]
   - lemma: sample
     pos: noun

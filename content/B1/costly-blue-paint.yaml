@@ -9,7 +9,7 @@ topicTerms: [ultramarine, lapis, lazuli]
 paragraphs:
   - s1:
       en: "{1s A painter in fifteenth-century Italy} {2v could buy} {3 brown or yellow} {4 for almost nothing}."
-      tr: "{1 On beşinci yüzyıl İtalya’sında bir ressam}, {3 kahverengiyi ya da sarıyı} {4 yok pahasına} {2 satın alabiliyordu}."
+      tr: "{1 On beşinci yüzyıl İtalya’sında bir ressam}, {3 kahverengiyi ya da sarıyı} {4 neredeyse bedavaya} {2 satın alabiliyordu}."
     s2:
       en: "{1s The finest blue}, {2 which was called ultramarine}, {3v sometimes cost} {4 as much as gold}."
       tr: "{2 Ultramarin denen} {1 en kaliteli mavi} ise {3 bazen} {4 altın kadar} {3 pahalıya geliyordu}."
@@ -28,8 +28,8 @@ paragraphs:
       en: "{1 If you simply grind it}, {2sv you usually get} {3 a dull powder} {4 that looks like ash}."
       tr: "{1 Taşı yalnızca öğütürseniz} {2 genellikle} {4 küle benzeyen} {3 donuk bir toz} {2 elde edersiniz}."
     s7:
-      en: "{1 To extract the pure blue}, {2s workers} {3v mixed} {4 this powder} {5 with wax} and {6v squeezed it} {7 in a special liquid} {8 for hours}."
-      tr: "{2 İşçiler}, {1 saf maviyi ayırıp çıkarmak için} {4 bu tozu} {5 balmumuyla} {3 karıştırıyor} ve {7 özel bir sıvının içinde} {8 saatlerce} {6 sıkıyordu}."
+      en: "{1 To extract the pure blue}, {2s workers} {3v mixed} {4 this powder} {5 with wax} and {6v squeezed} {7 the mixture} {8 in a special liquid} {9 for hours}."
+      tr: "{2 İşçiler}, {1 saf maviyi ayırıp çıkarmak için} {4 bu tozu} {5 balmumuyla} {3 karıştırıyor} ve {7 karışımı} {8 özel bir sıvının içinde} {9 saatlerce} {6 sıkıyordu}."
     s8:
       en: "{1 After all this labour}, {2s a kilogram of stone} {3v produced} {4 only a tiny quantity of colour}."
       tr: "{1 Bunca emeğin ardından} {2 bir kilogram taş}, {4 ancak çok küçük bir miktar boya} {3 veriyordu}."
@@ -40,7 +40,7 @@ paragraphs:
       note: "Buradaki “as”, “çünkü” ya da “gibi” değildir; birlikte ilerleyen iki değişimi bağlar: “yıllar geçtikçe”."
     s10:
       en: "{1s Rich customers} {2v were afraid} {3 of being cheated}, {4 so} {5s their contracts with artists} {6v often specified} {7 which blue must be used}."
-      tr: "{1 Zengin müşteriler} {3 aldatılmaktan} {2 korkuyordu}, {4 bu yüzden} {5 sanatçılarla yaptıkları sözleşmeler} {7 hangi mavinin kullanılması gerektiğini} {6 çoğu kez açıkça belirtiyordu}."
+      tr: "{1 Zengin müşteriler} {3 aldatılmaktan} {2 korkuyordu}, {4 bu yüzden} {5 sanatçılarla yaptıkları sözleşmeler} {6 çoğu kez} {7 hangi mavinin kullanılması gerektiğini} {6 açıkça belirtiyordu}."
       structure: gerund-infinitive
       note: "“of” edatından sonra fiil -ing alır. “being cheated” edilgendir: müşteriler aldatmaktan değil, “aldatılmaktan” korkuyor."
     s11:
@@ -98,7 +98,7 @@ keyWords:
     example: The sky was a dull grey all afternoon.
     synonymsEn: [pale, drab, faded, lifeless]
     synonymsTr: [soluk, cansız, sönük, parlak olmayan]
-    otherSensesTr: [sıkıcı, kör, kapalı]
+    otherSensesTr: [sıkıcı, kör, kapalı, durgun]
   - lemma: extract
     pos: verb
     in: s7

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 1976’da} {3 Mars’ın yeni fotoğraflarını inceleyen} {2 bilim insanları} {5 dev bir yüze} {4 rastladı}."
     s2:
       en: "{1sv They explained} {2 that it was only a hill with shadows}, {3 but} {4s some people} {5v insisted} {6 that aliens had built it}."
-      tr: "{2 Bunun yalnızca üzerine gölgeler düşmüş bir tepe olduğunu} {1 açıkladılar}, {3 ama} {4 bazı insanlar} {6 onu uzaylıların yaptığında} {5 ısrar etti}."
+      tr: "{2 Bunun yalnızca üzerine gölgeler düşmüş bir tepe olduğunu} {1 açıkladılar}, {3 ama} {4 bazı insanlar} {6 onu uzaylıların yaptığı konusunda} {5 ısrar etti}."
     s3:
       en: "{1 When sharper pictures were taken} {2 more than twenty years later}, {3s the eyes and mouth} {4v vanished}."
       tr: "{2 Yirmi yılı aşkın bir süre sonra} {1 daha net fotoğraflar çekilince} {3 gözler ve ağız} {4 ortadan kayboldu}."
@@ -29,7 +29,7 @@ paragraphs:
       note: "Olumlu cümlede “anything”, “hiçbir şey” değil “her şey, herhangi bir şey” demektir. Sınırını ardından gelen “that …” bölümü çizer."
     s7:
       en: "{1s Even newborn babies} {2v prefer} {3 this layout} {4 to the same shapes upside down}."
-      tr: "{1 Yeni doğmuş bebekler bile} {3 bu yerleşimi}, {4 aynı şekillerin baş aşağı hâline} {2 tercih eder}."
+      tr: "{1 Yeni doğmuş bebekler bile} {3 bu dizilişi}, {4 aynı şekillerin baş aşağı hâline} {2 tercih eder}."
       structure: preposition
       note: "“prefer A to B” kalıbında sevilen şey önce gelir. “to” burada yön bildirmez; daha az ilgi gören seçeneği gösterir."
   - s8:
@@ -37,7 +37,7 @@ paragraphs:
       tr: "{1 Deneyler}, {3 beynin bu tür nesnelere} {4 saniyenin beşte birinden kısa bir sürede} {3 tepki verdiğini} {2 göstermiştir}."
     s9:
       en: "{1 For a moment}, {2sv it treats them} {3 as real faces}, and {4 only afterwards} {5sv does it correct} {6 the mistake}."
-      tr: "Beyin {1 bir an için} {2 onları} {3 gerçek yüzler olarak} {2 ele alır} ve {6 hatayı} {4 ancak sonradan} {5 düzeltir}."
+      tr: "Beyin {1 bir an için} {2 onları} {3 gerçek birer yüz olarak} {2 değerlendirir} ve {6 hatayı} {4 ancak sonradan} {5 düzeltir}."
       structure: inversion
       note: "“does it correct” soru değildir. “only afterwards” başa gelince yardımcı fiil öznenin önüne geçer; anlam “ancak sonradan düzeltir” olur."
     s10:
@@ -56,13 +56,13 @@ paragraphs:
       tr: "{1 Maymunlar} {2 da} {3 bu sahte yüzleri görüyor} {2 gibidir}; {4 bu da} {5 eğilimin türümüzden daha eski olduğunu} {4 düşündürür}."
   - s14:
       en: "{1 Once we have found a face}, {2sv we automatically read} {3 its expression} {4 as well}."
-      tr: "{1 Bir yüz bulduk mu} {3 ifadesini} {4 de} {2 kendiliğinden okuruz}."
+      tr: "{1 Bir yüz bulduktan sonra} {3 onun ifadesini} {4 de} {2 kendiliğinden okuruz}."
     s15:
       en: "{1s Car designers} {2v take advantage of} {3 this} {4 when they choose} {5 the shape of the front lights}."
       tr: "{1 Otomobil tasarımcıları} {5 farların biçimini} {4 seçerken} {3 bundan} {2 yararlanır}."
     s16:
       en: "{1s Round ones} {2v make} {3 a small car} {4 look friendly}, {5 while narrow ones make} {6 a sports car} {7 look aggressive}."
-      tr: "{1 Yuvarlak olanlar} {3 küçük bir arabayı} {4 sevimli} {2 gösterir}, {5 dar olanlar ise} {6 spor bir arabayı} {7 saldırgan} {5 gösterir}."
+      tr: "{1 Yuvarlak olanlar} {3 küçük bir arabayı} {4 cana yakın} {2 gösterir}, {5 dar olanlar ise} {6 spor bir arabayı} {7 saldırgan} {5 gösterir}."
 keyWords:
   - lemma: come across
     pos: phrasal verb
@@ -81,7 +81,7 @@ keyWords:
     example: The driver insisted that the light had been green.
     pattern: insist that … / insist on
     synonymsEn: [maintain, claim, assert, argue, contend]
-    synonymsTr: [diretmek, ısrarla söylemek, ayak diremek, iddia etmek]
+    synonymsTr: [diretmek, ısrarla söylemek, ayak diremek, iddia etmek, üstelemek]
   - lemma: stare
     pos: verb
     in: s5
@@ -169,7 +169,7 @@ questions:
     options: [Designers, Lights, Expressions, Cars]
     answer: B
     evidence: s15
-    why: Yuvarlak ya da dar olan, bir önceki cümlede biçimi seçilen farlar. Arabalar ise bu farların sevimli ya da saldırgan gösterdiği şey.
+    why: Yuvarlak ya da dar olan, bir önceki cümlede biçimi seçilen farlar. Arabalar ise bu farların cana yakın ya da saldırgan gösterdiği şey.
   g1:
     gap: The two sisters ____ each other so closely that even their teachers confuse them.
     options: [insist, vanish, notice, resemble]

@@ -32,7 +32,7 @@ paragraphs:
       tr: "{1 Kalışları geçici göründüğü için} {2 neredeyse hiç kimse} {4 onlara Almanca öğretme} {3 zahmetine girmedi}."
     s7:
       en: "{1s Employers}, {2 however}, {3v were reluctant} {4 to lose experienced staff} {5 and train beginners again}."
-      tr: "{2 Ne var ki} {1 işverenler}, {4 deneyimli çalışanları kaybedip} {5 yeniden acemi yetiştirmeye} {3 isteksizdi}."
+      tr: "{2 Ne var ki} {1 işverenler}, {4 deneyimli çalışanları kaybetme} {5 ve yeniden acemileri eğitme konusunda} {3 isteksizdi}."
     s8:
       en: "{1 Under pressure from these companies}, {2s the government} {3v removed} {4 the time limit} {5 in 1964}."
       tr: "{2 Hükûmet}, {1 bu şirketlerin baskısıyla} {5 1964’te} {4 süre sınırını} {3 kaldırdı}."
@@ -50,7 +50,7 @@ paragraphs:
       tr: "{2 Bu nedenle} {1 birçoğu} {4 ailesini} {3 yanına aldırdı} ve {5 sonunda} {6 temelli kaldı}."
   - s13:
       en: "{1 In spite of} {2 their long years of work}, {3sv they often faced} {4 discrimination} {5 when they looked for flats}."
-      tr: "{2 Uzun yıllar çalışmalarına} {1 rağmen} {5 ev ararken} {3 sık sık} {4 ayrımcılıkla} {3 karşılaştılar}."
+      tr: "{2 Uzun yıllar çalışmış olmalarına} {1 rağmen} {5 ev ararken} {3 sık sık} {4 ayrımcılıkla} {3 karşılaştılar}."
       structure: concession
       note: "“in spite of” ardından cümle değil, isim öbeği alır. Öbek virgülde biter; beklenmeyen sonuç virgülden sonra başlar."
     s14:
@@ -116,12 +116,12 @@ keyWords:
     example: He was reluctant to lend his new car to anyone.
     pattern: be reluctant to do
     synonymsEn: [unwilling, hesitant, loath, disinclined]
-    synonymsTr: [gönülsüz, çekingen, hevessiz, tereddütlü]
+    synonymsTr: [gönülsüz, çekingen, hevessiz, tereddütlü, çekimser]
   - lemma: end up
     pos: phrasal verb
     in: s12
     form: ended up
-    tr: sonunda … olmak
+    tr: sonunda … yapmak, sonunda … olmak
     example: We missed the last bus and ended up walking home.
     pattern: end up + -ing
     synonymsEn: [finish up, wind up, turn out]

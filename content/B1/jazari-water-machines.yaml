@@ -19,7 +19,7 @@ paragraphs:
       tr: "{1 Makinenin mucidi} Cezerî, {5 yaklaşık yirmi beş yıl} {4 Artuklu hükümdarlarının yanında} {3 başmühendis olarak} {2 çalıştı}."
   - s4:
       en: "{1s His most remarkable design} {2v was a clock} {3 in the shape of an elephant} {4 with a tower on its back}."
-      tr: "{1 En dikkat çekici tasarımı}, {4 sırtında kule taşıyan} {3 bir fil biçimindeki} {2 saatti}."
+      tr: "{1 En dikkat çekici tasarımı}, {4 sırtında kule taşıyan} {3 bir fil biçiminde yapılmış} {2 bir saatti}."
     s5:
       en: "{1s A tank of water} {2v was concealed} {3 inside the animal}, and {4s a bowl} {5v floated} {6 on the surface}."
       tr: "{3 Hayvanın içine} {1 bir su deposu} {2 gizlenmişti} ve {6 suyun yüzeyinde} {4 bir kâse} {5 yüzüyordu}."
@@ -30,7 +30,7 @@ paragraphs:
       note: "İki virgül arasındaki “which …” bölümünü atlayınca ana cümle ortaya çıkar: “The bowl filled and sank”. “had” ana fiil değildir."
     s7:
       en: "{1 As it went down}, {2sv it pulled a string} {3 that released a metal ball} {4 at the top of the tower}."
-      tr: "{1 Dibe inerken}, {4 kulenin tepesindeki} {3 metal bir bilyeyi serbest bırakan} {2 bir ipi çekiyordu}."
+      tr: "{1 Kâse dibe inerken}, {4 kulenin tepesindeki} {3 metal bir bilyeyi serbest bırakan} {2 bir ipi çekiyordu}."
     s8:
       en: "{1s The ball} {2v fell} {3 into the mouth of a model snake}, {4 which bent forward} {5 and lifted the bowl out again}."
       tr: "{1 Bilye} {3 maket bir yılanın ağzına} {2 düşüyor}, {4 yılan da öne eğilip} {5 kâseyi yeniden sudan çıkarıyordu}."
@@ -61,7 +61,7 @@ paragraphs:
       note: "“how …” ile başlayan bölüm soru değil, “explained” fiilinin nesnesidir. Araya “in detail” girdiği için fiilinden biraz uzak düşmüştür."
     s16:
       en: "{1s His instructions} {2v are so accurate} {3 that modern engineers have built} {4 working copies}, {5 including a huge elephant clock} {6 in a Dubai shopping centre}."
-      tr: "{1 Yönergeleri} {2 o kadar doğru} {3 ki günümüz mühendisleri}, {6 Dubai’deki bir alışveriş merkezinde duran} {5 dev bir fil saati de dâhil olmak üzere} {4 çalışan kopyalar} {3 yapmıştır}."
+      tr: "{1 Verdiği talimatlar} {2 o kadar doğrudur} {3 ki günümüz mühendisleri}, {6 Dubai’deki bir alışveriş merkezinde duran} {5 dev bir fil saati de dâhil olmak üzere} {4 çalışan kopyalar} {3 yapmıştır}."
 keyWords:
   - lemma: remarkable
     pos: adjective
@@ -178,7 +178,7 @@ questions:
     evidence: s15
     why: Öteki zanaatkârlar bildiklerini nadiren yazarken Cezerî her parçanın yapımını kitabında açıkladı. Sırlarını saklamak onun yaptığının tam tersi.
   g1:
-    gap: ____ her teacher’s help, she passed the exam that she could never have passed alone.
+    gap: ____ her teacher’s help, she passed an exam that she could never have passed alone.
     options: [Instead of, According to, Apart from, Thanks to]
     answer: D
     why: Yardım, başarının olumlu nedeni; bunu “thanks to” (sayesinde) anlatır. “according to” bilginin kaynağını gösterir, neden bildirmez.
@@ -187,4 +187,4 @@ questions:
     options: [convert, conceal, entertain, float]
     answer: A
     why: “convert A into B” bir şeyi başka bir şeye dönüştürmektir. “conceal” gizlemek demektir; fabrika saklanmıyor, müze oluyor.
-allowedSpellings: [al, Jazari, Cezerî, kâse, kâseyi, zanaatkârlar, zanaatkârları, dâhil]
+allowedSpellings: [al, Jazari, Cezerî, Kâse, kâse, kâseyi, zanaatkârlar, zanaatkârları, dâhil]

@@ -45,7 +45,7 @@ paragraphs:
       note: "İki cümlenin arasında duran “yet”, “henüz” değil “ama, yine de” demektir. Yazarın asıl vurgusu ondan sonra gelir."
     s11:
       en: "{1 As it sank}, {2sv it buried} {3 corals, sponges and other creatures} {4 that could not swim away}."
-      tr: "{1 Dibe çökerken} {4 yüzüp kaçamayan} {3 mercanları, süngerleri ve başka canlıları} {2 gömdü}."
+      tr: "{1 Salya dibe çökerken} {3 mercanları, süngerleri ve} {4 yüzerek kaçamayan} {3 başka canlıları} {2 gömdü}."
     s12:
       en: "{1s Bacteria} {2v then fed on it} and {3v used up} {4 the oxygen} {5 that these animals needed}."
       tr: "{2 Ardından} {1 bakteriler} {2 onunla beslendi} ve {5 bu hayvanların ihtiyaç duyduğu} {4 oksijeni} {3 tüketti}."
@@ -57,10 +57,10 @@ paragraphs:
       tr: "{1 Ancak} {2 bu}, {4 nezleyi iyileştirmeden} {3 hastanın burnunu silmeye} {2 benziyordu}."
     s15:
       en: "{1s The towns around the Marmara} {2v cannot cool} {3 the sea} {4 or make the wind blow}."
-      tr: "{1 Marmara çevresindeki kentler} {3 denizi} {2 soğutamaz}, {4 rüzgâr da estiremez}."
+      tr: "{1 Marmara çevresindeki kentler} {2 ne} {3 denizi} {2 soğutabilir} {4 ne de rüzgâr estirebilir}."
     s16:
       en: "{1s What they can control} {2v is the water} {3 that leaves their pipes}."
-      tr: "{1 Denetleyebilecekleri şey}, {3 borularından çıkan} {2 sudur}."
+      tr: "{1 Kontrol edebilecekleri şey}, {3 borularından çıkan} {2 sudur}."
       structure: cleft
       note: "Baştaki “What” soru sormaz; “-dikleri şey” anlamıyla özneyi kurar. Vurgulanan bilgi “is” fiilinden sonra gelir."
 keyWords:

@@ -22,7 +22,7 @@ paragraphs:
       tr: "{1 O dönemde} {2 çocukların çoğu}, {4 kıpırdamadan oturacak ve büyüklere itaat edecek biçimde} {3 yetiştirilirdi}."
     s5:
       en: "{1s Montessori}, {2 who had been trained as a scientist}, {3v preferred to observe} {4 what they did} {5 when they were free}."
-      tr: "{2 Bilim insanı olarak eğitim görmüş olan} {1 Montessori} ise {5 serbest kaldıklarında} {4 ne yaptıklarını} {3 gözlemlemeyi tercih etti}."
+      tr: "{2 Bilim insanı olarak eğitim görmüş olan} {1 Montessori} ise {4 çocukların} {5 serbest kaldıklarında} {4 ne yaptıklarını} {3 gözlemlemeyi tercih etti}."
     s6:
       en: "{1sv She replaced} {2 the usual heavy desks} {3 with light furniture} {4 that a three-year-old could carry}."
       tr: "{2 Alışılmış ağır sıraları}, {4 üç yaşında bir çocuğun taşıyabileceği} {3 hafif mobilyalarla} {1 değiştirdi}."
@@ -30,13 +30,13 @@ paragraphs:
       note: "“replace A with B” kalıbında giden A, gelen B’dir. Yeni olanı bulmak için “with” sözcüğünün ardına bakın."
     s7:
       en: "{1s Pupils} {2v selected} {3 their own activities} {4 from low shelves}, and {5s the teacher} {6v tried not to interrupt them}."
-      tr: "{1 Öğrenciler} {3 etkinliklerini} {4 alçak raflardan} {2 kendileri seçiyor}, {5 öğretmen} de {6 onları bölmemeye çalışıyordu}."
+      tr: "{1 Öğrenciler} {3 kendi etkinliklerini} {4 alçak raflardan} {2 seçiyor}, {5 öğretmen} de {6 onların işini bölmemeye çalışıyordu}."
     s8:
-      en: "{1 To her surprise}, {2sv they often ignored} {3 the expensive toys} and {4v chose real tasks}, {5 such as sweeping or serving lunch}."
-      tr: "{1 Onun hiç beklemediği biçimde} çocuklar {3 pahalı oyuncaklara} {2 çoğu kez yüz vermiyor}, {5 yer süpürmek ya da öğle yemeği dağıtmak gibi} {4 gerçek işleri seçiyordu}."
+      en: "{1 To Montessori’s surprise}, {2sv they often ignored} {3 the expensive toys} and {4v chose real tasks}, {5 such as sweeping or serving lunch}."
+      tr: "{2 Çocuklar}, {1 Montessori’yi şaşırtacak biçimde}, {3 pahalı oyuncaklara} {2 çoğu kez yüz vermiyor}, {5 yer süpürmek ya da öğle yemeği dağıtmak gibi} {4 gerçek işleri seçiyordu}."
   - s9:
       en: "{1s Her materials} {2v were designed} {3 so that learners could discover} {4 their errors} {5 independently}."
-      tr: "{1 Materyalleri}, {3 öğrenciler} {4 hatalarını} {5 kendi başlarına} {3 bulabilsin diye} {2 tasarlanmıştı}."
+      tr: "{1 Onun materyalleri}, {3 öğrenciler} {4 hatalarını} {5 kendi başlarına} {3 bulabilsin diye} {2 tasarlanmıştı}."
       structure: purpose
       note: "“so that … could” amaç bildirir: “-ebilsin diye”. Tek başına “so” olsaydı sonuç anlatırdı: “bu yüzden”."
     s10:
@@ -47,10 +47,10 @@ paragraphs:
       tr: "{1 Bir silindir yanlış deliğe girerse} {4 sonunda} {2 bir başkası} {3 açıkta kalır}."
     s12:
       en: "{1s One little girl} {2v concentrated} {3 so deeply} {4 on this puzzle} {5 that she repeated it over forty times}."
-      tr: "{1 Küçük bir kız} {4 bu bulmacaya} {3 öyle derinden} {2 odaklandı} {5 ki onu kırktan fazla kez tekrarladı}."
+      tr: "{1 Küçük bir kız} {4 bu bulmacaya} {3 öyle yoğun biçimde} {2 odaklandı} {5 ki onu kırktan fazla kez tekrarladı}."
     s13:
-      en: "{1s Montessori} {2v concluded} {3 that prizes and punishments} {4 were unnecessary}."
-      tr: "{1 Montessori}, {3 ödüllerin ve cezaların} {4 gereksiz olduğu} {2 sonucuna vardı}."
+      en: "{1 From such observations}, {2s Montessori} {3v concluded} {4 that prizes and punishments} {5 were unnecessary}."
+      tr: "{2 Montessori}, {1 bu tür gözlemlerden yola çıkarak} {4 ödüllerin ve cezaların} {5 gereksiz olduğu} {3 sonucuna vardı}."
   - s14:
       en: "{1s Thousands of schools worldwide} {2v now follow} {3 her approach}, and {4s several studies} {5v report} {6 encouraging results}."
       tr: "{1 Dünya genelinde binlerce okul} {2 bugün} {3 onun yaklaşımını} {2 izliyor} ve {4 çeşitli araştırmalar} {6 umut verici sonuçlar} {5 bildiriyor}."
@@ -58,8 +58,8 @@ paragraphs:
       en: "{1s The method} {2v is difficult to evaluate}, {3 however}, {4 because any school may use her name}."
       tr: "{3 Ancak} {1 yöntemi} {2 değerlendirmek zor}, {4 çünkü her okul onun adını kullanabiliyor}."
     s16:
-      en: "{1s Many of them} {2v are also private}, {3 so} {4s their success} {5v may partly reflect} {6 the wealth and ambitions of the parents}."
-      tr: "{2 Üstelik} {1 bunların birçoğu} {2 özel okul}; {3 dolayısıyla} {4 başarıları} {6 anne babaların zenginliğini ve hırslarını} {5 kısmen yansıtıyor olabilir}."
+      en: "{1s Many of these schools} {2v are also private}, {3 so} {4s their success} {5v may partly reflect} {6 the wealth and ambitions of the parents}."
+      tr: "{2 Üstelik} {1 bu okulların birçoğu} {2 özel}; {3 dolayısıyla} {4 başarıları} {6 anne babaların zenginliğini ve hırslarını} {5 kısmen yansıtıyor olabilir}."
       structure: hedging
       note: "“may” ve “partly” yargıyı iki kez yumuşatır: kesin değil, tek neden de değil. Çeviride ikisi de korunmalıdır."
     s17:
@@ -163,9 +163,9 @@ questions:
     ask: What is the cylinder exercise an example of?
     options:
       - A toy that pupils soon lost interest in
-      - A test that the teacher used to give prizes
+      - A test that decided which pupils would win prizes
       - A task that prepares children for housework
-      - An activity that shows its own mistakes
+      - An activity that lets children correct themselves
     answer: D
     evidence: s11
     why: Yanlış yerleştirilen silindir yüzünden bir başkası açıkta kalıyor; çocuk hatasını kendisi görüyor. Çocukların yüz vermediği şey bu alıştırma değil, pahalı oyuncaklar.
@@ -177,7 +177,7 @@ questions:
     why: Yazar sonuçları umut verici buluyor ama değerlendirmenin neden zor olduğunu da sıralıyor; yani temkinli. Bu çekinceler tam ikna olmadığını gösteriyor.
   g1:
     gap: After her husband died, she had to ____ three young children alone.
-    options: [bring up, grow up, turn out, take off]
+    options: [bring up, grow up, set off, take off]
     answer: A
     why: Çocuk büyütmek “bring up” ile anlatılır. “grow up” çocuğun kendisinin büyümesidir ve nesne almaz.
   g2:

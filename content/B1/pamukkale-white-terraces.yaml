@@ -17,7 +17,7 @@ paragraphs:
       note: "“has been forming … for” geçmişte başlayıp hâlâ süren bir işi anlatır. Türkçede “binlerce yıldır oluşuyor” deriz; oluşum bitmiş değildir."
   - s3:
       en: "{1s The process} {2v begins} {3 when rain sinks deep into the ground} {4 and is heated by hot rock}."
-      tr: "{1 Süreç}, {3 yağmur suyunun yerin derinliklerine inmesi} {4 ve sıcak kayalarca ısıtılmasıyla} {2 başlar}."
+      tr: "{1 Süreç}, {3 yağmur suyunun yerin derinliklerine inmesi} {4 ve sıcak kayalar tarafından ısıtılmasıyla} {2 başlar}."
     s4:
       en: "{1 Under high pressure}, {2s the water} {3v takes in} {4 carbon dioxide} and {5v becomes a weak acid}."
       tr: "{1 Yüksek basınç altında} {2 su}, {4 karbondioksiti} {3 içine alır} ve {5 zayıf bir aside dönüşür}."
@@ -28,10 +28,10 @@ paragraphs:
       note: "Sondaki “through” boşta kalmış değildir; nesnesi önceki “limestone” sözcüğüdür: “içinden geçtiği kireç taşı”."
     s6:
       en: "{1s The water} {2 then} {3v rises} {4 through cracks made by earthquakes} and {5v emerges} {6 at about thirty-five degrees}."
-      tr: "{1 Su} {2 daha sonra} {4 depremlerin açtığı çatlaklardan} {3 yükselir} ve {6 yaklaşık otuz beş derece sıcaklıkta} {5 ortaya çıkar}."
+      tr: "{1 Su} {2 daha sonra} {4 depremlerin açtığı çatlaklardan} {3 yükselir} ve {6 yaklaşık otuz beş derece sıcaklıkta} {5 yüzeye çıkar}."
   - s7:
       en: "{1 In the open air}, {2sv it gives off} {3 its gas}, {4 just as mineral water does} {5 when you open the bottle}."
-      tr: "{1 Açık havada}, {5 şişeyi açtığınızda} {4 maden suyunun yaptığı gibi} {3 gazını} {2 salar}."
+      tr: "{2 Su}, {1 açık havada}, {4 tıpkı} {5 şişeyi açtığınızda} {4 maden suyunun yaptığı gibi} {3 gazını} {2 salar}."
       structure: ellipsis
       note: "“does”, önceki fiili yinelememek için kullanılır ve “gives off its gas” yerine geçer: maden suyu da gazını salar."
     s8:
@@ -42,13 +42,13 @@ paragraphs:
       tr: "{2 Başlangıçta kırılgan olan} {1 bu madde} {3 yavaş yavaş sertleşip} {4 taşa dönüşür}."
     s10:
       en: "{1s The gas} {2v escapes} {3 most rapidly} {4 where a thin stream flows over an edge}."
-      tr: "{1 Gaz}, {3 en hızlı} {4 ince bir akıntının bir kenardan aştığı yerde} {2 uçar}."
+      tr: "{1 Gaz}, {4 ince bir akıntının bir kenarı aştığı yerde} {3 en hızlı biçimde} {2 uçup gider}."
     s11:
       en: "{1s The edges} {2 therefore} {3v grow} {4 into low walls}, and {5s shallow pools} {6v form} {7 behind them}."
       tr: "{2 Bu nedenle} {1 kenarlar} {3 büyüyerek} {4 alçak duvarlara dönüşür} ve {7 bunların arkasında} {5 sığ havuzlar} {6 oluşur}."
   - s12:
       en: "{1s The terraces} {2v retain their colour} {3 only if clean water} {4 keeps adding new stone}."
-      tr: "{1 Basamaklar}, {3 ancak temiz su} {4 yeni taş eklemeyi sürdürürse} {2 rengini korur}."
+      tr: "{1 Basamaklar}, {3 ancak temiz su} {4 yeni taş eklemeyi sürdürürse} {2 renklerini korur}."
       structure: conditional
       note: "“only if” zorunlu koşulu bildirir: “ancak … -se”. Dilek anlatan “if only” (keşke) ile karıştırmayın."
     s13:
@@ -97,11 +97,11 @@ keyWords:
     pos: verb
     in: s6
     form: emerges
-    tr: ortaya çıkmak
+    tr: yüzeye çıkmak, ortaya çıkmak
     example: The train emerged from the tunnel.
     pattern: emerge from
     synonymsEn: [come out, appear, surface, arise, turn out]
-    synonymsTr: [çıkmak, belirmek, yüzeye çıkmak, görünmek]
+    synonymsTr: [çıkmak, belirmek, dışarı çıkmak, meydana çıkmak, görünmek]
     otherSensesTr: [anlaşılmak, doğmak]
   - lemma: give off
     pos: phrasal verb

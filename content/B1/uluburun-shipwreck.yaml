@@ -30,14 +30,14 @@ paragraphs:
       structure: dummy-it
       note: "“It took … to …” bir işin ne kadar süre ya da emek istediğini söyler. “It” çevrilmez; okumaya “to record” bölümünden başlayın."
   - s7:
-      en: "{1s The main cargo} {2v was ten tonnes of copper} {3 from Cyprus} {4 and one tonne of tin}."
-      tr: "{1 Asıl yük}, {3 Kıbrıs’tan gelen} {2 on ton bakır} {4 ile bir ton kalaydı}."
+      en: "{1s The main cargo} {2v was} {3 ten tonnes of copper} {4 from Cyprus} {5 and one tonne of tin}."
+      tr: "{1 Asıl yük}, {4 Kıbrıs’tan gelen} {3 on ton bakır} {5 ile bir ton kalaydan} {2 oluşuyordu}."
     s8:
       en: "{1s Historians} {2v point out} {3 that this is just the right proportion} {4 for manufacturing bronze}."
       tr: "{1 Tarihçiler}, {3 bunun} {4 tunç üretmek için} {3 tam gereken oran olduğuna} {2 dikkat çekiyor}."
     s9:
       en: "{1 If the ship had arrived}, {2s its metal} {3v could have equipped} {4 a small army} {5 with weapons}."
-      tr: "{1 Gemi yerine varsaydı} {2 taşıdığı metal}, {4 küçük bir orduyu} {5 silahla} {3 donatabilirdi}."
+      tr: "{1 Gemi gideceği yere ulaşmış olsaydı} {2 taşıdığı metal}, {4 küçük bir orduyu} {5 silahla} {3 donatabilirdi}."
       structure: conditional
       note: "“If … had arrived, … could have …” geçmişte gerçekleşmemiş bir olasılığı anlatır: gemi varmadı, ordu da donatılmadı."
     s10:
@@ -54,15 +54,15 @@ paragraphs:
       tr: "{1 Bu çeşitlilik}, {4 geminin kendisinin nereden geldiğini} {3 belirlemeyi} {2 zorlaştırıyor}."
     s14:
       en: "{1s Treasure} {2v passes through many hands}, {3 so} {4s researchers} {5v looked} {6 at the crew’s everyday belongings} {7 instead}."
-      tr: "{1 Değerli eşya} {2 pek çok el değiştirir}; {3 bu yüzden} {4 araştırmacılar} {7 onun yerine} {6 mürettebatın gündelik eşyalarına} {5 baktı}."
+      tr: "{1 Değerli eşyalar} {2 pek çok kez el değiştirir}; {3 bu yüzden} {4 araştırmacılar} {7 bunların yerine} {6 mürettebatın gündelik eşyalarına} {5 baktı}."
     s15:
       en: "{1s The oil lamps} {2 that the sailors had actually used} {3v suggest} {4 a home port on the eastern Mediterranean coast}."
-      tr: "{2 Denizcilerin fiilen kullanmış olduğu} {1 kandiller}, {4 Doğu Akdeniz kıyısındaki bir ana limana} {3 işaret ediyor}."
+      tr: "{2 Denizcilerin fiilen kullanmış olduğu} {1 kandiller}, {4 geminin bağlı olduğu limanın Doğu Akdeniz kıyısında bulunduğuna} {3 işaret ediyor}."
       structure: relative-clause
       note: "Yan yana gelen iki fiilden “had used” yan cümleyi bitirir, “suggest” ise “lamps” öznesinin fiilidir. Cümleyi ikisinin arasından bölün."
     s16:
-      en: "{1sv They were probably sailing} {2 towards Greece}, {3 where somebody waited} {4 for a delivery that never came}."
-      tr: "{1 Büyük olasılıkla} {2 Yunanistan’a doğru} {1 yol alıyorlardı}; {3 orada birileri}, {4 hiç gelmeyen bir teslimatı} {3 bekledi}."
+      en: "{1sv They were probably sailing} {2 towards Greece}, {3 where somebody was waiting} {4 for a delivery that never came}."
+      tr: "{1 Büyük olasılıkla} {2 Yunanistan’a doğru} {1 yol alıyorlardı}; {3 orada birileri}, {4 hiç gelmeyecek bir teslimatı} {3 bekliyordu}."
 keyWords:
   - lemma: inform
     pos: verb
@@ -180,7 +180,7 @@ questions:
       - The ordinary things that its sailors needed
     answer: D
     evidence: s15
-    why: Ana limana, denizcilerin kullandığı kandiller işaret ediyor. Nefertiti’nin adını taşıyan altın gibi değerli eşyalar çok el değiştirdiği için yol göstermiyor.
+    why: Geminin bağlı olduğu limana, denizcilerin kullandığı kandiller işaret ediyor. Nefertiti’nin adını taşıyan altın gibi değerli eşyalar çok el değiştirdiği için yol göstermiyor.
   g1:
     gap: I would like to ____ that these figures are ten years old.
     options: [give off, point out, come across, take after]
