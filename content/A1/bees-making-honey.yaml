@@ -20,6 +20,8 @@ paragraphs:
     s3:
       en: "{1 A bee} {2 collects} {3 it} {4 with her long tongue}."
       tr: "{1 Arı} {3 bunu} {4 uzun diliyle} {2 toplar}."
+      structure: reference
+      note: "İşçi arılar dişi olduğu için metinde arıdan “she” ve “her” diye söz edilir. Buradaki “it” ise nektardır."
     s4:
       en: "{1 She carries it} {2 in a special stomach}."
       tr: "{1 Onu} {2 özel bir midede} {1 taşır}."
@@ -39,11 +41,11 @@ paragraphs:
       en: "{1 But} {2 it} {3 still} {4 has} {5 too much water}."
       tr: "{1 Ama} {2 içinde} {3 hâlâ} {5 gereğinden fazla su} {4 vardır}."
     s10:
-      en: "{1 So} {2 many bees} {3 move} {4 their wings} {5 together}."
-      tr: "{1 Bu yüzden} {2 birçok arı} {5 birlikte} {4 kanatlarını} {3 çırpar}."
+      en: "{1 So} {2 the bees} {3 move} {4 their wings} {5 together}."
+      tr: "{1 Bu yüzden} {2 arılar} {4 kanatlarını} {5 birlikte} {3 çırpar}."
     s11:
-      en: "{1 Their wind} {2 dries} {3 the nectar}, and {4 it becomes} {5 honey}."
-      tr: "{1 Çıkardıkları rüzgâr} {3 nektarı} {2 kurutur} ve {4 nektar} {5 bala} {4 dönüşür}."
+      en: "{1 The moving air} {2 dries} {3 the nectar}, and {4 it becomes} {5 honey}."
+      tr: "{1 Hareket eden hava} {3 nektarı} {2 kurutur} ve {4 nektar} {5 bala} {4 dönüşür}."
   - s12:
       en: "{1 The honey} {2 is their food} {3 for the winter}."
       tr: "{1 Bal}, {2 onların} {3 kışlık} {2 yiyeceğidir}."
@@ -52,7 +54,7 @@ paragraphs:
       tr: "{1 Bir yaz arısı} {3 yaklaşık altı hafta} {2 yaşar}."
     s14:
       en: "{1 She works} {2 for a winter} {3 she never sees}."
-      tr: "{3 Hiç görmediği} {2 bir kış için} {1 çalışır}."
+      tr: "{3 Hiç görmeyeceği} {2 bir kış için} {1 çalışır}."
 keyWords:
   - lemma: sweet
     pos: adjective
@@ -112,12 +114,12 @@ questions:
       - They look for new flowers.
       - They carry water home.
       - They work on the nectar at home.
-      - They take honey from young flowers.
+      - They bring honey from the flowers.
     answer: C
     evidence: s7
     why: Genç arılar yuvaya gelen nektarı alıp ağızdan ağza geçiriyor. Çiçekten bal alamazlar, çünkü çiçekte bal bulunmaz.
   q2:
-    ask: Why do the bees make a wind?
+    ask: Why do the bees move their wings together?
     options:
       - To keep their little rooms clean
       - To take water out of the nectar
@@ -125,7 +127,7 @@ questions:
       - To move the nectar to other bees
     answer: B
     evidence: s11
-    why: Nektarda fazla su vardır ve rüzgâr bu suyu uçurur. Kuruyan şey kanatlar değildir; kanatlar yalnızca rüzgârı çıkarır.
+    why: Nektarda fazla su vardır ve hava akımı bu suyu uçurur. Kuruyan şey kanatlar değildir; kanatlar yalnızca havayı hareket ettirir.
   q3:
     ask: Why does a summer bee never see the winter?
     options:
@@ -143,7 +145,7 @@ questions:
     why: İçine başka kitap sığmayan çanta doludur. “special” “özel” demektir, çantada yer kalmadığını anlatmaz.
   g2:
     gap: My sister and I live ____, in the same small flat.
-    options: [very, never, together, ago]
+    options: [early, outside, together, soon]
     answer: C
-    why: Aynı dairede oturan iki kişi birlikte yaşar. “never” da zarftır ama fiilden önce gelir ve cümlenin devamıyla çelişir.
-allowedSpellings: [rüzgâr, rüzgârı, ağza]
+    why: Aynı dairede oturan iki kişi birlikte yaşar. “outside” “dışarıda” demektir ve bir dairede oturmakla çelişir.
+allowedSpellings: [ağza]

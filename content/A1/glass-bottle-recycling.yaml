@@ -23,8 +23,8 @@ paragraphs:
       en: "{1 There}, {2 machines} {3 break} {4 the bottles} {5 into small pieces}."
       tr: "{1 Orada} {2 makineler} {4 şişeleri} {3 kırıp} {5 küçük parçalara} {3 ayırır}."
     s5:
-      en: "{1 Green, brown and clear glass} {2 go} {3 different ways}."
-      tr: "{1 Yeşil, kahverengi ve renksiz camlar} {3 farklı yollara} {2 gider}."
+      en: "{1 Green, brown and clear glass} {2 go} {3 to different places}."
+      tr: "{1 Yeşil, kahverengi ve renksiz camlar} {3 farklı yerlere} {2 gider}."
     s6:
       en: "{1 Next}, {2 a very hot oven} {3 makes} {4 the glass} {3 soft}, {5 like honey}."
       tr: "{1 Ardından} {2 çok sıcak bir fırın} {4 camı} {5 bal gibi} {3 yumuşak hâle getirir}."
@@ -94,11 +94,11 @@ keyWords:
   - lemma: save
     pos: verb
     in: s9
-    tr: tasarruf etmek
+    tr: tasarruf sağlamak
     example: Short showers save a lot of water.
     pattern: save energy / time / money
     synonymsEn: [conserve, economise on, use less, keep]
-    synonymsTr: [tasarruf sağlamak, az harcamak, idareli kullanmak]
+    synonymsTr: [tasarruf etmek, az harcamak, idareli kullanmak]
     otherSensesTr: [kurtarmak, biriktirmek, kaydetmek, saklamak, korumak]
 questions:
   q1:
@@ -110,7 +110,7 @@ questions:
       - Workers fill them with sand.
     answer: A
     evidence: s4
-    why: Fabrikada makineler önce şişeleri kırıyor. Fırına bütün şişeler değil, kırıldıktan sonra parçaları giriyor.
+    why: Fabrikada makineler önce şişeleri kırıyor. Cam, fırına ancak kırıldıktan sonra giriyor.
   q2:
     ask: Why is old glass better than sand for a factory?
     options:
@@ -125,17 +125,17 @@ questions:
     ask: What is the problem with coffee cups?
     options:
       - They make the glass brown.
-      - They stay hard in the heat.
+      - They do not get soft.
       - They break the machines.
       - They are often too thin and weak.
     answer: B
     evidence: s11
     why: Fincan parçaları fırında yumuşamaz, sert kalır. Dayanıksız olan fincan değil, içine fincan parçası karışan yeni şişedir.
   g1:
-    gap: There is no milk in this bottle. It is ____.
+    gap: There is nothing in this bottle. It is ____.
     options: [empty, soft, full, hard]
     answer: A
-    why: İçinde süt kalmayan şişe boştur. “full” bunun karşıtıdır, “dolu” demektir.
+    why: İçinde hiçbir şey olmayan şişe boştur. “full” bunun karşıtıdır, “dolu” demektir.
   g2:
     gap: Turn off the lights when you go out. This helps to ____ electricity.
     options: [break, blow, save, need]

@@ -24,13 +24,13 @@ paragraphs:
       tr: "{1 Güçlü bir parola} {2 uzundur}."
     s6:
       en: "{1 Open} {2 a dictionary} and {3 choose} {4 four words} {5 with your eyes closed}."
-      tr: "{2 Bir sözlük} {1 açın} ve {5 gözleriniz kapalı} {4 dört sözcük} {3 seçin}."
+      tr: "{2 Bir sözlük} {1 açın} ve {5 gözleriniz kapalıyken} {4 dört sözcük} {3 seçin}."
     s7:
       en: "{1 Maybe} {2 you get} {3 lemon, train, sock and mountain}."
-      tr: "{1 Belki} {3 limon, tren, çorap ve dağ} {2 çıkar}."
+      tr: "{1 Belki} {2 karşınıza} {3 limon, tren, çorap ve dağ} {2 çıkar}."
     s8:
       en: "{1 Put them} {2 in a funny story}, and {3 they are easy} {4 to remember}."
-      tr: "{1 Bunları} {2 komik bir hikâyeye} {1 yerleştirin}, {4 hatırlaması} {3 kolay olur}."
+      tr: "{1 Bunları} {2 komik bir hikâyeye} {1 yerleştirin}; böylece {4 hatırlaması} {3 kolay olur}."
       structure: gerund-infinitive
       note: "“easy” sıfatından sonra gelen “to” ve fiil, neyin kolay olduğunu söyler: “easy to remember”, “hatırlaması kolay”."
   - s9:
@@ -38,7 +38,7 @@ paragraphs:
       tr: "{3 Her hesap için} {2 farklı bir parola} {1 kullanın}."
     s10:
       en: "{1 If someone steals one}, {2 the others} {3 are still safe}."
-      tr: "{1 Biri bir tanesini çalarsa} {2 ötekiler} {3 hâlâ güvendedir}."
+      tr: "{1 Birisi bunlardan birini çalarsa} {2 ötekiler} {3 yine de güvende olur}."
       structure: conditional
       note: "Baştaki “If” Türkçede fiilin sonuna “-sa” eki olarak gelir: “çalarsa”. Virgülden sonrası, o durumda ne olacağını anlatır."
     s11:
@@ -107,7 +107,7 @@ questions:
       - It is hard to remember.
       - It has no numbers in it.
       - Many cats have the same name.
-      - Other people see it on the internet.
+      - People can learn it from your pictures.
     answer: D
     evidence: s2
     why: Kedinizin adı internetteki fotoğraflarınızın altında görülebilir. İçinde rakam olmaması metinde bir sorun olarak geçmiyor.
@@ -133,9 +133,9 @@ questions:
     why: Bu dört sözcüğü metni okuyan herkes gördü, yani artık gizli değiller. Sözcükler kısa olsa da dördü bir araya gelince uzun bir parola olur.
   g1:
     gap: There are three cakes, but you can have only one. Please ____ your favourite.
-    options: [choose, arrive, laugh, shout]
+    options: [choose, forget, lose, wear]
     answer: A
-    why: Üç pastadan yalnızca birini alacak kişi seçim yapar. “arrive” “varmak” demektir ve ardından nesne almaz.
+    why: Üç pastadan yalnızca birini alacak kişi seçim yapar. “lose” yazılışıyla “choose” fiilini andırır ama “kaybetmek” demektir.
   g2:
     gap: Snow is very ____ here. We see it almost every day in winter.
     options: [secret, common, short, funny]

@@ -9,7 +9,7 @@ topicTerms: [puppet]
 paragraphs:
   - s1:
       en: "{1 The room} {2 is dark}, and {3 a lamp} {4 shines} {5 behind a white curtain}."
-      tr: "{1 Oda} {2 karanlıktır} ve {5 beyaz bir perdenin arkasında} {3 bir lamba} {4 parlar}."
+      tr: "{1 Oda} {2 karanlıktır} ve {5 beyaz bir perdenin arkasında} {3 bir lamba} {4 yanar}."
     s2:
       en: "{1 Two shadows} {2 start} {3 to talk}."
       tr: "{1 İki gölge} {3 konuşmaya} {2 başlar}."
@@ -37,19 +37,19 @@ paragraphs:
       tr: "{1 Işık} {3 içlerinden} {2 geçer}, {4 böylece} {6 kırmızıyı, yeşili ve sarıyı} {5 görürüz}."
   - s9:
       en: "{1 There are} {2 many people} {3 in the story}, {4 but} {5 one artist} {6 plays} {7 them all}."
-      tr: "{3 Hikâyede} {2 birçok kişi} {1 vardır} {4 ama} {7 hepsini} {5 tek bir sanatçı} {6 oynatır}."
+      tr: "{3 Hikâyede} {2 birçok kişi} {1 vardır} {4 ama} {7 hepsini} {5 tek bir sanatçı} {6 canlandırır}."
     s10:
       en: "{1 He moves} {2 the puppets} {3 with long sticks}."
       tr: "{2 Kuklaları} {3 uzun çubuklarla} {1 hareket ettirir}."
-    s10b:
-      en: "{1 He gives} {2 each one} {3 a different voice}."
-      tr: "{2 Her birine} {3 farklı bir ses} {1 verir}."
     s11:
       en: "{1 A helper} {2 passes} {3 him} {4 the next puppet}."
       tr: "{1 Bir yardımcı} {3 ona} {4 sıradaki kuklayı} {2 uzatır}."
+    s10b:
+      en: "{1 The artist} {2 gives} {3 each one} {4 a different voice}."
+      tr: "{1 Sanatçı} {3 her birine} {4 farklı bir ses} {2 verir}."
     s12:
       en: "{1 So} {2 when Karagöz and Hacivat fight}, {3 one man} {4 is shouting} {5 at himself}."
-      tr: "{1 Yani} {2 Karagöz ile Hacivat kavga ederken} {3 tek bir adam} {5 kendi kendine} {4 bağırıyordur}."
+      tr: "{1 Yani} {2 Karagöz ile Hacivat kavga ederken} {3 tek bir adam} {5 kendine} {4 bağırıyordur}."
 keyWords:
   - lemma: curtain
     pos: noun
@@ -109,7 +109,7 @@ questions:
     options:
       - Hacivat forgets his long words.
       - Karagöz does not understand his friend.
-      - Hacivat speaks the street language.
+      - Hacivat talks like people in the street.
       - Karagöz is afraid of the dark.
     answer: B
     evidence: s5
@@ -136,7 +136,7 @@ questions:
     why: Bütün kişileri tek bir sanatçı oynatır ve seslendirir. Metinde yardımcının işi konuşmak değil, kuklaları uzatmaktır.
   g1:
     gap: Emre always says “please” and “thank you”. He is very ____.
-    options: [dark, thin, wrong, polite]
+    options: [late, thin, wrong, polite]
     answer: D
     why: Hep “lütfen” ve “teşekkür ederim” diyen kişi kibardır. “thin” “ince” diye çevrilse de nezaketi değil, zayıflığı anlatır.
   g2:

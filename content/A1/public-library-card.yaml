@@ -8,7 +8,7 @@ exams: []
 paragraphs:
   - s1:
       en: "{1 The public library} {2 opens} {3 at nine}, and {4 Selin} {5 is} {6 already} {5 at the door}."
-      tr: "{1 Halk kütüphanesi} {3 dokuzda} {2 açılıyor}, {4 Selin} ise {6 şimdiden} {5 kapıda}."
+      tr: "{1 Halk kütüphanesi} {3 dokuzda} {2 açılıyor}, {4 Selin} ise {6 çoktan} {5 kapıda}."
     s2:
       en: "{1 She has} {2 an exam} {3 in June}."
       tr: "{3 Haziranda} {2 sınavı} {1 var}."
@@ -28,7 +28,7 @@ paragraphs:
       note: "“Bilgisayarı ne için kullanıyor?” sorusunun yanıtı “to” ile başlar. İngilizcede sona gelen bu amaç, Türkçede fiilden önce söylenir."
     s6:
       en: "{1 Downstairs}, {2 children} {3 are listening} {4 to a story}."
-      tr: "{1 Alt katta} {2 çocuklar} {4 bir masal} {3 dinliyor}."
+      tr: "{1 Alt katta} {2 çocuklar} {4 bir hikâye} {3 dinliyor}."
     s7:
       en: "{1 Nobody} {2 pays}: {3 all of this} {4 is free}."
       tr: "{1 Kimse} {2 para ödemiyor}: {3 bunların hepsi} {4 ücretsiz}."
@@ -39,7 +39,7 @@ paragraphs:
       tr: "{3 Burada} {1 herkes} {2 okuyabilir} {4 ama} {5 yalnızca üyeler} {7 kitap} {6 ödünç alabilir}."
     s9:
       en: "{1 In the evening}, {2 Selin} {3 takes} {4 a love story} {5 from the shelf} and {6 shows} {7 her card}."
-      tr: "{1 Akşam} {2 Selin} {5 raftan} {4 bir aşk hikâyesi} {3 alıyor} ve {7 kartını} {6 gösteriyor}."
+      tr: "{1 Akşam} {2 Selin} {5 raftan} {4 bir aşk romanı} {3 alıyor} ve {7 kartını} {6 gösteriyor}."
     s10:
       en: "{1 She must return it} {2 in fifteen days}."
       tr: "{1 Onu} {2 on beş gün içinde} {1 geri vermesi gerekiyor}."
@@ -99,7 +99,7 @@ keyWords:
     tr: geri vermek
     example: Please return the key to the hotel desk.
     pattern: return A to B
-    synonymsEn: [give back, take back, bring back, come back]
+    synonymsEn: [give back, hand back, take back, bring back, come back]
     synonymsTr: [iade etmek, geri getirmek, geri götürmek]
     otherSensesTr: [dönmek, geri dönmek, geri gelmek, dönüş]
 questions:
@@ -143,4 +143,4 @@ questions:
     options: [quiet, long, expensive, free]
     answer: D
     why: Para gerekmiyorsa konser ücretsizdir. “expensive” da fiyat bildirir ama pahalı bir konser için para gerekirdi.
-allowedSpellings: [hikâyesi]
+allowedSpellings: [hikâye]

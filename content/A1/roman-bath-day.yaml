@@ -7,7 +7,7 @@ topic: history
 exams: []
 paragraphs:
   - s1:
-      en: "{1 It is the year 120}, and {2 Marcus} {3 has} {4 no bathroom} {5 at home}."
+      en: "{1 It is the year 120}, and {2 Marcus} {3 has no} {4 bathroom} {5 at home}."
       tr: "{1 Yıl 120} ve {2 Marcus’un} {5 evinde} {4 banyo} {3 yok}."
     s2:
       en: "{1 Like many people in Rome}, {2 he goes} {3 to the baths} {4 after work}."
@@ -16,7 +16,7 @@ paragraphs:
       note: "Cümle başındaki “Like” “sevmek” fiili değildir, “gibi” demektir. Asıl cümle virgülden sonra “he goes” ile başlar."
     s3:
       en: "{1 He pays} {2 one small coin} and {3 enters}."
-      tr: "{2 Tek bir bozuk para} {1 ödeyip} {3 içeri giriyor}."
+      tr: "{2 Tek bir küçük sikke} {1 ödeyip} {3 içeri giriyor}."
     s4:
       en: "{1 Rich and poor people} {2 use} {3 the same rooms}."
       tr: "{1 Zengin ve yoksul insanlar} {3 aynı odaları} {2 kullanıyor}."
@@ -28,7 +28,7 @@ paragraphs:
       tr: "{1 Sonra} {3 sıcak odada} {2 oturuyor}."
     s7:
       en: "{1 Hot air from a fire} {2 moves} {3 under the floor}, {4 so} {5 he wears} {6 wooden shoes}."
-      tr: "{1 Bir ateşten gelen sıcak hava} {3 zeminin altında} {2 dolaşıyor}, {4 bu yüzden} {5 Marcus} {6 tahta ayakkabı} {5 giyiyor}."
+      tr: "{1 Ateşten gelen sıcak hava} {3 zeminin altında} {2 dolaşıyor}, {4 bu yüzden} {5 Marcus} {6 tahta ayakkabı} {5 giyiyor}."
     s8:
       en: "{1 He cleans} {2 his body} {3 with olive oil} and {4 jumps} {5 into a cold pool}."
       tr: "{2 Vücudunu} {3 zeytinyağıyla} {1 temizliyor} ve {5 soğuk bir havuza} {4 atlıyor}."
@@ -42,13 +42,13 @@ paragraphs:
       en: "{1 Marcus} {2 spends} {3 three hours} {4 here}."
       tr: "{1 Marcus} {4 burada} {3 üç saat} {2 geçiriyor}."
     s12:
-      en: "{1 At last}, {2 he puts on} {3 his clothes}."
-      tr: "{1 Sonunda} {3 giysilerini} {2 giyiyor}."
+      en: "{1 Finally}, {2 he puts on} {3 his clothes}."
+      tr: "{1 Son olarak} {3 giysilerini} {2 giyiyor}."
       structure: idiom
       note: "“put” tek başına “koymak” olsa da “put on” bir giysiyle kullanılınca “giymek” anlamına gelir."
     s13:
       en: "{1 He is lucky}: {2 people} {3 often} {4 steal} {5 clothes} {6 from the changing room}."
-      tr: "{1 Şansı var}: {2 insanlar} {6 soyunma odasından} {3 sık sık} {5 giysi} {4 çalıyor}."
+      tr: "{1 Marcus şanslı}: {2 insanlar} {6 soyunma odasından} {3 sık sık} {5 giysi} {4 çalıyor}."
 keyWords:
   - lemma: enter
     pos: verb
@@ -87,11 +87,11 @@ keyWords:
     pos: verb
     in: s11
     form: spends
-    tr: vakit geçirmek
+    tr: (vakit) geçirmek
     example: We spend two weeks in our village every summer.
     pattern: spend time somewhere
     synonymsEn: [pass, stay, use, devote]
-    synonymsTr: [geçirmek, zaman geçirmek, zaman ayırmak, kalmak]
+    synonymsTr: [geçirmek, vakit geçirmek, zaman geçirmek, zaman ayırmak, kalmak]
     otherSensesTr: [harcamak, para harcamak, tüketmek]
   - lemma: put on
     pos: phrasal verb

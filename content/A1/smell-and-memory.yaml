@@ -11,7 +11,7 @@ paragraphs:
       tr: "{2 Otobüsteki} {1 bir adam} {4 portakal} {3 yiyor}."
     s2:
       en: "{1 Derya} {2 smells it}, and {3 an old memory} {4 comes back}."
-      tr: "{1 Derya} {2 kokusunu alıyor} ve {3 eski bir anı} {4 geri geliyor}."
+      tr: "{1 Derya} {2 portakalın kokusunu alıyor} ve {3 eski bir anı} {4 geri geliyor}."
     s3:
       en: "{1 She is six}, and {2 it is winter}."
       tr: "{1 Altı yaşında} ve {2 mevsim kış}."
@@ -32,11 +32,11 @@ paragraphs:
       structure: preposition
       note: "“next” burada “sonraki” demek değildir. “next to” bir bütündür ve yer bildirir: “yanında”."
     s8:
-      en: "{1 Messages from the eyes and ears} {2 take} {3 a longer road}."
+      en: "{1 Messages from the eyes and ears} {2 take} {3 a longer path}."
       tr: "{1 Gözlerden ve kulaklardan gelen mesajlar} {3 daha uzun bir yol} {2 izler}."
   - s9:
       en: "{1 Smells} {2 often} {3 help us remember} {4 our first ten years}."
-      tr: "{1 Kokular} {2 çoğu zaman} {4 ilk on yılımızı} {3 hatırlamamıza yardım eder}."
+      tr: "{1 Kokular} {2 çoğu zaman} {4 hayatımızın ilk on yılını} {3 hatırlamamıza yardım eder}."
     s10:
       en: "{1 In those years}, {2 many smells} {3 are new} {4 to us}."
       tr: "{1 O yıllarda} {2 birçok koku} {4 bizim için} {3 yenidir}."

@@ -8,33 +8,35 @@ exams: []
 topicTerms: [teapot]
 paragraphs:
   - s1:
-      en: "{1 In Türkiye}, {2 the day} {3 usually} {4 begins} {5 with two teapots}."
-      tr: "{1 Türkiye’de} {2 gün} {3 genellikle} {5 iki demlikle} {4 başlar}."
+      en: "{1 In Türkiye}, {2 the day} {3 usually} {4 begins} {5 with a double teapot}."
+      tr: "{1 Türkiye’de} {2 gün} {3 genellikle} {5 iki katlı bir çaydanlıkla} {4 başlar}."
     s2:
-      en: "{1 Water} {2 boils} {3 in the big one}, and {4 the tea} {5 waits} {6 in the small one}."
-      tr: "{3 Büyük olanda} {1 su} {2 kaynar}, {6 küçük olanda} da {4 çay} {5 bekler}."
+      en: "{1 Water} {2 boils} {3 in the big pot}, and {4 the tea} {5 waits} {6 in the small one}."
+      tr: "{3 Büyük kapta} {1 su} {2 kaynar}, {6 küçük olanda} da {4 çay} {5 bekler}."
       structure: reference
-      note: "“one” burada sayı değildir, “teapot” sözcüğünü tekrar etmemek için kullanılır. “the big one” “büyük olan” demektir."
+      note: "“one” burada sayı değildir, “pot” sözcüğünü tekrar etmemek için kullanılır. “the small one” “küçük olan” demektir."
     s3:
-      en: "{1 You pour} {2 from both}, {3 so} {4 each person} {5 gets} {6 the right colour}."
+      en: "{1 You pour} {2 from both}, {3 so} {4 everyone} {5 gets} {6 the colour they want}."
       tr: "{2 İkisinden de} {1 dökersiniz}, {3 böylece} {4 herkes} {6 istediği rengi} {5 elde eder}."
     s4:
-      en: "{1 Grandmother} {2 likes} {3 her tea} {4 light}; {5 Father} {6 likes it} {7 dark}."
-      tr: "{1 Babaanne} {3 çayını} {4 açık} {2 sever}; {5 baba} ise {7 koyu} {6 sever}."
+      en: "{1 Grandmother} {2 likes} {3 her tea} {4 weak}; {5 Father} {6 likes it} {7 strong}."
+      tr: "{1 Büyükanne} {3 çayını} {4 açık} {2 sever}; {5 baba} ise {7 koyu} {6 sever}."
+      structure: idiom
+      note: "Çay için “weak” “zayıf” değil “açık”, “strong” da “güçlü” değil “koyu, demli” demektir."
   - s5:
       en: "{1 At work}, {2 tea} {3 comes} {4 to your desk}."
       tr: "{1 İş yerinde} {2 çay} {4 masanıza} {3 gelir}."
     s6:
-      en: "{1 In a small shop}, {2 the owner} {3 may give you} {4 a glass}."
-      tr: "{1 Küçük bir dükkânda} {2 dükkân sahibi} {3 size} {4 bir bardak} {3 ikram edebilir}."
+      en: "{1 In a small shop}, {2 the owner} {3 may give you} {4 some tea}."
+      tr: "{1 Küçük bir dükkânda} {2 dükkân sahibi} {3 size} {4 çay} {3 ikram edebilir}."
     s7:
       en: "{1 You do not have to buy} {2 anything}."
       tr: "{2 Bir şey} {1 satın almak zorunda değilsiniz}."
       structure: modal
       note: "“do not have to” yasak bildirmez, “zorunda değilsiniz” demektir. İsterseniz alırsınız, istemezseniz almazsınız."
     s8:
-      en: "{1 It just means}, “{2 Let’s talk}.”"
-      tr: "{1 Bu yalnızca} “{2 Haydi konuşalım}” {1 anlamına gelir}."
+      en: "{1 The tea} {3 just means}, “{2 Let’s talk}.”"
+      tr: "{1 Bu çay} {3 yalnızca} “{2 Haydi konuşalım}” {3 anlamına gelir}."
   - s9:
       en: "{1 After dinner}, {2 guests} {3 arrive}."
       tr: "{1 Akşam yemeğinden sonra} {2 misafirler} {3 gelir}."
@@ -47,6 +49,8 @@ paragraphs:
     s12:
       en: "{1 It} {2 does not} {3 always} {2 work}."
       tr: "{1 Bu} {3 her zaman} {2 işe yaramaz}."
+      structure: quantifier
+      note: "“not always” “hiçbir zaman” demek değildir: kaşık bazen işe yarar, bazen yaramaz."
 keyWords:
   - lemma: usually
     pos: adverb
@@ -101,15 +105,15 @@ keyWords:
     synonymsTr: [ulaşmak, erişmek, çıkagelmek]
 questions:
   q1:
-    ask: What is good about using two teapots?
+    ask: What is good about using two pots?
     options:
       - The water boils fast.
       - There is tea for the whole day.
-      - Each person has light or dark tea.
+      - You can make weak or strong tea.
       - Grandmother has her own teapot.
     answer: C
     evidence: s3
-    why: Su ile dem ayrı durduğu için herkes çayını açık ya da koyu içebilir. Babaanne açık çay seviyor ama ona ait ayrı bir demlik yok.
+    why: Su ile dem ayrı durduğu için herkes çayını açık ya da koyu içebilir. Büyükanne açık çay seviyor ama ona ait ayrı bir demlik yok.
   q2:
     ask: What does the tea in a small shop tell you?
     options:
@@ -136,8 +140,8 @@ questions:
     answer: B
     why: Bilmediğimiz bir sözcüğün anlamını “What does it mean?” diye sorarız. “arrive” “varmak” demektir; Türkçedeki “anlamına gelmek” onunla kurulmaz.
   g2:
-    gap: Our ____ is sleeping in the small bedroom, so please be quiet.
-    options: [spoon, guest, desk, colour]
+    gap: When friends come to your home for dinner, they are your ____.
+    options: [owners, guests, waiters, workers]
     answer: B
-    why: Odada uyuyan bir insan olmalıdır; “guest” “misafir” demektir. “desk” bir odada bulunabilir ama uyumaz.
-allowedSpellings: [dükkân, dükkânda, Dükkânda]
+    why: Evinize yemeğe gelen arkadaşlarınız sizin misafiriniz olur. “waiters” da yemekle ilgilidir ama “garsonlar” demektir.
+allowedSpellings: [Büyükanne, dükkân, dükkânda, Dükkânda]

@@ -42,11 +42,11 @@ paragraphs:
       structure: preposition
       note: "“for” bir sürenin önüne gelince “için” değil, “boyunca” anlamındadır; işin ne kadar sürdüğünü gösterir."
     s11:
-      en: "{1 Hot or cold water} {2 is fine}."
-      tr: "{1 Sıcak su da soğuk su da} {2 olur}."
+      en: "{1 Warm or cold water} {2 is fine}."
+      tr: "{1 Ilık su da soğuk su da} {2 olur}."
     s12:
-      en: "{1 And} {2 look} {3 at your thumbs}: {4 many people} {5 forget} {6 them}."
-      tr: "{1 Bir de} {3 başparmaklarınıza} {2 bakın}: {4 birçok kişi} {6 onları} {5 unutur}."
+      en: "{1 And} {2 wash} {3 your thumbs}: {4 many people} {5 forget} {6 them}."
+      tr: "{1 Bir de} {3 başparmaklarınızı} {2 yıkayın}: {4 birçok kişi} {6 onları} {5 unutur}."
 keyWords:
   - lemma: stay
     pos: verb
@@ -120,23 +120,23 @@ questions:
     evidence: s7
     why: Sabunun bir ucu yağa, öteki ucu suya tutunur ve ikisini birbirine bağlar. Metindeki “iki” yağ parçalarının değil, uçların sayısıdır.
   q3:
-    ask: What is important when you wash your hands?
+    ask: For the writer, what is important when you wash your hands?
     options:
-      - How hot the water is
+      - How warm the water is
       - How long you do it
-      - How much soap you use
+      - Which soap you buy
       - Which hand is first
     answer: B
     evidence: s10
-    why: Beş saniye yetmiyor, yirmi saniye gerekiyor; demek ki önemli olan süredir. Suyun sıcak ya da soğuk olması fark etmiyor.
+    why: Beş saniye yetmiyor, yirmi saniye gerekiyor; demek ki önemli olan süredir. Suyun ılık ya da soğuk olması fark etmiyor.
   g1:
-    gap: These plates are ____. Can you wash them, please?
-    options: [ill, enough, clean, dirty]
+    gap: These plates are ____. There is old food on them.
+    options: [ill, new, clean, dirty]
     answer: D
-    why: Yıkanması istenen tabaklar kirlidir. “clean” tabak için söylenebilir ama temiz tabağı yıkamak gerekmez.
+    why: Üzerinde yemek artığı kalan tabaklar kirlidir. “clean” de tabak için kullanılır ama “temiz” demektir.
   g2:
     gap: It is raining, so let’s ____ at home and watch a film.
     options: [pull, stay, rub, put]
     answer: B
     why: “stay at home” “evde kalmak” demektir. “put” “koymak” anlamındadır ve ardından neyin konduğu söylenmelidir.
-allowedSpellings: [başparmaklarınıza]
+allowedSpellings: [başparmaklarınızı]
