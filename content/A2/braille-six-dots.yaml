@@ -2,7 +2,7 @@ id: braille-six-dots
 level: A2
 position: 10
 title: Six dots under one finger
-summary: On beş yaşındaki bir öğrenci, görmeyenlerin hem okuyup hem yazabileceği bir yazı buldu.
+summary: On beş yaşındaki bir öğrenci, görmeyenlerin okuyup yazabileceği bir alfabe geliştirdi.
 topic: education
 exams: [YDT]
 topicTerms: [dots]
@@ -12,15 +12,15 @@ paragraphs:
       tr: "{1 Louis Braille üç yaşındayken} {3 babasının aletlerinden biriyle} {2 gözünü yaraladı}."
     s2:
       en: "{1 By the age of five}, {2 he was completely blind}."
-      tr: "{1 Beş yaşına geldiğinde} {2 tamamen kördü}."
+      tr: "{1 Beş yaşına geldiğinde} {2 tamamen kör olmuştu}."
       structure: preposition
       note: "Zaman bildiren “by”, “tarafından” demek değildir. Bir şeyin o zamana kadar gerçekleşmiş olduğunu anlatır: “beş yaşına geldiğinde”."
     s3:
       en: "{1 In 1819}, {2 he entered} {3 a school for blind children} {4 in Paris}."
       tr: "{1 1819’da} {4 Paris’te}, {3 görmeyen çocuklara yönelik bir okula} {2 girdi}."
   - s4:
-      en: "{1 The school’s books} {2 had} {3 big letters}, {4 and} {5 students} {6 felt their shapes} {7 with their fingers}."
-      tr: "{1 Okulun kitaplarında} {3 iri harfler} {2 vardı} {4 ve} {5 öğrenciler} {7 parmaklarıyla} {6 bunların biçimlerini yokluyordu}."
+      en: "{1 The school’s books} {2 had} {3 big, raised letters}, {4 and} {5 students} {6 felt their shapes} {7 with their fingers}."
+      tr: "{1 Okulun kitaplarında} {3 iri, kabartma harfler} {2 vardı} {4 ve} {5 öğrenciler} {6 bunların biçimlerini} {7 parmaklarıyla} {6 yokluyordu}."
     s5:
       en: "{1 Reading} {2 was very slow}, {3 and} {4 the children} {5 could not write such letters themselves}."
       tr: "{1 Okuma} {2 çok yavaş ilerliyordu} {3 ve} {4 çocuklar} {5 böyle harfleri kendileri yazamıyordu}."
@@ -33,26 +33,26 @@ paragraphs:
       structure: gerund-infinitive
       note: "“by + -ing” bir işin nasıl yapıldığını gösterir ve Türkçedeki “-arak” ekine denk gelir: “bastırarak”."
     s8:
-      en: "{1 But} {2 his signs} {3 had} {4 up to twelve dots}, {5 too many for one finger}."
-      tr: "{1 Ama} {2 onun işaretlerinde} {4 on ikiye kadar nokta} {3 vardı}; {5 bu, tek parmak için çok fazlaydı}."
+      en: "{1 But} {2 his signs} {3 had up to twelve dots}, {4 too many for one finger}."
+      tr: "{1 Ama} {2 onun işaretlerinde} {3 nokta sayısı on ikiye kadar çıkıyordu}; {4 bu, tek parmak için çok fazlaydı}."
     s9:
       en: "{1 Louis} {2 worked} {3 in his spare time} {4 to improve the system}."
       tr: "{1 Louis}, {4 sistemi geliştirmek için} {3 boş zamanlarında} {2 çalıştı}."
     s10:
       en: "{1 At fifteen}, {2 he had} {3 an alphabet} {4 with no more than six dots in each letter}."
-      tr: "{1 On beş yaşındayken}, {4 her harfinde en çok altı nokta bulunan} {3 bir alfabesi} {2 vardı}."
+      tr: "{1 On beş yaşındayken} {2 elinde}, {4 her harfinde en çok altı nokta bulunan} {3 bir alfabe} {2 vardı}."
     s11:
       en: "{1 Now} {2 a reader} {3 could recognise} {4 a whole letter} {5 with one touch}."
       tr: "{1 Artık} {2 bir okur}, {5 tek dokunuşla} {4 bir harfin tamamını} {3 tanıyabiliyordu}."
   - s12:
       en: "{1 The students} {2 loved it} {3 immediately}, {4 but} {5 some teachers} {6 preferred ordinary letters}."
-      tr: "{1 Öğrenciler} {2 bunu} {3 hemen} {2 sevdi}, {4 ama} {5 bazı öğretmenler} {6 sıradan harfleri tercih ediyordu}."
+      tr: "{1 Öğrenciler} {2 bu alfabeyi} {3 hemen} {2 sevdi}, {4 ama} {5 bazı öğretmenler} {6 sıradan harfleri tercih ediyordu}."
     s13:
       en: "{1 France} {2 did not accept the system} {3 until 1854}, {4 two years after his death}."
-      tr: "{1 Fransa}, {3 1854’e}, yani {4 onun ölümünden iki yıl sonrasına} {3 kadar} {2 sistemi kabul etmedi}."
+      tr: "{1 Fransa}, {3 1854’e}, yani {4 Louis’nin ölümünden iki yıl sonrasına} {3 kadar} {2 sistemi kabul etmedi}."
     s14:
       en: "{1 Today} {2 you can probably find} {3 his dots} {4 on a box of medicine} {5 in your home}."
-      tr: "{1 Bugün} {3 onun noktalarını} {5 evinizdeki} {4 bir ilaç kutusunda} {2 büyük olasılıkla bulabilirsiniz}."
+      tr: "{1 Bugün} {3 onun noktalarını} {2 büyük olasılıkla} {5 evinizdeki} {4 bir ilaç kutusunda} {2 bulabilirsiniz}."
 keyWords:
   - lemma: injure
     pos: verb
@@ -115,7 +115,7 @@ keyWords:
     tr: sıradan
     example: It was an ordinary day, and nothing special happened.
     synonymsEn: [normal, usual, common, regular]
-    synonymsTr: [olağan, alışılmış, normal, bildik]
+    synonymsTr: [olağan, alışılmış, normal, bildik, alelade, basit]
 questions:
   q1:
     ask: What was one problem with the books at Louis’s school?
@@ -142,7 +142,7 @@ questions:
     options:
       - His country accepted his alphabet.
       - His dots appeared on medicine boxes.
-      - Students and teachers disagreed about his system.
+      - Some teachers did not like his system.
       - Barbier became a teacher at his school.
     answer: C
     evidence: s12

@@ -9,13 +9,13 @@ topicTerms: [turtle, turtles]
 paragraphs:
   - s1:
       en: "{1 During the day}, {2 İztuzu beach near Dalyan} {3 is full of} {4 tourists}."
-      tr: "{2 Dalyan yakınlarındaki İztuzu plajı} {1 gün boyunca} {4 turistlerle} {3 doludur}."
+      tr: "{2 Dalyan yakınlarındaki İztuzu plajı} {1 gündüz saatleri boyunca} {4 turistlerle} {3 doludur}."
     s2:
       en: "{1 But} {2 on summer evenings} {3 they all} {4 have to leave}, {5 because} {6 other visitors} {7 are coming}."
       tr: "{1 Ama} {2 yaz akşamları} {3 hepsi} {4 gitmek zorundadır}, {5 çünkü} {6 başka ziyaretçiler} {7 gelmektedir}."
   - s3:
-      en: "{1 After dark}, {2 large sea turtles} {3 come slowly} {4 out of the water}."
-      tr: "{1 Hava karardıktan sonra} {2 iri deniz kaplumbağaları} {4 sudan} {3 yavaş yavaş çıkar}."
+      en: "{1 After dark}, {2 large sea turtles} {3 come} {4 slowly} {3 out of the water}."
+      tr: "{1 Hava karardıktan sonra} {2 iri deniz kaplumbağaları} {4 yavaş yavaş} {3 sudan çıkar}."
     s4:
       en: "{1 Each mother} {2 digs a hole} {3 in the sand} {4 with her back legs}."
       tr: "{1 Her anne}, {4 arka ayaklarıyla} {3 kumda} {2 bir çukur kazar}."
@@ -32,13 +32,13 @@ paragraphs:
       note: "“-er than” karşılaştırma kurar. “than” sözcüğünden sonraki ad Türkçede “-den” ekini alır ve öne geçer: “karadan daha parlak”."
     s8:
       en: "{1 Lamps behind a beach} {2 can send them} {3 in the wrong direction}."
-      tr: "{1 Bir plajın arkasındaki lambalar} {2 onları} {3 yanlış yöne} {2 gönderebilir}."
+      tr: "{1 Bir plajın gerisindeki lambalar} {2 onları} {3 yanlış yöne} {2 saptırabilir}."
   - s9:
       en: "{1 In 1987}, {2 a company} {3 started to build} {4 a big hotel} {5 at İztuzu}."
       tr: "{1 1987’de} {2 bir şirket} {5 İztuzu’nda} {4 büyük bir otel} {3 inşa etmeye başladı}."
     s10:
       en: "{1 June Haimoff}, {2 an English woman}, {3 loved this beach} {4 and} {5 knew its turtles well}."
-      tr: "{2 İngiliz bir kadın olan} {1 June Haimoff} {3 bu plajı seviyor} {4 ve} {5 plajın kaplumbağalarını iyi tanıyordu}."
+      tr: "{2 İngiliz bir kadın olan} {1 June Haimoff} {3 bu plajı seviyor} {4 ve} {5 buranın kaplumbağalarını iyi tanıyordu}."
     s11:
       en: "{1 She and her friends} {2 were against the plan}, {3 so} {4 they asked} {5 nature groups} {6 for help}."
       tr: "{1 O ve arkadaşları} {2 plana karşıydı}; {3 bu yüzden} {5 doğa örgütlerinden} {6 yardım} {4 istediler}."
@@ -124,7 +124,7 @@ keyWords:
     example: A hat protects your head from the sun.
     pattern: protect A from B
     synonymsEn: [guard, defend, preserve, save, look after]
-    synonymsTr: [muhafaza etmek, kollamak, savunmak, gözetmek]
+    synonymsTr: [muhafaza etmek, kollamak, savunmak, gözetmek, koruma altına almak]
 questions:
   q1:
     ask: How do the baby turtles find the sea?
@@ -135,7 +135,7 @@ questions:
       - They smell the water.
     answer: B
     evidence: s7
-    why: Deniz karadan daha parlak olduğu için yavrular ışığa doğru gidiyor. Annelerini izleyemezler; anne iki ay önce denize dönmüştür.
+    why: Deniz karadan daha parlak olduğu için yavrular ışığa doğru gidiyor. Annelerini izleyemezler; anne yaklaşık iki ay önce denize dönmüştür.
   q2:
     ask: What did June Haimoff do?
     options:

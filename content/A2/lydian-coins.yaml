@@ -17,7 +17,7 @@ paragraphs:
       tr: "{1 Satıcı} {2 her parçayı tartmak} {3 ve} {5 metalin gerçek olduğunu} {4 kontrol etmek} {2 zorunda}."
     s4:
       en: "{1 For centuries}, {2 people} {3 did business} {4 in this slow way}."
-      tr: "{2 İnsanlar} {1 yüzyıllarca} {4 bu yavaş yolla} {3 ticaret yaptı}."
+      tr: "{2 İnsanlar} {1 yüzyıllarca} {4 bu yavaş yöntemle} {3 ticaret yaptı}."
   - s5:
       en: "{1 About 2,600 years ago}, {2 the Lydians of western Anatolia} {3 tried something new}."
       tr: "{1 Yaklaşık 2.600 yıl önce} {2 Batı Anadolu’daki Lidyalılar} {3 yeni bir şey denedi}."
@@ -31,10 +31,10 @@ paragraphs:
       note: "“use A to do B” kalıbında “to” sonrası, A’nın ne için kullanıldığını söyler. Türkçede bu bölüm “yapmak için” diye öne alınır."
     s8:
       en: "{1 On each one}, {2 they put} {3 a lion’s head}, {4 the sign of the king}."
-      tr: "{1 Her birinin üzerine}, {4 kralın işareti olan} {3 bir aslan başı} {2 koydular}."
+      tr: "{1 Her birinin üzerine}, {4 kralın işareti olan} {3 bir aslan başı} {2 bastılar}."
     s9:
       en: "{1 People} {2 trusted this sign}, {3 so} {4 they could simply count} {5 their money}."
-      tr: "{1 İnsanlar} {2 bu işarete güveniyordu}; {3 böylece} {5 paralarını} {4 yalnızca saymaları yetiyordu}."
+      tr: "{1 İnsanlar} {2 bu işarete güveniyordu}; {3 bu yüzden} {5 paralarını} {4 yalnızca saymaları yetiyordu}."
   - s10:
       en: "{1 These coins} {2 were too valuable} {3 for daily shopping}, {4 and} {5 they had another problem}."
       tr: "{1 Bu paralar} {3 günlük alışveriş için} {2 fazla değerliydi} {4 ve} {5 başka bir sorunları daha vardı}."
@@ -44,8 +44,8 @@ paragraphs:
       structure: dummy-it
       note: "Baştaki “It” hiçbir şeyin yerini tutmaz ve “o” diye çevrilmez. Zor olan şey “to know” ile başlayan bölümdür."
     s12:
-      en: "{1 Later}, {2 King Croesus} {3 solved this} {4 with two kinds of coin}, {5 one gold and one silver}."
-      tr: "{1 Daha sonra} {2 Kral Kroisos}, {5 biri altın, biri gümüş} {4 iki tür parayla} {3 bunu çözdü}."
+      en: "{1 Later}, {2 King Croesus} {3 solved this problem} {4 with two kinds of coin}, {5 one gold and one silver}."
+      tr: "{1 Daha sonra} {2 Kral Kroisos}, {5 biri altın, biri gümüş} {4 iki tür parayla} {3 bu sorunu çözdü}."
     s13:
       en: "{1 His country} {2 soon} {3 lost a war with Persia}, {4 but} {5 the winners} {6 continued to make his coins}."
       tr: "{1 Ülkesi} {2 çok geçmeden} {3 Perslerle yaptığı savaşı kaybetti}, {4 ama} {5 kazananlar} {6 onun paralarını basmayı sürdürdü}."
@@ -124,8 +124,8 @@ questions:
     ask: How did the lion’s head make business faster?
     options:
       - It showed how much gold was in the coin.
-      - It made the coins easier to carry.
-      - It told people the price of a horse.
+      - The coins became easier to carry.
+      - People could see the price of a horse on it.
       - People did not need to test every piece.
     answer: D
     evidence: s9
@@ -135,11 +135,11 @@ questions:
     options:
       - They had the king’s face on them.
       - Each was made of just one metal.
-      - They were cheap enough for daily shopping.
+      - They mixed gold with silver.
       - Their gold came from Persia.
     answer: B
     evidence: s12
-    why: İlk paralar bir karışımdı; Kroisos altın ve gümüş paraları ayırdı. Çözdüğü sorun günlük alışveriş değil, altın miktarının bilinmemesiydi.
+    why: Kroisos biri altın, biri gümüş iki ayrı para bastırdı. Altın ve gümüş karışımından yapılanlar onun paraları değil, daha önceki paralardı.
   q3:
     ask: What can we understand from the last sentence?
     options:
@@ -160,4 +160,4 @@ questions:
     options: [valuable, equal, daily, slow]
     answer: A
     why: Bir evden pahalı olan yüzük çok değerlidir, yani “valuable”. “equal” eşitlik bildirir; oysa yüzüğün fiyatı daha yüksek.
-allowedSpellings: [Lidyalılar, Madenî, madenî, kâğıt]
+allowedSpellings: [Kroisos, Lidyalılar, Madenî, madenî, kâğıt]

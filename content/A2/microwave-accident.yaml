@@ -9,13 +9,13 @@ topicTerms: [radar, microwave, microwaves, popcorn]
 paragraphs:
   - s1:
       en: "{1 Percy Spencer} {2 was not thinking} {3 about cooking}."
-      tr: "{1 Percy Spencer} {3 yemek pişirmeyi} {2 düşünmüyordu}."
+      tr: "{1 Percy Spencer’ın} {2 aklında} {3 yemek pişirmek} {2 yoktu}."
     s2:
       en: "{1 He was an American engineer}, {2 and} {3 in 1945} {4 his company} {5 was making parts for radar}."
-      tr: "{1 Amerikalı bir mühendisti} {2 ve} {3 1945’te} {4 şirketi} {5 radar parçaları üretiyordu}."
+      tr: "{1 Amerikalı bir mühendisti} {2 ve} {3 1945’te} {4 çalıştığı şirket} {5 radar parçaları yapıyordu}."
     s3:
       en: "{1 These parts} {2 produced} {3 microwaves}, {4 a kind of radio wave}."
-      tr: "{1 Bu parçalar}, {4 bir tür radyo dalgası olan} {3 mikrodalgaları} {2 oluşturuyordu}."
+      tr: "{1 Bu parçalar}, {4 bir tür radyo dalgası olan} {3 mikrodalgaları} {2 üretiyordu}."
       structure: apposition
       note: "Virgülden sonraki bölüm, “microwaves” sözcüğünün ne olduğunu açıklar. Türkçede bu açıklama “olan” ile adın önüne gelir."
   - s4:
@@ -25,14 +25,14 @@ paragraphs:
       en: "{1 He noticed} {2 that a chocolate bar} {3 in his pocket} {2 was melting}."
       tr: "{3 Cebindeki} {2 çikolatanın eridiğini} {1 fark etti}."
     s6:
-      en: "{1 Spencer} {2 was curious} {3 and} {4 wanted to find out} {5 why}."
-      tr: "{1 Spencer} {2 meraklıydı} {3 ve} {5 nedenini} {4 öğrenmek istedi}."
+      en: "{1 Spencer} {2 was a curious person} {3 and} {4 wanted to find out} {5 why}."
+      tr: "{1 Spencer} {2 meraklı biriydi} {3 ve} {5 bunun nedenini} {4 öğrenmek istedi}."
     s7:
       en: "{1 He put} {2 some corn} {3 near the machine}, {4 and} {5 soon} {6 he had popcorn}."
       tr: "{3 Makinenin yakınına} {2 biraz mısır} {1 koydu} {4 ve} {5 çok geçmeden} {6 patlamış mısır elde etti}."
     s8:
       en: "{1 Next} {2 he tried an egg}, {3 and} {4 it exploded}."
-      tr: "{1 Ardından} {2 bir yumurta denedi} {3 ve} {4 yumurta patladı}."
+      tr: "{1 Ardından} {2 bir yumurtayla deneme yaptı} {3 ve} {4 yumurta patladı}."
   - s9:
       en: "{1 The reason} {2 is the water} {3 in food}."
       tr: "{1 Bunun nedeni} {3 yiyeceklerdeki} {2 sudur}."
@@ -44,15 +44,15 @@ paragraphs:
       tr: "{1 Bu yüzden} {2 Spencer}, {4 dalgaları içeride tutmak için} {3 metal bir kutu yaptı}."
   - s12:
       en: "{1 His company} {2 began to sell} {3 microwave ovens} {4 in 1947}."
-      tr: "{1 Şirketi} {4 1947’de} {3 mikrodalga fırın} {2 satmaya başladı}."
+      tr: "{1 Çalıştığı şirket} {4 1947’de} {3 mikrodalga fırın} {2 satmaya başladı}."
     s13:
-      en: "{1 The first model} {2 was almost as tall} {3 as a man} {4 and} {5 weighed} {6 over 300 kilos}."
-      tr: "{1 İlk model} {2 neredeyse} {3 bir insan kadar} {2 uzundu} {4 ve} {6 300 kilodan fazla} {5 geliyordu}."
+      en: "{1 The first model} {2 was about as tall} {3 as a man} {4 and} {5 weighed} {6 over 300 kilos}."
+      tr: "{1 İlk model} {2 aşağı yukarı} {3 bir insan kadar} {2 uzundu} {4 ve} {5 ağırlığı} {6 300 kilodan fazlaydı}."
       structure: comparison
-      note: "“as tall as” eşitlik bildirir: “… kadar uzun”. Önündeki “almost” arada küçük bir fark kaldığını gösterir."
+      note: "“as tall as” eşitlik bildirir: “… kadar uzun”. Önündeki “about” burada “hakkında” değil, “aşağı yukarı” demektir."
     s14:
-      en: "{1 It cost} {2 more than a new car}, {3 so} {4 the buyers} {5 were mostly restaurants and other businesses}."
-      tr: "{2 Yeni bir arabadan daha pahalıya} {1 mal oluyordu}; {3 bu yüzden} {4 alıcılar} {5 çoğunlukla lokantalar ve başka işletmelerdi}."
+      en: "{1 It cost more} {2 than a new car}, {3 so} {4 the buyers} {5 were mostly restaurants and other businesses}."
+      tr: "{2 Yeni bir arabadan} {1 daha pahalıydı}; {3 bu yüzden} {4 alıcılar} {5 çoğunlukla lokantalar ve başka işletmelerdi}."
     s15:
       en: "{1 Most families} {2 had to wait} {3 thirty years or more} {4 for a small, cheap one}."
       tr: "{1 Çoğu aile}, {4 küçük ve ucuz bir fırın için} {3 otuz yıl ya da daha fazla} {2 beklemek zorunda kaldı}."
@@ -124,7 +124,7 @@ keyWords:
     tr: çoğunlukla
     example: The people in this building are mostly students.
     synonymsEn: [mainly, largely, usually, generally]
-    synonymsTr: [genellikle, daha çok, büyük ölçüde, ağırlıklı olarak]
+    synonymsTr: [genellikle, daha çok, büyük ölçüde, ağırlıklı olarak, çoğu zaman]
 questions:
   q1:
     ask: Why did Spencer put corn near the machine?

@@ -16,7 +16,7 @@ paragraphs:
       tr: "{1 Derken} {2 ağustosta bir pazartesi günü} {3 İtalyan bir işçi} {4 onu} {5 Paris’teki Louvre’dan} {4 çaldı}."
     s3:
       en: "{1 His name} {2 was Vincenzo Peruggia}, {3 and} {4 he knew the building} {5 from an earlier job}."
-      tr: "{1 Adı} {2 Vincenzo Peruggia’ydı} {3 ve} {5 önceki bir işinden dolayı} {4 binayı tanıyordu}."
+      tr: "{1 Adı} {2 Vincenzo Peruggia’ydı} {3 ve} {4 binayı} {5 önceki bir işinden} {4 tanıyordu}."
   - s4:
       en: "{1 At first}, {2 nobody} {3 was worried}."
       tr: "{1 Başlangıçta} {2 kimse} {3 endişelenmedi}."
@@ -30,10 +30,10 @@ paragraphs:
       tr: "{3 Hatalarını} {2 ancak} {4 ertesi gün} {1 fark ettiler}."
   - s7:
       en: "{1 Suddenly}, {2 the woman’s face} {3 was in newspapers} {4 all over the world}."
-      tr: "{2 Kadının yüzü} {1 birdenbire} {4 dünyanın dört bir yanında} {3 gazetelerdeydi}."
+      tr: "{2 Kadının yüzü} {1 birdenbire} {4 dünyanın dört bir yanındaki} {3 gazetelerde yer aldı}."
     s8:
       en: "{1 Her smile} {2 appeared} {3 on postcards and in advertisements}."
-      tr: "{1 Gülümsemesi} {3 kartpostallarda ve reklamlarda} {2 göründü}."
+      tr: "{1 Gülümsemesi} {3 kartpostallarda ve reklamlarda} {2 boy gösterdi}."
     s9:
       en: "{1 Crowds} {2 came to the museum} {3 just to look at} {4 the empty space on the wall}."
       tr: "{1 Kalabalıklar} {3 sırf} {4 duvardaki boş yere} {3 bakmak için} {2 müzeye geldi}."
@@ -42,13 +42,13 @@ paragraphs:
       tr: "{1 Polis} {2 her yeri aradı} {3 ve} {4 genç Picasso’yu bile sorguladı}."
   - s11:
       en: "{1 For two years}, {2 the thief} {3 kept the painting} {4 in his room in Paris}."
-      tr: "{2 Hırsız} {1 iki yıl boyunca} {3 tabloyu} {4 Paris’teki odasında} {3 tuttu}."
+      tr: "{2 Hırsız} {1 iki yıl boyunca} {3 tabloyu} {4 Paris’teki odasında} {3 sakladı}."
     s12:
       en: "{1 In December 1913}, {2 he tried to sell it} {3 to a man in Florence}."
       tr: "{1 Aralık 1913’te} {2 onu} {3 Floransa’da bir adama} {2 satmaya çalıştı}."
     s13:
       en: "{1 The man} {2 checked the picture} {3 with a museum director}, {4 and} {5 they called the police}."
-      tr: "{1 Adam} {3 bir müze müdürüyle birlikte} {2 resmi inceledi} {4 ve} {5 ikisi polise haber verdi}."
+      tr: "{1 Adam} {3 bir müze müdürüyle birlikte} {2 tabloyu inceledi} {4 ve} {5 ikisi polise haber verdi}."
     s14:
       en: "{1 Peruggia} {2 spent} {3 about seven months} {4 in prison}."
       tr: "{1 Peruggia} {4 hapiste} {3 yaklaşık yedi ay} {2 geçirdi}."
@@ -81,7 +81,7 @@ keyWords:
     example: On the bus, I realised that my keys were at home.
     pattern: realise that …
     synonymsEn: [notice, understand, recognise, find out, discover]
-    synonymsTr: [farkına varmak, anlamak, kavramak, ayırdına varmak]
+    synonymsTr: [farkına varmak, anlamak, kavramak, ayırdına varmak, idrak etmek]
     otherSensesTr: [gerçekleştirmek]
   - lemma: suddenly
     pos: adverb
@@ -95,10 +95,10 @@ keyWords:
     pos: verb
     in: s8
     form: appeared
-    tr: görünmek, belirmek
+    tr: görünmek, boy göstermek
     example: A message appeared on the screen.
     synonymsEn: [show up, come out, emerge, turn up]
-    synonymsTr: [ortaya çıkmak, gözükmek, yer almak, boy göstermek]
+    synonymsTr: [belirmek, ortaya çıkmak, gözükmek, yer almak]
     otherSensesTr: [gibi görünmek, benzemek, yayımlanmak]
   - lemma: crowd
     pos: noun
@@ -131,7 +131,7 @@ questions:
       - They thought the picture was worth very little.
       - They knew Peruggia from his earlier job.
       - They thought the police had the picture.
-      - They believed other workers had the picture.
+      - They thought other workers had the picture.
     answer: D
     evidence: s5
     why: Bekçiler tabloyu müzenin fotoğrafçılarının aldığını sandı. Peruggia’nın binayı önceki işinden tanıdığı doğru ama bekçilerin rahatlığı buna bağlanmıyor.

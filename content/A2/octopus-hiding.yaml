@@ -47,15 +47,17 @@ paragraphs:
   - s12:
       en: "{1 On open sand}, {2 there are} {3 few rocks or holes}."
       tr: "{1 Açık kumluklarda} {3 pek az kaya ya da delik} {2 bulunur}."
+      structure: quantifier
+      note: "Tek başına “few” azlığı vurgular: “pek az”. “a few” olsaydı “birkaç” derdik."
     s13:
       en: "{1 In Indonesia}, {2 some octopuses} {3 have} {4 a clever answer} {5 to this problem}."
       tr: "{1 Endonezya’da} {2 bazı ahtapotların} {5 bu soruna} {4 akıllıca bir çözümü} {3 vardır}."
     s14:
       en: "{1 They find} {2 the two halves of a coconut shell} {3 and} {4 carry them} {5 across the sea floor}."
-      tr: "{2 Bir Hindistan cevizi kabuğunun iki yarısını} {1 bulur} {3 ve} {5 deniz tabanı boyunca} {4 bunları taşırlar}."
+      tr: "{2 Bir Hindistan cevizi kabuğunun iki yarısını} {1 bulur} {3 ve} {4 bunları} {5 deniz tabanı boyunca} {4 taşırlar}."
     s15:
       en: "{1 When danger comes}, {2 they climb inside} {3 and} {4 close the door}."
-      tr: "{1 Tehlike yaklaşınca} {2 içine girer} {3 ve} {4 kapıyı kapatırlar}."
+      tr: "{1 Tehlike belirince} {2 içeri girer} {3 ve} {4 kapıyı kapatırlar}."
 keyWords:
   - lemma: bone
     pos: noun
@@ -107,7 +109,7 @@ keyWords:
     example: A monkey escaped from the zoo last night.
     pattern: escape from somewhere
     synonymsEn: [get away, run away, flee]
-    synonymsTr: [kurtulmak, firar etmek, sıvışmak]
+    synonymsTr: [kurtulmak, kaçıp kurtulmak, firar etmek, sıvışmak]
     otherSensesTr: [kaçış, sızmak]
   - lemma: narrow
     pos: adjective
@@ -162,8 +164,8 @@ questions:
     answer: B
     why: Aynı anda tek araba geçebiliyorsa köprü dardır, yani “narrow”. “wide” (geniş) bunun tersini anlatır.
   g2:
-    gap: Ali and his brother are both tall and dark, and they really ____ their father.
+    gap: Ali and his brother ____ their father; all three have the same eyes and nose.
     options: [hide from, wait for, escape from, look like]
     answer: D
-    why: Cümle dış görünüşü anlatıyor; “look like” benzemek demektir. “hide from” (birinden saklanmak) uzun boylu ve esmer olmakla ilgili değildir.
+    why: Cümle dış görünüşü anlatıyor; “look like” benzemek demektir. “hide from” (birinden saklanmak) aynı gözlere ve burna sahip olmakla ilgili değildir.
 allowedSpellings: [hâle]

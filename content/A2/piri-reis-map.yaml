@@ -12,16 +12,16 @@ paragraphs:
       tr: "{1 1929’da} {2 uzmanlar} {4 Topkapı Sarayı’nda} {3 eski belgeleri inceliyordu}."
     s2:
       en: "{1 Among them}, {2 they discovered} {3 part of a colourful map} {4 on animal skin}."
-      tr: "{1 Bunların arasında}, {4 hayvan derisi üzerindeki} {3 renkli bir haritanın bir parçasını} {2 keşfettiler}."
+      tr: "{1 Bunların arasında}, {4 hayvan derisine çizilmiş} {3 renkli bir haritanın bir parçasını} {2 keşfettiler}."
     s3:
       en: "{1 It showed} {2 the Atlantic Ocean} {3 and} {4 the coast of South America}, {5 with pictures of ships and parrots}."
-      tr: "{2 Atlas Okyanusu’nu} {3 ve} {4 Güney Amerika kıyısını}, {5 gemi ve papağan resimleriyle birlikte} {1 gösteriyordu}."
+      tr: "{1 Bu parça}, {2 Atlas Okyanusu’nu} {3 ve} {4 Güney Amerika kıyısını}, {5 gemi ve papağan resimleriyle birlikte} {1 gösteriyordu}."
   - s4:
       en: "{1 The map} {2 was the work} {3 of Piri Reis}, {4 an Ottoman sea captain}."
       tr: "{1 Harita}, {4 Osmanlı kaptanı} {3 Piri Reis’in} {2 eseriydi}."
     s5:
       en: "{1 He completed it} {2 in Gelibolu} {3 in 1513}, {4 only twenty-one years} {5 after Columbus first reached America}."
-      tr: "{1 Onu} {3 1513’te}, {5 Kolomb’un Amerika’ya ilk kez ulaşmasından} {4 yalnızca yirmi bir yıl} {5 sonra} {2 Gelibolu’da} {1 tamamladı}."
+      tr: "{1 Haritayı} {3 1513’te}, {5 Kolomb’un Amerika’ya ilk kez ulaşmasından} {4 yalnızca yirmi bir yıl} {5 sonra} {2 Gelibolu’da} {1 tamamladı}."
       structure: time-clause
       note: "“after” sözcüğünün önündeki süre, iki olay arasında ne kadar zaman geçtiğini söyler: “ulaşmasından yirmi bir yıl sonra”."
     s6:
@@ -34,7 +34,7 @@ paragraphs:
       note: "Soruda “could” öznenin önüne geçer. “could” ile “draw” sözcüklerini birlikte okuyun: “çizebildi”."
   - s8:
       en: "{1 He explained his method} {2 in a note on the map}."
-      tr: "{2 Haritadaki bir notta} {1 yöntemini açıkladı}."
+      tr: "{1 Yöntemini} {2 haritadaki bir notta} {1 açıkladı}."
     s9:
       en: "{1 He collected} {2 about twenty other maps}, {3 compared them} {4 and} {5 made one picture from them all}."
       tr: "{2 Yirmi kadar başka harita} {1 topladı}, {3 bunları karşılaştırdı} {4 ve} {5 hepsinden tek bir resim oluşturdu}."
@@ -43,13 +43,13 @@ paragraphs:
       tr: "{1 Bazıları} {2 çok eskiydi}, {4 bazıları} {3 ise} {5 Portekiz’den gelen yeni haritalardı}."
     s11:
       en: "{1 One}, {2 he wrote}, {3 was by Columbus himself}."
-      tr: "{2 Yazdığına göre} {1 biri} {3 bizzat Kolomb’a aitti}."
+      tr: "{2 Yazdığına göre} {1 bunlardan biri} {3 bizzat Kolomb’un elinden çıkmıştı}."
     s12:
       en: "{1 That map} {2 is now lost}, {3 so} {4 the work of Piri Reis} {5 is especially important} {6 for history}."
       tr: "{1 O harita} {2 bugün kayıp}; {3 bu yüzden} {4 Piri Reis’in eseri} {6 tarih açısından} {5 özellikle önemli}."
   - s13:
       en: "{1 We have} {2 only about a third of his map}."
-      tr: "{2 Onun haritasının yalnızca üçte bir kadarı} {1 elimizde}."
+      tr: "{1 Elimizde} {2 onun haritasının yalnızca üçte bir kadarı} {1 var}."
     s14:
       en: "{1 The missing part} {2 probably} {3 showed} {4 Asia} {5 and} {6 the rest of Africa and Europe}."
       tr: "{1 Eksik parça} {2 muhtemelen} {4 Asya’yı} {5 ve} {6 Afrika ile Avrupa’nın geri kalanını} {3 gösteriyordu}."

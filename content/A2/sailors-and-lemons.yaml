@@ -20,22 +20,22 @@ paragraphs:
       note: "“too + sıfat + to + fiil” kalıbında “not” yoktur ama anlam olumsuzdur: “ayakta duramayacak kadar güçsüz”."
     s4:
       en: "{1 Their teeth} {2 fell out}, {3 and} {4 thousands} {5 died}."
-      tr: "{1 Dişleri} {2 dökülür} {3 ve} {4 binlercesi} {5 ölürdü}."
+      tr: "{1 Dişleri} {2 dökülür} {3 ve} {4 binlerce denizci} {5 ölürdü}."
     s5:
       en: "{1 The name of this disease} {2 was scurvy}."
       tr: "{1 Bu hastalığın adı} {2 iskorbüttü}."
   - s6:
-      en: "{1 In 1747}, {2 a Scottish doctor}, {3 James Lind}, {4 chose} {5 twelve sick men on his ship}."
-      tr: "{1 1747’de} {2 İskoç doktor} {3 James Lind}, {5 gemisindeki on iki hasta adamı} {4 seçti}."
+      en: "{1 In 1747}, {2 a Scottish doctor}, {3 James Lind}, {4 chose} {5 twelve men with scurvy} {6 on his ship}."
+      tr: "{1 1747’de} {2 İskoç doktor} {3 James Lind}, {6 gemisinde} {5 iskorbüt hastası on iki adam} {4 seçti}."
     s7:
       en: "{1 He divided them} {2 into six pairs} {3 and} {4 gave} {5 everyone} {6 the same meals}."
-      tr: "{1 Onları} {2 altı çifte} {1 ayırdı} {3 ve} {5 herkese} {6 aynı yemekleri} {4 verdi}."
+      tr: "{1 Onları} {2 ikişer kişilik altı gruba} {1 ayırdı} {3 ve} {5 herkese} {6 aynı yemekleri} {4 verdi}."
     s8:
-      en: "{1 Each pair} {2 also got} {3 one extra thing}, {4 such as vinegar or sea water}."
-      tr: "{1 Her çift} {2 ayrıca}, {4 sirke ya da deniz suyu gibi} {3 fazladan bir şey} {2 aldı}."
+      en: "{1 Each pair} {2 also got} {3 something different}, {4 such as vinegar or sea water}."
+      tr: "{1 Her ikiliye} {2 ayrıca}, {4 sirke ya da deniz suyu gibi} {3 farklı bir şey} {2 verildi}."
     s9:
       en: "{1 Two lucky men} {2 got} {3 oranges and lemons}."
-      tr: "{1 İki şanslı adam} {3 portakal ve limon} {2 aldı}."
+      tr: "{1 İki şanslı adama} {3 portakal ve limon} {2 verildi}."
     s10:
       en: "{1 After six days}, {2 one of them} {3 was well enough} {4 to work again}."
       tr: "{1 Altı gün sonra} {2 bunlardan biri} {4 yeniden çalışacak} {3 kadar iyiydi}."
@@ -46,10 +46,13 @@ paragraphs:
       tr: "{1 Ne yazık ki} {2 Lind}, {4 meyvenin neden işe yaradığını} {3 anlamadı}."
     s12:
       en: "{1 British warships} {2 only began} {3 to give sailors lemon juice regularly} {4 in 1795}."
-      tr: "{1 İngiliz savaş gemileri} {3 denizcilere düzenli olarak limon suyu vermeye} {2 ancak} {4 1795’te} {2 başladı}."
+      tr: "{1 Britanya savaş gemileri} {3 denizcilere düzenli olarak limon suyu vermeye} {2 ancak} {4 1795’te} {2 başladı}."
     s13:
       en: "{1 Today} {2 we know} {3 that fresh fruit and vegetables} {4 contain vitamin C}."
       tr: "{1 Bugün}, {3 taze meyve ve sebzelerin} {4 C vitamini içerdiğini} {2 biliyoruz}."
+    s13b:
+      en: "{1 This vitamin} {2 protects the body} {3 from scurvy}."
+      tr: "{1 Bu vitamin} {2 vücudu} {3 iskorbütten} {2 korur}."
     s14:
       en: "{1 People} {2 must get it} {3 from food}, {4 but} {5 most animals} {6 make it} {7 in their own bodies}."
       tr: "{1 İnsanlar} {2 onu} {3 yiyeceklerden} {2 almak zorundadır}, {4 ama} {5 çoğu hayvan} {6 onu} {7 kendi vücudunda} {6 üretir}."
@@ -88,7 +91,7 @@ keyWords:
     tr: ayırmak, bölmek
     example: The teacher divided the class into four groups.
     pattern: divide A into B
-    synonymsEn: [split, separate, break up]
+    synonymsEn: [split, separate, break up, share, cut]
     synonymsTr: [bölüştürmek, gruplamak, parçalara ayırmak]
     otherSensesTr: [paylaştırmak, ayrım]
   - lemma: such as
@@ -132,7 +135,7 @@ questions:
       - Each pair ate its meals at a different time.
     answer: A
     evidence: s8
-    why: Yemekler aynıydı; her çift yalnızca fazladan başka bir şey aldı. Hastalıkları farklı değildi, metin tek bir hastalıktan söz ediyor.
+    why: Yemekler aynıydı ama her ikiliye ek olarak farklı bir şey verildi. Hastalıkları farklı değildi; on ikisi de iskorbüt hastasıydı.
   q2:
     ask: What happened after Lind’s test?
     options:
@@ -163,4 +166,4 @@ questions:
     options: [Regularly, Luckily, Unfortunately, Slowly]
     answer: C
     why: Gitmek istediği partiyi kaçırması kötü bir haberdir; “Unfortunately” ne yazık ki demektir. “Luckily” iyi haberlerden önce gelir.
-allowedSpellings: [iskorbüttü]
+allowedSpellings: [iskorbüttü, iskorbütten]

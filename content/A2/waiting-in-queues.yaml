@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 Bir arkadaşla beş dakika} {2 çabucak geçer}, {3 ama} {4 kuyrukta beş dakika} {5 yirmi dakika gibi gelebilir}."
     s2:
       en: "{1 Psychologists} {2 give} {3 several reasons} {4 for this}."
-      tr: "{1 Psikologlar} {4 buna} {3 birkaç neden} {2 gösteriyor}."
+      tr: "{1 Psikologlar} {4 bunun için} {3 birkaç neden} {2 öne sürüyor}."
   - s3:
       en: "{1 First}, {2 when we have nothing to do}, {3 we pay attention} {4 to the time}."
       tr: "{1 Birincisi}, {2 yapacak bir şeyimiz olmadığında} {4 zamana} {3 dikkat ederiz}."
@@ -23,7 +23,7 @@ paragraphs:
       tr: "{2 Her dakikayı} {1 sayar} {3 ve} {4 sıkılırız}."
     s5:
       en: "{1 This is why} {2 some restaurants} {3 give you the menu} {4 before your table is ready}."
-      tr: "{2 Bazı lokantalar} {1 bu yüzden} {4 masanız hazır olmadan önce} {3 size menüyü verir}."
+      tr: "{2 Bazı lokantalar} {1 bu yüzden} {3 menüyü size} {4 masanız hazır olmadan önce} {3 verir}."
   - s6:
       en: "{1 Second}, {2 waiting} {3 is harder} {4 when we have no information}."
       tr: "{1 İkincisi}, {4 elimizde bilgi olmadığında} {2 beklemek} {3 daha zordur}."
@@ -55,7 +55,7 @@ paragraphs:
       tr: "{1 Tabelada} {3 kırk dakika} {2 yazar}, {4 ama} {5 siz} {6 otuz dakikada} {5 en öne ulaşırsınız}."
     s15:
       en: "{1 You stood there} {2 for half an hour}, {3 and} {4 you feel lucky}."
-      tr: "{2 Yarım saat} {1 orada beklediniz} {3 ve} {4 kendinizi şanslı hissediyorsunuz}."
+      tr: "{1 Orada} {2 yarım saat} {1 ayakta beklediniz} {3 ve} {4 kendinizi şanslı hissediyorsunuz}."
 keyWords:
   - lemma: queue
     pos: noun
