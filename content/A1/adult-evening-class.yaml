@@ -33,13 +33,15 @@ paragraphs:
       note: "“son’s” sözcüğündeki “’s” sahiplik ekidir, “is” değildir: “oğlunun”. Cümlenin fiili daha sonra gelen “lives” sözcüğüdür."
     s8:
       en: "{1 The girl} {2 speaks} {3 very little Turkish}."
-      tr: "{1 Kız} {3 çok az Türkçe} {2 konuşuyor}."
+      tr: "{1 Kız} {3 çok az Türkçe} {2 biliyor}."
+      structure: quantifier
+      note: "“very little” burada “çok az” demektir. Bir dil adıyla kullanılan “speak” ise çoğu zaman o dili bilmeyi anlatır."
   - s9:
       en: "{1 Nermin} {2 is shy} {3 in class}."
       tr: "{1 Nermin} {3 derste} {2 çekingen}."
     s10:
       en: "{1 She knows} {2 the answers}, {3 but} {4 she is afraid} {5 of mistakes}."
-      tr: "{2 Cevapları} {1 biliyor} {3 ama} {5 hatalardan} {4 korkuyor}."
+      tr: "{2 Cevapları} {1 biliyor} {3 ama} {5 hata yapmaktan} {4 korkuyor}."
     s11:
       en: "{1 Murat} {2 makes} {3 a lot of them} {4 and} {5 just laughs}."
       tr: "{1 Murat} ise {3 bol bol hata} {2 yapıyor} {4 ve} {5 gülüp geçiyor}."
@@ -54,7 +56,7 @@ paragraphs:
       tr: "{1 Pazar günü} {2 Nermin} {4 Kanada’yı} {3 arıyor}."
     s15:
       en: "“{1 What is} {2 your favourite animal}?” {3 she asks} {4 slowly}."
-      tr: "{4 Yavaş yavaş}, “{2 En sevdiğin hayvan} {1 ne}?” {3 diye soruyor}."
+      tr: "“{2 En sevdiğin hayvan} {1 ne}?” {3 diye} {4 ağır ağır} {3 soruyor}."
     s16:
       en: "{1 The answer} {2 takes} {3 ten minutes}."
       tr: "{1 Cevap} {3 on dakika} {2 sürüyor}."

@@ -130,15 +130,15 @@ questions:
     evidence: s9
     why: Kapılar yalnızca içeriden açılıyor; demek ki dışarıdakiler onları açamaz. Havanın girdiği uzun delikler kapılarda değil, kayadadır.
   q3:
-    ask: What is true for visitors today?
+    ask: What is true for visitors to the old city today?
     options:
       - They can eat in the old kitchens.
       - They get a jacket at the door.
       - They can come only in summer.
-      - They cannot go into all of the rooms.
+      - Most of it is closed to them.
     answer: D
     evidence: s14
-    why: Şehrin yalnızca küçük bir bölümü görülebiliyor, yani her odaya girilemiyor. Ceket kapıda verilmiyor; yazar yanınıza almanızı öneriyor.
+    why: Şehrin yalnızca küçük bir bölümü görülebiliyor, yani büyük bölümü ziyarete kapalı. Ceket kapıda verilmiyor; yazar yanınıza almanızı öneriyor.
   g1:
     gap: Our cat is afraid of visitors. It likes to ____ under the bed.
     options: [bring, hide, cut, close]

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 Ebru} {2 eski bir Türk sanatıdır}."
     s2:
       en: "{1 The artist} {2 starts} {3 with a tray of water}."
-      tr: "{1 Sanatçı} {3 bir tekne suyla} {2 işe başlar}."
+      tr: "{1 Sanatçı} {3 su dolu bir tekneyle} {2 işe başlar}."
     s3:
       en: "{1 She mixes} {2 the water} {3 with something from a plant}."
       tr: "{2 Suyu}, {3 bitkiden elde edilen bir maddeyle} {1 karıştırır}."
@@ -30,20 +30,20 @@ paragraphs:
       structure: reference
       note: "“It” önceki cümledeki fırçanın yerini tutar. Böyle bir sözcük görünce bir cümle geriye bakın."
     s7:
-      en: "{1 She hits} {2 it} {3 softly}, {4 and} {5 small drops of paint} {6 fall}."
-      tr: "Sanatçı {2 ona} {3 hafifçe} {1 vurur} {4 ve} {5 küçük boya damlaları} {6 düşer}."
+      en: "{1 She hits} {2 the brush} {3 softly}, {4 and} {5 small drops of paint} {6 fall}."
+      tr: "{1 Sanatçı} {2 fırçaya} {3 hafifçe} {1 vurur} {4 ve} {5 küçük boya damlaları} {6 düşer}."
     s8:
       en: "{1 Each drop} {2 opens} {3 into a circle}."
       tr: "{1 Her damla} {3 daire biçiminde} {2 açılır}."
     s9:
       en: "{1 Then} {2 she moves} {3 the colours} {4 with a thin stick}."
-      tr: "{1 Sonra} sanatçı {4 ince bir çubukla} {3 renkleri} {2 hareket ettirir}."
+      tr: "{1 Sonra} {2 sanatçı} {4 ince bir çubukla} {3 renkleri} {2 hareket ettirir}."
     s10:
       en: "{1 A green circle} {2 becomes} {3 a leaf}."
       tr: "{1 Yeşil bir daire} {3 yaprak} {2 olur}."
     s11:
       en: "{1 A red one} {2 becomes} {3 a flower}."
-      tr: "{1 Kırmızı olan} ise {3 çiçeğe} {2 dönüşür}."
+      tr: "{1 Kırmızı bir daire} ise {3 çiçeğe} {2 dönüşür}."
   - s12:
       en: "{1 At the end}, {2 she} {3 carefully} {2 puts} {4 paper} {5 on the water}."
       tr: "{1 En sonunda} {5 suyun üzerine} {3 dikkatle} {4 kâğıt} {2 koyar}."
@@ -72,9 +72,9 @@ keyWords:
     in: s5
     tr: fırça
     example: I need a big brush to paint this wall.
-    synonymsEn: [paintbrush, painting tool, broom]
-    synonymsTr: [boya fırçası, resim fırçası, süpürge]
-    otherSensesTr: [fırçalamak, taramak, çalılık]
+    synonymsEn: [paintbrush, painting tool]
+    synonymsTr: [boya fırçası, resim fırçası]
+    otherSensesTr: [fırçalamak, taramak, süpürge, çalılık]
   - lemma: touch
     pos: verb
     in: s6
@@ -113,7 +113,7 @@ questions:
   q1:
     ask: Why does the artist put something from a plant in the water?
     options:
-      - To keep the paint from going down
+      - To keep the colours at the top
       - To give the water a green colour
       - To clean the tray
       - To make the paper strong

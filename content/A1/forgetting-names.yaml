@@ -11,7 +11,7 @@ paragraphs:
       tr: "{3 Bir partide} {2 bir kadınla} {1 tanışıyorsunuz}."
     s2:
       en: "{1 She says}, “{2 Hello}, {3 I’m Laura}, and {4 I’m a farmer}.”"
-      tr: "Kadın, “{2 Merhaba}, {3 ben Laura}, {4 çiftçiyim}” {1 diyor}."
+      tr: "{1 Kadın}, “{2 Merhaba}, {3 ben Laura}, {4 çiftçiyim}” {1 diyor}."
     s3:
       en: "{1 Ten minutes later}, {2 you remember} {3 only her job}."
       tr: "{1 On dakika sonra} {3 yalnızca mesleğini} {2 hatırlıyorsunuz}."
@@ -25,13 +25,13 @@ paragraphs:
       tr: "{1 Nedenlerden biri} {2 basit}: {4 iyi} {3 dinlemiyoruz}."
     s6:
       en: "{1 We are busy} {2 with our own next words}."
-      tr: "{2 Az sonra kendi söyleyeceklerimizle} {1 meşgulüz}."
+      tr: "{2 Birazdan söyleyeceğimiz kendi sözlerimizle} {1 meşgulüz}."
     s7:
       en: "{1 There is} {2 another reason}, {3 too}."
       tr: "{2 Başka bir neden} {3 daha} {1 var}."
     s8:
-      en: "{1 The word “farmer”} {2 gives} {3 you} {4 a picture}."
-      tr: "{1 “Çiftçi” sözcüğü} {3 size} {4 bir resim} {2 sunar}."
+      en: "{1 The word “farmer”} {2 puts} {3 a picture} {4 in your head}."
+      tr: "{1 “Çiftçi” sözcüğü} {4 zihninizde} {3 bir resim} {2 canlandırır}."
     s9:
       en: "{1 You think} {2 of cows, trees and early mornings}."
       tr: "{2 İnekleri, ağaçları ve sabahın erken saatlerini} {1 düşünürsünüz}."
@@ -42,7 +42,7 @@ paragraphs:
       note: "Olumsuzluk “nothing” sözcüğünün içindedir. “says” olumlu görünse de Türkçeye “söylemez” diye çevrilir."
   - s11:
       en: "{1 Next time}, {2 repeat} {3 the name}: “{4 Nice to meet you}, {5 Laura}.”"
-      tr: "{1 Bir dahaki sefere} {3 adı} {2 tekrarlayın}: “{4 Tanıştığımıza sevindim} {5 Laura}.”"
+      tr: "{1 Bir dahaki sefere} {3 adı} {2 tekrarlayın}: “{4 Tanıştığımıza memnun oldum}, {5 Laura}.”"
     s12:
       en: "{1 Then} {2 make} {3 a picture} {4 for it}."
       tr: "{1 Sonra} {4 bu ad için} {3 bir resim} {2 oluşturun}."
@@ -150,4 +150,4 @@ questions:
     options: [simple, early, busy, easy]
     answer: C
     why: “busy with” biriyle ya da bir işle meşgul olmayı anlatır. “early” “erken” demektir ve neden konuşamadığımı açıklamaz.
-allowedSpellings: [söyleyeceklerimizle, dahaki, hatırlayamıyordur]
+allowedSpellings: [dahaki, hatırlayamıyordur]

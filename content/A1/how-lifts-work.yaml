@@ -17,8 +17,8 @@ paragraphs:
       en: "{1 What} {2 happens} {3 behind the walls}?"
       tr: "{3 Duvarların arkasında} {1 neler} {2 olur}?"
   - s4:
-      en: "{1 A lift} {2 is a box on strong ropes}."
-      tr: "{1 Asansör}, {2 sağlam halatlara asılı bir kutudur}."
+      en: "{1 A lift} {2 is} {3 usually} {2 a box} {4 on strong ropes}."
+      tr: "{1 Asansör}, {3 genellikle} {4 sağlam halatlara asılı} {2 bir kutudur}."
     s5:
       en: "{1 The ropes} {2 go} {3 over a wheel} {4 at the top of the building}."
       tr: "{1 Halatlar}, {4 binanın tepesindeki} {3 bir çarkın üzerinden} {2 geçer}."
@@ -26,11 +26,11 @@ paragraphs:
       en: "{1 A motor} {2 turns} {3 this wheel}."
       tr: "{3 Bu çarkı} {1 bir motor} {2 döndürür}."
     s7:
-      en: "{1 At the other end of the ropes}, {2 there is} {3 a heavy weight}."
-      tr: "{1 Halatların öbür ucunda} {3 ağır bir yük} {2 vardır}."
+      en: "{1 At the other end of the ropes}, {2 there is} {3 a heavy block}."
+      tr: "{1 Halatların öbür ucunda} {3 ağır bir blok} {2 vardır}."
     s8:
-      en: "{1 When the box goes up}, {2 the weight} {3 goes down}."
-      tr: "{1 Kutu yukarı çıktığında} {2 yük} {3 aşağı iner}."
+      en: "{1 When the box goes up}, {2 this weight} {3 goes down}."
+      tr: "{1 Kutu yukarı çıktığında} {2 bu ağırlık} {3 aşağı iner}."
       structure: time-clause
       note: "Buradaki “When” soru sormaz. Virgüle kadar olan bölümü “-dığında” ekiyle okuyun: “kutu yukarı çıktığında”."
     s9:
@@ -40,22 +40,22 @@ paragraphs:
       en: "{1 Some people} {2 are afraid} {3 of lifts}, {4 but} {5 lifts} {6 are very safe}."
       tr: "{1 Bazı insanlar} {3 asansörden} {2 korkar} {4 ama} {5 asansörler} {6 çok güvenlidir}."
     s11:
-      en: "{1 Most} {2 have} {3 four or more ropes}."
-      tr: "{1 Çoğunun} {3 dört ya da daha fazla halatı} {2 vardır}."
+      en: "{1 Many} {2 have} {3 four or more ropes}."
+      tr: "{1 Birçoğunun} {3 dört ya da daha fazla halatı} {2 vardır}."
     s12:
       en: "{1 Just one of them} {2 can carry} {3 the box}."
-      tr: "{1 Bunlardan yalnızca biri} bile {3 kutuyu} {2 taşıyabilir}."
+      tr: "{1 Bunlardan yalnızca biri bile} {3 kutuyu} {2 taşıyabilir}."
       structure: modal
       note: "“can” fiilden önce gelir, Türkçede ise fiile “-ebilir” eki olarak katılır: “can carry”, “taşıyabilir”."
     s13:
       en: "{1 There are} {2 also} {3 special brakes}."
       tr: "{2 Ayrıca} {3 özel frenler} {1 vardır}."
     s14:
-      en: "{1 They stop} {2 the box} {3 when it goes down too fast}."
-      tr: "Bunlar, {3 fazla hızlı indiğinde} {2 kutuyu} {1 durdurur}."
+      en: "{1 They} {2 stop} {3 the box} {4 when it goes down too fast}."
+      tr: "{3 Kutuyu}, {4 fazla hızlı indiğinde} {1 bu frenler} {2 durdurur}."
     s15:
       en: "{1 They} {2 even} {3 work} {4 without electricity}."
-      tr: "{1 Bu frenler} {4 elektrik olmadan} {2 bile} {3 çalışır}."
+      tr: "{1 Bunlar} {4 elektrik olmadan} {2 bile} {3 çalışır}."
 keyWords:
   - lemma: press
     pos: verb
@@ -110,7 +110,7 @@ keyWords:
     synonymsTr: [olmaksızın, yokken, yoksun]
 questions:
   q1:
-    ask: Why does a lift have a heavy weight?
+    ask: Why does a lift have a heavy block?
     options:
       - To help the motor
       - To close the doors
@@ -118,13 +118,13 @@ questions:
       - To make the ropes strong
     answer: A
     evidence: s9
-    why: Kutu çıkarken inen yük, motorun işini kolaylaştırır. Kutuyu durduran ise bu yük değil, frenlerdir.
+    why: Kutu çıkarken inen ağırlık, motorun işini kolaylaştırır. Kutuyu durduran ise bu ağırlık değil, frenlerdir.
   q2:
-    ask: One rope breaks. What can we understand from the text?
+    ask: What happens when one rope breaks?
     options:
       - The weight falls on the box.
-      - The brakes cannot work.
-      - The others can hold the lift.
+      - The brakes stop working.
+      - The others hold the lift.
       - The motor turns the wheel fast.
     answer: C
     evidence: s12

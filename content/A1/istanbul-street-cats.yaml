@@ -39,7 +39,7 @@ paragraphs:
       tr: "{1 Sokakta hayat} {2 her zaman kolay değil}."
     s9:
       en: "{1 The roads} {2 are dangerous}, {3 and} {4 some cats} {5 get sick}."
-      tr: "{1 Yollar} {2 tehlikeli}, {3 ayrıca} {4 bazı kediler} {5 hastalanıyor}."
+      tr: "{1 Yollar} {2 tehlikeli} {3 ve} {4 bazı kediler} {5 hastalanıyor}."
     s10:
       en: "{1 Then} {2 the neighbours} {3 often} {4 buy} {5 the medicine} {6 together}."
       tr: "{1 O zaman} {2 komşular} {5 ilacı} {3 çoğu kez} {6 birlikte} {4 alıyor}."
@@ -62,7 +62,7 @@ keyWords:
     tr: sahip
     example: Who is the owner of this red car?
     pattern: the owner of something
-    synonymsEn: [keeper, master, holder]
+    synonymsEn: [keeper, master, holder, possessor]
     synonymsTr: [mal sahibi, malik, iye]
   - lemma: feed
     pos: verb

@@ -75,7 +75,7 @@ keyWords:
     tr: ama
     example: The room is small, but it is clean.
     synonymsEn: [however, yet, though, although]
-    synonymsTr: [fakat, ancak, oysa, yine de]
+    synonymsTr: [fakat, ancak, lakin, oysa, yine de]
     otherSensesTr: [hariç, dışında]
   - lemma: shape
     pos: noun
@@ -116,7 +116,7 @@ questions:
     ask: Why does the Moon look thin on some nights?
     options:
       - The Earth stops the light from the Sun.
-      - We see little of its sunny side.
+      - We cannot see much of its sunny side.
       - It is very far from the Earth.
       - The Sun gives less light then.
     answer: B

@@ -10,8 +10,8 @@ paragraphs:
       en: "{1 My name} {2 is Elif}, and {3 I am a nurse}."
       tr: "{1 Adım} {2 Elif}, {3 hemşireyim}."
     s2:
-      en: "{1 This week}, {2 I work} {3 at night}."
-      tr: "{1 Bu hafta} {3 geceleri} {2 çalışıyorum}."
+      en: "{1 I work} {2 at night}."
+      tr: "{2 Geceleri} {1 çalışıyorum}."
     s3:
       en: "{1 I get up} {2 at four in the afternoon}."
       tr: "{2 Öğleden sonra dörtte} {1 kalkıyorum}."
@@ -145,9 +145,9 @@ questions:
     why: Sabah ışığı vücudu uyandırır; Elif ise uykusu kaçmasın istiyor. Otobüse biniyor ama orada uyuduğu söylenmiyor.
   g1:
     gap: My bus is at seven, so I ____ at six and have a shower.
-    options: [get up, talk about, look at, listen to]
+    options: [get up, grow up, put on, look for]
     answer: A
-    why: Duştan önce yataktan kalkılır; bunu “get up” anlatır. “look at” ise bakılacak bir nesne ister ve burada öyle bir nesne yok.
+    why: Duştan önce yataktan kalkılır; bunu “get up” anlatır. “grow up” ona benzese de “büyümek” demektir.
   g2:
     gap: Don’t make a noise. Dad is ____ now, but he wants to sleep.
     options: [difficult, awake, dark, asleep]

@@ -35,15 +35,15 @@ paragraphs:
       tr: "{1 Kuşlar} {3 kanatlarını} {2 açar} {4 ve} {6 onunla birlikte} {5 yukarı çıkar}."
     s9:
       en: "{1 There is} {2 very little of this air} {3 over the sea}."
-      tr: "{3 Denizin üzerinde} {2 bu havadan çok az} {1 vardır}."
+      tr: "{3 Denizin üzerinde} {2 bu havadan çok az} {1 bulunur}."
       structure: quantifier
       note: "“little” burada “küçük” değil, “az” demektir. Hava, su gibi sayılamayan şeylerin miktarını anlatır."
     s10:
       en: "{1 There}, {2 storks} {3 get tired} {4 quickly}."
       tr: "{2 Leylekler} {1 orada} {4 çabuk} {3 yorulur}."
   - s11:
-      en: "{1 In Istanbul}, {2 the sea} {3 is narrow}, {3 like a river}."
-      tr: "{1 İstanbul’da} {2 deniz} {3 bir nehir gibi dardır}."
+      en: "{1 In Istanbul}, {2 the sea} {3 is narrow}, {4 like a river}."
+      tr: "{1 İstanbul’da} {2 deniz} {4 bir nehir gibi} {3 dardır}."
     s12:
       en: "{1 The storks} {2 cross} {3 it} {4 in a few minutes}."
       tr: "{1 Leylekler} {3 onu} {4 birkaç dakikada} {2 geçer}."
@@ -51,8 +51,8 @@ paragraphs:
       en: "{1 In the evening}, {2 they come down} {3 to fields} {4 and} {5 rest}."
       tr: "{1 Akşam} {3 tarlalara} {2 iner} {4 ve} {5 dinlenirler}."
     s14:
-      en: "{1 In spring}, {2 many of them} {3 fly back} {4 to the same village}."
-      tr: "{1 İlkbaharda} {2 birçoğu} {4 aynı köye} {3 geri uçar}."
+      en: "{1 In spring}, {2 many of them} {3 fly back} {4 to their old nests}."
+      tr: "{1 İlkbaharda} {2 birçoğu} {4 eski yuvalarına} {3 uçarak geri döner}."
 keyWords:
   - lemma: leave
     pos: verb
@@ -119,9 +119,9 @@ questions:
     ask: Why is Istanbul a good place for the storks?
     options:
       - It has a long river.
-      - The way over the sea is short.
+      - They are not over water for long.
       - Its winters are warm and sunny.
-      - It has many green fields.
+      - They can find a lot of fish in its sea.
     answer: B
     evidence: s12
     why: İstanbul’da deniz dardır, leylekler de onu birkaç dakikada geçer. Metin bir nehirden söz etmiyor, yalnızca denizi nehre benzetiyor.
@@ -130,11 +130,11 @@ questions:
     options:
       - They stop flying.
       - They go up very high.
-      - They go back to their village.
+      - They go back to their nests.
       - They cross the sea.
     answer: A
     evidence: s13
-    why: Akşam tarlalara inip dinlenirler, yani uçmayı bırakırlar. Köye dönüş her akşam değil, ilkbaharda olur.
+    why: Akşam tarlalara inip dinlenirler, yani uçmayı bırakırlar. Eski yuvalara dönüş her akşam değil, ilkbaharda olur.
   g1:
     gap: Selin is in bed today ____ she is ill.
     options: [but, or, because, before]

@@ -16,8 +16,8 @@ paragraphs:
       en: "{3 He} {2 also} {3 pays} {1 for his place in the market}."
       tr: "{1 Pazardaki yeri için} {2 de} {3 para öder}."
     s4:
-      en: "{1 He adds} {2 a little for his work} {3 and} {4 writes} {5 the first price}."
-      tr: "{2 Emeği için biraz} {1 ekler} {3 ve} {5 ilk fiyatı} {4 yazar}."
+      en: "{1 He adds} {2 a little money} {3 for his work} {4 and} {5 writes} {6 the first price}."
+      tr: "{3 Emeği için} {2 biraz para} {1 ekler} {4 ve} {6 ilk fiyatı} {5 yazar}."
   - s5:
       en: "{1 The morning customers} {2 look for} {3 the best tomatoes}."
       tr: "{1 Sabah müşterileri} {3 en iyi domatesleri} {2 arar}."
@@ -34,7 +34,7 @@ paragraphs:
       tr: "{1 Bugün} {2 on kişide daha} {4 domates} {3 vardır}."
     s9:
       en: "{1 Their tomatoes} {2 are cheap}, {3 so} {4 he changes} {5 his price}."
-      tr: "{1 Onların domatesleri} {2 ucuzdur}, {3 bu yüzden} o da {5 fiyatını} {4 değiştirir}."
+      tr: "{1 Onların domatesleri} {2 ucuzdur}, {3 bu yüzden} {4 o} da {5 fiyatını} {4 değiştirir}."
   - s10:
       en: "{1 At six}, {2 he} {3 still} {2 has} {4 two full boxes}."
       tr: "{1 Saat altıda} {2 elinde} {3 hâlâ} {4 iki dolu kasa} {2 vardır}."
@@ -53,8 +53,8 @@ paragraphs:
       en: "{1 Some people} {2 wait} {3 all day} {4 for these words}."
       tr: "{1 Bazı insanlar} {3 bütün gün} {4 bu sözleri} {2 bekler}."
     s15:
-      en: "{1 Their tomatoes} {2 are a little soft}, {3 but} {4 they make good soup}."
-      tr: "{1 Onların domatesleri} {2 biraz yumuşaktır} {3 ama} {4 çorbası güzel olur}."
+      en: "{1 Their tomatoes} {2 are a little soft}, {3 but} {4 they are good} {5 for soup}."
+      tr: "{1 Onların domatesleri} {2 biraz yumuşaktır} {3 ama} {5 çorba için} {4 iyidir}."
 keyWords:
   - lemma: sell
     pos: verb
@@ -78,7 +78,7 @@ keyWords:
     pos: phrasal verb
     in: s5
     tr: aramak
-    example: Can you help me look for my keys?
+    example: Many students look for a job in summer.
     pattern: look for something
     synonymsEn: [search for, seek, try to find]
     synonymsTr: [bulmaya çalışmak, aranmak, bakınmak, peşinde olmak]
@@ -132,7 +132,7 @@ questions:
     options:
       - How to choose good tomatoes
       - Why street markets close early
-      - Why prices go down in a day
+      - Why a price changes in one day
       - How farmers bring food to town
     answer: C
     evidence: s12
