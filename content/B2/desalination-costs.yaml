@@ -26,7 +26,7 @@ paragraphs:
       note: "“As long as” burada uzunluk karşılaştırmaz, koşul koyar: “-dığı sürece”. Ana cümle virgülden sonra başlar."
   - s5:
       en: "{1s A less obvious cost} {2v lies} {3 in what is left behind}."
-      tr: "{1 Daha az göze çarpan bir bedel ise} {3 geride kalan şeyde} {2 yatar}."
+      tr: "{1 Daha az göze çarpan bir bedel ise} {3 geriye kalanlarda} {2 saklıdır}."
     s6:
       en: "{1 For each litre of fresh water}, {2s a typical plant} {3v discharges} {4 at least a litre of brine}, {5 a concentrated salt solution}, {6 into the sea}."
       tr: "{2 Tipik bir tesis}, {1 her bir litre tatlı su için} {6 denize} {4 en az bir litre salamura}, yani {5 yoğun bir tuz çözeltisi} {3 boşaltır}."
@@ -39,11 +39,11 @@ paragraphs:
       en: "{1 Even so}, {2s a wealthy coastal city} {3v may consider} {4 the expense} {3 worthwhile}, {5 because the supply continues} {6 regardless of rainfall}."
       tr: "{1 Yine de} {2 varlıklı bir kıyı kenti} {4 bu masrafı} {3 yapmaya değer bulabilir}; {5 çünkü su}, {6 yağıştan bağımsız olarak} {5 gelmeye devam eder}."
     s9:
-      en: "{1s Farmers}, {2 who need vast quantities at a low price}, {3v can rarely afford} {4 it}, {5 and pumping it uphill to inland regions} {6 can cost as much as producing it}."
-      tr: "{2 Düşük fiyata çok büyük miktarda suya ihtiyaç duyan} {1 çiftçiler} {4 bu suyun bedelini} {3 nadiren karşılayabilir}; {5 suyu yokuş yukarı iç bölgelere pompalamak da} {6 onu üretmek kadar pahalıya mal olabilir}."
+      en: "{1s Farmers}, {2 who need vast quantities at a low price}, {3v can rarely afford} {4 it}, {5 and pumping it uphill to distant inland regions} {6 can cost as much as producing it}."
+      tr: "{2 Düşük fiyata çok büyük miktarda suya ihtiyaç duyan} {1 çiftçiler} {4 bu suyun bedelini} {3 nadiren karşılayabilir}; {5 suyu yokuş yukarı, uzak iç bölgelere pompalamak da} {6 onu üretmek kadar pahalıya mal olabilir}."
     s10:
       en: "{1 In many places}, {2s repairing old pipes and recycling waste water} {3v would deliver} {4 the same amount} {5 for considerably less money}."
-      tr: "{1 Pek çok yerde} {2 eski boruları onarmak ve atık suyu geri kazanmak}, {4 aynı miktarı} {5 çok daha az parayla} {3 sağlayabilir}."
+      tr: "{1 Pek çok yerde} {2 eski boruları onarmak ve atık suyu geri kazanmak}, {4 aynı miktarı} {5 çok daha az parayla} {3 sağlardı}."
 keyWords:
   - lemma: obtain
     pos: verb
@@ -87,7 +87,7 @@ keyWords:
     example: The factory was fined for discharging oil into the river.
     pattern: discharge A into B
     synonymsEn: [release, emit, pour out, expel, dump]
-    synonymsTr: [salmak, akıtmak, dökmek, tahliye etmek]
+    synonymsTr: [salmak, akıtmak, dökmek, tahliye etmek, deşarj etmek]
     otherSensesTr: [taburcu etmek, terhis etmek, yerine getirmek]
   - lemma: concentrated
     pos: adjective
@@ -169,10 +169,10 @@ questions:
     evidence: s10
     why: Yazar yöntemi varlıklı kıyı kentleri için makul buluyor ama pek çok yerde daha ucuz yollar olduğunu söylüyor. Çevreye zararını anlatsa da durdurulmasını istemiyor.
   g1:
-    gap: Every passenger pays the same fare, ____ the distance travelled.
+    gap: Short trips cost the same as long ones, because the fare is fixed ____ distance.
     options: [owing to, regardless of, in addition to, by means of]
     answer: B
-    why: Herkes aynı ücreti ödüyorsa mesafe dikkate alınmıyor demektir. “owing to” mesafeyi ücretin nedeni yapar; o zaman ücretler farklı olurdu.
+    why: Kısa ve uzun yolculukların ücreti aynıysa mesafe dikkate alınmıyor demektir. “owing to” mesafeyi ücretin nedeni yapar; o zaman ücretler farklı olurdu.
   g2:
     gap: You are welcome to borrow my car ____ you bring it back by six.
     options: [whereas, even though, as long as, as if]

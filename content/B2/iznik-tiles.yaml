@@ -25,7 +25,7 @@ paragraphs:
       note: "Sıfatla başlayan öbek neden bildirir; başına “Because they were” koyarak okuyun. “consisting” ise “which consisted” yerine geçer."
     s5:
       en: "{1 When the red was added in the 1550s}, {2s the empire} {3v was building} {4 on a grand scale}, {5 and tiles soon came to dominate production}."
-      tr: "{1 1550’lerde kırmızı da eklendiğinde} {2 imparatorluk} {4 büyük çapta} {3 inşaat yapıyordu} {5 ve çok geçmeden üretime çini egemen oldu}."
+      tr: "{1 1550’lerde kırmızı da eklendiğinde} {2 imparatorluk} {4 büyük çapta} {3 imar faaliyeti yürütüyordu} {5 ve çini, çok geçmeden üretime egemen oldu}."
     s6:
       en: "{1s Palace artists} {2v sent} {3 designs} {4 from Istanbul}, {5 and the craftsmen turned them} {6 into whole walls of tulips}."
       tr: "{1 Saray nakkaşları} {4 İstanbul’dan} {3 desenler} {2 gönderiyor}, {5 ustalar da bunları} {6 baştan başa lalelerle kaplı duvarlara} {5 dönüştürüyordu}."
@@ -34,7 +34,7 @@ paragraphs:
       tr: "{1 Ne var ki} {2 böylesine güçlü bir müşteri} {4 kendi koşullarını} {3 dayatabiliyordu}."
     s8:
       en: "{1s The palace} {2v paid} {3 a fixed price}, {4 which failed to keep up} {5 as inflation raised the cost of materials}."
-      tr: "{1 Saray} {3 sabit bir fiyat} {2 ödüyordu}; {5 enflasyon malzeme maliyetini artırdıkça} {4 bu fiyat artışa ayak uyduramadı}."
+      tr: "{1 Saray} {3 sabit bir fiyat} {2 ödüyordu}; {5 enflasyon malzeme maliyetini artırdıkça} {4 bu fiyat, artışa ayak uyduramadı}."
     s9:
       en: "{1 Consequently}, {2s the workshops} {3v preferred} {4 to make plates for merchants}, {5 until the sultan issued orders} {6 restricting such private work}."
       tr: "{1 Bu nedenle} {2 atölyeler}, {5 padişah} {6 bu tür özel işleri kısıtlayan} {5 fermanlar çıkarana kadar} {4 tüccarlara tabak yapmayı} {3 tercih etti}."
@@ -45,7 +45,7 @@ paragraphs:
       note: "“must have brought” zorunluluk değil, geçmişe dair güçlü bir tahmindir. Özne, “Supplying” ile başlayan öbeğin tamamıdır."
     s11:
       en: "{1s The decline} {2v is visible} {3 in the building itself}: {4 on the later tiles}, {5 the outlines are coarse} {6 and the red is turning brown}."
-      tr: "{1 Gerileme} {3 yapının kendisinde} {2 görülebilir}: {4 daha geç tarihli çinilerde} {5 çizgiler kabadır} {6 ve kırmızı, kahverengiye dönmektedir}."
+      tr: "{1 Gerileme} {3 yapının kendisinde} {2 görülebilir}: {4 daha geç tarihli çinilerde} {5 dış çizgiler kabadır} {6 ve kırmızı, kahverengiye dönmektedir}."
   - s12:
       en: "{1 Afterwards}, {2s large orders} {3v became rare}, {4 and İznik’s increasingly inferior plates} {5 could not compete} {6 with imports from China}."
       tr: "{1 Sonrasında} {2 büyük siparişler} {3 seyrekleşti}; {4 İznik’in giderek kalitesizleşen tabakları da} {6 Çin’den ithal edilenlerle} {5 rekabet edemedi}."
@@ -58,8 +58,8 @@ paragraphs:
       structure: cause-result
       note: "“Since” burada “-den beri” değil, “-diği için” demektir: ardından bir başlangıç anı değil, bir gerekçe geliyor."
     s15:
-      en: "{1s The potters} {2 who revived the craft in the 1990s} {3v had to work} {4 backwards from broken fragments}, {5 by trial and error}."
-      tr: "{2 1990’larda bu zanaatı yeniden canlandıran} {1 çömlekçiler}, {4 kırık parçalardan geriye doğru giderek} {5 deneme yanılma yoluyla} {3 çalışmak zorunda kaldı}."
+      en: "{1s The potters} {2 who revived the craft} {6 in the late twentieth century} {3v had to work backwards} {4 from broken fragments}, {5 by trial and error}."
+      tr: "{6 Yirminci yüzyılın sonlarında} {2 bu zanaatı yeniden canlandıran} {1 çömlekçiler}, {4 kırık parçalardan yola çıkıp} {5 deneme yanılma yoluyla} {3 geriye doğru iz sürmek zorunda kaldı}."
 keyWords:
   - lemma: vibrant
     pos: adjective

@@ -19,7 +19,7 @@ paragraphs:
       note: "Yer bildiren öbek başa alınınca özne fiilden sonra gelir. “Orada ne var?” diye sorun: yanıt, özne olan “a round pit” öbeğidir."
     s3:
       en: "{1s Hundreds of these sinkholes} {2v have been recorded}, {3 and a worryingly large share of them} {4 have opened since 2000}."
-      tr: "{1 Bu obruklardan yüzlercesi} {2 kayda geçti} {3 ve bunların kaygı verecek kadar büyük bir bölümü} {4 2000’den sonra açıldı}."
+      tr: "{1 Bu obruklardan yüzlercesi} {2 kayda geçti} {3 ve bunların kaygı verecek kadar büyük bir bölümü} {4 2000’den bu yana açıldı}."
   - s4:
       en: "{1s The process itself} {2v is natural}."
       tr: "{1 Sürecin kendisi} {2 doğaldır}."
@@ -28,7 +28,7 @@ paragraphs:
       tr: "{1 Ova}, {3 kireç taşının}, yani {5 hafif asitli yer altı suyunun} {6 binlerce yılda} {5 içinde boşluklar oyduğu} {4 çözünebilir bir kayacın} {3 üzerinde} {2 yer alır}."
     s6:
       en: "{1 While a cavity is full}, {2s the water} {3v helps to support} {4 its roof}; {5 once the level drops}, {6 the ground above may abruptly cave in}."
-      tr: "{1 Boşluk doluyken} {2 su}, {4 tavanı} {3 taşımaya yardım eder}; {5 su düzeyi düşünce} {6 üstteki zemin aniden çökebilir}."
+      tr: "{1 Boşluk doluyken} {2 su}, {4 tavanın} {3 desteklenmesine yardımcı olur}; {5 su düzeyi düşünce} {6 üstteki zemin aniden çökebilir}."
     s7:
       en: "{1s Some of the holes} {2v are so old} {3 that medieval travellers drew water from them}."
       tr: "{1 Çukurların bazıları} {2 o kadar eskidir} {3 ki Orta Çağ yolcuları bunlardan su çekerdi}."
@@ -44,8 +44,8 @@ paragraphs:
       structure: reduced-clause
       note: "Baştaki “Encouraged” ana fiil değildir; “by” onun edilgen olduğunu gösterir. Öbek, virgülden sonraki “many growers”ı niteler."
     s11:
-      en: "{1s Tens of thousands of wells}, {2 many of them unlicensed}, {3v now pump} {4 water} {5 faster than rain can replace it}, {6 and in places the level has fallen} {7 by tens of metres}."
-      tr: "{2 Birçoğu ruhsatsız olan} {1 on binlerce kuyu} {3 artık} {4 suyu}, {5 yağmurun yerine koyabileceğinden daha hızlı} {3 çekiyor} {6 ve su düzeyi yer yer} {7 onlarca metre} {6 düşmüş durumda}."
+      en: "{1s Tens of thousands of wells across the plain}, {2 many of them unlicensed}, {3v now pump} {4 water} {5 faster than rain can replace it}, {6 and in places the level has fallen} {7 by tens of metres}."
+      tr: "{1 Ova genelindeki}, {2 birçoğu ruhsatsız} {1 on binlerce kuyu} {3 artık} {4 suyu}, {5 yağmurun yenileyebileceğinden daha hızlı} {3 çekiyor} {6 ve su düzeyi yer yer} {7 onlarca metre} {6 düşmüş durumda}."
     s12:
       en: "{1s Dry years} {2v do} {3 double damage}, {4 since less water enters the ground} {5 just when consumption is highest}."
       tr: "{1 Kurak yıllar} {3 çifte zarar} {2 veriyor}; {4 çünkü} {5 tam da tüketimin en yüksek olduğu sırada} {4 yer altına daha az su giriyor}."

@@ -9,7 +9,7 @@ topicTerms: [marshmallow]
 paragraphs:
   - s1:
       en: "{1s A four-year-old} {2v is left alone} {3 with a marshmallow} {4 and a promise}: {5 if she can resist the temptation} {6 until the adult returns}, {7 she will get two}."
-      tr: "{1 Dört yaşında bir çocuk}, {3 bir şekerleme} {4 ve bir sözle} {2 baş başa bırakılır}: {6 yetişkin dönene kadar} {5 yeme isteğine karşı koyabilirse} {7 iki tane alacaktır}."
+      tr: "{1 Dört yaşında bir çocuk}, {3 bir şekerleme} {4 ve bir vaatle} {2 baş başa bırakılır}: {6 yetişkin dönene kadar} {5 yeme isteğine karşı koyabilirse} {7 iki tane alacaktır}."
     s2:
       en: "{1s Walter Mischel} {2v began conducting} {3 such experiments} {4 at Stanford University} {5 in the late 1960s}."
       tr: "{1 Walter Mischel}, {5 1960’ların sonlarında} {4 Stanford Üniversitesinde} {3 bu tür deneyler} {2 yürütmeye başladı}."
@@ -19,25 +19,25 @@ paragraphs:
       structure: noun-clause
       note: "“that” sonrasındaki özne “the children”, fiili “had grown”dur. Aradaki “who had waited longest” yalnızca çocukları niteler."
     s4:
-      en: "{1s The finding} {2v was widely interpreted} {3 as proof that willpower determines a child’s destiny}, {4 and some schools added it to the curriculum}."
-      tr: "{1 Bu bulgu} {2 yaygın biçimde}, {3 çocuğun yazgısını iradenin belirlediğinin kanıtı olarak} {2 yorumlandı} {4 ve bazı okullar iradeyi müfredata ekledi}."
+      en: "{1s The finding} {2v was widely interpreted} {3 as proof that willpower determines a child’s destiny}, {4 and some schools added self-control to the curriculum}."
+      tr: "{1 Bu bulgu} {2 yaygın biçimde}, {3 çocuğun yazgısını iradenin belirlediğinin kanıtı olarak} {2 yorumlandı} {4 ve bazı okullar öz denetimi müfredata ekledi}."
   - s5:
       en: "{1 Yet} {2s the famous result} {3v rested} {4 on a sample of under a hundred children}, {5 all recruited from the university’s own nursery}."
-      tr: "{1 Oysa} {2 bu ünlü sonuç}, {5 hepsi üniversitenin kendi anaokulundan seçilmiş} {4 yüzden az çocuktan oluşan bir örnekleme} {3 dayanıyordu}."
+      tr: "{1 Oysa} {2 bu ünlü sonuç}, {5 hepsi üniversitenin kendi anaokulundan seçilmiş} {4 ve sayısı yüzü bulmayan çocuklardan oluşan bir örnekleme} {3 dayanıyordu}."
     s6:
       en: "{1 In 2018}, {2s sceptical psychologists} {3v looked into} {4 the question} {5 using data on about nine hundred children} {6 from far more diverse households}."
       tr: "{1 2018’de} {2 kuşkucu psikologlar}, {6 çok daha çeşitli hanelerden gelen} {5 yaklaşık dokuz yüz çocuğa ait verileri kullanarak} {4 konuyu} {3 araştırdı}."
     s7:
       en: "{1s Waiting} {2v was still associated} {3 with subsequent academic achievement}, {4 although the link was only about half as strong}."
-      tr: "{1 Beklemek} {3 sonraki akademik başarıyla} {2 yine ilişkiliydi}; {4 ancak bağlantı öncekinin yalnızca yarısı kadar güçlüydü}."
+      tr: "{1 Beklemek} {3 sonraki akademik başarıyla} {2 yine ilişkiliydi}; {4 ancak bağlantı öncekinin yalnızca yaklaşık yarısı kadar güçlüydü}."
     s8:
       en: "{1 Once family background and early mental ability} {2 were taken into account}, {3s little of it} {4v remained}."
-      tr: "{1 Aile ortamı ve erken yaştaki zihinsel yetenek} {2 hesaba katılınca} {3 bu bağlantıdan pek az şey} {4 kaldı}."
+      tr: "{1 Aile ortamı ve erken yaştaki zihinsel yetenek} {2 hesaba katılınca} {3 bu bağlantıdan} {4 geriye} {3 pek az şey} {4 kaldı}."
       structure: quantifier
       note: "Önünde “a” olmayan “little”, “neredeyse hiç” demeye yakındır. “it” önceki cümledeki “the link” yerine geçer."
     s9:
       en: "{1 In other words}, {2s a privileged upbringing} {3v may have produced} {4 both the patience and the good marks}."
-      tr: "{1 Başka bir deyişle} {4 hem sabrı hem de iyi notları}, {2 ayrıcalıklı koşullarda yetişme} {3 doğurmuş olabilir}."
+      tr: "{1 Başka bir deyişle} {2 ayrıcalıklı koşullarda yetişme}, {4 hem sabrı hem de iyi notları} {3 sağlamış olabilir}."
       structure: modal-perfect
       note: "“may have + V3” geçmişe ilişkin bir olasılıktır: “-miş olabilir”. Yazar bunu kesin sonuç diye değil, olası açıklama diye sunuyor."
   - s10:
@@ -47,12 +47,12 @@ paragraphs:
       en: "{1 Before the test}, {2s a researcher} {3v promised} {4 each child} {5 better art materials}, {6 then either brought them} {7 or came back with an apology}."
       tr: "{1 Testten önce} {2 bir araştırmacı} {4 her çocuğa} {5 daha iyi resim malzemeleri} {3 vadetti}, {6 sonra ya bunları getirdi} {7 ya da özür dileyerek geri döndü}."
     s12:
-      en: "{1s Those who had been let down} {2v gave in} {3 after about three minutes}, {4 while the others lasted twelve}."
-      tr: "{1 Hayal kırıklığına uğratılanlar} {3 yaklaşık üç dakika sonra} {2 pes etti}; {4 diğerleri ise on iki dakika dayandı}."
+      en: "{1s Those who had been let down} {2v gave in} {3 after about three minutes on average}, {4 while the others lasted twelve}."
+      tr: "{1 Hayal kırıklığına uğratılanlar} {3 ortalama üç dakika kadar sonra} {2 pes etti}; {4 diğerleri ise on iki dakika dayandı}."
       structure: reference
       note: "“Those who”, “-anlar” demektir ve çocukları gösterir. Sondaki “twelve” sayısının ardında söylenmemiş bir “minutes” vardır."
     s13:
-      en: "{1 For a child whose experience is} {2 that treats vanish and adults forget}, {3s eating immediately} {4v is a perfectly rational decision}."
+      en: "{1 For a child who has learnt from experience} {2 that treats vanish and adults forget}, {3s eating immediately} {4v is a perfectly rational decision}."
       tr: "{2 Şekerlerin ortadan kaybolduğunu, yetişkinlerin de unuttuğunu} {1 yaşayarak öğrenmiş bir çocuk için} {3 hemen yemek} {4 son derece akılcı bir karardır}."
   - s14:
       en: "{1s Mischel himself} {2v had never regarded} {3 self-control} {4 as fixed}."
@@ -61,8 +61,8 @@ paragraphs:
       en: "{1s What interested him most} {2v was how the successful children managed it}: {3 they distracted themselves by singing} {4 or pretended that the sweet was only a picture}."
       tr: "{1 Onu en çok ilgilendiren}, {2 başarılı çocukların bunu nasıl becerdiğiydi}: {3 şarkı söyleyerek kendilerini oyalıyor} {4 ya da şeker yalnızca bir resimmiş gibi yapıyorlardı}."
     s16:
-      en: "{1 When he suggested such tricks to other children}, {2s they} {3v waited} {4 considerably longer} {2s too}."
-      tr: "{1 Bu tür hileleri başka çocuklara önerdiğinde} {2 onlar da} {4 epeyce daha uzun süre} {3 bekledi}."
+      en: "{1 When he suggested such tricks to other children}, {2s they} {3v waited} {4 considerably longer} {5 too}."
+      tr: "{1 Bu tür taktikleri başka çocuklara önerdiğinde} {2 onlar} {5 da} {4 epeyce daha uzun süre} {3 bekledi}."
 keyWords:
   - lemma: resist
     pos: verb
@@ -82,7 +82,7 @@ keyWords:
     pattern: conduct an experiment / a survey
     synonymsEn: [carry out, perform, run, undertake]
     synonymsTr: [gerçekleştirmek, uygulamak, düzenlemek]
-    otherSensesTr: [iletmek, yönetmek, davranmak]
+    otherSensesTr: [iletmek, yönetmek, davranmak, davranış]
   - lemma: interpret
     pos: verb
     in: s4
@@ -160,7 +160,7 @@ questions:
       - The group studied was small and narrow.
     answer: D
     evidence: s5
-    why: Sonuç, tek bir anaokulundan gelen yüzden az çocuğa dayanıyordu. Sözün tutulmaması ilk araştırmanın kusuru değil, başka bir deneyin bilerek kurulmuş parçasıdır.
+    why: Çocukların sayısı yüzü bulmuyordu ve hepsi aynı anaokulundan geliyordu. Sözün tutulmaması ilk araştırmanın kusuru değil, başka bir deneyin bilerek kurulmuş parçasıdır.
   q2:
     ask: The 2018 study implies that two equally able children from similar homes
     options:
@@ -190,7 +190,7 @@ questions:
       - Rewards have little effect on young children.
     answer: C
     evidence: s16
-    why: Mischel öz denetimi değişmez saymıyordu; önerdiği hileler çocukların daha uzun beklemesini sağladı. Geleceğin dört yaşında belirlendiği düşüncesi onun bu görüşüyle çelişir.
+    why: Mischel öz denetimi değişmez saymıyordu; önerdiği taktikler çocukların daha uzun beklemesini sağladı. Geleceğin dört yaşında belirlendiği düşüncesi onun bu görüşüyle çelişir.
   g1:
     gap: A committee has been formed to ____ the causes of the accident and publish a report.
     options: [give in, look into, let down, grow into]

@@ -17,41 +17,41 @@ paragraphs:
       note: "“nothing but” içindeki “but”, “ama” değil, “-den başka” demektir. Yani yoksulların tek eksiği sermayedir."
     s3:
       en: "{1s His Grameen Bank} {2v lent} {3 mainly to women}, {4 who met in small groups} {5 and put pressure on any member} {6 who fell behind with her payments}."
-      tr: "{1 Kurduğu Grameen Bankası} {3 çoğunlukla kadınlara} {2 kredi veriyordu}; {4 bu kadınlar küçük gruplar hâlinde toplanıyor} ve {6 ödemelerinde geri kalan} {5 her üyeye baskı yapıyordu}."
+      tr: "{1 Kurduğu Grameen Bankası} {3 çoğunlukla kadınlara} {2 kredi veriyordu}; {4 bu kadınlar küçük gruplar hâlinde toplanıyor} ve {6 ödemelerinde geciken} {5 her üyeye baskı yapıyordu}."
     s4:
       en: "{1 By 2006}, {2 when he won the Nobel Peace Prize}, {3s microcredit} {4v was being promoted} {5 worldwide} {6 as a cure for poverty}."
       tr: "{2 Nobel Barış Ödülü’nü kazandığı} {1 2006 yılına gelindiğinde} {3 mikrokredi}, {5 dünya çapında} {6 yoksulluğun çaresi olarak} {4 tanıtılıyordu}."
   - s5:
       en: "{1s The enthusiasm} {2v was based} {3 largely on individual success stories}, {4 the kind in which} {5 a sewing machine pays for a child’s education}."
-      tr: "{1 Bu coşku} {3 büyük ölçüde}, {5 bir dikiş makinesinin bir çocuğun okul masrafını çıkardığı} {4 türden} {3 tek tek başarı öykülerine} {2 dayanıyordu}."
+      tr: "{1 Bu coşku} {3 büyük ölçüde}, {5 bir dikiş makinesinin bir çocuğun okul masrafını çıkardığı} {4 türden} {3 bireysel başarı öykülerine} {2 dayanıyordu}."
     s6:
       en: "{1 But} {2s people who apply for loans} {3v tend to be more ambitious} {4 than their neighbours}, {5 so they might have prospered anyway}."
-      tr: "{1 Ancak} {2 kredi için başvuranlar} {4 komşularından} {3 genellikle daha hırslıdır}; {5 dolayısıyla kredi olmasa da refaha kavuşmuş olabilirlerdi}."
+      tr: "{1 Ancak} {2 kredi için başvuranlar} {4 komşularından} {3 genellikle daha hırslıdır}; {5 dolayısıyla kredi almasalar da refaha kavuşabilirlerdi}."
       structure: modal-perfect
       note: "“might have + V3” geçmişteki başka bir olasılığı düşündürür. Söylenmeyen koşulu “anyway” taşır: “kredi almasalar bile”."
     s7:
       en: "{1 To assess the loans fairly}, {2s researchers} {3v persuaded} {4 lenders} {5 to offer them to randomly chosen areas or applicants}, {6 leaving the rest for comparison}."
-      tr: "{1 Kredileri adil biçimde değerlendirmek için} {2 araştırmacılar}, {4 kredi kuruluşlarını} {5 bunları rastgele seçilen bölgelere ya da başvuranlara sunmaya} {3 ikna etti} {6 ve geri kalanları karşılaştırma için ayırdı}."
+      tr: "{1 Kredileri tarafsız biçimde değerlendirmek için} {2 araştırmacılar}, {4 kredi kuruluşlarını} {5 bunları rastgele seçilen bölgelere ya da başvuranlara sunmaya} {3 ikna etti} {6 ve geri kalanları karşılaştırma için ayırdı}."
   - s8:
       en: "{1s Six such trials}, {2 in countries ranging from Mexico to Mongolia}, {3v were published} {4 together} {5 in 2015}."
-      tr: "{2 Meksika’dan Moğolistan’a uzanan ülkelerde yapılmış} {1 bu türden altı deney} {5 2015’te} {4 birlikte} {3 yayımlandı}."
+      tr: "{2 Meksika’dan Moğolistan’a kadar çeşitli ülkelerde yapılmış} {1 bu türden altı deney} {5 2015’te} {4 birlikte} {3 yayımlandı}."
     s9:
       en: "{1 Although some borrowers invested in their businesses}, {2s none of the studies} {3v found} {4 a significant rise} {5 in average household income}."
       tr: "{1 Kredi alanların bazıları işlerine yatırım yapmış olsa da} {2 çalışmaların hiçbiri} {5 ortalama hane gelirinde} {4 anlamlı bir artış} {3 bulmadı}."
     s10:
       en: "{1 Nor} {2v was there} {3s much sign of the widespread ruin} {4 that critics had predicted}."
-      tr: "{4 Eleştirenlerin öngördüğü} {3 yaygın yıkımın pek bir belirtisi} {1 de} {2 yoktu}."
+      tr: "{4 Eleştirenlerin öngördüğü} {3 yaygın yıkıma dair pek bir belirti} {1 de} {2 yoktu}."
       structure: inversion
       note: "“Nor” ile başlayan cümle soru gibi devrilir ama soru değildir. Önceki olumsuz yargıya bir yenisini ekler: “… de yoktu”."
     s11:
       en: "{1s Many borrowers}, {2 it seemed}, {3v ran} {4 a tiny shop} {5 because they could not find a job}, {6 and had little prospect of expanding it}."
-      tr: "{2 Anlaşılan}, {1 kredi alanların birçoğu} {5 iş bulamadığı için} {4 küçücük bir dükkân} {3 işletiyordu} {6 ve onu büyütme şansı pek yoktu}."
+      tr: "{2 Anlaşılan}, {1 kredi alanların birçoğu} {5 iş bulamadığı için} {4 küçücük bir dükkân} {3 işletiyordu} {6 ve bunu büyütme şansları pek yoktu}."
   - s12:
       en: "{1 Why}, {2 then}, {3v do} {4s millions} {3v keep borrowing}?"
       tr: "{2 Öyleyse} {4 milyonlarca insan} {1 neden} {3 borç almayı sürdürüyor}?"
     s13:
       en: "{1s The earnings of the poor} {2v are irregular as well as low}, {3 and a funeral or a leaking roof} {4 will not wait for the harvest}."
-      tr: "{1 Yoksulların kazancı} {2 düşük olduğu kadar düzensizdir de}; {3 bir cenaze ya da akan bir çatı ise} {4 hasadı beklemez}."
+      tr: "{1 Yoksulların kazancı} {2 düşük olmasının yanı sıra düzensizdir}; {3 bir cenaze ya da akan bir çatı ise} {4 hasadı beklemez}."
     s14:
       en: "{1s A loan} {2v lets} {3 a family} {4 spread such a cost over many weeks} {5 rather than sell its only cow}."
       tr: "{1 Kredi}, {3 bir ailenin} {5 tek ineğini satmak yerine} {4 böyle bir masrafı haftalara yaymasına} {2 olanak tanır}."
@@ -183,7 +183,7 @@ questions:
     why: Kredi, cenaze ya da çatı onarımı gibi ani bir masrafı haftalara yaymayı sağlıyor. Dükkânları büyütmek ilk vaatti; yazara göre birçok kişinin böyle bir şansı yok.
   g1:
     gap: Pupils who miss several weeks of school often ____ and need extra lessons to catch up.
-    options: [fall behind, show up, put forward, keep up]
+    options: [fall behind, take over, put forward, keep up]
     answer: A
     why: Haftalarca derse girmeyen öğrenci geri kalır. “keep up” bunun tersidir; sınıfa ayak uyduran birinin ek derse ihtiyacı olmaz.
   g2:

@@ -26,10 +26,12 @@ paragraphs:
       note: "“would have done” içindeki “done”, “paid attention” sözünü yinelememek için kullanılmıştır. Çevirirken asıl fiili yerine koyun."
     s6:
       en: "{1s Poets} {2v recited} {3 new verses}, {4 storytellers performed}, {5 and those who could read} {6 read aloud to those who could not}."
-      tr: "{1 Şairler} {3 yeni dizelerini} {2 okuyor}, {4 meddahlar gösteri yapıyor}, {5 okuma bilenler de} {6 bilmeyenlere yüksek sesle okuyordu}."
+      tr: "{1 Şairler} {3 yeni dizeler} {2 okuyor}, {4 meddahlar gösteri yapıyor}, {5 okuma bilenler de} {6 bilmeyenlere yüksek sesle okuyordu}."
+      structure: relative-clause
+      note: "Yan yana iki “read” hata değildir: ilki özneye aittir (“okuma bilenler”), ikincisi bu öznenin geçmiş zamanlı fiilidir."
     s7:
       en: "{1s The gathering} {2v was never open} {3 to everyone}, {4 however}, {5 since women were excluded}."
-      tr: "{4 Bununla birlikte} {1 bu meclis} {2 hiçbir zaman} {3 herkese} {2 açık olmadı}; {5 çünkü kadınlar dışarıda tutuluyordu}."
+      tr: "{4 Bununla birlikte} {1 bu meclis} {2 hiçbir zaman} {3 herkese} {2 açık olmadı}; {5 çünkü kadınlar içeri alınmıyordu}."
   - s8:
       en: "{1s Some religious scholars} {2v condemned} {3 the beverage itself}, {4 but it was the conversation that} {5 worried the authorities}."
       tr: "{1 Bazı din bilginleri} {3 içeceğin kendisini} {2 kınadı}; {4 ama} {5 yetkilileri kaygılandıran} {4 asıl şey sohbetti}."
@@ -59,7 +61,7 @@ paragraphs:
       note: "“less A than B”, “A’dan çok B” demektir. Ağır basan, “than” sözcüğünden sonra gelendir."
     s15:
       en: "{1s Their reports} {2v survive} {3 in the archives}, {4 preserving the opinions of barbers and boatmen} {5 who never wrote a line themselves}."
-      tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} ve {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini saklıyor}."
+      tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} ve {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini koruyor}."
 keyWords:
   - lemma: spring up
     pos: phrasal verb
@@ -191,7 +193,7 @@ questions:
     why: Öğrenciler istediğini giyebiliyorsa forma kaldırılmış demektir. “bring in” yeni bir kural getirmektir ve tam tersi sonucu doğurur.
   g2:
     gap: The firefighters tried ____ to save the building, which burnt to the ground.
-    options: [in vain, in turn, in common, in return]
+    options: [in vain, in charge, in common, in return]
     answer: A
     why: Bina tamamen yandığına göre çaba boşa gitmiştir. “in return” bir şeyin karşılığı olarak demektir; cümlede böyle bir alışveriş yok.
   g3:

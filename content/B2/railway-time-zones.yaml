@@ -2,7 +2,7 @@ id: railway-time-zones
 level: B2
 position: 27
 title: When noon stopped following the Sun
-summary: Her kentin kendi saati vardı; saat dilimlerini hükûmetlerden önce demiryolları getirdi.
+summary: Her kentin kendi saati vardı; saat dilimlerini hükûmetlerden önce demir yolları getirdi.
 topic: history
 exams: [YDS, YÖKDİL, TOEFL]
 length: exam
@@ -11,22 +11,22 @@ paragraphs:
       en: "{1 Until the nineteenth century}, {2s every town} {3v set} {4 its clocks} {5 by the Sun}, {6 so Bristol was ten minutes behind London}."
       tr: "{1 On dokuzuncu yüzyıla kadar} {2 her kent} {4 saatlerini} {5 Güneş’e göre} {3 ayarlıyordu}; {6 bu yüzden Bristol, Londra’dan on dakika gerideydi}."
     s2:
-      en: "{1s Such differences} {2v were easily tolerated} {3 while journeys took days}, {4 but on the railways} {5 they caused confusion} {6 and increased the risk of collisions}."
-      tr: "{3 Yolculuklar günlerce sürerken} {1 bu tür farklar} {2 kolayca hoş görülüyordu}; {4 ancak demiryollarında} {5 karışıklığa yol açtı} {6 ve çarpışma riskini artırdı}."
+      en: "{1s Such differences} {2v were readily tolerated} {3 while journeys took days}, {4 but on the railways} {5 they caused confusion} {6 and increased the risk of collisions}."
+      tr: "{3 Yolculukların günlerce sürdüğü dönemde} {1 bu tür farklar} {2 kolayca hoş görülüyordu}; {4 ancak demir yollarında} {5 karışıklığa yol açtı} {6 ve çarpışma riskini artırdı}."
     s3:
       en: "{1 In the 1840s}, {2s most British railway companies} {3 therefore} {4v adopted} {5 London time} {6 at all their stations}."
-      tr: "{3 Bu nedenle} {1 1840’larda} {2 Britanya’daki demiryolu şirketlerinin çoğu}, {6 bütün istasyonlarında} {5 Londra saatini} {4 benimsedi}."
+      tr: "{3 Bu nedenle} {1 1840’larda} {2 Britanya’daki demir yolu şirketlerinin çoğu}, {6 bütün istasyonlarında} {5 Londra saatini} {4 benimsedi}."
     s4:
       en: "{1s The change} {2v met} {3 resistance}, {4 and one prominent public clock in Bristol} {5 still displays the compromise of the period}: {6 two minute hands}."
-      tr: "{1 Değişiklik} {3 direnişle} {2 karşılaştı}; {4 Bristol’de göz önündeki bir meydan saati} {5 o dönemin uzlaşmasını hâlâ sergiliyor}: {6 iki yelkovan}."
+      tr: "{1 Değişiklik} {3 dirençle} {2 karşılaştı}; {4 Bristol’ün göze çarpan meydan saatlerinden biri}, {5 o dönemde varılan uzlaşmayı hâlâ sergiliyor}: {6 iki yelkovan}."
   - s5:
-      en: "{1s A uniform time} {2v would have been impractical} {3 in the United States}, {4 where the Sun rises on one coast} {5 three hours earlier than on the other}."
-      tr: "{4 Güneş’in bir kıyıda} {5 ötekinden üç saat önce} {4 doğduğu} {3 Amerika Birleşik Devletleri’nde} {1 tek tip bir saat} {2 kullanışsız olurdu}."
+      en: "{1s A uniform time} {2v would have been impractical} {3 in the United States}, {4 where the Sun rises on one coast} {5 roughly three hours earlier than on the other}."
+      tr: "{4 Güneş’in bir kıyıda} {5 ötekinden yaklaşık üç saat önce} {4 doğduğu} {3 Amerika Birleşik Devletleri’nde} {1 tek tip bir saat} {2 kullanışsız olurdu}."
       structure: modal-perfect
       note: "“would have been”, denenmemiş bir seçeneği tartar: “uygulansaydı kullanışsız olurdu”. Koşul ayrı bir cümlede değil, öznenin içinde saklıdır."
     s6:
       en: "{1 Instead}, {2s each company} {3v kept} {4 its own}, {5 leaving passengers to coordinate their journeys} {6 across some fifty different standards}."
-      tr: "{1 Bunun yerine} {2 her şirket} {4 kendi saatini} {3 kullanıyor}, {6 elli kadar farklı standart arasında} {5 yolculuklarını ayarlamayı yolculara bırakıyordu}."
+      tr: "{1 Bunun yerine} {2 her şirket} {4 kendi saatini} {3 kullanıyor}, {5 yolcuları} {6 elli kadar farklı standarda göre} {5 yolculuklarını ayarlamak zorunda bırakıyordu}."
       structure: quantifier
       note: "Sayıdan önce gelen “some”, “bazı” değil, “yaklaşık” demektir: “some fifty”, “elli kadar”."
     s7:
@@ -70,7 +70,7 @@ keyWords:
   - lemma: resistance
     pos: noun
     in: s4
-    tr: direniş, direnç
+    tr: direnç, direniş
     example: There was strong resistance to the new tax.
     pattern: resistance to A
     synonymsEn: [opposition, objection, defiance, hostility]
@@ -133,7 +133,7 @@ questions:
       - neighbouring towns shared one standard
     answer: C
     evidence: s2
-    why: Günlerce süren bir yolculukta on dakikalık farkın önemi yoktu. Londra saati demiryollarından önce değil, onlarla birlikte yayıldı.
+    why: Günlerce süren bir yolculukta on dakikalık farkın önemi yoktu. Londra saati demir yollarından önce değil, onlarla birlikte yayıldı.
   q2:
     ask: The clock in Bristol suggests that the city
     options:
@@ -179,4 +179,4 @@ questions:
     options: [adopted, divided, intervened, feared]
     answer: A
     why: Başarılı bir yöntemi başka hastaneler de benimser. “feared” dil bilgisi bakımından uyar ama başarı, hastanelerin yöntemden korkmasına neden olmaz.
-allowedSpellings: [hükûmetlerden, demiryolları, demiryollarında, demiryolu, Hükûmetin, hükûmetin, resmîleştirdi, demiryollarından, resmîleşti, resmî]
+allowedSpellings: [hükûmetlerden, Hükûmetin, hükûmetin, resmîleştirdi, resmîleşti, resmî]

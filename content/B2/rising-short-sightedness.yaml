@@ -28,13 +28,13 @@ paragraphs:
       en: "{1 However}, {2s a study of ethnic Chinese children} {3v found} {4 that those in Sydney had much less myopia} {5 than those in Singapore}, {6 despite reading more books}."
       tr: "{1 Ancak} {2 Çin kökenli çocuklar üzerinde yapılan bir çalışma}, {6 daha çok kitap okumalarına rağmen} {4 Sidney’dekilerde miyopluğun} {5 Singapur’dakilere göre} {4 çok daha az olduğunu} {3 ortaya koydu}."
     s6:
-      en: "{1s The crucial difference} {2v was that they spent} {3 about fourteen hours a week} {4 outdoors} {5 instead of three}."
-      tr: "{1 Can alıcı fark}, {4 açık havada} {3 haftada} {5 üç saat yerine} {3 yaklaşık on dört saat} {2 geçirmeleriydi}."
+      en: "{1s The crucial difference} {2v was that the Sydney children spent} {3 about fourteen hours a week} {4 outdoors} {5 instead of three}."
+      tr: "{1 Can alıcı fark}, {2 Sidney’deki çocukların} {4 açık havada} {3 haftada} {5 üç saat yerine} {3 yaklaşık on dört saat} {2 geçirmesiydi}."
     s7:
       en: "{1s Bright daylight} {2v is thought} {3 to stimulate the release of a chemical} {4 that slows the growth of the eye}."
       tr: "{1 Parlak gün ışığının}, {4 gözün büyümesini yavaşlatan} {3 bir kimyasalın salgılanmasını uyardığı} {2 düşünülüyor}."
       structure: passive
-      note: "“is thought to” kalıbında düşünen özne değildir. Özneyi “-in” ekiyle alıp sonu “-dığı düşünülüyor” diye bağlayın."
+      note: "“is thought to” edilgendir: özne düşünmez, onun hakkında düşünülür. Özneyi “-in” ekiyle alıp sonu “-dığı düşünülüyor” diye bağlayın."
   - s8:
       en: "{1s Prevention} {2v matters} {3 because glasses correct vision} {4 without shortening the eyeball}, {5 and severe cases carry a risk of blindness} {6 in later life}."
       tr: "{1 Önlem almak} {2 önemlidir}; {3 çünkü gözlük}, {4 göz küresini kısaltmadan} {3 görmeyi düzeltir} {5 ve ağır vakalar} {6 ileri yaşlarda} {5 körlük riski taşır}."
@@ -142,7 +142,7 @@ questions:
       - reading protects children’s eyes
       - physical exercise strengthens the eye muscles
       - ethnic origin is the main risk factor
-      - being outside matters more than reading less
+      - time outside matters more than the amount read
     answer: D
     evidence: s6
     why: Sidney’deki çocuklar daha çok okudukları hâlde daha az miyoptu; fark açık havada geçen süredeydi. Bu, okumanın gözü koruduğunu göstermez; yazar onun da payı olabileceğini söylüyor.

@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Bu yıllık halkalar}, {3 koşullar elverişli olduğunda} {2 geniş}, {4 kuraklık ya da şiddetli soğuk yıllarında ise dardır}."
     s3:
       en: "{1 Because neighbouring trees experience the same weather}, {2s they all} {3v acquire} {4 a similar sequence of thick and thin lines}, {5 rather like a bar code}."
-      tr: "{1 Komşu ağaçlar aynı hava koşullarını yaşadığı için} {2 hepsi}, {5 biraz barkodu andıran}, {4 benzer bir kalın ve ince çizgi dizisi} {3 edinir}."
+      tr: "{1 Komşu ağaçlar aynı hava koşullarını yaşadığı için} {2 hepsi}, {5 az çok barkodu andıran}, {4 kalın ve ince çizgilerden oluşan benzer bir dizi} {3 edinir}."
   - s4:
       en: "{1s The first person to exploit this systematically} {2v was Andrew Douglass}, {3 an American astronomer} {4 searching for a link between the Sun and climate}."
       tr: "{1 Bundan sistemli biçimde yararlanan ilk kişi}, {4 Güneş ile iklim arasında bir bağlantı arayan} {3 Amerikalı gök bilimci} {2 Andrew Douglass oldu}."
@@ -32,15 +32,15 @@ paragraphs:
       tr: "{1 Orta Avrupa’da} {2 bu yolla kurulan kesintisiz bir dizi}, {3 bugün} {4 on iki bin yıldan daha öncesine} {3 uzanıyor}."
   - s8:
       en: "{1 Precise as it is}, {2s the method} {3v reveals} {4 only when the wood grew}."
-      tr: "{1 Kesin olmasına karşın} {2 yöntem} {4 yalnızca odunun ne zaman büyüdüğünü} {3 ortaya koyar}."
+      tr: "{1 Kesin olmasına karşın} {2 bu yöntem}, {4 yalnızca odunun ne zaman oluştuğunu} {3 ortaya koyar}."
       structure: concession
       note: "“sıfat + as + özne + be” dizilişi karşıtlık bildirir. Öbeği “Although it is precise” diye düzleştirip okuyun."
     s9:
-      en: "{1s A beam in a farmhouse} {2v may have been rescued} {3 from a much earlier building}, {4 in which case its rings will mislead the historian}."
-      tr: "{1 Bir çiftlik evindeki kiriş}, {3 çok daha eski bir yapıdan} {2 kurtarılmış olabilir}; {4 bu durumda halkaları tarihçiyi yanıltır}."
+      en: "{1s A beam in a farmhouse} {2v may have been taken} {3 from a much earlier building}, {4 in which case its rings will mislead the historian}."
+      tr: "{1 Bir çiftlik evindeki kiriş}, {3 çok daha eski bir yapıdan} {2 alınmış olabilir}; {4 bu durumda halkaları tarihçiyi yanıltır}."
     s10:
       en: "{1s The timber} {2v must also retain} {3 its outermost ring}; {4 otherwise}, {5 nobody can tell} {6 how many years the carpenter trimmed away}."
-      tr: "{2 Ayrıca} {1 kerestenin} {3 en dış halkasını} {2 koruyor olması gerekir}; {4 aksi takdirde} {6 marangozun kaç yılı yontup attığını} {5 kimse bilemez}."
+      tr: "{2 Ayrıca} {1 kerestenin} {3 en dış halkasını} {2 koruyor olması gerekir}; {4 aksi takdirde} {6 marangozun kaç yıllık kısmı yontup attığını} {5 kimse bilemez}."
       structure: conditional
       note: "“otherwise”, önceki yargının tersini koşul yapar: “en dış halka yerinde değilse”. Tek sözcük, bütün bir “if” cümlesinin işini görür."
   - s11:
@@ -145,12 +145,12 @@ keyWords:
     otherSensesTr: [başka türlü, bunun dışında, başka bakımlardan]
 questions:
   q1:
-    ask: What did Douglass need in order to connect two pieces of wood?
+    ask: Douglass could connect two pieces of wood only if they
     options:
-      - Both had to come from the same tree.
-      - Both had to have been used in the same building.
-      - Both had to have an equal number of rings.
-      - Some of their rings had to date from the same years.
+      - came from the same tree
+      - had been used in the same building
+      - had an equal number of rings
+      - shared some years of growth
     answer: D
     evidence: s5
     why: Birinin iç halkaları ötekinin dış halkalarıyla eşleşiyorsa iki ağaç bir süre aynı yılları yaşamış demektir. Aynı ağaçtan gelselerdi kayıt tek bir ömrün ötesine uzatılamazdı.
