@@ -104,7 +104,7 @@ export function compileArticle(source: ArticleSource): { article: CompiledArticl
           paragraph,
           ...linkPhrases(en, tr),
           ...tagged,
-        } as Sentence;
+        };
       });
     }
   });

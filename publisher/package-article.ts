@@ -7,7 +7,7 @@ import { LEVEL_STANDARDS } from "./level-standards";
 const FREE_POSITIONS = 3;
 
 // Zip times are local, so a local date gives the same bytes in every time zone.
-const ZIP_DATE = new Date(2020, 0, 1, 12);
+const ZIP_DATE = "2020-01-01T12:00:00";
 
 export type PackagedArticle = { entry: Article; json: string; bundle: Uint8Array };
 

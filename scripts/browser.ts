@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import type { LaunchOptions } from "@playwright/test";
 
-const onPath = String(process.env.PATH)
+const onPath = (process.env.PATH ?? "")
   .split(delimiter)
   .flatMap((folder) => ["chromium", "google-chrome"].map((name) => join(folder, name)))
   .find((file) => existsSync(file));

@@ -2,5 +2,7 @@
 // Any other install is of a checkout, and needs no build.
 import { execSync } from "node:child_process";
 
-const { _PACOTE_NO_PREPARE_: fromGit, ...env } = process.env;
-if (fromGit) execSync("npm run build", { stdio: "inherit", env });
+if (process.env._PACOTE_NO_PREPARE_) {
+  delete process.env._PACOTE_NO_PREPARE_;
+  execSync("npm run build", { stdio: "inherit" });
+}

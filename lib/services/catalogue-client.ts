@@ -18,8 +18,8 @@ const MAX_CATALOGUE_BYTES = 16 * 2 ** 20;
 const MAX_ARTICLE_BYTES = 2 * 2 ** 20;
 
 function serverAddress(): string {
-  const setting: unknown = process.env.EXPO_PUBLIC_CATALOGUE_URL;
-  if (typeof setting === "string" && setting) return setting.replace(/\/+$/, "");
+  const setting = process.env.EXPO_PUBLIC_CATALOGUE_URL;
+  if (setting) return setting.replace(/\/+$/, "");
   if (!__DEV__) return "";
   // On a phone, localhost is the phone: the server is wherever the bundle came from.
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? globalThis.location?.hostname;

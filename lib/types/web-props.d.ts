@@ -10,6 +10,9 @@ declare module "react-native" {
   interface ScrollViewProps {
     onWheel?: () => void;
   }
+  interface ViewStyle {
+    visibility?: "hidden";
+  }
   interface TextStyle {
     textDecorationThickness?: string;
     textUnderlineOffset?: string;

@@ -1,12 +1,19 @@
-import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactElement, Ref } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
 import { flex } from "./layout";
 import { AppText } from "./text";
 
-type TouchProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type TouchProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
 
 /** Anything that can be tapped: it has a role, and dims under the finger. */
 export function Touch({ style, ...rest }: TouchProps): ReactElement {

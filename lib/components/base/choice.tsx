@@ -29,7 +29,7 @@ export function ChoiceChips<Value>({
   return (
     <Column>
       <AppText bold>{label}</AppText>
-      <Line wrap role="radiogroup" aria-label={label}>
+      <Line wrap gap="xs" role="radiogroup" aria-label={label}>
         {values.map((value) => {
           const isChosen = value === chosen;
           return (
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -16,13 +16,22 @@ type Props = PropsWithChildren<{ label: string; query: string; onQuery: (query: 
 export function FilterDock({ label, query, onQuery, children }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   return (
     <Line style={[styles.dock, { borderColor: palette.line }]}>
-      <Line gap="xs" style={[styles.pill, { backgroundColor: palette.card }]}>
+      <Line
+        gap="xs"
+        style={[
+          styles.pill,
+          { backgroundColor: palette.card, borderColor: focused ? palette.accent : palette.card },
+        ]}
+      >
         <Icon name="search" size={20} tone="muted" />
         <TextInput
           value={query}
           onChangeText={onQuery}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           aria-label={label}
           placeholder={t("common.search")}
           placeholderTextColor={palette.muted}
@@ -64,14 +73,16 @@ export function DockButton({ icon, label, count = 0, ...rest }: DockButtonProps)
 
 const styles = StyleSheet.create({
   dock: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth },
-  pill: { flex: 1, paddingLeft: SPACE.m, borderRadius: RADIUS.pill },
+  pill: { flex: 1, paddingLeft: SPACE.m, borderRadius: RADIUS.pill, borderWidth: 2 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.xs,
     fontSize: 16,
-    borderRadius: RADIUS.pill,
+    // The pill shows the focus instead.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   button: {
     minWidth: TOUCH_TARGET,

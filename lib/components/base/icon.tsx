@@ -20,7 +20,7 @@ const GLYPHS = {
   settings: "cog-outline",
   lock: "lock",
   download: "download-outline",
-  downloaded: "cellphone-check",
+  downloaded: "cloud-check-outline",
   offline: "cloud-off-outline",
   play: "play",
   pause: "pause",

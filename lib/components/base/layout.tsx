@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { AppText } from "./text";
@@ -46,6 +46,8 @@ export function Meter({
   );
 }
 
+const FIGURE_WIDTH = 78;
+
 export function Figure({
   value,
   label,
@@ -56,7 +58,7 @@ export function Figure({
   testID?: string;
 }): ReactElement {
   return (
-    <View style={styles.figure} accessible>
+    <View style={[styles.figure, { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale }]} accessible>
       <AppText variant="title" role={undefined} tone="accent" centred testID={testID}>
         {value}
       </AppText>
@@ -74,6 +76,8 @@ export const flex = StyleSheet.create({
   share: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
   top: { alignItems: "flex-start" },
   centre: { alignItems: "center", justifyContent: "center" },
+  /** On the web, a box with hidden overflow still scrolls to whatever takes the focus. */
+  clipped: { overflow: Platform.OS === "web" ? ("clip" as "hidden") : "hidden" },
   apart: { justifyContent: "space-between" },
 });
 
@@ -82,5 +86,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: "wrap" },
   card: { borderRadius: RADIUS.card, padding: SPACE.l },
   meter: { borderRadius: RADIUS.pill, overflow: "hidden" },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: "28%", alignSelf: "flex-start" },
+  figure: { flex: 1, alignSelf: "flex-start" },
 });

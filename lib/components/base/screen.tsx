@@ -1,7 +1,14 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
@@ -25,16 +32,20 @@ type ScreenProps = PropsWithChildren<{
 
 export function Screen({ tone = "page", inTabs, onInteraction, children }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
   useKeys(onInteraction);
   function noteTouch(): boolean {
     onInteraction?.();
     return false;
   }
   return (
-    <KeyboardAvoidingView behavior="padding" style={[flex.fill, { backgroundColor: usePalette()[tone] }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[flex.fill, { backgroundColor: usePalette()[tone] }, !focused && styles.covered]}
+    >
       <View
         role="main"
-        style={[styles.frame, { marginTop: top, marginBottom: inTabs ? 0 : bottom }]}
+        style={[flex.fill, flex.clipped, { marginTop: top, marginBottom: inTabs ? 0 : bottom }]}
         onStartShouldSetResponderCapture={noteTouch}
       >
         {children}
@@ -95,7 +106,8 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: "hidden" },
+  // On the web, a tab behind the current one would still take the keyboard focus.
+  covered: Platform.select({ web: { visibility: "hidden" }, default: {} }),
   header: { minHeight: TOUCH_TARGET + SPACE.s, paddingHorizontal: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.l },
   balance: { width: TOUCH_TARGET },

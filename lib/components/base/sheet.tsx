@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import {
-  useEffect,
   useId,
+  useLayoutEffect,
+  useState,
   useMemo,
   useRef,
   type PropsWithChildren,
@@ -11,6 +12,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -20,7 +22,7 @@ import { Footer } from "./screen";
 import { AppText } from "./text";
 import { useEscape } from "./use-keys";
 
-export const HANDLE_HEIGHT = 12;
+const HANDLE_HEIGHT = 12;
 const ANIMATION = { duration: MOTION_MS.quick };
 /** Leaves sideways swipes to the content. */
 const DRAG_FROM: [number, number] = [-10, 10];
@@ -46,15 +48,27 @@ type SheetProps = PropsWithChildren<{ open: boolean; height: number; onClose: ()
 export function Sheet({ open, height, onClose, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const snapPoints = useMemo(() => [height], [height]);
-  // The library ignores `snapToIndex` until it is laid out, so a sheet that opens early relies on `index`.
-  useEffect(() => {
-    if (!open) sheet.current?.close();
-  }, [open]);
+  const [firstIndex] = useState(open ? 0 : -1);
+  const position = useSharedValue(-1);
+
+  useLayoutEffect(() => {
+    if (!open) return sheet.current?.close();
+    let frame = 0;
+    // The library ignores the request until it is laid out, so it is repeated until the sheet moves.
+    (function rise(): void {
+      sheet.current?.snapToIndex(0);
+      if (position.get() <= -1) frame = requestAnimationFrame(rise);
+    })();
+    return () => cancelAnimationFrame(frame);
+  }, [open, position]);
 
   return (
     <BottomSheet
       ref={sheet}
-      index={open ? 0 : -1}
+      index={firstIndex}
+      animatedIndex={position}
+      // Leaves clipping to the screen: the library's own clip can be scrolled on the web.
+      detached
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enablePanDownToClose

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, type View } from "react-native";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { optionText, promptText } from "@/lib/rules/challenge/wrong-options";
@@ -20,6 +20,11 @@ type Props = {
   onNext: () => void;
 };
 
+/** So that a keyboard player can go on with Enter. */
+function takeFocus(button: View | null): void {
+  if (Platform.OS === "web") button?.focus();
+}
+
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
@@ -38,9 +43,6 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
   useEffect(() => AccessibilityInfo.announceForAccessibility(outcome ?? prompt), [outcome, prompt]);
   useKeys((key) => {
     if (/^[1-4]$/.test(key)) onChoose(Number(key) - 1);
-    const moveOn = key === "Enter" && answer !== undefined;
-    if (moveOn) onNext();
-    return moveOn;
   });
 
   function markOf(index: number): "right" | "wrong" | undefined {
@@ -98,7 +100,7 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
       </ScrollView>
       {lesson && (
         <Footer>
-          <Button label={t("common.next")} onPress={onNext} testID="challenge-next" />
+          <Button label={t("common.next")} onPress={onNext} ref={takeFocus} testID="challenge-next" />
         </Footer>
       )}
     </>

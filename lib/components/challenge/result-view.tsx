@@ -68,7 +68,7 @@ export function ResultView({ round, answers, bestBefore, onStart }: Props): Reac
     <>
       <Header title={t(round.mode === "drill" ? "challenge.drill" : "challenge.title")} />
       <Body>
-        <Card gap="l" testID="challenge-result">
+        <Card testID="challenge-result">
           <AppText
             variant="display"
             role="heading"

@@ -46,6 +46,7 @@ function Offer(): ReactElement {
   return (
     <>
       <Body>
+        {billing.isSandbox && <Notice text={t("paywall.sandbox")} />}
         <Card>
           <AppText variant="title">{t("paywall.headline", counts)}</AppText>
           {(["levels", "exam", "offline"] as const).map((benefit) => (
@@ -66,7 +67,6 @@ function Offer(): ReactElement {
           nameOf={({ period }) => t(`paywall.${period}.name`)}
           detailOf={({ period, price }) => t(`paywall.${period}.price`, { price })}
         />
-        {billing.isSandbox && <Notice text={t("paywall.sandbox")} />}
       </Body>
       <Footer>
         {(state === "failed" || state === "offline" || state === "nothing") && (

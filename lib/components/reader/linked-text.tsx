@@ -8,6 +8,9 @@ import { usePalette } from "@/lib/theme/palette";
 import { AppText } from "../base/text";
 import { InlineLink } from "./inline-link";
 
+/** Parts one line of shaded phrases from the next. */
+const ROOMY_LINE = 1.7;
+
 export type PhraseLinks = {
   active?: Phrase;
   /** With no phrase, clears the highlight. */
@@ -41,7 +44,7 @@ export function LinkedText({
   return (
     <AppText
       lang={side}
-      style={readingStyle(size)}
+      style={[readingStyle(size), { lineHeight: Math.round(size * ROOMY_LINE) }]}
       onPress={() => onTouch()}
       role="none"
       suppressHighlighting
@@ -70,5 +73,9 @@ export function LinkedText({
 }
 
 const styles = StyleSheet.create({
-  phrase: Platform.select({ web: { borderRadius: 4 }, default: {} }),
+  phrase: Platform.select({
+    web: { borderRadius: 6, paddingHorizontal: 2 },
+    // A phone shades a span's whole line height, so an underline shows where each phrase ends.
+    default: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
+  }),
 });

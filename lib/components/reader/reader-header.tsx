@@ -1,18 +1,22 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { pauseNarration, playFrom } from "@/lib/hooks/narration";
 import { profileOf, READING_MODES, SPEECH_RATES, TEXT_SIZES } from "@/lib/rules/records";
 import { updateProfile } from "@/lib/state/preferences";
 import type { ReadingSession } from "@/lib/state/reading-session";
 import { useRecords } from "@/lib/state/records";
+import { TOUCH_TARGET } from "@/lib/theme/metrics";
 import { Button, IconAction } from "../base/button";
 import { ChoiceChips, ChoiceList } from "../base/choice";
 import { Header } from "../base/screen";
 import { ModalSheet } from "../base/sheet";
 import { reportSpeechFailure, useHasVoice } from "../common/listen";
 import { NoVoiceNote } from "./reader-notes";
+
+const OPTIONS_HEIGHT = 480;
 
 function PlayControls({ session }: { session: ReadingSession }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +43,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
         label={`${rate}×`}
         aria-label={`${t("settings.speechRate")}: ${rate}×`}
         onPress={changeRate}
-        style={{ paddingHorizontal: 0, minWidth: 48 }}
+        style={styles.rate}
         testID="speech-rate"
       />
     </>
@@ -97,9 +101,18 @@ export function ReaderHeader({ session }: { session: ReadingSession }): ReactEle
         onPress={chooseOptions}
         testID="reading-options"
       />
-      <ModalSheet open={choosing} title={t("reader.options")} height={470} onClose={() => setChoosing(false)}>
+      <ModalSheet
+        open={choosing}
+        title={t("reader.options")}
+        height={OPTIONS_HEIGHT}
+        onClose={() => setChoosing(false)}
+      >
         <ReadingOptions />
       </ModalSheet>
     </Header>
   );
 }
+
+const styles = StyleSheet.create({
+  rate: { flexShrink: 1, minWidth: TOUCH_TARGET, paddingHorizontal: 0 },
+});

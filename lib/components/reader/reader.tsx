@@ -13,7 +13,7 @@ import { ArticlePage } from "./article-page";
 import { ReaderHeader } from "./reader-header";
 import { ReaderSheet } from "./reader-sheet";
 
-const SHEET = { base: 250, perWordAndPoint: 0.5, tallestShare: 0.57 };
+const SHEET = { base: 260, perWordAndPoint: 0.55, tallestShare: 0.57 };
 
 /** Sized once for the article's usual sentence, so that the buttons stay put from one to the next. */
 function useSheetHeight({ article, body }: OpenArticle): number {

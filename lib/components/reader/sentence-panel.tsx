@@ -95,6 +95,7 @@ export const SentencePanel = memo(function SentencePanel({ session }: Props): Re
         ref={scroller}
         onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={styles.grow}
+        tabIndex={0}
         testID="sheet-scroll"
       >
         <GestureDetector gesture={swipe} touchAction="pan-y">

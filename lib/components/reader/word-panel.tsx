@@ -24,7 +24,7 @@ export function WordPanel({ session, word }: { session: ReadingSession; word: Ke
           {t("sheet.keyWord")}
         </AppText>
       </SheetHeader>
-      <BottomSheetScrollView contentContainerStyle={styles.content} testID="word-entry">
+      <BottomSheetScrollView contentContainerStyle={styles.content} tabIndex={0} testID="word-entry">
         <WordEntry word={word} pattern={word.pattern} example={word.example} large>
           <Listen text={word.lemma} />
         </WordEntry>

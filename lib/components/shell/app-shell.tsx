@@ -38,7 +38,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
     <PaletteContext value={palette}>
       <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
         <StatusBar style="auto" />
-        <View style={styles.column}>
+        <View style={[styles.column, flex.clipped]}>
           <StorageBanner />
           {phase === "ready" && children}
           {(phase === "unreadable" || phase === "newer") && <RecordsUnavailable reason={phase} />}
@@ -51,5 +51,5 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center", overflow: "hidden" },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
 });

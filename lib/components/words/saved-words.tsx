@@ -41,14 +41,12 @@ export function SavedWords(): ReactElement {
       </TabHeader>
       <Line wrap style={styles.practice}>
         <Button
-          icon="flashcards"
           label={t("flashcards.title")}
           onPress={() => router.push("/flashcards")}
           style={flex.share}
           testID="open-flashcards"
         />
         <Button
-          icon="challenge"
           label={t("challenge.title")}
           onPress={() => router.push("/challenge")}
           style={flex.share}

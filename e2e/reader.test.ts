@@ -1,0 +1,264 @@
+import { piecesText } from "@/lib/rules/sentence-layout";
+import { packageArticle } from "@/publisher/package-article";
+import { hasRead, onboarded, savedWords } from "@/testing/learner";
+import { articleAt } from "@/testing/library";
+import { compiled } from "@/testing/sample-article";
+import { expect, test, type App } from "./support/app";
+import { publish } from "./support/publish";
+
+const open = articleAt("C1", 1);
+const { sentences, keyWords, questions } = open.body;
+const url = `/article/${open.article.id}`;
+const lit = (app: App, side: "meaning" | "english") => app.id(`sentence-${side}`).locator("[aria-current]");
+
+async function expectAboveSheet(app: App, index: number) {
+  await expect(async () => {
+    const [sentence, sheet, page] = await Promise.all(
+      [`sentence-${index}`, "reader-sheet", "article-page"].map((id) => app.id(id).boundingBox()),
+    );
+    expect(sentence!.y).toBeGreaterThanOrEqual(page!.y);
+    expect(sentence!.y + sentence!.height).toBeLessThanOrEqual(sheet!.y);
+  }).toPass({ timeout: 10_000 });
+}
+
+test("the sheet swaps in place by tap, button, arrow key and swipe, with the sentence kept above it", async ({
+  app,
+  page,
+}) => {
+  const showing = async (index: number) => {
+    await expect(app.id("sentence-position")).toHaveText(`${index + 1} / ${sentences.length}`);
+    await expect(app.id("sentence-meaning")).toHaveText(sentences[index]!.tr);
+    await expect(app.id("sentence-english")).toHaveText(sentences[index]!.en);
+    await expectAboveSheet(app, index);
+  };
+  await app.open(url);
+  await app.tapSentence(0);
+  await expect(app.id("sentence-previous")).toBeDisabled();
+  await app.tapSentence(1);
+  await showing(1);
+  await app.tap("sentence-next");
+  await showing(2);
+  await page.keyboard.press("ArrowRight");
+  await showing(3);
+  await app.drag(app.id("sentence-meaning"), 140, 0);
+  await showing(2);
+  await app.drag(app.id("sentence-meaning"), -140, 0);
+  await showing(3);
+  for (let index = 3; index < sentences.length; index += 1) await page.keyboard.press("ArrowRight");
+  await showing(sentences.length - 1);
+});
+
+test("the sheet closes by button, Escape and swipe", async ({ app, page }) => {
+  await app.open(url);
+  for (const close of [
+    () => app.tap("sheet-close"),
+    () => page.keyboard.press("Escape"),
+    () => app.drag(app.id("sentence-position"), 0, 330),
+  ]) {
+    await app.tapSentence(1);
+    await close();
+    await expect(app.id("reader-sheet")).toHaveCount(0);
+    await expect(page.locator("[aria-current]")).toHaveCount(0);
+  }
+});
+
+test("the gap between a sentence's lines is part of it", async ({ app }) => {
+  await app.open(url);
+  const missed = await app.id("sentence-0").evaluate((span) => {
+    const { left, top, bottom } = span.getBoundingClientRect();
+    return Array.from({ length: bottom - top - 2 }, (_, down) => down + 1).filter(
+      (down) => !span.contains(document.elementFromPoint(left + 8, top + down)),
+    );
+  });
+  expect(missed).toEqual([]);
+});
+
+test("a phrase lights its partner from either side, all its pieces, and the pairs list labels subject and verb", async ({
+  app,
+}) => {
+  const sentence = sentences.find(({ phrases }) => phrases.some(({ en, tr }) => en.length + tr.length > 2))!;
+  const at = sentence.phrases.findIndex(({ en, tr }) => en.length + tr.length > 2);
+  const phrase = sentence.phrases[at]!;
+  await app.open(`${url}?sentence=${sentence.id}`);
+  for (const side of ["en", "tr"]) {
+    await app.tap(`phrase-${side}-${at}`);
+    await expect(lit(app, "english")).toHaveText(phrase.en.map((range) => sentence.en.slice(...range)));
+    await expect(lit(app, "meaning")).toHaveText(phrase.tr.map((range) => sentence.tr.slice(...range)));
+    await expect(app.id("phrase-pair")).toHaveText(
+      `${piecesText(sentence.en, phrase.en)} = ${piecesText(sentence.tr, phrase.tr)}`,
+    );
+    await app.id("sentence-meaning").dispatchEvent("click");
+    await expect(lit(app, "meaning")).toHaveCount(0);
+  }
+  await app.tap("toggle-pairs");
+  await expect(app.id(/^pair-/)).toContainText(sentence.phrases.map(({ en }) => piecesText(sentence.en, en)));
+  for (const role of [/^Subject/, /^Verb$|\+ verb$/])
+    await expect(app.id("reader-sheet").getByText(role).first()).toBeVisible();
+});
+
+test("the sheet has the note and key words, and a word leads to its sentence and back", async ({ app }) => {
+  const word = keyWords.find(({ sentenceIndex }) => sentences[sentenceIndex]!.note)!;
+  const sentence = sentences[word.sentenceIndex]!;
+  await app.open(url);
+  await expect(app.id(`key-word-${word.id}`)).toHaveCSS("text-decoration-color", "rgb(132, 24, 216)");
+  await app.tap(`key-word-${word.id}`);
+  await expect(app.id("word-entry")).toContainText(word.example);
+  await app.tap("word-sentence");
+  await expect(app.id("sentence-note")).toContainText(sentence.note!.text);
+  await app.tap(`save-${word.lemma}`, "back-to-word");
+  await expect(app.id("word-save")).toContainText("Saved");
+  await expect(app.id(`key-word-${word.id}`)).toHaveCSS("text-decoration-color", "rgb(98, 98, 107)");
+});
+
+test("awkward text stays whole on the page, in the sheet, the copy and speech", async ({
+  app,
+  page,
+  context,
+  standIn,
+}) => {
+  const { entry, json } = packageArticle(compiled(), 0);
+  const body = JSON.parse(json) as typeof open.body;
+  const [dr, prices] = body.sentences;
+  publish(standIn, [{ article: entry, body }]);
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.giveVoice();
+  await app.open(
+    `${standIn.url}/article/${entry.id}`,
+    ...savedWords({ ...body, keyWords: body.keyWords.slice(2) }, 1, { articleId: "another" }),
+  );
+
+  await expect(app.id(/^sentence-\d/)).toHaveText(body.sentences.map(({ en }) => en));
+  await expect(app.id(/^key-(word|piece)-/)).toHaveText(["well-being", "art", "carried", "out"]);
+  await app.tapSentence(0);
+  await app.tap("listen");
+  await expect.poll(async () => (await app.saying())?.text).toBe(dr!.en);
+  await app.tap("sentence-next");
+  for (const [choice, text] of [
+    ["english", prices!.en],
+    ["turkish", prices!.tr],
+    ["both", `${prices!.en}\n${prices!.tr}`],
+  ]) {
+    await app.tap("copy", `copy-${choice}`);
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+  }
+  await app.button("Play the article from here").click();
+  await expect.poll(async () => (await app.saying())?.text).toBe(prices!.en);
+  await app.tap(`key-piece-${body.keyWords[2]!.id}`);
+  await expect(app.id("word-save")).toContainText("Saved");
+});
+
+test("try first covers the Turkish until it is revealed, by phrase or whole", async ({ app }) => {
+  const { tr, phrases } = sentences[0]!;
+  const first = tr.slice(...phrases[0]!.tr[0]!);
+  await app.open(url);
+  await app.tap("reading-options", "mode-try", "sheet-close");
+  await app.tapSentence(0);
+  await expect(app.id("sentence-meaning")).not.toContainText(/\p{L}/u);
+  await app.tap("phrase-en-0");
+  await expect(app.id("sentence-meaning")).toContainText(first);
+  await expect(app.id("sentence-meaning")).toContainText("•");
+  await app.tap("reveal-all");
+  await expect(app.id("sentence-meaning")).toHaveText(tr);
+  await app.tap("sentence-next");
+  await expect(app.id("sentence-meaning")).not.toContainText(/\p{L}/u);
+});
+
+test("parallel reading and the text size are remembered, and changing them keeps the place", async ({
+  app,
+  page,
+}) => {
+  await app.open(url, ...hasRead(open, {}, 8));
+  await app.tap("reading-options", "mode-parallel", "text-size-26", "sheet-close");
+  await expect(app.id("sentence-8")).toBeInViewport();
+  await page.reload();
+  await expect(app.id(/^parallel-/)).toHaveText(sentences.map(({ tr }) => tr));
+  await expect(app.id("sentence-0")).toHaveCSS("font-size", "26px");
+});
+
+test("the hint shows until a sentence is tapped, and look-ups can be stepped through again", async ({
+  app,
+  page,
+}) => {
+  await app.open(url);
+  await expect(app.id("tap-hint")).toBeVisible();
+  for (const index of [6, 1]) await app.tapSentence(index);
+  await expect.poll(async () => (await app.rows("progress"))[0]?.lookedUp.length).toBe(2);
+  await page.reload();
+  await app.tap("revisit");
+  await expect(app.id("tap-hint")).toHaveCount(0);
+  await expect(app.id("sentence-position")).toHaveText("1 / 2");
+  await app.tap("sentence-next");
+  await expect(app.id("sentence-meaning")).toHaveText(sentences[6]!.tr);
+  await expectAboveSheet(app, 6);
+});
+
+test("scrolling moves the progress line, starts the article, and it reopens there", async ({ app, page }) => {
+  await app.open(url);
+  await app.id("sentence-0").hover();
+  await page.mouse.wheel(0, 1200);
+  await expect.poll(async () => (await app.rows("progress"))[0]?.status).toBe("in_progress");
+  expect((await app.id("reading-progress").boundingBox())!.width).toBeGreaterThan(100);
+  const [{ lastSentenceIndex }] = await app.rows("progress");
+  await app.tap("back", `continue-${open.article.id}`);
+  await expect(app.id(`sentence-${lastSentenceIndex}`)).toBeInViewport({ ratio: 1 });
+  await expect(app.id(`sentence-${lastSentenceIndex - 2}`)).not.toBeInViewport();
+});
+
+test("read-aloud keeps the spoken sentence in view", async ({ app, page }) => {
+  await app.giveVoice();
+  await app.open(url);
+  await app.tap("play-article");
+  for (const { en, index } of sentences.slice(0, 9)) {
+    await expect.poll(async () => (await app.saying())?.text).toBe(en);
+    await expect(app.id(`sentence-${index}`)).toBeInViewport({ ratio: 1 });
+    await page.evaluate("fakeVoice.finish()");
+  }
+});
+
+test("with no English voice, a message takes the play controls' place", async ({ app, page }) => {
+  await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
+  await app.open(url);
+  await expect(app.text("English voice not available on this device")).toBeVisible();
+  await app.tapSentence(0);
+  await expect(app.id(/^(play-article|listen)$/)).toHaveCount(0);
+});
+
+test("a test explanation opens its evidence sentence, and Back returns to the result", async ({ app }) => {
+  const evidence = sentences.find(({ id }) => id === questions[2]!.evidenceSentenceId)!;
+  await app.open(url);
+  await app.tap("take-test");
+  await app.takeTest(open.body, 0);
+  await app.tap("evidence-2");
+  await expect(app.id("sentence-meaning")).toHaveText(evidence.tr);
+  await expectAboveSheet(app, evidence.index);
+  await app.tap("back");
+  await app.button("Back to the article").click();
+  await expect(app.id("take-test")).toBeVisible();
+});
+
+test("the keyboard reaches sentences, key words and the sheet, and the Turkish is marked as Turkish", async ({
+  app,
+  page,
+}) => {
+  await app.open(url, onboarded({ tapHintSeen: true }));
+  await app.id("reading-options").focus();
+  await page.keyboard.press("Tab");
+  await expect(app.id("sentence-0")).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expect(app.id("sentence-meaning")).toHaveAttribute("lang", "tr");
+  await app.id("phrase-tr-0").first().press("Enter");
+  await expect(lit(app, "english").first()).toBeVisible();
+  await app.id(`key-word-${keyWords[0]!.id}`).press("Space");
+  await expect(app.id("word-entry")).toContainText(keyWords[0]!.tr);
+});
+
+test("study time counts reading and stops after two idle minutes", async ({ app, page }) => {
+  await page.clock.install({ time: new Date("2030-05-10T12:00+03:00") });
+  await app.open(url);
+  await app.id("sentence-0").waitFor();
+  await page.clock.fastForward("10:00");
+  await app.tapSentence(0);
+  await page.clock.fastForward("01:05");
+  await app.tap("back");
+  await expect(app.text("3/20 min")).toBeVisible();
+});

@@ -1,0 +1,136 @@
+import { test as base, expect, type Locator, type Page } from "@playwright/test";
+import type { ArticleBody } from "@/lib/rules/content";
+import type { Change } from "@/lib/rules/records";
+import { createSite } from "@/server/site";
+import { startStandIn, type StandIn } from "@/server/stand-in";
+import { asStored, onboarded } from "@/testing/learner";
+
+export { expect };
+
+/** The app as a learner handles it. Screens under the top one stay in the page, so only what shows is found. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  id(testId: string | RegExp): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole("button", { name, exact: true }).filter({ visible: true });
+  }
+
+  async tap(...testIds: string[]) {
+    for (const testId of testIds) await this.id(testId).first().click();
+  }
+
+  /** Opens an address as an onboarded learner with these records. A reload keeps what has been stored since. */
+  async open(url: string, ...records: Change[]) {
+    await this.page.addInitScript(
+      (stored) => {
+        if (!sessionStorage.seeded) Object.assign(localStorage, stored);
+        sessionStorage.seeded = true;
+      },
+      asStored([onboarded(), ...records]),
+    );
+    await this.page.goto(url);
+  }
+
+  async onboard(url = "/") {
+    await this.page.goto(url);
+    await this.tap("onboarding-next", "onboarding-level-B1", "onboarding-next", "onboarding-next");
+  }
+
+  /** Clicks a sentence's closing full stop, which is never part of a key word. */
+  async tapSentence(index: number) {
+    const sentence = this.id(`sentence-${index}`);
+    await sentence.hover({ trial: true });
+    await expect(async () => {
+      const end = await sentence.evaluate((span) => {
+        const point = () => {
+          const { right, top, height } = [...span.getClientRects()].at(-1)!;
+          return { x: right - 2, y: top + height / 2 };
+        };
+        if (document.elementFromPoint(point().x, point().y) !== span) span.scrollIntoView({ block: "start" });
+        return point();
+      });
+      await this.page.mouse.click(end.x, end.y);
+      await expect(sentence).toHaveAttribute("aria-current", "true", { timeout: 2000 });
+    }).toPass();
+
+    await expect(this.id("reader-sheet")).toBeInViewport({ ratio: 0.99 });
+  }
+
+  async drag(from: Locator, right: number, down: number) {
+    await from.hover();
+    const box = (await from.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + right, y + down, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  async takeTest({ questions }: ArticleBody, right: number) {
+    for (const [at, { correctIndex }] of questions.entries())
+      await this.tap(`question-${at}-option-${at < right ? correctIndex : (correctIndex + 1) % 4}`);
+    await this.tap("test-submit");
+  }
+
+  /** The question on the board, and which of its options is right. */
+  async quizQuestion({ keyWords }: ArticleBody) {
+    const prompt = await this.id("challenge-prompt").textContent();
+    const word = keyWords.find(({ lemma, tr }) => prompt === lemma || prompt === tr)!;
+    expect(word, `"${prompt}" is one of the article's key words`).toBeDefined();
+    const options = await this.id(/^challenge-option-/).allTextContents();
+    expect(new Set(options).size).toBe(4);
+    return { word, right: options.indexOf(prompt === word.lemma ? word.tr : word.lemma) };
+  }
+
+  /** Answers each question in turn, rightly where `pattern` has a +. */
+  async playRound(body: ArticleBody, pattern: string, length = pattern.length) {
+    for (const [at, mark] of [...pattern].entries()) {
+      await expect(this.id("challenge-progress")).toHaveText(`${at + 1}/${length}`);
+      const { right } = await this.quizQuestion(body);
+      await (mark === "+"
+        ? this.tap(`challenge-option-${right}`)
+        : this.tap(`challenge-option-${(right + 1) % 4}`, "challenge-next"));
+    }
+  }
+
+  async rows(table: string) {
+    const stored = await this.page.evaluate(() => Object.entries<string>({ ...localStorage }));
+    return stored
+      .filter(([key]) => key.split(":")[2] === table && key.startsWith("reading:v1"))
+      .flatMap(([, text]) =>
+        text
+          .split("\n")
+          .filter(Boolean)
+          .map((line) => JSON.parse(line)[1]),
+      );
+  }
+
+  giveVoice() {
+    return this.page.addInitScript({ path: "e2e/support/fake-voice.js" });
+  }
+
+  saying() {
+    return this.page.evaluate<{ text: string; rate: number } | undefined>("fakeVoice.saying()");
+  }
+}
+
+export const test = base.extend<{ app: App; standIn: StandIn }>({
+  app: async ({ page }, run) => {
+    const errors: Error[] = [];
+    page.on("pageerror", (error) => errors.push(error));
+    await run(new App(page));
+    expect(errors).toEqual([]);
+  },
+  standIn: async ({}, run) => {
+    const standIn = await startStandIn(createSite("dist"));
+    await run(standIn);
+    standIn.close();
+  },
+});

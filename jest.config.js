@@ -1,0 +1,33 @@
+const shared = {
+  testEnvironment: "<rootDir>/testing/environment.js",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // Globals are slow to reach from inside the sandbox, and the rules use this one in their inner loops.
+  sandboxInjectedGlobals: ["Math"],
+  modulePathIgnorePatterns: ["<rootDir>/dist/"],
+};
+
+const SHIPPED_AS_SOURCE =
+  "(jest-)?react-native|@react-native|expo|@expo|@rn-primitives|@shopify|@noble|standard-navigation";
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
+  testMatch: ["<rootDir>/lib/{services,state,components}/**/*.test.{ts,tsx}"],
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE})`],
+  setupFilesAfterEnv: ["<rootDir>/testing/phone.ts"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "node",
+      testMatch: ["<rootDir>/{lib/rules,locales,publisher,server}/**/*.test.ts"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,10 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_CATALOGUE_URL?: string;
+    APP_ROUTES?: string;
+    CHROMIUM_PATH?: string;
+    HOST?: string;
+    PATH?: string;
+    PORT?: string;
+  }
+}

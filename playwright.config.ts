@@ -1,0 +1,27 @@
+import { defineConfig } from "@playwright/test";
+import { BROWSER } from "./scripts/browser";
+
+const PORT = "8790";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Istanbul",
+    actionTimeout: 15_000,
+    launchOptions: BROWSER,
+  },
+  webServer: {
+    command: "npm run serve",
+    env: { PORT, HOST: "127.0.0.1" },
+    url: `http://127.0.0.1:${PORT}/catalogue`,
+  },
+});

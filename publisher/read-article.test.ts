@@ -1,0 +1,112 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { piecesText } from "@/lib/rules/sentence-layout";
+import { compiled, SAMPLE } from "@/testing/sample-article";
+import { packageArticle } from "./package-article";
+import { describeProblem } from "./problem";
+import { parseArticle, readArticle } from "./read-article";
+
+const folder = mkdtempSync(join(tmpdir(), "articles-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function readSaved(content: string | Buffer) {
+  writeFileSync(join(folder, "saved.yaml"), content);
+  return readArticle(join(folder, "saved.yaml"));
+}
+
+test("sentences are split by their author, not at full stops", () => {
+  expect(
+    compiled()
+      .sentences.slice(0, 2)
+      .map(({ en }) => en),
+  ).toEqual(["Dr. Kaya met J. R. Lee in the U.S. last May.", "Prices rose by 3.5% in 2020."]);
+});
+
+test("key words match whole words, and both pieces of a split one", () => {
+  expect(compiled().keyWords.map(({ spans }) => spans)).toEqual([
+    [[20, 30]],
+    [[11, 14]],
+    [
+      [5, 12],
+      [22, 25],
+    ],
+  ]);
+});
+
+test("a phrase in pieces keeps its role and its partner", () => {
+  const { en, tr, phrases } = compiled().sentences[4]!;
+  expect(
+    phrases.map((phrase) => [piecesText(en, phrase.en), piecesText(tr, phrase.tr), phrase.role]),
+  ).toEqual([
+    ["They carried … out", "uyguladılar", "subject-verb"],
+    ["the test", "Testi", undefined],
+  ]);
+});
+
+test("options typed as 1990, no and null stay text", () => {
+  expect(compiled().questions[0]!.options).toEqual(["1990", "no", "2020", "null"]);
+});
+
+test("ids survive inserting and rewording sentences", () => {
+  const edited = compiled(
+    SAMPLE.replace("  - s1:", '  - s0:\n      en: "{1 Hello}."\n      tr: "{1 Merhaba}."\n    s1:').replace(
+      "{2 rose}",
+      "{2 went up}",
+    ),
+  );
+  expect(edited.sentences.slice(1).map(({ id }) => id)).toEqual(compiled().sentences.map(({ id }) => id));
+  expect(edited.questions[0]!.evidenceSentenceId).toBe(edited.sentences[2]!.id);
+});
+
+test.each([
+  ["a byte-order mark", `\ufeff${SAMPLE}`],
+  ["CRLF", SAMPLE.replace(/\n/g, "\r\n")],
+  ["decomposed Turkish letters", SAMPLE.normalize("NFD")],
+  ["trailing spaces", SAMPLE.replace(/\n/g, "  \n")],
+  ["a no-break space in a sentence", SAMPLE.replace("{2 with art}", "{2\u00a0with\u00a0art}")],
+])("a file with %s builds the same bundle as a clean one", (_, text) => {
+  expect(packageArticle(readSaved(text).article!, 1).entry).toEqual(packageArticle(compiled(), 1).entry);
+});
+
+const overlapping = ["take part", "part of"]
+  .map(
+    (lemma) =>
+      `  - { lemma: ${lemma}, pos: noun, in: s6, tr: x, example: x, synonymsEn: [], synonymsTr: [] }\n`,
+  )
+  .join("");
+
+test.each([
+  ["questions:", `${overlapping}questions:`, '39: key words "part of" and "take part" overlap'],
+  ['"{1 Prices} {2 rose} {3 by 3.5%} {4 in 2020}."', '"{1 …} !"', "12: a sentence needs words"],
+  ["{2 arttı}", "arttı", "12: phrase 2 has no Turkish partner"],
+  ["{2 arttı}", "{2 arttı", "12: a phrase mark is unclosed"],
+  ["{2 arttı}", "{2 art}tı", '12: phrase 2 cuts the word "arttı"'],
+  ["form: carried … out", "form: carry out", '30: "carry out" is not in its sentence'],
+  ["evidence: s2", "evidence: s9", "39: no valid sentence is labelled s9"],
+  ["  - s4:", "  - s1:", '18: "s1" is used twice'],
+  ["[1990, no,", "[No, no,", "39: two options are the same"],
+  ["answer: C", "answer: E", "42: answer:"],
+  ["topic: education", "topik: education", '6: unknown field "topik"'],
+  ["id: awkward-text", "id: ../up", "1: id: use lower-case letters"],
+  ["title: Awkward text", "title: Awkward: text", "4: not valid YAML"],
+])("changing %s is refused with its line and cause", (from, to, expected) => {
+  expect(parseArticle("a.yaml", SAMPLE.replace(from, to)).problems.map(describeProblem).join("\n")).toContain(
+    `a.yaml:${expected}`,
+  );
+});
+
+test.each([
+  ["UTF-16", Buffer.from(`\ufeff${SAMPLE}`, "utf16le"), /UTF-8/],
+  ["over the size limit", "#".repeat(300_000), /larger than 200 KB/],
+  ["nested without end", "[".repeat(50_000), /not valid YAML|can't be read/],
+  ["made of aliases", "a: &a [x, x]\nb: [*a, *a]\n", /alias/i],
+  ["empty", "", /file:/],
+])("a file that is %s is refused", (_, content, cause) => {
+  expect(readSaved(content).problems[0]?.cause).toMatch(cause);
+});
+
+test("the example in the manual is a valid article", () => {
+  const [, example] = /```yaml\n([^`]+)```/.exec(readFileSync("docs/article-format.md", "utf8"))!;
+  expect(parseArticle("example", example!).problems).toEqual([]);
+});

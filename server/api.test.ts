@@ -1,0 +1,79 @@
+import { createHash } from "node:crypto";
+import { gunzipSync } from "node:zlib";
+import * as v from "valibot";
+import { articleBodySchema, catalogueSchema } from "@/lib/rules/content";
+import { ARTICLES, CATALOGUE_FOLDER, EDITION } from "@/testing/library";
+import { createApi } from "./api";
+
+const api = createApi(CATALOGUE_FOLDER);
+const { id, version } = ARTICLES[0]!;
+const ROUTES = ["/catalogue", `/articles/${id}`, `/articles/${id}/bundle`];
+
+test("every listed article and its bundle is served as the catalogue describes", async () => {
+  const { articles } = v.parse(catalogueSchema, await (await api.request("/catalogue")).json());
+  expect(articles).toHaveLength(ARTICLES.length);
+  for (const article of articles) {
+    expect(
+      v.parse(articleBodySchema, await (await api.request(`/articles/${article.id}`)).json()),
+    ).toMatchObject({ id: article.id, version: article.version });
+    const bundle = Buffer.from(await (await api.request(`/articles/${article.id}/bundle`)).arrayBuffer());
+    expect([createHash("sha256").update(bundle).digest("hex"), bundle.length]).toEqual([
+      article.bundleSha256,
+      article.bundleBytes,
+    ]);
+  }
+});
+
+test.each([EDITION.version, 999_999])("since=%d has no news", async (since) => {
+  expect(await (await api.request(`/catalogue?since=${since}`)).json()).toEqual({
+    version: EDITION.version,
+    articles: [],
+    removed: [],
+  });
+});
+
+test.each([
+  ...["abc", "-1", "1.5", "", "1e3", "9".repeat(40)].map(
+    (since) => [`/catalogue?since=${since}`, 400] as const,
+  ),
+  ...[
+    "/articles/nope",
+    "/articles/nope/bundle",
+    "/articles/..%2Findex",
+    "/articles/__proto__",
+    `/articles/${id}.json`,
+    "/other",
+  ].map((path) => [path, 404] as const),
+])("%s answers %d in JSON", async (path, status) => {
+  const response = await api.request(path);
+  expect([
+    response.status,
+    response.headers.get("Access-Control-Allow-Origin"),
+    await response.json(),
+  ]).toEqual([status, "*", { error: expect.any(String) }]);
+});
+
+test.each(ROUTES)("%s is read-only, cacheable and open to any origin", async (path) => {
+  for (const method of ["POST", "PUT", "PATCH", "DELETE"])
+    expect((await api.request(path, { method })).status).toBe(405);
+  expect((await api.request(path, { method: "OPTIONS" })).status).toBe(204);
+  const { headers } = await api.request(path);
+  expect([headers.get("Access-Control-Allow-Origin"), headers.get("Set-Cookie")]).toEqual(["*", null]);
+  expect(headers.get("Cache-Control")).toContain("public");
+  expect((await api.request(path, { headers: { "If-None-Match": headers.get("ETag")! } })).status).toBe(304);
+});
+
+test("only the current version's address is cached for ever", async () => {
+  const cacheControl = async (query: string) =>
+    (await api.request(`/articles/${id}/bundle${query}`)).headers.get("Cache-Control");
+  expect(await cacheControl(`?v=${version}`)).toContain("immutable");
+  expect(await cacheControl(`?v=${version + 1}`)).toContain("must-revalidate");
+});
+
+test("JSON is compressed for a client that accepts it", async () => {
+  const asking = (encoding: string) =>
+    api.request("/catalogue", { headers: { "Accept-Encoding": encoding } });
+  expect(gunzipSync(await (await asking("br, gzip;q=0.8")).arrayBuffer()).toString()).toBe(
+    await (await asking("gzip;q=0")).text(),
+  );
+});

@@ -1,0 +1,26 @@
+import type * as Catalogue from "@/lib/state/catalogue";
+import type * as Device from "@/lib/state/device";
+import type * as Downloads from "@/lib/state/downloads";
+import type * as Preferences from "@/lib/state/preferences";
+import type * as Premium from "@/lib/state/premium";
+import type * as Records from "@/lib/state/records";
+import type * as Actions from "@/lib/state/study-actions";
+
+type App = typeof Catalogue &
+  typeof Device &
+  typeof Downloads &
+  typeof Preferences &
+  typeof Premium &
+  typeof Records &
+  typeof Actions;
+
+const MODULES = ["catalogue", "device", "downloads", "preferences", "premium", "records", "study-actions"];
+
+/** Starts the app's state afresh, with nothing left in memory from an earlier launch. */
+export async function launch(): Promise<App> {
+  jest.resetModules();
+  const app = Object.assign({}, ...MODULES.map((name) => jest.requireActual(`@/lib/state/${name}`))) as App;
+  await Promise.all([app.loadRecords(), app.loadCatalogue()]);
+  if (app.useStorageStatus.getState().phase === "ready") await app.loadWords();
+  return app;
+}

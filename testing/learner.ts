@@ -1,0 +1,61 @@
+import type { ArticleBody } from "@/lib/rules/content";
+import { dayOf } from "@/lib/rules/days";
+import { bucketOf, encodeBucket } from "@/lib/rules/record-layout";
+import {
+  NO_RECORDS,
+  ONLY,
+  profileOf,
+  type ArticleProgress,
+  type Change,
+  type Profile,
+  type SavedWord,
+} from "@/lib/rules/records";
+import { lemmaKey, meetWord, newCard } from "@/lib/rules/saved-words";
+import { readingChanges, type OpenArticle } from "@/lib/rules/study-changes";
+
+export function onboarded(profile: Partial<Profile> = {}): Change {
+  return { table: "profile", key: ONLY, row: { ...profileOf(NO_RECORDS), onboarded: true, ...profile } };
+}
+
+export function subscribed(): Change {
+  const row = {
+    premium: true,
+    productId: "premium.monthly",
+    expiresAt: Date.now() + 86_400_000,
+    checkedAt: 0,
+  };
+  return { table: "entitlement", key: ONLY, row };
+}
+
+export function savedWords(
+  { keyWords, sentences }: ArticleBody,
+  count: number,
+  card: Partial<SavedWord> = {},
+): Change[] {
+  return keyWords.slice(0, count).map((word, at) => ({
+    table: "words",
+    key: lemmaKey(word.lemma),
+    row: { ...newCard(meetWord(word, sentences), word.id, Date.now() - 60_000 + at), ...card },
+  }));
+}
+
+export function hasRead(open: OpenArticle, progress: Partial<ArticleProgress> = {}, index = 1): Change[] {
+  return readingChanges(NO_RECORDS, open, index, [], Date.now()).map(
+    (change) => ({ ...change, row: { ...change.row, ...progress } }) as Change,
+  );
+}
+
+export function studied(startedAt: number, seconds: number): Change {
+  const id = `session-${startedAt}`;
+  return { table: "sessions", key: id, row: { id, date: dayOf(startedAt), seconds, startedAt } };
+}
+
+/** The keys and values that AsyncStorage would hold for these rows. */
+export function asStored(changes: readonly Change[]): Record<string, string> {
+  const buckets: Record<string, Change[]> = {};
+  for (const change of changes) (buckets[`reading:v1:${bucketOf(change)}`] ??= []).push(change);
+  const stored = Object.fromEntries(Object.entries(buckets).map(([key, rows]) => [key, encodeBucket(rows)]));
+  // The store must know of a subscription too, or the app's check at launch ends it.
+  const subscription = changes.find(({ table }) => table === "entitlement");
+  return subscription ? { ...stored, "sandbox-store:ledger": JSON.stringify(subscription.row) } : stored;
+}

@@ -1,0 +1,22 @@
+import { readFileSync } from "node:fs";
+import type { ArticleBody } from "@/lib/rules/content";
+import type { EditionIndex } from "@/lib/rules/edition";
+import type { Level } from "@/lib/rules/taxonomy";
+
+// The real library, as `npm run generate` last built it.
+export const CATALOGUE_FOLDER = "dist/catalogue";
+export const EDITION = JSON.parse(readFileSync(`${CATALOGUE_FOLDER}/index.json`, "utf8")) as EditionIndex;
+export const ARTICLES = EDITION.articles;
+
+export function bodyOf(id: string): ArticleBody {
+  return JSON.parse(readFileSync(`${CATALOGUE_FOLDER}/articles/${id}.json`, "utf8")) as ArticleBody;
+}
+
+export function articleAt(
+  level: Level,
+  position: number,
+): { article: (typeof ARTICLES)[number]; body: ArticleBody } {
+  const article = ARTICLES.find((listed) => listed.level === level && listed.position === position);
+  if (!article) throw new Error(`No article at ${level} ${position}`);
+  return { article, body: bodyOf(article.id) };
+}

@@ -1,0 +1,36 @@
+import { act, renderRouter } from "expo-router/testing-library";
+import type { Change } from "@/lib/rules/records";
+import { useDevice } from "@/lib/state/device";
+import { useStorageStatus } from "@/lib/state/records";
+import { wipeDevice } from "./fakes/device";
+import { asStored } from "./learner";
+
+// The router's test library puts in Reanimated's own mock, which lacks these.
+Object.assign(jest.requireMock("react-native-reanimated"), {
+  useReducedMotion: () => true,
+  makeMutable: <Value,>(value: Value) => ({
+    value,
+    get() {
+      return this.value;
+    },
+    set(next: Value) {
+      this.value = next;
+    },
+    modify() {},
+  }),
+});
+
+export function wait(ms: number) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** The whole app on fake timers, with no server. */
+export async function renderApp(initialUrl: string, records: Change[] = []) {
+  wipeDevice(asStored(records));
+  useStorageStatus.setState(useStorageStatus.getInitialState());
+  useDevice.setState(useDevice.getInitialState(), true);
+  jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("No server"));
+  renderRouter("./app", { initialUrl });
+  await wait(100);
+  await wait(100);
+}
