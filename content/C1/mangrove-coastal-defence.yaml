@@ -25,8 +25,8 @@ paragraphs:
       en: "{1s The protection} {2v is easily exaggerated}, {3 however}, {4 since a storm surge raises the water for hours} {5 and simply flows through a narrow fringe of trees}."
       tr: "{3 Ancak} {1 bu korumayı} {2 abartmak kolaydır}; {4 çünkü fırtına kabarması suyu saatlerce yükseltir} {5 ve dar bir ağaç şeridinin içinden öylece akıp gider}."
     s5:
-      en: "{1 Only where the forest is kilometres deep} {2v is} {3s such flooding} {2 appreciably reduced}, {4 so no official should call off an evacuation} {5 on the strength of a few trees}."
-      tr: "{3 Bu tür taşkınlar} {1 ancak ormanın kilometrelerce içeri uzandığı yerlerde} {2 hissedilir ölçüde azalır}; {4 dolayısıyla hiçbir yetkili} {5 birkaç ağaca güvenerek} {4 bir tahliyeyi iptal etmemelidir}."
+      en: "{1 Only where the forest is kilometres deep} {2v is} {3s such flooding} {2 appreciably reduced}, {6 so} {4sv no official should call off} {7 an evacuation} {5 on the strength of a few trees}."
+      tr: "{3 Bu tür taşkınlar} {1 ancak ormanın kilometrelerce içeri uzandığı yerlerde} {2 hissedilir ölçüde azalır}; {6 dolayısıyla} {4 hiçbir yetkili} {5 birkaç ağaca güvenerek} {7 bir tahliyeyi} {4 iptal etmemelidir}."
       structure: inversion
       note: "Cümledeki iki “is” sözcüğünden ilki “where” cümleciğine aittir; ikincisi, “Only” yüzünden öznenin önüne geçen ana fiildir."
   - s6:

@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 Until the late 1970s}, {2s most deaf children in Nicaragua} {3v grew up} {4 isolated from one another}, {5 getting by at home} {6 with makeshift gestures} {7 that only their relatives understood}."
       tr: "{1 1970’lerin sonuna dek} {2 Nikaragua’daki sağır çocukların çoğu} {4 birbirinden yalıtılmış olarak} {3 büyüyor}, {5 evde} {7 yalnızca yakınlarının anladığı} {6 derme çatma el hareketleriyle} {5 idare ediyordu}."
     s2:
-      en: "{1s A special school} {2v opened} {3 in Managua in 1977}, {4 and after the revolution two years later} {5 several hundred pupils were enrolled} {6 there and at a vocational centre}."
-      tr: "{3 1977’de Managua’da} {1 bir özel eğitim okulu} {2 açıldı}; {4 iki yıl sonraki devrimin ardından da} {6 buraya ve bir meslek merkezine} {5 birkaç yüz öğrenci kaydedildi}."
+      en: "{1s A special school} {2v opened} {3 in Managua in 1977}, {4 and after the revolution two years later} {5s several hundred pupils} {7v were enrolled} {6 there and at a vocational centre}."
+      tr: "{3 1977’de Managua’da} {1 bir özel eğitim okulu} {2 açıldı}; {4 iki yıl sonraki devrimin ardından da} {6 buraya ve bir meslek merkezine} {5 birkaç yüz öğrenci} {7 kaydedildi}."
     s3:
       en: "{1 Judged by its own objectives}, {2 which were lip-reading and spoken Spanish}, {3s the programme} {4v achieved} {5 very little}."
       tr: "{3 Program}, {1 kendi hedefleri}, {2 yani dudak okuma ve İspanyolca konuşma} {1 açısından değerlendirildiğinde} {5 pek az şey} {4 başardı}."
@@ -27,7 +27,7 @@ paragraphs:
       structure: inversion
       note: "“So little” başa alınınca “could” öznenin önüne geçer. Düz biçimi: “The staff could make so little of it that …”. “make of” burada “anlam çıkarmak” demektir."
     s6:
-      en: "{1sv She found} {2 that the signing of the teenagers} {3 was comparatively rudimentary}, {4 whereas the younger pupils}, {5 who had learnt from them}, {6 signed faster and followed consistent grammatical rules}."
+      en: "{1sv She found} {3 that} {2 the signing of the teenagers} {3 was comparatively rudimentary}, {4 whereas the younger pupils}, {5 who had learnt from them}, {6 signed faster and followed consistent grammatical rules}."
       tr: "{1 Kegl}, {2 ergenlerin işaretleşmesinin} {3 görece ilkel olduğunu}, {5 onlardan öğrenmiş olan} {4 küçük öğrencilerin ise} {6 daha hızlı işaretleştiğini ve tutarlı dil bilgisi kurallarına uyduğunu} {1 gördü}."
     s7:
       en: "{1 In a reversal of the usual order}, {2s the learners} {3v had surpassed} {4 their models}."
@@ -51,10 +51,10 @@ paragraphs:
       structure: concession
       note: "Sıfat “though” bağlacının önüne çekilmiştir. “Though the result may be less vivid” diye okuyun; yazarın ağırlık verdiği yargı virgülden sonradır."
   - s12:
-      en: "{1s Some scholars} {2v regard} {3 the case} {4 as compelling evidence} {5 that the foundations of grammar are inborn}."
+      en: "{1s Some scholars} {2v regard} {3 the case} {2 as} {4 compelling evidence} {5 that the foundations of grammar are inborn}."
       tr: "{1 Bazı araştırmacılar} {3 bu örneği}, {5 dil bilgisinin temellerinin doğuştan geldiğine dair} {4 ikna edici bir kanıt} {2 sayar}."
     s13:
-      en: "{1s Others} {2v point out} {3 that no child managed the feat unaided}, {4 and that deaf Nicaraguans who never met their peers} {5 did not develop a full language} {6 even in a lifetime}."
+      en: "{1s Others} {2v point out} {3 that no child managed the feat unaided}, {4 and} {5 that} {4 deaf Nicaraguans who never met their peers} {5 did not develop a full language} {6 even in a lifetime}."
       tr: "{1 Başkaları ise} {3 hiçbir çocuğun bu işi yardımsız başaramadığına} {4 ve akranlarıyla hiç karşılaşmayan sağır Nikaragualıların} {6 bir ömür boyunca bile} {5 eksiksiz bir dil geliştirmediğine} {2 dikkat çeker}."
     s14:
       en: "{1s What seems to have been required} {2v was both a community and a steady supply} {3 of young minds}, {4 each group refining} {5 what the previous one had left}."

@@ -26,8 +26,8 @@ paragraphs:
       en: "{1s Such comparisons} {2v suggest} {3 that the effect is genuine} {4 but largely confined} {5 to subjective complaints} {6 such as pain and nausea}."
       tr: "{1 Bu tür karşılaştırmalar}, {3 etkinin gerçek olduğunu} {4 ama büyük ölçüde} {6 ağrı ve bulantı gibi} {5 öznel yakınmalarla} {4 sınırlı kaldığını} {2 düşündürmektedir}."
     s5:
-      en: "{1 In one study of asthma}, {2s participants} {3v felt almost as much relief} {4 from a dummy inhaler} {5 as from a real one}, {6 although only the drug} {7 substantially improved} {8 their lung function}."
-      tr: "{1 Astım üzerine bir çalışmada}, {8 akciğer işlevlerini} {6 yalnızca ilaç} {7 önemli ölçüde iyileştirdiği} {6 hâlde} {2 katılımcılar} {4 sahte bir spreyle de} {3 neredeyse} {5 gerçek spreydeki kadar} {3 rahatlama hissetti}."
+      en: "{1 In one study of asthma}, {2s participants} {3v felt} {5 almost as much} {3 relief} {4 from a dummy inhaler} {5 as from a real one}, {7 although} {6 only the drug} {7 substantially improved} {8 their lung function}."
+      tr: "{1 Astım üzerine bir çalışmada}, {8 akciğer işlevlerini} {6 yalnızca ilaç} {7 önemli ölçüde iyileştirdiği hâlde} {2 katılımcılar} {4 sahte bir spreyle de} {5 neredeyse gerçek spreydeki kadar} {3 rahatlama hissetti}."
     s6:
       en: "{1s This} {2v does not make} {3 the relief} {2v imaginary}, {4 for the anticipation of treatment} {5 can prompt the brain} {6 to release its own painkillers}."
       tr: "{1 Bu}, {3 rahatlamanın} {2 hayal ürünü olduğu anlamına gelmez}; {4 çünkü tedavi beklentisi} {5 beyni} {6 kendi ağrı kesicilerini salgılamaya} {5 yöneltebilir}."
@@ -38,29 +38,29 @@ paragraphs:
       en: "{1s Expectation} {2v can also bring on} {3 the very symptoms} {4 that a patient dreads}, {5 a phenomenon known as the nocebo effect}."
       tr: "{1 Beklenti}, {3 tam da} {4 hastanın çok korktuğu} {3 belirtilere} {2 de yol açabilir}; {5 bu olgu nosebo etkisi olarak bilinir}."
     s9:
-      en: "{1 In clinical trials}, {2s people receiving an inert tablet} {3v regularly complain} {4 of the adverse reactions} {5 they have been warned about}, {6 and some withdraw from the trial} {7 as a result}."
-      tr: "{1 Klinik deneylerde} {2 etkisiz bir tablet alan kişiler}, {5 hakkında uyarıldıkları} {4 istenmeyen etkilerden} {3 sık sık yakınır} {6 ve bazıları} {7 bu yüzden} {6 deneyden çekilir}."
+      en: "{1 In clinical trials}, {2s people receiving an inert tablet} {3v regularly complain} {4 of the adverse reactions} {5 they have been warned about}, and {6s some} {8v withdraw} {9 from the trial} {7 as a result}."
+      tr: "{1 Klinik deneylerde} {2 etkisiz bir tablet alan kişiler}, {5 hakkında uyarıldıkları} {4 istenmeyen etkilerden} {3 sık sık yakınır} ve {6 bazıları} {7 bu yüzden} {9 deneyden} {8 çekilir}."
       structure: relative-clause
       note: "“reactions” ile “they” arasında “that” düşmüştür. Sonda kalan “about” geriye, “reactions” sözcüğüne bağlanır."
     s10:
       en: "{1s A small British study} {2v examined} {3 patients who had abandoned cholesterol medication} {4 because of side effects}, {5 alternating months on the drug, a placebo and nothing}."
       tr: "{1 Britanya’da yapılan küçük bir çalışma}, {4 yan etkiler yüzünden} {3 kolesterol ilacını bırakmış hastaları}, {5 ilaçlı, plasebolu ve hapsız ayları dönüşümlü uygulayarak} {2 inceledi}."
     s11:
-      en: "{1s Their discomfort} {2v was nearly as severe} {3 on the placebo} {4 as on the drug}, {5 and markedly milder} {6 when they swallowed nothing at all}."
-      tr: "{1 Rahatsızlıkları} {3 plasebo alırken} {2 neredeyse} {4 ilaç alırkenki kadar} {2 şiddetliydi}, {6 hiçbir şey yutmadıklarında} {5 ise belirgin biçimde daha hafifti}."
+      en: "{1s Their discomfort} {2v was} {4 nearly as} {2 severe} {3 on the placebo} {4 as on the drug}, {5 and markedly milder} {6 when they swallowed nothing at all}."
+      tr: "{1 Rahatsızlıkları} {3 plasebo alırken} {4 neredeyse ilaç alırkenki kadar} {2 şiddetliydi}, {6 hiçbir şey yutmadıklarında} {5 ise belirgin biçimde daha hafifti}."
   - s12:
-      en: "{1s These findings} {2v confront} {3 doctors} {4 with a dilemma}, {5 insofar as the duty to disclose risks} {6 conflicts with the duty to do no harm}."
-      tr: "{5 Riskleri açıklama yükümlülüğü} {6 zarar vermeme yükümlülüğüyle çatıştığı} {5 ölçüde}, {1 bu bulgular} {3 hekimleri} {4 bir ikilemle} {2 karşı karşıya bırakır}."
+      en: "{1s These findings} {2v confront} {3 doctors} {4 with a dilemma}, {6 insofar as} {5 the duty to disclose risks} {6 conflicts} {7 with the duty to do no harm}."
+      tr: "{5 Riskleri açıklama yükümlülüğü} {7 zarar vermeme yükümlülüğüyle} {6 çatıştığı ölçüde}, {1 bu bulgular} {3 hekimleri} {4 bir ikilemle} {2 karşı karşıya bırakır}."
       structure: hedging
       note: "“insofar as” bir yargının ne kadar geçerli olduğunu sınırlar. İkilem, iki yükümlülük “çatıştığı ölçüde” vardır."
     s13:
-      en: "{1s Withholding the information} {2v would violate} {3 the principle of informed consent}, {4 yet reciting every conceivable side effect} {5 may help to produce it}."
-      tr: "{1 Bilgiyi saklamak} {3 aydınlatılmış onam ilkesini} {2 çiğnemek olur}; {4 öte yandan akla gelebilecek her yan etkiyi sıralamak} {5 o etkinin doğmasına katkıda bulunabilir}."
+      en: "{1s Withholding the information} {2v would violate} {3 the principle of informed consent}, {6 yet} {4s reciting every conceivable side effect} {5v may help to produce it}."
+      tr: "{1 Bilgiyi saklamak} {3 aydınlatılmış onam ilkesini} {2 çiğnemek olur}; {6 öte yandan} {4 akla gelebilecek her yan etkiyi sıralamak} {5 o etkinin doğmasına katkıda bulunabilir}."
     s14:
-      en: "{1s One proposed compromise} {2v is to give} {3 the same facts} {4 a different emphasis}, {5 telling patients} {6 that nine people in ten} {7 tolerate a medicine well} {8 rather than that one in ten does not}."
+      en: "{1s One proposed compromise} {2v is to give} {3 the same facts} {4 a different emphasis}, {5 telling patients} {7 that} {6 nine people in ten} {7 tolerate a medicine well} {8 rather than that one in ten does not}."
       tr: "{1 Önerilen bir orta yol}, {5 hastalara} {8 on kişiden birinin ilacı iyi tolere etmediğini değil}, {6 on kişiden dokuzunun} {7 ilacı iyi tolere ettiğini} {5 söyleyerek} {3 aynı gerçekleri} {4 farklı bir vurguyla} {2 sunmaktır}."
     s15:
-      en: "{1s Early experiments with such wording} {2v are encouraging}, {3 though it remains unclear} {4 how long the benefit lasts} {5 once the patient gets home} {6 and reads the leaflet}."
+      en: "{1s Early experiments with such wording} {2v are encouraging}, {3 though it remains unclear} {4 how long the benefit lasts} {6 once} {5 the patient gets home} {6 and reads the leaflet}."
       tr: "{1 Bu tür ifadelerle yapılan ilk deneyler} {2 umut vericidir}; {3 ancak} {5 hasta eve varıp} {6 kullanma talimatını okuduktan sonra} {4 yararın ne kadar sürdüğü} {3 henüz belli değildir}."
 keyWords:
   - lemma: subjective

@@ -9,16 +9,16 @@ length: exam
 paragraphs:
   - s1:
       en: "{1 In 1490}, {2s the printer William Caxton} {3v recounted} {4 how an English merchant had asked for eggs} {5 and been misunderstood by an Englishwoman}, {6 who assumed he was speaking French}."
-      tr: "{2 Matbaacı William Caxton} {1 1490’da}, {4 İngiliz bir tüccarın yumurta istediğini} {5 ve}, {6 onun Fransızca konuştuğunu sanan} {5 bir İngiliz kadın tarafından yanlış anlaşıldığını} {3 anlattı}."
+      tr: "{2 Matbaacı William Caxton} {1 1490’da}, {4 İngiliz bir tüccarın yumurta istediğini} {5 ve} {6 onun Fransızca konuştuğunu sanan} {5 bir İngiliz kadın tarafından yanlış anlaşıldığını} {3 anlattı}."
     s2:
-      en: "{1s The anecdote} {2v captured} {3 his own predicament}: {4 dialects diverged so widely} {5 that no choice of words} {6 could satisfy every reader}."
-      tr: "{1 Bu kısa öykü} {3 Caxton’ın kendi açmazını} {2 yansıtıyordu}: {4 Lehçeler birbirinden öylesine ayrışmıştı ki} {5 hiçbir sözcük seçimi} {6 her okuru memnun edemezdi}."
+      en: "{1s The anecdote} {2v captured} {3 his own predicament}: {4 dialects diverged so widely} {4 that} {5 no choice of words could satisfy} {6 every reader}."
+      tr: "{1 Bu kısa öykü} {3 Caxton’ın kendi açmazını} {2 yansıtıyordu}: {4 Lehçeler birbirinden öylesine ayrışmıştı ki} {5 hiçbir sözcük seçimi} {6 her okuru} {5 memnun edemezdi}."
   - s3:
       en: "{1 Whereas a scribe could adapt} {2 each manuscript} {3 to local usage}, {4s a printer} {5v had to sell} {6 hundreds of identical copies} {7 to recoup his investment}."
       tr: "{1 Bir kâtip} {2 her el yazmasını} {3 yerel kullanıma} {1 uyarlayabilirken} {4 bir matbaacı}, {7 yatırımını geri kazanmak için} {6 birbirinin aynı yüzlerce nüsha} {5 satmak zorundaydı}."
     s4:
-      en: "{1s It was this commercial pressure}, {2 more than any official decree}, {1 that} {3v favoured} {4 the varieties intelligible to the largest market}."
-      tr: "{4 En geniş pazarın anlayabileceği dil biçimlerini} {3 öne çıkaran}, {2 herhangi bir resmî fermandan çok}, {1 bu ticari baskıydı}."
+      en: "{1v It was} {5s this commercial pressure}, {2 more than any official decree}, {1 that} {3 favoured} {4 the varieties intelligible to the largest market}."
+      tr: "{4 En geniş pazarın anlayabileceği dil biçimlerini} {3 öne çıkaran} {1 şey}, {2 herhangi bir resmî fermandan çok}, {5 bu ticari baskı} {1 oldu}."
       structure: cleft
       note: "Virgüller arasını atlayınca “It was … that” kalıbı görünür. “that” burada “decree” sözcüğünü nitelemez; öne çıkaran şey ticari baskıdır."
     s5:
@@ -30,8 +30,8 @@ paragraphs:
       en: "{1s Uniformity} {2v came slowly}, {3 however}, {4 particularly with regard to spelling}, {5 which early printers altered at will} {6 to make a line fit the page}."
       tr: "{3 Ne var ki} {1 tek biçimlilik} {2 yavaş sağlandı}; {4 bu durum özellikle}, {5 ilk matbaacıların} {6 bir satırı sayfaya uydurmak için} {5 diledikleri gibi değiştirdiği} {4 yazım konusunda geçerliydi}."
     s7:
-      en: "{1 Not until the mid-seventeenth century} {2v were} {3s English printing conventions} {2v broadly settled}, {4 and private letters remained erratic} {5 for much longer}."
-      tr: "{3 İngilizcenin basımdaki yazım kuralları} {1 ancak on yedinci yüzyılın ortasında} {2 büyük ölçüde oturdu}; {4 özel mektuplar ise} {5 çok daha uzun süre} {4 tutarsız kaldı}."
+      en: "{1 Not until the mid-seventeenth century} {2v were} {3s English printing conventions} {2v broadly settled}, and {4s private letters} {6v remained erratic} {5 for much longer}."
+      tr: "{3 İngilizcenin basımdaki yazım kuralları} {1 ancak on yedinci yüzyılın ortasında} {2 büyük ölçüde oturdu}; {4 özel mektuplar} ise {5 çok daha uzun süre} {6 tutarsız kaldı}."
       structure: inversion
       note: "“Not until” olumsuz görünür ama en doğal çevirisi olumludur: “ancak … oturdu”. “were” özneden önce gelmiştir."
     s8:

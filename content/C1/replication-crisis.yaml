@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 In 2011} {2s a leading psychology journal} {3v published} {4 nine experiments} {5 which appeared to show} {6 that people can sense events} {7 that have not yet happened}."
       tr: "{1 2011’de} {2 önde gelen bir psikoloji dergisi}, {6 insanların} {7 henüz gerçekleşmemiş} {6 olayları sezebildiğini} {5 gösterir gibi görünen} {4 dokuz deney} {3 yayımladı}."
     s2:
-      en: "{1s What alarmed the author’s colleagues}, {2 hardly any of whom believed the conclusion}, {3v was} {4 that he had followed} {5 the conventional methods of the discipline}."
-      tr: "{1 Yazarın}, {2 neredeyse hiçbiri bu sonuca inanmayan} {1 meslektaşlarını telaşlandıran şey}, {4 onun} {5 alanın alışılmış yöntemlerini} {4 izlemiş} {3 olmasıydı}."
+      en: "{1s What alarmed the author’s colleagues}, {2 hardly any of whom believed the conclusion}, {3v was that he had followed} {4 the conventional methods of the discipline}."
+      tr: "{1 Yazarın}, {2 neredeyse hiçbiri bu sonuca inanmayan} {1 meslektaşlarını telaşlandıran şey}, {3 kendisinin} {4 alandaki alışılmış yöntemleri} {3 izlemiş olmasıydı}."
       structure: relative-clause
       note: "“hardly any of whom” meslektaşlara döner ve cümleciği olumsuz yapar: “neredeyse hiçbiri inanmıyordu”. İki virgül arasını atlayınca ana fiil “was” görünür."
     s3:
@@ -22,20 +22,20 @@ paragraphs:
       note: "“there is no telling” söylemekle ilgili değildir; “bilinemez, kestirilemez” anlamına gelen bir kalıptır."
   - s4:
       en: "{1 In the wake of this embarrassment}, {2s some 270 researchers} {3v set out to replicate} {4 a hundred published studies}, {5 consulting the original authors} {6 wherever possible}."
-      tr: "{1 Bu utandırıcı olayın ardından} {2 yaklaşık 270 araştırmacı}, {6 mümkün olan her durumda} {5 özgün çalışmaların yazarlarına danışarak} {4 yayımlanmış yüz çalışmayı} {3 yinelemeye girişti}."
+      tr: "{1 Bu utandırıcı olayın ardından} {2 yaklaşık 270 araştırmacı}, {4 yayımlanmış yüz çalışmayı}, {6 mümkün olan her durumda} {5 asıl yazarlarına danışarak} {3 yinelemeye girişti}."
     s5:
-      en: "{1s The results}, {2 reported in 2015}, {3v were sobering}: {4 well under half of the attempts succeeded}, {5 and the effects were on average} {6 only half as large as before}."
-      tr: "{2 2015’te açıklanan} {1 sonuçlar} {3 düşündürücüydü}: {4 Denemelerin yarısından epey azı başarılı olmuştu} {5 ve etkiler ortalama olarak} {6 öncekinin ancak yarısı büyüklüğündeydi}."
+      en: "{1s The results}, {2 reported in 2015}, {3v were sobering}: {4 well under half of the attempts succeeded}, {5 and the effects} {6 were} {7 on average} {6 only half as large as before}."
+      tr: "{2 2015’te açıklanan} {1 sonuçlar} {3 düşündürücüydü}: {4 Denemelerin yarısından epey azı başarılı olmuştu} {5 ve etkiler} {7 ortalama olarak} {6 öncekinin ancak yarısı büyüklüğündeydi}."
   - s6:
       en: "{1s Outright fraud}, {2 though it did occur}, {3v seems to have played} {4 a minor part} {5 compared with habits} {6 that honest scientists considered harmless}."
       tr: "{1 Düpedüz sahtecilik}, {2 gerçekten yaşanmış olsa da}, {6 dürüst bilim insanlarının zararsız saydığı} {5 alışkanlıklara kıyasla} {4 küçük bir rol} {3 oynamış görünmektedir}."
       structure: hedging
       note: "“seems to have played” geçmiş hakkında bugünden verilen temkinli bir yargıdır. “did occur” içindeki “did” ise vurgu katar: “gerçekten yaşandı”."
     s7:
-      en: "{1s Anyone analysing an experiment} {2v faces} {3 numerous small decisions}, {4 such as which participants to exclude} {5 and when to stop collecting data}."
-      tr: "{1 Bir deneyi çözümleyen herkes}, {4 hangi katılımcıların dışarıda bırakılacağı} {5 ve veri toplamanın ne zaman durdurulacağı gibi} {3 pek çok küçük kararla} {2 karşılaşır}."
+      en: "{1s Anyone analysing an experiment} {2v faces} {3 numerous small decisions}, {6 such as} {4 which participants to exclude} {5 and when to stop collecting data}."
+      tr: "{1 Bir deneyi çözümleyen herkes}, {4 hangi katılımcıların dışarıda bırakılacağı} {5 ve veri toplamanın ne zaman durdurulacağı} {6 gibi} {3 pek çok küçük kararla} {2 karşılaşır}."
     s8:
-      en: "{1s A researcher} {2 who tweaks these choices} {3 until something interesting emerges} {4v can easily mistake} {5 a fluke} {6 for a discovery}, {7 especially when the sample is small}."
+      en: "{1s A researcher} {2 who tweaks these choices} {3 until something interesting emerges} {4v can easily mistake} {5 a fluke} {4 for} {6 a discovery}, {7 especially when the sample is small}."
       tr: "{3 İlginç bir şey ortaya çıkana dek} {2 bu tercihlerde ufak ayarlar yapan} {1 bir araştırmacı}, {7 özellikle örneklem küçükse}, {5 bir rastlantıyı} {4 kolayca} {6 keşif} {4 sanabilir}."
     s9:
       en: "{1s Journals} {2v compounded} {3 the problem} {4 by favouring novel, positive results}, {5 so that experiments which found nothing} {6 were quietly shelved}."
@@ -44,7 +44,7 @@ paragraphs:
       en: "{1s The published record} {2v was thus skewed} {3 in much the same way as a gambler’s memory}, {4 which preserves every lucky evening} {5 and none of the others}."
       tr: "{2 Böylece} {1 yayımlanmış literatür}, {4 her şanslı akşamı saklayıp} {5 ötekilerin hiçbirini saklamayan} {3 bir kumarbaz belleğine çok benzer biçimde} {2 çarpıtılmış oldu}."
   - s11:
-      en: "{1s Defenders of the older work} {2v object} {3 that behaviour is sensitive to context}, {4 and that an effect observed among American students} {5 need not reappear} {6 in another country a decade later}."
+      en: "{1s Defenders of the older work} {2v object} {3 that behaviour is sensitive to context}, {4 and} {5 that} {4 an effect observed among American students} {5 need not reappear} {6 in another country a decade later}."
       tr: "{1 Eski çalışmaları savunanlar}, {3 davranışın bağlama duyarlı olduğunu} {4 ve Amerikalı öğrencilerde gözlenen bir etkinin} {6 on yıl sonra başka bir ülkede} {5 yeniden görülmesinin şart olmadığını} {2 söyleyerek itiraz eder}."
       structure: modal
       note: "“need not” yasak değil, zorunluluk yokluğu bildirir: “görülmesi şart değil”. İki “that” cümleciği de “object” fiiline bağlıdır."
@@ -60,7 +60,7 @@ paragraphs:
       note: "“whereby”, “by which” demektir ve bir düzenin nasıl işlediğini açıklar. Türkçede çoğu zaman “-diği” ekiyle karşılanır."
     s14:
       en: "{1s Studies published in this way} {2v confirm} {3 their authors’ predictions} {4 far less often} {5 than conventional ones do}, {6 a record of disappointment} {7 that the reformers cite with some pride}."
-      tr: "{1 Bu yolla yayımlanan çalışmalar}, {3 yazarlarının öngörülerini} {5 geleneksel çalışmalara göre} {4 çok daha seyrek} {2 doğrulamaktadır}; bu, {7 reformcuların biraz da gururla andığı} {6 bir hayal kırıklığı tablosudur}."
+      tr: "{1 Bu yolla yayımlanan çalışmalar}, {3 yazarlarının öngörülerini} {5 geleneksel çalışmalara göre} {4 çok daha seyrek} {2 doğrulamaktadır}; {6 bu}, {7 reformcuların biraz da gururla andığı} {6 bir hayal kırıklığı tablosudur}."
 keyWords:
   - lemma: conventional
     pos: adjective

@@ -9,7 +9,7 @@ length: exam
 topicTerms: [hippocampus, cortex]
 paragraphs:
   - s1:
-      en: "{1s A newly formed memory} {2v is fragile}, and {3 whether it endures} {4v depends partly} {5 on what happens} {6 after its owner has fallen asleep}."
+      en: "{1s A newly formed memory} {2v is fragile}, and {3s whether it endures} {4v depends partly} {5 on what happens} {6 after its owner has fallen asleep}."
       tr: "{1 Yeni oluşmuş bir anı} {2 kırılgandır} ve {3 kalıcı olup olmayacağı} {4 kısmen}, {6 sahibi uykuya daldıktan sonra} {5 olanlara} {4 bağlıdır}."
       structure: noun-clause
       note: "“whether it endures” ikinci cümlenin öznesidir: “kalıcı olup olmayacağı”. Bu öznenin yüklemi hemen ardından gelen “depends” fiilidir."
@@ -29,7 +29,7 @@ paragraphs:
       tr: "{1 Kısa süre önce bir labirentte dolaşmış sıçanlarda} {2 hipokampustaki hücreler} {4 derin uyku sırasında} {5 aynı sırayla} {6 ama çok daha hızlı biçimde} {3 yeniden ateşlenir}."
     s6:
       en: "{1s This rehearsal} {2v is thought} {3 to consolidate memories} {4 by gradually strengthening} {5 their connections in the cortex}, {6 where they are stored for the long term}."
-      tr: "{1 Bu tekrarın} {3 anıları}, {6 uzun süreli olarak saklandıkları} {5 korteksteki bağlantılarını} {4 yavaş yavaş güçlendirerek} {3 pekiştirdiği} {2 düşünülmektedir}."
+      tr: "{1 Bu tekrarın}, {3 anıları}, {6 uzun süreli olarak saklandıkları} {5 korteksteki bağlantılarını} {4 yavaş yavaş güçlendirerek} {3 pekiştirdiği} {2 düşünülmektedir}."
       structure: hedging
       note: "“is thought to” kesin bilgi değil, yaygın bir görüş bildirir. Türkçede özne tamlayan eki alır: “tekrarın … pekiştirdiği düşünülmektedir”."
     s7:
@@ -171,7 +171,7 @@ questions:
     evidence: s7
     why: Tekrar engellenince performans düşüyor; yazar bunu tekrarın rastlantı olmadığına kanıt sayıyor. Hücrelerin daha hızlı ateşlendiği doğru, ama bu yalnızca bir betimleme olarak veriliyor.
   q3:
-    ask: It can be inferred that an odour released during deep sleep aids recall because it ____.
+    ask: It can be inferred that an odour released during deep sleep aids recall because it
     options:
       - keeps the sleeper from waking too early
       - slows the firing of brain cells

@@ -9,8 +9,8 @@ length: exam
 topicTerms: [lithium, hydrogen, grid]
 paragraphs:
   - s1:
-      en: "{1 As countries phase out coal}, {2sv they lose} {3 a fuel that could be stockpiled for months} {4 and come to depend} {5 on sources that are inherently intermittent}."
-      tr: "{1 Ülkeler kömürü aşamalı olarak bıraktıkça} {3 aylarca stoklanabilen bir yakıtı} {2 yitiriyor} {4 ve} {5 doğası gereği kesintili olan kaynaklara} {4 bağımlı hâle geliyor}."
+      en: "{1 As countries phase out coal}, {2sv they lose} {3 a fuel that could be stockpiled for months} and {4v come to depend} {5 on sources that are inherently intermittent}."
+      tr: "{1 Ülkeler kömürü aşamalı olarak bıraktıkça} {3 aylarca stoklanabilen bir yakıtı} {2 yitiriyor} ve {5 doğası gereği kesintili olan kaynaklara} {4 bağımlı hâle geliyor}."
     s2:
       en: "{1 Since a grid must match supply to demand} {2 at every instant}, {3s any surplus from wind or sunshine} {4v has to be exported, stored or wasted}."
       tr: "{1 Bir şebeke} {2 her an} {1 arzı taleple denkleştirmek zorunda olduğundan} {3 rüzgârdan ya da güneşten gelen her fazlalığın} {4 ihraç edilmesi, depolanması ya da boşa harcanması gerekir}."
@@ -19,14 +19,14 @@ paragraphs:
       tr: "{2 Fiyatı 2010’dan beri hızla düşen} {1 lityum bataryalar}, {4 öğle saatlerinin güneş enerjisini} {5 akşama} {4 kaydırmaya} {3 çok uygundur}."
     s4:
       en: "{1s They} {2v are viable} {3 because they are charged and emptied daily}, {4 earning a small sum} {5 on each of thousands of cycles}."
-      tr: "{1 Bunlar}, {3 her gün doldurulup boşaltıldıkları} {5 ve binlerce döngünün her birinde} {4 küçük bir tutar kazandırdıkları} {3 için} {2 ekonomik açıdan uygulanabilirdir}."
+      tr: "{1 Bunlar}, {3 her gün doldurulup boşaltıldıkları} ve {5 binlerce döngünün her birinde} {4 küçük bir tutar kazandırdıkları} {3 için} {2 ekonomik açıdan uygulanabilirdir}."
     s5:
-      en: "{1 Were the same equipment reserved} {2 for a rare spell of dark, windless weather}, {3sv it would stand idle} {4 most of the year}, {5 and each unit delivered} {6 would be prohibitively expensive}."
-      tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın büyük bölümünde} {3 atıl kalır} {5 ve sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
+      en: "{1 Were the same equipment reserved} {2 for a rare spell of dark, windless weather}, {3sv it would stand idle} {4 most of the year}, and {5s each unit delivered} {6v would be prohibitively expensive}."
+      tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın büyük bölümünde} {3 atıl kalırdı} ve {5 sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
       structure: conditional
       note: "“if” atılmış, “Were” başa geçmiştir: “ayrılsaydı”. Ardından gelen iki “would” bu varsayımın iki sonucunu verir."
     s6:
-      en: "{1s Pumping water uphill} {2 and releasing it through turbines} {3v is a proven alternative}, {4 but one constrained by geography}."
+      en: "{1s Pumping water uphill} {2s and releasing it through turbines} {3v is a proven alternative}, {4 but one constrained by geography}."
       tr: "{1 Suyu yukarıya pompalayıp} {2 türbinlerden geçirerek salmak} {3 kendini kanıtlamış bir seçenektir} {4 ama coğrafyayla kısıtlıdır}."
       structure: reference
       note: "“one” sayı değildir, “an alternative” yerine geçer. “constrained” da yüklem değil, onu niteleyen ortaçtır."
@@ -39,8 +39,8 @@ paragraphs:
       en: "{1s It} {2v can}, {3 however}, {2v be kept} {4 in underground salt caverns} {5 in vast quantities} {6 at comparatively little cost}."
       tr: "{3 Bununla birlikte} {1 hidrojen}, {4 yer altındaki tuz mağaralarında} {5 çok büyük miktarlarda} {6 görece düşük bir maliyetle} {2 saklanabilir}."
     s9:
-      en: "{1 The more rarely a reserve is used}, {3v the less} {2s its efficiency} {3v matters} {4 relative to the cost of holding it}, {5 so future grids may well combine} {6 efficient batteries with this wasteful gas}."
-      tr: "{1 Bir rezerv ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {3 o kadar az önem taşır}; {5 dolayısıyla geleceğin şebekeleri} {6 verimli bataryalarla bu yüksek kayıplı gazı} {5 pekâlâ bir arada kullanabilir}."
+      en: "{1 The more rarely a reserve is used}, {3v the less} {2s its efficiency} {3v matters} {4 relative to the cost of holding it}, {7 so} {8s future grids} {5v may well combine} {6 efficient batteries with this wasteful gas}."
+      tr: "{1 Bir rezerv ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {3 o kadar az önem taşır}; {7 dolayısıyla} {8 geleceğin şebekeleri} {6 verimli bataryalarla bu yüksek kayıplı gazı} {5 pekâlâ bir arada kullanabilir}."
 keyWords:
   - lemma: phase out
     pos: phrasal verb

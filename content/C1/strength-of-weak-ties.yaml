@@ -10,52 +10,52 @@ paragraphs:
       en: "{1s Anyone in need of a job} {2v might reasonably turn} {3 first to relatives and intimate friends}, {4 who have the strongest motive to help}."
       tr: "{1 İşe ihtiyacı olan herkes}, {2 haklı olarak} {3 önce}, {4 yardım etmek için en güçlü nedene sahip olan} {3 akrabalarına ve yakın dostlarına} {2 başvurabilir}."
     s2:
-      en: "{1 Yet when the sociologist Mark Granovetter} {2 interviewed professionals near Boston} {3 who had found work through personal contacts}, {4sv he uncovered} {5 a pattern that defied this logic}."
-      tr: "{1 Oysa sosyolog Mark Granovetter}, {2 Boston yakınlarında} {3 kişisel bağlantıları sayesinde iş bulmuş} {2 meslek sahipleriyle görüştüğünde} {5 bu mantığa ters düşen bir örüntü} {4 ortaya çıkardı}."
+      en: "{1 Yet} {2 when} {6 the sociologist Mark Granovetter} {2 interviewed professionals near Boston} {3 who had found work through personal contacts}, {4sv he uncovered} {5 a pattern that defied this logic}."
+      tr: "{1 Oysa} {6 sosyolog Mark Granovetter}, {2 Boston yakınlarında} {3 kişisel bağlantıları sayesinde iş bulmuş} {2 meslek sahipleriyle görüştüğünde} {5 bu mantığa ters düşen bir örüntü} {4 ortaya çıkardı}."
     s3:
-      en: "{1s Only about one in six} {2v had been seeing} {3 the helpful person} {4 frequently}; {5 the rest were indebted to} {6 former colleagues, old classmates and other acquaintances} {7 with whom contact was sporadic}."
-      tr: "{1 Bunların yalnızca altıda bir kadarı} {3 kendisine yardım eden kişiyle} {4 sık sık} {2 görüşüyordu}; {5 geri kalanlar} ise işlerini {7 arada bir temas kurdukları} {6 eski iş arkadaşlarına, eski sınıf arkadaşlarına ve başka tanıdıklara} {5 borçluydu}."
+      en: "{1s Only about one in six} {2v had been seeing} {3 the helpful person} {4 frequently}; {5s the rest} {8v were indebted} {6 to former colleagues, old classmates and other acquaintances} {7 with whom contact was sporadic}."
+      tr: "{1 Bunların yalnızca altıda bir kadarı} {3 kendisine yardım eden kişiyle} {4 sık sık} {2 görüşüyordu}; {5 geri kalanlar} ise {8 işlerini} {7 arada bir temas kurdukları} {6 eski iş arkadaşlarına, eski sınıf arkadaşlarına ve başka tanıdıklara} {8 borçluydu}."
   - s4:
-      en: "{1s His explanation}, {2 published in 1973}, {3v had less to do with goodwill} {4 than with the structure of social networks}."
-      tr: "{2 1973’te yayımlanan} {1 açıklaması}, {3 iyi niyetten çok} {4 toplumsal ağların yapısıyla} {3 ilgiliydi}."
+      en: "{1s His explanation}, {2 published in 1973}, {3v had} {5 less} {3 to do} {5 with goodwill than} {4 with the structure of social networks}."
+      tr: "{2 1973’te yayımlanan} {1 açıklaması}, {5 iyi niyetten çok} {4 toplumsal ağların yapısıyla} {3 ilgiliydi}."
       structure: comparison
       note: "“less to do with A than with B” kalıbında ağırlık B’dedir: “A’dan çok B ile ilgili”."
     s5:
-      en: "{1 Because our close friends tend to know one another}, {2s their circles} {3v overlap} {4 with ours}, and {5 whatever news they bring} {6 is likely to be redundant}."
+      en: "{1 Because our close friends tend to know one another}, {2s their circles} {3v overlap} {4 with ours}, and {5s whatever news they bring} {6v is likely to be redundant}."
       tr: "{1 Yakın dostlarımız genellikle birbirini tanıdığından} {2 onların çevreleri} {4 bizimkiyle} {3 örtüşür} ve {5 getirdikleri her haber} {6 büyük olasılıkla gereksiz bir tekrardır}."
     s6:
-      en: "{1s An acquaintance}, {2 by contrast}, {3v mingles} {4 with people we never meet} and {5 may therefore hear of a vacancy} {6 that would otherwise have escaped our notice}."
-      tr: "{2 Buna karşılık} {1 bir tanıdık}, {4 bizim hiç karşılaşmadığımız insanlarla} {3 bir araya gelir} ve {5 bu nedenle}, {6 aksi hâlde gözümüzden kaçacak} {5 açık bir kadrodan haberdar olabilir}."
+      en: "{1s An acquaintance}, {2 by contrast}, {3v mingles} {4 with people we never meet} and {5v may therefore hear} {7 of a vacancy} {6 that would otherwise have escaped our notice}."
+      tr: "{2 Buna karşılık} {1 bir tanıdık}, {4 bizim hiç karşılaşmadığımız insanlarla} {3 bir araya gelir} ve {5 bu nedenle}, {6 aksi hâlde gözümüzden kaçacak} {7 açık bir kadrodan} {5 haberdar olabilir}."
       structure: conditional
       note: "“otherwise” söylenmemiş bir koşulun yerini tutar: “o tanıdık olmasaydı”. “would have escaped” bu yüzden kullanılmıştır."
     s7:
-      en: "{1 It is across such slender bridges that} {2s rumours, techniques and opportunities} {3v are disseminated} {4 from one cluster of people to another}."
-      tr: "{2 Söylentiler, teknikler ve fırsatlar} {4 bir insan kümesinden ötekine} {1 işte böyle incecik köprüler üzerinden} {3 yayılır}."
+      en: "{1sv It is} {5 across such slender bridges} {1 that} {2 rumours, techniques and opportunities} {3 are disseminated} {4 from one cluster of people to another}."
+      tr: "{2 Söylentiler, teknikler ve fırsatlar} {4 bir insan kümesinden ötekine} {1 işte} {5 böyle incecik köprüler üzerinden} {3 yayılır}."
       structure: cleft
       note: "“It is” ile “that” arasına bu kez bir edat öbeği alınmıştır. Türkçede aynı vurguyu “işte” sözcüğü ve yükleme yakınlık sağlar."
     s8:
-      en: "{1sv It follows} {2 that a neighbourhood of close-knit but insular groups} {3 may be fragmented as a whole}, {4 however great the solidarity within each}."
+      en: "{1sv It follows that} {2 a neighbourhood of close-knit but insular groups} {3 may be fragmented as a whole}, {4 however great the solidarity within each}."
       tr: "{1 Buradan şu sonuç çıkar}: {2 Kenetlenmiş ama dışa kapalı gruplardan oluşan bir mahalle}, {4 her grubun içindeki dayanışma ne kadar büyük olursa olsun}, {3 bütün olarak parçalanmış olabilir}."
       structure: concession
       note: "Ardından sıfat gelen “however” “ancak” değil, “ne kadar … olursa olsun” demektir. Burada “solidarity” öznesinin fiili (“may be”) de düşmüştür."
   - s9:
-      en: "{1 For decades} {2s the theory} {3v was open to the objection} {4 that capable, outgoing people} {5 might simply collect} {6 both more acquaintances and more offers}."
+      en: "{1 For decades} {2s the theory} {3v was open to the objection} {5 that} {4 capable, outgoing people} {5 might simply collect} {6 both more acquaintances and more offers}."
       tr: "{2 Kuram} {1 onlarca yıl boyunca}, {4 yetenekli ve girişken insanların} {5 zaten} {6 hem daha çok tanıdık hem daha çok teklif} {5 topluyor olabileceği} {3 itirazına açık kaldı}."
     s10:
-      en: "{1s Firmer evidence} {2v arrived} {3 in 2022}, {4 from experiments in which LinkedIn} {5 had varied at random} {6 the contacts it recommended} {7 to some twenty million users}."
-      tr: "{1 Daha sağlam kanıtlar} {3 2022’de}, {4 LinkedIn’in} {7 yaklaşık yirmi milyon kullanıcıya} {6 önerdiği bağlantıları} {5 rastgele değiştirdiği} {4 deneylerden} {2 geldi}."
+      en: "{1s Firmer evidence} {2v arrived} {3 in 2022}, {4 from experiments} {5 in which LinkedIn had varied at random} {6 the contacts it recommended} {7 to some twenty million users}."
+      tr: "{1 Daha sağlam kanıtlar} {3 2022’de}, {5 LinkedIn’in} {7 yaklaşık yirmi milyon kullanıcıya} {6 önerdiği bağlantıları} {5 rastgele değiştirdiği} {4 deneylerden} {2 geldi}."
     s11:
       en: "{1s Weak ties} {2v did enhance} {3 job mobility}, {4 though only up to a point}: {5 moderately weak connections proved more fruitful} {6 than either close friends or virtual strangers}."
       tr: "{1 Zayıf bağlar} {3 iş hareketliliğini} {2 gerçekten de artırıyordu}, {4 ama yalnızca bir noktaya kadar}: {5 Orta derecede zayıf bağlantılar}, {6 hem yakın dostlardan hem de neredeyse yabancı sayılacak kişilerden} {5 daha verimli çıktı}."
   - s12:
       en: "{1s The advantage} {2v is not universal}, {3 for much depends on} {4 what the job seeker requires from a contact}."
-      tr: "{1 Bu üstünlük} {2 her yerde geçerli değildir}; {3 çünkü pek çok şey}, {4 iş arayanın bağlantısından ne beklediğine} {3 bağlıdır}."
+      tr: "{1 Bu üstünlük} {2 her yerde geçerli değildir}; {3 çünkü pek çok şey}, {4 iş arayan kişinin bir bağlantıdan ne beklediğine} {3 bağlıdır}."
     s13:
       en: "{1s Research in China}, {2 covering a period} {3 when posts were allocated by officials}, {4v found} {5 that people relied predominantly on strong ties}."
       tr: "{1 Çin’de yapılan} ve {3 kadroların yetkililerce dağıtıldığı} {2 bir dönemi kapsayan} {1 araştırmalar}, {5 insanların ağırlıklı olarak güçlü bağlara başvurduğunu} {4 saptamıştır}."
     s14:
-      en: "{1s Passing on a piece of news} {2v costs} {3 next to nothing}, {4 whereas bending the rules for someone} {5 entails a risk} {6 that few would run for an old classmate}."
-      tr: "{1 Bir haberi iletmenin} {2 bedeli} {3 yok denecek kadar azdır}; {4 oysa biri için kuralları esnetmek}, {6 pek az kişinin eski bir sınıf arkadaşı uğruna göze alacağı} {5 bir riski beraberinde getirir}."
+      en: "{1s Passing on a piece of news} {2v costs next to nothing}, {3 whereas bending the rules for someone} {4 entails a risk} {5 that few would run for an old classmate}."
+      tr: "{1 Bir haberi iletmenin} {2 bedeli yok denecek kadar azdır}; {3 oysa biri için kuralları esnetmek}, {5 pek az kişinin eski bir sınıf arkadaşı uğruna göze alacağı} {4 bir riski beraberinde getirir}."
       structure: idiom
       note: "“next to nothing” “neredeyse hiç” demektir. “run” fiilinin nesnesi de önceki “risk” sözcüğüdür: “run a risk”, riski göze almak."
 keyWords:

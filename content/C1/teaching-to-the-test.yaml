@@ -11,18 +11,18 @@ paragraphs:
       en: "{1 In 1975}, {2s the economist Charles Goodhart} {3v remarked} {4 that a statistical relationship tends to break down} {5 once the authorities exert pressure on it}."
       tr: "{2 İktisatçı Charles Goodhart} {1 1975’te}, {4 istatistiksel bir ilişkinin}, {5 yetkililer onun üzerinde baskı uygulayınca} {4 bozulma eğilimi gösterdiğini} {3 belirtti}."
     s2:
-      en: "{1sv He had monetary policy in mind}, {2 but nowhere is his law more pertinent} {3 than in schools}."
-      tr: "{1 Aklında para politikası vardı}; {2 ancak yasası hiçbir yerde} {3 okullarda olduğu kadar} {2 geçerli değildir}."
+      en: "{1sv He had monetary policy in mind}, {4 but} {2v nowhere is} {5s his law} {2 more pertinent than} {3 in schools}."
+      tr: "{1 Aklında para politikası vardı}; {4 ancak} {5 yasası} {2 hiçbir yerde} {3 okullarda} {2 olduğu kadar geçerli değildir}."
       structure: inversion
       note: "“nowhere is … more … than in X” olumsuz ve devrik kurulur, ama üstünlük bildirir: yasa en çok okullarda geçerlidir."
     s3:
-      en: "{1s An examination} {2v samples} {3 only a small part of a subject}, {4 so marks are a proxy for wider knowledge} {5 only as long as} {6 that part receives no special attention}."
-      tr: "{1 Bir sınav}, {3 bir dersin yalnızca küçük bir bölümünü} {2 yoklar}; {4 dolayısıyla notlar}, {5 ancak} {6 o bölüme özel bir ilgi gösterilmediği} {5 sürece} {4 daha kapsamlı bilginin dolaylı göstergesidir}."
+      en: "{1s An examination} {2v samples} {3 only a small part of a subject}, {4 so} {7s marks} {8v are a proxy} {9 for wider knowledge} {5 only as long as} {6 that part receives no special attention}."
+      tr: "{1 Bir sınav}, {3 bir dersin yalnızca küçük bir bölümünü} {2 yoklar}; {4 dolayısıyla} {7 notlar}, {5 ancak} {6 o bölüme özel bir ilgi gösterilmediği} {5 sürece} {9 daha kapsamlı bilginin} {8 dolaylı göstergesidir}."
   - s4:
       en: "{1 When salaries and reputations are at stake}, {2s teachers} {3v understandably drill} {4 pupils} {5 in predictable questions}, {6 to the detriment of whatever goes untested}."
       tr: "{1 Maaşlar ve itibar tehlikede olduğunda} {2 öğretmenler}, {3 anlaşılır nedenlerle}, {4 öğrencilere} {5 tahmin edilebilir sorular üzerinde} {3 alıştırma yaptırır}; {6 bu da sınavda sorulmayan her şeyin zararına olur}."
     s5:
-      en: "{1s Some} {2v concentrate} {3 on children just below the pass mark}, {4 neglecting both the ablest} and {5 those deemed unlikely to succeed}."
+      en: "{1s Some} {2v concentrate} {3 on children just below the pass mark}, {4 neglecting both the ablest} {5 and those deemed unlikely to succeed}."
       tr: "{1 Bazıları} {3 geçme notunun hemen altındaki çocuklara} {2 yoğunlaşır}; {4 hem en yeteneklileri} {5 hem de başarma ihtimali düşük görülenleri} {4 ihmal eder}."
       structure: reduced-clause
       note: "“those deemed …”, “those who are deemed …” yapısının kısa biçimidir. “deemed” geçmiş zaman değil, edilgen bir ortaçtır: “… görülenler”."

@@ -46,8 +46,8 @@ paragraphs:
       en: "{1 Where the soil is rich in ice}, {2 however}, {3sv it can subside} {4 abruptly}, {5 creating lakes and landslides} {6 that expose deep layers} {7 within a few summers}."
       tr: "{2 Oysa} {1 toprak, buz bakımından zengin olduğu yerlerde} {4 aniden} {3 çökebilir} ve {7 birkaç yaz içinde} {6 derin katmanları açığa çıkaran} {5 göller ve heyelanlar oluşturabilir}."
     s11:
-      en: "{1s A longer growing season} {2v will admittedly allow} {3 shrubs} {4 to absorb extra carbon}, {5 but few researchers expect this} {6 to offset the losses} {7 in the long run}."
-      tr: "{1 Daha uzun bir büyüme mevsiminin} {3 çalıların} {4 fazladan karbon emmesine} {2 olanak vereceği doğrudur}; {5 ancak pek az araştırmacı bunun} {7 uzun vadede} {6 kayıpları dengelemesini} {5 beklemektedir}."
+      en: "{1s A longer growing season} {2v will admittedly allow} {3 shrubs} {4 to absorb extra carbon}, {5 but} {8s few researchers} {9v expect} {6 this to offset the losses} {7 in the long run}."
+      tr: "{1 Daha uzun bir büyüme mevsiminin}, {3 çalıların} {4 fazladan karbon emmesine} {2 olanak vereceği doğrudur}; {5 ancak} {8 pek az araştırmacı} {6 bunun} {7 uzun vadede} {6 kayıpları dengelemesini} {9 beklemektedir}."
       structure: concession
       note: "“admittedly” karşı görüşe hak verildiğini haber verir: “… olduğu doğrudur”. Yazarın asıl savını “but” sözcüğünden sonra arayın."
   - s12:
@@ -57,11 +57,11 @@ paragraphs:
       en: "{1 In the light of current evidence}, {2sv they anticipate} {3 a persistent leak} {4 lasting for centuries}, {5 comparable to the emissions} {6 of a large industrial nation}."
       tr: "{2 Uzmanlar}, {1 mevcut kanıtlar ışığında}, {6 büyük bir sanayi ülkesinin} {5 salımlarıyla kıyaslanabilecek}, {4 yüzyıllar sürecek} {3 kesintisiz bir sızıntı} {2 öngörmektedir}."
     s14:
-      en: "{1 Unlike a nation}, {2s frozen soil} {3v cannot be persuaded} {4 to sign a treaty}, and {5 the loss of its carbon} {6 is effectively irreversible}."
+      en: "{1 Unlike a nation}, {2s frozen soil} {3v cannot be persuaded} {4 to sign a treaty}, and {5s the loss of its carbon} {6v is effectively irreversible}."
       tr: "{1 Bir ülkenin aksine} {2 donmuş toprak} {4 antlaşma imzalamaya} {3 ikna edilemez} ve {5 içindeki karbonun kaybı} {6 fiilen geri döndürülemez}."
     s15:
-      en: "{1s The size of the leak} {2v nevertheless depends on} {3 how high temperatures are allowed to rise}, {4 so each tonne of coal left unburnt} {5 also keeps some Siberian carbon underground}."
-      tr: "{2 Yine de} {1 sızıntının büyüklüğü}, {3 sıcaklıkların ne kadar yükselmesine izin verileceğine} {2 bağlıdır}; {4 dolayısıyla yakılmadan bırakılan her ton kömür}, {5 Sibirya’daki karbonun bir kısmını da yer altında tutar}."
+      en: "{1s The size of the leak} {2v nevertheless depends on} {3 how high temperatures are allowed to rise}, {6 so} {4s each tonne of coal left unburnt} {5v also keeps} {7 some Siberian carbon} {8 underground}."
+      tr: "{2 Yine de} {1 sızıntının büyüklüğü}, {3 sıcaklıkların ne kadar yükselmesine izin verileceğine} {2 bağlıdır}; {6 dolayısıyla} {4 yakılmadan bırakılan her ton kömür}, {7 Sibirya’daki karbonun bir kısmını} {5 da} {8 yer altında} {5 tutar}."
 keyWords:
   - lemma: consecutive
     pos: adjective

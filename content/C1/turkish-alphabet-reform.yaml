@@ -8,24 +8,24 @@ exams: [YDS, YÖKDİL]
 topicTerms: [literacy, script, vowel]
 paragraphs:
   - s1:
-      en: "{8 Seldom} {2v has} {1s a state} {2v altered} {3 the daily habits of its educated citizens} {4 as abruptly as Turkey did} {5 in November 1928}, {6 when parliament adopted} {7 an alphabet based on Latin letters}."
-      tr: "{1 Bir devletin}, {3 eğitimli yurttaşlarının günlük alışkanlıklarını}, {6 meclisin} {7 Latin harflerine dayalı bir alfabeyi} {6 kabul ettiği} {5 Kasım 1928’de} {4 Türkiye’nin yaptığı kadar ani biçimde} {2 değiştirdiği} {8 nadiren görülmüştür}."
+      en: "{2v Seldom has} {1s a state} {2v altered} {3 the daily habits of its educated citizens} {4 as abruptly as Turkey did} {5 in November 1928}, {6 when parliament adopted} {7 an alphabet based on Latin letters}."
+      tr: "{1 Bir devletin}, {3 eğitimli yurttaşlarının günlük alışkanlıklarını}, {6 meclisin} {7 Latin harflerine dayalı bir alfabeyi} {6 kabul ettiği} {5 Kasım 1928’de} {4 Türkiye’nin yaptığı kadar ani biçimde} {2 değiştirdiği nadiren görülmüştür}."
       structure: inversion
       note: "“Seldom” başa gelince “has” öznenin önüne geçer. Cümle soru sormaz; böyle bir şeyin “nadiren görüldüğünü” söyler."
     s2:
-      en: "{1s Advisers} {2v had envisaged} {3 a transition lasting five years or more}, {4 but Mustafa Kemal insisted on months}, {5 and newspapers were obliged to comply} {6 by December}."
-      tr: "{1 Danışmanlar} {3 beş yıl ya da daha uzun sürecek bir geçiş} {2 öngörmüştü}; {4 ancak Mustafa Kemal bunun aylarla sınırlı kalmasında ısrar etti} {5 ve gazeteler} {6 aralık ayına kadar} {5 karara uymak zorunda bırakıldı}."
+      en: "{1s Advisers} {2v had envisaged} {3 a transition lasting five years or more}, {4 but} {7s Mustafa Kemal} {8v insisted on months}, and {5s newspapers} {9v were obliged to comply} {6 by December}."
+      tr: "{1 Danışmanlar} {3 beş yıl ya da daha uzun sürecek bir geçiş} {2 öngörmüştü}; {4 ancak} {7 Mustafa Kemal} {8 bunun aylarla sınırlı kalmasında ısrar etti} ve {5 gazeteler} {6 aralık ayına kadar} {9 karara uymak zorunda bırakıldı}."
   - s3:
       en: "{1s The linguistic case for reform}, {2 which Ottoman intellectuals had debated} {3 since the nineteenth century}, {4v was a formidable one}."
       tr: "{2 Osmanlı aydınlarının} {3 on dokuzuncu yüzyıldan beri} {2 tartıştığı} {1 reformun dil bilimsel gerekçesi} {4 çok güçlüydü}."
     s4:
-      en: "{1s The Arabic script} {2v is rich in consonants} {3 but poorly equipped} {4 to represent the eight vowels of Turkish}, {5 so that a single spelling} {6 might stand for several unrelated words}."
+      en: "{1s The Arabic script} {2v is rich in consonants} {3v but poorly equipped} {4 to represent the eight vowels of Turkish}, {5 so that a single spelling} {6 might stand for several unrelated words}."
       tr: "{1 Arap yazısı} {2 ünsüzler bakımından zengindir} {3 ama} {4 Türkçenin sekiz ünlüsünü göstermeye} {3 pek elverişli değildir}; {5 bu yüzden tek bir yazılış} {6 birbiriyle ilgisiz birkaç sözcüğü karşılayabiliyordu}."
     s5:
-      en: "{1s Experienced readers} {2v resolved} {3 such ambiguity} {4 from context}, {5 but beginners were held back} {6 by having to know a word} {7 before they could decipher it}."
-      tr: "{1 Deneyimli okurlar} {3 bu tür belirsizliği} {4 bağlam yardımıyla} {2 gideriyordu}; {5 ancak} {6 bir sözcüğü} {7 sökebilmek için önce} {6 onu bilmek zorunda olmaları}, {5 yeni başlayanların ilerlemesini engelliyordu}."
+      en: "{1s Experienced readers} {2v resolved} {3 such ambiguity} {4 from context}, {5 but} {8s beginners} {9v were held back} {6 by having to know a word} {7 before they could decipher it}."
+      tr: "{1 Deneyimli okurlar} {3 bu tür belirsizliği} {4 bağlam yardımıyla} {2 gideriyordu}; {5 ancak} {8 yeni başlayanlar}, {6 bir sözcüğü} {7 sökebilmek için önce onu} {6 bilmek zorunda olduklarından} {9 ilerlemekte zorlanıyordu}."
       structure: passive
-      note: "“by” ardından kişi değil, bir durum geliyor: “having to know”, yani “bilmek zorunda olmak”. Bu öbeği özne yapıp cümleyi etken çevirebilirsiniz."
+      note: "“by” ardından kişi değil, bir durum geliyor: “having to know”, yani “bilmek zorunda olmak”. Bu öbeği neden bildiren bir yan cümleyle çevirebilirsiniz: “… zorunda olduklarından”."
     s6:
       en: "{1s The new alphabet}, {2 in which each letter corresponds} {3 almost invariably} {4 to one sound}, {5v could be mastered} {6 in a fraction of the time}."
       tr: "{2 Her harfin} {3 hemen hemen her zaman} {4 tek bir sese} {2 karşılık geldiği} {1 yeni alfabe}, {6 eskisinden çok daha kısa sürede} {5 öğrenilebiliyordu}."
@@ -36,16 +36,16 @@ paragraphs:
       en: "{1s Literacy}, {2 recorded at roughly one in ten} {3 in the census of 1927}, {4v had almost doubled} {5 by 1935}."
       tr: "{3 1927 nüfus sayımında} {2 kabaca onda bir olarak kaydedilen} {1 okuryazarlık oranı}, {5 1935’e gelindiğinde} {4 neredeyse iki katına çıkmıştı}."
     s9:
-      en: "{1 Impressive as this was}, {3s four fifths of the population} {2v remained illiterate}, {4 and readers did not become a majority} {5 for another three decades or so}."
-      tr: "{1 Bu artış etkileyici olsa da} {3 nüfusun beşte dördü} {2 hâlâ okuma yazma bilmiyordu} {4 ve okuyabilenler} {5 yaklaşık otuz yıl daha} {4 çoğunluğa ulaşamadı}."
+      en: "{1 Impressive as this was}, {3s four fifths of the population} {2v remained illiterate}, and {4s readers} {6v did not become a majority} {5 for another three decades or so}."
+      tr: "{1 Bu artış etkileyici olsa da} {3 nüfusun beşte dördü} {2 hâlâ okuma yazma bilmiyordu} ve {4 okuyabilenler} {5 yaklaşık otuz yıl daha} {6 çoğunluğa ulaşamadı}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” kalıbı benzetme değil, karşıtlık kurar: “Impressive as this was”, “etkileyici olsa da” demektir."
   - s10:
       en: "{1s The principal impediment} {2v was a scarcity} {3 of schools and teachers} {4 in the countryside}, {5 where three people in four lived}."
       tr: "{1 Başlıca engel}, {5 her dört kişiden üçünün yaşadığı} {4 kırsal kesimdeki} {3 okul ve öğretmen} {2 kıtlığıydı}."
     s11:
-      en: "{1 Although everyone used the same letters}, {2s women} {3v lagged far behind} {4 men}, {5 and villages behind cities}, {6 for decades afterwards}."
-      tr: "{1 Herkes aynı harfleri kullandığı hâlde} {6 sonraki onlarca yıl boyunca} {2 kadınlar} {4 erkeklerin}, {5 köyler de kentlerin} {3 çok gerisinde kaldı}."
+      en: "{1 Although everyone used the same letters}, {2s women} {3v lagged far behind} {4 men}, {5 and villages} {3 behind} {7 cities}, {6 for decades afterwards}."
+      tr: "{1 Herkes aynı harfleri kullandığı hâlde} {6 sonraki onlarca yıl boyunca} {2 kadınlar} {4 erkeklerin}, {5 köyler de} {7 kentlerin} {3 çok gerisinde kaldı}."
       structure: ellipsis
       note: "“and villages behind cities” bölümünde “lagged” yinelenmemiştir. Aynı yüklem iki özneye birden hizmet eder."
     s12:
@@ -55,8 +55,8 @@ paragraphs:
       en: "{1sv It seems reasonable to conclude} {2 that the alphabet lowered} {3 the cost of learning to read}, {4 while schooling determined} {5 who had the opportunity}."
       tr: "{2 Alfabenin} {3 okumayı öğrenmenin maliyetini} {2 düşürdüğü}, {5 bu fırsatı kimin bulacağını} {4 ise okullaşmanın belirlediği} {1 sonucuna varmak makul görünüyor}."
   - s14:
-      en: "{1v Nor was} {2s literacy} {3 the sole objective}, {4 since the reformers also intended} {5 to turn the country towards Europe} {6 and loosen its ties to the Ottoman past}."
-      tr: "{1 Üstelik} {2 okuryazarlık} {3 tek amaç} {1 da değildi}; {4 çünkü reformcular aynı zamanda} {5 ülkenin yönünü Avrupa’ya çevirmeyi} {6 ve Osmanlı geçmişiyle bağlarını gevşetmeyi} {4 hedefliyordu}."
+      en: "{1v Nor was} {2s literacy} {1 the sole objective}, {4 since the reformers also intended} {5 to turn the country towards Europe} {6 and loosen its ties to the Ottoman past}."
+      tr: "{1 Üstelik} {2 okuryazarlık} {1 tek amaç da değildi}; {4 çünkü reformcular aynı zamanda} {5 ülkenin yönünü Avrupa’ya çevirmeyi} {6 ve Osmanlı geçmişiyle bağlarını gevşetmeyi} {4 hedefliyordu}."
     s15:
       en: "{1 Today}, {2 when nearly every adult in Turkey can read}, {3s a family} {4 that inherits a bundle of letters from 1920} {5v usually needs} {6 a specialist} {7 to find out what they say}."
       tr: "{2 Türkiye’de hemen her yetişkinin okuyabildiği} {1 günümüzde}, {4 kendisine 1920’den bir deste mektup miras kalan} {3 bir aile}, {7 bunlarda ne yazdığını öğrenmek için} {5 genellikle} {6 bir uzmana} {5 ihtiyaç duyuyor}."

@@ -22,8 +22,8 @@ paragraphs:
       en: "{1 By his own account}, {2sv he had turned to fraud} {3 out of resentment} {4 towards critics} {5 who had dismissed his work as mediocre}."
       tr: "{1 Kendi anlatımına göre}, {5 eserlerini vasat bulup önemsemeyen} {4 eleştirmenlere} {3 duyduğu hınç yüzünden} {2 sahtekârlığa yönelmişti}."
     s5:
-      en: "{1sv He bought} {2 genuine seventeenth-century canvases}, {3 mixed his colours with a synthetic resin} and {4 baked the results} {5 until they were as hard as old paint}."
-      tr: "{2 On yedinci yüzyıldan kalma gerçek tuvaller} {1 satın aldı}, {3 boyalarını yapay bir reçineyle karıştırdı} ve {4 ortaya çıkan resimleri} {5 eski boya kadar sertleşene dek} {4 fırınladı}."
+      en: "{1sv He bought} {2 genuine seventeenth-century canvases}, {3v mixed} {6 his colours with a synthetic resin} and {4v baked} {7 the results} {5 until they were as hard as old paint}."
+      tr: "{2 On yedinci yüzyıldan kalma gerçek tuvaller} {1 satın aldı}, {6 boyalarını yapay bir reçineyle} {3 karıştırdı} ve {7 ortaya çıkan resimleri} {5 eski boya kadar sertleşene dek} {4 fırınladı}."
     s6:
       en: "{1s His shrewdest move}, {2 however}, {3v was to supply} {4 what scholars already hoped to find}, {5 namely a large religious scene} {6 linking Vermeer to Italian art}."
       tr: "{2 Ancak} {1 en kurnazca hamlesi}, {4 uzmanların zaten bulmayı umduğu şeyi}, {5 yani} {6 Vermeer’i İtalyan sanatına bağlayan} {5 büyük bir dinî sahneyi} {3 sunmak oldu}."
@@ -33,8 +33,8 @@ paragraphs:
       structure: inversion
       note: "“No sooner had … than …” olumsuzluk da karşılaştırma da bildirmez; iki olayın hemen art arda geldiğini söyler: “inceler incelemez”."
     s8:
-      en: "{1 Once accepted}, {2s the picture} {3v became the yardstick} {4 against which his later, cruder efforts were judged}, {5 so each fake vouched for the next}."
-      tr: "{2 Tablo} {1 bir kez kabul görünce}, {4 ressamın daha kaba olan sonraki denemelerinin değerlendirilmesinde kullanılan} {3 ölçüt hâline geldi}; {5 böylece her sahte eser bir sonrakine kefil oldu}."
+      en: "{1 Once accepted}, {2s the picture} {3v became the yardstick} {4 against which his later, cruder efforts were judged}, {5 so} {6s each fake} {7v vouched} {8 for the next}."
+      tr: "{2 Tablo} {1 bir kez kabul görünce}, {4 ressamın daha kaba olan sonraki denemelerinin değerlendirilmesinde kullanılan} {3 ölçüt hâline geldi}; {5 böylece} {6 her sahte eser} {8 bir sonrakine} {7 kefil oldu}."
       structure: reduced-clause
       note: "“Once accepted”, “Once it had been accepted” yerine geçer. Buradaki “once” “bir zamanlar” değil, “bir kez … -ince” anlamındadır."
   - s9:
@@ -47,7 +47,7 @@ paragraphs:
       en: "{1s Some} {2v put the reversal down to} {3 sheer snobbery}, {4 maintaining that the public had been admiring a signature} {5 all along}."
       tr: "{1 Kimileri}, {4 halkın} {5 başından beri} {4 bir imzaya hayranlık duyduğunu savunarak} {2 bu tutum değişikliğini} {3 düpedüz züppeliğe} {2 bağlar}."
     s12:
-      en: "{1s Others} {2v reply} {3 that a work of art is an achievement} {4 as well as an object}, and {5 that borrowing a vision} {6 is a smaller feat than creating one}."
+      en: "{1s Others} {2v reply} {3 that a work of art is an achievement} {4 as well as an object}, and {6 that} {5 borrowing a vision} {6 is a smaller feat than creating one}."
       tr: "{1 Başkaları} ise {3 bir sanat eserinin} {4 bir nesne olduğu kadar} {3 bir başarı da olduğu} ve {5 bir sanat anlayışını ödünç almanın} {6 yenisini yaratmaktan daha küçük bir hüner olduğu} {2 yanıtını verir}."
       structure: noun-clause
       note: "İkinci “that” de “reply” fiiline bağlıdır; yani her iki yargı da yazara değil, “Others” öznesine aittir."

@@ -9,7 +9,7 @@ length: exam
 topicTerms: [GDP]
 paragraphs:
   - s1:
-      en: "{1s Simon Kuznets}, {2 who pioneered national income accounting} {3 in the United States}, {4v cautioned} {5 as early as 1934} {6 that a nation’s welfare} {7 could scarcely be inferred from it}."
+      en: "{1s Simon Kuznets}, {2 who pioneered national income accounting} {3 in the United States}, {4v cautioned} {5 as early as 1934} {7 that} {6 a nation’s welfare} {7 could scarcely be inferred from it}."
       tr: "{3 Amerika Birleşik Devletleri’nde} {2 millî gelir hesaplarına öncülük eden} {1 Simon Kuznets}, {5 daha 1934’te}, {6 bir ulusun refahının} {7 bu hesaplardan pek çıkarılamayacağı} {4 uyarısında bulunmuştu}."
       structure: quantifier
       note: "“scarcely” cümlede “not” olmadan olumsuzluk kurar: “pek çıkarılamaz”. Bu sözcüğü atlayan okur, uyarıyı tam tersinden anlar."
@@ -41,7 +41,7 @@ paragraphs:
       structure: comparison
       note: "“would rather A than B” kalıbında yeğlenen ilk eylemdir. Türkçede sıra ters döner: “B yapmaktansa A yapmayı yeğler”."
     s9:
-      en: "{1s The drawback} {2v is} {3 that a table of thirty indicators} {4 makes a poor headline}."
+      en: "{1s The drawback} {2v is that} {3 a table of thirty indicators} {4 makes a poor headline}."
       tr: "{1 Bunun sakıncası} {2 şudur}: {3 Otuz göstergelik bir tablodan} {4 iyi manşet çıkmaz}."
 keyWords:
   - lemma: caution
