@@ -31,27 +31,27 @@ paragraphs:
       tr: "{2 2005’te yapılan} {1 röntgen taramaları}, {4 uzmanların} {5 aygıtın kalan otuz dişlisini incelemesine} ve {7 iki bin yıldır gizli kalmış} {6 minicik Yunanca yazıları çözmesine} {3 olanak verdi}."
     s6:
       en: "{1s The machine}, {2 as they confirmed}, {3v was essentially an astronomical calculator}, {4 housed in a wooden case} {5 about the size of a shoebox}."
-      tr: "{2 Uzmanların da doğruladığı gibi} {1 makine}, {3 özünde}, {5 aşağı yukarı ayakkabı kutusu büyüklüğünde} {4 ahşap bir mahfazaya yerleştirilmiş}, {3 bir astronomi hesap aletiydi}."
+      tr: "{2 Uzmanların da doğruladığı gibi} {1 makine}, {3 özünde}, {5 aşağı yukarı ayakkabı kutusu büyüklüğünde} {4 ahşap bir mahfazaya yerleştirilmiş} {3 bir astronomi hesap aletiydi}."
     s7:
-      en: "{1 By turning a handle}, {2s the user} {3v could ascertain} {4 the positions of the Sun and Moon} {5 on a chosen date}, {6 predict eclipses} and {7 even see when the next Olympic Games were due}."
-      tr: "{2 Kullanıcı} {1 bir kolu çevirerek} {4 Güneş ile Ay’ın} {5 seçilen bir tarihteki} {4 konumlarını} {3 saptayabiliyor}, {6 tutulmaları öngörebiliyor}, {7 hatta bir sonraki Olimpiyat Oyunları’nın ne zaman yapılacağını görebiliyordu}."
+      en: "{1 By turning a handle}, {2s the user} {3v could ascertain} {4 the positions of the Sun and Moon} {5 on a chosen date}, {6v predict eclipses} and {7v even see} {8 when the next Olympic Games were due}."
+      tr: "{2 Kullanıcı} {1 bir kolu çevirerek} {4 Güneş ile Ay’ın} {5 seçilen bir tarihteki} {4 konumlarını} {3 saptayabiliyor}, {6 tutulmaları öngörebiliyor}, {7 hatta} {8 bir sonraki Olimpiyat Oyunları’nın ne zaman yapılacağını} {7 görebiliyordu}."
   - s8:
-      en: "{1s Its most ingenious feature} {2v concerns} {3 the Moon}, {4 whose pace across the sky} {5 varies slightly} {6 in the course of each month}."
-      tr: "{1 Aygıtın en dâhiyane özelliği}, {4 gökyüzündeki hızı} {6 her ay içinde} {5 hafifçe değişen} {3 Ay} {2 ile ilgilidir}."
+      en: "{1s Its most ingenious feature} {2v concerns} {3 the Moon}, {4 whose} {5 pace across the sky} {4 varies slightly} {6 in the course of each month}."
+      tr: "{1 Aygıtın en dâhiyane özelliği}, {5 gökyüzündeki hızı} {6 her ay içinde} {4 hafifçe değişen} {3 Ay} {2 ile ilgilidir}."
     s9:
-      en: "{1 To mimic this irregularity}, {2s the maker} {3v mounted} {4 two wheels} {5 on slightly different centres} and {6 connected them with a sliding pin}, {7 so that one alternately sped up and slowed} {8 while the other turned steadily}."
-      tr: "{2 Usta}, {1 bu düzensizliği taklit etmek için} {4 iki çarkı} {5 birbirinden biraz farklı merkezlere} {3 oturtmuş} ve {6 onları kayan bir pimle bağlamıştı}; {7 böylece biri}, {8 öteki sabit hızla dönerken} {7 dönüşümlü olarak hızlanıp yavaşlıyordu}."
+      en: "{1 To mimic this irregularity}, {2s the maker} {3v mounted} {4 two wheels} {5 on slightly different centres} and {6v connected them} {7 with a sliding pin}, {8 so that one alternately sped up and slowed} {9 while the other turned steadily}."
+      tr: "{2 Usta}, {1 bu düzensizliği taklit etmek için} {4 iki çarkı} {5 birbirinden biraz farklı merkezlere} {3 oturtmuş} ve {6 onları} {7 kayan bir pimle} {6 bağlamıştı}; {8 böylece} {9 öteki sabit hızla dönerken} {8 biri dönüşümlü olarak hızlanıp yavaşlıyordu}."
     s10:
-      en: "{1sv He was drawing on} {2 both Babylonian observation and Greek geometry}, {3 unaware that the true cause} {4 lay in the oval shape of the Moon’s orbit}."
-      tr: "{3 Asıl nedenin} {4 Ay’ın yörüngesinin oval oluşunda yattığından} {3 habersiz}, {2 hem Babil gözlemlerinden hem Yunan geometrisinden} {1 yararlanıyordu}."
+      en: "{1sv He was drawing on} {2 both Babylonian observation and Greek geometry}, {3 unaware} {4 that the true cause lay} {5 in the oval shape of the Moon’s orbit}."
+      tr: "{4 Asıl nedenin}, {5 Ay’ın yörüngesinin oval oluşunda} {4 yattığından} {3 habersiz}, {2 hem Babil gözlemlerinden hem Yunan geometrisinden} {1 yararlanıyordu}."
     s11:
-      en: "{1s The inscriptions} {2v indicate} {3 that the five known planets were also displayed}, {4 but with the relevant parts missing}, {5 every reconstruction of that display} {6 remains partly a guess}."
+      en: "{1s The inscriptions} {2v indicate} {3 that the five known planets were also displayed}, {4 but with the relevant parts missing}, {5s every reconstruction of that display} {6v remains partly a guess}."
       tr: "{1 Yazılar}, {3 bilinen beş gezegenin de gösterildiğine} {2 işaret etmektedir}; {4 ancak ilgili parçalar kayıp olduğundan} {5 bu göstergeyi yeniden kurmaya yönelik her deneme} {6 kısmen tahmin olarak kalmaktadır}."
       structure: reduced-clause
       note: "“with + isim + sıfat” burada birliktelik değil, neden bildirir: “ilgili parçalar kayıp olduğundan”."
   - s12:
-      en: "{1s So accomplished an instrument} {2v can scarcely have been} {3 a first attempt}, and {4 the Roman writer Cicero} {5 does mention comparable devices}, {6 one of them built by Archimedes}."
-      tr: "{1 Böylesine ustaca yapılmış bir aletin} {3 ilk deneme} {2 olması pek mümkün değildir}; nitekim {4 Romalı yazar Cicero}, {6 biri Arşimet tarafından yapılmış} {5 benzer aygıtlardan gerçekten de söz eder}."
+      en: "{1s So accomplished an instrument} {2v can scarcely have been} {3 a first attempt}, and {4s the Roman writer Cicero} {5v does mention} {6 comparable devices}, {7 one of them built by Archimedes}."
+      tr: "{1 Böylesine ustaca yapılmış bir aletin} {3 ilk deneme} {2 olması pek mümkün değildir}; nitekim {4 Romalı yazar Cicero}, {7 biri Arşimet tarafından yapılmış} {6 benzer aygıtlardan} {5 gerçekten de söz eder}."
       structure: modal-perfect
       note: "“can scarcely have been”, “can’t have been” gibi geçmişe dönük olumsuz bir çıkarımdır. “does mention” içindeki “does” ise vurgu katar."
     s13:

@@ -14,8 +14,8 @@ paragraphs:
       en: "{1 According to a famous story}, {2s the enterprise} {3v began} {4 when Aristotle appeared in a dream} {5 to the Abbasid caliph al-Mamun}."
       tr: "{1 Ünlü bir anlatıya göre} {2 bu girişim}, {4 Aristoteles’in} {5 Abbasi halifesi Memun’un} {4 rüyasına girmesiyle} {3 başlamıştır}."
     s3:
-      en: "{1 In reality} {2sv it was already under way} {3 in the reign of his great-grandfather}, {4 the founder of Baghdad}, {5 and its motives were largely pragmatic}."
-      tr: "{1 Gerçekte ise} {2 girişim}, {3 halifenin}, {4 Bağdat’ı kuran} {3 büyük dedesinin saltanatında} {2 çoktan başlamıştı} {5 ve ardındaki nedenler büyük ölçüde uygulamaya dönüktü}."
+      en: "{1 In reality} {2sv it was already under way} {3 in the reign of his great-grandfather}, {4 the founder of Baghdad}, and {5s its motives} {6v were largely pragmatic}."
+      tr: "{1 Gerçekte ise} {2 girişim}, {3 halifenin} {4 Bağdat’ı kuran} {3 büyük dedesinin saltanatında} {2 çoktan başlamıştı} ve {5 ardındaki nedenler} {6 büyük ölçüde uygulamaya dönüktü}."
   - s4:
       en: "{1s An empire stretching from North Africa to Central Asia} {2v needed} {3 geometry for surveying land}, {4 arithmetic for calculating revenue} {5 and logic for refuting religious opponents}."
       tr: "{1 Kuzey Afrika’dan Orta Asya’ya uzanan bir imparatorluk}, {3 arazi ölçmek için geometriye}, {4 devlet gelirlerini hesaplamak için aritmetiğe} {5 ve din konusundaki hasımlarının savlarını çürütmek için mantığa} {2 ihtiyaç duyuyordu}."
@@ -30,19 +30,19 @@ paragraphs:
       structure: apposition
       note: "İki virgül arasındaki öbek “Paper” sözcüğünü tanımlar. “spreading” ana fiil değildir; yüklem ikinci virgülden sonraki “made” sözcüğüdür."
   - s7:
-      en: "{1s Popular accounts} {2v locate} {3 the work} {4 in a grand academy, the House of Wisdom}, {5 although the sources suggest} {6 little more than a palace library}."
-      tr: "{5 Kaynaklar} {6 bir saray kütüphanesinden pek fazlasına} {5 işaret etmese de} {1 popüler anlatılar} {3 bu çalışmaların} {4 görkemli bir akademide, Bilgelik Evi’nde} {2 yapıldığını söyler}."
+      en: "{1s Popular accounts} {2v locate the work} {3 in a grand academy, the House of Wisdom}, {4 although the sources suggest little more} {5 than a palace library}."
+      tr: "{4 Kaynaklar} {5 bir saray kütüphanesinden} {4 pek fazlasına işaret etmese de} {1 popüler anlatılar} {2 bu çalışmaların} {3 görkemli bir akademide, Bilgelik Evi’nde} {2 yapıldığını söyler}."
     s8:
       en: "{1v It was} {2s a wide circle of private patrons}, {3 including officials, physicians and merchants}, {1 that kept} {4 the translators} {1 in business} {5 for two hundred years}."
-      tr: "{4 Çevirmenlerin} {5 iki yüz yıl boyunca} {1 iş bulmasını sağlayan}, {3 aralarında memurların, hekimlerin ve tüccarların da bulunduğu} {2 geniş bir özel hami çevresiydi}."
+      tr: "{4 Çevirmenlerin} {5 iki yüz yıl boyunca} {1 iş bulmasını sağlayan şey}, {3 aralarında memurların, hekimlerin ve tüccarların da bulunduğu} {2 geniş bir özel hami çevresi} {1 oldu}."
       structure: cleft
       note: "“It was … that” çerçevesindeki “It” hiçbir şeyi karşılamaz. Yapı, önceki cümledeki akademinin yerine asıl etkeni, hamileri koyar."
     s9:
-      en: "{1s The best-known translator}, {2 the Christian doctor Hunayn ibn Ishaq}, {3v searched} {4 Syria, Palestine and Egypt} {5 for a single treatise by Galen} {6 and managed to procure only half of it}."
-      tr: "{1 Çevirmenlerin en tanınmışı olan} {2 Hristiyan hekim Huneyn bin İshak}, {5 Galen’in tek bir risalesini bulmak için} {4 Suriye’yi, Filistin’i ve Mısır’ı} {3 taradı} {6 ve ancak yarısını temin edebildi}."
+      en: "{1s The best-known translator}, {2 the Christian doctor Hunayn ibn Ishaq}, {3v searched} {4 Syria, Palestine and Egypt} {5 for a single treatise by Galen} and {6v managed to procure} {7 only half of it}."
+      tr: "{1 Çevirmenlerin en tanınmışı olan} {2 Hristiyan hekim Huneyn bin İshak}, {5 Galen’in tek bir risalesini bulmak için} {4 Suriye’yi, Filistin’i ve Mısır’ı} {3 taradı} ve {7 ancak yarısını} {6 temin edebildi}."
     s10:
-      en: "{1 Wherever he could}, {2sv he collated} {3 several manuscripts} {4 to remove copying mistakes}, {5 and then translated the sense of each sentence} {6 instead of producing a literal version}."
-      tr: "{1 Olanak buldukça}, {4 kopyalama hatalarını ayıklamak için} {3 birkaç el yazmasını} {2 karşılaştırır}, {5 ardından} {6 sözcüğü sözcüğüne bir çeviri yapmak yerine} {5 her cümlenin anlamını aktarırdı}."
+      en: "{1 Wherever he could}, {2sv he collated} {3 several manuscripts} {4 to remove copying mistakes}, {5v and then translated} {6 the sense of each sentence} {7 instead of producing a literal version}."
+      tr: "{1 Olanak buldukça}, {4 kopyalama hatalarını ayıklamak için} {3 birkaç el yazmasını} {2 karşılaştırır}, {5 ardından} {7 sözcüğü sözcüğüne bir çeviri yapmak yerine} {6 her cümlenin anlamını} {5 aktarırdı}."
   - s11:
       en: "{1s Western histories} {2v have tended to cast} {3 these scholars} {4 as intermediaries} {5 who merely stored Greek thought} {6 until Europe was ready to take it back}."
       tr: "{1 Batılı tarih kitapları} {3 bu bilginleri}, {5 Yunan düşüncesini} {6 Avrupa onu geri almaya hazır olana dek} {5 saklamakla yetinen} {4 aracılar olarak} {2 gösterme eğiliminde olmuştur}."
@@ -52,11 +52,11 @@ paragraphs:
       structure: contrast
       note: "“Far from + -ing” uzaklık anlatmaz; ardından geleni reddeder: “… olmak şöyle dursun”. Doğru olan, ana cümlede söylenir."
     s13:
-      en: "{1s Astronomers in Baghdad} {2v checked} {3 Ptolemy’s figures} {4 against fresh observations} {5 and corrected them}, {6 while physicians recorded cases} {7 in which Galen appeared to be wrong}."
+      en: "{1s Astronomers in Baghdad} {2v checked} {3 Ptolemy’s figures} {4 against fresh observations} {5v and corrected them}, {6 while physicians recorded cases} {7 in which Galen appeared to be wrong}."
       tr: "{1 Bağdat’taki gök bilimciler} {3 Batlamyus’un rakamlarını} {4 yeni gözlemlerle} {2 sınayıp} {5 düzeltti}; {6 hekimler ise} {7 Galen’in yanılmış göründüğü} {6 vakaları kaydetti}."
     s14:
       en: "{1 If demand for translations dwindled} {2 around the year 1000}, {3sv it was probably because} {4 the books most worth reading} {5 were by then being written in Arabic}."
-      tr: "{2 1000 yılı dolaylarında} {1 çeviri talebi giderek azaldıysa}, {3 bunun nedeni büyük olasılıkla} {4 okunmaya en değer kitapların} {5 artık Arapça yazılıyor olmasıydı}."
+      tr: "{2 1000 yılı dolaylarında} {1 çeviri talebi giderek azaldıysa}, {3 bunun nedeni büyük olasılıkla} {4 okunmaya en değer kitapların} {5 artık Arapça yazılıyor} {3 olmasıydı}."
       structure: conditional
       note: "Buradaki “If” bir varsayım kurmaz; talep gerçekten azalmıştır. “If …, it was because …” bilinen bir olgunun nedenini açıklar."
 keyWords:

@@ -7,8 +7,8 @@ topic: arts
 exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
   - s1:
-      en: "{1s The flat cupboard doors and plain metal lamps} {2 of an ordinary modern home} {3v are so unobtrusive} {4 that they scarcely seem} {5 to have been designed at all}."
-      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze çarpar} {4 ki} {5 tasarlanmış} {4 gibi bile pek görünmez}."
+      en: "{1s The flat cupboard doors and plain metal lamps} {2 of an ordinary modern home} {3v are so unobtrusive} {4 that they scarcely seem} {5 to have been designed} {4 at all}."
+      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze çarpar} {4 ki neredeyse hiç} {5 tasarlanmış} {4 gibi görünmez}."
     s2:
       en: "{1 Yet} {2sv they owe much} {3 to the Bauhaus}, {4 a German art school} {5 that lasted only fourteen years} {6 and was denounced as subversive} {7 for most of them}."
       tr: "{1 Oysa} {2 bunlar}, {5 yalnızca on dört yıl ayakta kalan} {6 ve} {7 bu yılların çoğunda} {6 bozguncu olmakla suçlanan} {4 Alman sanat okulu} {3 Bauhaus’a} {2 çok şey borçludur}."
@@ -16,13 +16,13 @@ paragraphs:
       note: "Sondaki “them”, baştaki “they” ile aynı şeyi göstermez. “they” eşyalara, “them” ise “fourteen years” öbeğine döner."
   - s3:
       en: "{1 When the architect Walter Gropius founded it} {2 in Weimar in 1919}, {3s his ambition} {4v was to abolish} {5 the distinction between artist and artisan}."
-      tr: "{1 Mimar Walter Gropius okulu} {2 1919’da Weimar’da} {1 kurduğunda} {3 amacı}, {5 sanatçı ile zanaatkâr arasındaki ayrımı} {4 ortadan kaldırmaktı}."
+      tr: "{1 Mimar Walter Gropius, okulu} {2 1919’da Weimar’da} {1 kurduğunda} {3 amacı}, {5 sanatçı ile zanaatkâr arasındaki ayrımı} {4 ortadan kaldırmaktı}."
     s4:
-      en: "{1s Students} {2v spent} {3 a preliminary course} {4 experimenting with colour, form and materials} {5 before entering workshops} {6 in which painters such as Paul Klee} {7 taught alongside master craftsmen}."
-      tr: "{1 Öğrenciler}, {6 Paul Klee gibi ressamların} {7 usta zanaatkârlarla yan yana ders verdiği} {5 atölyelere girmeden önce} {3 hazırlık kursundaki} {2 zamanlarını} {4 renk, biçim ve malzemeyle denemeler yaparak} {2 geçirirdi}."
+      en: "{1s Students} {2v spent} {3 a preliminary course} {4 experimenting with colour, form and materials} {5 before entering workshops} {6 in which} {7 painters such as Paul Klee} {6 taught alongside master craftsmen}."
+      tr: "{1 Öğrenciler}, {7 Paul Klee gibi ressamların} {6 usta zanaatkârlarla yan yana ders verdiği} {5 atölyelere girmeden önce} {3 hazırlık kursunu} {4 renk, biçim ve malzemeyle denemeler yaparak} {2 geçirirdi}."
     s5:
-      en: "{1 Initially nostalgic about medieval craft}, {2s the school} {3v had embraced} {4 industry} {5 by 1923}, {6 and its workshops began producing} {7 prototypes for mass manufacture}."
-      tr: "{1 Başlangıçta Orta Çağ zanaatına özlem duyan} {2 okul}, {5 1923’e gelindiğinde} {4 sanayiyi} {3 benimsemişti} {6 ve atölyeleri} {7 seri üretim için ilk örnekler} {6 hazırlamaya başladı}."
+      en: "{1 Initially nostalgic about medieval craft}, {2s the school} {3v had embraced} {4 industry} {5 by 1923}, and {6s its workshops} {7v began producing} {8 prototypes for mass manufacture}."
+      tr: "{1 Başlangıçta Orta Çağ zanaatına özlem duyan} {2 okul}, {5 1923’e gelindiğinde} {4 sanayiyi} {3 benimsemişti} ve {6 atölyeleri} {8 seri üretim için ilk örnekler} {7 hazırlamaya başladı}."
       structure: reduced-clause
       note: "Cümle özneyle değil, onu niteleyen bir sıfat öbeğiyle açılıyor. “Although it was initially nostalgic …” diye düşünün; özne virgülden sonradır."
     s6:
@@ -37,8 +37,8 @@ paragraphs:
       en: "{1s The reality}, {2 admittedly}, {3v often fell short of} {4 the rhetoric}, {5 since many objects that looked machine-made} {6 were in fact laboriously assembled by hand}."
       tr: "{2 Kabul etmek gerekir ki} {1 gerçekler} {3 çoğu kez} {4 söylemin} {3 gerisinde kaldı}; {5 çünkü makine yapımı gibi görünen birçok nesne} {6 aslında büyük zahmetle, elle birleştiriliyordu}."
     s9:
-      en: "{1s The celebrated table lamp of 1924} {2v cost} {3 far more than a labourer could afford}, {4 and the school’s most profitable product turned out} {5 to be a range of wallpaper}."
-      tr: "{1 1924 tarihli ünlü masa lambası}, {3 bir işçinin karşılayabileceğinden çok daha pahalıya} {2 mal oluyordu}; {4 okulun en kârlı ürünü ise} {5 bir duvar kâğıdı serisi} {4 oldu}."
+      en: "{1s The celebrated table lamp of 1924} {2v cost} {3 far more than a labourer could afford}, and {4s the school’s most profitable product} {5v turned out to be} {6 a range of wallpaper}."
+      tr: "{1 1924 tarihli ünlü masa lambası}, {3 bir işçinin karşılayabileceğinden çok daha pahalıya} {2 mal oluyordu}; {4 okulun en kârlı ürünü} ise {6 bir duvar kâğıdı serisi} {5 oldu}."
     s10:
       en: "{1v Nor did} {2s the institution} {1v practise} {3 the equality it proclaimed}, {4 for women were regularly directed} {5 towards the weaving workshop}, {6 whatever their talents}."
       tr: "{2 Kurum}, {3 ilan ettiği eşitliği} {1 de uygulamıyordu}; {4 çünkü kadınlar}, {6 yetenekleri ne olursa olsun}, {4 sıklıkla} {5 dokuma atölyesine} {4 yönlendiriliyordu}."
@@ -48,14 +48,14 @@ paragraphs:
       en: "{1 Driven by hostile politicians} {2 from Weimar to Dessau and then to Berlin}, {3s the Bauhaus} {4v finally closed} {5 under Nazi pressure} {6 in 1933}."
       tr: "{1 Düşmanca davranan siyasetçilerce} {2 Weimar’dan Dessau’ya, oradan da Berlin’e} {1 sürülen} {3 Bauhaus}, {4 sonunda} {6 1933’te} {5 Nazi baskısı altında} {4 kapandı}."
     s12:
-      en: "{1 Ironically}, {2s it was this persecution that} {3v secured} {4 its influence}, {5 as teachers and students moved abroad} {6 and spread its methods} {7 from Chicago to Tel Aviv}."
-      tr: "{1 Ne gariptir ki} {4 okulun etkisini} {3 güvence altına alan} {2 bu zulüm oldu}; {5 çünkü öğretmenler ve öğrenciler yurt dışına gidip} {6 onun yöntemlerini} {7 Chicago’dan Tel Aviv’e kadar} {6 yaydılar}."
+      en: "{1 Ironically}, {2v it was} {3s this persecution} {2 that secured} {4 its influence}, {5 as teachers and students moved abroad} {6 and spread its methods} {7 from Chicago to Tel Aviv}."
+      tr: "{1 Ne gariptir ki} {4 okulun etkisini} {2 güvence altına alan şey}, {3 bu zulüm} {2 oldu}; {5 çünkü öğretmenler ve öğrenciler yurt dışına gidip} {6 onun yöntemlerini} {7 Chicago’dan Tel Aviv’e kadar} {6 yaydılar}."
     s13:
-      en: "{1s Versions of the preliminary course} {2v are still taught} {3 in art schools worldwide}, {4 and cheap, simple furniture became normal} {5 once manufacturing caught up with the idea}."
-      tr: "{1 Hazırlık kursunun çeşitli biçimleri} {3 dünyanın dört bir yanındaki sanat okullarında} {2 hâlâ okutuluyor}; {4 ucuz ve yalın mobilyalar da} {5 imalat bu fikri uygulayacak düzeye gelince} {4 olağanlaştı}."
+      en: "{1s Versions of the preliminary course} {2v are still taught} {3 in art schools worldwide}, and {4s cheap, simple furniture} {5v became normal} {6 once manufacturing caught up with the idea}."
+      tr: "{1 Hazırlık kursunun çeşitli biçimleri} {3 dünyanın dört bir yanındaki sanat okullarında} {2 hâlâ okutuluyor}; {4 ucuz ve yalın mobilyalar} da {6 imalat bu fikri uygulayacak düzeye gelince} {5 olağanlaştı}."
     s14:
-      en: "{1s The original pieces}, {2 meanwhile}, {3v have become} {4 coveted antiques}, {5 and collectors pay a fortune} {6 for a teapot} {7 from a school that hoped to supply everyone}."
-      tr: "{1 Özgün parçalar} {2 ise} {4 çok arzulanan antikalara} {3 dönüştü}; {5 koleksiyoncular}, {7 herkese ürün sunmayı uman bir okulun elinden çıkmış} {6 bir demlik için} {5 servet ödüyor}."
+      en: "{1s The original pieces}, {2 meanwhile}, {3v have become} {4 coveted antiques}, and {5s collectors} {6v pay a fortune} {7 for a teapot} {8 from a school that hoped to supply everyone}."
+      tr: "{1 Özgün parçalar} {2 ise} {4 çok arzulanan antikalara} {3 dönüştü}; {5 koleksiyoncular}, {8 herkese ürün sunmayı uman bir okulun elinden çıkmış} {7 bir demlik için} {6 servet ödüyor}."
 keyWords:
   - lemma: unobtrusive
     pos: adjective

@@ -8,19 +8,19 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [galaxy, cluster, gravity, astronomer]
 paragraphs:
   - s1:
-      en: "{1 In 1933}, {2s the Swiss astronomer Fritz Zwicky} {3v noticed} {4 that the galaxies in a distant cluster} {5 were moving far too fast} {6 to be held together} {7 by their visible mass}."
-      tr: "{2 İsviçreli gök bilimci Fritz Zwicky}, {1 1933’te}, {4 uzak bir kümedeki gök adaların} {7 görünür kütleleriyle} {6 bir arada tutulamayacak kadar} {5 hızlı hareket ettiğini} {3 fark etti}."
+      en: "{1 In 1933}, {2s the Swiss astronomer Fritz Zwicky} {3v noticed} {4 that} {5 the galaxies in a distant cluster} {4 were moving} {6 far too fast to be held together} {7 by their visible mass}."
+      tr: "{2 İsviçreli gök bilimci Fritz Zwicky}, {1 1933’te}, {5 uzak bir kümedeki gök adaların}, {7 görünür kütleleriyle} {6 bir arada tutulamayacak kadar hızlı} {4 hareket ettiğini} {3 fark etti}."
       structure: cause-result
       note: "“too fast to be held together” içinde “not” yoktur ama anlam olumsuzdur: “bir arada tutulamayacak kadar hızlı”."
     s2:
-      en: "{1 Since the cluster had evidently not flown apart}, {2sv he inferred} {3 that some unseen substance} {4 must be supplying} {5 the additional gravity}."
-      tr: "{1 Küme belli ki dağılmamış olduğundan}, {5 gereken ek kütle çekimini} {3 görünmeyen bir maddenin} {4 sağlıyor olması gerektiği} {2 sonucunu çıkardı}."
+      en: "{1 Since the cluster had evidently not flown apart}, {2sv he inferred} {3 that} {4 some unseen substance} {3 must be supplying} {5 the additional gravity}."
+      tr: "{1 Küme belli ki dağılmamış olduğundan}, {5 ek kütle çekimini} {4 görünmeyen bir maddenin} {3 sağlıyor olması gerektiği} {2 sonucunu çıkardı}."
     s3:
       en: "{1 For nearly four decades}, {2s most of his colleagues} {3v treated} {4 the discrepancy} {5 as a curiosity} {6 that better measurements would eventually remove}."
       tr: "{2 Meslektaşlarının çoğu} {1 kırk yıla yakın bir süre} {4 bu tutarsızlığı}, {6 daha iyi ölçümlerin er geç ortadan kaldıracağı} {5 bir tuhaflık olarak} {3 gördü}."
   - s4:
-      en: "{1s What changed their minds} {2v was} {3 the meticulous work of Vera Rubin and others}, {4 who in the 1970s measured} {5 how quickly spiral galaxies rotate}."
-      tr: "{1 Fikirlerini değiştiren şey}, {4 1970’lerde} {5 sarmal gök adaların ne kadar hızlı döndüğünü} {4 ölçen} {3 Vera Rubin ile başkalarının titiz çalışmaları} {2 oldu}."
+      en: "{1s What changed their minds} {2v was the meticulous work} {3 of Vera Rubin and others}, {4 who in the 1970s measured} {5 how quickly spiral galaxies rotate}."
+      tr: "{1 Fikirlerini değiştiren şey}, {4 1970’lerde} {5 sarmal gök adaların ne kadar hızlı döndüğünü} {4 ölçen} {3 Vera Rubin ile başkalarının} {2 titiz çalışmaları oldu}."
       structure: cleft
       note: "“What changed their minds” bütünüyle öznedir: “fikirlerini değiştiren şey”. Asıl haber “was” fiilinden sonra gelir."
     s5:
@@ -35,19 +35,19 @@ paragraphs:
       en: "{1s This conclusion} {2v has since been corroborated} {3 by methods} {4 that owe nothing to the motion of stars}."
       tr: "{1 Bu sonuç}, {4 yıldızların hareketine hiçbir biçimde dayanmayan} {3 yöntemlerle} {2 sonradan doğrulanmıştır}."
     s8:
-      en: "{1 Because mass deflects light}, {2s a cluster} {3v distorts} {4 the images of galaxies behind it}, {5 and the degree of distortion reveals} {6 where that mass lies}."
-      tr: "{1 Kütle ışığı saptırdığı için} {2 bir küme} {4 arkasındaki gök adaların görüntülerini} {3 çarpıtır} {5 ve çarpılmanın derecesi} {6 o kütlenin nerede bulunduğunu} {5 ortaya koyar}."
+      en: "{1 Because mass deflects light}, {2s a cluster} {3v distorts} {4 the images of galaxies behind it}, and {5s the degree of distortion} {6v reveals} {7 where that mass lies}."
+      tr: "{1 Kütle ışığı saptırdığı için} {2 bir küme}, {4 arkasındaki gök adaların görüntülerini} {3 çarpıtır} ve {5 çarpılmanın derecesi} {7 o kütlenin nerede bulunduğunu} {6 ortaya koyar}."
     s9:
       en: "{1 In the Bullet Cluster}, {2 formed when two clusters collided}, {3s the hot gas} {4 that makes up most of the ordinary matter} {5v was slowed} {6 by the impact}."
-      tr: "{2 İki kümenin çarpışmasıyla oluşan} {1 Mermi Kümesi’nde}, {4 sıradan maddenin çoğunu oluşturan} {3 sıcak gaz} {6 çarpmanın etkisiyle} {5 yavaşlamıştır}."
+      tr: "{2 İki kümenin çarpışmasıyla oluşan} {1 Mermi Kümesi’nde}, {4 sıradan maddenin çoğunu oluşturan} {3 sıcak gaz}, {6 çarpmanın etkisiyle} {5 yavaşlamıştır}."
     s10:
-      en: "{1s The bulk of the mass}, {2 however}, {3v appears to have passed straight through}, {4 and it now lies} {5 on either side of the gas}."
+      en: "{1s The bulk of the mass}, {2 however}, {3v appears to have passed straight through}, {4sv and it now lies} {5 on either side of the gas}."
       tr: "{1 Kütlenin büyük bölümü} {2 ise} {3 dosdoğru geçip gitmiş görünmekte} {4 ve bugün} {5 gazın iki yanında} {4 bulunmaktadır}."
       structure: hedging
       note: "“appears to have passed” geçmişteki bir olay hakkında bugünkü izlenimi verir: “geçmiş görünüyor”. Olay gözlenmemiş, izlerinden çıkarılmıştır."
     s11:
-      en: "{1s Faint patterns} {2 in the radiation left by the early universe} {3v likewise indicate} {4 that dark matter outweighs the ordinary kind} {5 by about five to one}."
-      tr: "{2 Erken evrenden kalan ışınımdaki} {1 belli belirsiz örüntüler} {3 de aynı şekilde}, {4 karanlık maddenin kütlece sıradan maddenin} {5 yaklaşık beş katı} {4 olduğunu} {3 göstermektedir}."
+      en: "{1s Faint patterns} {2 in the radiation left by the early universe} {3v likewise indicate} {4 that} {5 dark matter} {4 outweighs} {6 the ordinary kind} {4 by about five to one}."
+      tr: "{2 Erken evrenden kalan ışınımdaki} {1 belli belirsiz örüntüler} {3 de aynı şekilde}, {5 karanlık maddenin} {4 kütlece} {6 sıradan maddenin} {4 yaklaşık beş katı olduğunu} {3 göstermektedir}."
   - s12:
       en: "{1s The substance itself} {2 nonetheless} {3v remains elusive}, {4 for decades of searching} {5 with detectors buried deep underground} {6 have produced no confirmed particle}."
       tr: "{1 Maddenin kendisi} {2 yine de} {3 bir türlü ele geçmemektedir}; {4 çünkü} {5 yerin derinliklerine gömülü algılayıcılarla} {4 onlarca yıldır süren aramalar} {6 doğrulanmış tek bir parçacık bile ortaya çıkarmamıştır}."

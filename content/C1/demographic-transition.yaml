@@ -11,16 +11,16 @@ paragraphs:
       en: "{1 In the 1950s} {2s a woman in Türkiye} {3v could expect to bear} {4 about six children}, {5 whereas her great-granddaughter} {6 is likely to have one or two}."
       tr: "{1 1950’lerde} {2 Türkiye’de bir kadının} {4 yaklaşık altı çocuk} {3 doğurması beklenebilirdi}; {5 torununun kızı ise} {6 büyük olasılıkla bir ya da iki çocuk sahibi olacak}."
     s2:
-      en: "{1s Much the same trajectory}, {2 known as the demographic transition}, {3v has been followed} {4 by countries that have almost nothing else in common}."
-      tr: "{4 Başka hemen hiçbir ortak yanı olmayan ülkeler} de {2 demografik geçiş diye bilinen}, {1 aşağı yukarı aynı seyri} {3 izlemiştir}."
+      en: "{1s Much the same trajectory}, {2 known as the demographic transition}, {3v has been followed by countries} {4 that have almost nothing else in common}."
+      tr: "{4 Başka hemen hiçbir ortak yanı olmayan} {3 ülkeler de} {2 demografik geçiş diye bilinen}, {1 aşağı yukarı aynı seyri} {3 izlemiştir}."
     s3:
       en: "{1 For most of history}, {2s high birth rates} {3v were cancelled out} {4 by appalling mortality}, {5 with roughly a quarter of all children} {6 dying in infancy}."
       tr: "{1 Tarihin büyük bölümünde} {2 yüksek doğum oranları} {4 korkunç bir ölüm oranıyla} {3 dengeleniyor}, {5 bütün çocukların kabaca dörtte biri} {6 daha bebekken ölüyordu}."
       structure: reduced-clause
       note: "“with + isim + -ing” yapısı “ile” diye çevrilmez. Ana yargıyı somutlaştıran ayrı bir cümle gibi okuyun: “çocukların dörtte biri ölüyordu”."
   - s4:
-      en: "{1s The transition} {2v begins} {3 when better nutrition, sanitation and vaccination} {4 allow more of those children to survive}."
-      tr: "{1 Geçiş}, {3 daha iyi beslenme, temizlik altyapısı ve aşılama} {4 bu çocuklardan daha fazlasının yaşamasını sağladığında} {2 başlar}."
+      en: "{1s The transition} {2v begins} {3 when} {4 better nutrition, sanitation and vaccination} {3 allow more of those children to survive}."
+      tr: "{1 Geçiş}, {4 daha iyi beslenme, temizlik altyapısı ve aşılama} {3 bu çocuklardan daha fazlasının yaşamasını sağladığında} {2 başlar}."
     s5:
       en: "{1 Because customs change more slowly than death rates}, {2s the fall in mortality} {3v usually precedes} {4 the fall in births} {5 by a generation or more}."
       tr: "{1 Gelenekler ölüm oranlarından daha yavaş değiştiği için} {2 ölümlerdeki düşüş} {3 genellikle} {4 doğumlardaki düşüşten} {5 en az bir kuşak} {3 önce gelir}."
@@ -28,7 +28,7 @@ paragraphs:
       note: "Sondaki “by” eylemi yapanı değil, aradaki farkın miktarını gösterir: “bir kuşak önce”. “A precedes B” dizilişinde önce olan, öznedir."
     s6:
       en: "{1v It is} {2s this delay}, {3 rather than any new enthusiasm for large families}, {1 that explains} {4 the unprecedented growth of the twentieth century}, {5 during which humanity almost quadrupled}."
-      tr: "{5 İnsan nüfusunun neredeyse dörde katlandığı} {4 yirminci yüzyıldaki benzeri görülmemiş artışı} {1 açıklayan}, {3 kalabalık ailelere yönelik yeni bir heves değil}, {2 işte bu gecikmedir}."
+      tr: "{5 İnsan nüfusunun neredeyse dörde katlandığı} {4 yirminci yüzyıldaki benzeri görülmemiş artışı}, {3 kalabalık ailelere yönelik yeni bir heves değil}, {1 işte} {2 bu gecikme} {1 açıklar}."
       structure: cleft
       note: "“It is” ile “that” arasına giren “rather than …” öbeği reddedilen açıklamadır. “that explains” ailelere değil, “this delay” sözüne bağlanır."
   - s7:
@@ -37,8 +37,8 @@ paragraphs:
       structure: noun-clause
       note: "Cümle “Why” ile başlasa da soru değildir. “offspring” sözcüğüne kadar olan bölümün tamamı öznedir."
     s8:
-      en: "{1s Economists} {2v stress} {3 that a child} {7 who was an asset on a farm} {4 becomes a financial liability in a city}, {5 where rearing one} {6 entails years of schooling}."
-      tr: "{1 İktisatçılar}, {7 çiftlikte bir kazanç olan} {3 çocuğun}, {5 çocuk büyütmenin} {6 yıllarca eğitim gerektirdiği} {4 kentte mali bir yüke dönüştüğünü} {2 vurgular}."
+      en: "{1s Economists} {2v stress} {3 that} {4 a child} {5 who was an asset on a farm} {3 becomes a financial liability in a city}, {6 where} {7 rearing one} {6 entails years of schooling}."
+      tr: "{1 İktisatçılar}, {5 çiftlikte bir kazanç olan} {4 çocuğun}, {7 çocuk büyütmenin} {6 yıllarca eğitim gerektirdiği} {3 kentte mali bir yüke dönüştüğünü} {2 vurgular}."
     s9:
       en: "{1 Were income the whole explanation}, {2 though}, {3s rural France} {4v would hardly have started limiting its families} {5 a century before industrial Britain did}."
       tr: "{2 Ne var ki} {1 her şeyi gelir açıklasaydı}, {3 kırsal Fransa} {5 sanayileşmiş Britanya’dan bir yüzyıl önce} {4 çocuk sayısını sınırlamaya herhâlde başlamazdı}."
@@ -46,15 +46,15 @@ paragraphs:
       note: "“Were income …”, “If income were …” koşulunun devrik biçimidir. Cümleden çıkan sonuç şudur: Fransa gerçekten daha erken başladı, demek ki gelir tek etken değil."
     s10:
       en: "{1s Demographers} {2v therefore give weight} {3 to the spread of ideas as well}, {4 and above all to the education of girls}, {5 which is among the best predictors of lower fertility}."
-      tr: "{2 Bu yüzden} {1 nüfus bilimciler} {3 fikirlerin yayılmasına da}, {4 en başta da} {5 düşük doğurganlığın en iyi habercilerinden biri olan} {4 kız çocuklarının eğitimine} {2 ağırlık verir}."
+      tr: "{2 Bu yüzden} {1 nüfus bilimciler} {3 fikirlerin yayılmasına da}, {4 özellikle de} {5 düşük doğurganlığın en iyi habercilerinden biri olan} {4 kız çocuklarının eğitimine} {2 ağırlık verir}."
   - s11:
       en: "{1 As families shrink}, {2s a country} {3v passes through} {4 a few decades} {5 in which workers are plentiful} {6 and dependants comparatively few}."
       tr: "{1 Aileler küçüldükçe} {2 ülke}, {5 çalışanların bol}, {6 bakmakla yükümlü olunanların görece az} {5 olduğu} {4 birkaç on yıllık bir dönemden} {3 geçer}."
       structure: ellipsis
       note: "“dependants” sözcüğünden sonra “are” yinelenmemiştir: “and dependants are comparatively few”."
     s12:
-      en: "{1s South Korea} {2v exploited} {3 this transient advantage} {4 to spectacular effect}, {5 but it pays off only if} {6 there are jobs for the young to fill}."
-      tr: "{1 Güney Kore} {3 bu gelip geçici üstünlükten} {4 göz kamaştırıcı bir başarıyla} {2 yararlandı}; {5 ama bu üstünlük ancak} {6 gençlerin girebileceği işler varsa} {5 karşılığını verir}."
+      en: "{1s South Korea} {2v exploited} {3 this transient advantage} {4 to spectacular effect}, {5sv but it pays off} {6 only if there are jobs} {7 for the young to fill}."
+      tr: "{1 Güney Kore} {3 bu gelip geçici üstünlükten} {4 göz kamaştırıcı bir başarıyla} {2 yararlandı}; {5 ama bu üstünlük} {6 ancak} {7 gençlerin girebileceği} {6 işler varsa} {5 karşılığını verir}."
     s13:
       en: "{1s The same large generation} {2v later retires}, {3 putting pensions and hospitals under strain} {4 just as the number of taxpayers begins to fall}."
       tr: "{1 Aynı kalabalık kuşak} {2 daha sonra emekli olur} ve {4 tam da vergi ödeyenlerin sayısı düşmeye başlarken} {3 emeklilik sistemini ve hastaneleri baskı altına sokar}."
@@ -62,8 +62,8 @@ paragraphs:
       en: "{1s The theory’s founders} {2v assumed} {3 that fertility would level off} {4 at about two children per woman}, {5 just enough to keep numbers stable}."
       tr: "{1 Kuramın kurucuları}, {3 doğurganlığın}, {5 nüfusun aynı kalmasına ancak yetecek düzeyde}, {4 kadın başına yaklaşık iki çocukta} {3 sabitleneceğini} {2 varsaymıştı}."
     s15:
-      en: "{1 In South Korea} {2sv it has sunk} {3 below one}, {4 despite generous subsidies for parents}, {5 and nobody can yet say} {6 what the final stage of the transition looks like}."
-      tr: "{1 Güney Kore’de} {2 bu oran}, {4 anne babalara verilen cömert devlet desteklerine karşın} {3 birin altına} {2 inmiştir} {5 ve henüz kimse} {6 geçişin son evresinin nasıl olduğunu} {5 söyleyememektedir}."
+      en: "{1 In South Korea} {2sv it has sunk} {3 below one}, {4 despite generous subsidies for parents}, and {5sv nobody can yet say} {6 what the final stage of the transition looks like}."
+      tr: "{1 Güney Kore’de} {2 bu oran}, {4 anne babalara verilen cömert devlet desteklerine karşın} {3 birin altına} {2 inmiştir} ve {5 henüz kimse} {6 geçişin son evresinin nasıl olduğunu} {5 söyleyememektedir}."
 keyWords:
   - lemma: trajectory
     pos: noun

@@ -16,13 +16,13 @@ paragraphs:
       structure: subjunctive
       note: "“require that” ardından fiil yalın kalır; “be brought” bu yüzden çekimsizdir. Olmuş bir şeyi değil, isteneni anlatır: “alınmasını”."
     s3:
-      en: "{1v So effective was} {2s the campaign} {3 that the area burnt each year} {4 dwindled} {5 to a fraction of its former size}."
-      tr: "{2 Bu mücadele} {1 o kadar etkili oldu} {3 ki her yıl yanan alan}, {5 eski büyüklüğünün küçük bir bölümüne} {4 geriledi}."
+      en: "{1v So effective was} {2s the campaign} {3 that} {4 the area burnt each year} {3 dwindled} {5 to a fraction of its former size}."
+      tr: "{2 Bu mücadele} {1 o kadar etkili oldu} {3 ki} {4 her yıl yanan alan}, {5 eski büyüklüğünün küçük bir bölümüne} {3 geriledi}."
       structure: inversion
       note: "Düz sıra “The campaign was so effective that …” olurdu. Sıfat vurgu için başa çekilince “was” da öznenin önüne geçer."
   - s4:
-      en: "{1s What the foresters had overlooked} {2v was} {3 that many dry western forests} {4 had evolved with fire} {5 and depended on its regular return}."
-      tr: "{1 Ormancıların gözden kaçırdığı şey}, {3 batıdaki birçok kuru ormanın} {4 yangınla birlikte evrimleştiği} {5 ve yangının düzenli olarak yinelenmesine bağımlı olduğu} {2 gerçeğiydi}."
+      en: "{1s What the foresters had overlooked} {2v was that} {3 many dry western forests} {4 had evolved with fire} {5 and depended on its regular return}."
+      tr: "{1 Ormancıların gözden kaçırdığı şey} {2 şuydu}: {3 Batıdaki birçok kuru orman} {4 yangınla birlikte evrimleşmişti} {5 ve yangının düzenli olarak yinelenmesine bağımlıydı}."
     s5:
       en: "{1s Scars preserved in tree rings} {2v reveal} {3 that low flames once crept} {4 through these pine woods} {5 every decade or so}, {6 ignited by lightning or by Indigenous peoples}."
       tr: "{1 Ağaç halkalarında korunmuş yanık izleri}, {6 yıldırımın ya da yerli halkların tutuşturduğu} {3 alçak alevlerin bir zamanlar} {5 aşağı yukarı on yılda bir} {4 bu çam ormanlarının içinde} {3 ağır ağır ilerlediğini} {2 ortaya koyuyor}."
@@ -30,13 +30,13 @@ paragraphs:
       en: "{1s Such fires} {2v consumed} {3 fallen branches and seedlings} {4 while leaving mature trees}, {5 insulated by their thick bark}, {4 largely unscathed}."
       tr: "{1 Bu tür yangınlar} {3 dökülmüş dalları ve fideleri} {2 yakıp tüketiyor}, {5 kalın kabukları sayesinde ısıdan korunan} {4 yetişkin ağaçları ise büyük ölçüde hasarsız bırakıyordu}."
     s7:
-      en: "{1 Once those fires were suppressed}, {2s debris} {3v accumulated} {4 on the ground} {5 and dense young growth formed a ladder} {6 by which flames could climb} {7 into the canopy}."
-      tr: "{1 Bu yangınlar bastırılınca} {4 yerde} {2 döküntü} {3 birikti} {5 ve sık genç bitki örtüsü}, {6 alevlerin} {7 ağaçların tepe örtüsüne} {6 tırmanabileceği} {5 bir merdiven oluşturdu}."
+      en: "{1 Once those fires were suppressed}, {2s debris} {3v accumulated} {4 on the ground} and {5s dense young growth} {6v formed} {7 a ladder} {8 by which flames could climb} {9 into the canopy}."
+      tr: "{1 Bu yangınlar bastırılınca} {4 yerde} {2 döküntü} {3 birikti} ve {5 sık genç bitki örtüsü}, {8 alevlerin} {9 ağaçların tepe örtüsüne} {8 tırmanabileceği} {7 bir merdiven} {6 oluşturdu}."
       structure: relative-clause
       note: "“by which”, “ladder” sözcüğüne döner ve aracı bildirir: Alevler o merdivenle tırmanır. Türkçede “tırmanabileceği bir merdiven” demek yeter."
   - s8:
       en: "{1 Because crews extinguish the mild fires so reliably}, {2s those that escape} {3v tend to do so} {4 in the hottest, windiest weather}, {5 when decades of fuel burn} {6 with uncontrollable intensity}."
-      tr: "{1 Ekipler hafif yangınları böylesine şaşmaz biçimde söndürdüğü için} {2 önü alınamayanlar} {3 genellikle} {5 onlarca yıllık yakıtın} {6 önlenemez bir şiddetle} {5 yandığı} {4 en sıcak, en rüzgârlı havalarda} {3 denetimden çıkar}."
+      tr: "{1 Ekipler hafif yangınları böylesine şaşmaz biçimde söndürdüğü için} {2 önü alınamayanlar}, {3 genellikle} {5 onlarca yıllık yakıtın} {6 önlenemez bir şiddetle} {5 yandığı} {4 en sıcak, en rüzgârlı havalarda} {3 denetimden çıkar}."
       structure: reference
       note: "“those”, “fires” yerine; “do so” ise “escape” yerine kullanılmıştır. İkisini de açarak okuyun."
     s9:
@@ -46,14 +46,14 @@ paragraphs:
       en: "{1sv It would be misleading}, {2 though}, {3 to blame suppression for every catastrophe}, {4 since many high mountain forests} {5 have always burnt rarely but fiercely}, {6 whatever people did}."
       tr: "{2 Yine de} {3 her felaketten söndürme politikasını sorumlu tutmak} {1 yanıltıcı olur}; {4 çünkü birçok yüksek dağ ormanı}, {6 insanlar ne yaparsa yapsın}, {5 öteden beri seyrek ama şiddetli yanmıştır}."
   - s11:
-      en: "{1s The ten o’clock rule} {2v was abandoned} {3 in the 1970s}, {4 and managers now resort to burning forests deliberately} {5 in cool, damp conditions}, {6 often after thinning them}."
-      tr: "{1 Saat on kuralı} {3 1970’lerde} {2 terk edildi}; {4 yöneticiler artık ormanları}, {6 çoğu kez seyrelttikten sonra}, {5 serin ve nemli koşullarda} {4 bilerek yakma yoluna başvuruyor}."
+      en: "{1s The ten o’clock rule} {2v was abandoned} {3 in the 1970s}, and {4s managers} {5v now resort to} {6 burning forests deliberately} {7 in cool, damp conditions}, {8 often after thinning them}."
+      tr: "{1 Saat on kuralı} {3 1970’lerde} {2 terk edildi}; {4 yöneticiler} {5 artık} {6 ormanları}, {8 çoğu kez seyrelttikten sonra}, {7 serin ve nemli koşullarda} {6 bilerek yakma} {5 yoluna başvuruyor}."
     s12:
-      en: "{1s Areas treated in this way} {2v generally suffer} {3 less severe damage} {4 when a wildfire arrives}, {5 yet the work proceeds} {6 far more slowly than ecologists recommend}."
-      tr: "{1 Bu şekilde işlem görmüş alanlar}, {4 orman yangını geldiğinde} {2 genellikle} {3 daha hafif zarar} {2 görüyor}; {5 ancak çalışmalar} {6 ekologların önerdiğinden çok daha yavaş} {5 ilerliyor}."
+      en: "{1s Areas treated in this way} {2v generally suffer} {3 less severe damage} {4 when a wildfire arrives}, {5 yet} {6s the work} {7v proceeds} {8 far more slowly than ecologists recommend}."
+      tr: "{1 Bu şekilde işlem görmüş alanlar}, {4 orman yangını geldiğinde} {2 genellikle} {3 daha hafif zarar} {2 görüyor}; {5 ancak} {6 çalışmalar} {8 ekologların önerdiğinden çok daha yavaş} {7 ilerliyor}."
     s13:
-      en: "{1s Residents} {2v object to the smoke}, {3 suitable days are few}, {4 and houses have proliferated} {5 along the forest edge}, {6 where a single mistake could be ruinous}."
-      tr: "{1 Bölge sakinleri} {2 dumana itiraz ediyor}, {3 uygun günler az} {4 ve} {6 tek bir hatanın yıkıcı olabileceği} {5 orman kıyısı boyunca} {4 evler hızla çoğalmış durumda}."
+      en: "{1s Residents} {2v object to the smoke}, {3s suitable days} {4v are few}, and {5s houses} {6v have proliferated} {7 along the forest edge}, {8 where a single mistake could be ruinous}."
+      tr: "{1 Bölge sakinleri} {2 dumana itiraz ediyor}, {3 uygun günler} {4 az} ve {8 tek bir hatanın yıkıcı olabileceği} {7 orman kıyısı boyunca} {5 evler} {6 hızla çoğalmış durumda}."
     s14:
       en: "{1s An official} {2 whose planned fire gets out of control} {3v will be held personally responsible}, {4 whereas one who lets the fuel pile up} {5 will probably have retired} {6 before it burns}."
       tr: "{2 Planladığı yangın denetimden çıkan} {1 bir yetkili} {3 bizzat sorumlu tutulacaktır}; {4 oysa yakıtın birikmesine göz yuman bir yetkili}, {6 o yakıt yanmadan önce} {5 muhtemelen emekli olmuş olacaktır}."
@@ -205,13 +205,13 @@ questions:
     answer: B
     why: Başka çare kalmayınca bir yola başvurmak “resort to” ile anlatılır. “object to” karşı çıkmak demektir; yaralıları tedavi etme amacıyla bağdaşmaz.
   g2:
-    gap: Although the car was completely destroyed, the driver walked away ____, without even a scratch.
-    options: [flammable, ruinous, mature, unscathed]
+    gap: While both passengers suffered serious injuries, the driver escaped ____, without so much as a bruise.
+    options: [unaided, unnoticed, unpunished, unscathed]
     answer: D
-    why: Bir çizik bile almayan sürücü kazadan zarar görmeden (“unscathed”) kurtulmuştur. “ruinous” yıkıma yol açan şeyi niteler, kurtulan kişiyi değil.
+    why: Ağır yaralanan yolcuların tersine en ufak bir yara bile almayan sürücü, zarar görmeden (“unscathed”) kurtulmuştur. “unaided” yardım almadan demektir; sürücünün yaralanmadığını anlatmaz.
   g3:
     gap: Building more roads may actually ____ traffic problems, making the queues longer than before.
     options: [suppress, insulate, aggravate, extinguish]
     answer: C
     why: Kuyruklar uzadığına göre sorun ağırlaşıyor (“aggravate”). “suppress” bastırmak demektir; o durumda kuyrukların kısalması beklenirdi.
-allowedSpellings: [hâle, resmî, çekimsizdir, rüzgârlı, ekologların]
+allowedSpellings: [evrimleşmişti, hâle, resmî, çekimsizdir, rüzgârlı, ekologların]

@@ -13,25 +13,25 @@ paragraphs:
       tr: "{1 Sosyolog Ruth Glass}, {6 yeni gelen varlıklı kişilerin} {7 Londra’nın bakımsız işçi semtlerini} {6 nasıl dönüştürdüğünü} {5 anlatmak için} {4 1964’te} {3 soylulaştırma terimini} {2 türetti}."
     s2:
       en: "{1s Its defenders} {2v welcome} {3 the renovation of derelict buildings}, {4 while its critics reply} {5 that soaring rents oust the very people} {6 who lived through the years of neglect}."
-      tr: "{1 Süreci savunanlar} {3 metruk binaların yenilenmesini} {2 memnuniyetle karşılarken} {4 eleştirenler}, {5 fırlayan kiraların tam da} {6 ihmal yıllarını yaşamış} {5 insanları yerinden ettiği} {4 yanıtını verir}."
+      tr: "{1 Süreci savunanlar} {3 metruk binaların yenilenmesini} {2 memnuniyetle karşılar}; {4 eleştirenler ise} {5 fırlayan kiraların tam da} {6 ihmal yıllarını yaşamış} {5 insanları yerinden ettiği} {4 yanıtını verir}."
   - s3:
-      en: "{1 Plausible though this accusation is}, {2sv it has proved} {3 surprisingly difficult to substantiate} {4 with statistics}."
-      tr: "{1 Bu suçlama akla yatkın olsa da} {4 istatistiklerle} {3 kanıtlanmasının şaşırtıcı derecede zor olduğu} {2 görülmüştür}."
+      en: "{1 Plausible though this accusation is}, {2sv it has proved surprisingly difficult} {3 to substantiate} {4 with statistics}."
+      tr: "{1 Bu suçlama akla yatkın olsa da} {4 istatistiklerle} {3 kanıtlanmasının} {2 şaşırtıcı derecede zor olduğu görülmüştür}."
       structure: concession
       note: "Sıfat “though” bağlacının önüne alınmıştır. “Though this accusation is plausible” sırasına çevirip okuyun."
     s4:
-      en: "{1s Several American studies} {2v have found} {3 that poor tenants in gentrifying areas} {4 are only marginally more likely to move}, {5 if at all}, {6 than their counterparts in districts that stay poor}."
-      tr: "{1 ABD’de yapılan birkaç çalışma}, {3 soylulaşan bölgelerdeki yoksul kiracıların} {4 taşınma olasılığının}, {6 yoksul kalan semtlerdeki benzerlerine göre}, {5 arada bir fark varsa bile}, {4 ancak çok az daha yüksek olduğunu} {2 bulmuştur}."
+      en: "{1s Several American studies} {2v have found} {3 that} {4 poor tenants in gentrifying areas} {3 are only marginally more likely to move}, {5 if at all}, {6 than their counterparts in districts that stay poor}."
+      tr: "{1 ABD’de yapılan birkaç çalışma}, {4 soylulaşan bölgelerdeki yoksul kiracıların} {3 taşınma olasılığının}, {6 yoksul kalan semtlerdeki benzerlerine göre}, {5 arada bir fark varsa bile}, {3 ancak çok az daha yüksek olduğunu} {2 bulmuştur}."
       structure: ellipsis
       note: "“if at all”, zaten küçük olan farkın hiç olmayabileceğini ekler. Açık hâli “if they are more likely to move at all” olur."
     s5:
       en: "{1s The finding} {2v is less reassuring than it sounds}, {3 because low-income households everywhere move frequently}, {4 often under threat of eviction}."
       tr: "{1 Bu bulgu} {2 kulağa geldiği kadar iç rahatlatıcı değildir}; {3 çünkü düşük gelirli haneler her yerde}, {4 çoğu kez tahliye tehdidi altında}, {3 sık sık taşınır}."
     s6:
-      en: "{1s What distinguishes a gentrifying street} {2v is who arrives} {3 next}: {4 a flat vacated by one poor family} {5 is no longer affordable} {6 to another}."
+      en: "{1s What distinguishes a gentrifying street} {2v is who arrives} {3 next}: {4s a flat vacated by one poor family} {5v is no longer affordable} {6 to another}."
       tr: "{1 Soylulaşan bir sokağı farklı kılan}, {3 gidenin ardından} {2 kimin geldiğidir}: {4 Yoksul bir ailenin boşalttığı daireye} {6 başka bir yoksul ailenin} {5 artık gücü yetmez}."
   - s7:
-      en: "{1s Those who do remain} {2v may enjoy} {3 safer streets and better amenities}, {4 yet feel alienated} {5 as familiar shops and neighbours disappear}."
+      en: "{1s Those who do remain} {2v may enjoy} {3 safer streets and better amenities}, {4v yet feel alienated} {5 as familiar shops and neighbours disappear}."
       tr: "{1 Kalanlar ise} {3 daha güvenli sokaklardan ve daha iyi olanaklardan} {2 yararlanabilir}; {4 ama} {5 tanıdık dükkânlar ve komşular kayboldukça} {4 kendilerini yabancılaşmış hissedebilir}."
     s8:
       en: "{1s Whether they gain financially} {2v comes down to} {3 ownership}, {4 since the rising prices that enrich a homeowner} {5 merely add to a tenant’s bills}."

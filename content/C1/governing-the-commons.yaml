@@ -11,7 +11,7 @@ paragraphs:
       tr: "{2 Biyolog Garrett Hardin}, {1 1968 tarihli etkili bir denemesinde} {4 okurlarını} {5 herkese açık bir otlak hayal etmeye} {3 çağırdı}."
     s2:
       en: "{1 Since each farmer reaps the whole profit} {2 from an extra animal} {3 while bearing only a fraction of the damage}, {4s all} {5v enlarge} {6 their herds} {7 until the grass is exhausted}."
-      tr: "{1 Her çiftçi}, {3 zararın yalnızca küçük bir bölümünü üstlenirken} {2 fazladan bir hayvanın getirdiği} {1 kazancın tamamını elde ettiği için} {4 hepsi} {7 ot tükenene kadar} {6 sürülerini} {5 büyütür}."
+      tr: "{1 Her çiftçi}, {3 zararın yalnızca küçük bir bölümünü üstlenirken} {2 fazladan bir hayvanın getirdiği} {1 kazancın tamamını elde ettiği için} {4 hepsi}, {7 ot tükenene kadar} {6 sürülerini} {5 büyütür}."
       structure: reduced-clause
       note: "“while bearing”, “while he bears” yapısının kısaltmasıdır ve kazançla zararı karşılaştırır. Ana cümlenin öznesi tek başına duran “all” sözcüğüdür."
     s3:
@@ -24,30 +24,30 @@ paragraphs:
       en: "{1sv She compiled} {2 cases}, {3 from Swiss meadows to Spanish irrigation canals}, {4 in which users had managed a resource} {5 for centuries} {6 without ruining it}."
       tr: "{3 İsviçre çayırlarından İspanya’nın sulama kanallarına kadar}, {4 kullanıcıların bir kaynağı} {6 mahvetmeden} {5 yüzyıllarca} {4 yönettiği} {2 örnekleri} {1 derledi}."
     s6:
-      en: "{1s A more recent example} {2v came from Alanya}, {3 where rivalry over the best fishing spots} {4 had at times turned violent} {5 in the early 1970s}."
-      tr: "{1 Daha yakın tarihli bir örnek}, {3 en iyi av yerleri için süren rekabetin} {5 1970’lerin başında} {4 zaman zaman şiddete dönüştüğü} {2 Alanya’dan geliyordu}."
+      en: "{1s A more recent example} {2v came from Alanya}, {3 where} {4 rivalry over the best fishing spots} {3 had at times turned violent} {5 in the early 1970s}."
+      tr: "{1 Daha yakın tarihli bir örnek}, {4 en iyi av yerleri için süren rekabetin} {5 1970’lerin başında} {3 zaman zaman şiddete dönüştüğü} {2 Alanya’dan geliyordu}."
     s7:
       en: "{1 After years of trial and error}, {2s the fishermen} {3v devised} {4 a scheme} {5 whereby sites were assigned by lot each September}, {6 with every boat then moving one place along daily}."
       tr: "{1 Yıllar süren deneme yanılmanın ardından} {2 balıkçılar}, {5 av yerlerinin her eylülde kurayla dağıtıldığı}, {6 sonra da her teknenin her gün bir sonraki yere geçtiği} {4 bir düzen} {3 geliştirdi}."
       structure: relative-clause
       note: "“whereby”, “by which” demektir; “scheme”, “system” gibi isimlerden sonra o düzenin nasıl işlediğini anlatır."
     s8:
-      en: "{1 Not only} {2v was} {3s the system} {2 equitable}, {4 but it virtually enforced itself}, {5 for whoever was entitled to a rich site} {6 would be sure to turn up} and {7 challenge any intruder}."
-      tr: "{3 Sistem} {2 hakkaniyetli olmakla} {1 kalmıyor}, {4 kendi denetimini de neredeyse kendisi sağlıyordu}; {5 çünkü verimli bir yerde hakkı olan kişi} {6 mutlaka oraya gelir} ve {7 izinsiz gelen herkese karşı çıkardı}."
+      en: "{1v Not only was} {2s the system} {1 equitable}, {3sv but it virtually enforced itself}, {4 for whoever was entitled to a rich site} {5 would be sure to turn up} and {6 challenge any intruder}."
+      tr: "{2 Sistem} {1 hakkaniyetli olmakla kalmıyor}, {3 kendi denetimini de neredeyse kendisi sağlıyordu}; {4 çünkü verimli bir yerde hakkı olan kişi} {5 mutlaka oraya gelir} ve {6 izinsiz gelen herkese karşı çıkardı}."
       structure: correlative
       note: "Başa alınan “Not only”, “was” fiilini öznenin önüne çeker. İkinci yarıda “also” söylenmese de kalıp aynıdır: “… olmakla kalmıyor”."
   - s9:
       en: "{1s The arrangements that lasted}, {2 Ostrom observed}, {3v had} {4 certain traits} {3 in common}."
-      tr: "{2 Ostrom’un gözlemine göre} {1 kalıcı olan düzenlerin} {4 bazı özellikleri} {3 ortaktı}."
+      tr: "{2 Ostrom’un gözlemine göre}, {1 kalıcı olan düzenlerin} {4 bazı özellikleri} {3 ortaktı}."
     s10:
-      en: "{1s Membership} {2v was clearly defined}, {3 those affected by the rules could amend them}, and {4 disputes were settled quickly and cheaply}."
-      tr: "{1 Üyelik} {2 açıkça tanımlanmıştı}, {3 kurallardan etkilenenler onları değiştirebiliyordu} ve {4 anlaşmazlıklar hızla ve az masrafla çözülüyordu}."
+      en: "{1s Membership} {2v was clearly defined}, {3s those affected by the rules} {4v could amend them}, and {5s disputes} {6v were settled quickly and cheaply}."
+      tr: "{1 Üyelik} {2 açıkça tanımlanmıştı}, {3 kurallardan etkilenenler} {4 onları değiştirebiliyordu} ve {5 anlaşmazlıklar} {6 hızla ve az masrafla çözülüyordu}."
     s11:
-      en: "{1s Penalties for a first offence} {2v were surprisingly lenient}, {3 serving mainly as a reminder} {4 that others were watching}, {5 but they grew harsher} {6 with each repetition}."
+      en: "{1s Penalties for a first offence} {2v were surprisingly lenient}, {3 serving mainly as a reminder} {4 that others were watching}, {5sv but they grew harsher} {6 with each repetition}."
       tr: "{1 İlk ihlale verilen cezalar} {2 şaşırtıcı ölçüde hafifti} ve {3 daha çok} {4 başkalarının izlediğini} {3 hatırlatmaya yarıyordu}; {5 ancak} {6 her tekrarda} {5 ağırlaşıyordu}."
     s12:
-      en: "{1 Where distant ministries overrode such customs}, {2 as happened when Nepal nationalised its forests}, {3s villagers} {4v often lost} {5 any reason to exercise restraint}."
-      tr: "{2 Nepal kendi ormanlarını devletleştirdiğinde olduğu gibi}, {1 uzaktaki bakanlıkların bu tür gelenekleri geçersiz kıldığı yerlerde} {3 köylülerin} {4 çoğu kez} {5 ölçülü davranmak için hiçbir nedeni} {4 kalmıyordu}."
+      en: "{1 Where distant ministries overrode such customs}, {2 as happened when Nepal nationalised its forests}, {3s villagers} {4v often lost any reason} {5 to exercise restraint}."
+      tr: "{2 Nepal kendi ormanlarını devletleştirdiğinde olduğu gibi}, {1 uzaktaki bakanlıkların bu tür gelenekleri geçersiz kıldığı yerlerde} {3 köylülerin} {4 çoğu kez} {5 ölçülü davranmak için} {4 hiçbir nedeni kalmıyordu}."
       structure: ellipsis
       note: "“as happened when …” öznesiz kurulur ve örnek verir: “… olduğunda görüldüğü gibi”. Araya “it” eklemek gerekmez."
   - s13:
@@ -55,10 +55,10 @@ paragraphs:
       tr: "{2 2009’da} {3 Nobel Ekonomi Ödülü’nü kazanan} {2 ilk kadın olan} {1 Ostrom}, {5 yerel denetimi} {4 hiçbir zaman} {6 her derde deva olarak} {4 sunmadı}."
     s14:
       en: "{1sv She documented} {2 failures too}, {3 among them the fishery at Bodrum}, {4 where the boats were more numerous} and {5 their owners’ interests more divided}."
-      tr: "{4 Teknelerin sayıca daha fazla}, {5 sahiplerinin çıkarlarının da daha bölünmüş olduğu} {3 Bodrum’daki balıkçılık gibi} {2 başarısız örnekleri de} {1 belgeledi}."
+      tr: "{4 Teknelerin sayıca daha fazla}, {5 sahiplerinin çıkarlarının da daha bölünmüş} {4 olduğu} {3 Bodrum’daki balıkçılık gibi} {2 başarısız örnekleri de} {1 belgeledi}."
     s15:
-      en: "{1s Whether her principles can be extended} {2 to the atmosphere}, {3 whose eight billion users} {4 are mostly strangers to one another}, {5v remains an open question}."
-      tr: "{1 İlkelerinin}, {3 sekiz milyar kullanıcısı} {4 çoğunlukla birbirine yabancı olan} {2 atmosfere} {1 uygulanıp uygulanamayacağı} {5 hâlâ yanıtlanmamış bir sorudur}."
+      en: "{1s Whether her principles can be extended} {2 to the atmosphere}, {3 whose} {4 eight billion users} {3 are mostly strangers to one another}, {5v remains an open question}."
+      tr: "{1 İlkelerinin}, {4 sekiz milyar kullanıcısı} {3 çoğunlukla birbirine yabancı olan} {2 atmosfere} {1 uygulanıp uygulanamayacağı} {5 hâlâ yanıtlanmamış bir sorudur}."
       structure: noun-clause
       note: "“Whether” ile açılan özne “-ip -meyeceği” diye çevrilir. Fiilini bulmak için araya giren “whose …” bölümünü geçip “remains” sözcüğüne ulaşın."
 keyWords:

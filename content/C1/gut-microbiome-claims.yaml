@@ -12,8 +12,8 @@ paragraphs:
       en: "{1s The trillions of microbes} {2 inhabiting the human gut} {3v have been implicated} {4 in ailments} {5 as diverse as obesity, asthma and depression}."
       tr: "{2 İnsan bağırsağında yaşayan} {1 trilyonlarca mikrobun}, {5 obezite, astım ve depresyon kadar birbirinden farklı} {4 rahatsızlıklarda} {3 payı olduğu öne sürülmüştür}."
     s2:
-      en: "{1s That they digest fibre} and {2 help to ward off infection} {3v is well established}, {4 but the bolder claims} {5 rest on flimsier foundations}."
-      tr: "{1 Lifleri sindirdikleri} ve {2 enfeksiyonu savuşturmaya yardım ettikleri} {3 kesin olarak bilinmektedir}; {4 ancak daha cesur iddialar} {5 daha çürük temellere dayanır}."
+      en: "{1s That they digest fibre} and {2s help to ward off infection} {3v is well established}, {4 but} {5s the bolder claims} {6v rest on} {7 flimsier foundations}."
+      tr: "{1 Lifleri sindirdikleri} ve {2 enfeksiyonu savuşturmaya yardım ettikleri} {3 kesin olarak bilinmektedir}; {4 ancak} {5 daha cesur iddialar} {7 daha çürük temellere} {6 dayanır}."
       structure: noun-clause
       note: "Özne, “That” ile başlayıp “infection” ile biten bölümün tamamıdır; tek bir olgu sayıldığı için fiil tekildir (“is”)."
   - s3:
@@ -25,8 +25,8 @@ paragraphs:
       en: "{1s Experiments on mice} {2v are more suggestive}, {3 since germ-free animals gain extra fat} {4 when given microbes from obese donors}."
       tr: "{1 Fareler üzerindeki deneyler} {2 daha fazla ipucu verir}; {3 çünkü mikropsuz hayvanlar}, {4 kendilerine obez vericilerden alınan mikroplar verildiğinde} {3 fazladan yağ depolar}."
     s5:
-      en: "{1 Striking as such results are}, {2sv it is hazardous} {3 to extrapolate} {4 from creatures reared in sterile cages}, and {5 transfers from lean people to obese ones} {6 have produced negligible weight loss}."
-      tr: "{1 Bu tür sonuçlar ne kadar çarpıcı olursa olsun}, {4 steril kafeslerde yetiştirilmiş canlılardan yola çıkarak} {3 genelleme yapmak} {2 risklidir}; {5 zayıf insanlardan obez olanlara yapılan aktarımlar} da {6 yok denecek kadar az kilo kaybı sağlamıştır}."
+      en: "{1 Striking as such results are}, {2sv it is hazardous} {3 to extrapolate} {4 from creatures reared in sterile cages}, and {5s transfers from lean people to obese ones} {6v have produced} {7 negligible weight loss}."
+      tr: "{1 Bu tür sonuçlar ne kadar çarpıcı olursa olsun}, {4 steril kafeslerde yetiştirilmiş canlılardan yola çıkarak} {3 genelleme yapmak} {2 risklidir}; {5 zayıf insanlardan obez olanlara yapılan aktarımlar} da {7 yok denecek kadar az kilo kaybı} {6 sağlamıştır}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, karşıtlık kurar: “Although such results are striking”."
   - s6:

@@ -9,27 +9,27 @@ topicTerms: [nitrogen, ammonia, fertiliser, hydrogen, nitrate]
 paragraphs:
   - s1:
       en: "{1 Although nitrogen makes up nearly four fifths} {2 of the air}, {3s its atoms} {4v are bound together so tightly} {5 that crops can starve} {6 while surrounded by it}."
-      tr: "{1 Azot} {2 havanın} {1 neredeyse beşte dördünü oluştursa da} {3 atomları} {4 birbirine öyle sıkı bağlıdır ki} {5 ekinler} {6 onunla çevriliyken} {5 besinsiz kalabilir}."
+      tr: "{1 Azot} {2 havanın} {1 neredeyse beşte dördünü oluştursa da} {3 atomları} {4 birbirine öyle sıkı bağlıdır} {5 ki ekinler} {6 onunla çevriliyken} {5 besinsiz kalabilir}."
     s2:
       en: "{1s Every harvest} {2v depletes} {3 the soil’s small store of usable nitrogen}, {4 which farmers traditionally replenished} {5 with manure} {6 or by planting beans and clover}."
       tr: "{1 Her hasat}, {3 toprağın az miktardaki kullanılabilir azot stokunu} {2 tüketir}; {4 çiftçiler bu stoku geleneksel olarak} {5 hayvan gübresiyle} {6 ya da fasulye ve yonca ekerek} {4 yenilerdi}."
     s3:
-      en: "{1 By 1900} {2s Europe} {3v had come to depend on} {4 nitrate shipped from the Chilean desert}, {5 and leading chemists were warning} {6 that a shortage of wheat was imminent}."
-      tr: "{1 1900’e gelindiğinde} {2 Avrupa}, {4 Şili çölünden gemilerle getirilen nitrata} {3 bağımlı hâle gelmişti} {5 ve önde gelen kimyacılar} {6 buğday kıtlığının kapıda olduğu} {5 uyarısında bulunuyordu}."
+      en: "{1 By 1900} {2s Europe} {3v had come to depend on} {4 nitrate shipped from the Chilean desert}, and {5s leading chemists} {6v were warning} {7 that a shortage of wheat was imminent}."
+      tr: "{1 1900’e gelindiğinde} {2 Avrupa}, {4 Şili çölünden gemilerle getirilen nitrata} {3 bağımlı hâle gelmişti} ve {5 önde gelen kimyacılar} {7 buğday kıtlığının kapıda olduğu} {6 uyarısında bulunuyordu}."
   - s4:
       en: "{1 In 1909} {2s Fritz Haber} {3v demonstrated} {4 that nitrogen could be combined with hydrogen} {5 to form ammonia} {6 by means of heat, immense pressure and a catalyst}."
       tr: "{2 Fritz Haber} {1 1909’da}, {6 ısı, muazzam bir basınç ve bir katalizör aracılığıyla} {4 azotun} {5 amonyak oluşturacak biçimde} {4 hidrojenle birleştirilebileceğini} {3 gösterdi}."
     s5:
-      en: "{1s His apparatus}, {2 however}, {3v delivered} {4 the liquid} {5 drop by drop}, {6 and many engineers doubted} {7 whether any industrial vessel} {8 could survive such conditions}."
-      tr: "{2 Ne var ki} {1 onun düzeneği} {4 sıvıyı} {5 damla damla} {3 veriyor}, {6 birçok mühendis de} {7 herhangi bir sanayi kazanının} {8 böyle koşullara dayanabileceğinden} {6 kuşku duyuyordu}."
+      en: "{1s His apparatus}, {2 however}, {3v delivered} {4 the liquid} {5 drop by drop}, and {6s many engineers} {7v doubted} {8 whether} {9 any industrial vessel} {8 could survive such conditions}."
+      tr: "{2 Ne var ki} {1 onun düzeneği} {4 sıvıyı} {5 damla damla} {3 veriyor}, {6 birçok mühendis} de {9 herhangi bir sanayi kazanının} {8 böyle koşullara dayanabileceğinden} {7 kuşku duyuyordu}."
     s6:
       en: "{1 Only after Carl Bosch had redesigned the steel reactors}, {2 which the hot hydrogen kept cracking}, {3v did} {4s mass production} {3 become feasible}."
       tr: "{4 Seri üretim}, {1 ancak Carl Bosch}, {2 sıcak hidrojenin sürekli çatlattığı} {1 çelik reaktörleri yeniden tasarladıktan sonra} {3 mümkün hâle geldi}."
       structure: inversion
       note: "“Only after” yan cümleyi değil, ana cümleyi devrik yapar. Özneyi bulmak için “did” sözcüğüne kadar ilerleyin: “mass production became feasible”."
     s7:
-      en: "{1s The first factory} {2v had been running} {3 for under a year} {4 when war broke out in 1914} {5 and a British blockade} {6 severed Germany’s link with Chile}."
-      tr: "{4 1914’te savaş patlak verip} {5 İngiliz ablukası} {6 Almanya’nın Şili’yle bağlantısını kopardığında} {1 ilk fabrika} {3 bir yıldan kısa bir süredir} {2 çalışıyordu}."
+      en: "{1s The first factory} {2v had been running} {3 for under a year} {4 when} {5 war broke out in 1914 and} {6 a British blockade} {4 severed Germany’s link with Chile}."
+      tr: "{5 1914’te savaş patlak verip} {6 İngiliz ablukası} {4 Almanya’nın Şili’yle bağlantısını kopardığında} {1 ilk fabrika} {3 bir yıldan kısa bir süredir} {2 çalışıyordu}."
     s8:
       en: "{1 Had ammonia not been diverted} {2 from fertiliser to explosives}, {3s the army} {4v might soon have run short of ammunition}."
       tr: "{1 Amonyak} {2 gübreden patlayıcıya} {1 kaydırılmasaydı} {3 ordu} {4 kısa sürede cephane sıkıntısına düşebilirdi}."
@@ -42,13 +42,13 @@ paragraphs:
       en: "{1s The full effect on farming} {2v was felt} {3 only after 1950}, {4 with the spread of new cereal varieties} {5 whose yields soared} {6 when they were heavily fertilised}."
       tr: "{1 Buluşun tarım üzerindeki tam etkisi} {3 ancak 1950’den sonra}, {6 bolca gübrelendiğinde} {5 verimi hızla yükselen} {4 yeni tahıl çeşitlerinin yayılmasıyla} {2 hissedildi}."
     s10:
-      en: "{1s Close to half of humanity} {2v is now thought to be sustained} {3 by food grown with synthetic nitrogen}, {4 and much of the nitrogen in our own muscles} {5 has passed through a factory}."
-      tr: "{2 Bugün} {1 insanlığın yarıya yakınının} {3 yapay azotla yetiştirilen gıdalarla} {2 yaşamını sürdürdüğü düşünülmektedir}; {4 kendi kaslarımızdaki azotun önemli bir bölümü de} {5 bir fabrikadan geçmiştir}."
+      en: "{1s Close to half of humanity} {2v is now thought to be sustained} {3 by food grown with synthetic nitrogen}, and {4s much of the nitrogen in our own muscles} {5v has passed through a factory}."
+      tr: "{2 Bugün} {1 insanlığın yarıya yakınının} {3 yapay azotla yetiştirilen gıdalarla} {2 yaşamını sürdürdüğü düşünülmektedir}; {4 kendi kaslarımızdaki azotun önemli bir bölümü} de {5 bir fabrikadan geçmiştir}."
       structure: passive
       note: "“is thought to be …” kalıbında düşünen, cümlenin öznesi değildir. Özneye “-in” ekleyip “… olduğu düşünülmektedir” diye çevirin."
   - s11:
       en: "{1s The process} {2v has nevertheless left} {3 a troubling legacy}, {4 chiefly because crops absorb} {5 only about half of what is applied}."
-      tr: "{2 Yine de} {1 bu yöntem}, {4 esas olarak ekinler} {5 verilen gübrenin yalnızca yarısı kadarını} {4 emdiği için}, {3 kaygı verici bir miras} {2 bırakmıştır}."
+      tr: "{2 Yine de} {1 bu yöntem} {3 kaygı verici bir miras} {2 bırakmıştır}; {4 bunun başlıca nedeni, ekinlerin} {5 verilen gübrenin yalnızca yarısı kadarını} {4 emmesidir}."
     s12:
       en: "{1s Much of the remainder} {2v builds up} {3 in lakes and coastal waters}, {4 feeding algae} {5 whose decay strips the water of oxygen}, {6 while some escapes as a powerful greenhouse gas}."
       tr: "{1 Geri kalanın önemli bir bölümü} {3 göllerde ve kıyı sularında} {2 birikir} ve {5 çürüdüğünde suyu oksijensiz bırakan} {4 algleri besler}; {6 bir kısmı ise güçlü bir sera gazı olarak havaya karışır}."

@@ -8,30 +8,30 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [minstrel, epic]
 paragraphs:
   - s1:
-      en: "{1 In Homer’s Iliad}, {2s Achilles} {3v is called “swift-footed”} {4 even when he is sitting down}, and {5 such labels recur so persistently} {6 that a modern editor} {7 would strike most of them out}."
-      tr: "{1 Homeros’un İlyada’sında} {2 Akhilleus}, {4 otururken bile} {3 “ayağı tez” diye anılır} ve {5 bu tür nitelemeler öyle ısrarla yinelenir ki} {6 günümüzün bir editörü} {7 çoğunun üstünü çizerdi}."
+      en: "{1 In Homer’s Iliad}, {2s Achilles} {3v is called “swift-footed”} {4 even when he is sitting down}, and {5s such labels} {6v recur so persistently} {7 that a modern editor} {8 would strike most of them out}."
+      tr: "{1 Homeros’un İlyada’sında} {2 Akhilleus}, {4 otururken bile} {3 “ayağı tez” diye anılır} ve {5 bu tür nitelemeler} {6 öyle ısrarla yinelenir} {7 ki günümüzün bir editörü} {8 çoğunun üstünü çizerdi}."
     s2:
       en: "{1v It was} {2s a young American scholar, Milman Parry}, {1 who showed} {3 in the 1920s} {4 that they were chosen} {5 less for their meaning} {6 than for their rhythm}."
-      tr: "{4 Bunların} {5 anlamlarından çok} {6 ritimleri için} {4 seçildiğini} {3 1920’lerde} {1 gösteren kişi}, {2 genç bir Amerikalı araştırmacı olan Milman Parry’ydi}."
+      tr: "{4 Bunların} {5 anlamlarından çok} {6 ritimleri için} {4 seçildiğini} {3 1920’lerde} {1 gösteren kişi}, {2 genç Amerikalı araştırmacı Milman Parry} {1 oldu}."
       structure: comparison
       note: "“less for A than for B” kalıbında ağırlık ikinci kısımdadır: “A’dan çok B için”. Seçimi belirleyen anlam değil, ritimdir."
     s3:
-      en: "{1s Each hero} {2v came with} {3 a stock of ready-made phrases} {4 of different lengths}, {5 so that whatever gap remained in a line} {6 could be filled instantly}."
-      tr: "{1 Her kahramanın} {4 farklı uzunluklarda} {3 hazır sözlerden oluşan bir dağarcığı} {2 vardı}; {5 böylece dizede kalan boşluk ne olursa olsun} {6 anında doldurulabiliyordu}."
+      en: "{1s Each hero} {2v came with a stock} {3 of ready-made phrases} {4 of different lengths}, {5 so that whatever gap remained in a line} {6 could be filled instantly}."
+      tr: "{1 Her kahramanın} {4 farklı uzunluklarda} {3 hazır sözlerden oluşan} {2 bir dağarcığı vardı}; {5 böylece dizede kalan boşluk ne olursa olsun} {6 anında doldurulabiliyordu}."
     s4:
       en: "{1s So elaborate a system}, {2 Parry reasoned}, {3v must have evolved} {4 over generations} {5 among poets who had to improvise} {6 before an audience}."
       tr: "{2 Parry’nin akıl yürütmesine göre} {1 bu denli incelikli bir sistem}, {6 dinleyici karşısında} {5 doğaçlama yapmak zorunda olan ozanlar arasında} {4 kuşaklar boyunca} {3 gelişmiş olmalıydı}."
       structure: modal-perfect
       note: "“must have evolved” zorunluluk değil, geçmişe dönük güçlü bir çıkarım bildirir. Baştaki “So elaborate a system” ise “such an elaborate system” demektir."
   - s5:
-      en: "{1 To test the idea}, {2s he and his assistant Albert Lord} {3v travelled} {4 to Yugoslavia}, {5 where illiterate singers} {6 still performed epics} {7 thousands of lines long}."
-      tr: "{2 Parry ile yardımcısı Albert Lord}, {1 bu fikri sınamak için}, {5 okuma yazma bilmeyen ozanların} {7 binlerce dizelik} {6 destanları hâlâ söylediği} {4 Yugoslavya’ya} {3 gitti}."
+      en: "{1 To test the idea}, {2s he and his assistant Albert Lord} {3v travelled} {4 to Yugoslavia}, {5 where} {6 illiterate singers} {5 still performed epics} {7 thousands of lines long}."
+      tr: "{2 Parry ile yardımcısı Albert Lord}, {1 bu fikri sınamak için}, {6 okuma yazma bilmeyen ozanların} {7 binlerce dizelik} {5 destanları hâlâ söylediği} {4 Yugoslavya’ya} {3 gitti}."
     s6:
-      en: "{1s These men} {2v insisted} {3 that they could repeat a song verbatim}, {4 yet the recordings revealed} {5 that no two renditions were alike}."
-      tr: "{1 Bu adamlar}, {3 bir destanı kelimesi kelimesine tekrarlayabildiklerini} {2 ısrarla söylüyordu}; {4 oysa kayıtlar}, {5 hiçbir icranın bir diğeriyle aynı olmadığını} {4 ortaya koydu}."
+      en: "{1s These men} {2v insisted} {3 that they could repeat a song verbatim}, {4 yet} {5s the recordings} {6v revealed} {7 that no two renditions were alike}."
+      tr: "{1 Bu adamlar}, {3 bir destanı kelimesi kelimesine tekrarlayabildiklerini} {2 ısrarla söylüyordu}; {4 oysa} {5 kayıtlar}, {7 hiçbir icranın bir diğeriyle aynı olmadığını} {6 ortaya koydu}."
     s7:
-      en: "{1s What they had retained} {2v was a plot and a technique}, {3 from which the poem was rebuilt} {4 on each occasion}, {5 and to them} {6 that counted as the same song}."
-      tr: "{1 Akıllarında tuttukları şey} {2 bir olay örgüsü ile bir teknikti}; {3 şiir} {4 her seferinde} {3 bunlardan yeniden kuruluyor}, {5 onların gözünde de} {6 bu, aynı destan sayılıyordu}."
+      en: "{1s What they had retained} {2v was a plot and a technique}, {3 from which the poem was rebuilt} {4 on each occasion}, {5 and to them} {6s that} {7v counted as the same song}."
+      tr: "{1 Akıllarında tuttukları şey} {2 bir olay örgüsü ile bir teknikti}; {3 şiir} {4 her seferinde} {3 bunlardan yeniden kuruluyor}, {5 onların gözünde de} {6 bu}, {7 aynı destan sayılıyordu}."
       structure: cleft
       note: "Baştaki “What” soru sormaz; “What they had retained” bütünüyle öznedir: “akıllarında tuttukları şey”. Vurgulanan bilgi “was” sözcüğünden sonra gelir."
   - s8:
@@ -39,23 +39,23 @@ paragraphs:
       tr: "{1 Bu yönteme benzer bir şey}, {5 âşıkların} {6 düzyazıyla türküyü harmanlayarak} {5 uzun halk hikâyeleri anlattığı} {4 Kars ve Erzurum kahvehanelerinde} {3 yirminci yüzyılın hayli ileri bir dönemine dek} {2 varlığını sürdürdü}."
     s9:
       en: "{1s An apprentice} {2v would accompany} {3 his master} {4 for years}, {5 absorbing a repertoire of tales, tunes and rhymes} {6 until he could handle them alone}."
-      tr: "{1 Bir çırak} {3 ustasına} {4 yıllarca} {2 eşlik eder}, {6 bunları tek başına kullanabilene dek} {5 hikâye, ezgi ve uyaklardan oluşan bir dağarcığı özümserdi}."
+      tr: "{1 Bir çırak} {3 ustasına} {4 yıllarca} {2 eşlik eder}, {5 hikâye, ezgi ve uyaklardan oluşan bir dağarcığı}, {6 bunları tek başına kullanabilene dek} {5 özümserdi}."
       structure: modal
       note: "Buradaki “would” koşul bildirmez; geçmişte âdet olan bir davranışı anlatır: “eşlik ederdi”."
     s10:
-      en: "{1s An accomplished performer} {2v could stretch} {3 a story} {4 over several evenings} {5 or compress it into one}, {6 in accordance with his listeners’ wishes}."
+      en: "{1s An accomplished performer} {2v could stretch} {3 a story} {4 over several evenings} {5v or compress it into one}, {6 in accordance with his listeners’ wishes}."
       tr: "{1 Usta bir anlatıcı}, {6 dinleyicilerinin isteklerine uygun olarak} {3 bir hikâyeyi} {4 birkaç akşama} {2 yayabilir} {5 ya da tek akşama sığdırabilirdi}."
     s11:
-      en: "{1 When the folklorist İlhan Başgöz} {2 had one minstrel tell the same tale} {3 to ordinary coffee-house customers and to teachers}, {4s the two versions} {5v differed} {6 strikingly}."
-      tr: "{1 Halk bilimci İlhan Başgöz}, {2 bir âşığa aynı hikâyeyi} {3 hem sıradan kahvehane müşterilerine hem de öğretmenlere} {2 anlattırdığında} {4 iki anlatım} {6 çarpıcı biçimde} {5 farklı çıktı}."
+      en: "{1 When} {2 the folklorist İlhan Başgöz} {1 had one minstrel tell the same tale} {3 to ordinary coffee-house customers and to teachers}, {4s the two versions} {5v differed} {6 strikingly}."
+      tr: "{2 Halk bilimci İlhan Başgöz}, {1 bir âşığa aynı hikâyeyi} {3 hem sıradan kahvehane müşterilerine hem de öğretmenlere} {1 anlattırdığında} {4 iki anlatım} {6 çarpıcı biçimde} {5 farklı çıktı}."
       structure: causative
       note: "“have someone do something” işi başkasına yaptırmaktır. “had … tell” bir past perfect değildir: “anlattırdı”."
   - s12:
       en: "{1s The parallel} {2v should not be pressed too far}, {3 since the minstrels lived alongside books} {4 and generally memorised the songs} {5 that punctuated their flexible prose}."
-      tr: "{1 Bu benzerlik} {2 fazla zorlanmamalıdır}; {3 çünkü âşıklar kitapların da bulunduğu bir ortamda yaşıyor} ve {5 esnek düzyazı anlatımlarının arasına giren} {4 türküleri genellikle ezberliyordu}."
+      tr: "{1 Bu benzerlik} {2 fazla zorlanmamalıdır}; {3 çünkü âşıklar kitapların da bulunduğu bir ortamda yaşıyor} {4 ve} {5 esnek düzyazı anlatımlarının arasına giren} {4 türküleri genellikle ezberliyordu}."
     s13:
-      en: "{1v Nor does} {2s any living tradition} {1 explain} {3 how a poem of over fifteen thousand lines} {4 came to be written down}."
-      tr: "{1 Üstelik} {2 yaşayan hiçbir gelenek}, {3 on beş binden fazla dizeden oluşan bir şiirin nasıl olup da} {4 yazıya geçirildiğini} {1 açıklamaz}."
+      en: "{1v Nor does} {2s any living tradition} {1 explain} {3 how} {4 a poem of over fifteen thousand lines} {3 came to be written down}."
+      tr: "{1 Üstelik} {2 yaşayan hiçbir gelenek}, {4 on beş binden fazla dizeden oluşan bir şiirin} {3 nasıl olup da yazıya geçirildiğini} {1 açıklamaz}."
       structure: inversion
       note: "“Nor” ile başlayan cümle soru gibi dizilir ama olumsuz bir yargıdır. Önceki çekinceye bir yenisini ekler."
     s14:

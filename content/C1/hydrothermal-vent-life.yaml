@@ -9,8 +9,8 @@ length: exam
 topicTerms: [vent, sulphide, microbe, bacteria, worm]
 paragraphs:
   - s1:
-      en: "{1 Until 1977}, {2sv it was widely presumed} {3 that life on the deep ocean floor} {4 must be sparse}, {5 sustained only by scraps} {6 sinking from the sunlit surface}."
-      tr: "{1 1977’ye kadar}, {3 derin okyanus tabanındaki yaşamın} {4 seyrek olması} ve {5 yalnızca}, {6 güneş alan yüzeyden çöken} {5 kırıntılarla ayakta kalması} {4 gerektiği} {2 yaygın olarak varsayılıyordu}."
+      en: "{1 Until 1977}, {2sv it was widely presumed} {3 that} {4 life on the deep ocean floor} {3 must be sparse}, {5 sustained only by scraps} {6 sinking from the sunlit surface}."
+      tr: "{1 1977’ye kadar}, {4 derin okyanus tabanındaki yaşamın} {3 seyrek olması} ve {5 yalnızca} {6 güneş alan yüzeyden çöken} {5 kırıntılarla ayakta kalması} {3 gerektiği} {2 yaygın olarak varsayılıyordu}."
       structure: dummy-it
       note: "“it” hiçbir şeyin yerini tutmaz; varsayılan şey “that” ile başlayan bölümdür. Çeviride önce o bölümü, en sonda “varsayılıyordu” fiilini söyleyin."
     s2:
@@ -20,21 +20,21 @@ paragraphs:
       en: "{1s These springs, or vents}, {2v form} {3 where seawater seeps into the crust}, {4 is heated by volcanic rock} and {5 emerges} {6 laden with dissolved chemicals}."
       tr: "{1 Baca da denen bu kaynaklar}, {3 deniz suyunun yer kabuğuna sızdığı}, {4 volkanik kayaçlarca ısıtıldığı} ve {6 çözünmüş kimyasallarla yüklü olarak} {5 dışarı çıktığı} {3 yerlerde} {2 oluşur}."
   - s4:
-      en: "{1 It is} {2s one of these, hydrogen sulphide}, {1 that} {3v fuels} {4 the community}, {5 for microbes harness its energy} {6 to make food} {7 much as plants use light}."
-      tr: "{4 Canlı topluluğuna} {3 enerji sağlayan} {1 şey}, {2 bunlardan biri olan hidrojen sülfürdür}; {5 çünkü mikroplar}, {7 tıpkı bitkilerin ışığı kullanması gibi}, {6 besin üretmek için} {5 onun enerjisinden yararlanır}."
+      en: "{1v It is} {2s one of these, hydrogen sulphide}, {1 that fuels} {3 the community}, {4 for microbes harness its energy} {5 to make food} {6 much as plants use light}."
+      tr: "{3 Canlı topluluğuna} {1 enerji sağlayan şey}, {2 bunlardan biri olan hidrojen sülfürdür}; {4 çünkü mikroplar}, {6 tıpkı bitkilerin ışığı kullanması gibi}, {5 besin üretmek için} {4 onun enerjisinden yararlanır}."
       structure: cleft
       note: "“It is X that …” kalıbı X’i vurgular: “… sağlayan şey X’tir”. Virgülden sonraki “for” burada “için” değil, “çünkü” demektir."
     s5:
       en: "{1 Devoid of both mouth and gut}, {2s the adult tube worm} {3v houses} {4 billions of such bacteria}, {5 supplying them with raw materials} {6 in return for nourishment}."
       tr: "{1 Hem ağızdan hem bağırsaktan yoksun olan} {2 yetişkin tüp solucanı}, {4 bu tür milyarlarca bakteriyi} {3 barındırır} ve {6 besin karşılığında} {5 onlara ham madde sağlar}."
     s6:
-      en: "{1s The arrangement} {2v is highly productive}, {3 albeit precarious}, {4 since an eruption can seal a vent} and {5 leave its inhabitants to starve}."
-      tr: "{1 Bu düzen}, {4 bir püskürme bacayı tıkayıp} {5 sakinlerini açlığa terk edebileceği} {4 için} {3 güvencesiz olsa da} {2 son derece verimlidir}."
+      en: "{1s The arrangement} {2v is highly productive}, {3 albeit precarious}, {4 since} {5 an eruption} {4 can} {5 seal a vent and} {4 leave its inhabitants to starve}."
+      tr: "{1 Bu düzen}, {5 bir püskürme bacayı tıkayıp} {4 sakinlerini açlığa terk edebileceği için} {3 güvencesiz olsa da} {2 son derece verimlidir}."
       structure: concession
       note: "“albeit”, ardından çoğunlukla yalnızca bir sıfat ya da öbek alır: “… olsa da”. “since” ile gelen gerekçe verimliliği değil, “precarious” sözünü açıklar."
   - s7:
       en: "{1s The discovery} {2v gave rise to} {3 speculation} {4 that life itself originated in similar settings} and {5 might exist} {6 beneath the ice of distant moons}."
-      tr: "{1 Bu keşif}, {4 yaşamın kendisinin de benzer ortamlarda doğduğu} ve {6 uzak uyduların buzları altında} {5 var olabileceği} {3 yönünde tahminlere} {2 yol açtı}."
+      tr: "{1 Bu keşif}, {4 yaşamın kendisinin de benzer ortamlarda doğduğu} ve {6 uzak uyduların buzları altında} {5 var olabileceği} {4 yönünde} {3 tahminlere} {2 yol açtı}."
     s8:
       en: "{1s The vent animals}, {2 however}, {3v are less independent of the Sun} {4 than popular accounts imply}."
       tr: "{2 Ne var ki} {1 baca hayvanları}, {4 popüler anlatıların ima ettiği kadar} {3 Güneş’ten bağımsız değildir}."
@@ -194,8 +194,8 @@ questions:
     answer: D
     why: Raporda söylentiden başka bir şey yoksa kanıttan yoksundur (“devoid of”). “sparse” azlık bildirir ve “of” ile bu kalıbı kurmaz.
   g3:
-    gap: Engineers hope to ____ the tides to supply the island with electricity.
-    options: [harness, presume, seep, perish]
+    gap: Engineers hope to ____ the tides, turning their natural rise and fall into electricity for the island.
+    options: [harness, generate, withstand, restrain]
     answer: A
-    why: Elektrik üretmek için gelgitin gücünden yararlanılır (“harness”). “presume” da nesne alır, ama varsaymak anlamına gelir.
+    why: Elektrik üretmek için gelgitin gücünden yararlanılır (“harness”). “generate” üretmek demektir; üretilen şey gelgit değil, elektriktir.
 allowedSpellings: [kayaçlarca, sülfürdür, alglerin]

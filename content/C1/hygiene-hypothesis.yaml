@@ -17,24 +17,24 @@ paragraphs:
       structure: cause-result
       note: "“Given that” vermekle ilgili değildir; doğru kabul edilen bir gerekçeyi sunar. Çıkarılan sonuç virgülden sonra gelir."
     s3:
-      en: "{1 Having found less hay fever} {2 among children with many older siblings}, {3s David Strachan} {4v proposed} {5 in 1989} {6 that infections caught at home} {7 might be protective}."
-      tr: "{2 Kendinden büyük çok sayıda kardeşi olan çocuklarda} {1 daha az saman nezlesi saptayan} {3 David Strachan}, {5 1989’da} {6 evde kapılan enfeksiyonların} {7 koruyucu olabileceğini} {4 öne sürdü}."
+      en: "{1 Having found less hay fever} {2 among children with many older siblings}, {3s David Strachan} {4v proposed} {5 in 1989} {6 that} {7 infections caught at home} {6 might be protective}."
+      tr: "{2 Kendinden büyük çok sayıda kardeşi olan çocuklarda} {1 daha az saman nezlesi saptayan} {3 David Strachan}, {7 evde kapılan enfeksiyonların} {6 koruyucu olabileceğini} {5 1989’da} {4 öne sürdü}."
       structure: reduced-clause
       note: "“Having found” ana fiilden önce tamamlanmış bir işi bildirir: önce gözlem, sonra öneri. Saptayan kişi, virgülden sonraki öznedir."
     s4:
       en: "{1s His “hygiene hypothesis”} {2v gained credibility} {3 when childhood diabetes proved roughly six times commoner} {4 in Finland} {5 than in the adjacent, much poorer Russian Karelia}, {6 despite a similar genetic predisposition}."
       tr: "{6 Benzer genetik yatkınlığa karşın} {3 çocukluk çağı diyabetinin} {4 Finlandiya’da}, {5 hemen bitişikteki çok daha yoksul Rus Karelyası’na göre} {3 yaklaşık altı kat daha yaygın olduğu anlaşılınca} {1 onun “hijyen hipotezi”} {2 inandırıcılık kazandı}."
   - s5:
-      en: "{1s Many immunologists} {2v now consider} {3 the name} {4 a misnomer}, {5 since illnesses such as measles} {6 appear to confer no such protection}."
-      tr: "{5 Kızamık gibi hastalıklar} {6 böyle bir koruma sağlıyor gibi görünmediğinden} {1 birçok bağışıklık uzmanı} {2 bugün} {3 bu adı} {4 yanlış bir adlandırma} {2 saymaktadır}."
+      en: "{1s Many immunologists} {2v now consider} {3 the name} {4 a misnomer}, {5 since} {6 illnesses such as measles} {5 appear to confer no such protection}."
+      tr: "{6 Kızamık gibi hastalıklar} {5 böyle bir koruma sağlıyor gibi görünmediğinden} {1 birçok bağışıklık uzmanı} {2 bugün} {3 bu adı} {4 yanlış bir adlandırma} {2 saymaktadır}."
     s6:
       en: "{1s What infants may lack} {2v is contact} {3 with the benign microbes} {4 of soil, animals and other people}, {5 which teach the immune system} {6 to discriminate between threats and harmless substances}."
       tr: "{1 Bebeklerde eksik olabilecek şey}, {5 bağışıklık sistemine} {6 tehditlerle tehlikesiz maddeleri ayırt etmeyi} {5 öğreten}, {4 toprakta, hayvanlarda ve başka insanlarda yaşayan} {3 zararsız mikroplarla} {2 temastır}."
       structure: hedging
       note: "“may” bu açıklamanın henüz bir olasılık olduğunu gösterir. Çeviri sorusunda “eksik olan” diyen seçenek kesinliği artırdığı için yanlış olur."
     s7:
-      en: "{1s The evidence} {2v remains more tentative} {3 for autoimmunity} {6 than for allergy}, {4 as prosperity alters diet, medication and diagnosis} {5 all at once}."
-      tr: "{4 Refah; beslenmeyi, ilaç kullanımını ve tanı koymayı} {5 aynı anda} {4 değiştirdiğinden} {3 otoimmünite konusundaki} {1 kanıtlar}, {6 alerji konusundakilere göre} {2 hâlâ daha az kesindir}."
+      en: "{1s The evidence} {2v remains more tentative} {3 for autoimmunity} {4 than for allergy}, {5 as prosperity alters diet, medication and diagnosis} {6 all at once}."
+      tr: "{5 Refah; beslenmeyi, ilaç kullanımını ve tanı koymayı} {6 aynı anda} {5 değiştirdiğinden}, {3 otoimmünite konusundaki} {1 kanıtlar}, {4 alerji konusundakilere göre} {2 hâlâ daha az kesindir}."
     s8:
       en: "{1s Parents} {2 who grew lax about washing hands} {3v would probably bring back} {4 the old infections} {5 without preventing the new diseases}."
       tr: "{2 El yıkama konusunda gevşek davranmaya başlayan} {1 anne babalar}, {3 büyük olasılıkla} {5 yeni hastalıkları önlemeksizin} {4 eski enfeksiyonları} {3 geri getirirdi}."
