@@ -14,7 +14,7 @@ paragraphs:
       note: "“There is no” üçlüsünün Türkçesi tek sözcüktür: “yok”. Neyin olmadığı hemen ardından söylenir."
     s2:
       en: "{1 There is} {2 only} {3 nectar}, {4 a thin, sweet juice}."
-      tr: "{2 Yalnızca} {4 sulu, tatlı bir öz olan} {3 nektar} {1 vardır}."
+      tr: "{2 Yalnızca} {3 nektar}, yani {4 sulu, tatlı bir öz} {1 vardır}."
       structure: apposition
       note: "Virgülden sonraki bölüm yeni bir şey saymaz, “nectar” sözcüğünü açıklar. Araya bir “yani” koyarak okuyun."
     s3:
@@ -38,8 +38,8 @@ paragraphs:
       en: "{1 Then} {2 they put it} {3 in little wax rooms}."
       tr: "{1 Sonra} {2 onu} {3 bal mumundan küçük odalara} {2 koyarlar}."
     s9:
-      en: "{1 But} {2 it} {3 still} {4 has} {5 too much water}."
-      tr: "{1 Ama} {2 içinde} {3 hâlâ} {5 gereğinden fazla su} {4 vardır}."
+      en: "{1 But} {2 it} {3 still} {2 has} {4 too much water}."
+      tr: "{1 Ama} {2 içinde} {3 hâlâ} {4 gereğinden fazla su} {2 vardır}."
     s10:
       en: "{1 So} {2 the bees} {3 move} {4 their wings} {5 together}."
       tr: "{1 Bu yüzden} {2 arılar} {4 kanatlarını} {5 birlikte} {3 çırpar}."

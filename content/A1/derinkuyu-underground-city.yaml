@@ -26,7 +26,7 @@ paragraphs:
       tr: "{3 Bin iki yüz yıl önce} {2 burada geçen bir günü} {1 hayal edin}."
     s6:
       en: "{1 Enemy soldiers} {2 are near}, and {3 families} {4 hide} {5 underground}."
-      tr: "{1 Düşman askerleri} {2 yakında}; {3 aileler} {5 yer altında} {4 saklanıyor}."
+      tr: "{1 Düşman askerleri} {2 yakınlarda}; {3 aileler} {5 yer altında} {4 saklanıyor}."
     s7:
       en: "{1 They bring} {2 their food} {3 and} {4 their animals}."
       tr: "{2 Yiyeceklerini} {3 ve} {4 hayvanlarını} {1 getiriyorlar}."
@@ -55,7 +55,7 @@ paragraphs:
       tr: "{2 Yalnızca küçük bir bölümünü} {1 görebilirsiniz}."
     s15:
       en: "{1 Take} {2 a jacket}: {3 the rooms} {4 are cool}, {5 even in August}."
-      tr: "Yanınıza {2 bir ceket} {1 alın}: {3 odalar} {5 ağustosta bile} {4 serindir}."
+      tr: "{1 Yanınıza} {2 bir ceket} {1 alın}: {3 odalar} {5 ağustosta bile} {4 serindir}."
 keyWords:
   - lemma: deep
     pos: adjective

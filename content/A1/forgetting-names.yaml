@@ -25,7 +25,7 @@ paragraphs:
       tr: "{1 Nedenlerden biri} {2 basit}: {4 iyi} {3 dinlemiyoruz}."
     s6:
       en: "{1 We are busy} {2 with our own next words}."
-      tr: "{2 Birazdan söyleyeceğimiz kendi sözlerimizle} {1 meşgulüz}."
+      tr: "{1 Aklımız}, {2 birazdan kendi söyleyeceğimiz sözlerle} {1 meşgul}."
     s7:
       en: "{1 There is} {2 another reason}, {3 too}."
       tr: "{2 Başka bir neden} {3 daha} {1 var}."
@@ -36,8 +36,8 @@ paragraphs:
       en: "{1 You think} {2 of cows, trees and early mornings}."
       tr: "{2 İnekleri, ağaçları ve sabahın erken saatlerini} {1 düşünürsünüz}."
     s10:
-      en: "{1 But} {2 a name} {3 says} {4 almost nothing} {5 about a person}."
-      tr: "{1 Ama} {2 bir ad}, {5 kişi hakkında} {4 neredeyse hiçbir şey} {3 söylemez}."
+      en: "{1 But} {2 a name} {3 says almost nothing} {4 about a person}."
+      tr: "{1 Ama} {2 bir ad}, {4 kişi hakkında} {3 neredeyse hiçbir şey söylemez}."
       structure: quantifier
       note: "Olumsuzluk “nothing” sözcüğünün içindedir. “says” olumlu görünse de Türkçeye “söylemez” diye çevrilir."
   - s11:

@@ -27,10 +27,10 @@ paragraphs:
       tr: "{1 Yeşil, kahverengi ve renksiz camlar} {3 farklı yerlere} {2 gider}."
     s6:
       en: "{1 Next}, {2 a very hot oven} {3 makes} {4 the glass} {3 soft}, {5 like honey}."
-      tr: "{1 Ardından} {2 çok sıcak bir fırın} {4 camı} {5 bal gibi} {3 yumuşak hâle getirir}."
+      tr: "{1 Ardından} {2 çok sıcak bir fırın}, {4 camı} {5 bal gibi} {3 yumuşak hâle getirir}."
     s7:
       en: "{1 A machine} {2 blows} {3 air} {4 into it}, and {5 it is a bottle} {6 again}."
-      tr: "{1 Bir makine} {4 içine} {3 hava} {2 üfler} ve {5 cam} {6 yeniden} {5 şişe olur}."
+      tr: "{1 Bir makine} {4 bunun içine} {3 hava} {2 üfler} ve {5 cam} {6 yeniden} {5 şişe olur}."
   - s8:
       en: "{1 Factories} {2 can} {3 also} {2 make} {4 glass} {5 from sand}."
       tr: "{1 Fabrikalar} {5 kumdan} {3 da} {4 cam} {2 yapabilir}."

@@ -8,8 +8,8 @@ exams: []
 topicTerms: [password]
 paragraphs:
   - s1:
-      en: "{1 Is your password} {2 your cat’s name}?"
-      tr: "{1 Parolanız} {2 kedinizin adı} {1 mı}?"
+      en: "{2 Is} {1 your password} {2 your cat’s name}?"
+      tr: "{1 Parolanız} {2 kedinizin adı mı}?"
     s2:
       en: "{1 Other people} {2 can find} {3 that name} {4 under your photos on the internet}."
       tr: "{1 Başkaları} {3 o adı} {4 internetteki fotoğraflarınızın altında} {2 bulabilir}."
@@ -29,8 +29,8 @@ paragraphs:
       en: "{1 Maybe} {2 you get} {3 lemon, train, sock and mountain}."
       tr: "{1 Belki} {2 karşınıza} {3 limon, tren, çorap ve dağ} {2 çıkar}."
     s8:
-      en: "{1 Put them} {2 in a funny story}, and {3 they are easy} {4 to remember}."
-      tr: "{1 Bunları} {2 komik bir hikâyeye} {1 yerleştirin}; böylece {4 hatırlaması} {3 kolay olur}."
+      en: "{1 Put them} {2 in a funny story}, {3 and} {4 they are easy} {5 to remember}."
+      tr: "{1 Bunları} {2 komik bir hikâyeye} {1 yerleştirin}; {3 böylece} {5 hatırlaması} {4 kolay olur}."
       structure: gerund-infinitive
       note: "“easy” sıfatından sonra gelen “to” ve fiil, neyin kolay olduğunu söyler: “easy to remember”, “hatırlaması kolay”."
   - s9:

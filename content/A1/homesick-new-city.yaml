@@ -14,8 +14,8 @@ paragraphs:
       en: "{1 From Monday to Saturday}, {2 she is busy}."
       tr: "{1 Pazartesiden cumartesiye kadar} {2 meşgul}."
     s3:
-      en: "{1 On Sundays}, {2 she has} {3 time to think}, and {4 she feels homesick}."
-      tr: "{1 Pazar günleri} {3 düşünmeye vakti} {2 oluyor} ve {4 evini özlüyor}."
+      en: "{1 On Sundays}, {2 she has time} {3 to think}, and {4 she feels homesick}."
+      tr: "{1 Pazar günleri} {3 düşünmeye} {2 vakti oluyor} ve {4 evini özlüyor}."
     s4:
       en: "{1 Here}, {2 even the bread} {3 is strange}."
       tr: "{1 Burada} {2 ekmek bile} {3 yabancı geliyor}."

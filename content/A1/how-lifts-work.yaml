@@ -52,7 +52,7 @@ paragraphs:
       tr: "{2 Ayrıca} {3 özel frenler} {1 vardır}."
     s14:
       en: "{1 They} {2 stop} {3 the box} {4 when it goes down too fast}."
-      tr: "{3 Kutuyu}, {4 fazla hızlı indiğinde} {1 bu frenler} {2 durdurur}."
+      tr: "{1 Bu frenler}, {4 fazla hızlı indiğinde} {3 kutuyu} {2 durdurur}."
     s15:
       en: "{1 They} {2 even} {3 work} {4 without electricity}."
       tr: "{1 Bunlar} {4 elektrik olmadan} {2 bile} {3 çalışır}."

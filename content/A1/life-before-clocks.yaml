@@ -9,10 +9,10 @@ topicTerms: [candle, shadow, bell]
 paragraphs:
   - s1:
       en: "{1 Imagine} {2 a village in England}, {3 a thousand years ago}."
-      tr: "{3 Bin yıl öncesinin} {2 İngiltere’sinde bir köy} {1 hayal edin}."
+      tr: "{3 Bin yıl önce} {2 İngiltere’de bulunan bir köyü} {1 hayal edin}."
     s2:
-      en: "{1 Nobody} {2 here} {3 has} {4 a clock}."
-      tr: "{2 Burada} {1 kimsenin} {4 saati} {3 yoktur}."
+      en: "{1 Nobody} {2 here} {1 has} {3 a clock}."
+      tr: "{2 Burada} {1 kimsenin} {3 saati} {1 yoktur}."
       structure: have
       note: "“nobody” olumsuzluğu kendi içinde taşır, bu yüzden “has” olumlu görünür. Türkçede ise yüklem olumsuz olur: “kimsenin … yok”."
     s3:
@@ -40,7 +40,7 @@ paragraphs:
       tr: "{1 Mum}, {4 bir çizgiden ötekine} {3 yavaş yavaş} {2 yanar}."
     s10:
       en: "{1 At the right line}, {2 someone} {3 rings} {4 a bell}."
-      tr: "{1 Doğru çizgiye gelince} {2 biri} {4 çan} {3 çalar}."
+      tr: "{1 Belirlenen çizgiye gelindiğinde} {2 birisi} {4 çan} {3 çalar}."
   - s11:
       en: "{1 For them}, {2 every day} {3 has} {4 twelve hours of light}, {5 in summer and in winter}."
       tr: "{1 Onlara göre} {5 yazın da kışın da} {2 her gün} {4 on iki saat gün ışığı} {3 vardır}."

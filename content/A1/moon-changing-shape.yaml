@@ -57,8 +57,8 @@ paragraphs:
       en: "{1 Watch} {2 the light on the orange}."
       tr: "{2 Portakalın üzerindeki ışığı} {1 izleyin}."
     s14:
-      en: "{1 When the lamp is behind you}, {2 you have} {3 a full moon} {4 in your hand}."
-      tr: "{1 Lamba arkanızdayken} {4 elinizde} {3 bir dolunay} {2 olur}."
+      en: "{1 When the lamp is behind you}, {2 you have a full moon} {3 in your hand}."
+      tr: "{1 Lamba arkanızdayken} {3 elinizde} {2 bir dolunay olur}."
 keyWords:
   - lemma: thin
     pos: adjective

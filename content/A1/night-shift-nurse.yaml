@@ -22,8 +22,8 @@ paragraphs:
       en: "{1 At the hospital}, {2 I have} {3 twelve patients}."
       tr: "{1 Hastanede} {3 on iki hastam} {2 var}."
     s6:
-      en: "{1 I give} {2 them} {3 their medicine} {4 and} {5 check} {2 them} {6 every hour}."
-      tr: "{2 Onlara} {3 ilaçlarını} {1 veriyor} {4 ve} {6 saat başı} {2 onları} {5 kontrol ediyorum}."
+      en: "{1 I give} {2 them} {3 their medicine} {4 and} {5 check them} {6 every hour}."
+      tr: "{2 Onlara} {3 ilaçlarını} {1 veriyor} {4 ve} {6 saat başı} {5 onları kontrol ediyorum}."
     s7:
       en: "{1 One old man} {2 is often awake}."
       tr: "{1 Yaşlı bir adam} {2 çoğu zaman uyanık oluyor}."

@@ -38,7 +38,7 @@ paragraphs:
       tr: "{1 Bu} da {3 iki madeni para daha} {2 götürür}."
     s10:
       en: "{1 Another coin} {2 pays} {3 the rent for the shop}."
-      tr: "{1 Bir başka madeni parayla} {3 dükkânın kirası} {2 ödenir}."
+      tr: "{1 Bir başka madeni para} da {3 dükkânın kirasını} {2 karşılar}."
   - s11:
       en: "{1 So} {2 Hasan} {3 earns} {4 just one coin} {5 from your loaf}."
       tr: "{1 Yani} {2 Hasan} {5 sizin ekmeğinizden} {4 yalnızca bir madeni para} {3 kazanır}."

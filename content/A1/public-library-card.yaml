@@ -30,8 +30,8 @@ paragraphs:
       en: "{1 Downstairs}, {2 children} {3 are listening} {4 to a story}."
       tr: "{1 Alt katta} {2 çocuklar} {4 bir hikâye} {3 dinliyor}."
     s7:
-      en: "{1 Nobody} {2 pays}: {3 all of this} {4 is free}."
-      tr: "{1 Kimse} {2 para ödemiyor}: {3 bunların hepsi} {4 ücretsiz}."
+      en: "{1 Nobody pays}: {2 all of this} {3 is free}."
+      tr: "{1 Kimse para ödemiyor}: {2 bunların hepsi} {3 ücretsiz}."
       structure: quantifier
       note: "“Nobody” “hiç kimse” demektir ve fiile ayrıca “not” gerekmez. Çevirirken olumsuzluk ekini siz eklersiniz: “ödemiyor”."
   - s8:

@@ -11,7 +11,7 @@ paragraphs:
       tr: "{1 Yıl 120} ve {2 Marcus’un} {5 evinde} {4 banyo} {3 yok}."
     s2:
       en: "{1 Like many people in Rome}, {2 he goes} {3 to the baths} {4 after work}."
-      tr: "{1 Roma’daki birçok kişi gibi} o da {4 işten sonra} {3 hamama} {2 gidiyor}."
+      tr: "{1 Roma’daki birçok kişi gibi} {2 o} da {4 işten sonra} {3 hamama} {2 gidiyor}."
       structure: comparison
       note: "Cümle başındaki “Like” “sevmek” fiili değildir, “gibi” demektir. Asıl cümle virgülden sonra “he goes” ile başlar."
     s3:

@@ -37,7 +37,7 @@ paragraphs:
       note: "“can” fiile “-ebilir” anlamı katar. “get” ise sıfatın önünde “almak” demek değildir, değişim bildirir: “can get strong”, “güçlenebilir”."
     s9:
       en: "{1 Anna’s teeth} {2 have} {3 this time}, and {4 Maria’s} {5 don’t}."
-      tr: "{1 Anna’nın dişlerinin} {3 buna zamanı} {2 var}, {4 Maria’nınkilerin} ise {5 yok}."
+      tr: "{1 Anna’nın dişlerinin} {3 bu kadar zamanı} {2 var}, {4 Maria’nınkilerin} ise {5 yok}."
       structure: ellipsis
       note: "“Maria’s don’t”, “Maria’s teeth don’t have this time” cümlesinin kısasıdır. “this time” burada “bu kez” değil, dişlere gereken süredir."
   - s10:

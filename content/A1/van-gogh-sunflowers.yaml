@@ -28,8 +28,8 @@ paragraphs:
       en: "{1 Vincent} {2 starts} {3 early} {4 every morning}."
       tr: "{1 Vincent} {4 her sabah} {3 erkenden} {2 işe başlıyor}."
     s7:
-      en: "{1 In about a week}, {2 he has} {3 four pictures}."
-      tr: "{1 Yaklaşık bir hafta içinde} {3 dört resmi} {2 oluyor}."
+      en: "{1 In about a week}, {2 he has four pictures}."
+      tr: "{1 Yaklaşık bir hafta içinde} {2 dört resmi oluyor}."
     s8:
       en: "{1 In one of them}, {2 almost everything} {3 is yellow}."
       tr: "{1 Bunlardan birinde} {2 neredeyse her şey} {3 sarı}."

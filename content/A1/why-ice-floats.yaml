@@ -33,8 +33,8 @@ paragraphs:
       en: "{1 There is} {2 empty space} {3 in every ring}."
       tr: "{3 Her halkanın içinde} {2 boş yer} {1 vardır}."
     s8:
-      en: "{1 Ten cups of water} {2 make} {3 about eleven cups of ice}."
-      tr: "{1 On fincan sudan} {3 yaklaşık on bir fincan buz} {2 çıkar}."
+      en: "{1 Ten cups of water make} {2 about eleven cups of ice}."
+      tr: "{1 On fincan sudan} {2 yaklaşık on bir fincan buz} {1 çıkar}."
     s9:
       en: "{1 So} {2 a cup of ice} {3 is lighter} {4 than a cup of water}."
       tr: "{1 Bu yüzden} {2 bir fincan buz}, {4 bir fincan sudan} {3 daha hafiftir}."

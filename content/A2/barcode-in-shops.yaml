@@ -20,7 +20,7 @@ paragraphs:
       tr: "{1 Bazen} {5 sırf raflardaki malları saymak için} {2 bütün mağaza} {4 bir günlüğüne} {3 kapanırdı}."
   - s4:
       en: "{1 In 1949}, {2 a young American}, {3 Joseph Woodland}, {4 was thinking about this problem} {5 on a beach}."
-      tr: "{1 1949’da} {3 Joseph Woodland} {2 adlı genç bir Amerikalı}, {5 bir kumsalda} {4 bu sorunu düşünüyordu}."
+      tr: "{1 1949’da} {3 Joseph Woodland} adlı {2 genç bir Amerikalı}, {5 bir kumsalda} {4 bu sorunu düşünüyordu}."
     s5:
       en: "{1 He pulled his fingers} {2 through the sand} {3 and} {4 looked at the lines}."
       tr: "{1 Parmaklarını} {2 kumda} {1 gezdirdi} {3 ve} {4 çizgilere baktı}."
@@ -28,8 +28,8 @@ paragraphs:
       en: "{1 Perhaps} {2 thick and thin stripes} {3 could carry} {4 information}!"
       tr: "{1 Belki de} {2 kalın ve ince çizgiler} {4 bilgi} {3 taşıyabilirdi}!"
     s7:
-      en: "{1 He and a friend} {2 invented} {3 the barcode}."
-      tr: "{1 Bir arkadaşıyla birlikte} {3 barkodu} {2 icat etti}."
+      en: "{1 He} {2 and a friend} {1 invented} {3 the barcode}."
+      tr: "{2 Bir arkadaşıyla birlikte} {3 barkodu} {1 icat etti}."
     s7b:
       en: "{1 But} {2 the idea} {3 was not very useful} {4 without lasers and cheap computers}."
       tr: "{1 Ama} {4 lazerler ve ucuz bilgisayarlar olmadan} {2 bu fikir} {3 pek kullanışlı değildi}."

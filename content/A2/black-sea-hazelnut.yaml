@@ -33,7 +33,7 @@ paragraphs:
       structure: purpose
       note: "Cümlenin sonundaki “to check”, alıcının fındığı neden kırdığını söyler. Bu “to”yu “-mek için” diye okuyun."
     s8:
-      en: "{1 If the part inside the shell} {2 is big and healthy}, {3 the farmer} {4 earns more}."
+      en: "{2 If} {1 the part inside the shell} {2 is big and healthy}, {3 the farmer} {4 earns more}."
       tr: "{1 Kabuğun içindeki kısım} {2 iri ve sağlamsa} {3 çiftçi} {4 daha çok kazanır}."
     s9:
       en: "{1 A factory} {2 then} {3 removes the shells}, {4 and} {5 local bakers} {6 burn them} {7 in their ovens}."

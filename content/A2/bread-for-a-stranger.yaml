@@ -31,8 +31,8 @@ paragraphs:
       en: "{1 Asking for help} {2 is hard}, {3 and} {4 many people} {5 feel embarrassed} {6 in front of their neighbours}."
       tr: "{1 Yardım istemek} {2 zordur} {3 ve} {4 birçok insan} {6 komşularının önünde} {5 mahcup olur}."
     s8:
-      en: "{1 Here}, {2 nobody} {3 has to explain} {4 their problems} {5 or} {6 show any papers}."
-      tr: "{1 Burada} {2 kimse} {4 sorunlarını} {3 açıklamak} {5 ya da} {6 belge göstermek} {3 zorunda değildir}."
+      en: "{1 Here}, {2 nobody has to} {3 explain their problems} {4 or} {5 show any papers}."
+      tr: "{1 Burada} {2 kimse} {3 sorunlarını açıklamak} {4 ya da} {5 belge göstermek} {2 zorunda değildir}."
       structure: modal
       note: "“has to” hem “explain” hem “show” fiiline bağlanır. “nobody” ile birlikte yasak değil, zorunluluk olmadığını bildirir."
     s9:

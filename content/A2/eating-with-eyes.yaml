@@ -48,8 +48,8 @@ paragraphs:
       en: "{1 Many diet books} {2 say yes}, {3 but} {4 scientists} {5 are not sure}."
       tr: "{1 Birçok diyet kitabı} {2 evet diyor} {3 ama} {4 bilim insanları} {5 emin değil}."
     s13:
-      en: "{1 In fact}, {2 several careful studies} {3 found} {4 almost no difference}."
-      tr: "{1 Hatta} {2 özenle yapılmış birkaç araştırma} {4 neredeyse hiçbir fark} {3 bulamadı}."
+      en: "{1 In fact}, {2 several careful studies} {3 found almost no difference}."
+      tr: "{1 Hatta} {2 özenle yapılmış birkaç araştırma} {3 neredeyse hiçbir fark bulamadı}."
     s14:
       en: "{1 A hungry person} {3 can} {2 always} {3 fill} {5 a small plate} {4 twice}."
       tr: "{1 Aç bir insan} {5 küçük bir tabağı} {2 her zaman} {4 iki kez} {3 doldurabilir}."

@@ -23,8 +23,8 @@ paragraphs:
       en: "{1 A tiny part of the brain} {2 works} {3 like a clock}."
       tr: "{1 Beynin küçücük bir bölümü} {3 saat gibi} {2 çalışır}."
     s6:
-      en: "{1 It tells you} {2 when to sleep}, {3 and} {4 it also affects} {5 your stomach and your body temperature}."
-      tr: "{2 Ne zaman uyuyacağınızı} {1 size söyler} {3 ve} {5 midenizi ve vücut sıcaklığınızı} {4 da etkiler}."
+      en: "{1 It tells you} {2 when to sleep}, {3 and} {4 it} {5 also} {4 affects} {6 your stomach and your body temperature}."
+      tr: "{2 Ne zaman uyuyacağınızı} {1 size söyler} {3 ve} {6 midenizle vücut sıcaklığınızı} {5 da} {4 etkiler}."
       structure: noun-clause
       note: "“when to sleep” bir soru değildir; “tells” fiilinin nesnesidir: “ne zaman uyuyacağınızı”."
     s7:
@@ -48,7 +48,7 @@ paragraphs:
       en: "{1 Eat your meals} {2 at the local time}, {3 and} {4 avoid} {5 coffee} {6 in the evening}."
       tr: "{1 Yemeklerinizi} {2 yerel saate göre} {1 yiyin} {3 ve} {6 akşamları} {5 kahveden} {4 kaçının}."
   - s13:
-      en: "{1 Not every long flight} {2 causes jet lag}."
+      en: "{2 Not} {1 every long flight} {2 causes jet lag}."
       tr: "{1 Her uzun uçuş} {2 jet lag sorununa yol açmaz}."
       structure: quantifier
       note: "“Not every”, “hiçbir” demek değildir: bazı uzun uçuşlar bu soruna yol açar, bazıları açmaz. Baştaki “not” Türkçede fiile geçer."

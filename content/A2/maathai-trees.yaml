@@ -24,8 +24,8 @@ paragraphs:
       en: "{1 Maathai}, {2 now a university teacher}, {3 suggested} {4 a simple answer}."
       tr: "{2 Artık üniversitede hoca olan} {1 Maathai} {4 basit bir çözüm} {3 önerdi}."
     s6:
-      en: "{1 In 1977}, {2 she and a small group} {3 planted} {4 seven trees} {5 in Nairobi}."
-      tr: "{1 1977’de} {2 küçük bir grupla birlikte} {5 Nairobi’de} {4 yedi ağaç} {3 dikti}."
+      en: "{1 In 1977}, {2 she} {3 and a small group} {2 planted} {4 seven trees} {5 in Nairobi}."
+      tr: "{1 1977’de} {3 küçük bir grupla birlikte} {5 Nairobi’de} {4 yedi ağaç} {2 dikti}."
     s7:
       en: "{1 Then} {2 she asked village women} {3 to collect seeds} {4 from local forests} {5 and grow them in old cans}."
       tr: "{1 Ardından} {2 köylü kadınlardan}, {4 yerel ormanlardan} {3 tohum toplamalarını} {5 ve bunları eski tenekelerde yetiştirmelerini} {2 istedi}."

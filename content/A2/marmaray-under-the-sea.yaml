@@ -17,7 +17,7 @@ paragraphs:
       note: "“there is” var demektir ama “nothing” ile “yok”a döner. “to see”, “nothing”i niteler: “görülecek hiçbir şey”."
     s3:
       en: "{1 This is Marmaray}, {2 and} {3 it connects} {4 the two sides of Istanbul}."
-      tr: "{1 Bu, Marmaray’dır} {2 ve} {4 İstanbul’un iki yakasını} {3 birbirine bağlıyor}."
+      tr: "{1 Bu, Marmaray’dır} {2 ve} {4 İstanbul’un iki yakasını} {3 birbirine bağlar}."
     s4:
       en: "{1 People} {2 dreamed of} {3 such a tunnel} {4 in Ottoman times}, {5 but} {6 work} {7 only began in 2004}."
       tr: "{1 İnsanlar} {4 Osmanlı döneminde} {3 böyle bir tünelin} {2 hayalini kurdu} {5 ama} {6 çalışmalar} {7 ancak 2004’te başladı}."
@@ -29,9 +29,9 @@ paragraphs:
       tr: "{1 Tekneler} {3 her parçayı} {4 doğru yere} {2 çekti} {5 ve} {6 işçiler} {7 parçanın yavaşça batmasını sağladı}."
     s7:
       en: "{1 At the bottom}, {2 they joined the pieces} {3 to make one long tube}."
-      tr: "{1 Dipte}, {3 uzun, tek bir tüp oluşturmak için} {2 parçaları birleştirdiler}."
+      tr: "{1 Dipte}, {3 tek bir uzun tüp oluşturmak için} {2 parçaları birleştirdiler}."
     s8:
-      en: "{1 Its deepest point} {2 is about sixty metres} {3 below the waves}."
+      en: "{1 Its deepest point} {3 is} {2 about sixty metres} {3 below the waves}."
       tr: "{1 Tüpün en derin noktası}, {3 dalgaların} {2 yaklaşık altmış metre} {3 altındadır}."
     s9:
       en: "{1 Earthquakes} {2 are a real danger} {3 here}, {4 so} {5 parts of the tunnel} {6 can bend a little} {7 without breaking}."

@@ -26,7 +26,7 @@ paragraphs:
       tr: "{1 Mary} {3 kış fırtınalarından sonra} {2 kumsalı tarardı}, {4 çünkü} {5 yağmur ve dalgalar} {7 yeni kayaları} {6 aşağı indirirdi}."
     s5:
       en: "{1 Once}, {2 falling rocks} {3 killed her dog} {4 just in front of her}."
-      tr: "{1 Bir keresinde} {2 düşen kayalar} {3 köpeğini} {4 tam gözünün önünde} {3 öldürdü}."
+      tr: "{1 Bir keresinde}, {2 düşen kayalar} {4 tam gözünün önünde} {3 köpeğinin ölümüne yol açtı}."
     s6:
       en: "{1 In 1823}, {2 she found} {3 the skeleton of a strange sea animal} {4 with a very long neck}."
       tr: "{1 1823’te} {4 çok uzun boyunlu}, {3 tuhaf bir deniz hayvanının iskeletini} {2 buldu}."
@@ -52,7 +52,7 @@ paragraphs:
       tr: "{1 Bu adamlar} {2 onun fosilleri hakkında yazdı} {3 ve} {4 çoğu zaman} {5 adını anmadı}."
     s12:
       en: "{1 Today} {2 you can see} {3 her sea animals} {4 in London’s Natural History Museum}, {5 with her name beside them}."
-      tr: "{1 Bugün} {3 onun deniz hayvanlarını} {4 Londra’daki Doğa Tarihi Müzesi’nde}, {5 yanlarında onun adıyla birlikte} {2 görebilirsiniz}."
+      tr: "{1 Bugün} {3 onun deniz hayvanlarını} {4 Londra’daki Doğa Tarihi Müzesi’nde}, {5 yanlarında adı yazılı olarak} {2 görebilirsiniz}."
 keyWords:
   - lemma: cliff
     pos: noun

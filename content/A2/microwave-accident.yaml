@@ -8,11 +8,11 @@ exams: [YDT]
 topicTerms: [radar, microwave, microwaves, popcorn]
 paragraphs:
   - s1:
-      en: "{1 Percy Spencer} {2 was not thinking} {3 about cooking}."
+      en: "{1 Percy Spencer} {2 was not thinking about} {3 cooking}."
       tr: "{1 Percy Spencer’ın} {2 aklında} {3 yemek pişirmek} {2 yoktu}."
     s2:
       en: "{1 He was an American engineer}, {2 and} {3 in 1945} {4 his company} {5 was making parts for radar}."
-      tr: "{1 Amerikalı bir mühendisti} {2 ve} {3 1945’te} {4 çalıştığı şirket} {5 radar parçaları yapıyordu}."
+      tr: "{1 Amerikalı bir mühendisti} {2 ve} {4 çalıştığı şirket} {3 1945’te} {5 radar parçaları yapıyordu}."
     s3:
       en: "{1 These parts} {2 produced} {3 microwaves}, {4 a kind of radio wave}."
       tr: "{1 Bu parçalar}, {4 bir tür radyo dalgası olan} {3 mikrodalgaları} {2 üretiyordu}."
@@ -46,8 +46,8 @@ paragraphs:
       en: "{1 His company} {2 began to sell} {3 microwave ovens} {4 in 1947}."
       tr: "{1 Çalıştığı şirket} {4 1947’de} {3 mikrodalga fırın} {2 satmaya başladı}."
     s13:
-      en: "{1 The first model} {2 was about as tall} {3 as a man} {4 and} {5 weighed} {6 over 300 kilos}."
-      tr: "{1 İlk model} {2 aşağı yukarı} {3 bir insan kadar} {2 uzundu} {4 ve} {5 ağırlığı} {6 300 kilodan fazlaydı}."
+      en: "{1 The first model} {2 was} {3 about} {2 as tall as a man} {4 and} {5 weighed over 300 kilos}."
+      tr: "{1 İlk model} {3 aşağı yukarı} {2 bir insan kadar uzundu} {4 ve} {5 ağırlığı 300 kilodan fazlaydı}."
       structure: comparison
       note: "“as tall as” eşitlik bildirir: “… kadar uzun”. Önündeki “about” burada “hakkında” değil, “aşağı yukarı” demektir."
     s14:

@@ -18,11 +18,11 @@ paragraphs:
       en: "{1 His name} {2 was Vincenzo Peruggia}, {3 and} {4 he knew the building} {5 from an earlier job}."
       tr: "{1 Adı} {2 Vincenzo Peruggia’ydı} {3 ve} {4 binayı} {5 önceki bir işinden} {4 tanıyordu}."
   - s4:
-      en: "{1 At first}, {2 nobody} {3 was worried}."
-      tr: "{1 Başlangıçta} {2 kimse} {3 endişelenmedi}."
+      en: "{1 At first}, {2 nobody was worried}."
+      tr: "{1 Başlangıçta} {2 kimse endişelenmedi}."
     s5:
       en: "{1 The guards} {2 thought} {3 that the museum’s photographers had the painting}."
-      tr: "{1 Bekçiler} {3 tablonun müzenin fotoğrafçılarında olduğunu} {2 sandı}."
+      tr: "{1 Bekçiler}, {3 tablonun müze fotoğrafçılarında olduğunu} {2 sandı}."
       structure: noun-clause
       note: "“thought that” sözünden sonra bekçilerin ne sandığı gelir. Bu bölüm Türkçede “-duğunu” ekiyle fiilden önce söylenir."
     s6:

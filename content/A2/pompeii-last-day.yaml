@@ -8,8 +8,8 @@ exams: [YDT]
 topicTerms: [volcano, ash]
 paragraphs:
   - s1:
-      en: "{1 One day in the year 79}, {2 a baker in Pompeii} {3 put} {4 his bread} {5 in the oven}."
-      tr: "{1 79 yılında bir gün} {2 Pompeii’de bir fırıncı} {4 ekmeklerini} {5 fırına} {3 verdi}."
+      en: "{1 One day in the year 79}, {2 a baker in Pompeii} {3 put} {4 his bread} {3 in the oven}."
+      tr: "{1 79 yılında bir gün} {2 Pompeii’de bir fırıncı} {4 ekmeklerini} {3 fırına verdi}."
     s2:
       en: "{1 His busy Roman town} {2 stood} {3 near a green mountain called Vesuvius}."
       tr: "{1 Yaşadığı hareketli Roma kenti}, {3 Vezüv adlı yeşil bir dağın yakınında} {2 bulunuyordu}."
@@ -43,8 +43,8 @@ paragraphs:
       en: "{1 Early the next morning}, {2 very hot gas} {3 came down the mountain}."
       tr: "{1 Ertesi sabah erkenden} {2 çok sıcak bir gaz} {3 dağdan aşağı indi}."
     s12:
-      en: "{1 It moved} {2 faster than a horse}, {3 and} {4 nobody in the town} {5 survived}."
-      tr: "{2 Bir attan daha hızlı} {1 ilerliyordu} {3 ve} {4 kentteki hiç kimse} {5 hayatta kalmadı}."
+      en: "{1 It moved} {2 faster than a horse}, {3 and} {4 nobody} {5 in the town} {4 survived}."
+      tr: "{2 Bir attan daha hızlı} {1 ilerliyordu} {3 ve} {5 kentteki} {4 hiç kimse hayatta kalmadı}."
       structure: quantifier
       note: "İngilizcede olumsuzluğu tek başına “nobody” taşır, fiil olumlu görünür. Türkçede fiil de olumsuz olur: “hiç kimse hayatta kalmadı”."
   - s13:

@@ -14,8 +14,8 @@ paragraphs:
       en: "{1 For months}, {2 sailors} {3 ate} {4 dry bread and salty meat}."
       tr: "{2 Denizciler} {1 aylarca} {4 kuru ekmek ve tuzlu et} {3 yerdi}."
     s3:
-      en: "{1 Slowly}, {2 many of them} {3 became} {4 too weak to stand}."
-      tr: "{2 Birçoğu} {1 yavaş yavaş} {4 ayakta duramayacak kadar güçsüz} {3 düşerdi}."
+      en: "{1 Slowly}, {2 many of them} {3 became} {4 too} {3 weak} {4 to stand}."
+      tr: "{2 Birçoğu} {1 yavaş yavaş} {4 ayakta duramayacak kadar} {3 güçsüz düşerdi}."
       structure: cause-result
       note: "“too + sıfat + to + fiil” kalıbında “not” yoktur ama anlam olumsuzdur: “ayakta duramayacak kadar güçsüz”."
     s4:
@@ -31,11 +31,11 @@ paragraphs:
       en: "{1 He divided them} {2 into six pairs} {3 and} {4 gave} {5 everyone} {6 the same meals}."
       tr: "{1 Onları} {2 ikişer kişilik altı gruba} {1 ayırdı} {3 ve} {5 herkese} {6 aynı yemekleri} {4 verdi}."
     s8:
-      en: "{1 Each pair} {2 also got} {3 something different}, {4 such as vinegar or sea water}."
-      tr: "{1 Her ikiliye} {2 ayrıca}, {4 sirke ya da deniz suyu gibi} {3 farklı bir şey} {2 verildi}."
+      en: "{1 Each pair} {2 also} {1 got} {3 something different}, {4 such as vinegar or sea water}."
+      tr: "{1 Her ikiliye} {2 ayrıca}, {4 sirke ya da deniz suyu gibi} {3 farklı bir şey} {1 verildi}."
     s9:
-      en: "{1 Two lucky men} {2 got} {3 oranges and lemons}."
-      tr: "{1 İki şanslı adama} {3 portakal ve limon} {2 verildi}."
+      en: "{1 Two lucky men got} {2 oranges and lemons}."
+      tr: "{1 İki şanslı adama} {2 portakal ve limon} {1 verildi}."
     s10:
       en: "{1 After six days}, {2 one of them} {3 was well enough} {4 to work again}."
       tr: "{1 Altı gün sonra} {2 bunlardan biri} {4 yeniden çalışacak} {3 kadar iyiydi}."
@@ -48,7 +48,7 @@ paragraphs:
       en: "{1 British warships} {2 only began} {3 to give sailors lemon juice regularly} {4 in 1795}."
       tr: "{1 Britanya savaş gemileri} {3 denizcilere düzenli olarak limon suyu vermeye} {2 ancak} {4 1795’te} {2 başladı}."
     s13:
-      en: "{1 Today} {2 we know} {3 that fresh fruit and vegetables} {4 contain vitamin C}."
+      en: "{1 Today} {2 we know} {4 that} {3 fresh fruit and vegetables} {4 contain vitamin C}."
       tr: "{1 Bugün}, {3 taze meyve ve sebzelerin} {4 C vitamini içerdiğini} {2 biliyoruz}."
     s13b:
       en: "{1 This vitamin} {2 protects the body} {3 from scurvy}."

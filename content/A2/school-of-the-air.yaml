@@ -24,16 +24,16 @@ paragraphs:
       en: "{1 Many farms} {2 already} {3 used radios} {4 to communicate with doctors}."
       tr: "{1 Birçok çiftlik}, {4 doktorlarla iletişim kurmak için} {2 zaten} {3 telsiz kullanıyordu}."
     s6:
-      en: "{1 A teacher}, {2 Adelaide Miethke}, {3 saw} {4 that the same radios} {5 could help children too}."
-      tr: "{2 Adelaide Miethke} {1 adlı bir öğretmen}, {4 aynı telsizlerin} {5 çocuklara da yardımcı olabileceğini} {3 gördü}."
+      en: "{1 A teacher}, {2 Adelaide Miethke}, {3 saw} {5 that} {4 the same radios} {5 could help children too}."
+      tr: "{2 Adelaide Miethke} adlı {1 bir öğretmen}, {4 aynı telsizlerin} {5 çocuklara da yardımcı olabileceğini} {3 gördü}."
       structure: noun-clause
       note: "“saw that” sonrasında tam bir cümle gelir. Bu “that”, “şu” demek değildir; Türkçede “olabileceğini” sözündeki eke dönüşür."
     s7:
       en: "{1 In 1951}, {2 the first School of the Air} {3 opened} {4 in the town of Alice Springs}."
       tr: "{1 1951’de} {4 Alice Springs kasabasında} {2 ilk Telsiz Okulu} {3 açıldı}."
     s8:
-      en: "{1 Soon} {2 pupils} {3 could ask questions}, {4 read stories} {5 and} {6 hear each other’s voices}."
-      tr: "{1 Çok geçmeden} {2 öğrenciler} {3 soru sorabiliyor}, {4 öykü okuyabiliyor} {5 ve} {6 birbirlerinin sesini duyabiliyordu}."
+      en: "{1 Soon} {2 pupils} {3 could ask questions, read stories and hear} {4 each other’s voices}."
+      tr: "{1 Çok geçmeden} {2 öğrenciler} {3 soru sorabiliyor, öykü okuyabiliyor ve} {4 birbirlerinin sesini} {3 duyabiliyordu}."
   - s9:
       en: "{1 In the 2000s}, {2 the internet} {3 replaced} {4 the radio}."
       tr: "{1 2000’li yıllarda} {2 internet} {4 telsizin} {3 yerini aldı}."

@@ -15,7 +15,7 @@ paragraphs:
       tr: "{1 Bugün} {2 bu giysiler} {4 öğrenciler, doktorlar, hatta film yıldızları arasında} {3 rağbet görüyor}."
   - s3:
       en: "{1 Price} {2 is still the main reason}."
-      tr: "{2 Başlıca neden hâlâ} {1 fiyat}."
+      tr: "{1 Fiyat} {2 hâlâ başlıca nedendir}."
     s4:
       en: "{1 A used coat in good condition} {2 often} {3 costs less} {4 than half the price of a new one}."
       tr: "{1 İyi durumdaki kullanılmış bir palto} {2 çoğu zaman} {4 yenisinin yarı fiyatından} {3 daha ucuza gelir}."
@@ -25,8 +25,8 @@ paragraphs:
       en: "{1 Phone apps} {2 make selling simple}, {3 too}."
       tr: "{1 Telefon uygulamaları} {2 satış yapmayı} {3 da} {2 kolay hâle getiriyor}."
     s6:
-      en: "{1 If you no longer wear the coat}, {2 you can take a photo} {3 and} {4 find its third owner} {5 in another city}."
-      tr: "{1 Paltoyu artık giymiyorsanız} {2 bir fotoğraf çekebilir} {3 ve} {5 başka bir şehirde} {4 üçüncü sahibini bulabilirsiniz}."
+      en: "{1 If you no longer wear the coat}, {2 you can take a photo and find} {3 its third owner} {4 in another city}."
+      tr: "{1 Paltoyu artık giymiyorsanız} {2 bir fotoğraf çekebilir ve} {4 başka bir şehirde} {3 üçüncü sahibini} {2 bulabilirsiniz}."
       structure: conditional
       note: "“If” fiile “-se” eki katar. “no longer” da fiili olumsuz yaptığı için ikisi birlikte “artık giymiyorsanız” olur."
   - s7:

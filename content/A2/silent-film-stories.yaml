@@ -10,8 +10,8 @@ paragraphs:
       en: "{1 For about thirty years}, {2 almost all films} {3 were silent}."
       tr: "{1 Yaklaşık otuz yıl boyunca} {2 neredeyse bütün filmler} {3 sessizdi}."
     s2:
-      en: "{1 An actor} {2 could say “I love you”}, {3 but} {4 nobody in the cinema} {5 could hear it}."
-      tr: "{1 Bir oyuncu} {2 “Seni seviyorum” diyebilirdi} {3 ama} {4 sinemadaki hiç kimse} {5 bunu duyamazdı}."
+      en: "{1 An actor} {2 could say “I love you”}, {3 but} {4 nobody} {5 in the cinema} {4 could hear it}."
+      tr: "{1 Bir oyuncu} {2 “Seni seviyorum” diyebilirdi} {3 ama} {5 sinemadaki} {4 hiç kimse bunu duyamazdı}."
       structure: quantifier
       note: "Olumsuzluğu “nobody” taşır, bu yüzden fiilde “not” yoktur. Türkçede fiili de olumsuz yaparız: “hiç kimse duyamazdı”."
     s3:

@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 In 1911}, {2 two teams} {3 began} {4 a race to the South Pole}."
       tr: "{1 1911’de} {2 iki ekip} {4 Güney Kutbu’na doğru bir yarışa} {3 başladı}."
     s2:
-      en: "{1 Roald Amundsen} {2 led the Norwegians}, {3 and} {4 Robert Scott} {5 led the British}."
-      tr: "{2 Norveçlileri} {1 Roald Amundsen}, {5 İngilizleri} {3 ise} {4 Robert Scott} {5 yönetiyordu}."
+      en: "{1 Roald Amundsen} {2 led} {3 the Norwegians}, {4 and} {5 Robert Scott} {2 led} {6 the British}."
+      tr: "{3 Norveçlileri} {1 Roald Amundsen}, {6 İngilizleri} {4 ise} {5 Robert Scott} {2 yönetiyordu}."
   - s3:
       en: "{1 Amundsen} {2 prepared} {3 very carefully}."
       tr: "{1 Amundsen} {3 büyük bir özenle} {2 hazırlandı}."
@@ -43,8 +43,8 @@ paragraphs:
       en: "{1 The five British men} {2 were tired and disappointed}, {3 and} {4 now} {5 they had to go back} {6 across 1,300 kilometres of ice}."
       tr: "{1 Beş İngiliz} {2 yorgundu ve hayal kırıklığına uğramıştı}, {3 üstelik} {4 şimdi} {6 1.300 kilometrelik buzu aşarak} {5 geri dönmeleri gerekiyordu}."
   - s12:
-      en: "{1 The Norwegians} {2 got home} {3 safely}, {4 but} {5 none of those five men} {6 did}."
-      tr: "{1 Norveçliler} {3 sağ salim} {2 eve döndü} {4 ama} {5 o beş adamın hiçbiri} {6 dönemedi}."
+      en: "{1 The Norwegians} {2 got home} {3 safely}, {4 but} {5 none} {6 of those five men} {5 did}."
+      tr: "{1 Norveçliler} {3 sağ salim} {2 eve döndü} {4 ama} {6 o beş adamın} {5 hiçbiri dönemedi}."
       structure: ellipsis
       note: "Sondaki “did”, “got home safely” sözünün yerini tutar. “none” ile birlikte anlamı “hiçbiri dönemedi” olur."
     s13:

@@ -23,7 +23,7 @@ paragraphs:
       en: "{1 After that night}, {2 she rarely sang} {3 on stage} {4 for twenty-seven years}."
       tr: "{1 O geceden sonra} {4 yirmi yedi yıl boyunca} {3 sahnede} {2 nadiren şarkı söyledi}."
   - s6:
-      en: "{1 Why} {2 does the body} {3 behave} {4 like this}?"
+      en: "{1 Why} {3 does} {2 the body} {3 behave} {4 like this}?"
       tr: "{2 Vücut} {1 neden} {4 böyle} {3 davranır}?"
     s7:
       en: "{1 Your brain} {2 sees} {3 a room full of strangers} {4 as a danger}."
@@ -42,13 +42,13 @@ paragraphs:
       structure: comparison
       note: "“than you think” Türkçede tek sözcük olur: “sandığınızdan”. “less” önündeki “much” aradaki farkı büyütür: “çok daha az”."
     s11:
-      en: "{1 They cannot hear} {2 your heart} {3 or} {4 feel} {5 your cold hands}."
-      tr: "{2 Kalbinizin sesini} {1 duyamazlar}, {5 soğuk ellerinizi} {3 de} {4 hissedemezler}."
+      en: "{1 They cannot hear} {2 your heart} {1 or feel} {3 your cold hands}."
+      tr: "{2 Kalbinizin sesini} {1 duyamazlar}, {3 soğuk ellerinizi} {1 de hissedemezler}."
     s12:
       en: "{1 A nervous speaker} {2 often} {3 looks quite calm} {4 from their seats}."
       tr: "{1 Gergin bir konuşmacı}, {4 onların oturduğu yerden} {2 çoğu zaman} {3 oldukça sakin görünür}."
   - s13:
-      en: "{1 For most people}, {2 the first minute} {3 is the worst}."
+      en: "{1 For most people}, {2 the first minute is} {3 the worst}."
       tr: "{1 Çoğu insan için} {3 en kötüsü} {2 ilk dakikadır}."
     s14:
       en: "{1 So} {2 learn} {3 your opening sentences} {4 very well}, {5 and} {6 breathe slowly} {7 before you begin}."

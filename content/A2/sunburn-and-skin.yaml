@@ -12,7 +12,7 @@ paragraphs:
       tr: "{2 Saat dörtte} {1 plajdan ayrılırsınız} {3 ve} {4 sırtınız} {5 gayet iyi görünür}."
     s2:
       en: "{1 By dinner time}, {2 it is red, hot and painful}."
-      tr: "{1 Akşam yemeği vakti geldiğinde ise} {2 sırtınız kızarmış, sıcak ve ağrılı bir hâldedir}."
+      tr: "{1 Akşam yemeği vakti geldiğinde ise} {2 sırtınız kırmızı, sıcak ve ağrılıdır}."
     s3:
       en: "{1 Why} {3 does} {2 sunburn} {3 come so late}?"
       tr: "{2 Güneş yanığı} {1 neden} {3 bu kadar geç ortaya çıkar}?"
@@ -33,8 +33,8 @@ paragraphs:
       structure: purpose
       note: "“to repair” kanın neden gönderildiğini açıklar. Amaç bildiren bu “to”, Türkçede “-mek için” olur."
     s8:
-      en: "{1 That blood} {2 makes your back} {3 red and warm}."
-      tr: "{1 Bu kan} {2 sırtınızın} {3 kızarıp ısınmasına} {2 yol açar}."
+      en: "{1 That blood} {2 makes} {3 your back} {2 red and warm}."
+      tr: "{1 Bu kan} {3 sırtınızın} {2 kızarıp ısınmasına yol açar}."
     s9:
       en: "{1 Some cells} {2 die}, {3 and} {4 a few days later} {5 they come off} {6 like thin paper}."
       tr: "{1 Bazı hücreler} {2 ölür} {3 ve} {4 birkaç gün sonra} {6 ince bir kâğıt gibi} {5 soyulur}."

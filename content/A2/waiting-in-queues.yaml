@@ -39,14 +39,14 @@ paragraphs:
       en: "{1 Third}, {2 we want} {3 the queue to be fair}."
       tr: "{1 Üçüncüsü}, {3 kuyruğun adil olmasını} {2 isteriz}."
     s10:
-      en: "{1 In a supermarket}, {2 someone} {3 may arrive after you} {4 and} {5 still pay before you}."
-      tr: "{1 Süpermarkette} {2 biri} {3 sizden sonra gelebilir} {4 ve} {5 yine de sizden önce ödeme yapabilir}."
+      en: "{1 In a supermarket}, {2 someone} {3 may arrive} {4 after you} {3 and} {5 still} {3 pay} {6 before you}."
+      tr: "{1 Süpermarkette} {2 biri} {4 sizden sonra} {3 gelebilir ve} {5 yine de} {6 sizden önce} {3 ödeme yapabilir}."
     s11:
       en: "{1 For this reason}, {2 many banks and airports} {3 use} {4 a single line} {5 for all their desks}."
       tr: "{1 Bu nedenle} {2 birçok banka ve havaalanı} {5 bütün gişeleri için} {4 tek bir kuyruk} {3 kullanır}."
     s12:
-      en: "{1 It looks longer}, {2 but} {3 nobody} {4 loses their turn}."
-      tr: "{1 Bu kuyruk daha uzun görünür}, {2 ama} {3 kimse} {4 sırasını kaybetmez}."
+      en: "{1 It looks longer}, {2 but} {3 nobody loses their turn}."
+      tr: "{1 Bu kuyruk daha uzun görünür}, {2 ama} {3 kimse sırasını kaybetmez}."
   - s13:
       en: "{1 Some theme parks} {2 have} {3 one more trick}."
       tr: "{1 Bazı eğlence parklarının} {3 bir numarası daha} {2 vardır}."

@@ -36,8 +36,8 @@ paragraphs:
       en: "{1 The green colour} {2 disappears}, {3 and} {4 we can see} {5 the yellow} {6 that was there all summer}."
       tr: "{1 Yeşil renk} {2 kaybolur} {3 ve} {6 bütün yaz orada olan} {5 sarıyı} {4 görebiliriz}."
   - s9:
-      en: "{1 Nobody} {2 cleans} {3 a forest}, {4 but} {5 the leaves} {6 never grow into a mountain}."
-      tr: "{3 Ormanı} {1 kimse} {2 temizlemez} {4 ama} {5 yapraklar} {6 hiçbir zaman dağ gibi birikmez}."
+      en: "{1 Nobody cleans} {2 a forest}, {3 but} {4 the leaves} {5 never grow into a mountain}."
+      tr: "{2 Ormanı} {1 kimse temizlemez} {3 ama} {4 yapraklar} {5 hiçbir zaman dağ gibi birikmez}."
     s10:
       en: "{1 Worms, insects and fungi} {2 eat them} {3 on the damp ground}."
       tr: "{1 Solucanlar, böcekler ve mantarlar} {2 onları} {3 nemli zeminde} {2 yer}."
