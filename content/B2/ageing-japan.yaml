@@ -13,8 +13,8 @@ paragraphs:
       structure: apposition
       note: "Virgülden sonraki “a higher proportion” yeni bir özne değildir; önceki bilginin tamamını özetler. “bu oran …” diye bağlayın."
     s2:
-      en: "{1s High life expectancy} {2v is only part} {3 of the explanation}, {4 for the birth rate} {5 has been too low} {6 to sustain the population} {7 since the mid-1970s}."
-      tr: "{1 Beklenen yaşam süresinin uzunluğu}, {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde tutmaya} {5 yetmeyecek kadar düşüktür}."
+      en: "{1s High life expectancy} {2v is only part} {3 of the explanation}, {4 for the birth rate} {5 has been} {6 too} {5 low} {6 to sustain the population} {7 since the mid-1970s}."
+      tr: "{1 Beklenen yaşam süresinin uzunluğu}, {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde tutmaya yetmeyecek kadar} {5 düşüktür}."
       structure: comparison
       note: "“too + sıfat + to” içinde “not” olmasa da anlam olumsuzdur: “aynı düzeyde tutmaya yetmeyecek kadar düşük”."
     s3:
@@ -24,17 +24,17 @@ paragraphs:
       en: "{1 Long reluctant to accept immigrants}, {2s Japan} {3v turned first} {4 to its own citizens}."
       tr: "{1 Göçmen kabul etmekte uzun süre isteksiz davranan} {2 Japonya}, {3 önce} {4 kendi yurttaşlarına} {3 yöneldi}."
     s5:
-      en: "{1s Female employment} {2v has risen substantially}, {3 and about half of those} {4 in their late sixties} {5 still work}."
-      tr: "{1 Kadın istihdamı} {2 önemli ölçüde arttı}; {4 altmışlı yaşlarının sonlarında olanların} {3 da yaklaşık yarısı} {5 hâlâ çalışıyor}."
+      en: "{1s Female employment} {2v has risen substantially}, and {3s about half of those in their late sixties} {4v still work}."
+      tr: "{1 Kadın istihdamı} {2 önemli ölçüde arttı}; {3 altmışlı yaşlarının sonlarında olanların da yaklaşık yarısı} {4 hâlâ çalışıyor}."
     s6:
-      en: "{1 Since these reserves can be used only once}, {2 however}, {3s employers} {4v have called for} {5 looser immigration rules}, {6 and the number of foreign workers} {7 has quietly passed two million}."
-      tr: "{2 Ancak} {1 bu yedek kaynaklar yalnızca bir kez kullanılabildiğinden} {3 işverenler} {5 daha gevşek göç kuralları} {4 talep etti} {6 ve yabancı işçilerin sayısı} {7 sessiz sedasız iki milyonu aştı}."
+      en: "{1 Since these reserves can be used only once}, {2 however}, {3s employers} {4v have called for} {5 looser immigration rules}, and {6s the number of foreign workers} {7v has quietly passed two million}."
+      tr: "{2 Ancak} {1 bu yedek kaynaklar yalnızca bir kez kullanılabildiğinden} {3 işverenler} {5 daha gevşek göç kuralları} {4 talep etti} ve {6 yabancı işçilerin sayısı} {7 sessiz sedasız iki milyonu aştı}."
   - s7:
       en: "{1s Subsidies} {3 designed to encourage larger families} {2v have so far achieved little}."
       tr: "{3 Daha kalabalık aileler kurmayı özendirmek için tasarlanan} {1 devlet destekleri} {2 şimdiye dek pek az sonuç verdi}."
     s8:
-      en: "{1 Even if births doubled tomorrow}, {2sv it would take twenty years} {3 for those babies to start paying taxes}, {4 and until then} {5 they too would need support}."
-      tr: "{1 Doğumlar yarın iki katına çıksa bile} {3 o bebeklerin vergi ödemeye başlaması} {2 yirmi yıl alırdı} {4 ve o zamana kadar} {5 onların da desteğe ihtiyacı olurdu}."
+      en: "{1 Even if births doubled tomorrow}, {2sv it would take twenty years} {3 for those babies to start paying taxes}, and {4 until then} {5s they too} {6v would need support}."
+      tr: "{1 Doğumlar yarın iki katına çıksa bile} {3 o bebeklerin vergi ödemeye başlaması} {2 yirmi yıl alırdı} ve {4 o zamana kadar} {5 onların da} {6 desteğe ihtiyacı olurdu}."
       structure: conditional
       note: "“doubled” geçmişi anlatmaz; “tomorrow” ve “would” bunun bir varsayım olduğunu gösterir. “Even if” ise sonucun yine de değişmeyeceğini söyler."
     s9:

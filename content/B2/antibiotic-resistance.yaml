@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 Alexander Fleming} {2 1945’te} {1 Nobel Ödülü’nü alırken} {5 konuşmasını} {4 bir uyarıyla} {3 bitirdi}."
     s2:
       en: "{1s Anyone who took too little penicillin}, {2 he said}, {3v might teach} {4 the microbes in his body} {5 to survive it}."
-      tr: "{2 Ona göre}, {1 gereğinden az penisilin alan biri} {4 vücudundaki mikroplara} {5 bu ilaca rağmen hayatta kalmayı} {3 öğretebilirdi}."
+      tr: "{2 Ona göre}, {1 gereğinden az penisilin alan biri}, {4 vücudundaki mikroplara} {5 bu ilaca rağmen hayatta kalmayı} {3 öğretebilirdi}."
     s3:
       en: "{1 Eight decades later}, {2s infections} {3 that no longer respond to standard drugs} {4v are estimated to kill} {5 over a million people} {6 a year}."
       tr: "{1 Seksen yıl sonra}, {3 standart ilaçlara artık yanıt vermeyen} {2 enfeksiyonların} {6 yılda} {5 bir milyondan fazla insanı} {4 öldürdüğü tahmin ediliyor}."
@@ -25,16 +25,16 @@ paragraphs:
       en: "{1 In any large population}, {2s a few cells} {3v may carry} {4 a chance genetic change} {5 that allows them to withstand a particular drug}."
       tr: "{1 Her büyük toplulukta} {2 birkaç hücre}, {5 belirli bir ilaca dayanmalarını sağlayan} {4 rastlantısal bir genetik değişiklik} {3 taşıyabilir}."
     s6:
-      en: "{1s Treatment} {2v wipes out} {3 their vulnerable neighbours}, {4 leaving the survivors free} {5 to multiply} {6 without competition}."
-      tr: "{1 Tedavi} {3 bunların savunmasız komşularını} {2 yok eder}, {4 böylece sağ kalanlar} {6 rakipsiz bir ortamda} {4 serbestçe} {5 çoğalabilir}."
+      en: "{1s Treatment} {2v wipes out} {3 their vulnerable neighbours}, {4 leaving the survivors free to multiply} {5 without competition}."
+      tr: "{1 Tedavi} {3 bunların savunmasız komşularını} {2 yok eder}, {4 böylece sağ kalanlar} {5 rakipsiz bir ortamda} {4 serbestçe çoğalabilir}."
       structure: reduced-clause
       note: "Virgülden sonraki “leaving”, ana cümledeki olayın sonucunu verir. Başına “böylece” ekleyerek okuyun."
     s7:
-      en: "{1 Moreover}, {2s bacteria} {3v can exchange} {4 genes} {5 directly}, {6 so a defence that evolves in one species} {7 may soon appear} {8 in another}."
-      tr: "{1 Üstelik} {2 bakteriler} {5 doğrudan} {4 gen} {3 alışverişi yapabilir}; {6 bu yüzden bir türde gelişen savunma} {7 kısa sürede} {8 bir başkasında} {7 ortaya çıkabilir}."
+      en: "{1 Moreover}, {2s bacteria} {3v can exchange genes} {4 directly}, {5 so} {6s a defence that evolves in one species} {7v may soon appear} {8 in another}."
+      tr: "{1 Üstelik} {2 bakteriler} {4 doğrudan} {3 gen alışverişi yapabilir}; {5 bu yüzden} {6 bir türde gelişen savunma} {7 kısa sürede} {8 bir başkasında} {7 ortaya çıkabilir}."
   - s8:
-      en: "{1s The process} {2v is natural}, {3 but human habits} {4 have accelerated it} {5 enormously}."
-      tr: "{1 Bu süreç} {2 doğaldır}, {3 ancak insanların alışkanlıkları} {4 onu} {5 muazzam ölçüde} {4 hızlandırmıştır}."
+      en: "{1s The process} {2v is natural}, {3 but} {4s human habits} {5v have accelerated} {6 it} {7 enormously}."
+      tr: "{1 Bu süreç} {2 doğaldır}, {3 ancak} {4 insanların alışkanlıkları} {6 onu} {7 muazzam ölçüde} {5 hızlandırmıştır}."
     s9:
       en: "{1s Antibiotics} {2v are routinely prescribed} {3 for colds}, {4 even though they have no effect} {5 on the viruses responsible}."
       tr: "{1 Antibiyotikler}, {5 hastalığa yol açan virüsler üzerinde} {4 hiçbir etkileri olmadığı hâlde} {3 soğuk algınlığı için} {2 rutin olarak reçete ediliyor}."
@@ -42,8 +42,8 @@ paragraphs:
       en: "{1s Vast quantities} {2v are also given} {3 to healthy farm animals}, {4 either to prevent disease in crowded conditions} {5 or to make them grow faster}."
       tr: "{4 Ya kalabalık ortamlarda hastalığı önlemek} {5 ya da daha hızlı büyümelerini sağlamak için} {3 sağlıklı çiftlik hayvanlarına} {2 da} {1 çok büyük miktarlarda ilaç} {2 veriliyor}."
   - s11:
-      en: "{1s The obvious answer} {2v would be} {3 to develop new drugs}, {4 yet many large companies} {5 have abandoned the search}."
-      tr: "{1 Akla ilk gelen çözüm} {3 yeni ilaçlar geliştirmek} {2 olurdu}, {4 ne var ki birçok büyük şirket} {5 bu arayıştan vazgeçti}."
+      en: "{1s The obvious answer} {2v would be} {3 to develop new drugs}, {4 yet} {5s many large companies} {6v have abandoned} {7 the search}."
+      tr: "{1 Akla ilk gelen çözüm} {3 yeni ilaçlar geliştirmek} {2 olurdu}, {4 ne var ki} {5 birçok büyük şirket} {7 bu arayıştan} {6 vazgeçti}."
     s12:
       en: "{1s A heart medicine} {2v may be taken} {3 daily for decades}, {4 whereas a course of antibiotics} {5 lasts about a week}."
       tr: "{1 Bir kalp ilacı} {3 onlarca yıl boyunca her gün} {2 alınabilir}, {4 oysa bir antibiyotik tedavisi} {5 yaklaşık bir hafta sürer}."

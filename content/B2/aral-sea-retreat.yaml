@@ -16,11 +16,11 @@ paragraphs:
       structure: apposition
       note: "Virgülden sonraki öbek Aral’ı tanıtır. Buradaki “then”, “sonra” değil, “o zamanlar” demektir."
   - s3:
-      en: "{1 Having no outlet}, {2s the lake} {3v depended} {4 on a delicate balance}: {5 two great rivers replaced} {6 the water that evaporated each summer}."
-      tr: "{1 Dışarıya akışı olmadığından} {2 göl} {4 hassas bir dengeye} {3 bağlıydı}: {6 her yaz buharlaşan suyun} {5 yerini iki büyük nehir dolduruyordu}."
+      en: "{1 Having no outlet}, {2s the lake} {3v depended} {4 on a delicate balance}: {5 two great rivers} {6 replaced} {7 the water that evaporated each summer}."
+      tr: "{1 Dışarıya akışı olmadığından} {2 göl} {4 hassas bir dengeye} {3 bağlıydı}: {7 her yaz buharlaşan suyun} {6 yerini} {5 iki büyük nehir} {6 dolduruyordu}."
     s4:
       en: "{1s Soviet planners} {2v diverted} {3 these rivers} {4 to grow cotton on the arid plains}, {5 digging canals that leaked so badly} {6 that much of the water} {7 never reached a field}."
-      tr: "{1 Sovyet planlamacıları}, {4 kurak ovalarda pamuk yetiştirmek için} {3 bu nehirlerin} {2 yönünü değiştirdi}; {5 kazdıkları kanallar öyle çok sızdırıyordu ki} {6 suyun büyük bölümü} {7 tarlalara hiç ulaşmıyordu}."
+      tr: "{1 Sovyet planlamacıları}, {4 kurak ovalarda pamuk yetiştirmek için} {3 bu nehirlerin} {2 yönünü değiştirdi}; {5 kazdıkları kanallar öyle çok sızdırıyordu} {6 ki suyun büyük bölümü} {7 tarlalara hiç ulaşmıyordu}."
       structure: cause-result
       note: "İlk “that” kanalları niteler; ikincisi “so badly” ile birlikte sonuç bildirir: “öyle çok … ki”."
     s5:
@@ -35,16 +35,16 @@ paragraphs:
       en: "{1s What they underestimated} {2v was the damage} {3 beyond the shore}."
       tr: "{1 Hafife aldıkları şey}, {3 kıyının ötesindeki} {2 zarardı}."
     s8:
-      en: "{1 As the remaining water grew saltier}, {2s the native fish} {3v disappeared}, {4 and with them} {5 the livelihoods of tens of thousands of people}."
-      tr: "{1 Kalan su tuzlandıkça} {2 yerli balıklar} {3 yok oldu}; {4 onlarla birlikte} {5 on binlerce insanın geçim kaynağı da yitip gitti}."
+      en: "{1 As the remaining water grew saltier}, {2s the native fish} {3v disappeared}, {4 and with them} {5s the livelihoods of tens of thousands of people}."
+      tr: "{1 Kalan su tuzlandıkça} {2 yerli balıklar} {3 yok oldu}; {4 onlarla birlikte} {5 on binlerce insanın geçim kaynağı} {3 da yitip gitti}."
       structure: ellipsis
       note: "“and with them” sonrasında fiil yoktur; “disappeared” ikinci özne için de geçerlidir."
     s9:
-      en: "{1s Storms} {2v lifted} {3 salt} {4 from the dry bed}, {5 together with dust contaminated by farm chemicals}, {6 and scattered it over fields and villages}."
-      tr: "{1 Fırtınalar}, {3 tuzu} {5 tarım kimyasallarıyla kirlenmiş tozla birlikte} {4 kuru göl yatağından} {2 kaldırdı} {6 ve tarlaların, köylerin üzerine saçtı}."
+      en: "{1s Storms} {2v lifted} {3 salt} {4 from the dry bed}, {5 together with dust contaminated by farm chemicals}, and {6v scattered it} {7 over fields and villages}."
+      tr: "{1 Fırtınalar}, {3 tuzu}, {5 tarım kimyasallarıyla kirlenmiş tozla birlikte} {4 kuru göl yatağından} {2 kaldırdı} ve {7 tarlaların, köylerin üzerine} {6 saçtı}."
     s10:
-      en: "{1s Lung diseases} {2v became common}, {3 and without a large body of water} {4 to moderate the climate}, {5 summers turned hotter and winters colder}."
-      tr: "{1 Akciğer hastalıkları} {2 yaygınlaştı}; {4 iklimi yumuşatacak} {3 büyük bir su kütlesi kalmayınca da} {5 yazlar daha sıcak, kışlar daha soğuk oldu}."
+      en: "{1s Lung diseases} {2v became common}, {3 and without a large body of water} {4 to moderate the climate}, {5s summers} {6v turned hotter and} {5s winters} {6v colder}."
+      tr: "{1 Akciğer hastalıkları} {2 yaygınlaştı}; {4 iklimi yumuşatacak} {3 büyük bir su kütlesi kalmayınca da} {5 yazlar} {6 daha sıcak}, {5 kışlar} {6 daha soğuk oldu}."
     s11:
       en: "{1 By 2007}, {2s the lake} {3v had shrunk} {4 to a tenth of its former area}."
       tr: "{1 2007’ye gelindiğinde} {2 göl}, {4 eski alanının onda birine} {3 inmişti}."
@@ -52,14 +52,14 @@ paragraphs:
       en: "{1s One part} {2v has been rescued}."
       tr: "{1 Gölün bir bölümü} {2 kurtarıldı}."
     s13:
-      en: "{1 In 2005}, {2s Kazakhstan} {3v completed} {4 a dam} {5 that stops the small northern section} {6 from draining southwards}."
-      tr: "{1 2005’te} {2 Kazakistan}, {5 kuzeydeki küçük kesimin} {6 güneye boşalmasını} {5 önleyen} {4 bir barajı} {3 tamamladı}."
+      en: "{1 In 2005}, {2s Kazakhstan} {3v completed} {4 a dam} {5 that stops the small northern section from draining southwards}."
+      tr: "{1 2005’te} {2 Kazakistan}, {5 kuzeydeki küçük kesimin güneye boşalmasını önleyen} {4 bir barajı} {3 tamamladı}."
     s14:
-      en: "{1s The level there} {2v rose} {3 much faster than anticipated}, {4 and commercial fishing resumed}."
-      tr: "{1 Oradaki su düzeyi} {3 beklenenden çok daha hızlı} {2 yükseldi} {4 ve ticari balıkçılık yeniden başladı}."
+      en: "{1s The level there} {2v rose} {3 much faster than anticipated}, and {4s commercial fishing} {5v resumed}."
+      tr: "{1 Oradaki su düzeyi} {3 beklenenden çok daha hızlı} {2 yükseldi} ve {4 ticari balıkçılık} {5 yeniden başladı}."
     s15:
-      en: "{1s Refilling the south}, {2 however}, {3v would require} {4 several countries} {5 to cut down on irrigation} {6 for decades}, {7 and millions of farmers depend on it}."
-      tr: "{1 Güneyi yeniden doldurmak} {2 ise} {4 birkaç ülkenin} {6 onlarca yıl boyunca} {5 sulamayı azaltmasını} {3 gerektirir}; {7 oysa milyonlarca çiftçi sulamaya bağımlı}."
+      en: "{1s Refilling the south}, {2 however}, {3v would require} {4 several countries} {5 to cut down on irrigation} {6 for decades}, {7 and} {8s millions of farmers} {9v depend on it}."
+      tr: "{1 Güneyi yeniden doldurmak} {2 ise} {4 birkaç ülkenin} {6 onlarca yıl boyunca} {5 sulamayı azaltmasını} {3 gerektirir}; {7 oysa} {8 milyonlarca çiftçi} {9 sulamaya bağımlı}."
     s16:
       en: "{1s Uzbekistan} {2v is now planting} {3 desert bushes} {4 on the old lake bed} {5 to hold the dust in place}."
       tr: "{1 Özbekistan} {2 şimdi}, {5 tozu yerinde tutmak için} {4 eski göl yatağına} {3 çöl çalıları} {2 dikiyor}."

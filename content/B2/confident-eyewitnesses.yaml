@@ -11,19 +11,19 @@ paragraphs:
       en: "{1 In 1984}, {2s an American student named Jennifer Thompson} {3v was attacked} {4 in her own home}."
       tr: "{1 1984’te} {2 Jennifer Thompson adlı Amerikalı bir öğrenci} {4 kendi evinde} {3 saldırıya uğradı}."
     s2:
-      en: "{1 Determined to help the police}, {2sv she studied} {3 the man’s face}, {4 and later} {5 she picked out Ronald Cotton} {6 from a set of photographs}."
-      tr: "{1 Polise yardım etmeye kararlı olduğu için} {3 adamın yüzünü} {2 inceledi} {4 ve daha sonra} {6 bir dizi fotoğraf arasından} {5 Ronald Cotton’ı seçti}."
+      en: "{1 Determined to help the police}, {2sv she studied} {3 the man’s face}, and {4 later} {5sv she picked out} {6 Ronald Cotton} {7 from a set of photographs}."
+      tr: "{1 Polise yardım etmeye kararlı olduğu için} {3 adamın yüzünü} {2 inceledi} ve {4 daha sonra} {7 bir dizi fotoğraf arasından} {6 Ronald Cotton’ı} {5 seçti}."
       structure: reduced-clause
       note: "“Determined” burada çekimli fiil değil, öznenin durumunu anlatan sıfattır. Başına “Because she was” koyarak okuyun."
     s3:
-      en: "{1sv He was convicted} {2 largely on her testimony} {3 and spent} {4 over ten years} {5 in prison} {6 before a DNA test proved} {7 that he was innocent}."
-      tr: "{1 Cotton}, {2 büyük ölçüde Thompson’ın ifadesine dayanılarak} {1 mahkûm edildi} {3 ve} {6 bir DNA testi} {7 suçsuz olduğunu} {6 kanıtlayana kadar} {4 on yılı aşkın bir süreyi} {5 hapiste} {3 geçirdi}."
+      en: "{1sv He was convicted} {2 largely on her testimony} and {3v spent} {4 over ten years} {5 in prison} {6 before a DNA test proved} {7 that he was innocent}."
+      tr: "{1 Cotton}, {2 büyük ölçüde Thompson’ın ifadesine dayanılarak} {1 mahkûm edildi} ve {6 bir DNA testi} {7 suçsuz olduğunu} {6 kanıtlayana kadar} {4 on yılı aşkın bir süreyi} {5 hapiste} {3 geçirdi}."
     s4:
-      en: "{1s Thompson} {2v had not lied}; {3 even after learning the truth}, {4 she still saw Cotton’s face} {5 when she recalled that night}."
-      tr: "{1 Thompson} {2 yalan söylememişti}; {3 gerçeği öğrendikten sonra bile} {5 o geceyi hatırladığında} {4 hâlâ Cotton’ın yüzünü görüyordu}."
+      en: "{1s Thompson} {2v had not lied}; {3 even after learning the truth}, {4sv she still saw} {5 Cotton’s face} {6 when she recalled that night}."
+      tr: "{1 Thompson} {2 yalan söylememişti}; {3 gerçeği öğrendikten sonra bile} {6 o geceyi hatırladığında} {4 hâlâ} {5 Cotton’ın yüzünü} {4 görüyordu}."
   - s5:
-      en: "{1s Such errors} {2v occur} {3 because the brain stores only fragments of an event} {4 and reconstructs the rest} {5 each time we remember it}."
-      tr: "{1 Bu tür hatalar}, {3 beyin bir olayın yalnızca parçalarını sakladığı} {4 ve} {5 olayı her hatırlayışımızda} {4 geri kalanını yeniden kurduğu için} {2 ortaya çıkar}."
+      en: "{1s Such errors} {2v occur} {3 because} {4 the brain stores only fragments of an event} {5 and reconstructs the rest} {6 each time we remember it}."
+      tr: "{1 Bu tür hatalar}, {4 beyin bir olayın yalnızca parçalarını sakladığı} {5 ve} {6 olayı her hatırlayışımızda} {5 geri kalanını yeniden kurduğu} {3 için} {2 ortaya çıkar}."
     s6:
       en: "{1 In a classic experiment}, {2s Elizabeth Loftus and John Palmer} {3v showed} {4 students} {5 a film of a car accident}."
       tr: "{1 Klasikleşmiş bir deneyde} {2 Elizabeth Loftus ile John Palmer} {4 öğrencilere} {5 bir trafik kazasının filmini} {3 izletti}."
@@ -37,13 +37,13 @@ paragraphs:
       note: "Sondaki “none”, az önce geçen adın yerini tutar: “no broken glass”. Türkçede bu adı yinelemek gerekir."
   - s9:
       en: "{1s Confidence} {2v can be altered} {3 by equally subtle influences}."
-      tr: "{1 Kişinin ne kadar emin olduğu da} {3 aynı ölçüde zor fark edilen etkilerle} {2 değişebilir}."
+      tr: "{1 Emin olma derecesi de}, {3 aynı ölçüde zor fark edilen etkilerle} {2 değiştirilebilir}."
     s10:
       en: "{1s An officer} {2 who smiles and says “well done”} {3v may unintentionally turn} {4 a hesitant guess} {5 into a firm belief}."
       tr: "{2 Gülümseyip “aferin” diyen} {1 bir polis memuru}, {4 tereddütlü bir tahmini} {3 istemeden} {5 sağlam bir inanca} {3 dönüştürebilir}."
     s11:
-      en: "{1 By the time the case reaches court}, {2s the witness} {3v may have told} {4 the story} {5 dozens of times} {6 and forgotten ever having had doubts}."
-      tr: "{1 Dava mahkemeye gelene kadar} {2 tanık} {4 olayı} {5 onlarca kez} {3 anlatmış} {6 ve bir zamanlar kuşku duyduğunu unutmuş} {3 olabilir}."
+      en: "{1 By the time the case reaches court}, {2s the witness} {3v may have told} {4 the story} {5 dozens of times} and {6v forgotten} {7 ever having had doubts}."
+      tr: "{1 Dava mahkemeye gelene kadar} {2 tanık} {4 olayı} {5 onlarca kez} {3 anlatmış} ve {7 bir zamanlar kuşku duyduğunu} {6 unutmuş} {3 olabilir}."
       structure: modal-perfect
       note: "“may have” hem “told” hem “forgotten” için geçerlidir: “anlatmış ve unutmuş olabilir”. İkinci fiilde yinelenmemiştir."
     s12:
@@ -58,8 +58,8 @@ paragraphs:
       structure: conditional
       note: "“provided that” burada “sağlamak” fiili değil, “only if” gücünde bir koşul bağlacıdır. Önceki yargı ancak bu koşulla geçerlidir."
     s15:
-      en: "{1 To keep the procedure fair}, {2s many police forces} {3v now have the photographs presented} {4 by an officer} {5 who does not know who the suspect is}."
-      tr: "{1 İşlemin adil kalması için} {2 birçok polis teşkilatı} {3 artık fotoğrafları}, {5 şüphelinin kim olduğunu bilmeyen} {4 bir memura} {3 göstertiyor}."
+      en: "{1 To keep the procedure fair}, {2s many police forces} {3v now have} {4 the photographs} {3v presented} {5 by an officer} {6 who does not know who the suspect is}."
+      tr: "{1 İşlemin adil kalması için} {2 birçok polis teşkilatı} {3 artık} {4 fotoğrafları}, {6 şüphelinin kim olduğunu bilmeyen} {5 bir memura} {3 göstertiyor}."
       structure: causative
       note: "“have + nesne + V3” bir işi başkasına yaptırmaktır. İşi yapan kişi “by” ile verilir."
     s16:

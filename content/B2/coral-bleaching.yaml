@@ -12,8 +12,8 @@ paragraphs:
       en: "{1 Although they cover less than one per cent} {2 of the ocean floor}, {3s coral reefs} {4v support} {5 about a quarter of all marine species}."
       tr: "{3 Mercan resifleri}, {2 okyanus tabanının} {1 yüzde birinden azını kaplasa da} {5 tüm deniz canlısı türlerinin yaklaşık dörtte birini} {4 barındırır}."
     s2:
-      en: "{1s This abundance} {2v rests on} {3 a partnership} {4 between the coral, which is an animal}, {5 and the tiny algae} {6 living inside it}."
-      tr: "{1 Bu bolluk}, {4 bir hayvan olan mercan} {5 ile} {6 onun içinde yaşayan} {5 minicik algler} {4 arasındaki} {3 ortaklığa} {2 dayanır}."
+      en: "{1s This abundance} {2v rests on} {3 a partnership} {4 between} {5 the coral, which is an animal}, {6 and the tiny algae} {7 living inside it}."
+      tr: "{1 Bu bolluk}, {5 bir hayvan olan mercan} {6 ile} {7 onun içinde yaşayan} {6 minicik algler} {4 arasındaki} {3 ortaklığa} {2 dayanır}."
     s3:
       en: "{1 In exchange for shelter}, {2s the algae} {3v supply} {4 sugars} {5 that account for up to ninety per cent} {6 of their host’s energy}."
       tr: "{2 Algler}, {1 barınak karşılığında}, {6 konaklarının enerjisinin} {5 yüzde doksana varan bölümünü oluşturan} {4 şekerleri} {3 sağlar}."
@@ -23,24 +23,24 @@ paragraphs:
       structure: contrast
       note: "İki virgül arasındaki “however”, cümlenin iki yarısını değil, bu cümleyle öncekini karşılaştırır. Çevirirken en başa alın."
     s5:
-      en: "{1s The coral} {2v responds} {3 by expelling them}, {4 and its white skeleton} {5 becomes visible} {6 through its transparent flesh}."
-      tr: "{1 Mercan} {3 onları dışarı atarak} {2 karşılık verir} {4 ve beyaz iskeleti} {6 saydam dokusunun altından} {5 görünür hâle gelir}."
+      en: "{1s The coral} {2v responds} {3 by expelling them}, and {4s its white skeleton} {5v becomes visible} {6 through its transparent flesh}."
+      tr: "{1 Mercan} {3 onları dışarı atarak} {2 karşılık verir} ve {4 beyaz iskeleti} {6 saydam dokusunun altından} {5 görünür hâle gelir}."
     s6:
       en: "{1 Contrary to popular belief}, {2s a bleached coral} {3v is still alive}."
       tr: "{1 Yaygın inanışın aksine}, {2 beyazlamış bir mercan} {3 hâlâ canlıdır}."
     s7:
-      en: "{1 Deprived of its main source of food}, {2sv it slowly starves}, {3 but it can regain its partners} {4 if the water cools in time}."
-      tr: "{1 Başlıca besin kaynağından yoksun kaldığı için} {2 yavaş yavaş açlıktan erir}, {3 ama} {4 su zamanında soğursa} {3 ortaklarını yeniden kazanabilir}."
+      en: "{1 Deprived of its main source of food}, {2sv it slowly starves}, {3 but} {4sv it can regain} {5 its partners} {6 if the water cools in time}."
+      tr: "{1 Başlıca besin kaynağından yoksun kaldığı için} {2 yavaş yavaş açlıktan erir}, {3 ama} {6 su zamanında soğursa} {5 ortaklarını} {4 yeniden kazanabilir}."
       structure: reduced-clause
       note: "V3 ile başlayan öbek edilgendir ve burada neden bildirir: “Because it is deprived of …”. Yoksun kalan, virgülden sonraki özne, yani mercandır."
   - s8:
       en: "{1s What alarms scientists most} {2v is the shrinking interval} {3 between one episode and the next}."
-      tr: "{1 Bilim insanlarını en çok kaygılandıran}, {3 bir beyazlama olayıyla bir sonraki arasındaki} {2 sürenin giderek kısalmasıdır}."
+      tr: "{1 Bilim insanlarını en çok kaygılandıran şey}, {3 bir beyazlama olayıyla bir sonraki arasındaki} {2 sürenin giderek kısalmasıdır}."
       structure: cleft
       note: "Baştaki “What” soru sormaz; “is” fiiline kadar olan bölümün tamamı öznedir. Vurgulanan bilgi bu fiilden sonra gelir."
     s9:
-      en: "{1 Even with fast-growing species}, {2s a badly damaged reef} {3v needs} {4 a decade or more} {5 to recover}, {6 yet the Great Barrier Reef} {7 suffered mass bleaching} {8 five times between 2016 and 2024}."
-      tr: "{2 Ağır hasar görmüş bir resif}, {1 hızlı büyüyen türler barındırsa bile}, {5 toparlanmak için} {4 on yıl ya da daha uzun bir süreye} {3 ihtiyaç duyar}; {6 oysa Büyük Set Resifi} {8 2016 ile 2024 arasında beş kez} {7 kitlesel beyazlamaya uğramıştır}."
+      en: "{1 Even with fast-growing species}, {2s a badly damaged reef} {3v needs} {4 a decade or more} {5 to recover}, {6 yet} {7s the Great Barrier Reef} {8v suffered mass bleaching} {9 five times between 2016 and 2024}."
+      tr: "{2 Ağır hasar görmüş bir resif}, {1 hızlı büyüyen türler barındırsa bile}, {5 toparlanmak için} {4 on yıl ya da daha uzun bir süreye} {3 ihtiyaç duyar}; {6 oysa} {7 Büyük Set Resifi} {9 2016 ile 2024 arasında beş kez} {8 kitlesel beyazlamaya uğramıştır}."
     s10:
       en: "{1s Limiting pollution and fishing} {2v makes} {3 reefs} {2 more resilient}, {4 though such local measures} {5 merely buy time} {6 while the oceans continue to warm}."
       tr: "{1 Kirliliği ve balıkçılığı sınırlamak} {3 resifleri} {2 daha dirençli kılar}, {4 ancak bu tür yerel önlemler}, {6 okyanuslar ısınmaya devam ettiği sürece} {5 yalnızca zaman kazandırır}."

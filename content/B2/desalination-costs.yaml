@@ -17,8 +17,8 @@ paragraphs:
       structure: contrast
       note: "“Whereas” eski ve yeni yöntemi karşı karşıya koyar. “plants” burada “bitkiler” değil, “tesisler” demektir; “force” ise fiildir."
     s3:
-      en: "{1s This method} {2v has cut} {3 energy use} {4 dramatically}, {5 but further savings will be limited}, {6 since the best plants are approaching} {7 the minimum that physics allows}."
-      tr: "{1 Bu yöntem} {3 enerji kullanımını} {4 çarpıcı biçimde} {2 azaltmıştır}; {5 ancak bundan sonraki tasarruf sınırlı kalacaktır}, {6 çünkü en iyi tesisler} {7 fiziğin izin verdiği alt sınıra} {6 yaklaşmaktadır}."
+      en: "{1s This method} {2v has cut} {3 energy use} {4 dramatically}, {5 but} {6s further savings} {7v will be limited}, {8 since the best plants are approaching} {9 the minimum that physics allows}."
+      tr: "{1 Bu yöntem} {3 enerji kullanımını} {4 çarpıcı biçimde} {2 azaltmıştır}; {5 ancak} {6 bundan sonraki tasarruf} {7 sınırlı kalacaktır}, {8 çünkü en iyi tesisler} {9 fiziğin izin verdiği alt sınıra} {8 yaklaşmaktadır}."
     s4:
       en: "{1 As long as the electricity comes from fossil fuels}, {2s every litre} {3v will also add} {4 to carbon emissions}."
       tr: "{1 Elektrik fosil yakıtlardan elde edildiği sürece} {2 her litre}, {4 karbon salımını} {3 da artıracaktır}."
@@ -31,16 +31,16 @@ paragraphs:
       en: "{1 For each litre of fresh water}, {2s a typical plant} {3v discharges} {4 at least a litre of brine}, {5 a concentrated salt solution}, {6 into the sea}."
       tr: "{2 Tipik bir tesis}, {1 her bir litre tatlı su için} {6 denize} {4 en az bir litre salamura}, yani {5 yoğun bir tuz çözeltisi} {3 boşaltır}."
     s7:
-      en: "{1 Being heavier than ordinary seawater}, {2s brine} {3v sinks} {4 and can harm life on the bottom}, {5 particularly where currents are too weak} {6 to disperse it}."
-      tr: "{1 Normal deniz suyundan ağır olduğu için} {2 salamura} {3 dibe çöker} ve {5 özellikle akıntıların} {6 onu dağıtamayacak kadar} {5 zayıf olduğu yerlerde} {4 dipteki canlılara zarar verebilir}."
+      en: "{1 Being heavier than ordinary seawater}, {2s brine} {3v sinks} and {4v can harm} {5 life on the bottom}, {6 particularly} {7 where currents are} {8 too} {7 weak} {8 to disperse it}."
+      tr: "{1 Normal deniz suyundan ağır olduğu için} {2 salamura} {3 dibe çöker} ve {6 özellikle} {7 akıntıların} {8 onu dağıtamayacak kadar} {7 zayıf olduğu yerlerde} {5 dipteki canlılara} {4 zarar verebilir}."
       structure: reduced-clause
       note: "“Being heavier”, “Because it is heavier” cümlesinin kısaltılmışıdır. Ağır olanın ne olduğunu virgülden sonraki özne söyler."
   - s8:
       en: "{1 Even so}, {2s a wealthy coastal city} {3v may consider} {4 the expense} {3 worthwhile}, {5 because the supply continues} {6 regardless of rainfall}."
       tr: "{1 Yine de} {2 varlıklı bir kıyı kenti} {4 bu masrafı} {3 yapmaya değer bulabilir}; {5 çünkü su}, {6 yağıştan bağımsız olarak} {5 gelmeye devam eder}."
     s9:
-      en: "{1s Farmers}, {2 who need vast quantities at a low price}, {3v can rarely afford} {4 it}, {5 and pumping it uphill to distant inland regions} {6 can cost as much as producing it}."
-      tr: "{2 Düşük fiyata çok büyük miktarda suya ihtiyaç duyan} {1 çiftçiler} {4 bu suyun bedelini} {3 nadiren karşılayabilir}; {5 suyu yokuş yukarı, uzak iç bölgelere pompalamak da} {6 onu üretmek kadar pahalıya mal olabilir}."
+      en: "{1s Farmers}, {2 who need vast quantities at a low price}, {3v can rarely afford} {4 it}, and {5s pumping it uphill to distant inland regions} {6v can cost} {7 as much as producing it}."
+      tr: "{2 Düşük fiyata çok büyük miktarda suya ihtiyaç duyan} {1 çiftçiler} {4 bunun} {3 bedelini nadiren karşılayabilir}; {5 suyu yokuş yukarı, uzak iç bölgelere pompalamak da} {7 onu üretmek kadar pahalıya} {6 mal olabilir}."
     s10:
       en: "{1 In many places}, {2s repairing old pipes and recycling waste water} {3v would deliver} {4 the same amount} {5 for considerably less money}."
       tr: "{1 Pek çok yerde} {2 eski boruları onarmak ve atık suyu geri kazanmak}, {4 aynı miktarı} {5 çok daha az parayla} {3 sağlardı}."

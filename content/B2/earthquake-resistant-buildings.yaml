@@ -14,16 +14,16 @@ paragraphs:
       en: "{1s An earthquake} {2v adds} {3 a horizontal force}, {4 as the ground drags the foundations} {5 from side to side} {6 while the upper floors try to stay still}."
       tr: "{1 Deprem} buna {3 yatay bir kuvvet} {2 ekler}; {4 çünkü} {6 üst katlar yerinde kalmaya çalışırken} {4 zemin, temelleri} {5 bir o yana bir bu yana} {4 sürükler}."
     s3:
-      en: "{1 The heavier the structure is}, {2sv the greater this force becomes}, {3 so simply making the walls thicker} {4 is seldom the answer}."
-      tr: "{1 Yapı ne kadar ağırsa} {2 bu kuvvet o kadar büyür}; {3 bu yüzden yalnızca duvarları kalınlaştırmak} {4 nadiren çözüm olur}."
+      en: "{1 The heavier the structure is}, {2v the greater} {3s this force} {2v becomes}, {4 so} {5s simply making the walls thicker} {6v is seldom the answer}."
+      tr: "{1 Yapı ne kadar ağırsa} {3 bu kuvvet} {2 o kadar büyür}; {4 bu yüzden} {5 yalnızca duvarları kalınlaştırmak} {6 nadiren çözüm olur}."
       structure: comparison
       note: "“The + -er …, the + -er …” birlikte değişen iki şeyi bağlar: “ne kadar …, o kadar …”. Koşul ilk yarıda, sonuç ikincidedir."
   - s4:
       en: "{1s Engineers} {2v aim instead} {3 for a frame} {4 that can bend without breaking}."
       tr: "{1 Mühendisler} {2 bunun yerine} {4 kırılmadan eğilebilen} {3 bir taşıyıcı iskelet} {2 hedefler}."
     s5:
-      en: "{1s Concrete} {2v cracks easily} {3 when stretched}, {4 but if it is reinforced with steel bars}, {5 it can sway repeatedly} {6 and absorb a great deal of energy}."
-      tr: "{1 Beton} {3 gerildiğinde} {2 kolayca çatlar}; {4 ama çelik çubuklarla güçlendirilirse} {5 defalarca sallanabilir} {6 ve büyük miktarda enerjiyi soğurabilir}."
+      en: "{1s Concrete} {2v cracks easily} {3 when stretched}, {4 but} {5 if it is reinforced with steel bars}, {6sv it can sway repeatedly} and {7v absorb} {8 a great deal of energy}."
+      tr: "{1 Beton} {3 gerildiğinde} {2 kolayca çatlar}; {4 ama} {5 çelik çubuklarla güçlendirilirse} {6 defalarca sallanabilir} ve {8 büyük miktarda enerjiyi} {7 soğurabilir}."
       structure: reduced-clause
       note: "“when stretched” içinde özne ve “be” düşmüştür: “when it is stretched”. Anlam edilgendir: “gerildiğinde”."
     s6:
@@ -31,10 +31,10 @@ paragraphs:
       tr: "{1 Tasarımcılar} {4 hasarın nerede oluşacağını} {2 bile} {3 önceden} {2 seçer}."
     s7:
       en: "{1s The beams} {2v are made} {3 weaker than the columns} {4 so that they give way first}, {5 since a damaged beam affects one floor}, {6 whereas a failed column} {7 can bring down everything above it}."
-      tr: "{1 Kirişler}, {4 önce onlar dayanımlarını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
+      tr: "{1 Kirişler}, {4 önce onlar dayanımını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
     s8:
-      en: "{1s A building} {2 that has to be demolished afterwards} {3v may therefore have performed} {4 exactly as intended}, {5 provided everyone got out alive}."
-      tr: "{3 Dolayısıyla} {2 sonradan yıkılması gereken} {1 bir bina}, {5 herkes sağ çıkmışsa}, {4 tam da amaçlandığı gibi} {3 davranmış olabilir}."
+      en: "{1s A building} {2 that has to be demolished afterwards} {3v may} {4 therefore} {3v have performed} {5 exactly as intended}, {6 provided everyone got out alive}."
+      tr: "{4 Dolayısıyla} {2 sonradan yıkılması gereken} {1 bir bina}, {6 herkes sağ çıkmışsa}, {5 tam da amaçlandığı gibi} {3 davranmış olabilir}."
       structure: modal-perfect
       note: "“may have performed” geçmişe dönük bir olasılıktır: “davranmış olabilir”. Araya giren “therefore” kalıbı bozmaz; onu cümlenin başına alın."
   - s9:
@@ -44,14 +44,14 @@ paragraphs:
       en: "{1s Such buildings} {2v are increasingly placed} {3 on flexible or sliding supports}, {4 which let the ground move beneath them} {5 and transmit only part of the shaking}."
       tr: "{1 Bu tür binalar} {2 giderek daha sık}, {4 altlarındaki zeminin hareket etmesine izin veren} {5 ve sarsıntının yalnızca bir bölümünü ileten} {3 esnek ya da kayar mesnetlerin üzerine} {2 oturtuluyor}."
     s11:
-      en: "{1 When two powerful earthquakes struck southern Türkiye} {2 in February 2023}, {3s several hospitals built in this way} {4v remained intact} {5 and continued to treat patients}."
-      tr: "{2 Şubat 2023’te} {1 iki şiddetli deprem Türkiye’nin güneyini vurduğunda} {3 bu yöntemle yapılmış birkaç hastane} {4 sapasağlam kaldı} {5 ve hastaları tedavi etmeyi sürdürdü}."
+      en: "{1 When two powerful earthquakes struck southern Türkiye} {2 in February 2023}, {3s several hospitals built in this way} {4v remained intact} and {5v continued to treat} {6 patients}."
+      tr: "{2 Şubat 2023’te} {1 iki şiddetli deprem Türkiye’nin güneyini vurduğunda} {3 bu yöntemle yapılmış birkaç hastane} {4 sapasağlam kaldı} ve {6 hastaları} {5 tedavi etmeyi sürdürdü}."
   - s12:
       en: "{1s Many of the blocks that collapsed} {2v had} {3 defects} {4 that engineers have understood for decades}."
       tr: "{1 Çöken apartmanların birçoğunda}, {4 mühendislerin onlarca yıldır bildiği} {3 kusurlar} {2 vardı}."
     s13:
-      en: "{1s Some} {2v were built} {3 with poor concrete or too little steel}; {4 in others}, {5 open shop fronts} {6 had left the ground floor} {7 far weaker than the flats above}."
-      tr: "{1 Bazıları} {3 kalitesiz betonla ya da gereğinden az çelikle} {2 yapılmıştı}; {4 diğerlerinde} {5 açık dükkân cepheleri} {6 zemin katı} {7 üstteki dairelerden çok daha zayıf} {6 duruma getirmişti}."
+      en: "{1s Some} {2v were built} {3 with poor concrete or too little steel}; {4 in others}, {5s open shop fronts} {6v had left} {7 the ground floor} {8 far weaker than the flats above}."
+      tr: "{1 Bazıları} {3 kalitesiz betonla ya da gereğinden az çelikle} {2 yapılmıştı}; {4 diğerlerinde} {5 açık dükkân cepheleri} {7 zemin katı} {8 üstteki dairelerden çok daha zayıf} {6 duruma getirmişti}."
     s14:
       en: "{1s The country’s current regulations} {2v are strict} {3 by international standards}."
       tr: "{1 Ülkenin yürürlükteki yönetmelikleri} {3 uluslararası ölçütlere göre} {2 sıkıdır}."
@@ -62,7 +62,7 @@ paragraphs:
       note: "“and little for new ones” öbeğinde “they do” yinelenmemiştir. “ones” ise “buildings” yerine geçer."
     s15:
       en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible} {4 to the family buying the flat}."
-      tr: "{1 Beton döküldükten sonra}, {4 daireyi satın alan aile} {2 bir çelik çubuğun eksik olduğunu} {3 göremez}."
+      tr: "{1 Beton döküldükten sonra} {2 eksik bir çelik çubuk}, {4 daireyi satın alan aile için} {3 görünmezdir}."
 keyWords:
   - lemma: horizontal
     pos: adjective

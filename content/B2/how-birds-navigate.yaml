@@ -9,11 +9,11 @@ length: exam
 topicTerms: [compass, starlings, magnetic]
 paragraphs:
   - s1:
-      en: "{1s Many birds} {2v migrate} {3 thousands of kilometres} {4 and return to precisely the same nest}, {5 guided by at least three natural compasses}."
-      tr: "{1 Birçok kuş}, {5 en az üç doğal pusulanın kılavuzluğunda} {3 binlerce kilometre} {2 göç eder} {4 ve tam olarak aynı yuvaya döner}."
+      en: "{1s Many birds} {2v migrate} {3 thousands of kilometres} and {4v return} {5 to precisely the same nest}, {6 guided by at least three natural compasses}."
+      tr: "{1 Birçok kuş}, {6 en az üç doğal pusulanın kılavuzluğunda} {3 binlerce kilometre} {2 göç eder} ve {5 tam olarak aynı yuvaya} {4 döner}."
     s2:
       en: "{1 By day} {2sv they steer} {3 by the sun}, {4 using an internal clock} {5 to allow for its movement across the sky}."
-      tr: "{1 Gündüzleri} {3 güneşe göre} {2 yön bulurlar}; {5 güneşin gökyüzündeki hareketini hesaba katmak için de} {4 bir iç saatten yararlanırlar}."
+      tr: "{1 Gündüzleri} {3 güneşe göre} {2 yön bulurlar}; {5 güneşin gökyüzündeki hareketini hesaba katmak için} {4 de bir iç saatten yararlanırlar}."
     s3:
       en: "{1s Those that travel at night} {2v locate} {3 north} {4 by finding the point} {5 around which the stars appear to rotate}."
       tr: "{1 Gece yol alanlar}, {5 çevresinde yıldızların dönüyormuş gibi göründüğü} {4 noktayı bularak} {3 kuzeyin} {2 yerini belirler}."
@@ -26,18 +26,18 @@ paragraphs:
       en: "{1s A compass}, {2 though}, {3v cannot tell} {4 travellers} {5 where they are}, {6 as a famous experiment made clear}."
       tr: "{2 Ne var ki}, {6 ünlü bir deneyin açıkça gösterdiği gibi}, {1 pusula} {4 yolculara} {5 nerede olduklarını} {3 söyleyemez}."
     s6:
-      en: "{1 In the mid-twentieth century}, {2s about 11,000 starlings} {3 heading for Britain and northern France} {4v were captured} {5 in the Netherlands}, {7 transported by plane} {6 and released in Switzerland}."
-      tr: "{1 Yirminci yüzyılın ortalarında}, {3 Britanya’ya ve Kuzey Fransa’ya gitmekte olan} {2 yaklaşık 11.000 sığırcık} {5 Hollanda’da} {4 yakalandı}, {7 uçakla taşındı} {6 ve İsviçre’de salıverildi}."
+      en: "{1 In the mid-twentieth century}, {2s about 11,000 starlings} {3 heading for Britain and northern France} {4v were captured} {5 in the Netherlands}, {6v transported} {7 by plane} and {8v released} {9 in Switzerland}."
+      tr: "{1 Yirminci yüzyılın ortalarında}, {3 Britanya’ya ve Kuzey Fransa’ya gitmekte olan} {2 yaklaşık 11.000 sığırcık} {5 Hollanda’da} {4 yakalandı}, {7 uçakla} {6 taşındı} ve {9 İsviçre’de} {8 salıverildi}."
       structure: reduced-clause
       note: "“heading for …” yüklem değildir; “which were heading” yerine geçer ve sığırcıkları niteler. Asıl yüklem “were captured” ile başlar."
     s7:
-      en: "{1s The young birds}, {2 which had never made the journey}, {3v kept to} {4 their original direction} {5 and ended up} {6 as far south as Spain}."
-      tr: "{2 Bu yolculuğu daha önce hiç yapmamış olan} {1 genç kuşlar} {4 başlangıçtaki yönlerini} {3 korudu} {5 ve sonunda} {6 güneye, ta İspanya’ya kadar} {5 indi}."
+      en: "{1s The young birds}, {2 which had never made the journey}, {3v kept to} {4 their original direction} and {5v ended up} {6 as far south as Spain}."
+      tr: "{2 Bu yolculuğu daha önce hiç yapmamış olan} {1 genç kuşlar} {4 başlangıçtaki yönlerini} {3 korudu} ve {5 sonunda} {6 güneye, ta İspanya’ya kadar} {5 indi}."
     s8:
-      en: "{1s The adults}, {2 in contrast}, {3v changed course} {4 and flew north-west} {5 towards their usual winter destination}."
-      tr: "{2 Buna karşılık} {1 yetişkinler} {3 rota değiştirdi} {4 ve} {5 kışın her zaman gittikleri yere doğru}, {4 kuzeybatıya uçtu}."
+      en: "{1s The adults}, {2 in contrast}, {3v changed course} and {4v flew} {5 north-west} {6 towards their usual winter destination}."
+      tr: "{2 Buna karşılık} {1 yetişkinler} {3 rota değiştirdi} ve {6 kışın her zaman gittikleri yere doğru}, {5 kuzeybatıya} {4 uçtu}."
     s9:
-      en: "{1sv It seems} {2 that the direction is innate}, {3 whereas the map has to be learnt}, {4 perhaps from landmarks, smells and magnetic patterns} {5 noticed along the way}."
+      en: "{1sv It seems that} {2 the direction is innate}, {3 whereas the map has to be learnt}, {4 perhaps from landmarks, smells and magnetic patterns} {5 noticed along the way}."
       tr: "{1 Görünüşe göre} {2 yön doğuştan geliyor}; {3 haritanın ise}, {4 belki} {5 yol boyunca fark edilen} {4 belirgin yer işaretlerinden, kokulardan ve manyetik örüntülerden} {3 öğrenilmesi gerekiyor}."
       structure: hedging
       note: "“It seems” ve “perhaps” iki ayrı yerde ihtiyat payı bırakır. Bu cümleyi kesin bir bulgu gibi veren çeviri yanlış olur."

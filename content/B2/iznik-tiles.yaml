@@ -8,7 +8,7 @@ exams: [YDS, YÖKDİL, YDT]
 topicTerms: [tile, potter, quartz, glaze, porcelain]
 paragraphs:
   - s1:
-      en: "{1 Run a finger} {2 across a sixteenth-century İznik tile}, {3sv and you will notice} {4 that the red parts stand slightly higher} {5 than the rest}."
+      en: "{1 Run a finger} {2 across a sixteenth-century İznik tile}, {1 and} {3sv you will notice} {4 that the red parts stand slightly higher} {5 than the rest}."
       tr: "{2 On altıncı yüzyıldan kalma bir İznik çinisinin üzerinde} {1 parmağınızı gezdirirseniz} {4 kırmızı kısımların} {5 diğer yerlere göre} {4 biraz daha yüksek durduğunu} {3 fark edersiniz}."
       structure: conditional
       note: "Emir kipinden sonra “and + will” gelirse cümle buyruk değil, koşul bildirir: “gezdirirseniz fark edersiniz”."
@@ -24,11 +24,11 @@ paragraphs:
       structure: reduced-clause
       note: "Sıfatla başlayan öbek neden bildirir; başına “Because they were” koyarak okuyun. “consisting” ise “which consisted” yerine geçer."
     s5:
-      en: "{1 When the red was added in the 1550s}, {2s the empire} {3v was building} {4 on a grand scale}, {5 and tiles soon came to dominate production}."
-      tr: "{1 1550’lerde kırmızı da eklendiğinde} {2 imparatorluk} {4 büyük çapta} {3 imar faaliyeti yürütüyordu} {5 ve çini, çok geçmeden üretime egemen oldu}."
+      en: "{1 When the red was added in the 1550s}, {2s the empire} {3v was building} {4 on a grand scale}, and {5s tiles} {6v soon came to dominate production}."
+      tr: "{1 1550’lerde kırmızı da eklendiğinde} {2 imparatorluk} {4 büyük çapta} {3 imar faaliyeti yürütüyordu} ve {5 çini}, {6 çok geçmeden üretime egemen oldu}."
     s6:
-      en: "{1s Palace artists} {2v sent} {3 designs} {4 from Istanbul}, {5 and the craftsmen turned them} {6 into whole walls of tulips}."
-      tr: "{1 Saray nakkaşları} {4 İstanbul’dan} {3 desenler} {2 gönderiyor}, {5 ustalar da bunları} {6 baştan başa lalelerle kaplı duvarlara} {5 dönüştürüyordu}."
+      en: "{1s Palace artists} {2v sent} {3 designs} {4 from Istanbul}, and {5s the craftsmen} {6v turned} {7 them} {8 into whole walls of tulips}."
+      tr: "{1 Saray nakkaşları} {4 İstanbul’dan} {3 desenler} {2 gönderiyor}, {5 ustalar da} {7 bunları} {8 baştan başa lalelerle kaplı duvarlara} {6 dönüştürüyordu}."
   - s7:
       en: "{1 However}, {2s such a powerful customer} {3v could dictate} {4 its own terms}."
       tr: "{1 Ne var ki} {2 böylesine güçlü bir müşteri} {4 kendi koşullarını} {3 dayatabiliyordu}."
@@ -47,7 +47,7 @@ paragraphs:
       en: "{1s The decline} {2v is visible} {3 in the building itself}: {4 on the later tiles}, {5 the outlines are coarse} {6 and the red is turning brown}."
       tr: "{1 Gerileme} {3 yapının kendisinde} {2 görülebilir}: {4 daha geç tarihli çinilerde} {5 dış çizgiler kabadır} {6 ve kırmızı, kahverengiye dönmektedir}."
   - s12:
-      en: "{1 Afterwards}, {2s large orders} {3v became rare}, {4 and İznik’s increasingly inferior plates} {5 could not compete} {6 with imports from China}."
+      en: "{1 Afterwards}, {2s large orders} {3v became rare}, and {4s İznik’s increasingly inferior plates} {5v could not compete} {6 with imports from China}."
       tr: "{1 Sonrasında} {2 büyük siparişler} {3 seyrekleşti}; {4 İznik’in giderek kalitesizleşen tabakları da} {6 Çin’den ithal edilenlerle} {5 rekabet edemedi}."
     s13:
       en: "{1 By the early eighteenth century}, {2s production} {3v had practically ceased}."

@@ -8,18 +8,18 @@ exams: [YDS, YÖKDİL, YDT]
 topicTerms: [sinkhole, limestone, groundwater, maize, beet]
 paragraphs:
   - s1:
-      en: "{1s Farmers near Karapınar}, {2 on the Konya plain}, {3v sometimes wake} {4 to find that part of a field has vanished} {5 during the night}."
-      tr: "{2 Konya Ovası’nda}, {1 Karapınar yakınlarındaki çiftçiler} {3 bazen uyandıklarında} {4 tarlanın bir bölümünün} {5 geceleyin} {4 yok olduğunu görüyor}."
+      en: "{1s Farmers near Karapınar}, {2 on the Konya plain}, {3v sometimes wake to find} {4 that part of a field has vanished} {5 during the night}."
+      tr: "{2 Konya Ovası’nda}, {1 Karapınar yakınlarındaki çiftçiler} {3 bazen uyandıklarında} {4 tarlanın bir bölümünün} {5 geceleyin} {4 yok olduğunu} {3 görüyor}."
       structure: gerund-infinitive
       note: "“wake to find” amaç bildirmez; “bulmak için uyanmak” değil, “uyanınca beklenmedik bir şeyle karşılaşmak” demektir."
     s2:
-      en: "{1 In its place} {2v is} {3s a round pit with vertical sides}, {4 occasionally deep enough} {5 to swallow a block of flats}."
-      tr: "{1 Onun yerinde}, {4 kimi zaman} {5 bir apartmanı yutacak} {4 kadar derin}, {3 dik kenarlı, yuvarlak bir çukur} {2 duruyor}."
+      en: "{1 In its place} {2v is} {3s a round pit with vertical sides}, {4 occasionally deep} {5 enough to swallow a block of flats}."
+      tr: "{1 Onun yerinde}, {4 kimi zaman} {5 bir apartmanı yutacak kadar} {4 derin}, {3 dik kenarlı, yuvarlak bir çukur} {2 duruyor}."
       structure: inversion
       note: "Yer bildiren öbek başa alınınca özne fiilden sonra gelir. “Orada ne var?” diye sorun: yanıt, özne olan “a round pit” öbeğidir."
     s3:
-      en: "{1s Hundreds of these sinkholes} {2v have been recorded}, {3 and a worryingly large share of them} {4 have opened since 2000}."
-      tr: "{1 Bu obruklardan yüzlercesi} {2 kayda geçti} {3 ve bunların kaygı verecek kadar büyük bir bölümü} {4 2000’den bu yana açıldı}."
+      en: "{1s Hundreds of these sinkholes} {2v have been recorded}, and {3s a worryingly large share of them} {4v have opened} {5 since 2000}."
+      tr: "{1 Bu obruklardan yüzlercesi} {2 kayda geçti} ve {3 bunların kaygı verecek kadar büyük bir bölümü} {5 2000’den bu yana} {4 açıldı}."
   - s4:
       en: "{1s The process itself} {2v is natural}."
       tr: "{1 Sürecin kendisi} {2 doğaldır}."
@@ -27,8 +27,8 @@ paragraphs:
       en: "{1s The plain} {2v rests} {3 on limestone}, {4 a soluble rock} {5 in which slightly acidic groundwater has carved cavities} {6 over thousands of years}."
       tr: "{1 Ova}, {3 kireç taşının}, yani {5 hafif asitli yer altı suyunun} {6 binlerce yılda} {5 içinde boşluklar oyduğu} {4 çözünebilir bir kayacın} {3 üzerinde} {2 yer alır}."
     s6:
-      en: "{1 While a cavity is full}, {2s the water} {3v helps to support} {4 its roof}; {5 once the level drops}, {6 the ground above may abruptly cave in}."
-      tr: "{1 Boşluk doluyken} {2 su}, {4 tavanın} {3 desteklenmesine yardımcı olur}; {5 su düzeyi düşünce} {6 üstteki zemin aniden çökebilir}."
+      en: "{1 While a cavity is full}, {2s the water} {3v helps to support} {4 its roof}; {5 once the level drops}, {6s the ground above} {7v may abruptly cave in}."
+      tr: "{1 Boşluk doluyken} {2 su}, {4 tavanın} {3 desteklenmesine yardımcı olur}; {5 su düzeyi düşünce} {6 üstteki zemin} {7 aniden çökebilir}."
     s7:
       en: "{1s Some of the holes} {2v are so old} {3 that medieval travellers drew water from them}."
       tr: "{1 Çukurların bazıları} {2 o kadar eskidir} {3 ki Orta Çağ yolcuları bunlardan su çekerdi}."
@@ -37,21 +37,21 @@ paragraphs:
       tr: "{1 Değişen şey}, {2 ortaya çıkma sıklıklarıdır}."
     s9:
       en: "{1s The district}, {2 one of the driest in Turkey}, {3v traditionally cultivated} {4 wheat}, {5 which can manage on little rain}."
-      tr: "{2 Türkiye’nin en kurak yerlerinden biri olan} {1 ilçe}, {3 geleneksel olarak} {5 az yağmurla yetinebilen} {4 buğdayı} {3 yetiştirirdi}."
+      tr: "{2 Türkiye’nin en kurak yerlerinden biri olan} {1 ilçe}, {3 geleneksel olarak}, {5 az yağmurla yetinebilen} {4 buğdayı} {3 yetiştirirdi}."
     s10:
       en: "{1 Encouraged by good prices and state support}, {2s many growers} {3v have switched} {4 to maize and sugar beet}, {5 which are more profitable but far thirstier}."
       tr: "{1 İyi fiyatlardan ve devlet desteğinden cesaret alan} {2 pek çok üretici}, {5 daha kârlı olan ama çok daha fazla su isteyen} {4 mısıra ve şeker pancarına} {3 geçti}."
       structure: reduced-clause
       note: "Baştaki “Encouraged” ana fiil değildir; “by” onun edilgen olduğunu gösterir. Öbek, virgülden sonraki “many growers”ı niteler."
     s11:
-      en: "{1s Tens of thousands of wells across the plain}, {2 many of them unlicensed}, {3v now pump} {4 water} {5 faster than rain can replace it}, {6 and in places the level has fallen} {7 by tens of metres}."
-      tr: "{1 Ova genelindeki}, {2 birçoğu ruhsatsız} {1 on binlerce kuyu} {3 artık} {4 suyu}, {5 yağmurun yenileyebileceğinden daha hızlı} {3 çekiyor} {6 ve su düzeyi yer yer} {7 onlarca metre} {6 düşmüş durumda}."
+      en: "{1s Tens of thousands of wells across the plain}, {2 many of them unlicensed}, {3v now pump} {4 water} {5 faster than rain can replace it}, and {6 in places} {7s the level} {8v has fallen} {9 by tens of metres}."
+      tr: "{1 Ova genelindeki}, {2 birçoğu ruhsatsız} {1 on binlerce kuyu} {3 artık} {4 suyu}, {5 yağmurun yenileyebileceğinden daha hızlı} {3 çekiyor} ve {7 su düzeyi} {6 yer yer} {9 onlarca metre} {8 düşmüş durumda}."
     s12:
       en: "{1s Dry years} {2v do} {3 double damage}, {4 since less water enters the ground} {5 just when consumption is highest}."
       tr: "{1 Kurak yıllar} {3 çifte zarar} {2 veriyor}; {4 çünkü} {5 tam da tüketimin en yüksek olduğu sırada} {4 yer altına daha az su giriyor}."
   - s13:
-      en: "{1s Geologists} {2v are mapping} {3 the hazard} {4 so that builders can avoid the worst areas}, {5 but they cannot say} {6 when a particular roof will fail}."
-      tr: "{1 Jeologlar}, {4 inşaatçılar en riskli alanlardan kaçınabilsin diye} {3 tehlikenin} {2 haritasını çıkarıyor}; {5 ancak} {6 belirli bir tavanın ne zaman çökeceğini} {5 söyleyemiyorlar}."
+      en: "{1s Geologists} {2v are mapping} {3 the hazard} {4 so that builders can avoid the worst areas}, {5 but} {6sv they cannot say} {7 when a particular roof will fail}."
+      tr: "{1 Jeologlar}, {4 inşaatçılar en riskli alanlardan kaçınabilsin diye} {3 tehlikenin} {2 haritasını çıkarıyor}; {5 ancak} {7 belirli bir tavanın ne zaman çökeceğini} {6 söyleyemiyorlar}."
     s14:
       en: "{1s Slowing the collapses} {2v would mean} {3 regulating the wells strictly} {4 and returning to less demanding crops}."
       tr: "{1 Çökmeleri yavaşlatmak}, {3 kuyuları sıkı biçimde denetlemek} {4 ve daha az su isteyen ürünlere dönmek} {2 anlamına gelir}."

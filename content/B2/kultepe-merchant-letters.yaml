@@ -30,7 +30,7 @@ paragraphs:
       structure: cause-result
       note: "“since” burada “-den beri” değil, “çünkü” demektir. Ardından bir başlangıç zamanı değil, kazancın nedeni geliyor."
   - s7:
-      en: "{1s Local rulers} {2v guaranteed} {3 the safety of the roads} {4 and, in return}, {5 imposed taxes} {6 on the goods} {7 that passed along them}."
+      en: "{1s Local rulers} {2v guaranteed} {3 the safety of the roads} {4 and, in return}, {5v imposed taxes} {6 on the goods} {7 that passed along them}."
       tr: "{1 Yerel hükümdarlar} {3 yolların güvenliğini} {2 garanti ediyor}, {4 karşılığında da} {7 bu yollardan geçen} {6 mallara} {5 vergi koyuyordu}."
     s8:
       en: "{1s Some merchants} {2v evaded} {3 these charges} {4 by taking a risky route} {5 known as “the narrow track”}."
@@ -44,11 +44,11 @@ paragraphs:
       en: "{1s The business} {2v also relied on} {3 the women who remained in Assur}, {4 where they produced much of the cloth} {5 and negotiated with lenders} {6 on behalf of their absent husbands}."
       tr: "{1 Bu ticaret}, {3 Asur’da kalan kadınlara} {2 da dayanıyordu}; {4 bu kadınlar orada kumaşın önemli bir bölümünü üretiyor} {5 ve} {6 uzaktaki kocaları adına} {5 alacaklılarla pazarlık ediyordu}."
     s11:
-      en: "{1s Their letters} {2v can be} {3 remarkably frank}."
-      tr: "{1 Bu kadınların mektupları} {3 şaşılacak kadar açık sözlü} {2 olabiliyor}."
+      en: "{1s Their letters} {2v can be remarkably frank}."
+      tr: "{1 Bu kadınların mektupları} {2 şaşılacak kadar açık sözlü olabiliyor}."
     s12:
-      en: "{1s One wife} {2v observes} {3 that a neighbour has built two houses} {4 since her husband left}, {5 and demands to know} {6 when they will do the same}."
-      tr: "{1 Bir kadın}, {4 kocası gittiğinden beri} {3 bir komşunun iki ev yaptırdığını} {2 belirtiyor} {5 ve} {6 kendilerinin aynısını ne zaman yapacağını} {5 ısrarla soruyor}."
+      en: "{1s One wife} {2v observes} {3 that a neighbour has built two houses} {4 since her husband left}, and {5v demands to know} {6 when they will do the same}."
+      tr: "{1 Bir kadın}, {4 kocası gittiğinden beri} {3 bir komşunun iki ev yaptırdığını} {2 belirtiyor} ve {6 kendilerinin aynısını ne zaman yapacağını} {5 ısrarla soruyor}."
   - s13:
       en: "{1 Around 1835 BC}, {2s a fire} {3v swept through} {4 the merchants’ district}, {5 forcing the inhabitants to flee} {6 without their documents}."
       tr: "{1 MÖ 1835 dolaylarında} {2 bir yangın} {4 tüccar mahallesini} {3 sardı} {5 ve mahalle sakinlerini} {6 belgelerini alamadan} {5 kaçmak zorunda bıraktı}."
@@ -58,8 +58,8 @@ paragraphs:
       structure: conditional
       note: "“If + had V3, would have V3” geçmişte gerçekleşmemiş bir durumu anlatır. Gerçek bunun tersidir: kâğıda yazmadılar ve belgeler kaldı."
     s15:
-      en: "{1 Instead}, {2s the flames} {3v baked} {4 the clay} {3 hard}, {5 and some letters} {6 were still sealed in their clay envelopes} {7 when archaeologists lifted them from the ruins}."
-      tr: "{1 Oysa} {2 alevler} {4 kili} {3 pişirip sertleştirdi} {5 ve bazı mektuplar}, {7 arkeologlar onları yıkıntılardan çıkardığında} {6 hâlâ kil zarflarının içinde mühürlü duruyordu}."
+      en: "{1 Instead}, {2s the flames} {3v baked} {4 the clay} {3v hard}, and {5s some letters} {6v were still sealed} {7 in their clay envelopes} {8 when archaeologists lifted them from the ruins}."
+      tr: "{1 Oysa} {2 alevler} {4 kili} {3 pişirip sertleştirdi} ve {5 bazı mektuplar}, {8 arkeologlar onları yıkıntılardan çıkardığında} {6 hâlâ} {7 kil zarflarının içinde} {6 mühürlü duruyordu}."
 keyWords:
   - lemma: dispute
     pos: noun

@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 When Tevfik Esenç died} {2 in 1992}, {3s the Ubykh language} {4v lost} {5 its last fluent speaker}."
       tr: "{1 Tevfik Esenç} {2 1992’de} {1 öldüğünde} {3 Ubıh dili}, {5 son akıcı konuşurunu} {4 yitirdi}."
     s2:
-      en: "{1 Having been driven from the Caucasus} {2 in the 1860s}, {3s his ancestors} {4v had settled} {5 in Anatolia}, {6 where Turkish and Circassian} {7 proved more useful in daily life}."
-      tr: "{3 Ataları}, {2 1860’larda} {1 Kafkasya’dan sürüldükten sonra}, {6 Türkçe ile Çerkesçenin} {7 günlük hayatta daha çok işe yaradığı} {5 Anadolu’ya} {4 yerleşmişti}."
+      en: "{1 Having been driven from the Caucasus} {2 in the 1860s}, {3s his ancestors} {4v had settled} {5 in Anatolia}, {6 where} {7 Turkish and Circassian} {6 proved more useful in daily life}."
+      tr: "{3 Ataları}, {2 1860’larda} {1 Kafkasya’dan sürüldükten sonra}, {7 Türkçe ile Çerkesçenin} {6 günlük hayatta daha çok işe yaradığı} {5 Anadolu’ya} {4 yerleşmişti}."
       structure: reduced-clause
       note: "“Having been + V3”, ana olaydan önce olmuş edilgen bir eylemi verir: “sürüldükten sonra”. Kimin sürüldüğünü virgülden sonraki özne söyler."
     s3:
@@ -25,8 +25,8 @@ paragraphs:
       en: "{1 More often}, {2s parents} {3 who were punished or mocked for speaking it} {4v become reluctant} {5 to pass it on}."
       tr: "{1 Daha sık rastlanan durumda}, {3 o dili konuştuğu için cezalandırılmış ya da alaya alınmış} {2 anne babalar} {5 onu aktarma konusunda} {4 isteksiz hâle gelir}."
     s6:
-      en: "{1s Their children} {2v understand it} {3 but reply in the dominant language}, {4 and their grandchildren} {5 inherit little} {6 apart from a few songs and names of dishes}."
-      tr: "{1 Çocukları} {2 dili anlar} {3 ama baskın dilde yanıt verir}; {4 torunlarına ise} {6 birkaç şarkı ve yemek adı dışında} {5 pek bir şey miras kalmaz}."
+      en: "{1s Their children} {2v understand it} {3 but} {4v reply} {5 in the dominant language}, and {6s their grandchildren} {7v inherit little} {8 apart from a few songs and names of dishes}."
+      tr: "{1 Çocukları} {2 onu anlar} {3 ama} {5 baskın dilde} {4 yanıt verir}; {6 torunları ise} {8 birkaç şarkı ve yemek adı dışında} {7 pek bir şey devralmaz}."
     s7:
       en: "{1sv It follows that} {2 a language with a million elderly speakers} {3 may be in greater danger} {4 than one spoken by every child} {5 on a small island}."
       tr: "{1 Buradan şu sonuç çıkar}: {2 Bir milyon yaşlının konuştuğu bir dil}, {5 küçük bir adadaki} {4 her çocuğun konuştuğu bir dilden} {3 daha büyük tehlike altında olabilir}."
@@ -34,10 +34,10 @@ paragraphs:
       note: "“than one spoken …” içindeki “one”, “a language” yerine geçer. “spoken” da onu niteler: “konuşulan bir dil”."
   - s8:
       en: "{1s Governments hoping to reverse the decline} {2v usually turn to} {3 schools}, {4 with mixed results}."
-      tr: "{1 Bu gerilemeyi tersine çevirmeyi uman hükümetler} {2 genellikle} {3 okullara} {2 başvurur}, {4 sonuçlar ise değişkendir}."
+      tr: "{1 Bu gerilemeyi tersine çevirmeyi uman hükümetler} {2 genellikle} {3 okullara} {2 başvurur}; {4 sonuçlar ise değişkendir}."
     s9:
-      en: "{1s Irish} {2v has been a compulsory subject} {3 for about a century}, {4 yet less than two per cent of Ireland’s population} {5 use it daily} {6 outside education}."
-      tr: "{1 İrlandaca} {3 yaklaşık bir yüzyıldır} {2 zorunlu derstir}, {4 yine de İrlanda nüfusunun yüzde ikisinden azı} {5 onu} {6 eğitim dışında} {5 her gün kullanır}."
+      en: "{1s Irish} {2v has been a compulsory subject} {3 for about a century}, {4 yet} {5s less than two per cent of Ireland’s population} {6v use} {7 it daily} {8 outside education}."
+      tr: "{1 İrlandaca} {3 yaklaşık bir yüzyıldır} {2 zorunlu derstir}, {4 yine de} {5 İrlanda nüfusunun yüzde ikisinden azı} {7 onu} {8 eğitim dışında} {7 her gün} {6 kullanır}."
     s10:
       en: "{1s Hebrew}, {2 which had survived for centuries} {3 chiefly in prayer and writing}, {4v was revived} {5 far more successfully}."
       tr: "{2 Yüzyıllarca} {3 esas olarak duada ve yazıda} {2 yaşamış olan} {1 İbranice} ise {5 çok daha başarılı biçimde} {4 canlandırıldı}."
@@ -56,8 +56,8 @@ paragraphs:
       en: "{1 Borrowing an idea from New Zealand’s Maori}, {2s campaigners} {3v opened} {4 “language nests”}, {5 where small children spent the whole day} {6 with older native speakers}."
       tr: "{2 Dil savunucuları}, {1 Yeni Zelanda Maorilerinin bir fikrinden yararlanarak}, {5 küçük çocukların bütün günü} {6 ana dili bu dil olan yaşlılarla} {5 geçirdiği} {4 “dil yuvaları”} {3 açtı}."
     s15:
-      en: "{1s Parents} {2v were expected to} {3 learn it too}, {4 so that the conversation could continue} {5 at home}."
-      tr: "{4 Konuşma} {5 evde de} {4 sürebilsin diye} {1 anne babaların} {3 da dili öğrenmesi} {2 bekleniyordu}."
+      en: "{1s Parents} {2v were expected to} {3 learn it} {1s too}, {4 so that the conversation could continue} {5 at home}."
+      tr: "{4 Konuşma} {5 evde de} {4 sürebilsin diye} {1 anne babaların da} {3 dili öğrenmesi} {2 bekleniyordu}."
       structure: purpose
       note: "“so that … could” amaç bildirir: “-ebilsin diye”. Türkçede bu bölüm çoğunlukla cümlenin başına gelir."
     s16:

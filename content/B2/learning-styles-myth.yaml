@@ -19,21 +19,21 @@ paragraphs:
       en: "{1 In surveys conducted in numerous countries}, {2 including Türkiye}, {3s roughly nine out of ten teachers} {4v have agreed} {5 with this notion}."
       tr: "{2 Türkiye’nin de aralarında bulunduğu} {1 çok sayıda ülkede yapılan anketlerde} {3 her on öğretmenden yaklaşık dokuzu} {5 bu düşünceye} {4 katılmıştır}."
   - s4:
-      en: "{1s Nobody} {2v denies} {3 that learners have preferences}; {4 the question is} {5 whether following them improves results}."
-      tr: "{3 Öğrenenlerin tercihleri olduğunu} {1 kimse} {2 inkâr etmiyor}; {4 asıl soru}, {5 bu tercihlere uymanın sonuçları iyileştirip iyileştirmediğidir}."
+      en: "{1s Nobody} {2v denies} {3 that learners have preferences}; {4s the question} {5v is whether} {6 following them} {5v improves} {7 results}."
+      tr: "{3 Öğrenenlerin tercihleri olduğunu} {1 kimse} {2 inkâr etmiyor}; {4 asıl soru}, {6 bu tercihlere uymanın} {7 sonuçları} {5 iyileştirip iyileştirmediğidir}."
     s5:
       en: "{1s Testing the claim} {2v is fairly straightforward}."
       tr: "{1 Bu iddiayı sınamak} {2 oldukça basittir}."
     s6:
-      en: "{1s Researchers} {2v classify} {3 volunteers} {4 as visual or verbal learners}, {5 randomly assign them} {6 to a lesson based on either pictures or words}, {7 and then give everyone the same examination}."
-      tr: "{1 Araştırmacılar} {3 gönüllüleri} {4 görsel ya da sözel öğrenenler olarak} {2 sınıflandırır}, {5 onları} {6 ya resimlere ya da sözcüklere dayalı bir derse} {5 rastgele atar} {7 ve ardından herkese aynı sınavı uygular}."
+      en: "{1s Researchers} {2v classify} {3 volunteers} {4 as visual or verbal learners}, {5v randomly assign} {6 them} {7 to a lesson based on either pictures or words}, and {8 then} {9v give} {8 everyone the same examination}."
+      tr: "{1 Araştırmacılar} {3 gönüllüleri} {4 görsel ya da sözel öğrenenler olarak} {2 sınıflandırır}, {6 onları} {7 ya resimlere ya da sözcüklere dayalı bir derse} {5 rastgele atar} ve {8 ardından herkese aynı sınavı} {9 uygular}."
     s7:
       en: "{1 If the theory were valid}, {2s each group} {3v would score higher} {4 when taught in its own style}."
       tr: "{1 Kuram geçerli olsaydı} {2 her grup} {4 kendi stilinde ders aldığında} {3 daha yüksek puan alırdı}."
       structure: conditional
       note: "“If … were, … would” gerçeğe aykırı bir varsayım kurar. Sonucu okumadan da yazarın kuramı geçerli bulmadığını anlayabilirsiniz."
     s8:
-      en: "{1 When four psychologists reviewed the literature} {2 in 2008}, {3sv they found} {4 that very few studies had used this design}, {5 and that several of those which had done so} {6 flatly contradicted the prediction}."
+      en: "{1 When four psychologists reviewed the literature} {2 in 2008}, {3sv they found} {4 that very few studies had used this design}, {5 and} {6 that} {5 several of those which had done so} {6 flatly contradicted the prediction}."
       tr: "{1 Dört psikolog} {2 2008’de} {1 literatürü incelediğinde}, {4 pek az çalışmanın bu deseni kullandığını}, {5 kullananlardan birkaçının da} {6 öngörüyle açıkça çeliştiğini} {3 gördü}."
       structure: reference
       note: "“those” “studies” yerine, “done so” ise “used this design” yerine geçer: “bu deseni kullanmış olanlar”. Bu öznenin yüklemi “contradicted” fiilidir."
@@ -44,11 +44,11 @@ paragraphs:
       en: "{1 Why, then}, {2v does} {3s the belief} {2 persist}?"
       tr: "{1 Öyleyse} {3 bu inanç} {1 neden} {2 sürüyor}?"
     s11:
-      en: "{1s It} {2v flatters} {3 our sense of being unique}, {4 and it offers a comforting explanation for failure}: {5 we must have been taught} {6 in the wrong way}."
-      tr: "{1 Bu inanç} {3 benzersiz olduğumuz duygusunu} {2 okşuyor} {4 ve başarısızlığa rahatlatıcı bir açıklama sunuyor}: {5 Bize} {6 yanlış yöntemle} {5 öğretmiş olmalılar}."
+      en: "{1s It} {2v flatters} {3 our sense of being unique}, and {4sv it offers} {5 a comforting explanation for failure}: {6 we must have been taught} {7 in the wrong way}."
+      tr: "{1 Bu inanç} {3 benzersiz olduğumuz duygusunu} {2 okşuyor} ve {5 başarısızlığa rahatlatıcı bir açıklama} {4 sunuyor}: {6 Bize} {7 yanlış yöntemle} {6 öğretmiş olmalılar}."
     s12:
       en: "{1 Besides}, {2s a teacher who adds a diagram} {3 for her “visual” pupils} {4v may well see} {5 them improve}, {6 overlooking the fact} {7 that it helped the rest of the class too}."
-      tr: "{1 Ayrıca} {3 “görsel” öğrencileri için} {2 derse bir şema ekleyen öğretmen}, {7 şemanın sınıfın geri kalanına da yaradığı} {6 gerçeğini gözden kaçırarak} {5 bu öğrencilerin ilerlediğini} {4 pekâlâ görebilir}."
+      tr: "{1 Ayrıca}, {3 “görsel” öğrencileri için} {2 derse bir şema ekleyen öğretmen}, {7 şemanın sınıfın geri kalanına da yaradığı} {6 gerçeğini gözden kaçırarak} {5 bu öğrencilerin ilerlediğini} {4 pekâlâ görebilir}."
       structure: hedging
       note: "“may well” içindeki “well” “iyi” demek değildir; olasılığı güçlendirir: “pekâlâ … -ebilir”."
   - s13:
@@ -58,13 +58,13 @@ paragraphs:
       note: "“Sıfat + as + özne + fiil” dizilişi “although” anlamı taşır: “Although it may seem harmless”. Buradaki “as” “gibi” ya da “çünkü” değildir."
     s14:
       en: "{1sv It also diverts} {2 time and money} {3 from techniques that benefit virtually everyone}, {4 such as testing oneself} {5 and spreading revision over several days}."
-      tr: "{1 Bu etiket ayrıca} {2 zamanı ve parayı}, {4 kendini sınamak} {5 ve tekrarı birkaç güne yaymak} {4 gibi} {3 hemen herkese yarayan tekniklerden} {1 başka yöne kaydırır}."
+      tr: "{1 Ayrıca} {2 zamanı ve parayı}, {4 kendini sınamak} {5 ve tekrarı birkaç güne yaymak} {4 gibi} {3 hemen herkese yarayan tekniklerden} {1 uzaklaştırır}."
     s15:
       en: "{1 As for choosing} {2 between pictures and sounds}, {3s the subject} {4v is usually a better guide} {5 than the student}."
       tr: "{2 Resimlerle sesler arasında} {1 seçim yapmaya gelince}, {3 konu} {5 öğrenciye kıyasla} {4 genellikle daha iyi bir kılavuzdur}."
     s16:
-      en: "{1s Even the keenest listener} {2v needs} {3 a map} {4 to learn the shape of Africa}, {5 and no diagram can teach} {6 what a French vowel sounds like}."
-      tr: "{1 En hevesli dinleyici bile} {4 Afrika’nın biçimini öğrenmek için} {3 haritaya} {2 ihtiyaç duyar} {5 ve hiçbir şema} {6 Fransızcadaki bir ünlü sesin kulağa nasıl geldiğini} {5 öğretemez}."
+      en: "{1s Even the keenest listener} {2v needs} {3 a map} {4 to learn the shape of Africa}, and {5s no diagram} {6v can teach} {7 what a French vowel sounds like}."
+      tr: "{1 En hevesli dinleyici bile} {4 Afrika’nın biçimini öğrenmek için} {3 haritaya} {2 ihtiyaç duyar} ve {5 hiçbir şema} {7 Fransızcadaki bir ünlü sesin kulağa nasıl geldiğini} {6 öğretemez}."
 keyWords:
   - lemma: widespread
     pos: adjective

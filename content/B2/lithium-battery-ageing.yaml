@@ -16,22 +16,22 @@ paragraphs:
       structure: ellipsis
       note: "“as it did” içindeki “did”, “contained” fiilinin yerini tutar. Yardımcı fiili tek başına görünce asıl fiili cümlenin öncesinde arayın."
     s3:
-      en: "{1s The underlying problem} {2v is} {3 that less and less of that lithium} {4 is free to move}."
-      tr: "{1 Altta yatan sorun}, {3 bu lityumun giderek daha azının} {4 serbestçe hareket edebiliyor} {2 olmasıdır}."
+      en: "{1s The underlying problem} {2v is that} {3 less and less of that lithium} {2v is free to move}."
+      tr: "{1 Altta yatan sorun}, {3 bu lityumun giderek daha azının} {2 serbestçe hareket edebiliyor olmasıdır}."
   - s4:
       en: "{1s Such a battery} {2v works} {3 by sending lithium ions back and forth} {4 through a liquid} {5 between two electrodes}, {6 one of which is usually made of graphite}."
       tr: "{1 Bu tür bir pil}, {6 biri genellikle grafitten yapılan} {5 iki elektrot arasında}, {4 bir sıvının içinden} {3 lityum iyonlarını bir o yana bir bu yana göndererek} {2 çalışır}."
       structure: relative-clause
       note: "“one of which” “bunlardan biri” demektir ve hemen önceki çoğul isme, iki elektroda döner."
     s5:
-      en: "{1 During the very first charge}, {2s the liquid} {3v reacts} {4 with the graphite} {5 and covers it with a microscopic film}."
-      tr: "{1 Daha ilk şarj sırasında} {2 sıvı} {4 grafitle} {3 tepkimeye girer} {5 ve onu mikroskobik bir tabakayla kaplar}."
+      en: "{1 During the very first charge}, {2s the liquid} {3v reacts} {4 with the graphite} and {5v covers it} {6 with a microscopic film}."
+      tr: "{1 Daha ilk şarj sırasında} {2 sıvı} {4 grafitle} {3 tepkimeye girer} ve {5 onu} {6 mikroskobik bir tabakayla} {5 kaplar}."
     s6:
-      en: "{1s This film} {2v is beneficial}, {3 as it shields the electrode} {4 from further attack}, {5 but it is built partly from lithium} {6 that can never be used again}."
-      tr: "{1 Bu tabaka}, {3 elektrodu} {4 daha fazla aşınmaktan} {3 koruduğu için} {2 yararlıdır}, {5 ama bir bölümü}, {6 bir daha asla kullanılamayacak} {5 lityumdan oluşur}."
+      en: "{1s This film} {2v is beneficial}, {3 as it shields the electrode} {4 from further attack}, {5 but} {6sv it is built partly} {7 from lithium} {8 that can never be used again}."
+      tr: "{1 Bu tabaka}, {3 elektrodu} {4 daha fazla aşınmaktan} {3 koruduğu için} {2 yararlıdır}, {5 ama} {6 bir bölümü}, {8 bir daha asla kullanılamayacak} {7 lityumdan} {6 oluşur}."
     s7:
-      en: "{1 Unfortunately}, {2s graphite} {3v swells} {4 each time it absorbs ions}, {5 so the film cracks} {6 and more lithium is consumed} {7 in repairing it}."
-      tr: "{1 Ne yazık ki} {2 grafit} {4 iyonları her içine alışında} {3 şişer}; {5 bu yüzden tabaka çatlar} {6 ve} {7 onu onarmak için} {6 daha fazla lityum harcanır}."
+      en: "{1 Unfortunately}, {2s graphite} {3v swells} {4 each time it absorbs ions}, {5 so} {6s the film} {7v cracks} and {8s more lithium} {9v is consumed} {10 in repairing it}."
+      tr: "{1 Ne yazık ki} {2 grafit} {4 iyonları her içine alışında} {3 şişer}; {5 bu yüzden} {6 tabaka} {7 çatlar} ve {10 onu onarmak için} {8 daha fazla lityum} {9 harcanır}."
     s8:
       en: "{1s Hundreds of these tiny repairs} {2v result in} {3 a noticeable loss of capacity}."
       tr: "{1 Bu türden yüzlerce küçük onarım}, {3 gözle görülür bir kapasite kaybıyla} {2 sonuçlanır}."
@@ -41,22 +41,22 @@ paragraphs:
       structure: noun-clause
       note: "“How” ile başlasa da bu bir soru değildir. “How fast … deteriorates” bütünüyle öznedir; yan yana duran iki fiilden ikincisi yüklemdir."
     s10:
-      en: "{1s Heat} {2v speeds up} {3 these destructive reactions}, {4 and so does} {5 being fully charged} {6 for prolonged periods}."
+      en: "{1s Heat} {2v speeds up} {3 these destructive reactions}, and {4v so does} {5s being fully charged} {6 for prolonged periods}."
       tr: "{1 Isı} {3 bu yıpratıcı tepkimeleri} {2 hızlandırır}; {6 uzun süreler boyunca} {5 tam dolu kalmak} {4 da aynı etkiyi yapar}."
       structure: inversion
       note: "“so does + özne” devrik bir yapıdır ve “o da öyle yapar” anlamına gelir. Buradaki “so” sonuç bildirmez."
     s11:
-      en: "{1s A full phone} {2 left in a hot car} {3v is therefore ageing rapidly}, {4 even if it is switched off}."
-      tr: "{3 Dolayısıyla} {2 sıcak bir arabada bırakılan} {1 şarjı dolu bir telefon}, {4 kapalı olsa bile} {3 hızla yaşlanmaktadır}."
+      en: "{1s A full phone} {2 left in a hot car} {3v is} {4 therefore} {3v ageing rapidly}, {5 even if it is switched off}."
+      tr: "{4 Dolayısıyla} {2 sıcak bir arabada bırakılan} {1 şarjı dolu bir telefon}, {5 kapalı olsa bile} {3 hızla yaşlanmaktadır}."
     s12:
       en: "{1s Charging in freezing weather} {2v poses} {3 a different risk}, {4 because the ions enter the graphite too slowly} {5 and accumulate on its surface} {6 as metal}."
       tr: "{1 Dondurucu havada şarj etmek} ise {3 farklı bir risk} {2 oluşturur}, {4 çünkü iyonlar grafite fazla yavaş girer} {5 ve} {6 metal olarak} {5 yüzeyinde birikir}."
   - s13:
-      en: "{1 In terms of basic chemistry}, {2s many electric car batteries} {3v differ little} {4 from those in phones}, {5 yet they commonly last} {6 for a decade or more}."
-      tr: "{1 Temel kimyası bakımından} {2 birçok elektrikli otomobil pili} {4 telefonlardakilerden} {3 pek farklı değildir}, {5 yine de çoğu zaman} {6 on yıl ya da daha uzun süre} {5 dayanır}."
+      en: "{1 In terms of basic chemistry}, {2s many electric car batteries} {3v differ little} {4 from those in phones}, {5 yet} {6sv they commonly last} {7 for a decade or more}."
+      tr: "{1 Temel kimya bakımından} {2 birçok elektrikli otomobil pili} {4 telefonlardakilerden} {3 pek farklı değildir}, {5 yine de} {6 çoğu zaman} {7 on yıl ya da daha uzun süre} {6 dayanır}."
     s14:
-      en: "{1s Their temperature} {2v is} {3 carefully} {2 regulated}, {4 and their software usually prevents them} {5 from being completely filled or emptied}."
-      tr: "{1 Bu pillerin sıcaklığı} {3 özenle} {2 düzenlenir} {4 ve yazılımları genellikle} {5 tamamen dolmalarını ya da boşalmalarını} {4 önler}."
+      en: "{1s Their temperature} {2v is} {3 carefully} {2v regulated}, and {4s their software} {5v usually prevents} {6 them from being completely filled or emptied}."
+      tr: "{1 Bu pillerin sıcaklığı} {3 özenle} {2 düzenlenir} ve {4 yazılımları} {5 genellikle} {6 tamamen dolmalarını ya da boşalmalarını} {5 önler}."
     s15:
       en: "{1s Phone makers} {2v have traditionally sacrificed} {3 this protection} {4 for a compact design} {5 and a few extra hours of use}."
       tr: "{1 Telefon üreticileri} {3 bu korumayı} {4 az yer kaplayan bir tasarım} {5 ve fazladan birkaç saatlik kullanım} {4 uğruna} {2 öteden beri feda etmiştir}."

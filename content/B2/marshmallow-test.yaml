@@ -8,8 +8,8 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [marshmallow]
 paragraphs:
   - s1:
-      en: "{1s A four-year-old} {2v is left alone} {3 with a marshmallow} {4 and a promise}: {5 if she can resist the temptation} {6 until the adult returns}, {7 she will get two}."
-      tr: "{1 Dört yaşında bir çocuk}, {3 bir şekerleme} {4 ve bir vaatle} {2 baş başa bırakılır}: {6 yetişkin dönene kadar} {5 yeme isteğine karşı koyabilirse} {7 iki tane alacaktır}."
+      en: "{1s A four-year-old} {2v is left alone} {3 with a marshmallow and a promise}: {4 if she can resist the temptation} {5 until the adult returns}, {6 she will get two}."
+      tr: "{1 Dört yaşında bir çocuk}, {3 bir şekerleme ve bir vaatle} {2 baş başa bırakılır}: {5 yetişkin dönene kadar} {4 yeme isteğine karşı koyabilirse} {6 iki tane alacaktır}."
     s2:
       en: "{1s Walter Mischel} {2v began conducting} {3 such experiments} {4 at Stanford University} {5 in the late 1960s}."
       tr: "{1 Walter Mischel}, {5 1960’ların sonlarında} {4 Stanford Üniversitesinde} {3 bu tür deneyler} {2 yürütmeye başladı}."
@@ -19,11 +19,11 @@ paragraphs:
       structure: noun-clause
       note: "“that” sonrasındaki özne “the children”, fiili “had grown”dur. Aradaki “who had waited longest” yalnızca çocukları niteler."
     s4:
-      en: "{1s The finding} {2v was widely interpreted} {3 as proof that willpower determines a child’s destiny}, {4 and some schools added self-control to the curriculum}."
-      tr: "{1 Bu bulgu} {2 yaygın biçimde}, {3 çocuğun yazgısını iradenin belirlediğinin kanıtı olarak} {2 yorumlandı} {4 ve bazı okullar öz denetimi müfredata ekledi}."
+      en: "{1s The finding} {2v was widely interpreted} {3 as proof that willpower determines a child’s destiny}, and {4s some schools} {5v added} {6 self-control to the curriculum}."
+      tr: "{1 Bu bulgu} {2 yaygın biçimde}, {3 çocuğun yazgısını iradenin belirlediğinin kanıtı olarak} {2 yorumlandı} ve {4 bazı okullar} {6 öz denetimi müfredata} {5 ekledi}."
   - s5:
       en: "{1 Yet} {2s the famous result} {3v rested} {4 on a sample of under a hundred children}, {5 all recruited from the university’s own nursery}."
-      tr: "{1 Oysa} {2 bu ünlü sonuç}, {5 hepsi üniversitenin kendi anaokulundan seçilmiş} {4 ve sayısı yüzü bulmayan çocuklardan oluşan bir örnekleme} {3 dayanıyordu}."
+      tr: "{1 Oysa} {2 bu ünlü sonuç}, {5 hepsi üniversitenin kendi anaokulundan seçilmiş}, {4 yüzden az çocuktan oluşan bir örnekleme} {3 dayanıyordu}."
     s6:
       en: "{1 In 2018}, {2s sceptical psychologists} {3v looked into} {4 the question} {5 using data on about nine hundred children} {6 from far more diverse households}."
       tr: "{1 2018’de} {2 kuşkucu psikologlar}, {6 çok daha çeşitli hanelerden gelen} {5 yaklaşık dokuz yüz çocuğa ait verileri kullanarak} {4 konuyu} {3 araştırdı}."
@@ -31,8 +31,8 @@ paragraphs:
       en: "{1s Waiting} {2v was still associated} {3 with subsequent academic achievement}, {4 although the link was only about half as strong}."
       tr: "{1 Beklemek} {3 sonraki akademik başarıyla} {2 yine ilişkiliydi}; {4 ancak bağlantı öncekinin yalnızca yaklaşık yarısı kadar güçlüydü}."
     s8:
-      en: "{1 Once family background and early mental ability} {2 were taken into account}, {3s little of it} {4v remained}."
-      tr: "{1 Aile ortamı ve erken yaştaki zihinsel yetenek} {2 hesaba katılınca} {3 bu bağlantıdan} {4 geriye} {3 pek az şey} {4 kaldı}."
+      en: "{1 Once} {2 family background and early mental ability} {1 were taken into account}, {3s little of it} {4v remained}."
+      tr: "{2 Aile ortamı ve erken yaştaki zihinsel yetenek} {1 hesaba katılınca} {3 bu bağlantıdan} {4 geriye} {3 pek az şey} {4 kaldı}."
       structure: quantifier
       note: "Önünde “a” olmayan “little”, “neredeyse hiç” demeye yakındır. “it” önceki cümledeki “the link” yerine geçer."
     s9:
@@ -44,8 +44,8 @@ paragraphs:
       en: "{1s A smaller experiment} {2v suggests} {3 one reason why homes matter}."
       tr: "{1 Daha küçük bir deney}, {3 ev ortamını önemli kılan nedenlerden birine} {2 işaret ediyor}."
     s11:
-      en: "{1 Before the test}, {2s a researcher} {3v promised} {4 each child} {5 better art materials}, {6 then either brought them} {7 or came back with an apology}."
-      tr: "{1 Testten önce} {2 bir araştırmacı} {4 her çocuğa} {5 daha iyi resim malzemeleri} {3 vadetti}, {6 sonra ya bunları getirdi} {7 ya da özür dileyerek geri döndü}."
+      en: "{1 Before the test}, {2s a researcher} {3v promised} {4 each child} {5 better art materials}, {6 then} {7v either brought them} {8 or} {9v came back} {10 with an apology}."
+      tr: "{1 Testten önce} {2 bir araştırmacı} {4 her çocuğa} {5 daha iyi resim malzemeleri} {3 vadetti}, {6 sonra} {7 ya bunları getirdi} {8 ya da} {10 özür dileyerek} {9 geri döndü}."
     s12:
       en: "{1s Those who had been let down} {2v gave in} {3 after about three minutes on average}, {4 while the others lasted twelve}."
       tr: "{1 Hayal kırıklığına uğratılanlar} {3 ortalama üç dakika kadar sonra} {2 pes etti}; {4 diğerleri ise on iki dakika dayandı}."

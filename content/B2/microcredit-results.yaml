@@ -8,8 +8,8 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [microcredit]
 paragraphs:
   - s1:
-      en: "{1 In 1976}, {2s the economist Muhammad Yunus} {3v lent} {4 a total of twenty-seven dollars} {5 to forty-two villagers in Bangladesh}, {6 and every one of them repaid him}."
-      tr: "{1 1976’da} {2 iktisatçı Muhammed Yunus}, {5 Bangladeş’te kırk iki köylüye} {4 toplam yirmi yedi dolar} {3 borç verdi} {6 ve hepsi borcunu geri ödedi}."
+      en: "{1 In 1976}, {2s the economist Muhammad Yunus} {3v lent} {4 a total of twenty-seven dollars} {5 to forty-two villagers in Bangladesh}, and {6s every one of them} {7v repaid him}."
+      tr: "{1 1976’da} {2 iktisatçı Muhammed Yunus}, {5 Bangladeş’te kırk iki köylüye} {4 toplam yirmi yedi dolar} {3 borç verdi} ve {6 hepsi} {7 ona borcunu geri ödedi}."
     s2:
       en: "{1s The argument that he later put forward} {2v was appealing}: {3 the poor were natural entrepreneurs} {4 who lacked nothing but capital}."
       tr: "{1 Sonradan ileri sürdüğü sav} {2 çekiciydi}: {3 yoksullar}, {4 sermayeden başka hiçbir eksiği olmayan} {3 doğuştan girişimcilerdi}."
@@ -17,7 +17,7 @@ paragraphs:
       note: "“nothing but” içindeki “but”, “ama” değil, “-den başka” demektir. Yani yoksulların tek eksiği sermayedir."
     s3:
       en: "{1s His Grameen Bank} {2v lent} {3 mainly to women}, {4 who met in small groups} {5 and put pressure on any member} {6 who fell behind with her payments}."
-      tr: "{1 Kurduğu Grameen Bankası} {3 çoğunlukla kadınlara} {2 kredi veriyordu}; {4 bu kadınlar küçük gruplar hâlinde toplanıyor} ve {6 ödemelerinde geciken} {5 her üyeye baskı yapıyordu}."
+      tr: "{1 Kurduğu Grameen Bankası} {3 çoğunlukla kadınlara} {2 kredi veriyordu}; {4 bu kadınlar küçük gruplar hâlinde toplanıyor} {5 ve} {6 ödemelerinde geciken} {5 her üyeye baskı yapıyordu}."
     s4:
       en: "{1 By 2006}, {2 when he won the Nobel Peace Prize}, {3s microcredit} {4v was being promoted} {5 worldwide} {6 as a cure for poverty}."
       tr: "{2 Nobel Barış Ödülü’nü kazandığı} {1 2006 yılına gelindiğinde} {3 mikrokredi}, {5 dünya çapında} {6 yoksulluğun çaresi olarak} {4 tanıtılıyordu}."
@@ -25,8 +25,8 @@ paragraphs:
       en: "{1s The enthusiasm} {2v was based} {3 largely on individual success stories}, {4 the kind in which} {5 a sewing machine pays for a child’s education}."
       tr: "{1 Bu coşku} {3 büyük ölçüde}, {5 bir dikiş makinesinin bir çocuğun okul masrafını çıkardığı} {4 türden} {3 bireysel başarı öykülerine} {2 dayanıyordu}."
     s6:
-      en: "{1 But} {2s people who apply for loans} {3v tend to be more ambitious} {4 than their neighbours}, {5 so they might have prospered anyway}."
-      tr: "{1 Ancak} {2 kredi için başvuranlar} {4 komşularından} {3 genellikle daha hırslıdır}; {5 dolayısıyla kredi almasalar da refaha kavuşabilirlerdi}."
+      en: "{1 But} {2s people who apply for loans} {3v tend to be more ambitious} {4 than their neighbours}, {5 so} {6sv they might have prospered} {7 anyway}."
+      tr: "{1 Ancak} {2 kredi için başvuranlar} {4 komşularından} {3 genellikle daha hırslıdır}; {5 dolayısıyla} {7 kredi almasalar da} {6 refaha kavuşabilirlerdi}."
       structure: modal-perfect
       note: "“might have + V3” geçmişteki başka bir olasılığı düşündürür. Söylenmeyen koşulu “anyway” taşır: “kredi almasalar bile”."
     s7:
@@ -39,37 +39,28 @@ paragraphs:
       en: "{1 Although some borrowers invested in their businesses}, {2s none of the studies} {3v found} {4 a significant rise} {5 in average household income}."
       tr: "{1 Kredi alanların bazıları işlerine yatırım yapmış olsa da} {2 çalışmaların hiçbiri} {5 ortalama hane gelirinde} {4 anlamlı bir artış} {3 bulmadı}."
     s10:
-      en: "{1 Nor} {2v was there} {3s much sign of the widespread ruin} {4 that critics had predicted}."
-      tr: "{4 Eleştirenlerin öngördüğü} {3 yaygın yıkıma dair pek bir belirti} {1 de} {2 yoktu}."
+      en: "{1v Nor was there} {2s much sign of the widespread ruin} {3 that critics had predicted}."
+      tr: "{3 Eleştirenlerin öngördüğü} {2 yaygın yıkıma dair pek bir belirti} {1 de yoktu}."
       structure: inversion
       note: "“Nor” ile başlayan cümle soru gibi devrilir ama soru değildir. Önceki olumsuz yargıya bir yenisini ekler: “… de yoktu”."
     s11:
-      en: "{1s Many borrowers}, {2 it seemed}, {3v ran} {4 a tiny shop} {5 because they could not find a job}, {6 and had little prospect of expanding it}."
-      tr: "{2 Anlaşılan}, {1 kredi alanların birçoğu} {5 iş bulamadığı için} {4 küçücük bir dükkân} {3 işletiyordu} {6 ve bunu büyütme şansları pek yoktu}."
+      en: "{1s Many borrowers}, {2 it seemed}, {3v ran} {4 a tiny shop} {5 because they could not find a job}, and {6v had little prospect} {7 of expanding it}."
+      tr: "{2 Anlaşılan}, {1 kredi alanların birçoğu} {5 iş bulamadığı için} {4 küçücük bir dükkân} {3 işletiyordu} ve {7 bunu büyütme} {6 şansları pek yoktu}."
   - s12:
       en: "{1 Why}, {2 then}, {3v do} {4s millions} {3v keep borrowing}?"
       tr: "{2 Öyleyse} {4 milyonlarca insan} {1 neden} {3 borç almayı sürdürüyor}?"
     s13:
-      en: "{1s The earnings of the poor} {2v are irregular as well as low}, {3 and a funeral or a leaking roof} {4 will not wait for the harvest}."
-      tr: "{1 Yoksulların kazancı} {2 düşük olmasının yanı sıra düzensizdir}; {3 bir cenaze ya da akan bir çatı ise} {4 hasadı beklemez}."
+      en: "{1s The earnings of the poor} {2v are irregular} {3 as well as low}, and {4s a funeral or a leaking roof} {5v will not wait} {6 for the harvest}."
+      tr: "{1 Yoksulların kazancı} {3 düşük olmasının yanı sıra} {2 düzensizdir}; {4 bir cenaze ya da akan bir çatı ise} {6 hasadı} {5 beklemez}."
     s14:
       en: "{1s A loan} {2v lets} {3 a family} {4 spread such a cost over many weeks} {5 rather than sell its only cow}."
       tr: "{1 Kredi}, {3 bir ailenin} {5 tek ineğini satmak yerine} {4 böyle bir masrafı haftalara yaymasına} {2 olanak tanır}."
       structure: contrast
       note: "“rather than” iki yalın fiili karşılaştırıyor: yapılan “spread”, kaçınılan “sell”. Türkçede kaçınılan önce söylenir: “satmak yerine”."
     s15:
-      en: "{1s That flexibility} {2v hardly shows up} {3 in income statistics}, {4 yet customers are willing} {5 to pay high interest for it}."
-      tr: "{1 Bu esneklik} {3 gelir istatistiklerine} {2 pek yansımaz}; {4 yine de müşteriler} {5 onun için yüksek faiz ödemeye} {4 razıdır}."
+      en: "{1s That flexibility} {2v hardly shows up} {3 in income statistics}, {4 yet} {5s customers} {6v are willing} {7 to pay high interest for it}."
+      tr: "{1 Bu esneklik} {3 gelir istatistiklerine} {2 pek yansımaz}; {4 yine de} {5 müşteriler} {7 onun için yüksek faiz ödemeye} {6 razıdır}."
 keyWords:
-  - lemma: repay
-    pos: verb
-    in: s1
-    form: repaid
-    tr: geri ödemek
-    example: The money must be repaid within five years.
-    synonymsEn: [pay back, pay off, refund, reimburse]
-    synonymsTr: [borcunu ödemek, iade etmek, borcunu kapatmak]
-    otherSensesTr: [karşılığını vermek]
   - lemma: put forward
     pos: phrasal verb
     in: s2
@@ -133,6 +124,15 @@ keyWords:
     synonymsEn: [uneven, erratic, unpredictable, sporadic]
     synonymsTr: [değişken, istikrarsız, aralıklı, dengesiz]
     otherSensesTr: [kuralsız, usulsüz, kural dışı]
+  - lemma: as well as
+    pos: linker
+    in: s13
+    tr: yanı sıra
+    example: The course covers grammar as well as pronunciation.
+    pattern: A as well as B
+    synonymsEn: [in addition to, besides, along with, together with, apart from, moreover, furthermore]
+    synonymsTr: [ek olarak, ile birlikte, hem de, yanında, ayrıca, üstelik]
+    otherSensesTr: [kadar iyi]
   - lemma: rather than
     pos: linker
     in: s14

@@ -15,7 +15,7 @@ paragraphs:
       note: "“as though” “sanki” demektir. Ardındaki “could” geçmişi anlatmaz; yazarın bunu gerçek dışı bulduğunu gösterir."
     s2:
       en: "{1 Admittedly}, {2sv we can walk} {3 while chatting}, {4 because walking is so automatic} {5 that it needs little conscious control}."
-      tr: "{1 Kabul etmek gerekir ki} {3 sohbet ederken} {2 yürüyebiliriz}, {4 çünkü yürümek o kadar otomatiktir ki} {5 pek az bilinçli denetim gerektirir}."
+      tr: "{1 Kabul etmek gerekir ki} {3 sohbet ederken} {2 yürüyebiliriz}, {4 çünkü yürümek o kadar otomatiktir} {5 ki pek az bilinçli denetim gerektirir}."
     s3:
       en: "{1 When two activities both require thought}, {2 however}, {3s the brain} {4v alternates} {5 between them}, {6 rapidly enough to create} {7 the illusion of doing both}."
       tr: "{2 Ancak} {1 iki etkinlik de düşünmeyi gerektirdiğinde} {3 beyin}, {7 ikisini birden yaptığı yanılsamasını} {6 yaratacak kadar hızlı biçimde} {5 bunlar arasında} {4 gidip gelir}."
@@ -25,8 +25,8 @@ paragraphs:
       structure: ellipsis
       note: "“another recalled”, “another set must be recalled” ifadesinin kısaltılmışıdır. “recalled” geçmiş zaman değil, edilgen yapının parçasıdır."
     s5:
-      en: "{1 In laboratory experiments}, {2s volunteers who keep changing tasks} {3v are consistently slower} {4 and more prone to error} {5 than those who repeat a single one}."
-      tr: "{1 Laboratuvar deneylerinde}, {2 sürekli görev değiştiren gönüllüler} {5 tek bir görevi yineleyenlere göre} {3 tutarlı biçimde daha yavaş} {4 ve hataya daha yatkındır}."
+      en: "{1 In laboratory experiments}, {2s volunteers who keep changing tasks} {3v are consistently slower and more prone to error} {4 than those who repeat a single one}."
+      tr: "{1 Laboratuvar deneylerinde}, {2 sürekli görev değiştiren gönüllüler} {4 tek bir görevi yineleyenlere göre} {3 tutarlı biçimde daha yavaş ve hataya daha yatkındır}."
     s6:
       en: "{1s The delay}, {2 typically a fraction of a second}, {3v seems trivial} {4 until one considers} {5 how far a car travels in that time}."
       tr: "{2 Genellikle saniyenin küçük bir bölümü kadar olan} {1 bu gecikme}, {5 bir arabanın o sürede ne kadar yol aldığı} {4 düşünülene dek} {3 önemsiz görünür}."
@@ -39,8 +39,8 @@ paragraphs:
       structure: reference
       note: "Buradaki “One” sayı değil, genel öznedir: “insan”. “those who” ise “-enler” diye okunur."
     s9:
-      en: "{1 Yet} {2 in a study at the University of Utah}, {3s the students who reported the most multitasking} {4v tended to score worse} {5 on a test of it}, {6 and most participants} {7 rated themselves above average}."
-      tr: "{1 Oysa} {2 Utah Üniversitesindeki bir çalışmada}, {3 en sık çoklu görev yaptığını bildiren öğrenciler} {5 bu beceriyi ölçen testte} {4 genellikle daha düşük puan aldı} {6 ve katılımcıların çoğu} {7 kendini ortalamanın üstünde gördü}."
+      en: "{1 Yet} {2 in a study at the University of Utah}, {3s the students who reported the most multitasking} {4v tended to score worse} {5 on a test of it}, and {6s most participants} {7v rated themselves above average}."
+      tr: "{1 Oysa} {2 Utah Üniversitesindeki bir çalışmada}, {3 en sık çoklu görev yaptığını bildiren öğrenciler} {5 bu beceriyi ölçen testte} {4 genellikle daha düşük puan aldı} ve {6 katılımcıların çoğu} {7 kendini ortalamanın üstünde gördü}."
     s10:
       en: "{1s The researchers} {2v suggested} {3 that the habit may reflect} {4 difficulty in ignoring distractions} {5 more than any special talent}."
       tr: "{1 Araştırmacılar}, {3 bu alışkanlığın} {5 özel bir yetenekten çok} {4 dikkat dağıtıcıları görmezden gelmekte çekilen güçlüğü} {3 yansıtıyor olabileceğini} {2 ileri sürdü}."

@@ -14,8 +14,8 @@ paragraphs:
       en: "{1 Within a few decades}, {2s hundreds more} {3v had sprung up}, {4 for they offered something} {5 that the city had lacked}."
       tr: "{1 Birkaç on yıl içinde} {2 yüzlercesi daha} {3 türemişti}; {4 çünkü} {5 kentte o güne dek bulunmayan} {4 bir şey sunuyorlardı}."
     s3:
-      en: "{1s The mosque} {2v was meant for worship}, {3 the wine shop was not respectable}, {4 and entertaining at home} {5 required servants and a generous table}."
-      tr: "{1 Cami} {2 ibadet içindi}, {3 meyhane saygın bir yer değildi}, {4 evde konuk ağırlamak ise} {5 hizmetkâr ve zengin bir sofra gerektiriyordu}."
+      en: "{1s The mosque} {2v was meant for worship}, {3s the wine shop} {4v was not respectable}, and {5s entertaining at home} {6v required} {7 servants and a generous table}."
+      tr: "{1 Cami} {2 ibadet içindi}, {3 meyhane} {4 saygın bir yer değildi}, {5 evde konuk ağırlamak ise} {7 hizmetkâr ve zengin bir sofra} {6 gerektiriyordu}."
     s4:
       en: "{1 Now} {2s a man of modest means} {3v could treat} {4 his friends} {5 for a couple of small coins}."
       tr: "{1 Artık} {2 dar gelirli bir adam}, {5 birkaç ufak sikkeyle} {4 dostlarını} {3 ağırlayabiliyordu}."
@@ -25,24 +25,24 @@ paragraphs:
       structure: ellipsis
       note: "“would have done” içindeki “done”, “paid attention” sözünü yinelememek için kullanılmıştır. Çevirirken asıl fiili yerine koyun."
     s6:
-      en: "{1s Poets} {2v recited} {3 new verses}, {4 storytellers performed}, {5 and those who could read} {6 read aloud to those who could not}."
-      tr: "{1 Şairler} {3 yeni dizeler} {2 okuyor}, {4 meddahlar gösteri yapıyor}, {5 okuma bilenler de} {6 bilmeyenlere yüksek sesle okuyordu}."
+      en: "{1s Poets} {2v recited} {3 new verses}, {4s storytellers} {5v performed}, and {6s those who could read} {7v read aloud} {8 to those who could not}."
+      tr: "{1 Şairler} {3 yeni dizeler} {2 okuyor}, {4 meddahlar} {5 gösteri yapıyor}, {6 okuma bilenler de} {8 bilmeyenlere} {7 yüksek sesle okuyordu}."
       structure: relative-clause
       note: "Yan yana iki “read” hata değildir: ilki özneye aittir (“okuma bilenler”), ikincisi bu öznenin geçmiş zamanlı fiilidir."
     s7:
       en: "{1s The gathering} {2v was never open} {3 to everyone}, {4 however}, {5 since women were excluded}."
       tr: "{4 Bununla birlikte} {1 bu meclis} {2 hiçbir zaman} {3 herkese} {2 açık olmadı}; {5 çünkü kadınlar içeri alınmıyordu}."
   - s8:
-      en: "{1s Some religious scholars} {2v condemned} {3 the beverage itself}, {4 but it was the conversation that} {5 worried the authorities}."
-      tr: "{1 Bazı din bilginleri} {3 içeceğin kendisini} {2 kınadı}; {4 ama} {5 yetkilileri kaygılandıran} {4 asıl şey sohbetti}."
+      en: "{1s Some religious scholars} {2v condemned} {3 the beverage itself}, {4 but} {5v it was} {6s the conversation} {5v that} {7 worried the authorities}."
+      tr: "{1 Bazı din bilginleri} {3 içeceğin kendisini} {2 kınadı}; {4 ama} {7 yetkilileri kaygılandıran} {5 asıl şey} {6 sohbetti}."
       structure: cleft
       note: "“it was … that” kalıbı aradaki sözü vurgular. Sondan başlayın: “yetkilileri kaygılandıran asıl şey sohbetti”."
     s9:
-      en: "{1s Rumours about wars and ministers} {2v circulated} {3 freely}, {4 and among armed soldiers} {5 a complaint could grow into a rebellion}."
-      tr: "{1 Savaşlar ve vezirler hakkındaki söylentiler} {3 serbestçe} {2 dolaşıyordu} {4 ve silahlı askerler arasında} {5 bir yakınma büyüyüp isyana dönüşebiliyordu}."
+      en: "{1s Rumours about wars and ministers} {2v circulated} {3 freely}, and {4 among armed soldiers} {5s a complaint} {6v could grow into a rebellion}."
+      tr: "{1 Savaşlar ve vezirler hakkındaki söylentiler} {3 serbestçe} {2 dolaşıyordu} ve {4 silahlı askerler arasında} {5 bir yakınma} {6 büyüyüp isyana dönüşebiliyordu}."
     s10:
-      en: "{1 In 1633}, {2 using a great fire as his excuse}, {3s Murad IV} {4v resolved to do away with} {5 the capital’s coffeehouses}, {6 and some who disobeyed him were executed}."
-      tr: "{1 1633’te} {3 IV. Murad}, {2 büyük bir yangını bahane ederek} {5 başkentin kahvehanelerini} {4 ortadan kaldırmaya karar verdi} {6 ve ona karşı gelenlerin bazıları idam edildi}."
+      en: "{1 In 1633}, {2 using a great fire as his excuse}, {3s Murad IV} {4v resolved to do away with} {5 the capital’s coffeehouses}, and {6s some who disobeyed him} {7v were executed}."
+      tr: "{1 1633’te} {3 IV. Murad}, {2 büyük bir yangını bahane ederek} {5 başkentin kahvehanelerini} {4 ortadan kaldırmaya karar verdi} ve {6 ona karşı gelenlerin bazıları} {7 idam edildi}."
     s11:
       en: "{1 Like earlier bans}, {2s his} {3v was ultimately in vain}: {4 customers were loyal}, {5 and the trade brought in taxes}."
       tr: "{1 Önceki yasaklar gibi} {2 onunki de} {3 sonuçta boşunaydı}: {4 müşteriler sadıktı}, {5 bu ticaret de vergi getiriyordu}."
@@ -52,16 +52,16 @@ paragraphs:
       en: "{1s Later governments} {2v found} {3 a better use} {4 for all that talk}."
       tr: "{1 Sonraki yönetimler}, {4 bütün bu konuşmalardan} {3 yararlanmanın daha iyi bir yolunu} {2 buldu}."
     s13:
-      en: "{1 In the 1840s}, {2s paid informers} {3v sat} {4 among the customers} {5 and wrote down what they overheard}, {6 from gossip about officials to complaints about prices}."
-      tr: "{1 1840’larda} {2 ücretli muhbirler} {4 müşterilerin arasında} {3 oturuyor} ve {6 memurlarla ilgili dedikodulardan fiyat şikâyetlerine kadar} {5 kulak misafiri oldukları şeyleri yazıyordu}."
+      en: "{1 In the 1840s}, {2s paid informers} {3v sat} {4 among the customers} and {5v wrote down} {6 what they overheard}, {7 from gossip about officials to complaints about prices}."
+      tr: "{1 1840’larda} {2 ücretli muhbirler} {4 müşterilerin arasında} {3 oturuyor} ve {7 memurlarla ilgili dedikodulardan fiyat şikâyetlerine kadar} {6 kulak misafiri oldukları şeyleri} {5 yazıyordu}."
     s14:
-      en: "{1s The aim} {2v seems to have been} {3 less to punish individuals} {4 than to discover what the public thought}."
-      tr: "{2 Öyle görünüyor ki} {1 amaç}, {3 kişileri cezalandırmaktan çok} {4 halkın ne düşündüğünü öğrenmekti}."
+      en: "{1s The aim} {2v seems to have been} {3 less to punish individuals than} {2v to discover} {4 what the public thought}."
+      tr: "{2 Öyle görünüyor ki} {1 amaç}, {3 kişileri cezalandırmaktan çok} {4 halkın ne düşündüğünü} {2 öğrenmekti}."
       structure: comparison
       note: "“less A than B”, “A’dan çok B” demektir. Ağır basan, “than” sözcüğünden sonra gelendir."
     s15:
       en: "{1s Their reports} {2v survive} {3 in the archives}, {4 preserving the opinions of barbers and boatmen} {5 who never wrote a line themselves}."
-      tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} ve {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini koruyor}."
+      tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} {4 ve} {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini koruyor}."
 keyWords:
   - lemma: spring up
     pos: phrasal verb

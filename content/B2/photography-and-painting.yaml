@@ -13,8 +13,8 @@ paragraphs:
       structure: passive
       note: "“is said to have + V3” iki ayrı zaman taşır: söylenti bugüne, olay geçmişe aittir. Yazar bu kalıpla sözün doğruluğuna kefil olmaz."
     s2:
-      en: "{1sv There is no reliable record} {2 of the remark}, {3 but it has been quoted ever since} {4 because it captures a genuine fear}."
-      tr: "{2 Bu sözün} {1 güvenilir bir kaydı yoktur}, {3 ama} {4 gerçek bir korkuyu yansıttığı için} {3 o günden beri aktarılır}."
+      en: "{1sv There is no reliable record} {2 of the remark}, {3 but} {4sv it has been quoted} {5 ever since} {6 because it captures a genuine fear}."
+      tr: "{2 Bu sözün} {1 güvenilir bir kaydı yoktur}, {3 ama} {6 gerçek bir korkuyu yansıttığı için} {5 o günden beri} {4 aktarılır}."
     s3:
       en: "{1s A machine} {2v could now achieve} {3 in minutes} {4 an accuracy} {5 that painters spent a lifetime pursuing}."
       tr: "{1 Bir makine}, {5 ressamların ömür boyu peşinden koştuğu} {4 bir doğruluğa} {2 artık} {3 dakikalar içinde} {2 ulaşabiliyordu}."
@@ -27,8 +27,8 @@ paragraphs:
       structure: relative-clause
       note: "“whose” iyelik bildirir: “müşterileri … isteyen ressamlar”. İki virgül arasını atlarsanız ana cümle belirir: “Painters … lost”."
     s6:
-      en: "{1 Unable to compete on price}, {2s many} {3v took up} {4 photography} {5 themselves} {6 or earned a living} {7 by colouring prints by hand}."
-      tr: "{1 Fiyat konusunda rekabet edemedikleri için} {2 birçoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {7 baskıları elle renklendirerek} {6 geçimini sağladı}."
+      en: "{1 Unable to compete on price}, {2s many} {3v took up} {4 photography} {5 themselves} {6 or} {7v earned a living} {8 by colouring prints by hand}."
+      tr: "{1 Fiyat konusunda rekabet edemedikleri için} {2 birçoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {8 baskıları elle renklendirerek} {7 geçimini sağladı}."
   - s7:
       en: "{1s Other artists} {2v treated} {3 their rival} {4 as a teacher}."
       tr: "{1 Başka sanatçılar ise} {3 bu rakibi} {4 bir öğretmen olarak} {2 gördü}."
@@ -39,8 +39,8 @@ paragraphs:
       en: "{1 In 1878} {2s a sequence of photographs} {3 by Eadweard Muybridge} {4v demonstrated} {5 that a horse does leave the ground}, {6 but only when its legs are folded beneath it}."
       tr: "{1 1878’de} {3 Eadweard Muybridge’in çektiği} {2 bir fotoğraf dizisi}, {5 atın gerçekten de yerden kesildiğini}, {6 ama bunun yalnızca bacakları gövdesinin altında toplanmışken olduğunu} {4 gösterdi}."
     s10:
-      en: "{1s Edgar Degas} {2v copied} {3 these images} {4 with care}, {5 and his own compositions often resemble snapshots}, {6 with figures cut in half} {7 by the edge of the frame}."
-      tr: "{1 Edgar Degas} {3 bu görüntüleri} {4 özenle} {2 kopyaladı}; {5 kendi kompozisyonları da}, {7 çerçeve kenarının} {6 ikiye böldüğü figürlerle} {5 çoğu zaman anlık fotoğrafları andırır}."
+      en: "{1s Edgar Degas} {2v copied} {3 these images} {4 with care}, and {5s his own compositions} {6v often resemble} {7 snapshots}, {8 with figures cut in half} {9 by the edge of the frame}."
+      tr: "{1 Edgar Degas} {3 bu görüntüleri} {4 özenle} {2 kopyaladı}; {5 kendi kompozisyonları da}, {9 çerçeve kenarının} {8 ikiye böldüğü figürlerle} {6 çoğu zaman} {7 anlık fotoğrafları} {6 andırır}."
   - s11:
       en: "{1s The most profound effect} {2v may have been} {3 an indirect one}."
       tr: "{1 En derin etki} ise {3 dolaylı bir etki} {2 olmuş olabilir}."
@@ -52,17 +52,17 @@ paragraphs:
       structure: time-clause
       note: "Cümle başındaki “Once”, ardından özne ve fiil geliyorsa “bir zamanlar” değil, “-ince, -dikten sonra” anlamında bir bağlaçtır."
     s13:
-      en: "{1s Early photographs} {2v were brown or grey}; {3 the Impressionists filled their canvases} {4 with vivid colour} {5 and left their brush marks plainly visible}."
-      tr: "{1 İlk fotoğraflar} {2 kahverengi ya da griydi}; {3 İzlenimciler ise tuvallerini} {4 canlı renklerle} {3 doldurdu} {5 ve fırça izlerini açıkça görünür hâlde bıraktı}."
+      en: "{1s Early photographs} {2v were brown or grey}; {3s the Impressionists} {4v filled} {5 their canvases} {6 with vivid colour} and {7v left} {8 their brush marks plainly visible}."
+      tr: "{1 İlk fotoğraflar} {2 kahverengi ya da griydi}; {3 İzlenimciler ise} {5 tuvallerini} {6 canlı renklerle} {4 doldurdu} ve {8 fırça izlerini açıkça görünür hâlde} {7 bıraktı}."
     s14:
-      en: "{1s Subsequent generations} {2v distorted} {3 shapes} {4 to convey emotion}, {5 and eventually some gave up recognisable objects} {6 altogether}."
-      tr: "{1 Sonraki kuşaklar} {4 duyguyu iletmek için} {3 biçimleri} {2 çarpıttı} {5 ve sonunda bazıları tanınabilir nesnelerden} {6 büsbütün} {5 vazgeçti}."
+      en: "{1s Subsequent generations} {2v distorted} {3 shapes} {4 to convey emotion}, and {5 eventually} {6s some} {7v gave up} {8 recognisable objects} {9 altogether}."
+      tr: "{1 Sonraki kuşaklar} {4 duyguyu iletmek için} {3 biçimleri} {2 çarpıttı} ve {5 sonunda} {6 bazıları} {8 tanınabilir nesnelerden} {9 büsbütün} {7 vazgeçti}."
   - s15:
       en: "{1s Photography} {2v was not the sole cause} {3 of this transformation}, {4 which also owed much} {5 to Japanese prints} {6 and to portable tubes of paint}."
       tr: "{1 Fotoğraf}, {5 Japon baskılarına} {6 ve taşınabilir boya tüplerine} {4 de çok şey borçlu olan} {3 bu dönüşümün} {2 tek nedeni değildi}."
     s16:
-      en: "{1sv It is fitting}, {2 all the same}, {3 that the first Impressionist exhibition}, {4 in 1874}, {5 was held in a photographer’s former studio}."
-      tr: "{2 Yine de} {4 1874’teki} {3 ilk İzlenimci serginin} {5 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 duruma uygun düşer}."
+      en: "{1sv It is fitting}, {2 all the same}, {3 that} {4 the first Impressionist exhibition}, {5 in 1874}, {3 was held in a photographer’s former studio}."
+      tr: "{2 Yine de} {5 1874’teki} {4 ilk İzlenimci serginin} {3 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 duruma uygun düşer}."
 keyWords:
   - lemma: genuine
     pos: adjective

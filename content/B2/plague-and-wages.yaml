@@ -11,17 +11,17 @@ paragraphs:
       en: "{1 In the early fourteenth century}, {2s England} {3v had} {4 more people} {5 than its fields could comfortably feed}."
       tr: "{1 On dördüncü yüzyılın başlarında} {2 İngiltere’de}, {5 tarlalarının rahatça doyurabileceğinden} {4 daha çok insan} {3 vardı}."
     s2:
-      en: "{1s Labour} {2v was plentiful and cheap}, {3 and many peasants} {4 were obliged to work} {5 on their lord’s estate} {6 without pay}."
+      en: "{1s Labour} {2v was plentiful and cheap}, and {3s many peasants} {4v were obliged to work} {5 on their lord’s estate} {6 without pay}."
       tr: "{1 İş gücü} {2 bol ve ucuzdu}; {3 birçok köylü de} {5 efendisinin topraklarında} {6 ücret almadan} {4 çalışmak zorundaydı}."
     s3:
       en: "{1 Then, in 1348}, {2s the Black Death} {3v arrived}, {4 killing between a third and a half} {5 of the population} {6 within two years}."
       tr: "{1 Derken 1348’de} {2 Kara Ölüm} {3 geldi} {4 ve} {6 iki yıl içinde} {5 nüfusun} {4 üçte biri ile yarısı arasında bir bölümünü öldürdü}."
   - s4:
-      en: "{1s The plague} {2v destroyed} {3 people} {4 but left the land untouched}, {5 and the result} {6 was a severe shortage of workers}."
-      tr: "{1 Veba} {3 insanları} {2 yok etti} {4 ama toprağa dokunmadı}; {5 sonuç}, {6 ciddi bir işçi kıtlığı oldu}."
+      en: "{1s The plague} {2v destroyed} {3 people} {4 but} {5v left} {6 the land} {5v untouched}, and {7s the result} {8v was a severe shortage of workers}."
+      tr: "{1 Veba} {3 insanları} {2 yok etti} {4 ama} {6 toprağa} {5 dokunmadı}; {7 sonuç}, {8 ciddi bir işçi kıtlığı oldu}."
     s5:
       en: "{1 With crops rotting in the fields}, {2s the survivors} {3v discovered} {4 that they could bargain}."
-      tr: "{1 Ekinler tarlalarda çürürken} {2 hayatta kalanlar} {4 pazarlık edebileceklerini} {3 keşfetti}."
+      tr: "{1 Ekinler tarlalarda çürürken}, {2 hayatta kalanlar} {4 pazarlık edebileceklerini} {3 keşfetti}."
       structure: reduced-clause
       note: "“With + ad + -ing” kalıbında “with”, “ile” diye çevrilmez. Olayın hangi koşullarda geçtiğini anlatır: “ekinler çürürken”."
     s6:
@@ -36,14 +36,14 @@ paragraphs:
       structure: reduced-clause
       note: "“passed” ve “fixed” aynı biçimde görünür ama yalnızca ikincisi yüklemdir. İlki “which was passed” yerine geçer: “çıkarılan”."
     s9:
-      en: "{1s Thousands} {2v were fined}, {3 yet the law proved hard to enforce}, {4 since it was undermined} {5 by the very employers} {6 who had demanded it}."
-      tr: "{1 Binlerce kişi} {2 para cezasına çarptırıldı}, {3 ama yasayı uygulatmanın zor olduğu görüldü}; {4 çünkü yasa}, {6 onu istemiş olan} {5 işverenlerin ta kendileri tarafından} {4 baltalanıyordu}."
+      en: "{1s Thousands} {2v were fined}, {3 yet} {4s the law} {5v proved hard to enforce}, {6 since it was undermined} {7 by the very employers} {8 who had demanded it}."
+      tr: "{1 Binlerce kişi} {2 para cezasına çarptırıldı}, {3 ama} {4 yasayı} {5 uygulatmanın zor olduğu görüldü}; {6 çünkü yasa}, {8 onu istemiş olan} {7 işverenlerin ta kendileri tarafından} {6 baltalanıyordu}."
     s10:
       en: "{1s Many} {2v recorded} {3 the legal rate} {4 in their accounts} {5 while quietly adding food, clothing or cash}."
       tr: "{1 Birçoğu} {4 hesap defterlerine} {3 yasal ücreti} {2 yazıyor}, {5 bir yandan da el altından yiyecek, giyecek ya da para ekliyordu}."
     s11:
-      en: "{1s Anger at these controls} {2v must have contributed} {3 to the great revolt of 1381}, {4 although its immediate cause} {5 was a new tax}."
-      tr: "{4 Doğrudan nedeni} {5 yeni bir vergi olsa da} {3 1381’deki büyük ayaklanmada} {1 bu kısıtlamalara duyulan öfkenin} {2 payı olmuş olmalı}."
+      en: "{1s Anger at these controls} {2v must have contributed} {3 to the great revolt of 1381}, {4 although} {5 its immediate cause} {4 was a new tax}."
+      tr: "{5 Doğrudan nedeni} {4 yeni bir vergi olsa da} {3 1381’deki büyük ayaklanmada} {1 bu kısıtlamalara duyulan öfkenin} {2 payı olmuş olmalı}."
       structure: modal-perfect
       note: "“must have + V3” zorunluluk değil, geçmişe ilişkin güçlü bir çıkarım bildirir. “zorunda kaldı” diyen çeviri yanlıştır."
   - s12:
@@ -51,16 +51,16 @@ paragraphs:
       tr: "{1 Kazanımlar} {3 hemen} {2 gelmedi}; {4 çünkü bir kuşak boyunca} {5 yüksek gıda fiyatları} {6 ek ücretin büyük bölümünü} {5 yuttu}."
     s13:
       en: "{1 By the mid-fifteenth century}, {2 however}, {3s a day’s work} {4v bought} {5 roughly twice as much as before the plague}."
-      tr: "{2 Ancak} {1 on beşinci yüzyılın ortalarına gelindiğinde} {3 bir günlük emekle} {5 veba öncesindekinin kabaca iki katı kadar mal} {4 satın alınabiliyordu}."
+      tr: "{2 Ancak} {1 on beşinci yüzyılın ortalarına gelindiğinde} {3 bir günlük emek}, {5 veba öncesindekinin kabaca iki katı kadar mal} {4 almaya yetiyordu}."
     s14:
-      en: "{1s Ambitious families} {2v had taken over} {3 the farms of their dead neighbours}, {4 and unpaid service} {5 had virtually disappeared}."
+      en: "{1s Ambitious families} {2v had taken over} {3 the farms of their dead neighbours}, and {4s unpaid service} {5v had virtually disappeared}."
       tr: "{1 Hırslı aileler} {3 ölen komşularının çiftliklerini} {2 devralmış}, {4 angarya ise} {5 neredeyse tümüyle ortadan kalkmıştı}."
     s15:
       en: "{1s This outcome} {2v was not inevitable}."
       tr: "{1 Bu sonuç} {2 kaçınılmaz değildi}."
     s16:
       en: "{1 In much of eastern Europe}, {2 where workers were also scarce} {3 but landowners were more united}, {4s the following centuries} {5v saw} {6 peasants tied to the soil} {7 more tightly than ever}."
-      tr: "{1 Doğu Avrupa’nın}, {2 işçinin aynı şekilde kıt olduğu} {3 ama toprak sahiplerinin daha çok birlik içinde bulunduğu} {1 büyük bölümünde} {4 sonraki yüzyıllar}, {6 köylülerin toprağa} {7 her zamankinden daha sıkı} {6 bağlanmasına} {5 sahne oldu}."
+      tr: "{2 İşçinin aynı şekilde kıt olduğu} {3 ama toprak sahiplerinin daha çok birlik içinde bulunduğu} {1 Doğu Avrupa’nın büyük bölümünde}, {4 sonraki yüzyıllar} {6 köylülerin toprağa} {7 her zamankinden daha sıkı} {6 bağlanmasına} {5 sahne oldu}."
       structure: idiom
       note: "Özne bir dönem olduğunda “see”, “sahne olmak, tanık olmak” demektir. Yaşanan olay fiilin ardından gelir."
 keyWords:

@@ -8,17 +8,17 @@ exams: [YDS, YÖKDİL, TOEFL]
 length: exam
 paragraphs:
   - s1:
-      en: "{1 Until the nineteenth century}, {2s every town} {3v set} {4 its clocks} {5 by the Sun}, {6 so Bristol was ten minutes behind London}."
-      tr: "{1 On dokuzuncu yüzyıla kadar} {2 her kent} {4 saatlerini} {5 Güneş’e göre} {3 ayarlıyordu}; {6 bu yüzden Bristol, Londra’dan on dakika gerideydi}."
+      en: "{1 Until the nineteenth century}, {2s every town} {3v set} {4 its clocks} {5 by the Sun}, {6 so} {7s Bristol} {8v was ten minutes behind London}."
+      tr: "{1 On dokuzuncu yüzyıla kadar} {2 her kent} {4 saatlerini} {5 Güneş’e göre} {3 ayarlıyordu}; {6 bu yüzden} {7 Bristol}, {8 Londra’dan on dakika gerideydi}."
     s2:
-      en: "{1s Such differences} {2v were readily tolerated} {3 while journeys took days}, {4 but on the railways} {5 they caused confusion} {6 and increased the risk of collisions}."
-      tr: "{3 Yolculukların günlerce sürdüğü dönemde} {1 bu tür farklar} {2 kolayca hoş görülüyordu}; {4 ancak demir yollarında} {5 karışıklığa yol açtı} {6 ve çarpışma riskini artırdı}."
+      en: "{1s Such differences} {2v were readily tolerated} {3 while journeys took days}, {4 but} {5 on the railways} {6sv they caused} {7 confusion} and {8v increased} {9 the risk of collisions}."
+      tr: "{3 Yolculukların günlerce sürdüğü dönemde} {1 bu tür farklar} {2 kolayca hoş görülüyordu}; {4 ancak} {5 demir yollarında} {7 karışıklığa} {6 yol açtı} ve {9 çarpışma riskini} {8 artırdı}."
     s3:
       en: "{1 In the 1840s}, {2s most British railway companies} {3 therefore} {4v adopted} {5 London time} {6 at all their stations}."
       tr: "{3 Bu nedenle} {1 1840’larda} {2 Britanya’daki demir yolu şirketlerinin çoğu}, {6 bütün istasyonlarında} {5 Londra saatini} {4 benimsedi}."
     s4:
-      en: "{1s The change} {2v met} {3 resistance}, {4 and one prominent public clock in Bristol} {5 still displays the compromise of the period}: {6 two minute hands}."
-      tr: "{1 Değişiklik} {3 dirençle} {2 karşılaştı}; {4 Bristol’ün göze çarpan meydan saatlerinden biri}, {5 o dönemde varılan uzlaşmayı hâlâ sergiliyor}: {6 iki yelkovan}."
+      en: "{1s The change} {2v met} {3 resistance}, and {4s one prominent public clock in Bristol} {5v still displays} {6 the compromise of the period}: {7 two minute hands}."
+      tr: "{1 Değişiklik} {3 dirençle} {2 karşılaştı}; {4 Bristol’ün göze çarpan meydan saatlerinden biri}, {6 o dönemde varılan uzlaşmayı} {5 hâlâ sergiliyor}: {7 iki yelkovan}."
   - s5:
       en: "{1s A uniform time} {2v would have been impractical} {3 in the United States}, {4 where the Sun rises on one coast} {5 roughly three hours earlier than on the other}."
       tr: "{4 Güneş’in bir kıyıda} {5 ötekinden yaklaşık üç saat önce} {4 doğduğu} {3 Amerika Birleşik Devletleri’nde} {1 tek tip bir saat} {2 kullanışsız olurdu}."
@@ -37,7 +37,7 @@ paragraphs:
       tr: "{1 Büyük kentlerin çoğu} {3 neredeyse hemen} {2 buna uydu}; {4 çünkü} {6 gökyüzü yerine} {5 istasyon saatini izlemek} {4 daha pratikti}."
     s9:
       en: "{1 Not until 1918} {2v did} {3s Congress} {2v make} {4 the zones} {2v official}, {5 by which time} {6 a whole generation had grown up} {7 with hours invented by private businesses}."
-      tr: "{3 Kongre} {4 dilimleri} {1 ancak 1918’de} {2 resmîleştirdi}; {5 o zamana kadar} {6 koca bir kuşak}, {7 özel şirketlerin icat ettiği saatlerle} {6 büyümüştü}."
+      tr: "{3 Kongre}, {4 saat dilimlerini} {1 ancak 1918’de} {2 resmîleştirdi}; {5 o tarihe gelindiğinde} {6 koca bir kuşak}, {7 özel şirketlerin icat ettiği saat düzeniyle} {6 büyümüştü}."
       structure: inversion
       note: "“Not until 1918” başa gelince “did” öznenin önüne geçer. Cümleyi olumlu çevirin ve tarihin önüne “ancak” koyun."
 keyWords:

@@ -16,33 +16,33 @@ paragraphs:
       structure: reduced-clause
       note: "“Having + V3”, ana fiilden önce bitmiş işi gösterir: “-dikten sonra”. İki işi de yapan, virgülün ardındaki öznedir."
     s3:
-      en: "{1s The spectator} {2v looked} {3 through it from behind} {4 and saw the painting} {5 reflected in a mirror}."
-      tr: "{1 İzleyici} {3 arka taraftan, bu deliğin içinden} {2 bakıyor} {4 ve resmi} {5 bir aynaya yansımış olarak} {4 görüyordu}."
+      en: "{1s The spectator} {2v looked} {3 through it from behind} and {4v saw} {5 the painting} {6 reflected in a mirror}."
+      tr: "{1 İzleyici} {3 arka taraftan, bu deliğin içinden} {2 bakıyor} ve {5 resmi} {6 bir aynaya yansımış olarak} {4 görüyordu}."
     s4:
       en: "{1s The image} {2v is said to have resembled} {3 the real building} {4 so closely} {5 that the two could hardly be told apart}."
       tr: "{2 Söylendiğine göre} {1 görüntü} {3 gerçek yapıya} {4 öylesine} {2 benziyordu} {5 ki ikisi birbirinden neredeyse ayırt edilemiyordu}."
       structure: passive
       note: "“is said to have + V3” geçmişe ait bir rivayeti aktarır. Görüntü bir şey söylemez; “söylendiğine göre … benziyordu” diye okuyun."
   - s5:
-      en: "{1s Medieval painters} {2v knew} {3 that objects seem to diminish with distance}, {4 but they had no consistent rule} {5 for deciding by how much}."
-      tr: "{1 Orta Çağ ressamları} {3 nesnelerin uzaklaştıkça küçülüyormuş gibi göründüğünü} {2 biliyordu}; {4 ama} {5 ne kadar küçüleceklerini belirlemek için} {4 tutarlı bir kuralları yoktu}."
+      en: "{1s Medieval painters} {2v knew} {3 that objects seem to diminish with distance}, {4 but} {5sv they had no consistent rule} {6 for deciding by how much}."
+      tr: "{1 Orta Çağ ressamları} {3 nesnelerin uzaklaştıkça küçülüyormuş gibi göründüğünü} {2 biliyordu}; {4 ama} {6 ne kadar küçüleceklerini belirlemek için} {5 tutarlı bir kuralları yoktu}."
     s6:
-      en: "{1 Besides}, {2sv they often used} {3 size} {4 to convey importance}, {5 so a saint might be twice as tall} {6 as the merchant kneeling beside him}."
-      tr: "{1 Üstelik} {3 büyüklüğü} {2 çoğu zaman} {4 önemi aktarmak için} {2 kullanıyorlardı}; {5 bu yüzden bir aziz}, {6 yanında diz çöken tüccarın} {5 iki katı boyunda olabiliyordu}."
+      en: "{1 Furthermore}, {2sv they often used} {3 size} {4 to convey importance}, {5 so} {6s a saint} {7v might be twice as tall} {8 as the merchant kneeling beside him}."
+      tr: "{1 Üstelik} {3 büyüklüğü} {2 çoğu zaman} {4 önemi aktarmak için} {2 kullanıyorlardı}; {5 bu yüzden} {6 bir aziz}, {8 yanında diz çöken tüccarın} {7 iki katı boyunda olabiliyordu}."
     s7:
       en: "{1 In the new system}, {2s size} {3v was determined} {4 by geometry alone}."
-      tr: "{1 Yeni sistemde} {2 büyüklüğü} {4 yalnızca geometri} {3 belirliyordu}."
+      tr: "{1 Yeni sistemde} {2 büyüklük} {4 yalnızca geometriyle} {3 belirleniyordu}."
     s8:
-      en: "{1s Parallel lines} {2 running away from the viewer} {3v converge} {4 at a single point on the horizon}, {5 and every figure is scaled to fit them}."
-      tr: "{2 Bakan kişiden uzaklaşan} {1 paralel çizgiler} {4 ufuktaki tek bir noktada} {3 birleşir} {5 ve her figür bu çizgilere uyacak biçimde ölçeklenir}."
+      en: "{1s Parallel lines} {2 running away from the viewer} {3v converge} {4 at a single point on the horizon}, and {5s every figure} {6v is scaled} {7 to fit them}."
+      tr: "{2 Bakan kişiden uzaklaşan} {1 paralel çizgiler} {4 ufuktaki tek bir noktada} {3 birleşir} ve {5 her figür} {7 bu çizgilere uyacak biçimde} {6 ölçeklenir}."
   - s9:
       en: "{1s The technique} {2v might have remained} {3 a local secret} {4 had Leon Battista Alberti not explained it} {5 step by step} {6 in a book of 1435}."
       tr: "{4 Leon Battista Alberti} {6 1435 tarihli bir kitapta} {5 adım adım} {4 açıklamamış olsaydı} {1 bu teknik} {3 yerel bir sır olarak} {2 kalabilirdi}."
       structure: inversion
       note: "“had Alberti not explained”, “if Alberti had not explained” demektir. “if” düşmüş, “had” öznenin önüne geçmiştir."
     s10:
-      en: "{1sv He advised} {2 artists} {3 to think of a picture as an open window}, {4 and the idea soon caught on}."
-      tr: "{2 Sanatçılara} {3 resmi açık bir pencere gibi düşünmelerini} {1 öğütledi} {4 ve bu fikir kısa sürede tuttu}."
+      en: "{1sv He advised} {2 artists} {3 to think of a picture as an open window}, and {4s the idea} {5v soon caught on}."
+      tr: "{2 Sanatçılara} {3 resmi açık bir pencere gibi düşünmelerini} {1 öğütledi} ve {4 bu fikir} {5 kısa sürede tuttu}."
     s11:
       en: "{1 Because it involved mathematics}, {2s perspective} {3v also raised} {4 the status of painters}, {5 who had traditionally been ranked with craftsmen}."
       tr: "{2 Perspektif}, {1 matematik gerektirdiği için}, {5 öteden beri zanaatkârlarla bir tutulan} {4 ressamların konumunu} {3 da yükseltti}."
@@ -67,13 +67,6 @@ keyWords:
     example: The teacher devised a game to practise irregular verbs.
     synonymsEn: [invent, design, come up with, conceive, concoct]
     synonymsTr: [düşünüp bulmak, icat etmek, geliştirmek, kurgulamak]
-  - lemma: spectator
-    pos: noun
-    in: s3
-    tr: izleyici
-    example: Thousands of spectators lined the streets to watch the race.
-    synonymsEn: [viewer, onlooker, observer, watcher]
-    synonymsTr: [seyirci, gözlemci, bakan kişi]
   - lemma: tell apart
     pos: phrasal verb
     in: s4
@@ -99,6 +92,14 @@ keyWords:
     synonymsEn: [coherent, uniform, steady, constant]
     synonymsTr: [istikrarlı, değişmez, çelişkisiz]
     otherSensesTr: [uyumlu, bağdaşan, sürekli]
+  - lemma: furthermore
+    pos: linker
+    in: s6
+    form: Furthermore
+    tr: üstelik, dahası
+    example: The new engine is quieter; furthermore, it uses less fuel.
+    synonymsEn: [moreover, in addition, besides, also, what is more, as well as]
+    synonymsTr: [ayrıca, bunun yanı sıra, ek olarak, kaldı ki]
   - lemma: converge
     pos: verb
     in: s8

@@ -17,19 +17,19 @@ paragraphs:
       en: "{1 In parts of East Asia}, {2s it} {3v now affects} {4 over eighty per cent of school leavers}, {5 compared with a small minority of their grandparents}."
       tr: "{1 Doğu Asya’nın bazı yerlerinde} {2 bu kusur} {3 artık} {4 okulu bitiren gençlerin yüzde sekseninden fazlasını} {3 etkiliyor}; {5 oysa büyükanne ve büyükbabalarının küçük bir azınlığında görülüyordu}."
     s3:
-      en: "{1 Although the condition runs in families}, {2s genetic change} {3v is far too slow} {4 to explain such an alarming increase}."
+      en: "{1 Although the condition runs in families}, {2s genetic change} {3v is} {4 far too} {3v slow} {4 to explain such an alarming increase}."
       tr: "{1 Bu rahatsızlık ailede kuşaktan kuşağa geçse de} {2 genetik değişim}, {4 böylesine endişe verici bir artışı açıklayamayacak kadar} {3 yavaştır}."
       structure: comparison
       note: "“too slow to explain” içinde “not” yoktur ama Türkçesi olumsuzdur: “açıklayamayacak kadar yavaş”. “far” vurguyu artırır."
   - s4:
-      en: "{1s Excessive reading} {2v has long been blamed}, {3 and close work probably does play a part}."
-      tr: "{2 Suç uzun zamandır} {1 aşırı okumada} {2 aranıyor} {3 ve yakına bakarak çalışmanın muhtemelen gerçekten payı var}."
+      en: "{1s Excessive reading} {2v has long been blamed}, and {3s close work} {4v probably does play a part}."
+      tr: "{1 Aşırı okuma} {2 uzun zamandır sorumlu tutuluyor} ve {3 yakına bakarak çalışmanın} {4 muhtemelen gerçekten de payı var}."
     s5:
       en: "{1 However}, {2s a study of ethnic Chinese children} {3v found} {4 that those in Sydney had much less myopia} {5 than those in Singapore}, {6 despite reading more books}."
       tr: "{1 Ancak} {2 Çin kökenli çocuklar üzerinde yapılan bir çalışma}, {6 daha çok kitap okumalarına rağmen} {4 Sidney’dekilerde miyopluğun} {5 Singapur’dakilere göre} {4 çok daha az olduğunu} {3 ortaya koydu}."
     s6:
-      en: "{1s The crucial difference} {2v was that the Sydney children spent} {3 about fourteen hours a week} {4 outdoors} {5 instead of three}."
-      tr: "{1 Can alıcı fark}, {2 Sidney’deki çocukların} {4 açık havada} {3 haftada} {5 üç saat yerine} {3 yaklaşık on dört saat} {2 geçirmesiydi}."
+      en: "{1s The crucial difference} {2v was that} {3 the Sydney children} {2v spent} {4 about fourteen hours a week} {5 outdoors} {6 instead of three}."
+      tr: "{1 Can alıcı fark}, {3 Sidney’deki çocukların} {5 açık havada} {4 haftada} {6 üç saat yerine} {4 yaklaşık on dört saat} {2 geçirmesiydi}."
     s7:
       en: "{1s Bright daylight} {2v is thought} {3 to stimulate the release of a chemical} {4 that slows the growth of the eye}."
       tr: "{1 Parlak gün ışığının}, {4 gözün büyümesini yavaşlatan} {3 bir kimyasalın salgılanmasını uyardığı} {2 düşünülüyor}."
@@ -43,7 +43,7 @@ paragraphs:
       tr: "{1 Erken başlangıç genellikle} {2 yetişkinlikte daha kötü görme} {1 anlamına geldiğinden} {3 kısa bir gecikme bile} {4 değerlidir}."
     s10:
       en: "{1 After Taiwan began urging schools} {2 to take pupils outside} {3 for two hours daily} {4 in 2010}, {5s its long rise in poor eyesight} {6v went into reverse}."
-      tr: "{1 Tayvan} {4 2010’da} {1 okulları}, {2 öğrencileri} {3 her gün iki saat} {2 dışarı çıkarmaya} {1 teşvik etmeye başladıktan sonra} {5 ülkede görme bozukluğunda uzun süredir yaşanan artış} {6 tersine döndü}."
+      tr: "{1 Tayvan} {4 2010’da} {1 okulları}, {2 öğrencileri} {3 her gün iki saat} {2 dışarı çıkarmaya} {1 teşvik etmeye başladıktan sonra}, {5 ülkede görme bozukluğunda uzun süredir yaşanan artış} {6 tersine döndü}."
 keyWords:
   - lemma: result from
     pos: phrasal verb

@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 Wherever there are distinct seasons}, {2s a tree} {3v adds} {4 one layer of wood} {5 beneath its bark} {6 each year}."
       tr: "{1 Belirgin mevsimlerin yaşandığı her yerde} {2 bir ağaç}, {6 her yıl} {5 kabuğunun altına} {4 bir odun katmanı} {3 ekler}."
     s2:
-      en: "{1s These annual rings} {2v are wide} {3 when conditions are favourable} {4 and narrow in years of drought or severe cold}."
-      tr: "{1 Bu yıllık halkalar}, {3 koşullar elverişli olduğunda} {2 geniş}, {4 kuraklık ya da şiddetli soğuk yıllarında ise dardır}."
+      en: "{1s These annual rings} {2v are wide} {3 when conditions are favourable} {2v and narrow} {4 in years of drought or severe cold}."
+      tr: "{1 Bu yıllık halkalar}, {3 koşullar elverişli olduğunda} {2 geniş}, {4 kuraklık ya da şiddetli soğuk yıllarında ise} {2 dardır}."
     s3:
       en: "{1 Because neighbouring trees experience the same weather}, {2s they all} {3v acquire} {4 a similar sequence of thick and thin lines}, {5 rather like a bar code}."
       tr: "{1 Komşu ağaçlar aynı hava koşullarını yaşadığı için} {2 hepsi}, {5 az çok barkodu andıran}, {4 kalın ve ince çizgilerden oluşan benzer bir dizi} {3 edinir}."
@@ -39,8 +39,8 @@ paragraphs:
       en: "{1s A beam in a farmhouse} {2v may have been taken} {3 from a much earlier building}, {4 in which case its rings will mislead the historian}."
       tr: "{1 Bir çiftlik evindeki kiriş}, {3 çok daha eski bir yapıdan} {2 alınmış olabilir}; {4 bu durumda halkaları tarihçiyi yanıltır}."
     s10:
-      en: "{1s The timber} {2v must also retain} {3 its outermost ring}; {4 otherwise}, {5 nobody can tell} {6 how many years the carpenter trimmed away}."
-      tr: "{2 Ayrıca} {1 kerestenin} {3 en dış halkasını} {2 koruyor olması gerekir}; {4 aksi takdirde} {6 marangozun kaç yıllık kısmı yontup attığını} {5 kimse bilemez}."
+      en: "{1s The timber} {2v must also retain} {3 its outermost ring}; {4 otherwise}, {5s nobody} {6v can tell} {7 how many years the carpenter trimmed away}."
+      tr: "{2 Ayrıca} {1 kerestenin} {3 en dış halkasını} {2 koruyor olması gerekir}; {4 aksi takdirde} {7 marangozun kaç yıllık kısmı yontup attığını} {5 kimse} {6 bilemez}."
       structure: conditional
       note: "“otherwise”, önceki yargının tersini koşul yapar: “en dış halka yerinde değilse”. Tek sözcük, bütün bir “if” cümlesinin işini görür."
   - s11:
@@ -50,11 +50,11 @@ paragraphs:
       en: "{1 Around the year 993}, {2s a violent solar storm} {3v left} {4 a trace of extra radioactive carbon} {5 in trees all over the world}."
       tr: "{1 993 yılı dolaylarında} {2 şiddetli bir Güneş fırtınası}, {5 dünyanın dört bir yanındaki ağaçlarda} {4 fazladan radyoaktif karbon izi} {3 bıraktı}."
     s13:
-      en: "{1s Researchers} {2v detected} {3 this signal} {4 in three pieces of wood} {5 from a Viking site in Canada}, {6 and counted outwards to the bark}."
-      tr: "{1 Araştırmacılar} {3 bu işareti}, {5 Kanada’daki bir Viking yerleşiminden çıkan} {4 üç odun parçasında} {2 saptadı} {6 ve halkaları dışa, kabuğa doğru saydı}."
+      en: "{1s Researchers} {2v detected} {3 this signal} {4 in three pieces of wood} {5 from a Viking site in Canada}, and {6v counted} {7 outwards to the bark}."
+      tr: "{1 Araştırmacılar} {3 bu işareti}, {5 Kanada’daki bir Viking yerleşiminden çıkan} {4 üç odun parçasında} {2 saptadı} ve {6 halkaları} {7 dışa, kabuğa doğru} {6 saydı}."
     s14:
-      en: "{1s All three} {2v had been cut} {3 with metal blades}, {4 which the local people did not make}, {5 and all three gave the same answer}."
-      tr: "{1 Üçü de}, {4 yerli halkın üretmediği} {3 metal ağızlı aletlerle} {2 kesilmişti} {5 ve üçü de aynı yanıtı verdi}."
+      en: "{1s All three} {2v had been cut} {3 with metal blades}, {4 which the local people did not make}, and {5s all three} {6v gave} {7 the same answer}."
+      tr: "{1 Üçü de}, {4 yerli halkın üretmediği} {3 metal ağızlı aletlerle} {2 kesilmişti} ve {5 üçü de} {7 aynı yanıtı} {6 verdi}."
       structure: relative-clause
       note: "İki virgül arasındaki “which” bölümü “metal blades” hakkında ek bilgi verir. Ara söz gibi görünse de çıkarımın asıl dayanağı odur."
     s15:

@@ -16,17 +16,17 @@ paragraphs:
       structure: hedging
       note: "Araya giren “the story goes” ana yüklem değildir; “anlatılana göre” demektir. Yazar bununla, aktardığı öyküye kefil olmadığını belli eder."
     s3:
-      en: "{1 When the market crashed}, {2s ruined investors} {3v allegedly threw themselves} {4 into canals}, {5 and the economy} {6 took years to recover}."
-      tr: "{1 Piyasa çökünce} {2 batan yatırımcılar} {3 iddiaya göre kendilerini} {4 kanallara} {3 attı}, {5 ekonominin} {6 toparlanması da yıllar sürdü}."
+      en: "{1 When the market crashed}, {2s ruined investors} {3v allegedly threw themselves} {4 into canals}, and {5s the economy} {6v took years} {7 to recover}."
+      tr: "{1 Piyasa çökünce}, {2 batan yatırımcılar} {3 iddiaya göre kendilerini} {4 kanallara} {3 attı}, {5 ekonominin} {7 toparlanması} {5 da} {6 yıllar sürdü}."
   - s4:
       en: "{1s Part of this} {2v is true}."
       tr: "{1 Bunun bir kısmı} {2 doğrudur}."
     s5:
-      en: "{1s Tulips}, {2 which had reached Europe} {3 from the Ottoman Empire}, {4v were a fashionable luxury}, {5 and collectors were especially keen} {6 on those with striped flowers}."
-      tr: "{3 Osmanlı İmparatorluğu’ndan} {2 Avrupa’ya ulaşmış olan} {1 laleler} {4 gözde bir lükstü} {5 ve koleksiyoncular özellikle} {6 çiçekleri çizgili olanlara} {5 meraklıydı}."
+      en: "{1s Tulips}, {2 which had reached Europe} {3 from the Ottoman Empire}, {4v were a fashionable luxury}, and {5s collectors} {6v were especially keen} {7 on those with striped flowers}."
+      tr: "{3 Osmanlı İmparatorluğu’ndan} {2 Avrupa’ya ulaşmış olan} {1 laleler} {4 gözde bir lükstü} ve {5 koleksiyoncular} {6 özellikle} {7 çiçekleri çizgili olanlara} {6 meraklıydı}."
     s6:
-      en: "{1s The stripes} {2v were caused} {3 by a virus} {4 that also weakened the plant}, {5 so the finest varieties} {6 multiplied slowly} {7 and could fetch as much as a house}."
-      tr: "{1 Çizgilere}, {4 bitkiyi aynı zamanda zayıflatan} {3 bir virüs} {2 yol açıyordu}; {5 bu yüzden en seçkin çeşitler} {6 yavaş çoğalıyor} {7 ve bir ev fiyatına alıcı bulabiliyordu}."
+      en: "{1s The stripes} {2v were caused} {3 by a virus} {4 that also weakened the plant}, {5 so} {6s the finest varieties} {7v multiplied slowly} and {8v could fetch} {9 as much as a house}."
+      tr: "{1 Çizgiler}, {4 bitkiyi aynı zamanda zayıflatan} {3 bir virüsten} {2 kaynaklanıyordu}; {5 bu yüzden} {6 en seçkin çeşitler} {7 yavaş çoğalıyor} ve {9 bir ev fiyatına} {8 alıcı bulabiliyordu}."
     s7:
       en: "{1 Since bulbs spend the winter underground}, {2s traders} {3v bought and sold} {4 written promises}, {5 with payment due} {6 on delivery in summer}."
       tr: "{1 Soğanlar kışı toprak altında geçirdiğinden} {2 tüccarlar}, {5 ödemesi} {6 yazın teslimatta} {5 yapılacak} {4 yazılı taahhütler} {3 alıp satıyordu}."
@@ -47,13 +47,13 @@ paragraphs:
       en: "{1s The trade} {2v was confined} {3 to a fairly small circle} {4 of prosperous merchants and craftsmen}."
       tr: "{1 Bu ticaret}, {4 varlıklı tüccar ve zanaatkârlardan oluşan} {3 oldukça dar bir çevreyle} {2 sınırlıydı}."
     s12:
-      en: "{1 As little money had actually changed hands}, {2s most buyers} {3v simply backed out of} {4 their contracts} {5 or paid a small penalty}."
-      tr: "{1 Gerçekte pek az para el değiştirmiş olduğundan} {2 alıcıların çoğu} {4 sözleşmelerinden} {3 caymakla} {5 ya da küçük bir ceza ödemekle} {3 yetindi}."
+      en: "{1 As little money had actually changed hands}, {2s most buyers} {3v simply backed out of} {4 their contracts} {5 or} {6v paid} {7 a small penalty}."
+      tr: "{1 Gerçekte pek az para el değiştirmiş olduğundan} {2 alıcıların çoğu} {4 sözleşmelerinden} {3 caymakla} {5 ya da} {7 küçük bir ceza} {6 ödemekle} {3 yetindi}."
       structure: quantifier
       note: "Baştaki “As little” bir “as … as” karşılaştırması değildir. “As” neden bildirir, “little money” ise “pek az para” anlamında öznedir."
     s13:
-      en: "{1s The broken promises} {2v caused} {3 bitter quarrels}, {4 yet the wider economy} {5 went on growing}."
-      tr: "{1 Tutulmayan sözler} {3 sert kavgalara} {2 yol açtı}, {4 ama ekonominin geneli} {5 büyümeyi sürdürdü}."
+      en: "{1s The broken promises} {2v caused} {3 bitter quarrels}, {4 yet} {5s the wider economy} {6v went on growing}."
+      tr: "{1 Tutulmayan sözler} {3 sert kavgalara} {2 yol açtı}, {4 ama} {5 ekonominin geneli} {6 büyümeyi sürdürdü}."
   - s14:
       en: "{1s The legend} {2v can be traced} {3 to songs and leaflets} {4 that were passed around after the crash}, {5 mocking the traders} {6 and warning against greed}."
       tr: "{1 Efsanenin} {2 izi}, {4 çöküşün ardından elden ele dolaşan}, {5 tüccarlarla alay eden} {6 ve açgözlülüğe karşı uyaran} {3 şarkılara ve broşürlere kadar} {2 sürülebilir}."
@@ -61,8 +61,8 @@ paragraphs:
       en: "{1 Two centuries later}, {2s the Scottish journalist Charles Mackay} {3v repeated} {4 their colourful claims} {5 as fact} {6 in a popular book on the madness of crowds}."
       tr: "{1 İki yüzyıl sonra} {2 İskoç gazeteci Charles Mackay}, {6 kalabalıkların çılgınlığı üzerine çok okunan bir kitapta} {4 bunların renkli iddialarını} {5 gerçekmiş gibi} {3 yineledi}."
     s16:
-      en: "{1s It} {2v is still in print} {3 and is regularly recommended} {4 to investors} {5 as a warning against believing} {6 what everyone else believes}."
-      tr: "{1 Kitap} {2 hâlâ basılıyor} {3 ve} {6 herkesin inandığı şeye} {5 inanmaya karşı bir uyarı olarak} {4 yatırımcılara} {3 sık sık öneriliyor}."
+      en: "{1s It} {2v is still in print} and {3v is regularly recommended} {4 to investors} {5 as a warning against believing} {6 what everyone else believes}."
+      tr: "{1 Kitap} {2 hâlâ basılıyor} ve {6 herkesin inandığı şeye} {5 inanmaya karşı bir uyarı olarak} {4 yatırımcılara} {3 sık sık öneriliyor}."
 keyWords:
   - lemma: allegedly
     pos: adverb

@@ -8,11 +8,11 @@ exams: [YDS, YÖKDİL, YDT]
 topicTerms: [bilingual, monolingual]
 paragraphs:
   - s1:
-      en: "{1s A three-year-old in Berlin} {2v begins} {3 a sentence} {4 in Turkish} {5 and finishes it in German}."
-      tr: "{1 Berlin’de üç yaşında bir çocuk} {3 bir cümleye} {4 Türkçe} {2 başlıyor} {5 ve onu Almanca bitiriyor}."
+      en: "{1s A three-year-old in Berlin} {2v begins} {3 a sentence} {4 in Turkish} and {5v finishes it} {6 in German}."
+      tr: "{1 Berlin’de üç yaşında bir çocuk} {3 bir cümleye} {4 Türkçe} {2 başlıyor} ve {5 onu} {6 Almanca} {5 bitiriyor}."
     s2:
-      en: "{1 Fifty years ago}, {2s her teacher} {3v might have taken} {4 this} {5 as a sign of confusion} {6 and urged the parents} {7 to speak only German at home}."
-      tr: "{1 Elli yıl önce olsa} {2 öğretmeni} {4 bunu} {5 kafa karışıklığının belirtisi} {3 sayabilir} {6 ve anne babasına} {7 evde yalnızca Almanca konuşmalarını} {6 ısrarla öğütleyebilirdi}."
+      en: "{1 Fifty years ago}, {2s her teacher} {3v might have taken} {4 this} {5 as a sign of confusion} and {3v urged} {6 the parents} {7 to speak only German at home}."
+      tr: "{1 Elli yıl önce olsa} {2 öğretmeni} {4 bunu} {5 kafa karışıklığının belirtisi} {3 sayabilir} ve {6 anne babasına} {7 evde yalnızca Almanca konuşmalarını} {3 ısrarla öğütleyebilirdi}."
       structure: modal-perfect
       note: "“might have + V3” burada yaşanmış bir olayı değil, geçmişte olabilecek bir durumu anlatır: “sayabilirdi”. “urged” de aynı kalıba bağlıdır."
     s3:
@@ -24,8 +24,8 @@ paragraphs:
       en: "{1 In fact}, {2s infants} {3v can distinguish} {4 between two languages} {5 by their rhythm} {6 long before they speak}."
       tr: "{1 Aslında} {2 bebekler}, {6 konuşmaya başlamadan çok önce} {4 iki dili} {5 ritimlerinden} {3 ayırt edebilir}."
     s5:
-      en: "{1 When older children mix them}, {2sv they are usually borrowing} {3 a word} {4 to fill a gap}, {5 and they do it far less} {6 with a grandmother who understands only one}."
-      tr: "{1 Daha büyük çocuklar dilleri karıştırdığında} {2 genellikle} {4 bir boşluğu doldurmak için} {3 bir sözcük} {2 ödünç almaktadır}; {5 üstelik} {6 dillerden yalnızca birini anlayan bir büyükanneyle konuşurken} {5 bunu çok daha az yaparlar}."
+      en: "{1 When older children mix them}, {2sv they are usually borrowing} {3 a word} {4 to fill a gap}, {5 and} {6sv they do it} {7 far less} {8 with a grandmother who understands only one}."
+      tr: "{1 Daha büyük çocuklar dilleri karıştırdığında} {2 genellikle} {4 bir boşluğu doldurmak için} {3 bir sözcük} {2 ödünç almaktadır}; {5 üstelik} {8 dillerden yalnızca birini anlayan bir büyükanneyle konuşurken} {6 bunu} {7 çok daha az} {6 yaparlar}."
     s6:
       en: "{1 Admittedly}, {2s a bilingual child} {3v often knows} {4 fewer words in each language} {5 than a monolingual classmate does}."
       tr: "{1 Kabul etmek gerekir ki} {2 iki dilli bir çocuk} {3 çoğu zaman}, {5 tek dilli bir sınıf arkadaşına kıyasla} {4 her bir dilde daha az sözcük} {3 bilir}."
@@ -35,8 +35,8 @@ paragraphs:
       structure: time-clause
       note: "Ardından özne ve yüklem gelen “once”, “bir kez” anlamında zarf değil, bağlaçtır: “-diğinde, -ince”."
     s7b:
-      en: "{1s A boy} {2 who can name kitchen utensils only in Turkish} {3 and geometric shapes only in German} {4v has no disorder}; {5 his knowledge merely reflects} {6 where he encountered each word}."
-      tr: "{2 Mutfak gereçlerinin adını yalnızca Türkçe}, {3 geometrik şekillerinkini yalnızca Almanca} {2 söyleyebilen} {1 bir erkek çocukta} {4 herhangi bir bozukluk yoktur}; {5 bildikleri sadece} {6 her sözcükle nerede karşılaştığını} {5 yansıtır}."
+      en: "{1s A boy} {2 who can name kitchen utensils only in Turkish} {3 and geometric shapes only in German} {4v has no disorder}; {5s his knowledge} {6v merely reflects} {7 where he encountered each word}."
+      tr: "{2 Mutfak gereçlerinin adını yalnızca Türkçe}, {3 geometrik şekillerinkini yalnızca Almanca} {2 söyleyebilen} {1 bir erkek çocukta} {4 herhangi bir bozukluk yoktur}; {5 bildikleri} {6 sadece} {7 her sözcükle nerede karşılaştığını} {6 yansıtır}."
   - s8:
       en: "{1 More recently}, {2s opinion} {3v has swung} {4 to the opposite extreme}."
       tr: "{1 Son dönemde} {2 genel kanı} {4 öbür uca} {3 savruldu}."
@@ -44,16 +44,16 @@ paragraphs:
       en: "{1s Constant switching}, {2 it is claimed}, {3v trains} {4 the brain} {5 and enhances concentration}."
       tr: "{2 İddiaya göre} {1 diller arasında sürekli geçiş yapmak} {4 beyni} {3 çalıştırıyor} {5 ve dikkati toplama gücünü artırıyor}."
     s10:
-      en: "{1 While some small experiments support this idea}, {2s larger ones} {3v have repeatedly failed to find} {4 the effect}, {5 and the matter remains controversial}."
-      tr: "{1 Bazı küçük deneyler bu görüşü desteklese de} {2 daha büyük deneyler} {4 söz konusu etkiyi} {3 bulmakta defalarca başarısız oldu} {5 ve konu hâlâ tartışmalı}."
+      en: "{1 While some small experiments support this idea}, {2s larger ones} {3v have repeatedly failed to find} {4 the effect}, and {5s the matter} {6v remains controversial}."
+      tr: "{1 Bazı küçük deneyler bu görüşü desteklese de} {2 daha büyük deneyler} {4 söz konusu etkiyi} {3 bulmakta defalarca başarısız oldu} ve {5 konu} {6 hâlâ tartışmalı}."
       structure: concession
       note: "Cümle başındaki “While” burada zaman değil, “although” gibi karşıtlık bildirir. Yazarın ağırlık verdiği bilgi virgülden sonradır."
   - s11:
       en: "{1s The real risk} {2v is that} {3 one of the languages} {2 will be lost}."
       tr: "{1 Asıl tehlike}, {3 dillerden birinin} {2 yitirilmesidir}."
     s12:
-      en: "{1s Children} {2v acquire} {3 the language of school and street} {4 with little effort}, {5 but the home language survives} {6 only with regular exposure} {7 and a reason to use it}."
-      tr: "{1 Çocuklar} {3 okulun ve sokağın dilini} {4 pek çaba harcamadan} {2 edinir}; {5 ev dili ise} {6 ancak ona düzenli olarak maruz kalınırsa} {7 ve onu kullanmak için bir neden varsa} {5 ayakta kalır}."
+      en: "{1s Children} {2v acquire} {3 the language of school and street} {4 with little effort}, {5 but} {6s the home language} {7v survives} {8 only with regular exposure} {9 and a reason to use it}."
+      tr: "{1 Çocuklar} {3 okulun ve sokağın dilini} {4 pek çaba harcamadan} {2 edinir}; {6 ev dili} {5 ise} {8 ancak ona düzenli olarak maruz kalınırsa} {9 ve onu kullanmak için bir neden varsa} {7 ayakta kalır}."
     s13:
       en: "{1s Cartoons} {2v are a poor substitute} {3 for conversation}, {4 since a screen never waits for an answer}."
       tr: "{1 Çizgi filmler} {3 karşılıklı konuşmanın} {2 yerini pek tutmaz}; {4 çünkü ekran hiçbir zaman yanıt beklemez}."

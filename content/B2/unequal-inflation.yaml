@@ -12,24 +12,24 @@ paragraphs:
       en: "{1s The official inflation rate} {2v tracks} {3 the price of an average basket of goods}, {4 which no real household actually buys}."
       tr: "{1 Resmî enflasyon oranı}, {4 gerçekte hiçbir hanenin satın almadığı} {3 ortalama bir mal sepetinin fiyatını} {2 izler}."
     s2:
-      en: "{1s Poorer families} {2v devote} {3 a larger proportion of their income} {4 to food, rent and heating}, {5 so when these prices soar}, {6 their personal rate} {7 exceeds the published one}."
-      tr: "{1 Daha yoksul aileler} {3 gelirlerinin daha büyük bir bölümünü} {4 gıdaya, kiraya ve ısınmaya} {2 ayırır}; {5 dolayısıyla bu fiyatlar fırladığında} {6 onların kişisel enflasyon oranı} {7 açıklanan oranı aşar}."
+      en: "{1s Poorer families} {2v devote} {3 a larger proportion of their income} {4 to food, rent and heating}; {5 thus}, {6 when these prices soar}, {7s their personal rate} {8v exceeds} {9 the published one}."
+      tr: "{1 Daha yoksul aileler} {3 gelirlerinin daha büyük bir bölümünü} {4 gıdaya, kiraya ve ısınmaya} {2 ayırır}; {5 dolayısıyla} {6 bu fiyatlar fırladığında} {7 onların kişisel enflasyon oranı} {9 açıklanan oranı} {8 aşar}."
     s3:
       en: "{1sv They also have} {2 fewer ways of adapting}."
       tr: "{1 Ayrıca bu aileler} {2 uyum sağlamak için daha az seçeneğe} {1 sahiptir}."
     s4:
-      en: "{1 While a wealthy shopper} {2 can switch to a cheaper brand} {3 or postpone a holiday}, {4s someone already buying the cheapest bread} {5v can only} {6 buy less of it}."
-      tr: "{1 Varlıklı bir tüketici} {2 daha ucuz bir markaya geçebilir} {3 ya da tatilini erteleyebilirken}, {4 zaten en ucuz ekmeği alan birinin} {5 tek yapabileceği} {6 daha az ekmek almaktır}."
+      en: "{1 While} {2 a wealthy shopper} {3 can switch to a cheaper brand} {1 or postpone a holiday}, {4s someone already buying the cheapest bread} {5v can only buy less of it}."
+      tr: "{2 Varlıklı bir tüketici} {3 daha ucuz bir markaya geçebilir} {1 ya da tatilini erteleyebilirken}, {4 zaten en ucuz ekmeği alan birinin} {5 tek yapabileceği daha az ekmek almaktır}."
       structure: reduced-clause
       note: "“someone already buying …”, “someone who is already buying …” demektir. Özne “bread” sözcüğüne kadar uzanır; yüklem “can” ile başlar."
   - s5:
       en: "{1s What people own} {2v matters} {3 as much as what they spend}."
-      tr: "{1 İnsanların neye sahip olduğu} da {3 neye para harcadığı kadar} {2 önemlidir}."
+      tr: "{1 İnsanların neye sahip olduğu} {3 da neye para harcadığı kadar} {2 önemlidir}."
       structure: noun-clause
       note: "“own matters” bir tamlama değildir. “own” özne olan yan cümlenin fiili (sahip olmak), “matters” ise ana yüklemdir (önemli olmak)."
     s6:
-      en: "{1s Inflation} {2v steadily erodes} {3 cash savings}, {4 but assets such as property and shares} {5 tend to hold their value} {6 in the long run}."
-      tr: "{1 Enflasyon} {3 nakit birikimleri} {2 durmadan aşındırır}, {4 ama gayrimenkul ve hisse senedi gibi varlıklar} {6 uzun vadede} {5 genellikle değerini korur}."
+      en: "{1s Inflation} {2v steadily erodes} {3 cash savings}, {4 but} {5s assets such as property and shares} {6v tend to hold their value} {7 in the long run}."
+      tr: "{1 Enflasyon} {3 nakit birikimleri} {2 durmadan aşındırır}, {4 ama} {5 gayrimenkul ve hisse senedi gibi varlıklar} {7 uzun vadede} {6 genellikle değerini korur}."
     s7:
       en: "{1s Borrowers with fixed-rate loans} {2v may even gain}, {3 since they repay their debts} {4 in money that is worth less} {5 than the lender anticipated}."
       tr: "{1 Sabit faizli kredisi olanlar} {2 kazançlı bile çıkabilir}, {3 çünkü borçlarını} {5 kredi verenin öngördüğünden} {4 daha değersiz bir parayla} {3 geri öderler}."
@@ -37,22 +37,14 @@ paragraphs:
       en: "{1 Finally}, {2sv there is} {3 the question of timing}."
       tr: "{1 Son olarak} {3 zamanlama meselesi} {2 vardır}."
     s9:
-      en: "{1s A shop owner} {2v can revise} {3 her prices} {4 overnight}, {5 but wages and pensions} {6 are typically adjusted once or twice a year}."
-      tr: "{1 Bir dükkân sahibi} {3 fiyatlarını} {4 bir gecede} {2 güncelleyebilir}, {5 ama ücretler ve emekli aylıkları} {6 genellikle yılda bir ya da iki kez ayarlanır}."
+      en: "{1s A shop owner} {2v can revise} {3 her prices} {4 overnight}, {5 but} {6s wages and pensions} {7v are typically adjusted} {8 once or twice a year}."
+      tr: "{1 Bir dükkân sahibi} {3 fiyatlarını} {4 bir gecede} {2 güncelleyebilir}, {5 ama} {6 ücretler ve emekli aylıkları} {7 genellikle} {8 yılda bir ya da iki kez} {7 ayarlanır}."
     s10:
-      en: "{1s Even a rise that fully matches inflation} {2v does not compensate} {3 employees} {4 for the months} {5 in which they paid new prices} {6 out of an old salary}."
-      tr: "{1 Enflasyonu tam olarak karşılayan bir zam bile}, {3 çalışanların} {5 yeni fiyatları} {6 eski maaşla} {5 ödediği} {4 ayları} {2 telafi etmez}."
+      en: "{1s Even a rise that fully matches inflation} {2v does not compensate employees} {3 for the months} {4 in which they paid new prices} {5 out of an old salary}."
+      tr: "{1 Enflasyonu tam olarak karşılayan bir zam bile}, {4 yeni fiyatları} {5 eski maaşla} {4 ödedikleri} {3 aylar için} {2 çalışanların zararını telafi etmez}."
       structure: relative-clause
       note: "“in which” burada “when” gibi çalışır ve “months” sözcüğünü niteler. Türkçede tek bir ekle karşılanır: “ödediği aylar”."
 keyWords:
-  - lemma: household
-    pos: noun
-    in: s1
-    tr: hane
-    example: Most households in the town own at least one car.
-    synonymsEn: [family, home, house]
-    synonymsTr: [hane halkı, ev halkı, aile, ev]
-    otherSensesTr: [evle ilgili]
   - lemma: devote
     pos: verb
     in: s2
@@ -62,6 +54,14 @@ keyWords:
     synonymsEn: [dedicate, allocate, commit, set aside]
     synonymsTr: [tahsis etmek, harcamak, vermek]
     otherSensesTr: [adamak, vakfetmek]
+  - lemma: thus
+    pos: linker
+    in: s2
+    tr: dolayısıyla, bu nedenle
+    example: Cold air is heavier than warm air and thus sinks to the floor.
+    synonymsEn: [therefore, consequently, hence, so, as a result, accordingly]
+    synonymsTr: [bu yüzden, bundan dolayı, sonuç olarak, böylece]
+    otherSensesTr: [bu şekilde, böyle]
   - lemma: soar
     pos: verb
     in: s2

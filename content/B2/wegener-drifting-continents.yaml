@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 On a map of the world}, {2s the coasts of Africa and South America} {3v look like} {4 two halves of a torn page}."
       tr: "{1 Dünya haritasında} {2 Afrika ile Güney Amerika’nın kıyıları} {4 yırtılmış bir sayfanın iki yarısına} {3 benzer}."
     s2:
-      en: "{1s Many people} {2v had noticed} {3 the resemblance}, {4 but Alfred Wegener}, {5 a German expert on weather}, {6 refused to treat it} {7 as a coincidence}."
-      tr: "{3 Bu benzerliği} {1 pek çok kişi} {2 fark etmişti}, {4 ama} {5 Alman meteoroloji uzmanı} {4 Alfred Wegener} {6 bunu} {7 bir rastlantı} {6 saymayı reddetti}."
+      en: "{1s Many people} {2v had noticed} {3 the resemblance}, {4 but} {5s Alfred Wegener}, {6 a German expert on weather}, {7v refused to treat it} {8 as a coincidence}."
+      tr: "{3 Bu benzerliği} {1 pek çok kişi} {2 fark etmişti}, {4 ama} {6 Alman meteoroloji uzmanı} {5 Alfred Wegener} {7 bunu} {8 bir rastlantı} {7 saymayı reddetti}."
     s3:
       en: "{1 In 1912} {2sv he proposed} {3 that all the continents} {4 had once formed a single mass} {5 and had since drifted apart}."
       tr: "{1 1912’de}, {3 bütün kıtaların} {4 bir zamanlar tek bir kütle oluşturduğunu} {5 ve o zamandan beri sürüklenerek birbirinden ayrıldığını} {2 öne sürdü}."
@@ -28,7 +28,7 @@ paragraphs:
       en: "{1s Rocks in tropical India} {2v bore} {3 the scratches of ancient glaciers}, {4 while Arctic islands} {5 contained coal} {6 formed from the plants of warm forests}."
       tr: "{1 Tropikal Hindistan’daki kayalar} {3 eski buzulların çiziklerini} {2 taşıyordu}, {4 Kuzey Kutup bölgesindeki adalarda ise} {6 sıcak ormanların bitkilerinden oluşmuş} {5 kömür vardı}."
   - s7:
-      en: "{1s Most geologists} {2v remained sceptical}, {3 and some} {4 were openly hostile} {5 to the outsider}."
+      en: "{1s Most geologists} {2v remained sceptical}, and {3s some} {4v were openly hostile} {5 to the outsider}."
       tr: "{1 Jeologların çoğu} {2 kuşkucu tutumunu sürdürdü}, {3 bazıları ise} {5 alanın dışından gelen bu adama} {4 açıkça düşmanca davrandı}."
     s8:
       en: "{1sv They preferred to explain} {2 the fossils} {3 by means of land bridges}, {4 which had supposedly sunk} {5 without a trace}."
@@ -39,8 +39,8 @@ paragraphs:
       structure: dummy-it
       note: "Baştaki “It” çevrilmez; haksızlık olan şey “to blame …” ile sonradan söylenir. Türkçede bu bölüm özne olur."
     s10:
-      en: "{1s Wegener} {2v imagined} {3 continents pushing through the solid ocean floor} {4 like ships through ice}, {5 and physicists showed} {6 that the forces he suggested} {7 were far too weak}."
-      tr: "{1 Wegener}, {3 kıtaların katı okyanus tabanını}, {4 buzu yaran gemiler gibi} {3 yararak ilerlediğini} {2 düşünüyordu}; {5 fizikçiler ise} {6 onun önerdiği kuvvetlerin} {7 fazlasıyla zayıf olduğunu} {5 gösterdi}."
+      en: "{1s Wegener} {2v imagined} {3 continents pushing through the solid ocean floor} {4 like ships through ice}, and {5s physicists} {6v showed} {7 that the forces he suggested} {8 were far too weak}."
+      tr: "{1 Wegener}, {3 kıtaların katı okyanus tabanını}, {4 buzu yaran gemiler gibi} {3 yararak ilerlediğini} {2 düşünüyordu}; {5 fizikçiler ise} {7 onun önerdiği kuvvetlerin} {8 fazlasıyla zayıf olduğunu} {6 gösterdi}."
     s11:
       en: "{1 When he died} {2 on an expedition to Greenland} {3 in 1930}, {4sv he still lacked} {5 a plausible mechanism}."
       tr: "{3 1930’da} {2 Grönland’a yapılan bir keşif gezisinde} {1 öldüğünde} {4 elinde hâlâ} {5 akla yatkın bir mekanizma} {4 yoktu}."
