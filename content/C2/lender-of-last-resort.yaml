@@ -17,38 +17,38 @@ paragraphs:
       note: "“those who do not” sonrasında “disbelieve it” düşmüştür. İki olumsuz birbirini götürür: söylentiye inananlar."
   - s3:
       en: "{1s The classic antidote} {2v was prescribed} {3 in 1873} {4 by Walter Bagehot}, {5 who urged the Bank of England} {6 to quell panics} {7 by lending freely}, {8 but at a high rate of interest} {9 and only against sound collateral}."
-      tr: "{1 Klasik panzehiri} {3 1873’te} {4 Walter Bagehot} {2 önerdi}; {5 İngiltere Merkez Bankasını}, {7 bol bol}, {8 ama yüksek faizle} {9 ve yalnızca sağlam teminat karşılığında} {7 borç vererek} {6 panikleri yatıştırmaya} {5 çağırdı}."
+      tr: "{1 Klasik panzehir} {3 1873’te} {4 Walter Bagehot tarafından} {2 önerildi}; {5 Bagehot, İngiltere Merkez Bankasını}, {7 bol bol}, {8 ama yüksek faizle} {9 ve yalnızca sağlam teminat karşılığında} {7 borç vererek} {6 panikleri yatıştırmaya} {5 çağırdı}."
     s4:
-      en: "{1s Institutions that were solvent} {2 but momentarily short of cash} {3v would thereby be tided over}, {4 and those that had gambled away their capital} {5 would be left to founder}."
-      tr: "{1 Ödeme gücü olan} {2 ama geçici olarak nakde sıkışmış} {1 kurumlar} {3 böylece darboğazdan çıkarılacak}, {4 sermayesini riskli işlerde yitirmiş olanlar ise} {5 batmaya bırakılacaktı}."
+      en: "{1s Institutions} {2 that were solvent but momentarily short of cash} {3v would thereby be tided over}, and {4s those} {5 that had gambled away their capital} {6v would be left to founder}."
+      tr: "{2 Ödeme gücü olan ama geçici olarak nakde sıkışmış} {1 kurumlar} {3 böylece darboğazdan çıkarılacak}, {5 sermayesini riskli işlerde yitirmiş} {4 olanlar} ise {6 batmaya bırakılacaktı}."
     s5:
       en: "{1s The conditions} {2v mattered} {3 as much as the generosity}, {4 because help that can be counted on} {5 alters the conduct of its beneficiaries} {6 long before it is needed}."
-      tr: "{1 Koşullar da} {3 cömertlik kadar} {2 önemliydi}; {4 çünkü geleceğine güvenilen yardım}, {6 kendisine ihtiyaç duyulmadan çok önce} {5 yararlanacak olanların davranışını değiştirir}."
+      tr: "{1 Koşullar da} {3 cömertlik kadar} {2 önemliydi}; {4 çünkü geleceğine güvenilen yardım}, {5 ondan yararlanacak olanların davranışını}, {6 kendisine ihtiyaç duyulmadan çok önce} {5 değiştirir}."
     s6:
       en: "{1s Insurers}, {2 who had noticed} {3 that a well-covered warehouse is peculiarly liable to burn}, {4v called} {5 the phenomenon} {6 moral hazard}."
       tr: "{3 İyi sigortalanmış bir deponun yanmaya özellikle yatkın olduğunu} {2 fark etmiş olan} {1 sigortacılar}, {5 bu olguya} {6 ahlaki tehlike} {4 adını verdi}."
   - s7:
-      en: "{1 In banking} {2sv it works} {3 less through the villainy of managers} {4 than through the indifference of creditors}, {5 who see no point in scrutinising a borrower} {6 that the state will never allow to default}."
-      tr: "{1 Bankacılıkta} {2 bu tehlike}, {3 yöneticilerin kötü niyetinden çok}, {6 temerrüde düşmesine devletin asla izin vermeyeceği} {5 bir borçluyu incelemekte yarar görmeyen} {4 alacaklıların kayıtsızlığı yoluyla} {2 işler}."
+      en: "{1 In banking} {2s it} {3v works} {4 less through the villainy of managers} {5 than through the indifference of creditors}, {6 who see no point in scrutinising a borrower} {7 that the state will never allow to default}."
+      tr: "{1 Bankacılıkta} {2 bu tehlike}, {4 yöneticilerin kötü niyetinden çok}, {7 temerrüde düşmesine devletin asla izin vermeyeceği} {6 bir borçluyu incelemekte yarar görmeyen} {5 alacaklıların kayıtsızlığı yoluyla} {3 işler}."
       structure: comparison
       note: "“less A than B” kalıbında ağırlık ikinci bölümdedir: “A’dan çok B”. Yazar asıl etken olarak alacaklıları gösteriyor."
     s8:
       en: "{1s The largest firms} {2v can} {7 consequently} {2 borrow} {3 more cheaply} {4 than their prudence deserves}, {5 an implicit subsidy} {6 that encourages them to grow larger still}."
       tr: "{7 Bunun sonucunda} {1 en büyük şirketler}, {4 gösterdikleri ihtiyatın hak ettiğinden} {3 daha ucuza} {2 borçlanabilir}; {5 bu}, {6 onları daha da büyümeye özendiren} {5 örtük bir devlet desteğidir}."
     s9:
-      en: "{1s Profits} {2v accrue to shareholders} {3 in the good years}, {4 and the bill for the bad ones} {5 is forwarded to the taxpayer}."
-      tr: "{3 İyi yıllarda} {1 kâr} {2 hissedarların hanesine yazılır}, {4 kötü yılların faturası ise} {5 vergi mükellefine gönderilir}."
+      en: "{1s Profits} {2v accrue to shareholders} {3 in the good years}, and {4s the bill for the bad ones} {5v is forwarded to the taxpayer}."
+      tr: "{3 İyi yıllarda} {1 kâr} {2 hissedarların hanesine yazılır}, {4 kötü yılların faturası} ise {5 vergi mükellefine gönderilir}."
   - s10:
       en: "{1s The obvious solution}, {2 which is to forswear rescues in advance}, {3v suffers from the defect} {4 that nobody believes it}."
       tr: "{1 İlk akla gelen çözümün}, {2 yani kurtarma yapmayacağına önceden ant içmenin}, {4 kimsenin buna inanmaması gibi} {3 bir kusuru vardır}."
     s11:
-      en: "{1 Stern as ministers may sound} {2 in tranquil times}, {3s none of them}, {4 when the moment comes}, {5v will sacrifice} {6 the nation’s savings and jobs} {7 for the sake of teaching financiers a lesson}."
-      tr: "{1 Bakanlar} {2 sakin dönemlerde} {1 ne kadar sert konuşursa konuşsun}, {4 o an geldiğinde} {3 hiçbiri} {7 finansçılara ders vermek uğruna} {6 ülkenin birikimlerini ve istihdamını} {5 feda etmez}."
+      en: "{1 Stern as ministers may sound} {2 in tranquil times}, {3sv none of them}, {4 when the moment comes}, {3 will sacrifice} {5 the nation’s savings and jobs} {6 for the sake of teaching financiers a lesson}."
+      tr: "{1 Bakanlar} {2 sakin dönemlerde} {1 ne kadar sert konuşursa konuşsun}, {4 o an geldiğinde} {3 hiçbiri} {6 finansçılara ders vermek uğruna} {5 ülkenin birikimlerini ve istihdamını} {3 feda etmez}."
       structure: concession
       note: "“Sıfat + as + özne + fiil” dizilişi benzetme değil, “-se de” anlamı taşır: “Although ministers may sound stern”."
     s12:
       en: "{1s Bagehot’s tidy distinction} {2v is of limited help} {3 here}, {4 given that whether a bank is solvent} {5 depends on the price of its assets}, {6 which depends in turn} {7 on whether the panic is stopped}."
-      tr: "{1 Bagehot’ın derli toplu ayrımı} {3 burada} {2 pek işe yaramaz}; {4 çünkü bir bankanın ödeme gücünün olup olmadığı} {5 varlıklarının fiyatına}, {6 bu fiyat da} {7 paniğin durdurulup durdurulmadığına} {5 bağlıdır}."
+      tr: "{1 Bagehot’ın derli toplu ayrımı} {3 burada} {2 pek işe yaramaz}; {4 çünkü bir bankanın ödeme gücünün olup olmadığı} {5 varlıklarının fiyatına bağlıdır}, {6 bu fiyat da} {7 paniğin durdurulup durdurulmadığına göre} {6 değişir}."
     s13:
       en: "{2v No sooner had} {3s the American authorities} {2 let Lehman Brothers fail}, {4 in September 2008}, {2 than} {5 the ensuing turmoil} {6 obliged them to shore up} {7 the insurer AIG} {8 and, within weeks, much of the banking system}."
       tr: "{3 Amerikan makamları} {4 Eylül 2008’de} {2 Lehman Brothers’ın batmasına izin verir vermez}, {5 ardından gelen çalkantı} {6 onları} {7 sigorta şirketi AIG’yi} {8 ve birkaç hafta içinde bankacılık sisteminin büyük bölümünü} {6 ayakta tutmak zorunda bıraktı}."
@@ -61,8 +61,8 @@ paragraphs:
       en: "{1 Unable to make the threat credible}, {2s regulators} {3v have since concentrated on} {4 the years before the emergency}, {5 requiring banks to hold more capital} {6 and to draw up plans} {7 for their own orderly demise}."
       tr: "{1 Tehdidi inandırıcı kılamayan} {2 düzenleyiciler}, {3 o zamandan beri} {4 krizden önceki yıllara} {3 odaklanıyor}; {5 bankaları daha fazla sermaye bulundurmakla} {6 ve} {7 kendi düzenli tasfiyeleri için} {6 plan hazırlamakla} {5 yükümlü tutuyor}."
     s16:
-      en: "{1s Such safeguards} {2v are onerous}, {3 however}, {4 and the longer they succeed in preventing trouble}, {5 the easier it becomes for lobbyists} {6 to portray them as unnecessary} {7 and have them whittled away}."
-      tr: "{3 Ne var ki} {1 bu tür önlemler} {2 külfetlidir} {4 ve sorunları önlemeyi ne kadar uzun süre başarırlarsa} {5 lobicilerin} {6 onları gereksiz göstermesi} {7 ve azar azar budatması} {5 o kadar kolaylaşır}."
+      en: "{1s Such safeguards} {2v are onerous}, {3 however}, {4 and the longer they succeed in preventing trouble}, {5sv the easier it becomes} {6 for lobbyists} {7 to portray them as unnecessary} {8 and have them whittled away}."
+      tr: "{3 Ne var ki} {1 bu tür önlemler} {2 külfetlidir} {4 ve sorunları önlemeyi ne kadar uzun süre başarırlarsa} {6 lobicilerin} {7 onları gereksiz göstermesi} {8 ve azar azar budatması} {5 o kadar kolaylaşır}."
       structure: causative
       note: "“have them whittled away” ettirgen yapıdır: kuralları lobiciler değil, onların etkisiyle başkaları budar. “them”, “safeguards” yerine geçer."
     s17:

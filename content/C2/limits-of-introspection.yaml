@@ -14,28 +14,28 @@ paragraphs:
       structure: concession
       note: "Hemen ardından sıfat gelen “However” “ancak” demek değildir: “ne kadar … olursa olsun”. Ana cümle virgülden sonra başlar."
     s2:
-      en: "{1s That claim} {2v was dented} {3 in the 1970s}, {4 when Richard Nisbett and Timothy Wilson} {5 asked shoppers to appraise} {6 four pairs of stockings} {7 that were}, {8 unbeknown to them}, {7 identical}."
-      tr: "{1 Bu iddia}, {3 1970’lerde} {4 Richard Nisbett ile Timothy Wilson} {5 müşterilerden}, {8 onlar bilmese de} {7 birbirinin aynısı olan} {6 dört çift çorabı} {5 değerlendirmelerini isteyince} {2 yara aldı}."
+      en: "{1s That claim} {2v was dented} {3 in the 1970s}, {4 when} {5 Richard Nisbett and Timothy Wilson} {4 asked shoppers to appraise} {6 four pairs of stockings} {7 that were}, {8 unbeknown to them}, {7 identical}."
+      tr: "{1 Bu iddia}, {3 1970’lerde} {5 Richard Nisbett ile Timothy Wilson} {4 müşterilerden}, {8 onlar bilmese de} {7 birbirinin aynısı olan} {6 dört çift çorabı} {4 değerlendirmelerini isteyince} {2 yara aldı}."
     s3:
-      en: "{1s The shoppers} {2v showed a pronounced preference} {3 for the pair on the far right}, {4 yet cited its superior texture} {5 and almost unanimously repudiated} {6 the suggestion that position had swayed them}."
+      en: "{1s The shoppers} {2v showed a pronounced preference} {3 for the pair on the far right}, {4v yet cited its superior texture} {5v and almost unanimously repudiated} {6 the suggestion that position had swayed them}."
       tr: "{1 Müşteriler} {3 en sağdaki çifti} {2 belirgin biçimde yeğledi}; {4 ama gerekçe olarak dokusunun üstünlüğünü gösterdi} {5 ve} {6 konumun kendilerini etkilediği fikrini} {5 neredeyse oy birliğiyle reddetti}."
     s4:
-      en: "{1 In a later Swedish experiment}, {2s volunteers} {3 who had chosen the more attractive of two faces} {4v were surreptitiously handed} {5 the other photograph}; {6 most substitutions went unnoticed}, {7 and people fluently justified} {8 choices they had never made}."
-      tr: "{1 Daha sonra İsveç’te yapılan bir deneyde}, {3 iki yüzden daha çekici olanı seçen} {2 gönüllülere} {4 gizlice} {5 öteki fotoğraf} {4 verildi}; {6 değişikliklerin çoğu fark edilmedi} {7 ve insanlar} {8 hiç yapmadıkları seçimleri} {7 duraksamadan gerekçelendirdi}."
+      en: "{1 In a later Swedish experiment}, {2s volunteers} {3 who had chosen the more attractive of two faces} {4v were surreptitiously handed} {5 the other photograph}; {6s most substitutions} {7v went unnoticed}, and {8s people} {9v fluently justified} {10 choices they had never made}."
+      tr: "{1 Daha sonra İsveç’te yapılan bir deneyde}, {3 iki yüzden daha çekici olanı seçen} {2 gönüllülere} {4 gizlice} {5 öteki fotoğraf} {4 verildi}; {6 değişikliklerin çoğu} {7 fark edilmedi} ve {8 insanlar} {10 hiç yapmadıkları seçimleri} {9 duraksamadan gerekçelendirdi}."
   - s5:
       en: "{1s Such confabulation} {2v is distinct from lying}, {3 for the speaker is the first} {4 to be taken in by it}."
       tr: "{1 Bu tür masallama} {2 yalan söylemekten farklıdır}; {3 çünkü} {4 ona kanan} {3 ilk kişi konuşanın kendisidir}."
     s6:
-      en: "{1sv It appears that we concoct our motives} {2 from the same stock of plausible explanations} {3 that an onlooker would use}, {4 and then mistake the inference for a perception}."
-      tr: "{1 Öyle görünüyor ki güdülerimizi}, {3 dışarıdan bakan birinin de kullanacağı} {2 aynı akla yatkın açıklamalar dağarcığından} {1 uyduruyor}, {4 sonra da bu çıkarımı bir algı sanıyoruz}."
+      en: "{1sv It appears that} {2 we concoct our motives} {3 from the same stock of plausible explanations} {4 that an onlooker would use}, {5 and then mistake the inference for a perception}."
+      tr: "{1 Öyle görünüyor ki} {2 güdülerimizi}, {4 dışarıdan bakan birinin de kullanacağı} {3 aynı akla yatkın açıklamalar dağarcığından} {2 uyduruyoruz}, {5 sonra da bu çıkarımı bir algı sanıyoruz}."
       structure: hedging
       note: "“It appears that” ardından gelen iki yargıyı da (“concoct” ve “mistake”) kesin bilgi olmaktan çıkarır. “mistake A for B”, “A’yı B sanmak” demektir."
     s7:
       en: "{1s This} {2v need not mean} {3 that our accounts are usually spurious}, {4 since plausible explanations are often correct}."
       tr: "{1 Bu}, {3 anlattıklarımızın genellikle asılsız olduğu} {2 anlamına gelmek zorunda değildir}; {4 çünkü akla yatkın açıklamalar çoğu kez doğrudur}."
     s8:
-      en: "{1s What is disconcerting} {2v is that} {3 the true ones and the false} {2 arrive} {4 with an equal sense of certainty}, {5 leaving introspection} {6 no means of auditing itself}."
-      tr: "{1 Tedirgin edici olan}, {3 doğru olanların da yanlış olanların da} {4 aynı kesinlik duygusuyla} {2 gelmesi}, {5 bunun da içe bakışa} {6 kendini denetleyecek hiçbir yol} {5 bırakmamasıdır}."
+      en: "{1s What is disconcerting} {2v is that} {3 the true ones and the false} {4 arrive} {5 with an equal sense of certainty}, {6 leaving} {7 introspection} {6 no means} {8 of auditing itself}."
+      tr: "{1 Tedirgin edici olan} {2 şudur}: {3 Doğru olanlar da yanlış olanlar da} {5 aynı kesinlik duygusuyla} {4 gelir}, {6 bu da} {7 içe bakışa} {8 kendini denetleyecek} {6 hiçbir yol bırakmaz}."
       structure: ellipsis
       note: "“ones” önceki cümledeki açıklamaların yerini tutar; “the false” sözünden sonra o da düşmüştür: “the false ones”."
 keyWords:

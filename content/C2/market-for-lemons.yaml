@@ -19,24 +19,24 @@ paragraphs:
       structure: reduced-clause
       note: "İki virgül arasındaki “loath to…” öbeği, “who are” düşmüş bir açıklamadır ve neden bildirir. Öznenin fiili tek başına duran “withdraw”dur."
     s4:
-      en: "{1s What makes the outcome perverse} {2v is that} {3 nobody need tell a lie}; {4 the mere impossibility of proving honesty} {5 suffices} {6 to thwart mutually beneficial exchanges}."
+      en: "{1s What makes the outcome perverse} {2v is that} {3 nobody need tell a lie}; {4s the mere impossibility of proving honesty} {5v suffices} {6 to thwart mutually beneficial exchanges}."
       tr: "{1 Sonucu çarpık kılan} {2 şudur}: {3 Kimsenin yalan söylemesine gerek yoktur}; {4 dürüstlüğü kanıtlamanın olanaksızlığı tek başına}, {6 iki tarafın da yararına olan alışverişleri engellemeye} {5 yeter}."
       structure: modal
       note: "“nobody need tell” yapısında “need” kip fiilidir; -s ve “to” almaz: “kimsenin söylemesi gerekmez”."
   - s5:
-      en: "{1 By the same token}, {2s an insurer} {3 that cannot tell the frail from the robust} {4v will find}, {5 on raising its premiums}, {6 that its healthiest customers} {7 are the first to defect}."
+      en: "{1 By the same token}, {2s an insurer} {3 that cannot tell the frail from the robust} {4v will find}, {5 on raising its premiums}, {6 that its healthiest customers are} {7 the first to defect}."
       tr: "{1 Aynı mantıkla}, {3 bünyesi zayıf olanı sağlam olandan ayıramayan} {2 bir sigortacı}, {5 primlerini artırdığında} {7 ilk ayrılanların} {6 en sağlıklı müşterileri olduğunu} {4 görecektir}."
       structure: time-clause
       note: "“on + -ing”, “-ince, -diğinde” demektir. Bu öbek “find” ile nesnesi olan “that” cümleciğinin arasına girmiştir."
     s6:
-      en: "{1s Critics} {2v have objected} {3 that second-hand markets manifestly flourish}, {4 yet this} {5 is less damaging to the theory} {6 than it sounds}."
-      tr: "{1 Eleştirmenler}, {3 ikinci el piyasalarının açıkça gelişip büyüdüğünü} {2 söyleyerek itiraz etmiştir}; {4 ancak bu}, {5 kurama} {6 göründüğü kadar} {5 zarar vermez}."
+      en: "{1s Critics} {2v have objected} {3 that second-hand markets manifestly flourish}, {4 yet} {5s this} {6v is less damaging} {7 to the theory} {6 than it sounds}."
+      tr: "{1 Eleştirmenler}, {3 ikinci el piyasalarının açıkça gelişip büyüdüğünü} {2 söyleyerek itiraz etmiştir}; {4 ancak} {5 bu}, {7 kurama} {6 göründüğü kadar zarar vermez}."
     s7:
       en: "{1s Such markets} {2v owe their survival} {3 to warranties, inspections and brand names}, {4 costly devices} {5 that would be largely superfluous} {6 if quality were transparent}."
       tr: "{1 Bu piyasalar} {2 varlıklarını} {3 garantilere, muayenelere ve markalara} {2 borçludur}; {4 bunlar}, {6 kalite açıkça görülebilseydi} {5 büyük ölçüde gereksiz kalacak} {4 maliyetli araçlardır}."
     s8:
-      en: "{1s A guarantee} {2v reassures} {3 precisely because} {4 a dealer peddling unreliable vehicles} {5 could ill afford to honour it}, {6 whereas protestations of sincerity} {7 cost the rogue} {8 no more than the honest trader}."
-      tr: "{1 Garanti}, {3 tam da} {4 güvenilmez araçlar pazarlayan bir satıcının} {5 onu karşılamaya gücü pek yetmeyeceği} {3 için} {2 güven verir}; {6 içtenlik beyanları ise} {7 düzenbaza} {8 dürüst tüccara olduğundan daha pahalıya} {7 mal olmaz}."
+      en: "{1s A guarantee} {2v reassures} {3 precisely because} {4 a dealer peddling unreliable vehicles} {5 could ill afford to honour it}, {6 whereas protestations of sincerity} {7 cost} {8 the rogue} {7 no more} {9 than the honest trader}."
+      tr: "{1 Garanti}, {3 tam da} {4 güvenilmez araçlar pazarlayan bir satıcının} {5 onu karşılamaya gücü pek yetmeyeceği} {3 için} {2 güven verir}; {6 içtenlik beyanları ise} {8 düzenbaza}, {9 dürüst tüccara olduğundan} {7 daha pahalıya mal olmaz}."
       structure: idiom
       note: "“ill” burada “hasta” değil, “pek … değil” anlamında zarftır. “could ill afford” “altından pek kalkamazdı” diye okunur."
 keyWords:

@@ -13,19 +13,19 @@ paragraphs:
       structure: modal-perfect
       note: "“Few … can have been …” geçmişe dönük güçlü bir tahmindir: “… olmuş pek az kişi olsa gerek”. Buradaki “can” yetenek bildirmez."
     s2:
-      en: "{1s His book} {2v was a satire}, {3 set in a future Britain} {4 where intelligence and effort} {5 have supplanted birth} {6 as the route to power}, {7 and it ends} {8 with its complacent narrator} {9 killed in an uprising}."
-      tr: "{1 Kitabı}, {6 iktidara giden yol olarak} {4 zekâ ile çabanın} {5 soyun yerini aldığı} {3 geleceğin Britanya’sında geçen} {2 bir hicivdi} {7 ve} {8 hâlinden fazlasıyla memnun anlatıcısının} {9 bir ayaklanmada öldürülmesiyle} {7 sona erer}."
+      en: "{1s His book} {2v was a satire}, {3 set in a future Britain} {4 where} {5 intelligence and effort} {4 have supplanted birth} {6 as the route to power}, {7sv and it ends} {8 with} {9 its complacent narrator} {8 killed in an uprising}."
+      tr: "{1 Kitabı}, {6 iktidara giden yol olarak} {5 zekâ ile çabanın} {4 soyun yerini aldığı} {3 geleceğin Britanya’sında geçen} {2 bir hicivdi} {7 ve} {9 hâlinden fazlasıyla memnun anlatıcısının} {8 bir ayaklanmada öldürülmesiyle} {7 sona erer}."
     s3:
       en: "{1s That the joke was lost on so many} {2v is understandable}, {3 since} {4 the principle he mocked} {5 seems beyond reproach} {6 when the alternative is} {7 handing out jobs to the minister’s nephews}."
-      tr: "{1 Şakayı bunca kişinin anlamamış olması} {2 anlaşılır bir şeydir}; {3 çünkü} {6 öteki seçenek} {7 işleri bakanın yeğenlerine dağıtmak} {6 olunca} {4 alaya aldığı ilke} {5 kusursuz görünür}."
+      tr: "{1 Şakayı bunca kişinin anlamamış olması} {2 anlaşılır bir şeydir}; {3 çünkü} {6 öteki seçenek} {7 işleri bakanın yeğenlerine dağıtmak} {6 olunca}, {4 alaya aldığı ilke} {5 kusursuz görünür}."
       structure: noun-clause
       note: "Baştaki “That” “şu” demek değildir; “is” fiiline kadar uzanan özneyi başlatır. “be lost on someone” ise “birince anlaşılmamak” demektir."
   - s4:
       en: "{1s The first difficulty} {2v is that} {3 a fair contest} {4 tends to erode} {5 the conditions of its own fairness} {6 as soon as the winners have children}."
-      tr: "{1 İlk güçlük}, {6 kazananlar çocuk sahibi olur olmaz} {3 adil bir yarışın} {5 kendisini adil kılan koşulları} {4 aşındırma eğiliminde} {2 olmasıdır}."
+      tr: "{1 İlk güçlük} {2 şudur}: {3 Adil bir yarış}, {6 kazananlar çocuk sahibi olur olmaz}, {5 kendisini adil kılan koşulları} {4 aşındırma eğilimi gösterir}."
     s5:
-      en: "{1s Parents who have risen} {2 by virtue of their own ability} {3v cannot bequeath} {4 their posts}, {5 but they can buy} {6 tutors, quiet bedrooms} {7 and houses near the most sought-after schools}."
-      tr: "{2 Kendi yetenekleri sayesinde} {1 yükselmiş anne babalar} {4 makamlarını} {3 miras bırakamaz}; {5 ama} {6 özel öğretmenlerin, sessiz odaların} {7 ve en gözde okullara yakın evlerin} {5 parasını ödeyebilirler}."
+      en: "{1s Parents} {2 who have risen} {3 by virtue of their own ability} {4v cannot bequeath} {5 their posts}, {6sv but they can buy} {7 tutors, quiet bedrooms} {8 and houses near the most sought-after schools}."
+      tr: "{3 Kendi yetenekleri sayesinde} {2 yükselmiş} {1 anne babalar} {5 makamlarını} {4 miras bırakamaz}; {6 ama} {7 özel öğretmenlerin, sessiz odaların} {8 ve en gözde okullara yakın evlerin} {6 parasını ödeyebilirler}."
     s6:
       en: "{1s Their offspring} {2 then} {3v outperform} {4 poorer rivals} {5 in examinations that are scrupulously marked}, {6 so that} {7 privilege is entrenched} {8 without anyone having to cheat}."
       tr: "{2 Ardından} {1 çocukları}, {5 titizlikle değerlendirilen sınavlarda} {4 daha yoksul rakiplerini} {3 geride bırakır}; {6 böylece} {8 kimsenin hile yapmasına gerek kalmadan} {7 ayrıcalık kökleşir}."
@@ -38,12 +38,12 @@ paragraphs:
       en: "{1 Even if} {2 every such advantage} {1 were abolished}, {3s a deeper objection} {4v would remain}, {5 namely that nobody earns} {6 the talents with which he or she is born}."
       tr: "{2 Bu türden her avantaj} {1 ortadan kaldırılsaydı bile} {3 daha derin bir itiraz} {4 geçerliliğini korurdu}: {5 Hiç kimse} {6 doğuştan getirdiği yetenekleri} {5 emeğiyle kazanmaz}."
     s9:
-      en: "{1 Nor} {2v is it} {3 to our credit} {4s that society happens to prize them}: {5 a gifted programmer} {6 would have been of little use} {7 to a medieval village} {8 with a harvest to bring in}."
-      tr: "{4 Toplumun tesadüfen bu yeteneklere değer vermesi} {1 de} {3 bizim marifetimiz} {2 değildir}: {5 Yetenekli bir yazılımcı}, {8 kaldırılacak hasadı olan} {7 bir Orta Çağ köyünün} {6 pek işine yaramazdı}."
+      en: "{1v Nor is it to our credit} {2s that society happens to prize them}: {3 a gifted programmer} {4 would have been of little use} {5 to a medieval village} {6 with a harvest to bring in}."
+      tr: "{2 Toplumun tesadüfen bu yeteneklere değer vermesi} {1 de bizim marifetimiz değildir}: {3 Yetenekli bir yazılımcı}, {6 kaldırılacak hasadı olan} {5 bir Orta Çağ köyünün} {4 pek işine yaramazdı}."
       structure: inversion
       note: "“Nor” başa gelince fiil öznenin önüne geçer ve cümle olumsuz okunur: “… de değildir”. “it” yer tutar; asıl özne “that” ile başlayan bölümdür."
     s10:
-      en: "{1s Defenders of the ideal} {2v tend to gloss over this} {3 by appealing to hard work}, {4 yet} {5 even diligence}, {6 as the philosopher John Rawls observed}, {7 owes much} {8 to a fortunate upbringing}."
+      en: "{1s Defenders of the ideal} {2v tend to gloss over this} {3 by appealing to hard work}, {4 yet} {5s even diligence}, {6 as the philosopher John Rawls observed}, {7v owes much} {8 to a fortunate upbringing}."
       tr: "{1 Bu ideali savunanlar} {3 sıkı çalışmayı öne sürerek} {2 bunu geçiştirme eğilimindedir}; {4 oysa} {6 filozof John Rawls’un belirttiği gibi}, {5 çalışkanlık bile} {8 elverişli koşullarda yetişmiş olmaya} {7 çok şey borçludur}."
   - s11:
       en: "{1s Young’s gravest worry}, {2 however}, {3v concerned} {4 what people would come to believe} {5 about themselves} {6 once they were persuaded} {7 that the ranking was just}."
@@ -52,27 +52,27 @@ paragraphs:
       en: "{1s An aristocrat} {2v might at least suspect} {3 that his estate was an accident}, {4 while the labourer who worked it} {5 could find solace} {6 in knowing himself the cleverer man}."
       tr: "{1 Bir aristokrat}, {3 mülkünün bir rastlantı eseri olduğundan} {2 hiç değilse kuşkulanabilirdi}; {4 o toprağı işleyen ırgat ise} {6 kendisinin daha akıllı olduğunu bilerek} {5 teselli bulabilirdi}."
     s13:
-      en: "{1sv Remove} {2 the element of acknowledged luck}, {3 and the successful succumb to hubris}, {4 while the rest are invited} {5 to read their disappointments} {6 as an accurate verdict on their worth}."
-      tr: "{2 Varlığı kabul edilen şans payını} {1 ortadan kaldırırsanız} {3 başarılı olanlar kibre yenik düşer}, {4 geri kalanlardan ise} {5 hayal kırıklıklarını} {6 değerleri hakkında isabetli bir hüküm olarak} {5 yorumlamaları} {4 beklenir}."
+      en: "{1 Remove} {2 the element of acknowledged luck}, {1 and} {3s the successful} {4v succumb to hubris}, {5 while the rest are invited} {6 to read their disappointments} {7 as an accurate verdict on their worth}."
+      tr: "{2 Varlığı kabul edilen şans payını} {1 ortadan kaldırırsanız} {3 başarılı olanlar} {4 kibre yenik düşer}, {5 geri kalanlardan ise} {6 hayal kırıklıklarını} {7 değerleri hakkında isabetli bir hüküm olarak} {6 yorumlamaları} {5 beklenir}."
       structure: conditional
       note: "“Emir + and + cümle” kalıbı gizli bir koşuldur: “Remove …, and …” = “If you remove …, …”. “the successful” çoğul bir addır: “başarılı olanlar”."
     s14:
-      en: "{1 The more nearly} {2 a society} {1 approaches} {3 equality of opportunity}, {4 therefore}, {5 the less} {8s its elite} {9v feels it owes} {6 to those left behind}, {7 and the more bitterly they resent it}."
-      tr: "{4 Dolayısıyla} {2 bir toplum} {3 fırsat eşitliğine} {1 ne kadar yaklaşırsa}, {8 o toplumun seçkinleri} {9 kendilerini} {6 geride kalanlara} {5 o kadar az} {9 borçlu hisseder}, {7 onlar da seçkinlere o kadar derinden içerler}."
+      en: "{1 The more nearly} {2 a society} {1 approaches} {3 equality of opportunity}, {4 therefore}, {5 the less} {6s its elite} {7v feels it owes} {8 to those left behind}, and {9 the more bitterly} {10sv they resent it}."
+      tr: "{4 Dolayısıyla} {2 bir toplum} {3 fırsat eşitliğine} {1 ne kadar yaklaşırsa}, {6 o toplumun seçkinleri} {7 kendilerini} {8 geride kalanlara} {5 o kadar az} {7 borçlu hisseder}, {10 onlar da seçkinlere} {9 o kadar derinden} {10 içerler}."
       structure: correlative
       note: "“The more …, the less …, and the more …”: ilk bölüm koşuldur (“ne kadar”), sonraki iki bölüm onun sonuçlarıdır (“o kadar”). Sondaki “it”, “its elite” yerine geçer."
   - s15:
-      en: "{1s None of this} {2v is an argument for} {3 choosing surgeons by lottery}, {4 and even the sternest critics} {5 would presumably prefer their own operations to be performed} {6 by whoever came top of the class}."
-      tr: "{1 Bunların hiçbiri} {3 cerrahları kurayla seçmenin} {2 gerekçesi değildir}; {4 en sert eleştirmenler bile} {5 herhâlde kendi ameliyatlarını} {6 sınıfını birincilikle bitirmiş kişinin} {5 yapmasını yeğlerdi}."
+      en: "{1sv None of this is an argument} {2 for choosing surgeons by lottery}, and {3s even the sternest critics} {4v would presumably prefer} {5 their own operations to be performed} {6 by whoever came top of the class}."
+      tr: "{1 Bunların hiçbiri} {2 cerrahları kurayla seçmenin} {1 gerekçesi değildir}; {3 en sert eleştirmenler bile} {4 herhâlde} {5 kendi ameliyatlarını} {6 sınıfını birincilikle bitirmiş kişinin} {5 yapmasını} {4 yeğlerdi}."
     s16:
-      en: "{1sv Their complaint is that} {2 we conflate two questions}: {3 who should be given a job}, {4 and how much wealth, security and esteem} {5 ought to come with it}."
-      tr: "{1 Onların şikâyeti}, {2 iki soruyu birbirine karıştırmamızdır}: {3 Bir iş kime verilmeli} {4 ve} {5 bu iş beraberinde} {4 ne kadar servet, güvence ve saygınlık} {5 getirmeli}?"
+      en: "{1s Their complaint} {2v is that} {3 we conflate} {4 two questions}: {5 who should be given a job}, {6 and how much wealth, security and esteem} {7 ought to come with it}."
+      tr: "{1 Onların şikâyeti} {2 şudur}: {4 İki soruyu}, yani {5 bir işin kime verilmesi gerektiği} {6 ile} {7 bu işin beraberinde} {6 ne kadar servet, güvence ve saygınlık} {7 getirmesi gerektiğini} {3 birbirine karıştırıyoruz}."
     s17:
-      en: "{1s Competence} {2v settles} {3 the first} {4 tolerably well}, {5 but has nothing to say about whether} {6 the surgeon should earn} {7 three or thirty times as much} {8 as the person who disinfects the operating theatre}."
-      tr: "{1 Yetkinlik} {3 ilk soruyu} {4 yeterince iyi} {2 çözer}; {5 ama} {6 cerrahın} {8 ameliyathaneyi dezenfekte eden kişinin} {7 üç katını mı yoksa otuz katını mı} {6 kazanması gerektiği} {5 konusunda söyleyecek sözü yoktur}."
+      en: "{1s Competence} {2v settles} {3 the first} {4 tolerably well}, {5v but has nothing to say} {6 about whether the surgeon should earn} {7 three or thirty times as much} {8 as the person who disinfects the operating theatre}."
+      tr: "{1 Yetkinlik} {3 ilk soruyu} {4 yeterince iyi} {2 çözer}; {5 ama} {6 cerrahın} {8 ameliyathaneyi dezenfekte eden kişinin} {7 üç katını mı yoksa otuz katını mı} {6 kazanması gerektiği konusunda} {5 söyleyecek sözü yoktur}."
     s18:
       en: "{1sv It is} {2 on that second question} {1 that} {3 the winners}, {4 so eloquent about the rules of the race}, {5 have been} {6 conspicuously} {5 reticent}."
-      tr: "{4 Yarışın kuralları konusunda onca güzel konuşan} {3 kazananların} {6 göze batacak ölçüde} {5 ketum kaldığı} {1 konu, işte} {2 bu ikinci sorudur}."
+      tr: "{4 Yarışın kuralları konusunda onca güzel konuşan} {3 kazananlar}, {1 işte} {2 bu ikinci soruda} {6 göze batacak ölçüde} {5 ketum kalmıştır}."
       structure: cleft
       note: "“It is … that” çerçevesi “on that second question” öbeğini vurgular. İlk “that” “o” anlamındadır; çerçeveyi kapatan ikincisidir."
 keyWords:

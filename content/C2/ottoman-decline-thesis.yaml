@@ -8,11 +8,11 @@ exams: [YDS, YÖKDİL]
 topicTerms: [Ottoman, sultan, Janissaries]
 paragraphs:
   - s1:
-      en: "{1 For generations}, {2s textbooks} {3v taught} {4 that the Ottoman Empire} {5 reached its zenith} {6 under Süleyman the Magnificent} {7 and that his death in 1566} {8 ushered in} {9 an almost uninterrupted decay}."
-      tr: "{2 Ders kitapları} {1 kuşaklar boyunca}, {4 Osmanlı İmparatorluğu’nun} {6 Kanuni Sultan Süleyman döneminde} {5 doruğuna ulaştığını} {7 ve onun 1566’daki ölümünün} {9 neredeyse kesintisiz bir çürümeyi} {8 başlattığını} {3 öğretti}."
+      en: "{1 For generations}, {2s textbooks} {3v taught} {4 that} {5 the Ottoman Empire} {4 reached its zenith} {6 under Süleyman the Magnificent} {7 and that} {8 his death in 1566} {7 ushered in} {9 an almost uninterrupted decay}."
+      tr: "{2 Ders kitapları} {1 kuşaklar boyunca}, {5 Osmanlı İmparatorluğu’nun} {6 Kanuni Sultan Süleyman döneminde} {4 doruğuna ulaştığını} {7 ve} {8 onun 1566’daki ölümünün} {9 neredeyse kesintisiz bir çürümeyi} {7 başlattığını} {3 öğretti}."
     s2:
-      en: "{1s Incompetent sultans}, {2 so the story ran}, {3v retreated into the palace}, {4 venal officials} {5 plundered the provinces}, {6 and the once formidable Janissaries} {7 degenerated into mutinous shopkeepers}."
-      tr: "{2 Anlatıya göre} {1 beceriksiz padişahlar} {3 saraya kapanmış}, {4 rüşvetçi görevliler} {5 eyaletleri yağmalamış}, {6 bir zamanların heybetli yeniçerileri de} {7 yozlaşıp isyankâr esnafa dönüşmüştü}."
+      en: "{1s Incompetent sultans}, {2 so the story ran}, {3v retreated into the palace}, {4s venal officials} {5v plundered the provinces}, and {6s the once formidable Janissaries} {7v degenerated into mutinous shopkeepers}."
+      tr: "{2 Anlatıya göre} {1 beceriksiz padişahlar} {3 saraya kapanmış}, {4 rüşvetçi görevliler} {5 eyaletleri yağmalamış}, {6 bir zamanların heybetli yeniçerileri} de {7 yozlaşıp isyankâr esnafa dönüşmüştü}."
       structure: hedging
       note: "Araya giren “so the story ran” (anlatıya göre), yazarın bu yargıları aktardığını ama sahiplenmediğini gösterir. “so” burada sonuç bildirmez."
     s3:
@@ -29,11 +29,11 @@ paragraphs:
       structure: inversion
       note: "“Only + zaman ifadesi” öne alındığı için “did historians begin” sırası gelir. Vurgu, sorunun ne kadar geç sorulduğundadır."
     s6:
-      en: "{1s Many} {2v were disgruntled insiders}, {3 passed over for promotion} {4 or alarmed by the rise of newcomers}, {5 and they wrote} {6 within a genre of advice to princes} {7 that virtually required} {8 a vanished golden age}."
-      tr: "{1 Birçoğu}, {3 terfilerde göz ardı edilmiş} {4 ya da yeni gelenlerin yükselişinden telaşa kapılmış}, {2 devletin içinden küskün kişilerdi} {5 ve} {8 yitip gitmiş bir altın çağı} {7 neredeyse zorunlu kılan} {6 hükümdarlara öğüt türünde} {5 yazıyorlardı}."
+      en: "{1s Many} {2v were disgruntled insiders}, {3 passed over for promotion} {4 or alarmed by the rise of newcomers}, {5sv and they wrote} {6 within a genre of advice to princes} {7 that virtually required} {8 a vanished golden age}."
+      tr: "{1 Birçoğu}, {3 terfilerde göz ardı edilmiş} {4 ya da yeni gelenlerin yükselişinden telaşa kapılmış}, {2 devletin içinden küskün kişilerdi} {5 ve} {8 yitip gitmiş bir altın çağı} {7 neredeyse zorunlu kılan} {6 “hükümdarlara öğüt” türünde} {5 yazıyorlardı}."
     s7:
-      en: "{1s To take their grievances at face value} {2v is} {3 rather like reconstructing a modern country’s history} {4 from the speeches of its opposition}."
-      tr: "{1 Şikâyetlerini olduğu gibi doğru kabul etmek}, {3 bir bakıma modern bir ülkenin tarihini} {4 muhalefetinin konuşmalarından} {3 yeniden kurmaya} {2 benzer}."
+      en: "{1s To take their grievances at face value} {2v is rather like} {3 reconstructing a modern country’s history} {4 from the speeches of its opposition}."
+      tr: "{1 Şikâyetlerini olduğu gibi doğru kabul etmek}, {2 bir bakıma} {3 modern bir ülkenin tarihini} {4 muhalefetinin konuşmalarından} {3 yeniden kurmaya} {2 benzer}."
       structure: idiom
       note: "“take something at face value”, bir sözü ardındaki niyeti sorgulamadan kabul etmektir. Öznenin tamamı “To take…” mastar öbeğidir."
   - s8:
@@ -42,8 +42,8 @@ paragraphs:
       structure: reduced-clause
       note: "Baştaki “Read” emir değil, fiilin üçüncü hâlidir: “when they were read”. Okunan şey, virgülden sonraki öznedir."
     s9:
-      en: "{1 As firearms} {2 eclipsed the provincial cavalry}, {3 who were paid with rights over land}, {4s the treasury} {5v needed cash} {6 for infantry}, {7 and auctioning the right to collect taxes} {8 was an expedient} {9 to which France also turned}."
-      tr: "{1 Ateşli silahlar}, {3 hizmetinin karşılığını toprak üzerindeki haklarla alan} {2 taşra süvarisini gölgede bıraktıkça} {4 hazine} {6 piyade için} {5 nakde ihtiyaç duydu}; {7 vergi toplama hakkını açık artırmayla satmak ise} {9 Fransa’nın da başvurduğu} {8 pratik bir çareydi}."
+      en: "{1 As} {2 firearms} {1 eclipsed the provincial cavalry}, {3 who were paid with rights over land}, {4s the treasury} {5v needed cash} {6 for infantry}, and {7s auctioning the right to collect taxes} {8v was an expedient} {9 to which France also turned}."
+      tr: "{2 Ateşli silahlar}, {3 hizmetinin karşılığını toprak üzerindeki haklarla alan} {1 taşra süvarisini gölgede bıraktıkça} {4 hazine} {6 piyade için} {5 nakde ihtiyaç duydu}; {7 vergi toplama hakkını açık artırmayla satmak} ise {9 Fransa’nın da başvurduğu} {8 pratik bir çareydi}."
     s10:
       en: "{1s The sultan’s seclusion}, {2 similarly}, {3v may attest to} {4 the maturity of a bureaucracy} {5 that could govern} {6 whether or not the throne had a capable occupant}."
       tr: "{2 Benzer biçimde} {1 padişahın inzivası da}, {6 tahtta yetenekli biri otursun ya da oturmasın} {5 ülkeyi yönetebilen} {4 bir bürokrasinin olgunluğuna} {3 kanıt olabilir}."
@@ -59,14 +59,14 @@ paragraphs:
       en: "{1s Specialists} {2v now prefer} {3 to speak of crisis and adaptation}, {4 though this vocabulary} {5 is in some danger} {6 of becoming as automatic} {7 as the one it replaced}."
       tr: "{1 Uzmanlar} {2 artık} {3 bunalım ve uyumdan söz etmeyi} {2 yeğliyor}; {4 gerçi bu söylem de} {7 yerini aldığı söylem kadar} {6 ezbere kullanılır olma} {5 tehlikesini bir ölçüde taşıyor}."
     s14:
-      en: "{1s The empire} {2v did}, {3 after all}, {2 suffer} {4 calamitous defeats by Russia}, {5 fall behind north-western Europe in revenue per head} {6 and default on its debts in 1875}."
+      en: "{1s The empire} {2v did}, {3 after all}, {2 suffer} {4 calamitous defeats by Russia}, {5v fall behind north-western Europe in revenue per head} {6v and default on its debts in 1875}."
       tr: "{3 Ne de olsa} {1 imparatorluk} {2 gerçekten de} {4 Rusya karşısında felaket boyutunda yenilgilere} {2 uğradı}, {5 kişi başına devlet gelirinde Kuzeybatı Avrupa’nın gerisinde kaldı} {6 ve 1875’te borçlarını ödeyemedi}."
     s15:
-      en: "{1s A state} {2v can grow more capable} {3 than it has ever been} {4 and still lose ground} {5 to rivals improving faster}, {6 which is arguably what happened} {7 in the nineteenth century}."
+      en: "{1s A state} {2v can grow more capable} {3 than it has ever been} {4v and still lose ground} {5 to rivals improving faster}, {6 which is arguably what happened} {7 in the nineteenth century}."
       tr: "{1 Bir devlet} {3 hiç olmadığı kadar} {2 yetkinleşebilir} {4 ve yine de} {5 daha hızlı gelişen rakipleri karşısında} {4 mevzi kaybedebilir}; {7 on dokuzuncu yüzyılda} {6 olanın da bu olduğu söylenebilir}."
     s16:
-      en: "{1s What the revisionists have demolished} {2v is the assumption} {3 that this outcome} {4 was already ordained} {5 on the night Süleyman died in his tent} {6 outside a Hungarian fortress}."
-      tr: "{1 Eski tezi sorgulayanların yıktığı şey}, {3 bu sonucun} {5 Süleyman’ın} {6 bir Macar kalesinin önünde} {5 çadırında öldüğü gece} {4 çoktan kadere yazılmış olduğu} {2 varsayımıdır}."
+      en: "{1s What the revisionists have demolished} {2v is the assumption} {3 that} {4 this outcome} {3 was already ordained} {5 on the night Süleyman died in his tent} {6 outside a Hungarian fortress}."
+      tr: "{1 Eski tezi sorgulayanların yıktığı şey}, {4 bu sonucun} {5 Süleyman’ın} {6 bir Macar kalesinin önünde} {5 çadırında öldüğü gece} {3 çoktan kadere yazılmış olduğu} {2 varsayımıdır}."
 keyWords:
   - lemma: zenith
     pos: noun

@@ -9,18 +9,18 @@ length: exam
 topicTerms: [prion, scrapie, nucleic, protein]
 paragraphs:
   - s1:
-      en: "{1sv It was long a tenet of biology} {2 that any infectious agent}, {3 be it a bacterium or a virus}, {4 must carry nucleic acid} {5 in order to multiply}."
-      tr: "{3 İster bakteri ister virüs olsun}, {2 her bulaşıcı etkenin} {5 çoğalabilmek için} {4 nükleik asit taşıması gerektiği}, {1 uzun süre biyolojinin temel ilkelerinden biriydi}."
+      en: "{1sv It was long a tenet of biology} {2 that} {3 any infectious agent}, {4 be it a bacterium or a virus}, {2 must carry nucleic acid} {5 in order to multiply}."
+      tr: "{4 İster bakteri ister virüs olsun}, {3 her bulaşıcı etkenin} {5 çoğalabilmek için} {2 nükleik asit taşıması gerektiği}, {1 uzun süre biyolojinin temel ilkelerinden biriydi}."
       structure: subjunctive
       note: "“be it A or B” kalıbı “ister A ister B olsun” demektir. Bu öbeği atlarsanız “any infectious agent must carry” iskeleti ortaya çıkar."
     s2:
       en: "{1s Scrapie}, {2 a fatal brain disease of sheep}, {3v was an anomaly}: {4 whatever transmitted it} {5 seemed impervious} {6 to doses of radiation} {7 that should have destroyed its genes}."
       tr: "{2 Koyunlarda görülen ölümcül bir beyin hastalığı olan} {1 scrapie} {3 aykırı bir durumdu}: {4 Onu bulaştıran her ne ise}, {7 genlerini yok etmiş olması gereken} {6 radyasyon dozlarından} {5 etkilenmiyor gibiydi}."
     s3:
-      en: "{1 When Stanley Prusiner}, {2 building on earlier speculation}, {3 singled out a protein} {4 as the sole culprit} {5 in 1982} {6 and named it a prion}, {7s many colleagues} {8v dismissed the claim} {9 as heresy}."
-      tr: "{1 Stanley Prusiner} {5 1982’de}, {2 daha önceki tahminlerden yola çıkarak} {4 tek sorumlu olarak} {3 bir proteine işaret edip} {6 ona prion adını verdiğinde} {7 birçok meslektaşı} {8 bu iddiayı} {9 sapkınlık sayarak} {8 reddetti}."
+      en: "{1 When} {2 Stanley Prusiner}, {3 building on earlier speculation}, {4 singled out a protein} {5 as the sole culprit} {6 in 1982} {1 and named it a prion}, {7s many colleagues} {8v dismissed the claim} {9 as heresy}."
+      tr: "{2 Stanley Prusiner} {6 1982’de}, {3 daha önceki tahminlerden yola çıkarak} {5 tek sorumlu olarak} {4 bir proteine işaret edip} {1 ona prion adını verdiğinde} {7 birçok meslektaşı} {8 bu iddiayı} {9 sapkınlık sayarak} {8 reddetti}."
   - s4:
-      en: "{1s The protein}, {2 it transpired}, {3v is made} {4 by healthy brains too}, {5 and becomes lethal} {6 only on adopting an aberrant shape}, {7 which then induces} {8 normal molecules} {7 to misfold likewise}."
+      en: "{1s The protein}, {2 it transpired}, {3v is made} {4 by healthy brains too}, {5v and becomes lethal} {6 only on adopting an aberrant shape}, {7 which then induces} {8 normal molecules} {7 to misfold likewise}."
       tr: "{2 Sonradan anlaşıldı ki} {1 bu protein} {4 sağlıklı beyinlerde de} {3 üretilir} {5 ve} {6 ancak anormal bir biçim aldığında} {5 öldürücü olur}; {7 bu biçim de ardından} {8 normal molekülleri} {7 aynı şekilde yanlış katlanmaya sevk eder}."
       structure: dummy-it
       note: "“it transpired” özne ile fiil arasına sokulmuş bir yorumdur; “it” proteini göstermez. “It transpired that the protein…” diye okuyun."
@@ -33,12 +33,12 @@ paragraphs:
       en: "{1s Mice engineered to lack the protein} {2v proved resistant to infection}, {3 although diehards} {4 could still argue} {5 that it merely served as the receptor} {6 for an undetected virus}."
       tr: "{1 Genetik müdahaleyle bu proteinden yoksun bırakılan fareler} {2 enfeksiyona dirençli çıktı}; {3 gerçi görüşünden dönmeyenler}, {5 proteinin yalnızca} {6 saptanamamış bir virüs için} {5 reseptör işlevi gördüğünü} {4 hâlâ savunabiliyordu}."
     s7:
-      en: "{1 Not until infectious prions} {2 were generated from synthetic protein}, {3 years after Prusiner’s Nobel Prize}, {4v was} {5s he} {4 conclusively vindicated}."
-      tr: "{5 Prusiner’in} {4 haklılığı}, {1 ancak} {3 Nobel Ödülü’nü almasından yıllar sonra} {1 bulaşıcı prionlar} {2 sentetik proteinden üretilince} {4 kesin olarak kanıtlandı}."
+      en: "{1 Not until} {2 infectious prions} {1 were generated from synthetic protein}, {3 years after Prusiner’s Nobel Prize}, {4v was} {5s he} {4 conclusively vindicated}."
+      tr: "{3 Prusiner’in Nobel Ödülü’nü almasından yıllar sonra}, {1 ancak} {2 bulaşıcı prionlar} {1 sentetik proteinden üretilince} {5 kendisi} {4 kesin olarak haklı çıktı}."
       structure: inversion
       note: "“Not until…” ile açılan cümlede devrik olan kısım sondaki ana cümledir: “was he vindicated”. Türkçeye “ancak … -ince” ile olumlu çevrilir."
     s8:
-      en: "{1 Even so}, {2s the old orthodoxy} {3v was only partly overturned}, {4 since genes} {5 still dictate the protein’s sequence}; {6 what the prion propagates} {7 is its shape}."
+      en: "{1 Even so}, {2s the old orthodoxy} {3v was only partly overturned}, {4 since genes} {5 still dictate the protein’s sequence}; {6s what the prion propagates} {7v is its shape}."
       tr: "{1 Yine de} {2 eski yerleşik görüş} {3 yalnızca kısmen yıkıldı}; {4 çünkü} {5 proteinin dizisini hâlâ} {4 genler} {5 belirler}, {6 prionun çoğaltıp yaydığı şey} ise {7 kendi biçimidir}."
 keyWords:
   - lemma: tenet

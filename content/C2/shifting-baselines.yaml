@@ -18,20 +18,20 @@ paragraphs:
       tr: "{1 Ardından gelenler de} {2 zaten yoksullaşmış bir deniz için} {1 aynısını yaptığından}, {4 tamamına tanık olan herkesi dehşete düşürecek} {3 birikimli bir kayıp}, {6 yalnızca bir dizi katlanılır hayal kırıklığı olarak} {5 algılanır}."
     s3:
       en: "{1s Photographs of anglers’ prize catches} {2 at Key West in Florida} {3v show} {4 the fish dwindling} {5 over half a century} {6 from giants into specimens of paltry size}, {7 while their captors} {8 look no less jubilant}."
-      tr: "{2 Florida’daki Key West’te} {1 oltacıların ödüllük avlarını belgeleyen fotoğraflar}, {4 balıkların} {5 yarım yüzyılda} {6 devlerden kayda değmez boyda örneklere} {4 doğru küçüldüğünü} {3 gösterir}; {7 onları yakalayanlar ise} {8 hiç de daha az sevinçli görünmez}."
+      tr: "{2 Florida’daki Key West’te} {1 oltacıların ödüllük avlarını belgeleyen fotoğraflar}, {4 balıkların} {5 yarım yüzyılda} {6 devlerden kayda değmez boyda örneklere doğru} {4 küçüldüğünü} {3 gösterir}; {7 onları yakalayanlar ise} {8 hiç de daha az sevinçli görünmez}."
       structure: comparison
       note: "“no less + sıfat”, beklenen azalmanın olmadığını söyler: balıklar küçülmüştür ama yüzlerdeki sevinç aynıdır."
   - s4:
       en: "{1s Such amnesia} {2v is insidious} {3 because it corrupts the remedy too}: {4 a population} {5 restored to the level of forty years ago} {6 may be hailed as a triumph} {7 while remaining a remnant}."
       tr: "{1 Bu tür bir bellek yitimi} {2 sinsidir}; {3 çünkü çareyi de bozar}: {5 Kırk yıl önceki düzeyine döndürülen} {4 bir popülasyon}, {7 hâlâ bir kalıntıdan ibaretken} {6 zafer diye alkışlanabilir}."
     s5:
-      en: "{1s Historical ecologists} {2v therefore scour} {3 ships’ logs, tax records and old menus} {4 for evidence of seas once teeming with life}, {5 evidence} {6 that their colleagues} {7 were trained to discount as anecdote}."
-      tr: "{2 Bu yüzden} {1 tarihsel ekologlar}, {4 bir zamanlar canlı kaynayan denizlerin kanıtlarını bulmak için} {3 seyir defterlerini, vergi kayıtlarını ve eski menüleri} {2 didik didik eder}; {5 bunlar}, {6 meslektaşlarının} {7 anekdot sayıp önemsememek üzere yetiştirildiği} {5 kanıtlardır}."
+      en: "{1s Historical ecologists} {2v therefore scour} {3 ships’ logs, tax records and old menus} {4 for evidence of seas once teeming with life}, {5 evidence} {6 that} {7 their colleagues} {6 were trained to discount as anecdote}."
+      tr: "{2 Bu yüzden} {1 tarihsel ekologlar}, {4 denizlerin bir zamanlar canlılarla dolup taştığına dair kanıt bulmak için} {3 seyir defterlerini, vergi kayıtlarını ve eski menüleri} {2 didik didik eder}; {5 bunlar}, {7 meslektaşlarının} {6 aldıkları eğitim gereği anekdot sayıp önemsemediği} {5 kanıtlardır}."
       structure: apposition
       note: "Virgülden sonra yinelenen “evidence” yeni bir özne değildir; ilkine açıklama eklemek için tekrarlanmıştır: “bunlar … kanıtlardır”."
     s6:
-      en: "{1 Admittedly}, {2s fishermen} {3v embellish}, {4 and no date} {5 has a self-evident claim} {6 to represent nature untouched}, {7 least of all} {8 in waters that are now warming}."
-      tr: "{1 Kabul etmek gerekir ki} {2 balıkçılar} {3 anlattıklarını süsler} {4 ve hiçbir tarih}, {7 hele} {8 bugün ısınmakta olan sularda}, {6 el değmemiş doğayı temsil etme konusunda} {5 tartışmasız bir hakka sahip değildir}."
+      en: "{1 Admittedly}, {2s fishermen} {3v embellish}, and {4sv no date has a self-evident claim} {5 to represent nature untouched}, {6 least of all} {7 in waters that are now warming}."
+      tr: "{1 Kabul etmek gerekir ki} {2 balıkçılar} {3 anlattıklarını süsler} ve {4 hiçbir tarih}, {6 hele} {7 bugün ısınmakta olan sularda}, {5 el değmemiş doğayı temsil etme konusunda} {4 tartışmasız bir hakka sahip değildir}."
     s7:
       en: "{1s A baseline} {2v need not be attainable}, {3 however}, {4 to be instructive}."
       tr: "{3 Ancak} {1 bir başlangıç ölçütünün} {4 öğretici olması için} {2 ulaşılabilir olması gerekmez}."

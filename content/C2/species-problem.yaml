@@ -8,8 +8,8 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [species, interbreed]
 paragraphs:
   - s1:
-      en: "{1sv It is a mild embarrassment to biology} {2 that its practitioners}, {3 having named some two million species}, {4 cannot agree on} {5 what it is they have been naming}."
-      tr: "{3 İki milyon kadar türe ad vermiş olan} {2 biyologların}, {5 ad verdikleri şeyin ne olduğu} {4 konusunda anlaşamaması} {1 biyoloji için hafif bir mahcubiyet kaynağıdır}."
+      en: "{1sv It is a mild embarrassment to biology} {2 that} {3 its practitioners}, {4 having named some two million species}, {2 cannot agree on} {5 what it is they have been naming}."
+      tr: "{4 İki milyon kadar türe ad vermiş olan} {3 biyologların}, {5 ad verdikleri şeyin ne olduğu} {2 konusunda anlaşamaması} {1 biyoloji için hafif bir mahcubiyet kaynağıdır}."
       structure: dummy-it
       note: "Baştaki “It” yer tutar; mahcubiyete yol açan şey “that” ile başlayan bölümdür. Virgüller arasındaki “having named …” öbeğini atlayınca iskelet ortaya çıkar."
     s2:
@@ -19,11 +19,11 @@ paragraphs:
       en: "{1s The best known}, {2 formulated by Ernst Mayr in 1942}, {3v stipulates} {4 that a species consists of populations} {5 which can interbreed} {6 and are reproductively isolated} {7 from all others}."
       tr: "{2 Ernst Mayr’ın 1942’de ortaya koyduğu} {1 en bilinen tanım}, {4 bir türün} {5 kendi aralarında üreyebilen} {6 ve} {7 diğerlerinin hepsinden} {6 üreme bakımından yalıtılmış} {4 popülasyonlardan oluşmasını} {3 şart koşar}."
     s4:
-      en: "{1s Its charm} {2v lies in} {3 letting the animals adjudicate}: {4 horses and donkeys are distinct}, {5 whatever any museum curator may think}, {6 because mules are almost invariably sterile}."
+      en: "{1s Its charm} {2v lies} {3 in letting the animals adjudicate}: {4 horses and donkeys are distinct}, {5 whatever any museum curator may think}, {6 because mules are almost invariably sterile}."
       tr: "{1 Tanımın çekiciliği}, {3 hakemliği hayvanlara bırakmasında} {2 yatar}: {5 Herhangi bir müze küratörü ne düşünürse düşünsün}, {4 atlarla eşekler ayrı türlerdir}; {6 çünkü katırlar hemen her zaman kısırdır}."
     s5:
       en: "{1 Its elegance notwithstanding}, {2s the test} {3v is silent} {4 about bacteria}, {5 which multiply by dividing} {6 and swap genes with remote relatives}, {7 and about fossils}, {8 whose mating preferences are a matter of conjecture}."
-      tr: "{1 Zarafetine rağmen} {2 bu ölçüt}, {5 bölünerek çoğalan} {6 ve uzak akrabalarıyla gen alışverişi yapan} {4 bakteriler hakkında da} {8 eş tercihleri ancak tahmin konusu olan} {7 fosiller hakkında da} {3 bir şey söylemez}."
+      tr: "{1 Zarafetine rağmen} {2 bu ölçüt}, {5 bölünerek çoğalan} {6 ve uzak akrabalarıyla gen alışverişi yapan} {4 bakteriler hakkında da}, {8 eş tercihleri ancak tahmin konusu olan} {7 fosiller hakkında da} {3 bir şey söylemez}."
       structure: concession
       note: "“notwithstanding” nitelediği öbekten sonra da gelebilir: “Its elegance notwithstanding” = “Despite its elegance”."
     s6:
@@ -38,8 +38,8 @@ paragraphs:
       structure: reduced-clause
       note: "“recognising …” kısaltılmış bir cümleciktir: “and recognises …”. Olağan sıra “recognise A as B” olsa da uzun nesne (“any lineage that …”) sona atılmıştır."
     s9:
-      en: "{1 Since} {2 DNA sequencing} {3 can detect minute differences almost anywhere}, {4s this approach} {5v causes species to proliferate}, {6 and it has helped to swell} {7 the number of recognised lemurs} {8 to around a hundred}."
-      tr: "{2 DNA dizileme} {3 hemen her yerde çok küçük farkları saptayabildiği} {1 için} {4 bu yaklaşım} {5 tür sayısının hızla artmasına yol açar}; {7 tanınan lemur türlerinin sayısının} {8 yüz dolayına} {6 çıkmasında da payı olmuştur}."
+      en: "{1 Since} {2 DNA sequencing} {3 can detect minute differences almost anywhere}, {4s this approach} {5v causes species to proliferate}, and {6sv it has helped} {7 to swell} {8 the number of recognised lemurs} {9 to around a hundred}."
+      tr: "{2 DNA dizileme} {3 hemen her yerde çok küçük farkları saptayabildiği} {1 için} {4 bu yaklaşım} {5 tür sayısının hızla artmasına yol açar}; {8 tanınan lemur türlerinin sayısının} {9 yüz dolayına} {7 çıkmasında} da {6 payı olmuştur}."
     s10:
       en: "{1s The dispute} {2v might be dismissed as pedantry} {3 were it not that} {4 conservation law allocates protection and money} {5 largely by species}."
       tr: "{4 Doğa koruma mevzuatı, korumayı ve parayı} {5 büyük ölçüde tür esasına göre} {4 dağıtıyor} {3 olmasaydı} {1 bu tartışma} {2 ukalaca bir ayrıntıcılık diye geçiştirilebilirdi}."
@@ -58,8 +58,8 @@ paragraphs:
       en: "{1s Separating lineages} {2v acquire} {3 different genes, different looks and mutual infertility} {4 at different times} {5 and in no fixed order}, {6 so that each definition merely selects} {7 its own milestone along the same road}."
       tr: "{1 Ayrılmakta olan soylar} {3 farklı genleri, farklı görünüşleri ve karşılıklı kısırlığı} {4 farklı zamanlarda} {5 ve belli bir sıra izlemeden} {2 edinir}; {6 dolayısıyla her tanım yalnızca} {7 aynı yol üzerinde kendi kilometre taşını} {6 seçer}."
     s15:
-      en: "{1sv It does not follow} {2 that species are fictions}, {3 any more than} {4 the existence of dusk} {5 abolishes the difference between day and night}."
-      tr: "{4 Alaca karanlığın varlığı} {5 gece ile gündüz arasındaki farkı} {3 nasıl} {5 ortadan kaldırmıyorsa}, {1 bundan da} {2 türlerin birer kurmaca olduğu} {1 sonucu çıkmaz}."
+      en: "{1sv It does not follow} {2 that species are fictions}, {3 any more than} {4 the existence of dusk} {3 abolishes} {5 the difference between day and night}."
+      tr: "{4 Alaca karanlığın varlığı} {5 gece ile gündüz arasındaki farkı} {3 nasıl} {3 ortadan kaldırmıyorsa}, {1 bundan da} {2 türlerin birer kurmaca olduğu} {1 sonucu çıkmaz}."
       structure: comparison
       note: "“not … any more than …” iki yargıyı birlikte reddeder. İkinci bölüm olumlu görünse de olumsuz okunur: “nasıl kaldırmıyorsa”."
     s16:

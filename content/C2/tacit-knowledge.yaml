@@ -9,16 +9,16 @@ length: exam
 topicTerms: [laser, apprenticeship]
 paragraphs:
   - s1:
-      en: "{1s The chemist turned philosopher Michael Polanyi} {2v held} {3 that we know more than we can tell}, {4 and that expertise} {5 consequently has a tacit component} {6 which no manual}, {7 however exhaustive}, {6 can capture}."
-      tr: "{1 Kimyacılıktan felsefeye geçen Michael Polanyi}, {3 anlatabildiğimizden fazlasını bildiğimizi} {4 ve} {5 dolayısıyla} {4 uzmanlığın}, {7 ne kadar kapsamlı olursa olsun} {6 hiçbir kılavuzun yakalayamayacağı} {5 örtük bir bileşeni bulunduğunu} {2 savunuyordu}."
+      en: "{1s The chemist turned philosopher Michael Polanyi} {2v held} {3 that we know more than we can tell}, {4 and that} {5 expertise} {4 consequently has a tacit component} {6 which no manual}, {7 however exhaustive}, {6 can capture}."
+      tr: "{1 Kimyacılıktan felsefeye geçen Michael Polanyi}, {3 anlatabildiğimizden fazlasını bildiğimizi} {4 ve dolayısıyla} {5 uzmanlığın}, {7 ne kadar kapsamlı olursa olsun} {6 hiçbir kılavuzun yakalayamayacağı} {4 örtük bir bileşeni bulunduğunu} {2 savunuyordu}."
       structure: apposition
       note: "“chemist turned philosopher” içindeki “turned” ana fiil değildir; “sonradan filozof olan kimyacı” demektir. Ana fiil “held” (savundu) sözcüğüdür."
     s2:
-      en: "{1 Asked to articulate} {2 how she knows the clay is ready}, {3s an adept potter} {4v will fall back on} {5 maxims} {6 that are intelligible only} {7 to those who no longer need them}."
-      tr: "{2 Kilin hazır olduğunu nasıl anladığını} {1 söze dökmesi istenen} {3 usta bir çömlekçi}, {7 ancak artık onlara ihtiyacı kalmayanların} {6 anlayabileceği} {5 özlü sözlere} {4 başvurur}."
+      en: "{1 Asked to articulate} {2 how she knows the clay is ready}, {3s an adept potter} {4v will fall back on} {5 maxims} {6 that are intelligible} {7 only to those who no longer need them}."
+      tr: "{2 Kilin hazır olduğunu nasıl anladığını} {1 söze dökmesi istenen} {3 usta bir çömlekçi}, {7 yalnızca artık onlara ihtiyacı kalmayanların} {6 anlayabileceği} {5 özlü sözlere} {4 başvurur}."
     s3:
-      en: "{1v Nor is} {2s science} {1 exempt}: {3 the sociologist Harry Collins found} {4 that none of the laboratories he studied} {5 had built a new type of laser} {6 from published accounts alone}, {7 without personal contact with successful builders}."
-      tr: "{2 Bilim de} {1 bundan muaf değildir}: {3 Sosyolog Harry Collins}, {4 incelediği laboratuvarlardan hiçbirinin} {7 bunu başarmış kişilerle bizzat temas kurmadan}, {6 yalnızca yayımlanmış açıklamalarla} {5 yeni tür bir lazeri yapmadığını} {3 saptamıştır}."
+      en: "{1v Nor is} {2s science} {1 exempt}: {3 the sociologist Harry Collins found} {4 that none of the laboratories} {5 he studied} {4 had built} {6 a new type of laser} {7 from published accounts alone}, {8 without personal contact with successful builders}."
+      tr: "{2 Bilim} {1 de bundan muaf değildir}: {3 Sosyolog Harry Collins}, {5 incelediği} {4 laboratuvarlardan hiçbirinin} {6 yeni tür bir lazeri}, {8 bunu başarmış kişilerle bizzat temas kurmadan}, {7 yalnızca yayımlanmış açıklamalarla} {4 yapmadığını} {3 saptamıştır}."
   - s4:
       en: "{1v Hence} {2s the durability of apprenticeship}, {3 in which the novice}, {4 ostensibly occupied with menial chores}, {5 gleans} {6 by watching and imitating} {7 what the master is unaware of teaching}."
       tr: "{2 Çıraklığın kalıcılığı} {1 da bundandır}: {3 Bu düzende}, {4 görünüşte ayak işleriyle uğraşan} {3 acemi}, {7 ustanın farkında olmadan öğrettiği şeyleri} {6 izleyerek ve taklit ederek} {5 azar azar toplar}."
@@ -33,8 +33,8 @@ paragraphs:
       structure: noun-clause
       note: "Olağan sıra “declare X inexpressible” biçimindedir. Nesne olan “whatever…” cümleciği uzun olduğu için sıfatın arkasına alınmıştır."
     s7:
-      en: "{1 Yet} {2s institutions that codify whatever they can} {3 and discard the remainder} {4v run a graver risk}, {5 for a craft} {6 left unpractised for a single generation} {7 may be irretrievably lost}, {8 its documentation perfectly intact}."
-      tr: "{1 Yine de} {2 mümkün olan her şeyi yazılı kurala bağlayıp} {3 gerisini bir kenara atan} {2 kurumlar} {4 daha ağır bir tehlikeyle karşı karşıyadır}; {5 çünkü} {6 tek bir kuşak boyunca icra edilmeyen} {5 bir zanaat}, {8 belgeleri eksiksiz dururken} {7 geri gelmemecesine yitebilir}."
+      en: "{1 Yet} {2s institutions} {3 that codify whatever they can} {4 and discard the remainder} {5v run a graver risk}, {6 for a craft} {7 left unpractised for a single generation} {8 may be irretrievably lost}, {9 its documentation perfectly intact}."
+      tr: "{1 Yine de} {3 mümkün olan her şeyi yazılı kurala bağlayıp} {4 gerisini bir kenara atan} {2 kurumlar} {5 daha ağır bir tehlikeyle karşı karşıyadır}; {6 çünkü} {7 tek bir kuşak boyunca icra edilmeyen} {6 bir zanaat}, {9 belgeleri eksiksiz dururken} {8 geri gelmemecesine yitebilir}."
       structure: reduced-clause
       note: "Son öbek, kendi öznesi olan fiilsiz bir yapıdır: “although its documentation is intact” diye açılır."
 keyWords:

@@ -8,13 +8,13 @@ exams: [YDS, YÖKDİL]
 topicTerms: [satire, institute]
 paragraphs:
   - s1:
-      en: "{1s A state} {2 that has replaced its calendar}, {3 its alphabet and its headgear} {4 within a few years} {5v might be forgiven for supposing} {6 that the inner lives of its citizens} {7 can likewise be adjusted by decree}."
-      tr: "{4 Birkaç yıl içinde} {2 takvimini}, {3 alfabesini ve şapkasını} {2 değiştirmiş} {1 bir devletin}, {6 yurttaşlarının iç dünyasının da} {7 aynı şekilde kararnameyle ayarlanabileceğini} {5 sanması hoş görülebilir}."
+      en: "{1s A state} {2 that has replaced its calendar}, {3 its alphabet and its headgear} {4 within a few years} {5v might be forgiven for supposing} {6 that} {7 the inner lives of its citizens} {6 can likewise be adjusted by decree}."
+      tr: "{4 Birkaç yıl içinde} {2 takvimini}, {3 alfabesini ve şapkasını} {2 değiştirmiş} {1 bir devletin}, {7 yurttaşlarının iç dünyasının da} {6 aynı şekilde kararnameyle ayarlanabileceğini} {5 sanması hoş görülebilir}."
       structure: idiom
       note: "“might be forgiven for supposing” gerçek bir aftan söz etmez; sanının anlaşılır ama yanlış olduğunu sezdirir."
     s2:
-      en: "{1s Ahmet Hamdi Tanpınar}, {2 who witnessed these reforms} {3 and briefly sat in parliament}, {4v lampooned} {5 that supposition} {6 in The Time Regulation Institute}, {7 a novel first serialised in 1954}."
-      tr: "{2 Bu devrimlere tanık olan} {3 ve kısa bir süre milletvekilliği yapan} {1 Ahmet Hamdi Tanpınar}, {5 bu sanıyı} {7 ilk kez 1954’te tefrika edilen} {6 Saatleri Ayarlama Enstitüsü} {7 romanında} {4 hicvetti}."
+      en: "{1s Ahmet Hamdi Tanpınar}, {2 who witnessed these reforms} {3 and briefly sat in parliament}, {4v lampooned} {5 that supposition} {6 in} {7 The Time Regulation Institute}, {6 a novel first serialised in 1954}."
+      tr: "{2 Bu devrimlere tanık olan} {3 ve kısa bir süre milletvekilliği yapan} {1 Ahmet Hamdi Tanpınar}, {5 bu sanıyı}, {6 ilk kez 1954’te tefrika edilen} {7 Saatleri Ayarlama Enstitüsü} {6 romanında} {4 hicvetti}."
     s3:
       en: "{1s Its narrator, the hapless Hayri İrdal}, {2v drifts} {3 from one humiliation to another} {4 until he is rescued} {5 by Halit Ayarcı}, {6 an exuberant entrepreneur} {7 who regards facts} {8 as a failure of imagination}."
       tr: "{1 Romanın anlatıcısı bahtsız Hayri İrdal}, {7 gerçekleri} {8 bir hayal gücü eksikliği} {7 sayan} {6 coşkulu girişimci} {5 Halit Ayarcı tarafından} {4 kurtarılana dek} {3 bir aşağılanmadan ötekine} {2 sürüklenir}."
@@ -41,27 +41,27 @@ paragraphs:
       en: "{1v There is}, {2 admittedly}, {3s a wistful tenderness} {4 in the portrait of Nuri Efendi}, {5 the old timekeeper} {6 to whom Hayri was apprenticed} {7 and who treated broken watches} {8 as if they were ailing souls}."
       tr: "{2 Gerçi} {6 Hayri’nin yanında çıraklık ettiği} {7 ve bozuk saatlere} {8 hasta ruhlarmış gibi} {7 davranan} {5 yaşlı muvakkit} {4 Nuri Efendi’nin portresinde} {3 özlem dolu bir şefkat} {1 vardır}."
     s10:
-      en: "{1 Yet} {2 much as Tanpınar cherished the old culture}, {3sv he populates} {4 his narrator’s childhood} {5 with alchemists, treasure hunters and parasites} {6 who are every bit as deluded} {7 as the bureaucrats who succeed them}."
-      tr: "{1 Ne var ki} {2 Tanpınar eski kültürü her ne kadar el üstünde tutsa da} {4 anlatıcısının çocukluğunu}, {7 sonradan yerlerini alan bürokratlar kadar} {6 hayale kapılmış} {5 simyacılar, define avcıları ve asalaklarla} {3 doldurur}."
+      en: "{1 Yet} {2 much as Tanpınar cherished the old culture}, {3sv he populates} {4 his narrator’s childhood} {5 with alchemists, treasure hunters and parasites} {6 who are} {7 every bit as} {6 deluded} {7 as the bureaucrats who succeed them}."
+      tr: "{1 Ne var ki} {2 Tanpınar eski kültürü her ne kadar el üstünde tutsa da} {4 anlatıcısının çocukluğunu}, {7 sonradan yerlerini alan bürokratlarla aynı ölçüde} {6 hayale kapılmış} {5 simyacılar, define avcıları ve asalaklarla} {3 doldurur}."
       structure: concession
       note: "Cümleciğin başındaki “much as” miktar karşılaştırmaz; “although … very much” demektir: “her ne kadar çok … -sa da”."
     s11:
       en: "{1s The psychoanalyst} {2 who reproaches Hayri} {3 for having the wrong dreams}, {4 and supplies him with a list of suitable ones}, {5v differs} {6 from these charlatans} {7 chiefly in having studied in Vienna}."
       tr: "{3 Yanlış rüyalar gördüğü için} {2 Hayri’yi azarlayan} {4 ve eline uygun rüyaların listesini veren} {1 psikanalist}, {6 bu şarlatanlardan} {7 esas olarak Viyana’da okumuş olmasıyla} {5 ayrılır}."
   - s12:
-      en: "{1s What the satire exposes}, {2 then}, {3v is} {4 less modernity itself} {5 than the habit of acquiring its trappings} {6 in the hope} {7 that the substance will turn up afterwards}."
+      en: "{1s What the satire exposes}, {2 then}, {3v is} {4 less modernity itself than} {3 the habit} {5 of acquiring its trappings} {6 in the hope that} {7 the substance will turn up afterwards}."
       tr: "{2 Demek ki} {1 hicvin açığa vurduğu şey}, {4 modernliğin kendisinden çok}, {7 özü arkadan gelir} {6 umuduyla} {5 onun dış göstergelerini edinme} {3 alışkanlığıdır}."
       structure: comparison
       note: "“less A than B” yapısında ağırlık B’dedir: “A’dan çok B”. “less” sözcüğünü “daha az modernlik” diye çevirmeyin."
     s13:
-      en: "{1 Nor} {2v is} {3s anyone} {2 simply a victim}, {4 for the pretence survives} {5 only because} {6 clerks, journalists and dignitaries} {7 all find it profitable} {8 to connive at it}."
-      tr: "{1 Üstelik} {3 kimse} {2 salt kurban da değildir}; {4 çünkü bu aldatmaca}, {5 ancak} {6 memurların, gazetecilerin ve ileri gelenlerin} {7 hepsi} {8 ona göz yummayı} {7 kârlı bulduğu} {5 için} {4 ayakta kalır}."
+      en: "{1v Nor is} {2s anyone} {1 simply a victim}, {3 for the pretence survives} {4 only because} {5 clerks, journalists and dignitaries} {6 all find it profitable} {7 to connive at it}."
+      tr: "{1 Üstelik} {2 kimse} {1 salt kurban da değildir}; {3 çünkü bu aldatmaca}, {4 ancak} {5 memurların, gazetecilerin ve ileri gelenlerin} {6 hepsi} {7 ona göz yummayı} {6 kârlı bulduğu} {4 için} {3 ayakta kalır}."
     s14:
       en: "{1s Hayri himself}, {2 who protests his scepticism} {3 while pocketing his salary}, {4v is} {5 so plausible and so self-pitying} {4 a witness} {6 that the reader ends up} {7 making excuses for him}."
       tr: "{3 Bir yandan maaşını cebe indirirken} {2 bir yandan da bu işe inanmadığını ısrarla söyleyen} {1 Hayri’nin kendisi}, {5 öyle inandırıcı ve kendine öyle acıyan} {4 bir tanıktır} {6 ki okur sonunda kendini} {7 ona mazeret ararken} {6 bulur}."
   - s15:
-      en: "{1s The limits of this collective enthusiasm} {2v emerge} {3 when the staff}, {4 having applauded an outlandish design for their headquarters}, {5 indignantly refuse} {6 to have anything of the sort} {7 inflicted on their own homes}."
-      tr: "{1 Bu ortak coşkunun sınırları}, {4 merkez binaları için çizilen tuhaf tasarımı alkışlamış olan} {3 çalışanlar}, {6 benzer bir şeyin} {7 kendi evlerine dayatılmasını} {5 öfkeyle reddedince} {2 ortaya çıkar}."
+      en: "{1s The limits of this collective enthusiasm} {2v emerge} {3 when} {4 the staff}, {5 having applauded an outlandish design for their headquarters}, {3 indignantly refuse} {6 to have} {7 anything of the sort} {6 inflicted on their own homes}."
+      tr: "{1 Bu ortak coşkunun sınırları}, {5 merkez binaları için çizilen tuhaf tasarımı alkışlamış olan} {4 çalışanlar}, {7 benzer bir şeyin} {6 kendi evlerine dayatılmasını} {3 öfkeyle reddedince} {2 ortaya çıkar}."
     s16:
       en: "{1s Innovation}, {2 it appears}, {3v commands} {4 their wholehearted devotion} {5 for precisely as long as} {6 it is conducted at public expense} {7 and at a safe distance from the kitchen}."
       tr: "{2 Anlaşılan} {1 yenilik}, {5 ancak ve ancak} {6 kamu parasıyla} {7 ve mutfaktan güvenli bir uzaklıkta} {6 yürütüldüğü} {5 sürece} {4 onların yürekten bağlılığını} {3 kazanmaktadır}."

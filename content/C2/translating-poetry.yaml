@@ -8,16 +8,16 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [rhyme, sonnet]
 paragraphs:
   - s1:
-      en: "{1s Robert Frost’s remark} {2 that poetry is what gets lost in translation} {3v has been quoted so often that} {4 it has acquired the authority of a proverb}, {5 not least among people} {6 who know Homer only in English}."
+      en: "{1s Robert Frost’s remark} {2 that poetry is what gets lost in translation} {3v has been quoted so often that} {4 it has acquired the authority of a proverb}, {5 not least among} {6 people who know Homer only in English}."
       tr: "{1 Robert Frost’un}, {2 şiirin çeviride yitip giden şey olduğu yolundaki} {1 sözü} {3 öyle sık alıntılanmıştır ki}, {5 özellikle de} {6 Homeros’u yalnızca İngilizcesinden tanıyanlar} {5 arasında} {4 bir atasözünün ağırlığını kazanmıştır}."
       structure: idiom
       note: "“not least” olumsuz değildir; “özellikle de” demektir. Yazar, sözü yineleyenlerin şiiri çeviriden okuduğunu belirterek onları iğneliyor."
     s2:
       en: "{1s The case for despair} {2v is admittedly strong}, {3 since in a poem} {4 sound and sense are so inextricably entwined that} {5 even a paraphrase in the same language} {6 leaves little standing}."
-      tr: "{1 Umutsuzluğun gerekçeleri}, {2 kabul etmek gerekir ki güçlüdür}; {3 çünkü şiirde} {4 ses ile anlam öyle ayrılmaz biçimde iç içe geçmiştir ki} {5 aynı dilde başka sözcüklerle anlatmak bile} {6 ayakta pek az şey bırakır}."
+      tr: "{1 Umutsuzluğun gerekçeleri}, {2 kabul etmek gerekir ki, güçlüdür}; {3 çünkü şiirde} {4 ses ile anlam öyle ayrılmaz biçimde iç içe geçmiştir ki} {5 aynı dilde başka sözcüklerle anlatmak bile} {6 geriye pek az şey bırakır}."
     s3:
-      en: "{1s No two languages} {2v distribute their rhymes alike}, {3 let alone} {4 their puns and connotations}, {5 and a pattern that comes effortlessly in Italian} {6 may sound contrived in English}."
-      tr: "{3 Bırakın} {4 söz oyunlarıyla çağrışımları}, {2 uyakları bile aynı biçimde dağılmış} {1 iki dil yoktur}; {5 İtalyancada zahmetsizce kurulan bir örüntü} {6 İngilizcede kulağa zorlama gelebilir}."
+      en: "{1sv No two languages distribute} {2 their rhymes} {1 alike}, {3 let alone} {4 their puns and connotations}, and {5s a pattern} {6 that comes effortlessly in Italian} {7v may sound contrived in English}."
+      tr: "{3 Bırakın} {4 söz oyunlarıyla çağrışımları}, {2 uyakları bile} {1 aynı biçimde dağılmış iki dil yoktur}; {6 İtalyancada zahmetsizce kurulan} {5 bir örüntü} {7 İngilizcede kulağa zorlama gelebilir}."
       structure: idiom
       note: "“let alone” olumsuz bir yargının ardından daha da olanaksız olanı ekler. Türkçede sıra tersine döner: “Bırakın B’yi, A bile …”."
     s4:
@@ -40,11 +40,11 @@ paragraphs:
       structure: inversion
       note: "Yer bildiren öbek başa gelince fiil (“stands”) öznenin önüne geçmiştir. Özneyi fiilden sonra arayın: “Edward FitzGerald”."
     s9:
-      en: "{1s Purists} {2v may deplore} {3 his presumption}, {4 yet his version became} {5 one of the best-loved poems of the Victorian age} {6 and made Khayyam a household name} {7 across the English-speaking world}."
-      tr: "{1 Aslına bağlılıktan ödün vermeyenler} {3 onun cüretini} {2 kınayabilir}; {4 yine de çevirisi} {5 Viktorya çağının en sevilen şiirlerinden biri} {4 olmuş} {6 ve Hayyam’ı} {7 İngilizce konuşulan dünyanın her yerinde} {6 herkesin bildiği bir ad yapmıştır}."
+      en: "{1s Purists} {2v may deplore} {3 his presumption}, {4 yet} {5s his version} {6v became} {7 one of the best-loved poems of the Victorian age} {8v and made Khayyam a household name} {9 across the English-speaking world}."
+      tr: "{1 Aslına bağlılıktan ödün vermeyenler} {3 onun cüretini} {2 kınayabilir}; {4 yine de} {5 çevirisi} {7 Viktorya çağının en sevilen şiirlerinden biri} {6 olmuş} {8 ve Hayyam’ı} {9 İngilizce konuşulan dünyanın her yerinde} {8 herkesin bildiği bir ad yapmıştır}."
     s10:
       en: "{1s Turkish readers} {2v have their own example} {3 in Can Yücel}, {4 who rendered Shakespeare} {5 in an idiom so pungently local that} {6 he preferred to be credited} {7 with “saying it in Turkish”}."
-      tr: "{1 Türk okurların} {2 da kendi örneği var}: {3 Can Yücel}, {4 Shakespeare’i} {5 öyle buram buram yerli bir söyleyişle} {4 çevirmiştir} {5 ki} {7 “Türkçe söyleyen” diye} {6 anılmayı yeğlemiştir}."
+      tr: "{1 Türk okurların} da {2 kendi örneği var}: {3 Can Yücel}, {4 Shakespeare’i} {5 öyle buram buram yerli bir söyleyişle} {4 çevirmiştir} {5 ki} {7 “Türkçe söyleyen” diye} {6 anılmayı yeğlemiştir}."
     s11:
       en: "{1 In both cases} {2s the poem} {3v is unmistakably alive}, {4 though} {5 one cannot always be sure} {6 whose pulse it is} {7 that one is feeling}."
       tr: "{1 Her iki durumda da} {2 şiir} {3 kuşkuya yer bırakmayacak kadar canlıdır}; {4 gerçi} {5 insan}, {7 hissettiği} {6 nabzın kime ait olduğundan} {5 her zaman emin olamaz}."
@@ -60,14 +60,14 @@ paragraphs:
       en: "{1 Seen in this light}, {2s the foreigner with five versions on the shelf} {3v enjoys} {4 a curious advantage} {5 over the native}, {6 who must make do with one text} {7 growing steadily more archaic}."
       tr: "{1 Bu açıdan bakıldığında} {2 rafında beş çeviri bulunan yabancı}, {7 gitgide eskiyen} {6 tek bir metinle yetinmek zorunda olan} {5 yerli okura karşı} {4 tuhaf bir üstünlüğe} {3 sahiptir}."
     s14b:
-      en: "{1s Originals} {2v age}, {3 but translations can be replaced}."
-      tr: "{1 Özgün metinler} {2 yaşlanır}, {3 oysa çeviriler yenilenebilir}."
+      en: "{1s Originals} {2v age}, {3 but} {4s translations} {5v can be replaced}."
+      tr: "{1 Özgün metinler} {2 yaşlanır}, {3 oysa} {4 çeviriler} {5 yenilenebilir}."
   - s15:
       en: "{1s The receiving language} {2v stands to gain} {3 even more}, {4 because the strain of accommodating an alien form} {5 forces it to discover} {6 resources it did not know it possessed}."
       tr: "{1 Alıcı dilin} {2 kazancı} {3 daha da büyük} {2 olabilir}; {4 çünkü yabancı bir biçime yer açmanın zorluğu} {5 onu}, {6 sahip olduğunu bilmediği olanakları} {5 keşfetmeye iter}."
     s16:
-      en: "{1s The sonnet} {2v entered English} {3 through Thomas Wyatt’s adaptations of Petrarch}, {4 and unrhymed blank verse} {5 was devised} {6 by the Earl of Surrey} {7 as an expedient for translating Virgil}."
-      tr: "{1 Sone}, {3 Thomas Wyatt’ın Petrarca uyarlamalarıyla} {2 İngilizceye girdi}; {4 uyaksız ölçülü dize ise} {7 Vergilius’u çevirmek için pratik bir çare olarak} {6 Surrey Kontu tarafından} {5 geliştirildi}."
+      en: "{1s The sonnet} {2v entered English} {3 through Thomas Wyatt’s adaptations of Petrarch}, and {4s unrhymed blank verse} {5v was devised} {6 by the Earl of Surrey} {7 as an expedient for translating Virgil}."
+      tr: "{1 Sone}, {3 Thomas Wyatt’ın Petrarca uyarlamalarıyla} {2 İngilizceye girdi}; {4 uyaksız ölçülü dize} ise {7 Vergilius’u çevirmek için pratik bir çare olarak} {6 Surrey Kontu tarafından} {5 geliştirildi}."
     s17:
       en: "{1 Had those two courtiers been deterred} {2 by the impossibility of their task}, {3s Shakespeare} {4v might have lacked} {5 both of the forms} {6 in which he is now said to be untranslatable}."
       tr: "{1 Bu iki saray adamı}, {2 giriştikleri işin olanaksızlığı karşısında} {1 yılmış olsaydı} {3 Shakespeare}, {6 bugün çevrilemez olduğu söylenen yapıtlarını yazdığı} {5 iki biçimden de} {4 yoksun kalabilirdi}."

@@ -13,50 +13,50 @@ paragraphs:
       structure: reduced-clause
       note: "“A traveller asked” ilk bakışta “bir gezgin sordu” gibi görünür. Oysa “asked” edilgen ortaçtır; ana fiil “might have chosen” öbeğidir."
     s2:
-      en: "{1 Only with hindsight} {2v does} {3s Britain’s ascent} {2 look preordained}, {4 and the Victorian habit} {5 of ascribing it to national character} {6 has given way to} {7 a crowd of less flattering explanations}."
-      tr: "{3 Britanya’nın yükselişi} {1 ancak geriye dönüp bakınca} {2 önceden belirlenmiş gibi görünür}; {5 bunu ulusal karaktere bağlama yönündeki} {4 Viktorya dönemi alışkanlığı da} {6 yerini} {7 daha az gurur okşayan bir yığın açıklamaya} {6 bırakmıştır}."
+      en: "{1 Only with hindsight} {2v does} {3s Britain’s ascent} {2 look preordained}, and {4s the Victorian habit} {5 of ascribing it to national character} {6v has given way} {7 to a crowd of less flattering explanations}."
+      tr: "{3 Britanya’nın yükselişi} {1 ancak geriye dönüp bakınca} {2 önceden belirlenmiş gibi görünür}; {5 bunu ulusal karaktere bağlama yönündeki} {4 Viktorya dönemi alışkanlığı} da {6 yerini} {7 daha az gurur okşayan bir yığın açıklamaya} {6 bırakmıştır}."
   - s3:
       en: "{1s The most economical of these}, {2 advanced by Robert Allen}, {3v starts from the observation} {4 that British labour was exceptionally dear} {5 while fuel, near the mines}, {6 was exceptionally cheap}."
-      tr: "{1 Bunların en yalını olan} ve {2 Robert Allen’ın ortaya attığı} {1 açıklama}, {4 Britanya’da emeğin olağanüstü pahalı}, {5 yakıtın ise madenlerin yakınında} {6 olağanüstü ucuz olduğu} {3 gözleminden yola çıkar}."
+      tr: "{1 Bunların en yalını olan} ve {2 Robert Allen’ın ortaya attığı} {1 açıklama}, {4 Britanya’da emeğin olağanüstü pahalı olduğu}, {5 yakıtın ise madenlerin yakınında} {6 olağanüstü ucuz olduğu} {3 gözleminden yola çıkar}."
     s4:
       en: "{1s The earliest steam engines} {2v had} {3 so voracious an appetite for coal} {4 that they were worth installing chiefly at collieries}, {5 where they could be fed} {6 on scraps that nobody would buy}."
       tr: "{1 İlk buhar makinelerinin} {3 öyle doymak bilmez bir kömür iştahı} {2 vardı} {4 ki bunları kurmak esas olarak}, {6 kimsenin satın almayacağı döküntülerle} {5 beslenebildikleri} {4 kömür ocaklarında masrafına değiyordu}."
       structure: cause-result
       note: "“so + sıfat + a/an + ad + that” dizilişi “such a voracious appetite that” ile aynı anlamdadır; sonuç “that” ile başlar."
     s5:
-      en: "{1s Foreigners} {2 who declined to emulate such contraptions} {3v were therefore displaying} {4 sound arithmetic}, {5 and changed their minds} {6 once decades of tinkering} {7 had made the machines profitable anywhere}."
-      tr: "{3 Dolayısıyla} {2 bu acayip düzenekleri örnek almaya yanaşmayan} {1 yabancılar} {4 sağlam bir hesap becerisi} {3 sergiliyordu}; {6 onlarca yıl süren ufak tefek iyileştirmeler} {7 makineleri her yerde kârlı kılınca} {5 da fikirlerini değiştirdiler}."
+      en: "{1s Foreigners} {2 who declined to emulate such contraptions} {3v were therefore displaying} {4 sound arithmetic}, {5v and changed their minds} {6 once} {7 decades of tinkering} {6 had made the machines profitable anywhere}."
+      tr: "{3 Dolayısıyla} {2 bu acayip düzenekleri örnek almaya yanaşmayan} {1 yabancılar} {4 sağlam bir hesap becerisi} {3 sergiliyordu}; {7 onlarca yıl süren ufak tefek iyileştirmeler} {6 makineleri her yerde kârlı kılınca} {5 da fikirlerini değiştirdiler}."
     s6:
-      en: "{1s The wage figures}, {2 however}, {3v have been contested}, {4 notably by historians who point out} {5 that the women and children who spun by hand} {6 earned a pittance}."
-      tr: "{2 Ne var ki} {1 ücret rakamlarına}, {4 özellikle} {5 elle iplik eğiren kadın ve çocukların} {6 üç kuruş kazandığına} {4 dikkat çeken tarihçilerce} {3 itiraz edilmiştir}."
+      en: "{1s The wage figures}, {2 however}, {3v have been contested}, {4 notably by historians who point out} {5 that} {6 the women and children who spun by hand} {5 earned a pittance}."
+      tr: "{2 Ne var ki} {1 ücret rakamlarına}, {4 özellikle} {6 elle iplik eğiren kadın ve çocukların} {5 üç kuruş kazandığına} {4 dikkat çeken tarihçilerce} {3 itiraz edilmiştir}."
   - s7:
-      en: "{1s Joel Mokyr} {2v objects} {3 on different grounds}, {4 arguing that an incentive to invent} {5 is useless without the capacity}, {6 and that people have always wished to save labour}."
-      tr: "{1 Joel Mokyr}, {4 icat etmeye yönelik bir teşvikin} {5 icat etme yetisi olmadan işe yaramadığını} {6 ve insanların emekten tasarruf etmeyi hep istediğini} {4 savunarak} {3 başka bir gerekçeyle} {2 karşı çıkar}."
+      en: "{1s Joel Mokyr} {2v objects} {3 on different grounds}, {4 arguing} {5 that} {6 an incentive to invent} {5 is useless without the capacity}, {7 and that people have always wished to save labour}."
+      tr: "{1 Joel Mokyr}, {6 icat etmeye yönelik bir teşvikin} {5 icat etme yetisi olmadan işe yaramadığını} {7 ve insanların emekten tasarruf etmeyi hep istediğini} {4 savunarak} {3 başka bir gerekçeyle} {2 karşı çıkar}."
     s8:
-      en: "{1s What distinguished Britain}, {2 in his view}, {3v was} {4 a culture} {5 in which scholars and manufacturers dined together}, {6 and a workforce that abounded in mechanics} {7 able to turn a sketch into a working mechanism}."
-      tr: "{2 Ona göre} {1 Britanya’yı farklı kılan}, {5 bilginlerle imalatçıların aynı sofraya oturduğu} {4 bir kültür} {6 ile} {7 bir taslağı işleyen bir düzeneğe dönüştürebilen} {6 ustalarla dolup taşan bir iş gücü} {3 olmuştur}."
+      en: "{1s What distinguished Britain}, {2 in his view}, {3v was a culture} {4 in which scholars and manufacturers dined together}, {5 and a workforce that abounded in mechanics} {6 able to turn a sketch into a working mechanism}."
+      tr: "{2 Ona göre} {1 Britanya’yı farklı kılan}, {4 bilginlerle imalatçıların aynı sofraya oturduğu} {3 bir kültür} {5 ile} {6 bir taslağı çalışan bir düzeneğe dönüştürebilen} {5 ustalarla dolup taşan bir iş gücü} {3 olmuştur}."
     s9:
       en: "{1s Others} {2v credit} {3 the settlement of 1688}, {4 which curbed the monarchy} {5 and supposedly created a climate} {6 conducive to investment}, {7 although property had been fairly secure long before} {8 and taxes subsequently soared}."
       tr: "{1 Başkaları ise} {2 başarıyı}, {4 monarşiyi dizginleyen} {5 ve sözde} {6 yatırıma elverişli} {5 bir ortam yaratan} {3 1688 uzlaşmasına} {2 mal eder}; {7 oysa mülkiyet çok önceden beri hayli güvendeydi}, {8 vergiler de sonrasında fırladı}."
       structure: hedging
       note: "“supposedly” savı başkasına bırakır ve yazarın inanmadığını sezdirir. Kuşkunun gerekçesi “although” ile başlayan bölümdedir."
   - s10:
-      en: "{1s Evidence from Asia} {2v bears on} {3 all these theories}, {4 for if the richest parts of China} {5 had comparable markets and living standards}, {6 as Kenneth Pomeranz has claimed}, {7 domestic virtues cannot be the whole story}."
-      tr: "{1 Asya’dan gelen kanıtlar} {3 bütün bu kuramları} {2 ilgilendirir}; {4 çünkü} {6 Kenneth Pomeranz’ın öne sürdüğü gibi} {4 Çin’in en zengin yörelerinde} {5 benzer piyasalar ve yaşam standartları} {4 bulunuyorduysa} {7 Britanya’nın kendi meziyetleri her şeyi açıklayamaz}."
+      en: "{1s Evidence from Asia} {2v bears on} {3 all these theories}, {4 for} {5 if} {6 the richest parts of China} {5 had comparable markets and living standards}, {7 as Kenneth Pomeranz has claimed}, {8 domestic virtues cannot be the whole story}."
+      tr: "{1 Asya’dan gelen kanıtlar} {3 bütün bu kuramları} {2 ilgilendirir}; {4 çünkü} {7 Kenneth Pomeranz’ın öne sürdüğü gibi} {6 Çin’in en zengin yörelerinde} {5 benzer piyasalar ve yaşam standartları bulunuyorduysa} {8 Britanya’nın kendi meziyetleri her şeyi açıklayamaz}."
     s11:
-      en: "{1sv He stresses} {2 two strokes of luck}: {3 coal that lay conveniently close to navigable water}, {4 and American land} {5 that spared Britain} {6 the necessity of growing its own fibre}."
-      tr: "{1 Pomeranz} {2 iki talihli rastlantıyı} {1 vurgular}: {3 gemilerin işleyebildiği sulara elverişli bir yakınlıkta bulunan kömür} {4 ve} {5 Britanya’yı} {6 kendi elyafını yetiştirme zorunluluğundan} {5 kurtaran} {4 Amerika toprakları}."
+      en: "{1s He} {2v stresses} {3 two strokes of luck}: {4 coal that lay conveniently close to navigable water}, {5 and American land} {6 that spared Britain} {7 the necessity of growing its own fibre}."
+      tr: "{1 Pomeranz} {3 iki talihli rastlantıyı} {2 vurgular}: {4 gemilerin işleyebildiği sulara elverişli bir yakınlıkta bulunan kömür} {5 ve} {6 Britanya’yı} {7 kendi elyafını yetiştirme zorunluluğundan} {6 kurtaran} {5 Amerika toprakları}."
     s12:
-      en: "{1s “Luck”} {2v is something of a euphemism} {3 here}, {4 given that the land was seized by force}, {5 the cotton was picked by slaves} {6 and the mills grew up} {7 behind barriers erected against Indian cloth}."
-      tr: "{4 Toprağın zorla ele geçirildiği}, {5 pamuğu kölelerin topladığı} {6 ve fabrikaların} {7 Hint kumaşına karşı konan engellerin ardında} {6 büyüdüğü} {4 düşünülürse} {1 “talih”} {3 burada} {2 bir tür örtmecedir}."
+      en: "{1s “Luck”} {2v is something of a euphemism} {3 here}, {4 given that} {5 the land was seized by force}, {6 the cotton was picked by slaves} {7 and the mills grew up} {8 behind barriers erected against Indian cloth}."
+      tr: "{5 Toprağın zorla ele geçirildiği}, {6 pamuğu kölelerin topladığı} {7 ve fabrikaların} {8 Hint kumaşına karşı konan engellerin ardında} {7 büyüdüğü} {4 düşünülürse} {1 “talih”} {3 burada} {2 bir tür örtmecedir}."
     s13:
-      en: "{1 Yet} {2s plunder alone} {3v will not suffice} {4 either}, {5 or the silver of the Andes} {6 would have filled Spain with factories} {7 two centuries earlier}."
-      tr: "{1 Ama} {2 tek başına yağma} {4 da} {3 yeterli değildir}; {5 öyle olsaydı And Dağları’nın gümüşü} {6 İspanya’yı} {7 iki yüzyıl daha erken} {6 fabrikalarla doldurmuş olurdu}."
+      en: "{1 Yet} {2s plunder alone} {3v will not suffice} {4 either}, {5 or} {6s the silver of the Andes} {7v would have filled Spain with factories} {8 two centuries earlier}."
+      tr: "{1 Ama} {2 tek başına yağma} {4 da} {3 yeterli değildir}; {5 öyle olsaydı} {6 And Dağları’nın gümüşü} {7 İspanya’yı} {8 iki yüzyıl daha erken} {7 fabrikalarla doldurmuş olurdu}."
       structure: conditional
       note: "Buradaki “or” seçenek sunmaz; “otherwise” gibi gizli bir koşul kurar: “öyle olsaydı”. Ardından gelen sonuç gerçekleşmemiştir."
   - s14:
       en: "{1s The underlying difficulty} {2v is that} {3 industrialisation began spontaneously only once}, {4 every later instance having been contaminated} {5 by the example of the first}."
-      tr: "{1 Temeldeki güçlük}, {3 sanayileşmenin kendiliğinden yalnızca bir kez başlamış} {2 olmasıdır}; {4 çünkü sonraki her örneğe} {5 ilkinin etkisi} {4 bulaşmıştır}."
+      tr: "{1 Temeldeki güçlük} {2 şudur}: {3 Sanayileşme kendiliğinden yalnızca bir kez başlamıştır}; {4 çünkü sonraki her vakaya} {5 ilk örneğin etkisi} {4 bulaşmıştır}."
     s15:
       en: "{1 With a single case and a dozen peculiarities}, {2s historians} {3v can seldom establish} {4 which were prerequisites} {5 and which merely happened to be present}, {6 like the national fondness for tea}."
       tr: "{1 Elde tek bir vaka ve bir düzine özgül nitelik varken} {2 tarihçiler}, {4 bunlardan hangilerinin ön koşul olduğunu}, {5 hangilerinin ise} {6 ulusal çay düşkünlüğü gibi} {5 yalnızca rastlantıyla orada bulunduğunu} {3 nadiren saptayabilir}."

@@ -9,38 +9,38 @@ length: exam
 topicTerms: [mutation, opossum, predator]
 paragraphs:
   - s1:
-      en: "{1s That an organism able to build itself} {2 from a single cell} {3 should prove incapable of merely maintaining itself} {4v is}, {5 on reflection}, {4 thoroughly perplexing}."
-      tr: "{2 Tek bir hücreden} {1 kendini kurabilen bir organizmanın} {3 kendini ayakta tutmaktan bile aciz kalması}, {5 şöyle bir düşününce}, {4 son derece şaşırtıcıdır}."
+      en: "{1s That an organism} {2 able to build itself} {3 from a single cell} {1 should prove incapable} {4 of merely maintaining itself} {5v is}, {6 on reflection}, {5 thoroughly perplexing}."
+      tr: "{3 Tek bir hücreden} {2 kendini kurabilen} {1 bir organizmanın} {4 kendini ayakta tutmaktan bile} {1 aciz kalması}, {6 şöyle bir düşününce}, {5 son derece şaşırtıcıdır}."
       structure: noun-clause
       note: "“is” fiiline kadar her şey öznedir. İçindeki “should” zorunluluk değil, şaşkınlık bildirir; “-meli” diye çevrilmez."
     s2:
       en: "{1s The old suggestion} {2 that individuals die to make room for their descendants} {3v begs the question}, {4 since it presupposes} {5 that the elderly are already decrepit}."
       tr: "{2 Bireylerin kendi soylarından gelenlere yer açmak için öldüğü yolundaki} {1 eski görüş} {3 kanıtlaması gerekeni baştan doğru sayar}; {4 çünkü} {5 yaşlıların zaten elden ayaktan düşmüş olduğunu} {4 varsayar}."
     s3:
-      en: "{1s Peter Medawar} {2v saw} {3 that even animals which never aged} {4 would eventually succumb to predators or famine}, {5 so that the force of natural selection} {6 must wane with age}."
-      tr: "{1 Peter Medawar}, {3 hiç yaşlanmayan hayvanların bile} {4 er geç yırtıcılara ya da kıtlığa yenik düşeceğini}, {5 dolayısıyla doğal seçilimin gücünün} {6 yaşla birlikte azalması gerektiğini} {2 gördü}."
+      en: "{1s Peter Medawar} {2v saw} {3 that} {4 even animals which never aged} {3 would eventually succumb to predators or famine}, {5 so that the force of natural selection} {6 must wane with age}."
+      tr: "{1 Peter Medawar}, {4 hiç yaşlanmayan hayvanların bile} {3 er geç yırtıcılara ya da kıtlığa yenik düşeceğini}, {5 dolayısıyla doğal seçilimin gücünün} {6 yaşla birlikte azalması gerektiğini} {2 gördü}."
     s4:
       en: "{1s Deleterious mutations} {2 that strike late} {3v can} {4 accordingly} {3 accumulate}, {5 few of their carriers surviving} {6 long enough to pay the penalty}."
       tr: "{4 Dolayısıyla} {2 etkisini geç gösteren} {1 zararlı mutasyonlar} {3 birikebilir}; {5 çünkü taşıyıcılarının pek azı} {6 bedelini ödeyecek kadar uzun} {5 yaşar}."
       structure: reduced-clause
       note: "Virgülden sonraki “few … surviving” bağlaçsız bir gerekçedir. Başına “because” koyup “surviving” yerine “survive” okuyun."
   - s5:
-      en: "{1s George Williams} {2v added} {3 that a gene conferring youthful vigour} {4 will be positively favoured}, {5 however grievous} {6 the damage it inflicts in later life}."
-      tr: "{1 George Williams} buna, {3 gençlikte dinçlik kazandıran bir genin}, {6 ileri yaşta verdiği hasar} {5 ne kadar ağır olursa olsun}, {4 düpedüz kayırılacağını} {2 ekledi}."
+      en: "{1s George Williams} {2v added} {3 that} {4 a gene conferring youthful vigour} {3 will be positively favoured}, {5 however grievous} {6 the damage it inflicts in later life}."
+      tr: "{1 George Williams} {2 buna}, {4 gençlikte dinçlik kazandıran bir genin}, {6 ileri yaşta verdiği hasar} {5 ne kadar ağır olursa olsun}, {3 düpedüz kayırılacağını} {2 ekledi}."
       structure: concession
       note: "“however + sıfat” “ancak” değil, “ne kadar … olursa olsun” demektir. Cümlenin sonundaki “may be” düşmüştür."
     s6:
-      en: "{1s A third theory} {2v holds} {3 that energy spent on staving off decay} {4 is diverted from reproduction}, {5 making lavish repair a poor investment} {6 for anything likely to be eaten}."
-      tr: "{1 Üçüncü bir kuram}, {3 yıpranmayı savuşturmaya harcanan enerjinin} {4 üremenin payından kesildiğini}, {5 bunun da bol keseden onarımı} {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
+      en: "{1s A third theory} {2v holds} {3 that} {4 energy spent on staving off decay} {3 is diverted from reproduction}, {5 making lavish repair a poor investment} {6 for anything likely to be eaten}."
+      tr: "{1 Üçüncü bir kuram}, {4 yıpranmayı savuşturmaya harcanan enerjinin} {3 üremenin payından kesildiğini}, {5 bunun da bol keseden onarımı}, {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
     s7:
-      en: "{1s Longevity} {2v should therefore evolve} {3 wherever life is comparatively safe}, {4 and bats, which can fly from danger}, {5 do indeed outlive mice of similar weight} {6 several times over}."
-      tr: "{2 O hâlde} {3 yaşamın görece güvenli olduğu her yerde} {1 uzun ömrün} {2 evrimleşmesi beklenir}; {4 tehlikeden uçarak kaçabilen yarasalar} {5 gerçekten de benzer ağırlıktaki farelerden} {6 kat kat} {5 uzun yaşar}."
+      en: "{1s Longevity} {2v should therefore evolve} {3 wherever life is comparatively safe}, and {4s bats}, {5 which can fly from danger}, {6v do indeed outlive mice of similar weight} {7 several times over}."
+      tr: "{2 O hâlde} {3 yaşamın görece güvenli olduğu her yerde} {1 uzun ömrün} {2 evrimleşmesi beklenir}; {5 tehlikeden uçarak kaçabilen} {4 yarasalar} {6 gerçekten de benzer ağırlıktaki farelerden} {7 kat kat} {6 uzun yaşar}."
     s8:
       en: "{1s Opossums} {2 on an island without large predators} {3v likewise deteriorate} {4 more slowly than their mainland cousins}, {5 although certain fish} {6 have failed to conform to the prediction}."
       tr: "{2 Büyük yırtıcıların bulunmadığı bir adadaki} {1 keseli sıçanlar} {3 da aynı şekilde} {4 ana karadaki akrabalarından daha yavaş} {3 yıpranır}; {5 gerçi bazı balıklar} {6 bu öngörüye uymamıştır}."
     s9:
-      en: "{1 If ageing reflects a multitude of separate oversights} {2 and compromises}, {3s those seeking a single master switch} {4v may be hunting for} {5 something that evolution had no reason to install}."
-      tr: "{1 Yaşlanma çok sayıda ayrı ihmalin} {2 ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin yerleştirmesi için hiçbir neden bulunmayan bir şeyin} {4 peşinde olabilir}."
+      en: "{1 If ageing reflects} {2 a multitude of separate oversights and compromises}, {3s those seeking a single master switch} {4v may be hunting for} {5 something that evolution had no reason to install}."
+      tr: "{1 Yaşlanma} {2 çok sayıda ayrı ihmalin ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin yerleştirmesi için hiçbir neden bulunmayan bir şeyin} {4 peşinde olabilir}."
 keyWords:
   - {lemma: perplexing, pos: adjective, in: s1, tr: "şaşırtıcı, kafa karıştırıcı", example: The doctors found her symptoms perplexing., synonymsEn: [puzzling, baffling, bewildering, confusing], synonymsTr: [anlaşılmaz, hayret verici, akıl karıştırıcı]}
   - {lemma: decrepit, pos: adjective, in: s2, tr: elden ayaktan düşmüş, example: The dog was too decrepit to climb the stairs., synonymsEn: [frail, infirm, feeble, worn out], synonymsTr: [düşkün, çökmüş, dermansız, yıpranmış], otherSensesTr: [köhne, harap, döküntü]}
