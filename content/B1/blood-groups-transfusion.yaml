@@ -12,12 +12,12 @@ paragraphs:
       tr: "{1 On dokuzuncu yüzyılda} {2 kan nakli}, {4 çaresiz kalmış bir doktorun} {3 son umuduydu}."
     s2:
       en: "{1s Some patients} {2v recovered}, {3 but} {4s others} {5v began to shake} {6 as soon as the new blood entered their bodies}."
-      tr: "{1 Bazı hastalar} {2 iyileşiyor}, {3 ama} {4 bazıları} {6 yeni kan vücutlarına girer girmez} {5 titremeye başlıyordu}."
+      tr: "{1 Bazı hastalar} {2 iyileşiyordu}, {3 ama} {4 bazıları} {6 yeni kan vücutlarına girer girmez} {5 titremeye başlıyordu}."
       structure: time-clause
       note: "“as soon as” karşılaştırma yapmaz; iki olay arasında hiç zaman geçmediğini söyler. Türkçesi “-er -mez” kalıbıdır: “girer girmez”."
     s3:
-      en: "{1s The reaction} {2v was often fatal}, and {3s nobody} {4v could explain} {5 why it happened}."
-      tr: "{1 Bu tepki} {2 çoğu kez ölümcüldü} ve {5 neden ortaya çıktığını} {3 kimse} {4 açıklayamıyordu}."
+      en: "{1s The reaction} {2v was often fatal}, and {3sv nobody could explain} {4 why it happened}."
+      tr: "{1 Bu tepki} {2 çoğu kez ölümcüldü} ve {4 neden ortaya çıktığını} {3 kimse açıklayamıyordu}."
   - s4:
       en: "{1 In 1901}, {2s Karl Landsteiner}, {3 a young researcher in Vienna}, {4v published} {5 the results of a simple experiment}."
       tr: "{1 1901’de} {3 Viyana’da genç bir araştırmacı olan} {2 Karl Landsteiner}, {5 basit bir deneyin sonuçlarını} {4 yayımladı}."
@@ -45,8 +45,8 @@ paragraphs:
       en: "{1s The body} {2v makes} {3 antibodies} {4 against whichever marker} {5 its own cells do not have}."
       tr: "{1 Vücut}, {5 kendi hücrelerinde bulunmayan} {4 işaret hangisiyse ona karşı} {3 antikor} {2 üretir}."
     s11:
-      en: "{1 If a patient in group A} {2 receives group B blood}, {3s these antibodies} {4v attack} {5 the foreign cells}."
-      tr: "{1 A grubundaki bir hasta} {2 B grubu kan alırsa} {3 bu antikorlar} {5 yabancı hücrelere} {4 saldırır}."
+      en: "{1 If} {2 a patient in group A} {1 receives} {3 group B blood}, {4s these antibodies} {5v attack} {6 the foreign cells}."
+      tr: "{2 A grubundaki bir hasta} {3 B grubu kan} {1 alırsa} {4 bu antikorlar} {6 yabancı hücrelere} {5 saldırır}."
     s12:
       en: "{1s Group O cells} {2v carry} {3 neither A nor B}, {4 so} {5s the antibodies} {6v ignore them}."
       tr: "{1 0 grubu hücreler} {3 ne A ne de B işaretini} {2 taşır}, {4 bu yüzden} {5 antikorlar} {6 onları görmezden gelir}."
@@ -56,8 +56,8 @@ paragraphs:
       en: "{1s Another marker}, {2 which was identified about forty years later}, {3v makes} {4 each group} {5 positive or negative}."
       tr: "{2 Yaklaşık kırk yıl sonra saptanan} {1 bir başka işaret}, {4 her grubu} {5 pozitif ya da negatif} {3 yapar}."
     s14:
-      en: "{1s Hospitals} {2v normally test} {3 the blood of both donor and patient} {4 before a transfusion}."
-      tr: "{1 Hastaneler} {4 nakilden önce} {2 normalde} {3 hem bağışçının hem de hastanın kanını} {2 test eder}."
+      en: "{1s Hospitals} {2v normally test} {3 the blood of both donor and patient} {4 before a transfusion}, {5 in case} {6 their groups do not match}."
+      tr: "{1 Hastaneler}, {6 kan gruplarının uyuşmaması} {5 ihtimaline karşı} {4 nakilden önce} {2 normalde} {3 hem bağışçının hem de hastanın kanını} {2 test eder}."
     s15:
       en: "{1 In an emergency}, {2 when there is no time for this}, {3sv they use} {4 O negative}, {5 which is suitable for almost everybody}."
       tr: "{2 Buna vakit olmayan} {1 acil bir durumda} ise {5 hemen herkese uygun olan} {4 0 negatif kanı} {3 kullanırlar}."
@@ -127,13 +127,15 @@ keyWords:
     synonymsEn: [receive, get, derive, be born with]
     synonymsTr: [genlerle almak, soydan almak, miras almak]
     otherSensesTr: [mirasa konmak, devralmak]
-  - lemma: donor
-    pos: noun
+  - lemma: in case
+    pos: linker
     in: s14
-    tr: bağışçı
-    example: He waited two years before a kidney donor was found.
-    synonymsEn: [giver, contributor, provider, supplier]
-    synonymsTr: [verici, donör, bağış yapan, bağışlayan]
+    tr: ihtimaline karşı, olur da … diye
+    example: Take an umbrella in case it rains.
+    pattern: in case + clause
+    synonymsEn: [for fear that, lest, just in case]
+    synonymsTr: [olasılığına karşı, -ir diye, ne olur ne olmaz diye]
+    otherSensesTr: [durumunda, hâlinde, -diği takdirde]
   - lemma: emergency
     pos: noun
     in: s15

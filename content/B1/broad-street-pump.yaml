@@ -14,8 +14,8 @@ paragraphs:
       en: "{1 Within ten days}, {2s the epidemic} {3v had killed} {4 about five hundred} {5 residents of a few narrow streets}."
       tr: "{2 Salgın} {1 on gün içinde} {5 birkaç dar sokağın sakinlerinden} {4 yaklaşık beş yüzünü} {3 öldürmüştü}."
     s3:
-      en: "{1s Most experts} {2v were convinced} {3 that the disease} {4 was due to} {5 the city’s foul air}."
-      tr: "{1 Uzmanların çoğu}, {3 hastalığın} {5 kentin pis havasından} {4 kaynaklandığından} {2 emindi}."
+      en: "{1s Most experts} {2v were convinced} {3 that} {4 the disease} {3 was due to} {5 the city’s foul air}."
+      tr: "{1 Uzmanların çoğu}, {4 hastalığın} {5 kentin pis havasından} {3 kaynaklandığından} {2 emindi}."
     s4:
       en: "{1s A doctor named John Snow}, {2 however}, {3v had suspected} {4 for years} {5 that it spread through contaminated water}."
       tr: "{1 John Snow adlı bir doktor} {2 ise} {4 yıllardır} {5 hastalığın kirlenmiş suyla yayıldığından} {3 şüpheleniyordu}."
@@ -26,13 +26,13 @@ paragraphs:
       tr: "{1 Ölümleri araştırmak için} {3 hayatını kaybedenlerin adreslerini} {2 edindi} ve {4 aileleriyle görüştü}."
     s6:
       en: "{1s The majority} {2v had drunk} {3 from the same public pump}, {4 which stood in Broad Street}."
-      tr: "{1 Çoğunluğu}, {4 Broad Sokağı’nda bulunan} {3 halka açık aynı tulumbadan} {2 su içmişti}."
+      tr: "{1 Çoğu}, {4 Broad Sokağı’nda bulunan} {3 halka açık aynı tulumbadan} {2 su içmişti}."
     s7:
-      en: "{1s The exceptions} {2v were just as useful} {3 to him} {4 as the typical cases}."
-      tr: "{1 İstisnalar} da {3 onun için} {4 tipik vakalar kadar} {2 yararlıydı}."
+      en: "{1s The exceptions} {2v were} {3 just as} {2 useful} {4 to him} {3 as the typical cases}."
+      tr: "{1 İstisnalar} da {4 onun için} {3 tipik vakalar kadar} {2 yararlıydı}."
     s8:
-      en: "{1s The workers at a nearby brewery}, {2 which had its own well}, {3v stayed healthy}."
-      tr: "{2 Kendi kuyusu olan} {1 yakındaki bir bira fabrikasının işçileri} {3 sağlıklı kaldı}."
+      en: "{1s The workers} {2 at a nearby brewery}, {3 which had its own well}, {4v stayed healthy}."
+      tr: "{2 Yakınlardaki}, {3 kendi kuyusu olan} {2 bir bira fabrikasının} {1 işçileri} {4 sağlıklı kaldı}."
       structure: relative-clause
       note: "“which” işçileri değil, hemen önündeki “brewery” sözcüğünü niteler. Buradaki “well” de “iyi” değil, “kuyu” anlamında bir isimdir."
     s9:
@@ -55,8 +55,8 @@ paragraphs:
       en: "{1s Many inhabitants} {2v had fled}, {3 as Snow himself admitted}."
       tr: "{3 Snow’un kendisinin de kabul ettiği gibi}, {1 semt sakinlerinin birçoğu} {2 kaçmıştı}."
     s14:
-      en: "{1s Later inquiries} {2v showed} {3 that sewage from a nearby house} {4 had leaked into the pump’s well}."
-      tr: "{1 Sonraki incelemeler}, {3 yakındaki bir evin lağım suyunun} {4 tulumbanın kuyusuna sızmış olduğunu} {2 gösterdi}."
+      en: "{1s Later inquiries} {2v showed} {3 that} {4 sewage from a nearby house} {3 had leaked} {5 into the pump’s well}."
+      tr: "{1 Sonraki incelemeler}, {4 yakındaki bir evin lağım suyunun} {5 tulumbanın kuyusuna} {3 sızmış olduğunu} {2 gösterdi}."
     s15:
       en: "{1 Even then}, {2s government officials} {3v rejected} {4 Snow’s theory}, and {5sv he died} {6 before it was widely accepted}."
       tr: "{1 O zaman bile} {2 devlet görevlileri} {4 Snow’un kuramını} {3 reddetti} ve {5 Snow}, {6 kuramı yaygın olarak kabul görmeden} {5 öldü}."

@@ -8,8 +8,8 @@ exams: [YDT, YÖKDİL]
 topicTerms: [caffeine, adenosine, receptor]
 paragraphs:
   - s1:
-      en: "{1s A cup of black coffee} {2v contains} {3 almost no calories}, {4 so} {5s the energy that it seems to provide} {6v must have} {7 another source}."
-      tr: "{1 Bir fincan sade kahve} {3 neredeyse hiç kalori} {2 içermez}; {4 öyleyse} {5 veriyor gibi göründüğü enerjinin} {7 başka bir kaynağı} {6 olmalıdır}."
+      en: "{1s A cup of black coffee} {2v contains almost no calories}, {3 so} {4s the energy} {5 that it seems to provide} {6v must have} {7 another source}."
+      tr: "{1 Bir fincan sade kahve} {2 neredeyse hiç kalori içermez}; {3 öyleyse} {5 veriyor gibi göründüğü} {4 enerjinin} {7 başka bir kaynağı} {6 olmalıdır}."
       structure: modal
       note: "Buradaki “must” zorunluluk değil, kanıta dayanan bir çıkarım bildirir: kalori yoksa kaynak başka bir şey “olsa gerek”."
     s2:
@@ -26,12 +26,12 @@ paragraphs:
       tr: "{1 Kafein} {4 bir saat içinde} {2 emilerek} {3 kana} {2 karışır} ve {6 beyne} {5 kolayca geçer}."
     s6:
       en: "{1 Because its structure resembles} {2 that of adenosine}, {3sv it can occupy} {4 the same receptors} and {5v block them}."
-      tr: "{1 Yapısı} {2 adenozininkine} {1 benzediği için} {4 aynı reseptörlere} {3 yerleşip} {5 onları tıkayabilir}."
+      tr: "{1 Yapısı} {2 adenozininkine} {1 benzediği için} {4 aynı reseptörlere} {3 yerleşebilir} ve {5 onları tıkayabilir}."
       structure: reference
       note: "“that of” içindeki “that”, “structure” sözcüğünün yerini tutar. Türkçede bu işi “-inki” eki görür: “adenozininki”."
     s7:
-      en: "{1sv You feel} {2 more alert}, {3 simply because the signal to rest} {4 is no longer getting through}."
-      tr: "{3 Sırf dinlenme sinyali} {4 artık yerine ulaşmadığı} {3 için} {1 kendinizi} {2 daha dinç} {1 hissedersiniz}."
+      en: "{1sv You feel} {2 more alert}, {3 simply because} {4 the signal to rest} {3 is no longer getting through}."
+      tr: "{3 Sırf} {4 dinlenme sinyali} {3 artık yerine ulaşmadığı için} {1 kendinizi} {2 daha dinç} {1 hissedersiniz}."
     s8:
       en: "{1 Meanwhile}, {2s the brain} {3v goes on producing} {4 adenosine} {5 as usual}."
       tr: "{1 Bu sırada} {2 beyin} {5 her zamanki gibi} {4 adenozin} {3 üretmeyi sürdürür}."
@@ -57,7 +57,7 @@ paragraphs:
       tr: "{1 Her gün kafein tüketirseniz} {2 beyniniz} {3 uyum sağlar} ve {5 adenozine daha duyarlı} {4 hâle gelir}."
     s15:
       en: "{1sv That is why} {2 heavy tea or coffee drinkers} {3 often suffer from headaches} {4 for several days} {5 after they quit}."
-      tr: "{2 Çok çay ya da kahve içenlerin} {5 bıraktıktan sonra} {4 birkaç gün} {3 sıklıkla baş ağrısı çekmesi} {1 bu yüzdendir}."
+      tr: "{2 Çok çay ya da kahve içenlerin}, {5 bunları bıraktıktan sonra} {4 birkaç gün boyunca} {3 sıklıkla baş ağrısı çekmesi} {1 bu yüzdendir}."
       structure: cause-result
       note: "“That is why” sonrasında neden değil, sonuç gelir. Neden önceki cümlededir: beynin kafeine uyum sağlaması."
     s16:

@@ -12,14 +12,14 @@ paragraphs:
       structure: comparison
       note: "“as much as” önüne gelen sözcük oranı verir: “half as much” yarısı kadar, “twice as much” iki katı demektir."
     s2:
-      en: "{1s The reason} {2v is} {3 that a seat on a plane} {4 cannot be stored and sold} {5 later}."
+      en: "{1s The reason} {2v is that} {3 a seat on a plane} {4 cannot be stored and sold} {5 later}."
       tr: "{1 Bunun nedeni} {2 şudur}: {3 Uçaktaki bir koltuk} {4 depolanıp} {5 sonradan} {4 satılamaz}."
     s3:
       en: "{1 At the moment of departure}, {2s every empty seat} {3v becomes worthless}."
       tr: "{1 Kalkış anında} {2 her boş koltuk} {3 değersiz hâle gelir}."
     s4:
-      en: "{1 Since the crew and most of the fuel} {2 must be paid for anyway}, {3s an extra passenger} {4v costs} {5 the airline} {6 very little}."
-      tr: "{1 Mürettebatın ücreti ve yakıt parasının çoğu} {2 zaten ödenmek zorunda} {1 olduğundan}, {3 fazladan bir yolcu} {5 hava yolu şirketine} {6 çok ucuza} {4 mal olur}."
+      en: "{1 Since} {2 the crew and most of the fuel} {1 must be paid for} {3 anyway}, {4s an extra passenger} {5v costs} {6 the airline} {7 very little}."
+      tr: "{2 Mürettebat ve yakıtın çoğu} {1 için} {3 zaten} {1 ödeme yapılması gerektiğinden}, {4 fazladan bir yolcu} {6 hava yolu şirketine} {7 çok ucuza} {5 mal olur}."
       structure: cause-result
       note: "Buradaki “since” zaman (“-den beri”) değil, neden bildirir: “-diği için”. Sonucu virgülden sonraki ana cümle verir."
   - s5:
@@ -34,17 +34,17 @@ paragraphs:
       structure: relative-clause
       note: "“whose” sahiplik kurar: “tarihleri esnek olan turistler”. Virgülden sonraki “book” ise isim değil, ana fiildir: “yer ayırtmak”."
     s8:
-      en: "{1s Business travellers} {2v often have} {3 urgent meetings}, and {4s their employers} {5v are willing} {6 to pay much more}."
-      tr: "{1 İş için yolculuk edenlerin} {2 sık sık} {3 acil toplantıları} {2 olur} ve {4 işverenleri} {6 çok daha fazlasını ödemeye} {5 razıdır}."
+      en: "{1s Business travellers} {2 often} {3v have urgent meetings}, and {4s their employers} {5v are willing} {6 to pay much more}."
+      tr: "{1 İş için yolculuk edenlerin} {2 sık sık} {3 acil toplantıları olur} ve {4 işverenleri} {6 çok daha fazlasını ödemeye} {5 razıdır}."
     s9:
       en: "{1s The airline} {2 therefore} {3v sells} {4 a limited number of seats} {5 cheaply} and {6v saves the rest} {7 for people who decide late}."
       tr: "{1 Şirket} {2 bu nedenle} {4 sınırlı sayıda koltuğu} {5 ucuza} {3 satar}, {6 geri kalanını} ise {7 geç karar verenlere} {6 saklar}."
   - s10:
-      en: "{1s No human being} {2v could keep up with} {3 thousands of flights}, {4 so} {5s the decisions} {6v are made by software}."
-      tr: "{1 Hiçbir insan} {3 binlerce uçuşa} {2 yetişemez}, {4 bu yüzden} {5 kararları} {6 yazılım verir}."
+      en: "{1sv No human being could keep up with} {2 thousands of flights}, {3 so} {4s the decisions} {5v are made} {6 by software}."
+      tr: "{1 Hiçbir insan} {2 binlerce uçuşa} {1 yetişemez}, {3 bu yüzden} {4 kararlar} {6 yazılım tarafından} {5 verilir}."
     s11:
-      en: "{1sv It uses} {2 records from previous years} {3 to predict demand} {4 for each flight}."
-      tr: "Yazılım, {4 her uçuşa yönelik} {3 talebi tahmin etmek için} {2 önceki yılların kayıtlarını} {1 kullanır}."
+      en: "{1s It} {2v uses} {3 records from previous years} {4 to predict demand} {5 for each flight}."
+      tr: "{1 Yazılım}, {5 her uçuşa yönelik} {4 talebi tahmin etmek için} {3 önceki yılların kayıtlarını} {2 kullanır}."
     s12:
       en: "{1 If seats are selling faster than expected}, {2 perhaps because of a football final}, {3s the cheap tickets} {4v are removed}."
       tr: "{1 Koltuklar}, {2 belki bir futbol finali yüzünden}, {1 beklenenden hızlı satılıyorsa} {3 ucuz biletler} {4 satıştan kaldırılır}."
@@ -58,7 +58,7 @@ paragraphs:
       tr: "{1 Pek çok tüketici}, {4 aynı güzergâhı iki kez aradığında} {3 sitelerin kendisinden daha çok para istediğine} {2 inanır}."
     s15:
       en: "{1sv There is} {2 little reliable evidence} {3 for this}, {4 although the suspicion is understandable}."
-      tr: "{4 Bu kuşku anlaşılır olsa da} {3 bunu gösteren} {2 pek az güvenilir kanıt} {1 vardır}."
+      tr: "{4 Bu kuşku anlaşılabilir olsa da} {3 bunu gösteren} {2 pek az güvenilir kanıt} {1 vardır}."
     s16:
       en: "{1 Usually}, {2s somebody else} {3v has just bought} {4 the last seat at the lower price}."
       tr: "{1 Genellikle} {4 daha düşük fiyatlı son koltuğu} {2 bir başkası} {3 az önce satın almıştır}."

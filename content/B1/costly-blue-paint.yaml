@@ -23,13 +23,13 @@ paragraphs:
       tr: "{3 Venedik’e giden yolda} {2 taşı alıp satan} {1 her tüccar} {5 fiyatı} {4 artırıyordu}."
   - s5:
       en: "{1s Transport} {2v was only half of the problem}, {3 because the stone} {4 also contains} {5 grey and white minerals}."
-      tr: "{1 Nakliye} {2 sorunun yalnızca yarısıydı}, {3 çünkü taş} {5 gri ve beyaz mineraller} {4 de içerir}."
+      tr: "{1 Nakliye}, {2 sorunun yalnızca yarısıydı}, {3 çünkü taş} {5 gri ve beyaz mineraller} {4 de içerir}."
     s6:
       en: "{1 If you simply grind it}, {2sv you usually get} {3 a dull powder} {4 that looks like ash}."
       tr: "{1 Taşı yalnızca öğütürseniz} {2 genellikle} {4 küle benzeyen} {3 donuk bir toz} {2 elde edersiniz}."
     s7:
       en: "{1 To extract the pure blue}, {2s workers} {3v mixed} {4 this powder} {5 with wax} and {6v squeezed} {7 the mixture} {8 in a special liquid} {9 for hours}."
-      tr: "{2 İşçiler}, {1 saf maviyi ayırıp çıkarmak için} {4 bu tozu} {5 balmumuyla} {3 karıştırıyor} ve {7 karışımı} {8 özel bir sıvının içinde} {9 saatlerce} {6 sıkıyordu}."
+      tr: "{2 İşçiler}, {1 saf maviyi ayırıp çıkarmak için} {4 bu tozu} {5 balmumuyla} {3 karıştırıyordu} ve {7 karışımı} {8 özel bir sıvının içinde} {9 saatlerce} {6 sıkıyordu}."
     s8:
       en: "{1 After all this labour}, {2s a kilogram of stone} {3v produced} {4 only a tiny quantity of colour}."
       tr: "{1 Bunca emeğin ardından} {2 bir kilogram taş}, {4 ancak çok küçük bir miktar boya} {3 veriyordu}."

@@ -36,13 +36,13 @@ paragraphs:
       en: "{1s Experiments} {2v have shown} {3 that the brain reacts to such objects} {4 in less than a fifth of a second}."
       tr: "{1 Deneyler}, {3 beynin bu tür nesnelere} {4 saniyenin beşte birinden kısa bir sürede} {3 tepki verdiğini} {2 göstermiştir}."
     s9:
-      en: "{1 For a moment}, {2sv it treats them} {3 as real faces}, and {4 only afterwards} {5sv does it correct} {6 the mistake}."
-      tr: "Beyin {1 bir an için} {2 onları} {3 gerçek birer yüz olarak} {2 değerlendirir} ve {6 hatayı} {4 ancak sonradan} {5 düzeltir}."
+      en: "{1 For a moment}, {2s it} {3v treats them} {4 as real faces}, and {5 only afterwards} {6sv does it correct} {7 the mistake}."
+      tr: "{2 Beyin} {1 bir an için} {3 onları} {4 gerçek birer yüz olarak} {3 değerlendirir} ve {7 hatayı} {5 ancak sonradan} {6 düzeltir}."
       structure: inversion
       note: "“does it correct” soru değildir. “only afterwards” başa gelince yardımcı fiil öznenin önüne geçer; anlam “ancak sonradan düzeltir” olur."
     s10:
-      en: "{1s The most likely explanation} {2v is} {3 that speed mattered more than precision} {4 to our ancestors}."
-      tr: "{1 En olası açıklama}, {4 atalarımız için} {3 hızın kesinlikten daha önemli} {2 olmasıdır}."
+      en: "{1s The most likely explanation} {2v is that} {3 speed} {4 mattered more} {5 than precision} {6 to our ancestors}."
+      tr: "{1 En olası açıklama} {2 şudur}: {6 Atalarımız için} {3 hız}, {5 kesinlikten} {4 daha önemliydi}."
     s11:
       en: "{1 If a hunter mistook a rock for a stranger}, {2s the error} {3v was harmless}."
       tr: "{1 Bir avcı bir kayayı yabancı biri sandığında} {2 bu hata} {3 zararsızdı}."
@@ -52,8 +52,8 @@ paragraphs:
       structure: gerund-infinitive
       note: "“fail to + fiil” çoğu zaman yalnızca olumsuzluk katar: “failed to notice”, “fark edemedi” demektir. Cümlede “not” aramayın."
     s13:
-      en: "{1s Monkeys} {2v also seem} {3 to see these false faces}, {4 which suggests} {5 that the tendency is older than our species}."
-      tr: "{1 Maymunlar} {2 da} {3 bu sahte yüzleri görüyor} {2 gibidir}; {4 bu da} {5 eğilimin türümüzden daha eski olduğunu} {4 düşündürür}."
+      en: "{1s Monkeys} {2 also} {3v seem to see} {4 these false faces}, {5 which suggests} {6 that the tendency is older than our species}."
+      tr: "{1 Maymunlar} {2 da} {4 bu sahte yüzleri} {3 görüyor gibidir}; {5 bu da} {6 eğilimin türümüzden daha eski olduğunu} {5 düşündürür}."
   - s14:
       en: "{1 Once we have found a face}, {2sv we automatically read} {3 its expression} {4 as well}."
       tr: "{1 Bir yüz bulduktan sonra} {3 onun ifadesini} {4 de} {2 kendiliğinden okuruz}."
@@ -61,8 +61,8 @@ paragraphs:
       en: "{1s Car designers} {2v take advantage of} {3 this} {4 when they choose} {5 the shape of the front lights}."
       tr: "{1 Otomobil tasarımcıları} {5 farların biçimini} {4 seçerken} {3 bundan} {2 yararlanır}."
     s16:
-      en: "{1s Round ones} {2v make} {3 a small car} {4 look friendly}, {5 while narrow ones make} {6 a sports car} {7 look aggressive}."
-      tr: "{1 Yuvarlak olanlar} {3 küçük bir arabayı} {4 cana yakın} {2 gösterir}, {5 dar olanlar ise} {6 spor bir arabayı} {7 saldırgan} {5 gösterir}."
+      en: "{1s Round ones} {2v make} {3 a small car} {2 look} {4 friendly}, {5 while narrow ones} {6 make} {7 a sports car} {6 look} {8 aggressive}."
+      tr: "{1 Yuvarlak olanlar} {3 küçük bir arabayı} {4 cana yakın} {2 gösterir}, {5 dar olanlar ise} {7 spor bir arabayı} {8 saldırgan} {6 gösterir}."
 keyWords:
   - lemma: come across
     pos: phrasal verb

@@ -22,8 +22,8 @@ paragraphs:
       en: "{1 Then}, {2 in 1995}, {3s archaeologists} {4v began} {5 to dig} {6 on a dry hill near Şanlıurfa}."
       tr: "{1 Derken} {2 1995’te} {3 arkeologlar}, {6 Şanlıurfa yakınlarındaki kurak bir tepede} {5 kazı yapmaya} {4 başladı}."
     s5:
-      en: "{1s Their work} {2v revealed} {3 circles of stone pillars}, {4 some of which} {5 are over five metres tall}."
-      tr: "{1 Çalışmaları}, {4 bazılarının} {5 boyu beş metreyi aşan} {3 dikili taşların oluşturduğu çemberleri} {2 ortaya çıkardı}."
+      en: "{1s Their work} {2v revealed} {3 circles of stone pillars}, {4 some of which are over five metres tall}."
+      tr: "{1 Çalışmaları}, {3 dikili taşlardan oluşan çemberleri} {2 ortaya çıkardı}; {4 bu taşlardan bazılarının boyu beş metreyi aşıyor}."
     s6:
       en: "{1s Foxes, snakes and birds} {2v had been carved} {3 into the stone} {4 without any metal tools}."
       tr: "{1 Tilkiler, yılanlar ve kuşlar}, {4 hiçbir metal alet kullanılmadan} {3 taşa} {2 oyulmuştu}."
@@ -56,11 +56,11 @@ paragraphs:
       en: "{1s Researchers} {2v have found} {3 houses}, {4 everyday tools} and {5 a system for collecting rainwater}."
       tr: "{1 Araştırmacılar} {3 evler}, {4 günlük aletler} ve {5 yağmur suyunu toplamaya yarayan bir sistem} {2 buldu}."
     s15:
-      en: "{1sv It now appears} {2 that the hill} {3 was a permanent home} {4 for at least some of its builders}."
-      tr: "{1 Bugün öyle görünüyor} {2 ki tepe}, {4 yapıları inşa edenlerin en azından bir kısmı için} {3 kalıcı bir yaşam yeriydi}."
+      en: "{1sv It now appears that} {2 the hill} {3 was a permanent home} {4 for at least some of its builders}."
+      tr: "{1 Bugün öyle görünüyor ki} {2 tepe}, {4 yapıları inşa edenlerin en azından bir kısmı için} {3 kalıcı bir yaşam yeriydi}."
     s16:
       en: "{1 Although the debate continues}, {2s few experts} {3 still} {4v believe} {5 that only farmers could build monuments}."
-      tr: "{1 Tartışma sürse de} {5 yalnızca çiftçilerin anıt inşa edebildiğine} {3 hâlâ} {4 inanan} {2 çok az uzman} var."
+      tr: "{1 Tartışma sürse de} {5 yalnızca çiftçilerin anıt inşa edebildiğine} {2 çok az uzman} {3 hâlâ} {4 inanıyor}."
       structure: quantifier
       note: "Önünde “a” olmayan “few” olumsuza yakındır. “few experts believe”, uzmanların çoğunun artık buna inanmadığını anlatır."
     s17:

@@ -8,7 +8,7 @@ exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
       en: "{1s The train from Istanbul to Munich} {2v took} {3 about three days}, and {4s few of its passengers} {5v intended to stay long}."
-      tr: "{1 İstanbul’dan Münih’e giden tren} {3 yaklaşık üç gün} {2 yol alıyordu} ve {4 yolcularının pek azı} {5 uzun süre kalmaya niyetliydi}."
+      tr: "{1 İstanbul’dan Münih’e tren yolculuğu} {3 yaklaşık üç gün} {2 sürüyordu} ve {4 yolcuların pek azı} {5 uzun süre kalmaya niyetliydi}."
       structure: quantifier
       note: "Önünde “a” olmayan “few”, “pek azı” demektir. Fiil olumlu olsa da cümle, çoğunun kalmayı düşünmediğini söyler."
     s2:
@@ -26,10 +26,10 @@ paragraphs:
       note: "“be supposed to” kuralın ya da planın gerektirdiğini anlatır. Geçmiş zamanda çoğu kez planın tutmadığını da sezdirir."
   - s5:
       en: "{1s Most} {2v lived} {3 in crowded accommodation} {4 near the mines and factories} and {5v sent their wages home}."
-      tr: "{1 Çoğu}, {4 madenlerin ve fabrikaların yakınındaki} {3 kalabalık barınma yerlerinde} {2 yaşıyor} ve {5 ücretini memlekete gönderiyordu}."
+      tr: "{1 Çoğu}, {4 madenlerin ve fabrikaların yakınındaki} {3 kalabalık barınma yerlerinde} {2 yaşıyordu} ve {5 ücretini memlekete gönderiyordu}."
     s6:
-      en: "{1 Since their stay seemed temporary}, {2s hardly anyone} {3v bothered} {4 to teach them German}."
-      tr: "{1 Kalışları geçici göründüğü için} {2 neredeyse hiç kimse} {4 onlara Almanca öğretme} {3 zahmetine girmedi}."
+      en: "{1 Since their stay seemed temporary}, {2sv hardly anyone bothered} {3 to teach them German}."
+      tr: "{1 Kalışları geçici göründüğü için} {2 neredeyse hiç kimse} {3 onlara Almanca öğretme} {2 zahmetine girmedi}."
     s7:
       en: "{1s Employers}, {2 however}, {3v were reluctant} {4 to lose experienced staff} {5 and train beginners again}."
       tr: "{2 Ne var ki} {1 işverenler}, {4 deneyimli çalışanları kaybetme} {5 ve yeniden acemileri eğitme konusunda} {3 isteksizdi}."
@@ -43,11 +43,11 @@ paragraphs:
       en: "{1s Politicians} {2v expected} {3 the Turkish population} {4 to fall}, {5 but} {6s the policy} {7v had the opposite effect}."
       tr: "{1 Siyasetçiler} {3 Türk nüfusunun} {4 azalmasını} {2 bekliyordu}, {5 ama} {6 bu politika} {7 tam tersi bir etki yarattı}."
     s11:
-      en: "{1s Workers} {2v knew} {3 that if they left}, {4 they would not be allowed back}."
-      tr: "{1 İşçiler}, {3 giderlerse} {4 geri dönmelerine izin verilmeyeceğini} {2 biliyordu}."
+      en: "{1s Workers} {2v knew} {3 that} {4 if they left}, {3 they would not be allowed back}."
+      tr: "{1 İşçiler}, {4 giderlerse} {3 geri dönmelerine izin verilmeyeceğini} {2 biliyordu}."
     s12:
-      en: "{1s Many} {2 therefore} {3v sent for} {4 their families} and {5v ended up} {6 staying permanently}."
-      tr: "{2 Bu nedenle} {1 birçoğu} {4 ailesini} {3 yanına aldırdı} ve {5 sonunda} {6 temelli kaldı}."
+      en: "{1s Many} {2 therefore} {3v sent for} {4 their families} and {5v ended up staying} {6 permanently}."
+      tr: "{2 Bu nedenle} {1 birçoğu} {4 ailesini} {3 yanına aldırdı} ve {5 sonunda} {6 temelli} {5 kaldı}."
   - s13:
       en: "{1 In spite of} {2 their long years of work}, {3sv they often faced} {4 discrimination} {5 when they looked for flats}."
       tr: "{2 Uzun yıllar çalışmış olmalarına} {1 rağmen} {5 ev ararken} {3 sık sık} {4 ayrımcılıkla} {3 karşılaştılar}."
@@ -57,11 +57,11 @@ paragraphs:
       en: "{1 Until 2000}, {2s even a baby born in Berlin} {3v did not become a citizen} {4 at birth} {5 if its parents were foreigners}."
       tr: "{1 2000 yılına kadar}, {5 anne babası yabancıysa} {2 Berlin’de doğan bir bebek bile} {4 doğumla} {3 vatandaş olmuyordu}."
     s15:
-      en: "{1 Today} {2s around three million people in Germany} {3v have Turkish roots}, and {4sv they contribute} {5 to every profession}."
-      tr: "{1 Bugün} {2 Almanya’da yaklaşık üç milyon kişi} {3 Türkiye kökenli} ve bu insanlar {5 her meslek dalına} {4 katkıda bulunuyor}."
+      en: "{1 Today} {2s around three million people in Germany} {3v have Turkish roots}, and {4s they} {5v contribute} {6 to every profession}."
+      tr: "{1 Bugün} {2 Almanya’da yaklaşık üç milyon kişi} {3 Türkiye kökenli} ve {4 bu insanlar} {6 her meslek dalına} {5 katkıda bulunuyor}."
     s16:
-      en: "{1s One of them}, Uğur Şahin, {2v helped to develop} {3 a leading Covid vaccine}."
-      tr: "{1 Bunlardan biri olan} Uğur Şahin, {3 önde gelen bir Covid aşısının} {2 geliştirilmesinde rol aldı}."
+      en: "{1s One of them, Uğur Şahin}, {2v helped to develop} {3 a leading Covid vaccine}."
+      tr: "{1 Bunlardan biri olan Uğur Şahin}, {3 önde gelen bir Covid aşısının} {2 geliştirilmesinde rol aldı}."
     s17:
       en: "{1sv He had arrived} {2 at the age of four} {3 to join his father}, {4 who built cars in Cologne}."
       tr: "{4 Köln’de otomobil üretiminde çalışan} {3 babasının yanına} {2 dört yaşındayken} {1 gelmişti}."

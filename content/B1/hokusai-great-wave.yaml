@@ -22,13 +22,13 @@ paragraphs:
       tr: "{1 Büyük Dalga} {2 bir baskıdır}; {3 bu yüzden} {6 tek bir özgün eser olarak değil}, {5 birçok kopya olarak} {4 bulunur}."
     s5:
       en: "{1s A craftsman} {2v glued} {3 the artist’s drawing} {4 onto cherry wood} and {5v carved through it}, {6 destroying it in the process}."
-      tr: "{1 Bir usta}, {3 sanatçının çizimini} {4 kiraz ağacından bir levhaya} {2 yapıştırıp} {5 üzerinden oydu} ve {6 bu sırada çizimi yok etti}."
+      tr: "{1 Bir usta}, {3 sanatçının çizimini} {4 kiraz ağacından bir levhaya} {2 yapıştırdı}, {5 üzerinden oydu} ve {6 bu sırada çizimi yok etti}."
     s6:
       en: "{1s Separate blocks} {2v were prepared} {3 for the different colours}, and {4s thousands of copies} {5v were printed} {6 by hand}."
       tr: "{3 Farklı renkler için} {1 ayrı kalıplar} {2 hazırlandı} ve {6 elle} {4 binlerce kopya} {5 basıldı}."
     s7:
-      en: "{1s Ordinary people} {2v could afford one}, {3 since it cost} {4 little more than a meal of noodles}."
-      tr: "{1 Sıradan insanların} {2 bir tane almaya gücü yetiyordu}, {3 çünkü fiyatı} {4 bir öğünlük erişte parasından ancak biraz fazlaydı}."
+      en: "{1s Ordinary people} {2v could afford one}, {3 since} {4 it cost little more} {5 than a meal of noodles}."
+      tr: "{1 Sıradan insanların} {2 bir tane almaya gücü yetiyordu}, {3 çünkü} {4 fiyatı} {5 bir öğünlük erişte parasından} {4 ancak biraz fazlaydı}."
       structure: quantifier
       note: "“little more than” farkın çok küçük olduğunu vurgular: “ancak biraz fazla”. Yazar fiyatın düşüklüğüne dikkat çekiyor."
     s8:
@@ -46,7 +46,7 @@ paragraphs:
       tr: "{1 Hokusai}, {5 alçak bir ufuk çizgisiyle} {4 nasıl derinlik yaratılacağını} {3 Hollanda resimlerinden} {2 öğrenmişti}."
     s11:
       en: "{1s His intense blue}, {2 a colour invented in Berlin}, {3v was imported} {4 by Dutch and Chinese merchants}."
-      tr: "{1 Onun kullandığı yoğun mavi}, {2 Berlin’de icat edilmiş bir renk olup} {4 Hollandalı ve Çinli tüccarlarca} {3 ithal ediliyordu}."
+      tr: "{2 Berlin’de icat edilmiş bir renk olan} {1 yoğun mavisi}, {4 Hollandalı ve Çinli tüccarlarca} {3 ithal ediliyordu}."
     s12:
       en: "{1 After Japan opened its ports} {2 in the 1850s}, {3s the ideas} {4v flowed} {5 in the opposite direction}."
       tr: "{1 Japonya} {2 1850’lerde} {1 limanlarını açtıktan sonra} {3 fikirler} {5 ters yönde} {4 aktı}."
@@ -57,8 +57,8 @@ paragraphs:
       en: "{1s Hokusai himself} {2v was never satisfied} {3 with his work}."
       tr: "{1 Hokusai’nin kendisi} {3 yapıtlarından} {2 hiçbir zaman hoşnut olmadı}."
     s15:
-      en: "{1sv He wrote} {2 that nothing he had drawn} {3 before the age of seventy} {4 was worth noticing}."
-      tr: "{3 Yetmiş yaşından önce} {2 çizdiği hiçbir şeyin} {4 dikkate değer olmadığını} {1 yazdı}."
+      en: "{1sv He wrote} {2 that nothing} {3 he had drawn} {4 before the age of seventy} {2 was worth noticing}."
+      tr: "{4 Yetmiş yaşından önce} {3 çizdiği} {2 hiçbir şeyin dikkate değer olmadığını} {1 yazdı}."
     s16:
       en: "{1 At a hundred and ten}, {2 he believed}, {3s every dot and every stroke} {4v would be alive}."
       tr: "{2 İnancına göre} {1 yüz on yaşına geldiğinde} {3 her nokta ve her fırça darbesi} {4 canlı olacaktı}."
@@ -160,7 +160,7 @@ questions:
     options:
       - It was sold abroad to pay his debts.
       - He threw it away because he disliked it.
-      - It was cut up to make the block.
+      - It was destroyed when the block was made.
       - Its colours have faded completely.
     answer: C
     evidence: s5

@@ -15,13 +15,13 @@ paragraphs:
       tr: "{1 Mısırın bir kısmı} {2 tazeydi}; {3 geri kalanı ise} {5 bir hafta önce} {4 yapılmıştı} {6 ve bayattı}."
     s3:
       en: "{1s Those who rarely bought popcorn} {2v ate less} {3 when it was old}, {4 but} {5s regular buyers} {6v ate} {7 roughly the same quantity} {8 either way}."
-      tr: "{1 Nadiren mısır alanlar}, {3 mısır bayat olduğunda} {2 daha az yedi}; {4 ama} {5 düzenli olarak alanlar} {8 her iki durumda da} {7 aşağı yukarı aynı miktarı} {6 yedi}."
+      tr: "{1 Nadiren mısır alanlar}, {3 mısır bayat olduğunda} {2 daha az yedi}; {4 ama} {5 düzenli olarak alanlar} {8 her iki durumda da} {7 aşağı yukarı aynı miktarda} {6 yedi}."
     s4:
       en: "{1 When the experiment was repeated} {2 in a meeting room}, {3s even regular buyers} {4v ate} {5 less of the stale food}."
       tr: "{1 Deney} {2 bir toplantı odasında} {1 yinelendiğinde} {3 düzenli olarak mısır alanlar bile} {5 bayat yiyecekten daha az} {4 yedi}."
   - s5:
-      en: "{1s A habit} {2v forms} {3 when we repeat an action} {4 in the same surroundings} {5 and receive a reward}."
-      tr: "{1 Alışkanlık}, {3 bir eylemi} {4 aynı ortamda} {3 yineleyip} {5 bir ödül aldığımızda} {2 oluşur}."
+      en: "{1s A habit} {2v forms} {3 when we repeat} {4 an action} {5 in the same surroundings} {3 and receive} {6 a reward}."
+      tr: "{1 Alışkanlık}, {4 bir eylemi} {5 aynı ortamda} {3 yineleyip} {6 bir ödül} {3 aldığımızda} {2 oluşur}."
     s6:
       en: "{1 At first}, {2s the action} {3v needs} {4 a conscious decision}, {5 but} {6s the brain} {7 gradually} {8v links it} {9 to the situation}."
       tr: "{1 Başlangıçta} {2 eylem} {4 bilinçli bir karar} {3 gerektirir}, {5 ama} {6 beyin} {7 yavaş yavaş} {8 onu} {9 içinde bulunulan durumla} {8 ilişkilendirir}."
@@ -31,8 +31,8 @@ paragraphs:
       structure: conditional
       note: "“whether or not” sonucun koşula bağlı olmadığını söyler. Türkçede fiili bir olumlu, bir olumsuz yineleriz: “olsak da olmasak da”."
   - s8:
-      en: "{1sv It is often claimed} {2 that this process} {3 takes twenty-one days}."
-      tr: "{2 Bu sürecin} {3 yirmi bir gün sürdüğü} {1 sık sık ileri sürülür}."
+      en: "{1sv It is often claimed} {2 that} {3 this process} {2 takes} {4 twenty-one days}."
+      tr: "{3 Bu sürecin} {4 yirmi bir gün} {2 sürdüğü} {1 sık sık ileri sürülür}."
       structure: passive
       note: "“It is claimed that” iddianın sahibini söylemez. Önce “that” sonrasını çevirin, cümleyi “ileri sürülür” diye bitirin."
     s9:
@@ -45,16 +45,16 @@ paragraphs:
       en: "{1s The new routine} {2 typically} {3v became automatic} {4 after about sixty-six days}, {5 although the time varied} {6 enormously} {7 from person to person}."
       tr: "{5 Süre} {7 kişiden kişiye} {6 çok büyük ölçüde} {5 değişse de} {1 yeni rutin} {2 genellikle} {4 yaklaşık altmış altı gün sonra} {3 otomatikleşti}."
     s12:
-      en: "{1s Missing a single day} {2v made} {3 almost no difference} {4 to the outcome}."
-      tr: "{1 Tek bir günü kaçırmak} {4 sonuç üzerinde} {3 neredeyse hiç fark} {2 yaratmadı}."
+      en: "{1s Missing a single day} {2v made almost no difference} {3 to the outcome}."
+      tr: "{1 Tek bir günü kaçırmak} {3 sonuç açısından} {2 neredeyse hiç fark yaratmadı}."
       structure: gerund-infinitive
       note: "Cümle başındaki “Missing” burada “-mek” anlamı verir ve özneyi kurar: “kaçırmak”. Ana fiil “made”."
   - s13:
       en: "{1sv It is hard} {2 to get rid of} {3 an unwanted habit} {4 by willpower alone}, {5 because it starts} {6 before we even think}."
       tr: "{3 İstenmeyen bir alışkanlıktan} {4 yalnızca iradeyle} {2 kurtulmak} {1 zordur}, {5 çünkü alışkanlık} {6 biz daha düşünmeden} {5 başlar}."
     s14:
-      en: "{1s A more promising strategy} {2v is to change} {3 the situation} {4 so that the action} {5 takes more effort}."
-      tr: "{1 Daha umut verici bir strateji}, {3 koşulları}, {4 eylem} {5 daha çok çaba gerektirecek} {4 biçimde} {2 değiştirmektir}."
+      en: "{1s A more promising strategy} {2v is to change} {3 the situation} {4 so that} {5 the action} {4 takes} {6 more effort}."
+      tr: "{1 Daha umut verici bir strateji}, {5 eylem} {6 daha çok çaba} {4 gerektirsin diye} {3 koşulları} {2 değiştirmektir}."
     s15:
       en: "{1 In a second cinema experiment}, {2s some people} {3v were instructed} {4 to eat with their weaker hand} {5 instead of their usual one}."
       tr: "{1 İkinci bir sinema deneyinde} {2 bazı kişilere}, {5 her zaman kullandıkları el yerine} {4 daha zayıf olan elleriyle yemeleri} {3 söylendi}."

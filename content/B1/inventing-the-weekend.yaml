@@ -7,17 +7,17 @@ topic: society
 exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
-      en: "{1s Days and years} {2v come from} {3 the movements of the Earth}, {4 but} {5s nothing in nature} {6v tells us} {7 to stop work on Friday}."
-      tr: "{1 Günler ve yıllar} {3 Dünya’nın hareketlerinden} {2 doğar}, {4 ama} {5 doğadaki hiçbir şey} {6 bize} {7 cuma günü işi bırakmamızı} {6 söylemez}."
+      en: "{1s Days and years} {2v come from} {3 the movements of the Earth}, {4 but} {5sv nothing in nature tells} {6 us} {7 to stop work on Friday}."
+      tr: "{1 Günler ve yıllar} {3 Dünya’nın hareketlerinden} {2 doğar}, {4 ama} {5 doğadaki hiçbir şey} {6 bize} {7 cuma günü işi bırakmamızı} {5 söylemez}."
     s2:
       en: "{1s The two-day break} {2 that many employees take for granted} {3v is} {4 barely} {3 a century old}."
       tr: "{2 Birçok çalışanın doğal karşıladığı} {1 iki günlük tatil} {4 ancak} {3 bir asırlıktır}."
   - s3:
       en: "{1 In early industrial Britain}, {2s the only official day of rest in the week} {3v was Sunday}."
-      tr: "{1 Sanayileşmenin ilk dönemindeki Britanya’da} {2 haftanın tek resmî dinlenme günü} {3 pazardı}."
+      tr: "{1 Britanya’da sanayileşmenin ilk döneminde} {2 haftanın tek resmî dinlenme günü} {3 pazardı}."
     s4:
       en: "{1s Skilled craftsmen}, {2 who received their wages on Saturday}, {3 often} {4v spent} {5 Sunday} {6 drinking} and {7v were absent} {8 the following day}."
-      tr: "{2 Ücretlerini cumartesi alan} {1 usta zanaatkârlar} {3 çoğu zaman} {5 pazar gününü} {6 içki içerek} {4 geçirir}, {8 ertesi gün de} {7 işe gelmezdi}."
+      tr: "{2 Ücretlerini cumartesi alan} {1 usta zanaatkârlar} {3 çoğu zaman} {5 pazar gününü} {6 içki içerek} {4 geçirirdi}, {8 ertesi gün de} {7 işe gelmezdi}."
     s5:
       en: "{1s The custom} {2v was so common} {3 that people jokingly called it} {4 “Saint Monday”}, {5 as if it were a religious holiday}."
       tr: "{1 Bu âdet} {2 o kadar yaygındı} {3 ki insanlar ona}, {5 sanki dinî bir bayrammış gibi}, {3 şaka yollu} {4 “Aziz Pazartesi”} {3 diyordu}."
@@ -30,8 +30,8 @@ paragraphs:
       en: "{1 From the 1840s}, {2s a growing number of them} {3v offered} {4 a free Saturday afternoon} {5 in return for} {6 regular attendance on Monday}."
       tr: "{1 1840’lardan itibaren} {2 bunların giderek artan bir bölümü}, {6 pazartesi günleri düzenli olarak işe gelinmesi} {5 karşılığında} {4 cumartesi öğleden sonra için izin} {3 teklif etti}."
     s8:
-      en: "{1s Church leaders} {2v welcomed} {3 the compromise}, {4 hoping} {5 that people who had enjoyed Saturday} {6 would pray on Sunday}."
-      tr: "{1 Kilise önderleri}, {5 cumartesinin tadını çıkaranların} {6 pazar günü ibadet edeceğini} {4 umarak} {3 bu uzlaşmayı} {2 memnuniyetle karşıladı}."
+      en: "{1s Church leaders} {2v welcomed} {3 the compromise}, {4 hoping} {5 that} {6 people who had enjoyed Saturday} {5 would pray} {7 on Sunday}."
+      tr: "{1 Kilise önderleri}, {6 cumartesinin tadını çıkaranların} {7 pazar günü} {5 ibadet edeceğini} {4 umarak} {3 bu uzlaşmayı} {2 memnuniyetle karşıladı}."
       structure: reduced-clause
       note: "Virgülden sonraki “hoping” yeni bir ana fiil değildir; öznenin niyetini ekler. “-erek” ekiyle çevirin: “umarak”."
   - s9:
@@ -48,8 +48,8 @@ paragraphs:
       structure: perfect
       note: "“had been demanding”, talebin Ford’un kararından çok önce başlayıp o güne dek sürdüğünü gösterir. Olayların sırası için zamana bakın."
     s12:
-      en: "{1s His motive} {2v was partly commercial}: {3s families with more leisure}, {4 he reasoned}, {5v would have} {6 more use for a car}."
-      tr: "{1 Gerekçesi} {2 kısmen ticariydi}: {4 Onun düşüncesine göre} {3 daha çok boş zamanı olan aileler} {6 otomobile daha çok ihtiyaç} {5 duyacaktı}."
+      en: "{1s His motive} {2v was partly commercial}: {3s families with more leisure}, {4 he reasoned}, {5v would have more use} {6 for a car}."
+      tr: "{1 Gerekçesi} {2 kısmen ticariydi}: {4 Onun düşüncesine göre} {3 daha çok boş zamanı olan aileler} {6 otomobile} {5 daha çok ihtiyaç duyacaktı}."
     s13:
       en: "{1 During the Great Depression}, {2s shorter weeks} {3v also became} {4 a way of sharing} {5 the few jobs available}."
       tr: "{1 Büyük Buhran sırasında} {2 kısa çalışma haftası}, {5 eldeki az sayıda işi} {4 paylaştırmanın bir yolu} {3 da oldu}."
@@ -61,7 +61,7 @@ paragraphs:
       tr: "{3 Yine de} {1 Britanya’daki eski düzen} {2 tümüyle ortadan kalkmış değil}."
     s16:
       en: "{1s Many English football matches} {2v still begin} {3 at three on Saturday}, {4 a time that once suited} {5 men leaving the factories at lunchtime}."
-      tr: "{1 İngiltere’de birçok futbol maçı} {2 hâlâ}, {5 öğle vakti fabrikadan çıkan erkeklere} {4 bir zamanlar uygun düşen bir saatte}, {3 cumartesi saat üçte} {2 başlıyor}."
+      tr: "{1 İngiltere’de birçok futbol maçı} {2 hâlâ} {3 cumartesi saat üçte} {2 başlıyor}; {4 bu saat bir zamanlar}, {5 öğle vakti fabrikadan çıkan erkeklere} {4 uygun düşüyordu}."
 keyWords:
   - lemma: take for granted
     pos: verb

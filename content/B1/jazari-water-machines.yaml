@@ -7,16 +7,16 @@ topic: technology
 exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
-      en: "{1 Eight hundred years ago}, {2s guests at the palace in Diyarbakır} {3v could be served} {4 by a machine}."
-      tr: "{1 Sekiz yüz yıl önce} {2 Diyarbakır’daki sarayın konuklarına} {4 bir makine} {3 hizmet edebiliyordu}."
+      en: "{1 Eight hundred years ago}, {2s guests at the palace in Diyarbakır} {3v could be served by a machine}."
+      tr: "{1 Sekiz yüz yıl önce} {2 Diyarbakır’daki sarayın konuklarına} {3 bir makine hizmet edebiliyordu}."
       structure: passive
       note: "Edilgen cümlede işi yapan, “by” ile verilir. Türkçede “makine tarafından” demek yerine makineyi özne yapmak daha doğaldır."
     s2:
       en: "{1s A mechanical servant} {2v poured water} {3 over their hands} {4 and then} {5v held out a towel}."
-      tr: "{1 Mekanik bir uşak} {3 ellerine} {2 su döküyor}, {4 ardından} {5 bir havlu uzatıyordu}."
+      tr: "{1 Mekanik bir uşak} {3 ellerine} {2 su döküyordu}, {4 ardından} {5 bir havlu uzatıyordu}."
     s3:
-      en: "{1s Its inventor}, al-Jazari, {2v worked} {3 as chief engineer} {4 for the Artuqid rulers} {5 for about twenty-five years}."
-      tr: "{1 Makinenin mucidi} Cezerî, {5 yaklaşık yirmi beş yıl} {4 Artuklu hükümdarlarının yanında} {3 başmühendis olarak} {2 çalıştı}."
+      en: "{1s Its inventor, al-Jazari}, {2v worked} {3 as chief engineer} {4 for the Artuqid rulers} {5 for about twenty-five years}."
+      tr: "{1 Makinenin mucidi Cezerî}, {5 yaklaşık yirmi beş yıl} {4 Artuklu hükümdarlarının yanında} {3 başmühendis olarak} {2 çalıştı}."
   - s4:
       en: "{1s His most remarkable design} {2v was a clock} {3 in the shape of an elephant} {4 with a tower on its back}."
       tr: "{1 En dikkat çekici tasarımı}, {4 sırtında kule taşıyan} {3 bir fil biçiminde yapılmış} {2 bir saatti}."
@@ -25,7 +25,7 @@ paragraphs:
       tr: "{3 Hayvanın içine} {1 bir su deposu} {2 gizlenmişti} ve {6 suyun yüzeyinde} {4 bir kâse} {5 yüzüyordu}."
     s6:
       en: "{1s The bowl}, {2 which had a tiny hole in the bottom}, {3v filled} {4 steadily} and {5v sank} {6 after half an hour}."
-      tr: "{2 Dibinde küçücük bir delik bulunan} {1 kâse} {4 sabit bir hızla} {3 doluyor} ve {6 yarım saat sonra} {5 batıyordu}."
+      tr: "{2 Dibinde küçücük bir delik bulunan} {1 kâse} {4 sabit bir hızla} {3 doluyordu} ve {6 yarım saat sonra} {5 batıyordu}."
       structure: relative-clause
       note: "İki virgül arasındaki “which …” bölümünü atlayınca ana cümle ortaya çıkar: “The bowl filled and sank”. “had” ana fiil değildir."
     s7:
@@ -33,13 +33,13 @@ paragraphs:
       tr: "{1 Kâse dibe inerken}, {4 kulenin tepesindeki} {3 metal bir bilyeyi serbest bırakan} {2 bir ipi çekiyordu}."
     s8:
       en: "{1s The ball} {2v fell} {3 into the mouth of a model snake}, {4 which bent forward} {5 and lifted the bowl out again}."
-      tr: "{1 Bilye} {3 maket bir yılanın ağzına} {2 düşüyor}, {4 yılan da öne eğilip} {5 kâseyi yeniden sudan çıkarıyordu}."
+      tr: "{1 Bilye}, {3 maket bir yılanın ağzına} {2 düşüyordu}; {4 yılan da öne eğilip} {5 kâseyi yeniden sudan çıkarıyordu}."
     s9:
-      en: "{1 Thanks to} {2 this clever mechanism}, {3s nobody} {4v had to empty} {5 the bowl} {6 by hand}."
-      tr: "{2 Bu akıllıca düzenek} {1 sayesinde} {3 kimsenin} {5 kâseyi} {6 elle} {4 boşaltması gerekmiyordu}."
+      en: "{1 Thanks to} {2 this clever mechanism}, {3sv nobody had to empty} {4 the bowl} {5 by hand}."
+      tr: "{2 Bu akıllıca düzenek} {1 sayesinde} {3 kimsenin} {4 kâseyi} {5 elle} {3 boşaltması gerekmiyordu}."
   - s10:
-      en: "{1s Not all of his machines} {2v were built} {3 to entertain the rich}."
-      tr: "{1 Makinelerinin hepsi} {3 zenginleri eğlendirmek için} {2 yapılmış değildi}."
+      en: "{1sv Not all of his machines were built} {2 in order to entertain} {3 the rich}."
+      tr: "{1 Makinelerinin hepsi} {3 zenginleri} {2 eğlendirmek için} {1 yapılmış değildi}."
       structure: quantifier
       note: "“Not all” “hiçbiri” demek değildir: “hepsi değil, bir kısmı”. Yani bazı makineler gerçekten eğlence içindi."
     s11:
@@ -49,8 +49,8 @@ paragraphs:
       en: "{1s One of them} {2v converted} {3 the turning of a wheel} {4 into a backward and forward motion}."
       tr: "{1 Bunlardan biri}, {3 bir çarkın dönüşünü} {4 ileri geri harekete} {2 çeviriyordu}."
   - s13:
-      en: "{1s None of the original machines} {2v has survived}, {3 but} {4 by 1206} {5sv he had described} {6 fifty of them} {7 in a book}."
-      tr: "{1 Özgün makinelerin hiçbiri} {2 günümüze ulaşmadı}, {3 ama} Cezerî {4 1206’ya gelindiğinde} {6 bunların ellisini} {7 bir kitapta} {5 anlatmıştı}."
+      en: "{1sv None of the original machines has survived}, {2 but} {3 by 1206} {4s he} {5v had described} {6 fifty of them} {7 in a book}."
+      tr: "{1 Özgün makinelerin hiçbiri günümüze ulaşmadı}, {2 ama} {3 1206’ya gelindiğinde} {4 Cezerî} {6 bunların ellisini} {7 bir kitapta} {5 anlatmıştı}."
     s14:
       en: "{1s Craftsmen of that period} {2v rarely wrote down} {3 the secrets of their trade}."
       tr: "{1 O dönemin zanaatkârları} {3 meslek sırlarını} {2 nadiren yazıya dökerdi}."
@@ -70,15 +70,6 @@ keyWords:
     example: The child has a remarkable memory for numbers.
     synonymsEn: [extraordinary, impressive, striking, outstanding, noticeable]
     synonymsTr: [kayda değer, dikkate değer, çarpıcı, etkileyici, sıra dışı]
-  - lemma: conceal
-    pos: verb
-    in: s5
-    form: concealed
-    tr: gizlemek
-    example: A large painting concealed the door to the safe.
-    pattern: conceal A from B
-    synonymsEn: [hide, cover, disguise, mask, obscure]
-    synonymsTr: [saklamak, örtmek, gizli tutmak]
   - lemma: float
     pos: verb
     in: s5
@@ -112,6 +103,14 @@ keyWords:
     synonymsEn: [device, system, machinery, apparatus]
     synonymsTr: [mekanizma, aygıt, sistem, tertibat]
     otherSensesTr: [işleyiş, yöntem]
+  - lemma: in order to
+    pos: linker
+    in: s10
+    tr: -mek için, -mek amacıyla
+    example: She took a second job in order to pay for her studies.
+    pattern: in order to do something
+    synonymsEn: [to, so as to, so that, with the aim of]
+    synonymsTr: [-mek üzere, -mek maksadıyla, -sin diye, -mesi için]
   - lemma: entertain
     pos: verb
     in: s10

@@ -7,14 +7,14 @@ topic: economy
 exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
-      en: "{1 In the early 2000s}, {2s a Kenyan working in Nairobi} {3v had few safe ways} {4 of sending money home}."
-      tr: "{1 2000’lerin başında}, {2 Nairobi’de çalışan bir Kenyalının} {4 evine para göndermek için} {3 başvurabileceği güvenli yollar pek azdı}."
+      en: "{1 In the early 2000s}, {2s a Kenyan working in Nairobi} {3v had} {4 few safe ways} {5 of sending money home}."
+      tr: "{1 2000’lerin başında}, {2 Nairobi’de çalışan bir Kenyalının} {5 evine para göndermek için} {4 pek az güvenli yolu} {3 vardı}."
     s2:
       en: "{1s Most adults} {2v lacked} {3 a bank account}, and {4s branches} {5v were rare} {6 in rural areas}."
       tr: "{1 Yetişkinlerin çoğunun} {3 banka hesabı} {2 yoktu} ve {6 kırsal bölgelerde} {4 şube} {5 çok azdı}."
     s3:
       en: "{1s Many} {2 simply} {3v handed} {4 an envelope of cash} {5 to a bus driver} and {6v hoped} {7 that it would not disappear}."
-      tr: "{1 Birçoğu}, {4 içinde para olan bir zarfı} {2 öylece} {5 bir otobüs şoförüne} {3 veriyor} ve {7 zarfın kaybolmamasını} {6 umuyordu}."
+      tr: "{1 Birçoğu}, {4 içinde para olan bir zarfı} {2 öylece} {5 bir otobüs şoförüne} {3 veriyordu} ve {7 zarfın kaybolmamasını} {6 umuyordu}."
   - s4:
       en: "{1 In 2007}, {2s the country’s largest phone company} {3v set up} {4 a service called M-Pesa}."
       tr: "{1 2007’de} {2 ülkenin en büyük telefon şirketi}, {4 M-Pesa adlı bir hizmet} {3 başlattı}."
@@ -57,8 +57,8 @@ paragraphs:
       en: "{1sv They could receive} {2 small sums} {3 within minutes} {4 from a wider circle of friends and relatives}."
       tr: "{4 Daha geniş bir arkadaş ve akraba çevresinden} {3 dakikalar içinde} {2 küçük miktarlarda para} {1 alabiliyorlardı}."
     s15:
-      en: "{1s Critics} {2v argue} {3 that the fees are a burden} {4 for the poorest users}, {5 and that easy digital loans} {6 push people into debt}."
-      tr: "{1 Eleştirenler}, {3 işlem ücretlerinin} {4 en yoksul kullanıcılar için} {3 bir yük olduğunu} {5 ve kolay dijital kredilerin} {6 insanları borca sürüklediğini} {2 savunuyor}."
+      en: "{1s Critics} {2v argue} {3 that the fees are a burden} {4 for the poorest users}, {5 and that} {6 easy digital loans} {5 push people into debt}."
+      tr: "{1 Eleştirenler}, {3 işlem ücretlerinin} {4 en yoksul kullanıcılar için} {3 bir yük olduğunu} {5 ve} {6 kolay dijital kredilerin} {5 insanları borca sürüklediğini} {2 savunuyor}."
     s16:
       en: "{1 Still}, {2s most Kenyan adults} {3 now} {4v use} {5 mobile money}, and {6s even the bus fare} {7v can be paid} {8 by phone}."
       tr: "{1 Yine de} {3 bugün} {2 Kenyalı yetişkinlerin çoğu} {5 mobil para} {4 kullanıyor}; {6 otobüs ücreti bile} {8 telefonla} {7 ödenebiliyor}."

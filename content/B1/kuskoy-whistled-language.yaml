@@ -35,8 +35,8 @@ paragraphs:
       structure: reduced-clause
       note: "Cümle başındaki “Using …” işin nasıl yapıldığını söyler ve “-erek” ile çevrilir. Özneyi virgülden sonra arayın: “speakers”."
     s8:
-      en: "{1sv They can} {3 therefore} {1 convey} {4 almost any message}, {2 even one that contains a brand-new word}."
-      tr: "{3 Bu sayede}, {2 içinde yepyeni bir sözcük geçse bile} {4 hemen her mesajı} {1 aktarabilirler}."
+      en: "{1sv They can} {2 therefore} {1 convey} {3 almost any message}, {4 even if it contains} {5 a brand-new word}."
+      tr: "{2 Bu sayede}, {4 içinde} {5 yepyeni bir sözcük} {4 geçse bile} {3 hemen her mesajı} {1 aktarabilirler}."
     s9:
       en: "{1s Similar systems} {2v have developed} {3 independently} {4 in other remote regions}, {5 from Mexico to the Canary Islands}."
       tr: "{5 Meksika’dan Kanarya Adaları’na kadar} {4 başka ücra bölgelerde} de {1 benzer sistemler} {3 birbirinden bağımsız olarak} {2 gelişmiştir}."
@@ -57,7 +57,7 @@ paragraphs:
       tr: "{2 UNESCO} {1 2017’de} {4 bu dili}, {6 acilen korunması gereken} {5 miras listesine} {3 ekledi}."
     s15:
       en: "{1 To preserve it}, {2s local people} {3v have organised} {4 lessons for children} and {5 an annual festival with competitions}."
-      tr: "{2 Yöre halkı} {1 onu korumak için} {4 çocuklara yönelik dersler} ve {5 yarışmaların yapıldığı yıllık bir festival} {3 düzenledi}."
+      tr: "{2 Yöre halkı}, {1 onu korumak için} {4 çocuklara yönelik dersler} ve {5 yarışmaların yapıldığı yıllık bir festival} {3 düzenledi}."
     s16:
       en: "{1s Such events} {2v attract} {3 tourists and journalists}, {4 but} {5s a language} {6v needs} {7 daily use} {8 in order to stay alive}."
       tr: "{1 Bu tür etkinlikler} {3 turistleri ve gazetecileri} {2 çekiyor}, {4 ama} {5 bir dilin} {8 canlı kalması için} {7 her gün kullanılması} {6 gerekir}."
@@ -90,15 +90,6 @@ keyWords:
     synonymsEn: [die away, weaken, disappear, decline]
     synonymsTr: [sönmek, azalmak, yitip gitmek, kaybolmak]
     otherSensesTr: [solmak, rengi atmak]
-  - lemma: exchange
-    pos: verb
-    in: s5
-    tr: alıp vermek
-    example: The two teachers often exchange ideas over lunch.
-    pattern: exchange something with someone
-    synonymsEn: [swap, trade, share]
-    synonymsTr: [değiş tokuş etmek, paylaşmak, takas etmek, alışverişinde bulunmak]
-    otherSensesTr: [bozdurmak, değiştirmek, borsa, döviz]
   - lemma: imitate
     pos: verb
     in: s7
@@ -107,6 +98,14 @@ keyWords:
     synonymsEn: [copy, mimic, reproduce]
     synonymsTr: [öykünmek, benzetmek, kopyalamak]
     otherSensesTr: [örnek almak]
+  - lemma: even if
+    pos: linker
+    in: s8
+    tr: -se bile
+    example: The match will go ahead even if it snows.
+    pattern: even if + clause
+    synonymsEn: [even though, even when, although, though, whether or not]
+    synonymsTr: [-se de, -se dahi, -mesine rağmen, -diği hâlde, her ne kadar]
   - lemma: remote
     pos: adjective
     in: s9

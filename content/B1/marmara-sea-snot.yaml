@@ -19,8 +19,8 @@ paragraphs:
       en: "{1s Scientists} {2v call} {3 the substance} {4 mucilage}, {5 but} {6s foreign newspapers} {7v preferred} {8 the name “sea snot”}."
       tr: "{1 Bilim insanları} {3 bu maddeye} {4 müsilaj} {2 diyor}, {5 ama} {6 yabancı gazeteler} {8 “deniz sümüğü” adını} {7 tercih etti}."
   - s4:
-      en: "{1sv It is produced} {2 by tiny algae} {3 that are normally a useful part} {4 of the food chain}."
-      tr: "{1 Bu maddeyi}, {3 normalde} {4 besin zincirinin} {3 yararlı bir parçası olan} {2 minik algler} {1 üretir}."
+      en: "{1s It} {2v is produced} {3 by tiny algae} {4 that are normally a useful part} {5 of the food chain}."
+      tr: "{1 Bu madde}, {4 normalde} {5 besin zincirinin} {4 yararlı bir parçası olan} {3 minik algler tarafından} {2 üretilir}."
     s5:
       en: "{1 When the water is warm, calm} {2 and rich in nutrients}, {3sv they multiply} {4 rapidly} and {5v release slime}."
       tr: "{1 Su ılık, durgun} {2 ve besin maddeleri bakımından zengin} {1 olduğunda} {4 hızla} {3 çoğalırlar} ve {5 salya salgılarlar}."
@@ -56,8 +56,8 @@ paragraphs:
       en: "{1 However}, {2sv this was like} {3 wiping a patient’s nose} {4 without curing the cold}."
       tr: "{1 Ancak} {2 bu}, {4 nezleyi iyileştirmeden} {3 hastanın burnunu silmeye} {2 benziyordu}."
     s15:
-      en: "{1s The towns around the Marmara} {2v cannot cool} {3 the sea} {4 or make the wind blow}."
-      tr: "{1 Marmara çevresindeki kentler} {2 ne} {3 denizi} {2 soğutabilir} {4 ne de rüzgâr estirebilir}."
+      en: "{1s The towns around the Marmara} {2v cannot cool} {3 the sea} {2 or make the wind blow}."
+      tr: "{1 Marmara çevresindeki kentler} {2 ne} {3 denizi} {2 soğutabilir ne de rüzgâr estirebilir}."
     s16:
       en: "{1s What they can control} {2v is the water} {3 that leaves their pipes}."
       tr: "{1 Kontrol edebilecekleri şey}, {3 borularından çıkan} {2 sudur}."

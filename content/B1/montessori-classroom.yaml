@@ -11,7 +11,7 @@ paragraphs:
       tr: "{1 1907’de} {3 Roma’nın yoksul bir semtindeki} {2 bazı dairelerin sahiplerinin} {4 bir sorunu vardı}."
     s2:
       en: "{1 While the parents were at work}, {2s small children} {3v wandered around the buildings} and {4v damaged the walls}."
-      tr: "{1 Anne babalar işteyken} {2 küçük çocuklar} {3 binalarda başıboş dolaşıyor} ve {4 duvarlara zarar veriyordu}."
+      tr: "{1 Anne babalar işteyken} {2 küçük çocuklar} {3 binalarda başıboş dolaşıyordu} ve {4 duvarlara zarar veriyordu}."
     s3:
       en: "{1s Maria Montessori}, {2 one of Italy’s first female doctors}, {3v was asked} {4 to supervise a classroom for them}."
       tr: "{2 İtalya’nın ilk kadın doktorlarından} {1 Maria Montessori’den}, {4 onlar için açılacak bir sınıfı yönetmesi} {3 istendi}."
@@ -30,10 +30,10 @@ paragraphs:
       note: "“replace A with B” kalıbında giden A, gelen B’dir. Yeni olanı bulmak için “with” sözcüğünün ardına bakın."
     s7:
       en: "{1s Pupils} {2v selected} {3 their own activities} {4 from low shelves}, and {5s the teacher} {6v tried not to interrupt them}."
-      tr: "{1 Öğrenciler} {3 kendi etkinliklerini} {4 alçak raflardan} {2 seçiyor}, {5 öğretmen} de {6 onların işini bölmemeye çalışıyordu}."
+      tr: "{1 Öğrenciler} {3 kendi etkinliklerini} {4 alçak raflardan} {2 seçiyordu}; {5 öğretmen} de {6 onların işini bölmemeye çalışıyordu}."
     s8:
-      en: "{1 To Montessori’s surprise}, {2sv they often ignored} {3 the expensive toys} and {4v chose real tasks}, {5 such as sweeping or serving lunch}."
-      tr: "{2 Çocuklar}, {1 Montessori’yi şaşırtacak biçimde}, {3 pahalı oyuncaklara} {2 çoğu kez yüz vermiyor}, {5 yer süpürmek ya da öğle yemeği dağıtmak gibi} {4 gerçek işleri seçiyordu}."
+      en: "{1 To Montessori’s surprise}, {2s they} {3v often ignored} {4 the expensive toys} and {5v chose real tasks}, {6 such as sweeping or serving lunch}."
+      tr: "{1 Montessori’yi şaşırtan şuydu}: {2 Çocuklar} {4 pahalı oyuncaklara} {3 çoğu kez yüz vermiyordu} ve {6 yer süpürmek ya da öğle yemeği dağıtmak gibi} {5 gerçek işleri seçiyordu}."
   - s9:
       en: "{1s Her materials} {2v were designed} {3 so that learners could discover} {4 their errors} {5 independently}."
       tr: "{1 Onun materyalleri}, {3 öğrenciler} {4 hatalarını} {5 kendi başlarına} {3 bulabilsin diye} {2 tasarlanmıştı}."
@@ -49,8 +49,8 @@ paragraphs:
       en: "{1s One little girl} {2v concentrated} {3 so deeply} {4 on this puzzle} {5 that she repeated it over forty times}."
       tr: "{1 Küçük bir kız} {4 bu bulmacaya} {3 öyle yoğun biçimde} {2 odaklandı} {5 ki onu kırktan fazla kez tekrarladı}."
     s13:
-      en: "{1 From such observations}, {2s Montessori} {3v concluded} {4 that prizes and punishments} {5 were unnecessary}."
-      tr: "{2 Montessori}, {1 bu tür gözlemlerden yola çıkarak} {4 ödüllerin ve cezaların} {5 gereksiz olduğu} {3 sonucuna vardı}."
+      en: "{1 From such observations}, {2s Montessori} {3v concluded} {4 that} {5 prizes and punishments} {4 were unnecessary}."
+      tr: "{2 Montessori}, {1 bu tür gözlemlerden yola çıkarak} {5 ödüllerin ve cezaların} {4 gereksiz olduğu} {3 sonucuna vardı}."
   - s14:
       en: "{1s Thousands of schools worldwide} {2v now follow} {3 her approach}, and {4s several studies} {5v report} {6 encouraging results}."
       tr: "{1 Dünya genelinde binlerce okul} {2 bugün} {3 onun yaklaşımını} {2 izliyor} ve {4 çeşitli araştırmalar} {6 umut verici sonuçlar} {5 bildiriyor}."
@@ -100,14 +100,15 @@ keyWords:
     synonymsEn: [disturb, break in, cut in, disrupt]
     synonymsTr: [sözünü kesmek, kesmek, yarıda kesmek, rahatsız etmek]
     otherSensesTr: [ara vermek, kesintiye uğratmak]
-  - lemma: task
-    pos: noun
-    in: s8
-    form: tasks
-    tr: iş, görev
-    example: My first task every morning is to feed the animals.
-    synonymsEn: [job, duty, chore, assignment]
-    synonymsTr: [ödev, vazife, yapılacak iş]
+  - lemma: so that
+    pos: linker
+    in: s9
+    tr: -sin diye, -mesi için
+    example: Please speak slowly so that everyone can understand you.
+    pattern: so that + clause
+    synonymsEn: [in order that, in order to, so as to, so]
+    synonymsTr: [-mek için, -mesi amacıyla, -mek amacıyla, -ecek biçimde]
+    otherSensesTr: [böylece, öyle ki, bu yüzden]
   - lemma: independently
     pos: adverb
     in: s9

@@ -16,14 +16,14 @@ paragraphs:
       structure: correlative
       note: "“neither … nor” iki özelliği birden reddeder: “ne … ne de”. Olumsuzluk kalıbın içindedir; fiile ayrıca “not” eklenmez."
     s3:
-      en: "{1s Their greatest advantage} {2v was that they were extremely stable} {3 and hardly reacted with anything}."
-      tr: "{1 En büyük üstünlükleri}, {2 son derece kararlı olmaları} {3 ve neredeyse hiçbir şeyle tepkimeye girmemeleriydi}."
+      en: "{1s Their greatest advantage} {2v was that} {3 they were extremely stable} {4 and hardly reacted with anything}."
+      tr: "{1 En büyük üstünlükleri} {2 şuydu}: {3 Son derece kararlıydılar} {4 ve neredeyse hiçbir şeyle tepkimeye girmiyorlardı}."
   - s4:
-      en: "{1 In 1974}, {2s Mario Molina and Sherwood Rowland} {3v warned} {4 that this quality} {5 was also a danger}."
-      tr: "{1 1974’te} {2 Mario Molina ile Sherwood Rowland}, {4 bu özelliğin} {5 aynı zamanda bir tehlike olduğu} {3 konusunda uyardı}."
+      en: "{1 In 1974}, {2s Mario Molina and Sherwood Rowland} {3v warned} {4 that} {5 this quality} {4 was also a danger}."
+      tr: "{1 1974’te} {2 Mario Molina ile Sherwood Rowland}, {5 bu özelliğin} {4 aynı zamanda bir tehlike olduğu konusunda} {3 uyardı}."
     s5:
-      en: "{1s CFCs} {2v last} {3 long enough} {4 to reach the upper atmosphere}, {5 where strong sunlight splits them} {6 and releases chlorine}."
-      tr: "{1 CFC’ler} {4 atmosferin üst katmanlarına ulaşacak} {3 kadar uzun süre} {2 dayanır}; {5 orada güçlü güneş ışığı onları parçalar} {6 ve kloru açığa çıkarır}."
+      en: "{1s CFCs} {2v last} {3 long enough to reach} {4 the upper atmosphere}, {5 where strong sunlight splits them} {6 and releases chlorine}."
+      tr: "{1 CFC’ler} {4 atmosferin üst katmanlarına} {3 ulaşacak kadar uzun süre} {2 dayanır}; {5 orada güçlü güneş ışığı onları parçalar} {6 ve kloru açığa çıkarır}."
     s6:
       en: "{1s A single chlorine atom} {2v can destroy} {3 thousands of molecules of ozone}, {4 the gas that shields us} {5 from harmful ultraviolet rays}."
       tr: "{1 Tek bir klor atomu}, {4 bizi} {5 zararlı morötesi ışınlardan} {4 koruyan gaz olan} {3 ozonun binlerce molekülünü} {2 yok edebilir}."
@@ -36,8 +36,8 @@ paragraphs:
       en: "{1s Manufacturers} {2v replied} {3 that this was only a theory} {4 and that there was no direct evidence}."
       tr: "{1 Üreticiler}, {3 bunun yalnızca bir kuram olduğu} {4 ve ortada doğrudan bir kanıt bulunmadığı} {2 yanıtını verdi}."
   - s9:
-      en: "{1 Then, in 1985}, {2s British scientists} {3v reported} {4 that about a third of the ozone} {5 above Antarctica} {6 was vanishing every spring}."
-      tr: "{1 Derken 1985’te} {2 Britanyalı bilim insanları}, {5 Antarktika üzerindeki} {4 ozonun yaklaşık üçte birinin} {6 her ilkbaharda kaybolduğunu} {3 bildirdi}."
+      en: "{1 Then, in 1985}, {2s British scientists} {3v reported} {4 that} {5 about a third of the ozone} {6 above Antarctica} {4 was vanishing} {7 every spring}."
+      tr: "{1 Derken 1985’te} {2 Britanyalı bilim insanları}, {6 Antarktika üzerindeki} {5 ozonun yaklaşık üçte birinin} {7 her ilkbaharda} {4 kaybolduğunu} {3 bildirdi}."
     s10:
       en: "{1s Satellite images of the “hole”} {2v alarmed} {3 the public} and {4v made} {5 the problem} {4 urgent}."
       tr: "{1 “Deliğin” uydu görüntüleri} {3 kamuoyunu} {2 telaşlandırdı} ve {5 sorunu} {4 acil bir duruma getirdi}."
@@ -61,8 +61,8 @@ paragraphs:
       en: "{1s The hole} {2v still opens} {3 each year}, {4 because gases from old fridges and sprays} {5 remain in the air} {6 for decades}."
       tr: "{1 Delik} {2 hâlâ} {3 her yıl} {2 açılıyor}, {4 çünkü eski buzdolaplarından ve spreylerden çıkan gazlar} {6 onlarca yıl} {5 havada kalıyor}."
     s16:
-      en: "{1s Experts} {2v predict} {3 that the layer over Antarctica} {4 will heal} {5 by about 2066}, {6 if countries keep their promises}."
-      tr: "{1 Uzmanlar}, {6 ülkeler sözlerini tutarsa} {3 Antarktika üzerindeki tabakanın} {5 yaklaşık 2066’ya kadar} {4 iyileşeceğini} {2 öngörüyor}."
+      en: "{1s Experts} {2v predict} {3 that} {4 the layer over Antarctica} {3 will heal} {5 by about 2066}, {6 if countries keep their promises}."
+      tr: "{1 Uzmanlar}, {6 ülkeler sözlerini tutarsa} {4 Antarktika üzerindeki tabakanın} {5 yaklaşık 2066’ya kadar} {3 iyileşeceğini} {2 öngörüyor}."
 keyWords:
   - lemma: stable
     pos: adjective

@@ -11,13 +11,13 @@ paragraphs:
       en: "{1 From a distance}, {2s the white slope above the village of Pamukkale} {3v seems} {4 to be covered in snow}."
       tr: "{1 Uzaktan bakınca} {2 Pamukkale köyünün üstündeki beyaz yamaç} {4 karla kaplı} {3 gibi görünür}."
     s2:
-      en: "{1 In fact}, {2sv it consists of} {3 a rock called travertine}, {4 which has been forming there} {5 for thousands of years}."
-      tr: "{1 Aslında} yamaç, {5 binlerce yıldır} {4 orada oluşmakta olan} {3 traverten adlı bir kayaçtan} {2 meydana gelir}."
+      en: "{1 In fact}, {2s it} {3v consists of} {4 a rock called travertine}, {5 which has been forming there} {6 for thousands of years}."
+      tr: "{1 Aslında} {2 yamaç}, {6 binlerce yıldır} {5 orada oluşmakta olan} {4 traverten adlı bir kayaçtan} {3 meydana gelir}."
       structure: perfect
       note: "“has been forming … for” geçmişte başlayıp hâlâ süren bir işi anlatır. Türkçede “binlerce yıldır oluşuyor” deriz; oluşum bitmiş değildir."
   - s3:
       en: "{1s The process} {2v begins} {3 when rain sinks deep into the ground} {4 and is heated by hot rock}."
-      tr: "{1 Süreç}, {3 yağmur suyunun yerin derinliklerine inmesi} {4 ve sıcak kayalar tarafından ısıtılmasıyla} {2 başlar}."
+      tr: "{1 Süreç}, {3 yağmur suyu yerin derinliklerine indiğinde} {4 ve sıcak kayalar tarafından ısıtıldığında} {2 başlar}."
     s4:
       en: "{1 Under high pressure}, {2s the water} {3v takes in} {4 carbon dioxide} and {5v becomes a weak acid}."
       tr: "{1 Yüksek basınç altında} {2 su}, {4 karbondioksiti} {3 içine alır} ve {5 zayıf bir aside dönüşür}."
@@ -38,17 +38,17 @@ paragraphs:
       en: "{1 Without the gas}, {2sv it can no longer hold} {3 so much dissolved limestone}, {4 so} {5sv it deposits} {6 a soft white layer}."
       tr: "{1 Gaz olmayınca} {3 o kadar çok çözünmüş kireç taşını} {2 artık taşıyamaz}, {4 bu yüzden} {6 yumuşak, beyaz bir tabaka} {5 bırakır}."
     s9:
-      en: "{1s This material}, {2 which is fragile at first}, {3v slowly hardens} {4 into stone}."
-      tr: "{2 Başlangıçta kırılgan olan} {1 bu madde} {3 yavaş yavaş sertleşip} {4 taşa dönüşür}."
+      en: "{1s This material}, {2 which is fragile at first}, {3 slowly} {4v hardens into stone}."
+      tr: "{2 Başlangıçta kırılgan olan} {1 bu madde} {3 yavaş yavaş} {4 sertleşip taşa dönüşür}."
     s10:
       en: "{1s The gas} {2v escapes} {3 most rapidly} {4 where a thin stream flows over an edge}."
-      tr: "{1 Gaz}, {4 ince bir akıntının bir kenarı aştığı yerde} {3 en hızlı biçimde} {2 uçup gider}."
+      tr: "{1 Gaz} {3 en hızlı}, {4 ince bir akıntının bir kenardan aktığı yerde} {2 uçup gider}."
     s11:
-      en: "{1s The edges} {2 therefore} {3v grow} {4 into low walls}, and {5s shallow pools} {6v form} {7 behind them}."
-      tr: "{2 Bu nedenle} {1 kenarlar} {3 büyüyerek} {4 alçak duvarlara dönüşür} ve {7 bunların arkasında} {5 sığ havuzlar} {6 oluşur}."
+      en: "{1s The edges} {2 therefore} {3v grow into} {4 low walls}, and {5s shallow pools} {6v form} {7 behind them}."
+      tr: "{2 Bu nedenle} {1 kenarlar} {3 büyüyerek} {4 alçak duvarlara} {3 dönüşür} ve {7 bunların arkasında} {5 sığ havuzlar} {6 oluşur}."
   - s12:
-      en: "{1s The terraces} {2v retain their colour} {3 only if clean water} {4 keeps adding new stone}."
-      tr: "{1 Basamaklar}, {3 ancak temiz su} {4 yeni taş eklemeyi sürdürürse} {2 renklerini korur}."
+      en: "{1s The terraces} {2v retain their colour} {3 only if} {4 clean water} {3 keeps adding} {5 new stone}."
+      tr: "{1 Basamaklar}, {3 ancak} {4 temiz su} {5 yeni taş} {3 eklemeyi sürdürürse} {2 renklerini korur}."
       structure: conditional
       note: "“only if” zorunlu koşulu bildirir: “ancak … -se”. Dilek anlatan “if only” (keşke) ile karıştırmayın."
     s13:

@@ -64,8 +64,8 @@ paragraphs:
       en: "{1sv It detects} {2 nearby wireless networks} and {3v looks them up} {4 in a database of known locations}."
       tr: "{2 Yakındaki kablosuz ağları} {1 algılar} ve {4 bilinen konumların bulunduğu bir veri tabanında} {3 bunları arar}."
     s17:
-      en: "{1 In a shopping centre}, {2s your dot} {3v may owe more} {4 to a restaurant’s internet} {5 than to anything in space}."
-      tr: "{1 Bir alışveriş merkezinde} {2 noktanız}, yerini {5 uzaydaki herhangi bir şeyden çok} {4 bir restoranın internetine} {3 borçlu olabilir}."
+      en: "{1 In a shopping centre}, {2s your dot} {3v may owe} {4 more} {5 to a restaurant’s internet} {4 than to anything in space}."
+      tr: "{1 Bir alışveriş merkezinde} {2 noktanız}, yerini {4 uzaydaki herhangi bir şeyden çok} {5 bir restoranın internetine} {3 borçlu olabilir}."
 keyWords:
   - lemma: depend on
     pos: phrasal verb

@@ -17,8 +17,8 @@ paragraphs:
       en: "{1s Astronomers} {2 initially} {3v estimated} {4 that it might be} {5 as large as the Earth}."
       tr: "{1 Gök bilimciler} {2 başlangıçta} {4 onun} {5 Dünya kadar büyük} {4 olabileceğini} {3 tahmin etti}."
     s4:
-      en: "{1 But} {2 the more accurately they measured it}, {3sv the smaller it turned out to be}."
-      tr: "{1 Ancak} {2 Plüton’u ne kadar hassas ölçtülerse} {3 o kadar küçük olduğu ortaya çıktı}."
+      en: "{1 But} {2 the more accurately they measured it}, {3 the smaller} {4sv it turned out} {3 to be}."
+      tr: "{1 Ancak} {2 Plüton’u ne kadar hassas ölçtülerse} {3 o kadar küçük olduğu} {4 ortaya çıktı}."
       structure: comparison
       note: "“the more …, the smaller …” birlikte değişen iki şeyi anlatır. İlk yarıyı “ne kadar”, ikinci yarıyı “o kadar” ile kurun."
     s5:
@@ -29,7 +29,7 @@ paragraphs:
       tr: "{1 1992’den itibaren} {2 güçlü teleskoplar}, {5 Neptün’ün ötesindeki bölgede} {4 başka birçok buzlu cisim} {3 saptamaya başladı}."
     s7:
       en: "{1s One of them}, {2 which was identified in 2005} {3 and later called Eris}, {4v was similar} {5 to Pluto} {6 in size}."
-      tr: "{1 Bunlardan} {2 2005’te tespit edilen} {3 ve sonradan Eris adı verilen} {1 biri}, {6 büyüklük bakımından} {5 Plüton’a} {4 benziyordu}."
+      tr: "{2 2005’te tespit edilen} {3 ve sonradan Eris adı verilen} {1 bir tanesi}, {6 büyüklük bakımından} {5 Plüton’a} {4 benziyordu}."
       structure: relative-clause
       note: "İki virgül arasındaki “which” bölümünü önce atlayın: “One of them … was similar to Pluto”. Sonra atladığınız bilgiyi öznenin önüne ekleyin."
     s8:
@@ -48,7 +48,7 @@ paragraphs:
       tr: "{1 Bir gezegen} {3 Güneş’in çevresinde} {2 dolanmalı} ve {6 kendini küre biçimine sokmaya} {5 yetecek kütle çekimine} {4 sahip olmalıdır}."
     s12:
       en: "{1sv It must also have cleared} {2 most other objects} {3 from the area around its orbit}."
-      tr: "{1 Ayrıca} {3 yörüngesinin çevresindeki alanı} {2 öteki cisimlerin çoğundan} {1 temizlemiş olmalıdır}."
+      tr: "{1 Ayrıca} {2 öteki cisimlerin çoğunu} {3 yörüngesinin çevresindeki alandan} {1 temizlemiş olmalıdır}."
       structure: modal-perfect
       note: "“must have + üçüncü hâl” burada geçmişe dönük bir tahmin değildir; önceden yerine gelmiş olması gereken bir koşulu bildirir."
     s13:

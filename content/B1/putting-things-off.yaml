@@ -37,7 +37,7 @@ paragraphs:
       tr: "{1 Tanınmış bir araştırma}, {3 bir grup Amerikalı lisans öğrencisini} {4 bütün bir dönem boyunca} {2 izledi}."
     s10:
       en: "{1 In the early weeks}, {2s those who delayed their work} {3v reported} {4 less stress} {5 than their classmates}."
-      tr: "{1 İlk haftalarda} {2 işlerini geciktirenler}, {5 sınıf arkadaşlarına göre} {4 daha az stres} yaşadıklarını {3 bildirdi}."
+      tr: "{2 İşlerini geciktirenler}, {1 ilk haftalarda} {5 sınıf arkadaşlarına göre} {4 daha az stres yaşadıklarını} {3 bildirdi}."
       structure: relative-clause
       note: "“those who” kalıbını “şunlar” diye değil, “-enler” diye okuyun: “işlerini geciktirenler”. Ana fiil “delayed” değil, “reported”."
     s11:
@@ -52,8 +52,8 @@ paragraphs:
       en: "{1 In a Canadian study}, {2s students who forgave themselves} {3 for starting late} {4v wasted less time} {5 before the next exam}."
       tr: "{1 Kanada’da yapılan bir araştırmada}, {3 çalışmaya geç başladıkları için} {2 kendilerini affeden öğrenciler} {5 sonraki sınavdan önce} {4 daha az zaman kaybetti}."
     s14:
-      en: "{1sv It also helps} {2 to make the first step} {3 so small} {4 that it does not frighten you}."
-      tr: "{2 İlk adımı} {4 sizi korkutmayacak} {3 kadar küçük} {2 tutmak} {1 da işe yarar}."
+      en: "{1sv It also helps} {2 to make the first step} {3 so small that it does not frighten you}."
+      tr: "{2 İlk adımı} {3 sizi korkutmayacak kadar küçük} {2 tutmak} {1 da işe yarar}."
       structure: dummy-it
       note: "Baştaki “It” Türkçeye çevrilmez. Neyin işe yaradığını “to make” ile başlayan bölüm söyler; çeviriye oradan başlayın."
     s15:

@@ -8,7 +8,7 @@ exams: [YDT, YÖKDİL]
 topicTerms: [hieroglyph]
 paragraphs:
   - s1:
-      en: "{1 In July 1799}, {2s French soldiers} {3v were repairing} {4 a fort near Rosetta in Egypt} {5 when they uncovered a broken stone}."
+      en: "{1 In July 1799}, {2s French soldiers} {3v were repairing} {4 a fort near Rosetta in Egypt} {3 when} {5 they uncovered a broken stone}."
       tr: "{1 Temmuz 1799’da} {2 Fransız askerleri}, {4 Mısır’da Rosetta yakınlarındaki bir kaleyi} {3 onarırken} {5 kırık bir taşı gün yüzüne çıkardı}."
       structure: time-clause
       note: "“were repairing … when” süren bir işin ortasında olan olayı anlatır. Türkçede “-ken” eki süren işe gelir: “onarırken”."
@@ -16,11 +16,11 @@ paragraphs:
       en: "{1s Its surface} {2v was covered} {3 with three scripts}: {4 hieroglyphs}, {5 everyday Egyptian writing} and {6 ancient Greek}."
       tr: "{1 Yüzeyi} {3 üç ayrı yazıyla} {2 kaplıydı}: {4 hiyeroglifler}, {5 gündelik Mısır yazısı} ve {6 Eski Yunanca}."
     s3:
-      en: "{1s Nobody} {2v had been able to read} {3 hieroglyphs} {4 for about fourteen centuries}, {5 but} {6s Greek} {7v was familiar} {8 to educated Europeans}."
-      tr: "{4 Yaklaşık on dört yüzyıldır} {1 kimse} {3 hiyeroglifleri} {2 okuyamıyordu}, {5 ama} {6 Yunanca} {8 eğitimli Avrupalılara} {7 yabancı değildi}."
+      en: "{1sv Nobody had been able to read} {2 hieroglyphs} {3 for about fourteen centuries}, {4 but} {5s Greek} {6v was familiar} {7 to educated Europeans}."
+      tr: "{3 Yaklaşık on dört yüzyıldır} {1 kimse} {2 hiyeroglifleri} {1 okuyamıyordu}, {4 ama} {5 Yunanca}, {7 eğitimli Avrupalılar için} {6 tanıdıktı}."
     s4:
-      en: "{1s The Greek section} {2v praised} {3 a young king, Ptolemy}, and {4v stated} {5 that all three versions} {6 carried the same message}."
-      tr: "{1 Yunanca bölüm} {3 genç kral Ptolemaios’u} {2 övüyor} ve {5 üç metnin de} {6 aynı mesajı taşıdığını} {4 belirtiyordu}."
+      en: "{1s The Greek section} {2v praised} {3 a young king, Ptolemy}, and {4v stated} {5 that} {6 all three versions} {5 carried} {7 the same message}."
+      tr: "{1 Yunanca bölüm}, {3 genç kral Ptolemaios’u} {2 övüyordu} ve {6 üç metnin de} {7 aynı mesajı} {5 taşıdığını} {4 belirtiyordu}."
   - s5:
       en: "{1 After the French army was defeated}, {2s the stone} {3v was shipped} {4 to London}, {5 but} {6s copies} {7v circulated} {8 throughout Europe}."
       tr: "{1 Fransız ordusu yenildikten sonra} {2 taş} {4 Londra’ya} {3 gönderildi}, {5 ama} {6 kopyaları} {8 bütün Avrupa’da} {7 elden ele dolaştı}."
@@ -28,8 +28,8 @@ paragraphs:
       en: "{1s Scholars} {2v expected} {3 rapid progress}, {4 yet} {5s a false belief} {6v stood in their way}."
       tr: "{1 Bilginler} {3 hızlı bir ilerleme} {2 bekliyordu}, {4 ne var ki} {5 yanlış bir inanç} {6 önlerini kesiyordu}."
     s7:
-      en: "{1s Most of them} {2v thought} {3 that each little bird, snake or eye} {4 represented a whole idea} {5 and had no connection with speech}."
-      tr: "{1 Çoğu}, {3 her küçük kuşun, yılanın ya da gözün} {4 başlı başına bir kavramı temsil ettiğini} {5 ve konuşmayla hiçbir bağlantısı olmadığını} {2 düşünüyordu}."
+      en: "{1s Most of them} {2v thought} {3 that} {4 each little bird, snake or eye} {3 represented a whole idea} {5 and had no connection with speech}."
+      tr: "{1 Çoğu}, {4 her küçük kuşun, yılanın ya da gözün} {3 başlı başına bir kavramı temsil ettiğini} {5 ve konuşmayla hiçbir bağlantısı olmadığını} {2 düşünüyordu}."
   - s8:
       en: "{1s Thomas Young, an English physician}, {2v examined} {3 some groups of signs} {4 that were drawn inside oval frames}."
       tr: "{1 İngiliz hekim Thomas Young}, {4 oval çerçeveler içine çizilmiş} {3 bazı işaret gruplarını} {2 inceledi}."

@@ -8,8 +8,8 @@ exams: [YDT, YÖKDİL]
 topicTerms: [container, crane, cargo]
 paragraphs:
   - s1:
-      en: "{1 Until the 1950s}, {2s a cargo ship} {3v could spend} {4 as much time in port} {5 as it did at sea}."
-      tr: "{1 1950’lere kadar} {2 bir yük gemisi}, {5 denizde geçirdiği} {4 kadar zamanı limanda} {3 geçirebiliyordu}."
+      en: "{1 Until the 1950s}, {2s a cargo ship} {3v could spend} {4 as much time} {5 in port} {4 as it did at sea}."
+      tr: "{1 1950’lere kadar} {2 bir yük gemisi}, {4 denizde geçirdiği kadar zamanı} {5 limanda} {3 geçirebiliyordu}."
       structure: comparison
       note: "“as much … as” iki miktarı eşitler. Sondaki “did”, “spent” fiilinin yerini tutar: “denizde geçirdiği kadar”."
     s2:
@@ -17,10 +17,10 @@ paragraphs:
       tr: "{1 Liman işçisi ekipleri} {3 her çuval, fıçı ve sandıkla} {4 tek tek} {2 uğraşmak zorundaydı}."
     s3:
       en: "{1s Goods} {2v were often damaged or stolen}, and {3s the expense} {4v discouraged} {5 many firms} {6 from selling abroad}."
-      tr: "{1 Mallar} {2 sık sık zarar görüyor ya da çalınıyor}, {3 bu işin masrafı} da {5 birçok firmayı} {6 yurt dışına satış yapmaktan} {4 caydırıyordu}."
+      tr: "{1 Mallar} {2 sık sık zarar görüyor ya da çalınıyordu}; {3 bu işin masrafı} da {5 birçok firmayı} {6 yurt dışına satış yapmaktan} {4 caydırıyordu}."
   - s4:
-      en: "{1s Malcom McLean}, {2 who owned an American lorry company}, {3v had} {4 no experience of ships}."
-      tr: "{2 Amerika’da bir kamyon şirketinin sahibi olan} {1 Malcom McLean’in} {4 gemiler konusunda hiç deneyimi} {3 yoktu}."
+      en: "{1s Malcom McLean}, {2 who owned an American lorry company}, {3v had no experience} {4 of ships}."
+      tr: "{2 Amerika’da bir kamyon şirketinin sahibi olan} {1 Malcom McLean’in} {4 gemiler konusunda} {3 hiç deneyimi yoktu}."
     s5:
       en: "{1sv He wondered} {2 why the entire back of a lorry} {3 could not be lifted on board} {4 with its contents still inside}."
       tr: "{2 Bir kamyonun bütün kasasının}, {4 içindekilerle birlikte} {2 neden} {3 kaldırılıp gemiye konamayacağını} {1 merak ediyordu}."
@@ -52,13 +52,13 @@ paragraphs:
       en: "{1s The consequences} {2v were painful} {3 for traditional ports} {4 in the middle of cities}."
       tr: "{1 Sonuçlar}, {4 kentlerin ortasındaki} {3 geleneksel limanlar için} {2 acı oldu}."
     s13:
-      en: "{1sv They ran out of} {2 space for storage}, and {3s their water} {4v was too shallow} {5 for the new vessels}."
-      tr: "{2 Depolama alanları} {1 tükendi}; {3 suları} da {5 yeni gemiler için} {4 fazla sığ kalıyordu}."
+      en: "{1sv They ran out of space} {2 for storage}, and {3s their water} {4v was too shallow} {5 for the new vessels}."
+      tr: "{2 Depolama için} {1 yerleri kalmadı}; {3 suları} da {5 yeni gemiler için} {4 fazla sığ kalıyordu}."
       structure: comparison
       note: "“too + sıfat + for” yalnızca “çok” demek değildir; işe engel olan bir fazlalık bildirir. Yeni gemiler bu sulara giremiyordu."
     s14:
-      en: "{1s London’s old docks} {2v had all closed} {3 by 1981}, and {4s thousands of men} {5v were left unemployed}."
-      tr: "{3 1981’e gelindiğinde} {1 Londra’nın eski rıhtımlarının} {2 hepsi kapanmış}, {4 binlerce erkek} {5 işsiz kalmıştı}."
+      en: "{1s London’s old docks} {2v had} {1 all} {2 closed} {3 by 1981}, and {4s thousands of men} {5v were left unemployed}."
+      tr: "{3 1981’e gelindiğinde} {1 Londra’nın eski rıhtımlarının hepsi} {2 kapanmıştı} ve {4 binlerce erkek} {5 işsiz kalmıştı}."
     s15:
       en: "{1s Cheap transport} {2v also transformed} {3 industry}, {4 because factories no longer needed} {5 to be near their customers}."
       tr: "{1 Ucuz taşımacılık} {3 sanayiyi} {2 de dönüştürdü}, {4 çünkü fabrikaların artık} {5 müşterilerine yakın olması} {4 gerekmiyordu}."

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 Sinan}, {4 genellikle başyapıtı sayılan} {3 yapıya başladığında} {2 seksenine yaklaşmıştı}."
     s2:
       en: "{1 For many years}, {2sv he had served} {3 in the Ottoman army}, {4 building bridges and ships} {5 during military campaigns}."
-      tr: "{1 Uzun yıllar} {3 Osmanlı ordusunda} {2 görev yapmış}, {5 askerî seferler sırasında} {4 köprüler ve gemiler inşa etmişti}."
+      tr: "{1 Uzun yıllar} {3 Osmanlı ordusunda} {2 görev yapmıştı}; {5 askerî seferler sırasında} {4 köprüler ve gemiler inşa etmişti}."
     s3:
       en: "{1sv He was} {2 later} {1 appointed} {3 chief architect of the empire} and {4v supervised} {5 hundreds of projects}."
       tr: "{2 Daha sonra} {3 imparatorluğun başmimarı olarak} {1 atandı} ve {5 yüzlerce projeyi} {4 yönetti}."

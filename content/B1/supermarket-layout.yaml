@@ -9,7 +9,7 @@ topicTerms: [aisle, checkout]
 paragraphs:
   - s1:
       en: "{1sv You enter} {2 a supermarket} {3 for a litre of milk} and {4v leave} {5 twenty minutes later} {6 with two full bags}."
-      tr: "{3 Bir litre süt için} {2 markete} {1 girer}, {5 yirmi dakika sonra} {6 iki dolu poşetle} {4 çıkarsınız}."
+      tr: "{3 Bir litre süt için} {2 markete} {1 girersiniz} ve {5 yirmi dakika sonra} {6 iki dolu poşetle} {4 çıkarsınız}."
     s2:
       en: "{1s The people who designed the store} {2v would not be surprised}."
       tr: "{1 Mağazayı tasarlayanlar} buna {2 şaşırmazdı}."
@@ -26,7 +26,7 @@ paragraphs:
       tr: "{2 Süt ve yumurta gibi} {1 temel gıdalar} {3 ise} {4 çoğu zaman} {5 en arkada} {4 tutulur}."
     s6:
       en: "{1sv This is} {2 partly} {1 because} {3 chilled goods} {4 need to stay} {5 close to the delivery doors}."
-      tr: "{1 Bunun nedeni} {2 kısmen}, {3 soğutulmuş ürünlerin} {5 mal kabul kapılarına yakın} {4 durması gerekmesidir}."
+      tr: "{1 Bunun nedeni} {2 kısmen} {1 şudur}: {3 Soğutulmuş ürünlerin} {5 mal kabul kapılarına yakın} {4 durması gerekir}."
     s7:
       en: "{1 But} {2s the arrangement} {3v also leads} {4 customers} {5 past hundreds of products} {6 that might tempt them}."
       tr: "{1 Ancak} {2 bu düzen}, {4 müşterileri}, {6 kendilerini cezbedebilecek} {5 yüzlerce ürünün önünden} {3 de geçirir}."
@@ -49,17 +49,17 @@ paragraphs:
       structure: cause-result
       note: "“so much … that” bir dereceyi ve sonucunu bağlar: “o kadar çok … ki”. Sonuç “that” sözcüğünden sonra gelir."
     s12:
-      en: "{1s Many consumers} {2v assume} {3 that anything in this position} {4 is a bargain}, {5 even when there is no discount}."
-      tr: "{1 Birçok tüketici}, {5 indirim olmadığında bile} {3 bu konumdaki her şeyin} {4 kelepir olduğunu} {2 varsayar}."
+      en: "{1s Many consumers} {2v assume} {3 that} {4 anything in this position} {3 is a bargain}, {5 even when there is no discount}."
+      tr: "{1 Birçok tüketici}, {5 indirim olmadığında bile} {4 bu konumdaki her şeyin} {3 kelepir olduğunu} {2 varsayar}."
   - s13:
-      en: "{1s The final trap} {2v waits} {3 at the checkout}, {4 where bored customers} {5 stand in a queue} {6 beside rows of sweets}."
-      tr: "{1 Son tuzak}, {4 canı sıkılan müşterilerin} {6 sıra sıra şekerlemelerin yanında} {5 kuyrukta durduğu} {3 kasada} {2 bekler}."
+      en: "{1s The final trap} {2v waits} {3 at the checkout}, {4 where} {5 bored customers} {4 stand in a queue} {6 beside rows of sweets}."
+      tr: "{1 Son tuzak}, {5 canı sıkılan müşterilerin} {6 sıra sıra şekerlemelerin yanında} {4 kuyrukta durduğu} {3 kasada} {2 bekler}."
     s14:
-      en: "{1 When several British chains} {2 removed these snacks} {3 from their checkouts}, {4s sales of small packets} {5v fell} {6 significantly}."
-      tr: "{1 Britanya’daki birkaç zincir} {2 bu atıştırmalıkları} {3 kasalarından} {2 kaldırınca} {4 küçük paketlerin satışı} {6 önemli ölçüde} {5 düştü}."
+      en: "{1 When} {2 several British chains} {1 removed} {3 these snacks} {4 from their checkouts}, {5s sales of small packets} {6v fell} {7 significantly}."
+      tr: "{2 Britanya’daki birkaç zincir} {3 bu atıştırmalıkları} {4 kasalarından} {1 kaldırınca} {5 küçük paketlerin satışı} {7 önemli ölçüde} {6 düştü}."
     s15:
-      en: "{1s Few people}, {2 it seems}, {3v wanted} {4 the chocolate} {5 badly enough} {6 to go and search for it}."
-      tr: "{2 Anlaşılan}, {1 pek az kişi} {4 çikolatayı} {6 gidip arayacak} {5 kadar çok} {3 istiyordu}."
+      en: "{1s Few people}, {2 it seems}, {3v wanted} {4 the chocolate} {5 badly enough to go and search for it}."
+      tr: "{2 Anlaşılan}, {1 pek az kişi} {4 çikolatayı} {5 gidip arayacak kadar çok} {3 istiyordu}."
     s16:
       en: "{1 Since 2022}, {2s large stores in England} {3v have not been allowed} {4 to offer} {5 many unhealthy snacks} {6 in that spot}."
       tr: "{1 2022’den beri} {2 İngiltere’deki büyük mağazaların} {5 birçok sağlıksız atıştırmalığı} {6 o noktada} {4 satışa sunmasına} {3 izin verilmiyor}."

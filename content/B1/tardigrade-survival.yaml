@@ -11,8 +11,8 @@ paragraphs:
       en: "{1 If you examine some damp moss} {2 under a microscope}, {3sv you may see} {4 a plump creature with eight legs}."
       tr: "{1 Nemli bir yosun parçasını} {2 mikroskop altında} {1 incelerseniz}, {4 sekiz bacaklı, tombul bir canlı} {3 görebilirsiniz}."
     s2:
-      en: "{1s This} {2v is a tardigrade}, {3 or water bear}, and {4sv it is} {5 usually} {4 less than a millimetre long}."
-      tr: "{1 Bu}, {2 bir tardigrat}, {3 diğer adıyla su ayısıdır} ve {4 boyu} {5 genellikle} {4 bir milimetreden kısadır}."
+      en: "{1s This} {2v is a tardigrade, or water bear}, and {3sv it is} {4 usually} {3 less than a millimetre long}."
+      tr: "{1 Bu}, {2 bir tardigrat, diğer adıyla su ayısıdır} ve {3 boyu} {4 genellikle} {3 bir milimetreden kısadır}."
     s3:
       en: "{1s Tardigrades} {2v have been found} {3 on high mountains}, {4 in the deep sea} and {5 on ordinary garden walls}."
       tr: "{3 Yüksek dağlarda}, {4 derin denizlerde} ve {5 sıradan bahçe duvarlarında} {1 su ayılarına} {2 rastlanmıştır}."
@@ -22,14 +22,14 @@ paragraphs:
       structure: purpose
       note: "Cümle “To + fiil” ile başlıyor ve virgülden sonra özne geliyorsa baştaki bölüm amaç bildirir: “etkin kalmak için”."
     s5:
-      en: "{1 When the moss dries}, {2s the tardigrade} {3v pulls in its legs} and {4v shrinks} {5 into a little ball}."
-      tr: "{1 Yosun kuruduğunda} {2 su ayısı} {3 bacaklarını içeri çeker} ve {4 küçülerek} {5 minik bir topa dönüşür}."
+      en: "{1 When the moss dries}, {2s the tardigrade} {3v pulls in its legs} and {4v shrinks into} {5 a little ball}."
+      tr: "{1 Yosun kuruduğunda} {2 su ayısı} {3 bacaklarını içeri çeker} ve {4 küçülerek} {5 minik bir topa} {4 dönüşür}."
     s6:
       en: "{1sv It loses} {2 nearly all its water}, and {3s the chemical processes of life} {4v almost completely stop}."
       tr: "{2 Suyunun neredeyse tamamını} {1 kaybeder} ve {3 yaşamın kimyasal süreçleri} {4 hemen hemen tümüyle durur}."
     s7:
       en: "{1 In some species}, {2s specialised proteins} {3v form} {4 a kind of glass} {5 that shields the cells from damage}."
-      tr: "{1 Bazı türlerde} {2 özelleşmiş proteinler}, {5 hücreleri hasardan koruyan} {4 bir çeşit cam} {3 oluşturur}."
+      tr: "{1 Bazı türlerde}, {2 özelleşmiş proteinler} {5 hücreleri hasardan koruyan} {4 bir çeşit cam} {3 oluşturur}."
     s8:
       en: "{1s The animal} {2v can remain} {3 in this state} {4 for years} and {5 then} {6v recover} {7 within hours of getting wet}."
       tr: "{1 Hayvan} {4 yıllarca} {3 bu durumda} {2 kalabilir}, {5 sonra da} {7 ıslanmasının ardından birkaç saat içinde} {6 kendine gelebilir}."

@@ -7,15 +7,15 @@ topic: education
 exams: [YDT, YÖKDİL]
 paragraphs:
   - s1:
-      en: "{1 When students are asked} {2 how they revise for exams}, {3s the most common response} {4v is} {5 rereading}."
-      tr: "{1 Öğrencilere} {2 sınavlar için nasıl tekrar yaptıkları} {1 sorulduğunda} {3 en yaygın yanıt} {5 yeniden okumak} {4 olur}."
+      en: "{1 When students are asked} {2 how they revise for exams}, {3s the most common response} {4v is rereading}."
+      tr: "{1 Öğrencilere} {2 sınavlar için nasıl tekrar yaptıkları} {1 sorulduğunda} {3 en yaygın yanıt} {4 yeniden okumaktır}."
       structure: passive
       note: "“students are asked” sözünde soran öğrenciler değildir; soru onlara sorulur. Türkçede bu özne yönelme eki alır: “öğrencilere sorulduğunda”."
     s2:
       en: "{1sv They go over} {2 their textbooks} {3 repeatedly}, {4 highlighting paragraphs} {5 until everything looks familiar}."
       tr: "{5 Her şey tanıdık görünene kadar} {4 paragrafları işaretleyerek} {2 ders kitaplarını} {3 tekrar tekrar} {1 gözden geçirirler}."
     s3:
-      en: "{1sv It is} {2 a comforting routine}, {3 but} {4s a century of research} {5v indicates} {6 that it is inefficient}."
+      en: "{1s It} {2v is a comforting routine}, {3 but} {4s a century of research} {5v indicates} {6 that it is inefficient}."
       tr: "{1 Bu}, {2 iç rahatlatan bir alışkanlıktır}, {3 ama} {4 yüz yıldır yapılan araştırmalar} {6 bunun verimsiz olduğunu} {5 gösteriyor}."
   - s4:
       en: "{1 In an experiment published in 2006}, {2s two American psychologists} {3v gave} {4 undergraduates} {5 a short scientific passage}."
@@ -43,8 +43,8 @@ paragraphs:
       structure: gerund-infinitive
       note: "Buradaki “-ing” biçimleri şimdiki zaman değildir. “Rereading”, “recognising” ve “producing” birer isimdir (“-mek”); “misleading” ise sıfattır."
     s11:
-      en: "{1 With the page in front of us}, {2sv we get} {3 the illusion} {4 that the knowledge is already in our heads}."
-      tr: "{1 Sayfa önümüzdeyken}, {4 bilginin zaten kafamızda olduğu} {3 yanılsamasına} {2 kapılırız}."
+      en: "{1 With the page in front of us}, {2sv we get the illusion} {3 that the knowledge is already in our heads}."
+      tr: "{1 Sayfa önümüzdeyken}, {3 bilginin zaten kafamızda olduğu} {2 yanılsamasına kapılırız}."
     s12:
       en: "{1s The struggle to retrieve a fact}, {2 by contrast}, {3v strengthens} {4 the memory} and {5v shows} {6 where the gaps are}."
       tr: "{2 Buna karşılık} {1 bir bilgiyi zihinden çağırma çabası} {4 belleği} {3 güçlendirir} ve {6 eksiklerin nerede olduğunu} {5 gösterir}."
@@ -52,8 +52,8 @@ paragraphs:
       en: "{1s Even a wrong attempt} {2v can be useful}, {3 if you check the correct answer afterwards}."
       tr: "{3 Ardından doğru yanıta bakarsanız}, {1 yanlış bir deneme bile} {2 yararlı olabilir}."
   - s14:
-      en: "{1s The technique} {2v needs} {3 no special equipment}, {4 apart from a blank sheet of paper}."
-      tr: "{1 Bu teknik}, {4 boş bir kâğıt dışında} {3 hiçbir özel araç} {2 gerektirmez}."
+      en: "{1s The technique} {2v needs no special equipment}, {3 apart from a blank sheet of paper}."
+      tr: "{1 Bu teknik}, {3 boş bir kâğıt dışında} {2 hiçbir özel araç gerektirmez}."
     s15:
       en: "{1 After finishing a chapter}, {2sv summarise} {3 it} {4 from memory}, and {5v repeat} {6 the exercise} {7 a few days later}."
       tr: "{1 Bir bölümü bitirdikten sonra} {3 onu} {4 aklınızda kalanlarla} {2 özetleyin} ve {6 bu alıştırmayı} {7 birkaç gün sonra} {5 yineleyin}."

@@ -30,8 +30,8 @@ paragraphs:
       structure: dummy-it
       note: "“It took … to …” bir işin ne kadar süre ya da emek istediğini söyler. “It” çevrilmez; okumaya “to record” bölümünden başlayın."
   - s7:
-      en: "{1s The main cargo} {2v was} {3 ten tonnes of copper} {4 from Cyprus} {5 and one tonne of tin}."
-      tr: "{1 Asıl yük}, {4 Kıbrıs’tan gelen} {3 on ton bakır} {5 ile bir ton kalaydan} {2 oluşuyordu}."
+      en: "{1s The main cargo} {2v was} {3 ten tonnes of copper} {4 from Cyprus} and {2 one tonne of tin}."
+      tr: "{1 Asıl yük}, {4 Kıbrıs’tan gelen} {3 on ton bakır} ile {2 bir ton kalaydı}."
     s8:
       en: "{1s Historians} {2v point out} {3 that this is just the right proportion} {4 for manufacturing bronze}."
       tr: "{1 Tarihçiler}, {3 bunun} {4 tunç üretmek için} {3 tam gereken oran olduğuna} {2 dikkat çekiyor}."

@@ -24,17 +24,17 @@ paragraphs:
       en: "{1 With the support of Hasan Âli Yücel}, {2 the Minister of Education}, {3s the Village Institutes} {4v were established} {5 in 1940}."
       tr: "{2 Eğitim Bakanı} {1 Hasan Âli Yücel’in desteğiyle} {5 1940’ta} {3 Köy Enstitüleri} {4 kuruldu}."
   - s5:
-      en: "{1 Eventually} {2sv there were} {3 twenty-one of them}, {4 usually located} {5 on farmland near a railway}."
-      tr: "{4 Genellikle} {5 demir yoluna yakın tarım arazilerinde} {4 yer alan} {3 bu enstitülerin} {2 sayısı} {1 sonunda} {3 yirmi bir} {2 oldu}."
+      en: "{1 Eventually} {2sv there were twenty-one of them}, {3 usually located} {4 on farmland near a railway}."
+      tr: "{3 Genellikle} {4 demir yoluna yakın tarım arazilerinde} {3 yer alan} {2 bu enstitülerin sayısı} {1 sonunda} {2 yirmi bir oldu}."
     s6:
       en: "{1 Because the budget was tiny}, {2s the first students} {3v had to construct} {4 their own classrooms and dormitories}."
       tr: "{1 Bütçe çok küçük olduğundan} {2 ilk öğrenciler} {4 kendi dersliklerini ve yatakhanelerini} {3 inşa etmek zorunda kaldı}."
     s7:
       en: "{1s Half of the five-year course} {2v was spent} {3 on academic subjects}, and {4s the remainder} {5v went to} {6 agriculture and practical skills}."
-      tr: "{1 Beş yıllık öğrenimin yarısı} {3 akademik derslerle} {2 geçiyor}, {4 geri kalanı} {6 tarıma ve uygulamalı becerilere} {5 ayrılıyordu}."
+      tr: "{1 Beş yıllık öğrenimin yarısı} {3 akademik derslerle} {2 geçiyordu}; {4 geri kalanı} {6 tarıma ve uygulamalı becerilere} {5 ayrılıyordu}."
     s8:
-      en: "{1 In addition}, {2s the students} {3v read} {4 world classics in translation}, {5v performed plays} and {6v learned to play} {7 an instrument}."
-      tr: "{1 Ayrıca} {2 öğrenciler} {4 dünya klasiklerinin çevirilerini} {3 okuyor}, {5 oyunlar sahneliyor} ve {7 bir çalgı} {6 çalmayı öğreniyordu}."
+      en: "{1 In addition}, {2s the students} {3v read} {4 world classics in translation}, {3 performed plays and learned to play} {5 an instrument}."
+      tr: "{1 Ayrıca} {2 öğrenciler} {4 dünya klasiklerinin çevirilerini} {3 okuyor, oyunlar sahneliyor ve} {5 bir çalgı} {3 çalmayı öğreniyordu}."
     s9:
       en: "{1 At weekly meetings}, {2sv they were even encouraged} {3 to criticise} {4 the way the school was managed}."
       tr: "{1 Haftalık toplantılarda} {4 okulun yönetiliş biçimini} {3 eleştirmeye} {2 bile teşvik ediliyorlardı}."
@@ -44,16 +44,16 @@ paragraphs:
       structure: passive
       note: "“were expected to” kalıbında mezunlar bir şey beklemiyor; onlardan bir şey bekleniyor. İki “to” da bu fiile bağlıdır."
   - s11:
-      en: "{1s Not everyone} {2v approved of} {3 the experiment}."
-      tr: "{3 Bu denemeyi} {1 herkes} {2 onaylamıyordu}."
+      en: "{1sv Not everyone approved of} {2 the experiment}."
+      tr: "{2 Bu denemeyi} {1 herkes onaylamıyordu}."
       structure: quantifier
       note: "“Not everyone”, “hiç kimse” demek değildir. Onaylayanlar da vardır, onaylamayanlar da."
     s12:
       en: "{1s Some landowners} {2v feared} {3 losing their influence}, {4 while conservative families objected} {5 to boys and girls studying together}."
-      tr: "{1 Bazı toprak sahipleri} {3 nüfuzlarını yitirmekten} {2 korkuyor}, {4 muhafazakâr aileler ise} {5 kızlarla erkeklerin birlikte okumasına} {4 karşı çıkıyordu}."
+      tr: "{1 Bazı toprak sahipleri} {3 nüfuzlarını yitirmekten} {2 korkuyordu}; {4 muhafazakâr aileler ise} {5 kızlarla erkeklerin birlikte okumasına} {4 karşı çıkıyordu}."
     s13:
       en: "{1s Villagers} {2v complained} {3 about being forced to build local schools}, and {4s politicians} {5v accused} {6 the institutes} {7 of spreading communism}."
-      tr: "{1 Köylüler} {3 köy okullarını yapmaya zorlanmaktan} {2 yakınıyor}, {4 siyasetçiler} de {6 enstitüleri} {7 komünizmi yaymakla} {5 suçluyordu}."
+      tr: "{1 Köylüler} {3 köy okullarını yapmaya zorlanmaktan} {2 yakınıyordu}; {4 siyasetçiler} de {6 enstitüleri} {7 komünizmi yaymakla} {5 suçluyordu}."
     s14:
       en: "{1s Yücel and Tonguç} {2v left} {3 their posts} {4 in 1946}, and {5s the programme} {6v was weakened} {7 step by step} {8 until it was abolished in 1954}."
       tr: "{1 Yücel ile Tonguç} {4 1946’da} {3 görevlerinden} {2 ayrıldı}; {5 program} da {8 1954’te kaldırılana dek} {7 adım adım} {6 zayıflatıldı}."

@@ -38,8 +38,8 @@ paragraphs:
       structure: reduced-clause
       note: "“watched” ana fiil değildir; “which was watched” sözünün kısalmış biçimidir ve videoyu niteler. Ana fiil “claimed” sözcüğüdür."
   - s9:
-      en: "{1s Many ecologists} {2v think} {3 that this attractive story} {4 leaves out too much}."
-      tr: "{1 Birçok çevre bilimci}, {3 bu çekici öykünün} {4 çok fazla şeyi atladığını} {2 düşünüyor}."
+      en: "{1s Many ecologists} {2v think} {3 that} {4 this attractive story} {3 leaves out} {5 too much}."
+      tr: "{1 Birçok çevre bilimci}, {4 bu çekici öykünün} {5 çok fazla şeyi} {3 atladığını} {2 düşünüyor}."
     s10:
       en: "{1s Bears and mountain lions} {2v were also increasing} {3 in those years}, and {4s people} {5v shot} {6 many elk} {7 outside the park}."
       tr: "{3 O yıllarda} {1 ayılar ve dağ aslanları} {2 da çoğalıyordu}; ayrıca {4 insanlar} {7 parkın dışında} {6 çok sayıda geyik} {5 vuruyordu}."
@@ -56,13 +56,13 @@ paragraphs:
       en: "{1 In one long experiment}, {2s willows} {3v grew best} {4 where researchers had built} {5 both fences and artificial dams}."
       tr: "{1 Uzun süreli bir deneyde} {2 söğütler} {3 en iyi}, {4 araştırmacıların} {5 hem çit hem de yapay bent} {4 kurduğu yerlerde} {3 büyüdü}."
   - s15:
-      en: "{1s Hardly any scientists} {2v deny} {3 that the wolves have had an impact}."
-      tr: "{1 Neredeyse hiçbir bilim insanı}, {3 kurtların bir etkisi olduğunu} {2 yadsımıyor}."
+      en: "{1sv Hardly any scientists deny} {2 that the wolves have had an impact}."
+      tr: "{1 Neredeyse hiçbir bilim insanı}, {2 kurtların bir etkisi olduğunu} {1 yadsımıyor}."
       structure: quantifier
       note: "“Hardly any”, “neredeyse hiç” demektir ve Türkçede fiili olumsuz yapar. “deny” ile birleşince anlam “hemen herkes kabul ediyor” olur."
     s16:
-      en: "{1s Their disagreement} {2v is about} {3 how large it is} and {4 whether the old landscape} {5 can ever be restored}."
-      tr: "{1 Aralarındaki anlaşmazlık}, {3 bu etkinin ne kadar büyük olduğu} ve {4 eski doğal yapının} {5 bir gün geri getirilip getirilemeyeceği} {2 üzerinedir}."
+      en: "{1s Their disagreement} {2v is about} {3 how large it is} and {4 whether} {5 the old landscape} {4 can ever be restored}."
+      tr: "{1 Aralarındaki anlaşmazlık}, {3 bu etkinin ne kadar büyük olduğu} ve {5 eski doğal yapının} {4 bir gün geri getirilip getirilemeyeceği} {2 üzerinedir}."
 keyWords:
   - lemma: regard
     pos: verb
