@@ -10,7 +10,7 @@ topicTerms: [archive]
 paragraphs:
   - s1:
       en: "{1s An archive} {2v is apt to be mistaken for} {3 the impartial residue of the past}, {4 as though documents settled there} {5 like silt}, {6 without anyone’s having willed it}."
-      tr: "{1 Arşiv}, {4 sanki belgeler orada} {6 kimsenin iradesi olmadan}, {5 alüvyon misali} {4 birikmiş gibi}, {3 geçmişin tarafsız tortusu} {2 sanılmaya yatkındır}."
+      tr: "{1 Arşiv} {2 kolayca} {3 geçmişin tarafsız tortusu} {2 sanılır}; {4 sanki belgeler orada} {6 kimsenin iradesi olmadan}, {5 alüvyon misali} {4 birikmiştir}."
       structure: subjunctive
       note: "“as though + geçmiş zaman” gerçek olmayan bir benzetme kurar. Yazar, belgelerin kendiliğinden birikmediğini daha ilk cümlede sezdiriyor."
     s2:
@@ -22,8 +22,8 @@ paragraphs:
       structure: modal
       note: "Buradaki “will” gelecek zaman değildir; tipik, beklenen bir durumu anlatır ve geniş zamanla çevrilir."
     s4:
-      en: "{1s Other silences} {2v are engineered} {3 after the event}, {4 as when British officials}, {5 on the eve of colonial independence}, {6 burnt or spirited away} {7 files that might incriminate them}."
-      tr: "{1 Başka sessizlikler ise} {3 olaydan sonra} {2 kasten yaratılır}; {5 sömürgelerin bağımsızlığının arifesinde} {4 Britanyalı görevlilerin} {7 kendilerini suçlu gösterebilecek dosyaları} {6 yakması ya da gizlice kaçırması} {4 buna örnektir}."
+      en: "{1s Other silences} {2v are engineered} {3 after the event}, {4 as when} {5 British officials}, {6 on the eve of colonial independence}, {7 burnt or spirited away} {8 files that might incriminate them}."
+      tr: "{1 Başka sessizlikler ise} {3 olaydan sonra} {2 kasten yaratılır}; {6 sömürgelerin bağımsızlığının arifesinde} {5 Britanyalı görevlilerin} {8 kendilerini suçlu gösterebilecek dosyaları} {7 yakması ya da gizlice kaçırması} {4 buna örnektir}."
   - s5:
       en: "{1s Historians} {2v have responded} {3 by reading against the grain}, {4 gleaning from trial records} {5 the beliefs of peasants} {6 whom the court had meant only to condemn}."
       tr: "{1 Tarihçiler} {2 buna} {3 belgeleri yazılış amaçlarının tersine okuyarak} {2 karşılık vermiş}, {6 mahkemenin yalnızca mahkûm etmek istediği} {5 köylülerin inançlarını} {4 dava kayıtlarından parça parça toplamıştır}."

@@ -20,8 +20,8 @@ paragraphs:
       structure: reference
       note: "“the two” önceki iki cümleye gönderme yapar: zamanın yönünü ayırmayan yasalar ve tek yönlü gündelik olaylar."
     s4:
-      en: "{1 So vastly do} {2s disordered arrangements} {3v outnumber orderly ones} {1 that} {4 an isolated system} {5 drifts inexorably towards equilibrium}, {6 the reverse being} {7 permissible but absurdly improbable}."
-      tr: "{2 Düzensiz dizilimler} {3 düzenli olanlardan sayıca} {1 öylesine} {3 fazladır} {1 ki} {4 yalıtılmış bir sistem} {5 önlenemez biçimde dengeye doğru sürüklenir}; {6 bunun tersi ise} {7 mümkün ama akıl almaz ölçüde düşük olasılıklıdır}."
+      en: "{1 So vastly} {2v do} {3s disordered arrangements} {2 outnumber orderly ones} {1 that} {4 an isolated system} {5 drifts inexorably towards equilibrium}, {6 the reverse} {7 being permissible but absurdly improbable}."
+      tr: "{3 Düzensiz dizilimler} {2 düzenli olanlardan sayıca} {1 öylesine} {2 fazladır} {1 ki} {4 yalıtılmış bir sistem} {5 önlenemez biçimde dengeye doğru sürüklenir}; {6 bunun tersi ise} {7 mümkün ama akıl almaz ölçüde düşük olasılıklıdır}."
       structure: inversion
       note: "“So + zarf” başa gelince özneden önce “do” kullanılır. Düz sırası: “arrangements outnumber orderly ones so vastly that…”."
   - s5:
@@ -34,8 +34,8 @@ paragraphs:
       en: "{1 On this view}, {2s the arrow of time} {3v is a legacy} {4 of that primordial order}, {5 which stars, storms and living organisms} {6 have been depleting} {7 ever since}."
       tr: "{1 Bu görüşe göre} {2 zamanın oku}, {5 yıldızların, fırtınaların ve canlıların} {7 o zamandan beri} {6 tüketmekte olduğu} {4 o ilk düzenin} {3 mirasıdır}."
     s8:
-      en: "{1s Why the cosmos should have started so improbably} {2v remains a matter of conjecture}, {3 and some suspect} {4 that the mystery}, {5 far from being solved}, {6 has merely been relocated}."
-      tr: "{1 Evrenin neden bu kadar olasılık dışı biçimde başladığı} {2 hâlâ tahmin konusudur} {3 ve kimileri}, {4 gizemin} {5 çözülmek şöyle dursun} {6 yalnızca başka yere taşınmış} {3 olabileceğini düşünmektedir}."
+      en: "{1s Why the cosmos should have started so improbably} {2v remains a matter of conjecture}, {3 and} {4s some} {5v suspect} {6 that} {7 the mystery}, {8 far from being solved}, {6 has merely been relocated}."
+      tr: "{1 Evrenin neden bu kadar olasılık dışı biçimde başladığı} {2 hâlâ tahmin konusudur} {3 ve} {4 kimileri}, {7 gizemin} {8 çözülmek şöyle dursun} {6 yalnızca başka yere taşınmış} {5 olabileceğini düşünmektedir}."
       structure: noun-clause
       note: "“Why” ile açılan bölüm soru değil, “remains” fiilinin öznesidir. İçindeki “should have” gereklilik bildirmez, şaşkınlık katar."
 keyWords:

@@ -8,22 +8,22 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [barter, barley, anthropologist]
 paragraphs:
   - s1:
-      en: "{1s Generations of economics students} {2v have been introduced} {3 to a village} {4 in which the baker goes without meat} {5 because the butcher}, {6 as luck would have it}, {7 has no appetite for bread}."
-      tr: "{1 Kuşaklar boyu iktisat öğrencileri}, {6 aksi gibi} {5 kasabın} {7 canı ekmek çekmediği} {5 için} {4 fırıncının etsiz kaldığı} {3 bir köyle} {2 tanıştırılmıştır}."
+      en: "{1s Generations of economics students} {2v have been introduced} {3 to a village} {4 in which the baker goes without meat} {5 because} {6 the butcher}, {7 as luck would have it}, {5 has no appetite for bread}."
+      tr: "{1 Kuşaklar boyu iktisat öğrencileri}, {7 aksi gibi} {6 kasabın} {5 canı ekmek çekmediği için} {4 fırıncının etsiz kaldığı} {3 bir köyle} {2 tanıştırılmıştır}."
     s2:
-      en: "{1 Exasperated by such encounters}, {2s the villagers} {3v begin} {4 to hoard some durable commodity} {5 that others are unlikely to refuse}, {6 and in due course} {7 the salt or silver} {8 turns into money}."
+      en: "{1 Exasperated by such encounters}, {2s the villagers} {3v begin} {4 to hoard some durable commodity} {5 that others are unlikely to refuse}, {6 and in due course} {7s the salt or silver} {8v turns into money}."
       tr: "{1 Bu tür karşılaşmalardan bıkıp usanan} {2 köylüler}, {5 başkalarının kolay kolay geri çevirmeyeceği} {4 dayanıklı bir malı istiflemeye} {3 başlar} {6 ve zamanı gelince} {7 bu tuz ya da gümüş} {8 paraya dönüşür}."
     s3:
-      en: "{1s The account}, {2 sketched by Adam Smith} {3 and refined by Carl Menger}, {4v owes its appeal} {5 to the suggestion that a sophisticated institution} {6 can arise without anyone’s having designed it}."
-      tr: "{2 Adam Smith’in ana hatlarını çizdiği}, {3 Carl Menger’in de geliştirdiği} {1 bu anlatı}, {4 çekiciliğini}, {5 gelişkin bir kurumun} {6 kimse onu tasarlamadan ortaya çıkabileceği} {5 düşüncesine} {4 borçludur}."
+      en: "{1s The account}, {2 sketched by Adam Smith} {3 and refined by Carl Menger}, {4v owes its appeal} {5 to the suggestion} {6 that} {7 a sophisticated institution} {6 can arise without anyone’s having designed it}."
+      tr: "{2 Adam Smith’in ana hatlarını çizdiği}, {3 Carl Menger’in de geliştirdiği} {1 bu anlatı}, {4 çekiciliğini}, {7 gelişkin bir kurumun} {6 kimse onu tasarlamadan ortaya çıkabileceği} {5 düşüncesine} {4 borçludur}."
       structure: gerund-infinitive
       note: "“anyone’s having designed” içindeki iyelik eki, eylemi yapanı gösterir. “without” ile birlikte “kimse tasarlamış olmadan” diye okunur."
   - s4:
       en: "{1s Its drawback} {2v is that} {3 it is at odds with} {4 nearly everything} {5 that anthropologists have observed} {6 among people who actually live without coins}."
       tr: "{1 Anlatının zayıf yanı}, {5 antropologların} {6 gerçekten sikkesiz yaşayan insanlar arasında} {5 gözlemlediği} {4 hemen her şeyle} {3 çelişiyor} {2 olmasıdır}."
     s5:
-      en: "{1 Nowhere} {2v have} {3s ethnographers} {2 come upon} {4 a community} {5 whose members habitually obtain their necessities} {6 by haggling with one another} {7 over goods swapped on the spot}."
-      tr: "{3 Etnograflar}, {5 üyelerinin temel ihtiyaçlarını düzenli olarak}, {7 oracıkta değiş tokuş edilen mallar üzerinde} {6 birbirleriyle pazarlık ederek} {5 karşıladığı} {4 bir topluluğa} {1 hiçbir yerde} {2 rastlamamıştır}."
+      en: "{1v Nowhere have} {2s ethnographers} {1 come upon} {3 a community} {4 whose members habitually obtain their necessities} {5 by haggling with one another} {6 over goods swapped on the spot}."
+      tr: "{2 Etnograflar}, {4 üyelerinin temel ihtiyaçlarını düzenli olarak}, {6 oracıkta değiş tokuş edilen mallar üzerinde} {5 birbirleriyle pazarlık ederek} {4 karşıladığı} {3 bir topluluğa} {1 hiçbir yerde rastlamamıştır}."
       structure: inversion
       note: "Olumsuzluğu baştaki “Nowhere” taşır ve “have” öznenin önüne geçer. Fiil olumlu görünse de Türkçede olumsuz çevrilir."
     s6:
@@ -35,14 +35,14 @@ paragraphs:
       en: "{1s Barter} {2v does occur}, {3 but typically between strangers} {4 who may never meet again}, {5 or among people already accustomed to money} {6 who are obliged to improvise} {7 for want of a reliable currency}."
       tr: "{1 Takas} {2 gerçekten de görülür}; {3 ama genellikle} {4 bir daha hiç karşılaşmayabilecek} {3 yabancılar arasında} {5 ya da} {7 güvenilir bir para birimi bulunmadığından} {6 eldekiyle idare etmek zorunda kalan}, {5 paraya zaten alışkın insanlar arasında} olur."
     s8:
-      en: "{1 When Russian factories paid one another in goods} {2 during the 1990s}, {3 for instance}, {4sv they were coping} {5 with the breakdown of a monetary system}, {6 and they continued to reckon in roubles}."
-      tr: "{3 Örneğin} {1 Rus fabrikaları} {2 1990’larda} {1 birbirlerine malla ödeme yaparken} {5 bir para sisteminin çöküşüyle} {4 baş etmeye çalışıyor} {6 ve hesaplarını rubleyle tutmayı sürdürüyordu}."
+      en: "{1 When Russian factories paid one another in goods} {2 during the 1990s}, {3 for instance}, {4sv they were coping} {5 with the breakdown of a monetary system}, {6 and} {7sv they continued} {8 to reckon in roubles}."
+      tr: "{3 Örneğin} {1 Rus fabrikaları} {2 1990’larda} {1 birbirlerine malla ödeme yaparken} {5 bir para sisteminin çöküşüyle} {4 baş etmeye çalışıyor} {6 ve} {8 hesaplarını rubleyle tutmayı} {7 sürdürüyordu}."
   - s9:
       en: "{1s The written record} {2v is equally unhelpful} {3 to the textbook}, {4 since Mesopotamian documents concerning loans and rents} {5 predate the earliest coins} {6 by well over a thousand years}."
       tr: "{1 Yazılı kayıtlar da} {2 aynı şekilde} {3 ders kitabının} {2 işine yaramaz}; {4 çünkü borç ve kiralara ilişkin Mezopotamya belgeleri} {5 ilk sikkelerden} {6 bin yılı hayli aşkın bir süre} {5 öncesine uzanır}."
     s10:
-      en: "{1s Temple and palace scribes} {2v expressed obligations} {3 in weights of silver}, {4 yet the metal itself often stayed put}, {5 debts being settled in barley} {6 once the harvest was in}."
-      tr: "{1 Tapınak ve saray yazıcıları} {2 yükümlülükleri} {3 gümüş ağırlığı cinsinden} {2 ifade ederdi}; {4 oysa madenin kendisi çoğu kez yerinden oynamaz}, {6 hasat kaldırılınca} {5 borçlar arpayla kapatılırdı}."
+      en: "{1s Temple and palace scribes} {2v expressed obligations} {3 in weights of silver}, {4 yet} {5s the metal itself} {6v often stayed put}, {7 debts being settled in barley} {8 once the harvest was in}."
+      tr: "{1 Tapınak ve saray yazıcıları} {2 yükümlülükleri} {3 gümüş ağırlığı cinsinden} {2 ifade ederdi}; {4 oysa} {5 madenin kendisi} {6 çoğu kez yerinden oynamaz}, {8 hasat kaldırılınca} {7 borçlar arpayla kapatılırdı}."
       structure: reduced-clause
       note: "“debts being settled” kendi öznesi olan bir ortaç yapısıdır ve öncesini açıklar. Onu “debts were settled” gibi ayrı bir cümle olarak okuyun."
     s11:
@@ -52,25 +52,25 @@ paragraphs:
       en: "{1 On this view} {2s coinage} {3v spread} {4 largely through coercion}: {5 a ruler who paid his soldiers in tokens} {6 and levied taxes in the same tokens} {7 compelled every farmer} {8 to sell something to the army}."
       tr: "{1 Bu görüşe göre} {2 sikke} {4 büyük ölçüde zorlama yoluyla} {3 yayılmıştır}: {5 Askerlerine madenî pullarla ödeme yapan} {6 ve vergiyi de aynı pullarla toplayan} {5 bir hükümdar}, {7 her çiftçiyi} {8 orduya bir şeyler satmaya} {7 mecbur bırakırdı}."
   - s13:
-      en: "{1s Defenders of the older theory} {2v reply}, {3 not unreasonably}, {4 that an arrangement as clumsy as barter} {5 would have been superseded too quickly} {6 to leave many traces}."
-      tr: "{1 Eski kuramı savunanlar}, {3 pek de haksız sayılmayacak biçimde}, {4 takas kadar hantal bir düzenin} {6 fazla iz bırakamayacak kadar} {5 çabuk aşılmış olacağı} {2 yanıtını verir}."
+      en: "{1s Defenders of the older theory} {2v reply}, {3 not unreasonably}, {4 that} {5 an arrangement as clumsy as barter} {4 would have been superseded} {6 too quickly to leave many traces}."
+      tr: "{1 Eski kuramı savunanlar}, {3 pek de haksız sayılmayacak biçimde}, {5 takas kadar hantal bir düzenin} {6 fazla iz bırakamayacak kadar çabuk} {4 aşılmış olacağı} {2 yanıtını verir}."
       structure: hedging
       note: "“not unreasonably” iki olumsuzla kurulmuş ölçülü bir onaydır: Yazar yanıtı makul bulur ama bütünüyle sahiplenmez."
     s14:
-      en: "{1sv They also ask} {2 why the scribes should have fixed on silver}, {3 which had to be imported}, {4 unless merchants dealing with distant strangers} {5 had already made it universally acceptable}."
-      tr: "{1 Ayrıca}, {4 uzaktaki yabancılarla iş yapan tüccarlar} {5 onu çoktan herkesçe kabul edilir kılmadıysa}, {2 yazıcıların} {3 dışarıdan getirtilmesi gereken} {2 gümüşte neden karar kıldığını} {1 sorarlar}."
+      en: "{1sv They also ask} {2 why the scribes should have fixed on silver}, {3 which had to be imported}, {4 unless} {5 merchants dealing with distant strangers} {4 had already made it universally acceptable}."
+      tr: "{1 Ayrıca}, {5 uzaktaki yabancılarla iş yapan tüccarlar} {4 onu çoktan herkesçe kabul edilir kılmadıysa}, {2 yazıcıların} {3 dışarıdan getirtilmesi gereken} {2 gümüşte neden karar kıldığını} {1 sorarlar}."
     s15:
-      en: "{1 Since the decisive steps were taken} {2 before anyone could write them down}, {3s neither camp} {4v is likely to clinch the argument}, {5 and it is quite conceivable} {6 that money had several separate origins}."
-      tr: "{1 Belirleyici adımlar}, {2 henüz kimse onları yazıya geçiremezken} {1 atıldığından} {3 iki taraftan hiçbiri} {4 tartışmayı kesin sonuca bağlayacak gibi görünmüyor}; {6 paranın birkaç ayrı kökeni olması} {5 da gayet akla yatkındır}."
+      en: "{1 Since the decisive steps were taken} {2 before anyone could write them down}, {3sv neither camp is likely} {4 to clinch the argument}, {5sv and it is quite conceivable} {6 that money had several separate origins}."
+      tr: "{1 Belirleyici adımlar}, {2 henüz kimse onları yazıya geçiremezken} {1 atıldığından} {3 iki taraftan hiçbiri} {4 tartışmayı kesin sonuca bağlayacak} {3 gibi görünmüyor}; {6 paranın birkaç ayrı kökeni olması} {5 da gayet akla yatkındır}."
   - s16:
       en: "{1s What keeps the controversy alive} {2v is that} {3 each version of the past} {4 smuggles in} {5 a recommendation for the present}."
       tr: "{1 Tartışmayı canlı tutan şey}, {3 geçmişe ilişkin her anlatının} {5 bugüne dönük bir öneriyi} {4 gizlice içeri sokuyor} {2 olmasıdır}."
     s17:
-      en: "{1 If money is a commodity thrown up by trade}, {2s governments that manipulate it} {3v are trespassers}; {4 if it is a public tally of promises}, {5 they may legitimately expand it} {6 or cancel debts}, {7 as Babylonian kings periodically did}."
+      en: "{1 If money is a commodity thrown up by trade}, {2s governments that manipulate it} {3v are trespassers}; {4 if it is a public tally of promises}, {5sv they may legitimately expand it} {6v or cancel debts}, {7 as Babylonian kings periodically did}."
       tr: "{1 Para ticaretin ortaya çıkardığı bir malsa} {2 onunla oynayan hükûmetler} {3 başkasının alanına izinsiz girmiş olur}; {4 verilen sözlerin kamusal bir çetelesiyse} {5 onu meşru biçimde çoğaltabilir} {6 ya da} {7 Babil krallarının zaman zaman yaptığı gibi} {6 borçları silebilirler}."
     s18:
-      en: "{1s The inference} {2v is shaky} {3 in both cases}, {4 for the origin of an institution} {5 no more dictates its proper use} {6 than the etymology of a word} {7 dictates its meaning}."
-      tr: "{1 Bu çıkarım} {3 her iki durumda da} {2 zayıftır}; {4 çünkü} {6 bir sözcüğün kökeni} {7 anlamını nasıl belirlemiyorsa} {4 bir kurumun kökeni de} {5 onun doğru kullanımını öyle belirlemez}."
+      en: "{1s The inference} {2v is shaky} {3 in both cases}, {4 for the origin of an institution} {5 no more dictates its proper use} {6 than} {7 the etymology of a word} {6 dictates its meaning}."
+      tr: "{1 Bu çıkarım} {3 her iki durumda da} {2 zayıftır}; {4 çünkü} {7 bir sözcüğün kökeni} {6 anlamını nasıl belirlemiyorsa} {4 bir kurumun kökeni de} {5 onun doğru kullanımını öyle belirlemez}."
       structure: comparison
       note: "“no more A than B” iki yargıyı birden reddeder: “B nasıl doğru değilse A da değildir”. İkinci yarıda “not” olmasa da anlam olumsuzdur."
 keyWords:

@@ -24,33 +24,33 @@ paragraphs:
       en: "{1s Such overdiagnosis} {2v should not be confused} {3 with a false alarm}, {4 since the abnormal cells really are there} {5 and meet} {6 every criterion a pathologist could apply}."
       tr: "{1 Bu tür aşırı tanı} {3 yanlış alarmla} {2 karıştırılmamalıdır}; {4 çünkü anormal hücreler gerçekten oradadır} {5 ve} {6 bir patoloğun uygulayabileceği her ölçütü} {5 karşılar}."
     s5:
-      en: "{1sv The trouble is that} {2 the word “cancer”} {3 covers both} {4 tumours that kill within months} {5 and others so indolent that} {6 their owners will die of something else} {7 long before noticing them}."
-      tr: "{1 Sorun şu ki} {2 “kanser” sözcüğü} {3 hem} {4 birkaç ayda öldüren tümörleri} {5 hem de} {6 sahiplerinin} {7 onları fark etmeden çok önce} {6 başka bir nedenle öleceği} {5 kadar yavaş seyredenleri} {3 kapsar}."
+      en: "{1sv The trouble is that} {2 the word “cancer”} {3 covers} {4 both tumours that kill within months} {5 and others so indolent that} {6 their owners will die of something else} {7 long before noticing them}."
+      tr: "{1 Sorun şu ki} {2 “kanser” sözcüğü} {4 hem birkaç ayda öldüren tümörleri} {5 hem de} {6 sahiplerinin} {7 onları fark etmeden çok önce} {6 başka bir nedenle öleceği} {5 kadar yavaş seyredenleri} {3 kapsar}."
     s6:
       en: "{1s Autopsies} {2 of elderly men who died of unrelated causes}, {3 for instance}, {4v reveal} {5 latent prostate cancer} {6 in a proportion} {7 that dwarfs the share of men it actually kills}."
       tr: "{3 Örneğin} {2 başka nedenlerle ölen yaşlı erkeklere yapılan} {1 otopsiler}, {7 hastalığın gerçekten öldürdüğü erkeklerin payını gölgede bırakan} {6 bir oranda} {5 gizli prostat kanseri} {4 ortaya çıkarır}."
     s7:
-      en: "{1 Perversely}, {2sv it is these sluggish cases that} {3 periodic testing is best at catching}, {4 because they linger for years}, {5 whereas the most aggressive} {6 may surface and spread} {7 between two appointments}."
-      tr: "{1 İşin tersliğine bakın ki} {3 düzenli aralıklarla yapılan testlerin en iyi yakaladığı}, {2 tam da bu ağır ilerleyen vakalardır}; {4 çünkü bunlar yıllarca varlığını sürdürür}, {5 en saldırgan olanlar ise} {7 iki randevu arasında} {6 ortaya çıkıp yayılabilir}."
+      en: "{1 Perversely}, {2sv it is} {3 these sluggish cases} {2 that} {4 periodic testing is best at catching}, {5 because they linger for years}, {6 whereas the most aggressive} {7 may surface and spread} {8 between two appointments}."
+      tr: "{1 İşin tersliğine bakın ki} {4 düzenli aralıklarla yapılan testlerin en iyi yakaladığı}, {2 tam da} {3 bu ağır ilerleyen vakalardır}; {5 çünkü bunlar yıllarca varlığını sürdürür}, {6 en saldırgan olanlar ise} {8 iki randevu arasında} {7 ortaya çıkıp yayılabilir}."
       structure: cleft
       note: "“it is … that” ile öne çekilen “these sluggish cases” aslında “catching” fiilinin nesnesidir. Vurguyu Türkçede “tam da” karşılar."
   - s8:
-      en: "{1s The statistics most often cited} {2 in favour of screening} {3v are correspondingly treacherous}, {4 and survival rates} {5 can be inflated} {6 without a single death being postponed}."
-      tr: "{2 Tarama lehine} {1 en sık anılan istatistikler} {3 de buna bağlı olarak yanıltıcıdır}; {6 tek bir ölüm bile ertelenmeden} {4 sağkalım oranları} {5 şişirilebilir}."
+      en: "{1s The statistics most often cited} {2 in favour of screening} {3v are correspondingly treacherous}, and {4s survival rates} {5v can be inflated} {6 without a single death being postponed}."
+      tr: "{2 Tarama lehine} {1 en sık anılan istatistikler de} {3 buna bağlı olarak yanıltıcıdır}; {6 tek bir ölüm bile ertelenmeden} {4 sağkalım oranları} {5 şişirilebilir}."
     s9:
       en: "{1s A woman destined to die at seventy} {2v counts as a five-year survivor} {3 if her tumour is detected at sixty-two}, {4 and as a failure} {5 if it is found at sixty-seven}."
       tr: "{1 Yetmişinde ölmesi kaçınılmaz olan bir kadın}, {3 tümörü altmış ikisinde saptanırsa} {2 beş yıl sağ kalmış bir hasta}, {5 altmış yedisinde bulunursa} {4 bir başarısızlık} {2 sayılır}."
       structure: ellipsis
       note: "“and as a failure” bölümünde fiil yinelenmemiştir; “and she counts as a failure” diye tamamlayarak okuyun."
     s10:
-      en: "{1sv Add to the total} {2 all those who were never in danger}, {3 and a futile programme} {4 can pass for a triumph}."
-      tr: "{2 Hiç tehlikede olmamış herkesi} {1 de toplama eklerseniz} {3 boşuna yürütülen bir program} {4 zafer sanılabilir}."
+      en: "{1sv Add to the total} {2 all those who were never in danger}, and {3s a futile programme} {4v can pass for a triumph}."
+      tr: "{2 Hiç tehlikede olmamış herkesi de} {1 toplama eklerseniz} {3 boşuna yürütülen bir program} {4 zafer sanılabilir}."
     s10b:
       en: "{1s Researchers} {2 therefore} {3v insist on} {4 comparing deaths} {5 in randomised trials}."
       tr: "{1 Araştırmacılar} {2 bu yüzden} {5 rastgele atamalı deneylerde} {4 ölümleri karşılaştırmakta} {3 ısrar eder}."
   - s11:
-      en: "{1s What makes the problem so intractable} {2v is that it can be discerned} {3 in populations} {4 but hardly ever in the individual patient}, {5 whose untreated future} {6 nobody gets to observe}."
-      tr: "{1 Sorunu böylesine çözümsüz kılan}, {3 toplum düzeyinde} {2 ayırt edilebilmesi}, {4 ama} {5 tedavisiz geleceğini} {6 kimsenin gözlemleyemediği} {4 tek bir hastada neredeyse hiç} {2 ayırt edilememesidir}."
+      en: "{1s What makes the problem so intractable} {2v is that} {3 it can be discerned} {4 in populations} {5 but hardly ever} {6 in the individual patient}, {7 whose untreated future} {8 nobody gets to observe}."
+      tr: "{1 Sorunu böylesine çözümsüz kılan} {2 şudur}: {4 Toplum düzeyinde} {3 ayırt edilebilir} {5 ama} {7 tedavisiz geleceğini} {8 kimsenin gözlemleyemediği} {6 tek bir hastada} {5 neredeyse hiç ayırt edilemez}."
     s12:
       en: "{1s Doctors} {2v operate} {3 lest} {4 this particular tumour} {3 prove to be} {5 the lethal exception}, {6 mindful that they may be sued} {7 for a cancer they missed} {8 but scarcely for one they needlessly cured}."
       tr: "{1 Doktorlar}, {7 gözden kaçırdıkları bir kanser için} {6 dava edilebileceklerini}, {8 boş yere iyileştirdikleri bir kanser için ise kolay kolay edilmeyeceklerini} {6 bilerek}, {4 karşılarındaki tümör} {5 ölümcül istisna} {3 çıkar korkusuyla} {2 ameliyat eder}."
@@ -63,17 +63,17 @@ paragraphs:
       en: "{1sv It would be rash to conclude} {2 that all screening is a delusion}, {3 for programmes aimed at cervical and bowel cancer} {4 have demonstrably averted} {5 a great many deaths}."
       tr: "{2 Bütün taramaların bir yanılgı olduğu} {1 sonucuna varmak acelecilik olur}; {3 çünkü rahim ağzı ve bağırsak kanserine yönelik programlar} {5 pek çok ölümü} {4 kanıtlanabilir biçimde önlemiştir}."
     s15:
-      en: "{1s The balance of benefit and harm} {2v hinges on} {3 the organ, the test and the patient’s age}, {4 and so has to be established afresh} {5 for each combination}."
-      tr: "{1 Yarar ile zarar dengesi} {3 organa, teste ve hastanın yaşına} {2 bağlıdır}; {4 bu yüzden} {5 her bileşim için} {4 yeni baştan belirlenmesi gerekir}."
+      en: "{1s The balance of benefit and harm} {2v hinges on} {3 the organ, the test and the patient’s age}, {4 and so} {5v has to be established afresh} {6 for each combination}."
+      tr: "{1 Yarar ile zarar dengesi} {3 organa, teste ve hastanın yaşına} {2 bağlıdır}; {4 bu yüzden} {6 her bileşim için} {5 yeni baştan belirlenmesi gerekir}."
     s16:
       en: "{1 Meanwhile}, {2s many men with low-risk prostate tumours} {3v now forgo} {4 immediate surgery} {5 in favour of regular monitoring}, {6 a course that demands} {7 steadier nerves than the operation does}."
       tr: "{1 Bu arada} {2 düşük riskli prostat tümörü olan birçok erkek} {3 artık} {5 düzenli izlemi seçerek} {4 hemen ameliyat olmaktan} {3 vazgeçiyor}; {6 bu}, {7 ameliyattan daha sağlam sinirler} {6 gerektiren bir yol}."
     s17:
-      en: "{1 In 2016} {2s an international panel} {3v went further}, {4 proposing that one innocuous type of thyroid tumour} {5 be given a new name} {6 from which any mention of cancer} {7 had been struck out}."
-      tr: "{1 2016’da} {2 uluslararası bir kurul} {3 daha da ileri giderek} {4 zararsız bir tiroit tümörü türüne}, {6 içinden kanser sözünün tümüyle} {7 çıkarıldığı} {5 yeni bir ad verilmesini} {4 önerdi}."
+      en: "{1 In 2016} {2s an international panel} {3v went further}, {4 proposing} {5 that} {6 one innocuous type of thyroid tumour} {5 be given a new name} {7 from which any mention of cancer} {8 had been struck out}."
+      tr: "{1 2016’da} {2 uluslararası bir kurul} {3 daha da ileri gitti} {4 ve} {6 zararsız bir tiroit tümörü türüne}, {7 içinden kanser sözünün tümüyle} {8 çıkarıldığı} {5 yeni bir ad verilmesini} {4 önerdi}."
     s18:
-      en: "{1 Under the microscope} {2s the cells} {3v look} {4 exactly as they did before}, {5 but those who carry them} {6 are less likely to be given radioactive treatment}."
-      tr: "{2 Hücreler} {1 mikroskop altında} {4 tıpkı eskisi gibi} {3 görünüyor}; {5 ama onları taşıyanlara} {6 radyoaktif tedavi uygulanması olasılığı daha düşük}."
+      en: "{1 Under the microscope} {2s the cells} {3v look} {4 exactly as they did before}, {5 but} {6s those who carry them} {7v are less likely to be given radioactive treatment}."
+      tr: "{2 Hücreler} {1 mikroskop altında} {4 tıpkı eskisi gibi} {3 görünüyor}; {5 ama} {6 onları taşıyanlara} {7 radyoaktif tedavi uygulanması olasılığı daha düşük}."
 keyWords:
   - lemma: indolent
     pos: adjective

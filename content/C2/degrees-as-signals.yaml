@@ -8,8 +8,8 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [signalling]
 paragraphs:
   - s1:
-      en: "{1s Anyone sufficiently brazen} {2v could sit at the back of lectures} {3 at a great university} {4 for four years} {5 and acquire much of its education for nothing}, {6 yet hardly anybody troubles to do so}."
-      tr: "{1 Yeterince yüzsüz olan herkes} {3 seçkin bir üniversitede} {4 dört yıl boyunca} {2 dersleri arka sıradan dinleyebilir} {5 ve oradaki eğitimin büyük bölümünü bedavaya edinebilir}; {6 oysa neredeyse kimse bu zahmete girmez}."
+      en: "{1s Anyone sufficiently brazen} {2v could sit at the back of lectures} {3 at a great university} {4 for four years} {5v and acquire much of its education for nothing}, {6 yet} {7sv hardly anybody troubles to do so}."
+      tr: "{1 Yeterince yüzsüz olan herkes} {3 seçkin bir üniversitede} {4 dört yıl boyunca} {2 dersleri arka sıradan dinleyebilir} {5 ve oradaki eğitimin büyük bölümünü bedavaya edinebilir}; {6 oysa} {7 neredeyse kimse bu zahmete girmez}."
     s2:
       en: "{1s Those who have paid}, {2 meanwhile}, {3v rejoice} {4 when a class is cancelled}, {5 which is peculiar behaviour} {6 in customers} {7 who are purportedly there to buy knowledge}."
       tr: "{1 Parasını ödemiş olanlar} {2 ise} {4 bir ders iptal edilince} {3 bayram eder}; {5 bu}, {7 sözde bilgi satın almak için orada bulunan} {6 müşteriler için} {5 tuhaf bir davranıştır}."
@@ -17,7 +17,7 @@ paragraphs:
       note: "Virgülden sonraki “which” “class” sözcüğünü değil, önceki yargının tamamını, yani öğrencilerin sevinmesini karşılar."
   - s3:
       en: "{1s The orthodox explanation} {2 of why graduates command higher salaries} {3v is that} {4 study hones their abilities}, {5 making them more productive} {6 in much the way that investment improves a farm}."
-      tr: "{2 Mezunların neden daha yüksek maaş aldığına ilişkin} {1 yerleşik açıklama}, {4 öğrenimin onların yeteneklerini bilediği} {6 ve yatırımın bir çiftliği geliştirmesine çok benzer biçimde} {5 onları daha üretken kıldığı} {3 yönündedir}."
+      tr: "{2 Mezunların neden daha yüksek maaş aldığına ilişkin} {1 yerleşik açıklama}, {4 öğrenimin onların yeteneklerini bilediği} {5 ve} {6 yatırımın bir çiftliği geliştirmesine çok benzer biçimde} {5 onları daha üretken kıldığı} {3 yönündedir}."
     s4:
       en: "{1 In 1973} {2s the economist Michael Spence} {3v demonstrated} {4 that the same premium could arise} {5 even if universities imparted nothing of value whatsoever}."
       tr: "{1 1973’te} {2 iktisatçı Michael Spence}, {5 üniversiteler değerli hiçbir şey kazandırmasa bile} {4 aynı ücret farkının doğabileceğini} {3 gösterdi}."
@@ -27,25 +27,25 @@ paragraphs:
       structure: subjunctive
       note: "Gereklilik bildiren “required” yüzünden “that” cümleciğinde “are” yerine yalın “be” kullanılmıştır. “All that …” burada “tek şey” demektir."
     s6:
-      en: "{1s A diploma} {2 then} {3v attests to} {4 intelligence, tenacity and a tolerance for tedium} {5 that its holder possessed on arrival}, {6 rather as a jeweller’s certificate} {7 raises the price of a stone} {8 without improving it}."
-      tr: "{2 Bu durumda} {1 diploma}, {6 bir bakıma kuyumcu sertifikasının} {8 taşı iyileştirmeden} {7 fiyatını artırması} {6 gibi}, {5 sahibinin daha okula başlarken taşıdığı} {4 zekâya, azme ve sıkıcılığa katlanma gücüne} {3 tanıklık eder}."
+      en: "{1s A diploma} {2 then} {3v attests to} {4 intelligence, tenacity and a tolerance for tedium} {5 that its holder possessed on arrival}, {6 rather as} {7 a jeweller’s certificate} {8 raises the price of a stone} {9 without improving it}."
+      tr: "{2 Bu durumda} {1 diploma}, {6 bir bakıma} {7 kuyumcu sertifikasının} {8 bir taşın fiyatını}, {9 onu iyileştirmeden} {8 artırması} {6 gibi}, {5 sahibinin daha okula başlarken taşıdığı} {4 zekâya, azme ve sıkıcılığa katlanma gücüne} {3 tanıklık eder}."
   - s7:
       en: "{1s Proponents of this signalling theory} {2v make much of the finding} {3 that the final year of a course} {4 appears to pay far better} {5 than any of the preceding ones}."
       tr: "{1 Bu sinyal kuramını savunanlar}, {3 bir programın son yılının} {5 önceki yılların herhangi birinden} {4 çok daha fazla kazandırıyor gibi göründüğü} {2 bulgusuna büyük önem verir}."
     s8:
-      en: "{1 Unless professors withhold everything useful} {2 until the last term}, {3s a student who drops out just before graduation} {4v ought to be} {5 nearly as valuable as one who stays}, {6 and the market emphatically disagrees}."
-      tr: "{1 Hocalar işe yarar ne varsa} {2 son döneme} {1 saklamıyorsa}, {3 mezuniyetten hemen önce okulu bırakan bir öğrencinin} {5 neredeyse devam eden kadar değerli} {4 olması gerekir}; {6 piyasa ise kesinlikle aynı fikirde değildir}."
+      en: "{1 Unless professors withhold everything useful} {2 until the last term}, {3s a student who drops out just before graduation} {4v ought to be} {5 nearly as valuable as one who stays}, {6 and} {7s the market} {8v emphatically disagrees}."
+      tr: "{1 Hocalar işe yarar ne varsa} {2 son döneme} {1 saklamıyorsa}, {3 mezuniyetten hemen önce okulu bırakan bir öğrencinin} {5 neredeyse devam eden kadar değerli} {4 olması gerekir}; {7 piyasa} {6 ise} {8 kesinlikle aynı fikirde değildir}."
       structure: conditional
       note: "“Unless …” bilerek saçma bir olasılık sunar. Yazar bunun doğru olmadığını varsayıyor; sondaki “and” da karşıtlık taşır."
     s9:
-      en: "{1s Their opponents} {2v counter} {3 that those who quit} {4 may differ in ways no survey captures}, {5 and that a false signal} {7 would soon be found out} {6 once a recruit’s shortcomings became apparent at work}."
-      tr: "{1 Karşıtları} ise {3 okulu bırakanların} {4 hiçbir anketin yakalayamadığı yönlerden farklı olabileceğini} {5 ve} {6 işe alınan kişinin eksikleri iş başında belli olunca} {5 yanlış bir sinyalin} {7 çabucak açığa çıkacağını} {2 öne sürerek karşılık verir}."
+      en: "{1s Their opponents} {2v counter} {3 that} {4 those who quit} {3 may differ in ways no survey captures}, {5 and that} {6 a false signal} {5 would soon be found out} {7 once a recruit’s shortcomings became apparent at work}."
+      tr: "{1 Karşıtları} ise {4 okulu bırakanların} {3 hiçbir anketin yakalayamadığı yönlerden farklı olabileceğini} {5 ve} {7 işe alınan kişinin eksikleri iş başında belli olunca} {6 yanlış bir sinyalin} {5 çabucak açığa çıkacağını} {2 öne sürerek karşılık verir}."
     s10:
       en: "{1sv They can also point to} {2 a leading Colombian university} {3 that curtailed its economics and business courses} {4 while admitting students of the same calibre}, {5 whereupon its graduates’ earnings fell}."
-      tr: "{1 Ayrıca}, {4 aynı nitelikte öğrenciler almayı sürdürürken} {3 iktisat ve işletme programlarını kısaltan}, {5 bunun üzerine de mezunlarının kazancı düşen} {2 Kolombiya’nın önde gelen bir üniversitesini} {1 örnek gösterebilirler}."
+      tr: "{1 Ayrıca} {2 Kolombiya’nın önde gelen bir üniversitesini} {1 örnek gösterebilirler}: {3 Bu üniversite}, {4 aynı nitelikte öğrenciler almayı sürdürürken} {3 iktisat ve işletme programlarını kısaltmış}, {5 bunun üzerine mezunlarının kazancı düşmüştür}."
     s11:
       en: "{1s Few on either side} {2v deny} {3 that both forces operate}, {4 presumably in different proportions} {5 for the dentist} {6 and for the classicist who goes into banking}."
-      tr: "{1 Her iki tarafta da}, {3 iki etkenin de} {5 diş hekimi için} {6 ve bankacılığa giren klasik filolog için} {4 muhtemelen farklı oranlarda} {3 rol oynadığını} {2 yadsıyan} {1 pek az kişi vardır}."
+      tr: "{1 Her iki tarafta da pek az kişi}, {3 iki etkenin birden rol oynadığını} {2 yadsır}; {4 bunların oranları ise} {5 diş hekimi için} {6 ve bankacılığa giren klasik filolog için} {4 muhtemelen farklıdır}."
       structure: quantifier
       note: "“Few … deny” iki olumsuz anlamı birleştirir ve “hemen herkes kabul eder” sonucunu verir."
   - s12:
@@ -55,13 +55,13 @@ paragraphs:
       en: "{1 For a government deciding what to subsidise}, {2 by contrast}, {3s a great deal} {4v is at stake}, {5 because skill enlarges the national income} {6 whereas a signal mostly rearranges the queue for it}."
       tr: "{2 Buna karşılık} {1 neye mali destek vereceğine karar veren bir hükûmet için} {4 kazanılacak ya da yitirilecek} {3 çok şey} {4 vardır}; {5 çünkü beceri ulusal geliri büyütür}, {6 sinyal ise çoğunlukla o gelirden pay alma sırasını değiştirir}."
     s14:
-      en: "{1s One spectator who stands up at a concert} {2v sees better}; {3 when the whole audience follows suit}, {4 the view is as it was} {5 and everyone’s legs ache}."
-      tr: "{1 Konserde ayağa kalkan tek bir izleyici} {2 daha iyi görür}; {3 bütün salon aynısını yapınca} {4 görüş eski hâline döner} {5 ve herkesin bacakları ağrır}."
+      en: "{1s One spectator who stands up at a concert} {2v sees better}; {3 when the whole audience follows suit}, {4s the view} {5v is as it was} {6 and} {7s everyone’s legs} {8v ache}."
+      tr: "{1 Konserde ayağa kalkan tek bir izleyici} {2 daha iyi görür}; {3 bütün salon aynısını yapınca} {4 görüş} {5 eski hâline döner} {6 ve} {7 herkesin bacakları} {8 ağrır}."
     s15:
-      en: "{1s Something of the kind} {2v may explain} {3 why clerical posts once open to school-leavers} {4 now demand a degree}, {5 with no commensurate change in their duties}."
-      tr: "{1 Buna benzer bir durum}, {3 bir zamanlar lise mezunlarına açık olan büro işlerinin}, {5 görevlerinde bununla orantılı bir değişiklik olmadığı hâlde} {3 neden} {4 artık üniversite diploması gerektirdiğini} {2 açıklayabilir}."
+      en: "{1s Something of the kind} {2v may explain} {3 why} {4 clerical posts once open to school-leavers} {3 now demand a degree}, {5 with no commensurate change in their duties}."
+      tr: "{1 Buna benzer bir durum}, {4 bir zamanlar lise mezunlarına açık olan büro işlerinin}, {5 görevlerinde bununla orantılı bir değişiklik olmadığı hâlde} {3 neden artık üniversite diploması gerektirdiğini} {2 açıklayabilir}."
     s16:
-      en: "{1 To the extent that it does}, {2s the heaviest losers from university expansion} {3v are} {4 the people who still cannot go}, {5 and whose lack of credentials}, {6 unremarkable a generation ago}, {7 is now held against them}."
+      en: "{1 To the extent that it does}, {2s the heaviest losers from university expansion} {3v are the people} {4 who still cannot go}, {5 and whose lack of credentials}, {6 unremarkable a generation ago}, {7 is now held against them}."
       tr: "{1 Bu açıklama geçerli olduğu ölçüde}, {2 üniversitelerin yaygınlaşmasından en çok zarar görenler}, {4 üniversiteye hâlâ gidemeyen} {5 ve} {6 bir kuşak önce olağan sayılan} {5 diplomasızlıkları} {7 artık aleyhlerine kullanılan} {3 kişilerdir}."
       structure: reference
       note: "“it does” önceki cümledeki “explain” fiilinin yerini tutar. “To the extent that” yargıyı sınırlar: açıklama ne kadar doğruysa sonuç da o kadar geçerlidir."

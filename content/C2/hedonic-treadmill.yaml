@@ -8,15 +8,15 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [hedonic, adaptation, lottery]
 paragraphs:
   - s1:
-      en: "{1 In 1978} {2s three psychologists} {3v reported} {4 that a small group of lottery winners} {5 were scarcely happier than their neighbours} {6 and took less pleasure} {7 in ordinary things such as breakfast}."
-      tr: "{1 1978’de} {2 üç psikolog}, {4 piyango kazanmış küçük bir grubun} {5 komşularından pek de daha mutlu olmadığını} {6 ve} {7 kahvaltı gibi sıradan şeylerden} {6 daha az zevk aldığını} {3 bildirdi}."
+      en: "{1 In 1978} {2s three psychologists} {3v reported} {4 that} {5 a small group of lottery winners} {4 were scarcely happier than their neighbours} {6 and took less pleasure} {7 in ordinary things such as breakfast}."
+      tr: "{1 1978’de} {2 üç psikolog}, {5 piyango kazanmış küçük bir grubun} {4 komşularından pek de daha mutlu olmadığını} {6 ve} {7 kahvaltı gibi sıradan şeylerden} {6 daha az zevk aldığını} {3 bildirdi}."
     s2:
       en: "{1s People paralysed in accidents}, {2 whom they also interviewed}, {3v were distinctly less happy}, {4 though not nearly as wretched} {5 as an onlooker might have imagined}."
       tr: "{2 Aynı psikologların görüştüğü}, {1 kazada felç olmuş kişiler} {3 belirgin biçimde daha mutsuzdu}; {4 ama hiç de} {5 dışarıdan bakan birinin sanabileceği kadar} {4 perişan değildi}."
       structure: comparison
       note: "“not nearly as … as” “neredeyse o kadar” demek değildir; aradaki farkın büyük olduğunu söyler: “hiç de o kadar … değil”."
     s3:
-      en: "{1 Embellished in the retelling}, {2s the study} {3v became} {4 the standard illustration of hedonic adaptation}, {5 the doctrine that} {6 elation and misery alike are fleeting} {7 and that we soon revert} {8 to a level fixed by temperament}."
+      en: "{1 Embellished in the retelling}, {2s the study} {3v became} {4 the standard illustration of hedonic adaptation}, {5 the doctrine} {6 that elation and misery alike are fleeting} {7 and that we soon revert} {8 to a level fixed by temperament}."
       tr: "{1 Anlatıldıkça süslenen} {2 araştırma}, {6 sevincin de kederin de gelip geçici olduğu} {7 ve çok geçmeden} {8 mizacın belirlediği bir düzeye} {7 geri döndüğümüz} {5 öğretisinin}, yani {4 hedonik uyumun klasik örneği} {3 oldu}."
   - s4:
       en: "{1s Such a mechanism} {2v would make evolutionary sense}, {3 for a creature} {4 that remained permanently content with yesterday’s success} {5 would have little reason} {6 to exert itself tomorrow}."
@@ -35,42 +35,42 @@ paragraphs:
       structure: inversion
       note: "“Only when …” ile açılan cümlede devriklik yan cümlede değil, ana cümlede olur. “did it become” gördüğünüz yerde ana cümle başlar."
     s8:
-      en: "{1s Household surveys in Germany and Britain} {2v suggest} {3 that the glow of a wedding} {4 wears off within a few years}, {5 and that even bereavement} {6 gradually loosens its grip}."
-      tr: "{1 Almanya ve Britanya’daki hane araştırmaları}, {3 düğünün verdiği sevincin} {4 birkaç yıl içinde etkisini yitirdiğini}, {5 bir yakının kaybının bile} {6 pençesini yavaş yavaş gevşettiğini} {2 düşündürüyor}."
+      en: "{1s Household surveys in Germany and Britain} {2v suggest} {3 that} {4 the glow of a wedding} {3 wears off within a few years}, and {5 that} {6 even bereavement} {5 gradually loosens its grip}."
+      tr: "{1 Almanya ve Britanya’daki hane araştırmaları}, {4 düğünün verdiği sevincin} {3 birkaç yıl içinde etkisini yitirdiğini}, {6 bir yakının kaybının bile} {5 pençesini yavaş yavaş gevşettiğini} {2 düşündürüyor}."
     s9:
       en: "{1s Unemployment}, {2 by contrast}, {3v leaves} {4 a scar} {5 that remains detectable} {6 after work has been found}, {7 while severe disability} {8 often depresses satisfaction} {9 for as long as anyone has measured it}."
       tr: "{2 Buna karşılık} {1 işsizlik}, {6 iş bulunduktan sonra da} {5 saptanabilen} {4 bir iz} {3 bırakır}; {7 ağır engellilik ise} {8 çoğu kez yaşam doyumunu} {9 ölçüm yapılan süre boyunca} {8 düşük tutar}."
     s10:
-      en: "{1s Even the lottery} {2v has been rehabilitated}: {3 a large Swedish study found} {4 that winners were still more satisfied with their lives} {5 over a decade later}, {6 although their everyday mood} {7 had barely budged}."
-      tr: "{1 Piyangonun bile} {2 itibarı iade edilmiştir}: {3 İsveç’te yapılan geniş bir araştırma}, {6 gündelik ruh hâlleri} {7 yerinden pek kımıldamamış} {6 olsa da} {4 kazananların} {5 on yılı aşkın bir süre sonra} {4 hayatlarından hâlâ daha memnun olduğunu} {3 saptamıştır}."
+      en: "{1s Even the lottery} {2v has been rehabilitated}: {3 a large Swedish study found} {4 that winners were still more satisfied with their lives} {5 over a decade later}, {6 although} {7 their everyday mood} {6 had barely budged}."
+      tr: "{1 Piyangonun bile} {2 itibarı iade edilmiştir}: {3 İsveç’te yapılan geniş bir araştırma}, {7 gündelik ruh hâlleri} {6 yerinden pek kımıldamamış olsa da} {4 kazananların} {5 on yılı aşkın bir süre sonra} {4 hayatlarından hâlâ daha memnun olduğunu} {3 saptamıştır}."
   - s11:
-      en: "{1 Beneath all these findings} {2v lurks} {3s an awkward problem}, {4 which is that happiness is measured} {5 by asking people to choose a number}, {6 and nobody can verify} {7 that this year’s seven means what last year’s did}."
-      tr: "{1 Bütün bu bulguların altında} {3 can sıkıcı bir sorun} {2 gizlenir}: {4 Mutluluk}, {5 insanlardan bir sayı seçmeleri istenerek} {4 ölçülür} {6 ve} {7 bu yılki yedinin geçen yılkiyle aynı anlama geldiğini} {6 kimse doğrulayamaz}."
+      en: "{1 Beneath all these findings} {2v lurks} {3s an awkward problem}, {4 which is that happiness is measured} {5 by asking people to choose a number}, {6 and} {7sv nobody can verify} {8 that this year’s seven means what last year’s did}."
+      tr: "{1 Bütün bu bulguların altında} {3 can sıkıcı bir sorun} {2 gizlenir}: {4 Mutluluk}, {5 insanlardan bir sayı seçmeleri istenerek} {4 ölçülür} {6 ve} {8 bu yılki yedinin geçen yılkiyle aynı anlama geldiğini} {7 kimse doğrulayamaz}."
       structure: inversion
       note: "Yer bildiren öbek başa gelmiş, özne fiilin arkasına geçmiştir. “lurks” fiilinin öznesi “findings” değil, “an awkward problem” öbeğidir."
     s12:
-      en: "{1s A woman who escapes from poverty} {2v may feel far better} {3 and yet give the same answer}, {4 because her conception of the best possible life} {5 has expanded along with her income}."
+      en: "{1s A woman who escapes from poverty} {2v may feel far better} {3v and yet give the same answer}, {4 because her conception of the best possible life} {5 has expanded along with her income}."
       tr: "{1 Yoksulluktan kurtulan bir kadın} {2 kendini çok daha iyi hissedebilir}, {3 yine de aynı yanıtı verebilir}; {4 çünkü mümkün olan en iyi hayata ilişkin tasavvuru} {5 geliriyle birlikte genişlemiştir}."
     s13:
-      en: "{1 In that case} {2v it is} {3s the yardstick} {2 that has adapted}, {4 and an authentic improvement} {5 will enter the statistics} {6 as further proof} {7 that nothing makes any difference}."
-      tr: "{1 Bu durumda} {2 uyum sağlamış olan}, {3 ölçütün kendisidir} {4 ve gerçek bir iyileşme}, {7 hiçbir şeyin fark yaratmadığının} {6 yeni bir kanıtı olarak} {5 istatistiklere geçecektir}."
+      en: "{1 In that case} {2v it is} {3s the yardstick} {2 that} {4 has adapted}, {5 and} {6s an authentic improvement} {7v will enter the statistics} {8 as further proof} {9 that nothing makes any difference}."
+      tr: "{1 Bu durumda} {4 uyum sağlamış} {2 olan}, {3 ölçütün} {2 kendisidir} {5 ve} {6 gerçek bir iyileşme}, {9 hiçbir şeyin fark yaratmadığının} {8 yeni bir kanıtı olarak} {7 istatistiklere geçecektir}."
       structure: cleft
       note: "“it is X that …” kalıbı X’i öne çıkarıp öteki adayı dışlar: Uyum sağlayan duygu değil, ölçüttür."
     s14:
       en: "{1 Suggestively}, {2s patients who rate their lives} {3 almost as highly as the healthy do} {4v will often declare} {5 that they would surrender years of life} {6 to be rid of their condition}."
       tr: "{1 Düşündürücü olan şu ki} {2 hayatlarına} {3 neredeyse sağlıklı insanlar kadar yüksek} {2 puan veren hastalar}, {6 hastalıklarından kurtulmak için} {5 ömürlerinden yıllar vereceklerini} {4 sık sık dile getirir}."
   - s15:
-      en: "{1s The economist Amartya Sen} {2v has pressed} {3 a related objection}, {4 observing that the destitute} {5 may learn to be grateful for small mercies} {6 because desiring more would be unbearable}."
-      tr: "{1 İktisatçı Amartya Sen}, {4 yoksulluğun dibindekilerin}, {6 daha fazlasını istemek dayanılmaz olacağı için} {5 küçük lütuflara şükretmeyi öğrenebileceğini} {4 belirterek} {3 bununla bağlantılı bir itirazı} {2 ısrarla savunmuştur}."
+      en: "{1s The economist Amartya Sen} {2v has pressed} {3 a related objection}, {4 observing} {5 that} {6 the destitute} {5 may learn to be grateful for small mercies} {7 because desiring more would be unbearable}."
+      tr: "{1 İktisatçı Amartya Sen}, {6 yoksulluğun dibindekilerin}, {7 daha fazlasını istemek dayanılmaz olacağı için} {5 küçük lütuflara şükretmeyi öğrenebileceğini} {4 belirterek} {3 bununla bağlantılı bir itirazı} {2 ısrarla savunmuştur}."
     s16:
       en: "{1s A government} {2 that allocated its resources} {3 solely according to reported contentment} {4v would therefore risk} {5 penalising the stoical poor} {6 in order to console the fretful rich}."
       tr: "{4 Dolayısıyla} {2 kaynaklarını} {3 yalnızca beyan edilen hoşnutluğa göre} {2 dağıtan} {1 bir hükûmet}, {6 mızmız zenginleri avutmak uğruna} {5 metanetli yoksulları cezalandırma} {4 tehlikesine düşerdi}."
     s17:
-      en: "{1s None of this} {2v makes the surveys worthless}, {3 as the answers correspond tolerably well} {4 to the judgements of friends} {5 and help to predict who will quit a job}."
-      tr: "{1 Bunların hiçbiri} {2 anketleri değersiz kılmaz}; {3 çünkü yanıtlar} {4 arkadaşların yargılarıyla} {3 makul ölçüde örtüşür} {5 ve kimin işinden ayrılacağını öngörmeye yardımcı olur}."
+      en: "{1sv None of this makes} {2 the surveys worthless}, {3 as the answers correspond tolerably well} {4 to the judgements of friends} {5 and help to predict who will quit a job}."
+      tr: "{1 Bunların hiçbiri} {2 anketleri değersiz} {1 kılmaz}; {3 çünkü yanıtlar} {4 arkadaşların yargılarıyla} {3 makul ölçüde örtüşür} {5 ve kimin işinden ayrılacağını öngörmeye yardımcı olur}."
     s18:
-      en: "{1sv It does mean} {2 that a flat line on the graph} {3 admits of two interpretations}, {4 and that} {5 the person who ticked the boxes} {6 may be unable to tell us} {7 which is correct}."
-      tr: "{1 Ama bütün bunlar şu anlama gelir}: {2 Grafikteki düz bir çizgi} {3 iki yoruma açıktır} {4 ve} {5 kutucukları işaretleyen kişi} {7 hangisinin doğru olduğunu} {6 bize söyleyemeyebilir}."
+      en: "{1s It} {2v does mean} {3 that a flat line on the graph} {4 admits of two interpretations}, {5 and that} {6 the person who ticked the boxes} {7 may be unable to tell us} {8 which is correct}."
+      tr: "{2 Ama} {1 bütün bunlar} {2 şu anlama gelir}: {3 Grafikteki düz bir çizgi} {4 iki yoruma açıktır} {5 ve} {6 kutucukları işaretleyen kişi} {8 hangisinin doğru olduğunu} {7 bize söyleyemeyebilir}."
 keyWords:
   - {lemma: wretched, pos: adjective, in: s2, tr: perişan, example: He felt wretched for weeks after the quarrel., synonymsEn: [miserable, unhappy, desolate, dejected], synonymsTr: [bedbaht, mutsuz, acınası, bitkin], otherSensesTr: [sefil, berbat, kahrolası]}
   - {lemma: elation, pos: noun, in: s3, tr: büyük sevinç, example: Her elation at passing the exam lasted all weekend., synonymsEn: [joy, euphoria, delight, jubilation], synonymsTr: [coşku, mutluluk, neşe, kıvanç]}

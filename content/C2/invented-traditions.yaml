@@ -18,7 +18,7 @@ paragraphs:
       en: "{1s British royal pageantry}, {2 once notoriously inept}, {3v attained} {4 its present polish} {5 only as the monarch’s actual power was ebbing away}."
       tr: "{2 Bir zamanlar beceriksizliğiyle ün salmış olan} {1 Britanya kraliyet törenleri}, {4 bugünkü inceliğine} {5 ancak hükümdarın gerçek gücü eriyip giderken} {3 ulaştı}."
     s4:
-      en: "{1 It is precisely} {2 when industry and migration have dissolved older loyalties} {1 that} {3s rulers} {4v hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
+      en: "{1sv It is precisely} {2 when industry and migration have dissolved older loyalties} {1 that} {3 rulers} {4 hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
       tr: "{3 Yöneticiler}, {1 tam da} {2 sanayi ile göç eski bağlılıkları çözdüğünde}, {7 değişimin uyandırdığı} {6 tedirginliği yatıştırma umuduyla} {5 hayalî bir geçmişi} {4 anmaya yönelir}."
       structure: cleft
       note: "“It is … that” çerçevesi burada bir zaman cümleciğini vurgular. Çerçeveyi atınca asıl cümle kalır: “rulers hark back … when …”."
@@ -28,11 +28,11 @@ paragraphs:
       structure: concession
       note: "“Sıfat + though + özne + be” dizilişinde sıfat vurgu için öne çekilmiştir: “Though such revelations are entertaining”."
     s6:
-      en: "{1s Many official inventions} {2 in fact} {3v fail to catch on}, {4 the French revolutionary calendar being a conspicuous casualty}, {5 and those that endure} {6 generally resonate with memories already in circulation}."
-      tr: "{2 Aslında} {1 birçok resmî icat} {3 tutmaz} ({4 Fransız devrim takvimi göze çarpan kurbanlardan biridir}); {5 kalıcı olanlar ise} {6 genellikle zaten dolaşımda olan anılarda yankı bulur}."
+      en: "{1s Many official inventions} {2 in fact} {3v fail to catch on}, {4 the French revolutionary calendar being a conspicuous casualty}, {5 and} {6s those that endure} {7v generally resonate} {8 with memories already in circulation}."
+      tr: "{2 Aslında} {1 birçok resmî icat} {3 tutmaz} ({4 Fransız devrim takvimi göze çarpan kurbanlardan biridir}); {6 kalıcı olanlar} {5 ise} {7 genellikle} {8 zaten dolaşımda olan anılarda} {7 yankı bulur}."
     s7:
-      en: "{1 Nor} {2v is it obvious} {3s what a genuine tradition would be}, {4 since every custom was once an innovation} {5 and the older ones} {6 have merely had time to mislay their provenance}."
-      tr: "{3 Sahici bir geleneğin nasıl bir şey olacağı} {1 da} {2 belli değildir}; {4 çünkü her âdet bir zamanlar yenilikti}, {5 daha eski olanlar ise} {6 yalnızca kökenlerini kaybedecek zamanı bulmuştur}."
+      en: "{1v Nor is it obvious} {2s what a genuine tradition would be}, {3 since every custom was once an innovation} {4 and the older ones} {5 have merely had time to mislay their provenance}."
+      tr: "{2 Sahici bir geleneğin nasıl bir şey olacağı} {1 da belli değildir}; {3 çünkü her âdet bir zamanlar yenilikti}, {4 daha eski olanlar ise} {5 yalnızca kökenlerini kaybedecek zamanı bulmuştur}."
       structure: dummy-it
       note: "“it” boş öznedir; belli olmayan şey “what” ile başlayan bölümdür. “Nor”, önceki eleştiriye ikinci bir olumsuz yargı ekler."
     s8:

@@ -28,15 +28,15 @@ paragraphs:
       en: "{1 When ice blocked the speed sensors} {2 of an Air France jet in 2009}, {3s the autopilot} {4v duly relinquished control} {5 to a bewildered crew}, {6 who stalled an otherwise sound aircraft}."
       tr: "{2 2009’da bir Air France uçağının} {1 hız algılayıcılarını buz tıkayınca} {3 otomatik pilot} {4 kumandayı, gerektiği gibi}, {5 şaşkına dönmüş mürettebata} {4 bıraktı}; {6 mürettebat da başka kusuru olmayan uçağın taşıma kuvvetini yitirmesine yol açtı}."
     s6:
-      en: "{1s To ascribe such disasters to human error} {2v is accurate enough}, {3 but it conveniently exonerates} {4 the arrangement that made the error likely}."
-      tr: "{1 Bu tür felaketleri insan hatasına bağlamak} {2 yanlış sayılmaz}; {3 ama bu}, {4 hatayı olası kılan düzeni} {3 işe gelir bir biçimde aklar}."
+      en: "{1s To ascribe such disasters to human error} {2v is accurate enough}, {3 but} {4s it} {5v conveniently exonerates} {6 the arrangement that made the error likely}."
+      tr: "{1 Bu tür felaketleri insan hatasına bağlamak} {2 yeterince doğrudur}; {3 ama} {4 bu}, {6 hatayı olası kılan düzeni} {5 işe gelir bir biçimde aklar}."
     s7:
       en: "{1s Simulators} {2v offer} {3 only a partial remedy}, {4 since nobody can rehearse} {5 a failure that has yet to be imagined}."
       tr: "{1 Simülatörler} {3 ancak kısmi bir çare} {2 sunar}; {4 çünkü kimse} {5 henüz akla gelmemiş bir arızanın} {4 provasını yapamaz}."
       structure: idiom
       note: "“have yet to + fiil” biçimce olumlu, anlamca olumsuzdur: “henüz … olmamış”."
     s8:
-      en: "{1 It is}, {2 Bainbridge concluded}, {3s the most successful systems}, {4 those that hardly ever require intervention}, {1 that} {5v may need} {6 the heaviest investment in human training}."
+      en: "{1v It is}, {2 Bainbridge concluded}, {3s the most successful systems}, {4 those that hardly ever require intervention}, {1 that} {5 may need} {6 the heaviest investment in human training}."
       tr: "{2 Bainbridge’in vardığı sonuca göre}, {6 insan eğitimine en büyük yatırımı} {5 gerektirebilecek olanlar}, {1 tam da} {3 en başarılı sistemlerdir}; yani {4 neredeyse hiç müdahale istemeyenler}."
       structure: cleft
       note: "“It is … that” çerçevesinin içine iki ara söz girmiş. Onları atınca “It is the most successful systems that may need …” kalır."

@@ -8,13 +8,13 @@ exams: [YDS, YÖKDİL, TOEFL]
 topicTerms: [paradigm, orbit]
 paragraphs:
   - s1:
-      en: "{1 Asked in 1947 to prepare lectures} {2 on the history of mechanics}, {3s the young physicist Thomas Kuhn} {4v was baffled} {5 that so acute an observer as Aristotle} {6 could have written such nonsense about motion}."
-      tr: "{1 1947’de kendisinden} {2 mekanik tarihi üzerine} {1 ders hazırlaması istenen} {3 genç fizikçi Thomas Kuhn}, {5 Aristoteles kadar keskin bir gözlemcinin} {6 hareket konusunda böyle saçmalıklar yazabilmiş olmasına} {4 şaşıp kaldı}."
+      en: "{1 Asked in 1947 to prepare lectures} {2 on the history of mechanics}, {3s the young physicist Thomas Kuhn} {4v was baffled} {5 that} {6 so acute an observer as Aristotle} {5 could have written such nonsense about motion}."
+      tr: "{1 1947’de kendisinden} {2 mekanik tarihi üzerine} {1 ders hazırlaması istenen} {3 genç fizikçi Thomas Kuhn}, {6 Aristoteles kadar keskin bir gözlemcinin} {5 hareket konusunda böyle saçmalıklar yazabilmiş olmasına} {4 şaşıp kaldı}."
       structure: reduced-clause
       note: "Baştaki “Asked” edilgendir: İsteyen Kuhn değildir, ders hazırlaması ondan istenmiştir. Özne virgülden sonra gelir."
     s2:
-      en: "{1 Then} {2v it dawned on him} {3s that Aristotle meant by “motion” change in general}, {4 including growth and ripening}, {5 and the apparent blunders} {6 arranged themselves into a coherent system}."
-      tr: "{1 Derken} {3 Aristoteles’in “hareket” sözüyle}, {4 büyüme ve olgunlaşma da içinde olmak üzere} {3 genel olarak değişimi kastettiği} {2 kafasına dank etti} {5 ve büyük birer yanlış gibi görünen şeyler} {6 tutarlı bir sistem içinde yerli yerine oturdu}."
+      en: "{1 Then} {2v it dawned on him} {3s that Aristotle meant by “motion” change in general}, {4 including growth and ripening}, {5 and} {6s the apparent blunders} {7v arranged themselves} {8 into a coherent system}."
+      tr: "{1 Derken} {3 Aristoteles’in “hareket” sözüyle}, {4 büyüme ve olgunlaşma da içinde olmak üzere} {3 genel olarak değişimi kastettiği} {2 kafasına dank etti} {5 ve} {6 büyük birer yanlış gibi görünen şeyler} {8 tutarlı bir sistem içinde} {7 yerli yerine oturdu}."
     s3:
       en: "{1 From that experience} {2v grew} {3s The Structure of Scientific Revolutions}, {4 the seminal book of 1962} {5 which denied that science advances} {6 by steadily adding one truth to another}."
       tr: "{5 Bilimin} {6 doğruları durmadan üst üste koyarak} {5 ilerlediğini yadsıyan} {4 1962 tarihli çığır açıcı kitap} {3 Bilimsel Devrimlerin Yapısı} {1 bu deneyimden} {2 doğdu}."
@@ -30,47 +30,47 @@ paragraphs:
       en: "{1s Such obstinacy} {2v is frequently rewarded}: {3 when Uranus strayed from its predicted orbit}, {4 astronomers kept faith with Newton}, {5 assumed that an unseen planet was responsible} {6 and promptly discovered Neptune}."
       tr: "{1 Bu tür bir inat} {2 sık sık ödüllendirilir}: {3 Uranüs öngörülen yörüngesinden sapınca} {4 gök bilimciler Newton’a bağlı kaldı}, {5 buna görünmeyen bir gezegenin yol açtığını varsaydı} {6 ve çok geçmeden Neptün’ü keşfetti}."
     s7:
-      en: "{1s The same manoeuvre} {2v failed} {3 with Mercury}, {4 whose irregularities were explained} {5 only when Einstein recast gravity itself}, {6 yet nothing at the time} {7 marked one puzzle as routine} {8 and the other as fatal}."
-      tr: "{1 Aynı manevra}, {4 düzensizlikleri} {5 ancak Einstein kütle çekiminin kendisini yeniden biçimlendirince} {4 açıklanabilen} {3 Merkür’de} {2 sonuç vermedi}; {6 oysa o sırada hiçbir şey} {7 bulmacalardan birinin sıradan}, {8 ötekinin ölümcül} {7 olduğunu göstermiyordu}."
+      en: "{1s The same manoeuvre} {2v failed} {3 with Mercury}, {4 whose irregularities were explained} {5 only when Einstein recast gravity itself}, {6 yet} {7sv nothing} {6 at the time} {7 marked} {8 one puzzle as routine} {9 and the other as fatal}."
+      tr: "{1 Aynı manevra}, {4 düzensizlikleri} {5 ancak Einstein kütle çekiminin kendisini yeniden biçimlendirince} {4 açıklanabilen} {3 Merkür’de} {2 sonuç vermedi}; {6 oysa o sırada} {7 hiçbir şey} {8 bulmacalardan birinin sıradan}, {9 ötekinin ölümcül} {7 olduğunu göstermiyordu}."
   - s8:
-      en: "{1s A paradigm} {2v is discarded}, {3 on this account}, {4 only when confidence has ebbed} {5 and a rival is at hand}, {6 and even then} {7 no neutral procedure} {8 can compel the doubters to capitulate}."
-      tr: "{3 Bu anlayışa göre} {1 bir paradigma}, {4 ancak güven azaldığında} {5 ve elde bir rakip bulunduğunda} {2 bir kenara atılır}; {6 o zaman bile} {7 hiçbir tarafsız yöntem} {8 kuşkucuları teslim olmaya zorlayamaz}."
+      en: "{1s A paradigm} {2v is discarded}, {3 on this account}, {4 only when confidence has ebbed} {5 and a rival is at hand}, {6 and even then} {7sv no neutral procedure can compel} {8 the doubters to capitulate}."
+      tr: "{3 Bu anlayışa göre} {1 bir paradigma}, {4 ancak güven azaldığında} {5 ve elde bir rakip bulunduğunda} {2 bir kenara atılır}; {6 o zaman bile} {7 hiçbir tarafsız yöntem} {8 kuşkucuları teslim olmaya} {7 zorlayamaz}."
     s9:
-      en: "{1s The two sides} {2v attach} {3 different meanings} {4 to the same terms} {5 and disagree about which problems matter}, {6 so that they talk past each other} {7 just as Kuhn had initially misread Aristotle}."
-      tr: "{1 İki taraf} {4 aynı terimlere} {3 farklı anlamlar} {2 yükler} {5 ve hangi sorunların önemli olduğunda anlaşamaz}; {6 öyle ki}, {7 tıpkı Kuhn’un başta Aristoteles’i yanlış anlaması gibi}, {6 birbirlerini anlamadan konuşurlar}."
+      en: "{1s The two sides} {2v attach} {3 different meanings} {4 to the same terms} {5v and disagree} {6 about which problems matter}, {7 so that they talk past each other} {8 just as Kuhn had initially misread Aristotle}."
+      tr: "{1 İki taraf} {4 aynı terimlere} {3 farklı anlamlar} {2 yükler} {5 ve} {6 hangi sorunların önemli olduğu konusunda} {5 anlaşamaz}; {7 bu yüzden}, {8 Kuhn başlangıçta Aristoteles’i nasıl yanlış anladıysa} {7 onlar da konuşurken birbirlerini öyle yanlış anlar}."
     s10:
-      en: "{1 Provocatively}, {2sv he likened} {3 the transfer of allegiance} {4 to a religious conversion}, {5 and remarked that scientists after a revolution} {6 work in a different world}."
-      tr: "{1 Kışkırtıcı bir tavırla}, {3 bağlılığın bir taraftan ötekine geçmesini} {4 din değiştirmeye} {2 benzetti} {5 ve bilim insanlarının bir devrimden sonra} {6 başka bir dünyada çalıştığını} {5 söyledi}."
+      en: "{1 Provocatively}, {2sv he likened} {3 the transfer of allegiance} {4 to a religious conversion}, {5v and remarked} {6 that} {7 scientists after a revolution} {6 work in a different world}."
+      tr: "{1 Kışkırtıcı bir tavırla}, {3 bağlılığın bir taraftan ötekine geçmesini} {4 din değiştirmeye} {2 benzetti} {5 ve} {7 bilim insanlarının bir devrimden sonra} {6 başka bir dünyada çalıştığını} {5 söyledi}."
   - s11:
       en: "{1 To Karl Popper}, {2 for whom relentless criticism was the hallmark of science}, {3s the docile specialist Kuhn described} {4v was a victim} {5 of bad teaching} {6 who deserved to be pitied}."
       tr: "{2 Amansız eleştiriyi bilimin ayırt edici özelliği sayan} {1 Karl Popper’a göre}, {3 Kuhn’un betimlediği uysal uzman}, {5 kötü eğitimin} {6 acınmayı hak eden} {4 bir kurbanıydı}."
       structure: relative-clause
       note: "“specialist” ile “Kuhn” arasında “whom” düşmüştür. “Kuhn described” uzmanı niteler; ana fiil hemen ardındaki “was” sözcüğüdür."
     s12:
-      en: "{1s Imre Lakatos} {2v complained} {3 that the choice between theories} {4 had been reduced to mob psychology}, {5 while a sympathetic reader counted} {6 twenty-one distinct senses} {7 in which the nebulous word “paradigm” was used}."
-      tr: "{1 Imre Lakatos}, {3 kuramlar arasındaki seçimin} {4 güruh psikolojisine indirgendiğinden} {2 yakındı}; {5 kitaba yakınlık duyan bir okur ise} {7 muğlak “paradigma” sözcüğünün kullanıldığı} {6 yirmi bir ayrı anlam} {5 saydı}."
+      en: "{1s Imre Lakatos} {2v complained} {3 that} {4 the choice between theories} {3 had been reduced to mob psychology}, {5 while a sympathetic reader counted} {6 twenty-one distinct senses} {7 in which the nebulous word “paradigm” was used}."
+      tr: "{1 Imre Lakatos}, {4 kuramlar arasındaki seçimin} {3 güruh psikolojisine indirgendiğinden} {2 yakındı}; {5 kitaba yakınlık duyan bir okur ise} {7 muğlak “paradigma” sözcüğünün kullanıldığı} {6 yirmi bir ayrı anlam} {5 saydı}."
     s13:
-      en: "{1v More damaging}, {2 perhaps}, {1 is} {3s the objection} {4 that a historian who explains Aristotle} {5 to modern readers} {6 has thereby shown} {7 that the gulf between paradigms can be bridged}."
-      tr: "{5 Günümüz okurlarına} {4 Aristoteles’i açıklayan bir tarihçinin} {7 paradigmalar arasındaki uçurumun aşılabileceğini} {6 böylece göstermiş olduğu} {4 yolundaki} {3 itiraz} ise {2 belki} {1 daha da yıkıcıdır}."
+      en: "{1v More damaging}, {2 perhaps}, {1 is} {3s the objection} {4 that} {5 a historian who explains Aristotle} {6 to modern readers} {4 has thereby shown} {7 that the gulf between paradigms can be bridged}."
+      tr: "{6 Günümüz okurlarına} {5 Aristoteles’i açıklayan bir tarihçinin} {7 paradigmalar arasındaki uçurumun aşılabileceğini} {4 böylece göstermiş olduğu yolundaki} {3 itiraz} ise {2 belki} {1 daha da yıkıcıdır}."
       structure: inversion
       note: "Sıfat öbeği başa alınmış, uzun özne sona bırakılmıştır. Düz sırası: “The objection that … is perhaps more damaging”."
   - s14:
       en: "{1s Kuhn} {2v was dismayed} {3 less by these opponents} {4 than by admirers} {5 who took him to have proved} {6 that science is merely politics conducted in laboratories}."
-      tr: "{1 Kuhn’u} {3 bu karşıtlarından çok}, {5 onun} {6 bilimin laboratuvarlarda yürütülen siyasetten ibaret olduğunu} {5 kanıtladığını sanan} {4 hayranları} {2 üzdü}."
+      tr: "{1 Kuhn}, {3 bu karşıtlarından çok}, {5 onun} {6 bilimin laboratuvarlarda yürütülen siyasetten ibaret olduğunu} {5 kanıtladığını sanan} {4 hayranları yüzünden} {2 üzüldü}."
       structure: gerund-infinitive
       note: "“take someone to have + V3” “birinin … yapmış olduğunu sanmak” demektir. Buradaki “take” fiilinin götürmekle ilgisi yoktur."
     s15:
-      en: "{1sv He spent} {2 much of his later career} {3 disowning that conclusion}, {4 insisting that accuracy, simplicity and scope} {5 are good reasons for preferring a theory}, {6 even though reasonable people may weigh them differently}."
-      tr: "{2 Meslek yaşamının sonraki bölümünün çoğunu}, {6 makul insanlar bunları farklı tartabilse de} {4 doğruluğun, yalınlığın ve kapsamın} {5 bir kuramı yeğlemek için iyi gerekçeler olduğunda} {4 ısrar ederek} {3 bu sonucu sahiplenmeyi reddetmekle} {1 geçirdi}."
+      en: "{1sv He spent} {2 much of his later career} {3 disowning that conclusion}, {4 insisting} {5 that} {6 accuracy, simplicity and scope} {5 are good reasons for preferring a theory}, {7 even though reasonable people may weigh them differently}."
+      tr: "{2 Meslek yaşamının sonraki bölümünün çoğunu} {3 bu sonucu sahiplenmeyi reddetmekle} {1 geçirdi}; {6 doğruluğun, yalınlığın ve kapsamın}, {7 makul insanlar bunları farklı tartabilse de}, {5 bir kuramı yeğlemek için iyi gerekçeler olduğunda} {4 ısrar etti}."
     s16:
       en: "{1 Indeed}, {2sv he regarded} {3 such disagreement} {4 as a form of insurance}, {5 since a community in which everyone judged alike} {6 would either chase every novelty} {7 or give none a hearing}."
       tr: "{1 Hatta} {3 bu tür görüş ayrılığını} {4 bir çeşit sigorta olarak} {2 görüyordu}; {5 çünkü herkesin aynı yargıya vardığı bir topluluk} {6 ya her yeniliğin peşinden koşar} {7 ya da hiçbirine kulak vermezdi}."
     s17:
-      en: "{1s What he never conceded} {2v was that} {3 successive theories converge} {4 on a final description of nature}, {5 progress being for him, as for Darwin}, {6 a movement away from primitive beginnings} {7 with no appointed destination}."
-      tr: "{1 Hiçbir zaman kabul etmediği şey}, {3 birbirini izleyen kuramların} {4 doğanın nihai bir betimine} {3 yaklaştığı} {2 düşüncesiydi}; {5 çünkü ilerleme, Darwin için olduğu gibi onun için de}, {7 önceden belirlenmiş bir varış yeri olmayan}, {6 ilkel başlangıçlardan uzaklaşma hareketiydi}."
+      en: "{1s What he never conceded} {2v was that} {3 successive theories converge} {4 on a final description of nature}, {5 progress} {6 being} {5 for him, as for Darwin}, {6 a movement away from primitive beginnings} {7 with no appointed destination}."
+      tr: "{1 Hiçbir zaman kabul etmediği şey}, {3 birbirini izleyen kuramların} {4 doğanın nihai bir betimine} {3 yaklaşmakta} {2 olduğuydu}; {5 çünkü ilerleme, Darwin için olduğu gibi onun için de}, {7 önceden belirlenmiş bir varış yeri olmayan}, {6 ilkel başlangıçlardan uzaklaşma hareketiydi}."
     s18:
       en: "{1s His most famous phrase}, {2 meanwhile}, {3v has escaped} {4 into the business world}, {5 where a paradigm shift may now denote} {6 a new way of selling mattresses}."
-      tr: "{2 Bu arada} {1 en ünlü sözü}, {5 paradigma değişiminin artık} {6 yatak satmanın yeni bir yolu} {5 anlamına gelebildiği} {4 iş dünyasına} {3 kaçmıştır}."
+      tr: "{2 Bu arada} {1 en ünlü sözü} {4 iş dünyasına} {3 sıçramıştır}; {5 orada paradigma değişimi artık} {6 yatak satmanın yeni bir yolu} {5 anlamına gelebilmektedir}."
 keyWords:
   - {lemma: dawn on, pos: phrasal verb, in: s2, form: dawned on, tr: kafasına dank etmek, example: It slowly dawned on me that I was on the wrong train., pattern: it dawns on someone that …, synonymsEn: [occur to, strike, become clear to, realise], synonymsTr: [farkına varmak, anlamaya başlamak, kavramak, aklına gelmek]}
   - {lemma: seminal, pos: adjective, in: s3, tr: çığır açıcı, example: Her seminal paper shaped the field for forty years., synonymsEn: [groundbreaking, influential, pioneering, formative], synonymsTr: [ufuk açıcı, öncü, etkili, yol gösterici]}
@@ -140,4 +140,4 @@ questions:
     options: [disown, prevail, capitulate, persevere]
     answer: C
     why: Kapıları açan savunucular teslim olmuştur (“capitulate”). “persevere” direnmeyi sürdürmek demektir ve kapıları açmakla bağdaşmaz.
-allowedSpellings: [biçimlendirince, Imre, tartabilse, hâle, dışlardı]
+allowedSpellings: [biçimlendirince, Imre, Kuhn, tartabilse, hâle, dışlardı]

@@ -7,29 +7,29 @@ topic: psychology
 exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
   - s1:
-      en: "{1s Few ideas} {2v have proved as seductive}, {3 or as awkward to test}, {4 as the notion that} {5 our mother tongue} {6 determines} {7 what we are capable of thinking}."
-      tr: "{1 Çok az fikir}, {7 neleri düşünebileceğimizi} {5 ana dilimizin} {6 belirlediği} {4 görüşü kadar} {2 cezbedici} {3 ya da sınanması güç} {2 olmuştur}."
+      en: "{1s Few ideas} {2v have proved as seductive}, {3 or as awkward to test}, {4 as the notion} {5 that} {6 our mother tongue} {5 determines} {7 what we are capable of thinking}."
+      tr: "{1 Çok az fikir}, {7 neleri düşünebileceğimizi} {6 ana dilimizin} {5 belirlediği} {4 görüşü kadar} {2 cezbedici} {3 ya da sınanması güç} {2 olmuştur}."
       structure: comparison
       note: "“Few … as … as X” dolaylı bir üstünlük bildirir: X kadar çekici olan neredeyse yoktur. İki sıfat da sondaki tek “as”e bağlanır."
     s2:
-      en: "{1s Its best-known proponent}, {2 Benjamin Lee Whorf}, {3v maintained} {4 that the Hopi of Arizona}, {5 whose language supposedly lacked any reference to time}, {6 inhabited a universe} {7 profoundly unlike ours}."
-      tr: "{1 Bu görüşün en tanınmış savunucusu} {2 Benjamin Lee Whorf}, {5 dillerinde sözde zamana hiçbir gönderme bulunmayan} {4 Arizonalı Hopilerin} {7 bizimkinden çok farklı} {6 bir evrende yaşadığını} {3 ileri sürüyordu}."
+      en: "{1s Its best-known proponent}, {2 Benjamin Lee Whorf}, {3v maintained} {4 that} {5 the Hopi of Arizona}, {6 whose language supposedly lacked any reference to time}, {4 inhabited a universe} {7 profoundly unlike ours}."
+      tr: "{1 Bu görüşün en tanınmış savunucusu} {2 Benjamin Lee Whorf}, {6 dillerinde sözde zamana hiçbir gönderme bulunmayan} {5 Arizonalı Hopilerin} {7 bizimkinden çok farklı} {4 bir evrende yaşadığını} {3 ileri sürüyordu}."
     s3:
       en: "{1 For all its eloquence}, {2s the argument} {3v was circular}, {4 since the chief evidence} {5 that the Hopi thought differently} {6 was that they spoke differently}."
       tr: "{1 Anlatımının bütün etkileyiciliğine rağmen} {2 bu sav} {3 döngüseldi}; {4 çünkü} {5 Hopilerin farklı düşündüğünün} {4 başlıca kanıtı} {6 farklı konuşmalarıydı}."
       structure: concession
       note: "Buradaki “for all”, “hepsi için” değil “despite” demektir. Bir üstünlük kabul edilir, asıl yargı virgülden sonra gelir."
     s4:
-      en: "{1 When subsequent fieldwork} {2 documented} {3 an abundance of Hopi expressions for time}, {4s the whole enterprise} {5v fell into disrepute}, {6 and cautious scholars} {7 learnt to avoid it}."
-      tr: "{1 Sonraki saha çalışmaları} {3 Hopi dilinde zamanla ilgili çok sayıda ifade} {2 belgeleyince} {4 bu girişim bütünüyle} {5 itibarını yitirdi} {6 ve temkinli araştırmacılar} {7 ondan uzak durmayı öğrendi}."
+      en: "{1 When} {2 subsequent fieldwork} {1 documented} {3 an abundance of Hopi expressions for time}, {4s the whole enterprise} {5v fell into disrepute}, {6 and} {7s cautious scholars} {8v learnt to avoid it}."
+      tr: "{2 Sonraki saha çalışmaları} {3 Hopi dilinde zamanla ilgili çok sayıda ifade} {1 belgeleyince} {4 bu girişim bütünüyle} {5 itibarını yitirdi} {6 ve} {7 temkinli araştırmacılar} {8 ondan uzak durmayı öğrendi}."
   - s5:
-      en: "{1s The strong version of the thesis} {2v is indeed untenable}: {3 were we unable to entertain concepts} {4 for which we had no words}, {5 nobody} {6 could ever learn} {7 a new term}."
-      tr: "{1 Tezin katı biçimi} {2 gerçekten de savunulamaz}: {4 Sözcük karşılığını bilmediğimiz} {3 kavramları aklımızdan geçiremeseydik} {5 hiç kimse} {6 hiçbir zaman} {7 yeni bir terim} {6 öğrenemezdi}."
+      en: "{1s The strong version of the thesis} {2v is indeed untenable}: {3 were we unable to entertain concepts} {4 for which we had no words}, {5 nobody could ever learn} {6 a new term}."
+      tr: "{1 Tezin katı biçimi} {2 gerçekten de savunulamaz}: {4 Sözcük karşılığını bilmediğimiz} {3 kavramları aklımızdan geçiremeseydik} {5 hiç kimse hiçbir zaman} {6 yeni bir terim} {5 öğrenemezdi}."
       structure: inversion
       note: "“were we unable” soru değildir; “if we were unable” koşulunun devrik biçimidir. Sonucu “nobody could” ile başlar."
     s6:
       en: "{1s A subtler possibility} {2v was raised} {3 by the linguist Roman Jakobson}, {4 who observed} {5 that languages differ} {6 less in what they may convey} {7 than in what they must}."
-      tr: "{1 Daha incelikli bir olasılığı}, {5 dillerin} {6 neyi aktarabildiklerinden çok} {7 neyi aktarmak zorunda oldukları bakımından} {5 ayrıştığını} {4 belirten} {3 dil bilimci Roman Jakobson} {2 gündeme getirdi}."
+      tr: "{1 Daha incelikli bir olasılık}, {5 dillerin} {6 neyi aktarabildiklerinden çok} {7 neyi aktarmak zorunda oldukları bakımından} {5 ayrıştığını} {4 belirten} {3 dil bilimci Roman Jakobson tarafından} {2 gündeme getirildi}."
       structure: ellipsis
       note: "Sondaki “must”tan sonra “convey” düşmüştür. “less in A than in B” kalıbında ağırlık B’dedir: “A’dan çok B bakımından”."
     s7:
@@ -43,20 +43,20 @@ paragraphs:
       tr: "{1 En ikna edici kanıt}, {6 İngilizcenin sağ ve sol diyeceği yerde} {5 pusula yönlerini kullanan} {4 bir Kuzey Avustralya Aborjin dili olan} {3 Guugu Yimithirr dilinden} {2 gelir}."
     s10:
       en: "{1 Unable to locate so much as a cup} {2 without knowing where north lies}, {3s its traditional speakers} {4v keep track of their bearings} {5 with uncanny accuracy}, {6 even in unfamiliar terrain}."
-      tr: "{2 Kuzeyin nerede olduğunu bilmeden} {1 bir fincanın yerini bile tarif edemeyen} {3 bu dilin geleneksel konuşurları}, {6 tanımadıkları arazide dahi} {4 yön duygularını} {5 akıl almaz bir isabetle} {4 korur}."
+      tr: "{3 Bu dilin}, {2 kuzeyin nerede olduğunu bilmeden} {1 bir fincanın yerini bile tarif edemeyen} {3 geleneksel konuşurları}, {6 tanımadıkları arazide dahi} {4 yön duygularını} {5 akıl almaz bir isabetle} {4 korur}."
       structure: idiom
       note: "Olumsuz bağlamda “so much as” miktar karşılaştırmaz, “bile” anlamı verir: “bir fincanı bile”."
     s11:
       en: "{1 In the laboratory}, {2 meanwhile}, {3s Russians}, {4 who have separate basic words} {5 for light and dark blue}, {6v have been found to discriminate} {7 marginally faster} {8 between shades} {9 that straddle this boundary}."
       tr: "{2 Öte yandan} {1 laboratuvarda}, {5 açık ve koyu mavi için} {4 ayrı temel sözcükleri olan} {3 Rusların}, {9 bu sınırın iki yanına düşen} {8 tonları} {7 az da olsa daha hızlı} {6 ayırt ettiği bulunmuştur}."
     s12:
-      en: "{1 Tellingly}, {2s the advantage} {3v vanished} {4 when participants} {5 had to rehearse a string of digits silently}, {6 which suggests} {7 that language was intervening in the task} {8 without having permanently altered perception}."
-      tr: "{1 Manidar biçimde}, {4 katılımcılar} {5 bir rakam dizisini içlerinden yinelemek zorunda kalınca} {2 bu üstünlük} {3 ortadan kalkmıştır}; {6 bu da} {7 dilin}, {8 algıyı kalıcı olarak değiştirmiş olmaksızın} {7 göreve müdahale ettiğini} {6 düşündürmektedir}."
+      en: "{1 Tellingly}, {2s the advantage} {3v vanished} {4 when} {5 participants} {4 had to rehearse a string of digits silently}, {6 which suggests} {7 that language was intervening in the task} {8 without having permanently altered perception}."
+      tr: "{1 Manidar biçimde}, {5 katılımcılar} {4 bir rakam dizisini içlerinden yinelemek zorunda kalınca} {2 bu üstünlük} {3 ortadan kalkmıştır}; {6 bu da} {7 dilin}, {8 algıyı kalıcı olarak değiştirmiş olmaksızın} {7 göreve müdahale ettiğini} {6 düşündürmektedir}."
       structure: relative-clause
       note: "Virgülden sonraki “which” rakamları değil, önceki yargının tamamını gösterir. Türkçede “bu da” diye sürdürün."
   - s13:
-      en: "{1s Sceptics} {2v retort} {3 that a fraction of a second} {4 hardly constitutes a worldview}, {5 and that several celebrated findings} {6 have failed to recur} {7 when the experiments were repeated}."
-      tr: "{1 Kuşkucular}, {3 saniyenin küçük bir bölümünün} {4 pek de dünya görüşü sayılamayacağını} {5 ve ses getirmiş birkaç bulgunun} {7 deneyler tekrarlandığında} {6 yeniden elde edilemediğini} {2 söyleyerek karşı çıkıyor}."
+      en: "{1s Sceptics} {2v retort} {3 that} {4 a fraction of a second} {3 hardly constitutes a worldview}, {5 and that} {6 several celebrated findings} {5 have failed to recur} {7 when the experiments were repeated}."
+      tr: "{1 Kuşkucular}, {4 saniyenin küçük bir bölümünün} {3 pek de dünya görüşü sayılamayacağını} {5 ve} {6 ses getirmiş birkaç bulgunun} {7 deneyler tekrarlandığında} {5 yeniden elde edilemediğini} {2 söyleyerek karşı çıkıyor}."
     s14:
       en: "{1sv Nor is it easy} {2 to disentangle a language} {3 from the way of life that sustains it}, {4 for people who range across open country} {5 have ample reason} {6 to know where north is}, {7 whatever their grammar}."
       tr: "{2 Bir dili} {3 onu ayakta tutan yaşam biçiminden} {2 ayrıştırmak} {1 da kolay değildir}; {4 çünkü açık arazide dolaşan insanların}, {7 dil bilgileri ne olursa olsun}, {6 kuzeyin nerede olduğunu bilmek için} {5 bolca nedeni vardır}."
