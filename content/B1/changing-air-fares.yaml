@@ -141,7 +141,7 @@ keyWords:
     example: The shop lost many customers to a larger competitor.
     synonymsEn: [rival, opponent, challenger]
     synonymsTr: [rakip firma, hasım, rekabet eden]
-    otherSensesTr: [yarışmacı]
+    otherSensesTr: [yarışmacı, aday]
 questions:
   q1:
     ask: Why does an airline leave some seats unsold for months?

@@ -139,7 +139,7 @@ keyWords:
     example: The two phones are virtually identical.
     synonymsEn: [almost, nearly, practically, all but]
     synonymsTr: [neredeyse, hemen hemen, adeta, fiilen]
-    otherSensesTr: [sanal olarak]
+    otherSensesTr: [sanal olarak, tam olarak]
   - lemma: inevitable
     pos: adjective
     in: s15

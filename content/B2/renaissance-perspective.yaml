@@ -117,7 +117,7 @@ keyWords:
     example: Electric scooters caught on quickly among students.
     synonymsEn: [become popular, take off, spread]
     synonymsTr: [rağbet görmek, benimsenmek, moda olmak, yayılmak]
-    otherSensesTr: [kavramak, anlamak]
+    otherSensesTr: [kavramak, anlamak, ortaya çıkmak]
   - lemma: conceal
     pos: verb
     in: s12

@@ -75,6 +75,7 @@ keyWords:
     example: The forests are disappearing at an alarming rate.
     synonymsEn: [worrying, disturbing, frightening, unsettling]
     synonymsTr: [kaygı verici, korkutucu, ürkütücü, telaşlandırıcı]
+    otherSensesTr: [ciddi]
   - lemma: excessive
     pos: adjective
     in: s4

@@ -104,7 +104,7 @@ keyWords:
     example: The origins of the custom remain obscure.
     synonymsEn: [unclear, unknown, uncertain, mysterious]
     synonymsTr: [meçhul, muğlak, bilinmeyen, karanlık]
-    otherSensesTr: [anlaşılması güç, gizlemek, örtmek]
+    otherSensesTr: [anlaşılması güç, gizlemek, örtmek, karmaşık]
   - lemma: impartial
     pos: adjective
     in: s7

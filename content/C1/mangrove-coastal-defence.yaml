@@ -91,7 +91,7 @@ keyWords:
   - lemma: fringe
     pos: noun
     in: s4
-    tr: kenar şeridi
+    tr: kenar, sınır bölgesi
     example: A fringe of reeds surrounds the lake.
     pattern: a fringe of A
     synonymsEn: [border, edge, strip, margin, periphery]

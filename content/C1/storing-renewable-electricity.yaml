@@ -110,7 +110,7 @@ keyWords:
   - lemma: prohibitively
     pos: adverb
     in: s5
-    tr: karşılanamayacak kadar
+    tr: karşılanamayacak ölçüde
     example: Rents in the capital are prohibitively high for students.
     pattern: prohibitively expensive
     synonymsEn: [excessively, unaffordably, exorbitantly]

@@ -116,6 +116,7 @@ keyWords:
     example: Members voted overwhelmingly to accept the offer.
     synonymsEn: [predominantly, decisively, largely]
     synonymsTr: [büyük çoğunlukla, ağırlıklı olarak, ezici biçimde, büyük ölçüde]
+    otherSensesTr: [büyük olasılıkla]
   - lemma: opt for
     pos: phrasal verb
     in: s7

@@ -80,6 +80,7 @@ keyWords:
     example: Cold makes metals shrink; conversely, heat makes them expand.
     synonymsEn: [on the other hand, in contrast, by contrast, inversely]
     synonymsTr: [öte yandan, aksine, bunun tersine, diğer taraftan]
+    otherSensesTr: [buna karşın]
   - lemma: dispose of
     pos: phrasal verb
     in: s4

@@ -119,7 +119,7 @@ keyWords:
     pattern: glean A from B
     synonymsEn: [gather, collect, extract, piece together]
     synonymsTr: [azar azar toplamak, derlemek, devşirmek, edinmek, toplamak]
-    otherSensesTr: [başak toplamak]
+    otherSensesTr: [başak toplamak, tahmin etmek]
   - lemma: duress
     pos: noun
     in: s6

@@ -96,7 +96,7 @@ keyWords:
     example: The climbers eked out their food for another week.
     synonymsEn: [stretch, spin out, ration, make last]
     synonymsTr: [idareli kullanmak, yetirmek, idare etmek]
-    otherSensesTr: [kıt kanaat geçinmek]
+    otherSensesTr: [kıt kanaat geçinmek, desteklemek]
   - lemma: dispel
     pos: verb
     in: s2

@@ -150,7 +150,7 @@ keyWords:
   - lemma: retort
     pos: verb
     in: s13
-    tr: karşı çıkmak, sert yanıt vermek
+    tr: sertçe karşılık vermek
     example: Accused of haste, the minister retorted that delay would cost lives.
     pattern: retort that …
     synonymsEn: [counter, reply, respond, object]

@@ -99,7 +99,7 @@ keyWords:
     pattern: glean A from B
     synonymsEn: [gather, pick up, collect, extract]
     synonymsTr: [derlemek, edinmek, devşirmek, kapmak, parça parça toplamak]
-    otherSensesTr: [başak toplamak]
+    otherSensesTr: [başak toplamak, tahmin etmek]
   - lemma: exact
     pos: verb
     in: s5
@@ -133,6 +133,7 @@ keyWords:
     example: By then the trust between the partners had broken down irretrievably.
     synonymsEn: [irreversibly, irrevocably, irreparably, permanently]
     synonymsTr: [geri dönülmez biçimde, telafisiz biçimde, temelli, kalıcı olarak]
+    otherSensesTr: [kesin olarak]
 questions:
   q1:
     ask: What does the writer imply about the potter’s maxims?

@@ -143,7 +143,7 @@ keyWords:
     example: Historians deplore the demolition of the old quarter.
     synonymsEn: [condemn, denounce, disapprove of, lament]
     synonymsTr: [ayıplamak, yermek, eleştirmek, esefle karşılamak]
-    otherSensesTr: [üzülmek, hayıflanmak]
+    otherSensesTr: [üzülmek, hayıflanmak, karşı çıkmak]
   - lemma: presuppose
     pos: verb
     in: s12

@@ -40,27 +40,34 @@ function drawDirections(words: readonly QuizWord[], random: Random): Direction[]
   });
 }
 
-function ask(word: QuizWord, direction: Direction, { lexicon, records, random }: RoundContext): QuizQuestion {
-  const confusedWith = records.recall.get(word.key)?.confusedWith ?? [];
-  const options = shuffled(
-    [word, ...pickWrongOptions(word, direction, { lexicon, confusedWith, random })],
-    random,
-  );
-  return { word, direction, options, answerIndex: options.indexOf(word) };
+function askInTurn(
+  asked: readonly Pick<QuizQuestion, "word" | "direction">[],
+  { lexicon, records, random }: RoundContext,
+): QuizQuestion[] {
+  return asked.map(({ word, direction }, at) => {
+    const confusedWith = records.recall.get(word.key)?.confusedWith ?? [];
+    const askedAlready = asked.slice(0, at).map((earlier) => earlier.word.key);
+    const options = shuffled(
+      [word, ...pickWrongOptions(word, direction, { lexicon, confusedWith, askedAlready, random })],
+      random,
+    );
+    return { word, direction, options, answerIndex: options.indexOf(word) };
+  });
 }
 
 /** Ten questions, or none if the lexicon can't give each of them three fair wrong options. */
 export function buildRound(pool: readonly QuizWord[], context: RoundContext): QuizQuestion[] {
   const words = drawWords(pool, context);
   const directions = drawDirections(words, context.random);
-  const questions = words.map((word, at) => ask(word, directions[at] ?? "en-tr", context));
+  const questions = askInTurn(
+    words.map((word, at) => ({ word, direction: directions[at] ?? "en-tr" })),
+    context,
+  );
   return questions.every(({ options }) => options.length > WRONG_OPTIONS) ? questions : [];
 }
 
 /** Each missed word once, asked the same way with its options drawn afresh. */
 export function buildDrill(missed: readonly QuizQuestion[], context: RoundContext): QuizQuestion[] {
   const distinct = new Map(missed.map((question) => [question.word.key, question]));
-  return shuffled([...distinct.values()], context.random).map(({ word, direction }) =>
-    ask(word, direction, context),
-  );
+  return askInTurn(shuffled([...distinct.values()], context.random), context);
 }

@@ -37,6 +37,7 @@ const PULL = {
   read: 6,
   unmet: 0,
   confused: 7,
+  askedAlready: -5,
   lookAlike: 4,
   shape: 2,
   topic: 0.5,
@@ -45,13 +46,19 @@ const PULL = {
 };
 const LOOK_ALIKE_FROM = 0.55;
 
-export type OptionContext = { lexicon: Lexicon; confusedWith: readonly string[]; random: Random };
+export type OptionContext = {
+  lexicon: Lexicon;
+  confusedWith: readonly string[];
+  /** Earlier answers of this round, which a player can rule out without knowing the word. */
+  askedAlready: readonly string[];
+  random: Random;
+};
 
 /** The most tempting words that can't be defended as right. Fewer than three only if the lexicon has no more. */
 export function pickWrongOptions(
   answer: QuizWord,
   direction: Direction,
-  { lexicon, confusedWith, random }: OptionContext,
+  { lexicon, confusedWith, askedAlready, random }: OptionContext,
 ): QuizWord[] {
   const answerShape = shapeOf(optionText(answer.sense, direction));
   const hasAnswerShape = (word: QuizWord): boolean =>
@@ -59,6 +66,7 @@ export function pickWrongOptions(
   const pull = (word: QuizWord): number =>
     PULL[word.familiarity] +
     (confusedWith.includes(word.key) ? PULL.confused : 0) +
+    (askedAlready.includes(word.key) ? PULL.askedAlready : 0) +
     (likeness(word.key, answer.key) >= LOOK_ALIKE_FROM ? PULL.lookAlike : 0) +
     (hasAnswerShape(word) ? PULL.shape : 0) +
     (word.topic === answer.topic ? PULL.topic : 0) +
