@@ -51,8 +51,8 @@ paragraphs:
       en: "{1 The school} {2 is free}, and {3 girls} {4 can study} {5 near their families}."
       tr: "{1 Okul} {2 ücretsizdir} ve {3 kızlar} {5 ailelerinin yakınında} {4 okuyabilir}."
     s14:
-      en: "{1 Some boats} {2 have} {3 classes for parents} {4 too}."
-      tr: "{1 Bazı teknelerde} {3 anne babalar için dersler} {4 de} {2 vardır}."
+      en: "{1 Some boats} {2 have} {3 classes} {4 for parents} {5 too}."
+      tr: "{1 Bazı teknelerde} {4 anne babalar için} {5 de} {3 dersler} {2 vardır}."
     s15:
       en: "{1 They learn} {2 how to grow food} {3 on the water}."
       tr: "{3 Suyun üzerinde} {2 yiyecek yetiştirmeyi} {1 öğrenirler}."

@@ -28,8 +28,8 @@ paragraphs:
       en: "{1 It takes} {2 the clothes} {3 up}, and {4 they} {5 fall} {6 into the water}."
       tr: "{2 Giysileri} {3 yukarı} {1 taşır}, {4 onlar} da {6 suya} {5 düşer}."
     s7:
-      en: "{1 This} {2 happens} {3 again and again}, and {4 it cleans} {5 them}."
-      tr: "{1 Bu hareket} {3 tekrar tekrar} {2 olur} ve {5 giysileri} {4 temizler}."
+      en: "{1 This} {2 happens again and again}, and {3 it cleans} {4 them}."
+      tr: "{1 Bu hareket} {2 defalarca tekrarlanır} ve {4 giysileri} {3 temizler}."
     s8:
       en: "{1 Then} {2 clean water} {3 takes away} {4 the soap}."
       tr: "{1 Ardından} {2 temiz su} {4 sabunu} {3 alıp götürür}."

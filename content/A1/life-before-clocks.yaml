@@ -33,8 +33,8 @@ paragraphs:
       en: "{1 People in the church} {2 need to know} {3 the time} {4 at night} {5 too}."
       tr: "{1 Kilisedekilerin} {4 gece} {5 de} {3 vakti} {2 bilmesi gerekir}."
     s8:
-      en: "{1 They watch} {2 the stars}, or {3 they use} {4 a candle with lines}."
-      tr: "{2 Yıldızları} {1 izlerler} ya da {4 çizgili bir mum} {3 kullanırlar}."
+      en: "{1 They watch} {2 the stars}, or {3 they use} {4 a candle} {5 with lines}."
+      tr: "{2 Yıldızları} {1 izlerler} ya da {5 üzerinde çizgiler olan} {4 bir mum} {3 kullanırlar}."
     s9:
       en: "{1 It} {2 burns} {3 slowly}, {4 from line to line}."
       tr: "{1 Mum}, {4 bir çizgiden ötekine} {3 yavaş yavaş} {2 yanar}."

@@ -17,7 +17,7 @@ paragraphs:
       note: "“one” burada sayı değildir, “pot” sözcüğünü tekrar etmemek için kullanılır. “the small one” “küçük olan” demektir."
     s3:
       en: "{1 You pour} {2 from both}, {3 so} {4 everyone} {5 gets} {6 the colour they want}."
-      tr: "{2 İkisinden de} {1 dökersiniz}, {3 böylece} {4 herkes} {6 istediği rengi} {5 elde eder}."
+      tr: "{2 İkisinden de} {1 dökersiniz}; {3 böylece} {4 herkes} çayını {6 istediği renkte} {5 alır}."
     s4:
       en: "{1 Grandmother} {2 likes} {3 her tea} {4 weak}; {5 Father} {6 likes it} {7 strong}."
       tr: "{1 Büyükanne} {3 çayını} {4 açık} {2 sever}; {5 baba} ise {7 koyu} {6 sever}."

@@ -49,7 +49,7 @@ paragraphs:
       tr: "{1 2020’de} {2 internete bile taşındı} {3 ve} {4 İstanbullular} {6 başka ailelerin su faturalarını} {5 ödedi}."
   - s13:
       en: "{1 Of course}, {2 a free loaf} {3 will not find} {4 the man} {5 a job}."
-      tr: "{1 Elbette} {2 bedava bir ekmek} {4 adama} {5 iş} {3 bulmayacak}."
+      tr: "{1 Elbette} {2 bedava bir ekmek}, {4 adamın} {5 iş} {3 bulmasını sağlamaz}."
     s14:
       en: "{1 But} {2 tonight} {3 there is bread} {4 on his table}."
       tr: "{1 Ama} {2 bu akşam} {4 sofrasında} {3 ekmek var}."

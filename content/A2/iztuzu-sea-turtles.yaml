@@ -9,7 +9,7 @@ topicTerms: [turtle, turtles]
 paragraphs:
   - s1:
       en: "{1 During the day}, {2 İztuzu beach near Dalyan} {3 is full of} {4 tourists}."
-      tr: "{2 Dalyan yakınlarındaki İztuzu plajı} {1 gündüz saatleri boyunca} {4 turistlerle} {3 doludur}."
+      tr: "{2 Dalyan yakınlarındaki İztuzu plajı} {1 gündüzleri} {4 turistlerle} {3 doludur}."
     s2:
       en: "{1 But} {2 on summer evenings} {3 they all} {4 have to leave}, {5 because} {6 other visitors} {7 are coming}."
       tr: "{1 Ama} {2 yaz akşamları} {3 hepsi} {4 gitmek zorundadır}, {5 çünkü} {6 başka ziyaretçiler} {7 gelmektedir}."

@@ -8,8 +8,8 @@ exams: [YDT]
 topicTerms: [octopus, ink, coconut]
 paragraphs:
   - s1:
-      en: "{1 You can swim past} {2 an octopus} {1 and never see it}."
-      tr: "{2 Bir ahtapotun} {1 yanından yüzüp geçebilir ve onu hiç görmeyebilirsiniz}."
+      en: "{1 You can swim past} {2 an octopus} {3 and never see} {4 it}."
+      tr: "{2 Bir ahtapotun} {1 yanından}, {4 onu} {3 hiç görmeden} {1 yüzüp geçebilirsiniz}."
     s2:
       en: "{1 This animal} {2 has to hide well} {3 because} {4 it has} {5 many hungry enemies}."
       tr: "{1 Bu hayvan} {2 iyi saklanmak zorundadır}, {3 çünkü} {5 pek çok aç düşmanı} {4 vardır}."

@@ -58,7 +58,7 @@ paragraphs:
       tr: "{1 Pek çok tüketici}, {4 aynı güzergâhı iki kez aradığında} {3 sitelerin kendisinden daha çok para istediğine} {2 inanır}."
     s15:
       en: "{1sv There is} {2 little reliable evidence} {3 for this}, {4 although the suspicion is understandable}."
-      tr: "{4 Bu kuşku anlaşılabilir olsa da} {3 bunu gösteren} {2 pek az güvenilir kanıt} {1 vardır}."
+      tr: "{4 Bu kuşku anlaşılabilir olsa da} {3 onu doğrulayan} {2 pek az güvenilir kanıt} {1 vardır}."
     s16:
       en: "{1 Usually}, {2s somebody else} {3v has just bought} {4 the last seat at the lower price}."
       tr: "{1 Genellikle} {4 daha düşük fiyatlı son koltuğu} {2 bir başkası} {3 az önce satın almıştır}."

@@ -61,8 +61,8 @@ paragraphs:
       structure: ellipsis
       note: "“and little for new ones” öbeğinde “they do” yinelenmemiştir. “ones” ise “buildings” yerine geçer."
     s15:
-      en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible} {4 to the family buying the flat}."
-      tr: "{1 Beton döküldükten sonra} {2 eksik bir çelik çubuk}, {4 daireyi satın alan aile için} {3 görünmezdir}."
+      en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible to} {4 the family buying the flat}."
+      tr: "{1 Beton döküldükten sonra}, {4 daireyi satın alan aile} {2 bir çelik çubuğun eksik olduğunu} {3 göremez}."
 keyWords:
   - lemma: horizontal
     pos: adjective

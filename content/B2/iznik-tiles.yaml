@@ -51,7 +51,7 @@ paragraphs:
       tr: "{1 Sonrasında} {2 büyük siparişler} {3 seyrekleşti}; {4 İznik’in giderek kalitesizleşen tabakları da} {6 Çin’den ithal edilenlerle} {5 rekabet edemedi}."
     s13:
       en: "{1 By the early eighteenth century}, {2s production} {3v had practically ceased}."
-      tr: "{1 On sekizinci yüzyılın başına gelindiğinde} {2 üretim} {3 neredeyse tamamen durmuştu}."
+      tr: "{1 On sekizinci yüzyılın başlarına gelindiğinde} {2 üretim} {3 neredeyse tamamen durmuştu}."
     s14:
       en: "{1 Since the masters had taught their methods} {2 without writing them down}, {3s the knowledge} {4v disappeared} {5 with the last of them}."
       tr: "{1 Ustalar yöntemlerini} {2 yazıya dökmeden} {1 öğrettiği için} {3 bu bilgi}, {5 son ustayla birlikte} {4 yok oldu}."

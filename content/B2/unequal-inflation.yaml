@@ -24,7 +24,7 @@ paragraphs:
       note: "“someone already buying …”, “someone who is already buying …” demektir. Özne “bread” sözcüğüne kadar uzanır; yüklem “can” ile başlar."
   - s5:
       en: "{1s What people own} {2v matters} {3 as much as what they spend}."
-      tr: "{1 İnsanların neye sahip olduğu} {3 da neye para harcadığı kadar} {2 önemlidir}."
+      tr: "{1 İnsanların neye sahip olduğu da} {3 neye para harcadığı kadar} {2 önemlidir}."
       structure: noun-clause
       note: "“own matters” bir tamlama değildir. “own” özne olan yan cümlenin fiili (sahip olmak), “matters” ise ana yüklemdir (önemli olmak)."
     s6:

@@ -7,8 +7,8 @@ topic: arts
 exams: [YDS, YÖKDİL, TOEFL]
 paragraphs:
   - s1:
-      en: "{1s The flat cupboard doors and plain metal lamps} {2 of an ordinary modern home} {3v are so unobtrusive} {4 that they scarcely seem} {5 to have been designed} {4 at all}."
-      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze çarpar} {4 ki neredeyse hiç} {5 tasarlanmış} {4 gibi görünmez}."
+      en: "{1s The flat cupboard doors and plain metal lamps} {2 of an ordinary modern home} {3v are so unobtrusive} {4 that they} {5 scarcely} {4 seem} {5 to have been designed at all}."
+      tr: "{2 Sıradan bir modern evin} {1 düz dolap kapakları ve sade metal lambaları} {3 o kadar az göze çarpar} {4 ki} {5 neredeyse hiç tasarlanmamış} {4 gibi görünür}."
     s2:
       en: "{1 Yet} {2sv they owe much} {3 to the Bauhaus}, {4 a German art school} {5 that lasted only fourteen years} {6 and was denounced as subversive} {7 for most of them}."
       tr: "{1 Oysa} {2 bunlar}, {5 yalnızca on dört yıl ayakta kalan} {6 ve} {7 bu yılların çoğunda} {6 bozguncu olmakla suçlanan} {4 Alman sanat okulu} {3 Bauhaus’a} {2 çok şey borçludur}."

@@ -27,8 +27,8 @@ paragraphs:
       structure: preposition
       note: "Sondaki “by” eylemi yapanı değil, aradaki farkın miktarını gösterir: “bir kuşak önce”. “A precedes B” dizilişinde önce olan, öznedir."
     s6:
-      en: "{1v It is} {2s this delay}, {3 rather than any new enthusiasm for large families}, {1 that explains} {4 the unprecedented growth of the twentieth century}, {5 during which humanity almost quadrupled}."
-      tr: "{5 İnsan nüfusunun neredeyse dörde katlandığı} {4 yirminci yüzyıldaki benzeri görülmemiş artışı}, {3 kalabalık ailelere yönelik yeni bir heves değil}, {1 işte} {2 bu gecikme} {1 açıklar}."
+      en: "{1 It is} {2s this delay}, {3 rather than any new enthusiasm for large families}, {1 that} {6v explains} {4 the unprecedented growth of the twentieth century}, {5 during which humanity almost quadrupled}."
+      tr: "{5 İnsan nüfusunun neredeyse dörde katlandığı} {4 yirminci yüzyıldaki benzeri görülmemiş artışı}, {3 kalabalık ailelere yönelik yeni bir heves değil}, {1 işte} {2 bu gecikme} {6 açıklar}."
       structure: cleft
       note: "“It is” ile “that” arasına giren “rather than …” öbeği reddedilen açıklamadır. “that explains” ailelere değil, “this delay” sözüne bağlanır."
   - s7:

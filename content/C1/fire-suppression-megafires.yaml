@@ -206,9 +206,9 @@ questions:
     why: Başka çare kalmayınca bir yola başvurmak “resort to” ile anlatılır. “object to” karşı çıkmak demektir; yaralıları tedavi etme amacıyla bağdaşmaz.
   g2:
     gap: While both passengers suffered serious injuries, the driver escaped ____, without so much as a bruise.
-    options: [unaided, unnoticed, unpunished, unscathed]
+    options: [unabated, unfounded, unwarranted, unscathed]
     answer: D
-    why: Ağır yaralanan yolcuların tersine en ufak bir yara bile almayan sürücü, zarar görmeden (“unscathed”) kurtulmuştur. “unaided” yardım almadan demektir; sürücünün yaralanmadığını anlatmaz.
+    why: Ağır yaralanan yolcuların tersine en ufak bir yara bile almayan sürücü, zarar görmeden (“unscathed”) kurtulmuştur. “unabated” (şiddeti azalmamış), “unfounded” (asılsız) ve “unwarranted” (yersiz) bir kişinin durumunu anlatmaz.
   g3:
     gap: Building more roads may actually ____ traffic problems, making the queues longer than before.
     options: [suppress, insulate, aggravate, extinguish]

@@ -192,7 +192,7 @@ questions:
     gap: The report was ____ of evidence, consisting of nothing but rumour and opinion.
     options: [sparse, laden, precarious, devoid]
     answer: D
-    why: Raporda söylentiden başka bir şey yoksa kanıttan yoksundur (“devoid of”). “sparse” azlık bildirir ve “of” ile bu kalıbı kurmaz.
+    why: Raporda söylentiden başka bir şey yoksa kanıttan yoksundur (“devoid of”). “sparse” ise az da olsa kanıt bulunduğu anlamına gelir; oysa raporda hiç kanıt yoktur.
   g3:
     gap: Engineers hope to ____ the tides, turning their natural rise and fall into electricity for the island.
     options: [harness, generate, withstand, restrain]

@@ -57,8 +57,8 @@ paragraphs:
       en: "{1s Others} {2v point out} {3 that no child managed the feat unaided}, {4 and} {5 that} {4 deaf Nicaraguans who never met their peers} {5 did not develop a full language} {6 even in a lifetime}."
       tr: "{1 Başkaları ise} {3 hiçbir çocuğun bu işi yardımsız başaramadığına} {4 ve akranlarıyla hiç karşılaşmayan sağır Nikaragualıların} {6 bir ömür boyunca bile} {5 eksiksiz bir dil geliştirmediğine} {2 dikkat çeker}."
     s14:
-      en: "{1s What seems to have been required} {2v was both a community and a steady supply} {3 of young minds}, {4 each group refining} {5 what the previous one had left}."
-      tr: "{1 Görünüşe göre gereken şey}, {2 hem bir topluluk hem de} {3 genç zihinlerin} {2 kesintisiz akışıydı}; {4 her grup} {5 bir öncekinin bıraktığını} {4 geliştiriyordu}."
+      en: "{1s What seems to have been required} {2v was} {3 both a community and} {2 a steady supply of young minds}, {4 each group refining} {5 what the previous one had left}."
+      tr: "{1 Görünüşe göre gereken şey}, {3 hem bir topluluğun bulunması hem de} {2 genç zihinlerin ardı arkası kesilmeden gelmesiydi}; {4 her grup} {5 bir öncekinin bıraktığını} {4 geliştiriyordu}."
     s15:
       en: "{1s The school} {2v supplied} {3 both} {4 without intending to}, {5 simply by admitting a new class every year}."
       tr: "{1 Okul}, {4 böyle bir niyeti olmadan}, {5 sırf her yıl yeni bir sınıf alarak} {3 ikisini de} {2 sağladı}."

@@ -29,7 +29,7 @@ paragraphs:
       structure: conditional
       note: "“otherwise” söylenmemiş bir koşulun yerini tutar: “o tanıdık olmasaydı”. “would have escaped” bu yüzden kullanılmıştır."
     s7:
-      en: "{1sv It is} {5 across such slender bridges} {1 that} {2 rumours, techniques and opportunities} {3 are disseminated} {4 from one cluster of people to another}."
+      en: "{1 It is} {5 across such slender bridges} {1 that} {2s rumours, techniques and opportunities} {3v are disseminated} {4 from one cluster of people to another}."
       tr: "{2 Söylentiler, teknikler ve fırsatlar} {4 bir insan kümesinden ötekine} {1 işte} {5 böyle incecik köprüler üzerinden} {3 yayılır}."
       structure: cleft
       note: "“It is” ile “that” arasına bu kez bir edat öbeği alınmıştır. Türkçede aynı vurguyu “işte” sözcüğü ve yükleme yakınlık sağlar."

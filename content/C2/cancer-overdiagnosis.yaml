@@ -30,8 +30,8 @@ paragraphs:
       en: "{1s Autopsies} {2 of elderly men who died of unrelated causes}, {3 for instance}, {4v reveal} {5 latent prostate cancer} {6 in a proportion} {7 that dwarfs the share of men it actually kills}."
       tr: "{3 Örneğin} {2 başka nedenlerle ölen yaşlı erkeklere yapılan} {1 otopsiler}, {7 hastalığın gerçekten öldürdüğü erkeklerin payını gölgede bırakan} {6 bir oranda} {5 gizli prostat kanseri} {4 ortaya çıkarır}."
     s7:
-      en: "{1 Perversely}, {2sv it is} {3 these sluggish cases} {2 that} {4 periodic testing is best at catching}, {5 because they linger for years}, {6 whereas the most aggressive} {7 may surface and spread} {8 between two appointments}."
-      tr: "{1 İşin tersliğine bakın ki} {4 düzenli aralıklarla yapılan testlerin en iyi yakaladığı}, {2 tam da} {3 bu ağır ilerleyen vakalardır}; {5 çünkü bunlar yıllarca varlığını sürdürür}, {6 en saldırgan olanlar ise} {8 iki randevu arasında} {7 ortaya çıkıp yayılabilir}."
+      en: "{1 Perversely}, {2 it is} {3 these sluggish cases} {2 that} {4s periodic testing} {9v is best at catching}, {5 because they linger for years}, {6 whereas the most aggressive} {7 may surface and spread} {8 between two appointments}."
+      tr: "{1 İşin tersliğine bakın ki} {4 düzenli aralıklarla yapılan testlerin} {9 en iyi yakaladığı}, {2 tam da} {3 bu ağır ilerleyen vakalardır}; {5 çünkü bunlar yıllarca varlığını sürdürür}, {6 en saldırgan olanlar ise} {8 iki randevu arasında} {7 ortaya çıkıp yayılabilir}."
       structure: cleft
       note: "“it is … that” ile öne çekilen “these sluggish cases” aslında “catching” fiilinin nesnesidir. Vurguyu Türkçede “tam da” karşılar."
   - s8:

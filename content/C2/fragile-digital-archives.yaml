@@ -50,7 +50,7 @@ paragraphs:
       tr: "{3 Üstelik} {1 kendi gündelik kayıtlarımızın büyük bölümü}, {4 bunları saklamakla yükümlü olmayan} {5 ve} {6 aklına estiği anda} {5 gözden çıkarabilecek} {2 şirketlere emanet edilmiştir}."
     s12:
       en: "{1s The social network Myspace} {2v admitted in 2019} {3 that} {4 twelve years of its users’ music} {3 had vanished}, {5 reportedly in a botched transfer between servers}."
-      tr: "{1 Sosyal ağ Myspace}, {4 kullanıcılarının on iki yıllık müziğinin}, {5 bildirildiğine göre sunucular arasında beceriksizce yapılan bir aktarımda} {3 yok olduğunu} {2 2019’da kabul etti}."
+      tr: "{1 Sosyal ağ Myspace}, {4 kullanıcılarına ait on iki yıllık müzik birikiminin} {3 yok olduğunu} {2 2019’da kabul etti}; {5 bildirildiğine göre bu, sunucular arasında beceriksizce yapılan bir aktarım sırasında olmuştu}."
   - s13:
       en: "{1 Even so}, {2s predictions of a digital dark age} {3v are probably overblown}, {4 given that} {5 a minute fraction of today’s output} {6 would exceed} {7 everything that remains from the Middle Ages}."
       tr: "{1 Yine de} {5 bugün üretilenlerin çok küçük bir bölümünün bile} {7 Orta Çağ’dan kalan her şeyi} {6 aşacağı} {4 düşünülürse}, {2 dijital karanlık çağ öngörüleri} {3 büyük olasılıkla abartılıdır}."

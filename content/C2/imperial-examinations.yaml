@@ -132,7 +132,7 @@ questions:
     why: İzleyiciler hayal kırıklığına uğradığına göre film beklentiyi karşılayamamıştır (“live up to”). “fall short of” de bu adla kullanılır ama “hardly” ile anlam tersine döner.
   g3:
     gap: The territory is ____ independent, but in practice its neighbour controls everything from its budget to its borders.
-    options: [genuinely, arduously, nominally, fiercely]
+    options: [genuinely, arduously, nominally, wholly]
     answer: C
-    why: “in practice” ile karşıtlık kuran sözcük “nominally”, yani “kâğıt üzerinde” olmalıdır. “genuinely” gerçekten bağımsız demek olur ve cümlenin devamıyla çelişir.
+    why: “in practice” ile karşıtlık kuran sözcük “nominally”, yani “kâğıt üzerinde” olmalıdır. “genuinely” (gerçekten) ve “wholly” (tümüyle) cümlenin devamıyla çelişir.
 allowedSpellings: [examinees, uzanılamayacak, Song, kâğıt, kâtiplerce, kâtip]

@@ -18,7 +18,7 @@ paragraphs:
       en: "{1s British royal pageantry}, {2 once notoriously inept}, {3v attained} {4 its present polish} {5 only as the monarch’s actual power was ebbing away}."
       tr: "{2 Bir zamanlar beceriksizliğiyle ün salmış olan} {1 Britanya kraliyet törenleri}, {4 bugünkü inceliğine} {5 ancak hükümdarın gerçek gücü eriyip giderken} {3 ulaştı}."
     s4:
-      en: "{1sv It is precisely} {2 when industry and migration have dissolved older loyalties} {1 that} {3 rulers} {4 hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
+      en: "{1 It is precisely} {2 when industry and migration have dissolved older loyalties} {1 that} {3s rulers} {4v hark back to} {5 an imagined past}, {6 hoping to allay the unease} {7 that change provokes}."
       tr: "{3 Yöneticiler}, {1 tam da} {2 sanayi ile göç eski bağlılıkları çözdüğünde}, {7 değişimin uyandırdığı} {6 tedirginliği yatıştırma umuduyla} {5 hayalî bir geçmişi} {4 anmaya yönelir}."
       structure: cleft
       note: "“It is … that” çerçevesi burada bir zaman cümleciğini vurgular. Çerçeveyi atınca asıl cümle kalır: “rulers hark back … when …”."

@@ -36,7 +36,7 @@ paragraphs:
       structure: idiom
       note: "“have yet to + fiil” biçimce olumlu, anlamca olumsuzdur: “henüz … olmamış”."
     s8:
-      en: "{1v It is}, {2 Bainbridge concluded}, {3s the most successful systems}, {4 those that hardly ever require intervention}, {1 that} {5 may need} {6 the heaviest investment in human training}."
+      en: "{1 It is}, {2 Bainbridge concluded}, {3s the most successful systems}, {4 those that hardly ever require intervention}, {1 that} {5v may need} {6 the heaviest investment in human training}."
       tr: "{2 Bainbridge’in vardığı sonuca göre}, {6 insan eğitimine en büyük yatırımı} {5 gerektirebilecek olanlar}, {1 tam da} {3 en başarılı sistemlerdir}; yani {4 neredeyse hiç müdahale istemeyenler}."
       structure: cleft
       note: "“It is … that” çerçevesinin içine iki ara söz girmiş. Onları atınca “It is the most successful systems that may need …” kalır."

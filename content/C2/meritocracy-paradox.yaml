@@ -53,7 +53,7 @@ paragraphs:
       tr: "{1 Bir aristokrat}, {3 mülkünün bir rastlantı eseri olduğundan} {2 hiç değilse kuşkulanabilirdi}; {4 o toprağı işleyen ırgat ise} {6 kendisinin daha akıllı olduğunu bilerek} {5 teselli bulabilirdi}."
     s13:
       en: "{1 Remove} {2 the element of acknowledged luck}, {1 and} {3s the successful} {4v succumb to hubris}, {5 while the rest are invited} {6 to read their disappointments} {7 as an accurate verdict on their worth}."
-      tr: "{2 Varlığı kabul edilen şans payını} {1 ortadan kaldırırsanız} {3 başarılı olanlar} {4 kibre yenik düşer}, {5 geri kalanlardan ise} {6 hayal kırıklıklarını} {7 değerleri hakkında isabetli bir hüküm olarak} {6 yorumlamaları} {5 beklenir}."
+      tr: "{2 Şansın da bir payı olduğu kabulünü} {1 ortadan kaldırırsanız} {3 başarılı olanlar} {4 kibre yenik düşer}; {5 geri kalanlardan ise} {6 hayal kırıklıklarını} {7 kendi değerleri hakkında verilmiş isabetli bir hüküm olarak} {6 yorumlamaları} {5 beklenir}."
       structure: conditional
       note: "“Emir + and + cümle” kalıbı gizli bir koşuldur: “Remove …, and …” = “If you remove …, …”. “the successful” çoğul bir addır: “başarılı olanlar”."
     s14:
@@ -71,7 +71,7 @@ paragraphs:
       en: "{1s Competence} {2v settles} {3 the first} {4 tolerably well}, {5v but has nothing to say} {6 about whether the surgeon should earn} {7 three or thirty times as much} {8 as the person who disinfects the operating theatre}."
       tr: "{1 Yetkinlik} {3 ilk soruyu} {4 yeterince iyi} {2 çözer}; {5 ama} {6 cerrahın} {8 ameliyathaneyi dezenfekte eden kişinin} {7 üç katını mı yoksa otuz katını mı} {6 kazanması gerektiği konusunda} {5 söyleyecek sözü yoktur}."
     s18:
-      en: "{1sv It is} {2 on that second question} {1 that} {3 the winners}, {4 so eloquent about the rules of the race}, {5 have been} {6 conspicuously} {5 reticent}."
+      en: "{1 It is} {2 on that second question} {1 that} {3s the winners}, {4 so eloquent about the rules of the race}, {5v have been} {6 conspicuously} {5 reticent}."
       tr: "{4 Yarışın kuralları konusunda onca güzel konuşan} {3 kazananlar}, {1 işte} {2 bu ikinci soruda} {6 göze batacak ölçüde} {5 ketum kalmıştır}."
       structure: cleft
       note: "“It is … that” çerçevesi “on that second question” öbeğini vurgular. İlk “that” “o” anlamındadır; çerçeveyi kapatan ikincisidir."

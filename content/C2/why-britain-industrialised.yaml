@@ -45,7 +45,7 @@ paragraphs:
       tr: "{1 Asya’dan gelen kanıtlar} {3 bütün bu kuramları} {2 ilgilendirir}; {4 çünkü} {7 Kenneth Pomeranz’ın öne sürdüğü gibi} {6 Çin’in en zengin yörelerinde} {5 benzer piyasalar ve yaşam standartları bulunuyorduysa} {8 Britanya’nın kendi meziyetleri her şeyi açıklayamaz}."
     s11:
       en: "{1s He} {2v stresses} {3 two strokes of luck}: {4 coal that lay conveniently close to navigable water}, {5 and American land} {6 that spared Britain} {7 the necessity of growing its own fibre}."
-      tr: "{1 Pomeranz} {3 iki talihli rastlantıyı} {2 vurgular}: {4 gemilerin işleyebildiği sulara elverişli bir yakınlıkta bulunan kömür} {5 ve} {6 Britanya’yı} {7 kendi elyafını yetiştirme zorunluluğundan} {6 kurtaran} {5 Amerika toprakları}."
+      tr: "{1 Pomeranz} {3 iki talihli rastlantıyı} {2 vurgular}: {4 gemilerin işleyebildiği sulara yakınlığıyla kolaylık sağlayan kömür} {5 ve} {6 Britanya’yı} {7 kendi elyafını yetiştirme zorunluluğundan} {6 kurtaran} {5 Amerika toprakları}."
     s12:
       en: "{1s “Luck”} {2v is something of a euphemism} {3 here}, {4 given that} {5 the land was seized by force}, {6 the cotton was picked by slaves} {7 and the mills grew up} {8 behind barriers erected against Indian cloth}."
       tr: "{5 Toprağın zorla ele geçirildiği}, {6 pamuğu kölelerin topladığı} {7 ve fabrikaların} {8 Hint kumaşına karşı konan engellerin ardında} {7 büyüdüğü} {4 düşünülürse} {1 “talih”} {3 burada} {2 bir tür örtmecedir}."

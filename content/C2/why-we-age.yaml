@@ -31,7 +31,7 @@ paragraphs:
       note: "“however + sıfat” “ancak” değil, “ne kadar … olursa olsun” demektir. Cümlenin sonundaki “may be” düşmüştür."
     s6:
       en: "{1s A third theory} {2v holds} {3 that} {4 energy spent on staving off decay} {3 is diverted from reproduction}, {5 making lavish repair a poor investment} {6 for anything likely to be eaten}."
-      tr: "{1 Üçüncü bir kuram}, {4 yıpranmayı savuşturmaya harcanan enerjinin} {3 üremenin payından kesildiğini}, {5 bunun da bol keseden onarımı}, {6 yem olması muhtemel her canlı için} {5 kötü bir yatırım kıldığını} {2 savunur}."
+      tr: "{1 Üçüncü bir kuram}, {4 yıpranmayı savuşturmaya harcanan enerjinin} {3 üremenin payından kesildiğini}, {5 bu yüzden} {6 yem olması muhtemel her canlı için} {5 onarıma bolca kaynak ayırmanın kötü bir yatırım olduğunu} {2 savunur}."
     s7:
       en: "{1s Longevity} {2v should therefore evolve} {3 wherever life is comparatively safe}, and {4s bats}, {5 which can fly from danger}, {6v do indeed outlive mice of similar weight} {7 several times over}."
       tr: "{2 O hâlde} {3 yaşamın görece güvenli olduğu her yerde} {1 uzun ömrün} {2 evrimleşmesi beklenir}; {5 tehlikeden uçarak kaçabilen} {4 yarasalar} {6 gerçekten de benzer ağırlıktaki farelerden} {7 kat kat} {6 uzun yaşar}."
