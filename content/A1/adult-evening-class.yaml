@@ -85,7 +85,7 @@ keyWords:
     example: I don’t understand this question.
     synonymsEn: [follow, get, grasp, comprehend]
     synonymsTr: [kavramak, idrak etmek, anlam vermek]
-    otherSensesTr: [anlayış göstermek, bilmek]
+    otherSensesTr: [anlayış göstermek, bilmek, yorumlamak, sonucunu çıkarmak]
   - lemma: shy
     pos: adjective
     in: s9
@@ -93,6 +93,7 @@ keyWords:
     example: My son is shy with new people.
     synonymsEn: [timid, quiet, nervous, reserved]
     synonymsTr: [sıkılgan, mahcup, ürkek, içine kapanık]
+    otherSensesTr: [tereddütlü, isteksiz, utanmış, eksik]
   - lemma: mistake
     pos: noun
     in: s10
@@ -110,7 +111,7 @@ keyWords:
     example: She practises the piano every evening.
     synonymsEn: [train, rehearse, exercise, study]
     synonymsTr: [pratik yapmak, çalışmak, prova yapmak, egzersiz yapmak]
-    otherSensesTr: [uygulamak, icra etmek]
+    otherSensesTr: [uygulamak, icra etmek, yapmak, tekrarlamak]
 questions:
   q1:
     ask: Why does Nermin want to learn English?

@@ -60,11 +60,11 @@ keyWords:
   - lemma: low
     pos: adjective
     in: s1
-    tr: alçak
+    tr: alçak, yüksek olmayan
     example: The wall is low, so the dog can jump over it.
     synonymsEn: [not high, low-lying, flat, short]
     synonymsTr: [basık, engin, aşağıda, alçakta]
-    otherSensesTr: [düşük, az, kısık, keyifsiz]
+    otherSensesTr: [düşük, az, kısık, keyifsiz, hafif, sığ, yetersiz, kalitesiz, ucuz, sessiz, yumuşak, küçük, kıt, güçsüz, çok az, sınırlı, mütevazı, zayıf, bitkin, kısa]
   - lemma: season
     pos: noun
     in: s2
@@ -72,7 +72,7 @@ keyWords:
     example: Spring is my favourite season.
     synonymsEn: [time of year, period, time]
     synonymsTr: [sezon, dönem, zaman]
-    otherSensesTr: [baharat katmak]
+    otherSensesTr: [baharat katmak, süre]
   - lemma: rise
     pos: verb
     in: s2
@@ -80,7 +80,7 @@ keyWords:
     example: The lake rises by a metre every spring.
     synonymsEn: [go up, climb, increase, grow]
     synonymsTr: [kabarmak, artmak, yukarı çıkmak]
-    otherSensesTr: [doğmak, ayağa kalkmak, artış]
+    otherSensesTr: [doğmak, ayağa kalkmak, artış, hızla yükselmek, yüzeye çıkmak, çoğalmak, kalkmak, ayaklanmak, şişmek]
   - lemma: build
     pos: verb
     in: s6
@@ -89,7 +89,7 @@ keyWords:
     example: They want to build a hospital in our town.
     synonymsEn: [construct, make, put up, create]
     synonymsTr: [yapmak, kurmak, dikmek]
-    otherSensesTr: [geliştirmek, vücut yapısı]
+    otherSensesTr: [geliştirmek, vücut yapısı, oluşturmak, artırmak]
   - lemma: village
     pos: noun
     in: s7

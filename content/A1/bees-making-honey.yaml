@@ -63,7 +63,7 @@ keyWords:
     example: These apples are red and very sweet.
     synonymsEn: [sugary, sweetened, honeyed]
     synonymsTr: [şekerli, ballı, şerbetli]
-    otherSensesTr: [sevimli, hoş, şeker, şekerleme]
+    otherSensesTr: [sevimli, hoş, şeker, şekerleme, kibar, taze, yumuşak]
   - lemma: collect
     pos: verb
     in: s3
@@ -72,7 +72,7 @@ keyWords:
     example: The farmer collects the eggs every morning.
     synonymsEn: [gather, pick up, pick, bring together]
     synonymsTr: [biriktirmek, derlemek, bir araya getirmek]
-    otherSensesTr: [koleksiyon yapmak, gidip almak, tahsil etmek]
+    otherSensesTr: [koleksiyon yapmak, gidip almak, tahsil etmek, toplanmak, almak, parça parça toplamak, azar azar toplamak, stoklamak, birikmek, vergi toplamak]
   - lemma: full
     pos: adjective
     in: s5
@@ -81,7 +81,7 @@ keyWords:
     pattern: full of something
     synonymsEn: [filled, packed, loaded, crowded]
     synonymsTr: [dolmuş, dopdolu, yüklü]
-    otherSensesTr: [tok, tam, bütün]
+    otherSensesTr: [tok, tam, bütün, eksiksiz, tüm, kalabalık, ayrıntılı]
   - lemma: then
     pos: linker
     in: s8
@@ -90,7 +90,7 @@ keyWords:
     example: I have breakfast, and then I walk to work.
     synonymsEn: [next, after that, afterwards, later, after]
     synonymsTr: [daha sonra, ondan sonra, arkasından]
-    otherSensesTr: [o zaman, öyleyse, o hâlde, bu yüzden]
+    otherSensesTr: [o zaman, öyleyse, o hâlde, bu yüzden, bunun üzerine, dolayısıyla, bu nedenle, buna göre, ayrıca, ki buna göre]
   - lemma: together
     pos: adverb
     in: s10
@@ -98,6 +98,7 @@ keyWords:
     example: On Sundays, my family cooks together.
     synonymsEn: [jointly, as a group, with each other, at the same time]
     synonymsTr: [beraber, bir arada, hep beraber, aynı anda]
+    otherSensesTr: [art arda]
   - lemma: dry
     pos: verb
     in: s11

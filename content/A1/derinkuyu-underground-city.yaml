@@ -65,7 +65,7 @@ keyWords:
     pattern: two metres deep
     synonymsEn: [far down, bottomless, profound]
     synonymsTr: [derinliğinde, derinlikte, dipsiz]
-    otherSensesTr: [koyu, kalın, yoğun]
+    otherSensesTr: [koyu, kalın, yoğun, ağır, şiddetli]
   - lemma: enemy
     pos: noun
     in: s6
@@ -82,7 +82,7 @@ keyWords:
     pattern: hide from someone
     synonymsEn: [take cover, shelter, keep out of sight]
     synonymsTr: [gizlenmek, sığınmak, sinmek]
-    otherSensesTr: [saklamak, gizlemek, post]
+    otherSensesTr: [saklamak, gizlemek, post, örtmek, pusuda beklemek]
   - lemma: bring
     pos: verb
     in: s7
@@ -91,7 +91,7 @@ keyWords:
     pattern: bring A to B
     synonymsEn: [carry, take, fetch]
     synonymsTr: [yanında getirmek, yanına almak, taşımak]
-    otherSensesTr: [yol açmak, kazandırmak]
+    otherSensesTr: [yol açmak, kazandırmak, neden olmak, sağlamak, götürmek]
   - lemma: narrow
     pos: adjective
     in: s10
@@ -99,7 +99,7 @@ keyWords:
     example: This street is too narrow for a bus.
     synonymsEn: [thin, tight, small]
     synonymsTr: [daracık, ensiz, ince]
-    otherSensesTr: [sınırlı, daraltmak, daralmak]
+    otherSensesTr: [sınırlı, daraltmak, daralmak, kısıtlı, sıkı, dar görüşlü]
   - lemma: through
     pos: preposition
     in: s11
@@ -107,7 +107,7 @@ keyWords:
     example: The train goes through a long tunnel.
     synonymsEn: [via, by way of, across]
     synonymsTr: [arasından, içinden geçerek, bir ucundan öbür ucuna]
-    otherSensesTr: [boyunca, aracılığıyla, sayesinde]
+    otherSensesTr: [boyunca, aracılığıyla, sayesinde, yüzünden, nedeniyle, -den dolayı, arasında, sırasında]
 questions:
   q1:
     ask: Why do the families go under the ground?

@@ -66,7 +66,7 @@ keyWords:
     pattern: mix A with B
     synonymsEn: [blend, combine, stir]
     synonymsTr: [harmanlamak, katmak, birleştirmek, karmak]
-    otherSensesTr: [karışmak, karışım, kaynaşmak]
+    otherSensesTr: [karışmak, karışım, kaynaşmak, birbirine karıştırmak, arasına karışmak, bir araya getirmek]
   - lemma: brush
     pos: noun
     in: s5
@@ -82,7 +82,7 @@ keyWords:
     example: Her long dress touches the floor.
     synonymsEn: [contact, feel, brush, reach]
     synonymsTr: [temas etmek, ellemek, el sürmek]
-    otherSensesTr: [duygulandırmak, dokunuş, temas]
+    otherSensesTr: [duygulandırmak, dokunuş, temas, etkilemek, ulaşmak]
   - lemma: drop
     pos: noun
     in: s7
@@ -92,7 +92,7 @@ keyWords:
     pattern: a drop of something
     synonymsEn: [droplet, drip, spot]
     synonymsTr: [damlacık, katre, zerre]
-    otherSensesTr: [düşürmek, düşmek, düşüş, bırakmak]
+    otherSensesTr: [düşürmek, düşmek, düşüş, bırakmak, ani düşüş, uçurum, çöküş]
   - lemma: become
     pos: verb
     in: s10
@@ -101,7 +101,7 @@ keyWords:
     example: Water becomes ice on very cold days.
     synonymsEn: [turn into, change into, get, grow]
     synonymsTr: [hâline gelmek, hâlini almak, oluvermek]
-    otherSensesTr: [yakışmak]
+    otherSensesTr: [yakışmak, yaraşmak]
   - lemma: carefully
     pos: adverb
     in: s12
@@ -109,6 +109,7 @@ keyWords:
     example: Please drive carefully in the snow.
     synonymsEn: [with care, cautiously, gently]
     synonymsTr: [dikkatlice, özenle, itinayla, titizlikle]
+    otherSensesTr: [nazikçe, incitmeden, ayrıntılı olarak]
 questions:
   q1:
     ask: Why does the artist put something from a plant in the water?

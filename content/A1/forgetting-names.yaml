@@ -67,7 +67,7 @@ keyWords:
     pattern: meet someone
     synonymsEn: [get to know, be introduced to, come across]
     synonymsTr: [tanımak, tanış olmak, karşılaşmak]
-    otherSensesTr: [buluşmak, karşılamak, toplanmak, görüşmek]
+    otherSensesTr: [buluşmak, karşılamak, toplanmak, görüşmek, bir noktada birleşmek, bir araya gelmek]
   - lemma: forget
     pos: verb
     in: s4
@@ -93,7 +93,7 @@ keyWords:
     pattern: busy with something
     synonymsEn: [occupied, engaged, not free]
     synonymsTr: [yoğun, işi olan, dolu]
-    otherSensesTr: [kalabalık, işlek, hareketli]
+    otherSensesTr: [kalabalık, işlek, hareketli, canlı]
   - lemma: almost
     pos: adverb
     in: s10
@@ -101,6 +101,7 @@ keyWords:
     example: It is almost ten o’clock.
     synonymsEn: [nearly, practically, about]
     synonymsTr: [hemen hemen, az kalsın, yaklaşık, adeta]
+    otherSensesTr: [neredeyse tümüyle, aşağı yukarı, yaklaşık olarak]
   - lemma: repeat
     pos: verb
     in: s11
@@ -108,7 +109,7 @@ keyWords:
     example: Can you repeat your phone number, please?
     synonymsEn: [say again, restate, do again]
     synonymsTr: [tekrar etmek, yinelemek, yeniden söylemek]
-    otherSensesTr: [tekrar, yeniden yapmak]
+    otherSensesTr: [tekrar, yeniden yapmak, yinelenmek, aynısını yapmak, tekrarlanmak]
 questions:
   q1:
     ask: Why do we often not listen well to a new name?

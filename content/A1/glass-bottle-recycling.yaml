@@ -58,7 +58,7 @@ keyWords:
     example: The fridge is empty, so let’s go shopping.
     synonymsEn: [vacant, bare, unfilled, free]
     synonymsTr: [bomboş, içi boş, boşalmış]
-    otherSensesTr: [boşaltmak, anlamsız, ıssız]
+    otherSensesTr: [boşaltmak, anlamsız, ıssız, yoksun, boşuna, boşta, aç]
   - lemma: ground
     pos: noun
     in: s2
@@ -66,7 +66,7 @@ keyWords:
     example: Potatoes grow in the ground.
     synonymsEn: [earth, soil, land, floor]
     synonymsTr: [zemin, arazi, yeryüzü]
-    otherSensesTr: [saha, alan, gerekçe, neden]
+    otherSensesTr: [saha, alan, gerekçe, neden, sebep, kara, dip, tarla]
   - lemma: break
     pos: verb
     in: s4
@@ -75,7 +75,7 @@ keyWords:
     pattern: break something into pieces
     synonymsEn: [smash, crush, crack, shatter]
     synonymsTr: [parçalamak, bölmek, ufalamak]
-    otherSensesTr: [kırılmak, bozmak, bozulmak, mola, ara]
+    otherSensesTr: [kırılmak, bozmak, bozulmak, mola, ara, koparmak, kopmak, kuralları çiğnemek, çiğnemek, ihlal etmek, kesmek, yarmak, çözmek, haber vermek, patlamak, aşmak, ayırmak]
   - lemma: soft
     pos: adjective
     in: s6
@@ -83,7 +83,7 @@ keyWords:
     example: Butter is soft on a hot day.
     synonymsEn: [tender, flexible, spongy]
     synonymsTr: [yumuşacık, esnek, gevşek]
-    otherSensesTr: [hafif, kısık, sessiz, nazik]
+    otherSensesTr: [hafif, kısık, sessiz, nazik, hoşgörülü, alçak, uysal, kolay, soluk, güçsüz, narin, hassas, tatlı]
   - lemma: again
     pos: adverb
     in: s7
@@ -94,12 +94,12 @@ keyWords:
   - lemma: save
     pos: verb
     in: s9
-    tr: tasarruf sağlamak
+    tr: tasarruf etmek
     example: Short showers save a lot of water.
     pattern: save energy / time / money
     synonymsEn: [conserve, economise on, use less, keep]
     synonymsTr: [tasarruf etmek, az harcamak, idareli kullanmak]
-    otherSensesTr: [kurtarmak, biriktirmek, kaydetmek, saklamak, korumak]
+    otherSensesTr: [kurtarmak, biriktirmek, kaydetmek, saklamak, korumak, ayırmak, depolamak, kazandırmak, tasarruf sağlamak]
 questions:
   q1:
     ask: What happens to the old bottles first at the factory?

@@ -58,7 +58,7 @@ keyWords:
     example: Can you guess my age?
     synonymsEn: [estimate, predict, work out]
     synonymsTr: [kestirmek, bilmek, tahminde bulunmak]
-    otherSensesTr: [sanmak, zannetmek, tahmin]
+    otherSensesTr: [sanmak, zannetmek, tahmin, varsaymak, öngörmek]
   - lemma: common
     pos: adjective
     in: s4
@@ -66,7 +66,7 @@ keyWords:
     example: Mehmet is a common name in Türkiye.
     synonymsEn: [usual, widespread, popular, frequent]
     synonymsTr: [sık görülen, sık rastlanan, bilindik, olağan]
-    otherSensesTr: [ortak, sıradan, genel]
+    otherSensesTr: [ortak, sıradan, genel, alışılmış, basit]
   - lemma: choose
     pos: verb
     in: s6
@@ -74,7 +74,7 @@ keyWords:
     example: You can choose fish or chicken.
     synonymsEn: [pick, select, decide on, opt for]
     synonymsTr: [tercih etmek, belirlemek, seçim yapmak]
-    otherSensesTr: [karar vermek]
+    otherSensesTr: [karar vermek, uygun bulmak, yeğlemek]
   - lemma: account
     pos: noun
     in: s9
@@ -82,7 +82,7 @@ keyWords:
     example: I have one email account for work and one for friends.
     synonymsEn: [profile, login, membership]
     synonymsTr: [kullanıcı hesabı, üyelik, profil]
-    otherSensesTr: [anlatı, açıklama, rapor]
+    otherSensesTr: [anlatı, açıklama, rapor, kısa öykü, tanık ifadesi, fatura, yorum, neden, sebep, müşteri, hikâye, anekdot]
   - lemma: share
     pos: verb
     in: s11
@@ -91,7 +91,7 @@ keyWords:
     pattern: share A with B
     synonymsEn: [tell, give out, pass on, reveal]
     synonymsTr: [söylemek, başkasına vermek, açıklamak]
-    otherSensesTr: [bölüşmek, ortak kullanmak, pay, hisse]
+    otherSensesTr: [bölüşmek, ortak kullanmak, pay, hisse, bölmek, dağıtmak, katılmak, anlatmak]
   - lemma: secret
     pos: adjective
     in: s13
@@ -99,7 +99,7 @@ keyWords:
     example: The plan for her birthday party is secret.
     synonymsEn: [private, hidden, confidential]
     synonymsTr: [saklı, mahrem, özel]
-    otherSensesTr: [sır, giz, püf noktası]
+    otherSensesTr: [sır, giz, püf noktası, örtük, ketum]
 questions:
   q1:
     ask: What problem does the writer see with your cat’s name as a password?

@@ -94,7 +94,7 @@ keyWords:
     example: Don’t tell her about the party, because it is a surprise.
     synonymsEn: [shock, something unexpected, wonder]
     synonymsTr: [şaşırtıcı şey, umulmadık olay, şok]
-    otherSensesTr: [şaşkınlık, şaşırtmak, hayret]
+    otherSensesTr: [şaşkınlık, şaşırtmak, hayret, beklenmedik durum]
   - lemma: respect
     pos: noun
     in: s14

@@ -61,6 +61,7 @@ keyWords:
     example: I can’t sleep well in a strange bed.
     synonymsEn: [unfamiliar, odd, unusual, foreign, different]
     synonymsTr: [garip, alışılmadık, değişik, acayip, farklı, bilinmedik]
+    otherSensesTr: [şaşırtıcı, olağanüstü]
   - lemma: often
     pos: adverb
     in: s5
@@ -68,6 +69,7 @@ keyWords:
     example: We often eat fish on Fridays.
     synonymsEn: [frequently, regularly, usually, a lot]
     synonymsTr: [sıklıkla, çoğu zaman, sıkça, genellikle]
+    otherSensesTr: [çoğunlukla]
   - lemma: habit
     pos: noun
     in: s7
@@ -76,7 +78,7 @@ keyWords:
     example: A walk after dinner is a good habit.
     synonymsEn: [routine, custom, practice]
     synonymsTr: [âdet, huy, rutin]
-    otherSensesTr: [bağımlılık]
+    otherSensesTr: [bağımlılık, gelenek, kendine özgü huy]
   - lemma: sit down
     pos: phrasal verb
     in: s9

@@ -65,7 +65,7 @@ keyWords:
     pattern: press a button
     synonymsEn: [push, tap, click]
     synonymsTr: [bastırmak, itmek, tıklamak]
-    otherSensesTr: [basın, ütülemek, sıkmak, baskı yapmak]
+    otherSensesTr: [basın, ütülemek, sıkmak, baskı yapmak, sıkıştırmak, ısrar etmek, dayatmak, ısrarla öğütlemek, zorlamak, ezmek]
   - lemma: floor
     pos: noun
     in: s2
@@ -74,7 +74,7 @@ keyWords:
     pattern: on the third floor
     synonymsEn: [storey, level, deck]
     synonymsTr: [bina katı, seviye, düzey]
-    otherSensesTr: [yer, zemin, döşeme, taban]
+    otherSensesTr: [yer, zemin, döşeme, taban, dip]
   - lemma: heavy
     pos: adjective
     in: s7
@@ -82,7 +82,7 @@ keyWords:
     example: My bag is heavy because it is full of books.
     synonymsEn: [weighty, hard to lift, massive]
     synonymsTr: [okkalı, yüklü, büyük]
-    otherSensesTr: [yoğun, şiddetli, kalın]
+    otherSensesTr: [yoğun, şiddetli, kalın, zor, zorlu, aşırı, külfetli, hantal, bol]
   - lemma: safe
     pos: adjective
     in: s10
@@ -91,7 +91,7 @@ keyWords:
     pattern: safe for someone
     synonymsEn: [secure, harmless, reliable]
     synonymsTr: [emniyetli, tehlikesiz, güvenilir, emin]
-    otherSensesTr: [güvende, kasa, sağ salim]
+    otherSensesTr: [güvende, kasa, sağ salim, zararsız, sağlam, zarar görmemiş, hasarsız, sapasağlam, ihtiyatlı]
   - lemma: carry
     pos: verb
     in: s12
@@ -99,7 +99,7 @@ keyWords:
     example: This boat can carry twenty people.
     synonymsEn: [hold, support, bear, take, bring]
     synonymsTr: [kaldırmak, götürmek, çekmek, tutmak]
-    otherSensesTr: [yanında bulundurmak, iletmek]
+    otherSensesTr: [yanında bulundurmak, iletmek, getirmek, nakletmek, aktarmak, içermek, barındırmak]
   - lemma: without
     pos: preposition
     in: s15
@@ -108,6 +108,7 @@ keyWords:
     pattern: without something
     synonymsEn: [with no, lacking, minus]
     synonymsTr: [olmaksızın, yokken, yoksun]
+    otherSensesTr: [dışında]
 questions:
   q1:
     ask: Why does a lift have a heavy block?

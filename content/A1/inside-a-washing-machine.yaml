@@ -57,11 +57,12 @@ keyWords:
   - lemma: turn on
     pos: phrasal verb
     in: s1
-    tr: çalıştırmak, açmak
+    tr: açmak, çalıştırmak
     example: It is dark in here, so please turn on the light.
     pattern: turn on something / turn something on
     synonymsEn: [switch on, start, put on, activate]
     synonymsTr: [başlatmak, devreye sokmak, yakmak, düğmesine basmak]
+    otherSensesTr: [bağlı olmak, temelde bir şeye bağlı olmak, dayanmak]
   - lemma: happen
     pos: verb
     in: s2
@@ -70,7 +71,7 @@ keyWords:
     example: Many accidents happen in the kitchen.
     synonymsEn: [occur, take place, go on]
     synonymsTr: [gerçekleşmek, yaşanmak, olup bitmek]
-    otherSensesTr: [başına gelmek, denk gelmek]
+    otherSensesTr: [başına gelmek, denk gelmek, ortaya çıkmak]
   - lemma: hole
     pos: noun
     in: s3
@@ -80,7 +81,7 @@ keyWords:
     pattern: a hole in something
     synonymsEn: [opening, gap, space]
     synonymsTr: [açıklık, boşluk, gözenek]
-    otherSensesTr: [çukur, oyuk, in]
+    otherSensesTr: [çukur, oyuk, in, yuva, açık, kusur, zor durum]
   - lemma: heat
     pos: verb
     in: s4
@@ -89,7 +90,7 @@ keyWords:
     example: Heat the soup for five minutes.
     synonymsEn: [warm, warm up, heat up, boil]
     synonymsTr: [kızdırmak, ılıtmak, sıcaklığını artırmak]
-    otherSensesTr: [ısı, sıcaklık, ısınmak]
+    otherSensesTr: [ısı, sıcaklık, ısınmak, kızışmak]
   - lemma: wet
     pos: adjective
     in: s9
@@ -105,7 +106,7 @@ keyWords:
     example: The box is big, but there is nothing inside.
     synonymsEn: [within, in, indoors]
     synonymsTr: [içerisinde, iç kısmında, içeri]
-    otherSensesTr: [içine, iç, iç taraf]
+    otherSensesTr: [içine, iç, iç taraf, kapalı alanda]
 questions:
   q1:
     ask: What happens when the drum turns slowly?

@@ -71,7 +71,7 @@ keyWords:
     example: We feed the birds in the park on Sundays.
     synonymsEn: [give food to, nourish, serve]
     synonymsTr: [doyurmak, yedirmek, yem vermek, mama vermek]
-    otherSensesTr: [beslenmek, yem]
+    otherSensesTr: [beslenmek, yem, sağlamak]
   - lemma: dangerous
     pos: adjective
     in: s9
@@ -79,6 +79,7 @@ keyWords:
     example: It is dangerous to swim in this river.
     synonymsEn: [unsafe, risky, harmful]
     synonymsTr: [riskli, güvensiz, sakıncalı]
+    otherSensesTr: [zararlı]
   - lemma: neighbour
     pos: noun
     in: s10
@@ -102,7 +103,7 @@ keyWords:
     example: The children are always hungry after school.
     synonymsEn: [starving, ready to eat, peckish]
     synonymsTr: [acıkmış, karnı aç, karnı acıkmış]
-    otherSensesTr: [istekli]
+    otherSensesTr: [istekli, hırslı]
 questions:
   q1:
     ask: How do people help the cats in the cold months?

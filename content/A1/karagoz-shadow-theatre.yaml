@@ -84,7 +84,7 @@ keyWords:
     pattern: laugh at something
     synonymsEn: [giggle, chuckle, smile]
     synonymsTr: [kahkaha atmak, gülüşmek, kıkırdamak]
-    otherSensesTr: [kahkaha, gülüş, alay etmek]
+    otherSensesTr: [kahkaha, gülüş, alay etmek, gülümsemek, alaya almak]
   - lemma: voice
     pos: noun
     in: s10b

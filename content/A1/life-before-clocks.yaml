@@ -62,7 +62,7 @@ keyWords:
     example: Close your eyes and imagine a quiet beach.
     synonymsEn: [picture, think of, dream of, visualise]
     synonymsTr: [düşünmek, gözünde canlandırmak, düşlemek]
-    otherSensesTr: [sanmak, zannetmek]
+    otherSensesTr: [sanmak, zannetmek, varsaymak, tahmin etmek]
   - lemma: wake up
     pos: phrasal verb
     in: s3
@@ -70,7 +70,7 @@ keyWords:
     example: I wake up at six, but I stay in bed until seven.
     synonymsEn: [wake, awake, awaken, get up]
     synonymsTr: [uykudan kalkmak, gözünü açmak, kalkmak]
-    otherSensesTr: [uyandırmak, farkına varmak]
+    otherSensesTr: [uyandırmak, farkına varmak, yataktan kalkmak]
   - lemma: field
     pos: noun
     in: s3
@@ -79,7 +79,7 @@ keyWords:
     example: My uncle is working in his field of corn.
     synonymsEn: [farmland, land, meadow, ground]
     synonymsTr: [arazi, ekin alanı, çayır, kır]
-    otherSensesTr: [alan, saha, dal]
+    otherSensesTr: [alan, saha, dal, yer, toprak]
   - lemma: cloudy
     pos: adjective
     in: s6
@@ -87,7 +87,7 @@ keyWords:
     example: It is cloudy tonight, so we can’t see the Moon.
     synonymsEn: [overcast, grey, dull]
     synonymsTr: [kapalı, güneşsiz, puslu]
-    otherSensesTr: [bulanık]
+    otherSensesTr: [bulanık, belirsiz, muğlak, donuk, mat]
   - lemma: burn
     pos: verb
     in: s9
@@ -96,7 +96,7 @@ keyWords:
     example: Dry wood burns very well.
     synonymsEn: [be on fire, blaze, flame, glow]
     synonymsTr: [tutuşmak, alev almak, yanıp tükenmek]
-    otherSensesTr: [yakmak, yanık]
+    otherSensesTr: [yakmak, yanık, tutuşturmak, acımak, tüketmek]
   - lemma: possible
     pos: adjective
     in: s12

@@ -67,7 +67,7 @@ keyWords:
     example: This coat is too thin for winter.
     synonymsEn: [narrow, fine, slim]
     synonymsTr: [incecik, dar, ensiz]
-    otherSensesTr: [zayıf, seyrek, sulu]
+    otherSensesTr: [zayıf, seyrek, sulu, narin, yetersiz, çürük, dayanaksız, hafif, güçsüz, kıt, soluk, bünyesi zayıf]
   - lemma: but
     pos: linker
     in: s3
@@ -76,7 +76,7 @@ keyWords:
     example: The room is small, but it is clean.
     synonymsEn: [however, yet, though, although]
     synonymsTr: [fakat, ancak, lakin, oysa, yine de]
-    otherSensesTr: [hariç, dışında]
+    otherSensesTr: [hariç, dışında, bununla birlikte, buna karşılık, öte yandan]
   - lemma: shape
     pos: noun
     in: s3
@@ -93,7 +93,7 @@ keyWords:
     example: Our kitchen is very bright in the morning.
     synonymsEn: [light, shining, sunny, lit]
     synonymsTr: [ışıklı, ışıltılı, aydın]
-    otherSensesTr: [zeki, akıllı, canlı]
+    otherSensesTr: [zeki, akıllı, canlı, ışık saçan, umut verici, zekice, akıllıca, neşeli]
   - lemma: hold
     pos: verb
     in: s11
@@ -102,7 +102,7 @@ keyWords:
     example: Can you hold my bag for a minute?
     synonymsEn: [carry, grip, keep, grasp]
     synonymsTr: [elinde tutmak, kavramak, taşımak]
-    otherSensesTr: [düzenlemek, içine almak, beklemek, sahip olmak]
+    otherSensesTr: [düzenlemek, içine almak, beklemek, sahip olmak, içermek, barındırmak, yapmak, yürütmek, savunmak, ileri sürmek, saymak, olarak görmek, dayanmak, saklamak, korumak, sürdürmek, almak]
   - lemma: behind
     pos: preposition
     in: s14
@@ -110,7 +110,7 @@ keyWords:
     example: There is a small garden behind the house.
     synonymsEn: [at the back of, after, beyond]
     synonymsTr: [ardında, gerisinde, arkasına]
-    otherSensesTr: [geride, peşinde]
+    otherSensesTr: [geride, peşinde, ardından, ötesinde, altında]
 questions:
   q1:
     ask: Why does the Moon look thin on some nights?

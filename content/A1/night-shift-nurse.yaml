@@ -79,12 +79,12 @@ keyWords:
   - lemma: awake
     pos: adjective
     in: s7
-    tr: uyanık
+    tr: uyanık, uyumayan
     example: It is midnight, but the baby is still awake.
     pattern: be / stay awake
     synonymsEn: [not asleep, up, sleepless, conscious]
     synonymsTr: [uyumamış, uyanmış, ayakta, uykusuz]
-    otherSensesTr: [uyanmak, uyandırmak]
+    otherSensesTr: [uyanmak, uyandırmak, bilinçli, tetikte, farkında]
   - lemma: miss
     pos: verb
     in: s8
@@ -93,7 +93,7 @@ keyWords:
     example: My sister lives in Canada, and I miss her.
     synonymsEn: [long for, pine for, yearn for]
     synonymsTr: [hasret çekmek, özlem duymak, aramak]
-    otherSensesTr: [kaçırmak, ıskalamak, atlamak]
+    otherSensesTr: [kaçırmak, ıskalamak, atlamak, gözden kaçırmak]
   - lemma: difficult
     pos: adjective
     in: s10
@@ -102,7 +102,7 @@ keyWords:
     pattern: difficult for someone
     synonymsEn: [hard, tough, tiring]
     synonymsTr: [güç, zorlu, çetin, zahmetli, ağır]
-    otherSensesTr: [huysuz, geçimsiz]
+    otherSensesTr: [huysuz, geçimsiz, baş edilmesi güç, külfetli, karmaşık]
   - lemma: after
     pos: preposition
     in: s12
@@ -111,7 +111,7 @@ keyWords:
     example: We go for a walk after dinner.
     synonymsEn: [following, later than, past]
     synonymsTr: [ardından, sonrasında, arkasından]
-    otherSensesTr: [peşinden, peşinde]
+    otherSensesTr: [peşinden, peşinde, uygun olarak, -e uygun olarak]
 questions:
   q1:
     ask: What is the old man’s problem at night?

@@ -65,7 +65,7 @@ keyWords:
     example: The shop is near, so we walk there.
     synonymsEn: [therefore, that is why, as a result, thus]
     synonymsTr: [bu nedenle, dolayısıyla, o yüzden, bundan dolayı]
-    otherSensesTr: [öyle, çok, o kadar, böylece]
+    otherSensesTr: [öyle, çok, o kadar, böylece, sonuç olarak, -sin diye, -mesi için, bunun üzerine, buna göre, ki buna göre]
   - lemma: pay
     pos: verb
     in: s5
@@ -75,7 +75,7 @@ keyWords:
     pattern: pay a bill / pay for something
     synonymsEn: [settle, spend, cover]
     synonymsTr: [ödeme yapmak, parasını vermek, yatırmak]
-    otherSensesTr: [maaş, ücret, kazandırmak]
+    otherSensesTr: [maaş, ücret, kazandırmak, karşılamak]
   - lemma: half
     pos: noun
     in: s6
@@ -93,7 +93,7 @@ keyWords:
     pattern: the rest of something
     synonymsEn: [remainder, others, what is left, remains]
     synonymsTr: [kalan, gerisi, artan, kalan kısım]
-    otherSensesTr: [dinlenme, dinlenmek, mola]
+    otherSensesTr: [dinlenme, dinlenmek, mola, ara, rahatlama]
   - lemma: still
     pos: adverb
     in: s13

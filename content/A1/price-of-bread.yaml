@@ -61,11 +61,11 @@ keyWords:
   - lemma: cost
     pos: verb
     in: s5
-    tr: mal olmak, tutmak
+    tr: mal olmak, fiyatı olmak
     example: These shoes cost fifty pounds.
     synonymsEn: [be priced at, come to, sell for]
     synonymsTr: [fiyatı olmak, etmek, değerinde olmak]
-    otherSensesTr: [maliyet, masraf, bedel, fiyat]
+    otherSensesTr: [maliyet, masraf, bedel, fiyat, kaybettirmek, maliyetini hesaplamak, tutmak]
   - lemma: also
     pos: adverb
     in: s7
@@ -73,6 +73,7 @@ keyWords:
     example: Ece speaks English, and she also speaks German.
     synonymsEn: [too, as well, in addition, moreover]
     synonymsTr: [da, aynı zamanda, üstelik, bunun yanında, dahi]
+    otherSensesTr: [hem de]
   - lemma: expensive
     pos: adjective
     in: s8
@@ -80,6 +81,7 @@ keyWords:
     example: Hotels by the sea are expensive in summer.
     synonymsEn: [costly, dear, pricey]
     synonymsTr: [masraflı, yüksek fiyatlı, maliyetli]
+    otherSensesTr: [değerli, külfetli]
   - lemma: rent
     pos: noun
     in: s10
@@ -98,7 +100,7 @@ keyWords:
     pattern: earn money from something
     synonymsEn: [make, get, gain, receive, bring in]
     synonymsTr: [para kazanmak, gelir elde etmek, kazanç sağlamak]
-    otherSensesTr: [hak etmek]
+    otherSensesTr: [hak etmek, elde etmek, edinmek, almak, kazandırmak, getirmek, sağlamak]
 questions:
   q1:
     ask: Which two things cost Hasan the same?

@@ -57,7 +57,7 @@ keyWords:
     example: The house is quiet when the baby sleeps.
     synonymsEn: [silent, calm, peaceful, still]
     synonymsTr: [sakin, gürültüsüz, huzurlu]
-    otherSensesTr: [suskun, durgun, sessizlik]
+    otherSensesTr: [suskun, durgun, sessizlik, uysal, çekingen, hareketsiz, göze batmayan, hafif, alçak, ketum, yumuşak, gizli, tenha]
   - lemma: free
     pos: adjective
     in: s7
@@ -65,7 +65,7 @@ keyWords:
     example: The museum is free on Sundays.
     synonymsEn: [free of charge, at no cost, complimentary]
     synonymsTr: [bedava, parasız, bedelsiz]
-    otherSensesTr: [özgür, serbest, boş, müsait]
+    otherSensesTr: [özgür, serbest, boş, müsait, boşta, engelsiz]
   - lemma: member
     pos: noun
     in: s8
@@ -84,7 +84,7 @@ keyWords:
     pattern: borrow A from B
     synonymsEn: [take out, take on loan, have the use of]
     synonymsTr: [borç almak, emanet almak, geçici olarak almak]
-    otherSensesTr: [alıntılamak]
+    otherSensesTr: [alıntılamak, almak]
   - lemma: shelf
     pos: noun
     in: s9
@@ -101,7 +101,7 @@ keyWords:
     pattern: return A to B
     synonymsEn: [give back, hand back, take back, bring back, come back]
     synonymsTr: [iade etmek, geri getirmek, geri götürmek]
-    otherSensesTr: [dönmek, geri dönmek, geri gelmek, dönüş]
+    otherSensesTr: [dönmek, geri dönmek, geri gelmek, dönüş, karşılık vermek, yinelenmek, eski hâline dönmek, geri göndermek]
 questions:
   q1:
     ask: Why does Selin study at the library?

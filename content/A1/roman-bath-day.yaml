@@ -59,7 +59,7 @@ keyWords:
     pattern: enter a place
     synonymsEn: [go in, come in, go into, get in]
     synonymsTr: [içeri girmek, giriş yapmak, adım atmak]
-    otherSensesTr: [katılmak, kaydetmek, yazmak]
+    otherSensesTr: [katılmak, kaydetmek, yazmak, üye olmak]
   - lemma: poor
     pos: adjective
     in: s4
@@ -67,7 +67,7 @@ keyWords:
     example: The family is poor and cannot buy a car.
     synonymsEn: [needy, penniless, destitute]
     synonymsTr: [fakir, parasız, muhtaç]
-    otherSensesTr: [zavallı, kötü, yetersiz, zayıf]
+    otherSensesTr: [zavallı, kötü, yetersiz, zayıf, çok yoksul, kalitesiz, daha kötü, bahtsız, yoksun, kıt, perişan, vasat, güçsüz, beceriksiz, verimsiz]
   - lemma: under
     pos: preposition
     in: s7
@@ -75,7 +75,7 @@ keyWords:
     example: Your keys are under the newspaper.
     synonymsEn: [below, beneath, underneath]
     synonymsTr: [altına, altından, aşağısında]
-    otherSensesTr: [daha az, yönetiminde]
+    otherSensesTr: [daha az, yönetiminde, uyarınca, -e göre, uygun olarak, -e uygun olarak, sırasında]
   - lemma: noisy
     pos: adjective
     in: s9
@@ -83,16 +83,17 @@ keyWords:
     example: Our street is noisy at night.
     synonymsEn: [loud, rowdy, deafening]
     synonymsTr: [sesli, gürültücü, şamatalı, patırtılı]
+    otherSensesTr: [yüksek sesli]
   - lemma: spend
     pos: verb
     in: s11
     form: spends
-    tr: (vakit) geçirmek
+    tr: vakit geçirmek
     example: We spend two weeks in our village every summer.
     pattern: spend time somewhere
     synonymsEn: [pass, stay, use, devote]
     synonymsTr: [geçirmek, vakit geçirmek, zaman geçirmek, zaman ayırmak, kalmak]
-    otherSensesTr: [harcamak, para harcamak, tüketmek]
+    otherSensesTr: [harcamak, para harcamak, tüketmek, ayırmak, (vakit) geçirmek]
   - lemma: put on
     pos: phrasal verb
     in: s12
@@ -102,7 +103,7 @@ keyWords:
     pattern: put something on / put on something
     synonymsEn: [wear, dress in, get into]
     synonymsTr: [giyinmek, üstüne geçirmek, takmak]
-    otherSensesTr: [kilo almak, açmak, sahnelemek, sürmek]
+    otherSensesTr: [kilo almak, açmak, sahnelemek, sürmek, çalıştırmak, giyip denemek]
 questions:
   q1:
     ask: Why does Marcus wear wooden shoes?

@@ -62,7 +62,7 @@ keyWords:
     pattern: fill A with B
     synonymsEn: [fill up, load, top up, pack]
     synonymsTr: [dolu hâle getirmek, ağzına kadar koymak, yüklemek]
-    otherSensesTr: [dolmak, dolgu yapmak, kaplamak]
+    otherSensesTr: [dolmak, dolgu yapmak, kaplamak, yeniden doldurmak, yer kaplamak]
   - lemma: turn off
     pos: phrasal verb
     in: s7
@@ -88,7 +88,7 @@ keyWords:
     example: A house loses a lot of heat through old windows.
     synonymsEn: [leak, waste, let out, misplace]
     synonymsTr: [yitirmek, kaçırmak, sızdırmak]
-    otherSensesTr: [yenilmek, kayıp vermek]
+    otherSensesTr: [yenilmek, kayıp vermek, yenik düşmek, atlatmak]
   - lemma: check
     pos: verb
     in: s11
@@ -96,7 +96,7 @@ keyWords:
     example: I check the doors and windows every night.
     synonymsEn: [test, examine, inspect, look at]
     synonymsTr: [denetlemek, yoklamak, bakmak, gözden geçirmek]
-    otherSensesTr: [kontrol, hesap, çek]
+    otherSensesTr: [kontrol, hesap, çek, dizginlemek, engellemek, önlemek, önünü almak, frenlemek, araştırmak, taramak, kısıtlamak, incelemek, doğrulamak]
   - lemma: repair
     pos: verb
     in: s14
@@ -104,7 +104,7 @@ keyWords:
     example: This shop repairs old bicycles.
     synonymsEn: [fix, mend, put right]
     synonymsTr: [onarmak, düzeltmek, tamirini yapmak]
-    otherSensesTr: [tamir, onarım]
+    otherSensesTr: [tamir, onarım, telafi etmek, gidermek, yenilemek]
 questions:
   q1:
     ask: Where does the water for the plants come from?

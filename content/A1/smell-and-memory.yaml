@@ -58,7 +58,7 @@ keyWords:
     pattern: a memory of something
     synonymsEn: [recollection, remembrance, reminiscence]
     synonymsTr: [hatıra, anımsanan şey, yaşantı]
-    otherSensesTr: [hafıza, bellek]
+    otherSensesTr: [hafıza, bellek, kısa anı]
   - lemma: come back
     pos: phrasal verb
     in: s2
@@ -67,6 +67,7 @@ keyWords:
     example: The pain in my leg comes back every winter.
     synonymsEn: [return, go back, get back, recur]
     synonymsTr: [dönmek, geri dönmek, yeniden gelmek, aklına gelmek]
+    otherSensesTr: [yeniden moda olmak, karşılık vermek]
   - lemma: send
     pos: verb
     in: s6
@@ -76,6 +77,7 @@ keyWords:
     pattern: send A to B
     synonymsEn: [post, pass on, transmit, deliver]
     synonymsTr: [yollamak, iletmek, ulaştırmak]
+    otherSensesTr: [sevk etmek, aktarmak]
   - lemma: next to
     pos: preposition
     in: s7
@@ -83,7 +85,7 @@ keyWords:
     example: The bank is next to the post office.
     synonymsEn: [beside, by, near, close to]
     synonymsTr: [bitişiğinde, yanı başında, yakınında, yanına]
-    otherSensesTr: [neredeyse]
+    otherSensesTr: [neredeyse, sonra, kıyasla, oranla, yanı sıra]
   - lemma: feeling
     pos: noun
     in: s7
@@ -92,7 +94,7 @@ keyWords:
     example: My father never talks about his feelings.
     synonymsEn: [emotion, sense, mood]
     synonymsTr: [his, duygulanım, ruh hâli]
-    otherSensesTr: [sezgi, kanı, izlenim]
+    otherSensesTr: [sezgi, kanı, izlenim, düşünce, fikir]
   - lemma: remember
     pos: verb
     in: s9

@@ -62,7 +62,7 @@ keyWords:
     pattern: leave a place
     synonymsEn: [go away from, depart, quit, exit]
     synonymsTr: [terk etmek, çıkmak, gitmek, yola çıkmak]
-    otherSensesTr: [bırakmak, unutmak, kalkmak, izin]
+    otherSensesTr: [bırakmak, unutmak, kalkmak, izin, miras bırakmak, boşaltmak, çekilmek, vazgeçmek]
   - lemma: because
     pos: linker
     in: s6
@@ -70,15 +70,16 @@ keyWords:
     example: I walk to work because my office is near.
     synonymsEn: [since, as, for]
     synonymsTr: [zira, için, nedeniyle, dolayı]
+    otherSensesTr: [-dığı için, gerekçesiyle, -dığından]
   - lemma: land
     pos: noun
     in: s7
-    tr: kara
+    tr: kara parçası, toprak
     example: Frogs can live in water and on land.
     pattern: on land
     synonymsEn: [ground, earth, shore]
     synonymsTr: [toprak, yer, kara parçası]
-    otherSensesTr: [arazi, ülke, inmek, konmak]
+    otherSensesTr: [arazi, ülke, inmek, konmak, kara, tarla]
   - lemma: wing
     pos: noun
     in: s8
@@ -103,7 +104,7 @@ keyWords:
     pattern: cross a road / a river
     synonymsEn: [go across, go over, pass over]
     synonymsTr: [geçmek, aşmak, karşıdan karşıya geçmek]
-    otherSensesTr: [kesişmek, çarpı, haç, kızgın]
+    otherSensesTr: [kesişmek, çarpı, haç, kızgın, karşı koymak, karşı gelmek, çaprazlamak]
 questions:
   q1:
     ask: Why do storks not take the short way?

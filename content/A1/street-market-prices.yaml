@@ -65,7 +65,7 @@ keyWords:
     pattern: sell A to B
     synonymsEn: [trade, offer for sale, deal in]
     synonymsTr: [satış yapmak, satışa sunmak, pazarlamak]
-    otherSensesTr: [satılmak]
+    otherSensesTr: [satılmak, elden çıkarmak, belli bir fiyata alıcı bulmak, ikna etmek]
   - lemma: customer
     pos: noun
     in: s5
@@ -82,6 +82,7 @@ keyWords:
     pattern: look for something
     synonymsEn: [search for, seek, try to find]
     synonymsTr: [bulmaya çalışmak, aranmak, bakınmak, peşinde olmak]
+    otherSensesTr: [araştırmak, ummak]
   - lemma: cheap
     pos: adjective
     in: s9
@@ -89,7 +90,7 @@ keyWords:
     example: Bus tickets are cheap in this city.
     synonymsEn: [inexpensive, low-priced, affordable]
     synonymsTr: [hesaplı, ehven, uygun fiyatlı, ekonomik]
-    otherSensesTr: [kalitesiz, adi, cimri]
+    otherSensesTr: [kalitesiz, adi, cimri, değersiz, kolaycı]
   - lemma: fresh
     pos: adjective
     in: s11
@@ -97,7 +98,7 @@ keyWords:
     example: We buy fresh fish by the sea.
     synonymsEn: [new, just picked, crisp]
     synonymsTr: [taptaze, körpe, yeni, bozulmamış]
-    otherSensesTr: [temiz, serin, dinç, ferah]
+    otherSensesTr: [temiz, serin, dinç, ferah, canlı, zinde]
   - lemma: before
     pos: linker
     in: s12
@@ -105,7 +106,7 @@ keyWords:
     example: Wash your hands before you eat.
     synonymsEn: [earlier than, prior to, ahead of]
     synonymsTr: [evvel, öncesinde, önceden]
-    otherSensesTr: [daha önce, önünde, huzurunda]
+    otherSensesTr: [daha önce, önünde, huzurunda, -meden önce, -meden, -maktansa]
 questions:
   q1:
     ask: Why do some people pay more in the morning?

@@ -61,7 +61,7 @@ keyWords:
     example: My feet hurt after a long walk.
     synonymsEn: [ache, be sore, be painful]
     synonymsTr: [sızlamak, zonklamak, canı yanmak]
-    otherSensesTr: [incitmek, yaralamak, zarar vermek, kırmak]
+    otherSensesTr: [incitmek, yaralamak, zarar vermek, kırmak, acıtmak, üzmek, yanmak]
   - lemma: explain
     pos: verb
     in: s5
@@ -79,7 +79,7 @@ keyWords:
     example: These insects attack young plants.
     synonymsEn: [harm, damage, hit, hurt]
     synonymsTr: [hücum etmek, zarar vermek, aşındırmak]
-    otherSensesTr: [saldırı, kriz, eleştirmek]
+    otherSensesTr: [saldırı, kriz, eleştirmek, kınamak, çatmak]
   - lemma: between
     pos: preposition
     in: s8
@@ -96,6 +96,7 @@ keyWords:
     example: Breakfast is my favourite meal.
     synonymsEn: [food, dish, dinner, lunch]
     synonymsTr: [yemek, sofra, yemek vakti]
+    otherSensesTr: [un]
   - lemma: advice
     pos: noun
     in: s10

@@ -59,6 +59,7 @@ keyWords:
     example: I usually go to bed at eleven.
     synonymsEn: [normally, generally, mostly, often]
     synonymsTr: [genelde, çoğunlukla, çoğu zaman, sık sık]
+    otherSensesTr: [sıklıkla, yaygın olarak]
   - lemma: boil
     pos: verb
     in: s2
@@ -76,7 +77,7 @@ keyWords:
     pattern: pour A into B
     synonymsEn: [tip, serve, fill, spill]
     synonymsTr: [doldurmak, boşaltmak, koymak, akıtmak]
-    otherSensesTr: [şiddetli yağmak, akmak]
+    otherSensesTr: [şiddetli yağmak, akmak, yağmak, servis etmek]
   - lemma: mean
     pos: verb
     in: s8
@@ -85,7 +86,7 @@ keyWords:
     example: A red light means “Stop”.
     synonymsEn: [signify, indicate, show, stand for]
     synonymsTr: [demek olmak, ifade etmek, göstermek]
-    otherSensesTr: [kastetmek, niyet etmek, cimri, kaba, ortalama]
+    otherSensesTr: [kastetmek, niyet etmek, cimri, kaba, ortalama, niyetinde olmak, işaret etmek, simgelemek, temsil etmek, gerektirmek]
   - lemma: guest
     pos: noun
     in: s9
@@ -103,6 +104,7 @@ keyWords:
     pattern: arrive in a city / arrive at a place
     synonymsEn: [come, get to, reach, turn up]
     synonymsTr: [ulaşmak, erişmek, çıkagelmek]
+    otherSensesTr: [olmak]
 questions:
   q1:
     ask: What is good about using two pots?

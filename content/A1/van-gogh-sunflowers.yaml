@@ -61,7 +61,7 @@ keyWords:
     example: My grandmother lives alone in a small house.
     synonymsEn: [by yourself, on your own, solo, lonely]
     synonymsTr: [yalnız, yalnız başına, kendi başına, yapayalnız]
-    otherSensesTr: [sadece, yalnızca]
+    otherSensesTr: [sadece, yalnızca, yardımsız, bağımsız olarak, ancak]
   - lemma: wait
     pos: verb
     in: s3
@@ -76,11 +76,11 @@ keyWords:
     pos: verb
     in: s4
     form: paints
-    tr: resmini yapmak
+    tr: resim yapmak, boyamak
     example: She paints boats and sells the pictures to tourists.
     synonymsEn: [draw, depict, portray, colour]
     synonymsTr: [resmetmek, resim yapmak, çizmek, resmini çizmek]
-    otherSensesTr: [boyamak, boya]
+    otherSensesTr: [boyamak, boya, betimlemek, göstermek, anlatmak, resmini yapmak]
   - lemma: die
     pos: verb
     in: s5
@@ -88,7 +88,7 @@ keyWords:
     example: These plants die in cold weather.
     synonymsEn: [pass away, perish, wither, fade]
     synonymsTr: [solmak, kurumak, can vermek, hayatını kaybetmek]
-    otherSensesTr: [sönmek, bitmek]
+    otherSensesTr: [sönmek, bitmek, yok olmak]
   - lemma: different
     pos: adjective
     in: s11
@@ -97,7 +97,7 @@ keyWords:
     pattern: different from something
     synonymsEn: [unlike, dissimilar, other, various]
     synonymsTr: [değişik, başka, ayrı]
-    otherSensesTr: [çeşitli]
+    otherSensesTr: [çeşitli, birbirinden farklı, alışılmadık]
   - lemma: famous
     pos: adjective
     in: s13

@@ -56,7 +56,7 @@ keyWords:
     example: The snow stays on the mountain until May.
     synonymsEn: [remain, stick, stop, wait]
     synonymsTr: [durmak, yerinde kalmak, ayrılmamak]
-    otherSensesTr: [konaklamak, kalış, konaklama]
+    otherSensesTr: [konaklamak, kalış, konaklama, ertelemek, durdurmak, beklemek]
   - lemma: dirty
     pos: adjective
     in: s4
@@ -72,7 +72,7 @@ keyWords:
     example: My daughter is ill, so she is in bed today.
     synonymsEn: [sick, unwell, poorly]
     synonymsTr: [rahatsız, keyifsiz, sağlıksız]
-    otherSensesTr: [kötü, zararlı]
+    otherSensesTr: [kötü, zararlı, olumsuz]
   - lemma: pull
     pos: verb
     in: s8
@@ -81,6 +81,7 @@ keyWords:
     pattern: pull A off B / pull A out of B
     synonymsEn: [draw, drag, tug, remove]
     synonymsTr: [çekip almak, asılmak, sökmek, sürüklemek]
+    otherSensesTr: [koparmak, çıkarmak, cezbetmek]
   - lemma: enough
     pos: adjective
     in: s9

@@ -62,7 +62,7 @@ keyWords:
     pattern: the bottom of something
     synonymsEn: [base, floor, bed, foot]
     synonymsTr: [taban, alt, alt kısım, zemin]
-    otherSensesTr: [popo, son sıra]
+    otherSensesTr: [popo, son sıra, son, temel]
   - lemma: close
     pos: adjective
     in: s5
@@ -71,7 +71,7 @@ keyWords:
     pattern: close to something / close together
     synonymsEn: [near, nearby, next to]
     synonymsTr: [yakında, bitişik, yan yana, dip dibe]
-    otherSensesTr: [kapatmak, kapanmak, samimi]
+    otherSensesTr: [kapatmak, kapanmak, samimi, birbirine yakın, çok yakın, sıkı, benzer, titiz, ketum, dar]
   - lemma: space
     pos: noun
     in: s7
@@ -80,7 +80,7 @@ keyWords:
     pattern: space for something
     synonymsEn: [room, gap, area, place, hole]
     synonymsTr: [alan, aralık, boş yer, açıklık]
-    otherSensesTr: [uzay, mekân]
+    otherSensesTr: [uzay, mekân, ara, mesafe, süre, uzaklık, zaman aralığı]
   - lemma: light
     pos: adjective
     in: s9
@@ -89,7 +89,7 @@ keyWords:
     example: This bag is light, so a child can carry it.
     synonymsEn: [lightweight, not heavy, weightless]
     synonymsTr: [ağır olmayan, tüy gibi, yükte hafif]
-    otherSensesTr: [ışık, aydınlık, açık renkli, yakmak, lamba]
+    otherSensesTr: [ışık, aydınlık, açık renkli, yakmak, lamba, parlak, soluk, yumuşak, kolay, ince, açık, belli belirsiz]
   - lemma: cover
     pos: verb
     in: s11
@@ -99,7 +99,7 @@ keyWords:
     pattern: cover A with B
     synonymsEn: [coat, hide, blanket, spread over]
     synonymsTr: [üstünü kapatmak, bürümek, sarmak]
-    otherSensesTr: [kapak, örtü, kapsamak, karşılamak]
+    otherSensesTr: [kapak, örtü, kapsamak, karşılamak, içermek, gizlemek, saklamak, korumak, güvence altına almak, zararını karşılamak, yerini almak, ödemek, kat etmek, ele almak, kapatmak]
   - lemma: alive
     pos: adjective
     in: s14
@@ -107,7 +107,7 @@ keyWords:
     example: The tree looks dry, but it is alive.
     synonymsEn: [living, live, breathing]
     synonymsTr: [sağ, diri, yaşayan]
-    otherSensesTr: [hareketli, hayat dolu]
+    otherSensesTr: [hareketli, hayat dolu, dolu, duyarlı]
 questions:
   q1:
     ask: What happens to water when it freezes?

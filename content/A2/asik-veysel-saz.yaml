@@ -71,7 +71,7 @@ keyWords:
     example: He felt lonely after his children left home.
     synonymsEn: [alone, isolated, friendless]
     synonymsTr: [kimsesiz, yapayalnız, tek başına]
-    otherSensesTr: [ıssız, tenha]
+    otherSensesTr: [ıssız, tenha, ücra, tek, metruk, terk edilmiş]
   - lemma: instrument
     pos: noun
     in: s5
@@ -80,7 +80,7 @@ keyWords:
     pattern: play an instrument
     synonymsEn: [musical instrument, device, tool]
     synonymsTr: [müzik aleti, enstrüman, saz]
-    otherSensesTr: [alet, araç, aygıt]
+    otherSensesTr: [alet, araç, aygıt, cihaz, düzenek]
   - lemma: by heart
     pos: adverb
     in: s5
@@ -98,7 +98,7 @@ keyWords:
     pattern: admire someone for something
     synonymsEn: [respect, look up to, appreciate, praise]
     synonymsTr: [takdir etmek, çok beğenmek, hayranlık duymak, hayran kalmak]
-    otherSensesTr: [hayranlıkla seyretmek]
+    otherSensesTr: [hayranlıkla seyretmek, derin saygı duymak, beğenmek, övmek]
   - lemma: encourage
     pos: verb
     in: s8
@@ -108,6 +108,7 @@ keyWords:
     pattern: encourage someone to do something
     synonymsEn: [support, urge, motivate, inspire]
     synonymsTr: [cesaretlendirmek, özendirmek, desteklemek, cesaret vermek]
+    otherSensesTr: [önünü açmak, harekete geçirmek, ısrarla öğütlemek, esin vermek, uyarmak]
   - lemma: describe
     pos: verb
     in: s11
@@ -115,7 +116,7 @@ keyWords:
     example: In her letter, she describes life in a small town.
     synonymsEn: [explain, portray, depict, tell about]
     synonymsTr: [tarif etmek, tasvir etmek, tanımlamak, dile getirmek]
-    otherSensesTr: [nitelemek]
+    otherSensesTr: [nitelemek, açıklamak, resmetmek, ifade etmek, aktarmak, nakletmek]
   - lemma: loyal
     pos: adjective
     in: s13
@@ -124,6 +125,7 @@ keyWords:
     pattern: loyal to someone
     synonymsEn: [faithful, true, devoted]
     synonymsTr: [vefalı, bağlı, vefakâr]
+    otherSensesTr: [güvenilir]
 questions:
   q1:
     ask: Why did Veysel’s father give him a saz?

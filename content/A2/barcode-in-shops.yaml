@@ -61,7 +61,7 @@ keyWords:
     example: The company’s newest product is a small electric car.
     synonymsEn: [item, goods, article, commodity]
     synonymsTr: [mal, mamul, eşya]
-    otherSensesTr: [sonuç, çarpım]
+    otherSensesTr: [sonuç, çarpım, ticari mal]
   - lemma: count
     pos: verb
     in: s3
@@ -69,7 +69,7 @@ keyWords:
     example: The driver counted the children before the bus left.
     synonymsEn: [add up, calculate, total, tally]
     synonymsTr: [sayım yapmak, hesaplamak, sayısını bulmak]
-    otherSensesTr: [önemli olmak, sayılmak, kont]
+    otherSensesTr: [önemli olmak, sayılmak, kont, olarak görmek, güvenmek, hesaba katmak]
   - lemma: stripe
     pos: noun
     in: s6
@@ -87,7 +87,7 @@ keyWords:
     example: Who invented the washing machine?
     synonymsEn: [create, design, devise, develop]
     synonymsTr: [bulmak, geliştirmek, yaratmak, tasarlamak]
-    otherSensesTr: [uydurmak]
+    otherSensesTr: [uydurmak, keşfetmek, türetmek]
   - lemma: useful
     pos: adjective
     in: s7b
@@ -102,7 +102,7 @@ keyWords:
     example: We waited for two hours, and the train finally came.
     synonymsEn: [at last, eventually, in the end]
     synonymsTr: [en sonunda, neticede, sonuçta]
-    otherSensesTr: [son olarak]
+    otherSensesTr: [son olarak, kesin olarak]
   - lemma: check
     pos: verb
     in: s10
@@ -111,7 +111,7 @@ keyWords:
     example: A man at the gate checked our tickets.
     synonymsEn: [examine, inspect, look at, confirm, test]
     synonymsTr: [denetlemek, bakmak, incelemek, doğrulamak]
-    otherSensesTr: [hesap, çek, işaretlemek, durdurmak]
+    otherSensesTr: [hesap, çek, işaretlemek, durdurmak, dizginlemek, engellemek, önlemek, önünü almak, frenlemek, araştırmak, taramak, kısıtlamak]
   - lemma: exactly
     pos: adverb
     in: s11
@@ -119,7 +119,7 @@ keyWords:
     example: Tell me exactly where you left the keys.
     synonymsEn: [precisely, accurately, just]
     synonymsTr: [kesin olarak, tamı tamına, tam, eksiksiz]
-    otherSensesTr: [aynen, kesinlikle]
+    otherSensesTr: [aynen, kesinlikle, kelimesi kelimesine, olduğu gibi, tamamen]
 questions:
   q1:
     ask: Why did shops wait so long to use Woodland’s idea?

@@ -69,7 +69,7 @@ keyWords:
     example: These bananas are still green, so they are not ripe.
     synonymsEn: [mature, ready, fully grown]
     synonymsTr: [olgunlaşmış, olmuş, ergin]
-    otherSensesTr: [hazır, elverişli]
+    otherSensesTr: [hazır, elverişli, uygun]
   - lemma: pick up
     pos: phrasal verb
     in: s5
@@ -78,7 +78,7 @@ keyWords:
     pattern: pick something up
     synonymsEn: [lift, collect, gather, take]
     synonymsTr: [kaldırmak, almak, eline almak, devşirmek]
-    otherSensesTr: [arabayla almak, öğrenmek, kapmak, telefonu açmak]
+    otherSensesTr: [arabayla almak, öğrenmek, kapmak, telefonu açmak, bir uğraşa başlamak, toparlanmak, hızlanmak, satın almak]
   - lemma: quality
     pos: noun
     in: s7
@@ -86,7 +86,7 @@ keyWords:
     example: These shoes are cheap, but their quality is good.
     synonymsEn: [standard, grade, condition]
     synonymsTr: [vasıf, düzey, değer]
-    otherSensesTr: [özellik, meziyet]
+    otherSensesTr: [özellik, meziyet, ayırt edici özellik]
   - lemma: earn
     pos: verb
     in: s8
@@ -95,7 +95,7 @@ keyWords:
     example: She earns more in her new job.
     synonymsEn: [make, get, gain, receive]
     synonymsTr: [kazanmak, gelir elde etmek, kazanç sağlamak]
-    otherSensesTr: [hak etmek]
+    otherSensesTr: [hak etmek, elde etmek, edinmek, almak, kazandırmak, getirmek, sağlamak]
   - lemma: remove
     pos: verb
     in: s9
@@ -105,7 +105,7 @@ keyWords:
     pattern: remove A from B
     synonymsEn: [take off, take out, take away, get rid of, separate]
     synonymsTr: [ayırmak, ayıklamak, sökmek, kaldırmak]
-    otherSensesTr: [gidermek, uzaklaştırmak, görevden almak, silmek]
+    otherSensesTr: [gidermek, uzaklaştırmak, görevden almak, silmek, ortadan kaldırmak, ayırıp çıkarmak, atmak, dışarı atmak, yok etmek, kayıttan çıkarmak, yerinden etmek, almak]
   - lemma: abroad
     pos: adverb
     in: s10
@@ -122,7 +122,7 @@ keyWords:
     example: The strong wind damaged our roof.
     synonymsEn: [harm, hurt, spoil, injure, destroy]
     synonymsTr: [hasar vermek, zedelemek, bozmak, tahrip etmek]
-    otherSensesTr: [zarar, hasar]
+    otherSensesTr: [zarar, hasar, harap etmek, yaralamak, baltalamak, zayıflatmak, kırmak]
 questions:
   q1:
     ask: Why do people in Ordu and Giresun collect hazelnuts by hand?

@@ -62,6 +62,7 @@ keyWords:
     example: She fell on the ice and injured her knee.
     synonymsEn: [hurt, wound, harm, damage]
     synonymsTr: [incitmek, sakatlamak, zedelemek, zarar vermek]
+    otherSensesTr: [kırmak]
   - lemma: tool
     pos: noun
     in: s1
@@ -70,6 +71,7 @@ keyWords:
     example: I need some tools to repair this chair.
     synonymsEn: [instrument, device, implement]
     synonymsTr: [araç, gereç, takım, aygıt]
+    otherSensesTr: [cihaz]
   - lemma: blind
     pos: adjective
     in: s2
@@ -77,7 +79,7 @@ keyWords:
     example: Some dogs learn to help blind people.
     synonymsEn: [sightless, unable to see, visually impaired]
     synonymsTr: [görme engelli, âmâ, gözleri görmeyen]
-    otherSensesTr: [jaluzi, stor, kör etmek]
+    otherSensesTr: [jaluzi, stor, kör etmek, körü körüne]
   - lemma: spare time
     pos: noun
     in: s9
@@ -93,7 +95,7 @@ keyWords:
     example: I watch films to improve my English.
     synonymsEn: [develop, make better, enhance]
     synonymsTr: [ilerletmek, düzeltmek, daha iyi yapmak]
-    otherSensesTr: [gelişmek, iyileşmek, düzelmek]
+    otherSensesTr: [gelişmek, iyileşmek, düzelmek, artırmak, güçlendirmek, yükseltmek]
   - lemma: recognise
     pos: verb
     in: s11
@@ -101,7 +103,7 @@ keyWords:
     example: I recognised her voice on the phone.
     synonymsEn: [know, identify, realise]
     synonymsTr: [ayırt etmek, seçmek, teşhis etmek]
-    otherSensesTr: [kabul etmek, fark etmek, takdir etmek]
+    otherSensesTr: [kabul etmek, fark etmek, takdir etmek, onaylamak, anlamak, hatırlamak, algılamak, farkına varmak]
   - lemma: immediately
     pos: adverb
     in: s12
@@ -109,6 +111,7 @@ keyWords:
     example: If you smell gas, leave the house immediately.
     synonymsEn: [at once, right away, instantly, straight away]
     synonymsTr: [derhal, anında, vakit kaybetmeden]
+    otherSensesTr: [çabuk, hızla, doğrudan]
   - lemma: ordinary
     pos: adjective
     in: s12
@@ -116,6 +119,7 @@ keyWords:
     example: It was an ordinary day, and nothing special happened.
     synonymsEn: [normal, usual, common, regular]
     synonymsTr: [olağan, alışılmış, normal, bildik, alelade, basit]
+    otherSensesTr: [vasat, yaygın, düz, mütevazı, geleneksel]
 questions:
   q1:
     ask: What was one problem with the books at Louis’s school?

@@ -80,6 +80,7 @@ keyWords:
     example: She was unemployed for six months after the factory closed.
     synonymsEn: [jobless, out of work, without a job]
     synonymsTr: [çalışmayan, boşta, işi olmayan]
+    otherSensesTr: [atıl]
   - lemma: afford
     pos: verb
     in: s4
@@ -88,7 +89,7 @@ keyWords:
     pattern: can / cannot afford something
     synonymsEn: [pay for, have enough money for, manage, buy]
     synonymsTr: [alabilmek, karşılayabilmek, bütçesi elvermek]
-    otherSensesTr: [göze almak, sağlamak]
+    otherSensesTr: [göze almak, sağlamak, vermek, sunmak, olanak tanımak, temin etmek, kazandırmak]
   - lemma: tradition
     pos: noun
     in: s5
@@ -96,6 +97,7 @@ keyWords:
     example: Eating together on Sundays is a tradition in our family.
     synonymsEn: [custom, practice, habit, heritage]
     synonymsTr: [âdet, görenek, töre, anane]
+    otherSensesTr: [miras, yerleşik kural]
   - lemma: embarrassed
     pos: adjective
     in: s7

@@ -64,6 +64,7 @@ keyWords:
     example: Snow in May is very unusual here.
     synonymsEn: [strange, uncommon, rare, odd]
     synonymsTr: [sıra dışı, olağan dışı, değişik, tuhaf, ender]
+    otherSensesTr: [olağanüstü, az bulunur, farklı, dikkat çekici, şaşırtıcı, normalden sapmış, kendine özgü]
   - lemma: solution
     pos: noun
     in: s5
@@ -72,7 +73,7 @@ keyWords:
     pattern: a solution to something
     synonymsEn: [answer, remedy, way out, fix]
     synonymsTr: [çare, çıkar yol, çözüm yolu]
-    otherSensesTr: [çözelti, eriyik, cevap]
+    otherSensesTr: [çözelti, eriyik, cevap, pratik çare]
   - lemma: wooden
     pos: adjective
     in: s6
@@ -80,7 +81,7 @@ keyWords:
     example: We sat at an old wooden table.
     synonymsEn: [wood, timber, made of wood]
     synonymsTr: [tahtadan, ağaçtan yapılmış, ahşaptan]
-    otherSensesTr: [donuk, ruhsuz]
+    otherSensesTr: [donuk, ruhsuz, yapmacık]
   - lemma: easily
     pos: adverb
     in: s7
@@ -88,6 +89,7 @@ keyWords:
     example: You can easily walk to the station from here.
     synonymsEn: [without difficulty, simply, readily, comfortably]
     synonymsTr: [kolaylıkla, rahatça, zahmetsizce, rahatlıkla]
+    otherSensesTr: [açıkça, besbelli, açık ara]
   - lemma: borrow
     pos: verb
     in: s8
@@ -97,7 +99,7 @@ keyWords:
     pattern: borrow something from someone
     synonymsEn: [take on loan, take out, use, rent]
     synonymsTr: [emanet almak, borç almak, geçici olarak almak]
-    otherSensesTr: [alıntılamak, kredi çekmek]
+    otherSensesTr: [alıntılamak, kredi çekmek, almak]
   - lemma: tie
     pos: verb
     in: s6
@@ -107,7 +109,7 @@ keyWords:
     pattern: tie A to B
     synonymsEn: [fasten, attach, fix, bind, connect]
     synonymsTr: [iple bağlamak, tutturmak, düğümlemek, birbirine bağlamak]
-    otherSensesTr: [kravat, bağ, berabere kalmak]
+    otherSensesTr: [kravat, bağ, berabere kalmak, ilişkilendirmek, birleştirmek, kısıtlamak]
   - lemma: retire
     pos: verb
     in: s14
@@ -117,7 +119,7 @@ keyWords:
     pattern: retire from a job
     synonymsEn: [stop working, give up work, step down]
     synonymsTr: [emekliye ayrılmak, işi bırakmak, görevden ayrılmak]
-    otherSensesTr: [çekilmek, yatmaya gitmek]
+    otherSensesTr: [çekilmek, yatmaya gitmek, ayrılmak, bırakmak, emekli etmek]
   - lemma: statue
     pos: noun
     in: s15

@@ -63,7 +63,7 @@ keyWords:
     example: We put our tent on flat ground.
     synonymsEn: [level, even, smooth]
     synonymsTr: [düzlük, engebesiz, yassı]
-    otherSensesTr: [daire, apartman dairesi, patlak]
+    otherSensesTr: [daire, apartman dairesi, patlak, yatay, donuk, mat, durağan, kesin, düpedüz]
   - lemma: nearly
     pos: adverb
     in: s3
@@ -71,7 +71,7 @@ keyWords:
     example: I woke up late and nearly missed my plane.
     synonymsEn: [almost, practically, just about]
     synonymsTr: [az daha, hemen hemen, ramak kala]
-    otherSensesTr: [yaklaşık]
+    otherSensesTr: [yaklaşık, neredeyse tümüyle, aşağı yukarı, yaklaşık olarak]
   - lemma: destroy
     pos: verb
     in: s5
@@ -80,6 +80,7 @@ keyWords:
     example: The storm destroyed the old bridge.
     synonymsEn: [demolish, ruin, knock down, wreck]
     synonymsTr: [tahrip etmek, mahvetmek, yerle bir etmek, ortadan kaldırmak]
+    otherSensesTr: [harap etmek, silip yok etmek, kasıp kavurmak, kökünü kazımak, bozmak, imha etmek]
   - lemma: accident
     pos: noun
     in: s6
@@ -88,7 +89,7 @@ keyWords:
     example: He broke his leg in a car accident.
     synonymsEn: [crash, collision, mishap]
     synonymsTr: [çarpışma, trafik kazası, aksilik]
-    otherSensesTr: [tesadüf, rastlantı]
+    otherSensesTr: [tesadüf, rastlantı, şans eseri, beklenmedik durum]
   - lemma: including
     pos: preposition
     in: s7
@@ -96,6 +97,7 @@ keyWords:
     example: Six people came to dinner, including my sister.
     synonymsEn: [counting, such as, together with]
     synonymsTr: [aralarında, ile birlikte, içinde olmak üzere]
+    otherSensesTr: [gibi, arasında]
   - lemma: petrol
     pos: noun
     in: s10
@@ -110,7 +112,7 @@ keyWords:
     example: The children sleep in separate rooms.
     synonymsEn: [different, individual, independent, distinct]
     synonymsTr: [bağımsız, farklı, müstakil]
-    otherSensesTr: [ayırmak, ayrılmak, bölmek]
+    otherSensesTr: [ayırmak, ayrılmak, bölmek, ayrık, birbirinden farklı, münferit]
   - lemma: grow up
     pos: phrasal verb
     in: s13

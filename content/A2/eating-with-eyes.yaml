@@ -78,7 +78,7 @@ keyWords:
     example: We expected rain, but the day was sunny.
     synonymsEn: [anticipate, predict, await, hope for, wait for]
     synonymsTr: [tahmin etmek, öngörmek, beklenti içinde olmak]
-    otherSensesTr: [sanmak, istemek]
+    otherSensesTr: [sanmak, istemek, varsaymak, talep etmek]
   - lemma: especially
     pos: adverb
     in: s6
@@ -95,7 +95,7 @@ keyWords:
     example: They serve the fish with salad and bread.
     synonymsEn: [offer, present, dish up, provide]
     synonymsTr: [ikram etmek, servis yapmak, vermek]
-    otherSensesTr: [hizmet etmek, görev yapmak, işe yaramak]
+    otherSensesTr: [hizmet etmek, görev yapmak, işe yaramak, sağlamak, dağıtmak]
   - lemma: amount
     pos: noun
     in: s9
@@ -121,6 +121,7 @@ keyWords:
     example: I know her well. In fact, we went to school together.
     synonymsEn: [actually, indeed, in reality, really]
     synonymsTr: [gerçekte, doğrusu, esasen, nitekim]
+    otherSensesTr: [dahası, üstelik, oysa, tersine]
 questions:
   q1:
     ask: When does colour have the biggest effect on us?

@@ -73,7 +73,7 @@ keyWords:
     example: We dug a hole for the new tree.
     synonymsEn: [excavate, hollow out, burrow]
     synonymsTr: [eşmek, oymak, çukur açmak]
-    otherSensesTr: [kazı, araştırmak]
+    otherSensesTr: [kazı, araştırmak, kazıp çıkarmak, bulup çıkarmak]
   - lemma: nest
     pos: noun
     in: s5
@@ -89,7 +89,7 @@ keyWords:
     example: The child ran towards her mother.
     synonymsEn: [toward, to, in the direction of]
     synonymsTr: [yönünde, tarafına, istikametinde]
-    otherSensesTr: [-e karşı, -e yönelik]
+    otherSensesTr: [-e karşı, -e yönelik, uğruna, konusunda]
   - lemma: bright
     pos: adjective
     in: s7
@@ -98,7 +98,7 @@ keyWords:
     example: The moon is very bright tonight.
     synonymsEn: [shining, shiny, brilliant, light]
     synonymsTr: [ışıklı, ışıltılı, parıltılı]
-    otherSensesTr: [zeki, akıllı, canlı]
+    otherSensesTr: [zeki, akıllı, canlı, ışık saçan, umut verici, zekice, akıllıca, neşeli]
   - lemma: direction
     pos: noun
     in: s8
@@ -107,7 +107,7 @@ keyWords:
     pattern: in the right / wrong direction
     synonymsEn: [way, route, course]
     synonymsTr: [taraf, istikamet, doğrultu]
-    otherSensesTr: [talimat, yönetim, yol tarifi]
+    otherSensesTr: [talimat, yönetim, yol tarifi, eğilim, seyir, gidişat]
   - lemma: against
     pos: preposition
     in: s11
@@ -116,7 +116,7 @@ keyWords:
     pattern: be against something
     synonymsEn: [opposed to, anti, not in favour of]
     synonymsTr: [aleyhinde, karşısında, muhalif]
-    otherSensesTr: [-e dayalı, -e aykırı]
+    otherSensesTr: [-e dayalı, -e aykırı, -in aksine, -e rağmen, rağmen, karşılığında, kıyasla, oranla, zararına, ile çelişen, -e meydan okuyarak]
   - lemma: protect
     pos: verb
     in: s12
@@ -125,6 +125,7 @@ keyWords:
     pattern: protect A from B
     synonymsEn: [guard, defend, preserve, save, look after]
     synonymsTr: [muhafaza etmek, kollamak, savunmak, gözetmek, koruma altına almak]
+    otherSensesTr: [güvence altına almak, saklamak]
 questions:
   q1:
     ask: How do the baby turtles find the sea?

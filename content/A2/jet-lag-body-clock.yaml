@@ -67,7 +67,7 @@ keyWords:
     example: Our plane took off late because of the snow.
     synonymsEn: [depart, lift off, leave, set off]
     synonymsTr: [kalkmak, kalkış yapmak, yerden yükselmek]
-    otherSensesTr: [çıkarmak, izin almak, hızla yayılmak]
+    otherSensesTr: [çıkarmak, izin almak, hızla yayılmak, tutmak, yaygınlaşmak, rağbet görmek, taklit etmek]
   - lemma: fall asleep
     pos: verb
     in: s2
@@ -82,7 +82,7 @@ keyWords:
     example: Back pain is common among office workers.
     synonymsEn: [usual, widespread, frequent, ordinary]
     synonymsTr: [sık görülen, olağan, alışılmış, bilindik]
-    otherSensesTr: [ortak, sıradan, genel]
+    otherSensesTr: [ortak, sıradan, genel, basit]
   - lemma: tiny
     pos: adjective
     in: s5
@@ -90,6 +90,7 @@ keyWords:
     example: Our kitchen is tiny, with space for only one person.
     synonymsEn: [very small, little, minute, miniature]
     synonymsTr: [minik, ufacık, minicik, çok küçük]
+    otherSensesTr: [küçük, çok az, yok denecek kadar az]
   - lemma: affect
     pos: verb
     in: s6
@@ -98,7 +99,7 @@ keyWords:
     example: The weather affects the price of vegetables.
     synonymsEn: [influence, change, have an effect on]
     synonymsTr: [etki etmek, tesir etmek, değiştirmek]
-    otherSensesTr: [duygulandırmak, dokunmak]
+    otherSensesTr: [duygulandırmak, dokunmak, değmek, zarar vermek, bozmak, takınmak]
   - lemma: get used to
     pos: verb
     in: s11
@@ -115,7 +116,7 @@ keyWords:
     pattern: avoid + noun / -ing
     synonymsEn: [stay away from, keep off, skip]
     synonymsTr: [uzak durmak, sakınmak, kaçmak]
-    otherSensesTr: [önlemek, engellemek]
+    otherSensesTr: [önlemek, engellemek, atlatmak, önünü almak, savuşturmak]
   - lemma: flight
     pos: noun
     in: s13

@@ -60,6 +60,7 @@ keyWords:
     pattern: because of + noun
     synonymsEn: [due to, owing to, thanks to, as a result of]
     synonymsTr: [sebebiyle, dolayı, ötürü, sayesinde]
+    otherSensesTr: [-den kaynaklanan, -den dolayı]
   - lemma: field
     pos: noun
     in: s5
@@ -68,7 +69,7 @@ keyWords:
     example: They grow potatoes in the field behind the house.
     synonymsEn: [farmland, land, meadow, plot]
     synonymsTr: [arazi, toprak, çayır]
-    otherSensesTr: [alan, saha, dal]
+    otherSensesTr: [alan, saha, dal, yer]
   - lemma: salary
     pos: noun
     in: s6
@@ -93,7 +94,7 @@ keyWords:
     pattern: decide to do something
     synonymsEn: [choose, make up your mind, resolve]
     synonymsTr: [kararlaştırmak, karar almak, seçmek]
-    otherSensesTr: [belirlemek]
+    otherSensesTr: [belirlemek, sonucuna varmak, saptamak, karara bağlamak, hükmetmek]
   - lemma: move
     pos: verb
     in: s8
@@ -102,7 +103,7 @@ keyWords:
     pattern: move to + place
     synonymsEn: [relocate, migrate, go to live, leave]
     synonymsTr: [göç etmek, göçmek, yerleşmek]
-    otherSensesTr: [hareket etmek, kımıldamak, taşımak, duygulandırmak]
+    otherSensesTr: [hareket etmek, kımıldamak, taşımak, duygulandırmak, yerinden kımıldamak, kaymak, etkilemek, harekete geçirmek, aktarmak, nakletmek, önermek]
   - lemma: nearby
     pos: adverb
     in: s9

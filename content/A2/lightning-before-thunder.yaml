@@ -62,11 +62,11 @@ keyWords:
   - lemma: loud
     pos: adjective
     in: s2
-    tr: şiddetli (ses), yüksek sesli
+    tr: yüksek sesli, gürültülü
     example: The music was too loud, so we could not talk.
     synonymsEn: [noisy, deafening, booming]
     synonymsTr: [gürültülü, gür, şiddetli, yüksek, patırtılı]
-    otherSensesTr: [cafcaflı, göze batan]
+    otherSensesTr: [cafcaflı, göze batan, göze çarpan, parlak, güçlü, dikkat çekici, şiddetli (ses)]
   - lemma: actually
     pos: adverb
     in: s3
@@ -74,6 +74,7 @@ keyWords:
     example: He looks thirty, but he is actually forty-five.
     synonymsEn: [in fact, really, in reality]
     synonymsTr: [gerçekte, esasen, doğrusu, gerçekten]
+    otherSensesTr: [hatta, sahiden]
   - lemma: surface
     pos: noun
     in: s4
@@ -91,7 +92,7 @@ keyWords:
     pattern: reach + place
     synonymsEn: [get to, arrive at, come to]
     synonymsTr: [varmak, erişmek, gelmek, yetişmek]
-    otherSensesTr: [uzanmak, iletişim kurmak]
+    otherSensesTr: [uzanmak, iletişim kurmak, uzatmak, elde etmek, bulmak]
   - lemma: measure
     pos: verb
     in: s9
@@ -99,7 +100,7 @@ keyWords:
     example: Measure the wall before you buy a new bookcase.
     synonymsEn: [calculate, gauge, work out, weigh]
     synonymsTr: [hesaplamak, ölçüsünü almak, ölçüm yapmak]
-    otherSensesTr: [önlem, tedbir, ölçü]
+    otherSensesTr: [önlem, tedbir, ölçü, değerlendirmek]
   - lemma: distance
     pos: noun
     in: s9
@@ -116,6 +117,7 @@ keyWords:
     example: We played in the garden until it got dark.
     synonymsEn: [till, up to, before]
     synonymsTr: [-e dek, -e değin, -inceye kadar]
+    otherSensesTr: [-medikçe, önce]
   - lemma: indoors
     pos: adverb
     in: s13
@@ -123,6 +125,7 @@ keyWords:
     example: It was very cold, so the children played indoors.
     synonymsEn: [inside, at home, under cover]
     synonymsTr: [bina içinde, evde, içeriye, kapalı mekânda]
+    otherSensesTr: [içinde]
 questions:
   q1:
     ask: You see lightning and hear the thunder six seconds later. How far away was the lightning?

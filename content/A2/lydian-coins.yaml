@@ -67,7 +67,7 @@ keyWords:
     pattern: offer someone something
     synonymsEn: [propose, give, present, bid]
     synonymsTr: [önermek, sunmak, vermek]
-    otherSensesTr: [teklif, ikram etmek, indirim]
+    otherSensesTr: [teklif, ikram etmek, indirim, sağlamak, uzatmak]
   - lemma: century
     pos: noun
     in: s4
@@ -84,7 +84,7 @@ keyWords:
     pattern: equal to something
     synonymsEn: [same, identical, even, equivalent]
     synonymsTr: [aynı, denk, eş, özdeş]
-    otherSensesTr: [eşit olmak, akran]
+    otherSensesTr: [eşit olmak, akran, birbirinin aynısı, eş değer]
   - lemma: trust
     pos: verb
     in: s9
@@ -101,7 +101,7 @@ keyWords:
     example: To open the door, simply press this button.
     synonymsEn: [just, only, merely]
     synonymsTr: [sırf, yalnız, basitçe, kolayca]
-    otherSensesTr: [sade biçimde, gerçekten]
+    otherSensesTr: [sade biçimde, gerçekten, ancak, açıkça, tamamen, büsbütün]
   - lemma: valuable
     pos: adjective
     in: s10
@@ -109,7 +109,7 @@ keyWords:
     example: Do not leave valuable things in your car.
     synonymsEn: [precious, expensive, costly]
     synonymsTr: [kıymetli, pahalı, paha biçilmez]
-    otherSensesTr: [yararlı, önemli]
+    otherSensesTr: [yararlı, önemli, kullanışlı]
   - lemma: solve
     pos: verb
     in: s12
@@ -119,6 +119,7 @@ keyWords:
     pattern: solve a problem
     synonymsEn: [fix, resolve, work out, deal with]
     synonymsTr: [halletmek, gidermek, çözüm bulmak]
+    otherSensesTr: [açıklığa kavuşturmak]
 questions:
   q1:
     ask: How did the lion’s head make business faster?

@@ -69,7 +69,7 @@ keyWords:
     example: They cut down the old tree because it was dangerous.
     synonymsEn: [chop down, fell, clear]
     synonymsTr: [devirmek, yıkmak, kesip atmak]
-    otherSensesTr: [azaltmak, kısmak]
+    otherSensesTr: [azaltmak, kısmak, azar azar budamak, azar azar eksiltmek]
   - lemma: suggest
     pos: verb
     in: s5
@@ -79,7 +79,7 @@ keyWords:
     pattern: suggest + noun / doing something
     synonymsEn: [propose, recommend, put forward, offer, advise]
     synonymsTr: [teklif etmek, tavsiye etmek, öneride bulunmak, ileri sürmek]
-    otherSensesTr: [göstermek, ima etmek, düşündürmek]
+    otherSensesTr: [göstermek, ima etmek, düşündürmek, işaret etmek, öne sürmek, anlamına gelmek]
   - lemma: seed
     pos: noun
     in: s7
@@ -88,6 +88,7 @@ keyWords:
     example: Put the tomato seeds in the soil in March.
     synonymsEn: [grain, pip, kernel]
     synonymsTr: [çekirdek, tane, tohumluk]
+    otherSensesTr: [kaynak, soy]
   - lemma: local
     pos: adjective
     in: s7
@@ -104,6 +105,7 @@ keyWords:
     example: My neighbour looks after my cat when I am away.
     synonymsEn: [take care of, care for, protect, tend]
     synonymsTr: [göz kulak olmak, bakımını yapmak, korumak, gözetmek]
+    otherSensesTr: [uğraşmak, idare etmek]
   - lemma: government
     pos: noun
     in: s10
@@ -118,7 +120,7 @@ keyWords:
     example: The puzzle was so hard that I gave up.
     synonymsEn: [quit, stop, stop trying, surrender, abandon]
     synonymsTr: [bırakmak, yılmak, teslim olmak, caymak]
-    otherSensesTr: [terk etmek, feda etmek]
+    otherSensesTr: [terk etmek, feda etmek, bir kenara bırakmak, kesmek]
 questions:
   q1:
     ask: Why were the trees disappearing?

@@ -62,7 +62,7 @@ keyWords:
     pattern: get on a bus / train / plane
     synonymsEn: [board, catch, take, enter]
     synonymsTr: [araca binmek, taşıta girmek, atlamak]
-    otherSensesTr: [iyi geçinmek, anlaşmak, ilerlemek, devam etmek]
+    otherSensesTr: [iyi geçinmek, anlaşmak, ilerlemek, devam etmek, giymek, idare etmek, yaşlanmak]
   - lemma: connect
     pos: verb
     in: s3
@@ -72,7 +72,7 @@ keyWords:
     pattern: connect A to B
     synonymsEn: [link, join, attach]
     synonymsTr: [bağlamak, birleştirmek, bağlantı kurmak]
-    otherSensesTr: [bağlanmak, ilişkilendirmek]
+    otherSensesTr: [bağlanmak, ilişkilendirmek, bir araya getirmek, iletişim kurmak, birleşmek]
   - lemma: shore
     pos: noun
     in: s5
@@ -80,6 +80,7 @@ keyWords:
     example: We swam back to the shore before sunset.
     synonymsEn: [coast, beach, seaside, bank]
     synonymsTr: [sahil, deniz kenarı, kumsal, kara]
+    otherSensesTr: [kenar]
   - lemma: sink
     pos: verb
     in: s6
@@ -87,7 +88,7 @@ keyWords:
     example: A stone sinks in water, but wood does not.
     synonymsEn: [go down, go under, drop, descend]
     synonymsTr: [dibe inmek, suya gömülmek, dibe çökmek]
-    otherSensesTr: [lavabo, batırmak, azalmak]
+    otherSensesTr: [lavabo, batırmak, azalmak, çökmek, düşmek, alçalmak, kazmak, gömmek]
   - lemma: below
     pos: preposition
     in: s8
@@ -102,7 +103,7 @@ keyWords:
     example: Young trees bend in the wind.
     synonymsEn: [flex, curve, twist, lean]
     synonymsTr: [eğilmek, esnemek, kıvrılmak]
-    otherSensesTr: [bükmek, eğmek, viraj]
+    otherSensesTr: [bükmek, eğmek, viraj, saptırmak, yönünü değiştirmek, çarpıtmak, kıvırmak, kırmak, boyun eğmek]
   - lemma: gently
     pos: adverb
     in: s12
@@ -110,7 +111,7 @@ keyWords:
     example: She gently put the sleeping baby in its bed.
     synonymsEn: [softly, carefully, lightly]
     synonymsTr: [usulca, hafifçe, yavaşça, özenle, dikkatle]
-    otherSensesTr: [kibarca, tatlılıkla]
+    otherSensesTr: [kibarca, tatlılıkla, yavaş yavaş, yumuşakça]
   - lemma: delay
     pos: noun
     in: s14

@@ -62,6 +62,7 @@ keyWords:
     example: Do not walk near the edge of the cliff.
     synonymsEn: [rock face, crag, precipice]
     synonymsTr: [falez, yar, yalıyar, kayalık]
+    otherSensesTr: [yamaç]
   - lemma: search
     pos: verb
     in: s4
@@ -71,7 +72,7 @@ keyWords:
     pattern: search A for B
     synonymsEn: [look for, look through, explore, hunt, examine]
     synonymsTr: [araştırmak, arama yapmak, didik didik etmek]
-    otherSensesTr: [üstünü aramak, arama]
+    otherSensesTr: [üstünü aramak, arama, didik didik aramak, incelemek]
   - lemma: storm
     pos: noun
     in: s4
@@ -88,7 +89,7 @@ keyWords:
     example: The car is making a strange noise.
     synonymsEn: [odd, unusual, weird, curious]
     synonymsTr: [garip, acayip, alışılmadık, sıra dışı]
-    otherSensesTr: [yabancı, tanıdık olmayan]
+    otherSensesTr: [yabancı, tanıdık olmayan, şaşırtıcı, olağanüstü]
   - lemma: impossible
     pos: adjective
     in: s7
@@ -105,6 +106,7 @@ keyWords:
     pattern: an expert on / in + subject
     synonymsEn: [specialist, authority, master, professional]
     synonymsTr: [usta, bilirkişi, otorite, eksper]
+    otherSensesTr: [bilgin]
   - lemma: allow
     pos: verb
     in: s10
@@ -113,7 +115,7 @@ keyWords:
     pattern: allow someone to do something
     synonymsEn: [let, permit, enable]
     synonymsTr: [müsaade etmek, bırakmak, kabul etmek]
-    otherSensesTr: [olanak sağlamak, imkân tanımak]
+    otherSensesTr: [olanak sağlamak, imkân tanımak, olanak tanımak, göz yummak, hoş görmek, sağlamak, ayırmak, tanımak, onaylamak]
   - lemma: join
     pos: verb
     in: s10
@@ -121,7 +123,7 @@ keyWords:
     example: I joined a swimming club last month.
     synonymsEn: [enter, enrol, sign up, take part in, attend]
     synonymsTr: [girmek, dâhil olmak, kaydolmak]
-    otherSensesTr: [birleştirmek, bağlamak, birleşmek]
+    otherSensesTr: [birleştirmek, bağlamak, birleşmek, birbirine bağlamak, bir araya getirmek, bir noktada birleşmek, arasına karışmak]
 questions:
   q1:
     ask: Why was bad weather good for Mary’s work?

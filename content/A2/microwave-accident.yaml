@@ -72,7 +72,7 @@ keyWords:
     example: Your ticket is in my coat pocket.
     synonymsEn: [pouch, compartment, bag]
     synonymsTr: [kese, göz, bölme]
-    otherSensesTr: [cebe atmak, bütçe]
+    otherSensesTr: [cebe atmak, bütçe, boşluk, oyuk]
   - lemma: melt
     pos: verb
     in: s5
@@ -81,7 +81,7 @@ keyWords:
     example: The snow melted in the morning sun.
     synonymsEn: [thaw, soften, dissolve]
     synonymsTr: [çözülmek, sıvılaşmak, yumuşamak]
-    otherSensesTr: [eritmek]
+    otherSensesTr: [eritmek, buzu çözülmek, çözmek, yavaşça kaybolmak, dağılıp gitmek]
   - lemma: curious
     pos: adjective
     in: s6
@@ -90,7 +90,7 @@ keyWords:
     pattern: curious about something
     synonymsEn: [interested, inquisitive, eager to know]
     synonymsTr: [ilgili, öğrenmeye hevesli, merak eden]
-    otherSensesTr: [tuhaf, garip, ilginç]
+    otherSensesTr: [tuhaf, garip, ilginç, alışılmadık]
   - lemma: find out
     pos: phrasal verb
     in: s6
@@ -99,6 +99,7 @@ keyWords:
     pattern: find out why / when / that …
     synonymsEn: [discover, learn, realise, work out]
     synonymsTr: [keşfetmek, anlamak, ortaya çıkarmak, bulmak]
+    otherSensesTr: [araştırmak, düşünüp bulmak]
   - lemma: explode
     pos: verb
     in: s8
@@ -107,7 +108,7 @@ keyWords:
     example: A gas bottle can explode in a fire.
     synonymsEn: [blow up, burst, go off]
     synonymsTr: [infilak etmek, havaya uçmak, parçalanmak]
-    otherSensesTr: [patlatmak, hızla artmak]
+    otherSensesTr: [patlatmak, hızla artmak, çürütmek, asılsızlığını göstermek, fırlamak, hızla yükselmek, hızla çoğalmak]
   - lemma: weigh
     pos: verb
     in: s13
@@ -117,7 +118,7 @@ keyWords:
     pattern: weigh + amount
     synonymsEn: [have a weight of, measure, come to]
     synonymsTr: [gelmek, çekmek, ağırlığı olmak]
-    otherSensesTr: [tartmak, değerlendirmek]
+    otherSensesTr: [tartmak, değerlendirmek, ölçmek, ağır basmak, karşılaştırmak]
   - lemma: mostly
     pos: adverb
     in: s14
@@ -125,6 +126,7 @@ keyWords:
     example: The people in this building are mostly students.
     synonymsEn: [mainly, largely, usually, generally]
     synonymsTr: [genellikle, daha çok, büyük ölçüde, ağırlıklı olarak, çoğu zaman]
+    otherSensesTr: [ezici bir çoğunlukla, sıklıkla, sık sık, geniş ölçüde, özellikle, neredeyse tümüyle, ezici çoğunlukla]
 questions:
   q1:
     ask: Why did Spencer put corn near the machine?

@@ -73,6 +73,7 @@ keyWords:
     example: At first I did not like the city, but now I love it.
     synonymsEn: [initially, in the beginning, to begin with, originally]
     synonymsTr: [önceleri, başta, ilk önce, ilkin]
+    otherSensesTr: [ilk bakışta]
   - lemma: realise
     pos: verb
     in: s6
@@ -82,7 +83,7 @@ keyWords:
     pattern: realise that …
     synonymsEn: [notice, understand, recognise, find out, discover]
     synonymsTr: [farkına varmak, anlamak, kavramak, ayırdına varmak, idrak etmek]
-    otherSensesTr: [gerçekleştirmek]
+    otherSensesTr: [gerçekleştirmek, elde etmek, paraya çevirmek, belli bir fiyata alıcı bulmak]
   - lemma: suddenly
     pos: adverb
     in: s7
@@ -95,11 +96,11 @@ keyWords:
     pos: verb
     in: s8
     form: appeared
-    tr: görünmek, boy göstermek
+    tr: görünmek, belirmek
     example: A message appeared on the screen.
     synonymsEn: [show up, come out, emerge, turn up]
     synonymsTr: [belirmek, ortaya çıkmak, gözükmek, yer almak]
-    otherSensesTr: [gibi görünmek, benzemek, yayımlanmak]
+    otherSensesTr: [gibi görünmek, benzemek, yayımlanmak, gibi gelmek, sahne almak, yüzeye çıkmak, çıkmak, meydana gelmek, gelmek, boy göstermek]
   - lemma: crowd
     pos: noun
     in: s9
@@ -123,7 +124,7 @@ keyWords:
     example: The castle has thick stone walls.
     synonymsEn: [heavy, solid, dense, wide]
     synonymsTr: [kalınca, enli, tok]
-    otherSensesTr: [yoğun, koyu, sık, gür]
+    otherSensesTr: [yoğun, koyu, sık, gür, dolu, ağır, kalabalık, belirgin, kalın kafalı]
 questions:
   q1:
     ask: Why were the guards not worried at first?

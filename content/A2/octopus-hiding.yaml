@@ -75,7 +75,7 @@ keyWords:
     example: A frog has thin, wet skin.
     synonymsEn: [hide, covering, surface]
     synonymsTr: [cilt, ten, post]
-    otherSensesTr: [kabuk, derisini yüzmek]
+    otherSensesTr: [kabuk, derisini yüzmek, tabaka]
   - lemma: however
     pos: linker
     in: s4
@@ -83,7 +83,7 @@ keyWords:
     example: The hotel was cheap. The food, however, was expensive.
     synonymsEn: [but, yet, nevertheless, though, still]
     synonymsTr: [ama, fakat, yine de, oysa, ne var ki]
-    otherSensesTr: [ne kadar olursa olsun, her nasılsa]
+    otherSensesTr: [ne kadar olursa olsun, her nasılsa, öte yandan, buna karşılık, buna rağmen]
   - lemma: rough
     pos: adjective
     in: s7
@@ -91,7 +91,7 @@ keyWords:
     example: The old wall felt rough under my hand.
     synonymsEn: [uneven, bumpy, coarse]
     synonymsTr: [pütürlü, engebeli, girintili çıkıntılı]
-    otherSensesTr: [kaba, sert, dalgalı, yaklaşık, zorlu]
+    otherSensesTr: [kaba, sert, dalgalı, yaklaşık, zorlu, zor, çetin, üstünkörü, ham, işlenmemiş, derme çatma, kesin olmayan, şiddetli, düzensiz, ağır, özensiz, hasta]
   - lemma: look like
     pos: phrasal verb
     in: s7
@@ -110,7 +110,7 @@ keyWords:
     pattern: escape from somewhere
     synonymsEn: [get away, run away, flee]
     synonymsTr: [kurtulmak, kaçıp kurtulmak, firar etmek, sıvışmak]
-    otherSensesTr: [kaçış, sızmak]
+    otherSensesTr: [kaçış, sızmak, atlatmak, kaçınmak]
   - lemma: narrow
     pos: adjective
     in: s11
@@ -118,7 +118,7 @@ keyWords:
     example: We could not get the sofa up the narrow stairs.
     synonymsEn: [tight, thin, slim]
     synonymsTr: [ensiz, ince, daracık]
-    otherSensesTr: [sınırlı, daraltmak, kıl payı]
+    otherSensesTr: [sınırlı, daraltmak, kıl payı, kısıtlı, sıkı, dar görüşlü]
   - lemma: follow
     pos: verb
     in: s11
@@ -126,7 +126,7 @@ keyWords:
     example: A little dog followed me all the way home.
     synonymsEn: [go after, come after, chase, pursue]
     synonymsTr: [izlemek, ardından gitmek, kovalamak, peşine düşmek]
-    otherSensesTr: [uymak, anlamak]
+    otherSensesTr: [uymak, anlamak, peşinden koşmak, itaat etmek, örnek almak]
 questions:
   q1:
     ask: What happens when an octopus changes colour?

@@ -63,6 +63,7 @@ keyWords:
     pattern: among + plural noun
     synonymsEn: [amongst, between, in the middle of]
     synonymsTr: [içinde, ortasında, aralarında]
+    otherSensesTr: [içinden, dâhil]
   - lemma: coast
     pos: noun
     in: s3
@@ -78,7 +79,7 @@ keyWords:
     example: They completed the bridge in three years.
     synonymsEn: [finish, end, finalise]
     synonymsTr: [bitirmek, sonuçlandırmak, sona erdirmek]
-    otherSensesTr: [tam, eksiksiz, doldurmak]
+    otherSensesTr: [tam, eksiksiz, doldurmak, yerine getirmek]
   - lemma: distant
     pos: adjective
     in: s7
@@ -86,7 +87,7 @@ keyWords:
     example: She dreams of travelling to distant countries.
     synonymsEn: [far, faraway, remote]
     synonymsTr: [ırak, uzaktaki, ücra]
-    otherSensesTr: [mesafeli, soğuk]
+    otherSensesTr: [mesafeli, soğuk, belli belirsiz]
   - lemma: method
     pos: noun
     in: s8
@@ -104,7 +105,7 @@ keyWords:
     pattern: compare A with B
     synonymsEn: [contrast, check against, weigh up]
     synonymsTr: [kıyaslamak, mukayese etmek, kıyas etmek]
-    otherSensesTr: [benzetmek]
+    otherSensesTr: [benzetmek, bir tutmak, benzemek]
   - lemma: missing
     pos: adjective
     in: s14
@@ -112,6 +113,7 @@ keyWords:
     example: Two pages of this book are missing.
     synonymsEn: [lost, absent, gone]
     synonymsTr: [yitik, noksan, kaybolmuş, ortada olmayan]
+    otherSensesTr: [gelmemiş, hazır bulunmayan, yoksun]
   - lemma: probably
     pos: adverb
     in: s14

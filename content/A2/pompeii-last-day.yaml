@@ -73,6 +73,7 @@ keyWords:
     example: He ignored his doctor’s advice and went back to work.
     synonymsEn: [disregard, overlook, pay no attention to, dismiss]
     synonymsTr: [aldırmamak, görmezden gelmek, göz ardı etmek, umursamamak, yok saymak]
+    otherSensesTr: [dikkate almamak, ciddiye almamak, göz yummak]
   - lemma: huge
     pos: adjective
     in: s5
@@ -87,7 +88,7 @@ keyWords:
     example: Someone called while you were in the shower.
     synonymsEn: [when, as, during, as long as]
     synonymsTr: [iken, sırasında, esnasında, -diği sürece]
-    otherSensesTr: [oysa, -e rağmen, süre]
+    otherSensesTr: [oysa, -e rağmen, süre, -dığı sürece, -se de, -mesine rağmen, olsa da, her ne kadar … olsa da, buna karşılık, bu sırada]
   - lemma: weight
     pos: noun
     in: s10
@@ -95,7 +96,7 @@ keyWords:
     example: The shelf broke under the weight of the books.
     synonymsEn: [heaviness, load, mass]
     synonymsTr: [yük, kilo, kütle]
-    otherSensesTr: [önem, etki]
+    otherSensesTr: [önem, etki, nüfuz, külfet]
   - lemma: survive
     pos: verb
     in: s12
@@ -104,7 +105,7 @@ keyWords:
     example: The car fell into the river, but the driver survived.
     synonymsEn: [stay alive, live, escape, last]
     synonymsTr: [sağ kalmak, kurtulmak, sağ çıkmak, yaşamak]
-    otherSensesTr: [günümüze ulaşmak, atlatmak, dayanmak]
+    otherSensesTr: [günümüze ulaşmak, atlatmak, dayanmak, kalmak, kalıcı olmak, varlığını sürdürmek]
   - lemma: bury
     pos: verb
     in: s13
@@ -113,7 +114,7 @@ keyWords:
     example: The dog buried a bone in the garden.
     synonymsEn: [cover, hide, put underground]
     synonymsTr: [örtmek, toprak altında bırakmak, üstünü kapatmak]
-    otherSensesTr: [defnetmek, toprağa vermek, saklamak]
+    otherSensesTr: [defnetmek, toprağa vermek, saklamak, gizlemek, kaplamak]
   - lemma: discover
     pos: verb
     in: s14
@@ -122,7 +123,7 @@ keyWords:
     example: Two children discovered a cave near the village.
     synonymsEn: [find, uncover, come across, find out]
     synonymsTr: [bulmak, ortaya çıkarmak, gün yüzüne çıkarmak]
-    otherSensesTr: [öğrenmek, fark etmek]
+    otherSensesTr: [öğrenmek, fark etmek, saptamak, anlamak, bulup çıkarmak, tespit etmek]
 questions:
   q1:
     ask: Why were people not worried about the earthquakes?

@@ -67,6 +67,7 @@ keyWords:
     example: The voyage from Lisbon to Brazil took six weeks.
     synonymsEn: [journey, trip, crossing, cruise]
     synonymsTr: [yolculuk, sefer, seyahat]
+    otherSensesTr: [keşif gezisi]
   - lemma: sailor
     pos: noun
     in: s2
@@ -83,7 +84,7 @@ keyWords:
     example: I felt weak for a week after the flu.
     synonymsEn: [feeble, frail, tired]
     synonymsTr: [zayıf, hâlsiz, dermansız, bitkin]
-    otherSensesTr: [açık, hafif, yetersiz]
+    otherSensesTr: [açık, hafif, yetersiz, bünyesi zayıf, çürük, dayanaksız, kırılgan, etkisiz, soluk, savunmasız, belli belirsiz, gevşek, dayanıksız]
   - lemma: divide
     pos: verb
     in: s7
@@ -93,7 +94,7 @@ keyWords:
     pattern: divide A into B
     synonymsEn: [split, separate, break up, share, cut]
     synonymsTr: [bölüştürmek, gruplamak, parçalara ayırmak]
-    otherSensesTr: [paylaştırmak, ayrım]
+    otherSensesTr: [paylaştırmak, ayrım, paylaşmak, dağıtmak, ayrılmak, bölünmek, ayrıştırmak, ayrışmak]
   - lemma: such as
     pos: preposition
     in: s8
@@ -117,6 +118,7 @@ keyWords:
     example: You should see your dentist regularly.
     synonymsEn: [routinely, often, frequently]
     synonymsTr: [düzenli aralıklarla, sık sık, sürekli, muntazaman]
+    otherSensesTr: [sıklıkla, istikrarlı biçimde, her zaman]
   - lemma: contain
     pos: verb
     in: s13
@@ -124,7 +126,7 @@ keyWords:
     example: This drink contains a lot of sugar.
     synonymsEn: [include, hold, have]
     synonymsTr: [barındırmak, ihtiva etmek, kapsamak, bulundurmak]
-    otherSensesTr: [kontrol altına almak, zapt etmek]
+    otherSensesTr: [kontrol altına almak, zapt etmek, dizginlemek, sınırlı tutmak, tutmak, bastırmak, önünü almak, kısıtlamak, engellemek, almak, kontrol etmek]
 questions:
   q1:
     ask: How were Lind’s six pairs different?

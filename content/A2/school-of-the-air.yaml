@@ -53,19 +53,19 @@ keyWords:
   - lemma: far from
     pos: preposition
     in: s1
-    tr: uzağında, uzakta
+    tr: -den uzak, uzağında
     example: Our hotel was not far from the sea.
     synonymsEn: [a long way from, distant from, away from]
     synonymsTr: [uzak, uzağa, ötesinde]
-    otherSensesTr: [hiç de değil, şöyle dursun]
+    otherSensesTr: [hiç de değil, şöyle dursun, -in aksine, uzakta]
   - lemma: attend
     pos: verb
     in: s2
-    tr: devam etmek, katılmak
+    tr: katılmak, hazır bulunmak
     example: She attends an English course on Saturdays.
     synonymsEn: [go to, take part in, join, be present at]
     synonymsTr: [gitmek, hazır bulunmak, iştirak etmek]
-    otherSensesTr: [ilgilenmek, bakmak]
+    otherSensesTr: [ilgilenmek, bakmak, dikkat etmek, devam etmek, eşlik etmek]
   - lemma: receive
     pos: verb
     in: s3
@@ -75,7 +75,7 @@ keyWords:
     pattern: receive A from B
     synonymsEn: [get, obtain, accept, collect, take]
     synonymsTr: [teslim almak, eline geçmek, edinmek]
-    otherSensesTr: [kabul etmek, ağırlamak, karşılamak]
+    otherSensesTr: [kabul etmek, ağırlamak, karşılamak, elde etmek, kazanmak]
   - lemma: alone
     pos: adverb
     in: s3
@@ -83,7 +83,7 @@ keyWords:
     example: My grandmother lives alone in a small flat.
     synonymsEn: [by yourself, on your own, individually, unaided]
     synonymsTr: [yalnız, kendi başına, yalnız başına]
-    otherSensesTr: [sadece, yalnızca]
+    otherSensesTr: [sadece, yalnızca, yardımsız, bağımsız olarak, ancak]
   - lemma: communicate
     pos: verb
     in: s5
@@ -92,7 +92,7 @@ keyWords:
     pattern: communicate with someone
     synonymsEn: [talk, speak, keep in touch, connect]
     synonymsTr: [haberleşmek, görüşmek, konuşmak, anlaşmak]
-    otherSensesTr: [iletmek, aktarmak, ifade etmek]
+    otherSensesTr: [iletmek, aktarmak, ifade etmek, haber vermek, bildirmek, anlatmak, nakletmek, paylaşmak, bulaştırmak]
   - lemma: pupil
     pos: noun
     in: s8
@@ -110,7 +110,7 @@ keyWords:
     example: Cars replaced horses on city streets.
     synonymsEn: [take the place of, take over from, succeed, substitute, change]
     synonymsTr: [yerine geçmek, yerini doldurmak, yerini tutmak]
-    otherSensesTr: [değiştirmek, yenilemek, yerine koymak]
+    otherSensesTr: [değiştirmek, yenilemek, yerine koymak, yerinden etmek]
   - lemma: at least
     pos: adverb
     in: s11

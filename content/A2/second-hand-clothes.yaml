@@ -62,7 +62,7 @@ keyWords:
     pattern: popular with + people
     synonymsEn: [well liked, fashionable, favourite, common]
     synonymsTr: [popüler, gözde, tutulan, beğenilen, revaçta]
-    otherSensesTr: [yaygın, halka ait]
+    otherSensesTr: [yaygın, halka ait, ünlü, çok arzulanan]
   - lemma: condition
     pos: noun
     in: s4
@@ -71,7 +71,7 @@ keyWords:
     pattern: in good / bad condition
     synonymsEn: [state, shape, quality]
     synonymsTr: [hâl, vaziyet, kondisyon]
-    otherSensesTr: [koşul, şart, hastalık, rahatsızlık]
+    otherSensesTr: [koşul, şart, hastalık, rahatsızlık, ortam]
   - lemma: simple
     pos: adjective
     in: s5
@@ -79,7 +79,7 @@ keyWords:
     example: The rules of the game are very simple.
     synonymsEn: [easy, straightforward, basic, plain]
     synonymsTr: [zahmetsiz, anlaşılır, yalın]
-    otherSensesTr: [sade, gösterişsiz, sıradan]
+    otherSensesTr: [sade, gösterişsiz, sıradan, mütevazı, düz, ilkel, safdil, saf]
   - lemma: no longer
     pos: adverb
     in: s6
@@ -95,7 +95,7 @@ keyWords:
     example: Long skirts are in fashion again this year.
     synonymsEn: [style, trend, vogue]
     synonymsTr: [akım, trend, giyim tarzı]
-    otherSensesTr: [biçim, tarz, şekil]
+    otherSensesTr: [biçim, tarz, şekil, yöntem]
   - lemma: throw away
     pos: phrasal verb
     in: s8
@@ -103,7 +103,7 @@ keyWords:
     example: Do not throw away that box; I need it.
     synonymsEn: [throw out, get rid of, discard, dispose of]
     synonymsTr: [atmak, elden çıkarmak, kurtulmak]
-    otherSensesTr: [boşa harcamak, heba etmek]
+    otherSensesTr: [boşa harcamak, heba etmek, bertaraf etmek, başından atmak]
   - lemma: reduce
     pos: verb
     in: s10
@@ -111,7 +111,7 @@ keyWords:
     example: Walking every day can reduce stress.
     synonymsEn: [cut, cut down, lower, decrease, lessen]
     synonymsTr: [düşürmek, indirmek, eksiltmek, kısmak]
-    otherSensesTr: [küçültmek, indirgemek]
+    otherSensesTr: [küçültmek, indirgemek, hafifletmek, kısaltmak, azalmak, zayıflatmak, daha alt bir konuma indirmek]
   - lemma: try on
     pos: phrasal verb
     in: s12

@@ -62,7 +62,7 @@ keyWords:
     example: The house was dark and silent when we got home.
     synonymsEn: [quiet, soundless, noiseless]
     synonymsTr: [sesi olmayan, sözsüz, sakin]
-    otherSensesTr: [suskun, okunmayan]
+    otherSensesTr: [suskun, okunmayan, ketum, belirti vermeyen, gizli, örtük, sinsi]
   - lemma: actor
     pos: noun
     in: s2
@@ -87,7 +87,7 @@ keyWords:
     example: It is hard to express your ideas in a new language.
     synonymsEn: [show, communicate, convey, describe]
     synonymsTr: [anlatmak, dile getirmek, göstermek, dışa vurmak, belirtmek]
-    otherSensesTr: [hızlı, ekspres]
+    otherSensesTr: [hızlı, ekspres, açıkça belirtmek, açıklamak, iletmek, aktarmak, açığa vurmak]
   - lemma: screen
     pos: noun
     in: s6
@@ -100,11 +100,11 @@ keyWords:
     pos: verb
     in: s8
     form: performed
-    tr: çalmak, sahne almak
+    tr: sahne almak, icra etmek
     example: Her band will perform in the park on Saturday.
     synonymsEn: [play, act, sing, entertain]
     synonymsTr: [icra etmek, sergilemek, sahneye çıkmak, gösteri yapmak, seslendirmek]
-    otherSensesTr: [yapmak, yerine getirmek, gerçekleştirmek, oynamak]
+    otherSensesTr: [yapmak, yerine getirmek, gerçekleştirmek, oynamak, çalmak, uygulamak, yürütmek, tamamlamak]
   - lemma: foreign
     pos: adjective
     in: s10
@@ -112,7 +112,7 @@ keyWords:
     example: My sister speaks two foreign languages.
     synonymsEn: [overseas, international, alien]
     synonymsTr: [dış, yurt dışındaki, ecnebi]
-    otherSensesTr: [alışılmadık]
+    otherSensesTr: [alışılmadık, aykırı]
   - lemma: translate
     pos: verb
     in: s11
@@ -121,7 +121,7 @@ keyWords:
     pattern: translate A into B
     synonymsEn: [interpret, render, convert]
     synonymsTr: [çeviri yapmak, aktarmak, başka dile aktarmak]
-    otherSensesTr: [dönüştürmek, dönüşmek]
+    otherSensesTr: [dönüştürmek, dönüşmek, yorumlamak]
 questions:
   q1:
     ask: Why does the writer talk about Chaplin’s shoe?

@@ -61,7 +61,7 @@ keyWords:
     example: She was the youngest runner in the race.
     synonymsEn: [competition, contest, chase]
     synonymsTr: [yarışma, müsabaka, koşu, rekabet]
-    otherSensesTr: [ırk, yarışmak]
+    otherSensesTr: [ırk, yarışmak, soy]
   - lemma: lead
     pos: verb
     in: s2
@@ -70,7 +70,7 @@ keyWords:
     example: A young doctor leads the research team.
     synonymsEn: [head, guide, direct, command, manage]
     synonymsTr: [liderlik etmek, başında olmak, idare etmek, yol göstermek]
-    otherSensesTr: [götürmek, yol açmak, önde olmak, kurşun]
+    otherSensesTr: [götürmek, yol açmak, önde olmak, kurşun, yönlendirmek, neden olmak, yürütmek, sürmek]
   - lemma: prepare
     pos: verb
     in: s3
@@ -96,7 +96,7 @@ keyWords:
     example: Our team is three points ahead of theirs.
     synonymsEn: [in front of, before, in advance of]
     synonymsTr: [önde, ileride, önce]
-    otherSensesTr: [öncesinde]
+    otherSensesTr: [öncesinde, arifesinde, ötesinde]
   - lemma: disappointed
     pos: adjective
     in: s11
@@ -105,6 +105,7 @@ keyWords:
     pattern: disappointed with something
     synonymsEn: [unhappy, upset, let down, sad]
     synonymsTr: [düş kırıklığına uğramış, umduğunu bulamamış, üzgün, hüsrana uğramış]
+    otherSensesTr: [hoşnutsuz]
   - lemma: go back
     pos: phrasal verb
     in: s11
@@ -113,7 +114,7 @@ keyWords:
     pattern: go back to + place
     synonymsEn: [return, come back, turn back, get back]
     synonymsTr: [dönmek, geri gitmek, geri gelmek]
-    otherSensesTr: [geçmişe dayanmak, uzanmak]
+    otherSensesTr: [geçmişe dayanmak, uzanmak, geçmişe uzanmak, bir tarihe dayanmak, bir dönemden kalmak, dayanmak, caymak, geçmişe dönüp anmak]
   - lemma: safely
     pos: adverb
     in: s12
@@ -121,7 +122,7 @@ keyWords:
     example: The plane landed safely in the snow.
     synonymsEn: [unharmed, securely, safe and sound]
     synonymsTr: [güvenli biçimde, kazasız belasız, emniyetle]
-    otherSensesTr: [rahatlıkla, dikkatli]
+    otherSensesTr: [rahatlıkla, dikkatli, dikkatle]
 questions:
   q1:
     ask: Where did Amundsen get some of his most useful knowledge?

@@ -66,7 +66,7 @@ keyWords:
     pattern: shake with cold / fear
     synonymsEn: [tremble, shiver, quiver]
     synonymsTr: [sarsılmak, ürpermek, zangırdamak]
-    otherSensesTr: [sallamak, sallanmak, çalkalamak, sarsmak, tokalaşmak]
+    otherSensesTr: [sallamak, sallanmak, çalkalamak, sarsmak, tokalaşmak, titretmek, silkelemek]
   - lemma: for example
     pos: linker
     in: s4
@@ -82,6 +82,7 @@ keyWords:
     example: It rarely snows in Antalya.
     synonymsEn: [seldom, hardly ever, infrequently, occasionally]
     synonymsTr: [seyrek olarak, ender olarak, pek az, kırk yılda bir]
+    otherSensesTr: [çok az, neredeyse hiç, ara sıra, az farkla, azıcık]
   - lemma: behave
     pos: verb
     in: s6
@@ -107,7 +108,7 @@ keyWords:
     example: Did you notice her new glasses?
     synonymsEn: [see, spot, realise, detect, observe]
     synonymsTr: [farkına varmak, görmek, sezmek, dikkat etmek]
-    otherSensesTr: [duyuru, ilan, uyarı]
+    otherSensesTr: [duyuru, ilan, uyarı, algılamak, saptamak]
   - lemma: nervous
     pos: adjective
     in: s12
@@ -116,7 +117,7 @@ keyWords:
     pattern: nervous about something
     synonymsEn: [anxious, worried, tense, afraid]
     synonymsTr: [endişeli, kaygılı, tedirgin, huzursuz, stresli]
-    otherSensesTr: [sinirsel, sinirli, ürkek]
+    otherSensesTr: [sinirsel, sinirli, ürkek, çekingen, tereddütlü]
   - lemma: breathe
     pos: verb
     in: s14

@@ -64,7 +64,7 @@ keyWords:
     example: My knee is still painful after the fall.
     synonymsEn: [sore, aching, hurting, tender]
     synonymsTr: [acıyan, sancılı, ağrıyan, can yakan]
-    otherSensesTr: [üzücü, zahmetli]
+    otherSensesTr: [üzücü, zahmetli, zor, çetin, zorlu, acı]
   - lemma: cause
     pos: verb
     in: s4
@@ -72,7 +72,7 @@ keyWords:
     example: Ice on the road caused the accident.
     synonymsEn: [lead to, bring about, produce, result in, create]
     synonymsTr: [yol açmak, sebep olmak, doğurmak, meydana getirmek]
-    otherSensesTr: [neden, sebep, dava, amaç]
+    otherSensesTr: [neden, sebep, dava, amaç, oluşturmak, tetiklemek, yaratmak]
   - lemma: harm
     pos: verb
     in: s6
@@ -81,7 +81,7 @@ keyWords:
     example: Very loud music can harm your ears.
     synonymsEn: [damage, hurt, injure]
     synonymsTr: [hasar vermek, incitmek, zedelemek, yaralamak]
-    otherSensesTr: [zarar, kötülük]
+    otherSensesTr: [zarar, kötülük, bozmak, baltalamak]
   - lemma: repair
     pos: verb
     in: s7
@@ -89,7 +89,7 @@ keyWords:
     example: A man is coming to repair the roof tomorrow.
     synonymsEn: [fix, mend, restore, heal]
     synonymsTr: [tamir etmek, düzeltmek, iyileştirmek]
-    otherSensesTr: [onarım, tamir]
+    otherSensesTr: [onarım, tamir, telafi etmek, gidermek, yenilemek]
   - lemma: increase
     pos: verb
     in: s11
@@ -98,7 +98,7 @@ keyWords:
     example: The company will increase its prices in January.
     synonymsEn: [raise, add to, boost, grow]
     synonymsTr: [yükseltmek, çoğaltmak, büyütmek]
-    otherSensesTr: [artmak, yükselmek, artış]
+    otherSensesTr: [artmak, yükselmek, artış, çoğalmak, büyümek, güçlendirmek, genişlemek]
   - lemma: prevent
     pos: verb
     in: s12
@@ -107,6 +107,7 @@ keyWords:
     pattern: prevent A (from doing something)
     synonymsEn: [stop, avoid, block, protect against]
     synonymsTr: [engellemek, önüne geçmek, engel olmak, korumak]
+    otherSensesTr: [önünü almak, kösteklemek, alıkoymak]
   - lemma: shade
     pos: noun
     in: s13
@@ -115,7 +116,7 @@ keyWords:
     pattern: in the shade
     synonymsEn: [shadow, shelter, cover]
     synonymsTr: [gölgelik, gölgeli yer, kuytu]
-    otherSensesTr: [renk tonu, abajur, güneşlik]
+    otherSensesTr: [renk tonu, abajur, güneşlik, perde]
   - lemma: cloudy
     pos: adjective
     in: s14
@@ -123,7 +124,7 @@ keyWords:
     example: It was too cloudy to see the stars.
     synonymsEn: [overcast, grey, dull]
     synonymsTr: [kapalı, puslu, güneşsiz]
-    otherSensesTr: [bulanık]
+    otherSensesTr: [bulanık, belirsiz, muğlak, donuk, mat]
 questions:
   q1:
     ask: Why does burnt skin turn red?

@@ -74,6 +74,7 @@ keyWords:
     pattern: several + plural noun
     synonymsEn: [some, a few, various, a number of]
     synonymsTr: [çeşitli, birtakım, bazı, birçok]
+    otherSensesTr: [ayrı, farklı, birbirinden farklı]
   - lemma: pay attention
     pos: verb
     in: s3
@@ -82,6 +83,7 @@ keyWords:
     pattern: pay attention to something
     synonymsEn: [notice, focus, concentrate, watch]
     synonymsTr: [dikkatini vermek, odaklanmak, kulak vermek, önem vermek]
+    otherSensesTr: [dikkate almak]
   - lemma: passenger
     pos: noun
     in: s8
@@ -105,7 +107,7 @@ keyWords:
     example: The rules are fair because they are the same for everyone.
     synonymsEn: [just, equal, right, impartial]
     synonymsTr: [adaletli, hakkaniyetli, eşit, tarafsız]
-    otherSensesTr: [fuar, panayır, açık tenli, makul, sarışın]
+    otherSensesTr: [fuar, panayır, açık tenli, makul, sarışın, doğru, uygun, elverişli, vasat, dürüst]
   - lemma: single
     pos: adjective
     in: s11
@@ -114,7 +116,7 @@ keyWords:
     pattern: a single + noun
     synonymsEn: [one, only, sole]
     synonymsTr: [bir tek, yalnız bir, yegâne]
-    otherSensesTr: [bekâr, tek kişilik, tek yön bilet]
+    otherSensesTr: [bekâr, tek kişilik, tek yön bilet, yalnız, ayrı, münferit]
   - lemma: trick
     pos: noun
     in: s13
@@ -122,7 +124,7 @@ keyWords:
     example: Shops use many tricks to make us spend more.
     synonymsEn: [tactic, ploy, technique]
     synonymsTr: [oyun, kurnazlık, taktik, aldatmaca]
-    otherSensesTr: [püf noktası, kandırmak, şaka]
+    otherSensesTr: [püf noktası, kandırmak, şaka, hüner, yöntem, yanılsama]
 questions:
   q1:
     ask: Why do some restaurants give people the menu early?

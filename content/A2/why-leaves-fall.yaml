@@ -65,7 +65,7 @@ keyWords:
     pattern: a waste of time / money
     synonymsEn: [loss, misuse, squandering]
     synonymsTr: [savurganlık, ziyan, kayıp, boşa harcama]
-    otherSensesTr: [atık, çöp, boşa harcamak]
+    otherSensesTr: [atık, çöp, boşa harcamak, döküntü]
   - lemma: freeze
     pos: verb
     in: s4
@@ -83,7 +83,7 @@ keyWords:
     example: We store potatoes in a cool, dark room.
     synonymsEn: [keep, save, put away, stockpile]
     synonymsTr: [saklamak, biriktirmek, muhafaza etmek, stoklamak]
-    otherSensesTr: [mağaza, dükkân, depo]
+    otherSensesTr: [mağaza, dükkân, depo, istiflemek, kaydetmek, tutmak]
   - lemma: damp
     pos: adjective
     in: s10
@@ -108,7 +108,7 @@ keyWords:
     example: Carrots grow best in light soil.
     synonymsEn: [earth, ground, dirt, land]
     synonymsTr: [yer, zemin, arazi]
-    otherSensesTr: [kirletmek, ülke]
+    otherSensesTr: [kirletmek, ülke, kara]
   - lemma: provide
     pos: verb
     in: s12
@@ -118,7 +118,7 @@ keyWords:
     pattern: provide something for someone
     synonymsEn: [give, supply, offer]
     synonymsTr: [temin etmek, vermek, sunmak, tedarik etmek]
-    otherSensesTr: [geçindirmek, öngörmek]
+    otherSensesTr: [geçindirmek, öngörmek, donatmak, kazandırmak, şart koşmak, olanak tanımak]
   - lemma: tidy
     pos: adjective
     in: s14
@@ -126,7 +126,7 @@ keyWords:
     example: Her desk is always clean and tidy.
     synonymsEn: [neat, orderly, clean, organised]
     synonymsTr: [düzenli, tertipli, muntazam, temiz]
-    otherSensesTr: [toplamak, düzenlemek]
+    otherSensesTr: [toplamak, düzenlemek, titiz, hatırı sayılır]
 questions:
   q1:
     ask: According to the text, how does dropping its leaves help a tree?

@@ -74,7 +74,7 @@ keyWords:
     example: The desperate parents had searched the forest all night.
     synonymsEn: [hopeless, despairing, helpless, frantic]
     synonymsTr: [umutsuz, ümitsiz, çaresiz kalmış, her şeyi göze almış]
-    otherSensesTr: [can atan, vahim]
+    otherSensesTr: [can atan, vahim, acil, şiddetli, aşırı, perişan]
   - lemma: as soon as
     pos: linker
     in: s2
@@ -90,7 +90,7 @@ keyWords:
     example: The bite of this snake can be fatal to a child.
     synonymsEn: [deadly, lethal, mortal, life-threatening]
     synonymsTr: [öldürücü, ölümle sonuçlanan, ölüme yol açan]
-    otherSensesTr: [vahim, yıkıcı]
+    otherSensesTr: [vahim, yıkıcı, felaket boyutunda]
   - lemma: sample
     pos: noun
     in: s5
@@ -109,7 +109,7 @@ keyWords:
     pattern: combine A with B
     synonymsEn: [mix, blend, join, merge, put together]
     synonymsTr: [karıştırmak, bir araya getirmek, katmak, harmanlamak]
-    otherSensesTr: [birleşmek, biçerdöver]
+    otherSensesTr: [birleşmek, biçerdöver, birbirine karıştırmak, kaynaşmak, bir noktada birleşmek, birbirine bağlamak, toplamak]
   - lemma: refer to
     pos: phrasal verb
     in: s9
@@ -117,7 +117,7 @@ keyWords:
     example: The numbers on the map refer to the height of the hills.
     synonymsEn: [stand for, indicate, mean, represent, describe]
     synonymsTr: [göstermek, anlamına gelmek, işaret etmek, kastetmek]
-    otherSensesTr: [başvurmak, söz etmek, atıfta bulunmak, sevk etmek]
+    otherSensesTr: [başvurmak, söz etmek, atıfta bulunmak, sevk etmek, bakmak, ilgilendirmek, çare olarak başvurmak]
   - lemma: inherit
     pos: verb
     in: s9
@@ -126,16 +126,16 @@ keyWords:
     pattern: inherit A from B
     synonymsEn: [receive, get, derive, be born with]
     synonymsTr: [genlerle almak, soydan almak, miras almak]
-    otherSensesTr: [mirasa konmak, devralmak]
+    otherSensesTr: [mirasa konmak, devralmak, almak]
   - lemma: in case
     pos: linker
     in: s14
-    tr: ihtimaline karşı, olur da … diye
+    tr: ihtimaline karşı
     example: Take an umbrella in case it rains.
     pattern: in case + clause
     synonymsEn: [for fear that, lest, just in case]
     synonymsTr: [olasılığına karşı, -ir diye, ne olur ne olmaz diye]
-    otherSensesTr: [durumunda, hâlinde, -diği takdirde]
+    otherSensesTr: [durumunda, hâlinde, -diği takdirde, korkusuyla, olmasın diye, olur da … diye]
   - lemma: emergency
     pos: noun
     in: s15
@@ -144,7 +144,7 @@ keyWords:
     pattern: in an emergency
     synonymsEn: [crisis, urgent situation, danger, accident]
     synonymsTr: [acil vaka, kriz, tehlike anı, olağanüstü durum]
-    otherSensesTr: [acil servis, acil]
+    otherSensesTr: [acil servis, acil, beklenmedik durum, tehlike]
   - lemma: suitable
     pos: adjective
     in: s15
@@ -153,6 +153,7 @@ keyWords:
     pattern: suitable for
     synonymsEn: [appropriate, right, fit, proper, apt]
     synonymsTr: [elverişli, münasip, yerinde, uyumlu]
+    otherSensesTr: [yeterli, kullanışlı]
 questions:
   q1:
     ask: What did Landsteiner do in his experiment?

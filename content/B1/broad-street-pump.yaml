@@ -68,11 +68,11 @@ keyWords:
     pos: noun
     in: s2
     form: residents
-    tr: sakin, bir yerde oturan
+    tr: bir yerin sakini, bir yerde oturan
     example: Residents have complained about the noise from the airport.
     synonymsEn: [inhabitant, local, citizen, occupant]
     synonymsTr: [oturan, ikamet eden, mahalleli, yerli]
-    otherSensesTr: [asistan doktor, yerleşik]
+    otherSensesTr: [asistan doktor, yerleşik, sakin]
   - lemma: convinced
     pos: adjective
     in: s3
@@ -81,14 +81,16 @@ keyWords:
     pattern: be convinced that …
     synonymsEn: [sure, certain, confident, persuaded]
     synonymsTr: [ikna olmuş, inanmış, kuşkusu olmayan]
+    otherSensesTr: [kararlı]
   - lemma: due to
     pos: preposition
     in: s3
-    tr: -den kaynaklanan, yüzünden
+    tr: -den dolayı, yüzünden
     example: The delay was due to thick fog.
     pattern: due to + noun
     synonymsEn: [because of, owing to, caused by, as a result of, thanks to]
     synonymsTr: [nedeniyle, -den dolayı, sebebiyle, -e bağlı]
+    otherSensesTr: [sayesinde, -den kaynaklanan]
   - lemma: suspect
     pos: verb
     in: s4
@@ -98,7 +100,7 @@ keyWords:
     pattern: suspect that …
     synonymsEn: [guess, suppose, believe, assume]
     synonymsTr: [kuşkulanmak, sezmek, sanmak, tahmin etmek]
-    otherSensesTr: [şüpheli, zanlı]
+    otherSensesTr: [şüpheli, zanlı, varsaymak, zannetmek]
   - lemma: investigate
     pos: verb
     in: s5
@@ -106,6 +108,7 @@ keyWords:
     example: A team was sent to investigate the cause of the crash.
     synonymsEn: [examine, look into, study, explore]
     synonymsTr: [incelemek, soruşturmak, tahkik etmek]
+    otherSensesTr: [kontrol etmek]
   - lemma: majority
     pos: noun
     in: s6
@@ -124,6 +127,7 @@ keyWords:
     pattern: an exception to a rule
     synonymsEn: [special case, oddity, anomaly]
     synonymsTr: [kural dışı durum, ayrıksı örnek, özel durum]
+    otherSensesTr: [aykırılık, itiraz]
   - lemma: turn out
     pos: phrasal verb
     in: s10
@@ -133,7 +137,7 @@ keyWords:
     pattern: it turns out that … or turn out to be
     synonymsEn: [prove, emerge, become clear, come to light]
     synonymsTr: [belli olmak, meydana çıkmak, açığa çıkmak, çıkmak]
-    otherSensesTr: [sonuçlanmak, katılmak, söndürmek, üretmek]
+    otherSensesTr: [sonuçlanmak, katılmak, söndürmek, üretmek, ile sonuçlanmak, sonunda … olmak, kapatmak, yetiştirmek]
   - lemma: persuade
     pos: verb
     in: s11
@@ -143,6 +147,7 @@ keyWords:
     pattern: persuade someone to do something
     synonymsEn: [convince, talk into, encourage]
     synonymsTr: [razı etmek, inandırmak, kandırmak]
+    otherSensesTr: [aklını çelmek]
   - lemma: widely
     pos: adverb
     in: s15
@@ -150,6 +155,7 @@ keyWords:
     example: English is widely spoken in the Netherlands.
     synonymsEn: [generally, commonly, broadly]
     synonymsTr: [yaygın biçimde, genel olarak, geniş çapta, büyük ölçüde]
+    otherSensesTr: [önemli ölçüde, genellikle]
 questions:
   q1:
     ask: Why was the widow’s death important for Snow’s theory?

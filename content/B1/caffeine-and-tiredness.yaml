@@ -72,23 +72,23 @@ keyWords:
     pattern: a source of something
     synonymsEn: [origin, cause, supply, root]
     synonymsTr: [köken, menşe, çıkış noktası]
-    otherSensesTr: [pınar, tedarik etmek]
+    otherSensesTr: [pınar, tedarik etmek, neden, sebep]
   - lemma: occupy
     pos: verb
     in: s6
-    tr: yerleşmek, yer kaplamak
+    tr: işgal etmek, yer kaplamak
     example: Two students occupied the only free seats on the bus.
     synonymsEn: [take up, fill, take, hold]
     synonymsTr: [kaplamak, doldurmak, işgal etmek, yer tutmak]
-    otherSensesTr: [meşgul etmek, oyalamak, ikamet etmek]
+    otherSensesTr: [meşgul etmek, oyalamak, ikamet etmek, tutmak, oturmak, yerleşmek]
   - lemma: alert
     pos: adjective
     in: s7
-    tr: dinç, uyanık
+    tr: tetikte, uyanık
     example: Pilots must stay alert during long night flights.
     synonymsEn: [awake, attentive, watchful, sharp]
     synonymsTr: [tetikte, dikkatli, zinde, ayık]
-    otherSensesTr: [uyarı, alarm, uyarmak]
+    otherSensesTr: [uyarı, alarm, uyarmak, canlı, bilinçli, dinç]
   - lemma: meanwhile
     pos: linker
     in: s8
@@ -96,7 +96,7 @@ keyWords:
     example: Boil the pasta; meanwhile, prepare the sauce.
     synonymsEn: [in the meantime, at the same time, simultaneously]
     synonymsTr: [bu arada, o esnada, aynı anda, bu süre içinde]
-    otherSensesTr: [öte yandan]
+    otherSensesTr: [öte yandan, -ken, -diği sırada]
   - lemma: wear off
     pos: phrasal verb
     in: s9
@@ -105,7 +105,7 @@ keyWords:
     example: My tooth began to hurt when the injection wore off.
     synonymsEn: [fade, disappear, subside, pass, weaken]
     synonymsTr: [etkisi geçmek, azalmak, yavaş yavaş kaybolmak, geçmek]
-    otherSensesTr: [aşınmak, silinmek]
+    otherSensesTr: [aşınmak, silinmek, azala azala bitmek, yok olup gitmek, yıpranmak]
   - lemma: exhausted
     pos: adjective
     in: s9
@@ -113,7 +113,7 @@ keyWords:
     example: The climbers were exhausted when they reached the top.
     synonymsEn: [worn out, tired out, very tired, weary]
     synonymsTr: [çok yorgun, bitap, hâlsiz, yorgun argın]
-    otherSensesTr: [tükenmiş, bitmiş]
+    otherSensesTr: [tükenmiş, bitmiş, perişan]
   - lemma: break down
     pos: phrasal verb
     in: s10
@@ -123,15 +123,15 @@ keyWords:
     pattern: break A down into B
     synonymsEn: [decompose, digest, dissolve, split up]
     synonymsTr: [yıkmak, çözmek, sindirmek, bileşenlerine ayırmak]
-    otherSensesTr: [bozulmak, arızalanmak, çökmek, ağlamaya başlamak]
+    otherSensesTr: [bozulmak, arızalanmak, çökmek, ağlamaya başlamak, yüke dayanamamak, parçalanmak, ayrışmak, dayanamayıp çökmek]
   - lemma: disturb
     pos: verb
     in: s12
-    tr: bozmak
+    tr: rahatsız etmek, bozmak
     example: Noise from the airport disturbs our sleep.
     synonymsEn: [interrupt, disrupt, upset, bother]
     synonymsTr: [bölmek, aksatmak, kesintiye uğratmak, sekteye uğratmak]
-    otherSensesTr: [rahatsız etmek, tedirgin etmek]
+    otherSensesTr: [rahatsız etmek, tedirgin etmek, kaygılandırmak, karıştırmak, araya girmek, engellemek]
   - lemma: consume
     pos: verb
     in: s14
@@ -139,7 +139,7 @@ keyWords:
     example: Most children consume too much sugar.
     synonymsEn: [eat, drink, use, use up, take in]
     synonymsTr: [yiyip içmek, kullanmak, harcamak, almak]
-    otherSensesTr: [yakıp kül etmek]
+    otherSensesTr: [yakıp kül etmek, yutmak, yok etmek, bitirmek, yemek, içmek]
   - lemma: sensitive
     pos: adjective
     in: s14
@@ -148,7 +148,7 @@ keyWords:
     pattern: sensitive to something
     synonymsEn: [responsive, susceptible, delicate, vulnerable]
     synonymsTr: [kolay etkilenen, çabuk etkilenen, nazik]
-    otherSensesTr: [alıngan, anlayışlı, gizli]
+    otherSensesTr: [alıngan, anlayışlı, gizli, etkiye açık, kırılgan, narin, ince, savunmasız]
 questions:
   q1:
     ask: According to the text, how does caffeine keep us awake?

@@ -70,7 +70,7 @@ keyWords:
     example: Please be at the gate thirty minutes before departure.
     synonymsEn: [take-off, leaving, exit, start]
     synonymsTr: [hareket, gidiş, yola çıkış, ayrılış]
-    otherSensesTr: [sapma, ayrılma]
+    otherSensesTr: [sapma, ayrılma, başlangıç, aykırılık]
   - lemma: worthless
     pos: adjective
     in: s3
@@ -78,6 +78,7 @@ keyWords:
     example: The ring looked like gold, but it was worthless.
     synonymsEn: [valueless, useless, of no value]
     synonymsTr: [kıymetsiz, beş para etmez, işe yaramaz, yararsız]
+    otherSensesTr: [önemsiz, boş, boşuna, kayda değmez, kalitesiz]
   - lemma: willing
     pos: adjective
     in: s8
@@ -93,7 +94,7 @@ keyWords:
     example: My working hours are flexible, so I can start at ten.
     synonymsEn: [adaptable, adjustable, changeable, open]
     synonymsTr: [değiştirilebilir, değişebilir, uyarlanabilir]
-    otherSensesTr: [bükülebilir, uyumlu]
+    otherSensesTr: [bükülebilir, uyumlu, değişken, yumuşak, çok yönlü]
   - lemma: charge
     pos: verb
     in: s14
@@ -102,7 +103,7 @@ keyWords:
     pattern: charge somebody for
     synonymsEn: [ask, bill, demand, levy]
     synonymsTr: [ücret istemek, fiyat biçmek, ücretlendirmek, para almak]
-    otherSensesTr: [suçlamak, şarj etmek, saldırmak, ücret]
+    otherSensesTr: [suçlamak, şarj etmek, saldırmak, ücret, yüklemek, doldurmak, talep etmek, ödetmek, görevlendirmek, itham etmek]
   - lemma: fare
     pos: noun
     in: s7
@@ -118,6 +119,7 @@ keyWords:
     example: The doctor left the dinner to answer an urgent call.
     synonymsEn: [pressing, immediate, critical, crucial]
     synonymsTr: [ivedi, acele, beklemeye gelmez]
+    otherSensesTr: [zorunlu, ısrarlı]
   - lemma: keep up with
     pos: phrasal verb
     in: s10
@@ -134,6 +136,7 @@ keyWords:
     pattern: a suspicion that …
     synonymsEn: [doubt, distrust, feeling, hunch]
     synonymsTr: [şüphe, zan, güvensizlik, sezgi]
+    otherSensesTr: [tahmin]
   - lemma: competitor
     pos: noun
     in: s13

@@ -71,7 +71,7 @@ keyWords:
     example: The crown is covered with precious jewels.
     synonymsEn: [valuable, costly, priceless, expensive]
     synonymsTr: [kıymetli, pahalı, paha biçilmez]
-    otherSensesTr: [sevgili, aziz]
+    otherSensesTr: [sevgili, aziz, yapmacık, sevilen]
   - lemma: import
     pos: verb
     in: s3
@@ -81,7 +81,7 @@ keyWords:
     pattern: import A from B
     synonymsEn: [bring in, buy in, ship in, purchase]
     synonymsTr: [dışarıdan getirtmek, yurt dışından almak, dışalım yapmak]
-    otherSensesTr: [içe aktarmak, ithalat, ithal mal]
+    otherSensesTr: [içe aktarmak, ithalat, ithal mal, getirmek, aktarmak]
   - lemma: grind
     pos: verb
     in: s6
@@ -90,7 +90,7 @@ keyWords:
     pattern: grind A into B
     synonymsEn: [crush, mill, pound, powder]
     synonymsTr: [ezmek, toz hâline getirmek, çekmek, dövmek]
-    otherSensesTr: [bilemek, gıcırdatmak]
+    otherSensesTr: [bilemek, gıcırdatmak, ufalamak]
   - lemma: dull
     pos: adjective
     in: s6
@@ -98,7 +98,7 @@ keyWords:
     example: The sky was a dull grey all afternoon.
     synonymsEn: [pale, drab, faded, lifeless]
     synonymsTr: [soluk, cansız, sönük, parlak olmayan]
-    otherSensesTr: [sıkıcı, kör, kapalı, durgun]
+    otherSensesTr: [sıkıcı, kör, kapalı, durgun, bulutlu, hafif, durağan, sıradan, bulanık]
   - lemma: extract
     pos: verb
     in: s7
@@ -107,7 +107,7 @@ keyWords:
     pattern: extract A from B
     synonymsEn: [remove, obtain, separate, take out, retrieve]
     synonymsTr: [çıkarmak, elde etmek, ayırmak, özütlemek]
-    otherSensesTr: [çekmek, alıntı, öz]
+    otherSensesTr: [çekmek, alıntı, öz, bulup çıkarmak, almak, koparmak, ayrıştırmak, para çekmek]
   - lemma: quantity
     pos: noun
     in: s8
@@ -124,6 +124,7 @@ keyWords:
     example: Please specify the size and colour when you order.
     synonymsEn: [state, stipulate, indicate, define, point out]
     synonymsTr: [belirtmek, belirlemek, şart koşmak, tanımlamak]
+    otherSensesTr: [saptamak]
   - lemma: even though
     pos: linker
     in: s13
@@ -132,6 +133,7 @@ keyWords:
     pattern: even though + clause
     synonymsEn: [although, though, while, in spite of, despite]
     synonymsTr: [-diği hâlde, -mesine karşın, her ne kadar, -e rağmen]
+    otherSensesTr: [-se de, -se bile, olsa da, her ne kadar … olsa da]
   - lemma: affordable
     pos: adjective
     in: s14

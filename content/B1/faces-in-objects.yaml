@@ -72,7 +72,7 @@ keyWords:
     example: I came across my old diary while I was tidying the cupboard.
     synonymsEn: [find, encounter, stumble upon, discover, run into]
     synonymsTr: [karşılaşmak, tesadüfen bulmak, denk gelmek, rast gelmek]
-    otherSensesTr: [izlenim bırakmak, anlaşılmak]
+    otherSensesTr: [izlenim bırakmak, anlaşılmak, gibi görünmek]
   - lemma: insist
     pos: verb
     in: s2
@@ -82,6 +82,7 @@ keyWords:
     pattern: insist that … / insist on
     synonymsEn: [maintain, claim, assert, argue, contend]
     synonymsTr: [diretmek, ısrarla söylemek, ayak diremek, iddia etmek, üstelemek]
+    otherSensesTr: [savunmak, ileri sürmek, dayatmak, talep etmek, şart koşmak, iddiasında olmak]
   - lemma: stare
     pos: verb
     in: s5
@@ -128,6 +129,7 @@ keyWords:
     pattern: a tendency to do
     synonymsEn: [inclination, habit, trend, leaning]
     synonymsTr: [yatkınlık, meyil, yönelim, huy]
+    otherSensesTr: [alışkanlık]
   - lemma: automatically
     pos: adverb
     in: s14
@@ -135,6 +137,7 @@ keyWords:
     example: When the phone rings, I automatically reach for my pocket.
     synonymsEn: [instinctively, unconsciously, spontaneously, without thinking]
     synonymsTr: [otomatik olarak, düşünmeden, ister istemez, farkında olmadan]
+    otherSensesTr: [kendi başına, kendi kendine]
   - lemma: take advantage of
     pos: verb
     in: s15
@@ -142,7 +145,7 @@ keyWords:
     example: We took advantage of the dry weather to paint the fence.
     synonymsEn: [make use of, exploit, benefit from, use, harness]
     synonymsTr: [faydalanmak, istifade etmek, değerlendirmek, kullanmak]
-    otherSensesTr: [sömürmek, istismar etmek]
+    otherSensesTr: [sömürmek, istismar etmek, gücünden yararlanmak]
 questions:
   q1:
     ask: What happened to the “face” on Mars in the end?

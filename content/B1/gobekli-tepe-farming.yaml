@@ -76,7 +76,7 @@ keyWords:
     pattern: settle in a place
     synonymsEn: [make a home, move in, take up residence]
     synonymsTr: [yurt edinmek, mesken tutmak, yerleşik hayata geçmek]
-    otherSensesTr: [çözmek, uzlaşmak, ödemek, yatışmak]
+    otherSensesTr: [çözmek, uzlaşmak, ödemek, yatışmak, karar vermek, çökmek, yatıştırmak, halletmek, belirlemek]
   - lemma: monument
     pos: noun
     in: s2
@@ -85,6 +85,7 @@ keyWords:
     example: The monument in the square was built for the city’s firefighters.
     synonymsEn: [memorial, landmark, statue]
     synonymsTr: [abide, anıt yapı, tarihî eser]
+    otherSensesTr: [heykel, simge yapı]
   - lemma: reveal
     pos: verb
     in: s5
@@ -93,7 +94,7 @@ keyWords:
     example: The X-ray revealed a second painting under the first one.
     synonymsEn: [uncover, show, expose, bring to light, disclose, indicate]
     synonymsTr: [açığa çıkarmak, gün yüzüne çıkarmak, göstermek, ortaya koymak]
-    otherSensesTr: [açıklamak, ifşa etmek]
+    otherSensesTr: [açıklamak, ifşa etmek, açığa vurmak, sergilemek, belli etmek]
   - lemma: carve
     pos: verb
     in: s6
@@ -103,7 +104,7 @@ keyWords:
     pattern: carve A into B
     synonymsEn: [cut, engrave, sculpt]
     synonymsTr: [yontmak, kazımak, işlemek]
-    otherSensesTr: [dilimlemek]
+    otherSensesTr: [dilimlemek, kesmek, kazmak]
   - lemma: remains
     pos: noun
     in: s8
@@ -112,7 +113,7 @@ keyWords:
     pattern: the remains of something
     synonymsEn: [ruins, traces, leftovers, remnants]
     synonymsTr: [artıklar, kalıntı, izler, harabe]
-    otherSensesTr: [naaş, ceset]
+    otherSensesTr: [naaş, ceset, geri kalan, döküntü, iz, enkaz]
   - lemma: according to
     pos: preposition
     in: s11
@@ -121,7 +122,7 @@ keyWords:
     example: According to the guide, the castle is 800 years old.
     synonymsEn: [in the view of, as stated by, in the opinion of]
     synonymsTr: [göre, görüşüne göre, dediğine göre]
-    otherSensesTr: [uyarınca, -e uygun olarak]
+    otherSensesTr: [uyarınca, -e uygun olarak, uygun olarak, dayanarak, -e dayanarak]
   - lemma: gather
     pos: verb
     in: s11
@@ -130,7 +131,7 @@ keyWords:
     example: A crowd gathered outside the station to welcome the team.
     synonymsEn: [meet, come together, assemble, collect, get together]
     synonymsTr: [bir araya gelmek, buluşmak, birikmek]
-    otherSensesTr: [toplamak, sonuç çıkarmak]
+    otherSensesTr: [toplamak, sonuç çıkarmak, bir araya getirmek, derlemek, biriktirmek, sonucunu çıkarmak, sonucuna varmak, anlamak, parça parça toplamak, azar azar toplamak, kazanmak]
   - lemma: assume
     pos: verb
     in: s13
@@ -140,7 +141,7 @@ keyWords:
     pattern: assume that …
     synonymsEn: [suppose, presume, believe, take for granted]
     synonymsTr: [farz etmek, sanmak, zannetmek, kabul etmek]
-    otherSensesTr: [üstlenmek, takınmak]
+    otherSensesTr: [üstlenmek, takınmak, baştan varsaymak, saymak, tahmin etmek, olarak görmek, doğal karşılamak, benimsemek, almak]
   - lemma: permanent
     pos: adjective
     in: s15
@@ -148,7 +149,7 @@ keyWords:
     example: After six months in hotels, they found a permanent place to live.
     synonymsEn: [lasting, fixed, long-term]
     synonymsTr: [daimî, sürekli, temelli, devamlı]
-    otherSensesTr: [kadrolu]
+    otherSensesTr: [kadrolu, müzmin, geri döndürülemez, sabit]
   - lemma: although
     pos: linker
     in: s16
@@ -158,6 +159,7 @@ keyWords:
     pattern: although + clause
     synonymsEn: [though, even though, while, despite, in spite of]
     synonymsTr: [-e rağmen, -e karşın, her ne kadar, -diği hâlde]
+    otherSensesTr: [olsa da, her ne kadar … olsa da, -se bile, ama, ancak, oysa, bununla birlikte, gerçi]
 questions:
   q1:
     ask: What showed that the builders were not farmers?

@@ -75,7 +75,7 @@ keyWords:
     pattern: intend to do
     synonymsEn: [plan, mean, aim, propose]
     synonymsTr: [niyetlenmek, amaçlamak, planlamak, düşünmek, niyet etmek]
-    otherSensesTr: [kastetmek]
+    otherSensesTr: [kastetmek, tasarlamak]
   - lemma: recruit
     pos: verb
     in: s2
@@ -83,7 +83,7 @@ keyWords:
     example: The hospital is recruiting nurses from abroad.
     synonymsEn: [hire, employ, take on, enlist]
     synonymsTr: [eleman almak, istihdam etmek, işçi almak]
-    otherSensesTr: [askere almak, üye toplamak, acemi er]
+    otherSensesTr: [askere almak, üye toplamak, acemi er, toplamak, kaydetmek, almak, bünyesine katmak]
   - lemma: applicant
     pos: noun
     in: s3
@@ -100,7 +100,7 @@ keyWords:
     example: The airport has strict rules about liquids.
     synonymsEn: [rigorous, tough, severe, rigid, tight]
     synonymsTr: [sert, titiz, tavizsiz, ciddi]
-    otherSensesTr: [otoriter, tam]
+    otherSensesTr: [otoriter, tam, kesin, şiddetli, ağır]
   - lemma: accommodation
     pos: noun
     in: s5
@@ -108,7 +108,7 @@ keyWords:
     example: The university offers cheap accommodation to new students.
     synonymsEn: [housing, lodging, rooms, shelter]
     synonymsTr: [konaklama, konut, barınak, lojman]
-    otherSensesTr: [uzlaşma, uyum]
+    otherSensesTr: [uzlaşma, uyum, yer, orta yol, anlaşma]
   - lemma: reluctant
     pos: adjective
     in: s7
@@ -121,12 +121,12 @@ keyWords:
     pos: phrasal verb
     in: s12
     form: ended up
-    tr: sonunda … yapmak, sonunda … olmak
+    tr: kendini bir durumda bulmak
     example: We missed the last bus and ended up walking home.
     pattern: end up + -ing
     synonymsEn: [finish up, wind up, turn out]
     synonymsTr: [kendini bir durumda bulmak, sonunda varmak, ile sonuçlanmak]
-    otherSensesTr: [soluğu bir yerde almak, boylamak]
+    otherSensesTr: [soluğu bir yerde almak, boylamak, sonunda … yapmak, sonunda … olmak, dönüşmek]
   - lemma: in spite of
     pos: preposition
     in: s13
@@ -136,6 +136,7 @@ keyWords:
     pattern: in spite of + noun
     synonymsEn: [despite, regardless of, notwithstanding, even though, although]
     synonymsTr: [-e karşın, -diği hâlde, -mesine rağmen, -e bakmaksızın]
+    otherSensesTr: [rağmen, -e bakılmaksızın, -e meydan okuyarak]
   - lemma: discrimination
     pos: noun
     in: s13
@@ -144,7 +145,7 @@ keyWords:
     pattern: discrimination against
     synonymsEn: [prejudice, bias, unfair treatment, inequality]
     synonymsTr: [ayrım, ayrım gözetme, dışlama, haksız muamele]
-    otherSensesTr: [ayırt etme]
+    otherSensesTr: [ayırt etme, ön yargı, kayırmacılık, eşitsizlik]
   - lemma: contribute
     pos: verb
     in: s15
@@ -153,7 +154,7 @@ keyWords:
     pattern: contribute to
     synonymsEn: [add, help, give, take part in]
     synonymsTr: [katkı sağlamak, katkı yapmak, payı olmak]
-    otherSensesTr: [bağışta bulunmak, yol açmak, yazı vermek]
+    otherSensesTr: [bağışta bulunmak, yol açmak, yazı vermek, katılmak, neden olmak, sağlamak, vermek]
 questions:
   q1:
     ask: Why was the two-year rule ended?

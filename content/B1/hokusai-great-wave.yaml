@@ -91,7 +91,7 @@ keyWords:
     pattern: can afford something or can afford to do something
     synonymsEn: [pay for, have enough money for, manage]
     synonymsTr: [parası yetmek, karşılayabilmek, bütçesi elvermek]
-    otherSensesTr: [göze almak, sağlamak]
+    otherSensesTr: [göze almak, sağlamak, vermek, sunmak, olanak tanımak, temin etmek, kazandırmak]
   - lemma: wear out
     pos: phrasal verb
     in: s8
@@ -100,7 +100,7 @@ keyWords:
     example: Children’s shoes wear out very quickly.
     synonymsEn: [wear down, wear away, erode, deteriorate]
     synonymsTr: [eskimek, kullanılmaz olmak, bozulmak]
-    otherSensesTr: [yormak, bitkin düşürmek, eskitmek]
+    otherSensesTr: [yormak, bitkin düşürmek, eskitmek, tüketmek, etkisini yitirmek, yıpratmak]
   - lemma: delicate
     pos: adjective
     in: s8
@@ -108,7 +108,7 @@ keyWords:
     example: The cup was decorated with a delicate pattern of leaves.
     synonymsEn: [fine, fragile, thin, sensitive]
     synonymsTr: [zarif, hassas, kırılgan, nazik]
-    otherSensesTr: [duyarlı, hafif]
+    otherSensesTr: [duyarlı, hafif, bünyesi zayıf, incelikli, zor fark edilen, yumuşak, kibar]
   - lemma: depth
     pos: noun
     in: s10
@@ -124,7 +124,7 @@ keyWords:
     example: The sky turned an intense red just before sunset.
     synonymsEn: [strong, deep, vivid, bright, powerful, extreme]
     synonymsTr: [koyu, canlı, güçlü, keskin]
-    otherSensesTr: [şiddetli, aşırı, hararetli]
+    otherSensesTr: [şiddetli, aşırı, hararetli, derin, ağır, çok güçlü, parlak, gergin]
   - lemma: import
     pos: verb
     in: s11
@@ -134,7 +134,7 @@ keyWords:
     pattern: import A from B
     synonymsEn: [bring in, buy from abroad, ship in]
     synonymsTr: [dışarıdan getirmek, yurt dışından almak, ithalat yapmak]
-    otherSensesTr: [ithalat, içe aktarmak]
+    otherSensesTr: [ithalat, içe aktarmak, getirmek, aktarmak]
   - lemma: inspire
     pos: verb
     in: s13
@@ -144,7 +144,7 @@ keyWords:
     pattern: be inspired by something
     synonymsEn: [influence, motivate, encourage, stimulate]
     synonymsTr: [ilham vermek, esinlemek, esin kaynağı olmak, etkilemek]
-    otherSensesTr: [teşvik etmek, uyandırmak]
+    otherSensesTr: [teşvik etmek, uyandırmak, yüreklendirmek, aşılamak, harekete geçirmek]
   - lemma: satisfied
     pos: adjective
     in: s14
@@ -153,7 +153,7 @@ keyWords:
     pattern: satisfied with something
     synonymsEn: [pleased, content, happy]
     synonymsTr: [tatmin olmuş, razı, mutlu]
-    otherSensesTr: [ikna olmuş, doymuş]
+    otherSensesTr: [ikna olmuş, doymuş, emin, hâlinden fazlasıyla memnun]
 questions:
   q1:
     ask: Why can nobody see Hokusai’s drawing for the picture today?

@@ -87,7 +87,7 @@ keyWords:
     pattern: a reward for something
     synonymsEn: [prize, award, benefit, incentive]
     synonymsTr: [mükâfat, karşılık, armağan]
-    otherSensesTr: [ödüllendirmek]
+    otherSensesTr: [ödüllendirmek, teşvik]
   - lemma: trigger
     pos: verb
     in: s7
@@ -95,7 +95,7 @@ keyWords:
     example: Bright lights can trigger a headache.
     synonymsEn: [cause, set off, start, lead to, bring on, spark, prompt]
     synonymsTr: [başlatmak, harekete geçirmek, yol açmak, neden olmak]
-    otherSensesTr: [tetik, tetikleyici]
+    otherSensesTr: [tetik, tetikleyici, doğurmak, tutuşturmak, uyarmak]
   - lemma: take part in
     pos: phrasal verb
     in: s9
@@ -114,16 +114,16 @@ keyWords:
     pattern: vary from A to B
     synonymsEn: [differ, change, range, diverge]
     synonymsTr: [farklı olmak, çeşitlilik göstermek, değişkenlik göstermek]
-    otherSensesTr: [çeşitlendirmek, değiştirmek]
+    otherSensesTr: [çeşitlendirmek, değiştirmek, farklılaşmak, değişiklik yapmak, ayrışmak]
   - lemma: get rid of
     pos: phrasal verb
     in: s13
-    tr: kurtulmak
+    tr: kurtulmak, başından atmak
     example: It took me weeks to get rid of that cough.
     pattern: get rid of something
     synonymsEn: [remove, eliminate, give up, do away with, dispose of]
     synonymsTr: [başından atmak, yok etmek, ortadan kaldırmak, bırakmak]
-    otherSensesTr: [atmak, elden çıkarmak]
+    otherSensesTr: [atmak, elden çıkarmak, bertaraf etmek, çöpe atmak, savuşturmak]
   - lemma: promising
     pos: adjective
     in: s14
@@ -131,6 +131,7 @@ keyWords:
     example: The first tests of the new medicine gave promising results.
     synonymsEn: [hopeful, encouraging, favourable]
     synonymsTr: [ümit verici, gelecek vadeden, umut vadeden]
+    otherSensesTr: [parlak, elverişli]
   - lemma: effort
     pos: noun
     in: s14

@@ -66,20 +66,20 @@ keyWords:
   - lemma: take for granted
     pos: verb
     in: s2
-    tr: doğal karşılamak
+    tr: kanıksamak, değerini bilmemek
     example: We take clean water for granted until the supply is cut.
     pattern: take something for granted
     synonymsEn: [assume, expect, undervalue, presume]
     synonymsTr: [olağan saymak, kanıksamak, değerini bilmemek, çantada keklik görmek]
-    otherSensesTr: [varsaymak, kesin gözüyle bakmak]
+    otherSensesTr: [varsaymak, kesin gözüyle bakmak, baştan varsaymak, hafife almak, doğal karşılamak]
   - lemma: barely
     pos: adverb
     in: s2
-    tr: ancak, zar zor
+    tr: zar zor, ancak
     example: She was barely sixteen when she started university.
     synonymsEn: [hardly, only just, scarcely, merely]
     synonymsTr: [anca, güçlükle, kıl payı, henüz, yalnızca]
-    otherSensesTr: [neredeyse hiç]
+    otherSensesTr: [neredeyse hiç, çok az, ucu ucuna, az farkla, azıcık]
   - lemma: wage
     pos: noun
     in: s4
@@ -88,16 +88,16 @@ keyWords:
     example: The farm pays its workers their wages every Friday.
     synonymsEn: [pay, salary, earnings, income]
     synonymsTr: [maaş, haftalık, yevmiye, kazanç]
-    otherSensesTr: [savaş yürütmek]
+    otherSensesTr: [savaş yürütmek, gelir]
   - lemma: absent
     pos: adjective
     in: s4
-    tr: gelmemiş, hazır bulunmayan
+    tr: gelmemiş, mevcut olmayan
     example: Five pupils were absent from school with flu.
     pattern: absent from something
     synonymsEn: [away, missing, not present, off]
     synonymsTr: [yok, devamsız, mevcut olmayan, eksik]
-    otherSensesTr: [dalgın]
+    otherSensesTr: [dalgın, kayıp, yoksun, hazır bulunmayan]
   - lemma: custom
     pos: noun
     in: s5
@@ -105,7 +105,7 @@ keyWords:
     example: It is the custom here to take off your shoes at the door.
     synonymsEn: [tradition, habit, practice, convention]
     synonymsTr: [görenek, alışkanlık, töre, teamül]
-    otherSensesTr: [gümrük, özel yapım]
+    otherSensesTr: [gümrük, özel yapım, yerleşik kural]
   - lemma: reliable
     pos: adjective
     in: s6
@@ -113,6 +113,7 @@ keyWords:
     example: We need a reliable driver who is never late.
     synonymsEn: [dependable, trustworthy, responsible, stable]
     synonymsTr: [güvenilebilir, sağlam, emin, sözüne sadık]
+    otherSensesTr: [tutarlı, sadık, güvenli, doğru]
   - lemma: in return for
     pos: preposition
     in: s7
@@ -128,7 +129,7 @@ keyWords:
     example: The angry passengers demanded their money back.
     synonymsEn: [ask for, insist on, call for, request, require]
     synonymsTr: [istemek, ısrarla istemek, talepte bulunmak]
-    otherSensesTr: [gerektirmek, talep, rağbet]
+    otherSensesTr: [gerektirmek, talep, rağbet, ihtiyaç duymak, şart koşmak, ısrar etmek, dayatmak, beklemek]
   - lemma: leisure
     pos: noun
     in: s12
@@ -144,7 +145,7 @@ keyWords:
     pattern: spread to a place
     synonymsEn: [expand, extend, circulate, catch on]
     synonymsTr: [yaygınlaşmak, dağılmak, genişlemek, sıçramak]
-    otherSensesTr: [yaymak, sürmek, sermek]
+    otherSensesTr: [yaymak, sürmek, sermek, dağıtmak, çoğaltıp yaymak, kaplamak, dolaşmak, bulaşmak]
 questions:
   q1:
     ask: Why did British factory owners offer time off on Saturday?

@@ -70,6 +70,7 @@ keyWords:
     example: The child has a remarkable memory for numbers.
     synonymsEn: [extraordinary, impressive, striking, outstanding, noticeable]
     synonymsTr: [kayda değer, dikkate değer, çarpıcı, etkileyici, sıra dışı]
+    otherSensesTr: [göze çarpan, şaşırtıcı, alışılmadık, belirgin, gözle görülür, fark edilir, muazzam, seçkin, akıl almaz]
   - lemma: float
     pos: verb
     in: s5
@@ -78,7 +79,7 @@ keyWords:
     example: Dry leaves were floating on the lake.
     synonymsEn: [drift, stay afloat, bob, swim]
     synonymsTr: [yüzmek, su yüzünde durmak, batmamak]
-    otherSensesTr: [havada süzülmek, dalgalanmaya bırakmak]
+    otherSensesTr: [havada süzülmek, dalgalanmaya bırakmak, sürüklenmek, önermek, ileri sürmek]
   - lemma: in detail
     pos: adverb
     in: s15
@@ -95,6 +96,7 @@ keyWords:
     pattern: thanks to + noun
     synonymsEn: [because of, due to, owing to, as a result of, by virtue of]
     synonymsTr: [nedeniyle, yardımıyla, -den dolayı, yüzünden]
+    otherSensesTr: [aracılığıyla]
   - lemma: mechanism
     pos: noun
     in: s9
@@ -102,7 +104,7 @@ keyWords:
     example: Dust had got into the mechanism of the lock.
     synonymsEn: [device, system, machinery, apparatus]
     synonymsTr: [mekanizma, aygıt, sistem, tertibat]
-    otherSensesTr: [işleyiş, yöntem]
+    otherSensesTr: [işleyiş, yöntem, cihaz]
   - lemma: in order to
     pos: linker
     in: s10
@@ -118,7 +120,7 @@ keyWords:
     example: Her uncle entertained the children with card tricks.
     synonymsEn: [amuse, delight, please, divert]
     synonymsTr: [oyalamak, hoş vakit geçirtmek, neşelendirmek]
-    otherSensesTr: [ağırlamak, aklından geçirmek]
+    otherSensesTr: [ağırlamak, aklından geçirmek, davet etmek, beslemek, misafir etmek]
   - lemma: convert
     pos: verb
     in: s12
@@ -128,7 +130,7 @@ keyWords:
     pattern: convert A into B
     synonymsEn: [change, turn, transform, alter]
     synonymsTr: [değiştirmek, hâline getirmek, döndürmek]
-    otherSensesTr: [din değiştirmek, bozdurmak]
+    otherSensesTr: [din değiştirmek, bozdurmak, dönüşmek, uyarlamak]
   - lemma: illustration
     pos: noun
     in: s15
@@ -145,6 +147,7 @@ keyWords:
     example: The witness gave an accurate description of the car.
     synonymsEn: [correct, exact, precise, true]
     synonymsTr: [kesin, tam, isabetli, hassas]
+    otherSensesTr: [kusursuz, eksiksiz, gerçek, titiz, güvenilir]
 questions:
   q1:
     ask: What measured the time in the elephant clock?

@@ -72,7 +72,7 @@ keyWords:
     pattern: lack something
     synonymsEn: [be without, be short of, need, miss]
     synonymsTr: [-i olmamak, mahrum olmak, eksikliğini çekmek]
-    otherSensesTr: [eksiklik, yokluk]
+    otherSensesTr: [eksiklik, yokluk, ihtiyaç duymak]
   - lemma: rural
     pos: adjective
     in: s2
@@ -87,7 +87,7 @@ keyWords:
     example: She set up her own company at the age of twenty-five.
     synonymsEn: [establish, found, start, launch, create]
     synonymsTr: [oluşturmak, hayata geçirmek, açmak, tesis etmek]
-    otherSensesTr: [ayarlamak, düzenlemek, tuzak kurmak]
+    otherSensesTr: [ayarlamak, düzenlemek, tuzak kurmak, kandırmak]
   - lemma: originally
     pos: adverb
     in: s5
@@ -115,7 +115,7 @@ keyWords:
     pattern: withdraw money from an account
     synonymsEn: [take out, draw out, remove]
     synonymsTr: [çekmek, hesaptan almak, hesaptan çekmek]
-    otherSensesTr: [geri çekilmek, geri çekmek, vazgeçmek]
+    otherSensesTr: [geri çekilmek, geri çekmek, vazgeçmek, çekilmek, geri almak, ayrılmak, çıkarmak, gerilemek]
   - lemma: expand
     pos: verb
     in: s11
@@ -124,7 +124,7 @@ keyWords:
     example: The city has expanded towards the north.
     synonymsEn: [grow, spread, extend, increase]
     synonymsTr: [büyümek, yayılmak, gelişmek]
-    otherSensesTr: [genleşmek, genişletmek]
+    otherSensesTr: [genleşmek, genişletmek, büyütmek, şişmek, uzatmak, geliştirmek, artırmak, yaymak]
   - lemma: household
     pos: noun
     in: s12
@@ -140,7 +140,7 @@ keyWords:
     example: The bank charges a small fee for each payment.
     synonymsEn: [charge, cost, price, fare]
     synonymsTr: [işlem ücreti, harç, bedel, masraf]
-    otherSensesTr: [aidat]
+    otherSensesTr: [aidat, bilet ücreti]
   - lemma: argue
     pos: verb
     in: s15
@@ -149,7 +149,7 @@ keyWords:
     pattern: argue that …
     synonymsEn: [claim, maintain, contend, assert]
     synonymsTr: [öne sürmek, iddia etmek, görüşünde olmak]
-    otherSensesTr: [tartışmak, kavga etmek]
+    otherSensesTr: [tartışmak, kavga etmek, çekişmek, iddiasında olmak, göstermek]
 questions:
   q1:
     ask: Why did the company change its plan for M-Pesa?

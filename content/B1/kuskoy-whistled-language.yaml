@@ -74,7 +74,7 @@ keyWords:
     example: The path was so steep that we had to stop twice.
     synonymsEn: [sharp, sheer, precipitous]
     synonymsTr: [yalçın, çok eğimli, yokuşlu]
-    otherSensesTr: [fahiş, aşırı, demlemek]
+    otherSensesTr: [fahiş, aşırı, demlemek, pahalı]
   - lemma: visible
     pos: adjective
     in: s3
@@ -82,6 +82,7 @@ keyWords:
     example: On clear days the islands are visible from our balcony.
     synonymsEn: [in sight, noticeable, observable, obvious]
     synonymsTr: [gözle görülür, görünen, seçilebilen, belirgin]
+    otherSensesTr: [fark edilir, göze çarpan, belli, apaçık]
   - lemma: fade
     pos: verb
     in: s4
@@ -89,7 +90,7 @@ keyWords:
     example: The music faded as we walked away from the square.
     synonymsEn: [die away, weaken, disappear, decline]
     synonymsTr: [sönmek, azalmak, yitip gitmek, kaybolmak]
-    otherSensesTr: [solmak, rengi atmak]
+    otherSensesTr: [solmak, rengi atmak, giderek azalmak, ortadan kaybolmak, yok olmak, dağılıp gitmek, unutulup kalmak]
   - lemma: imitate
     pos: verb
     in: s7
@@ -97,7 +98,7 @@ keyWords:
     example: Some parrots can imitate the sound of a doorbell.
     synonymsEn: [copy, mimic, reproduce]
     synonymsTr: [öykünmek, benzetmek, kopyalamak]
-    otherSensesTr: [örnek almak]
+    otherSensesTr: [örnek almak, aynısını yapmak, benzemek]
   - lemma: even if
     pos: linker
     in: s8
@@ -106,6 +107,7 @@ keyWords:
     pattern: even if + clause
     synonymsEn: [even though, even when, although, though, whether or not]
     synonymsTr: [-se de, -se dahi, -mesine rağmen, -diği hâlde, her ne kadar]
+    otherSensesTr: [olsa da, her ne kadar … olsa da]
   - lemma: remote
     pos: adjective
     in: s9
@@ -113,7 +115,7 @@ keyWords:
     example: The doctor visits remote villages once a month.
     synonymsEn: [distant, isolated, faraway]
     synonymsTr: [uzak, ıssız, sapa, tenha]
-    otherSensesTr: [uzaktan, zayıf, kumanda]
+    otherSensesTr: [uzaktan, zayıf, kumanda, çok az, yok denecek kadar az, mesafeli]
   - lemma: unlike
     pos: preposition
     in: s11
@@ -123,7 +125,7 @@ keyWords:
     pattern: unlike + noun
     synonymsEn: [in contrast to, contrary to, as opposed to]
     synonymsTr: [-in tersine, -den farklı olarak, aksine]
-    otherSensesTr: [benzemeyen, farklı]
+    otherSensesTr: [benzemeyen, farklı, -den farklı]
   - lemma: privacy
     pos: noun
     in: s11
@@ -138,6 +140,7 @@ keyWords:
     example: These wooden houses are part of the town’s heritage.
     synonymsEn: [legacy, tradition, inheritance]
     synonymsTr: [kültürel miras, kalıt, gelenek]
+    otherSensesTr: [soy]
   - lemma: preserve
     pos: verb
     in: s15
@@ -145,7 +148,7 @@ keyWords:
     example: The museum works to preserve old folk songs.
     synonymsEn: [protect, conserve, maintain, save, keep, sustain]
     synonymsTr: [muhafaza etmek, yaşatmak, sürdürmek, saklamak]
-    otherSensesTr: [konserve yapmak, reçel]
+    otherSensesTr: [konserve yapmak, reçel, aynı düzeyde tutmak, kurtarmak, güvence altına almak, tutmak]
 questions:
   q1:
     ask: Why can the villagers whistle about almost any subject?

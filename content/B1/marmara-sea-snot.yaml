@@ -71,7 +71,7 @@ keyWords:
     example: The music was so loud that I could hardly hear you.
     synonymsEn: [barely, scarcely, only just, almost not]
     synonymsTr: [zar zor, zorlukla, ancak, hemen hemen hiç]
-    otherSensesTr: [pek değil]
+    otherSensesTr: [pek değil, hiç de, kesinlikle değil, hiçbir şekilde, çok az, nadiren, büyük zahmetle, az farkla, azıcık]
   - lemma: sticky
     pos: adjective
     in: s2
@@ -79,7 +79,7 @@ keyWords:
     example: The children’s fingers were sticky with jam.
     synonymsEn: [gluey, adhesive, gummy, tacky]
     synonymsTr: [yapış yapış, yapışan, ağdalı]
-    otherSensesTr: [nemli, zor]
+    otherSensesTr: [nemli, zor, çetin, zorlu]
   - lemma: substance
     pos: noun
     in: s3
@@ -87,7 +87,7 @@ keyWords:
     example: Tobacco smoke contains many harmful substances.
     synonymsEn: [material, matter, stuff, chemical]
     synonymsTr: [malzeme, cisim, materyal]
-    otherSensesTr: [öz, içerik, esas]
+    otherSensesTr: [öz, içerik, esas, varlık, mal varlığı]
   - lemma: nutrient
     pos: noun
     in: s5
@@ -103,7 +103,7 @@ keyWords:
     example: Germs multiply quickly in warm milk.
     synonymsEn: [reproduce, increase, breed, proliferate, grow]
     synonymsTr: [üremek, artmak, katlanmak, türemek]
-    otherSensesTr: [çarpmak, çoğaltmak]
+    otherSensesTr: [çarpmak, çoğaltmak, hızla çoğalmak, artırmak, çoğaltıp yaymak]
   - lemma: largely
     pos: adverb
     in: s8
@@ -111,6 +111,7 @@ keyWords:
     example: The island’s income comes largely from tourism.
     synonymsEn: [mainly, mostly, chiefly, predominantly, primarily]
     synonymsTr: [çoğunlukla, ağırlıklı olarak, başlıca, genellikle]
+    otherSensesTr: [geniş ölçüde, önemli ölçüde, ezici bir çoğunlukla, neredeyse tümüyle, ezici çoğunlukla]
   - lemma: disgusting
     pos: adjective
     in: s10
@@ -135,6 +136,7 @@ keyWords:
     example: Somebody has used up all the hot water.
     synonymsEn: [consume, exhaust, finish, deplete, run out of]
     synonymsTr: [bitirmek, harcamak, kullanıp bitirmek]
+    otherSensesTr: [elinde kalmamak]
   - lemma: launch
     pos: verb
     in: s13
@@ -143,7 +145,7 @@ keyWords:
     example: The city has launched a campaign against noise.
     synonymsEn: [start, begin, initiate, set up, introduce]
     synonymsTr: [başlamak, girişmek, hayata geçirmek, devreye sokmak]
-    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek]
+    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek, kurmak, uygulamaya koymak, çıkarmak, atmak]
 questions:
   q1:
     ask: What does the text say about the algae?

@@ -75,7 +75,7 @@ keyWords:
     pattern: wander around / through
     synonymsEn: [roam, stroll, drift, ramble]
     synonymsTr: [gezinmek, dolaşmak, amaçsızca gezmek, dolanmak]
-    otherSensesTr: [dalıp gitmek, konudan sapmak]
+    otherSensesTr: [dalıp gitmek, konudan sapmak, sürüklenmek, gezmek]
   - lemma: bring up
     pos: phrasal verb
     in: s4
@@ -84,7 +84,7 @@ keyWords:
     example: He was brought up by his grandparents in a small village.
     synonymsEn: [raise, rear, educate, look after]
     synonymsTr: [terbiye etmek, eğitmek, bakıp büyütmek]
-    otherSensesTr: [gündeme getirmek, konu açmak, kusmak]
+    otherSensesTr: [gündeme getirmek, konu açmak, kusmak, ileri sürmek, bakmak, belirtmek, dikkat çekmek]
   - lemma: obey
     pos: verb
     in: s4
@@ -95,11 +95,11 @@ keyWords:
   - lemma: interrupt
     pos: verb
     in: s7
-    tr: bölmek, araya girmek
+    tr: sözünü kesmek, araya girmek
     example: Please don’t interrupt me while I am counting.
     synonymsEn: [disturb, break in, cut in, disrupt]
     synonymsTr: [sözünü kesmek, kesmek, yarıda kesmek, rahatsız etmek]
-    otherSensesTr: [ara vermek, kesintiye uğratmak]
+    otherSensesTr: [ara vermek, kesintiye uğratmak, aksatmak, bozmak, müdahale etmek, engellemek, bölmek]
   - lemma: so that
     pos: linker
     in: s9
@@ -108,7 +108,7 @@ keyWords:
     pattern: so that + clause
     synonymsEn: [in order that, in order to, so as to, so]
     synonymsTr: [-mek için, -mesi amacıyla, -mek amacıyla, -ecek biçimde]
-    otherSensesTr: [böylece, öyle ki, bu yüzden]
+    otherSensesTr: [böylece, öyle ki, bu yüzden, olmasın diye, bu yolla, ki bu yolla]
   - lemma: independently
     pos: adverb
     in: s9
@@ -116,7 +116,7 @@ keyWords:
     example: At ninety, my grandmother still lives independently.
     synonymsEn: [alone, on one’s own, by oneself, separately]
     synonymsTr: [tek başına, yardımsız, bağımsızca, kendi kendine]
-    otherSensesTr: [birbirinden habersiz, ayrı ayrı]
+    otherSensesTr: [birbirinden habersiz, ayrı ayrı, tek tek]
   - lemma: punishment
     pos: noun
     in: s13
@@ -134,7 +134,7 @@ keyWords:
     pattern: an approach to
     synonymsEn: [method, way, technique, strategy]
     synonymsTr: [yöntem, tutum, anlayış, yol]
-    otherSensesTr: [yaklaşmak, yaklaşma, başvurmak]
+    otherSensesTr: [yaklaşmak, yaklaşma, başvurmak, girişim]
   - lemma: encouraging
     pos: adjective
     in: s14
@@ -149,6 +149,7 @@ keyWords:
     example: We need another month to evaluate the new system.
     synonymsEn: [assess, judge, appraise, measure, gauge]
     synonymsTr: [ölçmek, değer biçmek, tartmak, incelemek]
+    otherSensesTr: [hesaplamak]
 questions:
   q1:
     ask: Why was the first classroom opened?

@@ -67,11 +67,11 @@ keyWords:
   - lemma: stable
     pos: adjective
     in: s3
-    tr: kararlı, kolay değişmeyen
+    tr: istikrarlı, kolay değişmeyen
     example: Gold is so stable that it stays bright for thousands of years.
     synonymsEn: [steady, constant, unchanging, inert]
     synonymsTr: [istikrarlı, sabit, dengeli, durağan]
-    otherSensesTr: [ahır, sağlam]
+    otherSensesTr: [ahır, sağlam, kararlı, tutarlı, kalıcı, sarsılmaz, güvenilir, sürekli, güvenli, dayanıklı]
   - lemma: warn
     pos: verb
     in: s4
@@ -81,6 +81,7 @@ keyWords:
     pattern: warn that … or warn someone about something
     synonymsEn: [caution, alert, advise]
     synonymsTr: [ikaz etmek, uyarıda bulunmak, dikkat çekmek]
+    otherSensesTr: [haber vermek]
   - lemma: harmful
     pos: adjective
     in: s6
@@ -89,6 +90,7 @@ keyWords:
     pattern: harmful to something
     synonymsEn: [damaging, dangerous, unhealthy, adverse]
     synonymsTr: [zarar verici, tehlikeli, sakıncalı, yıkıcı]
+    otherSensesTr: [olumsuz]
   - lemma: lead to
     pos: phrasal verb
     in: s7
@@ -97,7 +99,7 @@ keyWords:
     pattern: lead to something
     synonymsEn: [cause, result in, bring about, trigger, give rise to]
     synonymsTr: [neden olmak, sebep olmak, doğurmak, tetiklemek, ile sonuçlanmak]
-    otherSensesTr: [götürmek, bir yere çıkmak]
+    otherSensesTr: [götürmek, bir yere çıkmak, kapısını açmak, önünü açmak]
   - lemma: evidence
     pos: noun
     in: s8
@@ -106,7 +108,7 @@ keyWords:
     pattern: evidence of something or evidence that …
     synonymsEn: [proof, sign, indication, clue]
     synonymsTr: [delil, bulgu, ispat, belirti]
-    otherSensesTr: [ifade, tanıklık]
+    otherSensesTr: [ifade, tanıklık, tanık ifadesi, iz, işaret, ipucu]
   - lemma: urgent
     pos: adjective
     in: s10
@@ -114,6 +116,7 @@ keyWords:
     example: The roof is in urgent need of repair.
     synonymsEn: [pressing, immediate, critical]
     synonymsTr: [ivedi, ertelenemez, acele, öncelikli]
+    otherSensesTr: [zorunlu, ısrarlı]
   - lemma: agreement
     pos: noun
     in: s11
@@ -122,7 +125,7 @@ keyWords:
     pattern: reach or sign an agreement
     synonymsEn: [treaty, deal, contract, pact]
     synonymsTr: [sözleşme, antlaşma, mutabakat, uzlaşma]
-    otherSensesTr: [görüş birliği, uyum, onay]
+    otherSensesTr: [görüş birliği, uyum, onay, orta yol]
   - lemma: ban
     pos: verb
     in: s12
@@ -132,7 +135,7 @@ keyWords:
     pattern: ban A from B
     synonymsEn: [forbid, prohibit, outlaw, bar]
     synonymsTr: [yasak etmek, men etmek, yasak koymak]
-    otherSensesTr: [yasak]
+    otherSensesTr: [yasak, engellemek]
   - lemma: steadily
     pos: adverb
     in: s14
@@ -140,7 +143,7 @@ keyWords:
     example: The town’s population has grown steadily for thirty years.
     synonymsEn: [gradually, constantly, continuously, regularly]
     synonymsTr: [düzenli olarak, sürekli, durmadan, giderek, yavaş yavaş]
-    otherSensesTr: [sarsılmadan]
+    otherSensesTr: [sarsılmadan, değişmez biçimde]
   - lemma: predict
     pos: verb
     in: s16
@@ -148,6 +151,7 @@ keyWords:
     example: Nobody can predict exactly when an earthquake will happen.
     synonymsEn: [forecast, foresee, expect, estimate]
     synonymsTr: [tahmin etmek, kestirmek, önceden bilmek, önceden söylemek]
+    otherSensesTr: [beklemek]
 questions:
   q1:
     ask: Why did the stability of CFCs turn out to be a problem?

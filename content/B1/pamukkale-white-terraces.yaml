@@ -79,20 +79,21 @@ keyWords:
     pos: phrasal verb
     in: s2
     form: consists of
-    tr: -den meydana gelmek
+    tr: -den oluşmak
     example: The exam consists of eighty questions.
     synonymsEn: [be made up of, be composed of, comprise, contain, include]
     synonymsTr: [-den oluşmak, -den ibaret olmak, içermek]
+    otherSensesTr: [özünde -den ibaret olmak, özünde bir şeyden ibaret olmak, oluşmak, -den meydana gelmek]
   - lemma: dissolve
     pos: verb
     in: s5
     form: dissolves
-    tr: çözmek, eritmek
+    tr: sıvıda eritmek, çözündürmek
     example: Dissolve the tablet in a glass of water.
     pattern: dissolve A in B
     synonymsEn: [melt, break down, liquefy, eat away]
     synonymsTr: [çözündürmek, çözünmek, erimek]
-    otherSensesTr: [feshetmek, dağıtmak]
+    otherSensesTr: [feshetmek, dağıtmak, dağılmak, dağılıp gitmek, ortadan kaybolmak, yavaşça kaybolmak, yok olmak, ortadan kaldırmak, bozmak, ayrıştırmak, çözmek, eritmek]
   - lemma: emerge
     pos: verb
     in: s6
@@ -102,15 +103,16 @@ keyWords:
     pattern: emerge from
     synonymsEn: [come out, appear, surface, arise, turn out]
     synonymsTr: [çıkmak, belirmek, dışarı çıkmak, meydana çıkmak, görünmek]
-    otherSensesTr: [anlaşılmak, doğmak]
+    otherSensesTr: [anlaşılmak, doğmak, sonradan anlaşılmak, meydana gelmek, boy göstermek, oluşmak]
   - lemma: give off
     pos: phrasal verb
     in: s7
     form: gives off
-    tr: salmak, yaymak
+    tr: yaymak, dışarı salmak
     example: Burning plastic gives off poisonous smoke.
     synonymsEn: [release, emit, produce, send out, let out]
     synonymsTr: [çıkarmak, saçmak, dışarı vermek, bırakmak]
+    otherSensesTr: [salmak]
   - lemma: fragile
     pos: adjective
     in: s9
@@ -118,6 +120,7 @@ keyWords:
     example: Wrap the glasses well, because they are fragile.
     synonymsEn: [delicate, breakable, brittle, weak, frail]
     synonymsTr: [narin, hassas, dayanıksız, kolay kırılan, nazik]
+    otherSensesTr: [bünyesi zayıf, güçsüz, ince]
   - lemma: edge
     pos: noun
     in: s10
@@ -125,7 +128,7 @@ keyWords:
     example: Don’t put your cup so near the edge of the table.
     synonymsEn: [rim, border, side, margin, brink]
     synonymsTr: [uç, kıyı, sınır, ağız]
-    otherSensesTr: [üstünlük, keskin taraf]
+    otherSensesTr: [üstünlük, keskin taraf, dış kenar, çeper, sınır bölgesi]
   - lemma: shallow
     pos: adjective
     in: s11
@@ -133,7 +136,7 @@ keyWords:
     example: The river is shallow enough to cross on foot.
     synonymsEn: [not deep, low, superficial]
     synonymsTr: [derin olmayan, derinliği az, yayvan]
-    otherSensesTr: [yüzeysel]
+    otherSensesTr: [yüzeysel, alçak, kolaycı, üstünkörü, hafif]
   - lemma: deposit
     pos: verb
     in: s8
@@ -142,7 +145,7 @@ keyWords:
     example: Every spring the river deposits rich mud on the fields.
     synonymsEn: [leave, lay down, drop, leave behind]
     synonymsTr: [bırakmak, biriktirmek, çökeltmek, yığmak]
-    otherSensesTr: [para yatırmak, depozito, maden yatağı]
+    otherSensesTr: [para yatırmak, depozito, maden yatağı, yatırmak, koymak, depolamak, emanet etmek, dökmek]
   - lemma: in turn
     pos: adverb
     in: s16
@@ -150,7 +153,7 @@ keyWords:
     example: The teacher spoke to each student in turn.
     synonymsEn: [one after another, one by one, alternately, in succession]
     synonymsTr: [sırasıyla, dönüşümlü olarak, birer birer, nöbetleşe]
-    otherSensesTr: [bunun sonucunda, karşılığında]
+    otherSensesTr: [bunun sonucunda, karşılığında, art arda, tek tek]
 questions:
   q1:
     ask: What makes the water leave stone behind on the slope?

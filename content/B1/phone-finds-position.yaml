@@ -76,7 +76,7 @@ keyWords:
     pattern: depend on something
     synonymsEn: [rely on, hinge on, need, require]
     synonymsTr: [dayanmak, bağımlı olmak, ihtiyaç duymak]
-    otherSensesTr: [güvenmek, bel bağlamak]
+    otherSensesTr: [güvenmek, bel bağlamak, temelde bir şeye bağlı olmak]
   - lemma: approximately
     pos: adverb
     in: s2
@@ -84,6 +84,7 @@ keyWords:
     example: The flight to Van takes approximately two hours.
     synonymsEn: [about, roughly, around, nearly]
     synonymsTr: [yaklaşık olarak, aşağı yukarı, takriben, hemen hemen, kabaca]
+    otherSensesTr: [neredeyse]
   - lemma: slight
     pos: adjective
     in: s5
@@ -91,7 +92,7 @@ keyWords:
     example: There has been a slight rise in the price of bread.
     synonymsEn: [small, minor, tiny, little, modest]
     synonymsTr: [ufak, az, önemsiz, belli belirsiz]
-    otherSensesTr: [narin, ince yapılı]
+    otherSensesTr: [narin, ince yapılı, çok az, çok küçük, küçücük, ince, zor fark edilen, kayda değmez, yok denecek kadar az, sınırlı, yüzeysel, bünyesi zayıf]
   - lemma: device
     pos: noun
     in: s6
@@ -99,7 +100,7 @@ keyWords:
     example: This device measures the amount of sugar in your blood.
     synonymsEn: [machine, gadget, tool, instrument]
     synonymsTr: [aygıt, alet, araç, düzenek]
-    otherSensesTr: [yöntem, hile]
+    otherSensesTr: [yöntem, hile, numara, pratik çare]
   - lemma: calculate
     pos: verb
     in: s6
@@ -108,7 +109,7 @@ keyWords:
     example: We calculated the cost of the trip before we booked it.
     synonymsEn: [work out, compute, estimate, determine]
     synonymsTr: [hesap etmek, hesabını yapmak, bulmak]
-    otherSensesTr: [tahmin etmek, tasarlamak]
+    otherSensesTr: [tahmin etmek, tasarlamak, ölçmek, kestirmek, saymak, saptamak, belirlemek, öngörmek]
   - lemma: sufficient
     pos: adjective
     in: s7
@@ -131,7 +132,7 @@ keyWords:
     example: Adjust the mirrors before you start driving.
     synonymsEn: [set, correct, alter, regulate]
     synonymsTr: [düzeltmek, ayar yapmak, düzenlemek]
-    otherSensesTr: [uyum sağlamak, alışmak, uyarlamak]
+    otherSensesTr: [uyum sağlamak, alışmak, uyarlamak, ufak ayarlar yapmak, değişiklik yapmak, uydurmak, ayak uydurmak, uymak, dengelemek]
   - lemma: occasionally
     pos: adverb
     in: s14
@@ -139,6 +140,7 @@ keyWords:
     example: I usually walk to work, but occasionally I take the bus.
     synonymsEn: [sometimes, now and then, from time to time]
     synonymsTr: [bazen, zaman zaman, arada bir, kimi zaman]
+    otherSensesTr: [nadiren]
   - lemma: clue
     pos: noun
     in: s15
@@ -148,6 +150,7 @@ keyWords:
     pattern: a clue to or about something
     synonymsEn: [hint, sign, indication]
     synonymsTr: [işaret, iz, belirti, emare]
+    otherSensesTr: [kanıt, fikir]
 questions:
   q1:
     ask: Why does a phone need a fourth satellite?

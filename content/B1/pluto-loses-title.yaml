@@ -76,7 +76,7 @@ keyWords:
     example: We could see a faint light at the end of the tunnel.
     synonymsEn: [dim, weak, pale, slight]
     synonymsTr: [sönük, zayıf, silik, hafif]
-    otherSensesTr: [bayılmak, baygın]
+    otherSensesTr: [bayılmak, baygın, güçsüz, bitkin, belirsiz, bulanık, zor fark edilen, donuk, küçük, çok az]
   - lemma: initially
     pos: adverb
     in: s3
@@ -93,7 +93,7 @@ keyWords:
     pattern: estimate that …
     synonymsEn: [guess, calculate, reckon, predict, gauge]
     synonymsTr: [kestirmek, hesaplamak, öngörmek, değer biçmek]
-    otherSensesTr: [tahmin, fiyat teklifi]
+    otherSensesTr: [tahmin, fiyat teklifi, değerlendirmek, ölçmek]
   - lemma: beyond
     pos: preposition
     in: s6
@@ -101,7 +101,7 @@ keyWords:
     example: There is a small lake beyond those hills.
     synonymsEn: [past, further than, on the far side of, behind]
     synonymsTr: [ilerisinde, ardında, öbür yanında, ötesine]
-    otherSensesTr: [dışında, -i aşan]
+    otherSensesTr: [dışında, -i aşan, sonra, arkasında, uzağında, -den başka, -den uzak]
   - lemma: similar
     pos: adjective
     in: s7
@@ -110,6 +110,7 @@ keyWords:
     pattern: similar to A in B
     synonymsEn: [alike, comparable, close, like]
     synonymsTr: [benzeyen, yakın, andıran, benzeş]
+    otherSensesTr: [birbirine yakın]
   - lemma: deserve
     pos: verb
     in: s8
@@ -128,7 +129,7 @@ keyWords:
     pattern: define A as B
     synonymsEn: [describe, explain, specify]
     synonymsTr: [tarif etmek, tanımını yapmak, açıklamak]
-    otherSensesTr: [belirlemek, sınırlarını çizmek]
+    otherSensesTr: [belirlemek, sınırlarını çizmek, açıkça belirtmek, saptamak, betimlemek]
   - lemma: orbit
     pos: noun
     in: s12
@@ -145,6 +146,7 @@ keyWords:
     example: The bridge is unsafe and has therefore been closed.
     synonymsEn: [so, consequently, as a result, thus, hence]
     synonymsTr: [bu yüzden, dolayısıyla, bundan dolayı, sonuç olarak]
+    otherSensesTr: [böylece, buna göre, ki buna göre]
   - lemma: reject
     pos: verb
     in: s15
@@ -152,7 +154,7 @@ keyWords:
     example: The committee rejected the plan because it was too expensive.
     synonymsEn: [refuse, turn down, dismiss, oppose, deny]
     synonymsTr: [geri çevirmek, kabul etmemek, karşı çıkmak]
-    otherSensesTr: [dışlamak, defolu ürün]
+    otherSensesTr: [dışlamak, defolu ürün, sahiplenmeyi reddetmek, yadsımak, inkâr etmek, atmak]
 questions:
   q1:
     ask: Why was the discovery of Eris a problem for astronomers?

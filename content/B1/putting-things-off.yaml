@@ -75,7 +75,7 @@ keyWords:
     pattern: put off doing something
     synonymsEn: [postpone, delay, defer, call off]
     synonymsTr: [sonraya bırakmak, geciktirmek, ötelemek, tehir etmek]
-    otherSensesTr: [soğutmak, caydırmak]
+    otherSensesTr: [soğutmak, caydırmak, savuşturmak, geçiştirmek, vazgeçirmek]
   - lemma: obvious
     pos: adjective
     in: s2
@@ -83,6 +83,7 @@ keyWords:
     example: It was obvious from her face that she had passed.
     synonymsEn: [clear, evident, plain, apparent]
     synonymsTr: [açık, bariz, aşikâr, belirgin, ortada]
+    otherSensesTr: [göze çarpan, gözle görülür, fark edilir, görünür, anlaşılır]
   - lemma: anxious
     pos: adjective
     in: s5
@@ -91,7 +92,7 @@ keyWords:
     pattern: anxious about something
     synonymsEn: [worried, nervous, uneasy, concerned]
     synonymsTr: [endişeli, tedirgin, gergin, huzursuz]
-    otherSensesTr: [istekli, can atan]
+    otherSensesTr: [istekli, can atan, heyecanlı, meraklı, endişe verici]
   - lemma: relief
     pos: noun
     in: s6
@@ -99,7 +100,7 @@ keyWords:
     example: She felt great relief when the plane finally landed.
     synonymsEn: [comfort, ease, reassurance]
     synonymsTr: [ferahlama, ferahlık, iç rahatlığı]
-    otherSensesTr: [yardım, kabartma, hafifleme]
+    otherSensesTr: [yardım, kabartma, hafifleme, teselli]
   - lemma: tend
     pos: verb
     in: s7
@@ -133,7 +134,7 @@ keyWords:
     pattern: blame A for B
     synonymsEn: [accuse, criticise, hold responsible]
     synonymsTr: [sorumlu tutmak, kabahatli bulmak, itham etmek]
-    otherSensesTr: [suç, kabahat]
+    otherSensesTr: [suç, kabahat, kınamak, açıkça suçlamak, suçlu göstermek, yüklemek, atfetmek, bir nedene bağlamak, bağlamak]
   - lemma: specific
     pos: adjective
     in: s15
@@ -141,7 +142,7 @@ keyWords:
     example: Do you have a specific date in mind for the meeting?
     synonymsEn: [particular, exact, precise, definite]
     synonymsTr: [belli, net, somut, kesin]
-    otherSensesTr: [özgü, özel]
+    otherSensesTr: [özgü, özel, kendine özgü, ayırt edici, belirgin, ayrıntılı]
   - lemma: frequently
     pos: adverb
     in: s16
@@ -149,6 +150,7 @@ keyWords:
     example: Flights are frequently cancelled in winter.
     synonymsEn: [often, regularly, commonly]
     synonymsTr: [sık sık, çoğu zaman, çoğu kez, sıkça]
+    otherSensesTr: [çoğunlukla, genellikle, yaygın olarak, düzenli olarak]
 questions:
   q1:
     ask: According to the text, why does delaying work become a habit?

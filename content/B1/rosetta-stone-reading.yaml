@@ -67,10 +67,11 @@ keyWords:
   - lemma: ancient
     pos: adjective
     in: s2
-    tr: eski, kadim
+    tr: antik, çok eski
     example: Ephesus was one of the largest cities of the ancient world.
     synonymsEn: [very old, antique, early, classical]
     synonymsTr: [antik, çok eski, eski çağlara ait, tarihî]
+    otherSensesTr: [köklü, ilk, başlangıçtan kalma, eski, kadim]
   - lemma: praise
     pos: verb
     in: s4
@@ -80,7 +81,7 @@ keyWords:
     pattern: praise someone for something
     synonymsEn: [compliment, admire, applaud, honour]
     synonymsTr: [methetmek, takdir etmek, yüceltmek, övgüyle söz etmek]
-    otherSensesTr: [övgü, şükretmek]
+    otherSensesTr: [övgü, şükretmek, göklere çıkarmak, övgüyle karşılamak]
   - lemma: defeat
     pos: verb
     in: s5
@@ -89,7 +90,7 @@ keyWords:
     example: Our team defeated the champions in the final.
     synonymsEn: [beat, overcome, conquer]
     synonymsTr: [mağlup etmek, bozguna uğratmak, alt etmek]
-    otherSensesTr: [yenilgi, boşa çıkarmak]
+    otherSensesTr: [yenilgi, boşa çıkarmak, engellemek, üstesinden gelmek]
   - lemma: scholar
     pos: noun
     in: s6
@@ -107,7 +108,7 @@ keyWords:
     pattern: make progress in something
     synonymsEn: [advance, improvement, development, breakthrough]
     synonymsTr: [gelişme, gelişim, aşama, atılım]
-    otherSensesTr: [ilerlemek, gidişat]
+    otherSensesTr: [ilerlemek, gidişat, seyir]
   - lemma: represent
     pos: verb
     in: s7
@@ -116,7 +117,7 @@ keyWords:
     example: The blue lines on the map represent rivers.
     synonymsEn: [stand for, symbolise, show, depict, indicate]
     synonymsTr: [göstermek, karşılık gelmek, ifade etmek, belirtmek]
-    otherSensesTr: [vekillik etmek, oluşturmak]
+    otherSensesTr: [vekillik etmek, oluşturmak, betimlemek, resmetmek, teşkil etmek, anlamına gelmek, işaret etmek, anlatmak]
   - lemma: examine
     pos: verb
     in: s8
@@ -125,7 +126,7 @@ keyWords:
     example: The police examined the letter for fingerprints.
     synonymsEn: [study, inspect, analyse, investigate, look into]
     synonymsTr: [araştırmak, gözden geçirmek, tetkik etmek, irdelemek]
-    otherSensesTr: [muayene etmek, sınav yapmak, sorgulamak]
+    otherSensesTr: [muayene etmek, sınav yapmak, sorgulamak, kontrol etmek, denetlemek, değerlendirmek, taramak]
   - lemma: conclude
     pos: verb
     in: s10
@@ -135,7 +136,7 @@ keyWords:
     pattern: conclude that …
     synonymsEn: [decide, infer, deduce, judge]
     synonymsTr: [sonuç çıkarmak, kanısına varmak, hükmetmek, çıkarım yapmak]
-    otherSensesTr: [bitirmek, sona ermek, sonuçlandırmak]
+    otherSensesTr: [bitirmek, sona ermek, sonuçlandırmak, sonucunu çıkarmak, tamamlamak, karar vermek, anlamak, kararlaştırmak]
   - lemma: fluent
     pos: adjective
     in: s12
@@ -151,7 +152,7 @@ keyWords:
     example: The native people of the island had their own calendar.
     synonymsEn: [indigenous, local, original]
     synonymsTr: [yerel, oralı, doğma büyüme]
-    otherSensesTr: [ana, doğuştan, özgü]
+    otherSensesTr: [ana, doğuştan, özgü, doğuştan gelen, doğal olarak sahip, kendine özgü]
 questions:
   q1:
     ask: Why did early attempts to read the hieroglyphs go slowly?

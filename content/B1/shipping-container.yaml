@@ -77,7 +77,7 @@ keyWords:
     pattern: deal with something
     synonymsEn: [handle, manage, take care of, cope with, attend to]
     synonymsTr: [ele almak, halletmek, meşgul olmak, başa çıkmak]
-    otherSensesTr: [konu edinmek, iş yapmak]
+    otherSensesTr: [konu edinmek, iş yapmak, bakmak, ilgilendirmek, idare etmek]
   - lemma: goods
     pos: noun
     in: s3
@@ -86,6 +86,7 @@ keyWords:
     example: The shop sells leather goods such as bags and belts.
     synonymsEn: [products, merchandise, items, cargo]
     synonymsTr: [ürünler, eşya, mal, yük]
+    otherSensesTr: [ticari mal, emtia, ürün, kişisel eşyalar]
   - lemma: individually
     pos: adverb
     in: s2
@@ -93,7 +94,7 @@ keyWords:
     example: The teacher spoke to each student individually.
     synonymsEn: [separately, one by one, one at a time, singly]
     synonymsTr: [ayrı ayrı, birer birer, teker teker]
-    otherSensesTr: [bireysel olarak]
+    otherSensesTr: [bireysel olarak, tek başına, kendi başına, bağımsız olarak]
   - lemma: entire
     pos: adjective
     in: s5
@@ -101,6 +102,7 @@ keyWords:
     example: The storm left the entire village without electricity.
     synonymsEn: [whole, complete, full, total]
     synonymsTr: [tam, tamamı, eksiksiz, koca]
+    otherSensesTr: [hasarsız, sapasağlam]
   - lemma: load
     pos: verb
     in: s7
@@ -118,7 +120,7 @@ keyWords:
     example: The new ticket system is faster and more efficient.
     synonymsEn: [productive, effective, economical, well-organised]
     synonymsTr: [etkin, randımanlı, etkili, tasarruflu]
-    otherSensesTr: [becerikli]
+    otherSensesTr: [becerikli, pratik, kullanışlı]
   - lemma: consequence
     pos: noun
     in: s12
@@ -128,16 +130,17 @@ keyWords:
     pattern: the consequences of A for B
     synonymsEn: [result, effect, outcome, impact]
     synonymsTr: [netice, etki, akıbet, bedel]
-    otherSensesTr: [önem]
+    otherSensesTr: [önem, dolaylı sonuç, yansıma]
   - lemma: run out of
     pos: phrasal verb
     in: s13
     form: ran out of
-    tr: tüketmek, elinde kalmamak
+    tr: elinde kalmamak, bitirmek
     example: We ran out of petrol ten kilometres from home.
     pattern: run out of something
     synonymsEn: [use up, exhaust, have no more, consume]
     synonymsTr: [bitirmek, tükenmek, bitmek, kalmamak]
+    otherSensesTr: [tüketmek]
   - lemma: shallow
     pos: adjective
     in: s13
@@ -145,7 +148,7 @@ keyWords:
     example: The river is shallow enough to walk across.
     synonymsEn: [not deep, low, superficial]
     synonymsTr: [derin olmayan, az derin, alçak]
-    otherSensesTr: [yüzeysel]
+    otherSensesTr: [yüzeysel, kolaycı, üstünkörü, hafif]
   - lemma: transform
     pos: verb
     in: s15
@@ -155,6 +158,7 @@ keyWords:
     pattern: transform A into B
     synonymsEn: [change, convert, alter, revolutionise, turn into, reshape]
     synonymsTr: [kökten değiştirmek, değiştirmek, çevirmek, başkalaştırmak]
+    otherSensesTr: [dönüşmek]
 questions:
   q1:
     ask: What problem was McLean’s idea meant to solve?

@@ -83,7 +83,7 @@ keyWords:
     pattern: appoint someone (as) something
     synonymsEn: [name, assign, select, nominate]
     synonymsTr: [tayin etmek, görevlendirmek, göreve getirmek]
-    otherSensesTr: [kararlaştırmak, belirlemek]
+    otherSensesTr: [kararlaştırmak, belirlemek, seçmek, işe almak, saptamak, donatmak]
   - lemma: throughout
     pos: preposition
     in: s4
@@ -100,7 +100,7 @@ keyWords:
     example: The two teams have been rivals for a hundred years.
     synonymsEn: [competitor, opponent, challenger, enemy]
     synonymsTr: [hasım, yarışmacı, karşı taraf]
-    otherSensesTr: [boy ölçüşmek, rekabet etmek]
+    otherSensesTr: [boy ölçüşmek, rekabet etmek, düşman]
   - lemma: enormous
     pos: adjective
     in: s5
@@ -117,7 +117,7 @@ keyWords:
     pattern: enable someone to do something
     synonymsEn: [allow, permit, make possible, let]
     synonymsTr: [sağlamak, olanak sağlamak, fırsat vermek, mümkün kılmak, olanak vermek, izin vermek]
-    otherSensesTr: [etkinleştirmek]
+    otherSensesTr: [etkinleştirmek, önünü açmak]
   - lemma: surround
     pos: verb
     in: s11
@@ -125,6 +125,7 @@ keyWords:
     example: High walls surround the old town.
     synonymsEn: [encircle, enclose, ring]
     synonymsTr: [kuşatmak, etrafını sarmak, çevirmek, sarmak]
+    otherSensesTr: [çevresini sarmak]
   - lemma: confirm
     pos: verb
     in: s14
@@ -132,7 +133,7 @@ keyWords:
     example: A blood test confirmed the doctor’s opinion.
     synonymsEn: [prove, verify, support, bear out, corroborate]
     synonymsTr: [teyit etmek, kanıtlamak, desteklemek, doğru çıkarmak]
-    otherSensesTr: [onaylamak, kesinleştirmek]
+    otherSensesTr: [onaylamak, kesinleştirmek, pekiştirmek, güçlendirmek, haklı çıkarmak, kanıt olmak, tanıklık etmek]
   - lemma: on the other hand
     pos: linker
     in: s16
@@ -141,6 +142,7 @@ keyWords:
     example: The flat is small. On the other hand, it is very cheap.
     synonymsEn: [however, in contrast, then again, conversely]
     synonymsTr: [diğer yandan, buna karşılık, diğer taraftan, ancak]
+    otherSensesTr: [bununla birlikte, oysa, ama, tersine, yine de]
   - lemma: collapse
     pos: verb
     in: s16
@@ -149,7 +151,7 @@ keyWords:
     example: The roof collapsed under the weight of the snow.
     synonymsEn: [fall down, cave in, give way, crumble]
     synonymsTr: [yıkılmak, göçmek, devrilmek]
-    otherSensesTr: [bayılmak, yığılmak, iflas etmek]
+    otherSensesTr: [bayılmak, yığılmak, iflas etmek, batmak, dağılmak, hızla düşmek, katlanmak]
 questions:
   q1:
     ask: How is the Selimiye different from the Süleymaniye?

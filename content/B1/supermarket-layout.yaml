@@ -90,7 +90,7 @@ keyWords:
     example: The museum displays the coins in a glass case.
     synonymsEn: [show, exhibit, present, reveal]
     synonymsTr: [teşhir etmek, göstermek, vitrine koymak]
-    otherSensesTr: [ekran, sergi, görüntülemek]
+    otherSensesTr: [ekran, sergi, görüntülemek, açığa vurmak, sunmak, ortaya koymak]
   - lemma: essential
     pos: adjective
     in: s5
@@ -114,6 +114,7 @@ keyWords:
     pattern: tempt someone to do something
     synonymsEn: [attract, lure, entice, persuade]
     synonymsTr: [ayartmak, özendirmek, baştan çıkarmak, çekmek, imrendirmek]
+    otherSensesTr: [teşvik etmek, ikna etmek, kışkırtmak]
   - lemma: unless
     pos: linker
     in: s10
@@ -124,11 +125,12 @@ keyWords:
   - lemma: attract
     pos: verb
     in: s11
-    tr: çekmek
+    tr: kendine çekmek, cezbetmek
     example: The festival attracts visitors from all over the country.
     pattern: attract attention
     synonymsEn: [draw, pull in, tempt, appeal to]
     synonymsTr: [cezbetmek, toplamak, kendine çekmek, aklını çelmek]
+    otherSensesTr: [merakını uyandırmak, ilgisini çekmek, çekmek]
   - lemma: bargain
     pos: noun
     in: s12
@@ -136,7 +138,7 @@ keyWords:
     example: At half price, this coat was a real bargain.
     synonymsEn: [good deal, good buy, special offer, discount]
     synonymsTr: [fırsat ürünü, ucuz mal, hesaplı alışveriş]
-    otherSensesTr: [pazarlık, anlaşma, pazarlık etmek]
+    otherSensesTr: [pazarlık, anlaşma, pazarlık etmek, alışveriş, uzlaşma, fırsat]
   - lemma: significantly
     pos: adverb
     in: s14
@@ -144,7 +146,7 @@ keyWords:
     example: Air quality has improved significantly since the factory closed.
     synonymsEn: [considerably, greatly, markedly, substantially]
     synonymsTr: [büyük ölçüde, belirgin biçimde, hayli, epeyce]
-    otherSensesTr: [anlamlı biçimde]
+    otherSensesTr: [anlamlı biçimde, hissedilir ölçüde, manidar biçimde, geniş ölçüde]
 questions:
   q1:
     ask: What does the writer say about the position of milk in a store?

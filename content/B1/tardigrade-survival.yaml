@@ -82,7 +82,7 @@ keyWords:
     example: Young plants require plenty of light.
     synonymsEn: [need, demand, call for, depend on]
     synonymsTr: [gereksinim duymak, gerektirmek, gerek duymak, istemek]
-    otherSensesTr: [zorunlu kılmak, şart koşmak]
+    otherSensesTr: [zorunlu kılmak, şart koşmak, talep etmek, dayatmak]
   - lemma: layer
     pos: noun
     in: s4
@@ -99,7 +99,7 @@ keyWords:
     example: The lake shrinks every summer when the rain stops.
     synonymsEn: [get smaller, contract, decrease]
     synonymsTr: [büzülmek, ufalmak, daralmak, azalmak]
-    otherSensesTr: [çekmek, küçültmek, çekinmek]
+    otherSensesTr: [çekmek, küçültmek, çekinmek, giderek azalmak, azaltmak, kaçınmak]
   - lemma: recover
     pos: verb
     in: s8
@@ -108,7 +108,7 @@ keyWords:
     pattern: recover from something
     synonymsEn: [get better, revive, get over, heal]
     synonymsTr: [toparlanmak, düzelmek, canlanmak, atlatmak, eski hâline dönmek]
-    otherSensesTr: [geri almak, kurtarmak, yeniden kazanmak]
+    otherSensesTr: [geri almak, kurtarmak, yeniden kazanmak, geri kazanmak, bulup çıkarmak, telafi etmek, zararını karşılamak]
   - lemma: extreme
     pos: adjective
     in: s9
@@ -116,7 +116,7 @@ keyWords:
     example: Schools were closed because of the extreme heat.
     synonymsEn: [severe, intense, harsh]
     synonymsTr: [şiddetli, uç, çetin, olağanüstü]
-    otherSensesTr: [radikal, uç nokta]
+    otherSensesTr: [radikal, uç nokta, ağır, yoğun, çok büyük]
   - lemma: carry out
     pos: phrasal verb
     in: s10
@@ -135,7 +135,7 @@ keyWords:
     pattern: expose A to B
     synonymsEn: [subject, leave open, uncover]
     synonymsTr: [açıkta bırakmak, etkisinde bırakmak, karşı karşıya bırakmak]
-    otherSensesTr: [ortaya çıkarmak, ifşa etmek, açığa çıkarmak]
+    otherSensesTr: [ortaya çıkarmak, ifşa etmek, açığa çıkarmak, açığa vurmak, sergilemek, göstermek]
   - lemma: reputation
     pos: noun
     in: s14

@@ -73,7 +73,7 @@ keyWords:
     example: Let’s go over the plan once more before we start.
     synonymsEn: [review, revise, check, go through]
     synonymsTr: [üzerinden geçmek, tekrar etmek, incelemek, kontrol etmek]
-    otherSensesTr: [aşmak, yanına gitmek]
+    otherSensesTr: [aşmak, yanına gitmek, araştırmak]
   - lemma: familiar
     pos: adjective
     in: s2
@@ -82,7 +82,7 @@ keyWords:
     pattern: familiar to someone
     synonymsEn: [well-known, known, recognisable]
     synonymsTr: [bildik, aşina, bilinen, alışılmış]
-    otherSensesTr: [samimi, senli benli]
+    otherSensesTr: [samimi, senli benli, yakın, yaygın]
   - lemma: indicate
     pos: verb
     in: s3
@@ -92,7 +92,7 @@ keyWords:
     pattern: indicate that …
     synonymsEn: [show, suggest, point to, reveal]
     synonymsTr: [ortaya koymak, belirtmek, göstergesi olmak]
-    otherSensesTr: [sinyal vermek]
+    otherSensesTr: [sinyal vermek, anlamına gelmek, ifade etmek, açıkça belirtmek, kanıt olmak]
   - lemma: recall
     pos: verb
     in: s6
@@ -100,7 +100,7 @@ keyWords:
     example: I cannot recall the name of my first teacher.
     synonymsEn: [remember, recollect, retrieve, call to mind]
     synonymsTr: [anımsamak, aklına getirmek, hatırına getirmek]
-    otherSensesTr: [geri çağırmak, piyasadan toplatmak]
+    otherSensesTr: [geri çağırmak, piyasadan toplatmak, geri almak, geri çekmek, hatırlatmak]
   - lemma: confident
     pos: adjective
     in: s7
@@ -109,6 +109,7 @@ keyWords:
     pattern: confident about something
     synonymsEn: [sure, self-assured, certain, convinced]
     synonymsTr: [emin, kendinden emin, öz güvenli]
+    otherSensesTr: [güvenli]
   - lemma: outcome
     pos: noun
     in: s8
@@ -117,6 +118,7 @@ keyWords:
     pattern: the outcome of something
     synonymsEn: [result, consequence, effect]
     synonymsTr: [netice, akıbet, çıktı]
+    otherSensesTr: [ürün]
   - lemma: misleading
     pos: adjective
     in: s10
@@ -124,6 +126,7 @@ keyWords:
     example: The photographs of the hotel were misleading; our room was tiny.
     synonymsEn: [deceptive, confusing, false]
     synonymsTr: [aldatıcı, yanlış yönlendiren, kandırıcı]
+    otherSensesTr: [şaşırtıcı, kafa karıştırıcı, sahte]
   - lemma: attempt
     pos: noun
     in: s13
@@ -140,7 +143,7 @@ keyWords:
     example: The office was empty apart from one cleaner.
     synonymsEn: [except, except for, other than, besides, aside from]
     synonymsTr: [hariç, -den başka, haricinde]
-    otherSensesTr: [-in yanı sıra, -e ek olarak]
+    otherSensesTr: [-in yanı sıra, -e ek olarak, yanı sıra, -den bağımsız olarak, ötesinde, uzağında, yanında, -den uzak]
   - lemma: abandon
     pos: verb
     in: s16
@@ -148,7 +151,7 @@ keyWords:
     example: They abandoned the plan because it was too expensive.
     synonymsEn: [give up, drop, quit, stop]
     synonymsTr: [yarıda bırakmak, caymak, son vermek]
-    otherSensesTr: [terk etmek]
+    otherSensesTr: [terk etmek, ayrılmak, gözden çıkarmak, rafa kaldırmak, yüzüstü bırakmak, boşaltmak]
 questions:
   q1:
     ask: What was true of the group that studied the passage four times?

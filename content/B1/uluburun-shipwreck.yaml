@@ -73,7 +73,7 @@ keyWords:
     pattern: inform somebody of / about
     synonymsEn: [tell, notify, advise, alert]
     synonymsTr: [bildirmek, bilgilendirmek, bilgi vermek, haberdar etmek]
-    otherSensesTr: [ihbar etmek, biçimlendirmek]
+    otherSensesTr: [ihbar etmek, biçimlendirmek, iletmek, etkilemek]
   - lemma: beneath
     pos: preposition
     in: s4
@@ -89,6 +89,7 @@ keyWords:
     example: The ship was carrying a cargo of wheat.
     synonymsEn: [load, freight, goods, shipment]
     synonymsTr: [kargo, taşınan mal, gemi yükü, hamule]
+    otherSensesTr: [mallar, ticari mal]
   - lemma: point out
     pos: phrasal verb
     in: s8
@@ -97,7 +98,7 @@ keyWords:
     pattern: point out that …
     synonymsEn: [note, mention, observe, indicate, remark]
     synonymsTr: [işaret etmek, vurgulamak, ifade etmek, altını çizmek]
-    otherSensesTr: [göstermek]
+    otherSensesTr: [göstermek, ayırıp işaret etmek, özellikle belirtmek, ileri sürmek, seçip öne çıkarmak]
   - lemma: equip
     pos: verb
     in: s9
@@ -107,7 +108,7 @@ keyWords:
     pattern: equip A with B
     synonymsEn: [supply, provide, arm, fit out]
     synonymsTr: [teçhiz etmek, donanım sağlamak, silahlandırmak]
-    otherSensesTr: [hazırlamak]
+    otherSensesTr: [hazırlamak, sağlamak, kazandırmak]
   - lemma: besides
     pos: preposition
     in: s10
@@ -117,7 +118,7 @@ keyWords:
     pattern: besides + noun
     synonymsEn: [in addition to, as well as, apart from, along with, in addition]
     synonymsTr: [-e ek olarak, -den başka, dışında, yanında]
-    otherSensesTr: [ayrıca, üstelik, zaten]
+    otherSensesTr: [ayrıca, üstelik, zaten, ötesinde, haricinde]
   - lemma: raw
     pos: adjective
     in: s10
@@ -126,7 +127,7 @@ keyWords:
     pattern: raw materials
     synonymsEn: [unprocessed, natural, crude, untreated]
     synonymsTr: [doğal, işlem görmemiş, arıtılmamış]
-    otherSensesTr: [çiğ, acemi]
+    otherSensesTr: [çiğ, acemi, taze, ağrılı, hassas, vasıfsız, deneyimsiz]
   - lemma: complex
     pos: adjective
     in: s12
@@ -134,7 +135,7 @@ keyWords:
     example: The tax rules are too complex for most people to follow.
     synonymsEn: [complicated, intricate, elaborate, sophisticated]
     synonymsTr: [karışık, girift, çok yönlü, çetrefilli]
-    otherSensesTr: [site, tesis, kompleks]
+    otherSensesTr: [site, tesis, kompleks, zor, ayrıntılı, incelikli]
   - lemma: determine
     pos: verb
     in: s13
@@ -142,7 +143,7 @@ keyWords:
     example: Police are trying to determine the cause of the fire.
     synonymsEn: [establish, find out, identify, ascertain, work out]
     synonymsTr: [tespit etmek, bulmak, ortaya çıkarmak, tayin etmek]
-    otherSensesTr: [karar vermek, azmetmek]
+    otherSensesTr: [karar vermek, azmetmek, kararlaştırmak, hesaplamak, ölçmek, kestirmek, sonucuna varmak, etkilemek, tanımlamak]
   - lemma: belongings
     pos: noun
     in: s14
@@ -150,6 +151,7 @@ keyWords:
     example: Do not leave your belongings on the train.
     synonymsEn: [possessions, things, property, goods]
     synonymsTr: [eşya, özel eşya, mal mülk, pılı pırtı]
+    otherSensesTr: [mallar, mal varlığı]
 questions:
   q1:
     ask: Why did the work on the wreck last so many years?

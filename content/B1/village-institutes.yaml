@@ -80,6 +80,7 @@ keyWords:
     pattern: unwilling to do something
     synonymsEn: [reluctant, hesitant, loath]
     synonymsTr: [gönülsüz, hevessiz, razı olmayan, yanaşmayan]
+    otherSensesTr: [tereddütlü]
   - lemma: propose
     pos: verb
     in: s3
@@ -89,7 +90,7 @@ keyWords:
     pattern: propose doing something
     synonymsEn: [suggest, recommend, put forward, offer]
     synonymsTr: [teklif etmek, öne sürmek, ileri sürmek, tavsiye etmek]
-    otherSensesTr: [evlenme teklif etmek, niyet etmek]
+    otherSensesTr: [evlenme teklif etmek, niyet etmek, niyetinde olmak, sunmak, tasarlamak]
   - lemma: establish
     pos: verb
     in: s4
@@ -98,7 +99,7 @@ keyWords:
     example: The university was established in 1956.
     synonymsEn: [found, set up, create, start, construct]
     synonymsTr: [tesis etmek, oluşturmak, açmak, inşa etmek]
-    otherSensesTr: [saptamak, kanıtlamak, belirlemek]
+    otherSensesTr: [saptamak, kanıtlamak, belirlemek, başlatmak, doğrulamak, kökleştirmek, yerleştirmek]
   - lemma: eventually
     pos: adverb
     in: s5
@@ -107,7 +108,7 @@ keyWords:
     example: We got lost twice but eventually found the hotel.
     synonymsEn: [finally, in the end, at last, ultimately]
     synonymsTr: [nihayet, en sonunda, zamanla, sonuçta]
-    otherSensesTr: [er geç, eninde sonunda]
+    otherSensesTr: [er geç, eninde sonunda, uzun vadede, zamanı gelince, daha sonra]
   - lemma: practical
     pos: adjective
     in: s7
@@ -115,7 +116,7 @@ keyWords:
     example: Nurses get practical training in a hospital.
     synonymsEn: [hands-on, applied, real-world]
     synonymsTr: [pratik, uygulamaya dönük, tatbikî]
-    otherSensesTr: [kullanışlı, gerçekçi, uygulanabilir]
+    otherSensesTr: [kullanışlı, gerçekçi, uygulanabilir, elverişli, yararlı, yapılabilir, mantıklı, becerikli, akılcı, faydacı, uygun, mümkün]
   - lemma: in addition
     pos: linker
     in: s8
@@ -124,6 +125,7 @@ keyWords:
     example: The job is well paid; in addition, it comes with a flat.
     synonymsEn: [moreover, furthermore, besides, also]
     synonymsTr: [buna ek olarak, üstelik, bunun yanı sıra, dahası]
+    otherSensesTr: [yanı sıra, bununla birlikte]
   - lemma: approve
     pos: verb
     in: s11
@@ -133,7 +135,7 @@ keyWords:
     pattern: approve of something
     synonymsEn: [support, favour, agree with, accept]
     synonymsTr: [tasvip etmek, doğru bulmak, beğenmek, hoş karşılamak]
-    otherSensesTr: [kabul etmek, tasdik etmek]
+    otherSensesTr: [kabul etmek, tasdik etmek, uygun görmek, izin vermek, benimsemek, hoş görmek]
   - lemma: influence
     pos: noun
     in: s12
@@ -142,7 +144,7 @@ keyWords:
     pattern: influence on or over someone
     synonymsEn: [power, authority, impact, effect]
     synonymsTr: [güç, ağırlık, tesir, sözü geçerlik]
-    otherSensesTr: [etkilemek]
+    otherSensesTr: [etkilemek, olumsuz etki]
   - lemma: accuse
     pos: verb
     in: s13
@@ -152,6 +154,7 @@ keyWords:
     pattern: accuse someone of doing something
     synonymsEn: [blame, charge, denounce]
     synonymsTr: [itham etmek, suç yüklemek, sorumlu tutmak]
+    otherSensesTr: [açıkça suçlamak, suçlu göstermek, payı olduğunu öne sürmek]
 questions:
   q1:
     ask: Why did Tonguç want the new teachers to come from villages?

@@ -73,7 +73,7 @@ keyWords:
     pattern: regard A as B
     synonymsEn: [consider, see, view, think of]
     synonymsTr: [kabul etmek, addetmek, değerlendirmek, gözüyle bakmak]
-    otherSensesTr: [saygı, dikkatle bakmak, ilgilendirmek]
+    otherSensesTr: [saygı, dikkatle bakmak, ilgilendirmek, bakmak, saygı duymak]
   - lemma: threat
     pos: noun
     in: s2
@@ -90,7 +90,7 @@ keyWords:
     pattern: in the absence of something
     synonymsEn: [lack, being away, want]
     synonymsTr: [bulunmama, eksiklik, olmayış]
-    otherSensesTr: [devamsızlık, gıyap]
+    otherSensesTr: [devamsızlık, gıyap, kıtlık]
   - lemma: as a result
     pos: linker
     in: s4
@@ -99,6 +99,7 @@ keyWords:
     example: It snowed all night. As a result, the roads were closed.
     synonymsEn: [therefore, consequently, so, thus, hence, accordingly, for this reason]
     synonymsTr: [bu yüzden, bu nedenle, dolayısıyla, bunun sonucunda]
+    otherSensesTr: [bundan dolayı, böylece, bunun üzerine]
   - lemma: scarce
     pos: adjective
     in: s4
@@ -106,6 +107,7 @@ keyWords:
     example: Fresh fruit was scarce during the war.
     synonymsEn: [rare, limited, in short supply, uncommon]
     synonymsTr: [nadir, seyrek, ender, sınırlı, yetersiz]
+    otherSensesTr: [çok az, bulunması zor, yok denecek kadar az, tek tük görülen, eksik]
   - lemma: release
     pos: verb
     in: s5
@@ -114,7 +116,7 @@ keyWords:
     example: The turtle was released into the sea after its treatment.
     synonymsEn: [free, set free, let go]
     synonymsTr: [salıvermek, bırakmak, özgür bırakmak]
-    otherSensesTr: [yayımlamak, piyasaya sürmek, yaymak]
+    otherSensesTr: [yayımlamak, piyasaya sürmek, yaymak, boşaltmak, çıkarmak, açıklamak, kurtarmak, sorumluluktan kurtarmak, çözmek, tahliye etmek]
   - lemma: decline
     pos: verb
     in: s6
@@ -124,7 +126,7 @@ keyWords:
     pattern: decline by an amount
     synonymsEn: [decrease, fall, drop, shrink]
     synonymsTr: [düşmek, gerilemek, eksilmek, küçülmek]
-    otherSensesTr: [reddetmek, geri çevirmek, kötüleşmek]
+    otherSensesTr: [reddetmek, geri çevirmek, kötüleşmek, giderek azalmak, zayıflamak, daralmak, bozulmak, çökmek]
   - lemma: gradually
     pos: adverb
     in: s7
@@ -139,7 +141,7 @@ keyWords:
     example: The town gets its water from an artificial lake.
     synonymsEn: [man-made, synthetic, fake]
     synonymsTr: [suni, insan yapımı, yapma]
-    otherSensesTr: [yapmacık, sahte]
+    otherSensesTr: [yapmacık, sahte, zorlama, düzmece, uydurma]
   - lemma: deny
     pos: verb
     in: s15
@@ -148,7 +150,7 @@ keyWords:
     pattern: deny that … or deny doing something
     synonymsEn: [reject, dispute, contradict]
     synonymsTr: [reddetmek, yalanlamak, kabul etmemek]
-    otherSensesTr: [vermemek, esirgemek, yoksun bırakmak]
+    otherSensesTr: [vermemek, esirgemek, yoksun bırakmak, geri çevirmek, sahiplenmeyi reddetmek, engellemek, mahrum etmek]
 questions:
   q1:
     ask: Why does the writer mention bears and mountain lions?

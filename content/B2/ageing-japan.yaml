@@ -49,7 +49,7 @@ keyWords:
     pattern: the proportion of A
     synonymsEn: [share, percentage, ratio, fraction]
     synonymsTr: [pay, yüzde, nispet, bölüm]
-    otherSensesTr: [orantı, boyut]
+    otherSensesTr: [orantı, boyut, miktar, denge]
   - lemma: life expectancy
     pos: noun
     in: s2
@@ -60,11 +60,11 @@ keyWords:
   - lemma: sustain
     pos: verb
     in: s2
-    tr: aynı düzeyde tutmak, sürdürmek
+    tr: sürdürmek, devam ettirmek
     example: The economy cannot sustain this rate of growth for long.
     synonymsEn: [maintain, keep up, support, preserve]
     synonymsTr: [devam ettirmek, korumak, ayakta tutmak]
-    otherSensesTr: [uğramak, beslemek, maruz kalmak]
+    otherSensesTr: [uğramak, beslemek, maruz kalmak, taşımak, dayanmak, kaldırmak, desteklemek, doğrulamak, onaylamak, aynı düzeyde tutmak]
   - lemma: contract
     pos: verb
     in: s3
@@ -73,7 +73,7 @@ keyWords:
     example: The car market contracted by five per cent last year.
     synonymsEn: [shrink, decrease, decline, diminish]
     synonymsTr: [küçülmek, azalmak, büzülmek]
-    otherSensesTr: [sözleşme, kasılmak, hastalık kapmak, sözleşme yapmak]
+    otherSensesTr: [sözleşme, kasılmak, hastalık kapmak, sözleşme yapmak, çekmek, daraltmak, kısaltmak, yakalanmak, giderek azalmak, gerilemek]
   - lemma: burden
     pos: noun
     in: s3
@@ -82,7 +82,7 @@ keyWords:
     pattern: a burden on A
     synonymsEn: [load, weight, strain, responsibility]
     synonymsTr: [külfet, ağırlık, sorumluluk, yükümlülük]
-    otherSensesTr: [yüklemek]
+    otherSensesTr: [yüklemek, çile, borç, dert]
   - lemma: reluctant
     pos: adjective
     in: s4
@@ -98,7 +98,7 @@ keyWords:
     example: The new tunnel has substantially reduced journey times.
     synonymsEn: [considerably, significantly, greatly, markedly]
     synonymsTr: [büyük ölçüde, hayli, epeyce, ciddi biçimde]
-    otherSensesTr: [esasen, özünde]
+    otherSensesTr: [esasen, özünde, belirgin biçimde, hissedilir ölçüde, geniş ölçüde, ağırlıklı olarak, aslında, çoğunlukla]
   - lemma: call for
     pos: phrasal verb
     in: s6
@@ -107,7 +107,7 @@ keyWords:
     example: Teachers are calling for smaller classes.
     synonymsEn: [demand, ask for, urge, request, advocate]
     synonymsTr: [istemek, çağrıda bulunmak, çağrısı yapmak]
-    otherSensesTr: [gerektirmek, uğrayıp almak]
+    otherSensesTr: [gerektirmek, uğrayıp almak, aramak]
   - lemma: subsidy
     pos: noun
     in: s7
@@ -125,7 +125,7 @@ keyWords:
     pattern: adapt to A
     synonymsEn: [adjust, get used to, acclimatise]
     synonymsTr: [alışmak, ayak uydurmak, intibak etmek]
-    otherSensesTr: [uyarlamak]
+    otherSensesTr: [uyarlamak, uydurmak, uymak, ayarlamak, dönüştürmek, değişiklik yapmak, çevirmek]
 questions:
   q1:
     ask: According to the passage, Japan’s earliest response to the lack of workers was to

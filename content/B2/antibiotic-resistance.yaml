@@ -73,6 +73,7 @@ keyWords:
     example: These plants can withstand long periods of frost.
     synonymsEn: [resist, endure, tolerate, survive, cope with]
     synonymsTr: [direnmek, karşı koymak, göğüs germek, kaldırmak, katlanmak]
+    otherSensesTr: [meydan okumak]
   - lemma: wipe out
     pos: phrasal verb
     in: s6
@@ -81,7 +82,7 @@ keyWords:
     example: A single disease wiped out half of the country’s banana plants.
     synonymsEn: [destroy, eliminate, eradicate, kill off]
     synonymsTr: [ortadan kaldırmak, kökünü kazımak, silip süpürmek, imha etmek]
-    otherSensesTr: [bitkin düşürmek, silmek]
+    otherSensesTr: [bitkin düşürmek, silmek, bertaraf etmek, tüketmek]
   - lemma: vulnerable
     pos: adjective
     in: s6
@@ -90,6 +91,7 @@ keyWords:
     pattern: vulnerable to A
     synonymsEn: [defenceless, weak, exposed, susceptible, prone]
     synonymsTr: [korunmasız, zayıf, hassas, kırılgan, dayanıksız, yatkın]
+    otherSensesTr: [etkiye açık, güçsüz, duyarlı, tehlikede, güvencesiz, eğilimli]
   - lemma: moreover
     pos: linker
     in: s7
@@ -98,6 +100,7 @@ keyWords:
     example: The flat is too small; moreover, it is a long way from the station.
     synonymsEn: [furthermore, in addition, besides, also]
     synonymsTr: [ayrıca, bunun yanı sıra, ek olarak, kaldı ki]
+    otherSensesTr: [yanı sıra, hatta, bununla birlikte, öte yandan]
   - lemma: accelerate
     pos: verb
     in: s8
@@ -106,7 +109,7 @@ keyWords:
     example: Heat accelerates most chemical reactions.
     synonymsEn: [speed up, hasten, quicken]
     synonymsTr: [çabuklaştırmak, ivme kazandırmak, hız vermek]
-    otherSensesTr: [hızlanmak, gaza basmak]
+    otherSensesTr: [hızlanmak, gaza basmak, artırmak, hız kazanmak]
   - lemma: prescribe
     pos: verb
     in: s9
@@ -116,7 +119,7 @@ keyWords:
     pattern: prescribe A for B
     synonymsEn: [order, recommend, advise]
     synonymsTr: [reçeteye yazmak, reçete yazmak, ilaç vermek]
-    otherSensesTr: [öngörmek, buyurmak, belirlemek]
+    otherSensesTr: [öngörmek, buyurmak, belirlemek, şart koşmak, önermek, dayatmak, kurala bağlamak, saptamak, emretmek]
   - lemma: whereas
     pos: linker
     in: s12
@@ -124,6 +127,7 @@ keyWords:
     example: Lions hunt in groups, whereas tigers hunt alone.
     synonymsEn: [while, but, in contrast, although, yet]
     synonymsTr: [hâlbuki, oysaki, buna karşılık, -iken, ama]
+    otherSensesTr: [-ken, öte yandan, ancak, tersine, göz önüne alındığında, -mesine rağmen]
   - lemma: deliberately
     pos: adverb
     in: s13
@@ -131,7 +135,7 @@ keyWords:
     example: She deliberately left the last question unanswered.
     synonymsEn: [intentionally, on purpose, purposely, consciously]
     synonymsTr: [kasten, kasıtlı olarak, bilinçli olarak, isteyerek]
-    otherSensesTr: [ağır ağır, dikkatle]
+    otherSensesTr: [ağır ağır, dikkatle, kendi isteğiyle, özellikle, yavaş yavaş]
   - lemma: severe
     pos: adjective
     in: s13
@@ -139,7 +143,7 @@ keyWords:
     example: The driver was taken to hospital with severe injuries.
     synonymsEn: [serious, grave, acute, critical, extreme]
     synonymsTr: [ciddi, vahim, kritik]
-    otherSensesTr: [sert, katı, çetin]
+    otherSensesTr: [sert, katı, çetin, aşırı, zorlu, yoğun, sıkı, zor, çok güçlü, sade]
   - lemma: incentive
     pos: noun
     in: s15

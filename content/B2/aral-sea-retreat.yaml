@@ -71,6 +71,7 @@ keyWords:
     example: What began as one stall is now a thriving business.
     synonymsEn: [flourishing, prosperous, booming, successful]
     synonymsTr: [işlek, büyüyen, başarılı, refah içinde, hareketli]
+    otherSensesTr: [varlıklı, kazançlı, kârlı]
   - lemma: evaporate
     pos: verb
     in: s3
@@ -79,7 +80,7 @@ keyWords:
     example: Cook the sauce until most of the liquid has evaporated.
     synonymsEn: [vaporise, dry up, dissipate, vanish]
     synonymsTr: [buhar olmak, uçmak, buğulaşmak]
-    otherSensesTr: [uçup gitmek, yok olmak, buharlaştırmak]
+    otherSensesTr: [uçup gitmek, yok olmak, buharlaştırmak, ortadan kaybolmak, dağılıp gitmek, yavaşça kaybolmak, dağılmak]
   - lemma: divert
     pos: verb
     in: s4
@@ -89,7 +90,7 @@ keyWords:
     pattern: divert A from B to C
     synonymsEn: [redirect, reroute, deflect, channel]
     synonymsTr: [başka yöne çevirmek, saptırmak, yönlendirmek]
-    otherSensesTr: [dikkatini dağıtmak, oyalamak, eğlendirmek]
+    otherSensesTr: [dikkatini dağıtmak, oyalamak, eğlendirmek, çevirmek, aktarmak, uzaklaştırmak, kaydırmak]
   - lemma: arid
     pos: adjective
     in: s4
@@ -106,6 +107,7 @@ keyWords:
     example: We underestimated the difficulty of the climb.
     synonymsEn: [underrate, misjudge, undervalue, understate]
     synonymsTr: [küçümsemek, azımsamak, eksik tahmin etmek, ciddiye almamak]
+    otherSensesTr: [önemsememek, olduğundan az göstermek]
   - lemma: livelihood
     pos: noun
     in: s8
@@ -114,6 +116,7 @@ keyWords:
     example: Tourism provides a livelihood for half the island.
     synonymsEn: [living, income, means of support, occupation]
     synonymsTr: [geçim, ekmek kapısı, geçim yolu, rızık]
+    otherSensesTr: [gelir]
   - lemma: contaminate
     pos: verb
     in: s9
@@ -123,6 +126,7 @@ keyWords:
     pattern: be contaminated by / with A
     synonymsEn: [pollute, poison, infect, taint]
     synonymsTr: [bulaştırmak, zehirlemek, pisletmek]
+    otherSensesTr: [bozmak]
   - lemma: resume
     pos: verb
     in: s14
@@ -131,7 +135,7 @@ keyWords:
     example: The talks will resume after the holiday.
     synonymsEn: [restart, begin again, continue, recommence]
     synonymsTr: [kaldığı yerden sürmek, devam etmek, tekrar başlamak]
-    otherSensesTr: [yeniden başlatmak, sürdürmek, geri almak]
+    otherSensesTr: [yeniden başlatmak, sürdürmek, geri almak, kaldığı yerden devam etmek]
   - lemma: cut down on
     pos: phrasal verb
     in: s15
@@ -139,6 +143,7 @@ keyWords:
     example: My doctor told me to cut down on salt.
     synonymsEn: [reduce, cut back on, limit, curtail, decrease]
     synonymsTr: [kısmak, sınırlamak, kısıtlamak, düşürmek]
+    otherSensesTr: [kesmek]
   - lemma: irrigation
     pos: noun
     in: s15

@@ -75,7 +75,7 @@ keyWords:
     pattern: pick out A from B
     synonymsEn: [identify, select, choose, single out, recognise]
     synonymsTr: [seçmek, ayırt etmek, teşhis etmek, tanımak]
-    otherSensesTr: [ayıklamak, belirginleştirmek]
+    otherSensesTr: [ayıklamak, belirginleştirmek, birbirinden ayırt etmek, ayırıp işaret etmek, özellikle belirtmek, seçip öne çıkarmak]
   - lemma: convict
     pos: verb
     in: s3
@@ -103,7 +103,7 @@ keyWords:
     pattern: a fragment of A
     synonymsEn: [piece, bit, scrap, shard, part]
     synonymsTr: [bölüm, kesit, kısım, kırık]
-    otherSensesTr: [parçalamak, parçalanmak]
+    otherSensesTr: [parçalamak, parçalanmak, kırık parça, küçük bir bölüm, kalıntı]
   - lemma: reconstruct
     pos: verb
     in: s5
@@ -112,7 +112,7 @@ keyWords:
     example: Detectives used phone records to reconstruct the events of that evening.
     synonymsEn: [rebuild, recreate, piece together, restore]
     synonymsTr: [yeniden oluşturmak, yeniden inşa etmek, yeniden kurgulamak, canlandırmak]
-    otherSensesTr: [onarmak, yeniden yapılandırmak]
+    otherSensesTr: [onarmak, yeniden yapılandırmak, yenilemek, yeniden canlandırmak, tamir etmek]
   - lemma: subtle
     pos: adjective
     in: s9
@@ -120,7 +120,7 @@ keyWords:
     example: There is a subtle difference between these two shades of blue.
     synonymsEn: [slight, faint, delicate, unobtrusive]
     synonymsTr: [belli belirsiz, hafif, göze çarpmayan, üstü kapalı]
-    otherSensesTr: [incelikli, kurnaz, ustaca]
+    otherSensesTr: [incelikli, kurnaz, ustaca, örtük, sinsi, gizli, göze batmayan, zekice, kurnazca, küçük, hassas]
   - lemma: hesitant
     pos: adjective
     in: s10
@@ -138,6 +138,7 @@ keyWords:
     example: The treatment is risky; nevertheless, most patients choose it.
     synonymsEn: [nonetheless, however, even so, all the same, still]
     synonymsTr: [buna rağmen, bununla birlikte, buna karşın, ancak]
+    otherSensesTr: [ama, fakat, olsa da]
   - lemma: dismiss
     pos: verb
     in: s13
@@ -146,7 +147,7 @@ keyWords:
     pattern: dismiss A as B
     synonymsEn: [reject, disregard, ignore, rule out, discount]
     synonymsTr: [reddetmek, yok saymak, önemsememek, dikkate almamak]
-    otherSensesTr: [işten çıkarmak, kovmak, görevden almak, dağıtmak, davayı düşürmek]
+    otherSensesTr: [işten çıkarmak, kovmak, görevden almak, dağıtmak, davayı düşürmek, geri çevirmek, hafife almak, küçümsemek, atmak, uzaklaştırmak, göndermek, yerinden etmek, serbest bırakmak, salmak, çıkarmak, dışarı atmak]
   - lemma: provided that
     pos: linker
     in: s14
@@ -155,6 +156,7 @@ keyWords:
     pattern: provided that + clause
     synonymsEn: [as long as, if, on condition that, so long as]
     synonymsTr: [şartıyla, yeter ki, -diği sürece, -diği takdirde]
+    otherSensesTr: [-dığı sürece]
 questions:
   q1:
     ask: What shows that Thompson’s mistake was an honest one?

@@ -61,6 +61,7 @@ keyWords:
     pattern: an abundance of A
     synonymsEn: [plenty, wealth, richness, profusion]
     synonymsTr: [çokluk, zenginlik, bereket]
+    otherSensesTr: [fazlalık, refah]
   - lemma: account for
     pos: phrasal verb
     in: s3
@@ -69,7 +70,7 @@ keyWords:
     pattern: account for + share of a total
     synonymsEn: [make up, constitute, represent, comprise, amount to]
     synonymsTr: [teşkil etmek, meydana getirmek, karşılık gelmek, karşılamak]
-    otherSensesTr: [açıklamak, hesabını vermek, nedeni olmak]
+    otherSensesTr: [açıklamak, hesabını vermek, nedeni olmak, yol açmak, tutmak, hesaba katmak]
   - lemma: expel
     pos: verb
     in: s5
@@ -79,7 +80,7 @@ keyWords:
     pattern: expel A from B
     synonymsEn: [eject, force out, drive out, discharge]
     synonymsTr: [çıkarmak, atmak, kovmak, püskürtmek]
-    otherSensesTr: [okuldan atmak, sınır dışı etmek, ihraç etmek]
+    otherSensesTr: [okuldan atmak, sınır dışı etmek, ihraç etmek, sürmek, uzaklaştırmak, boşaltmak, salmak, yerinden etmek]
   - lemma: transparent
     pos: adjective
     in: s5
@@ -87,7 +88,7 @@ keyWords:
     example: Liquids must be carried in a transparent plastic bag.
     synonymsEn: [clear, see-through, translucent]
     synonymsTr: [şeffaf, içi görünen, berrak]
-    otherSensesTr: [açık, apaçık, anlaşılır]
+    otherSensesTr: [açık, apaçık, anlaşılır, belli, açık sözlü]
   - lemma: contrary to
     pos: preposition
     in: s6
@@ -96,6 +97,7 @@ keyWords:
     example: Contrary to expectations, house prices fell last year.
     synonymsEn: [unlike, against, in contrast to, at odds with, despite]
     synonymsTr: [-in tersine, -e aykırı olarak, -e zıt olarak]
+    otherSensesTr: [-e karşı, ile çelişen, -e rağmen, rağmen]
   - lemma: deprive
     pos: verb
     in: s7
@@ -105,6 +107,7 @@ keyWords:
     pattern: deprive A of B
     synonymsEn: [deny, rob, strip, starve]
     synonymsTr: [mahrum etmek, mahrum bırakmak, elinden almak]
+    otherSensesTr: [vermemek, esirgemek]
   - lemma: interval
     pos: noun
     in: s8
@@ -113,7 +116,7 @@ keyWords:
     pattern: the interval between A and B
     synonymsEn: [gap, period, pause, break]
     synonymsTr: [aralık, süre, fasıla]
-    otherSensesTr: [perde arası, mola, mesafe]
+    otherSensesTr: [perde arası, mola, mesafe, boşluk, kısa dönem, uzaklık]
   - lemma: resilient
     pos: adjective
     in: s10
@@ -121,7 +124,7 @@ keyWords:
     example: Mixed forests are more resilient after storms and fires.
     synonymsEn: [tough, hardy, robust, resistant, strong]
     synonymsTr: [dayanıklı, sağlam, güçlü]
-    otherSensesTr: [esnek]
+    otherSensesTr: [esnek, metanetli]
   - lemma: merely
     pos: adverb
     in: s10

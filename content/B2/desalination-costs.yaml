@@ -54,6 +54,7 @@ keyWords:
     pattern: obtain A from B
     synonymsEn: [get, acquire, gain, extract, derive]
     synonymsTr: [edinmek, sağlamak, temin etmek, almak]
+    otherSensesTr: [kazanmak]
   - lemma: facility
     pos: noun
     in: s2
@@ -62,7 +63,7 @@ keyWords:
     example: The city is building a new recycling facility.
     synonymsEn: [plant, installation, site, amenity]
     synonymsTr: [işletme, kuruluş, merkez]
-    otherSensesTr: [olanak, imkân, kolaylık, yetenek]
+    otherSensesTr: [olanak, imkân, kolaylık, yetenek, sosyal tesis, hüner, yatkınlık, kredi]
   - lemma: as long as
     pos: linker
     in: s4
@@ -71,11 +72,12 @@ keyWords:
     example: The plants will survive as long as you water them.
     synonymsEn: [provided that, so long as, on condition that, while, if]
     synonymsTr: [-dığı müddetçe, -dıkça, koşuluyla, şartıyla, yeter ki]
+    otherSensesTr: [-diği sürece, olduğu ölçüde, mademki, -dığı ölçüde]
   - lemma: emission
     pos: noun
     in: s4
     form: emissions
-    tr: salım
+    tr: salım, emisyon
     example: Emissions from cars have fallen since the law was passed.
     synonymsEn: [release, discharge, output, exhaust]
     synonymsTr: [emisyon, gaz çıkışı, yayılım, salınım]
@@ -88,7 +90,7 @@ keyWords:
     pattern: discharge A into B
     synonymsEn: [release, emit, pour out, expel, dump]
     synonymsTr: [salmak, akıtmak, dökmek, tahliye etmek, deşarj etmek]
-    otherSensesTr: [taburcu etmek, terhis etmek, yerine getirmek]
+    otherSensesTr: [taburcu etmek, terhis etmek, yerine getirmek, serbest bırakmak, dışarı atmak, atmak, çıkarmak, ödemek, işten çıkarmak, yaymak, aklamak, sorumluluktan kurtarmak, ateşlemek]
   - lemma: concentrated
     pos: adjective
     in: s6
@@ -96,7 +98,7 @@ keyWords:
     example: Mix the concentrated juice with four parts of water.
     synonymsEn: [strong, condensed, undiluted, dense]
     synonymsTr: [yoğunlaştırılmış, konsantre, koyu]
-    otherSensesTr: [odaklanmış, bir yerde toplanmış]
+    otherSensesTr: [odaklanmış, bir yerde toplanmış, birikmiş, güçlü]
   - lemma: disperse
     pos: verb
     in: s7
@@ -104,7 +106,7 @@ keyWords:
     example: A strong wind soon dispersed the smoke.
     synonymsEn: [scatter, spread, dissipate, dispel]
     synonymsTr: [yaymak, saçmak, seyreltmek]
-    otherSensesTr: [dağılmak, yayılmak]
+    otherSensesTr: [dağılmak, yayılmak, dağılıp gitmek, gidermek]
   - lemma: worthwhile
     pos: adjective
     in: s8
@@ -112,6 +114,7 @@ keyWords:
     example: The climb is hard, but the view makes it worthwhile.
     synonymsEn: [valuable, rewarding, beneficial, justified]
     synonymsTr: [zahmete değer, yararlı, faydalı, değerli]
+    otherSensesTr: [kazançlı, kârlı]
   - lemma: regardless of
     pos: preposition
     in: s8
@@ -119,6 +122,7 @@ keyWords:
     example: The club welcomes everyone, regardless of age.
     synonymsEn: [irrespective of, whatever, despite, in spite of, notwithstanding]
     synonymsTr: [-e bakılmaksızın, ne olursa olsun, gözetmeksizin, -e aldırmadan, -e rağmen]
+    otherSensesTr: [rağmen]
   - lemma: vast
     pos: adjective
     in: s9
@@ -126,7 +130,7 @@ keyWords:
     example: The project has already consumed vast sums of money.
     synonymsEn: [huge, enormous, immense, massive]
     synonymsTr: [devasa, kocaman, çok fazla, engin]
-    otherSensesTr: [geniş, uçsuz bucaksız]
+    otherSensesTr: [geniş, uçsuz bucaksız, dev, bol]
 questions:
   q1:
     ask: What does the passage say about the energy used in desalination?

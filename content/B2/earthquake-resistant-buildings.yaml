@@ -80,7 +80,7 @@ keyWords:
     pattern: reinforce A with B
     synonymsEn: [strengthen, support, fortify, shore up]
     synonymsTr: [sağlamlaştırmak, takviye etmek, desteklemek]
-    otherSensesTr: [pekiştirmek]
+    otherSensesTr: [pekiştirmek, kökleştirmek, artırmak]
   - lemma: absorb
     pos: verb
     in: s5
@@ -88,7 +88,7 @@ keyWords:
     example: A helmet absorbs much of the shock in a fall.
     synonymsEn: [soak up, take in, cushion]
     synonymsTr: [içine çekmek, yutmak, sönümlemek, absorbe etmek]
-    otherSensesTr: [özümsemek, kavramak, bünyesine katmak]
+    otherSensesTr: [özümsemek, kavramak, bünyesine katmak, çekmek, almak, hafifletmek, anlamak, benimsemek, karşılamak]
   - lemma: in advance
     pos: adverb
     in: s6
@@ -100,11 +100,11 @@ keyWords:
   - lemma: give way
     pos: phrasal verb
     in: s7
-    tr: yüke dayanamamak
+    tr: dayanamayıp çökmek
     example: The shelf gave way under the weight of the books.
     synonymsEn: [collapse, yield, fail, break, buckle]
     synonymsTr: [çökmek, kırılmak, dayanımını yitirmek, bel vermek]
-    otherSensesTr: [yol vermek, boyun eğmek, yerini bırakmak]
+    otherSensesTr: [yol vermek, boyun eğmek, yerini bırakmak, yüke dayanamamak, pes etmek, teslim olmak, kopmak]
   - lemma: demolish
     pos: verb
     in: s8
@@ -113,7 +113,7 @@ keyWords:
     example: The cinema was demolished to make room for a car park.
     synonymsEn: [knock down, pull down, destroy, raze]
     synonymsTr: [yerle bir etmek, yıktırmak, ortadan kaldırmak]
-    otherSensesTr: [çürütmek]
+    otherSensesTr: [çürütmek, yok etmek, harap etmek, silip yok etmek, tahrip etmek]
   - lemma: intact
     pos: adjective
     in: s11
@@ -122,7 +122,7 @@ keyWords:
     pattern: remain intact
     synonymsEn: [undamaged, whole, unharmed, unscathed]
     synonymsTr: [sağlam, bozulmamış, zarar görmemiş, eksiksiz]
-    otherSensesTr: [el değmemiş]
+    otherSensesTr: [el değmemiş, bütün, tam, tüm]
   - lemma: defect
     pos: noun
     in: s12
@@ -132,7 +132,7 @@ keyWords:
     pattern: a defect in A
     synonymsEn: [fault, flaw, weakness, imperfection]
     synonymsTr: [hata, bozukluk, arıza, eksiklik]
-    otherSensesTr: [karşı tarafa geçmek, iltica etmek]
+    otherSensesTr: [karşı tarafa geçmek, iltica etmek, sakınca]
   - lemma: thorough
     pos: adjective
     in: s14b
@@ -140,6 +140,7 @@ keyWords:
     example: The police made a thorough search of the house.
     synonymsEn: [careful, exhaustive, meticulous, complete, painstaking]
     synonymsTr: [kapsamlı, ayrıntılı, özenli, esaslı]
+    otherSensesTr: [çok kapsamlı, derin, sıkı, düpedüz, tam]
   - lemma: inspection
     pos: noun
     in: s14b
@@ -147,6 +148,7 @@ keyWords:
     example: The restaurant was closed after a health inspection.
     synonymsEn: [examination, check, scrutiny, review]
     synonymsTr: [teftiş, kontrol, inceleme, muayene]
+    otherSensesTr: [yakın denetim, sıkı denetim]
 questions:
   q1:
     ask: Why are thicker walls rarely a solution in themselves?

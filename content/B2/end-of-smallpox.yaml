@@ -51,7 +51,7 @@ keyWords:
     pattern: launch a campaign / an inquiry
     synonymsEn: [start, begin, initiate, set up, embark on]
     synonymsTr: [girişmek, hayata geçirmek, başlamak, yürürlüğe koymak]
-    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek]
+    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek, kurmak, uygulamaya koymak, çıkarmak, atmak]
   - lemma: densely
     pos: adverb
     in: s2
@@ -77,7 +77,7 @@ keyWords:
     pattern: come up with + idea / plan
     synonymsEn: [think of, devise, invent, put forward, propose]
     synonymsTr: [bulmak, akıl etmek, geliştirmek, ortaya atmak, üretmek]
-    otherSensesTr: [temin etmek, denkleştirmek]
+    otherSensesTr: [temin etmek, denkleştirmek, ileri sürmek, oluşturmak]
   - lemma: outbreak
     pos: noun
     in: s4
@@ -86,7 +86,7 @@ keyWords:
     pattern: an outbreak of A
     synonymsEn: [epidemic, flare-up, wave]
     synonymsTr: [epidemi, baş gösterme, hastalık dalgası]
-    otherSensesTr: [patlak verme, başlama]
+    otherSensesTr: [patlak verme, başlama, başlangıç]
   - lemma: owing to
     pos: preposition
     in: s5
@@ -95,6 +95,7 @@ keyWords:
     pattern: owing to + noun
     synonymsEn: [because of, due to, thanks to, on account of, by virtue of]
     synonymsTr: [yüzünden, sayesinde, -den dolayı, sebebiyle, -den ötürü]
+    otherSensesTr: [-den kaynaklanan]
   - lemma: distinctive
     pos: adjective
     in: s6
@@ -102,6 +103,7 @@ keyWords:
     example: She has such a distinctive voice that I knew her at once.
     synonymsEn: [characteristic, unique, recognisable, distinct]
     synonymsTr: [belirgin, karakteristik, özgün, tipik]
+    otherSensesTr: [farklı, göze çarpan, dikkat çekici]
   - lemma: immunity
     pos: noun
     in: s6
@@ -119,6 +121,7 @@ keyWords:
     example: Many village crafts died out when the factories opened.
     synonymsEn: [disappear, vanish, become extinct, perish, peter out]
     synonymsTr: [yok olmak, soyu tükenmek, ortadan kalkmak, ortadan kaybolmak, sönmek]
+    otherSensesTr: [azala azala bitmek, tükenmek]
   - lemma: eradicate
     pos: verb
     in: s8
@@ -127,6 +130,7 @@ keyWords:
     example: The government has promised to eradicate child poverty.
     synonymsEn: [eliminate, wipe out, destroy, stamp out, abolish]
     synonymsTr: [yok etmek, ortadan kaldırmak, kökünü kurutmak, silip süpürmek]
+    otherSensesTr: [silip yok etmek, silmek, kaldırmak, gidermek]
 questions:
   q1:
     ask: The team in Nigeria developed its method because

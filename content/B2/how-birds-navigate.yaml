@@ -50,6 +50,7 @@ keyWords:
     pattern: migrate from A to B
     synonymsEn: [move, travel, relocate, emigrate]
     synonymsTr: [göçmek, yer değiştirmek, taşınmak]
+    otherSensesTr: [aktarmak, taşımak]
   - lemma: precisely
     pos: adverb
     in: s1
@@ -57,7 +58,7 @@ keyWords:
     example: Nobody knows precisely how old the tree is.
     synonymsEn: [exactly, accurately, just]
     synonymsTr: [tam, tamı tamına, kesin olarak, aynen]
-    otherSensesTr: [titizlikle, kesinlikle]
+    otherSensesTr: [titizlikle, kesinlikle, kelimesi kelimesine, dikkatle, özellikle]
   - lemma: allow for
     pos: phrasal verb
     in: s2
@@ -65,15 +66,15 @@ keyWords:
     example: Leave early to allow for delays on the motorway.
     synonymsEn: [take into account, consider, adjust for, compensate for, make up for]
     synonymsTr: [göz önünde bulundurmak, dikkate almak, pay bırakmak]
-    otherSensesTr: [olanak tanımak, imkân vermek]
+    otherSensesTr: [olanak tanımak, imkân vermek, izin vermek]
   - lemma: rotate
     pos: verb
     in: s3
-    tr: bir merkez çevresinde dönmek
+    tr: ekseni çevresinde dönmek
     example: The hands of a clock rotate around a small metal pin.
     synonymsEn: [turn, spin, revolve, circle]
     synonymsTr: [dönmek, ekseni çevresinde dönmek, deveran etmek, devir yapmak]
-    otherSensesTr: [döndürmek, dönüşümlü yapmak, nöbetleşmek]
+    otherSensesTr: [döndürmek, dönüşümlü yapmak, nöbetleşmek, çevirmek, bir merkez çevresinde dönmek]
   - lemma: make up for
     pos: phrasal verb
     in: s4
@@ -81,6 +82,7 @@ keyWords:
     example: She worked all weekend to make up for the days she had missed.
     synonymsEn: [compensate, compensate for, offset, balance, allow for]
     synonymsTr: [karşılamak, gidermek, dengelemek, açığını kapatmak]
+    otherSensesTr: [kapatmak]
   - lemma: detect
     pos: verb
     in: s4
@@ -89,7 +91,7 @@ keyWords:
     example: Sharks can detect tiny amounts of blood in the water.
     synonymsEn: [sense, notice, perceive, identify, discover]
     synonymsTr: [tespit etmek, sezmek, fark etmek, bulmak]
-    otherSensesTr: [ortaya çıkarmak]
+    otherSensesTr: [ortaya çıkarmak, keşfetmek, belirlemek, ayırt etmek, anlamak]
   - lemma: in contrast
     pos: linker
     in: s8
@@ -116,11 +118,11 @@ keyWords:
     pos: noun
     in: s9
     form: landmarks
-    tr: yön bulduran belirgin yer
+    tr: nirengi noktası, simge yapı
     example: The clock tower is a useful landmark if you get lost.
     synonymsEn: [marker, feature, reference point]
     synonymsTr: [nirengi noktası, işaret noktası, yer işareti]
-    otherSensesTr: [dönüm noktası, simge yapı, anıt]
+    otherSensesTr: [dönüm noktası, simge yapı, anıt, işaret, yön bulduran belirgin yer]
 questions:
   q1:
     ask: According to the passage, birds need a sense of time because

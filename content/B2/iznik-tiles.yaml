@@ -68,7 +68,7 @@ keyWords:
     example: The dancers wore vibrant shades of orange and green.
     synonymsEn: [vivid, bright, brilliant, intense]
     synonymsTr: [göz alıcı, çarpıcı, ışıl ışıl]
-    otherSensesTr: [hareketli, hayat dolu, coşkulu]
+    otherSensesTr: [hareketli, hayat dolu, coşkulu, dinç]
   - lemma: outstanding
     pos: adjective
     in: s2
@@ -76,7 +76,7 @@ keyWords:
     example: She won the prize for her outstanding work in chemistry.
     synonymsEn: [exceptional, remarkable, excellent, superb]
     synonymsTr: [üstün, seçkin, göze çarpan, dikkate değer, mükemmel]
-    otherSensesTr: [ödenmemiş, çözülmemiş, bekleyen]
+    otherSensesTr: [ödenmemiş, çözülmemiş, bekleyen, dikkat çekici, belirgin, muazzam]
   - lemma: dominate
     pos: verb
     in: s5
@@ -84,7 +84,7 @@ keyWords:
     example: Two large firms dominate the market for aircraft.
     synonymsEn: [control, rule, lead, prevail in]
     synonymsTr: [hâkim olmak, ağır basmak, baskın olmak, hükmetmek]
-    otherSensesTr: [tepeden bakmak, baskı altına almak]
+    otherSensesTr: [tepeden bakmak, baskı altına almak, yönetmek, kontrol etmek, gölgede bırakmak]
   - lemma: craftsman
     pos: noun
     in: s6
@@ -101,7 +101,7 @@ keyWords:
     pattern: dictate A to B
     synonymsEn: [impose, lay down, prescribe, decree]
     synonymsTr: [zorla kabul ettirmek, buyurmak, dikte etmek]
-    otherSensesTr: [yazdırmak, belirlemek, gerektirmek]
+    otherSensesTr: [yazdırmak, belirlemek, gerektirmek, şart koşmak, emretmek, yönlendirmek]
   - lemma: keep up
     pos: phrasal verb
     in: s8
@@ -110,7 +110,7 @@ keyWords:
     pattern: keep up (with A)
     synonymsEn: [keep pace, keep up with, match, stay level]
     synonymsTr: [yetişmek, geri kalmamak, aynı hızda gitmek]
-    otherSensesTr: [sürdürmek, devam ettirmek, uyutmamak]
+    otherSensesTr: [sürdürmek, devam ettirmek, uyutmamak, ayakta tutmak, başa çıkmak]
   - lemma: consequently
     pos: linker
     in: s9
@@ -119,6 +119,7 @@ keyWords:
     example: The bridge was closed; consequently, the journey took twice as long.
     synonymsEn: [therefore, as a result, thus, hence, accordingly]
     synonymsTr: [dolayısıyla, bu yüzden, bunun sonucunda, böylece]
+    otherSensesTr: [bundan dolayı, bunun üzerine, buna göre, ki buna göre]
   - lemma: restrict
     pos: verb
     in: s9
@@ -128,6 +129,7 @@ keyWords:
     pattern: restrict A to B
     synonymsEn: [limit, curb, constrain, confine, curtail]
     synonymsTr: [sınırlamak, sınırlandırmak, kısmak, daraltmak]
+    otherSensesTr: [sınırlı tutmak, dizginlemek, engellemek]
   - lemma: inferior
     pos: adjective
     in: s12
@@ -136,7 +138,7 @@ keyWords:
     pattern: inferior to A
     synonymsEn: [poorer, worse, second-rate, mediocre]
     synonymsTr: [düşük nitelikli, niteliksiz, ikinci sınıf, adi]
-    otherSensesTr: [ast, aşağı, alt]
+    otherSensesTr: [ast, aşağı, alt, vasat, değersiz, alçak]
   - lemma: trial and error
     pos: noun
     in: s15

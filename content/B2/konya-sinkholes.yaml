@@ -68,7 +68,7 @@ keyWords:
     example: A huge wave swallowed the little boat.
     synonymsEn: [engulf, consume, take in, devour]
     synonymsTr: [içine çekmek, içine almak, yalayıp yutmak]
-    otherSensesTr: [yutkunmak, sineye çekmek, kırlangıç]
+    otherSensesTr: [yutkunmak, sineye çekmek, kırlangıç, bastırmak, tüketmek]
   - lemma: soluble
     pos: adjective
     in: s5
@@ -94,7 +94,7 @@ keyWords:
     example: The music stopped abruptly when the lights went out.
     synonymsEn: [suddenly, unexpectedly, all at once, sharply]
     synonymsTr: [birdenbire, ansızın, birden, beklenmedik biçimde]
-    otherSensesTr: [kabaca, ters bir biçimde]
+    otherSensesTr: [kabaca, ters bir biçimde, bir anda, sertçe]
   - lemma: cave in
     pos: phrasal verb
     in: s6
@@ -102,7 +102,7 @@ keyWords:
     example: The roof caved in under the weight of the snow.
     synonymsEn: [collapse, fall in, give way, subside]
     synonymsTr: [göçmek, yıkılmak, içe çökmek]
-    otherSensesTr: [boyun eğmek, pes etmek]
+    otherSensesTr: [boyun eğmek, pes etmek, yüke dayanamamak, vazgeçmek, teslim olmak, dayanamayıp çökmek]
   - lemma: cultivate
     pos: verb
     in: s9
@@ -111,7 +111,7 @@ keyWords:
     example: Olives have been cultivated here since ancient times.
     synonymsEn: [grow, farm, raise, plant]
     synonymsTr: [ekmek, ekip biçmek, tarımını yapmak, üretmek]
-    otherSensesTr: [toprağı işlemek, geliştirmek]
+    otherSensesTr: [toprağı işlemek, geliştirmek, büyütmek, beslemek, işlemek, edinmek]
   - lemma: profitable
     pos: adjective
     in: s10
@@ -135,6 +135,7 @@ keyWords:
     pattern: a hazard to A
     synonymsEn: [danger, risk, threat, peril]
     synonymsTr: [risk, tehdit, tehlike kaynağı]
+    otherSensesTr: [engel, rastlantı, sakınca]
   - lemma: regulate
     pos: verb
     in: s14
@@ -143,7 +144,7 @@ keyWords:
     example: The sale of medicines is regulated by law.
     synonymsEn: [control, govern, supervise, manage]
     synonymsTr: [düzenlemek, kontrol etmek, denetim altına almak]
-    otherSensesTr: [ayarlamak]
+    otherSensesTr: [ayarlamak, yazılı kurala bağlamak, yönetmek, dengelemek]
 questions:
   q1:
     ask: According to the article, groundwater

@@ -70,7 +70,7 @@ keyWords:
     pattern: a dispute over A
     synonymsEn: [disagreement, argument, conflict, quarrel, controversy]
     synonymsTr: [uyuşmazlık, ihtilaf, çekişme, tartışma]
-    otherSensesTr: [itiraz etmek, karşı çıkmak]
+    otherSensesTr: [itiraz etmek, karşı çıkmak, kavga, itiraz]
   - lemma: indispensable
     pos: adjective
     in: s5
@@ -79,6 +79,7 @@ keyWords:
     pattern: indispensable for/to A
     synonymsEn: [essential, vital, necessary, crucial]
     synonymsTr: [zorunlu, olmazsa olmaz, elzem, gerekli, hayati]
+    otherSensesTr: [temel]
   - lemma: despite
     pos: preposition
     in: s6
@@ -88,6 +89,7 @@ keyWords:
     pattern: despite + noun / -ing
     synonymsEn: [in spite of, notwithstanding, regardless of, for all]
     synonymsTr: [-e karşın, rağmen, -diği hâlde]
+    otherSensesTr: [-e bakılmaksızın]
   - lemma: lucrative
     pos: adjective
     in: s6
@@ -95,16 +97,17 @@ keyWords:
     example: She left a lucrative job in banking to become a teacher.
     synonymsEn: [profitable, well-paid, rewarding]
     synonymsTr: [kârlı, getirisi yüksek, para getiren]
+    otherSensesTr: [verimli]
   - lemma: impose
     pos: verb
     in: s7
     form: imposed
-    tr: uygulamaya koymak, yüklemek
+    tr: dayatmak, zorunlu kılmak
     example: The government has imposed a new tax on sugary drinks.
     pattern: impose A on B
     synonymsEn: [levy, enforce, introduce, charge]
     synonymsTr: [uygulamak, getirmek, koymak, vergi koymak]
-    otherSensesTr: [dayatmak, zorla kabul ettirmek, yük olmak]
+    otherSensesTr: [dayatmak, zorla kabul ettirmek, yük olmak, uygulamaya koymak, yüklemek, şart koşmak, uygulatmak]
   - lemma: evade
     pos: verb
     in: s8
@@ -113,7 +116,7 @@ keyWords:
     example: The company was fined for trying to evade customs duties.
     synonymsEn: [avoid, dodge, escape, get around]
     synonymsTr: [kaçınmak, sıyrılmak, kurtulmak, yan çizmek, vergi kaçırmak]
-    otherSensesTr: [geçiştirmek, kaçamak cevap vermek]
+    otherSensesTr: [geçiştirmek, kaçamak cevap vermek, uzak durmak]
   - lemma: rely on
     pos: phrasal verb
     in: s10
@@ -123,7 +126,7 @@ keyWords:
     pattern: rely on A for B
     synonymsEn: [depend on, count on, rest on, hinge on]
     synonymsTr: [bağlı olmak, bağımlı olmak, muhtaç olmak]
-    otherSensesTr: [güvenmek, itimat etmek]
+    otherSensesTr: [güvenmek, itimat etmek, temelde bir şeye bağlı olmak, yararlanmak]
   - lemma: on behalf of
     pos: preposition
     in: s10
@@ -131,6 +134,7 @@ keyWords:
     example: A lawyer signed the contract on behalf of the family.
     synonymsEn: [for, in the name of, representing]
     synonymsTr: [namına, yerine, -i temsilen, hesabına]
+    otherSensesTr: [uğruna, için]
   - lemma: frank
     pos: adjective
     in: s11
@@ -143,10 +147,11 @@ keyWords:
     pos: noun
     in: s13
     form: inhabitants
-    tr: sakin, bir yerde oturan
+    tr: bir yerin sakini, bir yerde oturan
     example: The town has fewer than five thousand inhabitants.
     synonymsEn: [resident, dweller, occupant, citizen]
     synonymsTr: [yerleşik kişi, oturan, yaşayan, yerli]
+    otherSensesTr: [sakin]
 questions:
   q1:
     ask: According to the writer, what makes the Kültepe tablets unusual?

@@ -72,15 +72,15 @@ keyWords:
     example: Her ancestors came to Izmir from Crete.
     synonymsEn: [forefather, forebear, predecessor]
     synonymsTr: [ecdat, cet, dede]
-    otherSensesTr: [öncü, ilk örnek]
+    otherSensesTr: [öncü, ilk örnek, öncel, önceki örnek, soy, selef]
   - lemma: fate
     pos: noun
     in: s3
-    tr: akıbet
+    tr: akıbet, kader
     example: Nobody knows the fate of the missing sailors.
     synonymsEn: [destiny, end, outcome, doom]
     synonymsTr: [son, kader, yazgı, alın yazısı]
-    otherSensesTr: [talih, kısmet]
+    otherSensesTr: [talih, kısmet, sonuç]
   - lemma: seldom
     pos: adverb
     in: s4
@@ -88,6 +88,7 @@ keyWords:
     example: It seldom snows on this part of the coast.
     synonymsEn: [rarely, hardly ever, infrequently, scarcely]
     synonymsTr: [seyrek olarak, ender olarak, pek az, kırk yılda bir]
+    otherSensesTr: [çok az, neredeyse hiç, az farkla, azıcık]
   - lemma: mock
     pos: verb
     in: s5
@@ -97,7 +98,7 @@ keyWords:
     pattern: mock A for B
     synonymsEn: [ridicule, make fun of, tease, laugh at]
     synonymsTr: [alay etmek, dalga geçmek, eğlenmek, küçümsemek]
-    otherSensesTr: [sahte, deneme amaçlı]
+    otherSensesTr: [sahte, deneme amaçlı, hicvetmek, taklit etmek, gülmek]
   - lemma: pass on
     pos: phrasal verb
     in: s5
@@ -107,7 +108,7 @@ keyWords:
     pattern: pass A on to B
     synonymsEn: [hand down, transmit, transfer, convey]
     synonymsTr: [devretmek, iletmek, geçirmek, miras bırakmak]
-    otherSensesTr: [bulaştırmak, vefat etmek, yansıtmak]
+    otherSensesTr: [bulaştırmak, vefat etmek, yansıtmak, yaymak]
   - lemma: dominant
     pos: adjective
     in: s6
@@ -115,6 +116,7 @@ keyWords:
     example: English is the dominant language of science.
     synonymsEn: [leading, prevailing, main, predominant]
     synonymsTr: [egemen, hâkim, başat, önde gelen]
+    otherSensesTr: [yaygın]
   - lemma: apart from
     pos: preposition
     in: s6
@@ -122,7 +124,7 @@ keyWords:
     example: Apart from a few scratches, the car was undamaged.
     synonymsEn: [except for, other than, aside from, besides]
     synonymsTr: [haricinde, hariç, -den başka]
-    otherSensesTr: [yanı sıra, -e ek olarak]
+    otherSensesTr: [yanı sıra, -e ek olarak, -den bağımsız olarak, ötesinde, uzağında, yanında, -den uzak]
   - lemma: reverse
     pos: verb
     in: s8
@@ -130,7 +132,7 @@ keyWords:
     example: The new manager hopes to reverse the fall in sales.
     synonymsEn: [undo, turn around, overturn, invert]
     synonymsTr: [geri çevirmek, ters yüz etmek, geri döndürmek]
-    otherSensesTr: [geri geri gitmek, iptal etmek, ters, arka yüz]
+    otherSensesTr: [geri geri gitmek, iptal etmek, ters, arka yüz, tersine dönmek, bozmak, geçersiz kılmak, geri almak, çevirmek, yönünü değiştirmek]
   - lemma: compulsory
     pos: adjective
     in: s9
@@ -146,7 +148,7 @@ keyWords:
     example: Young artists have revived the town’s pottery tradition.
     synonymsEn: [restore, bring back, renew, revitalise]
     synonymsTr: [canlandırmak, diriltmek, hayata döndürmek, ihya etmek]
-    otherSensesTr: [ayıltmak, kendine gelmek]
+    otherSensesTr: [ayıltmak, kendine gelmek, canlanmak, iyileşmek, yenilemek, yeniden başlatmak]
 questions:
   q1:
     ask: According to the text, what most often begins the loss of a language?

@@ -52,7 +52,7 @@ keyWords:
     pattern: struggle to do A
     synonymsEn: [have difficulty, find it hard, strive, battle]
     synonymsTr: [güçlük çekmek, çabalamak, uğraşmak, bocalamak]
-    otherSensesTr: [mücadele etmek, boğuşmak, çırpınmak]
+    otherSensesTr: [mücadele etmek, boğuşmak, çırpınmak, çekişmek, karşı koymak]
   - lemma: adolescence
     pos: noun
     in: s2
@@ -64,12 +64,12 @@ keyWords:
     pos: verb
     in: s2
     form: shifts
-    tr: kaymak
+    tr: kaymak, yer değiştirmek
     example: The centre of the city has slowly shifted to the west.
     pattern: shift from A to B
     synonymsEn: [move, change, drift, switch]
     synonymsTr: [yer değiştirmek, değişmek, ötelenmek]
-    otherSensesTr: [kaydırmak, değiştirmek, vardiya]
+    otherSensesTr: [kaydırmak, değiştirmek, vardiya, taşımak, taşınmak, yerinden kımıldamak, yönünü değiştirmek, aktarmak]
   - lemma: chronic
     pos: adjective
     in: s3
@@ -77,6 +77,7 @@ keyWords:
     example: The region suffers from a chronic shortage of teachers.
     synonymsEn: [persistent, long-term, constant, prolonged]
     synonymsTr: [kronik, süreğen, geçmeyen, kalıcı, uzun süreli]
+    otherSensesTr: [uzun süren, yineleyen]
   - lemma: disrupt
     pos: verb
     in: s3
@@ -85,6 +86,7 @@ keyWords:
     example: Heavy snow disrupted train services all day.
     synonymsEn: [disturb, interrupt, upset, interfere with]
     synonymsTr: [sekteye uğratmak, altüst etmek, kesintiye uğratmak, engellemek]
+    otherSensesTr: [bölmek, kesmek, baltalamak, kösteklemek, karıştırmak, araya girmek]
   - lemma: objection
     pos: noun
     in: s5
@@ -97,10 +99,11 @@ keyWords:
   - lemma: stay up
     pos: phrasal verb
     in: s5
-    tr: geç yatmak
+    tr: geç saate kadar uyanık kalmak
     example: We stayed up until two to watch the election results.
     synonymsEn: [stay awake, sit up, keep late hours]
     synonymsTr: [uyanık kalmak, yatmamak, geç saate kadar oturmak, sabahlamak]
+    otherSensesTr: [ayakta kalmak, geç yatmak]
   - lemma: postpone
     pos: verb
     in: s6
@@ -110,6 +113,7 @@ keyWords:
     pattern: postpone A until B
     synonymsEn: [put off, delay, defer, put back]
     synonymsTr: [geciktirmek, sonraya bırakmak, ötelemek, ileri almak, tehir etmek]
+    otherSensesTr: [rafa kaldırmak]
   - lemma: attendance
     pos: noun
     in: s7
@@ -119,7 +123,7 @@ keyWords:
     pattern: attendance at A
     synonymsEn: [presence, participation, turnout]
     synonymsTr: [devam, devamlılık, hazır bulunma, katılma]
-    otherSensesTr: [seyirci sayısı, yoklama]
+    otherSensesTr: [seyirci sayısı, yoklama, dinleyiciler, seyirciler, bakım]
   - lemma: obstacle
     pos: noun
     in: s8

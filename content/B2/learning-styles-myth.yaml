@@ -91,7 +91,7 @@ keyWords:
     pattern: the notion that …
     synonymsEn: [idea, belief, concept, view]
     synonymsTr: [görüş, kanı, anlayış, inanış]
-    otherSensesTr: [kavram, heves]
+    otherSensesTr: [kavram, heves, anlık heves, varsayım]
   - lemma: straightforward
     pos: adjective
     in: s5
@@ -99,7 +99,7 @@ keyWords:
     example: Applying for the visa is a straightforward process.
     synonymsEn: [simple, easy, uncomplicated, clear]
     synonymsTr: [anlaşılır, açık, zahmetsiz, yalın]
-    otherSensesTr: [dürüst, açık sözlü, dobra]
+    otherSensesTr: [dürüst, açık sözlü, dobra, düz, apaçık, belli]
   - lemma: randomly
     pos: adverb
     in: s6
@@ -114,16 +114,16 @@ keyWords:
     example: The argument is valid only if the figures are correct.
     synonymsEn: [sound, well-founded, legitimate, reasonable]
     synonymsTr: [doğru, sağlam, haklı, mantıklı]
-    otherSensesTr: [yürürlükte, yasal]
+    otherSensesTr: [yürürlükte, yasal, ikna edici, güvenilir, uygun]
   - lemma: contradict
     pos: verb
     in: s8
     form: contradicted
-    tr: ile çelişmek
+    tr: çelişmek, ters düşmek
     example: The new findings contradict earlier reports.
     synonymsEn: [conflict with, go against, dispute, refute]
     synonymsTr: [ters düşmek, aykırı olmak, bağdaşmamak]
-    otherSensesTr: [yalanlamak, aksini söylemek, karşı çıkmak]
+    otherSensesTr: [yalanlamak, aksini söylemek, karşı çıkmak, inkâr etmek, yadsımak, çürütmek, ile çelişmek]
   - lemma: overlook
     pos: verb
     in: s12
@@ -132,7 +132,7 @@ keyWords:
     example: It is easy to overlook a small error in a long report.
     synonymsEn: [miss, fail to notice, ignore, neglect]
     synonymsTr: [fark etmemek, atlamak, göz ardı etmek]
-    otherSensesTr: [görmezden gelmek, hoş görmek, tepeden bakmak]
+    otherSensesTr: [görmezden gelmek, hoş görmek, tepeden bakmak, göz yummak, dikkate almamak, önemsememek, unutmak]
   - lemma: discourage
     pos: verb
     in: s13
@@ -141,6 +141,7 @@ keyWords:
     pattern: discourage A from doing B
     synonymsEn: [deter, put off, dissuade, prevent]
     synonymsTr: [vazgeçirmek, hevesini kırmak, cesaretini kırmak, soğutmak]
+    otherSensesTr: [engellemek, önlemek, uzaklaştırmak]
   - lemma: as for
     pos: preposition
     in: s15
@@ -149,6 +150,7 @@ keyWords:
     example: The hotel was excellent; as for the weather, it rained every day.
     synonymsEn: [regarding, as to, with regard to, concerning, in terms of]
     synonymsTr: [konusunda, ile ilgili olarak, söz konusu olduğunda, açısından]
+    otherSensesTr: [bakımından]
 questions:
   q1:
     ask: Which result would support the theory of learning styles?

@@ -73,7 +73,7 @@ keyWords:
     pattern: leak from / out of A
     synonymsEn: [seep, escape, drip, ooze]
     synonymsTr: [akmak, kaçmak, damlamak]
-    otherSensesTr: [sızdırmak, ifşa etmek, sızıntı]
+    otherSensesTr: [sızdırmak, ifşa etmek, sızıntı, açığa vurmak, kaçırmak]
   - lemma: beneficial
     pos: adjective
     in: s6
@@ -82,6 +82,7 @@ keyWords:
     pattern: beneficial to A
     synonymsEn: [useful, helpful, advantageous, favourable]
     synonymsTr: [faydalı, yarar sağlayan, olumlu, hayırlı]
+    otherSensesTr: [kazançlı, kârlı, elverişli, kullanışlı]
   - lemma: swell
     pos: verb
     in: s7
@@ -90,7 +91,7 @@ keyWords:
     example: Wooden doors often swell in wet weather.
     synonymsEn: [expand, enlarge, bulge, inflate]
     synonymsTr: [kabarmak, genişlemek, genleşmek]
-    otherSensesTr: [artmak, çoğalmak, büyümek]
+    otherSensesTr: [artmak, çoğalmak, büyümek, artırmak, büyütmek, yükselmek, şişirmek]
   - lemma: result in
     pos: phrasal verb
     in: s8
@@ -99,6 +100,7 @@ keyWords:
     pattern: cause + result in + effect
     synonymsEn: [lead to, cause, bring about, give rise to, end in]
     synonymsTr: [yol açmak, neden olmak, sebep olmak, doğurmak, sonuç vermek]
+    otherSensesTr: [tetiklemek]
   - lemma: noticeable
     pos: adjective
     in: s8
@@ -106,6 +108,7 @@ keyWords:
     example: There has been a noticeable improvement in her writing.
     synonymsEn: [visible, obvious, evident, marked, apparent]
     synonymsTr: [belirgin, hissedilir, bariz, dikkat çekici]
+    otherSensesTr: [göze çarpan, görünür, görülebilen, belli, apaçık]
   - lemma: deteriorate
     pos: verb
     in: s9
@@ -114,6 +117,7 @@ keyWords:
     example: Old photographs deteriorate quickly in damp rooms.
     synonymsEn: [worsen, decline, degrade, decay, wear out]
     synonymsTr: [kötüye gitmek, yıpranmak, gerilemek, eskimek]
+    otherSensesTr: [zayıflamak, körelmek, çökmek, ağırlaşmak]
   - lemma: prolonged
     pos: adjective
     in: s10
@@ -121,6 +125,7 @@ keyWords:
     example: Prolonged use of headphones can damage your hearing.
     synonymsEn: [lengthy, extended, long, sustained]
     synonymsTr: [uzun süreli, uzun, uzatılmış, sürekli]
+    otherSensesTr: [müzmin]
   - lemma: pose
     pos: verb
     in: s12
@@ -130,7 +135,7 @@ keyWords:
     pattern: pose a risk / threat to A
     synonymsEn: [present, create, constitute, cause]
     synonymsTr: [yaratmak, doğurmak, arz etmek, yol açmak]
-    otherSensesTr: [poz vermek, soru yöneltmek, gibi davranmak]
+    otherSensesTr: [poz vermek, soru yöneltmek, gibi davranmak, neden olmak, ileri sürmek, sunmak]
   - lemma: in terms of
     pos: preposition
     in: s13
@@ -139,7 +144,7 @@ keyWords:
     example: In terms of population, Istanbul is larger than many countries.
     synonymsEn: [with regard to, regarding, as regards, with respect to]
     synonymsTr: [yönünden, itibarıyla, ile ilgili olarak, konusunda]
-    otherSensesTr: [cinsinden]
+    otherSensesTr: [cinsinden, -e göre, -e gelince]
   - lemma: sacrifice
     pos: verb
     in: s15
@@ -149,7 +154,7 @@ keyWords:
     pattern: sacrifice A for B
     synonymsEn: [give up, forgo, surrender, trade]
     synonymsTr: [vazgeçmek, gözden çıkarmak, ödün vermek]
-    otherSensesTr: [kurban etmek, fedakârlık, kurban]
+    otherSensesTr: [kurban etmek, fedakârlık, kurban, kurban vermek]
 questions:
   q1:
     ask: According to the text, an old battery holds less energy mainly because

@@ -72,7 +72,7 @@ keyWords:
     pattern: resist A / doing A
     synonymsEn: [withstand, hold out against, refuse, fight]
     synonymsTr: [direnmek, dayanmak, kendini tutmak, karşı durmak]
-    otherSensesTr: [karşı çıkmak, dayanıklı olmak]
+    otherSensesTr: [karşı çıkmak, dayanıklı olmak, meydan okumak]
   - lemma: conduct
     pos: verb
     in: s2
@@ -82,7 +82,7 @@ keyWords:
     pattern: conduct an experiment / a survey
     synonymsEn: [carry out, perform, run, undertake]
     synonymsTr: [gerçekleştirmek, uygulamak, düzenlemek]
-    otherSensesTr: [iletmek, yönetmek, davranmak, davranış]
+    otherSensesTr: [iletmek, yönetmek, davranmak, davranış, önderlik etmek, yönlendirmek, sürdürmek, aktarmak, taşımak, nakletmek]
   - lemma: interpret
     pos: verb
     in: s4
@@ -92,7 +92,7 @@ keyWords:
     pattern: interpret A as B
     synonymsEn: [understand, read, construe, regard]
     synonymsTr: [anlam vermek, değerlendirmek, anlamlandırmak]
-    otherSensesTr: [tercüme etmek, sözlü çeviri yapmak]
+    otherSensesTr: [tercüme etmek, sözlü çeviri yapmak, çevirmek, açıklamak, anlamak, olarak görmek]
   - lemma: willpower
     pos: noun
     in: s4
@@ -108,7 +108,7 @@ keyWords:
     example: The bank has promised to look into my complaint.
     synonymsEn: [investigate, examine, explore, study]
     synonymsTr: [incelemek, soruşturmak, irdelemek, ele almak]
-    otherSensesTr: [içine bakmak]
+    otherSensesTr: [içine bakmak, bakmak, ilgilenmek, gözden geçirmek]
   - lemma: diverse
     pos: adjective
     in: s6
@@ -116,6 +116,7 @@ keyWords:
     example: The course attracts students with diverse interests.
     synonymsEn: [varied, various, mixed, different]
     synonymsTr: [türlü, değişik, çeşit çeşit, muhtelif]
+    otherSensesTr: [farklı, çok yönlü]
   - lemma: associate
     pos: verb
     in: s7
@@ -125,14 +126,15 @@ keyWords:
     pattern: be associated with A
     synonymsEn: [link, connect, relate, correlate]
     synonymsTr: [bağdaştırmak, bağlantı kurmak, ilişkili olmak, bağlamak]
-    otherSensesTr: [arkadaşlık etmek, çağrıştırmak]
+    otherSensesTr: [arkadaşlık etmek, çağrıştırmak, birbirine bağlamak, birleştirmek, bir tutmak, kaynaşmak, arasına karışmak]
   - lemma: upbringing
     pos: noun
     in: s9
-    tr: yetişme, yetiştirilme biçimi
+    tr: yetiştirilme biçimi, terbiye
     example: He had a strict upbringing in a mountain village.
     synonymsEn: [childhood, rearing, background, raising]
     synonymsTr: [terbiye, aile terbiyesi, yetiştirme, büyütülme]
+    otherSensesTr: [yetişme]
   - lemma: give in
     pos: phrasal verb
     in: s12
@@ -142,7 +144,7 @@ keyWords:
     pattern: give in (to A)
     synonymsEn: [yield, surrender, give up, succumb, give way]
     synonymsTr: [boyun eğmek, teslim olmak, yenik düşmek, razı olmak]
-    otherSensesTr: [teslim etmek]
+    otherSensesTr: [teslim etmek, vazgeçmek, çökmek, sözüne uymak, görüşüne uymak]
   - lemma: rational
     pos: adjective
     in: s13
@@ -150,6 +152,7 @@ keyWords:
     example: It is hard to make rational choices when you are frightened.
     synonymsEn: [logical, reasonable, sensible, sound]
     synonymsTr: [akla uygun, makul, rasyonel, akıllıca]
+    otherSensesTr: [bilinçli, tutarlı]
 questions:
   q1:
     ask: What weakness of the original research does the writer point out?

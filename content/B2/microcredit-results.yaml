@@ -68,7 +68,7 @@ keyWords:
     example: Several theories have been put forward to explain the crash.
     synonymsEn: [propose, suggest, advance, present, postulate]
     synonymsTr: [öne sürmek, ortaya atmak, önermek, sunmak]
-    otherSensesTr: [aday göstermek, öne almak, ileri almak]
+    otherSensesTr: [aday göstermek, öne almak, ileri almak, belirtmek, ifade etmek]
   - lemma: entrepreneur
     pos: noun
     in: s2
@@ -81,11 +81,12 @@ keyWords:
     pos: phrasal verb
     in: s3
     form: fell behind
-    tr: geri kalmak, gecikmek
+    tr: geride kalmak, ödemede gecikmek
     example: After losing his job, he fell behind with the rent.
     pattern: fall behind with A
     synonymsEn: [lag behind, get behind, be late, trail]
     synonymsTr: [geride kalmak, aksatmak, geciktirmek, yetişememek]
+    otherSensesTr: [gerisinde kalmak, geri kalmak, gecikmek, karşılayamamak]
   - lemma: poverty
     pos: noun
     in: s4
@@ -93,6 +94,7 @@ keyWords:
     example: A third of the region’s children grow up in poverty.
     synonymsEn: [hardship, need, deprivation, destitution]
     synonymsTr: [fakirlik, sefalet, yokluk, geçim sıkıntısı]
+    otherSensesTr: [eksiklik, kıtlık]
   - lemma: enthusiasm
     pos: noun
     in: s5
@@ -101,6 +103,7 @@ keyWords:
     pattern: enthusiasm for A
     synonymsEn: [eagerness, excitement, passion, keenness]
     synonymsTr: [heves, heyecan, şevk, istek]
+    otherSensesTr: [merak, tutku]
   - lemma: ambitious
     pos: adjective
     in: s6
@@ -116,6 +119,7 @@ keyWords:
     example: Engineers were sent to assess the damage to the bridge.
     synonymsEn: [evaluate, judge, appraise, gauge, measure]
     synonymsTr: [ölçmek, tartmak, değer biçmek, saptamak]
+    otherSensesTr: [incelemek, belirlemek, kestirmek, tahmin etmek, hesaplamak, vergi koymak]
   - lemma: irregular
     pos: adjective
     in: s13
@@ -123,7 +127,7 @@ keyWords:
     example: Nurses often work long and irregular hours.
     synonymsEn: [uneven, erratic, unpredictable, sporadic]
     synonymsTr: [değişken, istikrarsız, aralıklı, dengesiz]
-    otherSensesTr: [kuralsız, usulsüz, kural dışı]
+    otherSensesTr: [kuralsız, usulsüz, kural dışı, kesintili, arada bir olan, pürüzlü, tutarsız, alışılmadık, aykırı, normalden sapmış]
   - lemma: as well as
     pos: linker
     in: s13
@@ -132,7 +136,7 @@ keyWords:
     pattern: A as well as B
     synonymsEn: [in addition to, besides, along with, together with, apart from, moreover, furthermore]
     synonymsTr: [ek olarak, ile birlikte, hem de, yanında, ayrıca, üstelik]
-    otherSensesTr: [kadar iyi]
+    otherSensesTr: [kadar iyi, bununla birlikte]
   - lemma: rather than
     pos: linker
     in: s14

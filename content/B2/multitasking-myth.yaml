@@ -52,6 +52,7 @@ keyWords:
     example: Small hospitals could not cope with so many patients.
     synonymsEn: [deal with, handle, manage, tackle]
     synonymsTr: [baş etmek, üstesinden gelmek, altından kalkmak, idare etmek]
+    otherSensesTr: [uğraşmak, katlanmak]
   - lemma: simultaneously
     pos: adverb
     in: s1
@@ -73,17 +74,17 @@ keyWords:
     example: She made a conscious effort to speak more slowly.
     synonymsEn: [deliberate, intentional, aware]
     synonymsTr: [şuurlu, kasıtlı, bilerek yapılan]
-    otherSensesTr: [farkında, bilinci yerinde, ayık]
+    otherSensesTr: [farkında, bilinci yerinde, ayık, uyanık, duyarlı]
   - lemma: alternate
     pos: verb
     in: s3
     form: alternates
-    tr: gidip gelmek, dönüşümlü yapmak
+    tr: birbirini izlemek, dönüşümlü olmak
     example: All week the weather alternated between sun and snow.
     pattern: alternate between A and B
     synonymsEn: [switch, rotate, take turns, fluctuate]
     synonymsTr: [sırayla yapmak, nöbetleşe yapmak, geçiş yapmak, birbirini izlemek]
-    otherSensesTr: [yedek, alternatif]
+    otherSensesTr: [yedek, alternatif, değişmek, değiştirmek, gidip gelmek, dönüşümlü yapmak]
   - lemma: illusion
     pos: noun
     in: s3
@@ -92,7 +93,7 @@ keyWords:
     pattern: the illusion of A
     synonymsEn: [false impression, delusion, misconception, fantasy]
     synonymsTr: [yanılgı, aldanma, göz aldanması, sanrı, illüzyon]
-    otherSensesTr: [hayal, kuruntu]
+    otherSensesTr: [hayal, kuruntu, hayal ürünü]
   - lemma: prone
     pos: adjective
     in: s5
@@ -101,7 +102,7 @@ keyWords:
     pattern: prone to A
     synonymsEn: [liable, susceptible, inclined, vulnerable, likely]
     synonymsTr: [eğilimli, meyilli, açık]
-    otherSensesTr: [yüzüstü]
+    otherSensesTr: [yüzüstü, etkiye açık, duyarlı, savunmasız, hassas, yatay]
   - lemma: fraction
     pos: noun
     in: s6
@@ -110,7 +111,7 @@ keyWords:
     pattern: a fraction of A
     synonymsEn: [portion, part, bit, fragment]
     synonymsTr: [küçük parça, kısım, az bir miktar]
-    otherSensesTr: [kesir, oran]
+    otherSensesTr: [kesir, oran, parça, kırıntı]
   - lemma: trivial
     pos: adjective
     in: s6
@@ -118,7 +119,7 @@ keyWords:
     example: They argued for an hour about a trivial detail.
     synonymsEn: [unimportant, minor, insignificant, negligible, petty]
     synonymsTr: [ufak tefek, değersiz, ehemmiyetsiz, sudan]
-    otherSensesTr: [sıradan, basit]
+    otherSensesTr: [sıradan, basit, kayda değmez, küçük, çok küçük, çok az, yok denecek kadar az, kolay, hafif]
   - lemma: distraction
     pos: noun
     in: s7
@@ -126,7 +127,7 @@ keyWords:
     example: The television is a constant distraction when I study.
     synonymsEn: [interruption, disturbance, diversion, interference]
     synonymsTr: [dikkat dağıtıcı, dikkat dağınıklığı, oyalayıcı şey]
-    otherSensesTr: [eğlence, oyalanma]
+    otherSensesTr: [eğlence, oyalanma, bozucu etki]
 questions:
   q1:
     ask: According to the passage, people can walk and chat at the same time because

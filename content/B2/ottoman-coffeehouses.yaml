@@ -71,7 +71,7 @@ keyWords:
     example: New hotels are springing up all along the coast.
     synonymsEn: [appear, emerge, pop up, proliferate]
     synonymsTr: [mantar gibi bitmek, belirmek, peyda olmak, çoğalmak]
-    otherSensesTr: [ayağa fırlamak]
+    otherSensesTr: [ayağa fırlamak, ortaya çıkmak, patlak vermek, yaygınlaşmak]
   - lemma: respectable
     pos: adjective
     in: s3
@@ -79,7 +79,7 @@ keyWords:
     example: Acting was not then considered a respectable profession.
     synonymsEn: [decent, reputable, proper, honourable]
     synonymsTr: [saygıdeğer, itibarlı, muteber, edepli]
-    otherSensesTr: [hatırı sayılır, fena olmayan]
+    otherSensesTr: [hatırı sayılır, fena olmayan, yeterli, seçkin, namuslu]
   - lemma: rank
     pos: noun
     in: s5
@@ -96,7 +96,7 @@ keyWords:
     example: Each child had to recite a poem in front of the class.
     synonymsEn: [say aloud, perform, deliver, repeat]
     synonymsTr: [okumak, şiir okumak, yüksek sesle söylemek]
-    otherSensesTr: [sayıp dökmek, sıralamak]
+    otherSensesTr: [sayıp dökmek, sıralamak, anlatmak, nakletmek, saymak, tekrarlamak]
   - lemma: beverage
     pos: noun
     in: s8
@@ -121,7 +121,7 @@ keyWords:
     example: False stories circulate quickly on the internet.
     synonymsEn: [spread, go round, travel, be passed on]
     synonymsTr: [ağızdan ağıza dolaşmak, elden ele geçmek, dolaşımda olmak]
-    otherSensesTr: [dağıtmak, dolaştırmak, yaymak]
+    otherSensesTr: [dağıtmak, dolaştırmak, yaymak, devretmek, dönmek, arasına karışmak]
   - lemma: do away with
     pos: phrasal verb
     in: s10
@@ -129,7 +129,7 @@ keyWords:
     example: The company has done away with paper tickets.
     synonymsEn: [abolish, get rid of, eliminate, dispense with, scrap]
     synonymsTr: [kaldırmak, son vermek, yok etmek, feshetmek]
-    otherSensesTr: [öldürmek]
+    otherSensesTr: [öldürmek, kurtulmak, bertaraf etmek, iptal etmek, atmak, bir kenara bırakmak, aşamalı olarak kaldırmak, vazgeçmek]
   - lemma: in vain
     pos: adverb
     in: s11

@@ -80,7 +80,7 @@ keyWords:
     example: He moved to Vienna to pursue his dream of becoming a pianist.
     synonymsEn: [seek, chase, strive for, follow]
     synonymsTr: [peşine düşmek, elde etmeye çalışmak, kovalamak, amaçlamak]
-    otherSensesTr: [sürdürmek, izlemek, takip etmek]
+    otherSensesTr: [sürdürmek, izlemek, takip etmek, peşinden gelmek, yürütmek, devam etmek, aramak, araştırmak]
   - lemma: take up
     pos: phrasal verb
     in: s6
@@ -89,7 +89,7 @@ keyWords:
     example: My father took up gardening after he retired.
     synonymsEn: [start, begin, adopt, embark on]
     synonymsTr: [başlamak, uğraş edinmek, merak salmak, girişmek]
-    otherSensesTr: [yer kaplamak, zaman almak, kabul etmek, ele almak]
+    otherSensesTr: [yer kaplamak, zaman almak, kabul etmek, ele almak, atılmak, koyulmak, tutmak, yerden almak, devralmak, uğraşmak, ilgilenmek, üstlenmek]
   - lemma: rival
     pos: noun
     in: s7
@@ -97,7 +97,7 @@ keyWords:
     example: The company sells twice as many cars as its nearest rival.
     synonymsEn: [competitor, opponent, challenger, adversary]
     synonymsTr: [hasım, karşı taraf, yarışmacı]
-    otherSensesTr: [boy ölçüşmek, rekabet etmek]
+    otherSensesTr: [boy ölçüşmek, rekabet etmek, düşman]
   - lemma: depict
     pos: verb
     in: s8
@@ -107,6 +107,7 @@ keyWords:
     pattern: depict A as B
     synonymsEn: [portray, show, represent, illustrate]
     synonymsTr: [tasvir etmek, göstermek, çizmek, anlatmak]
+    otherSensesTr: [resmini yapmak, tanımlamak, temsil etmek, yansıtmak]
   - lemma: sequence
     pos: noun
     in: s9
@@ -123,7 +124,7 @@ keyWords:
     example: The male bird has vivid blue feathers.
     synonymsEn: [bright, brilliant, intense, vibrant]
     synonymsTr: [göz alıcı, çarpıcı, capcanlı]
-    otherSensesTr: [net, ayrıntılı, güçlü]
+    otherSensesTr: [net, ayrıntılı, güçlü, belirgin, yoğun]
   - lemma: distort
     pos: verb
     in: s14
@@ -132,7 +133,7 @@ keyWords:
     example: The curved mirror distorted our faces.
     synonymsEn: [twist, deform, warp, bend]
     synonymsTr: [bozmak, eğip bükmek, deforme etmek]
-    otherSensesTr: [saptırmak, tahrif etmek]
+    otherSensesTr: [saptırmak, tahrif etmek, bükmek]
   - lemma: altogether
     pos: adverb
     in: s14
@@ -140,7 +141,7 @@ keyWords:
     example: The pain grew weaker and then stopped altogether.
     synonymsEn: [completely, entirely, totally, wholly]
     synonymsTr: [tümüyle, bütünüyle, hepten]
-    otherSensesTr: [toplamda, genel olarak]
+    otherSensesTr: [toplamda, genel olarak, birlikte, tam olarak, hep birlikte]
   - lemma: sole
     pos: adjective
     in: s15

@@ -71,6 +71,7 @@ keyWords:
     example: Tomatoes are plentiful and cheap in August.
     synonymsEn: [abundant, ample, copious, common]
     synonymsTr: [çok, bereketli, bol miktarda, gani]
+    otherSensesTr: [verimli, yaygın, cömert]
   - lemma: shortage
     pos: noun
     in: s4
@@ -86,6 +87,7 @@ keyWords:
     example: The crew acted swiftly and put out the fire.
     synonymsEn: [quickly, rapidly, promptly, immediately]
     synonymsTr: [çabucak, süratle, hemen, vakit kaybetmeden]
+    otherSensesTr: [çabuk]
   - lemma: legislation
     pos: noun
     in: s8
@@ -105,6 +107,7 @@ keyWords:
     pattern: prohibit A from doing
     synonymsEn: [forbid, ban, bar, prevent, proscribe]
     synonymsTr: [menetmek, yasak etmek, engellemek, izin vermemek]
+    otherSensesTr: [önlemek]
   - lemma: enforce
     pos: verb
     in: s9
@@ -113,7 +116,7 @@ keyWords:
     pattern: enforce a law / a rule
     synonymsEn: [impose, implement, apply, uphold, carry out]
     synonymsTr: [uygulamak, yürütmek, uyulmasını sağlamak]
-    otherSensesTr: [dayatmak, zorlamak]
+    otherSensesTr: [dayatmak, zorlamak, uygulamaya koymak, yürürlüğe koymak]
   - lemma: undermine
     pos: verb
     in: s9
@@ -122,6 +125,7 @@ keyWords:
     example: Constant criticism can undermine a child’s confidence.
     synonymsEn: [weaken, erode, damage, sabotage, impair]
     synonymsTr: [zayıflatmak, sarsmak, zedelemek, altını oymak]
+    otherSensesTr: [zarar vermek, aşındırmak, bozmak, kösteklemek, çürütmek]
   - lemma: take over
     pos: phrasal verb
     in: s14
@@ -139,7 +143,7 @@ keyWords:
     example: The two phones are virtually identical.
     synonymsEn: [almost, nearly, practically, all but]
     synonymsTr: [neredeyse, hemen hemen, adeta, fiilen]
-    otherSensesTr: [sanal olarak, tam olarak]
+    otherSensesTr: [sanal olarak, tam olarak, aslında]
   - lemma: inevitable
     pos: adjective
     in: s15
@@ -147,6 +151,7 @@ keyWords:
     example: With so many cars on the road, delays are inevitable.
     synonymsEn: [unavoidable, inescapable, certain]
     synonymsTr: [önlenemez, mukadder, kesin]
+    otherSensesTr: [zorunlu]
 questions:
   q1:
     ask: Why was the law of 1351 difficult to apply?

@@ -49,7 +49,7 @@ keyWords:
     example: The school does not tolerate rude behaviour.
     synonymsEn: [put up with, accept, bear, endure, allow]
     synonymsTr: [katlanmak, göz yummak, tahammül etmek, idare etmek]
-    otherSensesTr: [dayanmak, kaldırabilmek]
+    otherSensesTr: [dayanmak, kaldırabilmek, izin vermek, kaldırmak]
   - lemma: confusion
     pos: noun
     in: s2
@@ -57,7 +57,7 @@ keyWords:
     example: The two streets have similar names, which often leads to confusion.
     synonymsEn: [muddle, disorder, misunderstanding, uncertainty]
     synonymsTr: [kafa karışıklığı, kargaşa, karmaşa, belirsizlik]
-    otherSensesTr: [şaşkınlık, bilinç bulanıklığı]
+    otherSensesTr: [şaşkınlık, bilinç bulanıklığı, çalkantı]
   - lemma: adopt
     pos: verb
     in: s3
@@ -66,7 +66,7 @@ keyWords:
     example: Turkey adopted the metric system in the 1930s.
     synonymsEn: [take up, embrace, accept, take on]
     synonymsTr: [kabul etmek, kullanmaya başlamak, uygulamaya koymak]
-    otherSensesTr: [evlat edinmek, sahiplenmek]
+    otherSensesTr: [evlat edinmek, sahiplenmek, edinmek, onaylamak, seçmek, almak, uygulamak]
   - lemma: resistance
     pos: noun
     in: s4
@@ -75,7 +75,7 @@ keyWords:
     pattern: resistance to A
     synonymsEn: [opposition, objection, defiance, hostility]
     synonymsTr: [karşı koyma, muhalefet, karşı çıkma, tepki]
-    otherSensesTr: [dayanıklılık, bağışıklık]
+    otherSensesTr: [dayanıklılık, bağışıklık, itiraz]
   - lemma: compromise
     pos: noun
     in: s4
@@ -92,7 +92,7 @@ keyWords:
     example: The chain charges a uniform price in all its shops.
     synonymsEn: [standard, identical, consistent, unvarying]
     synonymsTr: [bir örnek, her yerde aynı, değişmez, standart, tekdüze]
-    otherSensesTr: [üniforma, forma]
+    otherSensesTr: [üniforma, forma, birbirinin aynısı, özdeş, eşit, tutarlı, benzer, tek, düzenli]
   - lemma: impractical
     pos: adjective
     in: s5
@@ -108,6 +108,7 @@ keyWords:
     pattern: intervene in A
     synonymsEn: [step in, interfere, get involved, mediate]
     synonymsTr: [araya girmek, karışmak, devreye girmek, el atmak]
+    otherSensesTr: [aradan geçmek, zaman geçmek]
   - lemma: voluntarily
     pos: adverb
     in: s7
@@ -115,6 +116,7 @@ keyWords:
     example: Nobody forced him out; he left the job voluntarily.
     synonymsEn: [willingly, freely, by choice, of one’s own accord]
     synonymsTr: [gönüllü olarak, isteyerek, kendi rızasıyla, kendiliğinden]
+    otherSensesTr: [bilerek]
   - lemma: convenient
     pos: adjective
     in: s8
@@ -122,7 +124,7 @@ keyWords:
     example: Paying by card is more convenient than carrying cash.
     synonymsEn: [handy, practical, easy, suitable]
     synonymsTr: [kullanışlı, uygun, kolay, rahat]
-    otherSensesTr: [müsait, yakın]
+    otherSensesTr: [müsait, yakın, yararlı]
 questions:
   q1:
     ask: Local times had caused little trouble before the railways because

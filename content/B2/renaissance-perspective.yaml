@@ -67,6 +67,7 @@ keyWords:
     example: The teacher devised a game to practise irregular verbs.
     synonymsEn: [invent, design, come up with, conceive, concoct]
     synonymsTr: [düşünüp bulmak, icat etmek, geliştirmek, kurgulamak]
+    otherSensesTr: [kurmak, oluşturmak, uydurmak, bulmak, türetmek]
   - lemma: tell apart
     pos: phrasal verb
     in: s4
@@ -76,6 +77,7 @@ keyWords:
     pattern: tell A and B apart
     synonymsEn: [distinguish, differentiate, discriminate, separate]
     synonymsTr: [ayırt etmek, ayırmak, farkını görmek, ayrım yapmak]
+    otherSensesTr: [seçmek, arasından seçmek]
   - lemma: diminish
     pos: verb
     in: s5
@@ -83,7 +85,7 @@ keyWords:
     example: The ship slowly diminished until it was a dot on the horizon.
     synonymsEn: [shrink, decrease, lessen, dwindle, decline, contract]
     synonymsTr: [ufalmak, eksilmek, daralmak, zayıflamak]
-    otherSensesTr: [azaltmak, küçültmek, önemini azaltmak]
+    otherSensesTr: [azaltmak, küçültmek, önemini azaltmak, giderek azalmak, gerilemek, hafifletmek, zayıflatmak, küçümsemek, yavaşça kaybolmak]
   - lemma: consistent
     pos: adjective
     in: s5
@@ -91,7 +93,7 @@ keyWords:
     example: Children need consistent rules at home and at school.
     synonymsEn: [coherent, uniform, steady, constant]
     synonymsTr: [istikrarlı, değişmez, çelişkisiz]
-    otherSensesTr: [uyumlu, bağdaşan, sürekli]
+    otherSensesTr: [uyumlu, bağdaşan, sürekli, kararlı, kolay değişmeyen, tek tip, uygun, güvenilir]
   - lemma: furthermore
     pos: linker
     in: s6
@@ -100,6 +102,7 @@ keyWords:
     example: The new engine is quieter; furthermore, it uses less fuel.
     synonymsEn: [moreover, in addition, besides, also, what is more, as well as]
     synonymsTr: [ayrıca, bunun yanı sıra, ek olarak, kaldı ki]
+    otherSensesTr: [yanı sıra, hatta, bununla birlikte, öte yandan]
   - lemma: converge
     pos: verb
     in: s8
@@ -108,16 +111,16 @@ keyWords:
     pattern: converge at / on A
     synonymsEn: [meet, join, merge, come together]
     synonymsTr: [birleşmek, buluşmak, kavuşmak, kesişmek]
-    otherSensesTr: [yakınsamak, birbirine yaklaşmak, toplanmak]
+    otherSensesTr: [yakınsamak, birbirine yaklaşmak, toplanmak, örtüşmek, bir araya gelmek]
   - lemma: catch on
     pos: phrasal verb
     in: s10
     form: caught on
-    tr: tutmak, yaygınlaşmak
+    tr: yaygınlaşmak, rağbet görmek
     example: Electric scooters caught on quickly among students.
     synonymsEn: [become popular, take off, spread]
     synonymsTr: [rağbet görmek, benimsenmek, moda olmak, yayılmak]
-    otherSensesTr: [kavramak, anlamak, ortaya çıkmak]
+    otherSensesTr: [kavramak, anlamak, ortaya çıkmak, kafasına dank etmek, öğrenmek, tutmak]
   - lemma: conceal
     pos: verb
     in: s12
@@ -127,6 +130,7 @@ keyWords:
     pattern: conceal A from B
     synonymsEn: [hide, disguise, mask, obscure, cover up]
     synonymsTr: [saklamak, örtmek, örtbas etmek, maskelemek]
+    otherSensesTr: [gizli tutmak]
   - lemma: motionless
     pos: adjective
     in: s13
@@ -134,6 +138,7 @@ keyWords:
     example: The cat sat motionless, watching the bird.
     synonymsEn: [still, stationary, immobile, inert]
     synonymsTr: [kıpırtısız, sabit, durgun, durağan]
+    otherSensesTr: [atıl]
   - lemma: convention
     pos: noun
     in: s14
@@ -141,7 +146,7 @@ keyWords:
     example: By convention, north is at the top of a map.
     synonymsEn: [custom, tradition, norm, practice]
     synonymsTr: [teamül, âdet, uzlaşım, görenek]
-    otherSensesTr: [sözleşme, kongre, toplantı]
+    otherSensesTr: [sözleşme, kongre, toplantı, anlaşma]
 questions:
   q1:
     ask: In a medieval painting, an unusually large figure was often

@@ -53,6 +53,7 @@ keyWords:
     example: Most house fires result from simple carelessness.
     synonymsEn: [stem from, arise from, be caused by, come from]
     synonymsTr: [-den doğmak, -den ileri gelmek, sonucu olmak]
+    otherSensesTr: [kaynaklanmak, -den meydana gelmek, -den oluşmak, türemek, ortaya çıkmak]
   - lemma: blurred
     pos: adjective
     in: s1
@@ -60,6 +61,7 @@ keyWords:
     example: The photograph is so blurred that I cannot recognise anyone.
     synonymsEn: [unclear, fuzzy, hazy, out of focus]
     synonymsTr: [flu, belirsiz, net olmayan, puslu]
+    otherSensesTr: [belli belirsiz, muğlak, silik]
   - lemma: minority
     pos: noun
     in: s2
@@ -75,7 +77,7 @@ keyWords:
     example: The forests are disappearing at an alarming rate.
     synonymsEn: [worrying, disturbing, frightening, unsettling]
     synonymsTr: [kaygı verici, korkutucu, ürkütücü, telaşlandırıcı]
-    otherSensesTr: [ciddi]
+    otherSensesTr: [ciddi, tedirgin edici, tehlikeli]
   - lemma: excessive
     pos: adjective
     in: s4
@@ -84,6 +86,7 @@ keyWords:
     example: Excessive speed is the main cause of accidents on this road.
     synonymsEn: [extreme, too much, undue, immoderate]
     synonymsTr: [gereğinden fazla, ölçüsüz, haddinden fazla, fahiş]
+    otherSensesTr: [gereksiz, fazlalık]
   - lemma: play a part
     pos: verb
     in: s4
@@ -92,14 +95,15 @@ keyWords:
     pattern: play a part in A
     synonymsEn: [contribute, play a role, be a factor, be involved]
     synonymsTr: [rol oynamak, etkili olmak, katkıda bulunmak]
+    otherSensesTr: [katılmak, etkilemek]
   - lemma: stimulate
     pos: verb
     in: s7
-    tr: uyarmak, harekete geçirmek
+    tr: harekete geçirmek, canlandırmak
     example: The smell of food stimulates the production of stomach acid.
     synonymsEn: [trigger, encourage, prompt, activate]
     synonymsTr: [tetiklemek, canlandırmak, teşvik etmek, artırmak]
-    otherSensesTr: [ilgi uyandırmak, heveslendirmek]
+    otherSensesTr: [ilgi uyandırmak, heveslendirmek, esin vermek, merakını uyandırmak, hızlandırmak, yüreklendirmek, uyarmak]
   - lemma: prevention
     pos: noun
     in: s8
@@ -125,7 +129,7 @@ keyWords:
     example: After ten years of growth, the economy went into reverse.
     synonymsEn: [reverse, turn around, change direction]
     synonymsTr: [yön değiştirmek, geriye gitmek, gerilemeye başlamak]
-    otherSensesTr: [geri vitese geçmek]
+    otherSensesTr: [geri vitese geçmek, gerilemek, geri tepmek]
 questions:
   q1:
     ask: Why does the writer doubt that genes explain the rise in myopia?

@@ -64,11 +64,12 @@ keyWords:
   - lemma: distinct
     pos: adjective
     in: s1
-    tr: belirgin
+    tr: belirgin, ayrı
     example: The island has two distinct seasons, one wet and one dry.
     pattern: distinct from A
     synonymsEn: [clear, marked, separate, definite, pronounced]
     synonymsTr: [ayrı, farklı, açık seçik, net, ayırt edilebilir]
+    otherSensesTr: [ayrık, birbirinden farklı, belli, apaçık, kesin, fark edilir, gözle görülür, kendine özgü, belirli]
   - lemma: annual
     pos: adjective
     in: s2
@@ -84,7 +85,7 @@ keyWords:
     pattern: favourable to / for A
     synonymsEn: [suitable, advantageous, beneficial, conducive]
     synonymsTr: [uygun, müsait, yararlı, avantajlı]
-    otherSensesTr: [olumlu, lehte, onaylayan]
+    otherSensesTr: [olumlu, lehte, onaylayan, umut verici]
   - lemma: drought
     pos: noun
     in: s2
@@ -92,6 +93,7 @@ keyWords:
     example: After three years of drought, the lake was almost empty.
     synonymsEn: [dry spell, lack of rain, water shortage]
     synonymsTr: [susuzluk, yağışsızlık, kurak dönem]
+    otherSensesTr: [kıtlık]
   - lemma: specimen
     pos: noun
     in: s6
@@ -109,16 +111,17 @@ keyWords:
     pattern: extend A to / beyond B
     synonymsEn: [lengthen, stretch, prolong, expand]
     synonymsTr: [genişletmek, büyütmek, ileri götürmek]
-    otherSensesTr: [uzanmak, yayılmak, sunmak]
+    otherSensesTr: [uzanmak, yayılmak, sunmak, genişlemek, yaymak, sürmek, ertelemek, iletmek]
   - lemma: date back
     pos: phrasal verb
     in: s7
     form: dates back
-    tr: geçmişe uzanmak
+    tr: bir tarihe dayanmak, bir dönemden kalmak
     example: The oldest houses in the street date back to the 1700s.
     pattern: date back to A
     synonymsEn: [go back, date from, originate, stretch back]
     synonymsTr: [dayanmak, -den kalmak, tarihlenmek, uzanmak]
+    otherSensesTr: [geçmişe uzanmak]
   - lemma: precise
     pos: adjective
     in: s8
@@ -127,7 +130,7 @@ keyWords:
     example: Lasers allow extremely precise measurements.
     synonymsEn: [exact, accurate, specific, meticulous]
     synonymsTr: [tam, doğru, net, şaşmaz]
-    otherSensesTr: [titiz, dakik]
+    otherSensesTr: [titiz, dakik, hatasız, belirli, belli, eksiksiz, ayrıntılı, kusursuz, ince]
   - lemma: timber
     pos: noun
     in: s10
@@ -142,7 +145,7 @@ keyWords:
     example: Keep the receipt; otherwise, you cannot return the goods.
     synonymsEn: [or else, if not, failing that]
     synonymsTr: [yoksa, aksi hâlde, öyle olmazsa]
-    otherSensesTr: [başka türlü, bunun dışında, başka bakımlardan]
+    otherSensesTr: [başka türlü, bunun dışında, başka bakımlardan, -mezse, tersine]
 questions:
   q1:
     ask: Douglass could connect two pieces of wood only if they

@@ -71,15 +71,16 @@ keyWords:
     example: The minister allegedly accepted gifts from a building company.
     synonymsEn: [supposedly, reportedly, purportedly, apparently]
     synonymsTr: [sözde, güya, söylendiğine göre, iddia edildiğine göre]
+    otherSensesTr: [sözüm ona]
   - lemma: fetch
     pos: verb
     in: s6
-    tr: belli bir fiyata alıcı bulmak
+    tr: belli bir fiyata satılmak
     example: The painting is expected to fetch two million pounds.
     pattern: fetch + price
     synonymsEn: [sell for, bring in, earn, go for]
     synonymsTr: [satılmak, para etmek, para getirmek, alıcı bulmak]
-    otherSensesTr: [gidip getirmek, getirmek, alıp gelmek]
+    otherSensesTr: [gidip getirmek, getirmek, alıp gelmek, bulup çıkarmak, kazandırmak, belli bir fiyata alıcı bulmak]
   - lemma: vanish
     pos: verb
     in: s8
@@ -88,6 +89,7 @@ keyWords:
     example: The thief ran round the corner and vanished.
     synonymsEn: [disappear, fade, melt away, die out]
     synonymsTr: [yok olmak, kaybolmak, gözden kaybolmak, yitmek]
+    otherSensesTr: [yavaşça kaybolmak, dağılıp gitmek, buharlaşmak]
   - lemma: exaggerate
     pos: verb
     in: s9
@@ -96,6 +98,7 @@ keyWords:
     example: Advertisements often exaggerate the benefits of vitamins.
     synonymsEn: [overstate, inflate, magnify, embellish]
     synonymsTr: [büyütmek, şişirmek, mübalağa etmek]
+    otherSensesTr: [süsleyip abartmak]
   - lemma: bankrupt
     pos: adjective
     in: s10
@@ -114,7 +117,7 @@ keyWords:
     pattern: be confined to A
     synonymsEn: [limit, restrict, constrain, contain]
     synonymsTr: [sınırlamak, kısıtlamak, sınırlandırmak]
-    otherSensesTr: [hapsetmek, kapatmak]
+    otherSensesTr: [hapsetmek, kapatmak, tutmak, dizginlemek]
   - lemma: prosperous
     pos: adjective
     in: s11
@@ -122,7 +125,7 @@ keyWords:
     example: The silk trade made Bursa a prosperous city.
     synonymsEn: [wealthy, rich, affluent, well-off, thriving]
     synonymsTr: [zengin, müreffeh, hâli vakti yerinde, gönençli]
-    otherSensesTr: [başarılı]
+    otherSensesTr: [başarılı, gelişen, kazançlı, kârlı]
   - lemma: back out of
     pos: phrasal verb
     in: s12
@@ -142,7 +145,7 @@ keyWords:
     pattern: a quarrel with A over B
     synonymsEn: [argument, dispute, row, disagreement]
     synonymsTr: [tartışma, çekişme, anlaşmazlık, münakaşa]
-    otherSensesTr: [kavga etmek, tartışmak]
+    otherSensesTr: [kavga etmek, tartışmak, itiraz]
   - lemma: greed
     pos: noun
     in: s14

@@ -65,12 +65,12 @@ keyWords:
     pos: verb
     in: s2
     form: urged
-    tr: ısrarla öğütlemek
+    tr: ısrarla tavsiye etmek
     example: Doctors urge older people to stay indoors during heatwaves.
     pattern: urge A to do
     synonymsEn: [encourage, press, advise, persuade, call on]
     synonymsTr: [teşvik etmek, ısrar etmek, çağrıda bulunmak, tavsiye etmek]
-    otherSensesTr: [dürtü, güçlü istek, zorlamak]
+    otherSensesTr: [dürtü, güçlü istek, zorlamak, yüreklendirmek, önermek, sıkıştırmak, ısrarla öğütlemek]
   - lemma: flawed
     pos: adjective
     in: s3
@@ -78,6 +78,7 @@ keyWords:
     example: The survey was flawed because it included only men.
     synonymsEn: [faulty, defective, unsound, imperfect]
     synonymsTr: [hatalı, sakat, eksik, sorunlu]
+    otherSensesTr: [çürük]
   - lemma: distinguish
     pos: verb
     in: s4
@@ -86,7 +87,7 @@ keyWords:
     pattern: distinguish between A and B
     synonymsEn: [tell apart, differentiate, discriminate, separate]
     synonymsTr: [ayırmak, ayrım yapmak, farkını görmek]
-    otherSensesTr: [seçmek, farklı kılmak, sivrilmek]
+    otherSensesTr: [seçmek, farklı kılmak, sivrilmek, fark etmek, tanımak, ayrıştırmak, algılamak]
   - lemma: admittedly
     pos: adverb
     in: s6
@@ -95,6 +96,7 @@ keyWords:
     example: Admittedly, the flat is small, but it is close to the station.
     synonymsEn: [granted, it is true that, to be sure]
     synonymsTr: [gerçi, doğrusu, itiraf etmek gerekir ki, kuşkusuz]
+    otherSensesTr: [aslında, açıkçası]
   - lemma: comparable
     pos: adjective
     in: s7
@@ -103,6 +105,7 @@ keyWords:
     pattern: comparable to A
     synonymsEn: [similar, equivalent, equal, alike]
     synonymsTr: [denk, eş değer, kıyaslanabilir, karşılaştırılabilir]
+    otherSensesTr: [yakın, eşit, orantılı, andıran]
   - lemma: enhance
     pos: verb
     in: s9
@@ -111,6 +114,7 @@ keyWords:
     example: A little lemon enhances the flavour of the soup.
     synonymsEn: [improve, boost, strengthen, increase, amplify]
     synonymsTr: [güçlendirmek, iyileştirmek, yükseltmek, zenginleştirmek]
+    otherSensesTr: [büyütmek, pekiştirmek, takviye etmek]
   - lemma: controversial
     pos: adjective
     in: s10
@@ -125,7 +129,7 @@ keyWords:
     example: She acquired her business skills in the family shop.
     synonymsEn: [gain, obtain, pick up, learn, get]
     synonymsTr: [kazanmak, elde etmek, öğrenmek]
-    otherSensesTr: [satın almak, devralmak]
+    otherSensesTr: [satın almak, devralmak, almak, temin etmek, sağlamak, bünyesine katmak, sahip olmak]
   - lemma: exposure
     pos: noun
     in: s12

@@ -48,12 +48,12 @@ keyWords:
   - lemma: devote
     pos: verb
     in: s2
-    tr: ayırmak
+    tr: adamak, tahsis etmek
     example: The newspaper devoted six pages to the election.
     pattern: devote A to B
     synonymsEn: [dedicate, allocate, commit, set aside]
     synonymsTr: [tahsis etmek, harcamak, vermek]
-    otherSensesTr: [adamak, vakfetmek]
+    otherSensesTr: [adamak, vakfetmek, feda etmek, ayırmak]
   - lemma: thus
     pos: linker
     in: s2
@@ -61,7 +61,7 @@ keyWords:
     example: Cold air is heavier than warm air and thus sinks to the floor.
     synonymsEn: [therefore, consequently, hence, so, as a result, accordingly]
     synonymsTr: [bu yüzden, bundan dolayı, sonuç olarak, böylece]
-    otherSensesTr: [bu şekilde, böyle]
+    otherSensesTr: [bu şekilde, böyle, bu yolla, buna göre, örneğin, ki bu yolla, ki buna göre]
   - lemma: soar
     pos: verb
     in: s2
@@ -69,7 +69,7 @@ keyWords:
     example: Demand for fans soared during the hot summer.
     synonymsEn: [rocket, surge, shoot up, climb, escalate]
     synonymsTr: [hızla artmak, tırmanmak, tavan yapmak, yükselmek]
-    otherSensesTr: [süzülmek, yüksekten uçmak]
+    otherSensesTr: [süzülmek, yüksekten uçmak, artmak, uçmak]
   - lemma: exceed
     pos: verb
     in: s2
@@ -78,6 +78,7 @@ keyWords:
     example: Your luggage must not exceed twenty kilograms.
     synonymsEn: [surpass, go beyond, top, outstrip]
     synonymsTr: [geçmek, üzerine çıkmak, fazla olmak, geride bırakmak]
+    otherSensesTr: [sayıca fazla olmak, ağır basmak, gölgede bırakmak]
   - lemma: wealthy
     pos: adjective
     in: s4
@@ -85,6 +86,7 @@ keyWords:
     example: The hospital was founded by a wealthy widow.
     synonymsEn: [rich, affluent, well-off, prosperous]
     synonymsTr: [zengin, hâli vakti yerinde, servet sahibi, paralı]
+    otherSensesTr: [refah içinde]
   - lemma: erode
     pos: verb
     in: s6
@@ -93,7 +95,7 @@ keyWords:
     example: Rising costs have eroded the company’s profits.
     synonymsEn: [wear away, eat into, undermine, reduce, weaken]
     synonymsTr: [eritmek, yıpratmak, zayıflatmak, azaltmak, kemirmek]
-    otherSensesTr: [erozyona uğratmak, aşınmak]
+    otherSensesTr: [erozyona uğratmak, aşınmak, baltalamak, ufalanmak, zayıflamak, giderek azalmak, oymak]
   - lemma: asset
     pos: noun
     in: s6
@@ -102,7 +104,7 @@ keyWords:
     example: The firm sold its land and other assets to pay its debts.
     synonymsEn: [possession, property, holding, resource]
     synonymsTr: [mal, mülk, kıymet, servet]
-    otherSensesTr: [değerli özellik, avantaj, kazanç]
+    otherSensesTr: [değerli özellik, avantaj, kazanç, kaynak, mallar]
   - lemma: in the long run
     pos: adverb
     in: s6
@@ -117,7 +119,7 @@ keyWords:
     example: Old habits cannot be changed overnight.
     synonymsEn: [suddenly, instantly, immediately, abruptly]
     synonymsTr: [bir anda, aniden, akşamdan sabaha, birdenbire]
-    otherSensesTr: [gece boyunca, geceleyin, bir gecelik]
+    otherSensesTr: [gece boyunca, geceleyin, bir gecelik, hemen, hızla]
   - lemma: compensate
     pos: verb
     in: s10
@@ -126,7 +128,7 @@ keyWords:
     pattern: compensate A for B
     synonymsEn: [make up for, repay, reimburse, offset]
     synonymsTr: [tazmin etmek, karşılamak, tazminat ödemek, gidermek]
-    otherSensesTr: [dengelemek, ücret ödemek]
+    otherSensesTr: [dengelemek, ücret ödemek, ödemek, denkleştirmek]
 questions:
   q1:
     ask: According to the passage, poorer families can face higher inflation than the official rate because

@@ -80,7 +80,7 @@ keyWords:
     example: The empty boat drifted slowly towards the rocks.
     synonymsEn: [float, wander, be carried]
     synonymsTr: [akıntıya kapılmak, kaymak, savrulmak]
-    otherSensesTr: [amaçsızca dolaşmak, uzaklaşmak, kar yığını]
+    otherSensesTr: [amaçsızca dolaşmak, uzaklaşmak, kar yığını, başıboş dolaşmak, dolaşmak, su üstünde yüzmek, birikmek]
   - lemma: assemble
     pos: verb
     in: s4
@@ -89,7 +89,7 @@ keyWords:
     example: The lawyers spent months assembling the facts of the case.
     synonymsEn: [gather, collect, compile, put together, accumulate]
     synonymsTr: [derlemek, biriktirmek, birleştirmek]
-    otherSensesTr: [monte etmek, kurmak, toplanmak]
+    otherSensesTr: [monte etmek, kurmak, toplanmak, bir araya gelmek, inşa etmek, oluşturmak, parça parça toplamak]
   - lemma: identical
     pos: adjective
     in: s5
@@ -99,7 +99,7 @@ keyWords:
     pattern: identical to A
     synonymsEn: [same, matching, alike, indistinguishable]
     synonymsTr: [aynı, tıpatıp aynı, eş, farksız]
-    otherSensesTr: [tek yumurta]
+    otherSensesTr: [tek yumurta, eşit, eş değer]
   - lemma: hostile
     pos: adjective
     in: s7
@@ -108,7 +108,7 @@ keyWords:
     pattern: hostile to/towards A
     synonymsEn: [unfriendly, aggressive, opposed, antagonistic]
     synonymsTr: [hasmane, saldırgan, karşıt, düşman]
-    otherSensesTr: [elverişsiz, çetin]
+    otherSensesTr: [elverişsiz, çetin, olumsuz, zorlu]
   - lemma: supposedly
     pos: adverb
     in: s8
@@ -116,6 +116,7 @@ keyWords:
     example: This supposedly waterproof coat let in the rain at once.
     synonymsEn: [allegedly, reportedly, apparently, ostensibly]
     synonymsTr: [iddiaya göre, söylendiğine göre, sözüm ona]
+    otherSensesTr: [kâğıt üzerinde, herhâlde]
   - lemma: prejudice
     pos: noun
     in: s9
@@ -124,7 +125,7 @@ keyWords:
     pattern: prejudice against A
     synonymsEn: [bias, intolerance, preconception, discrimination]
     synonymsTr: [peşin hüküm, taraflılık, yanlılık]
-    otherSensesTr: [zarar]
+    otherSensesTr: [zarar, ayrımcılık]
   - lemma: expedition
     pos: noun
     in: s11
@@ -133,6 +134,7 @@ keyWords:
     pattern: an expedition to A
     synonymsEn: [journey, voyage, mission, exploration]
     synonymsTr: [sefer, araştırma gezisi, keşif yolculuğu, yolculuk]
+    otherSensesTr: [deniz yolculuğu]
   - lemma: bring about
     pos: phrasal verb
     in: s15
@@ -141,7 +143,7 @@ keyWords:
     example: The railway brought about great changes in country life.
     synonymsEn: [cause, lead to, produce, result in, give rise to]
     synonymsTr: [neden olmak, sebep olmak, meydana getirmek, doğurmak, sonuçlanmak]
-    otherSensesTr: [gerçekleştirmek, sağlamak]
+    otherSensesTr: [gerçekleştirmek, sağlamak, ile sonuçlanmak, tetiklemek, oluşturmak, başlatmak]
   - lemma: approximately
     pos: adverb
     in: s16
@@ -149,6 +151,7 @@ keyWords:
     example: The flight takes approximately four hours.
     synonymsEn: [roughly, about, around, nearly]
     synonymsTr: [aşağı yukarı, yaklaşık, takriben, hemen hemen]
+    otherSensesTr: [neredeyse]
 questions:
   q1:
     ask: Why was the small reptile important to Wegener’s argument?

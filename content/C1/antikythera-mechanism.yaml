@@ -72,7 +72,7 @@ keyWords:
     pattern: retrieve A from B
     synonymsEn: [recover, salvage, rescue, get back]
     synonymsTr: [çıkarmak, kurtarmak, geri getirmek, geri kazanmak]
-    otherSensesTr: [erişmek, hatırlamak, telafi etmek]
+    otherSensesTr: [erişmek, hatırlamak, telafi etmek, almak, getirmek]
   - lemma: embedded
     pos: adjective
     in: s2
@@ -89,6 +89,7 @@ keyWords:
     example: One warm winter may be an anomaly, but ten suggest a trend.
     synonymsEn: [irregularity, oddity, exception, abnormality]
     synonymsTr: [anormallik, sapma, istisna, kural dışılık, tuhaflık]
+    otherSensesTr: [tutarsızlık, çarpıklık, kusur]
   - lemma: painstaking
     pos: adjective
     in: s4
@@ -96,6 +97,7 @@ keyWords:
     example: The mosaic was restored after years of painstaking work.
     synonymsEn: [meticulous, thorough, careful, laborious]
     synonymsTr: [özenli, zahmetli, dikkatli, kılı kırk yaran]
+    otherSensesTr: [ayrıntılı, eksiksiz, incelikli, hassas, külfetli]
   - lemma: rule out
     pos: phrasal verb
     in: s4
@@ -104,6 +106,7 @@ keyWords:
     example: Blood tests ruled out an infection.
     synonymsEn: [exclude, eliminate, dismiss, preclude]
     synonymsTr: [dışlamak, reddetmek, olanaksız kılmak, saf dışı bırakmak]
+    otherSensesTr: [bir kenara bırakmak, ortadan kaldırmak, bertaraf etmek]
   - lemma: brittle
     pos: adjective
     in: s4
@@ -111,6 +114,7 @@ keyWords:
     example: Old paper becomes so brittle that it cracks when folded.
     synonymsEn: [fragile, breakable, delicate, crumbly]
     synonymsTr: [gevrek, kolay kırılan, narin, dayanıksız]
+    otherSensesTr: [gergin, hassas]
   - lemma: decipher
     pos: verb
     in: s5
@@ -118,6 +122,7 @@ keyWords:
     example: Nobody has yet deciphered the script of the Indus cities.
     synonymsEn: [decode, interpret, work out, make out]
     synonymsTr: [çözmek, yazıyı sökmek, deşifre etmek, sökmek, şifresini çözmek]
+    otherSensesTr: [anlamak, yorumlamak]
   - lemma: discard
     pos: verb
     in: s13
@@ -125,6 +130,7 @@ keyWords:
     example: Millions of working phones are discarded every year.
     synonymsEn: [throw away, dispose of, get rid of, abandon]
     synonymsTr: [çöpe atmak, ıskartaya çıkarmak, bir kenara bırakmak, gözden çıkarmak]
+    otherSensesTr: [bırakmak, vazgeçmek, reddetmek, dışarı atmak, çıkarmak]
   - lemma: ingenious
     pos: adjective
     in: s8
@@ -132,6 +138,7 @@ keyWords:
     example: The villagers found an ingenious way of collecting water from fog.
     synonymsEn: [clever, inventive, brilliant, imaginative]
     synonymsTr: [ustaca, yaratıcı, akıllıca, hünerli]
+    otherSensesTr: [becerikli, usta, kurnazca]
   - lemma: alternately
     pos: adverb
     in: s9
@@ -139,6 +146,7 @@ keyWords:
     example: The metal is alternately heated and cooled to make it stronger.
     synonymsEn: [in turn, by turns, one after the other]
     synonymsTr: [sırayla, nöbetleşe, art arda]
+    otherSensesTr: [bunun yerine]
   - lemma: draw on
     pos: phrasal verb
     in: s10
@@ -147,15 +155,16 @@ keyWords:
     example: The novel draws on the author’s years as a ship’s doctor.
     synonymsEn: [use, make use of, rely on, exploit, harness]
     synonymsTr: [faydalanmak, beslenmek, dayanmak, başvurmak, kullanmak]
-    otherSensesTr: [yaklaşmak]
+    otherSensesTr: [yaklaşmak, çare olarak başvurmak, giymek]
   - lemma: predecessor
     pos: noun
     in: s13
     form: predecessors
-    tr: öncel, önceki örnek
+    tr: selef, bir önceki
     example: The new telescope is ten times as powerful as its predecessor.
     synonymsEn: [forerunner, precursor, ancestor]
     synonymsTr: [selef, öncü, ata, öncül]
+    otherSensesTr: [öncel, önceki örnek]
 questions:
   q1:
     ask: Why did some people doubt that the object belonged to the ship?

@@ -69,14 +69,15 @@ keyWords:
     pattern: render A into B
     synonymsEn: [translate, put, convert, express]
     synonymsTr: [tercüme etmek, dile çevirmek, ifade etmek]
-    otherSensesTr: [kılmak, duruma getirmek, sunmak, vermek]
+    otherSensesTr: [kılmak, duruma getirmek, sunmak, vermek, betimlemek, resmetmek, yorumlamak, sağlamak, dönüştürmek, eritmek, çalmak, yapmak]
   - lemma: pragmatic
     pos: adjective
     in: s3
-    tr: uygulamaya dönük, faydacı
+    tr: pragmatik, faydacı
     example: The two parties cooperated for purely pragmatic reasons.
     synonymsEn: [practical, realistic, down-to-earth, utilitarian]
     synonymsTr: [pratik, yararcı, gerçekçi, pragmatik]
+    otherSensesTr: [akılcı, mantıklı, uygulamaya dönük]
   - lemma: revenue
     pos: noun
     in: s4
@@ -92,6 +93,7 @@ keyWords:
     example: A single photograph was enough to refute his claim.
     synonymsEn: [disprove, rebut, debunk, contradict]
     synonymsTr: [yanlışlığını kanıtlamak, yalanlamak, aksini ispatlamak, reddetmek]
+    otherSensesTr: [asılsızlığını göstermek, yadsımak, inkâr etmek]
   - lemma: legitimacy
     pos: noun
     in: s5
@@ -106,7 +108,7 @@ keyWords:
     example: Small businesses flourished once the railway arrived.
     synonymsEn: [thrive, prosper, boom, blossom]
     synonymsTr: [büyümek, canlanmak, parlamak, ilerlemek]
-    otherSensesTr: [sallamak, gösterişli hareket]
+    otherSensesTr: [sallamak, gösterişli hareket, yükselmek]
   - lemma: patron
     pos: noun
     in: s8
@@ -123,6 +125,7 @@ keyWords:
     example: The hospital struggled to procure enough oxygen.
     synonymsEn: [obtain, acquire, get hold of, secure]
     synonymsTr: [tedarik etmek, edinmek, elde etmek, sağlamak, bulmak]
+    otherSensesTr: [almak, satın almak, kazanmak]
   - lemma: literal
     pos: adjective
     in: s10
@@ -130,7 +133,7 @@ keyWords:
     example: A literal translation of the idiom would make no sense.
     synonymsEn: [word-for-word, verbatim, exact, faithful]
     synonymsTr: [kelimesi kelimesine, harfi harfine, bire bir]
-    otherSensesTr: [gerçek anlamda, mecazi olmayan]
+    otherSensesTr: [gerçek anlamda, mecazi olmayan, gerçek, düz, sadık, birbirinin aynısı]
   - lemma: intermediary
     pos: noun
     in: s11
@@ -143,11 +146,11 @@ keyWords:
     pos: verb
     in: s12
     form: commissioned
-    tr: ısmarlamak
+    tr: sipariş etmek, yaptırmak
     example: The city commissioned a statue for the main square.
     synonymsEn: [order, request, contract, engage]
     synonymsTr: [sipariş etmek, yaptırmak, sipariş vermek, görevlendirmek]
-    otherSensesTr: [komisyon, kurul, hizmete sokmak]
+    otherSensesTr: [komisyon, kurul, hizmete sokmak, atamak, görev vermek, ısmarlamak]
   - lemma: dwindle
     pos: verb
     in: s14
@@ -156,6 +159,7 @@ keyWords:
     example: The village’s population has dwindled to fifty.
     synonymsEn: [diminish, shrink, decline, wane, decrease]
     synonymsTr: [azalmak, küçülmek, eksilmek, erimek, gerilemek]
+    otherSensesTr: [zayıflamak, daralmak, yavaşça kaybolmak, tükenmek]
 questions:
   q1:
     ask: What does the writer indicate about the story of the caliph’s dream?

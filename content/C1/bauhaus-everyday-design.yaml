@@ -64,6 +64,7 @@ keyWords:
     example: Modern hearing aids are small and unobtrusive.
     synonymsEn: [inconspicuous, discreet, unnoticeable, understated]
     synonymsTr: [dikkat çekmeyen, gösterişsiz, fark edilmeyen]
+    otherSensesTr: [zor fark edilen, mütevazı, belli belirsiz, sessiz]
   - lemma: denounce
     pos: verb
     in: s2
@@ -73,7 +74,7 @@ keyWords:
     pattern: denounce A as B
     synonymsEn: [condemn, criticise, attack, deplore]
     synonymsTr: [suçlamak, yermek, itham etmek, eleştirmek]
-    otherSensesTr: [ihbar etmek, ele vermek]
+    otherSensesTr: [ihbar etmek, ele vermek, haber vermek, feshetmek]
   - lemma: artisan
     pos: noun
     in: s3
@@ -88,7 +89,7 @@ keyWords:
     example: After some preliminary training, the volunteers began work.
     synonymsEn: [introductory, preparatory, initial]
     synonymsTr: [ilk, başlangıç, hazırlayıcı]
-    otherSensesTr: [eleme]
+    otherSensesTr: [eleme, geçici, kesin olmayan]
   - lemma: ornament
     pos: noun
     in: s6
@@ -105,7 +106,7 @@ keyWords:
     example: You will need sturdy boots for the mountain path.
     synonymsEn: [strong, robust, solid, durable]
     synonymsTr: [dayanıklı, güçlü, mukavim]
-    otherSensesTr: [gürbüz, kararlı]
+    otherSensesTr: [gürbüz, kararlı, dirençli, sapasağlam, sarsılmaz, dinç]
   - lemma: reportedly
     pos: adverb
     in: s7
@@ -113,14 +114,16 @@ keyWords:
     example: The composer reportedly wrote the song in a single night.
     synonymsEn: [allegedly, supposedly, apparently]
     synonymsTr: [iddiaya göre, rivayete göre, bildirildiğine göre]
+    otherSensesTr: [sözde, güya]
   - lemma: fall short of
     pos: phrasal verb
     in: s8
     form: fell short of
-    tr: gerisinde kalmak, karşılayamamak
+    tr: altında kalmak, karşılayamamak
     example: Ticket sales fell short of the organisers’ expectations.
     synonymsEn: [fail to meet, fail to reach, miss]
     synonymsTr: [yetersiz kalmak, altında kalmak, ulaşamamak]
+    otherSensesTr: [geri kalmak, geride kalmak, yetişememek, gerisinde kalmak]
   - lemma: laboriously
     pos: adverb
     in: s8
@@ -128,6 +131,7 @@ keyWords:
     example: Each stone was laboriously dragged up the hill.
     synonymsEn: [painstakingly, arduously, with great effort]
     synonymsTr: [güçlükle, emek vererek, zar zor]
+    otherSensesTr: [titizlikle]
   - lemma: proclaim
     pos: verb
     in: s10
@@ -136,6 +140,7 @@ keyWords:
     example: The new constitution proclaimed freedom of worship.
     synonymsEn: [declare, announce, profess, assert]
     synonymsTr: [duyurmak, açıklamak, beyan etmek]
+    otherSensesTr: [açığa vurmak, açıkça belirtmek, göstermek, bildirmek]
   - lemma: persecution
     pos: noun
     in: s12
@@ -150,6 +155,7 @@ keyWords:
     example: She won the most coveted prize in architecture.
     synonymsEn: [sought-after, desired, prized]
     synonymsTr: [gözde, imrenilen, rağbet gören, aranan]
+    otherSensesTr: [sevilen, değerli]
 questions:
   q1:
     ask: How had the school’s outlook changed by 1923?

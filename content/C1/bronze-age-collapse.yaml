@@ -73,7 +73,7 @@ keyWords:
     pattern: testify to something
     synonymsEn: [attest, bear witness, demonstrate, bear out]
     synonymsTr: [kanıtlamak, göstermek, şahitlik etmek, doğrulamak]
-    otherSensesTr: [ifade vermek]
+    otherSensesTr: [ifade vermek, kanıt olmak, işaret etmek]
   - lemma: intricate
     pos: adjective
     in: s2
@@ -81,15 +81,16 @@ keyWords:
     example: An intricate network of canals carried water to every field.
     synonymsEn: [complex, complicated, elaborate, sophisticated]
     synonymsTr: [çapraşık, ayrıntılı, incelikli, karışık]
+    otherSensesTr: [ince, birbirine dolaşmış]
   - lemma: disintegrate
     pos: verb
     in: s3
     form: disintegrated
-    tr: dağılmak
+    tr: parçalanmak, dağılmak
     example: The alliance disintegrated as soon as the war was over.
     synonymsEn: [fall apart, break up, collapse, crumble]
     synonymsTr: [parçalanmak, çözülmek, çökmek, yıkılmak]
-    otherSensesTr: [ufalanmak]
+    otherSensesTr: [ufalanmak, dağılıp gitmek, ayrışmak, yok olmak, parçalamak, ayrıştırmak, bozulmak]
   - lemma: upheaval
     pos: noun
     in: s4
@@ -104,7 +105,7 @@ keyWords:
     example: The origins of the custom remain obscure.
     synonymsEn: [unclear, unknown, uncertain, mysterious]
     synonymsTr: [meçhul, muğlak, bilinmeyen, karanlık]
-    otherSensesTr: [anlaşılması güç, gizlemek, örtmek, karmaşık]
+    otherSensesTr: [anlaşılması güç, gizlemek, örtmek, karmaşık, anlaşılmaz, bulanık, gizli, belli belirsiz, ücra, örtük, önemsiz, zor fark edilen, kesin olmayan, soluk, göze batmayan]
   - lemma: impartial
     pos: adjective
     in: s7
@@ -112,6 +113,7 @@ keyWords:
     example: Both sides agreed to accept the decision of an impartial judge.
     synonymsEn: [neutral, unbiased, objective, fair]
     synonymsTr: [yansız, nesnel, adil, ön yargısız]
+    otherSensesTr: [hakkaniyetli]
   - lemma: correspondence
     pos: noun
     in: s10
@@ -120,7 +122,7 @@ keyWords:
     pattern: correspondence with somebody / between A and B
     synonymsEn: [letters, mail, written communication]
     synonymsTr: [mektuplaşma, mektuplar, haberleşme]
-    otherSensesTr: [benzerlik, uygunluk, örtüşme]
+    otherSensesTr: [benzerlik, uygunluk, örtüşme, karşılıklı ilişki]
   - lemma: bear out
     pos: phrasal verb
     in: s10
@@ -137,6 +139,7 @@ keyWords:
     example: The tower was built to withstand violent storms.
     synonymsEn: [resist, endure, survive, bear]
     synonymsTr: [direnmek, karşı koymak, göğüs germek, katlanmak]
+    otherSensesTr: [meydan okumak]
   - lemma: in succession
     pos: adverb
     in: s12
@@ -146,6 +149,7 @@ keyWords:
     pattern: in quick / rapid succession
     synonymsEn: [in a row, consecutively, one after another]
     synonymsTr: [üst üste, peş peşe, arka arkaya]
+    otherSensesTr: [sırayla]
   - lemma: set off
     pos: phrasal verb
     in: s13
@@ -153,7 +157,7 @@ keyWords:
     example: The rise in bread prices set off a wave of protests.
     synonymsEn: [trigger, spark, start, give rise to, cause]
     synonymsTr: [yol açmak, ateşlemek, harekete geçirmek, neden olmak]
-    otherSensesTr: [yola çıkmak, patlatmak]
+    otherSensesTr: [yola çıkmak, patlatmak, çalıştırmak, telafi etmek, koyulmak]
   - lemma: demise
     pos: noun
     in: s14

@@ -71,6 +71,7 @@ keyWords:
     example: Few economists foresaw the crash of 2008.
     synonymsEn: [predict, anticipate, envisage, forecast]
     synonymsTr: [önceden görmek, tahmin etmek, kestirmek, sezmek]
+    otherSensesTr: [beklemek]
   - lemma: intrigue
     pos: verb
     in: s2
@@ -79,7 +80,7 @@ keyWords:
     example: The locked door at the end of the corridor intrigued the children.
     synonymsEn: [fascinate, interest, captivate, puzzle]
     synonymsTr: [ilgisini çekmek, meraklandırmak, cezbetmek]
-    otherSensesTr: [entrika, entrika çevirmek]
+    otherSensesTr: [entrika, entrika çevirmek, ilgi uyandırmak]
   - lemma: peculiar
     pos: adjective
     in: s2
@@ -87,7 +88,7 @@ keyWords:
     example: The water had a peculiar taste, rather like metal.
     synonymsEn: [strange, odd, unusual, curious]
     synonymsTr: [garip, acayip, alışılmadık, sıra dışı]
-    otherSensesTr: [özgü, has]
+    otherSensesTr: [özgü, has, kendine özgü, ayırt edici, özel, olağanüstü]
   - lemma: corresponding
     pos: adjective
     in: s4
@@ -95,7 +96,7 @@ keyWords:
     example: Each key opens the locker with the corresponding number.
     synonymsEn: [matching, equivalent, related, respective]
     synonymsTr: [denk düşen, eşleşen, tekabül eden, uyan]
-    otherSensesTr: [yazışan]
+    otherSensesTr: [yazışan, benzer, eş değer, orantılı, uygun]
   - lemma: incorporate
     pos: verb
     in: s7
@@ -105,7 +106,7 @@ keyWords:
     pattern: incorporate A into B
     synonymsEn: [include, integrate, absorb, take in]
     synonymsTr: [dâhil etmek, içine almak, eklemek, birleştirmek]
-    otherSensesTr: [şirketleştirmek, içermek]
+    otherSensesTr: [şirketleştirmek, içermek, barındırmak, bir araya getirmek]
   - lemma: intruder
     pos: noun
     in: s7
@@ -114,6 +115,7 @@ keyWords:
     example: The dog barked at an intruder in the garden.
     synonymsEn: [invader, trespasser, interloper, burglar]
     synonymsTr: [izinsiz giren, istilacı, saldırgan, işgalci]
+    otherSensesTr: [yabancı]
   - lemma: fend off
     pos: phrasal verb
     in: s8
@@ -121,6 +123,7 @@ keyWords:
     example: The plant makes a bitter chemical to fend off insects.
     synonymsEn: [ward off, repel, fight off, stave off, deflect]
     synonymsTr: [püskürtmek, uzak tutmak, defetmek, savmak]
+    otherSensesTr: [bertaraf etmek, önlemek, geçiştirmek]
   - lemma: hitherto
     pos: adverb
     in: s10
@@ -128,6 +131,7 @@ keyWords:
     example: The telescope revealed moons that had hitherto been invisible.
     synonymsEn: [until then, previously, until now, formerly]
     synonymsTr: [şimdiye dek, o güne kadar, daha önce, bugüne değin]
+    otherSensesTr: [önceden, şimdilik]
   - lemma: versatile
     pos: adjective
     in: s11
@@ -135,6 +139,7 @@ keyWords:
     example: Bamboo is a versatile material, used for everything from bridges to socks.
     synonymsEn: [adaptable, flexible, multi-purpose, all-round]
     synonymsTr: [çok amaçlı, kullanışlı, esnek, çok işlevli]
+    otherSensesTr: [becerikli, hünerli]
   - lemma: pave the way for
     pos: verb
     in: s11
@@ -143,6 +148,7 @@ keyWords:
     example: The ceasefire paved the way for peace talks.
     synonymsEn: [lead to, make possible, prepare for, usher in, enable]
     synonymsTr: [zemin hazırlamak, yolunu açmak, olanak sağlamak, kapı aralamak]
+    otherSensesTr: [olanak tanımak]
   - lemma: inadvertently
     pos: adverb
     in: s12
@@ -150,6 +156,7 @@ keyWords:
     example: I inadvertently sent the message to the whole office.
     synonymsEn: [accidentally, unintentionally, unwittingly, by mistake]
     synonymsTr: [kazara, farkında olmadan, bilmeden, sehven]
+    otherSensesTr: [dikkatsizlikle]
   - lemma: contentious
     pos: adjective
     in: s12

@@ -67,11 +67,12 @@ keyWords:
     pos: verb
     in: s2
     form: inferred
-    tr: sonucunu çıkarmak
+    tr: çıkarım yapmak, sonucunu çıkarmak
     example: From the wet pavement, she inferred that it had rained overnight.
     pattern: infer A from B
     synonymsEn: [deduce, conclude, gather, reason]
     synonymsTr: [çıkarım yapmak, sonucuna varmak, anlamak]
+    otherSensesTr: [anlam çıkarmak, tahmin etmek]
   - lemma: discrepancy
     pos: noun
     in: s3
@@ -80,6 +81,7 @@ keyWords:
     pattern: a discrepancy between A and B
     synonymsEn: [inconsistency, mismatch, disparity, difference]
     synonymsTr: [uyuşmazlık, çelişki, fark, uyumsuzluk]
+    otherSensesTr: [aykırılık, eşitsizlik, açık, anlaşmazlık]
   - lemma: meticulous
     pos: adjective
     in: s4
@@ -87,6 +89,7 @@ keyWords:
     example: The captain kept meticulous records of every voyage.
     synonymsEn: [careful, thorough, painstaking, scrupulous]
     synonymsTr: [özenli, dikkatli, kılı kırk yaran, itinalı]
+    otherSensesTr: [hassas, ayrıntılı, eksiksiz, emek isteyen, incelikli, ince, kusursuz]
   - lemma: luminous
     pos: adjective
     in: s5
@@ -94,6 +97,7 @@ keyWords:
     example: The divers were surrounded by tiny luminous creatures.
     synonymsEn: [shining, glowing, bright, radiant]
     synonymsTr: [parlak, ışıklı, ışıltılı, aydınlık]
+    otherSensesTr: [canlı, göz alıcı]
   - lemma: periphery
     pos: noun
     in: s5
@@ -102,6 +106,7 @@ keyWords:
     pattern: on the periphery of A
     synonymsEn: [edge, fringe, margin, outskirts]
     synonymsTr: [çevre, kenar, dış sınır]
+    otherSensesTr: [sınır bölgesi]
   - lemma: corroborate
     pos: verb
     in: s7
@@ -110,6 +115,7 @@ keyWords:
     example: Two neighbours corroborated the driver’s account of the crash.
     synonymsEn: [confirm, verify, bear out, support, substantiate]
     synonymsTr: [teyit etmek, desteklemek, kanıtlamak]
+    otherSensesTr: [pekiştirmek, güçlendirmek, onaylamak, tanıklık etmek, kanıt olmak, haklı çıkarmak]
   - lemma: deflect
     pos: verb
     in: s8
@@ -118,7 +124,7 @@ keyWords:
     example: The Earth’s magnetic field deflects charged particles from the Sun.
     synonymsEn: [divert, bend, turn aside, redirect]
     synonymsTr: [yönünü değiştirmek, bükmek, çevirmek]
-    otherSensesTr: [savuşturmak]
+    otherSensesTr: [savuşturmak, uzaklaştırmak, yönlendirmek, sapmak, sektirmek, atlatmak]
   - lemma: collide
     pos: verb
     in: s9
@@ -128,7 +134,7 @@ keyWords:
     pattern: collide with A
     synonymsEn: [crash, hit, smash into]
     synonymsTr: [çarpmak, toslamak, birbirine girmek]
-    otherSensesTr: [çatışmak, ters düşmek]
+    otherSensesTr: [çatışmak, ters düşmek, ile çelişmek, çelişmek]
   - lemma: bulk
     pos: noun
     in: s10
@@ -137,7 +143,7 @@ keyWords:
     pattern: the bulk of A
     synonymsEn: [majority, greater part, most]
     synonymsTr: [çoğunluk, büyük kısım, ana bölüm]
-    otherSensesTr: [hacim, cüsse, yığın]
+    otherSensesTr: [hacim, cüsse, yığın, ağırlık]
   - lemma: nonetheless
     pos: linker
     in: s12
@@ -145,6 +151,7 @@ keyWords:
     example: The route was dangerous; nonetheless, traders used it for centuries.
     synonymsEn: [nevertheless, even so, still, however, yet]
     synonymsTr: [buna rağmen, bununla birlikte, buna karşın, ancak]
+    otherSensesTr: [ama, fakat, olsa da]
   - lemma: elusive
     pos: adjective
     in: s12
@@ -152,7 +159,7 @@ keyWords:
     example: A cure for the common cold has proved elusive.
     synonymsEn: [hard to find, evasive, slippery]
     synonymsTr: [yakalanması zor, ulaşılması güç, kaçak]
-    otherSensesTr: [anlaşılması zor, tanımlanması güç]
+    otherSensesTr: [anlaşılması zor, tanımlanması güç, anlaşılmaz, muğlak, belirsiz, zor fark edilen]
   - lemma: for the present
     pos: adverb
     in: s15

@@ -89,6 +89,7 @@ keyWords:
     example: A series of small tremors preceded the eruption.
     synonymsEn: [come before, predate, antedate, lead up to]
     synonymsTr: [önce olmak, öncesinde yaşanmak, önden gitmek, öncelemek]
+    otherSensesTr: [-den öncesine uzanmak, daha eski olmak]
   - lemma: unprecedented
     pos: adjective
     in: s6
@@ -96,6 +97,7 @@ keyWords:
     example: The fires caused destruction on an unprecedented scale.
     synonymsEn: [unparalleled, unheard-of, unmatched, exceptional]
     synonymsTr: [eşi görülmemiş, emsalsiz, eşsiz, görülmedik]
+    otherSensesTr: [olağanüstü, alışılmadık]
   - lemma: liability
     pos: noun
     in: s8
@@ -112,7 +114,7 @@ keyWords:
     example: She reared four children on a nurse’s salary.
     synonymsEn: [bring up, raise, nurture, care for]
     synonymsTr: [bakmak, beslemek, terbiye etmek]
-    otherSensesTr: [arka, şaha kalkmak]
+    otherSensesTr: [arka, şaha kalkmak, yükselmek, kaldırmak, dikmek]
   - lemma: entail
     pos: verb
     in: s8
@@ -121,6 +123,7 @@ keyWords:
     example: The job entails a great deal of travel.
     synonymsEn: [involve, require, necessitate, demand]
     synonymsTr: [beraberinde getirmek, zorunlu kılmak, içermek, yol açmak]
+    otherSensesTr: [neden olmak, doğurmak, anlamına gelmek, getirmek, şart koşmak]
   - lemma: dependant
     pos: noun
     in: s11
@@ -140,20 +143,20 @@ keyWords:
     pos: phrasal verb
     in: s12
     form: pays off
-    tr: karşılığını vermek
+    tr: meyvesini vermek, işe yaramak
     example: Years of practice paid off when she won the competition.
     synonymsEn: [bear fruit, succeed, be worthwhile, work]
     synonymsTr: [meyvesini vermek, işe yaramak, sonuç vermek, kazandırmak]
-    otherSensesTr: [borcu kapatmak, rüşvet vermek]
+    otherSensesTr: [borcu kapatmak, rüşvet vermek, karşılığını vermek, kapatmak]
   - lemma: level off
     pos: phrasal verb
     in: s14
-    tr: sabitlenmek, durulmak
+    tr: yatay seyretmek, sabitlenmek
     example: House prices levelled off after rising for a decade.
     pattern: level off at A
     synonymsEn: [stabilise, plateau, flatten out, settle]
     synonymsTr: [yatay seyretmek, dengelenmek, istikrar kazanmak, sabit kalmak]
-    otherSensesTr: [düzlemek]
+    otherSensesTr: [düzlemek, durulmak]
   - lemma: subsidy
     pos: noun
     in: s15

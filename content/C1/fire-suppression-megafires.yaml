@@ -66,7 +66,7 @@ keyWords:
     example: Civil war ravaged the country for more than a decade.
     synonymsEn: [devastate, destroy, ruin, lay waste]
     synonymsTr: [yakıp yıkmak, tahrip etmek, mahvetmek]
-    otherSensesTr: [yağmalamak]
+    otherSensesTr: [yağmalamak, yıkmak, yok etmek, yerle bir etmek, zarar vermek]
   - lemma: recurrence
     pos: noun
     in: s1
@@ -92,7 +92,7 @@ keyWords:
     example: A spark from the engine ignited the dry grass.
     synonymsEn: [set alight, light, kindle, set fire to]
     synonymsTr: [ateşlemek, yakmak, ateşe vermek]
-    otherSensesTr: [tutuşmak, alevlendirmek, tetiklemek]
+    otherSensesTr: [tutuşmak, alevlendirmek, tetiklemek, başlatmak, yanmak, harekete geçirmek]
   - lemma: unscathed
     pos: adjective
     in: s6
@@ -100,6 +100,7 @@ keyWords:
     example: The old mosque came through the earthquake unscathed.
     synonymsEn: [unharmed, undamaged, intact, unhurt]
     synonymsTr: [sapasağlam, yara almamış, sağ salim]
+    otherSensesTr: [sağlam, etkilenmeyen, el değmemiş]
   - lemma: suppress
     pos: verb
     in: s7
@@ -108,24 +109,24 @@ keyWords:
     example: Sprinklers suppressed the flames before they reached the roof.
     synonymsEn: [put down, extinguish, quell, stifle, restrain]
     synonymsTr: [söndürmek, durdurmak, önlemek, baskılamak]
-    otherSensesTr: [gizlemek, örtbas etmek]
+    otherSensesTr: [gizlemek, örtbas etmek, dizginlemek, engellemek, boğmak, saklamak, yasaklamak, tutmak]
   - lemma: debris
     pos: noun
     in: s7
-    tr: döküntü
+    tr: döküntü, enkaz
     example: After the storm, the paths were covered in leaves and other debris.
     synonymsEn: [litter, remains, waste, wreckage]
     synonymsTr: [kalıntı, artık, süprüntü]
-    otherSensesTr: [enkaz, moloz]
+    otherSensesTr: [enkaz, moloz, kalıntılar, kırıntı, tortu, kırık parça]
   - lemma: aggravate
     pos: verb
     in: s9
     form: aggravated
-    tr: ağırlaştırmak
+    tr: kötüleştirmek, ağırlaştırmak
     example: Running on hard roads aggravated her knee injury.
     synonymsEn: [worsen, exacerbate, intensify, compound]
     synonymsTr: [kötüleştirmek, şiddetlendirmek, azdırmak, artırmak]
-    otherSensesTr: [sinirlendirmek, kızdırmak]
+    otherSensesTr: [sinirlendirmek, kızdırmak, büyütmek, daha kötü hâle getirmek]
   - lemma: flammable
     pos: adjective
     in: s9
@@ -140,7 +141,7 @@ keyWords:
     example: The wind blew fiercely all night and tore tiles from the roof.
     synonymsEn: [violently, intensely, furiously, ferociously]
     synonymsTr: [şiddetli biçimde, kıyasıya, sertçe]
-    otherSensesTr: [öfkeyle, son derece]
+    otherSensesTr: [öfkeyle, son derece, yoğun biçimde]
   - lemma: resort to
     pos: phrasal verb
     in: s11
@@ -149,6 +150,7 @@ keyWords:
     pattern: resort to doing A
     synonymsEn: [turn to, fall back on, have recourse to]
     synonymsTr: [başvurmak, yoluna gitmek, medet ummak]
+    otherSensesTr: [çaresiz kalınca başvurmak, yararlanmak]
   - lemma: ruinous
     pos: adjective
     in: s13
@@ -157,7 +159,7 @@ keyWords:
     pattern: ruinous for A
     synonymsEn: [disastrous, devastating, catastrophic, destructive]
     synonymsTr: [feci, mahvedici, felaket getiren]
-    otherSensesTr: [harap, aşırı pahalı]
+    otherSensesTr: [harap, aşırı pahalı, felaket boyutunda, zararlı, pahalı, ölümcül, perişan]
 questions:
   q1:
     ask: What was the effect of the frequent fires of the past on dry pine forests?

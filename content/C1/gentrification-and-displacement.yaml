@@ -49,6 +49,7 @@ keyWords:
     example: Private schools are concentrated in the more affluent suburbs.
     synonymsEn: [wealthy, rich, prosperous, well-off]
     synonymsTr: [zengin, hâli vakti yerinde, müreffeh]
+    otherSensesTr: [refah içinde, bol]
   - lemma: renovation
     pos: noun
     in: s2
@@ -63,7 +64,7 @@ keyWords:
     example: Pigeons nest in the derelict mill by the river.
     synonymsEn: [abandoned, dilapidated, run-down, disused]
     synonymsTr: [harap, yıkık dökük, sahipsiz, bakımsız]
-    otherSensesTr: [ihmalkâr]
+    otherSensesTr: [ihmalkâr, artık kullanılmayan]
   - lemma: oust
     pos: verb
     in: s2
@@ -72,7 +73,7 @@ keyWords:
     pattern: oust A from B
     synonymsEn: [drive out, displace, expel, force out]
     synonymsTr: [kovmak, çıkarmak, uzaklaştırmak]
-    otherSensesTr: [devirmek, görevden almak]
+    otherSensesTr: [devirmek, görevden almak, dışarı atmak, atmak, sürmek, yerini almak]
   - lemma: substantiate
     pos: verb
     in: s3
@@ -80,13 +81,15 @@ keyWords:
     example: The journalist had no documents to substantiate her claims.
     synonymsEn: [prove, confirm, corroborate, verify, back up]
     synonymsTr: [doğrulamak, ispat etmek, temellendirmek, desteklemek]
+    otherSensesTr: [kanıt olmak, haklı çıkarmak]
   - lemma: marginally
     pos: adverb
     in: s4
-    tr: çok az
+    tr: az farkla, azıcık
     example: The new route is only marginally shorter than the old one.
     synonymsEn: [slightly, barely, fractionally]
     synonymsTr: [biraz, azıcık, az farkla, hafifçe]
+    otherSensesTr: [çok az, zar zor, ancak, kıl payı]
   - lemma: eviction
     pos: noun
     in: s5
@@ -102,7 +105,7 @@ keyWords:
     example: Guests must vacate their rooms by eleven.
     synonymsEn: [leave, move out of, quit, give up]
     synonymsTr: [terk etmek, tahliye etmek, çıkmak]
-    otherSensesTr: [görevi bırakmak]
+    otherSensesTr: [görevi bırakmak, ayrılmak, bırakmak, geçersiz kılmak]
   - lemma: amenity
     pos: noun
     in: s7
@@ -111,7 +114,7 @@ keyWords:
     example: The village lacks basic amenities such as a clinic and a playground.
     synonymsEn: [facility, service, convenience]
     synonymsTr: [imkân, kolaylık, hizmet, donatı]
-    otherSensesTr: [hoşluk, konfor]
+    otherSensesTr: [hoşluk, konfor, tesis]
   - lemma: alienated
     pos: adjective
     in: s7
@@ -120,6 +123,7 @@ keyWords:
     pattern: alienated from A
     synonymsEn: [estranged, isolated, excluded, detached]
     synonymsTr: [dışlanmış, kopmuş, soğumuş, uzaklaşmış]
+    otherSensesTr: [küskün, yabancı]
   - lemma: come down to
     pos: phrasal verb
     in: s8
@@ -128,7 +132,7 @@ keyWords:
     example: The choice between the two flats comes down to price.
     synonymsEn: [depend on, boil down to, hinge on, rest on]
     synonymsTr: [bağlı olmak, dayanmak, düğümlenmek, indirgenmek]
-    otherSensesTr: [miras kalmak, günümüze ulaşmak]
+    otherSensesTr: [miras kalmak, günümüze ulaşmak, özünde -den ibaret olmak, özünde bir şeyden ibaret olmak, anlamına gelmek, -den kaynaklanmak, kaynaklanmak]
   - lemma: liable
     pos: adjective
     in: s9
@@ -137,7 +141,7 @@ keyWords:
     pattern: be liable to do A
     synonymsEn: [likely, prone, apt, inclined]
     synonymsTr: [meyilli, olası, açık]
-    otherSensesTr: [sorumlu, yükümlü]
+    otherSensesTr: [sorumlu, yükümlü, etkiye açık, borçlu, maruz, tabi]
 questions:
   q1:
     ask: What have several American studies found about poor tenants in gentrifying areas?

@@ -71,7 +71,7 @@ keyWords:
     pattern: reap the benefits / rewards of something
     synonymsEn: [gain, obtain, collect, receive]
     synonymsTr: [kazanmak, sağlamak, meyvesini toplamak]
-    otherSensesTr: [biçmek, hasat etmek]
+    otherSensesTr: [biçmek, hasat etmek, toplamak, yararlanmak, almak]
   - lemma: doomed
     pos: adjective
     in: s3
@@ -88,6 +88,7 @@ keyWords:
     pattern: on the grounds that + clause
     synonymsEn: [because, since, given that, on the basis that]
     synonymsTr: [nedeniyle, sebebiyle, diye, ileri sürerek]
+    otherSensesTr: [-dığı için, çünkü]
   - lemma: compile
     pos: verb
     in: s5
@@ -96,6 +97,7 @@ keyWords:
     example: It took twenty years to compile the dictionary.
     synonymsEn: [collect, gather, assemble, put together]
     synonymsTr: [toplamak, bir araya getirmek, hazırlamak]
+    otherSensesTr: [oluşturmak, parça parça toplamak, azar azar toplamak]
   - lemma: rivalry
     pos: noun
     in: s6
@@ -104,6 +106,7 @@ keyWords:
     pattern: rivalry between A and B / over something
     synonymsEn: [competition, contest, conflict, contention]
     synonymsTr: [çekişme, yarış, mücadele, sürtüşme]
+    otherSensesTr: [husumet]
   - lemma: equitable
     pos: adjective
     in: s8
@@ -111,6 +114,7 @@ keyWords:
     example: The treaty provides for an equitable division of the river’s water.
     synonymsEn: [fair, just, impartial, even-handed]
     synonymsTr: [adil, adaletli, eşitlikçi, tarafsız]
+    otherSensesTr: [eşit]
   - lemma: entitled
     pos: adjective
     in: s8
@@ -127,13 +131,15 @@ keyWords:
     example: Parliament amended the law to cover online sales.
     synonymsEn: [revise, modify, alter, change]
     synonymsTr: [değiştirmek, düzeltmek, tadil etmek, gözden geçirmek]
+    otherSensesTr: [iyileştirmek, ufak ayarlar yapmak, düzenlemek]
   - lemma: lenient
     pos: adjective
     in: s11
-    tr: hafif, hoşgörülü
+    tr: hoşgörülü, hafif
     example: Many people thought that a small fine was too lenient a punishment.
     synonymsEn: [mild, merciful, tolerant, light]
     synonymsTr: [yumuşak, müsamahalı, ılımlı, bağışlayıcı]
+    otherSensesTr: [gevşek, esnek, insaflı]
   - lemma: override
     pos: verb
     in: s12
@@ -142,7 +148,7 @@ keyWords:
     example: The governor has the power to override the council’s decisions.
     synonymsEn: [overrule, cancel, set aside, overturn]
     synonymsTr: [hükümsüz kılmak, çiğnemek, iptal etmek, bozmak]
-    otherSensesTr: [ağır basmak, önüne geçmek]
+    otherSensesTr: [ağır basmak, önüne geçmek, reddetmek, dikkate almamak, yerini almak, geri çevirmek]
   - lemma: restraint
     pos: noun
     in: s12
@@ -151,7 +157,7 @@ keyWords:
     pattern: exercise / show restraint
     synonymsEn: [self-control, moderation, self-discipline]
     synonymsTr: [itidal, öz denetim, ılımlılık]
-    otherSensesTr: [kısıtlama, sınırlama]
+    otherSensesTr: [kısıtlama, sınırlama, engel]
   - lemma: panacea
     pos: noun
     in: s13

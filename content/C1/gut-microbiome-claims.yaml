@@ -55,7 +55,7 @@ keyWords:
     pattern: be implicated in something
     synonymsEn: [link, involve, blame, associate]
     synonymsTr: [payı olduğunu göstermek, ilişkilendirmek, sorumlu tutmak, bağlantılı göstermek]
-    otherSensesTr: [suça bulaştırmak, ima etmek]
+    otherSensesTr: [suça bulaştırmak, ima etmek, suçlu göstermek, suçlamak]
   - lemma: ailment
     pos: noun
     in: s1
@@ -64,6 +64,7 @@ keyWords:
     example: The spring was once believed to cure every ailment of the skin.
     synonymsEn: [illness, disorder, complaint, disease]
     synonymsTr: [hastalık, dert, illet, sağlık sorunu]
+    otherSensesTr: [çile]
   - lemma: ward off
     pos: phrasal verb
     in: s2
@@ -71,6 +72,7 @@ keyWords:
     example: Sailors ate lemons to ward off disease.
     synonymsEn: [fend off, prevent, repel, stave off]
     synonymsTr: [önlemek, uzak tutmak, defetmek, engellemek]
+    otherSensesTr: [bertaraf etmek, savmak]
   - lemma: flimsy
     pos: adjective
     in: s2
@@ -79,7 +81,7 @@ keyWords:
     example: He was convicted on very flimsy evidence.
     synonymsEn: [weak, unconvincing, feeble, shaky, dubious]
     synonymsTr: [zayıf, temelsiz, inandırıcı olmayan, sudan]
-    otherSensesTr: [dayanıksız, ince, derme çatma, kırılgan]
+    otherSensesTr: [dayanıksız, ince, derme çatma, kırılgan, güçsüz, yetersiz]
   - lemma: harbour
     pos: verb
     in: s3
@@ -87,11 +89,11 @@ keyWords:
     example: Damp towels can harbour bacteria.
     synonymsEn: [host, contain, house, carry, shelter]
     synonymsTr: [taşımak, içermek, bulundurmak]
-    otherSensesTr: [liman, beslemek, saklamak, yataklık etmek]
+    otherSensesTr: [liman, beslemek, saklamak, yataklık etmek, gizlemek, korumak]
   - lemma: correlation
     pos: noun
     in: s3
-    tr: karşılıklı ilişki
+    tr: karşılıklı ilişki, bağıntı
     example: There is a strong correlation between income and life expectancy.
     pattern: a correlation between A and B
     synonymsEn: [association, link, connection, relationship]
@@ -104,6 +106,7 @@ keyWords:
     pattern: extrapolate from A (to B)
     synonymsEn: [generalise, infer, project, deduce]
     synonymsTr: [genellemek, çıkarım yapmak, sonuç çıkarmak, kestirmek]
+    otherSensesTr: [sonucunu çıkarmak, sonucuna varmak, tahmin etmek, öngörmek]
   - lemma: negligible
     pos: adjective
     in: s5
@@ -111,6 +114,7 @@ keyWords:
     example: The difference in price between the two brands is negligible.
     synonymsEn: [insignificant, trivial, minimal, slight]
     synonymsTr: [önemsiz, ihmal edilebilir, göz ardı edilebilir, cüzi]
+    otherSensesTr: [çok az, kayda değmez, çok küçük, küçük, küçücük, değersiz, belli belirsiz, hafif]
   - lemma: recurrent
     pos: adjective
     in: s6
@@ -118,15 +122,16 @@ keyWords:
     example: She has suffered from recurrent headaches since childhood.
     synonymsEn: [recurring, repeated, periodic, persistent]
     synonymsTr: [tekrarlayan, nükseden, yinelenen, tekrar eden]
+    otherSensesTr: [sürekli, müzmin, arada bir olan]
   - lemma: warrant
     pos: verb
     in: s8
     form: warrants
-    tr: haklı çıkarmak
+    tr: haklı kılmak, gerektirmek
     example: The results so far do not warrant such optimism.
     synonymsEn: [justify, merit, support, bear out]
     synonymsTr: [haklı kılmak, gerektirmek, haklı göstermek, doğrulamak]
-    otherSensesTr: [garanti etmek, arama izni, yetki belgesi]
+    otherSensesTr: [garanti etmek, arama izni, yetki belgesi, hak etmek, güvence altına almak, izin vermek, haklı çıkarmak]
   - lemma: efficacy
     pos: noun
     in: s8
@@ -134,6 +139,7 @@ keyWords:
     example: The efficacy of the vaccine was tested in three countries.
     synonymsEn: [effectiveness, potency, usefulness]
     synonymsTr: [etkinlik, yararlılık, tesir, işe yararlık]
+    otherSensesTr: [etki]
   - lemma: dubious
     pos: adjective
     in: s9
@@ -141,7 +147,7 @@ keyWords:
     example: The advertisement makes some dubious claims about weight loss.
     synonymsEn: [questionable, doubtful, suspect, unreliable, flimsy]
     synonymsTr: [kuşkulu, güvenilmez, su götürür, tartışmalı]
-    otherSensesTr: [kararsız, kuşku duyan]
+    otherSensesTr: [kararsız, kuşku duyan, doğruluğu kuşkulu, tereddütlü, belirsiz, kesin olmayan]
 questions:
   q1:
     ask: What weakness does the writer find in most human studies?

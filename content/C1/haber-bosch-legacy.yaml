@@ -74,6 +74,7 @@ keyWords:
     example: Years of overfishing have depleted the stocks of tuna.
     synonymsEn: [use up, exhaust, drain, reduce]
     synonymsTr: [azaltmak, bitirmek, eksiltmek, boşaltmak]
+    otherSensesTr: [zayıflatmak, kurutmak, azalmak, eritmek]
   - lemma: replenish
     pos: verb
     in: s2
@@ -82,6 +83,7 @@ keyWords:
     example: The winter rains replenish the city’s reservoirs.
     synonymsEn: [refill, restock, restore, renew, top up]
     synonymsTr: [tazelemek, ikmal etmek, takviye etmek, eksiğini tamamlamak]
+    otherSensesTr: [doldurmak, tamamlamak]
   - lemma: imminent
     pos: adjective
     in: s3
@@ -89,6 +91,7 @@ keyWords:
     example: The black clouds told us that a storm was imminent.
     synonymsEn: [impending, approaching, looming, near]
     synonymsTr: [kapıda, yaklaşan, an meselesi, olmak üzere]
+    otherSensesTr: [yakın]
   - lemma: by means of
     pos: preposition
     in: s4
@@ -103,6 +106,7 @@ keyWords:
     example: The earthquake caused immense damage along the coast.
     synonymsEn: [enormous, huge, vast, tremendous]
     synonymsTr: [çok büyük, devasa, uçsuz bucaksız, kocaman]
+    otherSensesTr: [dev]
   - lemma: feasible
     pos: adjective
     in: s6
@@ -110,6 +114,7 @@ keyWords:
     example: A tunnel is technically feasible but would cost too much.
     synonymsEn: [practicable, viable, possible, workable, achievable]
     synonymsTr: [uygulanabilir, elverişli, olanaklı, gerçekleştirilebilir]
+    otherSensesTr: [mantıklı, uygun]
   - lemma: break out
     pos: phrasal verb
     in: s7
@@ -118,7 +123,7 @@ keyWords:
     example: Fighting broke out soon after the election.
     synonymsEn: [erupt, begin, flare up, start]
     synonymsTr: [çıkmak, başlamak, baş göstermek]
-    otherSensesTr: [kaçmak, firar etmek]
+    otherSensesTr: [kaçmak, firar etmek, ortaya çıkmak, hızla ortaya çıkmak, kurtulmak]
   - lemma: sever
     pos: verb
     in: s7
@@ -128,6 +133,7 @@ keyWords:
     pattern: sever links / ties with
     synonymsEn: [cut off, break off, disconnect, cut]
     synonymsTr: [ayırmak, son vermek, kesip atmak]
+    otherSensesTr: [bölmek]
   - lemma: slaughter
     pos: noun
     in: s8b
@@ -143,6 +149,7 @@ keyWords:
     example: Polluted soil is a legacy of the region’s mining past.
     synonymsEn: [inheritance, heritage, aftermath, bequest]
     synonymsTr: [kalıt, kalıntı, geride kalan, iz]
+    otherSensesTr: [kalıntılar]
   - lemma: remainder
     pos: noun
     in: s12
@@ -150,6 +157,7 @@ keyWords:
     example: Half the loan is due now and the remainder in June.
     synonymsEn: [rest, balance, residue, remnant]
     synonymsTr: [artan, kalan kısım, bakiye, gerisi]
+    otherSensesTr: [kalıntı, kalıntılar, fazlalık]
   - lemma: build up
     pos: phrasal verb
     in: s12
@@ -158,7 +166,7 @@ keyWords:
     example: Fat can build up inside the arteries over many years.
     synonymsEn: [accumulate, collect, pile up, accrue, mount]
     synonymsTr: [toplanmak, yığılmak, çoğalmak, artmak]
-    otherSensesTr: [geliştirmek, güçlendirmek, biriktirmek]
+    otherSensesTr: [geliştirmek, güçlendirmek, biriktirmek, oluşturmak, kurmak, büyütmek, büyümek, toplamak]
 questions:
   q1:
     ask: What was Bosch’s contribution, according to the text?

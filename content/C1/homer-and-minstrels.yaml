@@ -74,7 +74,7 @@ keyWords:
     example: Images of the sea recur in all her novels.
     synonymsEn: [reappear, return, repeat, happen again]
     synonymsTr: [tekrarlanmak, tekrar etmek, yeniden ortaya çıkmak]
-    otherSensesTr: [nüksetmek]
+    otherSensesTr: [nüksetmek, tekrarlamak, yeniden başlamak]
   - lemma: elaborate
     pos: adjective
     in: s4
@@ -82,7 +82,7 @@ keyWords:
     example: The thieves had devised an elaborate plan to get past the guards.
     synonymsEn: [intricate, complex, detailed, sophisticated]
     synonymsTr: [karmaşık, girift, özenli, detaylı, gelişkin]
-    otherSensesTr: [ayrıntıya girmek, süslü]
+    otherSensesTr: [ayrıntıya girmek, süslü, titiz, emek isteyen, çok kapsamlı]
   - lemma: improvise
     pos: verb
     in: s4
@@ -98,16 +98,17 @@ keyWords:
     example: The newspaper printed the minister’s speech verbatim.
     synonymsEn: [word for word, exactly, literally]
     synonymsTr: [harfi harfine, aynen, bire bir, olduğu gibi]
+    otherSensesTr: [tam olarak]
   - lemma: rendition
     pos: noun
     in: s6
     form: renditions
-    tr: icra, yorum
+    tr: yorumlama, seslendirme
     example: The choir gave a moving rendition of an old folk song.
     pattern: a rendition of something
     synonymsEn: [performance, interpretation, version, rendering]
     synonymsTr: [seslendirme, söyleyiş, okuyuş, sunum]
-    otherSensesTr: [çeviri, iade]
+    otherSensesTr: [çeviri, iade, icra, yorum]
   - lemma: akin to
     pos: adjective
     in: s8
@@ -115,7 +116,7 @@ keyWords:
     example: She felt something akin to grief when the old house was sold.
     synonymsEn: [similar to, comparable to, like, analogous to, reminiscent]
     synonymsTr: [yakın, andıran, gibi, benzeyen]
-    otherSensesTr: [akraba]
+    otherSensesTr: [akraba, birbirine yakın, eş değer, aynı anlama gelen]
   - lemma: apprentice
     pos: noun
     in: s9
@@ -130,7 +131,7 @@ keyWords:
     example: By the age of twenty she was an accomplished pianist.
     synonymsEn: [skilled, expert, adept, proficient, gifted]
     synonymsTr: [becerikli, yetkin, mahir, başarılı, yetenekli]
-    otherSensesTr: [tamamlanmış]
+    otherSensesTr: [tamamlanmış, seçkin]
   - lemma: compress
     pos: verb
     in: s10
@@ -139,14 +140,15 @@ keyWords:
     pattern: compress A into B
     synonymsEn: [condense, squeeze, shorten, abridge]
     synonymsTr: [kısaltmak, özetlemek, yoğunlaştırmak, daraltmak]
-    otherSensesTr: [bastırmak, kompres]
+    otherSensesTr: [bastırmak, kompres, basmak, küçültmek]
   - lemma: in accordance with
     pos: preposition
     in: s10
-    tr: uygun olarak
+    tr: -e uygun olarak, uyarınca
     example: The bridge was built in accordance with the latest safety rules.
     synonymsEn: [in line with, in keeping with, according to, following]
     synonymsTr: [uyarınca, gereğince, doğrultusunda, göre]
+    otherSensesTr: [-e göre, dayanarak, ışığında, -e dayanarak, uygun olarak]
   - lemma: presumably
     pos: adverb
     in: s15
@@ -162,7 +164,7 @@ keyWords:
     example: The illness baffled every doctor who examined him.
     synonymsEn: [puzzle, perplex, bewilder, mystify, confuse]
     synonymsTr: [afallatmak, şaşkına çevirmek, kafasını karıştırmak, hayrete düşürmek]
-    otherSensesTr: [engellemek, boşa çıkarmak]
+    otherSensesTr: [engellemek, boşa çıkarmak, kösteklemek]
 questions:
   q1:
     ask: According to Parry, what mainly decided which label a hero received in a given line?

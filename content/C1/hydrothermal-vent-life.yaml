@@ -53,7 +53,7 @@ keyWords:
     pattern: presume that …
     synonymsEn: [assume, suppose, believe, take for granted]
     synonymsTr: [farz etmek, sanmak, kabul etmek, tahmin etmek]
-    otherSensesTr: [cüret etmek]
+    otherSensesTr: [cüret etmek, baştan varsaymak, saymak, olarak görmek]
   - lemma: sparse
     pos: adjective
     in: s1
@@ -61,6 +61,7 @@ keyWords:
     example: Vegetation becomes sparse above three thousand metres.
     synonymsEn: [scarce, scanty, thin, scattered]
     synonymsTr: [kıt, az, tek tük, dağınık]
+    otherSensesTr: [az bulunur, tek tük görülen, çok az, yetersiz, sınırlı]
   - lemma: stumble upon
     pos: phrasal verb
     in: s2
@@ -78,6 +79,7 @@ keyWords:
     pattern: seep into / through something
     synonymsEn: [leak, ooze, trickle, penetrate]
     synonymsTr: [süzülmek, işlemek, nüfuz etmek, akmak]
+    otherSensesTr: [sızıntı yapmak, yayılmak]
   - lemma: harness
     pos: verb
     in: s4
@@ -85,7 +87,7 @@ keyWords:
     example: The dam harnesses the river to generate electricity.
     synonymsEn: [exploit, utilise, tap, draw on]
     synonymsTr: [kullanmak, faydalanmak, yararlanmak, değerlendirmek]
-    otherSensesTr: [koşum takmak, dizginlemek]
+    otherSensesTr: [koşum takmak, dizginlemek, bağlamak]
   - lemma: devoid
     pos: adjective
     in: s5
@@ -95,6 +97,7 @@ keyWords:
     pattern: devoid of something
     synonymsEn: [lacking, without, empty, deprived]
     synonymsTr: [mahrum, eksik, yoksun kalmış]
+    otherSensesTr: [boş]
   - lemma: nourishment
     pos: noun
     in: s5
@@ -102,6 +105,7 @@ keyWords:
     example: A seedling draws its first nourishment from the seed itself.
     synonymsEn: [food, nutrition, sustenance, nutrient]
     synonymsTr: [gıda, yiyecek, beslenme]
+    otherSensesTr: [besin maddesi]
   - lemma: albeit
     pos: linker
     in: s6
@@ -110,6 +114,7 @@ keyWords:
     pattern: albeit + adjective / adverb
     synonymsEn: [although, though, even if, even though]
     synonymsTr: [her ne kadar, gerçi, olmakla birlikte, rağmen]
+    otherSensesTr: [-se de, -mesine rağmen, -se bile, her ne kadar … olsa da, ama, ancak, yine de]
   - lemma: precarious
     pos: adjective
     in: s6
@@ -117,6 +122,7 @@ keyWords:
     example: Seasonal workers lead a precarious existence.
     synonymsEn: [insecure, unstable, uncertain, fragile, risky, hazardous]
     synonymsTr: [istikrarsız, riskli, kırılgan, belirsiz, tehlikeli]
+    otherSensesTr: [tehlikede, kesin olmayan, şüpheli, oynak, hassas, sallantılı]
   - lemma: give rise to
     pos: phrasal verb
     in: s7
@@ -125,6 +131,7 @@ keyWords:
     example: The minister’s absence gave rise to rumours about her health.
     synonymsEn: [cause, lead to, bring about, prompt, set off]
     synonymsTr: [neden olmak, doğurmak, sebep olmak, tetiklemek]
+    otherSensesTr: [ile sonuçlanmak, oluşturmak, başlatmak, kapısını açmak, önünü açmak]
   - lemma: speculation
     pos: noun
     in: s7
@@ -141,7 +148,7 @@ keyWords:
     example: Thousands of cattle perished in the drought.
     synonymsEn: [die, die out, be destroyed]
     synonymsTr: [can vermek, telef olmak, mahvolmak]
-    otherSensesTr: [çürümek, bozulmak]
+    otherSensesTr: [çürümek, bozulmak, yitip gitmek]
 questions:
   q1:
     ask: Why was the 1977 discovery unexpected?

@@ -49,6 +49,7 @@ keyWords:
     example: The threat of war receded after the talks.
     synonymsEn: [retreat, diminish, subside, decline, wane]
     synonymsTr: [azalmak, geri çekilmek, uzaklaşmak, hafiflemek]
+    otherSensesTr: [giderek azalmak, zayıflamak, yavaşça kaybolmak, küçülmek]
   - lemma: incidence
     pos: noun
     in: s1
@@ -65,6 +66,7 @@ keyWords:
     example: Given that she is only twelve, her playing is remarkable.
     synonymsEn: [considering that, since, seeing that, inasmuch as]
     synonymsTr: [düşünülürse, dikkate alındığında, mademki, olduğuna göre]
+    otherSensesTr: [-dığı için, çünkü, koşuluyla]
   - lemma: culprit
     pos: noun
     in: s2
@@ -72,6 +74,7 @@ keyWords:
     example: When teeth decay, sugar is usually the culprit.
     synonymsEn: [cause, offender, guilty party, source]
     synonymsTr: [fail, kabahatli, neden, müsebbip]
+    otherSensesTr: [sebep]
   - lemma: sibling
     pos: noun
     in: s3
@@ -88,6 +91,7 @@ keyWords:
     pattern: adjacent to A
     synonymsEn: [neighbouring, adjoining, next, bordering]
     synonymsTr: [komşu, yan yana, yanındaki, sınırdaş]
+    otherSensesTr: [yakın, çok yakın, birbirine yakın]
   - lemma: predisposition
     pos: noun
     in: s4
@@ -104,7 +108,7 @@ keyWords:
     pattern: confer A on B
     synonymsEn: [give, grant, provide, bestow, impart]
     synonymsTr: [vermek, bahşetmek, sunmak, tanımak]
-    otherSensesTr: [görüşmek, danışmak]
+    otherSensesTr: [görüşmek, danışmak, müzakere etmek]
   - lemma: benign
     pos: adjective
     in: s6
@@ -112,7 +116,7 @@ keyWords:
     example: Most of the bacteria on our skin are entirely benign.
     synonymsEn: [harmless, innocuous, safe, mild]
     synonymsTr: [iyi huylu, tehlikesiz, selim, masum]
-    otherSensesTr: [iyi kalpli, ılıman]
+    otherSensesTr: [iyi kalpli, ılıman, yumuşak, uysal, elverişli, hafif, kibar]
   - lemma: discriminate
     pos: verb
     in: s6
@@ -121,7 +125,7 @@ keyWords:
     pattern: discriminate between A and B
     synonymsEn: [distinguish, differentiate, tell apart, separate]
     synonymsTr: [ayırmak, farkı görmek, ayrım yapmak]
-    otherSensesTr: [ayrımcılık yapmak]
+    otherSensesTr: [ayrımcılık yapmak, ayrıştırmak, seçmek]
   - lemma: tentative
     pos: adjective
     in: s7
@@ -129,7 +133,7 @@ keyWords:
     example: With so few patients, any conclusion must be tentative.
     synonymsEn: [provisional, uncertain, preliminary, inconclusive]
     synonymsTr: [geçici, belirsiz, kesinleşmemiş, ihtiyatlı, deneme niteliğinde]
-    otherSensesTr: [çekingen, tereddütlü]
+    otherSensesTr: [çekingen, tereddütlü, ön, hazırlık niteliğinde, şüpheli]
   - lemma: lax
     pos: adjective
     in: s8
@@ -138,6 +142,7 @@ keyWords:
     pattern: lax about A
     synonymsEn: [careless, slack, negligent, lenient]
     synonymsTr: [ihmalkâr, savruk, umursamaz, dikkatsiz]
+    otherSensesTr: [hoşgörülü, üstünkörü, yumuşak, esnek]
 questions:
   q1:
     ask: The comparison between Finland and Karelia is significant because the two populations

@@ -47,7 +47,7 @@ keyWords:
     pattern: a buffer between A and B / against A
     synonymsEn: [cushion, shield, barrier, protection]
     synonymsTr: [kalkan, koruyucu engel, siper, set]
-    otherSensesTr: [ara bellek]
+    otherSensesTr: [ara bellek, koruyucu]
   - lemma: tangled
     pos: adjective
     in: s2
@@ -55,7 +55,7 @@ keyWords:
     example: Behind the desk lay a heap of tangled cables.
     synonymsEn: [knotted, twisted, entwined, matted]
     synonymsTr: [dolaşık, karmakarışık, iç içe geçmiş, düğümlenmiş]
-    otherSensesTr: [karmaşık, çapraşık]
+    otherSensesTr: [karmaşık, çapraşık, girift, kafa karıştırıcı]
   - lemma: sediment
     pos: noun
     in: s2
@@ -63,6 +63,7 @@ keyWords:
     example: The reservoir is slowly filling with sediment from the river.
     synonymsEn: [silt, deposit, residue, mud]
     synonymsTr: [çökelti, birikinti, çökel, mil]
+    otherSensesTr: [kalıntı]
   - lemma: crumble
     pos: verb
     in: s3
@@ -71,7 +72,7 @@ keyWords:
     example: The old bricks crumbled as soon as we touched them.
     synonymsEn: [disintegrate, fall apart, break up, decay]
     synonymsTr: [dağılmak, parçalanmak, dökülmek, un ufak olmak]
-    otherSensesTr: [çökmek, ufalamak]
+    otherSensesTr: [çökmek, ufalamak, yıkılmak, dağılıp gitmek, çözülmek]
   - lemma: erect
     pos: verb
     in: s3
@@ -96,7 +97,7 @@ keyWords:
     pattern: a fringe of A
     synonymsEn: [border, edge, strip, margin, periphery]
     synonymsTr: [kenar, şerit, kuşak, çeper]
-    otherSensesTr: [saçak, kâkül, marjinal]
+    otherSensesTr: [saçak, kâkül, marjinal, dış kenar]
   - lemma: appreciably
     pos: adverb
     in: s5
@@ -104,6 +105,7 @@ keyWords:
     example: The air is appreciably cooler under the trees.
     synonymsEn: [noticeably, considerably, markedly, significantly]
     synonymsTr: [belirgin biçimde, kayda değer ölçüde, fark edilir derecede, hayli]
+    otherSensesTr: [önemli ölçüde, büyük ölçüde, geniş ölçüde]
   - lemma: call off
     pos: phrasal verb
     in: s5
@@ -115,10 +117,11 @@ keyWords:
   - lemma: on the strength of
     pos: preposition
     in: s5
-    tr: güvenerek, dayanarak
+    tr: -e dayanarak, -e güvenerek
     example: She was hired on the strength of a single interview.
     synonymsEn: [on the basis of, relying on, because of, by virtue of]
     synonymsTr: [istinaden, sayesinde, bakarak, esas alarak]
+    otherSensesTr: [nedeniyle, ışığında, -e göre, -den dolayı, güvenerek, dayanarak]
   - lemma: submerge
     pos: verb
     in: s7
@@ -127,7 +130,7 @@ keyWords:
     example: The new dam submerged a dozen villages.
     synonymsEn: [flood, inundate, immerse, drown]
     synonymsTr: [suya batırmak, sulara gömmek, daldırmak, su basmak]
-    otherSensesTr: [dalmak, bastırmak]
+    otherSensesTr: [dalmak, bastırmak, batmak, batırmak, gömmek, boğmak, kaplamak, örtmek, gizlemek]
   - lemma: breach
     pos: verb
     in: s8
@@ -136,7 +139,7 @@ keyWords:
     example: The attackers breached the city walls at dawn.
     synonymsEn: [break through, pierce, rupture, penetrate]
     synonymsTr: [delmek, yıkıp geçmek, aşmak]
-    otherSensesTr: [ihlal etmek, çiğnemek, ihlal]
+    otherSensesTr: [ihlal etmek, çiğnemek, ihlal, kuralları çiğnemek, bozmak, kırmak]
 questions:
   q1:
     ask: What advantage over concrete walls does the passage claim for mangroves?

@@ -74,6 +74,7 @@ keyWords:
     pattern: get by with / on A
     synonymsEn: [manage, cope, make do, survive]
     synonymsTr: [işini görmek, yetinmek, geçinmek, başının çaresine bakmak]
+    otherSensesTr: [başa çıkmak, onsuz idare etmek]
   - lemma: makeshift
     pos: adjective
     in: s1
@@ -81,15 +82,17 @@ keyWords:
     example: The survivors slept in makeshift shelters of plastic and cardboard.
     synonymsEn: [improvised, temporary, stopgap, rough]
     synonymsTr: [eğreti, geçici, uydurma, üstünkörü]
+    otherSensesTr: [ilkel]
   - lemma: enrol
     pos: verb
     in: s2
     form: enrolled
-    tr: kaydetmek, yazdırmak
+    tr: kaydettirmek, kaydolmak
     example: They enrolled their daughter in a music school.
     pattern: enrol someone in / at A
     synonymsEn: [register, sign up, admit, enlist]
     synonymsTr: [kaydolmak, kayıt yaptırmak, yazılmak, kaydettirmek]
+    otherSensesTr: [katılmak, üye olmak, girmek, işe almak, kaydetmek, yazdırmak]
   - lemma: pool
     pos: verb
     in: s4
@@ -98,7 +101,7 @@ keyWords:
     example: The three villages pooled their money to buy a tractor.
     synonymsEn: [combine, share, merge, put together]
     synonymsTr: [birleştirmek, ortaklaşa kullanmak, ortaya koymak, paylaşmak]
-    otherSensesTr: [havuz, gölcük, birikmek]
+    otherSensesTr: [havuz, gölcük, birikmek, toplamak, toplanmak]
   - lemma: rudimentary
     pos: adjective
     in: s6
@@ -106,6 +109,7 @@ keyWords:
     example: The clinic had only the most rudimentary equipment.
     synonymsEn: [basic, primitive, elementary, crude, undeveloped]
     synonymsTr: [basit, temel, başlangıç düzeyinde, kaba]
+    otherSensesTr: [derme çatma, yüzeysel, ilk, yetersiz]
   - lemma: surpass
     pos: verb
     in: s7
@@ -114,6 +118,7 @@ keyWords:
     example: Within five years the student had surpassed her teacher.
     synonymsEn: [exceed, outdo, outstrip, overtake, eclipse]
     synonymsTr: [geçmek, üstün gelmek, gölgede bırakmak]
+    otherSensesTr: [yenmek]
   - lemma: cohort
     pos: noun
     in: s8
@@ -122,7 +127,7 @@ keyWords:
     example: The study follows a cohort of children born in 2000.
     synonymsEn: [age group, generation, group, intake]
     synonymsTr: [nesil, grup, dönem, küme]
-    otherSensesTr: [yandaş]
+    otherSensesTr: [yandaş, topluluk]
   - lemma: convey
     pos: verb
     in: s9
@@ -131,7 +136,7 @@ keyWords:
     example: A good map conveys a great deal of information at a glance.
     synonymsEn: [communicate, express, impart, get across]
     synonymsTr: [ifade etmek, anlatmak, yansıtmak, bildirmek]
-    otherSensesTr: [taşımak, nakletmek]
+    otherSensesTr: [taşımak, nakletmek, göndermek, devretmek, götürmek, haber vermek]
   - lemma: discrete
     pos: adjective
     in: s11
@@ -139,6 +144,7 @@ keyWords:
     example: The course is divided into six discrete units.
     synonymsEn: [separate, distinct, individual, detached]
     synonymsTr: [bağımsız, müstakil, ayrı ayrı, kesikli]
+    otherSensesTr: [farklı]
   - lemma: compelling
     pos: adjective
     in: s12
@@ -146,7 +152,7 @@ keyWords:
     example: The defence offered no compelling reason to delay the trial.
     synonymsEn: [convincing, persuasive, powerful, cogent]
     synonymsTr: [inandırıcı, güçlü, sağlam]
-    otherSensesTr: [sürükleyici, zorlayıcı]
+    otherSensesTr: [sürükleyici, zorlayıcı, çok güçlü, etkili, cezbedici, geçerli]
   - lemma: unaided
     pos: adverb
     in: s13
@@ -154,15 +160,16 @@ keyWords:
     example: A month after the operation he could walk unaided.
     synonymsEn: [without help, alone, single-handed, independently]
     synonymsTr: [tek başına, kendi başına, yardım almadan, desteksiz]
+    otherSensesTr: [bağımsız olarak]
   - lemma: refine
     pos: verb
     in: s14
     form: refining
-    tr: geliştirmek, inceltmek
+    tr: geliştirmek, mükemmelleştirmek
     example: Surgeons have been refining the technique for twenty years.
     synonymsEn: [improve, perfect, polish, hone]
     synonymsTr: [iyileştirmek, mükemmelleştirmek, işlemek, yetkinleştirmek]
-    otherSensesTr: [arıtmak, rafine etmek]
+    otherSensesTr: [arıtmak, rafine etmek, bilemek, ufak ayarlar yapmak, inceltmek]
 questions:
   q1:
     ask: What was unusual about Kegl’s findings?

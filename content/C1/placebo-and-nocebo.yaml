@@ -70,7 +70,7 @@ keyWords:
     example: Tiredness is subjective, so no instrument can measure it directly.
     synonymsEn: [personal, individual, felt]
     synonymsTr: [kişisel, kişiye göre değişen, bireysel]
-    otherSensesTr: [taraflı]
+    otherSensesTr: [taraflı, keyfî]
   - lemma: dread
     pos: verb
     in: s8
@@ -80,7 +80,7 @@ keyWords:
     pattern: dread doing A
     synonymsEn: [fear, be afraid of, shrink from]
     synonymsTr: [korkmak, ödü kopmak, ürkmek, çekinmek]
-    otherSensesTr: [dehşet, korku]
+    otherSensesTr: [dehşet, korku, kaygılanmak]
   - lemma: spontaneous
     pos: adjective
     in: s2
@@ -105,7 +105,7 @@ keyWords:
     pattern: in anticipation of A
     synonymsEn: [expectation, expectancy, prospect]
     synonymsTr: [bekleyiş, umma, bekleme]
-    otherSensesTr: [öngörü, tahmin]
+    otherSensesTr: [öngörü, tahmin, önleme, heyecan]
   - lemma: alleviate
     pos: verb
     in: s7
@@ -113,6 +113,7 @@ keyWords:
     example: A warm bath may alleviate stiffness in the joints.
     synonymsEn: [ease, relieve, lessen, mitigate, soothe]
     synonymsTr: [dindirmek, azaltmak, yatıştırmak, gidermek]
+    otherSensesTr: [iyileştirmek, bastırmak]
   - lemma: bring on
     pos: phrasal verb
     in: s8
@@ -120,7 +121,7 @@ keyWords:
     example: Flashing lights can bring on a severe headache.
     synonymsEn: [cause, trigger, induce, provoke, give rise to]
     synonymsTr: [neden olmak, sebep olmak, başlatmak, doğurmak]
-    otherSensesTr: [oyuna sokmak, geliştirmek]
+    otherSensesTr: [oyuna sokmak, geliştirmek, ile sonuçlanmak, yetiştirmek]
   - lemma: inert
     pos: adjective
     in: s9
@@ -128,7 +129,7 @@ keyWords:
     example: The capsule’s coating is inert and has no effect on the body.
     synonymsEn: [inactive, unreactive, neutral]
     synonymsTr: [tepkimeye girmeyen, etkin olmayan, tesirsiz]
-    otherSensesTr: [hareketsiz, atıl, durgun]
+    otherSensesTr: [hareketsiz, atıl, durgun, durağan]
   - lemma: adverse
     pos: adjective
     in: s9
@@ -137,7 +138,7 @@ keyWords:
     pattern: an adverse effect on A
     synonymsEn: [harmful, negative, unfavourable, detrimental]
     synonymsTr: [ters, zararlı, kötü, aleyhte]
-    otherSensesTr: [elverişsiz]
+    otherSensesTr: [elverişsiz, aykırı, zorlu, çetin]
   - lemma: markedly
     pos: adverb
     in: s11
@@ -145,6 +146,7 @@ keyWords:
     example: The two sisters have markedly different accents.
     synonymsEn: [noticeably, distinctly, considerably, strikingly]
     synonymsTr: [gözle görülür biçimde, önemli ölçüde, bariz şekilde]
+    otherSensesTr: [hissedilir ölçüde, büyük ölçüde, açıkça, besbelli]
   - lemma: insofar as
     pos: linker
     in: s12
@@ -152,16 +154,17 @@ keyWords:
     example: A map is useful only insofar as it is accurate.
     synonymsEn: [to the extent that, inasmuch as, as far as]
     synonymsTr: [ölçüde, kadarıyla, olduğu kadar, bakımından]
+    otherSensesTr: [olduğu kadarıyla, -mesi bakımından, -dığı sürece, -dığı için, -dığı ölçüde]
   - lemma: withhold
     pos: verb
     in: s13
     form: Withholding
-    tr: saklamak, vermemek
+    tr: vermemek, esirgemek
     example: The company was fined for withholding test results from inspectors.
     pattern: withhold A from B
     synonymsEn: [hold back, keep back, conceal, suppress]
     synonymsTr: [esirgemek, gizlemek, alıkoymak]
-    otherSensesTr: [kesinti yapmak]
+    otherSensesTr: [kesinti yapmak, tutmak, hesaptan düşmek, kesmek, yoksun bırakmak, saklamak]
 questions:
   q1:
     ask: Why do researchers need an untreated group?

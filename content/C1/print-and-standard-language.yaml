@@ -49,14 +49,15 @@ keyWords:
     example: In her diary she recounts the long journey across the desert.
     synonymsEn: [relate, narrate, tell, describe]
     synonymsTr: [aktarmak, hikâye etmek, dile getirmek]
-    otherSensesTr: [yeniden saymak]
+    otherSensesTr: [yeniden saymak, betimlemek]
   - lemma: anecdote
     pos: noun
     in: s2
-    tr: kısa öykü, yaşanmış olay
+    tr: anekdot, kısa anı
     example: The speaker began with an anecdote about her first day at work.
     synonymsEn: [story, tale, account]
     synonymsTr: [anekdot, hikâye, anı, fıkra]
+    otherSensesTr: [kısa öykü, yaşanmış olay]
   - lemma: diverge
     pos: verb
     in: s2
@@ -66,7 +67,7 @@ keyWords:
     pattern: diverge from A
     synonymsEn: [differ, separate, deviate, vary]
     synonymsTr: [ayrılmak, uzaklaşmak, farklı olmak]
-    otherSensesTr: [sapmak]
+    otherSensesTr: [sapmak, farklılık göstermek, ters düşmek, ile çelişmek, değişmek]
   - lemma: recoup
     pos: verb
     in: s3
@@ -74,6 +75,7 @@ keyWords:
     example: The studio needed three years to recoup the cost of the film.
     synonymsEn: [recover, regain, get back, earn back]
     synonymsTr: [telafi etmek, geri almak, masrafını çıkarmak, karşılamak]
+    otherSensesTr: [zararını karşılamak, kurtarmak, çıkarmak]
   - lemma: decree
     pos: noun
     in: s4
@@ -90,6 +92,7 @@ keyWords:
     pattern: intelligible to A
     synonymsEn: [understandable, comprehensible, clear]
     synonymsTr: [anlaşılabilir, açık, kavranabilir]
+    otherSensesTr: [okunaklı]
   - lemma: vernacular
     pos: noun
     in: s5
@@ -115,6 +118,7 @@ keyWords:
     example: The two schools differ greatly with regard to discipline.
     synonymsEn: [regarding, concerning, with respect to, in terms of, as regards]
     synonymsTr: [açısından, ile ilgili olarak, hakkında, yönünden]
+    otherSensesTr: [-e gelince]
   - lemma: at will
     pos: adverb
     in: s6
@@ -122,6 +126,7 @@ keyWords:
     example: Guests may come and go at will.
     synonymsEn: [freely, as one pleases, as one wishes]
     synonymsTr: [istediği gibi, keyfince, serbestçe, istediği zaman]
+    otherSensesTr: [kendi isteğiyle, rastgele]
   - lemma: erratic
     pos: adjective
     in: s7
@@ -129,7 +134,7 @@ keyWords:
     example: The bus service is so erratic that nobody trusts the timetable.
     synonymsEn: [inconsistent, irregular, unpredictable, volatile]
     synonymsTr: [değişken, istikrarsız, kararsız, oynak]
-    otherSensesTr: [dengesiz]
+    otherSensesTr: [dengesiz, arada bir olan, kesintili]
   - lemma: obsolete
     pos: adjective
     in: s8
@@ -137,6 +142,7 @@ keyWords:
     example: Computers made the typewriter obsolete within a generation.
     synonymsEn: [outdated, out of date, disused, archaic]
     synonymsTr: [eskimiş, modası geçmiş, köhne, artık kullanılmayan]
+    otherSensesTr: [eski, geçersiz]
 questions:
   q1:
     ask: Why does the writer include the story about the eggs?

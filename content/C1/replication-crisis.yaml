@@ -69,7 +69,7 @@ keyWords:
     example: She turned to herbal remedies after conventional treatment failed.
     synonymsEn: [standard, traditional, usual, orthodox, customary]
     synonymsTr: [olağan, klasik, yerleşik, sıradan]
-    otherSensesTr: [basmakalıp, nükleer olmayan]
+    otherSensesTr: [basmakalıp, nükleer olmayan, yaygın]
   - lemma: in the wake of
     pos: preposition
     in: s4
@@ -78,6 +78,7 @@ keyWords:
     example: Building rules were tightened in the wake of the earthquake.
     synonymsEn: [following, after, in the aftermath of, as a result of]
     synonymsTr: [sonrasında, akabinde, peşinden, sonucunda]
+    otherSensesTr: [sonra, arkasında, nedeniyle, yüzünden]
   - lemma: replicate
     pos: verb
     in: s4
@@ -85,7 +86,7 @@ keyWords:
     example: No other laboratory has been able to replicate the experiment.
     synonymsEn: [repeat, reproduce, duplicate, copy]
     synonymsTr: [tekrarlamak, kopyalamak, yeniden üretmek]
-    otherSensesTr: [çoğalmak, eşlenmek]
+    otherSensesTr: [çoğalmak, eşlenmek, taklit etmek, çoğaltmak, çoğaltıp yaymak]
   - lemma: sobering
     pos: adjective
     in: s5
@@ -93,6 +94,7 @@ keyWords:
     example: The accident was a sobering reminder of how dangerous the job is.
     synonymsEn: [worrying, serious, chastening, unsettling]
     synonymsTr: [ibret verici, ayıltıcı, ciddi, kaygı verici, aklını başına getiren]
+    otherSensesTr: [endişe verici, tedirgin edici]
   - lemma: outright
     pos: adjective
     in: s6
@@ -101,7 +103,7 @@ keyWords:
     example: Some of his claims were exaggerations and others were outright lies.
     synonymsEn: [complete, downright, utter, absolute, blatant]
     synonymsTr: [apaçık, tam, kesin, açık]
-    otherSensesTr: [tamamen, hemen, açıkça]
+    otherSensesTr: [tamamen, hemen, açıkça, bütün, tüm, eksiksiz, açık sözlü, mutlak]
   - lemma: tweak
     pos: verb
     in: s8
@@ -110,7 +112,7 @@ keyWords:
     example: The chef tweaked the recipe until the sauce was just right.
     synonymsEn: [adjust, fine-tune, modify, alter]
     synonymsTr: [ince ayar yapmak, ayarlamak, biraz değiştirmek, rötuş yapmak]
-    otherSensesTr: [çimdiklemek, bükmek]
+    otherSensesTr: [çimdiklemek, bükmek, değişiklik yapmak, çekmek]
   - lemma: fluke
     pos: noun
     in: s8
@@ -122,11 +124,11 @@ keyWords:
     pos: verb
     in: s9
     form: compounded
-    tr: ağırlaştırmak
+    tr: daha da kötüleştirmek
     example: A shortage of doctors compounded the effects of the epidemic.
     synonymsEn: [worsen, aggravate, exacerbate, intensify]
     synonymsTr: [kötüleştirmek, şiddetlendirmek, artırmak, katmerleştirmek]
-    otherSensesTr: [bileşik, birleştirmek, yerleşke]
+    otherSensesTr: [bileşik, birleştirmek, yerleşke, karıştırmak, büyütmek, pekiştirmek, ağırlaştırmak]
   - lemma: shelve
     pos: verb
     in: s9
@@ -144,7 +146,7 @@ keyWords:
     example: A few very high salaries can skew the average.
     synonymsEn: [distort, bias, slant, warp]
     synonymsTr: [saptırmak, yanlı kılmak, eğmek, kaydırmak, bozmak]
-    otherSensesTr: [eğri, çarpık]
+    otherSensesTr: [eğri, çarpık, biçimini bozmak, yönünü değiştirmek]
   - lemma: robust
     pos: adjective
     in: s12
@@ -152,15 +154,16 @@ keyWords:
     example: There is robust evidence that exercise protects the heart.
     synonymsEn: [strong, solid, sturdy, reliable, resilient]
     synonymsTr: [güçlü, dayanıklı, güvenilir, kuvvetli]
-    otherSensesTr: [gürbüz, dinç]
+    otherSensesTr: [gürbüz, dinç, dirençli, çok güçlü, sapasağlam, sarsılmaz, etkili, sağlıklı]
   - lemma: whereby
     pos: linker
     in: s13
-    tr: bu yolla, buna göre
+    tr: ki bu yolla, ki buna göre
     example: They run a scheme whereby staff can buy shares in the company.
     pattern: a system / process whereby + clause
     synonymsEn: [by which, through which, according to which, thereby]
     synonymsTr: [aracılığıyla, sayesinde, böylece, uyarınca]
+    otherSensesTr: [bu yolla, buna göre]
 questions:
   q1:
     ask: Why did the 2011 paper worry psychologists?

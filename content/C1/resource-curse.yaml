@@ -68,11 +68,12 @@ keyWords:
   - lemma: endowed with
     pos: adjective
     in: s2
-    tr: doğal olarak sahip, donatılmış
+    tr: bahşedilmiş, donatılmış
     example: The region is endowed with fertile soil and a mild climate.
     pattern: be endowed with A
     synonymsEn: [blessed with, rich in, equipped with, provided with]
     synonymsTr: [sahip, zengin, bahşedilmiş]
+    otherSensesTr: [doğal olarak sahip]
   - lemma: at the expense of
     pos: preposition
     in: s4
@@ -80,7 +81,7 @@ keyWords:
     example: He built his career at the expense of his health.
     synonymsEn: [at the cost of, to the detriment of, at the price of]
     synonymsTr: [zararına, aleyhine, feda ederek]
-    otherSensesTr: [hesabına, parasıyla]
+    otherSensesTr: [hesabına, parasıyla, uğruna, karşılığında]
   - lemma: commodity
     pos: noun
     in: s5
@@ -89,6 +90,7 @@ keyWords:
     example: Coffee is the country’s most valuable commodity.
     synonymsEn: [raw material, product, goods]
     synonymsTr: [mal, ham madde, ürün, meta]
+    otherSensesTr: [mallar, madde]
   - lemma: volatile
     pos: adjective
     in: s5
@@ -96,7 +98,7 @@ keyWords:
     example: Small investors are nervous when markets are volatile.
     synonymsEn: [unstable, unpredictable, erratic, changeable]
     synonymsTr: [istikrarsız, dalgalı, kararsız]
-    otherSensesTr: [uçucu, çabuk parlayan]
+    otherSensesTr: [uçucu, çabuk parlayan, tutarsız, düzensiz, gergin, kolay tutuşan]
   - lemma: slump
     pos: noun
     in: s5
@@ -113,7 +115,7 @@ keyWords:
     example: The village lies on a fault line; hence the strict building rules.
     synonymsEn: [therefore, thus, consequently, accordingly, as a result]
     synonymsTr: [bu yüzden, dolayısıyla, bu nedenle, sonuç olarak]
-    otherSensesTr: [bundan sonra]
+    otherSensesTr: [bundan sonra, böylece, buna göre, ki buna göre]
   - lemma: lucrative
     pos: adjective
     in: s9
@@ -121,6 +123,7 @@ keyWords:
     example: She left teaching for a more lucrative post in banking.
     synonymsEn: [profitable, well-paid, rewarding]
     synonymsTr: [kârlı, getirisi yüksek, çok para getiren]
+    otherSensesTr: [verimli]
   - lemma: windfall
     pos: noun
     in: s9
@@ -138,6 +141,7 @@ keyWords:
     pattern: squander A on B
     synonymsEn: [waste, throw away, fritter away, misspend]
     synonymsTr: [israf etmek, boşa harcamak, savurmak, heba etmek]
+    otherSensesTr: [tüketmek, harcamak]
   - lemma: prudent
     pos: adjective
     in: s11
@@ -145,7 +149,7 @@ keyWords:
     example: It is prudent to keep some savings for emergencies.
     synonymsEn: [cautious, sensible, wise, careful]
     synonymsTr: [tedbirli, sağduyulu, akıllıca, temkinli, basiretli]
-    otherSensesTr: [tutumlu]
+    otherSensesTr: [tutumlu, mantıklı, akılcı]
   - lemma: restrain
     pos: verb
     in: s11
@@ -154,7 +158,7 @@ keyWords:
     example: Higher interest rates are meant to restrain inflation.
     synonymsEn: [curb, check, hold back, limit, contain]
     synonymsTr: [frenlemek, sınırlamak, kısıtlamak, engellemek]
-    otherSensesTr: [zapt etmek]
+    otherSensesTr: [zapt etmek, bastırmak, tutmak, sınırlı tutmak, kısmak, önlemek, alıkoymak]
   - lemma: magnify
     pos: verb
     in: s13
@@ -163,7 +167,7 @@ keyWords:
     example: Poor planning magnified the effects of the drought.
     synonymsEn: [amplify, intensify, heighten, increase]
     synonymsTr: [şiddetlendirmek, güçlendirmek, çoğaltmak]
-    otherSensesTr: [abartmak]
+    otherSensesTr: [abartmak, ağırlaştırmak, yüceltmek]
 questions:
   q1:
     ask: According to the passage, why do farms and factories suffer when mining expands?

@@ -55,7 +55,7 @@ keyWords:
     example: Their friendship endured through forty years of separation.
     synonymsEn: [last, persist, survive, remain]
     synonymsTr: [sürmek, devam etmek, varlığını korumak]
-    otherSensesTr: [katlanmak, dayanmak, tahammül etmek]
+    otherSensesTr: [katlanmak, dayanmak, tahammül etmek, kalmak, hayatta kalmak, çekmek, karşı koymak, hoş görmek]
   - lemma: interval
     pos: noun
     in: s2
@@ -63,7 +63,7 @@ keyWords:
     example: The second dose is given after an interval of six weeks.
     synonymsEn: [period, gap, span, pause]
     synonymsTr: [ara, aralık, dönem]
-    otherSensesTr: [perde arası, mesafe]
+    otherSensesTr: [perde arası, mesafe, boşluk, kısa dönem, uzaklık]
   - lemma: attribute
     pos: verb
     in: s3
@@ -73,24 +73,24 @@ keyWords:
     pattern: attribute A to B
     synonymsEn: [ascribe, put down to, credit, assign]
     synonymsTr: [bağlamak, yormak, dayandırmak, mal etmek]
-    otherSensesTr: [nitelik, özellik]
+    otherSensesTr: [nitelik, özellik, yakıştırmak, yüklemek, ilişkilendirmek]
   - lemma: interference
     pos: noun
     in: s3
-    tr: bozucu etki
+    tr: olumsuz etki, karışma
     example: Interference from a first language can make new sounds hard to learn.
     pattern: interference from A
     synonymsEn: [disruption, disturbance, intrusion]
     synonymsTr: [ket vurma, karışma, engelleme]
-    otherSensesTr: [müdahale, parazit, girişim]
+    otherSensesTr: [müdahale, parazit, girişim, engel, bozucu etki]
   - lemma: rehearsal
     pos: noun
     in: s6
-    tr: tekrar
+    tr: tekrar, prova
     example: Silent rehearsal keeps a phone number in mind for a few seconds.
     synonymsEn: [repetition, practice, replay]
     synonymsTr: [yineleme, alıştırma, zihinsel tekrar]
-    otherSensesTr: [prova]
+    otherSensesTr: [prova, yinelenme, deneme]
   - lemma: consolidate
     pos: verb
     in: s6
@@ -98,7 +98,7 @@ keyWords:
     example: These exercises consolidate the grammar covered last week.
     synonymsEn: [strengthen, reinforce, cement, secure]
     synonymsTr: [sağlamlaştırmak, güçlendirmek, kalıcı kılmak]
-    otherSensesTr: [birleştirmek]
+    otherSensesTr: [birleştirmek, bir araya getirmek, toplamak, kökleştirmek, takviye etmek]
   - lemma: impair
     pos: verb
     in: s7
@@ -107,6 +107,7 @@ keyWords:
     example: Even a little alcohol impairs a driver’s judgement.
     synonymsEn: [weaken, damage, harm, undermine, diminish]
     synonymsTr: [zarar vermek, kötüleştirmek, zedelemek, azaltmak]
+    otherSensesTr: [baltalamak, aksatmak, engellemek, kösteklemek]
   - lemma: accidental
     pos: adjective
     in: s7
@@ -124,7 +125,7 @@ keyWords:
     pattern: steer A towards B
     synonymsEn: [guide, direct, channel, control]
     synonymsTr: [yön vermek, yöneltmek, idare etmek]
-    otherSensesTr: [dümen tutmak, sürmek]
+    otherSensesTr: [dümen tutmak, sürmek, yönetmek, önderlik etmek, yönünü değiştirmek, çevirmek]
   - lemma: cue
     pos: noun
     in: s8
@@ -137,11 +138,11 @@ keyWords:
   - lemma: modest
     pos: adjective
     in: s9
-    tr: sınırlı, mütevazı
+    tr: mütevazı, sınırlı
     example: The campaign produced only a modest rise in sales.
     synonymsEn: [small, limited, moderate, slight]
     synonymsTr: [küçük, az, ılımlı, ufak, cüzi]
-    otherSensesTr: [alçak gönüllü, gösterişsiz]
+    otherSensesTr: [alçak gönüllü, gösterişsiz, hafif, basit, çekingen, utangaç, mahcup, göze batmayan, sıradan, uygun fiyatlı, vasat, sade, edepli]
   - lemma: in all probability
     pos: adverb
     in: s10

@@ -49,6 +49,7 @@ keyWords:
     example: The airline will phase out its oldest planes over five years.
     synonymsEn: [withdraw gradually, discontinue, eliminate, do away with]
     synonymsTr: [kademeli olarak bırakmak, yavaş yavaş son vermek, kullanımdan kaldırmak]
+    otherSensesTr: [ortadan kaldırmak, azar azar budamak, yavaş yavaş azaltmak, azaltmak, azar azar eksiltmek]
   - lemma: stockpile
     pos: verb
     in: s1
@@ -57,7 +58,7 @@ keyWords:
     example: Hospitals stockpiled masks before the winter.
     synonymsEn: [store, hoard, amass, accumulate]
     synonymsTr: [depolamak, yığmak, istiflemek]
-    otherSensesTr: [stok, yığınak]
+    otherSensesTr: [stok, yığınak, toplamak, saklamak]
   - lemma: intermittent
     pos: adjective
     in: s1
@@ -65,6 +66,7 @@ keyWords:
     example: The mountain hut has only an intermittent phone signal.
     synonymsEn: [irregular, sporadic, occasional, erratic]
     synonymsTr: [aralıklı, düzensiz, süreksiz, kesik kesik]
+    otherSensesTr: [arada bir olan, tek tük görülen, yineleyen]
   - lemma: surplus
     pos: noun
     in: s2
@@ -73,6 +75,7 @@ keyWords:
     pattern: a surplus of A
     synonymsEn: [excess, glut, remainder, extra]
     synonymsTr: [fazla, artan miktar, üretim fazlası]
+    otherSensesTr: [geri kalan, bolluk]
   - lemma: plummet
     pos: verb
     in: s3
@@ -81,6 +84,7 @@ keyWords:
     example: Temperatures in the desert plummet after sunset.
     synonymsEn: [plunge, tumble, drop, slump]
     synonymsTr: [çakılmak, dibe vurmak, birden azalmak]
+    otherSensesTr: [çökmek, azalmak, gerilemek]
   - lemma: viable
     pos: adjective
     in: s4
@@ -88,7 +92,7 @@ keyWords:
     example: The ferry route is viable only during the tourist season.
     synonymsEn: [feasible, workable, practicable, sustainable]
     synonymsTr: [sürdürülebilir, yapılabilir, elverişli, kârlı, ekonomik]
-    otherSensesTr: [yaşayabilir]
+    otherSensesTr: [yaşayabilir, mümkün, geçerli, kazançlı, pratik, uygun, mantıklı]
   - lemma: spell
     pos: noun
     in: s5
@@ -97,7 +101,7 @@ keyWords:
     pattern: a spell of A
     synonymsEn: [period, stretch, interval, bout]
     synonymsTr: [süre, dönem, devre]
-    otherSensesTr: [büyü, nöbet, harf harf söylemek]
+    otherSensesTr: [büyü, nöbet, harf harf söylemek, zaman aralığı]
   - lemma: idle
     pos: adjective
     in: s5
@@ -106,15 +110,16 @@ keyWords:
     pattern: stand idle
     synonymsEn: [unused, inactive, out of use]
     synonymsTr: [kullanılmayan, çalışmayan, boş]
-    otherSensesTr: [tembel, aylak, boşuna]
+    otherSensesTr: [tembel, aylak, boşuna, işsiz, hareketsiz, asılsız, sonuçsuz, dayanaksız]
   - lemma: prohibitively
     pos: adverb
     in: s5
-    tr: karşılanamayacak ölçüde
+    tr: caydırıcı ölçüde
     example: Rents in the capital are prohibitively high for students.
     pattern: prohibitively expensive
     synonymsEn: [excessively, unaffordably, exorbitantly]
     synonymsTr: [aşırı derecede, caydırıcı ölçüde, fahiş biçimde]
+    otherSensesTr: [karşılanamayacak ölçüde]
   - lemma: constrain
     pos: verb
     in: s6
@@ -124,7 +129,7 @@ keyWords:
     pattern: be constrained by A
     synonymsEn: [limit, restrict, restrain, hold back]
     synonymsTr: [sınırlamak, sınırlandırmak, engellemek]
-    otherSensesTr: [zorlamak, mecbur etmek]
+    otherSensesTr: [zorlamak, mecbur etmek, sınırlı tutmak, dizginlemek, kösteklemek, bastırmak, kısmak]
   - lemma: conversion
     pos: noun
     in: s7
@@ -133,7 +138,7 @@ keyWords:
     pattern: the conversion of A into B
     synonymsEn: [transformation, change, alteration]
     synonymsTr: [dönüşüm, çevirme, çevrim]
-    otherSensesTr: [din değiştirme]
+    otherSensesTr: [din değiştirme, tadilat]
   - lemma: relative to
     pos: preposition
     in: s9
@@ -141,7 +146,7 @@ keyWords:
     example: Crows have large brains relative to their body size.
     synonymsEn: [compared with, in comparison with, in relation to]
     synonymsTr: [göre, nazaran, karşılaştırıldığında]
-    otherSensesTr: [ile ilgili]
+    otherSensesTr: [ile ilgili, -e göre, konusunda, bakımından, açısından, yanında]
 questions:
   q1:
     ask: Which advantage of coal does the passage mention?

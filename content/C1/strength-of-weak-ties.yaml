@@ -67,7 +67,7 @@ keyWords:
     example: Her rapid recovery defied all medical expectations.
     synonymsEn: [contradict, challenge, resist, go against]
     synonymsTr: [aykırı düşmek, karşı gelmek, çelişmek, boşa çıkarmak]
-    otherSensesTr: [başkaldırmak, direnmek]
+    otherSensesTr: [başkaldırmak, direnmek, karşı koymak, ile çelişmek, kuralları çiğnemek, hiçe saymak, dayanmak]
   - lemma: indebted
     pos: adjective
     in: s3
@@ -92,6 +92,7 @@ keyWords:
     example: After he emigrated, his letters became sporadic.
     synonymsEn: [occasional, irregular, intermittent, infrequent]
     synonymsTr: [seyrek, aralıklı, münferit, tek tük, ara sıra görülen]
+    otherSensesTr: [kesintili]
   - lemma: overlap
     pos: verb
     in: s5
@@ -100,6 +101,7 @@ keyWords:
     pattern: overlap with something
     synonymsEn: [coincide, intersect, correspond]
     synonymsTr: [çakışmak, kesişmek, üst üste binmek]
+    otherSensesTr: [kaplamak, örtmek]
   - lemma: redundant
     pos: adjective
     in: s5
@@ -107,7 +109,7 @@ keyWords:
     example: The last chapter is redundant, as it only repeats the first.
     synonymsEn: [superfluous, unnecessary, needless, surplus]
     synonymsTr: [lüzumsuz, ihtiyaç fazlası, fuzuli]
-    otherSensesTr: [işten çıkarılmış, yedek]
+    otherSensesTr: [işten çıkarılmış, yedek, işsiz, aşırı, boşta, atıl, artık kullanılmayan]
   - lemma: mingle
     pos: verb
     in: s6
@@ -117,7 +119,7 @@ keyWords:
     pattern: mingle with somebody
     synonymsEn: [mix, socialise, associate, circulate]
     synonymsTr: [bir araya gelmek, görüşmek, karışmak, sosyalleşmek]
-    otherSensesTr: [karıştırmak]
+    otherSensesTr: [karıştırmak, birleştirmek, dolaşmak, katılmak]
   - lemma: vacancy
     pos: noun
     in: s6
@@ -135,6 +137,7 @@ keyWords:
     example: The ministry used radio to disseminate advice to farmers.
     synonymsEn: [spread, circulate, distribute, broadcast]
     synonymsTr: [dağıtmak, duyurmak, yaygınlaştırmak, iletmek]
+    otherSensesTr: [çoğaltıp yaymak, aktarmak, paylaşmak, yayılmak]
   - lemma: insular
     pos: adjective
     in: s8
@@ -157,6 +160,7 @@ keyWords:
     example: The region is still predominantly agricultural.
     synonymsEn: [mainly, mostly, chiefly, largely, overwhelmingly]
     synonymsTr: [çoğunlukla, büyük ölçüde, esas olarak, başlıca]
+    otherSensesTr: [ezici bir çoğunlukla, genellikle, geniş ölçüde, yaygın olarak, ezici çoğunlukla]
 questions:
   q1:
     ask: According to Granovetter, why are close friends often of limited help in finding work?

@@ -46,12 +46,12 @@ keyWords:
   - lemma: exert
     pos: verb
     in: s1
-    tr: uygulamak
+    tr: baskı uygulamak, güç kullanmak
     example: The unions exerted considerable pressure on the government.
     pattern: exert pressure / influence on something
     synonymsEn: [apply, exercise, wield, impose]
     synonymsTr: [kullanmak, tatbik etmek, göstermek]
-    otherSensesTr: [çaba harcamak, kendini zorlamak]
+    otherSensesTr: [çaba harcamak, kendini zorlamak, sarf etmek, uygulamak]
   - lemma: pertinent
     pos: adjective
     in: s2
@@ -68,7 +68,7 @@ keyWords:
     pattern: a proxy for something
     synonymsEn: [indicator, substitute, stand-in, measure]
     synonymsTr: [gösterge, ikame, dolaylı ölçüt]
-    otherSensesTr: [vekil, temsilci, vekâlet]
+    otherSensesTr: [vekil, temsilci, vekâlet, yerini tutan şey, aracı]
   - lemma: at stake
     pos: adjective
     in: s4
@@ -92,6 +92,7 @@ keyWords:
     pattern: be deemed + adjective / noun
     synonymsEn: [consider, regard, judge, presume]
     synonymsTr: [addetmek, kabul etmek, değerlendirmek, varsaymak]
+    otherSensesTr: [uygun bulmak, görmek, bulmak]
   - lemma: soar
     pos: verb
     in: s6
@@ -99,7 +100,7 @@ keyWords:
     example: Rents soared when the university opened.
     synonymsEn: [rocket, surge, shoot up, rise]
     synonymsTr: [fırlamak, tırmanmak, hızla artmak]
-    otherSensesTr: [süzülmek, yüksekten uçmak]
+    otherSensesTr: [süzülmek, yüksekten uçmak, artmak, uçmak]
   - lemma: stagnant
     pos: adjective
     in: s6
@@ -107,6 +108,7 @@ keyWords:
     example: Wages have been stagnant for a decade.
     synonymsEn: [static, flat, unchanged, sluggish]
     synonymsTr: [durgun, hareketsiz, değişmeyen, sabit]
+    otherSensesTr: [atıl, bayat]
   - lemma: rash
     pos: adjective
     in: s7
@@ -119,10 +121,11 @@ keyWords:
     pos: verb
     in: s7
     form: abolished
-    tr: kaldırmak
+    tr: yürürlükten kaldırmak
     example: The tax on salt was finally abolished after years of protest.
     synonymsEn: [do away with, scrap, eliminate, end]
     synonymsTr: [yürürlükten kaldırmak, son vermek, lağvetmek, feshetmek]
+    otherSensesTr: [ortadan kaldırmak, yok etmek, geçersiz kılmak, kökünü kazımak, kaldırmak]
   - lemma: mitigate
     pos: verb
     in: s8
@@ -131,6 +134,7 @@ keyWords:
     example: Sea walls can mitigate the damage caused by storms.
     synonymsEn: [reduce, lessen, alleviate, ease]
     synonymsTr: [azaltmak, yumuşatmak, etkisini azaltmak, yatıştırmak]
+    otherSensesTr: [zayıflatmak]
   - lemma: distortion
     pos: noun
     in: s8

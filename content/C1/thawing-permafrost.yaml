@@ -70,6 +70,7 @@ keyWords:
     example: Prices have fallen for six consecutive months.
     synonymsEn: [successive, in a row, in succession, continuous]
     synonymsTr: [ardışık, üst üste, peş peşe, birbirini izleyen]
+    otherSensesTr: [ardından gelen]
   - lemma: inhibit
     pos: verb
     in: s3
@@ -78,6 +79,7 @@ keyWords:
     example: Salt inhibits the growth of bacteria in food.
     synonymsEn: [hinder, restrain, prevent, suppress, impede]
     synonymsTr: [ketlemek, baskılamak, önlemek, yavaşlatmak, kısıtlamak]
+    otherSensesTr: [bastırmak, dizginlemek, kösteklemek, önünü almak]
   - lemma: decay
     pos: noun
     in: s3
@@ -94,6 +96,7 @@ keyWords:
     pattern: lie / remain dormant
     synonymsEn: [inactive, latent, asleep, idle]
     synonymsTr: [uykuda, etkin olmayan, hareketsiz, uyuyan, durgun]
+    otherSensesTr: [atıl, gizli, belirti vermeyen, durağan]
   - lemma: potent
     pos: adjective
     in: s6
@@ -101,6 +104,7 @@ keyWords:
     example: The drug is so potent that a single drop is enough.
     synonymsEn: [powerful, strong, effective, forceful]
     synonymsTr: [kuvvetli, tesirli, kudretli]
+    otherSensesTr: [çok güçlü, ikna edici, şiddetli, yoğun, derişik, sert]
   - lemma: amplify
     pos: verb
     in: s7
@@ -109,15 +113,15 @@ keyWords:
     example: Soft ground can amplify the shaking caused by an earthquake.
     synonymsEn: [intensify, magnify, increase, strengthen, boost]
     synonymsTr: [artırmak, büyütmek, şiddetlendirmek, yükseltmek]
-    otherSensesTr: [ayrıntılandırmak]
+    otherSensesTr: [ayrıntılandırmak, pekiştirmek, abartmak, genişletmek]
   - lemma: gauge
     pos: verb
     in: s8
-    tr: kestirmek, ölçmek
+    tr: ölçmek, tahmin etmek
     example: It is too early to gauge the effect of the new law.
     synonymsEn: [assess, estimate, measure, judge, ascertain]
     synonymsTr: [tahmin etmek, değerlendirmek, tartmak, saptamak]
-    otherSensesTr: [gösterge, ölçü aleti]
+    otherSensesTr: [gösterge, ölçü aleti, hesaplamak, belirlemek, kestirmek]
   - lemma: thaw
     pos: verb
     in: s8
@@ -125,14 +129,15 @@ keyWords:
     example: The lake does not thaw until the end of April.
     synonymsEn: [melt, defrost, unfreeze, soften]
     synonymsTr: [erimek, çözülmek, buzunu çözmek]
-    otherSensesTr: [yumuşamak, yumuşama]
+    otherSensesTr: [yumuşamak, yumuşama, eritmek, çözmek]
   - lemma: uniformly
     pos: adverb
     in: s8
-    tr: her yerde aynı biçimde
+    tr: eşit biçimde, aynı şekilde
     example: The rules are not applied uniformly across the country.
     synonymsEn: [evenly, equally, consistently]
     synonymsTr: [eşit biçimde, bir örnek, aynı ölçüde, tutarlı biçimde]
+    otherSensesTr: [her yerde aynı biçimde, değişmez biçimde, düzenli olarak, istikrarlı biçimde]
   - lemma: offset
     pos: verb
     in: s11
@@ -140,6 +145,7 @@ keyWords:
     example: Higher exports offset the fall in sales at home.
     synonymsEn: [counterbalance, compensate for, make up for, cancel out]
     synonymsTr: [telafi etmek, karşılamak, gidermek, denkleştirmek]
+    otherSensesTr: [zararını karşılamak, hesaptan düşmek, mahsup etmek]
   - lemma: in the light of
     pos: preposition
     in: s13
@@ -148,6 +154,7 @@ keyWords:
     example: The advice was revised in the light of new research.
     synonymsEn: [in view of, considering, given, on the basis of]
     synonymsTr: [göz önüne alındığında, dikkate alınarak, doğrultusunda, dayanarak]
+    otherSensesTr: [-e göre, nedeniyle, -e dayanarak]
   - lemma: irreversible
     pos: adjective
     in: s14
@@ -155,6 +162,7 @@ keyWords:
     example: Loud noise can cause irreversible damage to hearing.
     synonymsEn: [permanent, irreparable, irrevocable, lasting]
     synonymsTr: [kalıcı, geri dönüşsüz, telafisi olmayan, tersinmez]
+    otherSensesTr: [kesin]
 questions:
   q1:
     ask: According to the text, what determines whether thawed soil gives off methane?

@@ -77,15 +77,16 @@ keyWords:
     example: The original plan envisaged a bridge with six lanes.
     synonymsEn: [foresee, anticipate, imagine, envision]
     synonymsTr: [tasarlamak, düşünmek, tasavvur etmek, beklemek]
-    otherSensesTr: [gözünde canlandırmak]
+    otherSensesTr: [gözünde canlandırmak, hayal etmek, tahmin etmek]
   - lemma: comply
     pos: verb
     in: s2
-    tr: uymak
+    tr: kurala uymak, riayet etmek
     example: Restaurants that fail to comply with the rules will be closed.
     pattern: comply with A
     synonymsEn: [obey, conform, abide by, adhere]
     synonymsTr: [riayet etmek, yerine getirmek, itaat etmek]
+    otherSensesTr: [boyun eğmek, uymak]
   - lemma: formidable
     pos: adjective
     in: s3
@@ -93,7 +94,7 @@ keyWords:
     example: The prosecution assembled a formidable body of evidence.
     synonymsEn: [powerful, impressive, daunting, compelling]
     synonymsTr: [güçlü, çetin, müthiş, yaman, etkileyici]
-    otherSensesTr: [ürkütücü, heybetli]
+    otherSensesTr: [ürkütücü, heybetli, muazzam, zor, baş edilmesi güç, olağanüstü]
   - lemma: hold back
     pos: phrasal verb
     in: s5
@@ -102,7 +103,7 @@ keyWords:
     example: Poor roads have held the region back for generations.
     synonymsEn: [hinder, hamper, impede, restrain]
     synonymsTr: [engellemek, geri bırakmak, köstek olmak, frenlemek]
-    otherSensesTr: [saklamak, tutmak, dizginlemek, çekinmek]
+    otherSensesTr: [saklamak, tutmak, dizginlemek, çekinmek, ertelemek, geciktirmek, zapt etmek]
   - lemma: decipher
     pos: verb
     in: s5
@@ -110,13 +111,15 @@ keyWords:
     example: Only the pharmacist could decipher the doctor’s handwriting.
     synonymsEn: [decode, make out, work out, interpret]
     synonymsTr: [okumak, şifresini çözmek, deşifre etmek, anlamını çıkarmak]
+    otherSensesTr: [anlamak, yorumlamak, okuyup çözmek]
   - lemma: invariably
     pos: adverb
     in: s6
-    tr: her zaman, değişmez biçimde
+    tr: her zaman, istisnasız
     example: The evening train is invariably crowded on Fridays.
     synonymsEn: [always, without exception, consistently]
     synonymsTr: [daima, hep, istisnasız]
+    otherSensesTr: [sürekli, istikrarlı biçimde, her yerde aynı biçimde, aynı şekilde, değişmez biçimde]
   - lemma: mobilise
     pos: verb
     in: s7
@@ -125,7 +128,7 @@ keyWords:
     example: The charity mobilised thousands of volunteers after the flood.
     synonymsEn: [rally, marshal, organise, deploy]
     synonymsTr: [harekete geçirmek, örgütlemek, göreve çağırmak]
-    otherSensesTr: [silah altına almak]
+    otherSensesTr: [silah altına almak, toplamak, bir araya getirmek]
   - lemma: census
     pos: noun
     in: s8
@@ -141,7 +144,7 @@ keyWords:
     pattern: an impediment to A
     synonymsEn: [obstacle, barrier, hindrance, obstruction]
     synonymsTr: [mâni, köstek, ayak bağı, güçlük]
-    otherSensesTr: [konuşma bozukluğu]
+    otherSensesTr: [konuşma bozukluğu, kusur]
   - lemma: lag behind
     pos: phrasal verb
     in: s11
@@ -150,6 +153,7 @@ keyWords:
     example: Wages have lagged behind prices for several years.
     synonymsEn: [fall behind, trail, drop behind]
     synonymsTr: [geri kalmak, yetişememek, ayak uyduramamak]
+    otherSensesTr: [gecikmek, geride kalmak, ödemede gecikmek, altında kalmak]
   - lemma: cumbersome
     pos: adjective
     in: s12
@@ -157,7 +161,7 @@ keyWords:
     example: The visa procedure is slow and cumbersome.
     synonymsEn: [awkward, unwieldy, complicated, burdensome]
     synonymsTr: [hantal, zahmetli, karmaşık, elverişsiz]
-    otherSensesTr: [taşıması zor]
+    otherSensesTr: [taşıması zor, ağır]
 questions:
   q1:
     ask: Why was the old script particularly hard for beginners?

@@ -64,11 +64,12 @@ keyWords:
   - lemma: scrutiny
     pos: noun
     in: s3
-    tr: yakın denetim, inceleme
+    tr: sıkı denetim, dikkatli inceleme
     example: The bank’s accounts have come under close scrutiny.
     pattern: under scrutiny
     synonymsEn: [examination, inspection, observation, investigation]
     synonymsTr: [gözetim, tetkik, denetleme, dikkatli inceleme]
+    otherSensesTr: [yakın denetim, denetim, inceleme]
   - lemma: resentment
     pos: noun
     in: s4
@@ -77,6 +78,7 @@ keyWords:
     pattern: resentment towards somebody / at something
     synonymsEn: [bitterness, grudge, anger, indignation]
     synonymsTr: [kin, kırgınlık, öfke, gücenme, garez]
+    otherSensesTr: [husumet]
   - lemma: mediocre
     pos: adjective
     in: s4
@@ -84,14 +86,16 @@ keyWords:
     example: Good acting could not save a mediocre script.
     synonymsEn: [second-rate, ordinary, average, undistinguished]
     synonymsTr: [sıradan, orta karar, ikinci sınıf, alelade]
+    otherSensesTr: [kalitesiz, yetersiz, ortalama]
   - lemma: shrewd
     pos: adjective
     in: s6
     form: shrewdest
-    tr: kurnazca, akıllıca
+    tr: kurnaz, zeki
     example: Buying land near the future station was a shrewd decision.
     synonymsEn: [astute, clever, cunning, ingenious]
     synonymsTr: [zekice, kurnaz, açıkgöz, isabetli, dâhiyane]
+    otherSensesTr: [kurnazca, uyanık, becerikli, mantıklı, akıllıca]
   - lemma: eminent
     pos: adjective
     in: s7
@@ -99,6 +103,7 @@ keyWords:
     example: The letter was signed by forty eminent scientists.
     synonymsEn: [distinguished, prominent, renowned, respected]
     synonymsTr: [saygın, ünlü, tanınmış, önde gelen]
+    otherSensesTr: [saygıdeğer, olağanüstü]
   - lemma: hail
     pos: verb
     in: s7
@@ -108,7 +113,7 @@ keyWords:
     pattern: hail A as B
     synonymsEn: [acclaim, praise, applaud, celebrate]
     synonymsTr: [övmek, alkışlamak, ilan etmek, yüceltmek]
-    otherSensesTr: [selamlamak, seslenmek, dolu yağmak, dolu]
+    otherSensesTr: [selamlamak, seslenmek, dolu yağmak, dolu, çağırmak]
   - lemma: vouch for
     pos: phrasal verb
     in: s8
@@ -117,16 +122,17 @@ keyWords:
     example: I have worked with her for years and can vouch for her honesty.
     synonymsEn: [guarantee, attest, confirm, bear out, testify]
     synonymsTr: [doğrulamak, güvence vermek, teyit etmek, tanıklık etmek]
+    otherSensesTr: [desteklemek]
   - lemma: banish
     pos: verb
     in: s10
     form: banished
-    tr: sürmek, uzaklaştırmak
+    tr: sürgün etmek, kovmak
     example: The poet was banished from Rome and never saw the city again.
     pattern: banish A from B
     synonymsEn: [exile, expel, remove, relegate]
     synonymsTr: [sürgün etmek, kovmak, dışlamak, defetmek]
-    otherSensesTr: [aklından çıkarmak]
+    otherSensesTr: [aklından çıkarmak, dışarı atmak, atmak, çıkarmak, ortadan kaldırmak, gidermek, yerinden etmek, yok etmek, silmek, sürmek, uzaklaştırmak]
   - lemma: feat
     pos: noun
     in: s12
@@ -151,6 +157,7 @@ keyWords:
     pattern: reminiscent of something
     synonymsEn: [suggestive, evocative, similar]
     synonymsTr: [anımsatan, hatırlatan, çağrıştıran, benzeyen]
+    otherSensesTr: [benzer, özlem dolu]
   - lemma: unwittingly
     pos: adverb
     in: s15
@@ -158,6 +165,7 @@ keyWords:
     example: Travellers unwittingly carried the seeds on their boots.
     synonymsEn: [unknowingly, inadvertently, unintentionally, accidentally]
     synonymsTr: [bilmeden, istemeden, bilmeyerek, kasıtsız olarak]
+    otherSensesTr: [yanlışlıkla]
 questions:
   q1:
     ask: Why did van Meegeren admit to forgery?

@@ -74,7 +74,7 @@ keyWords:
     pattern: the prospect of doing something
     synonymsEn: [possibility, likelihood, chance, expectation]
     synonymsTr: [olasılık, beklenti, olanak]
-    otherSensesTr: [manzara, aday, gelecek, umut]
+    otherSensesTr: [manzara, aday, gelecek, umut, fırsat]
   - lemma: outweigh
     pos: verb
     in: s2
@@ -83,10 +83,11 @@ keyWords:
     example: For most patients, the benefits of the drug outweigh its risks.
     synonymsEn: [exceed, override, surpass, prevail over]
     synonymsTr: [baskın gelmek, üstün gelmek, aşmak, daha önemli olmak]
+    otherSensesTr: [gölgede bırakmak, geride bırakmak]
   - lemma: aversion
     pos: noun
     in: s3
-    tr: kaçınma, hoşlanmama
+    tr: hoşlanmama, kaçınma
     example: His aversion to risk kept him in the same job for thirty years.
     pattern: an aversion to something
     synonymsEn: [dislike, distaste, reluctance, avoidance, dread]
@@ -99,6 +100,7 @@ keyWords:
     example: There was an unsettling silence after the announcement.
     synonymsEn: [disturbing, worrying, troubling, disquieting]
     synonymsTr: [rahatsız edici, huzursuz edici, kaygı verici, sarsıcı]
+    otherSensesTr: [endişe verici, kafa karıştırıcı, düşündürücü]
   - lemma: portray
     pos: verb
     in: s4
@@ -108,15 +110,15 @@ keyWords:
     pattern: portray A as B
     synonymsEn: [depict, present, represent, describe]
     synonymsTr: [tasvir etmek, sunmak, yansıtmak, resmetmek]
-    otherSensesTr: [canlandırmak]
+    otherSensesTr: [canlandırmak, anlatmak, resmini yapmak, temsil etmek, tanımlamak]
   - lemma: overwhelmingly
     pos: adverb
     in: s7
-    tr: ezici bir çoğunlukla
+    tr: ezici çoğunlukla
     example: Members voted overwhelmingly to accept the offer.
     synonymsEn: [predominantly, decisively, largely]
     synonymsTr: [büyük çoğunlukla, ağırlıklı olarak, ezici biçimde, büyük ölçüde]
-    otherSensesTr: [büyük olasılıkla]
+    otherSensesTr: [büyük olasılıkla, çoğunlukla, neredeyse tümüyle, yoğun biçimde, ezici bir çoğunlukla]
   - lemma: opt for
     pos: phrasal verb
     in: s7
@@ -125,6 +127,7 @@ keyWords:
     example: Many older workers opt for shorter hours.
     synonymsEn: [choose, select, go for, favour]
     synonymsTr: [tercih etmek, yeğlemek, karar kılmak]
+    otherSensesTr: [arasından seçmek]
   - lemma: susceptible
     pos: adjective
     in: s10
@@ -133,6 +136,7 @@ keyWords:
     pattern: susceptible to something
     synonymsEn: [vulnerable, prone, liable, sensitive]
     synonymsTr: [kolay etkilenen, yatkın, duyarlı, savunmasız, hassas, eğilimli]
+    otherSensesTr: [kolay inanan, dayanıksız]
   - lemma: thereby
     pos: linker
     in: s11
@@ -141,6 +145,7 @@ keyWords:
     pattern: thereby doing something
     synonymsEn: [thus, in this way, hence, consequently]
     synonymsTr: [bu yolla, bu sayede, böylelikle, dolayısıyla]
+    otherSensesTr: [bu nedenle, bu yüzden, bundan dolayı, sonuç olarak, ki bu yolla]
   - lemma: stem from
     pos: phrasal verb
     in: s12
@@ -148,6 +153,7 @@ keyWords:
     example: Many of the hospital’s problems stem from a shortage of nurses.
     synonymsEn: [arise from, result from, derive from, originate in]
     synonymsTr: [ileri gelmek, doğmak, kökenini almak]
+    otherSensesTr: [-den kaynaklanmak, türemek, -den meydana gelmek, dayanmak]
   - lemma: contend
     pos: verb
     in: s13
@@ -156,7 +162,7 @@ keyWords:
     pattern: contend that …
     synonymsEn: [argue, claim, maintain, assert]
     synonymsTr: [iddia etmek, savunmak, öne sürmek]
-    otherSensesTr: [yarışmak, mücadele etmek, uğraşmak]
+    otherSensesTr: [yarışmak, mücadele etmek, uğraşmak, çekişmek, iddiasında olmak, ısrar etmek, tartışmak]
   - lemma: trivial
     pos: adjective
     in: s13
@@ -164,7 +170,7 @@ keyWords:
     example: The brothers quarrelled over a trivial sum of money.
     synonymsEn: [insignificant, minor, negligible, petty]
     synonymsTr: [ufak tefek, değersiz, cüzi, göz ardı edilebilir]
-    otherSensesTr: [sıradan, basit]
+    otherSensesTr: [sıradan, basit, kayda değmez, küçük, çok küçük, çok az, yok denecek kadar az, kolay, hafif]
 questions:
   q1:
     ask: How did the two groups in the disease study differ?

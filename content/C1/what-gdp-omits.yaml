@@ -53,7 +53,7 @@ keyWords:
     pattern: caution that … / caution against A
     synonymsEn: [warn, advise, alert, admonish]
     synonymsTr: [ikaz etmek, uyarıda bulunmak, dikkatini çekmek]
-    otherSensesTr: [dikkat, ihtiyat, uyarı]
+    otherSensesTr: [dikkat, ihtiyat, uyarı, ısrarla öğütlemek, tembihlemek]
   - lemma: welfare
     pos: noun
     in: s1
@@ -61,7 +61,7 @@ keyWords:
     example: The council is responsible for the welfare of the town’s residents.
     synonymsEn: [well-being, prosperity, comfort, good]
     synonymsTr: [gönenç, esenlik, iyilik, huzur]
-    otherSensesTr: [sosyal yardım]
+    otherSensesTr: [sosyal yardım, devlet desteği]
   - lemma: omit
     pos: verb
     in: s2
@@ -71,7 +71,7 @@ keyWords:
     pattern: omit A from B
     synonymsEn: [leave out, exclude, skip, overlook]
     synonymsTr: [atlamak, yer vermemek, dâhil etmemek, çıkarmak]
-    otherSensesTr: [ihmal etmek]
+    otherSensesTr: [ihmal etmek, gözden kaçırmak, unutmak, göz ardı etmek]
   - lemma: conversely
     pos: linker
     in: s4
@@ -80,7 +80,7 @@ keyWords:
     example: Cold makes metals shrink; conversely, heat makes them expand.
     synonymsEn: [on the other hand, in contrast, by contrast, inversely]
     synonymsTr: [öte yandan, aksine, bunun tersine, diğer taraftan]
-    otherSensesTr: [buna karşın]
+    otherSensesTr: [buna karşın, oysa]
   - lemma: dispose of
     pos: phrasal verb
     in: s4
@@ -89,7 +89,7 @@ keyWords:
     example: Hospitals must dispose of used needles safely.
     synonymsEn: [get rid of, discard, throw away, dump, jettison]
     synonymsTr: [yok etmek, imha etmek, kurtulmak, ortadan kaldırmak]
-    otherSensesTr: [elden çıkarmak, satmak]
+    otherSensesTr: [elden çıkarmak, satmak, çöpe atmak, halletmek]
   - lemma: deduct
     pos: verb
     in: s5
@@ -99,6 +99,7 @@ keyWords:
     pattern: deduct A from B
     synonymsEn: [subtract, take away, take off, withhold]
     synonymsTr: [çıkarmak, kesmek, indirmek, eksiltmek]
+    otherSensesTr: [düşmek, azaltmak]
   - lemma: congestion
     pos: noun
     in: s5
@@ -106,7 +107,7 @@ keyWords:
     example: The new metro line has eased congestion in the city centre.
     synonymsEn: [traffic jams, overcrowding, gridlock, blockage]
     synonymsTr: [tıkanıklık, yoğunluk, izdiham, sıkışıklık]
-    otherSensesTr: [burun tıkanıklığı, kan toplanması]
+    otherSensesTr: [burun tıkanıklığı, kan toplanması, kalabalık]
   - lemma: put up with
     pos: phrasal verb
     in: s5
@@ -123,6 +124,7 @@ keyWords:
     pattern: a disparity between A and B
     synonymsEn: [inequality, gap, imbalance, discrepancy, difference]
     synonymsTr: [fark, uçurum, dengesizlik, farklılık]
+    otherSensesTr: [tutarsızlık, aykırılık]
   - lemma: arbitrary
     pos: adjective
     in: s7
@@ -130,6 +132,7 @@ keyWords:
     example: The age limit is arbitrary, and nobody can explain why it was chosen.
     synonymsEn: [random, subjective, capricious, unjustified]
     synonymsTr: [gelişigüzel, rastgele, dayanaksız, öznel]
+    otherSensesTr: [rastlantısal]
   - lemma: supplement
     pos: verb
     in: s8
@@ -138,7 +141,7 @@ keyWords:
     pattern: supplement A with B
     synonymsEn: [add to, complement, augment, top up]
     synonymsTr: [desteklemek, ek yapmak, bütünlemek, eklemek]
-    otherSensesTr: [ek, takviye, ilave]
+    otherSensesTr: [ek, takviye, ilave, artırmak, katkıda bulunmak]
   - lemma: drawback
     pos: noun
     in: s9
@@ -146,6 +149,7 @@ keyWords:
     example: The only drawback of the flat is its distance from the station.
     synonymsEn: [disadvantage, downside, snag, shortcoming]
     synonymsTr: [dezavantaj, olumsuz yan, mahzur, kusur, eksiklik]
+    otherSensesTr: [engel]
 questions:
   q1:
     ask: The example of the man and his mother shows that

@@ -47,7 +47,7 @@ keyWords:
     pattern: be apt to do something
     synonymsEn: [prone, liable, inclined, likely]
     synonymsTr: [meyilli, elverişli, müsait]
-    otherSensesTr: [yerinde, uygun, yetenekli]
+    otherSensesTr: [yerinde, uygun, yetenekli, konuyla ilgili, becerikli, zeki, isabetli]
   - lemma: residue
     pos: noun
     in: s1
@@ -55,6 +55,7 @@ keyWords:
     example: When the water evaporates, it leaves a white residue.
     synonymsEn: [remainder, remnant, deposit, sediment, vestige]
     synonymsTr: [artık, çökelti, iz, bakiye]
+    otherSensesTr: [geri kalan, kalıntılar, birikinti]
   - lemma: at the behest of
     pos: preposition
     in: s2
@@ -70,7 +71,7 @@ keyWords:
     pattern: be intent on doing something
     synonymsEn: [bent on, set on, determined, resolved]
     synonymsTr: [azimli, niyetli, aklına koymuş]
-    otherSensesTr: [dalmış]
+    otherSensesTr: [dalmış, istekli]
   - lemma: transgress
     pos: verb
     in: s2
@@ -79,6 +80,7 @@ keyWords:
     example: Monks who transgressed were put on bread and water.
     synonymsEn: [offend, violate, infringe, sin]
     synonymsTr: [ihlal etmek, suç işlemek, sınırı aşmak, günah işlemek]
+    otherSensesTr: [aşmak, çiğnemek]
   - lemma: posterity
     pos: noun
     in: s3
@@ -87,15 +89,16 @@ keyWords:
     pattern: for posterity
     synonymsEn: [future generations, descendants, successors]
     synonymsTr: [gelecek nesiller, sonraki kuşaklar, torunlar]
+    otherSensesTr: [soy]
   - lemma: oblivion
     pos: noun
     in: s3
-    tr: unutuluş
+    tr: unutulma, unutulmuşluk
     example: Most bestsellers sink into oblivion within a decade.
     pattern: consign A to oblivion
     synonymsEn: [obscurity, neglect, nothingness]
     synonymsTr: [unutulma, unutulmuşluk, hiçlik]
-    otherSensesTr: [kendinden geçme]
+    otherSensesTr: [kendinden geçme, yok oluş, unutuluş]
   - lemma: on the eve of
     pos: preposition
     in: s4
@@ -110,6 +113,7 @@ keyWords:
     example: He refused to answer for fear of incriminating his brother.
     synonymsEn: [implicate, accuse, inculpate]
     synonymsTr: [suçlamak, töhmet altında bırakmak, zan altında bırakmak, ele vermek]
+    otherSensesTr: [payı olduğunu öne sürmek]
   - lemma: glean
     pos: verb
     in: s5
@@ -119,7 +123,7 @@ keyWords:
     pattern: glean A from B
     synonymsEn: [gather, collect, extract, piece together]
     synonymsTr: [azar azar toplamak, derlemek, devşirmek, edinmek, toplamak]
-    otherSensesTr: [başak toplamak, tahmin etmek]
+    otherSensesTr: [başak toplamak, tahmin etmek, elde etmek, bulup çıkarmak, bir araya getirmek, sonucunu çıkarmak, öğrenmek]
   - lemma: duress
     pos: noun
     in: s6
@@ -136,7 +140,7 @@ keyWords:
     example: Ignoring the warnings amounted to criminal negligence.
     synonymsEn: [constitute, be tantamount to, add up to, boil down to]
     synonymsTr: [demek olmak, eş değer olmak, niteliğinde olmak]
-    otherSensesTr: [tutmak, ulaşmak, toplamı olmak]
+    otherSensesTr: [tutmak, ulaşmak, toplamı olmak, özünde -den ibaret olmak, oluşturmak, ile sonuçlanmak, ifade etmek]
 questions:
   q1:
     ask: What does the plantation ledger illustrate?

@@ -46,6 +46,7 @@ keyWords:
     example: The trial was unusual inasmuch as no witnesses were called.
     synonymsEn: [in that, insofar as, since, because, given that]
     synonymsTr: [çünkü, -dığından, -dığına göre, -dığı ölçüde]
+    otherSensesTr: [ölçüde, olduğu ölçüde, olduğu kadarıyla, göz önüne alındığında, mademki]
   - lemma: replete
     pos: adjective
     in: s2
@@ -54,7 +55,7 @@ keyWords:
     pattern: be replete with
     synonymsEn: [full, filled, teeming, rife, abounding]
     synonymsTr: [dopdolu, yüklü, zengin]
-    otherSensesTr: [tok, doymuş]
+    otherSensesTr: [tok, doymuş, donatılmış, bol]
   - lemma: dissipate
     pos: verb
     in: s2
@@ -63,7 +64,7 @@ keyWords:
     example: The morning fog had dissipated by the time the ferry sailed.
     synonymsEn: [disperse, scatter, vanish, fade]
     synonymsTr: [dağılmak, kaybolmak, yayılmak, yok olmak]
-    otherSensesTr: [çarçur etmek, dağıtmak]
+    otherSensesTr: [çarçur etmek, dağıtmak, ortadan kaybolmak, yavaşça kaybolmak, gidermek, ortadan kaldırmak, tüketmek, yaymak, buharlaşmak, azalmak, giderek azalmak, zayıflamak]
   - lemma: shard
     pos: noun
     in: s2
@@ -72,6 +73,7 @@ keyWords:
     example: Shards of glass covered the pavement after the storm.
     synonymsEn: [fragment, splinter, piece, sliver]
     synonymsTr: [kırık, parça, kıymık]
+    otherSensesTr: [kırıntı]
   - lemma: construe
     pos: verb
     in: s3
@@ -81,6 +83,7 @@ keyWords:
     pattern: construe A as B
     synonymsEn: [interpret, understand, regard, read]
     synonymsTr: [anlamak, anlam vermek, değerlendirmek, -e yormak]
+    otherSensesTr: [olarak görmek, saymak, sonucunu çıkarmak, çevirmek]
   - lemma: outnumber
     pos: verb
     in: s4
@@ -88,6 +91,7 @@ keyWords:
     example: In summer, visitors outnumber the islanders by ten to one.
     synonymsEn: [exceed, surpass, be more numerous than]
     synonymsTr: [sayıca üstün olmak, sayıca geçmek, aşmak]
+    otherSensesTr: [geride bırakmak]
   - lemma: inexorably
     pos: adverb
     in: s4
@@ -110,6 +114,7 @@ keyWords:
     example: How to cut emissions without raising prices is a conundrum for every government.
     synonymsEn: [puzzle, riddle, enigma, dilemma]
     synonymsTr: [bilmece, açmaz, çetin sorun, gizem]
+    otherSensesTr: [zor durum, çıkmaz]
   - lemma: postulate
     pos: verb
     in: s6
@@ -118,7 +123,7 @@ keyWords:
     pattern: postulate that …
     synonymsEn: [posit, assume, hypothesise, suppose]
     synonymsTr: [farz etmek, öne sürmek, doğru kabul etmek]
-    otherSensesTr: [ön kabul, varsayım]
+    otherSensesTr: [ön kabul, varsayım, ileri sürmek, baştan varsaymak, tahmin etmek, öngörmek, önermek]
   - lemma: primordial
     pos: adjective
     in: s7
@@ -126,11 +131,11 @@ keyWords:
     example: Comets preserve some of the primordial material of the solar system.
     synonymsEn: [primeval, original, earliest, primal]
     synonymsTr: [ilksel, ezelî, en eski, kadim]
-    otherSensesTr: [ilkel, temel]
+    otherSensesTr: [ilkel, temel, eski]
   - lemma: conjecture
     pos: noun
     in: s8
-    tr: tahmin
+    tr: tahmin, varsayım
     example: With no written records, any account of their beliefs is pure conjecture.
     pattern: a matter of conjecture
     synonymsEn: [speculation, guesswork, supposition, surmise]

@@ -74,18 +74,110 @@ paragraphs:
       structure: comparison
       note: "“no more A than B” iki yargıyı birden reddeder: “B nasıl doğru değilse A da değildir”. İkinci yarıda “not” olmasa da anlam olumsuzdur."
 keyWords:
-  - {lemma: exasperated, pos: adjective, in: s2, form: Exasperated, tr: "bıkıp usanmış, çileden çıkmış", example: "Exasperated by the delays, she cancelled the order.", pattern: exasperated by something, synonymsEn: [irritated, frustrated, infuriated, disgruntled], synonymsTr: [bezmiş, sabrı taşmış, sinirlenmiş, öfkeli]}
-  - {lemma: hoard, pos: verb, in: s2, tr: istiflemek, example: Rumours of a shortage led people to hoard sugar., synonymsEn: [stockpile, amass, store up, accumulate], synonymsTr: [biriktirmek, stoklamak, yığmak, saklamak], otherSensesTr: [define, zula]}
-  - {lemma: in due course, pos: adverb, in: s2, tr: zamanı gelince, example: Applicants will be told the result in due course., synonymsEn: [eventually, in time, in the end, duly], synonymsTr: [zamanla, vakti gelince, sonunda, sırası gelince]}
-  - {lemma: at odds with, pos: preposition, in: s4, tr: ile çelişen, example: His account of the evening is at odds with the camera footage., pattern: be at odds with something, synonymsEn: [inconsistent with, contrary to, in conflict with, at variance with], synonymsTr: [-e ters düşen, -e aykırı, ile bağdaşmayan], otherSensesTr: [ile arası açık, ile anlaşmazlık içinde]}
-  - {lemma: haggle, pos: verb, in: s5, form: haggling, tr: pazarlık etmek, example: We haggled over the price of the carpet for an hour., pattern: haggle with someone over something, synonymsEn: [bargain, negotiate, wrangle], synonymsTr: [çekişmek, fiyat kırmaya çalışmak, pazarlığa tutuşmak]}
-  - {lemma: reciprocate, pos: verb, in: s6, tr: karşılık vermek, example: "They had us to dinner in May, and we hope to reciprocate soon.", synonymsEn: [return the favour, repay, respond in kind], synonymsTr: [mukabele etmek, karşılığını vermek, altta kalmamak]}
-  - {lemma: for want of, pos: preposition, in: s7, tr: bulunmadığından, example: The case was dropped for want of evidence., synonymsEn: [for lack of, in the absence of, without], synonymsTr: [yokluğundan, olmadığı için, eksikliği yüzünden]}
-  - {lemma: predate, pos: verb, in: s9, tr: -den öncesine uzanmak, example: The bridge predates the town by two centuries., pattern: A predates B by a period, synonymsEn: [precede, antedate, come before], synonymsTr: [daha eski olmak, önce gelmek, öncesine dayanmak]}
-  - {lemma: surmise, pos: verb, in: s11, form: surmised, tr: tahmin etmek, example: From the wet footprints she surmised that he had only just come in., pattern: surmise that …, synonymsEn: [infer, conjecture, guess, deduce, presume], synonymsTr: [sanmak, çıkarsamak, kestirmek, varsaymak], otherSensesTr: [tahmin, sanı]}
-  - {lemma: coercion, pos: noun, in: s12, tr: zorlama, example: A confession obtained by coercion has no legal value., synonymsEn: [force, compulsion, duress, intimidation], synonymsTr: [baskı, cebir, zor kullanma, dayatma]}
-  - {lemma: levy, pos: verb, in: s12, form: levied, tr: "vergi toplamak, vergi koymak", example: The city levies a small tax on every hotel booking., pattern: levy a tax on something, synonymsEn: [impose, charge, collect, exact], synonymsTr: [tahsil etmek, vergi salmak, vergilendirmek], otherSensesTr: [harç, asker toplamak, haczetmek]}
-  - {lemma: tally, pos: noun, in: s17, tr: çetele, example: The barman kept a tally of what each customer owed., pattern: keep a tally of something, synonymsEn: [count, record, reckoning, total], synonymsTr: [hesap, kayıt, sayım, döküm], otherSensesTr: [uyuşmak, skor]}
+  - lemma: exasperated
+    pos: adjective
+    in: s2
+    form: Exasperated
+    tr: "bıkıp usanmış, çileden çıkmış"
+    example: "Exasperated by the delays, she cancelled the order."
+    pattern: exasperated by something
+    synonymsEn: [irritated, frustrated, infuriated, disgruntled]
+    synonymsTr: [bezmiş, sabrı taşmış, sinirlenmiş, öfkeli]
+  - lemma: hoard
+    pos: verb
+    in: s2
+    tr: istiflemek
+    example: Rumours of a shortage led people to hoard sugar.
+    synonymsEn: [stockpile, amass, store up, accumulate]
+    synonymsTr: [biriktirmek, stoklamak, yığmak, saklamak]
+    otherSensesTr: [define, zula, depolamak, toplamak]
+  - lemma: in due course
+    pos: adverb
+    in: s2
+    tr: zamanı gelince
+    example: Applicants will be told the result in due course.
+    synonymsEn: [eventually, in time, in the end, duly]
+    synonymsTr: [zamanla, vakti gelince, sonunda, sırası gelince]
+    otherSensesTr: [daha sonra, uzun vadede, ileride]
+  - lemma: at odds with
+    pos: preposition
+    in: s4
+    tr: ile çelişen
+    example: His account of the evening is at odds with the camera footage.
+    pattern: be at odds with something
+    synonymsEn: [inconsistent with, contrary to, in conflict with, at variance with]
+    synonymsTr: [-e ters düşen, -e aykırı, ile bağdaşmayan]
+    otherSensesTr: [ile arası açık, ile anlaşmazlık içinde, -in aksine, -e karşı]
+  - lemma: haggle
+    pos: verb
+    in: s5
+    form: haggling
+    tr: pazarlık etmek
+    example: We haggled over the price of the carpet for an hour.
+    pattern: haggle with someone over something
+    synonymsEn: [bargain, negotiate, wrangle]
+    synonymsTr: [çekişmek, fiyat kırmaya çalışmak, pazarlığa tutuşmak]
+  - lemma: reciprocate
+    pos: verb
+    in: s6
+    tr: karşılık vermek
+    example: "They had us to dinner in May, and we hope to reciprocate soon."
+    synonymsEn: [return the favour, repay, respond in kind]
+    synonymsTr: [mukabele etmek, karşılığını vermek, altta kalmamak]
+    otherSensesTr: [aynısını yapmak, gidip gelmek]
+  - lemma: for want of
+    pos: preposition
+    in: s7
+    tr: yokluğundan, olmadığı için
+    example: The case was dropped for want of evidence.
+    synonymsEn: [for lack of, in the absence of, without]
+    synonymsTr: [yokluğundan, olmadığı için, eksikliği yüzünden]
+    otherSensesTr: [olmadan, bulunmadığından]
+  - lemma: predate
+    pos: verb
+    in: s9
+    tr: daha eski olmak, öncesine dayanmak
+    example: The bridge predates the town by two centuries.
+    pattern: A predates B by a period
+    synonymsEn: [precede, antedate, come before]
+    synonymsTr: [daha eski olmak, önce gelmek, öncesine dayanmak]
+    otherSensesTr: [-den öncesine uzanmak]
+  - lemma: surmise
+    pos: verb
+    in: s11
+    form: surmised
+    tr: tahmin etmek
+    example: From the wet footprints she surmised that he had only just come in.
+    pattern: surmise that …
+    synonymsEn: [infer, conjecture, guess, deduce, presume]
+    synonymsTr: [sanmak, çıkarsamak, kestirmek, varsaymak]
+    otherSensesTr: [tahmin, sanı, sonucunu çıkarmak, sonucuna varmak, şüphelenmek]
+  - lemma: coercion
+    pos: noun
+    in: s12
+    tr: zorlama
+    example: A confession obtained by coercion has no legal value.
+    synonymsEn: [force, compulsion, duress, intimidation]
+    synonymsTr: [baskı, cebir, zor kullanma, dayatma]
+  - lemma: levy
+    pos: verb
+    in: s12
+    form: levied
+    tr: "vergi toplamak, vergi koymak"
+    example: The city levies a small tax on every hotel booking.
+    pattern: levy a tax on something
+    synonymsEn: [impose, charge, collect, exact]
+    synonymsTr: [tahsil etmek, vergi salmak, vergilendirmek]
+    otherSensesTr: [harç, asker toplamak, haczetmek, uygulamak, yüklemek, uygulamaya koymak, ücret almak, toplamak]
+  - lemma: tally
+    pos: noun
+    in: s17
+    tr: çetele, sayım
+    example: The barman kept a tally of what each customer owed.
+    pattern: keep a tally of something
+    synonymsEn: [count, record, reckoning, total]
+    synonymsTr: [hesap, kayıt, sayım, döküm]
+    otherSensesTr: [uyuşmak, skor]
 questions:
   q1:
     ask: Why does the baker’s difficulty not arise in real communities without coins?

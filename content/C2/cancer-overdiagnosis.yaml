@@ -78,19 +78,19 @@ keyWords:
   - lemma: indolent
     pos: adjective
     in: s5
-    tr: yavaş seyreden
+    tr: yavaş ilerleyen
     example: The disease is so indolent that many patients need no treatment for years.
     synonymsEn: [slow-growing, sluggish, inactive, lazy]
     synonymsTr: [ağır ilerleyen, yavaş, durgun]
-    otherSensesTr: [tembel, uyuşuk, üşengeç]
+    otherSensesTr: [tembel, uyuşuk, üşengeç, yavaş seyreden]
   - lemma: latent
     pos: adjective
     in: s6
-    tr: gizli, belirti vermeyen
+    tr: gizli, henüz ortaya çıkmamış
     example: The virus can remain latent in the body for decades.
     synonymsEn: [dormant, hidden, undetected, inactive]
     synonymsTr: [örtük, saklı, gizil, uykuda]
-    otherSensesTr: [potansiyel]
+    otherSensesTr: [potansiyel, uyku hâlinde, atıl, sinsi, etkisiz, belirti vermeyen]
   - lemma: dwarf
     pos: verb
     in: s6
@@ -99,15 +99,15 @@ keyWords:
     example: The cost of the war dwarfed the entire education budget.
     synonymsEn: [overshadow, eclipse, exceed, outstrip]
     synonymsTr: [küçük göstermek, kat kat aşmak, geride bırakmak]
-    otherSensesTr: [cüce, bodur bırakmak]
+    otherSensesTr: [cüce, bodur bırakmak, aşmak]
   - lemma: perversely
     pos: adverb
     in: s7
-    tr: işin tersliğine bakın ki, ters biçimde
+    tr: ne gariptir ki, beklenenin aksine
     example: Perversely, the new tax rewards the firms that pollute most.
     synonymsEn: [paradoxically, ironically, contrarily]
     synonymsTr: [beklenenin aksine, çelişkili biçimde, ne gariptir ki]
-    otherSensesTr: [inatla, inadına]
+    otherSensesTr: [inatla, inadına, işin tersliğine bakın ki, ters biçimde]
   - lemma: futile
     pos: adjective
     in: s10
@@ -115,6 +115,7 @@ keyWords:
     example: Every attempt to restart the engine proved futile.
     synonymsEn: [pointless, useless, vain, fruitless]
     synonymsTr: [nafile, beyhude, yararsız, faydasız, boş]
+    otherSensesTr: [etkisiz, gereksiz]
   - lemma: pass for
     pos: phrasal verb
     in: s10
@@ -122,6 +123,7 @@ keyWords:
     example: With her perfect accent she could pass for a native of Madrid.
     synonymsEn: [be taken for, be mistaken for, pass as, masquerade as]
     synonymsTr: [zannedilmek, diye geçmek, gibi görünmek, sayılmak]
+    otherSensesTr: [benzemek]
   - lemma: intractable
     pos: adjective
     in: s11
@@ -129,7 +131,7 @@ keyWords:
     example: Youth unemployment is among the region’s most intractable problems.
     synonymsEn: [insoluble, stubborn, unmanageable, thorny]
     synonymsTr: [çetin, çetrefilli, içinden çıkılmaz, zorlu]
-    otherSensesTr: [inatçı, dik başlı]
+    otherSensesTr: [inatçı, dik başlı, zor, kalıba uymayan, dirençli]
   - lemma: lest
     pos: linker
     in: s12
@@ -138,6 +140,7 @@ keyWords:
     pattern: lest + subject + (should) verb
     synonymsEn: [for fear that, in case, so that … not]
     synonymsTr: [endişesiyle, kaygısıyla, ihtimaline karşı]
+    otherSensesTr: [olur da … diye, -mesin diye]
   - lemma: advocate
     pos: noun
     in: s13
@@ -146,7 +149,7 @@ keyWords:
     pattern: an advocate of something
     synonymsEn: [supporter, champion, proponent, defender]
     synonymsTr: [destekçi, taraftar, yandaş]
-    otherSensesTr: [avukat, savunmak]
+    otherSensesTr: [avukat, savunmak, koruyucu, hami]
   - lemma: delusion
     pos: noun
     in: s14
@@ -154,7 +157,7 @@ keyWords:
     example: The belief that the war would be short proved a costly delusion.
     synonymsEn: [illusion, misconception, fallacy, fantasy]
     synonymsTr: [yanılsama, aldanma, vehim, hayal]
-    otherSensesTr: [sanrı, hezeyan]
+    otherSensesTr: [sanrı, hezeyan, hayal ürünü]
   - lemma: hinge on
     pos: phrasal verb
     in: s15
@@ -163,6 +166,7 @@ keyWords:
     example: The whole case hinges on the word of a single witness.
     synonymsEn: [depend on, turn on, rest on, rely on]
     synonymsTr: [dayanmak, bağlı bulunmak, göre değişmek]
+    otherSensesTr: [temelde bir şeye bağlı olmak]
   - lemma: innocuous
     pos: adjective
     in: s17

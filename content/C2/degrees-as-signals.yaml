@@ -81,6 +81,7 @@ keyWords:
     example: She honed her debating skills in the student union.
     synonymsEn: [sharpen, refine, polish, perfect]
     synonymsTr: [keskinleştirmek, ilerletmek, yetkinleştirmek]
+    otherSensesTr: [inceltmek, iyileştirmek, güçlendirmek]
   - lemma: impart
     pos: verb
     in: s4
@@ -90,7 +91,7 @@ keyWords:
     pattern: impart A to B
     synonymsEn: [convey, pass on, transmit, instil]
     synonymsTr: [vermek, iletmek, öğretmek, aşılamak]
-    otherSensesTr: [katmak, bildirmek]
+    otherSensesTr: [katmak, bildirmek, açığa vurmak, açıklamak, anlatmak, nakletmek, paylaşmak, sağlamak, haber vermek]
   - lemma: aptitude
     pos: noun
     in: s5
@@ -99,13 +100,15 @@ keyWords:
     pattern: an aptitude for something
     synonymsEn: [talent, ability, flair, gift]
     synonymsTr: [kabiliyet, istidat, beceri]
+    otherSensesTr: [hüner, eğilim]
   - lemma: ordeal
     pos: noun
     in: s5
-    tr: çile, zorlu sınav
+    tr: çile, zorlu deneyim
     example: For shy children, reading aloud in class can be an ordeal.
     synonymsEn: [trial, hardship, torment, tribulation]
     synonymsTr: [eziyet, sıkıntı, işkence, badire]
+    otherSensesTr: [zor durum, zorlu sınav]
   - lemma: attest
     pos: verb
     in: s6
@@ -115,6 +118,7 @@ keyWords:
     pattern: attest to something
     synonymsEn: [testify, bear witness, demonstrate, confirm]
     synonymsTr: [kanıt olmak, göstermek, doğrulamak, belgelemek, tasdik etmek]
+    otherSensesTr: [onaylamak, işaret etmek]
   - lemma: tenacity
     pos: noun
     in: s6
@@ -122,6 +126,7 @@ keyWords:
     example: It took ten years and great tenacity to win the case.
     synonymsEn: [persistence, perseverance, determination, doggedness]
     synonymsTr: [sebat, kararlılık, direşkenlik, ısrar]
+    otherSensesTr: [inat, irade]
   - lemma: curtail
     pos: verb
     in: s10
@@ -130,6 +135,7 @@ keyWords:
     example: Bad weather forced us to curtail our visit.
     synonymsEn: [shorten, cut back, reduce, restrict]
     synonymsTr: [azaltmak, kısıtlamak, daraltmak, sınırlamak]
+    otherSensesTr: [sınırlı tutmak, kesmek, dizginlemek, yarıda kesmek]
   - lemma: immaterial
     pos: adjective
     in: s12
@@ -147,6 +153,7 @@ keyWords:
     example: One airline cut its fares, and the rest soon followed suit.
     synonymsEn: [do likewise, imitate, copy, emulate]
     synonymsTr: [izinden gitmek, örnek almak, taklit etmek, ayak uydurmak]
+    otherSensesTr: [uymak, takip etmek]
   - lemma: commensurate
     pos: adjective
     in: s15
@@ -155,15 +162,16 @@ keyWords:
     pattern: commensurate with something
     synonymsEn: [proportionate, corresponding, equivalent, comparable]
     synonymsTr: [denk, uygun, eş değer, ölçüsünde]
+    otherSensesTr: [eşit, karşılık gelen]
   - lemma: to the extent that
     pos: linker
     in: s16
     form: To the extent that
-    tr: ölçüde, olduğu kadarıyla
+    tr: -dığı ölçüde, olduğu kadarıyla
     example: To the extent that the law is enforced, it protects tenants well.
     synonymsEn: [insofar as, inasmuch as, as far as]
     synonymsTr: [ölçüsünde, oranda, kadarıyla, derecede]
-    otherSensesTr: [öyle ki]
+    otherSensesTr: [öyle ki, olduğu ölçüde, -dığı sürece, -mesi bakımından, ölçüde]
 questions:
   q1:
     ask: The two observations in the first paragraph are meant to suggest that

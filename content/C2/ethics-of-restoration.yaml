@@ -84,6 +84,7 @@ keyWords:
     example: The glass tower looks incongruous among the wooden houses.
     synonymsEn: [out of place, inappropriate, discordant, jarring]
     synonymsTr: [yersiz, eğreti, bağdaşmayan, yakışmayan]
+    otherSensesTr: [tutarsız, tuhaf]
   - lemma: tantamount
     pos: adjective
     in: s3
@@ -92,6 +93,7 @@ keyWords:
     pattern: be tantamount to
     synonymsEn: [equivalent, equal, as good as]
     synonymsTr: [denk, farksız, aynı anlama gelen, eşit]
+    otherSensesTr: [özdeş, birbirinin aynısı, karşılık gelen, benzer]
   - lemma: custodian
     pos: noun
     in: s4
@@ -101,7 +103,7 @@ keyWords:
     pattern: a custodian of
     synonymsEn: [guardian, keeper, steward, trustee]
     synonymsTr: [bekçi, muhafız, gözetici]
-    otherSensesTr: [hademe, vasi]
+    otherSensesTr: [hademe, vasi, hami]
   - lemma: revere
     pos: verb
     in: s6
@@ -111,14 +113,16 @@ keyWords:
     pattern: revere A for / as B
     synonymsEn: [venerate, admire, honour, esteem]
     synonymsTr: [ululamak, hürmet etmek, baş tacı etmek, hayranlık duymak]
+    otherSensesTr: [hayran olmak, saymak, göklere çıkarmak]
   - lemma: detractor
     pos: noun
     in: s7
     form: Detractors
-    tr: karşı çıkan, yeren kimse
+    tr: kötüleyen kişi, aleyhtar
     example: Even his detractors admit that the reform saved money.
     synonymsEn: [critic, opponent, disparager]
     synonymsTr: [eleştirmen, muhalif, aleyhtar, kötüleyen]
+    otherSensesTr: [karşı çıkan, yeren kimse]
   - lemma: obliterate
     pos: verb
     in: s8
@@ -126,22 +130,24 @@ keyWords:
     example: The flood obliterated every trace of the village.
     synonymsEn: [erase, wipe out, destroy, efface]
     synonymsTr: [yok etmek, silmek, ortadan kaldırmak, izini bırakmamak]
+    otherSensesTr: [yerle bir etmek, yıkmak, kökünü kazımak, harap etmek]
   - lemma: accretion
     pos: noun
     in: s8
     form: accretions
-    tr: zamanla biriken eklenti
+    tr: birikinti, sonradan eklenen şey
     example: The original tale lies buried under the accretions of later storytellers.
     synonymsEn: [addition, accumulation, build-up, layer]
     synonymsTr: [ek, ilave, birikinti, katman]
-    otherSensesTr: [birikme, büyüme]
+    otherSensesTr: [birikme, büyüme, tortu, tabaka, zamanla biriken eklenti]
   - lemma: by no means
     pos: adverb
     in: s12
-    tr: hiç de, kesinlikle değil
+    tr: hiçbir şekilde, kesinlikle değil
     example: It is by no means certain that the painting is genuine.
     synonymsEn: [not at all, in no way, far from, certainly not]
     synonymsTr: [asla, hiçbir şekilde, katiyen]
+    otherSensesTr: [neredeyse hiç, hiç de]
   - lemma: begrudge
     pos: verb
     in: s14
@@ -150,7 +156,7 @@ keyWords:
     pattern: begrudge someone something
     synonymsEn: [grudge, resent, envy]
     synonymsTr: [esirgemek, kıskanmak, gözü kalmak]
-    otherSensesTr: [istemeyerek vermek]
+    otherSensesTr: [istemeyerek vermek, vermemek]
   - lemma: raze
     pos: verb
     in: s14
@@ -160,6 +166,7 @@ keyWords:
     pattern: raze A to the ground
     synonymsEn: [demolish, flatten, level, destroy, obliterate]
     synonymsTr: [yıkmak, dümdüz etmek, yok etmek, taş üstünde taş bırakmamak]
+    otherSensesTr: [silip yok etmek, harap etmek, ortadan kaldırmak]
   - lemma: in defiance of
     pos: preposition
     in: s14
@@ -167,6 +174,7 @@ keyWords:
     example: Thousands marched in defiance of the ban.
     synonymsEn: [in disregard of, in opposition to, despite, in the face of]
     synonymsTr: [-e inat, -i hiçe sayarak, -e karşı gelerek, -e rağmen]
+    otherSensesTr: [rağmen, -e karşı, -in aksine, -e bakılmaksızın]
 questions:
   q1:
     ask: Which course of action would Ruskin have approved for a leaning medieval wall?

@@ -73,10 +73,11 @@ keyWords:
     pos: verb
     in: s2
     form: elapsed
-    tr: aradan geçmek
+    tr: zaman geçmek
     example: Six months elapsed before anyone noticed the error.
     synonymsEn: [pass, go by, slip by]
     synonymsTr: [geçmek, akıp gitmek, geride kalmak]
+    otherSensesTr: [aradan geçmek, dolmak]
   - lemma: all but
     pos: adverb
     in: s2
@@ -84,7 +85,7 @@ keyWords:
     example: The craft had all but died out by the end of the century.
     synonymsEn: [almost, nearly, virtually, practically]
     synonymsTr: [neredeyse, hemen hemen, âdeta]
-    otherSensesTr: [dışında hepsi]
+    otherSensesTr: [dışında hepsi, az kalsın, büyük ölçüde]
   - lemma: requisite
     pos: adjective
     in: s2
@@ -92,20 +93,20 @@ keyWords:
     example: Few applicants had the requisite experience.
     synonymsEn: [necessary, required, needed, essential]
     synonymsTr: [gereken, zorunlu, lazım olan, aranan]
-    otherSensesTr: [gereklilik, koşul]
+    otherSensesTr: [gereklilik, koşul, vazgeçilmez, temel, yeterli]
   - lemma: belie
     pos: verb
     in: s3
     form: belies
-    tr: yalanlamak
+    tr: yalanlamak, ters düşmek
     example: The empty shops belie official claims of a recovery.
     synonymsEn: [contradict, disprove, refute, give the lie to]
     synonymsTr: [çürütmek, yanlışlığını göstermek, ters düşmek]
-    otherSensesTr: [gizlemek, yanlış izlenim vermek]
+    otherSensesTr: [gizlemek, yanlış izlenim vermek, ile çelişmek, çelişmek, saklamak, örtmek, asılsızlığını göstermek]
   - lemma: incremental
     pos: adjective
     in: s6
-    tr: azar azar artan
+    tr: kademeli, azar azar artan
     example: Most progress in battery design has come from incremental improvements.
     synonymsEn: [gradual, step-by-step, cumulative, piecemeal]
     synonymsTr: [kademeli, aşamalı, adım adım, birikimli]
@@ -116,7 +117,7 @@ keyWords:
     example: The cycle path follows the route of a defunct railway.
     synonymsEn: [obsolete, extinct, disused, discontinued]
     synonymsTr: [işlemeyen, ömrünü tamamlamış, kapanmış, tarihe karışmış]
-    otherSensesTr: [ölü, feshedilmiş]
+    otherSensesTr: [ölü, feshedilmiş, kullanımdan kalkmış, atıl]
   - lemma: in perpetuity
     pos: adverb
     in: s7
@@ -124,6 +125,7 @@ keyWords:
     example: The forest was given to the town in perpetuity.
     synonymsEn: [for ever, permanently, indefinitely, eternally]
     synonymsTr: [süresiz olarak, ebediyen, kalıcı olarak, daima]
+    otherSensesTr: [her zaman]
   - lemma: upkeep
     pos: noun
     in: s10
@@ -140,7 +142,7 @@ keyWords:
     example: The party jettisoned its most unpopular policies before the election.
     synonymsEn: [discard, abandon, dump, drop, dispose of]
     synonymsTr: [başından atmak, terk etmek, elden çıkarmak, vazgeçmek]
-    otherSensesTr: [denize yük atmak]
+    otherSensesTr: [denize yük atmak, bırakmak, dışarı atmak, feda etmek, rafa kaldırmak, boşaltmak]
   - lemma: whim
     pos: noun
     in: s11
@@ -153,12 +155,12 @@ keyWords:
     pos: verb
     in: s15
     form: inundated
-    tr: boğmak, yağmuruna tutmak
+    tr: yağmuruna tutmak, akınına uğratmak
     example: After the broadcast, the station was inundated with complaints.
     pattern: be inundated with
     synonymsEn: [overwhelm, swamp, flood, deluge]
     synonymsTr: [bunaltmak, doldurup taşırmak, gark etmek]
-    otherSensesTr: [su altında bırakmak, sel basmak]
+    otherSensesTr: [su altında bırakmak, sel basmak, boğmak, batırmak]
   - lemma: ephemeral
     pos: adjective
     in: s15

@@ -59,10 +59,11 @@ keyWords:
   - lemma: do without
     pos: phrasal verb
     in: s1
-    tr: vazgeçmek, onsuz idare etmek
+    tr: onsuz idare etmek, onsuz yapmak
     example: Few students today could do without a laptop.
     synonymsEn: [manage without, dispense with, forgo, go without]
     synonymsTr: [onsuz yapmak, yokluğuna katlanmak, gerek duymamak, bir kenara bırakmak]
+    otherSensesTr: [idare etmek, vazgeçmek]
   - lemma: contingency
     pos: noun
     in: s2
@@ -71,7 +72,7 @@ keyWords:
     example: No plan can provide for every contingency.
     synonymsEn: [eventuality, possibility, emergency, accident]
     synonymsTr: [olasılık, ihtimal, acil durum, umulmadık olay]
-    otherSensesTr: [olumsallık, rastlantı]
+    otherSensesTr: [olumsallık, rastlantı, beklenmedik şey]
   - lemma: mundane
     pos: adjective
     in: s3
@@ -79,17 +80,17 @@ keyWords:
     example: Much of a detective’s day is spent on mundane paperwork.
     synonymsEn: [routine, ordinary, humdrum, everyday, banal]
     synonymsTr: [gündelik, olağan, tekdüze, alelade]
-    otherSensesTr: [dünyevi]
+    otherSensesTr: [dünyevi, alışılmış, basit, önemsiz, vasat, sıkıcı]
   - lemma: relegate
     pos: verb
     in: s3
     form: relegated
-    tr: daha alt bir konuma indirmek
+    tr: geri plana itmek, alt konuma düşürmek
     example: After the merger she was relegated to answering the telephone.
     pattern: relegate A to B
     synonymsEn: [demote, downgrade, reduce, consign]
     synonymsTr: [indirgemek, geri plana itmek, rütbesini indirmek]
-    otherSensesTr: [küme düşürmek, havale etmek]
+    otherSensesTr: [küme düşürmek, havale etmek, sürmek, uzaklaştırmak, devretmek, daha alt bir konuma indirmek]
   - lemma: vigilance
     pos: noun
     in: s3
@@ -104,7 +105,7 @@ keyWords:
     example: A foreign language soon atrophies if it is never spoken.
     synonymsEn: [wither, decay, deteriorate, waste away, wane]
     synonymsTr: [zayıflamak, dumura uğramak, gerilemek, paslanmak]
-    otherSensesTr: [erimek, körelme]
+    otherSensesTr: [erimek, körelme, küçülmek, bozulmak]
   - lemma: duly
     pos: adverb
     in: s5
@@ -112,7 +113,7 @@ keyWords:
     example: The form was duly signed and returned to the embassy.
     synonymsEn: [properly, accordingly, as expected, correctly]
     synonymsTr: [usulünce, beklendiği gibi, gereğince, layıkıyla]
-    otherSensesTr: [vaktinde]
+    otherSensesTr: [vaktinde, zamanı gelince, zamanında, tam olarak]
   - lemma: relinquish
     pos: verb
     in: s5
@@ -122,6 +123,7 @@ keyWords:
     pattern: relinquish A to B
     synonymsEn: [give up, surrender, hand over, cede]
     synonymsTr: [vazgeçmek, feragat etmek, teslim etmek, elden çıkarmak]
+    otherSensesTr: [feda etmek, gözden çıkarmak, terk etmek, çekilmek]
   - lemma: bewildered
     pos: adjective
     in: s5
@@ -138,6 +140,7 @@ keyWords:
     pattern: exonerate A from / of B
     synonymsEn: [clear, absolve, acquit, vindicate]
     synonymsTr: [temize çıkarmak, suçsuz bulmak, beraat ettirmek]
+    otherSensesTr: [sorumluluktan kurtarmak, haklı çıkarmak]
 questions:
   q1:
     ask: What inconsistency does the passage find in the thinking of engineers?

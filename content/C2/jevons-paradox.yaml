@@ -80,6 +80,7 @@ keyWords:
     pattern: fret about something / that …
     synonymsEn: [worry, agonise, brood, be anxious]
     synonymsTr: [endişelenmek, tasalanmak, dert etmek, üzülmek]
+    otherSensesTr: [aşındırmak, sızlanmak]
   - lemma: frugal
     pos: adjective
     in: s1
@@ -88,15 +89,15 @@ keyWords:
     pattern: frugal with something
     synonymsEn: [thrifty, economical, sparing, prudent]
     synonymsTr: [idareli, tasarruflu, hesaplı, ekonomik]
-    otherSensesTr: [sade, mütevazı]
+    otherSensesTr: [sade, mütevazı, basit]
   - lemma: eke out
     pos: phrasal verb
     in: s1
-    tr: idareli kullanıp yetmesini sağlamak
+    tr: idareli kullanıp yetirmek
     example: The climbers eked out their food for another week.
     synonymsEn: [stretch, spin out, ration, make last]
     synonymsTr: [idareli kullanmak, yetirmek, idare etmek]
-    otherSensesTr: [kıt kanaat geçinmek, desteklemek]
+    otherSensesTr: [kıt kanaat geçinmek, desteklemek, yetinmek, idareli kullanıp yetmesini sağlamak]
   - lemma: dispel
     pos: verb
     in: s2
@@ -104,6 +105,7 @@ keyWords:
     example: The president appeared in public to dispel rumours of his illness.
     synonymsEn: [banish, dissipate, allay, drive away]
     synonymsTr: [dağıtmak, yok etmek, silmek, çürütmek]
+    otherSensesTr: [uzaklaştırmak, yatıştırmak, kovmak, kaldırmak, asılsızlığını göstermek]
   - lemma: insatiable
     pos: adjective
     in: s4
@@ -119,6 +121,7 @@ keyWords:
     pattern: be tantamount to something
     synonymsEn: [equivalent, equal, as good as]
     synonymsTr: [denk, eşit, farksız, bir]
+    otherSensesTr: [özdeş, birbirinin aynısı, karşılık gelen, benzer]
   - lemma: repercussion
     pos: noun
     in: s7
@@ -128,6 +131,7 @@ keyWords:
     pattern: repercussions for / on something
     synonymsEn: [consequence, effect, ramification, fallout]
     synonymsTr: [etki, sonuç, yankı, yan etki]
+    otherSensesTr: [olumsuz etki]
   - lemma: spawn
     pos: verb
     in: s7
@@ -136,7 +140,7 @@ keyWords:
     example: The novel’s success spawned dozens of imitations.
     synonymsEn: [generate, give rise to, produce, engender]
     synonymsTr: [ortaya çıkarmak, yol açmak, yaratmak, üretmek]
-    otherSensesTr: [yumurtlamak]
+    otherSensesTr: [yumurtlamak, neden olmak, tetiklemek, meydana getirmek]
   - lemma: seize on
     pos: phrasal verb
     in: s9
@@ -149,10 +153,11 @@ keyWords:
   - lemma: backfire
     pos: verb
     in: s9
-    tr: geri tepmek
+    tr: ters tepmek
     example: The ban backfired by making the book a bestseller.
     synonymsEn: [misfire, rebound, be counterproductive, go wrong]
     synonymsTr: [ters tepmek, ters sonuç vermek, aleyhine dönmek]
+    otherSensesTr: [tersine dönmek, geri tepmek]
   - lemma: pent up
     pos: adjective
     in: s13
@@ -168,6 +173,7 @@ keyWords:
     pattern: be loath to do something
     synonymsEn: [reluctant, unwilling, disinclined, averse]
     synonymsTr: [gönülsüz, hevessiz, yanaşmayan]
+    otherSensesTr: [tereddütlü, çekingen]
 questions:
   q1:
     ask: Why is a flight mentioned in the second paragraph?

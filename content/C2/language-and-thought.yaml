@@ -78,7 +78,7 @@ keyWords:
     example: The promise of growth without sacrifice is a seductive one for voters.
     synonymsEn: [alluring, tempting, enticing, attractive]
     synonymsTr: [çekici, cazip, albenili, ayartıcı]
-    otherSensesTr: [baştan çıkarıcı]
+    otherSensesTr: [baştan çıkarıcı, çok arzulanan, ikna edici]
   - lemma: for all
     pos: preposition
     in: s3
@@ -88,7 +88,7 @@ keyWords:
     pattern: for all + noun phrase
     synonymsEn: [despite, in spite of, notwithstanding]
     synonymsTr: [-e karşın, -e karşılık, olmasına rağmen]
-    otherSensesTr: [hepsi için, herkes için]
+    otherSensesTr: [hepsi için, herkes için, rağmen]
   - lemma: disrepute
     pos: noun
     in: s4
@@ -104,7 +104,7 @@ keyWords:
     example: The new fossils made the old chronology untenable.
     synonymsEn: [indefensible, unsustainable, unjustifiable, unsound]
     synonymsTr: [dayanaksız, çürük, tutarsız]
-    otherSensesTr: [sürdürülemez]
+    otherSensesTr: [sürdürülemez, asılsız]
   - lemma: recount
     pos: verb
     in: s7
@@ -113,7 +113,7 @@ keyWords:
     example: The memoir recounts her childhood in a mining town.
     synonymsEn: [narrate, relate, tell, describe, report]
     synonymsTr: [nakletmek, aktarmak, hikâye etmek]
-    otherSensesTr: [yeniden saymak]
+    otherSensesTr: [yeniden saymak, betimlemek]
   - lemma: instil
     pos: verb
     in: s8
@@ -122,6 +122,7 @@ keyWords:
     pattern: instil A in B
     synonymsEn: [inculcate, implant, impart, foster]
     synonymsTr: [kazandırmak, benimsetmek, yerleştirmek, telkin etmek]
+    otherSensesTr: [aktarmak, kökleştirmek]
   - lemma: uncanny
     pos: adjective
     in: s10
@@ -129,15 +130,15 @@ keyWords:
     example: He has an uncanny ability to guess what customers will want next.
     synonymsEn: [extraordinary, remarkable, eerie, astonishing]
     synonymsTr: [şaşırtıcı, olağanüstü, esrarengiz, inanılmaz]
-    otherSensesTr: [tekinsiz, ürkütücü]
+    otherSensesTr: [tekinsiz, ürkütücü, tuhaf, tedirgin edici, alışılmadık, anlaşılmaz]
   - lemma: straddle
     pos: verb
     in: s11
-    tr: iki yanında yer almak
+    tr: iki yakasına yayılmak
     example: The national park straddles the border between the two countries.
     synonymsEn: [span, bridge, extend across]
     synonymsTr: [iki yanına düşmek, iki yakasına yayılmak, iki tarafı kapsamak]
-    otherSensesTr: [ata biner gibi oturmak]
+    otherSensesTr: [ata biner gibi oturmak, kapsamak, iki yanında yer almak]
   - lemma: tellingly
     pos: adverb
     in: s12
@@ -164,15 +165,16 @@ keyWords:
     pattern: disentangle A from B
     synonymsEn: [separate, distinguish, untangle, tease apart]
     synonymsTr: [ayırmak, ayırt etmek, ayıklamak]
-    otherSensesTr: [çözmek, kurtarmak]
+    otherSensesTr: [çözmek, kurtarmak, ayırıp çıkarmak]
   - lemma: boil down to
     pos: phrasal verb
     in: s15
     form: boils down to
-    tr: özünde -den ibaret olmak
+    tr: özünde bir şeyden ibaret olmak
     example: Their long dispute boils down to who pays for the repairs.
     synonymsEn: [come down to, amount to, reduce to, hinge on]
     synonymsTr: [-e indirgenmek, -e dayanmak, -de düğümlenmek, anlamına gelmek]
+    otherSensesTr: [temelde bir şeye bağlı olmak, bağlı olmak, dayanmak, özünde -den ibaret olmak]
 questions:
   q1:
     ask: What flaw does the writer find in the logic of Whorf’s case?

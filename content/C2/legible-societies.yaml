@@ -77,7 +77,7 @@ keyWords:
     pattern: pretensions to
     synonymsEn: [claim, aspiration, ambition]
     synonymsTr: [hak iddiası, heves, sav, özenti]
-    otherSensesTr: [gösteriş, kendini beğenmişlik]
+    otherSensesTr: [gösteriş, kendini beğenmişlik, kibir]
   - lemma: inscrutable
     pos: adjective
     in: s3
@@ -85,7 +85,7 @@ keyWords:
     example: The workings of the tax office remain inscrutable to most citizens.
     synonymsEn: [impenetrable, unfathomable, opaque, incomprehensible, obscure]
     synonymsTr: [akıl sır ermez, çözülemez, esrarengiz, kapalı]
-    otherSensesTr: [duygularını belli etmeyen]
+    otherSensesTr: [duygularını belli etmeyen, gizemli]
   - lemma: understate
     pos: verb
     in: s3
@@ -93,6 +93,7 @@ keyWords:
     example: Official figures understate the true level of unemployment.
     synonymsEn: [play down, minimise, downplay, under-report]
     synonymsTr: [eksik bildirmek, küçük göstermek, hafife almak, önemsizleştirmek]
+    otherSensesTr: [küçümsemek, azımsamak]
   - lemma: legible
     pos: adjective
     in: s4
@@ -100,14 +101,16 @@ keyWords:
     example: After two thousand years the inscription is still legible.
     synonymsEn: [readable, decipherable, clear, intelligible]
     synonymsTr: [okunabilir, okunur, açık seçik, anlaşılır]
+    otherSensesTr: [açık]
   - lemma: idiosyncrasy
     pos: noun
     in: s4
     form: idiosyncrasies
-    tr: kendine özgü yan
+    tr: kendine özgü huy, tuhaflık
     example: Every old engine has its idiosyncrasies, which only its driver knows.
     synonymsEn: [peculiarity, quirk, oddity, eccentricity]
     synonymsTr: [tuhaflık, ayırt edici özellik, huy, özgünlük]
+    otherSensesTr: [kendine özgü yan]
   - lemma: foist
     pos: verb
     in: s5
@@ -117,7 +120,7 @@ keyWords:
     pattern: foist A on B
     synonymsEn: [impose, force, thrust, inflict]
     synonymsTr: [zorla kabul ettirmek, empoze etmek, yüklemek]
-    otherSensesTr: [yutturmak, kakalamak]
+    otherSensesTr: [yutturmak, kakalamak, yamamak]
   - lemma: proscribe
     pos: verb
     in: s7
@@ -126,7 +129,7 @@ keyWords:
     example: The treaty proscribes the use of chemical weapons.
     synonymsEn: [ban, prohibit, forbid, outlaw]
     synonymsTr: [menetmek, yasa dışı ilan etmek, yasak koymak]
-    otherSensesTr: [sürgün etmek]
+    otherSensesTr: [sürgün etmek, kınamak, sürmek]
   - lemma: in lieu of
     pos: preposition
     in: s9
@@ -134,6 +137,7 @@ keyWords:
     example: Staff may take extra holiday in lieu of overtime pay.
     synonymsEn: [instead of, in place of, rather than]
     synonymsTr: [-in yerine, -e karşılık, -e bedel olarak]
+    otherSensesTr: [karşılığında]
   - lemma: purport
     pos: verb
     in: s10
@@ -143,7 +147,7 @@ keyWords:
     pattern: purport to do
     synonymsEn: [claim, profess, pretend]
     synonymsTr: [gibi görünmek, süsü vermek, iddia etmek, ileri sürmek]
-    otherSensesTr: [anlam, meal]
+    otherSensesTr: [anlam, meal, görünmek, anlamına gelmek]
   - lemma: allot
     pos: verb
     in: s6
@@ -153,6 +157,7 @@ keyWords:
     pattern: allot A to B
     synonymsEn: [assign, allocate, distribute, apportion]
     synonymsTr: [pay etmek, ayırmak, vermek, bölüştürmek]
+    otherSensesTr: [paylaştırmak, bölmek]
   - lemma: facile
     pos: adjective
     in: s12
@@ -160,7 +165,7 @@ keyWords:
     example: Blaming parents is a facile answer to a complicated problem.
     synonymsEn: [simplistic, superficial, glib, shallow]
     synonymsTr: [sığ, basite kaçan, üstünkörü, ucuz]
-    otherSensesTr: [zahmetsiz]
+    otherSensesTr: [zahmetsiz, kolay, basit, akıcı konuşan]
   - lemma: all the same
     pos: linker
     in: s12
@@ -168,7 +173,7 @@ keyWords:
     example: The risk is small; all the same, patients should be told about it.
     synonymsEn: [nevertheless, nonetheless, even so, still, however]
     synonymsTr: [buna rağmen, gene de, böyle olsa da, ancak]
-    otherSensesTr: [hepsi aynı, fark etmez]
+    otherSensesTr: [hepsi aynı, fark etmez, ama, olsa da]
 questions:
   q1:
     ask: What was the consequence of local variety for pre-modern rulers?

@@ -79,7 +79,7 @@ keyWords:
     example: The rise in bread prices precipitated a wave of riots.
     synonymsEn: [trigger, bring about, hasten, provoke, set off]
     synonymsTr: [yol açmak, neden olmak, başlatmak, çabuklaştırmak]
-    otherSensesTr: [çökeltmek, aceleci]
+    otherSensesTr: [çökeltmek, aceleci, doğurmak, harekete geçirmek, tortu olarak bırakmak, çökelmek]
   - lemma: quell
     pos: verb
     in: s3
@@ -87,6 +87,7 @@ keyWords:
     example: The statement did little to quell public anxiety.
     synonymsEn: [calm, suppress, subdue, allay]
     synonymsTr: [dindirmek, gidermek, sakinleştirmek, söndürmek]
+    otherSensesTr: [dizginlemek, ortadan kaldırmak, hafifletmek, boğmak, yenmek]
   - lemma: collateral
     pos: noun
     in: s3
@@ -94,7 +95,7 @@ keyWords:
     example: They used their house as collateral for the loan.
     synonymsEn: [security, guarantee, surety, pledge]
     synonymsTr: [güvence, rehin, ipotek, karşılık]
-    otherSensesTr: [ikincil, yan]
+    otherSensesTr: [ikincil, yan, garanti]
   - lemma: solvent
     pos: adjective
     in: s4
@@ -110,7 +111,7 @@ keyWords:
     example: The company foundered after losing its only large customer.
     synonymsEn: [fail, collapse, sink, go under]
     synonymsTr: [çökmek, iflas etmek, başarısız olmak, suya düşmek]
-    otherSensesTr: [kurucu]
+    otherSensesTr: [kurucu, dağılmak]
   - lemma: beneficiary
     pos: noun
     in: s5
@@ -129,6 +130,7 @@ keyWords:
     pattern: accrue to someone
     synonymsEn: [flow, fall, accumulate, build up]
     synonymsTr: [birikmek, tahakkuk etmek, eline geçmek]
+    otherSensesTr: [çoğalmak, toplanmak, biriktirmek, kazanmak, artmak, elde etmek, toplamak]
   - lemma: for the sake of
     pos: preposition
     in: s11
@@ -157,15 +159,16 @@ keyWords:
     example: Small firms find the new reporting duties onerous.
     synonymsEn: [burdensome, demanding, arduous, cumbersome]
     synonymsTr: [ağır, zahmetli, meşakkatli, yorucu]
+    otherSensesTr: [zor, zorlu, çetin, emek isteyen]
   - lemma: whittle away
     pos: phrasal verb
     in: s16
     form: whittled away
-    tr: azar azar budamak
+    tr: azar azar eksiltmek, aşındırmak
     example: Successive governments have whittled away the powers of local councils.
     synonymsEn: [erode, chip away at, wear down, reduce]
     synonymsTr: [aşındırmak, yavaş yavaş azaltmak, kırpmak, eritmek]
-    otherSensesTr: [yontmak]
+    otherSensesTr: [yontmak, azar azar budamak, azaltmak, tüketmek, aşamalı olarak kaldırmak]
 questions:
   q1:
     ask: Why might someone who knows a rumour to be false still withdraw money?

@@ -42,11 +42,12 @@ keyWords:
   - lemma: impute
     pos: verb
     in: s1
-    tr: yakıştırmak, atfetmek
+    tr: atfetmek, isnat etmek
     example: It is unfair to impute selfish motives to every donor.
     pattern: impute A to B
     synonymsEn: [attribute, ascribe, assign]
     synonymsTr: [isnat etmek, yüklemek, mal etmek, bağlamak]
+    otherSensesTr: [bir nedene bağlamak, suçlamak, ilişkilendirmek, yakıştırmak]
   - lemma: unimpeded
     pos: adjective
     in: s1
@@ -61,6 +62,7 @@ keyWords:
     example: Managers appraise each employee’s work once a year.
     synonymsEn: [assess, evaluate, judge, rate]
     synonymsTr: [değer biçmek, ölçüp tartmak, kıymet takdir etmek]
+    otherSensesTr: [ölçmek, kestirmek, incelemek, tahmin etmek]
   - lemma: unbeknown to
     pos: preposition
     in: s2
@@ -76,7 +78,7 @@ keyWords:
     example: He has walked with a pronounced limp since the accident.
     synonymsEn: [marked, noticeable, distinct, conspicuous]
     synonymsTr: [bariz, göze çarpan, açık, aşikâr]
-    otherSensesTr: [telaffuz edilen]
+    otherSensesTr: [telaffuz edilen, gözle görülür, fark edilir, belli, apaçık, dikkat çekici, güçlü, kesin, görünür]
   - lemma: repudiate
     pos: verb
     in: s3
@@ -85,7 +87,7 @@ keyWords:
     example: The author angrily repudiated the charge of plagiarism.
     synonymsEn: [reject, deny, disown, disavow]
     synonymsTr: [yadsımak, inkâr etmek, kabul etmemek, yalanlamak]
-    otherSensesTr: [tanımamak]
+    otherSensesTr: [tanımamak, sahiplenmeyi reddetmek, geri çevirmek]
   - lemma: surreptitiously
     pos: adverb
     in: s4
@@ -102,7 +104,7 @@ keyWords:
     pattern: be taken in by something
     synonymsEn: [deceive, fool, dupe, mislead]
     synonymsTr: [aldatmak, yanıltmak, oyuna getirmek]
-    otherSensesTr: [kavramak, içine almak, barındırmak, daraltmak]
+    otherSensesTr: [kavramak, içine almak, barındırmak, daraltmak, anlamak, öğrenmek, kapsamak]
   - lemma: concoct
     pos: verb
     in: s6
@@ -110,14 +112,15 @@ keyWords:
     example: He concocted an excuse about a cancelled train.
     synonymsEn: [invent, fabricate, make up, devise]
     synonymsTr: [kurgulamak, düzmek, tezgâhlamak, icat etmek]
-    otherSensesTr: [karıştırıp hazırlamak]
+    otherSensesTr: [karıştırıp hazırlamak, tasarlamak, hazırlamak, sahtesini düzenlemek]
   - lemma: onlooker
     pos: noun
     in: s6
-    tr: dışarıdan bakan, seyirci
+    tr: seyirci, olayı izleyen kişi
     example: A crowd of onlookers gathered as the firefighters went in.
     synonymsEn: [observer, bystander, spectator, witness]
     synonymsTr: [izleyici, gözlemci, tanık]
+    otherSensesTr: [seyirciler, dışarıdan bakan]
   - lemma: spurious
     pos: adjective
     in: s7
@@ -125,6 +128,7 @@ keyWords:
     example: The court dismissed the claim as spurious.
     synonymsEn: [false, bogus, fake, unfounded]
     synonymsTr: [uydurma, düzmece, temelsiz, yanlış]
+    otherSensesTr: [doğruluğu kuşkulu, yanıltıcı, dayanaksız, çürük, yapay, yapmacık, şüpheli]
   - lemma: disconcerting
     pos: adjective
     in: s8
@@ -132,6 +136,7 @@ keyWords:
     example: It is disconcerting to hear a recording of your own voice.
     synonymsEn: [unsettling, disturbing, unnerving, troubling]
     synonymsTr: [rahatsız edici, huzursuz edici, kaygı verici, şaşırtıcı]
+    otherSensesTr: [endişe verici, kafa karıştırıcı]
 questions:
   q1:
     ask: What was revealing about the shoppers’ behaviour?

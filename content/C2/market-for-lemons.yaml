@@ -48,7 +48,7 @@ keyWords:
     example: The board spurned a generous offer from its main rival.
     synonymsEn: [reject, rebuff, turn down, refuse]
     synonymsTr: [reddetmek, elinin tersiyle itmek, tepmek]
-    otherSensesTr: [hor görmek]
+    otherSensesTr: [hor görmek, küçümsemek]
   - lemma: ascertain
     pos: verb
     in: s2
@@ -57,6 +57,7 @@ keyWords:
     pattern: ascertain whether / what …
     synonymsEn: [determine, establish, find out, verify]
     synonymsTr: [belirlemek, tespit etmek, öğrenmek, doğrulamak]
+    otherSensesTr: [anlamak, ortaya çıkarmak, araştırmak, keşfetmek, bulmak]
   - lemma: loath
     pos: adjective
     in: s3
@@ -65,6 +66,7 @@ keyWords:
     pattern: be loath to do
     synonymsEn: [reluctant, unwilling, disinclined, averse]
     synonymsTr: [isteksiz, razı olmayan, hevessiz]
+    otherSensesTr: [tereddütlü, çekingen]
   - lemma: whereupon
     pos: linker
     in: s3
@@ -72,6 +74,7 @@ keyWords:
     example: She asked to see the accounts, whereupon the treasurer resigned.
     synonymsEn: [at which point, after which, and then]
     synonymsTr: [bunun ardından, hemen sonra, bunun sonucunda]
+    otherSensesTr: [sonra, ardından, böylece, sonuç olarak]
   - lemma: peter out
     pos: phrasal verb
     in: s3
@@ -79,6 +82,7 @@ keyWords:
     example: The protests petered out as winter set in.
     synonymsEn: [fizzle out, die away, dwindle, fade, die out]
     synonymsTr: [sönüp gitmek, tükenmek, giderek azalmak, yavaş yavaş yok olmak]
+    otherSensesTr: [yok olup gitmek, etkisini yitirmek, durulmak]
   - lemma: thwart
     pos: verb
     in: s4
@@ -86,6 +90,7 @@ keyWords:
     example: Heavy snow thwarted every attempt to reach the summit.
     synonymsEn: [frustrate, foil, prevent, obstruct, hinder]
     synonymsTr: [önlemek, boşa çıkarmak, köstek olmak, set çekmek]
+    otherSensesTr: [kösteklemek, baltalamak, bozmak, önünü almak, aksatmak]
   - lemma: by the same token
     pos: linker
     in: s5
@@ -94,6 +99,7 @@ keyWords:
     example: One cold winter does not disprove warming; by the same token, one hot summer does not prove it.
     synonymsEn: [likewise, similarly, equally, for the same reason]
     synonymsTr: [aynı şekilde, benzer biçimde, aynı nedenle]
+    otherSensesTr: [ayrıca, dahası, üstelik]
   - lemma: frail
     pos: adjective
     in: s5
@@ -101,7 +107,7 @@ keyWords:
     example: He was too frail to undergo a second operation.
     synonymsEn: [weak, infirm, feeble, delicate]
     synonymsTr: [güçsüz, çelimsiz, dayanıksız, hastalıklı]
-    otherSensesTr: [kırılgan, narin]
+    otherSensesTr: [kırılgan, narin, ince, elden ayaktan düşmüş]
   - lemma: manifestly
     pos: adverb
     in: s6
@@ -109,6 +115,7 @@ keyWords:
     example: The old system was manifestly unfair to tenants.
     synonymsEn: [clearly, obviously, evidently, patently]
     synonymsTr: [apaçık, gözle görülür biçimde, bariz şekilde]
+    otherSensesTr: [belirgin biçimde]
   - lemma: warranty
     pos: noun
     in: s7
@@ -124,6 +131,7 @@ keyWords:
     example: The diagram is so clear that the caption is superfluous.
     synonymsEn: [unnecessary, redundant, needless, surplus]
     synonymsTr: [lüzumsuz, fazlalık, fuzuli, ihtiyaç fazlası]
+    otherSensesTr: [aşırı, boşuna]
   - lemma: rogue
     pos: noun
     in: s8

@@ -87,11 +87,12 @@ keyWords:
   - lemma: complacent
     pos: adjective
     in: s2
-    tr: hâlinden fazlasıyla memnun
+    tr: rehavete kapılmış
     example: Years of easy profits had made the directors complacent.
     pattern: complacent about something
     synonymsEn: [smug, self-satisfied, unconcerned]
     synonymsTr: [rehavete kapılmış, kendinden hoşnut, kayıtsız, kendini beğenmiş]
+    otherSensesTr: [hoşnut, memnun, hâlinden fazlasıyla memnun]
   - lemma: beyond reproach
     pos: adjective
     in: s3
@@ -99,6 +100,7 @@ keyWords:
     example: A judge’s private conduct must be beyond reproach.
     synonymsEn: [blameless, faultless, impeccable, irreproachable]
     synonymsTr: [lekesiz, hatasız, mükemmel, toz kondurulamaz]
+    otherSensesTr: [sarsılmaz]
   - lemma: by virtue of
     pos: preposition
     in: s5
@@ -107,6 +109,7 @@ keyWords:
     pattern: by virtue of something / doing something
     synonymsEn: [thanks to, because of, owing to, due to, by means of]
     synonymsTr: [nedeniyle, dolayısıyla, yoluyla, aracılığıyla, yüzünden]
+    otherSensesTr: [dayanarak, güvenerek, gereğince, -e dayanarak, -e güvenerek]
   - lemma: bequeath
     pos: verb
     in: s5
@@ -115,6 +118,7 @@ keyWords:
     pattern: bequeath A to B
     synonymsEn: [leave, hand down, pass on, will]
     synonymsTr: [vasiyet etmek, devretmek, aktarmak]
+    otherSensesTr: [bırakmak]
   - lemma: scrupulously
     pos: adverb
     in: s6
@@ -122,6 +126,7 @@ keyWords:
     example: The accounts were scrupulously checked before publication.
     synonymsEn: [meticulously, carefully, conscientiously, rigorously, painstakingly]
     synonymsTr: [özenle, dikkatle, kılı kırk yararak, dürüstçe]
+    otherSensesTr: [ayrıntılı olarak]
   - lemma: entrench
     pos: verb
     in: s6
@@ -130,7 +135,7 @@ keyWords:
     example: The new voting rules will entrench the power of the largest parties.
     synonymsEn: [embed, consolidate, cement, reinforce, shore up]
     synonymsTr: [pekiştirmek, sağlamlaştırmak, yerleştirmek, kalıcılaştırmak]
-    otherSensesTr: [siper kazmak]
+    otherSensesTr: [siper kazmak, güçlendirmek, güvence altına almak, yerleşmek]
   - lemma: gloss over
     pos: phrasal verb
     in: s10
@@ -138,6 +143,7 @@ keyWords:
     example: The official biography glosses over his years in prison.
     synonymsEn: [play down, skate over, cover up, ignore]
     synonymsTr: [üstünü örtmek, örtbas etmek, es geçmek, önemsiz göstermek]
+    otherSensesTr: [üstünkörü geçmek]
   - lemma: solace
     pos: noun
     in: s12
@@ -146,6 +152,7 @@ keyWords:
     pattern: find solace in something
     synonymsEn: [comfort, consolation, relief]
     synonymsTr: [avuntu, avunma, huzur, avunç]
+    otherSensesTr: [rahatlama]
   - lemma: hubris
     pos: noun
     in: s13
@@ -161,7 +168,7 @@ keyWords:
     pattern: conflate A with B
     synonymsEn: [confuse, merge, mix up, equate]
     synonymsTr: [karıştırmak, özdeşleştirmek, aynı kefeye koymak]
-    otherSensesTr: [birleştirmek]
+    otherSensesTr: [birleştirmek, bir araya getirmek]
   - lemma: reticent
     pos: adjective
     in: s18
@@ -170,6 +177,7 @@ keyWords:
     pattern: reticent about something
     synonymsEn: [reserved, uncommunicative, tight-lipped, taciturn]
     synonymsTr: [ağzı sıkı, suskun, az konuşan, çekingen]
+    otherSensesTr: [sessiz, isteksiz, gönülsüz, tereddütlü, utangaç]
 questions:
   q1:
     ask: Why, in the writer’s view, was Young’s book so widely misunderstood?

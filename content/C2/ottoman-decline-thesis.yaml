@@ -81,11 +81,11 @@ keyWords:
     pos: phrasal verb
     in: s1
     form: ushered in
-    tr: başlatmak, kapısını açmak
+    tr: başlatmak, önünü açmak
     example: The treaty ushered in forty years of peace.
     synonymsEn: [herald, inaugurate, bring in, introduce, initiate]
     synonymsTr: [yolunu açmak, habercisi olmak, beraberinde getirmek]
-    otherSensesTr: [içeri buyur etmek]
+    otherSensesTr: [içeri buyur etmek, yol açmak, tetiklemek, kapısını açmak]
   - lemma: venal
     pos: adjective
     in: s2
@@ -100,7 +100,7 @@ keyWords:
     example: Her argument was unassailable, and nobody tried to answer it.
     synonymsEn: [irrefutable, indisputable, incontrovertible, impregnable]
     synonymsTr: [çürütülemez, tartışılmaz, su götürmez, karşı çıkılamaz]
-    otherSensesTr: [ele geçirilemez]
+    otherSensesTr: [ele geçirilemez, sağlam, eleştirilemez, kesin, çok güçlü, kusursuz]
   - lemma: disgruntled
     pos: adjective
     in: s6
@@ -125,7 +125,7 @@ keyWords:
     example: Within a generation the railways had eclipsed the canals.
     synonymsEn: [overshadow, outshine, surpass, dwarf, supplant]
     synonymsTr: [geride bırakmak, önüne geçmek, gölgelemek]
-    otherSensesTr: [tutulma, karartmak]
+    otherSensesTr: [tutulma, karartmak, aşmak, yerini almak, örtmek]
   - lemma: expedient
     pos: noun
     in: s9
@@ -134,7 +134,7 @@ keyWords:
     pattern: the expedient of doing
     synonymsEn: [measure, stopgap, device, means]
     synonymsTr: [çare, geçici çözüm, çıkar yol, önlem]
-    otherSensesTr: [elverişli, çıkara uygun]
+    otherSensesTr: [elverişli, çıkara uygun, çözüm, yöntem]
   - lemma: attest
     pos: verb
     in: s10
@@ -143,7 +143,7 @@ keyWords:
     pattern: attest to
     synonymsEn: [testify, bear witness, demonstrate, confirm]
     synonymsTr: [tanıklık etmek, göstermek, kanıtlamak, doğrulamak]
-    otherSensesTr: [tasdik etmek, onaylamak]
+    otherSensesTr: [tasdik etmek, onaylamak, işaret etmek]
   - lemma: moribund
     pos: adjective
     in: s11
@@ -151,6 +151,7 @@ keyWords:
     example: Cheap flights revived the island’s moribund economy.
     synonymsEn: [dying, failing, stagnant, declining]
     synonymsTr: [ölmek üzere olan, çökmekte olan, tükenmiş, durgun]
+    otherSensesTr: [yok olmaya mahkûm, durağan, yerinde sayan, atıl]
   - lemma: pretext
     pos: noun
     in: s12
@@ -166,6 +167,7 @@ keyWords:
     example: Three calamitous harvests emptied the villages.
     synonymsEn: [disastrous, catastrophic, ruinous, devastating]
     synonymsTr: [feci, yıkıcı, korkunç, vahim]
+    otherSensesTr: [ölümcül]
 questions:
   q1:
     ask: Why does the writer compare the Ottoman advice writers to a modern opposition?

@@ -52,7 +52,7 @@ keyWords:
   - lemma: impervious
     pos: adjective
     in: s2
-    tr: etkilenmeyen
+    tr: etkilenmeyen, aldırmayan
     example: The old judge was impervious to flattery.
     pattern: be impervious to
     synonymsEn: [immune, resistant, unaffected, invulnerable]
@@ -62,12 +62,12 @@ keyWords:
     pos: phrasal verb
     in: s3
     form: singled out
-    tr: ayırıp işaret etmek
+    tr: seçip öne çıkarmak, özellikle belirtmek
     example: The report singles out poor housing as the main cause of the illness.
     pattern: single out A as / for B
     synonymsEn: [pick out, identify, pinpoint, select]
     synonymsTr: [seçip ayırmak, özellikle belirtmek, öne çıkarmak, saptamak]
-    otherSensesTr: [hedef almak, seçmek]
+    otherSensesTr: [hedef almak, seçmek, arasından seçmek, ayırıp işaret etmek, dikkat çekmek, belirtmek, birbirinden ayırt etmek]
   - lemma: heresy
     pos: noun
     in: s3
@@ -84,7 +84,7 @@ keyWords:
     pattern: it transpires that …
     synonymsEn: [emerge, turn out, come to light, become known]
     synonymsTr: [ortaya çıkmak, belli olmak, meydana çıkmak]
-    otherSensesTr: [olmak, meydana gelmek, terlemek]
+    otherSensesTr: [olmak, meydana gelmek, terlemek, anlaşılmak]
   - lemma: aberrant
     pos: adjective
     in: s4
@@ -92,6 +92,7 @@ keyWords:
     example: The immune system removes most aberrant cells before they can divide.
     synonymsEn: [abnormal, deviant, anomalous, atypical]
     synonymsTr: [anormal, olağan dışı, sapkın, kural dışı]
+    otherSensesTr: [aykırı, alışılmadık, tuhaf, düzensiz]
   - lemma: hereditary
     pos: adjective
     in: s5
@@ -99,7 +100,7 @@ keyWords:
     example: Some forms of deafness are hereditary.
     synonymsEn: [inherited, genetic, heritable, familial]
     synonymsTr: [kalıtımsal, irsî, genetik, soydan gelen]
-    otherSensesTr: [babadan oğula geçen]
+    otherSensesTr: [babadan oğula geçen, doğuştan gelen]
   - lemma: sporadic
     pos: adjective
     in: s5
@@ -107,6 +108,7 @@ keyWords:
     example: Sporadic cases of the fever are still reported in mountain villages.
     synonymsEn: [occasional, isolated, scattered, intermittent]
     synonymsTr: [seyrek, sporadik, arada bir olan, dağınık, düzensiz, ara sıra olan]
+    otherSensesTr: [kesintili]
   - lemma: conclusively
     pos: adverb
     in: s7
@@ -114,6 +116,7 @@ keyWords:
     example: The blood tests showed conclusively that the drug was not to blame.
     synonymsEn: [definitively, decisively, beyond doubt, irrefutably]
     synonymsTr: [kuşkuya yer bırakmadan, kesin biçimde, tartışmasız]
+    otherSensesTr: [kesinlikle]
   - lemma: vindicate
     pos: verb
     in: s7
@@ -122,7 +125,7 @@ keyWords:
     example: Later excavations vindicated the archaeologist whom everyone had mocked.
     synonymsEn: [justify, prove right, bear out, confirm]
     synonymsTr: [haklılığını kanıtlamak, doğrulamak, teyit etmek]
-    otherSensesTr: [aklamak, temize çıkarmak]
+    otherSensesTr: [aklamak, temize çıkarmak, kanıtlamak, savunmak]
   - lemma: orthodoxy
     pos: noun
     in: s8
@@ -130,7 +133,7 @@ keyWords:
     example: Her findings challenged the prevailing orthodoxy on diet and heart disease.
     synonymsEn: [dogma, doctrine, received wisdom, convention]
     synonymsTr: [egemen görüş, genel kabul, dogma, geleneksel öğreti]
-    otherSensesTr: [Ortodoksluk, gelenekçilik]
+    otherSensesTr: [Ortodoksluk, gelenekçilik, gelenek, yerleşik kural]
   - lemma: propagate
     pos: verb
     in: s8
@@ -139,7 +142,7 @@ keyWords:
     example: A virus propagates its genes by taking over the machinery of a cell.
     synonymsEn: [spread, reproduce, transmit, disseminate]
     synonymsTr: [yaymak, çoğaltmak, üretmek, aktarmak]
-    otherSensesTr: [yayılmak, üremek, propagandasını yapmak]
+    otherSensesTr: [yayılmak, üremek, propagandasını yapmak, çoğalmak, hızla çoğalmak, iletmek, yetiştirmek, türetmek]
 questions:
   q1:
     ask: Why did scrapie puzzle biologists?

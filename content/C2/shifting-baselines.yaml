@@ -48,6 +48,7 @@ keyWords:
     example: Travellers unwittingly carried the seeds home on their boots.
     synonymsEn: [unknowingly, inadvertently, unintentionally, unconsciously]
     synonymsTr: [bilmeden, istemeden, kasıtsız olarak, bilinçsizce]
+    otherSensesTr: [yanlışlıkla]
   - lemma: benchmark
     pos: noun
     in: s1
@@ -60,11 +61,11 @@ keyWords:
     pos: phrasal verb
     in: s1
     form: embarking on
-    tr: atılmak, girişmek
+    tr: girişmek, koyulmak
     example: At fifty she embarked on a second career as a translator.
     synonymsEn: [begin, undertake, set out on, launch into]
     synonymsTr: [başlamak, koyulmak, adım atmak, kalkışmak]
-    otherSensesTr: [gemiye binmek]
+    otherSensesTr: [gemiye binmek, bir uğraşa başlamak, başlatmak, binmek, atılmak]
   - lemma: appal
     pos: verb
     in: s2
@@ -72,6 +73,7 @@ keyWords:
     example: Conditions in the prison appalled the inspectors.
     synonymsEn: [horrify, shock, dismay, outrage]
     synonymsTr: [sarsmak, şoke etmek, ürkütmek, kanını dondurmak]
+    otherSensesTr: [şaşırtmak, korkutmak]
   - lemma: paltry
     pos: adjective
     in: s3
@@ -79,6 +81,7 @@ keyWords:
     example: The workers were offered a paltry sum in compensation.
     synonymsEn: [meagre, trifling, negligible, trivial, insignificant]
     synonymsTr: [cüzi, önemsiz, değersiz, gülünç derecede az]
+    otherSensesTr: [yok denecek kadar az, çok küçük, küçük, küçücük, yetersiz, kıt]
   - lemma: jubilant
     pos: adjective
     in: s3
@@ -93,6 +96,7 @@ keyWords:
     example: High blood pressure is insidious because it causes no symptoms for years.
     synonymsEn: [stealthy, creeping, treacherous, subtle]
     synonymsTr: [gizlice ilerleyen, içten içe zarar veren, hain]
+    otherSensesTr: [gizli, kurnazca]
   - lemma: discount
     pos: verb
     in: s5
@@ -101,7 +105,7 @@ keyWords:
     pattern: discount A as B
     synonymsEn: [dismiss, disregard, ignore, rule out]
     synonymsTr: [ciddiye almamak, göz ardı etmek, yok saymak, hesaba katmamak]
-    otherSensesTr: [indirim, indirim yapmak]
+    otherSensesTr: [indirim, indirim yapmak, hafife almak, küçümsemek, hesaptan düşmek, dışarıda bırakmak, reddetmek]
   - lemma: scour
     pos: verb
     in: s5
@@ -110,17 +114,17 @@ keyWords:
     pattern: scour A for B
     synonymsEn: [comb, search, ransack, sift through]
     synonymsTr: [taramak, didik didik etmek, karış karış aramak, araştırmak]
-    otherSensesTr: [ovmak, aşındırmak]
+    otherSensesTr: [ovmak, aşındırmak, aramak, ovalamak, oymak]
   - lemma: teem
     pos: verb
     in: s5
     form: teeming
-    tr: kaynamak, dolup taşmak
+    tr: dolup taşmak
     example: In spring the marshes teem with insects.
     pattern: teem with
     synonymsEn: [swarm, abound, be full of, overflow]
     synonymsTr: [dolu olmak, bol olmak, cıvıl cıvıl olmak]
-    otherSensesTr: [şakır şakır yağmak]
+    otherSensesTr: [şakır şakır yağmak, kaynamak, kaynaşmak]
   - lemma: embellish
     pos: verb
     in: s6
@@ -128,7 +132,7 @@ keyWords:
     example: He embellished the story a little more each time he told it.
     synonymsEn: [exaggerate, embroider, elaborate, dress up]
     synonymsTr: [allayıp pullamak, abartmak, süslemek, ballandırmak]
-    otherSensesTr: [bezemek, güzelleştirmek]
+    otherSensesTr: [bezemek, güzelleştirmek, donatmak]
   - lemma: settle for
     pos: phrasal verb
     in: s8
@@ -136,6 +140,7 @@ keyWords:
     example: They had hoped for a house but settled for a small flat.
     synonymsEn: [accept, make do with, be content with]
     synonymsTr: [razı olmak, kanaat etmek, idare etmek, kabullenmek]
+    otherSensesTr: [katlanmak]
 questions:
   q1:
     ask: According to Pauly, why does the full decline go unnoticed?

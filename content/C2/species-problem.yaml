@@ -85,6 +85,7 @@ keyWords:
     pattern: stipulate that …
     synonymsEn: [specify, require, lay down, prescribe]
     synonymsTr: [öngörmek, hükme bağlamak, zorunlu kılmak, belirtmek]
+    otherSensesTr: [açıkça belirtmek, belirlemek, gerektirmek, kurala bağlamak, talep etmek]
   - lemma: adjudicate
     pos: verb
     in: s4
@@ -93,6 +94,7 @@ keyWords:
     pattern: adjudicate on / between
     synonymsEn: [judge, arbitrate, decide, rule]
     synonymsTr: [karara bağlamak, hüküm vermek, karar vermek, yargılamak]
+    otherSensesTr: [çözmek, değerlendirmek, hükmetmek]
   - lemma: notwithstanding
     pos: preposition
     in: s5
@@ -101,11 +103,11 @@ keyWords:
     pattern: notwithstanding A / A notwithstanding
     synonymsEn: [despite, in spite of, for all, regardless of]
     synonymsTr: [karşın, bakmaksızın, olsa da]
-    otherSensesTr: [yine de, buna rağmen]
+    otherSensesTr: [yine de, buna rağmen, -e rağmen, -e bakılmaksızın, -den bağımsız olarak]
   - lemma: conjecture
     pos: noun
     in: s5
-    tr: tahmin
+    tr: tahmin, varsayım
     example: With no written records, the purpose of the stones remains pure conjecture.
     synonymsEn: [speculation, guesswork, supposition, surmise]
     synonymsTr: [varsayım, sanı, kestirim, spekülasyon]
@@ -127,6 +129,7 @@ keyWords:
     pattern: a vestige of something
     synonymsEn: [trace, remnant, relic, remains]
     synonymsTr: [artık, eser, emare, yadigâr]
+    otherSensesTr: [kalıntılar, kırıntı]
   - lemma: dispense with
     pos: phrasal verb
     in: s8
@@ -135,6 +138,7 @@ keyWords:
     example: As we all know each other, let us dispense with the introductions.
     synonymsEn: [do without, do away with, forgo, discard, drop]
     synonymsTr: [vazgeçmek, onsuz yapmak, ortadan kaldırmak, terk etmek]
+    otherSensesTr: [onsuz idare etmek, kurtulmak, atmak, bertaraf etmek]
   - lemma: lineage
     pos: noun
     in: s8
@@ -142,6 +146,7 @@ keyWords:
     example: Birds belong to the only dinosaur lineage that survived.
     synonymsEn: [line, ancestry, descent, pedigree]
     synonymsTr: [nesep, soy hattı, sülale, köken]
+    otherSensesTr: [ata]
   - lemma: minute
     pos: adjective
     in: s9
@@ -149,22 +154,23 @@ keyWords:
     example: The water contained minute quantities of lead.
     synonymsEn: [tiny, minuscule, microscopic, infinitesimal]
     synonymsTr: [ufacık, minicik, eser miktarda]
-    otherSensesTr: [dakika, ayrıntılı, tutanak]
+    otherSensesTr: [dakika, ayrıntılı, tutanak, küçücük, küçük, çok az, önemsiz, yok denecek kadar az, ince, titiz, kayda değmez, belli belirsiz, zor fark edilen]
   - lemma: pedantry
     pos: noun
     in: s10
-    tr: ukalaca ayrıntıcılık
+    tr: bilgiçlik, kılı kırk yarma
     example: Correcting the grammar of a love letter is sheer pedantry.
     synonymsEn: [hair-splitting, nit-picking, fussiness]
     synonymsTr: [bilgiçlik, ukalalık, kılı kırk yarma]
+    otherSensesTr: [ukalaca ayrıntıcılık]
   - lemma: stalemate
     pos: noun
     in: s12
-    tr: tıkanıklık, çıkmaz
+    tr: çıkmaz, kilitlenme
     example: After months of talks, the negotiations ended in stalemate.
     synonymsEn: [deadlock, impasse, standstill, stand-off]
     synonymsTr: [açmaz, kilitlenme, kördüğüm, yenişememe]
-    otherSensesTr: [pat]
+    otherSensesTr: [pat, tıkanıklık]
 questions:
   q1:
     ask: What does the writer find attractive about Mayr’s definition?

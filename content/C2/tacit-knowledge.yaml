@@ -45,6 +45,7 @@ keyWords:
     example: There was a tacit understanding that nobody would mention the debt.
     synonymsEn: [implicit, unspoken, unstated, implied]
     synonymsTr: [söze dökülmemiş, zımni, üstü kapalı, sözsüz]
+    otherSensesTr: [sessiz, gizli]
   - lemma: exhaustive
     pos: adjective
     in: s1
@@ -52,6 +53,7 @@ keyWords:
     example: The list of side effects is long but not exhaustive.
     synonymsEn: [comprehensive, thorough, complete, all-inclusive]
     synonymsTr: [ayrıntılı, etraflı, tam, kapsamlı]
+    otherSensesTr: [titiz]
   - lemma: adept
     pos: adjective
     in: s2
@@ -67,6 +69,7 @@ keyWords:
     example: When the projector failed, he fell back on chalk and a blackboard.
     synonymsEn: [resort to, turn to, rely on, make do with]
     synonymsTr: [başvurmak, sığınmak, medet ummak, bel bağlamak]
+    otherSensesTr: [çare olarak başvurmak, dayanmak, yararlanmak]
   - lemma: maxim
     pos: noun
     in: s2
@@ -75,6 +78,7 @@ keyWords:
     example: “Measure twice, cut once” is an old carpenter’s maxim.
     synonymsEn: [saying, adage, precept, aphorism]
     synonymsTr: [özdeyiş, düstur, vecize, ilke]
+    otherSensesTr: [temel ilke, öğüt]
   - lemma: novice
     pos: noun
     in: s4
@@ -90,6 +94,7 @@ keyWords:
     example: Many qualified migrants are forced to accept menial jobs.
     synonymsEn: [lowly, unskilled, humble, routine]
     synonymsTr: [sıradan, basit, niteliksiz, angarya]
+    otherSensesTr: [önemsiz, değersiz, alçak, bayağı]
   - lemma: glean
     pos: verb
     in: s4
@@ -99,7 +104,7 @@ keyWords:
     pattern: glean A from B
     synonymsEn: [gather, pick up, collect, extract]
     synonymsTr: [derlemek, edinmek, devşirmek, kapmak, parça parça toplamak]
-    otherSensesTr: [başak toplamak, tahmin etmek]
+    otherSensesTr: [başak toplamak, tahmin etmek, elde etmek, bulup çıkarmak, bir araya getirmek, sonucunu çıkarmak, öğrenmek]
   - lemma: exact
     pos: verb
     in: s5
@@ -109,15 +114,15 @@ keyWords:
     pattern: exact a price / a toll
     synonymsEn: [demand, impose, extract, inflict]
     synonymsTr: [zorla almak, dayatmak, talep etmek]
-    otherSensesTr: [tam, kesin]
+    otherSensesTr: [tam, kesin, gerektirmek, almak, koparmak, mal olmak, vergi toplamak]
   - lemma: defer to
     pos: phrasal verb
     in: s5
-    tr: sözüne uymak
+    tr: görüşüne uymak, kararı ona bırakmak
     example: On questions of safety the captain defers to the chief engineer.
     synonymsEn: [yield to, submit to, bow to, give way to]
     synonymsTr: [boyun eğmek, riayet etmek, itaat etmek, kararı bırakmak]
-    otherSensesTr: [ertelemek]
+    otherSensesTr: [ertelemek, sözüne uymak]
   - lemma: codify
     pos: verb
     in: s7
@@ -125,15 +130,15 @@ keyWords:
     example: The rules of football were first codified in the nineteenth century.
     synonymsEn: [formalise, systematise, set down, standardise]
     synonymsTr: [kurallaştırmak, sistemleştirmek, yazıya dökmek]
-    otherSensesTr: [yasalaştırmak, kodlamak]
+    otherSensesTr: [yasalaştırmak, kodlamak, kurala bağlamak, derlemek, düzenlemek]
   - lemma: irretrievably
     pos: adverb
     in: s7
-    tr: geri gelmemecesine
+    tr: geri dönülmez biçimde
     example: By then the trust between the partners had broken down irretrievably.
     synonymsEn: [irreversibly, irrevocably, irreparably, permanently]
     synonymsTr: [geri dönülmez biçimde, telafisiz biçimde, temelli, kalıcı olarak]
-    otherSensesTr: [kesin olarak]
+    otherSensesTr: [kesin olarak, geri gelmemecesine, sonsuza dek, büsbütün, tamamen]
 questions:
   q1:
     ask: What does the writer imply about the potter’s maxims?

@@ -74,18 +74,103 @@ paragraphs:
       en: "{1s The task of winding it up} {2v is entrusted} {3 to a permanent liquidation committee}, {4 on which} {5 places are found} {6 for the existing employees}."
       tr: "{1 Kurumu tasfiye etme görevi}, {4 içinde} {6 mevcut çalışanlara} {5 yer bulunan} {3 daimî bir tasfiye komisyonuna} {2 emanet edilir}."
 keyWords:
-  - {lemma: lampoon, pos: verb, in: s2, form: lampooned, tr: hicvetmek, example: The cartoon lampoons ministers who never answer a question., synonymsEn: [satirise, mock, ridicule, parody], synonymsTr: [alaya almak, yermek, taşlamak, alay etmek], otherSensesTr: [hiciv, taşlama]}
-  - {lemma: hapless, pos: adjective, in: s3, tr: bahtsız, example: The hapless passengers were sent to the wrong airport twice., synonymsEn: [unlucky, unfortunate, luckless, ill-fated], synonymsTr: [talihsiz, şanssız, zavallı, bedbaht]}
-  - {lemma: forfeit, pos: verb, in: s4, form: forfeited, tr: yitirmek, example: He forfeited our trust through his own carelessness., synonymsEn: [lose, sacrifice, relinquish, squander], synonymsTr: [kaybetmek, elden kaçırmak, yoksun kalmak], otherSensesTr: [hakkını kaybetmek, ceza, bedel, feda etmek]}
-  - {lemma: proliferate, pos: verb, in: s5, tr: hızla çoğalmak, example: Private language schools proliferated as demand for English grew., synonymsEn: [multiply, mushroom, spread, propagate], synonymsTr: [türemek, artmak, yayılmak, üremek]}
-  - {lemma: sinecure, pos: noun, in: s5, form: sinecures, tr: "arpalık, zahmetsiz makam", example: The former mayor was rewarded with a sinecure on the harbour board., synonymsEn: [easy job, cushy post, soft option], synonymsTr: [kolay iş, rahat görev, yemlik]}
-  - {lemma: preposterous, pos: adjective, in: s5, tr: "akıl almaz, saçma", example: It is preposterous to charge guests for using the stairs., synonymsEn: [absurd, ridiculous, ludicrous, outlandish], synonymsTr: [abes, gülünç, mantıksız, akıl dışı]}
-  - {lemma: credulous, pos: adjective, in: s7, tr: "safdil, kolay inanan", example: Credulous investors handed over their savings without a question., synonymsEn: [gullible, naive, trusting, unsuspecting], synonymsTr: [saf, bön, çabuk kanan, her şeye inanan]}
-  - {lemma: wistful, pos: adjective, in: s9, tr: özlem dolu, example: She gave a wistful smile as the train passed her old village., synonymsEn: [nostalgic, yearning, melancholy, longing], synonymsTr: [hasretli, hüzünlü, buruk, nostaljik], otherSensesTr: [dalgın]}
-  - {lemma: much as, pos: linker, in: s10, tr: her ne kadar … olsa da, example: "Much as I admire her courage, I cannot support her plan.", pattern: much as + subject + verb, synonymsEn: [although, even though, though, albeit, for all], synonymsTr: [-e rağmen, -e karşın, gerçi, olsa da], otherSensesTr: [tıpkı, gibi]}
-  - {lemma: trappings, pos: noun, in: s12, tr: dış göstergeler, example: "He enjoyed the trappings of power, especially the official car.", pattern: the trappings of something, synonymsEn: [outward signs, accessories, trimmings, symbols], synonymsTr: [simgeler, süsler, şatafat, alametler], otherSensesTr: [koşum takımı]}
-  - {lemma: connive, pos: verb, in: s13, tr: göz yummak, example: Several guards had connived at the smuggling for years., pattern: connive at something, synonymsEn: [condone, overlook, turn a blind eye, collude], synonymsTr: [görmezden gelmek, ses çıkarmamak, suç ortaklığı etmek], otherSensesTr: [gizlice iş birliği yapmak, dolap çevirmek]}
-  - {lemma: indignantly, pos: adverb, in: s15, tr: öfkeyle, example: She indignantly denied having read the letter., synonymsEn: [angrily, resentfully, furiously, fiercely], synonymsTr: [kızgınlıkla, hiddetle, içerleyerek]}
+  - lemma: lampoon
+    pos: verb
+    in: s2
+    form: lampooned
+    tr: hicvetmek
+    example: The cartoon lampoons ministers who never answer a question.
+    synonymsEn: [satirise, mock, ridicule, parody]
+    synonymsTr: [alaya almak, yermek, taşlamak, alay etmek]
+    otherSensesTr: [hiciv, taşlama]
+  - lemma: hapless
+    pos: adjective
+    in: s3
+    tr: bahtsız
+    example: The hapless passengers were sent to the wrong airport twice.
+    synonymsEn: [unlucky, unfortunate, luckless, ill-fated]
+    synonymsTr: [talihsiz, şanssız, zavallı, bedbaht]
+  - lemma: forfeit
+    pos: verb
+    in: s4
+    form: forfeited
+    tr: yitirmek
+    example: He forfeited our trust through his own carelessness.
+    synonymsEn: [lose, sacrifice, relinquish, squander]
+    synonymsTr: [kaybetmek, elden kaçırmak, yoksun kalmak]
+    otherSensesTr: [hakkını kaybetmek, ceza, bedel, feda etmek, vazgeçmek, bırakmak]
+  - lemma: proliferate
+    pos: verb
+    in: s5
+    tr: hızla çoğalmak
+    example: Private language schools proliferated as demand for English grew.
+    synonymsEn: [multiply, mushroom, spread, propagate]
+    synonymsTr: [türemek, artmak, yayılmak, üremek]
+    otherSensesTr: [çoğalmak, hızla artmak]
+  - lemma: sinecure
+    pos: noun
+    in: s5
+    form: sinecures
+    tr: "arpalık, zahmetsiz makam"
+    example: The former mayor was rewarded with a sinecure on the harbour board.
+    synonymsEn: [easy job, cushy post, soft option]
+    synonymsTr: [kolay iş, rahat görev, yemlik]
+  - lemma: preposterous
+    pos: adjective
+    in: s5
+    tr: "akıl almaz, saçma"
+    example: It is preposterous to charge guests for using the stairs.
+    synonymsEn: [absurd, ridiculous, ludicrous, outlandish]
+    synonymsTr: [abes, gülünç, mantıksız, akıl dışı]
+  - lemma: credulous
+    pos: adjective
+    in: s7
+    tr: "safdil, kolay inanan"
+    example: Credulous investors handed over their savings without a question.
+    synonymsEn: [gullible, naive, trusting, unsuspecting]
+    synonymsTr: [saf, bön, çabuk kanan, her şeye inanan]
+  - lemma: wistful
+    pos: adjective
+    in: s9
+    tr: özlem dolu
+    example: She gave a wistful smile as the train passed her old village.
+    synonymsEn: [nostalgic, yearning, melancholy, longing]
+    synonymsTr: [hasretli, hüzünlü, buruk, nostaljik]
+    otherSensesTr: [dalgın]
+  - lemma: much as
+    pos: linker
+    in: s10
+    tr: her ne kadar … olsa da
+    example: "Much as I admire her courage, I cannot support her plan."
+    pattern: much as + subject + verb
+    synonymsEn: [although, even though, though, albeit, for all]
+    synonymsTr: [-e rağmen, -e karşın, gerçi, olsa da]
+    otherSensesTr: [tıpkı, gibi, -se de, -mesine rağmen, -se bile]
+  - lemma: trappings
+    pos: noun
+    in: s12
+    tr: statü simgeleri, şatafat
+    example: "He enjoyed the trappings of power, especially the official car."
+    pattern: the trappings of something
+    synonymsEn: [outward signs, accessories, trimmings, symbols]
+    synonymsTr: [simgeler, süsler, şatafat, alametler]
+    otherSensesTr: [koşum takımı, dış göstergeler]
+  - lemma: connive
+    pos: verb
+    in: s13
+    tr: göz yummak
+    example: Several guards had connived at the smuggling for years.
+    pattern: connive at something
+    synonymsEn: [condone, overlook, turn a blind eye, collude]
+    synonymsTr: [görmezden gelmek, ses çıkarmamak, suç ortaklığı etmek]
+    otherSensesTr: [gizlice iş birliği yapmak, dolap çevirmek, hoş görmek]
+  - lemma: indignantly
+    pos: adverb
+    in: s15
+    tr: öfkeyle
+    example: She indignantly denied having read the letter.
+    synonymsEn: [angrily, resentfully, furiously, fiercely]
+    synonymsTr: [kızgınlıkla, hiddetle, içerleyerek]
 questions:
   q1:
     ask: Why does Hayri write the life of the seventeenth-century master?

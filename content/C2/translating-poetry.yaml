@@ -85,12 +85,12 @@ keyWords:
   - lemma: let alone
     pos: linker
     in: s3
-    tr: şöyle dursun, bırakın
+    tr: şöyle dursun, bir yana
     example: He can hardly boil an egg, let alone cook for twenty guests.
     pattern: not A, let alone B
     synonymsEn: [much less, still less, never mind, not to mention]
     synonymsTr: [bir yana, nerede kaldı, kaldı ki]
-    otherSensesTr: [rahat bırakmak]
+    otherSensesTr: [rahat bırakmak, bırakın]
   - lemma: connotation
     pos: noun
     in: s3
@@ -106,6 +106,7 @@ keyWords:
     example: The film’s happy ending feels contrived.
     synonymsEn: [forced, artificial, strained, laboured]
     synonymsTr: [yapay, suni, eğreti, uydurma]
+    otherSensesTr: [düzmece, sahte]
   - lemma: divulge
     pos: verb
     in: s4
@@ -114,6 +115,7 @@ keyWords:
     pattern: divulge A to B
     synonymsEn: [reveal, disclose, give away, betray]
     synonymsTr: [ifşa etmek, açıklamak, ele vermek, ortaya çıkarmak]
+    otherSensesTr: [paylaşmak, sızdırmak, yaymak]
   - lemma: predicament
     pos: noun
     in: s5
@@ -129,6 +131,7 @@ keyWords:
     pattern: salvage A from B
     synonymsEn: [rescue, save, recover, retrieve]
     synonymsTr: [enkazdan çıkarmak, geri kazanmak, korumak]
+    otherSensesTr: [bulup çıkarmak]
   - lemma: ungainly
     pos: adjective
     in: s6
@@ -136,6 +139,7 @@ keyWords:
     example: The report is written in long, ungainly sentences.
     synonymsEn: [clumsy, awkward, inelegant, cumbersome, unwieldy]
     synonymsTr: [kaba saba, biçimsiz, zarafetsiz, sakar]
+    otherSensesTr: [beceriksiz, kullanışsız]
   - lemma: deplore
     pos: verb
     in: s9
@@ -143,7 +147,7 @@ keyWords:
     example: Historians deplore the demolition of the old quarter.
     synonymsEn: [condemn, denounce, disapprove of, lament]
     synonymsTr: [ayıplamak, yermek, eleştirmek, esefle karşılamak]
-    otherSensesTr: [üzülmek, hayıflanmak, karşı çıkmak]
+    otherSensesTr: [üzülmek, hayıflanmak, karşı çıkmak, açıkça suçlamak]
   - lemma: presuppose
     pos: verb
     in: s12
@@ -152,7 +156,7 @@ keyWords:
     example: The plan presupposes that oil will remain cheap.
     synonymsEn: [assume, presume, take for granted, posit]
     synonymsTr: [varsaymak, farz etmek, peşinen kabul etmek]
-    otherSensesTr: [gerektirmek]
+    otherSensesTr: [gerektirmek, önceden varsaymak]
   - lemma: fidelity
     pos: noun
     in: s12
@@ -168,6 +172,7 @@ keyWords:
     example: There was no coffee, so we had to make do with tea.
     synonymsEn: [manage with, settle for, get by with]
     synonymsTr: [idare etmek, kanaat etmek, razı olmak]
+    otherSensesTr: [onsuz idare etmek]
 questions:
   q1:
     ask: Why does the writer refer to a Turkish love lyric?
