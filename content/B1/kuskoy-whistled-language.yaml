@@ -86,11 +86,11 @@ keyWords:
   - lemma: fade
     pos: verb
     in: s4
-    tr: zayıflamak, yavaşça kaybolmak
+    tr: solmak, yavaşça kaybolmak
     example: The music faded as we walked away from the square.
     synonymsEn: [die away, weaken, disappear, decline]
     synonymsTr: [sönmek, azalmak, yitip gitmek, kaybolmak]
-    otherSensesTr: [solmak, rengi atmak, giderek azalmak, ortadan kaybolmak, yok olmak, dağılıp gitmek, unutulup kalmak]
+    otherSensesTr: [solmak, rengi atmak, giderek azalmak, ortadan kaybolmak, yok olmak, dağılıp gitmek, unutulup kalmak, zayıflamak]
   - lemma: imitate
     pos: verb
     in: s7

@@ -107,7 +107,7 @@ keyWords:
     pattern: depict A as B
     synonymsEn: [portray, show, represent, illustrate]
     synonymsTr: [tasvir etmek, göstermek, çizmek, anlatmak]
-    otherSensesTr: [resmini yapmak, tanımlamak, temsil etmek, yansıtmak]
+    otherSensesTr: [resmini yapmak, tanımlamak, temsil etmek, yansıtmak, yeniden canlandırmak]
   - lemma: sequence
     pos: noun
     in: s9

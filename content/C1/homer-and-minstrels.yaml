@@ -135,12 +135,12 @@ keyWords:
   - lemma: compress
     pos: verb
     in: s10
-    tr: sığdırmak, sıkıştırmak
+    tr: sıkıştırmak
     example: The film compresses thirty years into two hours.
     pattern: compress A into B
     synonymsEn: [condense, squeeze, shorten, abridge]
     synonymsTr: [kısaltmak, özetlemek, yoğunlaştırmak, daraltmak]
-    otherSensesTr: [bastırmak, kompres, basmak, küçültmek]
+    otherSensesTr: [bastırmak, kompres, basmak, küçültmek, sığdırmak]
   - lemma: in accordance with
     pos: preposition
     in: s10

@@ -103,12 +103,12 @@ keyWords:
   - lemma: confer
     pos: verb
     in: s5
-    tr: sağlamak, kazandırmak
+    tr: bahşetmek, kazandırmak
     example: A single dose of the vaccine confers lasting immunity.
     pattern: confer A on B
     synonymsEn: [give, grant, provide, bestow, impart]
     synonymsTr: [vermek, bahşetmek, sunmak, tanımak]
-    otherSensesTr: [görüşmek, danışmak, müzakere etmek]
+    otherSensesTr: [görüşmek, danışmak, müzakere etmek, sağlamak]
   - lemma: benign
     pos: adjective
     in: s6

@@ -69,7 +69,7 @@ keyWords:
     pos: phrasal verb
     in: s1
     form: getting by
-    tr: idare etmek
+    tr: geçinmek, idare etmek
     example: My German is poor, but I can get by in shops and hotels.
     pattern: get by with / on A
     synonymsEn: [manage, cope, make do, survive]

@@ -50,12 +50,12 @@ keyWords:
   - lemma: replete
     pos: adjective
     in: s2
-    tr: dolu
+    tr: dopdolu
     example: The report is replete with errors of fact.
     pattern: be replete with
     synonymsEn: [full, filled, teeming, rife, abounding]
     synonymsTr: [dopdolu, yüklü, zengin]
-    otherSensesTr: [tok, doymuş, donatılmış, bol]
+    otherSensesTr: [tok, doymuş, donatılmış, bol, dolu]
   - lemma: dissipate
     pos: verb
     in: s2

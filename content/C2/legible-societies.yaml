@@ -115,12 +115,12 @@ keyWords:
     pos: verb
     in: s5
     form: foisted
-    tr: dayatmak
+    tr: zorla kabul ettirmek
     example: Teachers resented the new syllabus that had been foisted on them.
     pattern: foist A on B
     synonymsEn: [impose, force, thrust, inflict]
     synonymsTr: [zorla kabul ettirmek, empoze etmek, yüklemek]
-    otherSensesTr: [yutturmak, kakalamak, yamamak]
+    otherSensesTr: [yutturmak, kakalamak, yamamak, dayatmak]
   - lemma: proscribe
     pos: verb
     in: s7

@@ -109,7 +109,7 @@ keyWords:
     pos: verb
     in: s5
     form: exacts
-    tr: ödetmek
+    tr: zorla almak, ödetmek
     example: Years of night work exact a heavy price from the body.
     pattern: exact a price / a toll
     synonymsEn: [demand, impose, extract, inflict]

@@ -95,7 +95,7 @@ keyWords:
     pos: verb
     in: s5
     form: conferring
-    tr: kazandırmak
+    tr: bahşetmek, kazandırmak
     example: A single dose confers protection for ten years.
     pattern: confer A on B
     synonymsEn: [bestow, grant, give, impart]
