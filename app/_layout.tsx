@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { AppShell } from "@/lib/components/shell/app-shell";
 import { profileOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
@@ -23,10 +24,19 @@ const STUDY_ROUTES = [
   "+not-found",
 ];
 
+// On the web, a covered card loses its size, and a virtualised list in it then draws every row.
+const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
+
 function Routes(): ReactElement {
   const onboarded = useRecords((records) => profileOf(records).onboarded);
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        presentation: PRESENTATION,
+        contentStyle: { backgroundColor: usePalette().page },
+      }}
+    >
       <Stack.Protected guard={onboarded}>
         {STUDY_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

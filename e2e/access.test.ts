@@ -4,8 +4,8 @@ import type { Page } from "@playwright/test";
 import { wordsOf } from "@/lib/rules/text";
 import { savedWords } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
+import { siteWithNextEdition } from "@/testing/next-edition";
 import { expect, test } from "./support/app";
-import { publish } from "./support/publish";
 import { SCREENS, visit } from "./support/screens";
 
 test.use({ viewport: { width: 320, height: 640 }, locale: "tr-TR", reducedMotion: "reduce" });
@@ -82,7 +82,9 @@ test("at 200%, a 45-word sentence scrolls inside the sheet and its controls stay
       .slice(0, 45)
       .join(" ");
   const long = { ...body.sentences[0]!, en: lengthened("en"), tr: lengthened("tr") };
-  publish(standIn, [{ article: { ...article, id: "long" }, body: { ...body, sentences: [long] } }]);
+  standIn.setSite(
+    siteWithNextEdition([{ article: { ...article, id: "long" }, body: { ...body, sentences: [long] } }]),
+  );
   await app.giveVoice();
   await app.open(`${standIn.url}/article/long?sentence=${long.id}`);
   await app.id("listen").waitFor();

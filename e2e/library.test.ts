@@ -1,8 +1,8 @@
 import type { Article } from "@/lib/rules/content";
 import { hasRead, onboarded, savedWords, subscribed } from "@/testing/learner";
 import { articleAt, ARTICLES } from "@/testing/library";
+import { siteWithNextEdition } from "@/testing/next-edition";
 import { expect, test, type App } from "./support/app";
-import { publish } from "./support/publish";
 
 const [first, second, third, fourth] = [1, 2, 3, 4].map((position) => articleAt("B1", position)) as [
   Open,
@@ -165,10 +165,11 @@ test("a changed article updates with its progress, and a withdrawn one leaves it
     tr: "Yeni çeviri.",
     phrases: [],
   }));
-  publish(
-    standIn,
-    [{ article: { ...first.article, title: "A new title" }, body: { ...first.body, sentences } }],
-    [second.article.id],
+  standIn.setSite(
+    siteWithNextEdition(
+      [{ article: { ...first.article, title: "A new title" }, body: { ...first.body, sentences } }],
+      [second.article.id],
+    ),
   );
   await app.tap("refresh");
   await expect(row(app, first.article)).toContainText(/A new title.*best 80%/);

@@ -2,9 +2,9 @@ import { piecesText } from "@/lib/rules/sentence-layout";
 import { packageArticle } from "@/publisher/package-article";
 import { hasRead, onboarded, savedWords } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
+import { siteWithNextEdition } from "@/testing/next-edition";
 import { compiled } from "@/testing/sample-article";
 import { expect, test, type App } from "./support/app";
-import { publish } from "./support/publish";
 
 const open = articleAt("C1", 1);
 const { sentences, keyWords, questions } = open.body;
@@ -119,7 +119,7 @@ test("awkward text stays whole on the page, in the sheet, the copy and speech", 
   const { entry, json } = packageArticle(compiled(), 0);
   const body = JSON.parse(json) as typeof open.body;
   const [dr, prices] = body.sentences;
-  publish(standIn, [{ article: entry, body }]);
+  standIn.setSite(siteWithNextEdition([{ article: entry, body }]));
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   await app.giveVoice();
   await app.open(

@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
-import { createInstance } from "i18next";
+import { createInstance, type TFunction } from "i18next";
+import { createContext, use } from "react";
 import { initReactI18next } from "react-i18next";
 import en from "@/locales/en.json";
 import tr from "@/locales/tr.json";
@@ -23,8 +24,27 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export function formatTime(time: number, language: string, format: Intl.DateTimeFormatOptions): string {
-  return new Date(time).toLocaleString(language === "tr" ? "tr-TR" : "en-GB", format);
+const TIME_FORMATS = {
+  short: { day: "numeric", month: "short" },
+  long: { day: "numeric", month: "long", year: "numeric" },
+  moment: { weekday: "long", day: "numeric", month: "long", hour: "2-digit", minute: "2-digit" },
+} as const;
+
+// A formatter takes far longer to make than to use.
+const formatters: Record<string, Intl.DateTimeFormat> = {};
+
+export function formatTime(time: number, language: string, format: keyof typeof TIME_FORMATS): string {
+  const locale = language === "tr" ? "tr-TR" : "en-GB";
+  return (formatters[`${locale} ${format}`] ??= new Intl.DateTimeFormat(locale, TIME_FORMATS[format])).format(
+    time,
+  );
 }
 
-export const LONG_DATE: Intl.DateTimeFormatOptions = { day: "numeric", month: "long", year: "numeric" };
+export type Wording = { t: TFunction; language: string };
+
+/** react-i18next's hook is too heavy for every row of a list, so the shell calls it once and shares the result. */
+export const WordingContext = createContext<Wording>(i18n);
+
+export function useWording(): Wording {
+  return use(WordingContext);
+}

@@ -1,6 +1,10 @@
+import { rmSync } from "node:fs";
 import { buildSync } from "esbuild";
 import { expoExport } from "./expo";
 import { precompress } from "./precompress";
+
+// Tests and benchmarks leave their made-up catalogues here.
+rmSync("dist/editions", { recursive: true, force: true });
 
 expoExport(["--platform", "web", "--output-dir", "dist/web"]);
 precompress("dist/web");

@@ -1,4 +1,6 @@
 import type { Server } from "node:http";
+import { join } from "node:path";
+import { setTimeout as wait } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { serve } from "@hono/node-server";
 import { DEVELOPMENT_PORT } from "@/lib/rules/edition";
@@ -30,7 +32,8 @@ function main(): void {
     throw new Error(`PORT must be a number from 0 to 65535, not "${port}"`);
 
   // This file is bundled into the build folder, beside what it serves.
-  const server = serve({ fetch: createSite(__dirname).fetch, port: Number(port), hostname }, (address) => {
+  const site = createSite(join(__dirname, "catalogue"), join(__dirname, "web"));
+  const server = serve({ fetch: site.fetch, port: Number(port), hostname }, (address) => {
     console.log(`Serving on http://${hostname}:${address.port}`);
   }) as Server;
   server.on("error", fail);
@@ -38,7 +41,7 @@ function main(): void {
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.once(signal, () => {
       server.close();
-      setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS).unref();
+      void wait(STOP_GRACE_MS, undefined, { ref: false }).then(() => server.closeAllConnections());
     });
   }
 }

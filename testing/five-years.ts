@@ -8,10 +8,7 @@ import { ARTICLES, bodyOf } from "./library";
 const DAYS = 1826;
 
 /** Heavy use: 5,000 words, 20,000 attempts, a session every day, and most of the library read. */
-export function fiveYears(
-  now: number = Date.now(),
-  shape: (word: SavedWord) => SavedWord = (word) => word,
-): Change[] {
+export function fiveYears(now: number = Date.now()): Change[] {
   const opened = ARTICLES.map((article) => ({ article, body: bodyOf(article.id) }));
   const real = opened.flatMap(({ body }) => savedWords(body, Infinity));
   const uuid = (at: number): string => String(at).padStart(36, "0");
@@ -24,14 +21,14 @@ export function fiveYears(
       {
         table: "words",
         key: lemma,
-        row: shape({
+        row: {
           ...word,
           id: uuid(at),
           lemma,
           box,
           savedAt: now - at * 3e7,
           dueAt: addDays(now, (at % 15) - 1),
-        }),
+        },
       },
       {
         table: "recall",

@@ -1,16 +1,19 @@
-import { cpSync, mkdtempSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import type { Hono } from "hono";
+import { cpSync, mkdirSync, mkdtempSync, writeFileSync } from "node:fs";
+
 import { join } from "node:path";
 import { zipSync } from "fflate";
 import type { Article, ArticleBody } from "@/lib/rules/content";
 import { sha256 } from "@/publisher/package-article";
+import { createSite } from "@/server/site";
 import { CATALOGUE_FOLDER, EDITION } from "./library";
 
 type Revision = { article: Article; body: ArticleBody; entries?: Record<string, Uint8Array> };
 
 /** Writes the catalogue's next version, with some articles changed or added and some withdrawn, and returns its folder. */
 export function writeNextEdition(revisions: readonly Revision[], withdrawn: readonly string[] = []): string {
-  const folder = mkdtempSync(join(tmpdir(), "edition-"));
+  mkdirSync("dist/editions", { recursive: true });
+  const folder = mkdtempSync("dist/editions/next-");
   const version = EDITION.version + 1;
   cpSync(CATALOGUE_FOLDER, folder, { recursive: true });
 
@@ -28,4 +31,9 @@ export function writeNextEdition(revisions: readonly Revision[], withdrawn: read
     JSON.stringify({ version, articles, withdrawn: withdrawn.map((id) => ({ id, version })) }),
   );
   return folder;
+}
+
+/** The built web app, with an API whose catalogue is newer than the one inside the app. */
+export function siteWithNextEdition(...changes: Parameters<typeof writeNextEdition>): Hono {
+  return createSite(writeNextEdition(...changes), "dist/web");
 }

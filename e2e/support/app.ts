@@ -129,7 +129,7 @@ export const test = base.extend<{ app: App; standIn: StandIn }>({
     expect(errors).toEqual([]);
   },
   standIn: async ({}, run) => {
-    const standIn = await startStandIn(createSite("dist"));
+    const standIn = await startStandIn(createSite("dist/catalogue", "dist/web"));
     await run(standIn);
     standIn.close();
   },

@@ -1,4 +1,5 @@
 import { useIsFocused } from "expo-router";
+import { useState } from "react";
 import { useDevice } from "@/lib/state/device";
 
 /** True while this screen is on top and the app is in the foreground. */
@@ -6,4 +7,12 @@ export function useOnScreen(): boolean {
   const focused = useIsFocused();
   const foreground = useDevice((device) => device.foreground);
   return focused && foreground;
+}
+
+/** Holds a value still while its screen is covered, so that work on it waits until the screen is seen again. */
+export function useWhileFocused<Value>(value: Value): Value {
+  const focused = useIsFocused();
+  const [held, setHeld] = useState(value);
+  if (focused && held !== value) setHeld(value);
+  return focused ? value : held;
 }

@@ -1,11 +1,12 @@
 import { useMemo } from "react";
 import type { Article } from "@/lib/rules/content";
 import { recommend } from "@/lib/rules/recommendations";
-import { profileOf } from "@/lib/rules/records";
+import { profileOf, type Records } from "@/lib/rules/records";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";
 import { usePremium } from "@/lib/state/premium";
 import { useRecords } from "@/lib/state/records";
+import { useWhileFocused } from "./use-on-screen";
 
 /** The whole catalogue, or with no connection, only what is downloaded. */
 export function useReadableArticles(): Article[] {
@@ -18,10 +19,15 @@ export function useReadableArticles(): Article[] {
 export function useRecommendations(): Article[] {
   const articles = useReadableArticles();
   const profile = useRecords(profileOf);
-  const progress = useRecords((records) => records.progress);
+  const progress = useAllProgress();
   const premium = usePremium();
   return useMemo(
     () => recommend(articles, profile, progress, premium),
     [articles, profile, progress, premium],
   );
+}
+
+/** Progress on every article. Reading changes it often, so a covered screen waits until it is seen again. */
+export function useAllProgress(): Records["progress"] {
+  return useWhileFocused(useRecords((records) => records.progress));
 }

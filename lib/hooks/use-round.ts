@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import { QUESTION_MS, tally, type Answer } from "@/lib/rules/challenge/scoring";
 import type { Attempt } from "@/lib/rules/records";
@@ -78,9 +78,18 @@ export function useRound({ id, questions, mode, startedAt }: Round, paused: bool
   }
 
   const latest = useRef({ choose, next, elapsed });
-  useEffect(() => {
+  useLayoutEffect(() => {
     latest.current = { choose, next, elapsed };
   });
+  // These never change, so an answer renders only the tiles that it marks.
+  const actions = useMemo(
+    () => ({
+      choose: (choice?: number) => latest.current.choose(choice),
+      next: () => latest.current.next(),
+      elapsed: () => latest.current.elapsed(),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!running) return;
@@ -102,5 +111,5 @@ export function useRound({ id, questions, mode, startedAt }: Round, paused: bool
     return () => clearTimeout(timer);
   }, [answer, paused]);
 
-  return { position, answers, elapsed, choose, next };
+  return { position, answers, ...actions };
 }

@@ -20,6 +20,26 @@ export function rankBy<Item>(items: readonly Item[], score: (item: Item) => numb
     .map(({ item }) => item);
 }
 
+/** As `rankBy`, but finds each item only when it is asked for: quicker when few of many are wanted. */
+export function* bestFirst<Item>(items: readonly Item[], scores: readonly number[]): Generator<Item> {
+  const left = [...scores];
+  for (;;) {
+    let best = -1;
+    let top = -Infinity;
+    for (let at = 0; at < left.length; at += 1) {
+      const score = left[at] ?? top;
+      if (score > top) {
+        best = at;
+        top = score;
+      }
+    }
+    const item = items[best];
+    if (item === undefined) return;
+    left[best] = -Infinity;
+    yield item;
+  }
+}
+
 export function shuffled<Item>(items: readonly Item[], random: Random): Item[] {
   return rankBy(items, random);
 }

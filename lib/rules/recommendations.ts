@@ -1,7 +1,7 @@
 import type { Article } from "./content";
 import type { ArticleStatus, Entitlement, Profile, Records } from "./records";
 import { completedArticles } from "./statistics";
-import { levelAbove, type Level } from "./taxonomy";
+import { levelAbove, TOPICS, type Level } from "./taxonomy";
 
 const MAX_RECOMMENDATIONS = 5;
 const MAX_TOPIC_POINTS = 3;
@@ -27,16 +27,20 @@ export function recommend(
   premium: boolean,
 ): Article[] {
   const completed = completedArticles(progress);
+  const topicPoints = new Map(
+    TOPICS.map((topic) => [
+      topic,
+      Math.min(MAX_TOPIC_POINTS, completed.filter((done) => done.topic === topic).length),
+    ]),
+  );
+  const levels = [level, levelAbove(level)];
   const scoreOf = (article: Article): number =>
     (article.level === level ? 2 : 0) +
-    Math.min(MAX_TOPIC_POINTS, completed.filter(({ topic }) => topic === article.topic).length) +
+    (topicPoints.get(article.topic) ?? 0) +
     (article.examTags.some((tag) => tag === exam) ? 1 : 0);
 
   return articles
-    .filter(
-      (article) =>
-        [level, levelAbove(level)].includes(article.level) && statusOf(progress, article.id) === "new",
-    )
+    .filter((article) => levels.includes(article.level) && statusOf(progress, article.id) === "new")
     .map((article) => ({ article, locked: Number(isLocked(article, premium)), score: scoreOf(article) }))
     .sort((a, b) => a.locked - b.locked || b.score - a.score || a.article.wordCount - b.article.wordCount)
     .slice(0, MAX_RECOMMENDATIONS)

@@ -35,6 +35,10 @@ export type ReadingSession = OpenArticle & {
   storeProgress: () => void;
 };
 
+export function wordInSheet({ sheet, word }: ReadingView): KeyWord | undefined {
+  return sheet === "word" ? word : undefined;
+}
+
 export function neighbourOf(
   { selected, trail }: ReadingView,
   by: -1 | 1,

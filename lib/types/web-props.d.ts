@@ -4,8 +4,6 @@ import "react-native";
 declare module "react-native" {
   interface TextProps {
     lang?: "en" | "tr";
-    "aria-current"?: "true";
-    onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface ScrollViewProps {
     onWheel?: () => void;
@@ -14,6 +12,7 @@ declare module "react-native" {
     visibility?: "hidden";
   }
   interface TextStyle {
+    contain?: "content";
     textDecorationThickness?: string;
     textUnderlineOffset?: string;
   }

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import { logFailure, logText } from "@/lib/services/log";
 import { usePalette } from "@/lib/theme/palette";
 import { Button } from "./button";
@@ -11,7 +11,7 @@ import { EmptyState } from "./notice";
 import { ToastHost } from "./toast";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   useEffect(() => logFailure(error), [error]);
   return (
     <View style={[flex.fill, { backgroundColor: usePalette().page }]}>

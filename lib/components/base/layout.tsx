@@ -78,6 +78,8 @@ export const flex = StyleSheet.create({
   centre: { alignItems: "center", justifyContent: "center" },
   /** On the web, a box with hidden overflow still scrolls to whatever takes the focus. */
   clipped: { overflow: Platform.OS === "web" ? ("clip" as "hidden") : "hidden" },
+  /** For what is mounted but covered: on the web it would still be drawn, and take the keyboard focus. */
+  outOfSight: Platform.select({ web: { visibility: "hidden" }, default: {} }),
   apart: { justifyContent: "space-between" },
 });
 

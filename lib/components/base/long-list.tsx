@@ -2,7 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/lib/theme/metrics";
+import { useAfterPaint } from "./use-after-paint";
 
+const DRAW_AHEAD = 250;
 const KEEP_OFFSET = { disabled: true };
 
 function Gap(): ReactElement {
@@ -15,6 +17,8 @@ export function LongList<Item>({
   ...rest
 }: FlashListProps<Item> & { question: string }): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
+  // The rows in view are drawn first, and those beyond it a frame later.
+  const answered = useAfterPaint(question) === question;
   const scrolled = useRef(false);
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -26,7 +30,7 @@ export function LongList<Item>({
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
-      drawDistance={150}
+      drawDistance={answered ? DRAW_AHEAD : 0}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       {...rest}
     />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
@@ -51,7 +51,7 @@ export function EmptyState({ text, icon = "info", children, testID }: Props): Re
 }
 
 export function Loading(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <ActivityIndicator
       size="large"

@@ -1,15 +1,8 @@
 import { router, useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWording } from "@/lib/i18n";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
@@ -41,7 +34,7 @@ export function Screen({ tone = "page", inTabs, onInteraction, children }: Scree
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[flex.fill, { backgroundColor: usePalette()[tone] }, !focused && styles.covered]}
+      style={[flex.fill, { backgroundColor: usePalette()[tone] }, !focused && flex.outOfSight]}
     >
       <View
         role="main"
@@ -58,7 +51,7 @@ type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode; onBac
 
 /** A pushed screen's bar: back on the left, a centred title, and actions as children on the right. */
 export function Header({ title, middle, onBack = goBack, children }: HeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Line gap="xs" style={styles.header}>
       <IconAction icon="back" label={t("common.back")} onPress={onBack} testID="back" />
@@ -106,8 +99,6 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // On the web, a tab behind the current one would still take the keyboard focus.
-  covered: Platform.select({ web: { visibility: "hidden" }, default: {} }),
   header: { minHeight: TOUCH_TARGET + SPACE.s, paddingHorizontal: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.l },
   balance: { width: TOUCH_TARGET },

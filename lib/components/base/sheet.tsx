@@ -10,10 +10,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
+import { Easing, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWording } from "@/lib/i18n";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction } from "./button";
@@ -23,7 +23,7 @@ import { AppText } from "./text";
 import { useEscape } from "./use-keys";
 
 const HANDLE_HEIGHT = 12;
-const ANIMATION = { duration: MOTION_MS.quick };
+const ANIMATION = { duration: MOTION_MS.quick, easing: Easing.out(Easing.exp) };
 /** Leaves sideways swipes to the content. */
 const DRAG_FROM: [number, number] = [-10, 10];
 
@@ -55,10 +55,11 @@ export function Sheet({ open, height, onClose, children }: SheetProps): ReactEle
     if (!open) return sheet.current?.close();
     let frame = 0;
     // The library ignores the request until it is laid out, so it is repeated until the sheet moves.
-    (function rise(): void {
+    function rise(): void {
       sheet.current?.snapToIndex(0);
       if (position.get() <= -1) frame = requestAnimationFrame(rise);
-    })();
+    }
+    rise();
     return () => cancelAnimationFrame(frame);
   }, [open, position]);
 
@@ -87,12 +88,17 @@ export function Sheet({ open, height, onClose, children }: SheetProps): ReactEle
   );
 }
 
-export function SheetHeader({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactElement {
-  const { t } = useTranslation();
+export function SheetHeader({ open, onClose, children }: Omit<SheetProps, "height">): ReactElement {
+  const { t } = useWording();
   return (
     <Line gap="xs" style={styles.header}>
       {children}
-      <IconAction icon="close" label={t("common.close")} onPress={onClose} testID="sheet-close" />
+      <IconAction
+        icon="close"
+        label={t("common.close")}
+        onPress={onClose}
+        testID={open ? "sheet-close" : undefined}
+      />
     </Line>
   );
 }
@@ -138,7 +144,7 @@ export function ModalSheet({
         />
         <Sheet open height={Math.min(tallest, height + bottom)} onClose={onClose}>
           <View style={[flex.fill, { paddingBottom: bottom }]}>
-            <SheetHeader onClose={onClose}>
+            <SheetHeader open onClose={onClose}>
               <AppText variant="heading" style={flex.fill}>
                 {title}
               </AppText>

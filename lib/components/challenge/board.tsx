@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useRef, type ReactElement } from "react";
 import { AccessibilityInfo, Platform, ScrollView, StyleSheet, type View } from "react-native";
+
+import { useWording } from "@/lib/i18n";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { optionText, promptText } from "@/lib/rules/challenge/wrong-options";
@@ -9,6 +10,7 @@ import { Button } from "../base/button";
 import { Column, flex } from "../base/layout";
 import { Footer } from "../base/screen";
 import { AppText } from "../base/text";
+import { useAfterPaint } from "../base/use-after-paint";
 import { useKeys } from "../base/use-keys";
 import { Lesson } from "./lesson";
 import { OptionTile } from "./option-tile";
@@ -26,7 +28,7 @@ function takeFocus(button: View | null): void {
 }
 
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const scroller = useRef<ScrollView>(null);
   const { word, direction, options, answerIndex } = question;
   const [promptLang, optionLang] = direction === "en-tr" ? (["en", "tr"] as const) : (["tr", "en"] as const);
@@ -36,8 +38,8 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
     (answer.right
       ? t("common.right")
       : t("challenge.answerIs", { answer: optionText(word.sense, direction) }));
-  // The mark is drawn first; the lesson follows a frame later.
-  const missed = useDeferredValue(answer?.right === false ? answer : undefined);
+
+  const missed = useAfterPaint(answer?.right === false ? answer : undefined);
   const lesson = missed === answer ? missed : undefined;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(outcome ?? prompt), [outcome, prompt]);
@@ -92,7 +94,7 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
               text={optionText(sense, direction)}
               lang={optionLang}
               mark={markOf(index)}
-              onPress={() => onChoose(index)}
+              onChoose={onChoose}
             />
           ))}
         </Column>

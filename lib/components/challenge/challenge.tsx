@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { newRound, type Round } from "@/lib/hooks/use-round";
 import { useVoice } from "@/lib/hooks/use-voice";
+import { useWording } from "@/lib/i18n";
 import { buildLexicon, poolOf } from "@/lib/rules/challenge/lexicon";
-import { buildDrill, buildRound, type QuizQuestion } from "@/lib/rules/challenge/round";
+import { buildDrill, buildRound, type QuizQuestion, type RoundContext } from "@/lib/rules/challenge/round";
 import { isLocked } from "@/lib/rules/recommendations";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { usePremium } from "@/lib/state/premium";
@@ -16,8 +16,10 @@ import { showToast } from "../base/toast";
 import { RoundView } from "./round-view";
 import { StartView } from "./start-view";
 
+const PREPARE_AFTER_MS = 150;
+
 export function Challenge(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { article: articleId } = useLocalSearchParams<{ article?: string }>();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const premium = usePremium();
@@ -30,9 +32,26 @@ export function Challenge(): ReactElement {
   const onInteraction = useStudyClock();
   useVoice();
 
+  const context = useCallback(
+    (): RoundContext => ({ lexicon, records: useRecords.getState(), random: Math.random }),
+    [lexicon],
+  );
+
+  // The first round is made while the start screen is being read.
+  const prepared = useRef<QuizQuestion[]>(undefined);
+  useEffect(() => {
+    if (round) return;
+    const timer = setTimeout(() => (prepared.current = buildRound(pool.words, context())), PREPARE_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      prepared.current = undefined;
+    };
+  }, [round, pool, context]);
+
   function start(missed?: QuizQuestion[]): void {
-    const context = { lexicon, records: useRecords.getState(), random: Math.random };
-    const questions = missed ? buildDrill(missed, context) : buildRound(pool.words, context);
+    const questions = missed
+      ? buildDrill(missed, context())
+      : (prepared.current ?? buildRound(pool.words, context()));
     if (questions.length > 0) setRound(newRound(questions, missed ? "drill" : timed ? "timed" : "untimed"));
     else showToast(t("challenge.empty"));
   }

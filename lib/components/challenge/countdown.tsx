@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
@@ -8,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { useWording } from "@/lib/i18n";
 import { QUESTION_MS } from "@/lib/rules/challenge/scoring";
 import { RADIUS } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -22,7 +22,7 @@ const TICK_MS = 100;
 type Props = { running: boolean; elapsed: () => number };
 
 export function SecondsLeft({ running, elapsed }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [seconds, setSeconds] = useState(QUESTION_MS / 1000);
   const tick = useEffectEvent(() => setSeconds(Math.max(0, Math.ceil((QUESTION_MS - elapsed()) / 1000))));
   useEffect(() => {

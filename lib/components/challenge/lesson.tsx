@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useMetWord } from "@/lib/hooks/use-met-word";
+import { useWording } from "@/lib/i18n";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { readingStyle } from "@/lib/theme/metrics";
@@ -13,7 +13,7 @@ type Props = { question: QuizQuestion; answer: Answer };
 
 /** What the learner picked instead, and what that means. */
 export function WrongChoice({ question, answer }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const chosen = answer.choice === undefined ? undefined : question.options[answer.choice]?.sense;
   return (
     <AppText variant="small" tone="wrong" testID="wrong-choice">
@@ -23,7 +23,7 @@ export function WrongChoice({ question, answer }: Props): ReactElement {
 }
 
 export function Lesson({ question, answer }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { sense } = question.word;
   const met = useMetWord(question.word);
   return (

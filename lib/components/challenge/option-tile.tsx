@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
@@ -13,18 +13,24 @@ type Props = {
   lang: "en" | "tr";
   index: number;
   mark?: "right" | "wrong";
-  onPress: () => void;
+  onChoose: (index: number) => void;
 };
 
-export function OptionTile({ text, lang, index, mark, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
+export const OptionTile = memo(function OptionTile({
+  text,
+  lang,
+  index,
+  mark,
+  onChoose,
+}: Props): ReactElement {
+  const { t } = useWording();
   const palette = usePalette();
   const colours = mark
     ? { backgroundColor: palette[`${mark}Tint`], borderColor: palette[mark] }
     : { backgroundColor: palette.card, borderColor: palette.card };
   return (
     <Touch
-      onPress={onPress}
+      onPress={() => onChoose(index)}
       aria-label={mark && `${text}, ${t(`common.${mark}`)}`}
       style={[styles.tile, colours]}
       testID={`challenge-option-${index}`}
@@ -36,7 +42,7 @@ export function OptionTile({ text, lang, index, mark, onPress }: Props): ReactEl
       <View style={styles.side}>{mark && <Icon name={mark} tone={mark} />}</View>
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useMetWord } from "@/lib/hooks/use-met-word";
 import type { Round } from "@/lib/hooks/use-round";
+import { useWording } from "@/lib/i18n";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import { beats, tally, type Answer } from "@/lib/rules/challenge/scoring";
 import type { Totals } from "@/lib/rules/records";
@@ -20,7 +20,7 @@ import { WordEntry } from "../common/word-entry";
 import { WrongChoice } from "./lesson";
 
 function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: Answer }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const met = useMetWord(question.word);
   const mark = answer.right ? "right" : "wrong";
   return (
@@ -58,11 +58,11 @@ type Props = {
 };
 
 export function ResultView({ round, answers, bestBefore, onStart }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const timed = round.mode === "timed";
   const score = tally(answers, timed);
   const missed = round.questions.filter((_, at) => !answers[at]?.right);
-  const average = (score.averageMs / 1000).toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+  const average = (score.averageMs / 1000).toLocaleString(language, { maximumFractionDigits: 1 });
 
   return (
     <>

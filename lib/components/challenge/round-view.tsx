@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useRound, type Round } from "@/lib/hooks/use-round";
+import { useWording } from "@/lib/i18n";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import { tally } from "@/lib/rules/challenge/scoring";
 import { totalsOf } from "@/lib/rules/records";
@@ -13,6 +13,7 @@ import { Column, flex, Line } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Header } from "../base/screen";
 import { AppText } from "../base/text";
+import { useAfterPaint } from "../base/use-after-paint";
 import { useLeaveGuard } from "../common/leave-guard";
 import { Board } from "./board";
 import { SecondsLeft, TimeBar } from "./countdown";
@@ -21,12 +22,13 @@ import { ResultView } from "./result-view";
 type Props = { round: Round; onStart: (missed?: QuizQuestion[]) => void };
 
 export function RoundView({ round, onStart }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [bestBefore] = useState(() => totalsOf(useRecords.getState()).best);
   const [finished, setFinished] = useState(false);
   const quitPrompt = useLeaveGuard(!finished, "challenge");
   const paused = !useOnScreen() || quitPrompt !== undefined;
   const { position, answers, elapsed, choose, next } = useRound(round, paused);
+  const scored = useAfterPaint(answers) ?? answers;
   const question = round.questions[position];
   if (!question && !finished) setFinished(true);
   if (!question)
@@ -35,7 +37,7 @@ export function RoundView({ round, onStart }: Props): ReactElement {
   const timed = round.mode === "timed";
   const answer = answers[position];
   const clock = { running: !answer && !paused, elapsed };
-  const { points, streak } = tally(answers, timed);
+  const { points, streak } = tally(scored, timed);
 
   return (
     <>

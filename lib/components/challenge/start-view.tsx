@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
+import { useWording } from "@/lib/i18n";
 import { LEAST_POOL, type Pool } from "@/lib/rules/challenge/lexicon";
 import { hardestWords } from "@/lib/rules/challenge/recall";
 import { ROUND_LENGTH } from "@/lib/rules/challenge/scoring";
@@ -19,7 +19,7 @@ import { ArticleRow } from "../common/article-row";
 const HARDEST_SHOWN = 5;
 
 function NoWordsYet(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [article] = useRecommendations();
   return (
     <EmptyState icon="challenge" text={t("challenge.empty")} testID="challenge-empty">
@@ -33,7 +33,7 @@ function NoWordsYet(): ReactElement {
 }
 
 function History(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { recentScores } = useRecords(totalsOf);
   const hardest = hardestWords(
     useRecords((records) => records.recall),
@@ -85,7 +85,7 @@ type Props = {
 };
 
 export function StartView({ pool, articleTitle, timed, onTimed, onStart }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { best } = useRecords(totalsOf);
   const header = <Header title={t("challenge.title")} />;
   if (pool.words.length < LEAST_POOL)

@@ -1,7 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useArticleBody } from "@/lib/hooks/use-article-body";
+import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/recommendations";
 import type { OpenArticle } from "@/lib/rules/study-changes";
@@ -15,7 +15,7 @@ import { Header, Screen } from "../base/screen";
 type Props = { screen: ComponentType<OpenArticle> };
 
 function WithBody({ article, screen: Content }: Props & { article: Article }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useDevice((device) => device.online);
   const { body, failed, retry } = useArticleBody(article);
   if (body) return <Content article={article} body={body} />;
@@ -34,7 +34,7 @@ function WithBody({ article, screen: Content }: Props & { article: Article }): R
 }
 
 export function MissingPage({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <Header />
@@ -47,7 +47,7 @@ export function MissingPage({ text }: { text: string }): ReactElement {
 
 /** Every route under /article/{id} passes through here, so no link gets round the lock. */
 export function ArticleGate({ screen }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
   const article = useCatalogue(({ catalogue }) => catalogue.articles.find((listed) => listed.id === id));
   const premium = usePremium();

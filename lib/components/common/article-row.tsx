@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/recommendations";
 import type { ArticleProgress } from "@/lib/rules/records";
@@ -30,7 +30,7 @@ function Fact({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 }
 
 function ProgressFact({ progress }: { progress: ArticleProgress }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return progress.status === "completed" ? (
     <Fact icon="right" tone="right" text={t("article.completed", { score: progress.bestScore })} />
   ) : (
@@ -46,7 +46,7 @@ function ProgressFact({ progress }: { progress: ArticleProgress }): ReactElement
 
 /** The corner of a row: the lock, or where its download stands. */
 function Availability({ article, locked }: { article: Article; locked: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { accent } = usePalette();
   const current = useCatalogue(({ stored }) => isCurrent(article, stored));
   const state = useDownloads(({ states }) => states.get(article.id));
@@ -84,7 +84,7 @@ export const ArticleRow = memo(function ArticleRow({
   article: Article;
   testPrefix?: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   const locked = isLocked(article, usePremium());
   const progress = useRecords((records) => records.progress.get(article.id));

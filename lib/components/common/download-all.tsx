@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/recommendations";
 import { useCatalogue } from "@/lib/state/catalogue";
@@ -19,7 +19,7 @@ type Props = {
 
 /** Downloads the unlocked ones among some articles, with progress, cancel and retry. */
 export function DownloadAll({ articles, label, doneText }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const premium = usePremium();
   const online = useDevice((device) => device.online);
   const stored = useCatalogue((state) => state.stored);

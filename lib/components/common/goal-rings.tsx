@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
+import { useWording } from "@/lib/i18n";
 import { planOf } from "@/lib/rules/records";
 import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
@@ -23,7 +23,7 @@ const ICONS = { minutes: "clock", articles: "library", cards: "flashcards" } as 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 function Ring({ name, done, goal }: Goal): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   const met = done >= goal;
   const unfilled = LENGTH * (1 - Math.min(1, done / goal));
@@ -53,7 +53,7 @@ function Ring({ name, done, goal }: Goal): ReactElement {
 }
 
 export function GoalRings(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const history = useRecords(
     useShallow(({ sessions, progress, attempts }) => ({ sessions, progress, attempts })),
   );

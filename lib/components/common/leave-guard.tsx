@@ -1,19 +1,22 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { Button } from "../base/button";
 import { Prompt } from "../base/dialog";
+import { useAfterPaint } from "../base/use-after-paint";
 
 /** Holds back a move away from this screen, by any means, until the learner has answered. */
 export function useLeaveGuard(
   guarded: boolean,
   about: "challenge" | "test" | "plan",
 ): ReactElement | undefined {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
-  usePreventRemove(guarded, ({ data }) => setHeldBack(data.action));
+  // Arming it renders the whole navigator, which must not hold up the tap that did it.
+  const armed = useAfterPaint(guarded) === true;
+  usePreventRemove(armed, ({ data }) => setHeldBack(data.action));
   if (!heldBack) return undefined;
 
   const stay = (): void => setHeldBack(undefined);

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { say } from "@/lib/hooks/use-voice";
-import { i18n } from "@/lib/i18n";
+import { i18n, useWording } from "@/lib/i18n";
 import { useDevice } from "@/lib/state/device";
 import { IconAction } from "../base/button";
 import { showToast } from "../base/toast";
@@ -22,7 +21,7 @@ export function useHasVoice(): boolean {
 
 /** Hidden on a device with no English voice. */
 export function Listen({ text }: { text: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   if (!useHasVoice()) return null;
   return (
     <IconAction

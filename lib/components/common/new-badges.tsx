@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
+import { useWording } from "@/lib/i18n";
 import { achievementsOf } from "@/lib/rules/achievements";
 import { useRecords } from "@/lib/state/records";
 import { Notice } from "../base/notice";
 
 /** Announces the achievements earned since a test or a round began. */
 export function NewBadges({ since }: { since: number }): ReactElement[] {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const today = useToday();
   const earned = useRecords(
     useShallow((records) =>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";
 import { syncLibrary } from "@/lib/state/downloads";
@@ -17,14 +17,14 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
 }
 
 export function OfflineBanner(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return useDevice(({ online }) => online) ? null : (
     <Notice icon="offline" text={t("library.offline")} testID="offline-banner" />
   );
 }
 
 export function RefreshNote(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const online = useDevice((device) => device.online);
   const failed = useCatalogue(({ refresh }) => refresh === "failed");
   return online && failed ? (

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { i18n } from "@/lib/i18n";
+import { i18n, useWording } from "@/lib/i18n";
 import { lemmaKey, type MetWord } from "@/lib/rules/saved-words";
 import { useRecords } from "@/lib/state/records";
 import { removeWord, saveWord } from "@/lib/state/study-actions";
@@ -27,7 +26,7 @@ async function save(word: MetWord): Promise<void> {
 }
 
 export function SaveButton({ word }: { word: MetWord }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const saved = useIsSaved(word.lemma);
   return (
     <Button
@@ -42,7 +41,7 @@ export function SaveButton({ word }: { word: MetWord }): ReactElement {
 }
 
 export function SaveIcon({ word }: { word: MetWord }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const saved = useIsSaved(word.lemma);
   return (
     <IconAction

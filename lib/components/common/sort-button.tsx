@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import type { ArticleSort } from "@/lib/rules/library-search";
 import type { WordSort } from "@/lib/rules/saved-words";
 import { ChoiceList } from "../base/choice";
@@ -15,7 +15,7 @@ export function SortButton<Sort extends ArticleSort | WordSort>({
   chosen,
   onChoose,
 }: Props<Sort>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [open, setOpen] = useState(false);
   const nameOf = (sort: ArticleSort | WordSort): string => t(`sorts.${sort}`);
   return (

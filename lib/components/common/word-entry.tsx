@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useWording } from "@/lib/i18n";
 import type { WordSense } from "@/lib/rules/content";
 import { Column, flex, Line } from "../base/layout";
 import { AppText } from "../base/text";
@@ -9,7 +9,7 @@ type Props = PropsWithChildren<{ word: WordSense; pattern?: string; example?: st
 
 /** A bold lemma, its part of speech, the meaning and a muted example. Children are its buttons. */
 export function WordEntry({ word, pattern, example, large, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Line gap="xs" style={flex.top}>
       <Column gap="xs" style={flex.fill}>

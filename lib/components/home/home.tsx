@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
-import { useReadableArticles, useRecommendations } from "@/lib/hooks/use-readable-articles";
+import { useAllProgress, useReadableArticles, useRecommendations } from "@/lib/hooks/use-readable-articles";
+import { useWording } from "@/lib/i18n";
 import { unfinished } from "@/lib/rules/recommendations";
-import { useRecords } from "@/lib/state/records";
+
 import { Button, IconAction } from "../base/button";
 import { Section } from "../base/layout";
 import { EmptyState } from "../base/notice";
@@ -17,11 +17,8 @@ import { StudyPulse } from "../common/study-pulse";
 const UNFINISHED_SHOWN = 2;
 
 export function Home(): ReactElement {
-  const { t } = useTranslation();
-  const started = unfinished(
-    useReadableArticles(),
-    useRecords((records) => records.progress),
-  ).slice(0, UNFINISHED_SHOWN);
+  const { t } = useWording();
+  const started = unfinished(useReadableArticles(), useAllProgress()).slice(0, UNFINISHED_SHOWN);
   const recommended = useRecommendations();
   const refresh = usePullToRefresh();
 

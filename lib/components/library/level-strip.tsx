@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useAllProgress } from "@/lib/hooks/use-readable-articles";
+import { useWording } from "@/lib/i18n";
 import { statusOf } from "@/lib/rules/recommendations";
 import { LEVELS, type Level } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { useRecords } from "@/lib/state/records";
+
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
@@ -14,52 +15,57 @@ import { DownloadAll } from "../common/download-all";
 
 const STRIP_TEXT_SCALE = 1.3;
 
+type LevelProps = { level: Level; chosen: boolean; onChoose: (level: Level) => void };
+
+const LevelButton = memo(function LevelButton({ level, chosen, onChoose }: LevelProps): ReactElement {
+  const { t } = useWording();
+  const palette = usePalette();
+  const own = useCatalogue(({ catalogue }) => catalogue.articles).filter(
+    (article) => article.level === level,
+  );
+  const progress = useAllProgress();
+  const done = own.filter(({ id }) => statusOf(progress, id) === "completed").length;
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      aria-label={`${level}, ${t("library.completed", { done, total: own.length })}`}
+      onPress={() => onChoose(level)}
+      style={[styles.level, { backgroundColor: chosen ? palette.accent : palette.card }]}
+      testID={`level-${level}`}
+    >
+      <AppText bold tone={chosen ? "onAccent" : "text"} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+        {level}
+      </AppText>
+      <AppText
+        tone={chosen ? "onAccent" : "muted"}
+        style={styles.count}
+        maxFontSizeMultiplier={STRIP_TEXT_SCALE}
+      >{`${done}/${own.length}`}</AppText>
+    </Touch>
+  );
+});
+
 /** All six levels, one tap away, each with how many of its articles are completed. */
-export const LevelStrip = memo(function LevelStrip({
+export function LevelStrip({
   chosen,
   onChoose,
 }: {
   chosen?: Level;
   onChoose: (level: Level) => void;
 }): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
-  const progress = useRecords((records) => records.progress);
-
+  const { t } = useWording();
   return (
     <Line gap="xs" role="radiogroup" aria-label={t("filters.level")} style={styles.strip}>
-      {LEVELS.map((level) => {
-        const own = articles.filter((article) => article.level === level);
-        const done = own.filter(({ id }) => statusOf(progress, id) === "completed").length;
-        const isChosen = level === chosen;
-        return (
-          <Touch
-            key={level}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={`${level}, ${t("library.completed", { done, total: own.length })}`}
-            onPress={() => onChoose(level)}
-            style={[styles.level, { backgroundColor: isChosen ? palette.accent : palette.card }]}
-            testID={`level-${level}`}
-          >
-            <AppText bold tone={isChosen ? "onAccent" : "text"} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
-              {level}
-            </AppText>
-            <AppText
-              tone={isChosen ? "onAccent" : "muted"}
-              style={styles.count}
-              maxFontSizeMultiplier={STRIP_TEXT_SCALE}
-            >{`${done}/${own.length}`}</AppText>
-          </Touch>
-        );
-      })}
+      {LEVELS.map((level) => (
+        <LevelButton key={level} level={level} chosen={level === chosen} onChoose={onChoose} />
+      ))}
     </Line>
   );
-});
+}
 
 export const LevelSummary = memo(function LevelSummary({ level }: { level: Level }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   return (
     <Column testID="level-summary">

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useReadableArticles } from "@/lib/hooks/use-readable-articles";
+import { useAllProgress, useReadableArticles } from "@/lib/hooks/use-readable-articles";
+import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import {
   ARTICLE_SORTS,
@@ -36,9 +36,9 @@ function renderRow({ item }: { item: Article }): ReactElement {
 }
 
 function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const articles = useReadableArticles();
-  const progress = useRecords((records) => records.progress);
+  const progress = useAllProgress();
   const [filters, setFilters] = useState<LibraryFilters>({ level: ownLevel });
   const [query, setQuery] = useState("");
   const [sort, setSort] = useState<ArticleSort>("order");

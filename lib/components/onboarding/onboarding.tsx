@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
 import { finishOnboarding } from "@/lib/state/preferences";
@@ -17,7 +17,7 @@ import { useGoalFields } from "../common/goal-fields";
 const STEPS = ["exam", "level", "goals"] as const;
 
 export function Onboarding(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const defaults = useRecords(profileOf);
   const [position, setPosition] = useState(0);
   const [exam, setExam] = useState(defaults.exam);

@@ -1,7 +1,6 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { formatTime, LONG_DATE } from "@/lib/i18n";
+import { formatTime, useWording } from "@/lib/i18n";
 import type { BillingPlan } from "@/lib/rules/billing";
 import { ONLY } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
@@ -17,7 +16,7 @@ import { Body, Footer, goBack, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 
 function Offer(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const [plans, setPlans] = useState<BillingPlan[]>([]);
   const [picked, setPicked] = useState<BillingPlan>();
@@ -91,7 +90,7 @@ function Offer(): ReactElement {
 }
 
 export function Paywall(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const { article } = useLocalSearchParams<{ article?: string }>();
   const premium = usePremium();
   const expiresAt = useRecords(({ entitlement }) => entitlement.get(ONLY)?.expiresAt);
@@ -105,7 +104,7 @@ export function Paywall(): ReactElement {
           icon="premium"
           text={
             expiresAt
-              ? t("paywall.activeUntil", { date: formatTime(expiresAt, i18n.language, LONG_DATE) })
+              ? t("paywall.activeUntil", { date: formatTime(expiresAt, language, "long") })
               : t("paywall.active")
           }
           testID="premium-active"

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "@/lib/hooks/use-today";
-import { formatTime, LONG_DATE } from "@/lib/i18n";
+import { formatTime, useWording } from "@/lib/i18n";
 import { achievementsOf, type Achievement } from "@/lib/rules/achievements";
 import { useRecords } from "@/lib/state/records";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
@@ -19,7 +18,7 @@ function Milestone({
   earnedAt,
   last,
 }: Achievement & { last: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   const earned = earnedAt !== undefined;
   return (
@@ -51,7 +50,7 @@ function Milestone({
 }
 
 export function Achievements(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const achievements = achievementsOf(useRecords(), useToday());
   const earned = achievements
     .flatMap(({ id, earnedAt }) => (earnedAt === undefined ? [] : [{ id, earnedAt }]))
@@ -70,7 +69,7 @@ export function Achievements(): ReactElement {
                 <View style={flex.fill}>
                   <AppText bold>{t(`badges.${id}.title`)}</AppText>
                   <AppText variant="small" tone="muted">
-                    {formatTime(earnedAt, i18n.language, LONG_DATE)}
+                    {formatTime(earnedAt, language, "long")}
                   </AppText>
                 </View>
               </Line>

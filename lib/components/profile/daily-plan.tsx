@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { parseClockTime } from "@/lib/rules/form-input";
 import { planOf } from "@/lib/rules/records";
 import { savePlan, type PlanOutcome } from "@/lib/state/preferences";
@@ -12,7 +12,7 @@ import { useGoalFields } from "../common/goal-fields";
 import { useLeaveGuard } from "../common/leave-guard";
 
 export function DailyPlanForm(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { fields, goals, edited: goalsEdited } = useGoalFields(["minutesGoal", "articlesGoal", "reviewGoal"]);
   const savedTime = useRecords((records) => planOf(records).reminderTime ?? "");
   const [typedTime, setTypedTime] = useState<string>();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import { profileOf, totalsOf } from "@/lib/rules/records";
 import { completedArticles, successRate } from "@/lib/rules/statistics";
 import { LEVELS } from "@/lib/rules/taxonomy";
@@ -15,7 +15,7 @@ import { GoalRings } from "../common/goal-rings";
 import { StudyPulse } from "../common/study-pulse";
 
 function CompletedByLevel(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const completed = completedArticles(useRecords((records) => records.progress));
   return (
@@ -39,7 +39,7 @@ function CompletedByLevel(): ReactElement {
 }
 
 export function ProfileOverview(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const totals = useRecords(totalsOf);
   const { level } = useRecords(profileOf);
   const rate = successRate(totals);

@@ -1,7 +1,7 @@
 import { Fragment, memo, useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
+import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { blocksOf, type Block } from "@/lib/rules/sentence-layout";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -66,7 +66,7 @@ export const ArticlePage = memo(function ArticlePage({
   sheetHeight,
   onInteraction,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   const { article, body } = session;
   const size = useRecords((records) => profileOf(records).textSize);
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
   track: { height: 3 },
   progress: { height: 3, transformOrigin: "left" },
   content: { paddingHorizontal: SPACE.l + SPACE.xs, paddingTop: SPACE.l },
-  block: { marginTop: SPACE.l },
+  // Containment lets a browser repaint one paragraph without the rest.
+  block: { marginTop: SPACE.l, ...Platform.select({ web: { contain: "content" } }) },
   turkish: { marginTop: SPACE.xs, paddingLeft: SPACE.m, borderLeftWidth: 2 },
 });

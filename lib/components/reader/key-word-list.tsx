@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { meetWord } from "@/lib/rules/saved-words";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { Button } from "../base/button";
@@ -11,7 +11,7 @@ import { SaveIcon } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 
 export function KeyWordList({ article, body }: OpenArticle): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <Header title={t("keyWords.title")} />

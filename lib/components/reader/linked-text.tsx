@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, Text } from "react-native";
+import { Platform, type TextStyle } from "react-native";
+import { useWording } from "@/lib/i18n";
 import type { Phrase, Sentence } from "@/lib/rules/content";
 import { segmentText } from "@/lib/rules/sentence-layout";
 import { readingStyle } from "@/lib/theme/metrics";
@@ -21,7 +21,7 @@ export type PhraseLinks = {
 
 /** Replaced rather than painted over, so that neither a screen reader nor a copy gives it away. */
 export function covered(text: string): string {
-  return text.replace(/\S/g, "•");
+  return text.replace(/[\p{L}\p{N}]/gu, "•");
 }
 
 type Props = PhraseLinks & { sentence: Sentence; side: "en" | "tr"; size: number; testID: string };
@@ -36,7 +36,7 @@ export function LinkedText({
   isCovered,
   testID,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const palette = usePalette();
   const resting = { backgroundColor: side === "tr" ? palette.tint : palette.well };
   const lit = { backgroundColor: palette.accent, color: palette.onAccent };
@@ -50,32 +50,32 @@ export function LinkedText({
       suppressHighlighting
       testID={testID}
     >
-      {segmentText(sentence[side], sentence.phrases, (phrase) => phrase[side]).map(
-        ({ text, start, owner }) => {
-          const hidden = side === "tr" && isCovered(owner);
-          if (!owner) return hidden ? <Text key={start}>{text.replace(/\p{L}/gu, "•")}</Text> : text;
-          return (
-            <InlineLink
-              key={start}
-              onPress={() => onTouch(owner)}
-              aria-current={owner === active ? "true" : undefined}
-              aria-label={hidden ? t("sheet.coveredPhrase") : undefined}
-              style={[styles.phrase, owner === active ? lit : resting, hidden && { color: palette.muted }]}
-              testID={`phrase-${side}-${sentence.phrases.indexOf(owner)}`}
-            >
-              {hidden ? covered(text) : text}
-            </InlineLink>
-          );
-        },
-      )}
+      {segmentText(sentence[side], sentence.phrases, (phrase) => phrase[side]).map(({ text, owner }, at) => {
+        const hidden = side === "tr" && isCovered(owner);
+        if (!owner) return hidden ? covered(text) : text;
+        return (
+          <InlineLink
+            key={at}
+            onPress={() => onTouch(owner)}
+            current={owner === active}
+            label={hidden ? t("sheet.coveredPhrase") : undefined}
+            style={{
+              ...PHRASE,
+              ...(owner === active ? lit : resting),
+              ...(hidden && { color: palette.muted }),
+            }}
+            testID={`phrase-${side}-${sentence.phrases.indexOf(owner)}`}
+          >
+            {hidden ? covered(text) : text}
+          </InlineLink>
+        );
+      })}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  phrase: Platform.select({
-    web: { borderRadius: 6, paddingHorizontal: 2 },
-    // A phone shades a span's whole line height, so an underline shows where each phrase ends.
-    default: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
-  }),
+const PHRASE = Platform.select<TextStyle>({
+  web: { borderRadius: 6, paddingLeft: 2, paddingRight: 2 },
+  // A phone shades a span's whole line height, so an underline shows where each phrase ends.
+  default: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 import { useStore } from "zustand";
 import type { KeyWord, Sentence } from "@/lib/rules/content";
 import { keyWordsIn, segmentText } from "@/lib/rules/sentence-layout";
@@ -19,7 +19,7 @@ function KeyWordPiece({ session, word, text, first }: PieceProps): ReactElement 
   return (
     <InlineLink
       onPress={() => session.showWord(word)}
-      style={[styles.keyWord, ink]}
+      style={{ ...KEY_WORD, ...ink }}
       testID={first ? `key-word-${word.id}` : `key-piece-${word.id}`}
     >
       {text}
@@ -44,8 +44,8 @@ export const PageSentence = memo(function PageSentence({
   return (
     <InlineLink
       onPress={() => session.showSentence(index)}
-      aria-current={mark && "true"}
-      style={[styles.sentence, mark && { backgroundColor: palette[mark] }]}
+      current={mark !== undefined}
+      style={{ ...SENTENCE, backgroundColor: mark && palette[mark] }}
       testID={`sentence-${index}`}
     >
       {segmentText(en, keyWordsIn(sentence, session.body.keyWords), (word) => word.spans).map(
@@ -66,11 +66,10 @@ export const PageSentence = memo(function PageSentence({
   );
 });
 
-const styles = StyleSheet.create({
-  // A span is shorter than its line on the web; the padding makes the gap between lines tappable.
-  sentence: Platform.select({ web: { paddingVertical: 1.5 }, default: {} }),
-  keyWord: {
-    textDecorationLine: "underline",
-    ...Platform.select({ web: { textDecorationThickness: "2px", textUnderlineOffset: "4px" } }),
-  },
-});
+// A span is shorter than its line on the web; the padding makes the gap between lines tappable.
+const SENTENCE = Platform.select<TextStyle>({ web: { paddingTop: 1.5, paddingBottom: 1.5 } });
+
+const KEY_WORD: TextStyle = {
+  textDecorationLine: "underline",
+  ...Platform.select({ web: { textDecorationThickness: "2px", textUnderlineOffset: "4px" } }),
+};

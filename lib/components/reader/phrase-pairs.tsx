@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useWording } from "@/lib/i18n";
 import type { Sentence } from "@/lib/rules/content";
 import { piecesText } from "@/lib/rules/sentence-layout";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -16,7 +16,7 @@ export function PhrasePairs({
   onTouch,
   isCovered,
 }: PhraseLinks & { sentence: Sentence }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { line } = usePalette();
   return (
     <View>

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { pauseNarration, playFrom } from "@/lib/hooks/narration";
+import { useWording } from "@/lib/i18n";
 import { profileOf, READING_MODES, SPEECH_RATES, TEXT_SIZES } from "@/lib/rules/records";
 import { updateProfile } from "@/lib/state/preferences";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -19,7 +19,7 @@ import { NoVoiceNote } from "./reader-notes";
 const OPTIONS_HEIGHT = 480;
 
 function PlayControls({ session }: { session: ReadingSession }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const playing = useStore(session.view, (view) => view.playing);
   const rate = useRecords((records) => profileOf(records).speechRate);
   const play = (): void => playFrom(session, session.view.getState().spoken ?? 0, reportSpeechFailure);
@@ -51,7 +51,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
 }
 
 function ReadingOptions(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { readingMode, textSize } = useRecords(profileOf);
   return (
     <>
@@ -77,7 +77,7 @@ function ReadingOptions(): ReactElement {
 }
 
 export function ReaderHeader({ session }: { session: ReadingSession }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const hasVoice = useHasVoice();
   const [choosing, setChoosing] = useState(false);
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { useDevice } from "@/lib/state/device";
 import { useRecords } from "@/lib/state/records";
@@ -8,13 +8,13 @@ import { AppText } from "../base/text";
 
 /** Shown until a sentence has been tapped. It stays for that visit, so the text does not jump. */
 export function TapHint(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [seen] = useState(() => profileOf(useRecords.getState()).tapHintSeen);
   return seen ? null : <Notice icon="tap" text={t("reader.hint")} testID="tap-hint" />;
 }
 
 export function NoVoiceNote(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const missing = useDevice(({ voice }) => voice === null);
   return missing ? (
     <AppText tone="muted" style={{ fontSize: 12, lineHeight: 16 }} maxFontSizeMultiplier={1.5}>

@@ -1,31 +1,39 @@
-import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import type { ReadingSession } from "@/lib/state/reading-session";
+import { useWording } from "@/lib/i18n";
+import { wordInSheet, type ReadingSession } from "@/lib/state/reading-session";
 import { flex } from "../base/layout";
-import { Sheet } from "../base/sheet";
+import { Sheet, SheetHeader } from "../base/sheet";
 import { useEscape, useKeys } from "../base/use-keys";
-import { SentencePanel } from "./sentence-panel";
-import { WordPanel } from "./word-panel";
+import { SentenceActions } from "./sentence-actions";
+import { SheetBody } from "./sheet-body";
+import { SheetHeading } from "./sheet-heading";
+import { WordActions } from "./word-panel";
 
-function Panel({ session }: { session: ReadingSession }): ReactElement | null {
-  const { t } = useTranslation();
-  const sheet = useStore(session.view, (view) => view.sheet);
-  const word = useStore(session.view, (view) => (view.sheet === "word" ? view.word : undefined));
-  if (!sheet) return null;
+/** The controls stay mounted while the sheet is closed, so opening it draws only the meaning. */
+const Panel = memo(function Panel({ session }: { session: ReadingSession }): ReactElement {
+  const { t } = useWording();
+  const [asPairs, setAsPairs] = useState(false);
+  const open = useStore(session.view, ({ sheet }) => sheet !== undefined);
+  const word = useStore(session.view, wordInSheet);
   return (
     <View
       role="dialog"
+      aria-hidden={!open}
       aria-label={t(word ? "sheet.keyWord" : "sheet.toSentence")}
       onAccessibilityEscape={session.closeSheet}
-      style={flex.fill}
+      style={[flex.fill, !open && flex.outOfSight]}
       testID="reader-sheet"
     >
-      {word ? <WordPanel session={session} word={word} /> : <SentencePanel session={session} />}
+      <SheetHeader open={open} onClose={session.closeSheet}>
+        <SheetHeading session={session} asPairs={asPairs} onPairs={setAsPairs} />
+      </SheetHeader>
+      <SheetBody session={session} asPairs={asPairs} />
+      {word ? <WordActions session={session} word={word} /> : <SentenceActions session={session} />}
     </View>
   );
-}
+});
 
 /** One sheet for sentences and key words, with no backdrop: the page stays live behind it. */
 export const ReaderSheet = memo(function ReaderSheet({

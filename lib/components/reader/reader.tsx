@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
+
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
@@ -9,6 +10,7 @@ import type { OpenArticle } from "@/lib/rules/study-changes";
 import { createReadingSession } from "@/lib/state/reading-session";
 import { useRecords } from "@/lib/state/records";
 import { Screen } from "../base/screen";
+import { useAfterPaint } from "../base/use-after-paint";
 import { ArticlePage } from "./article-page";
 import { ReaderHeader } from "./reader-header";
 import { ReaderSheet } from "./reader-sheet";
@@ -29,6 +31,7 @@ export function Reader(open: OpenArticle): ReactElement {
   const sheetHeight = useSheetHeight(open);
   const onInteraction = useStudyClock();
   const onScreen = useOnScreen();
+  const pageDrawn = useAfterPaint(true);
   useVoice();
   useEffect(() => (onScreen ? session.storeProgress : undefined), [onScreen, session]);
 
@@ -36,7 +39,7 @@ export function Reader(open: OpenArticle): ReactElement {
     <Screen tone="card" onInteraction={onInteraction}>
       <ReaderHeader session={session} />
       <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
-      <ReaderSheet session={session} height={sheetHeight} />
+      {pageDrawn && <ReaderSheet session={session} height={sheetHeight} />}
     </Screen>
   );
 }

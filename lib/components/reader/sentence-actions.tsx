@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { playFrom } from "@/lib/hooks/narration";
+import { useWording } from "@/lib/i18n";
 import { neighbourOf, type ReadingSession } from "@/lib/state/reading-session";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -14,7 +14,7 @@ import { listenTo, reportSpeechFailure, useHasVoice } from "../common/listen";
 const COPY_CHOICES = ["english", "turkish", "both"] as const;
 
 function StepButton({ session, by }: { session: ReadingSession; by: -1 | 1 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const name = by === 1 ? "next" : "previous";
   const atEnd = useStore(
     session.view,
@@ -39,7 +39,7 @@ export const SentenceActions = memo(function SentenceActions({
 }: {
   session: ReadingSession;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const hasVoice = useHasVoice();
   const [copying, setCopying] = useState(false);
   const selected = (): number => session.view.getState().selected;

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+
+import { useWording } from "@/lib/i18n";
 import type { ArticleBody, Phrase, Sentence } from "@/lib/rules/content";
 import { profileOf } from "@/lib/rules/records";
 import { meetWord } from "@/lib/rules/saved-words";
@@ -8,8 +9,9 @@ import { keyWordsIn, piecesText } from "@/lib/rules/sentence-layout";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
-import { Card } from "../base/layout";
+import { Card, Column } from "../base/layout";
 import { AppText } from "../base/text";
+import { useAfterPaint } from "../base/use-after-paint";
 import { SaveIcon } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 import { LinkedText, type PhraseLinks } from "./linked-text";
@@ -22,7 +24,7 @@ const SentenceExtras = memo(function SentenceExtras({
   sentence: Sentence;
   body: ArticleBody;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <>
       {sentence.note && (
@@ -35,8 +37,8 @@ const SentenceExtras = memo(function SentenceExtras({
           </AppText>
         </Card>
       )}
-      {keyWordsIn(sentence, body.keyWords).map((word) => (
-        <WordEntry key={word.id} word={word}>
+      {keyWordsIn(sentence, body.keyWords).map((word, at) => (
+        <WordEntry key={at} word={word}>
           <SaveIcon word={meetWord(word, body.sentences)} />
         </WordEntry>
       ))}
@@ -55,15 +57,15 @@ export function SentenceMeaning({
   body: ArticleBody;
   asPairs: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const size = useRecords((records) => profileOf(records).textSize);
   const tryFirst = useRecords((records) => profileOf(records).readingMode === "try");
   const [touched, setTouched] = useState<Touched>();
   if (touched && touched.sentence !== sentence) setTouched(undefined);
   const { active, revealed = [] } = touched ?? {};
   const anyCovered = tryFirst && sentence.phrases.some((phrase) => !revealed.includes(phrase));
-  // The Turkish is drawn first; the note and the words follow a frame later.
-  const settled = useDeferredValue<Sentence | undefined>(sentence, undefined) === sentence;
+
+  const settled = useAfterPaint(sentence);
 
   const links: PhraseLinks = {
     active,
@@ -106,12 +108,17 @@ export function SentenceMeaning({
           testID="reveal-all"
         />
       ) : (
-        settled && <SentenceExtras sentence={sentence} body={body} />
+        settled && (
+          <Column gap="m" style={settled !== sentence && styles.outgoing}>
+            <SentenceExtras sentence={settled} body={body} />
+          </Column>
+        )
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  outgoing: { opacity: 0 },
   note: { padding: SPACE.m },
 });

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { LANGUAGES, profileOf, SPEECH_RATES } from "@/lib/rules/records";
 import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
 import { logText } from "@/lib/services/log";
@@ -21,7 +21,7 @@ import { ResetPrompt } from "./reset-prompt";
 const LANGUAGE_NAMES = { tr: "Türkçe", en: "English" };
 
 export function Settings(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const profile = useRecords(profileOf);
   const catalogue = useCatalogue((state) => state.catalogue);
   const [resetting, setResetting] = useState(false);
@@ -56,9 +56,9 @@ export function Settings(): ReactElement {
           <ChoiceChips
             label={t("settings.language")}
             values={LANGUAGES}
-            chosen={LANGUAGES.find((language) => language === i18n.language)}
-            nameOf={(language) => LANGUAGE_NAMES[language]}
-            onChoose={(language) => updateProfile({ language })}
+            chosen={LANGUAGES.find((offered) => offered === language)}
+            nameOf={(offered) => LANGUAGE_NAMES[offered]}
+            onChoose={(offered) => updateProfile({ language: offered })}
           />
         </Card>
         <DownloadAll

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useWording } from "@/lib/i18n";
 import { Section } from "../base/layout";
 import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 
 export function Terms(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <Header title={t("terms.title")} />

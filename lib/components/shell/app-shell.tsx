@@ -1,11 +1,12 @@
 import { PortalHost } from "@rn-primitives/portal";
 import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useLaunch } from "@/lib/hooks/use-launch";
-import { DEVICE_LANGUAGE, i18n } from "@/lib/i18n";
+import { DEVICE_LANGUAGE, i18n, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { COLUMN_WIDTH } from "@/lib/theme/metrics";
@@ -28,6 +29,11 @@ function applyLanguage(records: Records): void {
 export function AppShell({ children }: PropsWithChildren): ReactElement {
   const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
   useEffect(() => useRecords.subscribe(applyLanguage), []);
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
+  const wording = useMemo(() => ({ t, language }), [t, language]);
   const launch = useLaunch();
   const phase = useFontsReady() ? launch : "loading";
   useEffect(() => {
@@ -36,16 +42,18 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
 
   return (
     <PaletteContext value={palette}>
-      <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
-        <StatusBar style="auto" />
-        <View style={[styles.column, flex.clipped]}>
-          <StorageBanner />
-          {phase === "ready" && children}
-          {(phase === "unreadable" || phase === "newer") && <RecordsUnavailable reason={phase} />}
-          <PortalHost />
-          <ToastHost />
-        </View>
-      </GestureHandlerRootView>
+      <WordingContext value={wording}>
+        <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
+          <StatusBar style="auto" />
+          <View style={[styles.column, flex.clipped]}>
+            <StorageBanner />
+            {phase === "ready" && children}
+            {(phase === "unreadable" || phase === "newer") && <RecordsUnavailable reason={phase} />}
+            <PortalHost />
+            <ToastHost />
+          </View>
+        </GestureHandlerRootView>
+      </WordingContext>
     </PaletteContext>
   );
 }

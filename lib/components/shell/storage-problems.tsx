@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWording } from "@/lib/i18n";
 import { loadRecords, store, useStorageStatus } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -9,7 +9,7 @@ import { EmptyState, Notice } from "../base/notice";
 
 /** Stands in for the whole app, so that nothing can be written over records that were not read. */
 export function RecordsUnavailable({ reason }: { reason: "unreadable" | "newer" }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <EmptyState icon="warning" text={t(`problems.${reason}`)} testID="records-unavailable">
       {reason === "unreadable" && <Button label={t("common.retry")} onPress={() => void loadRecords()} />}
@@ -18,7 +18,7 @@ export function RecordsUnavailable({ reason }: { reason: "unreadable" | "newer" 
 }
 
 export function StorageBanner(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { top } = useSafeAreaInsets();
   const { writeFailed, setAside } = useStorageStatus();
   if (!writeFailed && setAside === 0) return null;

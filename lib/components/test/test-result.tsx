@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
+import { useWording } from "@/lib/i18n";
 import type { Question } from "@/lib/rules/content";
 import { suggestedLevel } from "@/lib/rules/recommendations";
 import { profileOf } from "@/lib/rules/records";
@@ -20,7 +20,7 @@ import { ArticleRow } from "../common/article-row";
 import { NewBadges } from "../common/new-badges";
 
 function MarkedOption({ mark, text }: { mark: "right" | "wrong"; text?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Line style={flex.top} accessible role="img" aria-label={`${t(`common.${mark}`)}: ${text}`}>
       <Icon name={mark} size={22} tone={mark} />
@@ -40,7 +40,7 @@ function Explanation({
   number: number;
   answer?: number;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { articleId, prompt, options, correctIndex, explanation, evidenceSentenceId } = question;
   return (
     <Card gap="s">
@@ -66,7 +66,7 @@ function Explanation({
 }
 
 function LevelOffer(): ReactElement | undefined {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const level = useRecords((records) => suggestedLevel(profileOf(records), records.progress));
   return (
     level && (
@@ -92,7 +92,7 @@ function LevelOffer(): ReactElement | undefined {
 type Props = OpenArticle & { answers: (number | undefined)[]; submittedAt: number; onScroll: () => void };
 
 export function TestResult({ article, body, answers, submittedAt, onScroll }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const correct = countCorrect(body, answers);
   const total = body.questions.length;
   const best = useRecords(({ progress }) => progress.get(article.id)?.bestScore);

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
 import { MOTION_MS, RADIUS, readingStyle, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -19,7 +19,7 @@ export function Flashcard({
   flipped: boolean;
   onFlip: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const angle = useSharedValue(0);
   useEffect(() => {
     if (!flipped) return;

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
-import { formatTime } from "@/lib/i18n";
+import { formatTime, useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
 import { dueCards, nextDueAt } from "@/lib/rules/saved-words";
 import { buzz } from "@/lib/services/feedback";
@@ -15,23 +14,13 @@ import { Body, Footer, goBack, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { Flashcard } from "./flashcard";
 
-const DUE_TIME: Intl.DateTimeFormatOptions = {
-  weekday: "long",
-  day: "numeric",
-  month: "long",
-  hour: "2-digit",
-  minute: "2-digit",
-};
-
 function NothingDue(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const next = useRecords(({ words }) => nextDueAt(words.values()));
   return (
     <EmptyState
       icon={next ? "right" : "words"}
-      text={
-        next ? t("flashcards.nextDue", { time: formatTime(next, i18n.language, DUE_TIME) }) : t("words.empty")
-      }
+      text={next ? t("flashcards.nextDue", { time: formatTime(next, language, "moment") }) : t("words.empty")}
       testID="nothing-due"
     >
       <Button label={t("common.done")} onPress={goBack} />
@@ -44,7 +33,7 @@ function dueNow(): SavedWord[] {
 }
 
 export function Flashcards(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [sittingId] = useState(newId);
   const [queue, setQueue] = useState(dueNow);
   const [flipped, setFlipped] = useState(false);

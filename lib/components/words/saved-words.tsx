@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useWhileFocused } from "@/lib/hooks/use-on-screen";
+import { useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
 import { indexWords, searchWords, WORD_SORTS, type WordSort } from "@/lib/rules/saved-words";
 import { useDevice } from "@/lib/state/device";
@@ -22,12 +23,13 @@ function renderRow({ item }: { item: SavedWord }): ReactElement {
 }
 
 export function SavedWords(): ReactElement {
-  const { t } = useTranslation();
-  const words = useRecords((records) => records.words);
+  const { t } = useWording();
+  const words = useWhileFocused(useRecords((records) => records.words));
   const [query, setQuery] = useState("");
   const [sort, setSort] = useState<WordSort>("date");
   const index = useMemo(() => indexWords(words.values(), sort), [words, sort]);
-  const shown = useMemo(() => searchWords(index, query), [index, query]);
+  const asked = useDeferredValue(query);
+  const shown = useMemo(() => searchWords(index, asked), [index, asked]);
   const due = useDevice(({ now }) => index.filter(({ word }) => word.dueAt <= now).length);
 
   return (
@@ -65,7 +67,7 @@ export function SavedWords(): ReactElement {
         <>
           <LongList
             data={shown}
-            question={`${sort} ${query}`}
+            question={`${sort} ${asked}`}
             renderItem={renderRow}
             ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
             testID="word-list"

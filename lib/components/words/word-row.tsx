@@ -1,8 +1,7 @@
 import { memo, useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { formatTime } from "@/lib/i18n";
+import { formatTime, useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
 import { useDevice } from "@/lib/state/device";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
@@ -27,11 +26,11 @@ function DeleteBackdrop(): ReactElement {
 const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
 
 export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWording();
   const due = useDevice(({ now }) => word.dueAt <= now);
   const when = due
     ? t("words.dueNow")
-    : t("words.dueOn", { date: formatTime(word.dueAt, i18n.language, { day: "numeric", month: "short" }) });
+    : t("words.dueOn", { date: formatTime(word.dueAt, language, "short") });
   const swipeable = useRef<SwipeableMethods>(null);
 
   // The list reuses this row for another word, so it is closed again before the word goes.

@@ -1,5 +1,5 @@
 import type { WordSense } from "../content";
-import { rankBy, type Random } from "../random";
+import { bestFirst, type Random } from "../random";
 import { isVerb } from "../taxonomy";
 import { termsOf } from "./clash";
 import type { Lexicon, QuizWord } from "./lexicon";
@@ -63,10 +63,13 @@ export function pickWrongOptions(
   const answerShape = shapeOf(optionText(answer.sense, direction));
   const hasAnswerShape = (word: QuizWord): boolean =>
     shapeOf(optionText(word.sense, direction)) === answerShape;
+  const history = new Map([
+    ...confusedWith.map((key) => [key, PULL.confused] as const),
+    ...askedAlready.map((key) => [key, PULL.askedAlready] as const),
+  ]);
   const pull = (word: QuizWord): number =>
     PULL[word.familiarity] +
-    (confusedWith.includes(word.key) ? PULL.confused : 0) +
-    (askedAlready.includes(word.key) ? PULL.askedAlready : 0) +
+    (history.get(word.key) ?? 0) +
     (likeness(word.key, answer.key) >= LOOK_ALIKE_FROM ? PULL.lookAlike : 0) +
     (hasAnswerShape(word) ? PULL.shape : 0) +
     (word.topic === answer.topic ? PULL.topic : 0) +
@@ -75,7 +78,7 @@ export function pickWrongOptions(
 
   const taken = new Set(termsOf(answer, lexicon));
   const picked: QuizWord[] = [];
-  function fill(count: number, candidates: readonly QuizWord[]): void {
+  function fill(count: number, candidates: Iterable<QuizWord>): void {
     for (const word of candidates) {
       if (picked.length >= count) return;
       const terms = termsOf(word, lexicon);
@@ -85,13 +88,20 @@ export function pickWrongOptions(
     }
   }
 
-  const sameClass = rankBy(lexicon.byPartOfSpeech.get(answer.sense.pos) ?? [], pull);
+  const sameClass = lexicon.byPartOfSpeech.get(answer.sense.pos) ?? [];
+  const pulls = sameClass.map(pull);
   // One option has the answer's shape, so that the answer is never the only phrase or single word.
-  fill(1, sameClass.filter(hasAnswerShape));
-  fill(WRONG_OPTIONS, sameClass);
+  fill(
+    1,
+    bestFirst(
+      sameClass,
+      sameClass.map((word, at) => (hasAnswerShape(word) ? (pulls[at] ?? 0) : -Infinity)),
+    ),
+  );
+  fill(WRONG_OPTIONS, bestFirst(sameClass, pulls));
   if (picked.length < WRONG_OPTIONS) {
     const sameForm = lexicon.words.filter(({ sense }) => isVerb(sense.pos) === isVerb(answer.sense.pos));
-    fill(WRONG_OPTIONS, rankBy(sameForm, pull));
+    fill(WRONG_OPTIONS, bestFirst(sameForm, sameForm.map(pull)));
   }
   return picked;
 }
