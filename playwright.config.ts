@@ -5,6 +5,7 @@ const PORT = "8790";
 
 export default defineConfig({
   testDir: "e2e",
+  projects: [{ name: "tests" }, { name: "screenshots", testMatch: "*.screenshots.ts" }],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

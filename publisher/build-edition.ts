@@ -1,5 +1,5 @@
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import type { Catalogue } from "@/lib/rules/content";
 import type { EditionIndex } from "@/lib/rules/edition";
 import { inLibraryOrder } from "@/lib/rules/library-search";
@@ -39,19 +39,16 @@ function asciiOnly(json: string): string {
   );
 }
 
-/** The pack inside the app keeps its JSON as strings, so nothing is parsed before it is needed. */
-export function writeAppPack({ index, articles }: Edition, file: string): void {
+/** The pack inside the app keeps its JSON as strings and its texts apart, so nothing is read before it is needed. */
+export function writeAppPack({ index, articles }: Edition, folder: string): void {
   const catalogue: Catalogue = { version: index.version, articles: index.articles, removed: [] };
-  const free = articles
-    .filter(({ entry }) => !entry.isPremium)
-    .map(({ entry, json }) => ({ id: entry.id, version: entry.version, json: asciiOnly(json) }));
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(
-    file,
-    JSON.stringify({
-      version: index.version,
-      catalogue: asciiOnly(JSON.stringify(catalogue)),
-      articles: free,
-    }),
-  );
+  const free = articles.filter(({ entry }) => !entry.isPremium);
+  const pack = {
+    version: index.version,
+    catalogue: asciiOnly(JSON.stringify(catalogue)),
+    articles: free.map(({ entry: { id, version } }) => ({ id, version })),
+  };
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, "pack.json"), JSON.stringify(pack));
+  writeFileSync(join(folder, "pack-texts.json"), JSON.stringify(free.map(({ json }) => asciiOnly(json))));
 }

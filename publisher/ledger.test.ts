@@ -49,8 +49,8 @@ test("a bundle holds the article, and has the same bytes in any time zone", () =
 });
 
 test("the app's pack holds every free text and no premium one", () => {
-  const pack = JSON.parse(readFileSync("generated/pack.json", "utf8"));
-  expect(pack.articles.map(({ id }: { id: string }) => id)).toEqual(
+  const texts: string[] = JSON.parse(readFileSync("generated/pack-texts.json", "utf8"));
+  expect(texts.map((json) => JSON.parse(json).id)).toEqual(
     ARTICLES.filter(({ isPremium }) => !isPremium).map(({ id }) => id),
   );
 });

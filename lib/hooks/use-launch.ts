@@ -5,6 +5,8 @@ import { syncLibrary } from "@/lib/state/downloads";
 import { recheckPremium } from "@/lib/state/premium";
 import { loadRecords, loadWords, useStorageStatus, type StorageStatus } from "@/lib/state/records";
 
+const BACKGROUND_WORK_AFTER_MS = 600;
+
 /** Loads what the first screen needs, and starts the rest once that screen is up. */
 export function useLaunch(): StorageStatus["phase"] {
   const [catalogueLoaded, setCatalogueLoaded] = useState(false);
@@ -19,16 +21,17 @@ export function useLaunch(): StorageStatus["phase"] {
 
   useEffect(() => {
     if (phase !== "ready") return;
-    const frame = requestAnimationFrame(() => {
-      void loadWords();
+    const frame = requestAnimationFrame(() => void loadWords());
+    const timer = setTimeout(() => {
       void recheckPremium();
       void syncLibrary();
-    });
+    }, BACKGROUND_WORK_AFTER_MS);
     const stopWatching = useDevice.subscribe((device, before) => {
       if (device.online && !before.online) void syncLibrary();
     });
     return () => {
       cancelAnimationFrame(frame);
+      clearTimeout(timer);
       stopWatching();
     };
   }, [phase]);

@@ -1,3 +1,4 @@
+import packTexts from "@/generated/pack-texts.json";
 import pack from "@/generated/pack.json";
 import type { ArticleBody, Catalogue } from "@/lib/rules/content";
 import { parseBody, parseCatalogue } from "./catalogue-client";
@@ -38,10 +39,11 @@ export function cacheCatalogue(catalogue: Catalogue): Promise<void> {
 }
 
 export function packedBody(id: string, version?: number): ArticleBody | undefined {
-  const packed = pack.articles.find(
+  const at = pack.articles.findIndex(
     (article) => article.id === id && article.version === (version ?? article.version),
   );
-  return packed && (JSON.parse(packed.json) as ArticleBody);
+  const json = packTexts[at];
+  return json === undefined ? undefined : (JSON.parse(json) as ArticleBody);
 }
 
 export async function readCachedBody(id: string, version: number): Promise<ArticleBody> {

@@ -13,5 +13,5 @@ exitOnProblems(
 
 const edition = buildEdition(articles, ledger);
 writeServerFiles(edition, "dist/catalogue");
-writeAppPack(edition, "generated/pack.json");
+writeAppPack(edition, "generated");
 console.log(`Built catalogue version ${edition.index.version} with ${articles.length} articles.`);

@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
@@ -129,7 +130,7 @@ export function ModalSheet({
 
   return (
     <Portal name={name}>
-      <View
+      <GestureHandlerRootView
         style={StyleSheet.absoluteFill}
         role="dialog"
         aria-modal
@@ -153,7 +154,7 @@ export function ModalSheet({
             {footer && <Footer>{footer}</Footer>}
           </View>
         </Sheet>
-      </View>
+      </GestureHandlerRootView>
     </Portal>
   );
 }

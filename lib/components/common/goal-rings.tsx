@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
+
 import Svg, { Circle } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
@@ -8,11 +8,12 @@ import { useWording } from "@/lib/i18n";
 import { planOf } from "@/lib/rules/records";
 import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
-import { MOTION_MS } from "@/lib/theme/metrics";
+
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
 import { Card, Column, flex, Line } from "../base/layout";
 import { AppText } from "../base/text";
+import { MovingArc } from "./moving-arc";
 
 const SIZE = 64;
 const STROKE = 7;
@@ -20,28 +21,25 @@ const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: 
 const LENGTH = 2 * Math.PI * RING.r;
 const ICONS = { minutes: "clock", articles: "library", cards: "flashcards" } as const;
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
 function Ring({ name, done, goal }: Goal): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
   const met = done >= goal;
   const unfilled = LENGTH * (1 - Math.min(1, done / goal));
-  const offset = useSharedValue(unfilled);
-  useEffect(() => offset.set(withTiming(unfilled, { duration: MOTION_MS.calm })), [offset, unfilled]);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
+  const arc = { ...RING, stroke: met ? palette.right : palette.accent, strokeDasharray: LENGTH };
+  // A ring that has not moved needs no animation library, which keeps that out of the launch.
+  const [firstUnfilled] = useState(unfilled);
 
   return (
     <Column style={styles.goal} accessible>
       <View style={styles.ring}>
         <Svg width={SIZE} height={SIZE} style={styles.fromTop}>
           <Circle {...RING} stroke={palette.tint} />
-          <AnimatedCircle
-            {...RING}
-            stroke={met ? palette.right : palette.accent}
-            strokeDasharray={LENGTH}
-            animatedProps={animatedProps}
-          />
+          {unfilled === firstUnfilled ? (
+            <Circle {...arc} strokeDashoffset={unfilled} />
+          ) : (
+            <MovingArc {...arc} from={firstUnfilled} to={unfilled} />
+          )}
         </Svg>
         <Icon name={met ? "check" : ICONS[name]} tone={met ? "right" : "accent"} />
       </View>

@@ -9,17 +9,21 @@ import { Button, IconAction } from "../base/button";
 import { Section } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Body, Screen, TabHeader } from "../base/screen";
+import { useAfterPaint } from "../base/use-after-paint";
 import { ArticleRow } from "../common/article-row";
 import { GoalRings } from "../common/goal-rings";
 import { RefreshNote, usePullToRefresh } from "../common/refresh";
 import { StudyPulse } from "../common/study-pulse";
 
 const UNFINISHED_SHOWN = 2;
+/** Recommendations drawn in the first frame. What lies further down follows it. */
+const FIRST_SCREENFUL = 2;
 
 export function Home(): ReactElement {
   const { t } = useWording();
   const started = unfinished(useReadableArticles(), useAllProgress()).slice(0, UNFINISHED_SHOWN);
   const recommended = useRecommendations();
+  const drawn = useAfterPaint(true);
   const refresh = usePullToRefresh();
 
   return (
@@ -36,9 +40,9 @@ export function Home(): ReactElement {
             ))}
           </Section>
         )}
-        <StudyPulse form="strip" />
+
         <Section title={t("home.recommended")}>
-          {recommended.map((article) => (
+          {recommended.slice(0, drawn ? undefined : FIRST_SCREENFUL).map((article) => (
             <ArticleRow key={article.id} article={article} testPrefix="recommended" />
           ))}
           {recommended.length === 0 && (
@@ -51,6 +55,7 @@ export function Home(): ReactElement {
             </EmptyState>
           )}
         </Section>
+        {drawn && <StudyPulse form="strip" />}
         <RefreshNote />
       </Body>
     </Screen>

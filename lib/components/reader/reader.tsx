@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
@@ -36,10 +37,12 @@ export function Reader(open: OpenArticle): ReactElement {
   useEffect(() => (onScreen ? session.storeProgress : undefined), [onScreen, session]);
 
   return (
-    <Screen tone="card" onInteraction={onInteraction}>
-      <ReaderHeader session={session} />
-      <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
-      {pageDrawn && <ReaderSheet session={session} height={sheetHeight} />}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen tone="card" onInteraction={onInteraction}>
+        <ReaderHeader session={session} />
+        <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
+        {pageDrawn && <ReaderSheet session={session} height={sheetHeight} />}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

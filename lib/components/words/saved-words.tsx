@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
 import { useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
@@ -65,13 +66,15 @@ export function SavedWords(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <LongList
-            data={shown}
-            question={`${sort} ${asked}`}
-            renderItem={renderRow}
-            ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
-            testID="word-list"
-          />
+          <GestureHandlerRootView>
+            <LongList
+              data={shown}
+              question={`${sort} ${asked}`}
+              renderItem={renderRow}
+              ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
+              testID="word-list"
+            />
+          </GestureHandlerRootView>
           <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
             <SortButton sorts={WORD_SORTS} chosen={sort} onChoose={setSort} />
           </FilterDock>
