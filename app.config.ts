@@ -45,6 +45,7 @@ const config: ExpoConfig = {
     // The benchmark exports its bare app from another folder of routes.
     ["expo-router", { root: process.env.APP_ROUTES ?? "app", sitemap: false }],
     "expo-font",
+    ["expo-notifications", { icon: "./assets/mark.png", color: VIOLET }],
     ["expo-localization", { supportedLocales: ["tr", "en"] }],
     [
       "expo-audio",

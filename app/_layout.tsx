@@ -33,6 +33,8 @@ function Routes(): ReactElement {
     <Stack
       screenOptions={{
         headerShown: false,
+        // Back swipes from the edge only, or it would fight the sideways swipe in the Reader's sheet.
+        fullScreenGestureEnabled: false,
         presentation: PRESENTATION,
         contentStyle: { backgroundColor: usePalette().page },
       }}

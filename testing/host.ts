@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 export const { host } = globalThis as unknown as {
   host: { web: object; setTimeZone: (zone: string) => void };

@@ -6,6 +6,8 @@ jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual(
 jest.mock("expo-file-system", () => jest.requireActual("./fakes/file-system"));
 jest.mock("react-native-zip-archive", () => jest.requireActual("./fakes/zip-archive"));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
+// The test renderer has no native views, and the sheet warns when it finds none.
+jest.mock("@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(() => Promise.resolve()) }));
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: () => Promise.resolve({ isConnected: true }),
@@ -13,7 +15,7 @@ jest.mock("expo-network", () => ({
 }));
 jest.mock("expo-speech", () => ({
   getAvailableVoicesAsync: jest.fn(() => Promise.resolve([{ identifier: "british", language: "en-GB" }])),
-  speak: jest.fn(),
+  speak: jest.fn((_, options) => options.onStart()),
   stop: jest.fn(() => Promise.resolve()),
 }));
 jest.mock("expo-notifications", () => ({

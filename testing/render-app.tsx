@@ -20,8 +20,9 @@ Object.assign(jest.requireMock("react-native-reanimated"), {
   }),
 });
 
-export function wait(ms: number) {
-  return act(() => jest.advanceTimersByTimeAsync(ms));
+/** In steps, since timers set by one render start only after that render. */
+export async function wait(ms: number) {
+  for (let step = 0; step < 10; step += 1) await act(() => jest.advanceTimersByTimeAsync(ms / 10));
 }
 
 /** The whole app on fake timers, with no server. */
@@ -31,6 +32,5 @@ export async function renderApp(initialUrl: string, records: Change[] = []) {
   useDevice.setState(useDevice.getInitialState(), true);
   jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("No server"));
   renderRouter("./app", { initialUrl });
-  await wait(100);
-  await wait(100);
+  await wait(200);
 }

@@ -128,6 +128,7 @@ export const test = base.extend<{ app: App; standIn: StandIn }>({
     await run(new App(page));
     expect(errors).toEqual([]);
   },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
   standIn: async ({}, run) => {
     const standIn = await startStandIn(createSite("dist/catalogue", "dist/web"));
     await run(standIn);

@@ -10,6 +10,7 @@ Object.defineProperty(window, "speechSynthesis", {
     speak(utterance) {
       current = utterance;
       spoken.push(utterance);
+      utterance.onstart();
     },
     cancel() {
       const stopped = current;

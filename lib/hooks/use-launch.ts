@@ -14,7 +14,8 @@ export function useLaunch(): StorageStatus["phase"] {
   const phase = catalogueLoaded ? recordsPhase : "loading";
 
   useEffect(() => {
-    void loadRecords();
+    // Android can rebuild the screens while the stores live on.
+    if (useStorageStatus.getState().phase !== "ready") void loadRecords();
     void loadCatalogue().then(() => setCatalogueLoaded(true));
     return watchDevice();
   }, []);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { anyTime, anyZone, host, SEEDED } from "@/testing/host";
 import { addDays, dayOf, lastSevenDays, splitAtMidnight } from "./days";
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { SEEDED } from "@/testing/host";
 import { articleAt } from "@/testing/library";
 import { blocksOf, extentInLines, firstVisibleIndex, offsetToReveal, segmentText } from "./sentence-layout";

@@ -47,3 +47,12 @@ test("one utterance speaks at a time, with its voice and rate, and late callback
   expect(Speech.stop).toHaveBeenCalledTimes(2);
   expect(callbacks(0)).toMatchObject({ voice: "v", rate: 0.75 });
 });
+
+test("an utterance that never starts is reported as failed", () => {
+  jest.useFakeTimers();
+  jest.mocked(Speech.speak).mockImplementationOnce(() => {});
+  const onEnd = jest.fn();
+  speak("One.", { voice: "removed", rate: 1 }, onEnd);
+  jest.runAllTimers();
+  expect(onEnd.mock.calls).toEqual([["failed"]]);
+});

@@ -1,14 +1,19 @@
 import { setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 import { logFailure } from "./log";
 
 const VOICE_TRIES = 3;
 const VOICE_WAIT_MS = 700;
+/** Android answers only once its engine has started; a browser with no voices never does. */
+const VOICE_LIST_MS = Platform.OS === "web" ? VOICE_WAIT_MS : 4000;
+/** A dead engine or a removed voice reports nothing at all. */
+const START_WITHIN_MS = 8000;
 
 export type SpeechOutcome = "done" | "interrupted" | "failed";
 
-function pause(): Promise<[]> {
-  return new Promise((resolve) => setTimeout(() => resolve([]), VOICE_WAIT_MS));
+function pause(ms: number): Promise<[]> {
+  return new Promise((resolve) => setTimeout(() => resolve([]), ms));
 }
 
 /** Voices that work offline and send the text nowhere come first, then British and American ones. */
@@ -22,8 +27,11 @@ function voiceRank(voice: Speech.Voice): number {
 /** The list can be empty while the engine starts, and on the web the question may never be answered. */
 export async function findEnglishVoice(): Promise<string | undefined> {
   for (let attempt = 0; attempt < VOICE_TRIES; attempt += 1) {
-    const waited = pause();
-    const voices = await Promise.race([Speech.getAvailableVoicesAsync().catch(logFailure), waited]);
+    const waited = pause(VOICE_WAIT_MS);
+    const voices = await Promise.race([
+      Speech.getAvailableVoicesAsync().catch(logFailure),
+      pause(VOICE_LIST_MS),
+    ]);
     const [best] = (voices ?? [])
       .filter(({ language }) => /^eng?([-_]|$)/i.test(language))
       .sort((a, b) => voiceRank(a) - voiceRank(b));
@@ -55,12 +63,15 @@ export function speak(
   const end = (outcome: SpeechOutcome): void => {
     if (endCurrent !== end) return;
     endCurrent = undefined;
+    clearTimeout(unstarted);
     onEnd(outcome);
   };
+  const unstarted = setTimeout(() => end("failed"), START_WITHIN_MS);
   endCurrent = end;
   Speech.speak(text, {
     ...options,
     language: "en",
+    onStart: () => clearTimeout(unstarted),
     onDone: () => end("done"),
     onStopped: () => end("interrupted"),
     onError: () => end("failed"),

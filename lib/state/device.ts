@@ -27,7 +27,14 @@ export function ensureVoice(): void {
   });
 }
 
+/** For when speaking fails, since the voice may have been removed. */
+export function findVoiceAgain(): void {
+  useDevice.setState({ voice: undefined });
+  ensureVoice();
+}
+
 export function watchDevice(): () => void {
+  useDevice.setState({ foreground: AppState.currentState !== "background", now: Date.now() });
   const timer = setInterval(() => useDevice.setState({ now: Date.now() }), TICK_MS);
   const appState = AppState.addEventListener("change", (state) =>
     useDevice.setState({ foreground: state === "active", now: Date.now() }),

@@ -34,7 +34,7 @@ test("3,000 random actions, with restarts, midnights and a failing disk, keep th
   let app = await launch();
   app.finishOnboarding({ exam: "YDS", level: "B1" }, {});
 
-  const actions = [
+  const actions: (() => unknown)[] = [
     async () => {
       const { body } = pick(opened);
       const word = meetWord(pick(body.keyWords), body.sentences);

@@ -32,6 +32,8 @@ export type ReadingSession = OpenArticle & {
   closeSheet: () => void;
   /** Notes that reading has got to this sentence. */
   reach: (index: number) => void;
+  /** Where reading has got to, or the start once it has reached the end. */
+  placeToPlay: () => number;
   storeProgress: () => void;
 };
 
@@ -59,6 +61,7 @@ export function createReadingSession(open: OpenArticle, evidenceId?: string): Re
     sheet: evidence === undefined ? undefined : "sentence",
   }));
 
+  let place = startIndex;
   let unstored: { index: number; lookedUp: string[] } | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -74,6 +77,7 @@ export function createReadingSession(open: OpenArticle, evidenceId?: string): Re
   function reach(index: number, lookedUp: string[] = []): void {
     // Going back to the top must not erase the step that began the article.
     if (index === 0 && unstored?.index) storeProgress();
+    place = index;
     unstored = { index, lookedUp: [...(unstored?.lookedUp ?? []), ...lookedUp] };
     clearTimeout(timer);
     timer = setTimeout(storeProgress, STORE_AFTER_MS);
@@ -92,6 +96,7 @@ export function createReadingSession(open: OpenArticle, evidenceId?: string): Re
     view,
     startIndex,
     reach,
+    placeToPlay: () => (place === sentences.length - 1 ? 0 : place),
     storeProgress,
     showSentence,
     showWord(word) {

@@ -48,7 +48,9 @@ let wordsLoading: Promise<void> | undefined;
 export async function store(changes: readonly Change[] = [], tidy?: readonly Bucket[]): Promise<void> {
   try {
     const found = await storeChanges(changes, tidy);
-    useStorageStatus.setState(({ setAside }) => ({ setAside: setAside + found, writeFailed: false }));
+    const { setAside, writeFailed } = useStorageStatus.getState();
+    if (found > 0 || writeFailed)
+      useStorageStatus.setState({ setAside: setAside + found, writeFailed: false });
   } catch (error) {
     logFailure(error);
     useStorageStatus.setState({ writeFailed: true });

@@ -12,7 +12,6 @@ declare module "react-native" {
     visibility?: "hidden";
   }
   interface TextStyle {
-    contain?: "content";
     textDecorationThickness?: string;
     textUnderlineOffset?: string;
   }

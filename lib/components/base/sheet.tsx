@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import {
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
@@ -10,7 +11,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -126,6 +127,9 @@ export function ModalSheet({
   const { top, bottom } = useSafeAreaInsets();
   const tallest = useWindowDimensions().height * 0.9 - top;
   useEscape(open, onClose);
+  useEffect(() => {
+    if (open) Keyboard.dismiss();
+  }, [open]);
   if (!open) return null;
 
   return (

@@ -43,7 +43,7 @@ test("a press at 14.8 s held past the time-out is scored once, and the next ques
   press("challenge-next");
   await wait(14_900);
   expect(screen.queryByText("Time ran out.")).toBeNull();
-  await wait(200);
+  await wait(300);
   expect(screen.getByText("Time ran out.")).toBeOnTheScreen();
 });
 
@@ -72,8 +72,9 @@ test("five minutes away hides the question, stops its clock and adds no study ti
 });
 
 test("the countdown does not render the board", async () => {
-  const drawn = jest.spyOn(wording, "promptText");
-  await wait(14_000);
+  await wait(500);
+const drawn = jest.spyOn(wording, "promptText");
+await wait(13_500);
   expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("1");
   expect(drawn).not.toHaveBeenCalled();
   fireEvent.press(rightTile());

@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import type { Article } from "@/lib/rules/content";
 
 export function openArticle({ id }: Article, locked: boolean): void {
-  router.push(locked ? { pathname: "/paywall", params: { article: id } } : `/article/${id}`);
+  // Unlike `push`, a double tap does not open it twice.
+  router.navigate(locked ? { pathname: "/paywall", params: { article: id } } : `/article/${id}`);
 }
 
 /** Opens the Reader with this sentence's meaning showing. */

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { say } from "@/lib/hooks/use-voice";
 import { i18n, useWording } from "@/lib/i18n";
-import { useDevice } from "@/lib/state/device";
+import { findVoiceAgain, useDevice } from "@/lib/state/device";
 import { IconAction } from "../base/button";
 import { showToast } from "../base/toast";
 
 export function reportSpeechFailure(): void {
   showToast(i18n.t("speech.failed"));
+  findVoiceAgain();
 }
 
 export function listenTo(text: string): void {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { parseClockTime } from "@/lib/rules/form-input";
 import { planOf } from "@/lib/rules/records";
@@ -47,7 +48,7 @@ export function DailyPlanForm(): ReactElement {
           onChangeText={setTypedTime}
           onBlur={() => setTimeChecked(true)}
           placeholder="20:30"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={Platform.select({ android: "numeric", default: "numbers-and-punctuation" })}
           hint={t("plan.reminderHint")}
           error={badTime && timeChecked ? t("plan.badTime") : undefined}
           testID="reminderTime"

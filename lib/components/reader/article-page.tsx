@@ -1,5 +1,5 @@
 import { Fragment, memo, useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
 import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
@@ -141,7 +141,6 @@ const styles = StyleSheet.create({
   track: { height: 3 },
   progress: { height: 3, transformOrigin: "left" },
   content: { paddingHorizontal: SPACE.l + SPACE.xs, paddingTop: SPACE.l },
-  // Containment lets a browser repaint one paragraph without the rest.
-  block: { marginTop: SPACE.l, ...Platform.select({ web: { contain: "content" } }) },
+  block: { marginTop: SPACE.l },
   turkish: { marginTop: SPACE.xs, paddingLeft: SPACE.m, borderLeftWidth: 2 },
 });

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -18,11 +19,18 @@ import { NoVoiceNote } from "./reader-notes";
 
 const OPTIONS_HEIGHT = 480;
 
+/** A screen that locks itself would stop the reading. */
+function StayAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 function PlayControls({ session }: { session: ReadingSession }): ReactElement {
   const { t } = useWording();
   const playing = useStore(session.view, (view) => view.playing);
   const rate = useRecords((records) => profileOf(records).speechRate);
-  const play = (): void => playFrom(session, session.view.getState().spoken ?? 0, reportSpeechFailure);
+  const play = (): void =>
+    playFrom(session, session.view.getState().spoken ?? session.placeToPlay(), reportSpeechFailure);
 
   function changeRate(): void {
     updateProfile({ speechRate: SPEECH_RATES[(SPEECH_RATES.indexOf(rate) + 1) % SPEECH_RATES.length] });
@@ -31,6 +39,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
 
   return (
     <>
+      {playing && <StayAwake />}
       <IconAction
         icon={playing ? "pause" : "play"}
         tone="accent"

@@ -35,13 +35,14 @@ function layOut() {
 }
 
 const scrolls = () =>
-  jest.mocked(ScrollView.prototype.scrollTo).mock.calls.map(([to]) => (to as { y: number }).y);
+  jest.mocked(ScrollView.prototype).scrollTo.mock.calls.map(([to]) => (to as { y: number }).y);
 
 test("a new learner onboards, opens an article and reads sentence 3's Turkish", async () => {
   await renderApp("/");
   for (let step = 0; step < 3; step += 1) press("onboarding-next");
   await wait(100);
   press(`recommended-${open.article.id}`);
+  await wait(100);
   await wait(100);
   press("sentence-2");
   expect(screen.getByTestId("sentence-meaning")).toHaveTextContent(sentences[2]!.tr);
@@ -146,6 +147,12 @@ test("after a pause a late done changes nothing, and resuming repeats the senten
   expect([utterances().length, jest.mocked(Speech.stop).mock.calls.length]).toEqual([2, 1]);
   press("play-article");
   expect(utterances().at(-1)).toMatchObject([sentences[1]!.en, { rate: 1.25, voice: "british" }]);
+});
+
+test("Play starts where reading stopped", async () => {
+  await renderApp(url, [onboarded(), ...hasRead(open, {}, 9)]);
+  press("play-article");
+  expect(utterances().map(([text]) => text)).toEqual([sentences[9]!.en]);
 });
 
 test("Listen stops the article, and leaving is silent", async () => {
