@@ -1,6 +1,6 @@
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import type { Catalogue } from "@/lib/rules/content";
+
 import type { EditionIndex } from "@/lib/rules/edition";
 import { inLibraryOrder } from "@/lib/rules/library-search";
 import type { CompiledArticle } from "./compile-article";
@@ -39,16 +39,19 @@ function asciiOnly(json: string): string {
   );
 }
 
-/** The pack inside the app keeps its JSON as strings and its texts apart, so nothing is read before it is needed. */
+/** The pack inside the app keeps its JSON as strings and its words and texts apart, so nothing is read before it is needed. */
 export function writeAppPack({ index, articles }: Edition, folder: string): void {
-  const catalogue: Catalogue = { version: index.version, articles: index.articles, removed: [] };
   const free = articles.filter(({ entry }) => !entry.isPremium);
   const pack = {
     version: index.version,
-    catalogue: asciiOnly(JSON.stringify(catalogue)),
+    entries: asciiOnly(JSON.stringify(index.articles.map((article) => ({ ...article, words: undefined })))),
     articles: free.map(({ entry: { id, version } }) => ({ id, version })),
   };
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, "pack.json"), JSON.stringify(pack));
+  writeFileSync(
+    join(folder, "pack-words.json"),
+    JSON.stringify(index.articles.map(({ words }) => asciiOnly(JSON.stringify(words)))),
+  );
   writeFileSync(join(folder, "pack-texts.json"), JSON.stringify(free.map(({ json }) => asciiOnly(json))));
 }

@@ -1,6 +1,7 @@
 import packTexts from "@/generated/pack-texts.json";
+import packWords from "@/generated/pack-words.json";
 import pack from "@/generated/pack.json";
-import type { ArticleBody, Catalogue } from "@/lib/rules/content";
+import type { Article, ArticleBody, Catalogue, WordSense } from "@/lib/rules/content";
 import { parseBody, parseCatalogue } from "./catalogue-client";
 import { listFiles, readFile, removeFile, writeFile } from "./files";
 import { logFailure } from "./log";
@@ -21,6 +22,20 @@ function bodyFiles(names: readonly string[]): { id: string; version: number }[] 
   });
 }
 
+/** Key words are most of the catalogue and the first screen needs none, so each article's are parsed on first use. */
+function packedCatalogue(): Catalogue {
+  const articles = (JSON.parse(pack.entries) as Omit<Article, "words">[]).map((entry, at): Article => {
+    let words: WordSense[] | undefined;
+    return {
+      ...entry,
+      get words() {
+        return (words ??= JSON.parse(packWords[at] ?? "[]") as WordSense[]);
+      },
+    };
+  });
+  return { version: pack.version, articles, removed: [] };
+}
+
 /** The newer of the app's own pack and what was cached. A cache that can't be read is only a cache. */
 export async function readCache(): Promise<{ catalogue: Catalogue; stored: StoredVersions }> {
   const names = (await listFiles().catch(logFailure)) ?? [];
@@ -29,7 +44,7 @@ export async function readCache(): Promise<{ catalogue: Catalogue; stored: Store
     : undefined;
   const oldestFirst = [...pack.articles, ...bodyFiles(names)].sort((a, b) => a.version - b.version);
   return {
-    catalogue: cached && cached.version > pack.version ? cached : (JSON.parse(pack.catalogue) as Catalogue),
+    catalogue: cached && cached.version > pack.version ? cached : packedCatalogue(),
     stored: new Map(oldestFirst.map(({ id, version }) => [id, version])),
   };
 }

@@ -73,8 +73,8 @@ test("five minutes away hides the question, stops its clock and adds no study ti
 
 test("the countdown does not render the board", async () => {
   await wait(500);
-const drawn = jest.spyOn(wording, "promptText");
-await wait(13_500);
+  const drawn = jest.spyOn(wording, "promptText");
+  await wait(13_500);
   expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("1");
   expect(drawn).not.toHaveBeenCalled();
   fireEvent.press(rightTile());

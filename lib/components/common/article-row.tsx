@@ -89,7 +89,7 @@ export const ArticleRow = memo(function ArticleRow({
   const locked = isLocked(article, usePremium());
   const progress = useRecords((records) => records.progress.get(article.id));
   const saved = useRecords(
-    ({ words }) => article.words.filter(({ lemma }) => words.has(lemmaKey(lemma))).length,
+    ({ words }) => words.size && article.words.filter(({ lemma }) => words.has(lemmaKey(lemma))).length,
   );
   const failed = useDownloads(({ states }) => states.get(article.id) === "failed");
   const started = progress && progress.status !== "new";
