@@ -63,6 +63,8 @@ test.each([
   ["a byte-order mark", `\ufeff${SAMPLE}`],
   ["CRLF", SAMPLE.replace(/\n/g, "\r\n")],
   ["decomposed Turkish letters", SAMPLE.normalize("NFD")],
+  ["bare carriage returns", SAMPLE.replace(/\n/g, "\r")],
+  ["no-break spaces after its keys", SAMPLE.replace(/: /g, ":\u00a0")],
   ["trailing spaces", SAMPLE.replace(/\n/g, "  \n")],
   ["a no-break space in a sentence", SAMPLE.replace("{2 with art}", "{2\u00a0with\u00a0art}")],
 ])("a file with %s builds the same bundle as a clean one", (_, text) => {

@@ -32,7 +32,11 @@ function schemaFinding(issue: v.BaseIssue<unknown>): Finding {
 
 export function parseArticle(file: string, text: string): Reading {
   const lineCounter = new LineCounter();
-  const document = parseDocument(text.normalize("NFC"), {
+  const typed = text
+    .normalize("NFC")
+    .replace(/\r\n?/g, "\n")
+    .replace(/\u00a0/g, " ");
+  const document = parseDocument(typed, {
     schema: "failsafe",
     lineCounter,
     prettyErrors: false,

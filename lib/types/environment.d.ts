@@ -2,6 +2,7 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_CATALOGUE_URL?: string;
     APP_ROUTES?: string;
+    BENCH_RUNS?: string;
     CHROMIUM_PATH?: string;
     HOST?: string;
     PATH?: string;

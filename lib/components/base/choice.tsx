@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -16,41 +16,40 @@ export type ChoiceProps<Value> = {
   testIdOf?: (value: Value) => string;
 };
 
+type GroupProps<Value> = ChoiceProps<Value> & {
+  look: (value: Value, isChosen: boolean) => Pick<ComponentProps<typeof Touch>, "style" | "children">;
+};
+
+function Radios<Value>({ values, chosen, onChoose, testIdOf, look }: GroupProps<Value>): ReactElement[] {
+  return values.map((value, at) => (
+    <Touch
+      key={at}
+      role="radio"
+      aria-checked={value === chosen}
+      testID={testIdOf?.(value)}
+      onPress={() => onChoose(value)}
+      {...look(value, value === chosen)}
+    />
+  ));
+}
+
 /** A short choice: labelled chips that wrap. */
-export function ChoiceChips<Value>({
-  label,
-  values,
-  chosen,
-  nameOf,
-  onChoose,
-  testIdOf,
-}: ChoiceProps<Value>): ReactElement {
-  const palette = usePalette();
+export function ChoiceChips<Value>(props: ChoiceProps<Value>): ReactElement {
+  const { accent, well, line } = usePalette();
   return (
     <Column>
-      <AppText bold>{label}</AppText>
-      <Line wrap gap="xs" role="radiogroup" aria-label={label}>
-        {values.map((value) => {
-          const isChosen = value === chosen;
-          return (
-            <Touch
-              key={String(value)}
-              role="radio"
-              aria-checked={isChosen}
-              testID={testIdOf?.(value)}
-              onPress={() => onChoose(value)}
-              style={[
-                styles.chip,
-                {
-                  backgroundColor: isChosen ? palette.accent : palette.well,
-                  borderColor: isChosen ? palette.accent : palette.line,
-                },
-              ]}
-            >
-              <AppText tone={isChosen ? "onAccent" : "text"}>{nameOf(value)}</AppText>
-            </Touch>
-          );
-        })}
+      <AppText bold>{props.label}</AppText>
+      <Line wrap gap="xs" role="radiogroup" aria-label={props.label}>
+        <Radios
+          {...props}
+          look={(value, isChosen) => ({
+            style: [
+              styles.chip,
+              { backgroundColor: isChosen ? accent : well, borderColor: isChosen ? accent : line },
+            ],
+            children: <AppText tone={isChosen ? "onAccent" : "text"}>{props.nameOf(value)}</AppText>,
+          })}
+        />
       </Line>
     </Column>
   );
@@ -59,50 +58,34 @@ export function ChoiceChips<Value>({
 type ListProps<Value> = ChoiceProps<Value> & { detailOf?: (value: Value) => string; lang?: "en" };
 
 /** A longer choice: one row each, with room for a line of explanation. */
-export function ChoiceList<Value>({
-  label,
-  values,
-  chosen,
-  nameOf,
-  detailOf,
-  onChoose,
-  testIdOf,
-  lang,
-}: ListProps<Value>): ReactElement {
-  const palette = usePalette();
+export function ChoiceList<Value>({ detailOf, lang, ...props }: ListProps<Value>): ReactElement {
+  const { accent, tint, card, line } = usePalette();
   return (
-    <Column role="radiogroup" aria-label={label}>
-      {values.map((value) => {
-        const isChosen = value === chosen;
-        return (
-          <Touch
-            key={String(value)}
-            role="radio"
-            aria-checked={isChosen}
-            testID={testIdOf?.(value)}
-            onPress={() => onChoose(value)}
-            style={[
-              styles.row,
-              {
-                backgroundColor: isChosen ? palette.tint : palette.card,
-                borderColor: isChosen ? palette.accent : palette.line,
-              },
-            ]}
-          >
-            <Icon name={isChosen ? "chosen" : "unchosen"} tone={isChosen ? "accent" : "muted"} />
-            <View style={flex.fill}>
-              <AppText bold={detailOf !== undefined} lang={lang}>
-                {nameOf(value)}
-              </AppText>
-              {detailOf && (
-                <AppText variant="small" tone="muted">
-                  {detailOf(value)}
+    <Column role="radiogroup" aria-label={props.label}>
+      <Radios
+        {...props}
+        look={(value, isChosen) => ({
+          style: [
+            styles.row,
+            { backgroundColor: isChosen ? tint : card, borderColor: isChosen ? accent : line },
+          ],
+          children: (
+            <>
+              <Icon name={isChosen ? "chosen" : "unchosen"} tone={isChosen ? "accent" : "muted"} />
+              <View style={flex.fill}>
+                <AppText bold={detailOf !== undefined} lang={lang}>
+                  {props.nameOf(value)}
                 </AppText>
-              )}
-            </View>
-          </Touch>
-        );
-      })}
+                {detailOf && (
+                  <AppText variant="small" tone="muted">
+                    {detailOf(value)}
+                  </AppText>
+                )}
+              </View>
+            </>
+          ),
+        })}
+      />
     </Column>
   );
 }

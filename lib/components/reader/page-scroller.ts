@@ -2,6 +2,7 @@ import { createRef, type RefObject } from "react";
 import type { ScrollView, ScrollViewProps } from "react-native";
 import { firstVisibleIndex, offsetToReveal } from "@/lib/rules/sentence-layout";
 import type { ReadingSession } from "@/lib/state/reading-session";
+import { afterPaint } from "../base/use-after-paint";
 import { createLocator } from "./sentence-locator";
 import type { SentenceLocator } from "./sentence-locator-types";
 
@@ -97,7 +98,7 @@ export function createPageScroller(
       const stop = session.view.subscribe((view, before) => {
         if (view.sheet && (!before.sheet || view.selected !== before.selected)) {
           clearTimeout(settling);
-          reveal(view.selected);
+          afterPaint(() => reveal(view.selected));
         } else if (
           view.spoken !== undefined &&
           view.playing &&

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import type { Sentence } from "@/lib/rules/content";
 import { piecesText } from "@/lib/rules/sentence-layout";
@@ -10,6 +10,8 @@ import { flex } from "../base/layout";
 import { AppText } from "../base/text";
 import { covered, type PhraseLinks } from "./linked-text";
 
+const SIDE_WIDTH = 120;
+
 /** The phrases side by side in English order, with the main subject and verb labelled. */
 export function PhrasePairs({
   sentence,
@@ -18,6 +20,8 @@ export function PhrasePairs({
 }: PhraseLinks & { sentence: Sentence }): ReactElement {
   const { t } = useWording();
   const { line } = usePalette();
+  // With large text the two sides no longer fit in one row, and the Turkish goes under the English.
+  const side = [flex.fill, { minWidth: SIDE_WIDTH * useWindowDimensions().fontScale }];
   return (
     <View>
       {sentence.phrases.map((phrase, at) => {
@@ -31,7 +35,7 @@ export function PhrasePairs({
             style={[styles.pair, { borderColor: line }]}
             testID={`pair-${at}`}
           >
-            <View style={flex.fill}>
+            <View style={side}>
               {phrase.role && (
                 <AppText variant="small" tone="accent" bold>
                   {t(`roles.${phrase.role}`)}
@@ -41,7 +45,7 @@ export function PhrasePairs({
                 {piecesText(sentence.en, phrase.en)}
               </AppText>
             </View>
-            <AppText lang="tr" style={flex.fill}>
+            <AppText lang="tr" style={side}>
               {isCovered(phrase) ? covered(turkish) : turkish}
             </AppText>
           </Pair>
@@ -56,7 +60,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET - SPACE.xs,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.m,
+    flexWrap: "wrap",
+    columnGap: SPACE.m,
     paddingVertical: SPACE.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },

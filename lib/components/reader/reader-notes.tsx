@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { useDevice } from "@/lib/state/device";
@@ -17,8 +18,12 @@ export function NoVoiceNote(): ReactElement | null {
   const { t } = useWording();
   const missing = useDevice(({ voice }) => voice === null);
   return missing ? (
-    <AppText tone="muted" style={{ fontSize: 12, lineHeight: 16 }} maxFontSizeMultiplier={1.5}>
+    <AppText tone="muted" style={styles.aside} maxFontSizeMultiplier={1.5}>
       {t("speech.noVoice")}
     </AppText>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  aside: { fontSize: 12, lineHeight: 16 },
+});
