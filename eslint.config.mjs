@@ -19,7 +19,7 @@ const LAYERS = {
     FEATURES.map((feature) => [feature, ["lib/components/common", "generated", ...SHARED, ...HELPERS]]),
   ),
   "lib/components/common": [...SHARED, ...HELPERS],
-  "lib/components/base": ["lib/theme", "lib/i18n.ts", "lib/services/log.ts"],
+  "lib/components/base": ["generated", "lib/theme", "lib/i18n.ts", "lib/services/log.ts"],
   "lib/hooks": ["lib/state", "lib/services", "lib/rules"],
   "lib/state": ["lib/services", "lib/rules"],
   "lib/services": ["lib/rules", "generated"],

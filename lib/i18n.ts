@@ -40,6 +40,13 @@ export function formatTime(time: number, language: string, format: keyof typeof 
   );
 }
 
+/** A list asks for the same few strings on every row, and each look-up is slow. */
+export function remembering(t: TFunction): TFunction {
+  const strings: Record<string, string> = {};
+  return ((...question: Parameters<TFunction>) =>
+    (strings[JSON.stringify(question)] ??= t(...question))) as TFunction;
+}
+
 export type Wording = { t: TFunction; language: string };
 
 /** react-i18next's hook is too heavy for every row of a list, so the shell calls it once and shares the result. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/lib/theme/metrics";
 import { useAfterPaint } from "./use-after-paint";
 
-const DRAW_AHEAD = 250;
+const ROWS_IN_VIEW = 5;
 const KEEP_OFFSET = { disabled: true };
 
 function Gap(): ReactElement {
@@ -14,11 +14,16 @@ function Gap(): ReactElement {
 /** A virtualised list of cards. It returns to the top when `question`, such as a search, changes. */
 export function LongList<Item>({
   question,
+  data,
   ...rest
 }: FlashListProps<Item> & { question: string }): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
-  // The rows in view are drawn first, and those beyond it a frame later.
+  // For one frame after the question changes, only the rows in view change with it.
   const answered = useAfterPaint(question) === question;
+  const before = useAfterPaint(data) ?? [];
+  const rows = answered
+    ? data
+    : data && [...data.slice(0, ROWS_IN_VIEW), ...before.slice(ROWS_IN_VIEW, data.length)];
   const scrolled = useRef(false);
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -30,7 +35,7 @@ export function LongList<Item>({
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
-      drawDistance={answered ? DRAW_AHEAD : 0}
+      data={rows}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       {...rest}
     />

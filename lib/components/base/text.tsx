@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 
 export type AppTextProps = TextProps & {
@@ -11,6 +11,13 @@ export type AppTextProps = TextProps & {
   lang?: "en" | "tr";
 };
 
+const inks: Record<string, TextStyle> = {};
+
+/** On the web a registered style costs far less to apply than an inline one, and text is most of every screen. */
+function inkOf(color: string): TextStyle {
+  return (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
+}
+
 export function AppText({
   variant = "body",
   tone = "text",
@@ -20,13 +27,13 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const color = usePalette()[tone];
+  const ink = inkOf(usePalette()[tone]);
   return (
     <Text
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
       lang={lang}
       accessibilityLanguage={lang}
-      style={[styles[variant], { color }, bold && styles.bold, centred && styles.centred, style]}
+      style={[styles[variant], ink, bold && styles.bold, centred && styles.centred, style]}
       {...rest}
     />
   );

@@ -36,7 +36,7 @@ export function RoundView({ round, onStart }: Props): ReactElement {
 
   const timed = round.mode === "timed";
   const answer = answers[position];
-  const clock = { running: !answer && !paused, elapsed };
+  const clock = { running: !scored[position] && !paused, elapsed };
   const { points, streak } = tally(scored, timed);
 
   return (

@@ -22,6 +22,7 @@ import { LongList } from "../base/long-list";
 import { EmptyState } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
 import { ModalSheet } from "../base/sheet";
+import { useAfterPaint } from "../base/use-after-paint";
 import { ArticleRow } from "../common/article-row";
 import { OfflineBanner, RefreshNote, usePullToRefresh } from "../common/refresh";
 import { SortButton } from "../common/sort-button";
@@ -33,6 +34,25 @@ const FILTER_SHEET_HEIGHT = 620;
 
 function renderRow({ item }: { item: Article }): ReactElement {
   return <ArticleRow article={item} />;
+}
+
+type OtherLevelsProps = {
+  filters: LibraryFilters;
+  matching: (filters: LibraryFilters) => readonly Article[];
+  onPress: () => void;
+};
+
+/** Searching every level is six times the work, so it waits until this level's results are drawn. */
+function OtherLevels({ filters, matching, onPress }: OtherLevelsProps): ReactElement | null {
+  const { t } = useWording();
+  const search = useAfterPaint(matching);
+  const count = useMemo(
+    () => search?.({ ...filters, level: undefined }).filter(({ level }) => level !== filters.level).length,
+    [search, filters],
+  );
+  return count ? (
+    <Button kind="quiet" label={t("library.elsewhere", { count })} onPress={onPress} testID="other-levels" />
+  ) : null;
 }
 
 function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
@@ -48,15 +68,11 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
 
   const { level, ...narrowing } = filters;
   const activeFilters = Object.values(narrowing).filter(Boolean).length;
-  const { shown, elsewhere } = useMemo(() => {
-    const anyLevel = searchArticles(
-      filterArticles(articles, { ...filters, level: undefined }, progress),
-      query,
-      searchTextOf,
-    );
-    const atLevel = filterArticles(anyLevel, { level: filters.level }, progress);
-    return { shown: sortArticles(atLevel, sort), elsewhere: anyLevel.length - atLevel.length };
-  }, [articles, filters, progress, query, sort]);
+  const matching = useCallback(
+    (among: LibraryFilters) => searchArticles(filterArticles(articles, among, progress), query, searchTextOf),
+    [articles, progress, query],
+  );
+  const shown = useMemo(() => sortArticles(matching(filters), sort), [matching, filters, sort]);
 
   const chooseLevel = useCallback(
     (chosen?: Level) => setFilters((current) => ({ ...current, level: chosen })),
@@ -98,13 +114,8 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
           </EmptyState>
         }
         ListFooterComponent={
-          elsewhere > 0 && (query !== "" || activeFilters > 0) ? (
-            <Button
-              kind="quiet"
-              label={t("library.elsewhere", { count: elsewhere })}
-              onPress={() => chooseLevel()}
-              testID="other-levels"
-            />
+          level && (query !== "" || activeFilters > 0) ? (
+            <OtherLevels filters={filters} matching={matching} onPress={() => chooseLevel()} />
           ) : null
         }
       />

@@ -9,7 +9,7 @@ import { keyWordsIn, piecesText } from "@/lib/rules/sentence-layout";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
-import { Card, Column } from "../base/layout";
+import { Card } from "../base/layout";
 import { AppText } from "../base/text";
 import { useAfterPaint } from "../base/use-after-paint";
 import { SaveIcon } from "../common/save-word";
@@ -108,17 +108,12 @@ export function SentenceMeaning({
           testID="reveal-all"
         />
       ) : (
-        settled && (
-          <Column gap="m" style={settled !== sentence && styles.outgoing}>
-            <SentenceExtras sentence={settled} body={body} />
-          </Column>
-        )
+        settled && <SentenceExtras sentence={settled} body={body} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  outgoing: { opacity: 0 },
   note: { padding: SPACE.m },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 
 import { useLaunch } from "@/lib/hooks/use-launch";
-import { DEVICE_LANGUAGE, i18n, WordingContext } from "@/lib/i18n";
+import { DEVICE_LANGUAGE, i18n, remembering, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { COLUMN_WIDTH } from "@/lib/theme/metrics";
@@ -36,7 +36,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
     t,
     i18n: { language },
   } = useTranslation(undefined, { i18n });
-  const wording = useMemo(() => ({ t, language }), [t, language]);
+  const wording = useMemo(() => ({ t: remembering(t), language }), [t, language]);
   const launch = useLaunch();
   const phase = useFontsReady() ? launch : "loading";
   useEffect(() => {
