@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     flexWrap: "wrap",
+    alignContent: "center",
     columnGap: SPACE.m,
     paddingVertical: SPACE.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
