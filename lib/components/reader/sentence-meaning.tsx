@@ -65,7 +65,6 @@ export function SentenceMeaning({
   const { active, revealed = [] } = touched ?? {};
   const anyCovered = tryFirst && sentence.phrases.some((phrase) => !revealed.includes(phrase));
 
-  // The Turkish changes first. The English, the note and the words follow a frame later.
   const settled = useAfterPaint(sentence);
 
   const links: PhraseLinks = {
@@ -86,13 +85,7 @@ export function SentenceMeaning({
       ) : (
         <>
           <LinkedText sentence={sentence} side="tr" size={size - 1} testID="sentence-meaning" {...links} />
-          <LinkedText
-            sentence={settled ?? sentence}
-            side="en"
-            size={size - 3}
-            testID="sentence-english"
-            {...links}
-          />
+          <LinkedText sentence={sentence} side="en" size={size - 3} testID="sentence-english" {...links} />
           <AppText
             variant="small"
             tone={active ? "accent" : "muted"}
