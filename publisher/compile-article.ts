@@ -5,7 +5,7 @@ import { linkPhrases } from "./phrase-markup";
 import { AuthoringError, type FieldPath, type Finding } from "./problem";
 import { ANSWER_LETTERS, type ArticleSource, type KeyWordSource, type QuestionSource } from "./source-schema";
 
-export const GAP_MARK = "____";
+const GAP_MARK = "____";
 
 export type CompiledArticle = {
   source: ArticleSource;

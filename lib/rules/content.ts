@@ -10,7 +10,7 @@ export const articleIdSchema = v.pipe(
   v.maxLength(80),
 );
 
-export const textRangeSchema = v.tuple([countSchema, countSchema]);
+const textRangeSchema = v.tuple([countSchema, countSchema]);
 /** String offsets, end exclusive. */
 export type TextRange = v.InferOutput<typeof textRangeSchema>;
 
@@ -76,7 +76,7 @@ export const articleBodySchema = v.object({
 });
 export type ArticleBody = v.InferOutput<typeof articleBodySchema>;
 
-export const articleSchema = v.object({
+const articleSchema = v.object({
   id: articleIdSchema,
   level: v.picklist(LEVELS),
   position: countSchema,

@@ -3,7 +3,7 @@ import { addDays } from "./days";
 import type { SavedWord } from "./records";
 import { fold } from "./text";
 
-export const BOX_DAYS = { 1: 0, 2: 1, 3: 3, 4: 7, 5: 14 } as const;
+const BOX_DAYS = { 1: 0, 2: 1, 3: 3, 4: 7, 5: 14 } as const;
 export const TOP_BOX = 5;
 
 /** A word as the learner met it: all that a saved word needs to outlive its article. */

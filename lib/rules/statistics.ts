@@ -34,7 +34,7 @@ export function totalsWith(totals: Totals, attempt: Attempt, earlier?: Attempt):
   };
 }
 
-export function minutesOn(sessions: Records["sessions"], day: Day): number {
+function minutesOn(sessions: Records["sessions"], day: Day): number {
   const seconds = [...sessions.values()].reduce(
     (sum, session) => sum + (session.date === day ? session.seconds : 0),
     0,

@@ -1,6 +1,6 @@
 import type { Stretch } from "./days";
 
-export const IDLE_LIMIT_MS = 2 * 60_000;
+const IDLE_LIMIT_MS = 2 * 60_000;
 
 export type StudyClock = { countedUntil: number; activeUntil: number };
 

@@ -13,7 +13,7 @@ import {
 import { CHECKSUM_HEADER, DEVELOPMENT_PORT } from "@/lib/rules/edition";
 import { readZipEntry } from "./unzip";
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 const MAX_CATALOGUE_BYTES = 16 * 2 ** 20;
 const MAX_ARTICLE_BYTES = 2 * 2 ** 20;
 

@@ -6,7 +6,7 @@ export type Upgrade = (bucket: Bucket, text: string) => string;
 /** Entry n turns a bucket of format n + 1 into the next format. Only ever append. */
 const UPGRADES: readonly Upgrade[] = [];
 
-export const FORMAT_VERSION = UPGRADES.length + 1;
+const FORMAT_VERSION = UPGRADES.length + 1;
 
 export class NewerFormatError extends Error {}
 

@@ -7,7 +7,7 @@ import type { Entitlement } from "@/lib/rules/records";
 // Outside the learner's records, as a store's ledger would be, so Restore works after Reset.
 const LEDGER_KEY = "sandbox-store:ledger";
 /** For development and tests: "cancel", "fail" or "expire". */
-export const SANDBOX_SWITCH_KEY = "sandbox-store:switch";
+const SANDBOX_SWITCH_KEY = "sandbox-store:switch";
 
 const PLANS: BillingPlan[] = [
   { productId: "premium.monthly", period: "monthly", price: "₺129,99" },

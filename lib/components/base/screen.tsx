@@ -47,14 +47,14 @@ export function Screen({ tone = "page", inTabs, onInteraction, children }: Scree
   );
 }
 
-type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode; onBack?: () => void }>;
+type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode }>;
 
 /** A pushed screen's bar: back on the left, a centred title, and actions as children on the right. */
-export function Header({ title, middle, onBack = goBack, children }: HeaderProps): ReactElement {
+export function Header({ title, middle, children }: HeaderProps): ReactElement {
   const { t } = useWording();
   return (
     <Line gap="xs" style={styles.header}>
-      <IconAction icon="back" label={t("common.back")} onPress={onBack} testID="back" />
+      <IconAction icon="back" label={t("common.back")} onPress={goBack} testID="back" />
       <View style={flex.fill}>
         {title ? (
           <AppText variant="heading" centred>
