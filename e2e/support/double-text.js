@@ -4,7 +4,7 @@ const texts = [...document.querySelectorAll("#root *, [role=dialog] *")]
     (node) =>
       node.matches("input") ||
       [...node.childNodes].some((child) => child.nodeType === Node.TEXT_NODE) ||
-      node.matches("[dir=auto]"),
+      node.matches("span[lang]"),
   )
   .map((node) => ({ node, style: getComputedStyle(node) }))
   .filter(({ node, style }) => !style.fontFamily.includes("MaterialDesignIcons") && !node.dataset.doubled)

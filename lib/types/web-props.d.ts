@@ -2,16 +2,16 @@ import "react-native";
 
 // Props and styles that react-native-web understands and phones ignore.
 declare module "react-native" {
-  interface TextProps {
-    lang?: "en" | "tr";
-  }
   interface ScrollViewProps {
     onWheel?: () => void;
   }
   interface ViewStyle {
     visibility?: "hidden";
+    contain?: "strict";
   }
   interface TextStyle {
+    whiteSpace?: "pre-wrap";
+    overflowWrap?: "break-word";
     textDecorationThickness?: string;
     textUnderlineOffset?: string;
   }

@@ -80,6 +80,8 @@ export const flex = StyleSheet.create({
   clipped: { overflow: Platform.OS === "web" ? ("clip" as "hidden") : "hidden" },
   /** For what is mounted but covered: on the web it would still be drawn, and take the keyboard focus. */
   outOfSight: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+  /** Fills its parent. On the web, a change inside it then lays out nothing around it. */
+  contained: Platform.select({ web: { position: "absolute", inset: 0, contain: "strict" }, default: {} }),
   apart: { justifyContent: "space-between" },
 });
 

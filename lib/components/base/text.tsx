@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 import { usePalette, type Tone } from "@/lib/theme/palette";
+import { TextRun } from "./text-run";
+import type { TextRunProps } from "./text-run-props";
 
-export type AppTextProps = TextProps & {
+type AppTextProps = TextRunProps & {
   variant?: "display" | "title" | "heading" | "body" | "small";
   tone?: Tone;
   bold?: boolean;
   centred?: boolean;
-  /** Marks the language for screen readers, where it may differ from the interface's. */
-  lang?: "en" | "tr";
 };
 
 const inks: Record<string, TextStyle> = {};
@@ -23,16 +23,14 @@ export function AppText({
   tone = "text",
   bold,
   centred,
-  lang,
   style,
   ...rest
 }: AppTextProps): ReactElement {
   const ink = inkOf(usePalette()[tone]);
   return (
-    <Text
+    <TextRun
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
-      lang={lang}
-      accessibilityLanguage={lang}
+
       style={[styles[variant], ink, bold && styles.bold, centred && styles.centred, style]}
       {...rest}
     />

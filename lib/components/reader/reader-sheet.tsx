@@ -23,7 +23,7 @@ const Panel = memo(function Panel({ session }: { session: ReadingSession }): Rea
       aria-hidden={!open}
       aria-label={t(word ? "sheet.keyWord" : "sheet.toSentence")}
       onAccessibilityEscape={session.closeSheet}
-      style={[flex.fill, !open && flex.outOfSight]}
+      style={[flex.fill, flex.contained, !open && flex.outOfSight]}
       testID="reader-sheet"
     >
       <SheetHeader open={open} onClose={session.closeSheet}>

@@ -6,7 +6,7 @@ export type SentenceLocator = {
   /** Where a sentence lies in the scrolled content, once it has been laid out. */
   extentOf: (index: number) => Extent | undefined;
   /** For a block's Text, which must be a direct child of the scrolled content. */
-  blockProps: (block: Block) => TextProps;
+  blockProps: (block: Block) => Pick<TextProps, "onLayout" | "onTextLayout">;
 };
 
 export type CreateLocator = (
