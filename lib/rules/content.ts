@@ -76,7 +76,7 @@ export const articleBodySchema = v.object({
 });
 export type ArticleBody = v.InferOutput<typeof articleBodySchema>;
 
-const articleSchema = v.object({
+export const articleSchema = v.object({
   id: articleIdSchema,
   level: v.picklist(LEVELS),
   position: countSchema,

@@ -1,8 +1,9 @@
 import packTexts from "@/generated/pack-texts.json";
 import packWords from "@/generated/pack-words.json";
 import pack from "@/generated/pack.json";
+import { decodeCatalogue, encodeCatalogue, withWordsOnDemand } from "@/lib/rules/catalogue-file";
 import type { Article, ArticleBody, Catalogue, WordSense } from "@/lib/rules/content";
-import { parseBody, parseCatalogue } from "./catalogue-client";
+import { parseBody } from "./catalogue-client";
 import { listFiles, readFile, removeFile, writeFile } from "./files";
 import { logFailure } from "./log";
 
@@ -22,25 +23,25 @@ function bodyFiles(names: readonly string[]): { id: string; version: number }[] 
   });
 }
 
-/** Key words are most of the catalogue and the first screen needs none, so each article's are parsed on first use. */
 function packedCatalogue(): Catalogue {
-  const articles = (JSON.parse(pack.entries) as Omit<Article, "words">[]).map((entry, at): Article => {
-    let words: WordSense[] | undefined;
-    return {
-      ...entry,
-      get words() {
-        return (words ??= JSON.parse(packWords[at] ?? "[]") as WordSense[]);
-      },
-    };
-  });
+  const entries = JSON.parse(pack.entries) as Omit<Article, "words">[];
+  const articles = withWordsOnDemand(entries, (at) => JSON.parse(packWords[at] ?? "[]") as WordSense[]);
   return { version: pack.version, articles, removed: [] };
+}
+
+/** Without the file, the next launch asks the server for all that is newer than the pack. */
+function dropCatalogue(damage: unknown): void {
+  logFailure(damage);
+  removeFile(CATALOGUE_FILE).catch(logFailure);
 }
 
 /** The newer of the app's own pack and what was cached. A cache that can't be read is only a cache. */
 export async function readCache(): Promise<{ catalogue: Catalogue; stored: StoredVersions }> {
   const names = (await listFiles().catch(logFailure)) ?? [];
   const cached = names.includes(CATALOGUE_FILE)
-    ? await readFile(CATALOGUE_FILE).then(parseCatalogue).catch(logFailure)
+    ? await readFile(CATALOGUE_FILE)
+        .then((text) => decodeCatalogue(text, dropCatalogue))
+        .catch(logFailure)
     : undefined;
   const oldestFirst = [...pack.articles, ...bodyFiles(names)].sort((a, b) => a.version - b.version);
   return {
@@ -50,7 +51,7 @@ export async function readCache(): Promise<{ catalogue: Catalogue; stored: Store
 }
 
 export function cacheCatalogue(catalogue: Catalogue): Promise<void> {
-  return writeFile(CATALOGUE_FILE, JSON.stringify(catalogue));
+  return writeFile(CATALOGUE_FILE, encodeCatalogue(catalogue));
 }
 
 export function packedBody(id: string, version?: number): ArticleBody | undefined {

@@ -56,10 +56,6 @@ async function getBytes(path: string, maxBytes: number, checksum?: string): Prom
   }
 }
 
-export function parseCatalogue(json: string): Catalogue {
-  return v.parse(catalogueSchema, JSON.parse(json));
-}
-
 export function parseBody(json: string, id: string): ArticleBody {
   const body = v.parse(articleBodySchema, JSON.parse(json));
   if (body.id !== id) throw new Error(`Asked for ${id} but got ${body.id}`);
@@ -67,9 +63,8 @@ export function parseBody(json: string, id: string): ArticleBody {
 }
 
 export async function fetchCatalogue(since: number): Promise<Catalogue> {
-  return parseCatalogue(
-    new TextDecoder().decode(await getBytes(`/catalogue?since=${since}`, MAX_CATALOGUE_BYTES)),
-  );
+  const bytes = await getBytes(`/catalogue?since=${since}`, MAX_CATALOGUE_BYTES);
+  return v.parse(catalogueSchema, JSON.parse(new TextDecoder().decode(bytes)));
 }
 
 export async function fetchBody({ id, version }: Article): Promise<ArticleBody> {

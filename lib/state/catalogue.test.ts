@@ -134,3 +134,27 @@ test("cancelling stops what has not begun", async () => {
   await downloading;
   expect([device.files.size, app.useDownloads.getState().states.size]).toEqual([3, 0]);
 });
+
+test("a catalogue cached by version 1.0.0 opens whole", async () => {
+  server.setSite(nextEdition);
+  const app = await launch();
+  await app.refreshCatalogue();
+  const { catalogue } = app.useCatalogue.getState();
+  const [file] = device.files.keys();
+  device.files.set(file!, JSON.stringify(catalogue));
+  expect((await launch()).useCatalogue.getState().catalogue).toEqual(catalogue);
+});
+
+test("damaged key words in the cache cost only that article's, until the next launch", async () => {
+  server.setSite(nextEdition);
+  await (await launch()).refreshCatalogue();
+  const [file] = device.files.keys();
+  device.files.set(file!, String(device.files.get(file!)).replace('"lemma"', '"lemna"'));
+  const wordCounts = (app: Awaited<ReturnType<typeof launch>>) =>
+    app.useCatalogue.getState().catalogue.articles.map(({ words }) => words.length);
+
+  const [damaged, ...others] = wordCounts(await launch());
+  const restarted = await launch();
+  await restarted.refreshCatalogue();
+  expect([damaged, ...wordCounts(restarted)]).toEqual([0, ARTICLES[0]!.words.length, ...others]);
+});
