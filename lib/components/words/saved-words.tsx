@@ -23,6 +23,17 @@ function renderRow({ item }: { item: SavedWord }): ReactElement {
   return <WordRow word={item} />;
 }
 
+function Counts({ words }: { words: ReadonlyMap<string, SavedWord> }): ReactElement {
+  const { t } = useWording();
+  const now = useWhileFocused(useDevice((device) => device.now));
+  const due = useMemo(() => [...words.values()].filter(({ dueAt }) => dueAt <= now).length, [words, now]);
+  return (
+    <AppText variant="small" tone="muted" style={styles.count}>
+      {t("words.summary", { saved: words.size, due })}
+    </AppText>
+  );
+}
+
 export function SavedWords(): ReactElement {
   const { t } = useWording();
   const words = useWhileFocused(useRecords((records) => records.words));
@@ -31,17 +42,10 @@ export function SavedWords(): ReactElement {
   const index = useMemo(() => indexWords(words.values(), sort), [words, sort]);
   const asked = useDeferredValue(query);
   const shown = useMemo(() => searchWords(index, asked), [index, asked]);
-  const due = useDevice(({ now }) => index.filter(({ word }) => word.dueAt <= now).length);
 
   return (
     <Screen inTabs>
-      <TabHeader title={t("tabs.words")}>
-        {words.size > 0 && (
-          <AppText variant="small" tone="muted" style={styles.count}>
-            {t("words.summary", { saved: words.size, due })}
-          </AppText>
-        )}
-      </TabHeader>
+      <TabHeader title={t("tabs.words")}>{words.size > 0 && <Counts words={words} />}</TabHeader>
       <Line wrap style={styles.practice}>
         <Button
           label={t("flashcards.title")}
