@@ -62,6 +62,36 @@ test("the sheet closes by button, Escape and swipe", async ({ app, page }) => {
   }
 });
 
+test("the last of two quick requests decides whether the sheet is up", async ({ app, page }) => {
+  await app.open(url);
+  const quickly = (ids: string[], gapMs: number) =>
+    page.evaluate(
+      async ([ids, gapMs]) => {
+        for (const id of ids) {
+          document.querySelector<HTMLElement>(`[data-testid="${id}"]`)!.click();
+          await new Promise((resolve) => setTimeout(resolve, gapMs));
+        }
+        await new Promise((resolve) => setTimeout(resolve, 400));
+        return (
+          document.querySelector('[data-testid="reader-sheet"]')!.getBoundingClientRect().top < innerHeight
+        );
+      },
+      [ids, gapMs] as const,
+    );
+
+  await app.tapSentence(1);
+  for (const gapMs of [0, 20, 110]) expect(await quickly(["sheet-close", "sentence-2"], gapMs)).toBe(true);
+  await app.tap("sheet-close");
+  for (const gapMs of [0, 20, 110]) expect(await quickly(["sentence-2", "sheet-close"], gapMs)).toBe(false);
+});
+
+test("a sheet dragged right off the screen is closed", async ({ app, page }) => {
+  await app.open(url);
+  await app.tapSentence(1);
+  await app.drag(app.id("sentence-position"), 0, 700);
+  await expect(page.locator("[aria-current]")).toHaveCount(0);
+});
+
 test("the gap between a sentence's lines is part of it", async ({ app }) => {
   await app.open(url);
   const missed = await app.id("sentence-0").evaluate((span) => {

@@ -3,17 +3,15 @@ import { Portal } from "@rn-primitives/portal";
 import {
   useEffect,
   useId,
-  useLayoutEffect,
   useState,
   useMemo,
-  useRef,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from "react";
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Easing, useSharedValue } from "react-native-reanimated";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
@@ -23,8 +21,10 @@ import { flex, Line } from "./layout";
 import { Footer } from "./screen";
 import { AppText } from "./text";
 import { useEscape } from "./use-keys";
+import { useSheetMotion } from "./use-sheet-motion";
 
 const HANDLE_HEIGHT = 12;
+
 const ANIMATION = { duration: MOTION_MS.quick, easing: Easing.out(Easing.exp) };
 /** Leaves sideways swipes to the content. */
 const DRAG_FROM: [number, number] = [-10, 10];
@@ -48,22 +48,9 @@ type SheetProps = PropsWithChildren<{ open: boolean; height: number; onClose: ()
 
 /** Stays mounted while closed, which makes it open in a third of the time that a modal sheet takes. */
 export function Sheet({ open, height, onClose, children }: SheetProps): ReactElement {
-  const sheet = useRef<BottomSheet>(null);
   const snapPoints = useMemo(() => [height], [height]);
   const [firstIndex] = useState(open ? 0 : -1);
-  const position = useSharedValue(-1);
-
-  useLayoutEffect(() => {
-    if (!open) return sheet.current?.close();
-    let frame = 0;
-    // The library ignores the request until it is laid out, so it is repeated until the sheet moves.
-    function rise(): void {
-      sheet.current?.snapToIndex(0);
-      if (position.get() <= -1) frame = requestAnimationFrame(rise);
-    }
-    rise();
-    return () => cancelAnimationFrame(frame);
-  }, [open, position]);
+  const { sheet, position } = useSheetMotion(open, onClose);
 
   return (
     <BottomSheet
@@ -83,7 +70,6 @@ export function Sheet({ open, height, onClose, children }: SheetProps): ReactEle
       accessibilityLabel={null}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onClose={onClose}
     >
       {children}
     </BottomSheet>
