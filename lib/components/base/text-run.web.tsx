@@ -13,6 +13,7 @@ export function TextRun(props: TextRunProps): ReactElement {
     <Tag
       className={className}
       style={inlineStyle}
+      role={props.role}
       lang={props.lang}
       aria-label={props["aria-label"]}
       aria-hidden={props["aria-hidden"]}
