@@ -7,7 +7,9 @@ jest.mock("expo-file-system", () => jest.requireActual("./fakes/file-system"));
 jest.mock("react-native-zip-archive", () => jest.requireActual("./fakes/zip-archive"));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 // The test renderer has no native views, and the sheet warns when it finds none.
-jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+jest.mock("@gorhom/bottom-sheet/lib/commonjs/hooks/useScrollableSetter", () => ({
+  useScrollableSetter() {},
+}));
 jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(() => Promise.resolve()) }));
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: () => Promise.resolve({ isConnected: true }),
