@@ -5,10 +5,13 @@ import { useWording } from "@/lib/i18n";
 import { wordInSheet, type ReadingSession } from "@/lib/state/reading-session";
 import { flex } from "../base/layout";
 import { Sheet, SheetHeader } from "../base/sheet";
+import { AppText } from "../base/text";
+import { useAfterPaint } from "../base/use-after-paint";
 import { useEscape, useKeys } from "../base/use-keys";
 import { SentenceActions } from "./sentence-actions";
+import { SentenceHeading } from "./sentence-heading";
 import { SheetBody } from "./sheet-body";
-import { SheetHeading } from "./sheet-heading";
+
 import { WordActions } from "./word-panel";
 
 /** The controls stay mounted while the sheet is closed, so opening it draws only the meaning. */
@@ -16,7 +19,8 @@ const Panel = memo(function Panel({ session }: { session: ReadingSession }): Rea
   const { t } = useWording();
   const [asPairs, setAsPairs] = useState(false);
   const open = useStore(session.view, ({ sheet }) => sheet !== undefined);
-  const word = useStore(session.view, wordInSheet);
+  // The controls change over a frame after the meaning.
+  const word = useAfterPaint(useStore(session.view, wordInSheet));
   return (
     <View
       role="dialog"
@@ -27,7 +31,13 @@ const Panel = memo(function Panel({ session }: { session: ReadingSession }): Rea
       testID="reader-sheet"
     >
       <SheetHeader open={open} onClose={session.closeSheet}>
-        <SheetHeading session={session} asPairs={asPairs} onPairs={setAsPairs} />
+        {word ? (
+          <AppText tone="muted" bold style={flex.fill}>
+            {t("sheet.keyWord")}
+          </AppText>
+        ) : (
+          <SentenceHeading session={session} asPairs={asPairs} onPairs={setAsPairs} />
+        )}
       </SheetHeader>
       <SheetBody session={session} asPairs={asPairs} />
       {word ? <WordActions session={session} word={word} /> : <SentenceActions session={session} />}

@@ -22,16 +22,9 @@ function Position({ session }: { session: ReadingSession }): ReactElement {
 
 type Props = { session: ReadingSession; asPairs: boolean; onPairs: (asPairs: boolean) => void };
 
-export function SheetHeading({ session, asPairs, onPairs }: Props): ReactElement {
+export function SentenceHeading({ session, asPairs, onPairs }: Props): ReactElement {
   const { t } = useWording();
-  const word = useStore(session.view, (view) => view.word);
-  const showingWord = useStore(session.view, ({ sheet }) => sheet === "word");
-  if (showingWord)
-    return (
-      <AppText tone="muted" bold style={flex.fill}>
-        {t("sheet.keyWord")}
-      </AppText>
-    );
+  const word = useStore(session.view, (view) => (view.sheet === "sentence" ? view.word : undefined));
   return (
     <>
       {word && (
