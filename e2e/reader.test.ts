@@ -245,6 +245,17 @@ test("read-aloud keeps the spoken sentence in view", async ({ app, page }) => {
   }
 });
 
+test("voices that are listed late still bring the play controls", async ({ app, page }) => {
+  await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
+  await app.open(url);
+  await expect(app.text("English voice not available on this device")).toBeVisible();
+  await page.evaluate(() => {
+    speechSynthesis.getVoices = () => [{ voiceURI: "late", lang: "en-GB" } as SpeechSynthesisVoice];
+    speechSynthesis.dispatchEvent(new Event("voiceschanged"));
+  });
+  await expect(app.id("play-article")).toBeVisible();
+});
+
 test("with no English voice, a message takes the play controls' place", async ({ app, page }) => {
   await page.addInitScript(() => (speechSynthesis.getVoices = () => []));
   await app.open(url);

@@ -12,8 +12,8 @@ const START_WITHIN_MS = 8000;
 
 export type SpeechOutcome = "done" | "interrupted" | "failed";
 
-function pause(ms: number): Promise<[]> {
-  return new Promise((resolve) => setTimeout(() => resolve([]), ms));
+function pause(ms: number): Promise<undefined> {
+  return new Promise((resolve) => setTimeout(() => resolve(undefined), ms));
 }
 
 /** Voices that work offline and send the text nowhere come first, then British and American ones. */
@@ -24,22 +24,23 @@ function voiceRank(voice: Speech.Voice): number {
   return 4 * Number(remote) + 2 * Number(novelty) + Number(!/^en[-_](GB|US)/i.test(voice.language));
 }
 
-/** The list can be empty while the engine starts, and on the web the question may never be answered. */
+/** Waits for as long as the engine takes to list its voices, which on the web may be for ever. */
+export async function listedEnglishVoice(): Promise<string | undefined> {
+  const voices = await Speech.getAvailableVoicesAsync().catch(logFailure);
+  const [best] = (voices ?? [])
+    .filter(({ language }) => /^eng?([-_]|$)/i.test(language))
+    .sort((a, b) => voiceRank(a) - voiceRank(b));
+  // Otherwise the iPhone's silent switch mutes the voice.
+  if (best) setAudioModeAsync({ playsInSilentMode: true }).catch(logFailure);
+  return best?.identifier;
+}
+
+/** Gives up within seconds. It asks more than once, since the list can be empty while the engine starts. */
 export async function findEnglishVoice(): Promise<string | undefined> {
   for (let attempt = 0; attempt < VOICE_TRIES; attempt += 1) {
     const waited = pause(VOICE_WAIT_MS);
-    const voices = await Promise.race([
-      Speech.getAvailableVoicesAsync().catch(logFailure),
-      pause(VOICE_LIST_MS),
-    ]);
-    const [best] = (voices ?? [])
-      .filter(({ language }) => /^eng?([-_]|$)/i.test(language))
-      .sort((a, b) => voiceRank(a) - voiceRank(b));
-    if (best) {
-      // Otherwise the iPhone's silent switch mutes the voice.
-      setAudioModeAsync({ playsInSilentMode: true }).catch(logFailure);
-      return best.identifier;
-    }
+    const voice = await Promise.race([listedEnglishVoice(), pause(VOICE_LIST_MS)]);
+    if (voice) return voice;
     await waited;
   }
   return undefined;

@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { watchConnection } from "@/lib/services/connection";
-import { findEnglishVoice } from "@/lib/services/speech";
+import { findEnglishVoice, listedEnglishVoice } from "@/lib/services/speech";
 
 const TICK_MS = 20_000;
 
@@ -21,9 +21,12 @@ let voiceSearch: Promise<void> | undefined;
 /** Looks again while there is none, since the learner may have installed a voice meanwhile. */
 export function ensureVoice(): void {
   if (useDevice.getState().voice) return;
-  voiceSearch ??= findEnglishVoice().then((voice) => {
+  voiceSearch ??= findEnglishVoice().then(async (voice) => {
     voiceSearch = undefined;
     useDevice.setState({ voice: voice ?? null });
+    // A slow engine may still answer.
+    const late = !voice && (await listedEnglishVoice());
+    if (late) useDevice.setState({ voice: late });
   });
 }
 
