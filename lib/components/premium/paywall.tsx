@@ -72,7 +72,12 @@ function Offer(): ReactElement {
           <Notice problem text={t(`paywall.${state}`)} testID="paywall-problem" />
         )}
         <Button
-          label={t("paywall.buy")}
+          // On a small screen the chosen plan can be out of view.
+          label={
+            plan
+              ? `${t("paywall.buy")} · ${t(`paywall.${plan.period}.price`, { price: plan.price })}`
+              : t("paywall.buy")
+          }
           disabled={!plan || state === "busy"}
           onPress={() => plan && void run(() => buyPremium(plan.productId))}
           testID="paywall-buy"
