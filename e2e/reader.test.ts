@@ -126,6 +126,16 @@ test("a phrase lights its partner from either side, all its pieces, and the pair
     await expect(app.id("reader-sheet").getByText(role).first()).toBeVisible();
 });
 
+test("on a small screen the lit pair of the longest sentence is in view", async ({ app, page }) => {
+  const longest = sentences.reduce((a, b) => (b.tr.length > a.tr.length ? b : a));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open(`${url}?sentence=${longest.id}`);
+  await app.id("sentence-meaning").getByRole("link").first().click();
+  await expect(app.id("phrase-pair")).toBeInViewport({ ratio: 1 });
+  await app.tap("sentence-next");
+  await expect(app.id("phrase-pair")).toHaveCount(0);
+});
+
 test("the sheet has the note and key words, and a word leads to its sentence and back", async ({ app }) => {
   const word = keyWords.find(({ sentenceIndex }) => sentences[sentenceIndex]!.note)!;
   const sentence = sentences[word.sentenceIndex]!;

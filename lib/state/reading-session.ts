@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
-import type { KeyWord } from "@/lib/rules/content";
+import type { KeyWord, Phrase } from "@/lib/rules/content";
 import { profileOf } from "@/lib/rules/records";
 import { resumeIndex, type OpenArticle } from "@/lib/rules/study-changes";
 import { updateProfile } from "./preferences";
@@ -15,6 +15,8 @@ export type ReadingView = {
   selected: number;
   /** The key word in the sheet, or the one that its sentence leads back to. */
   word?: KeyWord;
+  /** The phrase of that sentence that is lit. */
+  phrase?: Phrase;
   /** While going over earlier look-ups, the only sentences that previous and next visit. */
   trail?: readonly number[];
   /** The sentence being read aloud, or where that paused. */
@@ -28,6 +30,7 @@ export type ReadingSession = OpenArticle & {
   showSentence: (index: number, trail?: readonly number[]) => void;
   showWord: (word: KeyWord) => void;
   showSentenceOfWord: () => void;
+  lightPhrase: (phrase?: Phrase) => void;
   step: (by: -1 | 1) => void;
   closeSheet: () => void;
   /** Notes that reading has got to this sentence. */
@@ -84,7 +87,7 @@ export function createReadingSession(open: OpenArticle, evidenceId?: string): Re
   }
 
   function showSentence(index: number, trail?: readonly number[], word?: KeyWord): void {
-    view.setState({ sheet: "sentence", selected: index, trail, word });
+    view.setState({ sheet: "sentence", selected: index, trail, word, phrase: undefined });
     reach(
       index,
       sentences.slice(index, index + 1).map(({ id }) => id),
@@ -112,6 +115,7 @@ export function createReadingSession(open: OpenArticle, evidenceId?: string): Re
       const { selected, trail, word } = view.getState();
       showSentence(selected, trail, word);
     },
+    lightPhrase: (phrase) => view.setState({ phrase }),
     step(by) {
       const index = neighbourOf(view.getState(), by, sentences.length);
       if (index !== undefined) showSentence(index, view.getState().trail);

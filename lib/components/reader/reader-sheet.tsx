@@ -8,6 +8,7 @@ import { Sheet, SheetHeader } from "../base/sheet";
 import { AppText } from "../base/text";
 import { useAfterPaint } from "../base/use-after-paint";
 import { useEscape, useKeys } from "../base/use-keys";
+import { LitPair } from "./lit-pair";
 import { SentenceActions } from "./sentence-actions";
 import { SentenceHeading } from "./sentence-heading";
 import { SheetBody } from "./sheet-body";
@@ -40,6 +41,7 @@ const Panel = memo(function Panel({ session }: { session: ReadingSession }): Rea
         )}
       </SheetHeader>
       <SheetBody session={session} asPairs={asPairs} />
+      {!asPairs && <LitPair session={session} />}
       {word ? <WordActions session={session} word={word} /> : <SentenceActions session={session} />}
     </View>
   );

@@ -69,7 +69,7 @@ test("every sentence in the catalogue shows exactly its text and opens its own T
     page.rerender(
       <>
         {opened.map((sentence, at) => (
-          <SentenceMeaning key={at} sentence={sentence} body={body} asPairs={false} />
+          <SentenceMeaning key={at} sentence={sentence} body={body} asPairs={false} onActive={jest.fn()} />
         ))}
       </>,
     );

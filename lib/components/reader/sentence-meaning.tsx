@@ -5,7 +5,7 @@ import { useWording } from "@/lib/i18n";
 import type { ArticleBody, Phrase, Sentence } from "@/lib/rules/content";
 import { profileOf } from "@/lib/rules/records";
 import { meetWord } from "@/lib/rules/saved-words";
-import { keyWordsIn, piecesText } from "@/lib/rules/sentence-layout";
+import { keyWordsIn } from "@/lib/rules/sentence-layout";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -46,23 +46,21 @@ const SentenceExtras = memo(function SentenceExtras({
   );
 });
 
-type Touched = { sentence: Sentence; active?: Phrase; revealed: readonly Phrase[] };
-
-export function SentenceMeaning({
-  sentence,
-  body,
-  asPairs,
-}: {
+type Props = {
   sentence: Sentence;
   body: ArticleBody;
   asPairs: boolean;
-}): ReactElement {
+  active?: Phrase;
+  onActive: (phrase?: Phrase) => void;
+};
+
+export function SentenceMeaning({ sentence, body, asPairs, active, onActive }: Props): ReactElement {
   const { t } = useWording();
   const size = useRecords((records) => profileOf(records).textSize);
   const tryFirst = useRecords((records) => profileOf(records).readingMode === "try");
-  const [touched, setTouched] = useState<Touched>();
-  if (touched && touched.sentence !== sentence) setTouched(undefined);
-  const { active, revealed = [] } = touched ?? {};
+  const [uncovered, setUncovered] = useState<{ sentence: Sentence; phrases: readonly Phrase[] }>();
+  if (uncovered && uncovered.sentence !== sentence) setUncovered(undefined);
+  const revealed = uncovered?.phrases ?? [];
   const anyCovered = tryFirst && sentence.phrases.some((phrase) => !revealed.includes(phrase));
 
   const settled = useAfterPaint(sentence);
@@ -70,12 +68,10 @@ export function SentenceMeaning({
   const links: PhraseLinks = {
     active,
     isCovered: (phrase) => anyCovered && !(phrase && revealed.includes(phrase)),
-    onTouch: (phrase) =>
-      setTouched({
-        sentence,
-        active: phrase === active ? undefined : phrase,
-        revealed: phrase ? [...revealed, phrase] : revealed,
-      }),
+    onTouch(phrase) {
+      onActive(phrase === active ? undefined : phrase);
+      if (phrase && anyCovered) setUncovered({ sentence, phrases: [...revealed, phrase] });
+    },
   };
 
   return (
@@ -86,17 +82,11 @@ export function SentenceMeaning({
         <>
           <LinkedText sentence={sentence} side="tr" size={size - 1} testID="sentence-meaning" {...links} />
           <LinkedText sentence={sentence} side="en" size={size - 3} testID="sentence-english" {...links} />
-          <AppText
-            variant="small"
-            tone={active ? "accent" : "muted"}
-            bold={active !== undefined}
-            aria-live="polite"
-            testID="phrase-pair"
-          >
-            {active
-              ? `${piecesText(sentence.en, active.en)} = ${piecesText(sentence.tr, active.tr)}`
-              : t(anyCovered ? "sheet.tryHint" : "sheet.phraseHint")}
-          </AppText>
+          {!active && (
+            <AppText variant="small" tone="muted">
+              {t(anyCovered ? "sheet.tryHint" : "sheet.phraseHint")}
+            </AppText>
+          )}
         </>
       )}
       {anyCovered ? (
@@ -104,7 +94,7 @@ export function SentenceMeaning({
           kind="secondary"
           icon="reveal"
           label={t("sheet.revealAll")}
-          onPress={() => setTouched({ sentence, revealed: sentence.phrases })}
+          onPress={() => setUncovered({ sentence, phrases: sentence.phrases })}
           testID="reveal-all"
         />
       ) : (

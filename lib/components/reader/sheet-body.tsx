@@ -19,6 +19,7 @@ function Selection({ session, asPairs }: Props): ReactElement | undefined {
   const sentence = useStore(session.view, ({ sheet, selected }) =>
     sheet === "sentence" ? session.body.sentences[selected] : undefined,
   );
+  const active = useStore(session.view, (view) => view.phrase);
   useEffect(() => {
     // The page stays live and keeps the focus, so a screen reader is told what the sheet now holds.
     const meaning =
@@ -26,7 +27,17 @@ function Selection({ session, asPairs }: Props): ReactElement | undefined {
     if (meaning) AccessibilityInfo.announceForAccessibility(meaning);
   }, [word, sentence]);
   if (word) return <WordDetails word={word} />;
-  return sentence && <SentenceMeaning sentence={sentence} body={session.body} asPairs={asPairs} />;
+  return (
+    sentence && (
+      <SentenceMeaning
+        sentence={sentence}
+        body={session.body}
+        asPairs={asPairs}
+        active={active}
+        onActive={session.lightPhrase}
+      />
+    )
+  );
 }
 
 /** Scrolls when its content is long, and steps between sentences on a sideways swipe. */
