@@ -155,3 +155,23 @@ test("Settings changes the language, downloads everything, and can cancel that",
   await expect(app.text("Ayarlar")).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("lang", "tr");
 });
+
+test("the browser's Back button asks before it drops a test's answers", async ({ app, page }) => {
+  await app.open(`/article/${article.id}`);
+  await app.tap("take-test", "question-0-option-1", "question-1-option-1");
+  await page.evaluate("history.back()");
+  await app.button("Stay").click();
+  await expect(app.id("question-0-option-1")).toBeChecked();
+  await page.evaluate("history.back()");
+  await app.tap("leave");
+  await expect(app.id("take-test")).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/article/${article.id}$`));
+});
+
+test("a sheet of choices closes when its screen is left", async ({ app, page }) => {
+  await app.open("/");
+  await app.tap("tab-library", "open-filters");
+  await page.goBack();
+  await expect(app.id("home")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

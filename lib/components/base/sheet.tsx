@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
+import { useIsFocused } from "expo-router";
 import {
   useEffect,
   useId,
@@ -116,6 +117,10 @@ export function ModalSheet({
   useEffect(() => {
     if (open) Keyboard.dismiss();
   }, [open]);
+  const leftBehind = !useIsFocused() && open;
+  useEffect(() => {
+    if (leftBehind) onClose();
+  }, [leftBehind, onClose]);
   if (!open) return null;
 
   return (

@@ -1,12 +1,25 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { Button } from "../base/button";
 import { Prompt } from "../base/dialog";
+import { goBack } from "../base/screen";
 import { useAfterPaint } from "../base/use-after-paint";
 
-/** Holds back a move away from this screen, by any means, until the learner has answered. */
+/** A browser's Back button goes round the navigator's guard, so it is turned into the app's own Back. */
+function catchBrowserBack(): () => void {
+  function listener(event: NavigateEvent): void {
+    if (event.navigationType !== "traverse" || !event.cancelable) return;
+    event.preventDefault();
+    goBack();
+  }
+  window.navigation?.addEventListener("navigate", listener);
+  return () => window.navigation?.removeEventListener("navigate", listener);
+}
+
+/** Holds back a move away from this screen until the learner has answered. */
 export function useLeaveGuard(
   guarded: boolean,
   about: "challenge" | "test" | "plan",
@@ -17,6 +30,7 @@ export function useLeaveGuard(
   // Arming it renders the whole navigator, which must not hold up the tap that did it.
   const armed = useAfterPaint(guarded) === true;
   usePreventRemove(armed, ({ data }) => setHeldBack(data.action));
+  useEffect(() => (armed && Platform.OS === "web" ? catchBrowserBack() : undefined), [armed]);
   if (!heldBack) return undefined;
 
   const stay = (): void => setHeldBack(undefined);
