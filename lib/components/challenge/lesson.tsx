@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useMetWord } from "@/lib/hooks/use-met-word";
 import { useWording } from "@/lib/i18n";
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { readingStyle } from "@/lib/theme/metrics";
-import { Card, Column } from "../base/layout";
+import { Icon } from "../base/icon";
+import { Card, Column, flex, Line } from "../base/layout";
 import { AppText } from "../base/text";
 import { Listen } from "../common/listen";
 import { WordEntry } from "../common/word-entry";
@@ -28,10 +30,17 @@ export function Lesson({ question, answer }: Props): ReactElement {
   const met = useMetWord(question.word);
   return (
     <Card gap="s" testID="challenge-lesson">
+      {/* On a small screen the marked options have scrolled away, so the miss comes first. */}
+      <Line>
+        <Icon name="wrong" tone="wrong" />
+        <View style={flex.fill}>
+          <WrongChoice question={question} answer={answer} />
+        </View>
+      </Line>
       <WordEntry word={sense} pattern={met?.pattern}>
         <Listen text={sense.lemma} />
       </WordEntry>
-      <WrongChoice question={question} answer={answer} />
+
       {met && (
         <Column gap="xs">
           <AppText variant="small" tone="muted">
