@@ -49,8 +49,8 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
       />
       <Button
         kind="quiet"
-        label={`${rate}×`}
-        aria-label={`${t("settings.speechRate")}: ${rate}×`}
+        label={t("speech.rate", { rate })}
+        aria-label={`${t("settings.speechRate")}: ${t("speech.rate", { rate })}`}
         onPress={changeRate}
         style={styles.rate}
         testID="speech-rate"

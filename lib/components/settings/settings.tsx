@@ -50,7 +50,7 @@ export function Settings(): ReactElement {
             label={t("settings.speechRate")}
             values={SPEECH_RATES}
             chosen={profile.speechRate}
-            nameOf={(rate) => `${rate}×`}
+            nameOf={(rate) => t("speech.rate", { rate })}
             onChoose={(speechRate) => updateProfile({ speechRate })}
           />
           <ChoiceChips
