@@ -15,9 +15,6 @@ export function TextRun(props: TextRunProps): ReactElement {
       style={inlineStyle}
       role={props.role}
       lang={props.lang}
-      aria-label={props["aria-label"]}
-      aria-hidden={props["aria-hidden"]}
-      aria-live={props["aria-live"]}
       data-testid={props.testID}
       onClick={props.onPress}
     >
