@@ -77,3 +77,8 @@ test("JSON is compressed for a client that accepts it", async () => {
     await (await asking("gzip;q=0")).text(),
   );
 });
+
+test("a reply that gzip would not shrink is sent as it is", async () => {
+  const reply = await api.request("/catalogue?since=999999", { headers: { "Accept-Encoding": "gzip" } });
+  expect([reply.headers.get("Content-Encoding"), (await reply.json()).articles]).toEqual([null, []]);
+});

@@ -12,11 +12,11 @@ const ALLOWED_METHODS = "GET, HEAD, OPTIONS";
 export function createApi(folder: string): Hono {
   const index = JSON.parse(readFileSync(join(folder, "index.json"), "utf8")) as EditionIndex;
   const versions = new Map(index.articles.map(({ id, version }) => [id, String(version)]));
-  const replies = new Map<string, Reply>();
+  const replies = new Map<string | number, Reply>();
 
-  function cached(key: string, prepare: () => Reply): Reply {
-    const reply = replies.get(key) ?? prepare();
-    replies.set(key, reply);
+  function cached(key: string | number, prepare: () => Reply): Reply {
+    let reply = replies.get(key);
+    if (!reply) replies.set(key, (reply = prepare()));
     return reply;
   }
 
@@ -27,7 +27,7 @@ export function createApi(folder: string): Hono {
     const since = Math.min(Number(typed), index.version);
     const prepare = (): Reply =>
       prepareReply(Buffer.from(JSON.stringify(catalogueSince(index, since))), "application/json", REVALIDATE);
-    return cached(`since ${since}`, prepare)(context);
+    return cached(since, prepare)(context);
   }
 
   function article(context: Context, extension: "json" | "zip"): Response {

@@ -29,14 +29,17 @@ export function prepareReply(
     "X-Content-Type-Options": "nosniff",
     [CHECKSUM_HEADER]: checksum,
   };
-  const gzipped = type === "application/json" ? gzipSync(body) : undefined;
+  const gzipped = type === "application/json" ? gzipSync(body) : body;
+  const gzipHeaders = { ...headers, "Content-Encoding": "gzip" };
+  // The commonest reply, that nothing is new, would only grow.
+  const shrinks = gzipped.length < body.length;
 
   return ({ req }) => {
     if (req.header("If-None-Match")?.includes(checksum))
-      return new Response(null, { status: 304, headers: { ...validators } });
-    return gzipped && /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(req.header("Accept-Encoding") ?? "")
-      ? new Response(gzipped, { headers: { ...headers, "Content-Encoding": "gzip" } })
-      : new Response(body, { headers: { ...headers } });
+      return new Response(null, { status: 304, headers: validators });
+    return shrinks && /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(req.header("Accept-Encoding") ?? "")
+      ? new Response(gzipped, { headers: gzipHeaders })
+      : new Response(body, { headers });
   };
 }
 
