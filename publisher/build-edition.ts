@@ -51,7 +51,10 @@ export function writeAppPack({ index, articles }: Edition, folder: string): void
   writeFileSync(join(folder, "pack.json"), JSON.stringify(pack));
   writeFileSync(
     join(folder, "pack-words.json"),
-    JSON.stringify(index.articles.map(({ words }) => asciiOnly(JSON.stringify(words)))),
+    JSON.stringify({ words: index.articles.map(({ words }) => asciiOnly(JSON.stringify(words))) }),
   );
-  writeFileSync(join(folder, "pack-texts.json"), JSON.stringify(free.map(({ json }) => asciiOnly(json))));
+  writeFileSync(
+    join(folder, "pack-texts.json"),
+    JSON.stringify({ texts: free.map(({ json }) => asciiOnly(json)) }),
+  );
 }

@@ -49,7 +49,7 @@ test("a bundle holds the article, and has the same bytes in any time zone", () =
 });
 
 test("the app's pack holds every free text and no premium one", () => {
-  const texts: string[] = JSON.parse(readFileSync("generated/pack-texts.json", "utf8"));
+  const { texts }: { texts: string[] } = JSON.parse(readFileSync("generated/pack-texts.json", "utf8"));
   expect(texts.map((json) => JSON.parse(json).id)).toEqual(
     ARTICLES.filter(({ isPremium }) => !isPremium).map(({ id }) => id),
   );

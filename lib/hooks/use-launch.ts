@@ -10,15 +10,17 @@ const BACKGROUND_WORK_AFTER_MS = 600;
 /** Loads what the first screen needs, and starts the rest once that screen is up. */
 export function useLaunch(): StorageStatus["phase"] {
   const [catalogueLoaded, setCatalogueLoaded] = useState(false);
+  // Begun before the first render, so that the disk works meanwhile.
+  const [catalogueLoading] = useState(loadCatalogue);
   const recordsPhase = useStorageStatus((status) => status.phase);
   const phase = catalogueLoaded ? recordsPhase : "loading";
 
   useEffect(() => {
     // Android can rebuild the screens while the stores live on.
     if (useStorageStatus.getState().phase !== "ready") void loadRecords();
-    void loadCatalogue().then(() => setCatalogueLoaded(true));
+    void catalogueLoading.then(() => setCatalogueLoaded(true));
     return watchDevice();
-  }, []);
+  }, [catalogueLoading]);
 
   useEffect(() => {
     if (phase !== "ready") return;

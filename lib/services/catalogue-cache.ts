@@ -1,5 +1,6 @@
-import packTexts from "@/generated/pack-texts.json";
-import packWords from "@/generated/pack-words.json";
+// Unlike a default import, a named one loads its file only on first use.
+import { texts as packTexts } from "@/generated/pack-texts.json";
+import { words as packWords } from "@/generated/pack-words.json";
 import pack from "@/generated/pack.json";
 import { decodeCatalogue, encodeCatalogue, withWordsOnDemand } from "@/lib/rules/catalogue-file";
 import type { Article, ArticleBody, Catalogue, WordSense } from "@/lib/rules/content";
@@ -37,7 +38,9 @@ function dropCatalogue(damage: unknown): void {
 
 /** The newer of the app's own pack and what was cached. A cache that can't be read is only a cache. */
 export async function readCache(): Promise<{ catalogue: Catalogue; stored: StoredVersions }> {
-  const names = (await listFiles().catch(logFailure)) ?? [];
+  const listing = listFiles().catch(logFailure);
+  const packed = packedCatalogue();
+  const names = (await listing) ?? [];
   const cached = names.includes(CATALOGUE_FILE)
     ? await readFile(CATALOGUE_FILE)
         .then((text) => decodeCatalogue(text, dropCatalogue))
@@ -45,7 +48,7 @@ export async function readCache(): Promise<{ catalogue: Catalogue; stored: Store
     : undefined;
   const oldestFirst = [...pack.articles, ...bodyFiles(names)].sort((a, b) => a.version - b.version);
   return {
-    catalogue: cached && cached.version > pack.version ? cached : packedCatalogue(),
+    catalogue: cached && cached.version > pack.version ? cached : packed,
     stored: new Map(oldestFirst.map(({ id, version }) => [id, version])),
   };
 }
