@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { AppText } from "./text";
@@ -46,8 +46,6 @@ export function Meter({
   );
 }
 
-const FIGURE_WIDTH = 78;
-
 export function Figure({
   value,
   label,
@@ -58,7 +56,7 @@ export function Figure({
   testID?: string;
 }): ReactElement {
   return (
-    <View style={[styles.figure, { minWidth: FIGURE_WIDTH * useWindowDimensions().fontScale }]} accessible>
+    <View style={styles.figure} accessible>
       <AppText variant="title" role={undefined} tone="accent" centred testID={testID}>
         {value}
       </AppText>
@@ -90,5 +88,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: "wrap" },
   card: { borderRadius: RADIUS.card, padding: SPACE.l },
   meter: { borderRadius: RADIUS.pill, overflow: "hidden" },
-  figure: { flex: 1, alignSelf: "flex-start" },
+  figure: { flexGrow: 1, flexShrink: 1, alignSelf: "flex-start" },
 });

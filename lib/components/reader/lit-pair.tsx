@@ -9,14 +9,14 @@ import { AppText } from "../base/text";
 
 /** The lit phrase and its partner. It sits outside the scrolled text, where a long sentence can't push it out of view. */
 export function LitPair({ session }: { session: ReadingSession }): ReactElement {
-  const { well } = usePalette();
+  const { tint } = usePalette();
   const pair = useStore(session.view, ({ sheet, selected, phrase }) => {
     const sentence = session.body.sentences[selected];
     if (sheet !== "sentence" || !sentence || !phrase) return undefined;
     return `${piecesText(sentence.en, phrase.en)} = ${piecesText(sentence.tr, phrase.tr)}`;
   });
   return (
-    <View aria-live="polite" style={{ backgroundColor: well }}>
+    <View aria-live="polite" style={{ backgroundColor: tint }}>
       {pair && (
         <AppText variant="small" tone="accent" bold style={styles.pair} testID="phrase-pair">
           {pair}
