@@ -25,7 +25,6 @@ import { useEscape } from "./use-keys";
 import { useSheetMotion } from "./use-sheet-motion";
 
 const HANDLE_HEIGHT = 12;
-
 const ANIMATION = { duration: MOTION_MS.quick, easing: Easing.out(Easing.exp) };
 /** Leaves sideways swipes to the content. */
 const DRAG_FROM: [number, number] = [-10, 10];

@@ -30,7 +30,6 @@ export function AppText({
   return (
     <TextRun
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
-
       style={[styles[variant], ink, bold && styles.bold, centred && styles.centred, style]}
       {...rest}
     />

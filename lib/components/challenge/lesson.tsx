@@ -40,7 +40,6 @@ export function Lesson({ question, answer }: Props): ReactElement {
       <WordEntry word={sense} pattern={met?.pattern}>
         <Listen text={sense.lemma} />
       </WordEntry>
-
       {met && (
         <Column gap="xs">
           <AppText variant="small" tone="muted">

@@ -18,7 +18,14 @@ export function LitPair({ session }: { session: ReadingSession }): ReactElement 
   return (
     <View aria-live="polite" style={{ backgroundColor: tint }}>
       {pair && (
-        <AppText variant="small" tone="accent" bold style={styles.pair} testID="phrase-pair">
+        <AppText
+          variant="small"
+          tone="accent"
+          bold
+          maxFontSizeMultiplier={1.5}
+          style={styles.pair}
+          testID="phrase-pair"
+        >
           {pair}
         </AppText>
       )}

@@ -12,7 +12,6 @@ import { LitPair } from "./lit-pair";
 import { SentenceActions } from "./sentence-actions";
 import { SentenceHeading } from "./sentence-heading";
 import { SheetBody } from "./sheet-body";
-
 import { WordActions } from "./word-panel";
 
 /** The controls stay mounted while the sheet is closed, so opening it draws only the meaning. */
