@@ -28,8 +28,12 @@ export function reviewCard(card: SavedWord, knew: boolean, now: number): SavedWo
   return { ...card, box, dueAt: addDays(now, BOX_DAYS[box]), lastResult: knew ? "knew" : "missed" };
 }
 
+export function isDue({ dueAt }: SavedWord, now: number): boolean {
+  return dueAt <= now;
+}
+
 export function dueCards(cards: Iterable<SavedWord>, now: number): SavedWord[] {
-  return [...cards].filter(({ dueAt }) => dueAt <= now).sort((a, b) => a.dueAt - b.dueAt);
+  return [...cards].filter((card) => isDue(card, now)).sort((a, b) => a.dueAt - b.dueAt);
 }
 
 export function nextDueAt(cards: Iterable<SavedWord>): number | undefined {

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
 import { useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
-import { indexWords, searchWords, WORD_SORTS, type WordSort } from "@/lib/rules/saved-words";
+import { indexWords, isDue, searchWords, WORD_SORTS, type WordSort } from "@/lib/rules/saved-words";
 import { useDevice } from "@/lib/state/device";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
@@ -26,7 +26,7 @@ function renderRow({ item }: { item: SavedWord }): ReactElement {
 function Counts({ words }: { words: ReadonlyMap<string, SavedWord> }): ReactElement {
   const { t } = useWording();
   const now = useWhileFocused(useDevice((device) => device.now));
-  const due = useMemo(() => [...words.values()].filter(({ dueAt }) => dueAt <= now).length, [words, now]);
+  const due = useMemo(() => [...words.values()].filter((word) => isDue(word, now)).length, [words, now]);
   return (
     <AppText variant="small" tone="muted" style={styles.count}>
       {t("words.summary", { saved: words.size, due })}

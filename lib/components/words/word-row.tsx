@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { formatTime, useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
+import { isDue } from "@/lib/rules/saved-words";
 import { useDevice } from "@/lib/state/device";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -27,7 +28,7 @@ const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
 
 export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): ReactElement {
   const { t, language } = useWording();
-  const due = useDevice(({ now }) => word.dueAt <= now);
+  const due = useDevice(({ now }) => isDue(word, now));
   const when = due
     ? t("words.dueNow")
     : t("words.dueOn", { date: formatTime(word.dueAt, language, "short") });
