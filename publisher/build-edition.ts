@@ -1,6 +1,5 @@
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-
 import type { EditionIndex } from "@/lib/rules/edition";
 import { inLibraryOrder } from "@/lib/rules/library-search";
 import type { CompiledArticle } from "./compile-article";

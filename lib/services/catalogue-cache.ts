@@ -39,6 +39,7 @@ function dropCatalogue(damage: unknown): void {
 /** The newer of the app's own pack and what was cached. A cache that can't be read is only a cache. */
 export async function readCache(): Promise<{ catalogue: Catalogue; stored: StoredVersions }> {
   const listing = listFiles().catch(logFailure);
+  // Parsed while the disk is busy.
   const packed = packedCatalogue();
   const names = (await listing) ?? [];
   const cached = names.includes(CATALOGUE_FILE)

@@ -88,6 +88,7 @@ export const ArticleRow = memo(function ArticleRow({
   const palette = usePalette();
   const locked = isLocked(article, usePremium());
   const progress = useRecords((records) => records.progress.get(article.id));
+  // With nothing saved, as at launch, the article's key words stay unparsed.
   const saved = useRecords(
     ({ words }) => words.size && article.words.filter(({ lemma }) => words.has(lemmaKey(lemma))).length,
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-
 import Svg, { Circle } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
@@ -8,7 +7,6 @@ import { useWording } from "@/lib/i18n";
 import { planOf } from "@/lib/rules/records";
 import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
-
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
 import { Card, Column, flex, Line } from "../base/layout";

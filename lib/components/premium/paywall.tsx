@@ -42,6 +42,8 @@ function Offer(): ReactElement {
     if (outcome === "cancelled") goBack();
   }
 
+  const priceOf = ({ period, price }: BillingPlan): string => t(`paywall.${period}.price`, { price });
+
   return (
     <>
       <Body>
@@ -64,7 +66,7 @@ function Offer(): ReactElement {
           chosen={plan}
           onChoose={setPicked}
           nameOf={({ period }) => t(`paywall.${period}.name`)}
-          detailOf={({ period, price }) => t(`paywall.${period}.price`, { price })}
+          detailOf={priceOf}
         />
       </Body>
       <Footer>
@@ -73,11 +75,7 @@ function Offer(): ReactElement {
         )}
         <Button
           // On a small screen the chosen plan can be out of view.
-          label={
-            plan
-              ? `${t("paywall.buy")} · ${t(`paywall.${plan.period}.price`, { price: plan.price })}`
-              : t("paywall.buy")
-          }
+          label={plan ? `${t("paywall.buy")} · ${priceOf(plan)}` : t("paywall.buy")}
           disabled={!plan || state === "busy"}
           onPress={() => plan && void run(() => buyPremium(plan.productId))}
           testID="paywall-buy"

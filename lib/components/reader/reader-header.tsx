@@ -29,6 +29,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
   const { t } = useWording();
   const playing = useStore(session.view, (view) => view.playing);
   const rate = useRecords((records) => profileOf(records).speechRate);
+  const rateName = t("speech.rate", { rate });
   const play = (): void =>
     playFrom(session, session.view.getState().spoken ?? session.placeToPlay(), reportSpeechFailure);
 
@@ -49,8 +50,8 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
       />
       <Button
         kind="quiet"
-        label={t("speech.rate", { rate })}
-        aria-label={`${t("settings.speechRate")}: ${t("speech.rate", { rate })}`}
+        label={rateName}
+        aria-label={`${t("settings.speechRate")}: ${rateName}`}
         onPress={changeRate}
         style={styles.rate}
         testID="speech-rate"

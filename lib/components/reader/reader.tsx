@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";

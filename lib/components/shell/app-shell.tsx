@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
-
 import { useLaunch } from "@/lib/hooks/use-launch";
 import { DEVICE_LANGUAGE, i18n, remembering, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
