@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { BROWSER } from "./scripts/browser";
 
-const PORT = "8790";
+const PORT = process.env.TEST_PORT ?? "8790";
 
 export default defineConfig({
   testDir: "e2e",

@@ -1,11 +1,9 @@
-import type { KeyWord, Question, Sentence } from "@/lib/rules/content";
+import { GAP_MARK, type KeyWord, type Question, type Sentence } from "@/lib/rules/content";
 import { fold, rangesOverlap, wordsOf } from "@/lib/rules/text";
 import { findKeyWordSpans } from "./key-word-spans";
 import { linkPhrases } from "./phrase-markup";
 import { AuthoringError, type FieldPath, type Finding } from "./problem";
 import { ANSWER_LETTERS, type ArticleSource, type KeyWordSource, type QuestionSource } from "./source-schema";
-
-const GAP_MARK = "____";
 
 export type CompiledArticle = {
   source: ArticleSource;
@@ -103,6 +101,7 @@ export function compileArticle(source: ArticleSource): { article: CompiledArticl
           index: sentences.length,
           paragraph,
           ...linkPhrases(en, tr),
+          words: [],
           ...tagged,
         };
       });

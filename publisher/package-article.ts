@@ -20,7 +20,7 @@ export function packageArticle(
   version: number,
 ): PackagedArticle {
   const { id, level, position, title, topic } = source;
-  const body: ArticleBody = { id, version, sentences, keyWords, questions };
+  const body: ArticleBody = { id, version, sentences, keyWords, questions, drills: [], senses: [] };
   const json = JSON.stringify(body);
   const bundle = zipSync({ [BUNDLE_ENTRY]: Buffer.from(json) }, { mtime: ZIP_DATE });
   const entry: Article = {

@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { EXAM_TAGS, LEVELS, PARTS_OF_SPEECH, STRUCTURES, TOPICS } from "./taxonomy";
+import { glossSchema } from "./dictionary";
+import { DRILL_KINDS, EXAM_TAGS, LEVELS, PARTS_OF_SPEECH, SKILLS, STRUCTURES, TOPICS } from "./taxonomy";
 
 export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
@@ -21,6 +22,10 @@ const phraseSchema = v.object({
 });
 export type Phrase = v.InferOutput<typeof phraseSchema>;
 
+const wordSchema = v.object({ spans: v.array(textRangeSchema), senseId: v.string() });
+/** A word or a fixed phrase of a sentence. "carried the test out" has two spans. */
+export type Word = v.InferOutput<typeof wordSchema>;
+
 const sentenceSchema = v.object({
   id: v.string(),
   articleId: v.string(),
@@ -29,6 +34,7 @@ const sentenceSchema = v.object({
   en: v.string(),
   tr: v.string(),
   phrases: v.array(phraseSchema),
+  words: v.optional(v.array(wordSchema), []),
   note: v.optional(v.object({ structure: v.picklist(STRUCTURES), text: v.string() })),
 });
 export type Sentence = v.InferOutput<typeof sentenceSchema>;
@@ -48,31 +54,61 @@ const keyWordSchema = v.object({
   ...wordSenseSchema.entries,
   id: v.string(),
   articleId: v.string(),
+  senseId: v.optional(v.string()),
   example: v.string(),
+  exampleTr: v.optional(v.string()),
   pattern: v.optional(v.string()),
   sentenceIndex: countSchema,
   spans: v.array(textRangeSchema),
 });
 export type KeyWord = v.InferOutput<typeof keyWordSchema>;
 
-const questionSchema = v.object({
+const fourTexts = v.pipe(v.array(v.string()), v.length(4));
+const choiceEntries = {
   id: v.string(),
+  prompt: v.string(),
+  options: fourTexts,
+  correctIndex: v.pipe(countSchema, v.maxValue(3)),
+};
+
+export const GAP_MARK = "____";
+
+const questionSchema = v.object({
+  ...choiceEntries,
   articleId: v.string(),
   type: v.picklist(["comprehension", "gap"]),
-  prompt: v.string(),
-  options: v.pipe(v.array(v.string()), v.length(4)),
-  correctIndex: v.pipe(countSchema, v.maxValue(3)),
+  skill: v.optional(v.picklist(SKILLS)),
+  /** For a gap item, the Turkish of the whole right sentence. */
+  promptTr: v.optional(v.string()),
+  optionsTr: v.optional(fourTexts),
+  /** Why each wrong option fails. The right one's is empty. */
+  optionNotes: v.optional(fourTexts),
   explanation: v.string(),
   evidenceSentenceId: v.optional(v.string()),
 });
 export type Question = v.InferOutput<typeof questionSchema>;
 
+const drillSchema = v.object({
+  ...choiceEntries,
+  kind: v.picklist(DRILL_KINDS),
+  optionNotes: fourTexts,
+  /** The whole right sentence, in both languages. */
+  en: v.string(),
+  tr: v.string(),
+  /** Set when the drill is cut from a sentence of its article. */
+  sentenceId: v.optional(v.string()),
+});
+export type Drill = v.InferOutput<typeof drillSchema>;
+
+/** An article downloaded by version 1.0 has no words, senses, drills or option notes. */
 export const articleBodySchema = v.object({
   id: articleIdSchema,
   version: countSchema,
   sentences: v.pipe(v.array(sentenceSchema), v.nonEmpty()),
   keyWords: v.array(keyWordSchema),
   questions: v.array(questionSchema),
+  drills: v.optional(v.array(drillSchema), []),
+  senses: v.optional(v.array(glossSchema), []),
 });
 export type ArticleBody = v.InferOutput<typeof articleBodySchema>;
 

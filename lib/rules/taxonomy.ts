@@ -45,8 +45,37 @@ export const PARTS_OF_SPEECH = [
   "adverb",
   "linker",
   "preposition",
+  "determiner",
+  "pronoun",
+  "auxiliary",
+  "number",
+  "interjection",
+  "affix",
 ] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
+
+export const SKILLS = [
+  "detail",
+  "inference",
+  "main-idea",
+  "purpose",
+  "attitude",
+  "reference",
+  "word-meaning",
+  "not-stated",
+] as const;
+export type Skill = (typeof SKILLS)[number];
+
+export const DRILL_KINDS = [
+  "linker",
+  "preposition",
+  "phrasal-verb",
+  "verb-form",
+  "completion",
+  "to-turkish",
+  "to-english",
+] as const;
+export type DrillKind = (typeof DRILL_KINDS)[number];
 
 export const STRUCTURES = [
   "present-simple",

@@ -1,4 +1,5 @@
-import { buildEdition, writeAppPack, writeServerFiles } from "../build-edition";
+import { buildEdition } from "../build-edition";
+import { writeAppPack, writeServerFiles } from "../write-edition";
 import { LEDGER_FILE, readLedger, updateLedger } from "../ledger";
 import { readLibrary } from "../read-article";
 import { exitOnProblems } from "./exit-on-problems";
