@@ -1,4 +1,4 @@
-import { act, renderRouter } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter } from "expo-router/testing-library";
 import type { Change } from "@/lib/rules/records";
 import { useDevice } from "@/lib/state/device";
 import { useStorageStatus } from "@/lib/state/records";
@@ -23,6 +23,11 @@ Object.assign(jest.requireMock("react-native-reanimated"), {
 /** In steps, since timers set by one render start only after that render. */
 export async function wait(ms: number) {
   for (let step = 0; step < 10; step += 1) await act(() => jest.advanceTimersByTimeAsync(ms / 10));
+}
+
+/** A finger's tap at a place on the screen. A bare `fireEvent.press` has no place, like a screen reader's. */
+export function touch(element: Parameters<typeof fireEvent.press>[0], pageX = 200, pageY = 700) {
+  fireEvent.press(element, { nativeEvent: { pageX, pageY, timestamp: Date.now() } });
 }
 
 /** The whole app on fake timers, with no server. */

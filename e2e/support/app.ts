@@ -1,4 +1,5 @@
 import { test as base, expect, type Locator, type Page } from "@playwright/test";
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@/lib/components/base/tap-guard";
 import type { ArticleBody } from "@/lib/rules/content";
 import type { Change } from "@/lib/rules/records";
 import { createSite } from "@/server/site";
@@ -23,8 +24,40 @@ export class App {
     return this.page.getByRole("button", { name, exact: true }).filter({ visible: true });
   }
 
+  /** A deliberate tap. The app ignores one that follows another at once in the same place. */
+  async press(control: Locator) {
+    await control.hover();
+    await control
+      .evaluate(
+        (element, { ms, reach }) => {
+          const last = (window as { lastClick?: MouseEvent }).lastClick;
+          const { x, y, width, height } = element.getBoundingClientRect();
+          const near = last && Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y) < 2 * reach;
+          return near ? last.timeStamp + ms - performance.now() : 0;
+        },
+        { ms: DOUBLE_TAP_MS, reach: DOUBLE_TAP_REACH },
+      )
+      .then((left) => this.page.waitForTimeout(Math.max(0, left)));
+    await control.click();
+  }
+
   async tap(...testIds: string[]) {
-    for (const testId of testIds) await this.id(testId).first().click();
+    for (const testId of testIds) await this.press(this.id(testId).first());
+  }
+
+  /** Two taps in one place. The times are the touches' own, so a busy machine doesn't pull them apart. */
+  async doubleTap(control: Locator, gapMs = 200) {
+    await control.hover();
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const input = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const delay of [0, gapMs]) {
+      await this.page.waitForTimeout(delay);
+      const touch = { x: x + width / 2, y: y + height / 2, timestamp: (start + delay) / 1000 };
+      for (const type of ["mousePressed", "mouseReleased"] as const)
+        await input.send("Input.dispatchMouseEvent", { type, button: "left", clickCount: 1, ...touch });
+    }
   }
 
   /** Opens an address as an onboarded learner with these records. A reload keeps what has been stored since. */
@@ -125,6 +158,7 @@ export const test = base.extend<{ app: App; standIn: StandIn }>({
   app: async ({ page }, run) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
+    await page.addInitScript('addEventListener("click", (event) => (window.lastClick = event), true)');
     await run(new App(page));
     expect(errors).toEqual([]);
   },

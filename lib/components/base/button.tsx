@@ -11,13 +11,26 @@ import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
 import { flex } from "./layout";
+import { useTapGuard, type TapGuardProps } from "./tap-guard";
 import { AppText } from "./text";
 
-type TouchProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
+type TouchProps = Omit<PressableProps, "style"> &
+  TapGuardProps & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
 
-/** Anything that can be tapped: it has a role, and dims under the finger. */
-export function Touch({ style, ...rest }: TouchProps): ReactElement {
-  return <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...rest} />;
+/** Anything that can be tapped: it has a role, dims under the finger, and ignores a tap meant for what was there before. */
+export function Touch({ style, subject, sudden, onPress, ...rest }: TouchProps): ReactElement {
+  // React and the lists reuse a mounted control for another job, which shows in its id or label.
+  const isMeant = useTapGuard({ subject: subject ?? rest.testID ?? rest["aria-label"], sudden });
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (isMeant(event)) onPress?.(event);
+      }}
+      {...rest}
+    />
+  );
 }
 
 const KINDS = {
@@ -35,6 +48,7 @@ export function Button({ label, icon, kind = "primary", style, ...rest }: Button
   const { fill, ink } = KINDS[kind];
   return (
     <Touch
+      subject={rest.testID ?? label}
       style={[
         styles.button,
         fill && { backgroundColor: palette[fill] },

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router, useIsFocused, useNavigation } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
 import { Column, flex, Line } from "./layout";
+import { ScreenOnTopContext } from "./tap-guard";
 import { AppText } from "./text";
 import { useKeys } from "./use-keys";
 
@@ -26,6 +27,7 @@ type ScreenProps = PropsWithChildren<{
 export function Screen({ tone = "page", inTabs, onInteraction, children }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const navigation = useNavigation();
   useKeys(onInteraction);
   function noteTouch(): boolean {
     onInteraction?.();
@@ -41,7 +43,7 @@ export function Screen({ tone = "page", inTabs, onInteraction, children }: Scree
         style={[flex.fill, flex.clipped, { marginTop: top, marginBottom: inTabs ? 0 : bottom }]}
         onStartShouldSetResponderCapture={noteTouch}
       >
-        {children}
+        <ScreenOnTopContext value={() => navigation.isFocused()}>{children}</ScreenOnTopContext>
       </View>
     </KeyboardAvoidingView>
   );

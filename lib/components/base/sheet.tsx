@@ -20,6 +20,7 @@ import { usePalette } from "@/lib/theme/palette";
 import { IconAction } from "./button";
 import { flex, Line } from "./layout";
 import { Footer } from "./screen";
+import { acceptTap } from "./tap-guard";
 import { AppText } from "./text";
 import { useEscape } from "./use-keys";
 import { useSheetMotion } from "./use-sheet-motion";
@@ -133,7 +134,7 @@ export function ModalSheet({
       >
         <Pressable
           style={[flex.fill, { backgroundColor: scrim }]}
-          onPress={onClose}
+          onPress={(event) => acceptTap("scrim", event) && onClose()}
           aria-hidden
           tabIndex={-1}
         />

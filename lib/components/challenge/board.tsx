@@ -102,7 +102,13 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
       </ScrollView>
       {lesson && (
         <Footer>
-          <Button label={t("common.next")} onPress={onNext} ref={takeFocus} testID="challenge-next" />
+          <Button
+            label={t("common.next")}
+            onPress={onNext}
+            sudden={lesson.choice === undefined}
+            ref={takeFocus}
+            testID="challenge-next"
+          />
         </Footer>
       )}
     </>

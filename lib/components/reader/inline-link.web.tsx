@@ -1,4 +1,5 @@
 import type { CSSProperties, ReactElement, SyntheticEvent } from "react";
+import { acceptTap } from "../base/tap-guard";
 import type { InlineLinkProps } from "./inline-link-props";
 
 /** A plain span: it takes the keyboard, which a nested Text does not, and draws several times faster. */
@@ -13,7 +14,7 @@ export function InlineLink({
   function press(event: SyntheticEvent): void {
     event.preventDefault();
     event.stopPropagation();
-    onPress();
+    if (acceptTap("text", event)) onPress();
   }
   return (
     <span
