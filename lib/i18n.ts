@@ -41,7 +41,7 @@ export function formatTime(time: number, language: string, format: keyof typeof 
 }
 
 /** A list asks for the same few strings on every row, and each look-up is slow. */
-export function remembering(t: TFunction): TFunction {
+export function withCachedStrings(t: TFunction): TFunction {
   const strings: Record<string, string> = {};
   return ((...question: Parameters<TFunction>) =>
     (strings[JSON.stringify(question)] ??= t(...question))) as TFunction;

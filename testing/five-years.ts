@@ -1,5 +1,5 @@
 import { addDays } from "@/lib/rules/days";
-import { applyChanges, NO_RECORDS, ONLY, type Change, type SavedWord } from "@/lib/rules/records";
+import { applyChanges, NO_RECORDS, SINGLE_ROW, type Change, type SavedWord } from "@/lib/rules/records";
 import { newBadges } from "@/lib/rules/achievements";
 import { totalsFromHistory } from "@/lib/rules/study-changes";
 import { hasRead, onboarded, savedWords, studied } from "./learner";
@@ -60,6 +60,6 @@ export function fiveYears(now: number = Date.now()): Change[] {
     );
 
   const rows = [onboarded(), ...words, ...attempts, ...sessions, ...progress];
-  rows.push({ table: "totals", key: ONLY, row: totalsFromHistory(applyChanges(NO_RECORDS, rows)) });
+  rows.push({ table: "totals", key: SINGLE_ROW, row: totalsFromHistory(applyChanges(NO_RECORDS, rows)) });
   return [...rows, ...newBadges(applyChanges(NO_RECORDS, rows), now - 864e5)];
 }

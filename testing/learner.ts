@@ -3,7 +3,7 @@ import { dayOf } from "@/lib/rules/days";
 import { bucketOf, encodeBucket } from "@/lib/rules/record-layout";
 import {
   NO_RECORDS,
-  ONLY,
+  SINGLE_ROW,
   profileOf,
   type ArticleProgress,
   type Change,
@@ -14,7 +14,11 @@ import { lemmaKey, meetWord, newCard } from "@/lib/rules/saved-words";
 import { readingChanges, type OpenArticle } from "@/lib/rules/study-changes";
 
 export function onboarded(profile: Partial<Profile> = {}): Change {
-  return { table: "profile", key: ONLY, row: { ...profileOf(NO_RECORDS), onboarded: true, ...profile } };
+  return {
+    table: "profile",
+    key: SINGLE_ROW,
+    row: { ...profileOf(NO_RECORDS), onboarded: true, ...profile },
+  };
 }
 
 export function subscribed(): Change {
@@ -24,7 +28,7 @@ export function subscribed(): Change {
     expiresAt: Date.now() + 86_400_000,
     checkedAt: 0,
   };
-  return { table: "entitlement", key: ONLY, row };
+  return { table: "entitlement", key: SINGLE_ROW, row };
 }
 
 export function savedWords(

@@ -102,27 +102,27 @@ export const ROW_SCHEMAS = {
 };
 
 export type Table = keyof typeof ROW_SCHEMAS;
-export type Row<Name extends Table> = v.InferOutput<(typeof ROW_SCHEMAS)[Name]>;
+export type RowOf<Name extends Table> = v.InferOutput<(typeof ROW_SCHEMAS)[Name]>;
 export const TABLES = Object.keys(ROW_SCHEMAS) as Table[];
 
-export type Profile = Row<"profile">;
-export type DailyPlan = Row<"plan">;
-export type Entitlement = Row<"entitlement">;
-export type Totals = Row<"totals">;
-export type ArticleProgress = Row<"progress">;
+export type Profile = RowOf<"profile">;
+export type DailyPlan = RowOf<"plan">;
+export type Entitlement = RowOf<"entitlement">;
+export type Totals = RowOf<"totals">;
+export type ArticleProgress = RowOf<"progress">;
 export type ArticleStatus = ArticleProgress["status"];
-export type SavedWord = Row<"words">;
-export type Recall = Row<"recall">;
-export type Attempt = Row<"attempts">;
+export type SavedWord = RowOf<"words">;
+export type Recall = RowOf<"recall">;
+export type Attempt = RowOf<"attempts">;
 
 /** Everything known about the learner, by table and key. */
-export type Records = { [Name in Table]: ReadonlyMap<string, Row<Name>> };
+export type Records = { [Name in Table]: ReadonlyMap<string, RowOf<Name>> };
 
 /** A row to store, or with no row, a key to delete. */
-export type Change = { [Name in Table]: { table: Name; key: string; row?: Row<Name> } }[Table];
+export type Change = { [Name in Table]: { table: Name; key: string; row?: RowOf<Name> } }[Table];
 
 /** The key in tables that hold one row. */
-export const ONLY = "only";
+export const SINGLE_ROW = "only";
 
 export const NO_RECORDS = Object.fromEntries(TABLES.map((table) => [table, new Map()])) as unknown as Records;
 
@@ -146,15 +146,15 @@ export const NO_TOTALS: Totals = {
 };
 
 export function profileOf({ profile }: Pick<Records, "profile">): Profile {
-  return profile.get(ONLY) ?? DEFAULT_PROFILE;
+  return profile.get(SINGLE_ROW) ?? DEFAULT_PROFILE;
 }
 
 export function planOf({ plan }: Pick<Records, "plan">): DailyPlan {
-  return plan.get(ONLY) ?? DEFAULT_PLAN;
+  return plan.get(SINGLE_ROW) ?? DEFAULT_PLAN;
 }
 
 export function totalsOf({ totals }: Pick<Records, "totals">): Totals {
-  return totals.get(ONLY) ?? NO_TOTALS;
+  return totals.get(SINGLE_ROW) ?? NO_TOTALS;
 }
 
 /** Untouched tables keep their identity, so screens that show them do not render again. */

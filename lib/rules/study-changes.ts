@@ -2,7 +2,7 @@ import type { Article, ArticleBody } from "./content";
 import { dayOf, splitAtMidnight, type Stretch } from "./days";
 import {
   NO_TOTALS,
-  ONLY,
+  SINGLE_ROW,
   totalsOf,
   type ArticleProgress,
   type Attempt,
@@ -58,7 +58,7 @@ export function attemptChanges(records: Records, attempt: Attempt): Change[] {
     { table: "attempts", key: attempt.id, row: attempt },
     {
       table: "totals",
-      key: ONLY,
+      key: SINGLE_ROW,
       row: totalsWith(totalsOf(records), attempt, records.attempts.get(attempt.id)),
     },
   ];
@@ -109,7 +109,7 @@ export function studyTimeChanges(records: Records, studied: Stretch, newId: () =
   });
   return [
     ...sessions,
-    { table: "totals", key: ONLY, row: { ...totals, seconds: totals.seconds + secondsIn(studied) } },
+    { table: "totals", key: SINGLE_ROW, row: { ...totals, seconds: totals.seconds + secondsIn(studied) } },
   ];
 }
 

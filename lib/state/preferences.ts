@@ -1,5 +1,5 @@
 import type { GoalName } from "@/lib/rules/form-input";
-import { ONLY, planOf, profileOf, type Profile } from "@/lib/rules/records";
+import { SINGLE_ROW, planOf, profileOf, type Profile } from "@/lib/rules/records";
 import type { Reminder, ReminderOutcome } from "@/lib/rules/reminder";
 import { logFailure } from "@/lib/services/log";
 import { cancelReminder, scheduleReminder } from "@/lib/services/reminders";
@@ -8,13 +8,13 @@ import { commit, resetRecords } from "./records";
 export type Goals = Partial<Record<GoalName, number>>;
 
 export function updateProfile(update: Partial<Profile>): void {
-  commit((records) => [{ table: "profile", key: ONLY, row: { ...profileOf(records), ...update } }]);
+  commit((records) => [{ table: "profile", key: SINGLE_ROW, row: { ...profileOf(records), ...update } }]);
 }
 
 export function finishOnboarding(choices: Pick<Profile, "exam" | "level">, goals: Goals): void {
   commit((records, now) => [
-    { table: "profile", key: ONLY, row: { ...profileOf(records), ...choices, onboarded: true } },
-    { table: "plan", key: ONLY, row: { ...planOf(records), ...goals, updatedAt: now } },
+    { table: "profile", key: SINGLE_ROW, row: { ...profileOf(records), ...choices, onboarded: true } },
+    { table: "plan", key: SINGLE_ROW, row: { ...planOf(records), ...goals, updatedAt: now } },
   ]);
 }
 
@@ -30,7 +30,7 @@ export async function savePlan(goals: Goals, reminder?: Reminder): Promise<PlanO
   });
   const reminderTime = outcome === "set" ? reminder?.time : undefined;
   commit((records, now) => [
-    { table: "plan", key: ONLY, row: { ...planOf(records), ...goals, reminderTime, updatedAt: now } },
+    { table: "plan", key: SINGLE_ROW, row: { ...planOf(records), ...goals, reminderTime, updatedAt: now } },
   ]);
   return outcome;
 }

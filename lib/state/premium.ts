@@ -1,6 +1,6 @@
 import type { BillingService } from "@/lib/rules/billing";
 import { hasPremium } from "@/lib/rules/recommendations";
-import { ONLY, type Entitlement } from "@/lib/rules/records";
+import { SINGLE_ROW, type Entitlement } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
 import { sandboxBilling } from "@/lib/services/sandbox-billing";
 import { useDevice } from "./device";
@@ -12,7 +12,7 @@ export const billing: BillingService = sandboxBilling;
 export type BillingOutcome = "unlocked" | "cancelled" | "nothing" | "offline" | "failed";
 
 export function usePremium(): boolean {
-  const entitlement = useRecords((records) => records.entitlement.get(ONLY));
+  const entitlement = useRecords((records) => records.entitlement.get(SINGLE_ROW));
   return useDevice(({ now }) => hasPremium(entitlement, now));
 }
 
@@ -21,7 +21,7 @@ async function askStore(question: () => Promise<Entitlement | "cancelled">): Pro
   try {
     const entitlement = await question();
     if (entitlement === "cancelled") return entitlement;
-    commit(() => [{ table: "entitlement", key: ONLY, row: entitlement }]);
+    commit(() => [{ table: "entitlement", key: SINGLE_ROW, row: entitlement }]);
     return entitlement.premium ? "unlocked" : "nothing";
   } catch (error) {
     logFailure(error);
@@ -39,5 +39,5 @@ export function restorePremium(): Promise<BillingOutcome> {
 
 /** Picks up a renewal or a lapse. Someone who has not bought on this install uses Restore. */
 export async function recheckPremium(): Promise<void> {
-  if (useRecords.getState().entitlement.has(ONLY)) await askStore(() => billing.getEntitlement());
+  if (useRecords.getState().entitlement.has(SINGLE_ROW)) await askStore(() => billing.getEntitlement());
 }

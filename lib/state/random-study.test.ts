@@ -95,7 +95,7 @@ test("3,000 random actions, with restarts, midnights and a failing disk, keep th
       if (failing && random() < 0.5) throw new Error("full");
     };
     await pick(actions)();
-    await app.store();
+    await app.writeRecords();
     if (!failing && random() < 0.01) app = await launch();
     if (step % 10 !== 0) continue;
 

@@ -1,4 +1,4 @@
-import { ONLY, profileOf, TABLES, totalsOf } from "@/lib/rules/records";
+import { SINGLE_ROW, profileOf, TABLES, totalsOf } from "@/lib/rules/records";
 import { meetWord } from "@/lib/rules/saved-words";
 import { upgradeBuckets } from "@/lib/services/record-upgrades";
 import { device, wipeDevice } from "@/testing/fakes/device";
@@ -32,7 +32,7 @@ test("records saved in format 1 open whole", async () => {
 
   // Each row must still be looked for where format 1 put it.
   for (const { lemma } of app.useRecords.getState().words.values()) app.removeWord(lemma);
-  await app.store();
+  await app.writeRecords();
   expect((await launch()).useRecords.getState().words.size).toBe(0);
 });
 
@@ -56,7 +56,7 @@ test("a kill at any write keeps everything from before that action", async () =>
         if (killed) throw new Error("killed");
       };
       await act(app);
-      await app.store();
+      await app.writeRecords();
       device.beforeWrite = undefined;
       kills += Number(killed);
 
@@ -79,7 +79,7 @@ test("one corrupt word costs only that word, is set aside and is reported once",
   wipeDevice({ ...stored, "reading:v1:words:7": [damaged, ...rest].join("\n") });
 
   const app = await launch();
-  await app.store();
+  await app.writeRecords();
   expect([app.useRecords.getState().words.size, app.useStorageStatus.getState().setAside]).toEqual([4999, 1]);
   expect(
     [...device.storage].filter(([key]) => key.startsWith("reading:set-aside:")).map(([, text]) => text),
@@ -90,7 +90,11 @@ test("one corrupt word costs only that word, is set aside and is reported once",
 test("a corrupt profile is not taken for a first launch, and corrupt totals are rebuilt", async () => {
   wipeDevice(version1);
   const totals = totalsOf((await launch()).useRecords.getState());
-  wipeDevice({ ...version1, "reading:v1:profile": "{", "reading:v1:totals": `["${ONLY}",{"seconds":-1}]` });
+  wipeDevice({
+    ...version1,
+    "reading:v1:profile": "{",
+    "reading:v1:totals": `["${SINGLE_ROW}",{"seconds":-1}]`,
+  });
   const app = await launch();
   expect([profileOf(app.useRecords.getState()).onboarded, totalsOf(app.useRecords.getState())]).toEqual([
     true,
@@ -106,12 +110,12 @@ test("full storage is reported, and the next write that works makes it good", as
     throw new Error("database or disk is full");
   };
   await app.saveWord(word);
-  await app.store();
+  await app.writeRecords();
   expect(app.useStorageStatus.getState().writeFailed).toBe(true);
 
   device.beforeWrite = undefined;
   app.updateProfile({ level: "C1" });
-  await app.store();
+  await app.writeRecords();
   expect(app.useStorageStatus.getState().writeFailed).toBe(false);
   expect([...(await launch()).useRecords.getState().words.keys()]).toEqual([word.lemma]);
 });
@@ -150,7 +154,7 @@ test("five years of heavy use fit Android's limits, and a save rewrites one shar
   const written: string[] = [];
   device.beforeWrite = (key) => written.push(key);
   await app.saveWord(word);
-  await app.store();
+  await app.writeRecords();
   expect(written).toEqual([expect.stringMatching(/^reading:v1:words:\d+$/)]);
 });
 

@@ -5,7 +5,7 @@ import { monthBucket, tableOf, type Bucket } from "@/lib/rules/record-layout";
 import {
   applyChanges,
   NO_RECORDS,
-  ONLY,
+  SINGLE_ROW,
   profileOf,
   TABLES,
   type Change,
@@ -45,7 +45,7 @@ let wordBuckets: Bucket[] = [];
 let wordsLoading: Promise<void> | undefined;
 
 /** With no changes, tries again whatever is still unsaved. */
-export async function store(changes: readonly Change[] = [], tidy?: readonly Bucket[]): Promise<void> {
+export async function writeRecords(changes: readonly Change[] = [], tidy?: readonly Bucket[]): Promise<void> {
   try {
     const found = await storeChanges(changes, tidy);
     const { setAside, writeFailed } = useStorageStatus.getState();
@@ -66,12 +66,12 @@ export function commit(changesFor: (records: Records, now: number) => Change[]):
   useRecords.setState(applyChanges(changed, badges));
   // A word saved this instant must already count as due.
   useDevice.setState({ now });
-  void store([...changes, ...badges]);
+  void writeRecords([...changes, ...badges]);
 }
 
 function withRows(records: Records, stored: readonly StoredBucket[]): Records {
   const damaged = stored.filter(({ unreadable }) => unreadable.length > 0).map(({ bucket }) => bucket);
-  if (damaged.length > 0) void store([], damaged);
+  if (damaged.length > 0) void writeRecords([], damaged);
   return applyChanges(
     records,
     stored.flatMap(({ rows }) => rows),
@@ -102,19 +102,19 @@ export async function loadRecords(): Promise<void> {
     const records = withRows(NO_RECORDS, await readBuckets(needed));
 
     const repairs: Change[] = [];
-    if (buckets.length > 0 && !records.profile.has(ONLY)) {
-      repairs.push({ table: "profile", key: ONLY, row: { ...profileOf(records), onboarded: true } });
+    if (buckets.length > 0 && !records.profile.has(SINGLE_ROW)) {
+      repairs.push({ table: "profile", key: SINGLE_ROW, row: { ...profileOf(records), onboarded: true } });
     }
-    if (history.length > 0 && !records.totals.has(ONLY)) {
+    if (history.length > 0 && !records.totals.has(SINGLE_ROW)) {
       repairs.push({
         table: "totals",
-        key: ONLY,
+        key: SINGLE_ROW,
         row: totalsFromHistory(withRows(NO_RECORDS, await readBuckets(history))),
       });
     }
     useRecords.setState(applyChanges(records, repairs));
     useStorageStatus.setState({ phase: "ready", wordsLoaded: false });
-    await store(repairs);
+    await writeRecords(repairs);
   } catch (error) {
     stopLoading(error);
   }

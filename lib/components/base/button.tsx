@@ -75,7 +75,7 @@ export function IconAction({ label, icon, tone, style, ...rest }: IconActionProp
   );
 }
 
-export function LinkLine({
+export function LinkRow({
   label,
   icon,
   ...rest

@@ -4,7 +4,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "./button";
 import { Icon } from "./icon";
-import { Column, flex, Line } from "./layout";
+import { Column, flex, Row } from "./layout";
 import { AppText } from "./text";
 
 export type ChoiceProps<Value> = {
@@ -39,7 +39,7 @@ export function ChoiceChips<Value>(props: ChoiceProps<Value>): ReactElement {
   return (
     <Column>
       <AppText bold>{props.label}</AppText>
-      <Line wrap gap="xs" role="radiogroup" aria-label={props.label}>
+      <Row wrap gap="xs" role="radiogroup" aria-label={props.label}>
         <Radios
           {...props}
           look={(value, isChosen) => ({
@@ -50,7 +50,7 @@ export function ChoiceChips<Value>(props: ChoiceProps<Value>): ReactElement {
             children: <AppText tone={isChosen ? "onAccent" : "text"}>{props.nameOf(value)}</AppText>,
           })}
         />
-      </Line>
+      </Row>
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction, Touch } from "./button";
 import { Icon, type IconName } from "./icon";
-import { Line } from "./layout";
+import { Row } from "./layout";
 import { AppText } from "./text";
 
 const MAX_QUERY_LENGTH = 100;
@@ -18,8 +18,8 @@ export function FilterDock({ label, query, onQuery, children }: Props): ReactEle
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Line style={[styles.dock, { borderColor: palette.line }]}>
-      <Line
+    <Row style={[styles.dock, { borderColor: palette.line }]}>
+      <Row
         gap="xs"
         style={[
           styles.pill,
@@ -45,9 +45,9 @@ export function FilterDock({ label, query, onQuery, children }: Props): ReactEle
         {query !== "" && (
           <IconAction icon="close" tone="muted" label={t("common.clearSearch")} onPress={() => onQuery("")} />
         )}
-      </Line>
+      </Row>
       {children}
-    </Line>
+    </Row>
   );
 }
 

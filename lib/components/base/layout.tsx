@@ -10,8 +10,8 @@ export function Column({ gap = "s", style, ...rest }: BoxProps): ReactElement {
   return <View style={[{ gap: SPACE[gap] }, style]} {...rest} />;
 }
 
-export function Line({ gap = "s", wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
-  return <View style={[styles.line, { gap: SPACE[gap] }, wrap && styles.wrap, style]} {...rest} />;
+export function Row({ gap = "s", wrap, style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
+  return <View style={[styles.row, { gap: SPACE[gap] }, wrap && styles.wrap, style]} {...rest} />;
 }
 
 export function Card({ gap = "m", tone = "card", style, ...rest }: BoxProps & { tone?: Tone }): ReactElement {
@@ -84,7 +84,7 @@ export const flex = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
   card: { borderRadius: RADIUS.card, padding: SPACE.l },
   meter: { borderRadius: RADIUS.pill, overflow: "hidden" },

@@ -2,9 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/lib/theme/metrics";
-import { useAfterPaint } from "./use-after-paint";
 
-const ROWS_IN_VIEW = 5;
 const KEEP_OFFSET = { disabled: true };
 
 function Gap(): ReactElement {
@@ -14,16 +12,9 @@ function Gap(): ReactElement {
 /** A virtualised list of cards. It returns to the top when `question`, such as a search, changes. */
 export function LongList<Item>({
   question,
-  data,
   ...rest
 }: FlashListProps<Item> & { question: string }): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
-  // For one frame after the question changes, only the rows in view change with it.
-  const answered = useAfterPaint(question) === question;
-  const before = useAfterPaint(data) ?? [];
-  const rows = answered
-    ? data
-    : data && [...data.slice(0, ROWS_IN_VIEW), ...before.slice(ROWS_IN_VIEW, data.length)];
   const scrolled = useRef(false);
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -35,7 +26,6 @@ export function LongList<Item>({
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
-      data={rows}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       {...rest}
     />

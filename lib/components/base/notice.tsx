@@ -4,7 +4,7 @@ import { useWording } from "@/lib/i18n";
 import { SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
-import { Card, Column, flex, Line } from "./layout";
+import { Card, Column, flex, Row } from "./layout";
 import { AppText } from "./text";
 
 type Props = PropsWithChildren<{ text: string; icon?: IconName; testID?: string }>;
@@ -24,12 +24,12 @@ export function Notice({
       role={problem ? "alert" : "status"}
       testID={testID}
     >
-      <Line>
+      <Row>
         <Icon name={icon ?? (problem ? "warning" : "info")} size={20} tone={problem ? "wrong" : "accent"} />
         <AppText variant="small" tone={problem ? "wrong" : "text"} style={flex.fill}>
           {text}
         </AppText>
-      </Line>
+      </Row>
       {children}
     </Card>
   );

@@ -6,7 +6,7 @@ import { useWording } from "@/lib/i18n";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
-import { Column, flex, Line } from "./layout";
+import { Column, flex, Row } from "./layout";
 import { ScreenOnTopContext } from "./tap-guard";
 import { AppText } from "./text";
 import { useKeys } from "./use-keys";
@@ -55,7 +55,7 @@ type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode }>;
 export function Header({ title, middle, children }: HeaderProps): ReactElement {
   const { t } = useWording();
   return (
-    <Line gap="xs" style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <IconAction icon="back" label={t("common.back")} onPress={goBack} testID="back" />
       <View style={flex.fill}>
         {title ? (
@@ -67,18 +67,18 @@ export function Header({ title, middle, children }: HeaderProps): ReactElement {
         )}
       </View>
       {children ?? <View style={styles.balance} />}
-    </Line>
+    </Row>
   );
 }
 
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <Line gap="xs" style={[styles.header, styles.tabHeader]}>
+    <Row gap="xs" style={[styles.header, styles.tabHeader]}>
       <AppText variant="title" style={flex.fill}>
         {title}
       </AppText>
       {children}
-    </Line>
+    </Row>
   );
 }
 

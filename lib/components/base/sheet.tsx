@@ -11,14 +11,13 @@ import {
   type ReactNode,
 } from "react";
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction } from "./button";
-import { flex, Line } from "./layout";
+import { flex, Row } from "./layout";
 import { Footer } from "./screen";
 import { acceptTap } from "./tap-guard";
 import { AppText } from "./text";
@@ -80,7 +79,7 @@ export function Sheet({ open, height, onClose, children }: SheetProps): ReactEle
 export function SheetHeader({ open, onClose, children }: Omit<SheetProps, "height">): ReactElement {
   const { t } = useWording();
   return (
-    <Line gap="xs" style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       {children}
       <IconAction
         icon="close"
@@ -88,7 +87,7 @@ export function SheetHeader({ open, onClose, children }: Omit<SheetProps, "heigh
         onPress={onClose}
         testID={open ? "sheet-close" : undefined}
       />
-    </Line>
+    </Row>
   );
 }
 
@@ -125,7 +124,7 @@ export function ModalSheet({
 
   return (
     <Portal name={name}>
-      <GestureHandlerRootView
+      <View
         style={StyleSheet.absoluteFill}
         role="dialog"
         aria-modal
@@ -149,7 +148,7 @@ export function ModalSheet({
             {footer && <Footer>{footer}</Footer>}
           </View>
         </Sheet>
-      </GestureHandlerRootView>
+      </View>
     </Portal>
   );
 }

@@ -5,7 +5,7 @@ import { create } from "zustand";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "./button";
-import { Line } from "./layout";
+import { Row } from "./layout";
 import { AppText } from "./text";
 
 const SHOW_MS = { plain: 2500, withAction: 6000 };
@@ -39,7 +39,7 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { top: top + TOUCH_TARGET + SPACE.m }]}>
       {toast && (
-        <Line
+        <Row
           style={[styles.toast, !action && styles.seeThrough, { backgroundColor: palette.text }]}
           testID="toast"
         >
@@ -59,7 +59,7 @@ export function ToastHost(): ReactElement {
               </AppText>
             </Touch>
           )}
-        </Line>
+        </Row>
       )}
     </View>
   );

@@ -12,7 +12,7 @@ import { QUESTION_MS } from "@/lib/rules/challenge/scoring";
 import { RADIUS } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
-import { Line } from "../base/layout";
+import { Row } from "../base/layout";
 import { AppText } from "../base/text";
 
 const URGENT_SECONDS = 5;
@@ -36,12 +36,12 @@ export function SecondsLeft({ running, elapsed }: Props): ReactElement {
 
   const tone = seconds <= URGENT_SECONDS ? "wrong" : "muted";
   return (
-    <Line gap="xs" role="timer" accessible aria-label={t("challenge.secondsLeft", { count: seconds })}>
+    <Row gap="xs" role="timer" accessible aria-label={t("challenge.secondsLeft", { count: seconds })}>
       <Icon name="clock" tone={tone} />
       <AppText bold tone={tone} testID="challenge-seconds">
         {seconds}
       </AppText>
-    </Line>
+    </Row>
   );
 }
 

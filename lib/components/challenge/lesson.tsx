@@ -6,7 +6,7 @@ import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { readingStyle } from "@/lib/theme/metrics";
 import { Icon } from "../base/icon";
-import { Card, Column, flex, Line } from "../base/layout";
+import { Card, Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 import { Listen } from "../common/listen";
 import { WordEntry } from "../common/word-entry";
@@ -31,12 +31,12 @@ export function Lesson({ question, answer }: Props): ReactElement {
   return (
     <Card gap="s" testID="challenge-lesson">
       {/* On a small screen the marked options have scrolled away, so the miss comes first. */}
-      <Line>
+      <Row>
         <Icon name="wrong" tone="wrong" />
         <View style={flex.fill}>
           <WrongChoice question={question} answer={answer} />
         </View>
-      </Line>
+      </Row>
       <WordEntry word={sense} pattern={met?.pattern}>
         <Listen text={sense.lemma} />
       </WordEntry>

@@ -9,13 +9,13 @@ import type { Totals } from "@/lib/rules/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button, IconAction } from "../base/button";
 import { Icon } from "../base/icon";
-import { Card, Column, Figure, flex, Line, Section } from "../base/layout";
+import { Card, Column, Figure, flex, Row, Section } from "../base/layout";
 import { Notice } from "../base/notice";
 import { Body, Footer, Header } from "../base/screen";
 import { AppText } from "../base/text";
 import { openSentence } from "../common/article-links";
 import { NewBadges } from "../common/new-badges";
-import { SaveIcon } from "../common/save-word";
+import { SaveAction } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 import { WrongChoice } from "./lesson";
 
@@ -25,7 +25,7 @@ function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: An
   const mark = answer.right ? "right" : "wrong";
   return (
     <Card style={styles.reviewed} testID="challenge-review">
-      <Line>
+      <Row>
         <View role="img" accessible aria-label={t(`common.${mark}`)}>
           <Icon name={mark} tone={mark} />
         </View>
@@ -42,10 +42,10 @@ function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: An
               onPress={() => openSentence(met.articleId, met.sentenceId)}
               testID="review-sentence"
             />
-            <SaveIcon word={met} />
+            <SaveAction word={met} />
           </View>
         )}
-      </Line>
+      </Row>
     </Card>
   );
 }
@@ -75,11 +75,11 @@ export function ResultView({ round, answers, bestBefore, onStart }: Props): Reac
             centred
             testID="challenge-score"
           >{`${score.correct}/${answers.length}`}</AppText>
-          <Line wrap>
+          <Row wrap>
             <Figure value={String(score.points)} label={t("challenge.points")} />
             <Figure value={String(score.longestStreak)} label={t("challenge.longestStreak")} />
             <Figure value={t("challenge.seconds", { seconds: average })} label={t("challenge.averageTime")} />
-          </Line>
+          </Row>
           {timed && score.correct > 0 && beats(score, bestBefore) && (
             <Notice icon="points" text={t("challenge.newBest")} />
           )}
@@ -93,7 +93,7 @@ export function ResultView({ round, answers, bestBefore, onStart }: Props): Reac
         </Section>
       </Body>
       <Footer>
-        <Line wrap>
+        <Row wrap>
           {missed.length > 0 && (
             <Button
               kind="secondary"
@@ -109,7 +109,7 @@ export function ResultView({ round, answers, bestBefore, onStart }: Props): Reac
             style={flex.share}
             testID="challenge-again"
           />
-        </Line>
+        </Row>
       </Footer>
     </>
   );

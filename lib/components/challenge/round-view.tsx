@@ -9,7 +9,7 @@ import { totalsOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Icon } from "../base/icon";
-import { Column, flex, Line } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Header } from "../base/screen";
 import { AppText } from "../base/text";
@@ -43,10 +43,10 @@ export function RoundView({ round, onStart }: Props): ReactElement {
     <>
       <Header title={t(round.mode === "drill" ? "challenge.drill" : "challenge.title")} />
       <Column style={styles.status}>
-        <Line>
+        <Row>
           <View style={[flex.fill, flex.top]}>{timed && <SecondsLeft key={position} {...clock} />}</View>
           <AppText bold testID="challenge-progress">{`${position + 1}/${round.questions.length}`}</AppText>
-          <Line
+          <Row
             gap="xs"
             wrap
             style={styles.score}
@@ -64,8 +64,8 @@ export function RoundView({ round, onStart }: Props): ReactElement {
               {points}
             </AppText>
             <Icon name="points" size={20} tone="accent" />
-          </Line>
-        </Line>
+          </Row>
+        </Row>
         {timed && <TimeBar key={position} {...clock} />}
       </Column>
       {paused ? (

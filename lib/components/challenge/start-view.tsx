@@ -10,7 +10,7 @@ import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
 import { ChoiceList } from "../base/choice";
 import { Icon } from "../base/icon";
-import { Card, Figure, flex, Line, Section } from "../base/layout";
+import { Card, Figure, flex, Row, Section } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Body, Footer, Header } from "../base/screen";
 import { AppText } from "../base/text";
@@ -44,7 +44,7 @@ function History(): ReactElement {
       {recentScores.length > 0 && (
         <Section title={t("challenge.recent")}>
           <Card testID="recent-scores">
-            <Line wrap gap="l">
+            <Row wrap gap="l">
               {[...recentScores].reverse().map((score, at) => (
                 <AppText
                   key={at}
@@ -52,7 +52,7 @@ function History(): ReactElement {
                   tone={at === 0 ? "text" : "muted"}
                 >{`${score}/${ROUND_LENGTH}`}</AppText>
               ))}
-            </Line>
+            </Row>
           </Card>
         </Section>
       )}
@@ -60,14 +60,14 @@ function History(): ReactElement {
         <Section title={t("challenge.hardest")}>
           <Card gap="s" testID="hardest-words">
             {hardest.map(({ lemma, missed }) => (
-              <Line key={lemma} wrap style={flex.apart}>
+              <Row key={lemma} wrap style={flex.apart}>
                 <AppText bold lang="en">
                   {lemma}
                 </AppText>
                 <AppText variant="small" tone="muted">
                   {t("challenge.missed", { count: missed })}
                 </AppText>
-              </Line>
+              </Row>
             ))}
           </Card>
         </Section>
@@ -103,20 +103,20 @@ export function StartView({ pool, articleTitle, timed, onTimed, onStart }: Props
       {header}
       <Body>
         <Card gap="l">
-          <Line gap="m">
+          <Row gap="m">
             <Icon name="challenge" size={32} tone="accent" />
             <AppText style={flex.fill} testID="challenge-source">
               {t(`challenge.source.${pool.source}`, { count: pool.words.length, title: articleTitle })}
             </AppText>
-          </Line>
-          <Line wrap>
+          </Row>
+          <Row wrap>
             <Figure
               value={best ? `${best.correct}/${ROUND_LENGTH}` : "—"}
               label={t("challenge.best")}
               testID="challenge-best"
             />
             <Figure value={best ? String(best.points) : "—"} label={t("challenge.points")} />
-          </Line>
+          </Row>
         </Card>
         <ChoiceList
           label={t("challenge.pace")}

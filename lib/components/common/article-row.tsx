@@ -14,18 +14,18 @@ import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction, Touch } from "../base/button";
 import { Icon, type IconName } from "../base/icon";
-import { Column, flex, Line } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 import { openArticle } from "./article-links";
 
 function Fact({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
   return (
-    <Line gap="xs" style={flex.shrink}>
+    <Row gap="xs" style={flex.shrink}>
       <Icon name={icon} size={16} tone={tone} />
       <AppText variant="small" tone={tone} style={flex.shrink}>
         {text}
       </AppText>
-    </Line>
+    </Row>
   );
 }
 

@@ -7,7 +7,7 @@ import { useDevice } from "@/lib/state/device";
 import { cancelDownloads, download, isCurrent, useDownloads } from "@/lib/state/downloads";
 import { usePremium } from "@/lib/state/premium";
 import { Button } from "../base/button";
-import { Column, flex, Line, Meter } from "../base/layout";
+import { Column, flex, Row, Meter } from "../base/layout";
 import { Notice } from "../base/notice";
 import { AppText } from "../base/text";
 
@@ -33,7 +33,7 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
   if (missing.length === 0) return doneText ? <Notice icon="downloaded" text={doneText} /> : null;
   if (missing.filter(({ id }) => states.has(id)).length > failed) {
     return (
-      <Line>
+      <Row>
         <Column gap="xs" style={flex.fill}>
           <AppText variant="small" testID="download-progress">
             {t("downloads.progress", { done, total: unlocked.length })}
@@ -41,7 +41,7 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
           <Meter fraction={done / unlocked.length} />
         </Column>
         <Button kind="quiet" label={t("common.cancel")} onPress={cancelDownloads} />
-      </Line>
+      </Row>
     );
   }
   if (failed > 0) {

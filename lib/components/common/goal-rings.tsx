@@ -9,7 +9,7 @@ import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statisti
 import { useRecords } from "@/lib/state/records";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
-import { Card, Column, flex, Line } from "../base/layout";
+import { Card, Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 import { MovingArc } from "./moving-arc";
 
@@ -56,17 +56,17 @@ export function GoalRings(): ReactElement {
   const goals = goalsOn(history, useRecords(planOf), useToday());
   return (
     <Card>
-      <Line wrap style={flex.apart}>
+      <Row wrap style={flex.apart}>
         <AppText variant="heading">{t("goals.title")}</AppText>
         <AppText variant="small" tone="muted">
           {t("goals.share", { share: percent(dailyProgress(goals), 1) })}
         </AppText>
-      </Line>
-      <Line wrap style={flex.top}>
+      </Row>
+      <Row wrap style={flex.top}>
         {goals.map((goal) => (
           <Ring key={goal.name} {...goal} />
         ))}
-      </Line>
+      </Row>
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export function SaveButton({ word }: { word: MetWord }): ReactElement {
   );
 }
 
-export function SaveIcon({ word }: { word: MetWord }): ReactElement {
+export function SaveAction({ word }: { word: MetWord }): ReactElement {
   const { t } = useWording();
   const saved = useIsSaved(word.lemma);
   return (

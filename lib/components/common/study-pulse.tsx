@@ -8,7 +8,7 @@ import { studyPulse } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
-import { Card, flex, Line } from "../base/layout";
+import { Card, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 
 const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"] as const;
@@ -38,13 +38,13 @@ export function StudyPulse({ form }: { form: "strip" | "chart" }): ReactElement 
 
   return (
     <Card testID={`pulse-${form}`}>
-      <Line wrap style={flex.apart}>
+      <Row wrap style={flex.apart}>
         <AppText variant="heading">{t("pulse.title")}</AppText>
         <AppText variant="small" tone="muted">
           {t("pulse.regularity", { regularity })}
         </AppText>
-      </Line>
-      <Line gap="xs" style={styles.days}>
+      </Row>
+      <Row gap="xs" style={styles.days}>
         {days.map(({ day, minutes }) => {
           const weekday = t(`weekdays.${WEEKDAYS[new Date(noonOf(day)).getDay()] ?? "sun"}`);
           const filled = form === "strip" && minutes > 0;
@@ -86,7 +86,7 @@ export function StudyPulse({ form }: { form: "strip" | "chart" }): ReactElement 
             </View>
           );
         })}
-      </Line>
+      </Row>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useWording } from "@/lib/i18n";
 import type { WordSense } from "@/lib/rules/content";
-import { Column, flex, Line } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 
 type Props = PropsWithChildren<{ word: WordSense; pattern?: string; example?: string; large?: boolean }>;
@@ -11,16 +11,16 @@ type Props = PropsWithChildren<{ word: WordSense; pattern?: string; example?: st
 export function WordEntry({ word, pattern, example, large, children }: Props): ReactElement {
   const { t } = useWording();
   return (
-    <Line gap="xs" style={flex.top}>
+    <Row gap="xs" style={flex.top}>
       <Column gap="xs" style={flex.fill}>
-        <Line wrap style={styles.headword}>
+        <Row wrap style={styles.headword}>
           <AppText variant={large ? "title" : "body"} bold lang="en" style={flex.shrink}>
             {word.lemma}
           </AppText>
           <AppText variant="small" tone="muted" style={styles.italic}>
             {t(`partsOfSpeech.${word.pos}`)}
           </AppText>
-        </Line>
+        </Row>
         <AppText lang="tr" style={large && styles.largeMeaning}>
           {word.tr}
         </AppText>
@@ -36,7 +36,7 @@ export function WordEntry({ word, pattern, example, large, children }: Props): R
         )}
       </Column>
       {children}
-    </Line>
+    </Row>
   );
 }
 

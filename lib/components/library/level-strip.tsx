@@ -9,7 +9,7 @@ import { useCatalogue } from "@/lib/state/catalogue";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
-import { Column, Line } from "../base/layout";
+import { Column, Row } from "../base/layout";
 import { AppText } from "../base/text";
 import { DownloadAll } from "../common/download-all";
 
@@ -56,11 +56,11 @@ export function LevelStrip({
 }): ReactElement {
   const { t } = useWording();
   return (
-    <Line gap="xs" role="radiogroup" aria-label={t("filters.level")} style={styles.strip}>
+    <Row gap="xs" role="radiogroup" aria-label={t("filters.level")} style={styles.strip}>
       {LEVELS.map((level) => (
         <LevelButton key={level} level={level} chosen={level === chosen} onChoose={onChoose} />
       ))}
-    </Line>
+    </Row>
   );
 }
 

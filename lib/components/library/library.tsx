@@ -17,7 +17,7 @@ import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button, IconAction } from "../base/button";
 import { DockButton, FilterDock } from "../base/filter-dock";
-import { Column, flex, Line } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { LongList } from "../base/long-list";
 import { EmptyState } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
@@ -135,7 +135,7 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
         height={FILTER_SHEET_HEIGHT}
         onClose={() => setFiltering(false)}
         footer={
-          <Line wrap>
+          <Row wrap>
             <Button kind="secondary" label={t("filters.clear")} onPress={clear} style={flex.share} />
             <Button
               label={t("filters.show", { count: shown.length })}
@@ -143,7 +143,7 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
               style={flex.share}
               testID="show-results"
             />
-          </Line>
+          </Row>
         }
       >
         <FilterChoices filters={filters} onChange={setFilters} />

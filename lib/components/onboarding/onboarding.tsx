@@ -8,7 +8,7 @@ import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
 import { ChoiceList } from "../base/choice";
-import { Column, flex, Line, Meter } from "../base/layout";
+import { Column, flex, Row, Meter } from "../base/layout";
 import { Body, Footer, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { useEscape } from "../base/use-keys";
@@ -34,7 +34,7 @@ export function Onboarding(): ReactElement {
 
   return (
     <Screen>
-      <Line
+      <Row
         style={styles.steps}
         accessible
         role="img"
@@ -45,7 +45,7 @@ export function Onboarding(): ReactElement {
             <Meter fraction={Number(at <= position)} />
           </View>
         ))}
-      </Line>
+      </Row>
       <Body key={step}>
         <Column>
           <AppText variant="title">{t(`onboarding.${step}.title`)}</AppText>
@@ -76,7 +76,7 @@ export function Onboarding(): ReactElement {
         {step === "goals" && fields}
       </Body>
       <Footer>
-        <Line wrap>
+        <Row wrap>
           {position > 0 && (
             <Button kind="secondary" label={t("common.back")} onPress={back} style={flex.share} />
           )}
@@ -86,7 +86,7 @@ export function Onboarding(): ReactElement {
             style={flex.share}
             testID="onboarding-next"
           />
-        </Line>
+        </Row>
       </Footer>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { formatTime, useWording } from "@/lib/i18n";
 import type { BillingPlan } from "@/lib/rules/billing";
-import { ONLY } from "@/lib/rules/records";
+import { SINGLE_ROW } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { billing, buyPremium, restorePremium, usePremium, type BillingOutcome } from "@/lib/state/premium";
@@ -10,7 +10,7 @@ import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
 import { ChoiceList } from "../base/choice";
 import { Icon } from "../base/icon";
-import { Card, flex, Line } from "../base/layout";
+import { Card, flex, Row } from "../base/layout";
 import { EmptyState, Notice } from "../base/notice";
 import { Body, Footer, goBack, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
@@ -51,10 +51,10 @@ function Offer(): ReactElement {
         <Card>
           <AppText variant="title">{t("paywall.headline", counts)}</AppText>
           {(["levels", "exam", "offline"] as const).map((benefit) => (
-            <Line key={benefit} style={flex.top}>
+            <Row key={benefit} style={flex.top}>
               <Icon name="check" size={22} tone="accent" />
               <AppText style={flex.fill}>{t(`paywall.benefits.${benefit}`, counts)}</AppText>
-            </Line>
+            </Row>
           ))}
           <AppText variant="small" tone="muted">
             {t("paywall.free", counts)}
@@ -96,7 +96,7 @@ export function Paywall(): ReactElement {
   const { t, language } = useWording();
   const { article } = useLocalSearchParams<{ article?: string }>();
   const premium = usePremium();
-  const expiresAt = useRecords(({ entitlement }) => entitlement.get(ONLY)?.expiresAt);
+  const expiresAt = useRecords(({ entitlement }) => entitlement.get(SINGLE_ROW)?.expiresAt);
   if (premium && article) return <Redirect href={{ pathname: "/article/[id]", params: { id: article } }} />;
 
   return (

@@ -7,7 +7,7 @@ import { useRecords } from "@/lib/state/records";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
-import { Card, Column, flex, Line, Meter, Section } from "../base/layout";
+import { Card, Column, flex, Row, Meter, Section } from "../base/layout";
 import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 
@@ -22,7 +22,7 @@ function Milestone({
   const palette = usePalette();
   const earned = earnedAt !== undefined;
   return (
-    <Line gap="m" style={styles.milestone} accessible>
+    <Row gap="m" style={styles.milestone} accessible>
       <View style={styles.path}>
         <View
           role="img"
@@ -34,18 +34,18 @@ function Milestone({
         {!last && <View style={[styles.link, { backgroundColor: earned ? palette.accent : palette.line }]} />}
       </View>
       <Column gap="xs" style={[flex.fill, !last && styles.spaced]}>
-        <Line wrap style={flex.apart}>
+        <Row wrap style={flex.apart}>
           <AppText bold style={flex.shrink}>
             {t(`badges.${id}.title`)}
           </AppText>
           <AppText variant="small" tone="muted">{`${progress}/${threshold}`}</AppText>
-        </Line>
+        </Row>
         <AppText variant="small" tone="muted">
           {t(`badges.${id}.rule`)}
         </AppText>
         <Meter fraction={progress / threshold} />
       </Column>
-    </Line>
+    </Row>
   );
 }
 
@@ -64,7 +64,7 @@ export function Achievements(): ReactElement {
           <Card testID="archive">
             {earned.length === 0 && <AppText tone="muted">{t("achievements.empty")}</AppText>}
             {earned.map(({ id, earnedAt }) => (
-              <Line key={id} gap="m" accessible>
+              <Row key={id} gap="m" accessible>
                 <Icon name="badge" tone="accent" />
                 <View style={flex.fill}>
                   <AppText bold>{t(`badges.${id}.title`)}</AppText>
@@ -72,7 +72,7 @@ export function Achievements(): ReactElement {
                     {formatTime(earnedAt, language, "long")}
                   </AppText>
                 </View>
-              </Line>
+              </Row>
             ))}
           </Card>
         </Section>

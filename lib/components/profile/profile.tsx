@@ -7,8 +7,8 @@ import { completedArticles, successRate } from "@/lib/rules/statistics";
 import { LEVELS } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useRecords } from "@/lib/state/records";
-import { LinkLine } from "../base/button";
-import { Card, Column, Figure, flex, Line, Meter } from "../base/layout";
+import { LinkRow } from "../base/button";
+import { Card, Column, Figure, flex, Row, Meter } from "../base/layout";
 import { Body, Screen, TabHeader } from "../base/screen";
 import { AppText } from "../base/text";
 import { GoalRings } from "../common/goal-rings";
@@ -25,13 +25,13 @@ function CompletedByLevel(): ReactElement {
         const done = completed.filter((article) => article.level === level).length;
         const total = Math.max(done, articles.filter((article) => article.level === level).length);
         return (
-          <Line key={level} gap="m" accessible testID={`completed-${level}`}>
+          <Row key={level} gap="m" accessible testID={`completed-${level}`}>
             <AppText bold>{level}</AppText>
             <View style={flex.fill}>
               <Meter fraction={done / Math.max(1, total)} />
             </View>
             <AppText variant="small" tone="muted">{`${done}/${total}`}</AppText>
-          </Line>
+          </Row>
         );
       })}
     </Card>
@@ -54,7 +54,7 @@ export function ProfileOverview(): ReactElement {
       <TabHeader title={t("tabs.profile")} />
       <Body>
         <Card>
-          <Line wrap>
+          <Row wrap>
             <Figure value={time} label={t("profile.studyTime")} testID="study-time" />
             <Figure
               value={rate === undefined ? "—" : t("common.percent", { value: rate })}
@@ -62,30 +62,30 @@ export function ProfileOverview(): ReactElement {
               testID="success-rate"
             />
             <Figure value={level} label={t("filters.level")} testID="current-level" />
-          </Line>
+          </Row>
         </Card>
         <GoalRings />
         <StudyPulse form="chart" />
         <Column>
-          <LinkLine
+          <LinkRow
             icon="plan"
             label={t("plan.title")}
             onPress={() => router.push("/plan")}
             testID="open-plan"
           />
-          <LinkLine
+          <LinkRow
             icon="badge"
             label={t("achievements.title")}
             onPress={() => router.push("/achievements")}
             testID="open-achievements"
           />
-          <LinkLine
+          <LinkRow
             icon="premium"
             label={t("paywall.title")}
             onPress={() => router.push("/paywall")}
             testID="open-premium"
           />
-          <LinkLine
+          <LinkRow
             icon="settings"
             label={t("settings.title")}
             onPress={() => router.push("/settings")}

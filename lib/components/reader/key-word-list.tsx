@@ -7,7 +7,7 @@ import { Button } from "../base/button";
 import { Card, Column } from "../base/layout";
 import { Body, Footer, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
-import { SaveIcon } from "../common/save-word";
+import { SaveAction } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 
 export function KeyWordList({ article, body }: OpenArticle): ReactElement {
@@ -23,7 +23,7 @@ export function KeyWordList({ article, body }: OpenArticle): ReactElement {
           {body.keyWords.map((word) => (
             <Card key={word.id}>
               <WordEntry word={word} pattern={word.pattern} example={word.example}>
-                <SaveIcon word={meetWord(word, body.sentences)} />
+                <SaveAction word={meetWord(word, body.sentences)} />
               </WordEntry>
             </Card>
           ))}

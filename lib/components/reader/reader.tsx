@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
@@ -36,12 +35,10 @@ export function Reader(open: OpenArticle): ReactElement {
   useEffect(() => (onScreen ? session.storeProgress : undefined), [onScreen, session]);
 
   return (
-    <GestureHandlerRootView>
-      <Screen tone="card" onInteraction={onInteraction}>
-        <ReaderHeader session={session} />
-        <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
-        {pageDrawn && <ReaderSheet session={session} height={sheetHeight} />}
-      </Screen>
-    </GestureHandlerRootView>
+    <Screen tone="card" onInteraction={onInteraction}>
+      <ReaderHeader session={session} />
+      <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
+      {pageDrawn && <ReaderSheet session={session} height={sheetHeight} />}
+    </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Button, IconAction } from "../base/button";
 import { copyText } from "../base/copy-text";
-import { flex, Line } from "../base/layout";
+import { flex, Row } from "../base/layout";
 import { listenTo, reportSpeechFailure, useHasVoice } from "../common/listen";
 
 const COPY_CHOICES = ["english", "turkish", "both"] as const;
@@ -57,7 +57,7 @@ export const SentenceActions = memo(function SentenceActions({
   return (
     <View style={[styles.bar, { borderColor: usePalette().line }]}>
       {copying && (
-        <Line wrap style={styles.copyChoices}>
+        <Row wrap style={styles.copyChoices}>
           {COPY_CHOICES.map((choice) => (
             <Button
               key={choice}
@@ -71,9 +71,9 @@ export const SentenceActions = memo(function SentenceActions({
               }}
             />
           ))}
-        </Line>
+        </Row>
       )}
-      <Line gap="xs">
+      <Row gap="xs">
         {hasVoice && (
           <IconAction
             icon="listen"
@@ -102,7 +102,7 @@ export const SentenceActions = memo(function SentenceActions({
         <View style={flex.fill} />
         <StepButton session={session} by={-1} />
         <StepButton session={session} by={1} />
-      </Line>
+      </Row>
     </View>
   );
 });

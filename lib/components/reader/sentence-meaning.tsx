@@ -12,7 +12,7 @@ import { Button } from "../base/button";
 import { Card } from "../base/layout";
 import { AppText } from "../base/text";
 import { useAfterPaint } from "../base/use-after-paint";
-import { SaveIcon } from "../common/save-word";
+import { SaveAction } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 import { LinkedText, type PhraseLinks } from "./linked-text";
 import { PhrasePairs } from "./phrase-pairs";
@@ -39,7 +39,7 @@ const SentenceExtras = memo(function SentenceExtras({
       )}
       {keyWordsIn(sentence, body.keyWords).map((word, at) => (
         <WordEntry key={at} word={word}>
-          <SaveIcon word={meetWord(word, body.sentences)} />
+          <SaveAction word={meetWord(word, body.sentences)} />
         </WordEntry>
       ))}
     </>

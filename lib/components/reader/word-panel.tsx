@@ -4,7 +4,7 @@ import type { KeyWord } from "@/lib/rules/content";
 import { meetWord } from "@/lib/rules/saved-words";
 import type { ReadingSession } from "@/lib/state/reading-session";
 import { Button } from "../base/button";
-import { Column, flex, Line } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { Footer } from "../base/screen";
 import { AppText } from "../base/text";
 import { Listen } from "../common/listen";
@@ -34,7 +34,7 @@ export function WordActions({ session, word }: { session: ReadingSession; word: 
   const { t } = useWording();
   return (
     <Footer>
-      <Line wrap>
+      <Row wrap>
         <Button
           kind="secondary"
           label={t("sheet.toSentence")}
@@ -43,7 +43,7 @@ export function WordActions({ session, word }: { session: ReadingSession; word: 
           testID="word-sentence"
         />
         <SaveButton word={meetWord(word, session.body.sentences)} />
-      </Line>
+      </Row>
     </Footer>
   );
 }

@@ -8,7 +8,7 @@ import { logText } from "@/lib/services/log";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
-import { Button, LinkLine } from "../base/button";
+import { Button, LinkRow } from "../base/button";
 import { ChoiceChips } from "../base/choice";
 import { copyText } from "../base/copy-text";
 import { Card, Column } from "../base/layout";
@@ -67,10 +67,10 @@ export function Settings(): ReactElement {
           doneText={t("downloads.done")}
         />
         <Column>
-          <LinkLine icon="plan" label={t("plan.title")} onPress={() => router.push("/plan")} />
-          <LinkLine icon="document" label={t("terms.title")} onPress={() => router.push("/terms")} />
-          <LinkLine icon="info" label={t("licences.title")} onPress={() => router.push("/licences")} />
-          <LinkLine
+          <LinkRow icon="plan" label={t("plan.title")} onPress={() => router.push("/plan")} />
+          <LinkRow icon="document" label={t("terms.title")} onPress={() => router.push("/terms")} />
+          <LinkRow icon="info" label={t("licences.title")} onPress={() => router.push("/licences")} />
+          <LinkRow
             icon="copy"
             label={t("settings.copyLog")}
             onPress={() => copyText(`${version}\n${logText()}`)}

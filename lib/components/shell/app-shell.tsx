@@ -4,19 +4,17 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useLaunch } from "@/lib/hooks/use-launch";
-import { DEVICE_LANGUAGE, i18n, remembering, WordingContext } from "@/lib/i18n";
+import { DEVICE_LANGUAGE, i18n, withCachedStrings, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { COLUMN_WIDTH } from "@/lib/theme/metrics";
 import { PaletteContext, PALETTES } from "@/lib/theme/palette";
 import { useFontsReady } from "@/lib/theme/use-fonts-ready";
 import { flex } from "../base/layout";
-import { Sheet } from "../base/sheet";
 import { ToastHost } from "../base/toast";
 import { RecordsUnavailable, StorageBanner } from "./storage-problems";
-
-const WARM_UP_AFTER_MS = 1500;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,21 +33,17 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
     t,
     i18n: { language },
   } = useTranslation(undefined, { i18n });
-  const wording = useMemo(() => ({ t: remembering(t), language }), [t, language]);
+  const wording = useMemo(() => ({ t: withCachedStrings(t), language }), [t, language]);
   const launch = useLaunch();
   const phase = useFontsReady() ? launch : "loading";
   useEffect(() => {
-    if (phase === "loading") return;
-    SplashScreen.hide();
-    // Modules load on first use. Naming this one loads the gesture and animation libraries before a tap needs them.
-    const timer = setTimeout(() => Sheet, WARM_UP_AFTER_MS);
-    return () => clearTimeout(timer);
+    if (phase !== "loading") SplashScreen.hide();
   }, [phase]);
 
   return (
     <PaletteContext value={palette}>
       <WordingContext value={wording}>
-        <View style={[flex.fill, { backgroundColor: palette.page }]}>
+        <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
           <StatusBar style="auto" />
           <View style={[styles.column, flex.clipped]}>
             <StorageBanner />
@@ -58,7 +52,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
             <PortalHost />
             <ToastHost />
           </View>
-        </View>
+        </GestureHandlerRootView>
       </WordingContext>
     </PaletteContext>
   );

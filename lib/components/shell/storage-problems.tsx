@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
-import { loadRecords, store, useStorageStatus } from "@/lib/state/records";
+import { loadRecords, writeRecords, useStorageStatus } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
 import { EmptyState, Notice } from "../base/notice";
@@ -31,7 +31,7 @@ export function StorageBanner(): ReactElement | null {
         testID="storage-problem"
       >
         {writeFailed ? (
-          <Button label={t("common.retry")} onPress={() => void store()} />
+          <Button label={t("common.retry")} onPress={() => void writeRecords()} />
         ) : (
           <Button label={t("common.close")} onPress={() => useStorageStatus.setState({ setAside: 0 })} />
         )}

@@ -11,7 +11,7 @@ import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
 import { Icon } from "../base/icon";
-import { Card, flex, Line, Section } from "../base/layout";
+import { Card, flex, Row, Section } from "../base/layout";
 import { Notice } from "../base/notice";
 import { Body, Footer } from "../base/screen";
 import { AppText } from "../base/text";
@@ -22,12 +22,12 @@ import { NewBadges } from "../common/new-badges";
 function MarkedOption({ mark, text }: { mark: "right" | "wrong"; text?: string }): ReactElement {
   const { t } = useWording();
   return (
-    <Line style={flex.top} accessible role="img" aria-label={`${t(`common.${mark}`)}: ${text}`}>
+    <Row style={flex.top} accessible role="img" aria-label={`${t(`common.${mark}`)}: ${text}`}>
       <Icon name={mark} size={22} tone={mark} />
       <AppText tone={mark} lang="en" style={flex.fill}>
         {text}
       </AppText>
-    </Line>
+    </Row>
   );
 }
 
@@ -71,7 +71,7 @@ function LevelOffer(): ReactElement | undefined {
   return (
     level && (
       <Notice icon="badge" text={t("test.levelOffer", { level })} testID="level-offer">
-        <Line wrap>
+        <Row wrap>
           <Button
             kind="quiet"
             label={t("test.stay")}
@@ -83,7 +83,7 @@ function LevelOffer(): ReactElement | undefined {
             onPress={() => updateProfile({ level })}
             style={flex.share}
           />
-        </Line>
+        </Row>
       </Notice>
     )
   );
@@ -108,12 +108,12 @@ export function TestResult({ article, body, answers, submittedAt, onScroll }: Pr
           <AppText tone="muted" centred>
             {t("test.summary", { correct, total, best })}
           </AppText>
-          <Line style={flex.centre}>
+          <Row style={flex.centre}>
             <Icon name="right" tone="right" />
             <AppText bold tone="right">
               {t("statuses.completed")}
             </AppText>
-          </Line>
+          </Row>
           <NewBadges since={submittedAt} />
           <LevelOffer />
         </Card>
@@ -129,7 +129,7 @@ export function TestResult({ article, body, answers, submittedAt, onScroll }: Pr
         )}
       </Body>
       <Footer>
-        <Line wrap>
+        <Row wrap>
           <Button
             kind="secondary"
             label={t("test.backToArticle")}
@@ -142,7 +142,7 @@ export function TestResult({ article, body, answers, submittedAt, onScroll }: Pr
             style={flex.share}
             testID="test-done"
           />
-        </Line>
+        </Row>
       </Footer>
     </>
   );

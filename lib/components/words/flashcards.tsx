@@ -8,7 +8,7 @@ import { newId } from "@/lib/services/ids";
 import { useRecords } from "@/lib/state/records";
 import { answerCard } from "@/lib/state/study-actions";
 import { Button } from "../base/button";
-import { flex, Line } from "../base/layout";
+import { flex, Row } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Body, Footer, goBack, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
@@ -65,7 +65,7 @@ export function Flashcards(): ReactElement {
           </Body>
           <Footer>
             {flipped ? (
-              <Line wrap>
+              <Row wrap>
                 <Button
                   kind="danger"
                   icon="close"
@@ -82,7 +82,7 @@ export function Flashcards(): ReactElement {
                   style={flex.share}
                   testID="card-knew"
                 />
-              </Line>
+              </Row>
             ) : (
               <Button label={t("flashcards.flip")} onPress={flip} testID="card-flip" />
             )}

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
 import { useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
@@ -11,7 +10,7 @@ import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
 import { FilterDock } from "../base/filter-dock";
-import { flex, Line } from "../base/layout";
+import { flex, Row } from "../base/layout";
 import { LongList } from "../base/long-list";
 import { EmptyState } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
@@ -46,7 +45,7 @@ export function SavedWords(): ReactElement {
   return (
     <Screen inTabs>
       <TabHeader title={t("tabs.words")}>{words.size > 0 && <Counts words={words} />}</TabHeader>
-      <Line wrap style={styles.practice}>
+      <Row wrap style={styles.practice}>
         <Button
           label={t("flashcards.title")}
           onPress={() => router.push("/flashcards")}
@@ -59,7 +58,7 @@ export function SavedWords(): ReactElement {
           style={flex.share}
           testID="open-challenge"
         />
-      </Line>
+      </Row>
       {words.size === 0 ? (
         <EmptyState icon="words" text={t("words.empty")}>
           <Button
@@ -70,15 +69,14 @@ export function SavedWords(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <GestureHandlerRootView>
-            <LongList
-              data={shown}
-              question={`${sort} ${asked}`}
-              renderItem={renderRow}
-              ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
-              testID="word-list"
-            />
-          </GestureHandlerRootView>
+          <LongList
+            data={shown}
+            question={`${sort} ${asked}`}
+            renderItem={renderRow}
+            ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
+            testID="word-list"
+          />
+
           <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
             <SortButton sorts={WORD_SORTS} chosen={sort} onChoose={setSort} />
           </FilterDock>
