@@ -164,7 +164,7 @@ test("awkward text stays whole on the page, in the sheet, the copy and speech", 
   await app.giveVoice();
   await app.open(
     `${standIn.url}/article/${entry.id}`,
-    ...savedWords({ ...body, keyWords: body.keyWords.slice(2) }, 1, { articleId: "another" }),
+    ...savedWords({ ...body, keyWords: body.keyWords.slice(2) }, 1, {}, { source: undefined }),
   );
 
   await expect(app.id(/^sentence-\d/)).toHaveText(body.sentences.map(({ en }) => en));

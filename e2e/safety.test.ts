@@ -64,7 +64,7 @@ test("a study visit sends only the three anonymous GETs and requests for the app
 test("a damaged record, a full disk and newer records are each reported", async ({ app, page }) => {
   await app.open(`/article/${article.id}/words`);
   await app.id("article-challenge").waitFor();
-  await page.evaluate(() => localStorage.setItem("reading:v1:profile", "{broken"));
+  await page.evaluate(() => localStorage.setItem("reading:v2:profile", "{broken"));
   await page.reload();
   await expect(app.id("storage-problem")).toContainText("set aside: 1");
   await app.button("Close").click();

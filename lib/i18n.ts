@@ -27,7 +27,7 @@ void i18n.init({
 const TIME_FORMATS = {
   short: { day: "numeric", month: "short" },
   long: { day: "numeric", month: "long", year: "numeric" },
-  moment: { weekday: "long", day: "numeric", month: "long", hour: "2-digit", minute: "2-digit" },
+  weekday: { weekday: "long", day: "numeric", month: "long" },
 } as const;
 
 // A formatter takes far longer to make than to use.
@@ -35,9 +35,12 @@ const formatters: Record<string, Intl.DateTimeFormat> = {};
 
 export function formatTime(time: number, language: string, format: keyof typeof TIME_FORMATS): string {
   const locale = language === "tr" ? "tr-TR" : "en-GB";
-  return (formatters[`${locale} ${format}`] ??= new Intl.DateTimeFormat(locale, TIME_FORMATS[format])).format(
-    time,
-  );
+  // A formatter keeps the time zone that it was made in, and the learner may have travelled since.
+  const zone = new Date(time).getTimezoneOffset();
+  return (formatters[`${locale} ${format} ${zone}`] ??= new Intl.DateTimeFormat(
+    locale,
+    TIME_FORMATS[format],
+  )).format(time);
 }
 
 /** A list asks for the same few strings on every row, and each look-up is slow. */

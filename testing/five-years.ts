@@ -1,7 +1,7 @@
 import { addDays } from "@/lib/rules/days";
 import { applyChanges, NO_RECORDS, SINGLE_ROW, type Change, type SavedWord } from "@/lib/rules/records";
 import { newBadges } from "@/lib/rules/achievements";
-import { totalsFromHistory } from "@/lib/rules/study-changes";
+import { totalsFromHistory } from "@/lib/rules/totals";
 import { hasRead, onboarded, savedWords, studied } from "./learner";
 import { ARTICLES, bodyOf } from "./library";
 

@@ -1,6 +1,7 @@
 import type { ArticleBody } from "@/lib/rules/content";
 import { dayOf } from "@/lib/rules/days";
-import { bucketOf, encodeBucket } from "@/lib/rules/record-layout";
+import { encodeBuckets } from "@/lib/rules/record-layout";
+import { FORMAT } from "@/lib/rules/record-upgrades";
 import {
   NO_RECORDS,
   SINGLE_ROW,
@@ -8,6 +9,7 @@ import {
   type ArticleProgress,
   type Change,
   type Profile,
+  type SavedSense,
   type SavedWord,
 } from "@/lib/rules/records";
 import { lemmaKey, meetWord, newCard } from "@/lib/rules/saved-words";
@@ -35,11 +37,15 @@ export function savedWords(
   { keyWords, sentences }: ArticleBody,
   count: number,
   card: Partial<SavedWord> = {},
+  sense: Partial<SavedSense> = {},
 ): Change[] {
   return keyWords.slice(0, count).map((word, at) => ({
     table: "words",
     key: lemmaKey(word.lemma),
-    row: { ...newCard(meetWord(word, sentences), word.id, Date.now() - 60_000 + at), ...card },
+    row: {
+      ...newCard({ ...meetWord(word, sentences), ...sense }, word.id, Date.now() - 60_000 + at),
+      ...card,
+    },
   }));
 }
 
@@ -56,9 +62,9 @@ export function studied(startedAt: number, seconds: number): Change {
 
 /** The keys and values that AsyncStorage would hold for these rows. */
 export function asStored(changes: readonly Change[]): Record<string, string> {
-  const buckets: Record<string, Change[]> = {};
-  for (const change of changes) (buckets[`reading:v1:${bucketOf(change)}`] ??= []).push(change);
-  const stored = Object.fromEntries(Object.entries(buckets).map(([key, rows]) => [key, encodeBucket(rows)]));
+  const stored = Object.fromEntries(
+    encodeBuckets(changes).map(([bucket, text]) => [`reading:v${FORMAT}:${bucket}`, text]),
+  );
   // The store must know of a subscription too, or the app's check at launch ends it.
   const subscription = changes.find(({ table }) => table === "entitlement");
   return subscription ? { ...stored, "sandbox-store:ledger": JSON.stringify(subscription.row) } : stored;

@@ -136,7 +136,7 @@ export class App {
   async rows(table: string) {
     const stored = await this.page.evaluate(() => Object.entries<string>({ ...localStorage }));
     return stored
-      .filter(([key]) => key.split(":")[2] === table && key.startsWith("reading:v1"))
+      .filter(([key]) => /^reading:v\d+:([^:]+)/.exec(key)?.[1] === table)
       .flatMap(([, text]) =>
         text
           .split("\n")

@@ -1,14 +1,15 @@
 import { useEffect, useState } from "react";
 import type { QuizWord } from "@/lib/rules/challenge/lexicon";
-import { lemmaKey, meetWord, type MetWord } from "@/lib/rules/saved-words";
+import { lemmaKey, meetWord, sensesOf, type MetWord } from "@/lib/rules/saved-words";
 import { storedBody } from "@/lib/state/catalogue";
 import { useRecords } from "@/lib/state/records";
 
 /** A quiz word's pattern, example and sentence: from the saved word, or else from its article on the device. */
 export function useMetWord({ key, articleId, familiarity }: QuizWord): MetWord | undefined {
-  const [met, setMet] = useState<MetWord | undefined>(() =>
-    familiarity === "saved" ? useRecords.getState().words.get(key) : undefined,
-  );
+  const [met, setMet] = useState<MetWord | undefined>(() => {
+    const card = familiarity === "saved" ? useRecords.getState().words.get(key) : undefined;
+    return card && sensesOf(card)[0];
+  });
 
   useEffect(() => {
     if (familiarity === "saved") return;

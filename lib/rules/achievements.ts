@@ -1,7 +1,7 @@
 import { dayOf, type Day } from "./days";
 import { totalsOf, type Change, type Records } from "./records";
 import { TOP_BOX } from "./saved-words";
-import { completedArticles, studyPulse } from "./statistics";
+import { completedArticles, daysInARow, studyPulse } from "./statistics";
 
 const MEASURES = {
   articles: (records) => completedArticles(records.progress).length,
@@ -14,6 +14,7 @@ const MEASURES = {
   bestRound: (records) => totalsOf(records).best?.correct ?? 0,
   hours: (records) => Math.floor(totalsOf(records).seconds / 3600),
   activeDays: (records, today) => studyPulse(records.sessions, today).activeDays,
+  daysInARow: (records, today) => daysInARow(records.sessions, today),
 } satisfies Record<string, (records: Records, today: Day) => number>;
 
 /** In the order of the Journey. Ids are stored, so they never change. */
@@ -26,14 +27,18 @@ const MILESTONES = [
   { id: "tenArticles", rule: "articles", threshold: 10 },
   { id: "perfectRound", rule: "bestRound", threshold: 10 },
   { id: "hundredCards", rule: "cards", threshold: 100 },
-  { id: "fullWeek", rule: "activeDays", threshold: 7 },
+  { id: "fullWeek", rule: "daysInARow", threshold: 7 },
   { id: "twentyRounds", rule: "rounds", threshold: 20 },
   { id: "tenHours", rule: "hours", threshold: 10 },
   { id: "mastered", rule: "mastered", threshold: 25 },
   { id: "fiftyArticles", rule: "articles", threshold: 50 },
 ] as const;
 
-export type Achievement = (typeof MILESTONES)[number] & { progress: number; earnedAt?: number };
+export type Achievement = (typeof MILESTONES)[number] & {
+  progress: number;
+  earnedAt?: number;
+  earnedOn?: Day;
+};
 
 export function achievementsOf(records: Records, today: Day): Achievement[] {
   return MILESTONES.map((milestone) => {
@@ -50,5 +55,5 @@ export function achievementsOf(records: Records, today: Day): Achievement[] {
 export function newBadges(records: Records, now: number): Change[] {
   return achievementsOf(records, dayOf(now))
     .filter(({ earnedAt, progress, threshold }) => earnedAt === undefined && progress >= threshold)
-    .map(({ id }) => ({ table: "badges", key: id, row: { earnedAt: now } }));
+    .map(({ id }) => ({ table: "badges", key: id, row: { earnedAt: now, earnedOn: dayOf(now) } }));
 }

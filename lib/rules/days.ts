@@ -12,20 +12,28 @@ export function noonOf(day: Day): number {
   return new Date(`${day}T12:00:00`).getTime();
 }
 
+export function startOf(day: Day): number {
+  return new Date(noonOf(day)).setHours(0, 0, 0, 0);
+}
+
 /** The same clock time some calendar days on, even across a daylight-saving change. */
 export function addDays(time: number, days: number): number {
   const date = new Date(time);
   return days === 0 ? time : date.setDate(date.getDate() + days);
 }
 
+export function dayAfter(day: Day, days: number): Day {
+  return dayOf(addDays(noonOf(day), days));
+}
+
 export function lastSevenDays(today: Day): Day[] {
-  return [-6, -5, -4, -3, -2, -1, 0].map((offset) => dayOf(addDays(noonOf(today), offset)));
+  return [-6, -5, -4, -3, -2, -1, 0].map((offset) => dayAfter(today, offset));
 }
 
 export type Stretch = { start: number; end: number };
 
 export function splitAtMidnight({ start, end }: Stretch): Stretch[] {
-  const midnight = new Date(addDays(noonOf(dayOf(start)), 1)).setHours(0, 0, 0, 0);
+  const midnight = startOf(dayAfter(dayOf(start), 1));
   if (end <= midnight) return [{ start, end }];
   return [{ start, end: midnight }, ...splitAtMidnight({ start: midnight, end })];
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { countSchema, wordSenseSchema } from "./content";
-import { EXAMS, LEVELS, TOPICS } from "./taxonomy";
+import { countSchema } from "./content";
+import { DRILL_KINDS, EXAMS, LEVELS, PARTS_OF_SPEECH, TOPICS, YOKDIL_FIELDS } from "./taxonomy";
 
 export const LANGUAGES = ["tr", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -8,10 +8,49 @@ export const SPEECH_RATES = [0.75, 1, 1.25] as const;
 export const READING_MODES = ["tap", "try", "parallel"] as const;
 export type ReadingMode = (typeof READING_MODES)[number];
 export const TEXT_SIZES = [16, 19, 22, 26] as const;
+export const WORD_SORTS = ["date", "box"] as const;
+export type WordSort = (typeof WORD_SORTS)[number];
 
 /** Milliseconds since 1970. */
-const time = countSchema;
+const time = v.pipe(countSchema, v.maxValue(8.64e15));
+/** The learner's calendar day at the time, which a later change of time zone must not move. */
+const day = v.pipe(v.string(), v.isoDate());
+const texts = v.array(v.string());
 
+/** One meaning on a card, with its own copy of the wording in case the dictionary drops the sense. */
+const savedSenseSchema = v.object({
+  /** Missing if the word came from an old article and has no match in the dictionary. */
+  senseId: v.optional(v.string()),
+  keyWordId: v.optional(v.string()),
+  pos: v.picklist(PARTS_OF_SPEECH),
+  tr: v.string(),
+  synonymsEn: v.optional(texts),
+  synonymsTr: v.optional(texts),
+  otherSensesTr: v.optional(texts),
+  example: v.optional(v.string()),
+  exampleTr: v.optional(v.string()),
+  pattern: v.optional(v.string()),
+  /** The sentence that it was saved from. A word saved from the dictionary has none. */
+  source: v.optional(
+    v.object({ articleId: v.string(), sentenceId: v.string(), en: v.string(), tr: v.optional(v.string()) }),
+  ),
+});
+export type SavedSense = v.InferInput<typeof savedSenseSchema>;
+
+const recallEntries = {
+  asked: countSchema,
+  missed: countSchema,
+  /** Right answers since the last miss. */
+  run: countSchema,
+  /** When it was last asked, by the clock and by its deck's count of rounds. The next gap runs from there. */
+  lastAt: v.optional(time),
+  lastRound: v.optional(countSchema),
+};
+
+/** The option chosen for each question, by `questionPrint`. */
+const testAnswers = v.record(v.string(), v.pipe(countSchema, v.maxValue(3)));
+
+/** These only check a row. It is kept as it was stored, unknown fields included, so defaults don't apply. */
 export const ROW_SCHEMAS = {
   profile: v.object({
     exam: v.picklist(EXAMS),
@@ -23,6 +62,9 @@ export const ROW_SCHEMAS = {
     textSize: v.picklist(TEXT_SIZES),
     tapHintSeen: v.boolean(),
     declinedLevel: v.optional(v.picklist(LEVELS)),
+    field: v.optional(v.picklist(YOKDIL_FIELDS)),
+    untimed: v.optional(v.boolean()),
+    wordSort: v.optional(v.picklist(WORD_SORTS)),
   }),
   plan: v.object({
     minutesGoal: countSchema,
@@ -45,8 +87,10 @@ export const ROW_SCHEMAS = {
     rounds: countSchema,
     best: v.optional(v.object({ correct: countSchema, points: countSchema })),
     recentScores: v.array(countSchema),
+    /** The answers or seconds counted from each bucket of the history, which show up a torn write. */
+    counted: v.record(v.string(), countSchema),
   }),
-  badges: v.object({ earnedAt: time }),
+  badges: v.object({ earnedAt: time, earnedOn: v.optional(day) }),
   progress: v.object({
     articleId: v.string(),
     level: v.picklist(LEVELS),
@@ -59,29 +103,30 @@ export const ROW_SCHEMAS = {
     bestScore: v.pipe(countSchema, v.maxValue(100)),
     readAt: time,
     completedAt: v.optional(time),
+    completedOn: v.optional(day),
+  }),
+  tests: v.object({
+    draft: v.optional(testAnswers),
+    result: v.optional(
+      v.object({ answers: testAnswers, correct: countSchema, total: countSchema, at: time }),
+    ),
   }),
   words: v.object({
-    ...wordSenseSchema.entries,
     id: v.string(),
-    keyWordId: v.optional(v.string()),
-    articleId: v.string(),
-    sentenceId: v.string(),
-    sentence: v.string(),
-    example: v.string(),
-    pattern: v.optional(v.string()),
+    lemma: v.string(),
+    senses: v.tupleWithRest([savedSenseSchema], savedSenseSchema),
     savedAt: time,
     box: v.picklist([1, 2, 3, 4, 5]),
     dueAt: time,
     lastResult: v.picklist(["knew", "missed", "none"]),
+    reviewedOn: v.optional(day),
   }),
-  recall: v.object({
-    lemma: v.string(),
-    asked: countSchema,
-    missed: countSchema,
-    /** Right answers since the last miss. */
-    run: countSchema,
-    lastMs: countSchema,
-    confusedWith: v.array(v.string()),
+  recall: v.object({ ...recallEntries, lemma: v.string(), lastMs: countSchema, confusedWith: texts }),
+  drills: v.object({ ...recallEntries, articleId: v.string(), kind: v.picklist(DRILL_KINDS) }),
+  decks: v.object({
+    rounds: countSchema,
+    /** Whether each of the latest answers was right, oldest first. */
+    recent: v.array(v.boolean()),
   }),
   attempts: v.object({
     id: v.string(),
@@ -91,18 +136,23 @@ export const ROW_SCHEMAS = {
     total: countSchema,
     /** Only a timed Mini Challenge round has points. */
     points: v.optional(countSchema),
+    /** The exam deck of a round. The word round has none. */
+    deck: v.optional(v.string()),
+    /** In a flashcard sitting, the cards that had not been reviewed yet that day. */
+    cards: v.optional(countSchema),
     at: time,
+    day: v.optional(day),
   }),
   sessions: v.object({
     id: v.string(),
-    date: v.pipe(v.string(), v.isoDate()),
+    date: day,
     seconds: countSchema,
     startedAt: time,
   }),
 };
 
 export type Table = keyof typeof ROW_SCHEMAS;
-export type RowOf<Name extends Table> = v.InferOutput<(typeof ROW_SCHEMAS)[Name]>;
+export type RowOf<Name extends Table> = v.InferInput<(typeof ROW_SCHEMAS)[Name]>;
 export const TABLES = Object.keys(ROW_SCHEMAS) as Table[];
 
 export type Profile = RowOf<"profile">;
@@ -113,6 +163,7 @@ export type ArticleProgress = RowOf<"progress">;
 export type ArticleStatus = ArticleProgress["status"];
 export type SavedWord = RowOf<"words">;
 export type Recall = RowOf<"recall">;
+export type TestRecord = RowOf<"tests">;
 export type Attempt = RowOf<"attempts">;
 
 /** Everything known about the learner, by table and key. */
@@ -143,6 +194,7 @@ export const NO_TOTALS: Totals = {
   cards: 0,
   rounds: 0,
   recentScores: [],
+  counted: {},
 };
 
 export function profileOf({ profile }: Pick<Records, "profile">): Profile {

@@ -1,9 +1,11 @@
 import * as fc from "fast-check";
 import { anyTime, anyZone, host, SEEDED } from "@/testing/host";
 import { articleAt } from "@/testing/library";
-import { dayOf } from "./days";
+import { dayAfter, dayOf } from "./days";
 import {
   dueCards,
+  dueOn,
+  hasSense,
   indexWords,
   lemmaKey,
   meetWord,
@@ -11,6 +13,7 @@ import {
   nextDueAt,
   reviewCard,
   searchWords,
+  withSense,
 } from "./saved-words";
 
 const { body } = articleAt("B1", 1);
@@ -18,11 +21,12 @@ const met = meetWord(body.keyWords[0]!, body.sentences);
 const card = (lemma: string, tr: string, now = 0) => newCard({ ...met, lemma, tr }, lemma, now);
 
 test("a new word is in box 1, due now, and carries its sentence", () => {
+  const { en, tr } = body.sentences[body.keyWords[0]!.sentenceIndex]!;
   expect(newCard(met, "id", 500)).toMatchObject({
     box: 1,
     dueAt: 500,
     lastResult: "none",
-    sentence: body.sentences[body.keyWords[0]!.sentenceIndex]!.en,
+    senses: [{ source: { articleId: body.id, en, tr } }],
   });
 });
 
@@ -43,7 +47,7 @@ test("the box follows the run of right answers, and sets the due day", () => {
 
 test("due cards come oldest first, and the next due time is the earliest", () => {
   const cards = [card("c", "", 30), card("b", "", 20), card("a", "", 10)];
-  expect(dueCards(cards, 20).map(({ lemma }) => lemma)).toEqual(["a", "b"]);
+  expect(dueCards(cards, dayOf(30)).map(({ lemma }) => lemma)).toEqual(["a", "b", "c"]);
   expect(nextDueAt(cards)).toBe(10);
   expect(nextDueAt([])).toBeUndefined();
 });
@@ -67,4 +71,34 @@ test("words sort by date or by box", () => {
   const words = [card("old", "", 1), reviewCard(card("new", "", 2), true, 3)];
   expect(indexWords(words, "date").map(({ word }) => word.lemma)).toEqual(["new", "old"]);
   expect(indexWords(words, "box").map(({ word }) => word.lemma)).toEqual(["old", "new"]);
+});
+
+test("a card is due from the start of its day, whatever the hour of its review", () => {
+  fc.assert(
+    fc.property(anyZone, anyTime, fc.constantFrom(1, 2, 3, 4), (zone, now, box) => {
+      host.setTimeZone(zone);
+      const reviewed = reviewCard({ ...card("a", "b"), box }, true, now);
+      const firstDue = [...Array(20).keys()].find((days) => dueOn(dayAfter(dayOf(now), days))(reviewed));
+      expect(firstDue).toBe([1, 3, 7, 14][box - 1]);
+    }),
+    SEEDED,
+  );
+});
+
+test("a card reviewed while the clock was a year ahead does not wait a year", () => {
+  expect(dueOn("2027-03-01")(reviewCard(card("a", "b"), true, Date.parse("2028-03-01T12:00")))).toBe(true);
+});
+
+test("a card takes another sense once, and starts again from box 1", () => {
+  const light = (tr: string, senseId?: string) => ({ ...met, lemma: "light", tr, senseId });
+  const known = { ...newCard(light("hafif", "light.adj"), "id", 0), box: 4 as const };
+  expect(
+    [light("ışık", "light.n"), light("ışık"), light("hafif, az"), light("yeğni", "light.adj")].map((sense) =>
+      hasSense(known, sense),
+    ),
+  ).toEqual([false, false, true, true]);
+  const both = withSense(known, light("ışık", "light.n"), 9);
+  expect(both).toMatchObject({ box: 1, dueAt: 9, senses: [{ tr: "hafif" }, { tr: "ışık" }] });
+  expect(withSense(both, light("ışık", "light.n"), 10)).toBe(both);
+  expect(searchWords(indexWords([both], "date"), "isik")).toEqual([both]);
 });

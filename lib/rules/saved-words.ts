@@ -1,39 +1,66 @@
 import type { KeyWord, Sentence } from "./content";
-import { addDays } from "./days";
-import type { SavedWord } from "./records";
-import { fold } from "./text";
+import { addDays, dayAfter, dayOf, startOf, type Day } from "./days";
+import type { SavedSense, SavedWord, WordSort } from "./records";
+import { fold, meaningsOf } from "./text";
 
 const BOX_DAYS = { 1: 0, 2: 1, 3: 3, 4: 7, 5: 14 } as const;
 export const TOP_BOX = 5;
 
-/** A word as the learner met it: all that a saved word needs to outlive its article. */
-export type MetWord = Omit<SavedWord, "id" | "savedAt" | "box" | "dueAt" | "lastResult">;
+/** A word in one sense, as the learner met it: all that a card needs to outlive its article. */
+export type MetWord = SavedSense & { lemma: string };
 
 export function lemmaKey(lemma: string): string {
   return lemma.toLowerCase();
 }
 
 export function meetWord(keyWord: KeyWord, sentences: readonly Sentence[]): MetWord {
-  const { id, sentenceIndex, spans: _spans, ...entry } = keyWord;
+  const { id, articleId, sentenceIndex, spans: _spans, ...entry } = keyWord;
   const sentence = sentences[sentenceIndex];
-  return { ...entry, keyWordId: id, sentenceId: sentence?.id ?? "", sentence: sentence?.en ?? "" };
+  const source = sentence && { articleId, sentenceId: sentence.id, en: sentence.en, tr: sentence.tr };
+  return { ...entry, keyWordId: id, source };
 }
 
-export function newCard(word: MetWord, id: string, now: number): SavedWord {
-  return { ...word, id, savedAt: now, box: 1, dueAt: now, lastResult: "none" };
+export function sensesOf({ lemma, senses }: SavedWord): MetWord[] {
+  return senses.map((sense) => ({ ...sense, lemma }));
+}
+
+type SenseMark = Pick<SavedSense, "senseId" | "pos" | "tr">;
+
+/** Without both ids, as in an article downloaded before there were senses, a shared meaning decides. */
+function sameSense(a: SenseMark, b: SenseMark): boolean {
+  if (a.senseId && b.senseId) return a.senseId === b.senseId;
+  return a.pos === b.pos && meaningsOf(a.tr).some((meaning) => meaningsOf(b.tr).includes(meaning));
+}
+
+export function hasSense(card: SavedWord | undefined, sense: SenseMark): boolean {
+  return card?.senses.some((saved) => sameSense(saved, sense)) ?? false;
+}
+
+export function newCard({ lemma, ...sense }: MetWord, id: string, now: number): SavedWord {
+  return { id, lemma, senses: [sense], savedAt: now, box: 1, dueAt: now, lastResult: "none" };
+}
+
+/** The card starts again from box 1, since the new meaning has not been learnt. */
+export function withSense(card: SavedWord, { lemma: _lemma, ...sense }: MetWord, now: number): SavedWord {
+  return hasSense(card, sense) ? card : { ...card, senses: [...card.senses, sense], box: 1, dueAt: now };
 }
 
 export function reviewCard(card: SavedWord, knew: boolean, now: number): SavedWord {
   const box = (knew ? Math.min(TOP_BOX, card.box + 1) : 1) as SavedWord["box"];
-  return { ...card, box, dueAt: addDays(now, BOX_DAYS[box]), lastResult: knew ? "knew" : "missed" };
+  const dueAt = addDays(now, BOX_DAYS[box]);
+  return { ...card, box, dueAt, lastResult: knew ? "knew" : "missed", reviewedOn: dayOf(now) };
 }
 
-export function isDue({ dueAt }: SavedWord, now: number): boolean {
-  return dueAt <= now;
+/** A card is due from the start of its day. So is one further off than its box allows: the clock was wrong. */
+export function dueOn(today: Day): (card: SavedWord) => boolean {
+  const endOfDay = (days: number): number => startOf(dayAfter(today, days + 1));
+  const tonight = endOfDay(0);
+  const tooLate: Record<number, number> = {};
+  return ({ dueAt, box }) => dueAt < tonight || dueAt >= (tooLate[box] ??= endOfDay(BOX_DAYS[box]));
 }
 
-export function dueCards(cards: Iterable<SavedWord>, now: number): SavedWord[] {
-  return [...cards].filter((card) => isDue(card, now)).sort((a, b) => a.dueAt - b.dueAt);
+export function dueCards(cards: Iterable<SavedWord>, today: Day): SavedWord[] {
+  return [...cards].filter(dueOn(today)).sort((a, b) => a.dueAt - b.dueAt);
 }
 
 export function nextDueAt(cards: Iterable<SavedWord>): number | undefined {
@@ -41,15 +68,12 @@ export function nextDueAt(cards: Iterable<SavedWord>): number | undefined {
   return Number.isFinite(soonest) ? soonest : undefined;
 }
 
-export const WORD_SORTS = ["date", "box"] as const;
-export type WordSort = (typeof WORD_SORTS)[number];
-
 export type IndexedWord = { word: SavedWord; text: string };
 
 export function indexWords(words: Iterable<SavedWord>, sort: WordSort): IndexedWord[] {
   return [...words]
     .sort((a, b) => (sort === "box" ? a.box - b.box : 0) || b.savedAt - a.savedAt)
-    .map((word) => ({ word, text: fold(`${word.lemma} | ${word.tr}`) }));
+    .map((word) => ({ word, text: fold([word.lemma, ...word.senses.map(({ tr }) => tr)].join(" | ")) }));
 }
 
 export function searchWords(index: readonly IndexedWord[], query: string): SavedWord[] {

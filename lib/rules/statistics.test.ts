@@ -3,8 +3,9 @@ import { studied } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import { achievementsOf, newBadges } from "./achievements";
 import { applyChanges, NO_RECORDS, NO_TOTALS, totalsOf, type Attempt } from "./records";
-import { dailyProgress, goalsOn, studyPulse, successRate, totalsWith } from "./statistics";
+import { dailyProgress, goalsOn, studyPulse, percentDone, successRate } from "./statistics";
 import { readingChanges, resumeIndex, studyTimeChanges, testChanges } from "./study-changes";
+import { totalsWith } from "./totals";
 
 const open = articleAt("B1", 1);
 const answers = (right: number) =>
@@ -127,10 +128,48 @@ test("a badge is earned once and stays earned", () => {
     [0, 1, 2].map((days) => studied(now - days * 86_400_000, 60)),
   );
   const earned = applyChanges(records, newBadges(records, now));
-  expect([...earned.badges]).toEqual([["threeDays", { earnedAt: now }]]);
+  expect([...earned.badges]).toEqual([["threeDays", { earnedAt: now, earnedOn: "2027-03-03" }]]);
   expect(newBadges(earned, now + 1)).toEqual([]);
   expect(achievementsOf(earned, "2028-01-01").find(({ id }) => id === "threeDays")).toMatchObject({
     progress: 3,
     earnedAt: now,
   });
+});
+
+test.each([
+  [[0, 2, 3, 4, 5, 6], 1],
+  [[1, 2, 3], 3],
+  [[2, 3], 0],
+  [[0, 1, 2, 3, 4, 5, 6], 7],
+])("study %j days ago is a run of %i", (daysAgo, run) => {
+  const now = Date.parse("2027-03-10T10:00");
+  const records = applyChanges(
+    NO_RECORDS,
+    daysAgo.map((days) => studied(now - days * 86_400_000, 60)),
+  );
+  expect(achievementsOf(records, "2027-03-10").find(({ id }) => id === "fullWeek")?.progress).toBe(run);
+});
+
+test("a plan is 100% done only when every goal is met", () => {
+  const minutes = (done: number) => ({ name: "minutes" as const, done, goal: 120 });
+  expect(percentDone([minutes(119), { name: "articles", done: 1, goal: 1 }])).toBe(99);
+  expect([percentDone([minutes(60)]), percentDone([minutes(120)])]).toEqual([50, 100]);
+});
+
+test("a test finished at 01:10 in Istanbul stays on its day in London", () => {
+  host.setTimeZone("Europe/Istanbul");
+  const now = Date.parse("2027-03-02T01:10+03:00");
+  const done = applyChanges(NO_RECORDS, [
+    studied(now, 300),
+    ...testChanges(NO_RECORDS, open, answers(1), "t", now),
+  ]);
+  const records = applyChanges(done, newBadges(done, now));
+  host.setTimeZone("Europe/London");
+  const goals = goalsOn(
+    records,
+    { minutesGoal: 5, articlesGoal: 1, reviewGoal: 0, updatedAt: 0 },
+    "2027-03-02",
+  );
+  expect(goals.map((goal) => goal.done)).toEqual([5, 1]);
+  expect(records.badges.get("firstArticle")?.earnedOn).toBe("2027-03-02");
 });

@@ -1,8 +1,6 @@
-import { beats, ROUND_LENGTH } from "./challenge/scoring";
-import { dayOf, lastSevenDays, type Day } from "./days";
-import type { ArticleProgress, Attempt, DailyPlan, Records, Totals } from "./records";
-
-const RECENT_SCORES = 5;
+import { dayAfter, dayOf, lastSevenDays, type Day } from "./days";
+import type { ArticleProgress, DailyPlan, Records, Totals } from "./records";
+import { cardsIn } from "./totals";
 
 export function percent(part: number, whole: number): number {
   return Math.round((100 * part) / whole);
@@ -10,28 +8,6 @@ export function percent(part: number, whole: number): number {
 
 export function successRate({ correct, answered }: Totals): number | undefined {
   return answered === 0 ? undefined : percent(correct, answered);
-}
-
-/** Adds an attempt to the running totals. One that grows answer by answer passes its earlier state. */
-export function totalsWith(totals: Totals, attempt: Attempt, earlier?: Attempt): Totals {
-  const { kind, correct, total, points } = attempt;
-  const answered = total - (earlier?.total ?? 0);
-  if (kind === "flashcard") return { ...totals, cards: totals.cards + answered };
-
-  const counted = {
-    ...totals,
-    answered: totals.answered + answered,
-    correct: totals.correct + correct - (earlier?.correct ?? 0),
-  };
-  if (kind === "test" || total < ROUND_LENGTH || answered === 0) return counted;
-
-  const isBest = points !== undefined && beats({ correct, points }, totals.best);
-  return {
-    ...counted,
-    rounds: totals.rounds + 1,
-    recentScores: [...totals.recentScores, correct].slice(-RECENT_SCORES),
-    ...(isBest && { best: { correct, points } }),
-  };
 }
 
 function minutesOn(sessions: Records["sessions"], day: Day): number {
@@ -50,6 +26,13 @@ export function studyPulse(sessions: Records["sessions"], today: Day): Pulse {
   return { days, activeDays, regularity: percent(activeDays, days.length) };
 }
 
+/** Active days in a row, up to a week. A run lasts through today, since there is still time to study. */
+export function daysInARow(sessions: Records["sessions"], today: Day): number {
+  const last = minutesOn(sessions, today) >= 1 ? today : dayAfter(today, -1);
+  const active = studyPulse(sessions, last).days.map(({ minutes }) => minutes >= 1);
+  return active.length - 1 - active.lastIndexOf(false);
+}
+
 export function completedArticles(progress: Records["progress"]): ArticleProgress[] {
   return [...progress.values()].filter(({ status }) => status === "completed");
 }
@@ -63,11 +46,11 @@ export function goalsOn(
   today: Day,
 ): Goal[] {
   const articles = completedArticles(records.progress).filter(
-    ({ completedAt = 0 }) => dayOf(completedAt) === today,
+    ({ completedAt = 0, completedOn = dayOf(completedAt) }) => completedOn === today,
   ).length;
   const cards = [...records.attempts.values()]
-    .filter(({ kind, at }) => kind === "flashcard" && dayOf(at) === today)
-    .reduce((sum, { total }) => sum + total, 0);
+    .filter(({ kind, at, day = dayOf(at) }) => kind === "flashcard" && day === today)
+    .reduce((sum, sitting) => sum + cardsIn(sitting), 0);
   const goals: Goal[] = [
     { name: "minutes", done: minutesOn(records.sessions, today), goal: plan.minutesGoal },
     { name: "articles", done: articles, goal: plan.articlesGoal },
@@ -78,4 +61,9 @@ export function goalsOn(
 
 export function dailyProgress(goals: readonly Goal[]): number {
   return goals.reduce((sum, { done, goal }) => sum + Math.min(1, done / goal), 0) / Math.max(1, goals.length);
+}
+
+/** Rounding never turns an unfinished plan into 100%. */
+export function percentDone(goals: readonly Goal[]): number {
+  return Math.min(percent(dailyProgress(goals), 1), goals.every(({ done, goal }) => done >= goal) ? 100 : 99);
 }

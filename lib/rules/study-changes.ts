@@ -1,16 +1,15 @@
 import type { Article, ArticleBody } from "./content";
 import { dayOf, splitAtMidnight, type Stretch } from "./days";
 import {
-  NO_TOTALS,
   SINGLE_ROW,
   totalsOf,
   type ArticleProgress,
   type Attempt,
   type Change,
   type Records,
-  type Totals,
 } from "./records";
-import { percent, totalsWith } from "./statistics";
+import { percent } from "./statistics";
+import { totalsWith, totalsWithTime } from "./totals";
 
 export type OpenArticle = { article: Article; body: ArticleBody };
 
@@ -54,12 +53,13 @@ export function resumeIndex(progress: ArticleProgress | undefined, { sentences }
 }
 
 export function attemptChanges(records: Records, attempt: Attempt): Change[] {
+  const earlier = records.attempts.get(attempt.id);
   return [
-    { table: "attempts", key: attempt.id, row: attempt },
+    { table: "attempts", key: attempt.id, row: { day: dayOf(attempt.at), ...earlier, ...attempt } },
     {
       table: "totals",
       key: SINGLE_ROW,
-      row: totalsWith(totalsOf(records), attempt, records.attempts.get(attempt.id)),
+      row: totalsWith(totalsOf(records), attempt, earlier),
     },
   ];
 }
@@ -82,7 +82,7 @@ export function testChanges(
     ...progress,
     status: "completed",
     bestScore: Math.max(progress.bestScore, percent(correct, Math.max(1, total))),
-    completedAt: progress.completedAt ?? now,
+    ...(progress.completedAt === undefined && { completedAt: now, completedOn: dayOf(now) }),
   };
   return [
     { table: "progress", key: row.articleId, row },
@@ -91,31 +91,18 @@ export function testChanges(
 }
 
 export function studyTimeChanges(records: Records, studied: Stretch, newId: () => string): Change[] {
-  const totals = totalsOf(records);
-  const secondsIn = ({ start, end }: Stretch): number => Math.floor(end / 1000) - Math.floor(start / 1000);
-  const sessions = splitAtMidnight(studied).map((part): Change => {
-    const date = dayOf(part.start);
+  let totals = totalsOf(records);
+  const sessions = splitAtMidnight(studied).map(({ start, end }): Change => {
+    const date = dayOf(start);
+    const seconds = Math.floor(end / 1000) - Math.floor(start / 1000);
     const session = [...records.sessions.values()].find((known) => known.date === date) ?? {
       id: newId(),
       date,
       seconds: 0,
-      startedAt: part.start,
+      startedAt: start,
     };
-    return {
-      table: "sessions",
-      key: session.id,
-      row: { ...session, seconds: session.seconds + secondsIn(part) },
-    };
+    totals = totalsWithTime(totals, session.startedAt, seconds);
+    return { table: "sessions", key: session.id, row: { ...session, seconds: session.seconds + seconds } };
   });
-  return [
-    ...sessions,
-    { table: "totals", key: SINGLE_ROW, row: { ...totals, seconds: totals.seconds + secondsIn(studied) } },
-  ];
-}
-
-export function totalsFromHistory({ attempts, sessions }: Records): Totals {
-  const seconds = [...sessions.values()].reduce((sum, session) => sum + session.seconds, 0);
-  return [...attempts.values()]
-    .sort((a, b) => a.at - b.at)
-    .reduce((totals, attempt) => totalsWith(totals, attempt), { ...NO_TOTALS, seconds });
+  return [...sessions, { table: "totals", key: SINGLE_ROW, row: totals }];
 }

@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { bucketOf, decodeBucket, encodeBucket, type Bucket } from "@/lib/rules/record-layout";
 import type { Change } from "@/lib/rules/records";
-import { storageKey } from "./record-upgrades";
+import { readTexts, removeKeys, setAside, storageKey } from "./record-keys";
+import { removeSafetyCopy } from "./safety-copy";
 
 export type StoredBucket = { bucket: Bucket; rows: Change[]; unreadable: string[] };
 
@@ -16,9 +17,7 @@ function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
 }
 
 export async function readBuckets(buckets: readonly Bucket[]): Promise<StoredBucket[]> {
-  if (buckets.length === 0) return [];
-  const texts = new Map(await AsyncStorage.multiGet(buckets.map((bucket) => storageKey(bucket))));
-  return buckets.map((bucket) => ({ bucket, ...decodeBucket(bucket, texts.get(storageKey(bucket)) ?? "") }));
+  return (await readTexts(buckets)).map(([bucket, text]) => ({ bucket, ...decodeBucket(bucket, text) }));
 }
 
 async function flush(): Promise<number> {
@@ -26,10 +25,7 @@ async function flush(): Promise<number> {
   const stored = await readBuckets([...batch.keys()]);
   if (stored.length === 0) return 0;
 
-  const damaged = stored.filter(({ unreadable }) => unreadable.length > 0);
-  for (const { bucket, unreadable } of damaged) {
-    await AsyncStorage.setItem(`reading:set-aside:${bucket}:${Date.now()}`, unreadable.join("\n"));
-  }
+  for (const { bucket, unreadable } of stored) await setAside(bucket, unreadable);
   await AsyncStorage.multiSet(
     stored.map(({ bucket, rows }) => {
       const latest = new Map([...rows, ...(batch.get(bucket) ?? [])].map((change) => [change.key, change]));
@@ -37,7 +33,7 @@ async function flush(): Promise<number> {
     }),
   );
   for (const [bucket, changes] of batch) if (unsaved.get(bucket) === changes) unsaved.delete(bucket);
-  return damaged.reduce((sum, { unreadable }) => sum + unreadable.length, 0);
+  return stored.reduce((sum, { unreadable }) => sum + unreadable.length, 0);
 }
 
 /**
@@ -55,8 +51,8 @@ export function storeChanges(changes: readonly Change[], tidy: readonly Bucket[]
 
 export function eraseRecords(): Promise<void> {
   return inTurn(async () => {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:"));
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    await removeKeys((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:")));
+    await removeSafetyCopy();
     unsaved.clear();
   });
 }

@@ -1,34 +1,36 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Bucket } from "@/lib/rules/record-layout";
-
-export type Upgrade = (bucket: Bucket, text: string) => string;
-
-/** Entry n turns a bucket of format n + 1 into the next format. Only ever append. */
-const UPGRADES: readonly Upgrade[] = [];
-
-const FORMAT_VERSION = UPGRADES.length + 1;
+import { checkTables, decodeTables, type Bucket } from "@/lib/rules/record-layout";
+import { FORMAT, upgradeTables } from "@/lib/rules/record-upgrades";
+import { bucketKeysIn, readTexts, setAside } from "./record-keys";
+import { SWAPPING_KEY, swapRecords, undoSwap } from "./record-swap";
 
 export class NewerFormatError extends Error {}
 
-export function storageKey(bucket: Bucket, version: number = FORMAT_VERSION): string {
-  return `reading:v${version}:${bucket}`;
+async function upgrade(buckets: readonly Bucket[], format: number): Promise<number> {
+  const decoded = decodeTables(await readTexts(buckets, format));
+  const checked = checkTables(upgradeTables(decoded.tables, format, {}));
+  const unreadable = [...decoded.unreadable, ...checked.unreadable];
+  await setAside(`v${format}`, unreadable);
+  await swapRecords(checked.rows);
+  return unreadable.length;
 }
 
-/** Brings every bucket to the current format and lists them. Safe to run again after a kill. */
-export async function upgradeBuckets(upgrades: readonly Upgrade[] = UPGRADES): Promise<Bucket[]> {
-  const current = upgrades.length + 1;
-  const stored = (await AsyncStorage.getAllKeys()).flatMap((key) => {
-    const [, version, bucket] = /^reading:v(\d+):(.+)$/.exec(key) ?? [];
-    return bucket ? [{ key, bucket, version: Number(version) }] : [];
-  });
-  if (stored.some(({ version }) => version > current))
-    throw new NewerFormatError("The records are from a newer app");
+export type OpenedStorage = { buckets: Bucket[]; setAside: number; restoreUndone?: boolean };
 
-  for (const { key, bucket, version } of stored.filter((entry) => entry.version < current)) {
-    const text = (await AsyncStorage.getItem(key)) ?? "";
-    const upgraded = upgrades.slice(version - 1).reduce((older, upgrade) => upgrade(bucket, older), text);
-    await AsyncStorage.setItem(storageKey(bucket, current), upgraded);
-    await AsyncStorage.removeItem(key);
+/** Undoes a swap that was cut short, brings the records to the current format, and lists their buckets. */
+export async function openStorage(): Promise<OpenedStorage> {
+  const keys = await AsyncStorage.getAllKeys();
+  const stored = bucketKeysIn(keys);
+  // A browser tab of an older app can still write its own keys, which are then ignored.
+  const format = Math.max(0, ...stored.map((entry) => entry.format)) || FORMAT;
+  if (format > FORMAT) throw new NewerFormatError("The records are from a newer app");
+  if (keys.includes(SWAPPING_KEY)) {
+    await undoSwap();
+    return { restoreUndone: true, ...(await openStorage()) };
   }
-  return [...new Set(stored.map(({ bucket }) => bucket))];
+  const buckets = stored.filter((entry) => entry.format === format).map(({ bucket }) => bucket);
+  if (format === FORMAT) return { buckets, setAside: 0 };
+  const unreadable = await upgrade(buckets, format);
+  // If a swap was undone on the way here, it was this upgrade and not a restore.
+  return { ...(await openStorage()), setAside: unreadable, restoreUndone: false };
 }

@@ -8,18 +8,19 @@ import {
   SINGLE_ROW,
   profileOf,
   TABLES,
+  totalsOf,
   type Change,
   type Records,
   type Table,
 } from "@/lib/rules/records";
-import { totalsFromHistory } from "@/lib/rules/study-changes";
+import { totalsAgree, totalsFromHistory } from "@/lib/rules/totals";
 import { logFailure } from "@/lib/services/log";
 import { eraseRecords, readBuckets, storeChanges, type StoredBucket } from "@/lib/services/record-storage";
-import { NewerFormatError, upgradeBuckets } from "@/lib/services/record-upgrades";
+import { NewerFormatError, openStorage } from "@/lib/services/record-upgrades";
 import { useDevice } from "./device";
 
 const HISTORY_TABLES = ["attempts", "sessions"] as const;
-const WORD_TABLES: readonly Table[] = ["words", "recall"];
+const WORD_TABLES: readonly Table[] = ["words", "recall", "drills", "tests"];
 /** Study Pulse looks back a week; a day more each way covers any time zone. */
 const RECENT_DAYS = [-8, 1];
 const WORD_BUCKETS_AT_ONCE = 4;
@@ -28,7 +29,7 @@ export const useRecords = create<Records>(() => NO_RECORDS);
 
 export type StorageStatus = {
   phase: "loading" | "ready" | "unreadable" | "newer";
-  /** Words load after the first screen, which does not need them. */
+  /** Words, recall, drills and tests load after the first screen, which does not need them. */
   wordsLoaded: boolean;
   setAside: number;
   writeFailed: boolean;
@@ -86,13 +87,16 @@ function stopLoading(error: unknown): void {
 /** Reads what the first screen needs. Old months stay on disk, since the totals stand for them. */
 export async function loadRecords(): Promise<void> {
   try {
-    const buckets = await upgradeBuckets();
+    const { buckets, setAside } = await openStorage();
+    useStorageStatus.setState({ setAside });
     const inTables = (tables: readonly string[]): Bucket[] =>
       buckets.filter((bucket) => tables.includes(tableOf(bucket)));
     const history = inTables(HISTORY_TABLES);
-    const recent = HISTORY_TABLES.flatMap((table) =>
-      RECENT_DAYS.map((days) => monthBucket(table, addDays(Date.now(), days))),
-    );
+    const recent = HISTORY_TABLES.flatMap((table) => [
+      ...RECENT_DAYS.map((days) => monthBucket(table, addDays(Date.now(), days))),
+      // The last write, which may have been torn, could be months old.
+      ...inTables([table]).sort().slice(-1),
+    ]);
     wordBuckets = inTables(WORD_TABLES);
     wordsLoading = undefined;
 
@@ -105,11 +109,11 @@ export async function loadRecords(): Promise<void> {
     if (buckets.length > 0 && !records.profile.has(SINGLE_ROW)) {
       repairs.push({ table: "profile", key: SINGLE_ROW, row: { ...profileOf(records), onboarded: true } });
     }
-    if (history.length > 0 && !records.totals.has(SINGLE_ROW)) {
+    if (!totalsAgree(records, history, recent)) {
       repairs.push({
         table: "totals",
         key: SINGLE_ROW,
-        row: totalsFromHistory(withRows(NO_RECORDS, await readBuckets(history))),
+        row: { ...totalsOf(records), ...totalsFromHistory(withRows(NO_RECORDS, await readBuckets(history))) },
       });
     }
     useRecords.setState(applyChanges(records, repairs));

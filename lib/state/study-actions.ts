@@ -2,8 +2,8 @@ import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import { recallAfter } from "@/lib/rules/challenge/recall";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { dayOf, type Stretch } from "@/lib/rules/days";
-import type { Attempt } from "@/lib/rules/records";
-import { lemmaKey, newCard, reviewCard, type MetWord } from "@/lib/rules/saved-words";
+import type { Attempt, SavedWord } from "@/lib/rules/records";
+import { hasSense, lemmaKey, newCard, reviewCard, withSense, type MetWord } from "@/lib/rules/saved-words";
 import {
   attemptChanges,
   readingChanges,
@@ -14,12 +14,29 @@ import {
 import { newId } from "@/lib/services/ids";
 import { commit, loadWords, useRecords } from "./records";
 
-export async function saveWord(word: MetWord): Promise<"saved" | "duplicate" | "failed"> {
+export type SaveOutcome = "saved" | "duplicate" | "another-sense" | "failed";
+
+/** A lemma has one card. If it has one already, nothing is added: `addSenses` does that. */
+export async function saveWord(word: MetWord): Promise<SaveOutcome> {
   const key = lemmaKey(word.lemma);
   if (!(await loadWords())) return "failed";
-  if (useRecords.getState().words.has(key)) return "duplicate";
-  commit((_, now) => [{ table: "words", key, row: newCard(word, newId(), now) }]);
+  const card = useRecords.getState().words.get(key);
+  if (card) return hasSense(card, word) ? "duplicate" : "another-sense";
+  addSenses([word]);
   return "saved";
+}
+
+/** Puts each meaning on its lemma's card, making the card if need be. The words must have loaded. */
+export function addSenses(met: readonly MetWord[]): void {
+  commit(({ words }, now) => {
+    const cards = new Map<string, SavedWord>();
+    for (const word of met) {
+      const key = lemmaKey(word.lemma);
+      const card = cards.get(key) ?? words.get(key);
+      cards.set(key, card ? withSense(card, word, now) : newCard(word, newId(), now));
+    }
+    return [...cards].map(([key, row]) => ({ table: "words", key, row }));
+  });
 }
 
 /** Deletes a word with its review state, and returns the way to undo that. */
@@ -44,7 +61,7 @@ export function answerCard(lemma: string, knew: boolean, sittingId: string): voi
     const card = records.words.get(key);
     if (!card) return [];
     const id = `${sittingId}.${dayOf(now)}`;
-    const { correct = 0, total = 0, at = now } = records.attempts.get(id) ?? {};
+    const { correct = 0, total = 0, cards = 0, at = now } = records.attempts.get(id) ?? {};
     return [
       { table: "words", key, row: reviewCard(card, knew, now) },
       ...attemptChanges(records, {
@@ -52,6 +69,7 @@ export function answerCard(lemma: string, knew: boolean, sittingId: string): voi
         kind: "flashcard",
         correct: correct + Number(knew),
         total: total + 1,
+        cards: cards + Number(card.reviewedOn !== dayOf(now)),
         at,
       }),
     ];

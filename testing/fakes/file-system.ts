@@ -17,6 +17,9 @@ export class File extends Entry {
     if (content === undefined) throw new Error(`No file at ${this.uri}`);
     return content;
   }
+  get exists() {
+    return device.files.has(this.uri);
+  }
   create(options?: { overwrite?: boolean }) {
     if (device.files.has(this.uri) && !options?.overwrite) throw new Error(`${this.uri} exists`);
     device.files.set(this.uri, "");

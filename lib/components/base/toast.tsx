@@ -10,20 +10,26 @@ import { AppText } from "./text";
 
 const SHOW_MS = { plain: 2500, withAction: 6000 };
 
-type Toast = { text: string; action?: { label: string; run: () => void } };
+export type Toast = { text: string; action?: { label: string; run: () => void } };
 
 const useToast = create<{ toast?: Toast }>(() => ({}));
 
-export function showToast(text: string, action?: Toast["action"]): void {
-  useToast.setState({ toast: { text, action } });
+export function showToast(text: string, action?: Toast["action"]): Toast {
+  const toast = { text, action };
+  useToast.setState({ toast });
   AccessibilityInfo.announceForAccessibility(text);
+  return toast;
+}
+
+export function isShowing(toast: Toast): boolean {
+  return useToast.getState().toast === toast;
 }
 
 function hideToast(): void {
   useToast.setState({ toast: undefined });
 }
 
-/** Under the top bar, since the foot of most screens holds a sheet or the dock. */
+/** Over the top bar, clear of Back: the foot of most screens holds a sheet or the dock, and their body buttons. */
 export function ToastHost(): ReactElement {
   const { toast } = useToast();
   const { top } = useSafeAreaInsets();
@@ -37,13 +43,13 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { top: top + TOUCH_TARGET + SPACE.m }]}>
+    <View role="status" style={[styles.host, { top: top + SPACE.xs }]}>
       {toast && (
         <Row
           style={[styles.toast, !action && styles.seeThrough, { backgroundColor: palette.text }]}
           testID="toast"
         >
-          <AppText tone="card" style={styles.text}>
+          <AppText variant="small" tone="card" style={styles.text}>
             {toast.text}
           </AppText>
           {action && (
@@ -54,7 +60,7 @@ export function ToastHost(): ReactElement {
                 action.run();
               }}
             >
-              <AppText tone="tint" bold>
+              <AppText variant="small" tone="tint" bold centred>
                 {action.label}
               </AppText>
             </Touch>
@@ -66,9 +72,9 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", left: SPACE.l, right: SPACE.l, pointerEvents: "box-none" },
+  host: { position: "absolute", left: TOUCH_TARGET + SPACE.s, right: SPACE.s, pointerEvents: "box-none" },
   toast: { minHeight: TOUCH_TARGET, borderRadius: RADIUS.card },
   seeThrough: { pointerEvents: "none" },
-  text: { flex: 1, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-  action: { minHeight: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: SPACE.l },
+  text: { flex: 1, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+  action: { minHeight: TOUCH_TARGET, maxWidth: "45%", justifyContent: "center", paddingHorizontal: SPACE.m },
 });

@@ -8,7 +8,9 @@ import { useWording } from "@/lib/i18n";
 import { buildLexicon, poolOf } from "@/lib/rules/challenge/lexicon";
 import { buildDrill, buildRound, type QuizQuestion, type RoundContext } from "@/lib/rules/challenge/round";
 import { isLocked } from "@/lib/rules/recommendations";
+import { profileOf } from "@/lib/rules/records";
 import { useCatalogue } from "@/lib/state/catalogue";
+import { updateProfile } from "@/lib/state/preferences";
 import { usePremium } from "@/lib/state/premium";
 import { useRecords } from "@/lib/state/records";
 import { Screen } from "../base/screen";
@@ -28,7 +30,7 @@ export function Challenge(): ReactElement {
   const lexicon = useMemo(() => buildLexicon(articles, known), [articles, known]);
   const pool = useMemo(() => poolOf(lexicon, article?.id), [lexicon, article]);
   const [round, setRound] = useState<Round>();
-  const [timed, setTimed] = useState(true);
+  const timed = useRecords((records) => !profileOf(records).untimed);
   const onInteraction = useStudyClock();
   useVoice();
 
@@ -65,7 +67,7 @@ export function Challenge(): ReactElement {
           pool={pool}
           articleTitle={article?.title}
           timed={timed}
-          onTimed={setTimed}
+          onTimed={(chosen) => updateProfile({ untimed: !chosen })}
           onStart={start}
         />
       )}

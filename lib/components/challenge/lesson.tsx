@@ -40,13 +40,13 @@ export function Lesson({ question, answer }: Props): ReactElement {
       <WordEntry word={sense} pattern={met?.pattern}>
         <Listen text={sense.lemma} />
       </WordEntry>
-      {met && (
+      {met?.source && (
         <Column gap="xs">
           <AppText variant="small" tone="muted">
             {t("challenge.metHere")}
           </AppText>
           <AppText lang="en" style={readingStyle(15)}>
-            {met.sentence}
+            {met.source.en}
           </AppText>
         </Column>
       )}

@@ -22,6 +22,7 @@ import { WrongChoice } from "./lesson";
 function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: Answer }): ReactElement {
   const { t } = useWording();
   const met = useMetWord(question.word);
+  const source = met?.source;
   const mark = answer.right ? "right" : "wrong";
   return (
     <Card style={styles.reviewed} testID="challenge-review">
@@ -35,13 +36,15 @@ function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: An
         </Column>
         {met && (
           <View style={styles.actions}>
-            <IconAction
-              icon="library"
-              tone="accent"
-              label={t("challenge.inArticle", { lemma: met.lemma })}
-              onPress={() => openSentence(met.articleId, met.sentenceId)}
-              testID="review-sentence"
-            />
+            {source && (
+              <IconAction
+                icon="library"
+                tone="accent"
+                label={t("challenge.inArticle", { lemma: met.lemma })}
+                onPress={() => openSentence(source.articleId, source.sentenceId)}
+                testID="review-sentence"
+              />
+            )}
             <SaveAction word={met} />
           </View>
         )}

@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
 import { useWording } from "@/lib/i18n";
 import { planOf } from "@/lib/rules/records";
-import { dailyProgress, goalsOn, percent, type Goal } from "@/lib/rules/statistics";
+import { goalsOn, percentDone, type Goal } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
@@ -59,7 +59,7 @@ export function GoalRings(): ReactElement {
       <Row wrap style={flex.apart}>
         <AppText variant="heading">{t("goals.title")}</AppText>
         <AppText variant="small" tone="muted">
-          {t("goals.share", { share: percent(dailyProgress(goals), 1) })}
+          {t("goals.share", { share: percentDone(goals) })}
         </AppText>
       </Row>
       <Row wrap style={flex.top}>

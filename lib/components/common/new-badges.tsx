@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
 import { useWording } from "@/lib/i18n";
@@ -6,14 +6,15 @@ import { achievementsOf } from "@/lib/rules/achievements";
 import { useRecords } from "@/lib/state/records";
 import { Notice } from "../base/notice";
 
-/** Announces the achievements earned since a test or a round began. */
-export function NewBadges({ since }: { since: number }): ReactElement[] {
+/** Announces the achievements that a test or a round earned, and none earned after its result first showed. */
+export function NewBadges({ since, until }: { since: number; until?: number }): ReactElement[] {
   const { t } = useWording();
+  const [shownAt] = useState(Date.now);
   const today = useToday();
   const earned = useRecords(
     useShallow((records) =>
       achievementsOf(records, today)
-        .filter(({ earnedAt = -1 }) => earnedAt >= since)
+        .filter(({ earnedAt = -1 }) => earnedAt >= since && earnedAt <= (until ?? shownAt))
         .map(({ id }) => id),
     ),
   );

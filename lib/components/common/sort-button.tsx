@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
 import type { ArticleSort } from "@/lib/rules/library-search";
-import type { WordSort } from "@/lib/rules/saved-words";
+import type { WordSort } from "@/lib/rules/records";
 import { ChoiceList } from "../base/choice";
 import { DockButton } from "../base/filter-dock";
 import { ModalSheet } from "../base/sheet";

@@ -5,7 +5,12 @@ import type { WordSense } from "@/lib/rules/content";
 import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 
-type Props = PropsWithChildren<{ word: WordSense; pattern?: string; example?: string; large?: boolean }>;
+type Props = PropsWithChildren<{
+  word: Pick<WordSense, "lemma" | "pos" | "tr">;
+  pattern?: string;
+  example?: string;
+  large?: boolean;
+}>;
 
 /** A bold lemma, its part of speech, the meaning and a muted example. Children are its buttons. */
 export function WordEntry({ word, pattern, example, large, children }: Props): ReactElement {

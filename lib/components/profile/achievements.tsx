@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useToday } from "@/lib/hooks/use-today";
 import { formatTime, useWording } from "@/lib/i18n";
 import { achievementsOf, type Achievement } from "@/lib/rules/achievements";
+import { noonOf } from "@/lib/rules/days";
 import { useRecords } from "@/lib/state/records";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -53,7 +54,7 @@ export function Achievements(): ReactElement {
   const { t, language } = useWording();
   const achievements = achievementsOf(useRecords(), useToday());
   const earned = achievements
-    .flatMap(({ id, earnedAt }) => (earnedAt === undefined ? [] : [{ id, earnedAt }]))
+    .flatMap(({ id, earnedAt, earnedOn }) => (earnedAt === undefined ? [] : [{ id, earnedAt, earnedOn }]))
     .sort((a, b) => b.earnedAt - a.earnedAt);
 
   return (
@@ -63,13 +64,13 @@ export function Achievements(): ReactElement {
         <Section title={t("achievements.archive")}>
           <Card testID="archive">
             {earned.length === 0 && <AppText tone="muted">{t("achievements.empty")}</AppText>}
-            {earned.map(({ id, earnedAt }) => (
+            {earned.map(({ id, earnedAt, earnedOn }) => (
               <Row key={id} gap="m" accessible>
                 <Icon name="badge" tone="accent" />
                 <View style={flex.fill}>
                   <AppText bold>{t(`badges.${id}.title`)}</AppText>
                   <AppText variant="small" tone="muted">
-                    {formatTime(earnedAt, language, "long")}
+                    {formatTime(earnedOn ? noonOf(earnedOn) : earnedAt, language, "long")}
                   </AppText>
                 </View>
               </Row>

@@ -7,6 +7,7 @@ import { Button } from "../base/button";
 import { Card, Column } from "../base/layout";
 import { Body, Footer, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
+import { SaveAll } from "../common/save-all";
 import { SaveAction } from "../common/save-word";
 import { WordEntry } from "../common/word-entry";
 
@@ -19,6 +20,7 @@ export function KeyWordList({ article, body }: OpenArticle): ReactElement {
         <AppText tone="muted" lang="en">
           {article.title}
         </AppText>
+        <SaveAll words={body.keyWords.map((word) => meetWord(word, body.sentences))} />
         <Column>
           {body.keyWords.map((word) => (
             <Card key={word.id}>

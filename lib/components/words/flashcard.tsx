@@ -1,14 +1,47 @@
 import { useEffect, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useWording } from "@/lib/i18n";
-import type { SavedWord } from "@/lib/rules/records";
-import { MOTION_MS, RADIUS, readingStyle, SPACE } from "@/lib/theme/metrics";
+import type { SavedSense, SavedWord } from "@/lib/rules/records";
+import { MOTION_MS, RADIUS, readingStyle, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
+import { Card } from "../base/layout";
 import { AppText } from "../base/text";
+import { Listen } from "../common/listen";
 
 const EDGE_ON = 80;
+
+function Meaning({ sense: { tr, example, source } }: { sense: SavedSense }): ReactElement {
+  const { t } = useWording();
+  return (
+    <>
+      <AppText variant="title" role={undefined} tone="accent" lang="tr" centred style={styles.line}>
+        {tr}
+      </AppText>
+      {example && (
+        <AppText tone="muted" lang="en" centred style={readingStyle(17)}>
+          {example}
+        </AppText>
+      )}
+      {source && (
+        <Card tone="well" gap="xs" style={styles.source} testID="card-source">
+          <AppText variant="small" tone="muted">
+            {t("flashcards.source")}
+          </AppText>
+          <AppText lang="en" style={readingStyle(15)}>
+            {source.en}
+          </AppText>
+          {source.tr && (
+            <AppText variant="small" tone="muted" lang="tr">
+              {source.tr}
+            </AppText>
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
 
 export function Flashcard({
   card,
@@ -42,19 +75,16 @@ export function Flashcard({
           {card.lemma}
         </AppText>
         <AppText tone="muted" style={styles.italic}>
-          {t(`partsOfSpeech.${card.pos}`)}
+          {[...new Set(card.senses.map(({ pos }) => t(`partsOfSpeech.${pos}`)))].join(", ")}
         </AppText>
-        {flipped && (
-          <>
-            <AppText variant="title" role={undefined} tone="accent" lang="tr" centred style={styles.line}>
-              {card.tr}
-            </AppText>
-            <AppText tone="muted" lang="en" centred style={readingStyle(17)}>
-              {card.example}
-            </AppText>
-          </>
-        )}
+        {flipped && card.senses.map((sense, at) => <Meaning key={at} sense={sense} />)}
       </Touch>
+      {/* Beside the card's button, not inside it, so that a screen reader can reach it. */}
+      {flipped && (
+        <View style={styles.listen}>
+          <Listen text={card.lemma} />
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -67,8 +97,11 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACE.m,
     padding: SPACE.l,
+    paddingTop: TOUCH_TARGET,
     borderRadius: RADIUS.card,
   },
+  listen: { position: "absolute", top: 0, right: 0 },
+  source: { alignSelf: "stretch", padding: SPACE.m },
   line: { maxWidth: "100%" },
   italic: { fontStyle: "italic" },
 });

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
+import { useVoice } from "@/lib/hooks/use-voice";
 import { formatTime, useWording } from "@/lib/i18n";
+import { dayOf } from "@/lib/rules/days";
 import type { SavedWord } from "@/lib/rules/records";
 import { dueCards, nextDueAt } from "@/lib/rules/saved-words";
 import { buzz } from "@/lib/services/feedback";
@@ -20,7 +22,9 @@ function NothingDue(): ReactElement {
   return (
     <EmptyState
       icon={next ? "right" : "words"}
-      text={next ? t("flashcards.nextDue", { time: formatTime(next, language, "moment") }) : t("words.empty")}
+      text={
+        next ? t("flashcards.nextDue", { time: formatTime(next, language, "weekday") }) : t("words.empty")
+      }
       testID="nothing-due"
     >
       <Button label={t("common.done")} onPress={goBack} />
@@ -29,7 +33,7 @@ function NothingDue(): ReactElement {
 }
 
 function dueNow(): SavedWord[] {
-  return dueCards(useRecords.getState().words.values(), Date.now());
+  return dueCards(useRecords.getState().words.values(), dayOf(Date.now()));
 }
 
 export function Flashcards(): ReactElement {
@@ -38,6 +42,7 @@ export function Flashcards(): ReactElement {
   const [queue, setQueue] = useState(dueNow);
   const [flipped, setFlipped] = useState(false);
   const onInteraction = useStudyClock();
+  useVoice();
   const [card] = queue;
   const flip = (): void => setFlipped(!flipped);
 

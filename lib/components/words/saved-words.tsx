@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useDueCount } from "@/lib/hooks/use-due-count";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
 import { useWording } from "@/lib/i18n";
-import type { SavedWord } from "@/lib/rules/records";
-import { indexWords, isDue, searchWords, WORD_SORTS, type WordSort } from "@/lib/rules/saved-words";
-import { useDevice } from "@/lib/state/device";
+import { profileOf, WORD_SORTS, type SavedWord } from "@/lib/rules/records";
+import { indexWords, searchWords } from "@/lib/rules/saved-words";
+import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -22,13 +23,12 @@ function renderRow({ item }: { item: SavedWord }): ReactElement {
   return <WordRow word={item} />;
 }
 
-function Counts({ words }: { words: ReadonlyMap<string, SavedWord> }): ReactElement {
+function Counts({ saved }: { saved: number }): ReactElement {
   const { t } = useWording();
-  const now = useWhileFocused(useDevice((device) => device.now));
-  const due = useMemo(() => [...words.values()].filter((word) => isDue(word, now)).length, [words, now]);
+  const due = useDueCount();
   return (
     <AppText variant="small" tone="muted" style={styles.count}>
-      {t("words.summary", { saved: words.size, due })}
+      {t("words.summary", { saved, due })}
     </AppText>
   );
 }
@@ -37,14 +37,16 @@ export function SavedWords(): ReactElement {
   const { t } = useWording();
   const words = useWhileFocused(useRecords((records) => records.words));
   const [query, setQuery] = useState("");
-  const [sort, setSort] = useState<WordSort>("date");
+  // The search box goes with the last word, and must not filter the next one unseen.
+  if (words.size === 0 && query) setQuery("");
+  const sort = useRecords((records) => profileOf(records).wordSort ?? "date");
   const index = useMemo(() => indexWords(words.values(), sort), [words, sort]);
   const asked = useDeferredValue(query);
   const shown = useMemo(() => searchWords(index, asked), [index, asked]);
 
   return (
     <Screen inTabs>
-      <TabHeader title={t("tabs.words")}>{words.size > 0 && <Counts words={words} />}</TabHeader>
+      <TabHeader title={t("tabs.words")}>{words.size > 0 && <Counts saved={words.size} />}</TabHeader>
       <Row wrap style={styles.practice}>
         <Button
           label={t("flashcards.title")}
@@ -78,7 +80,11 @@ export function SavedWords(): ReactElement {
           />
 
           <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
-            <SortButton sorts={WORD_SORTS} chosen={sort} onChoose={setSort} />
+            <SortButton
+              sorts={WORD_SORTS}
+              chosen={sort}
+              onChoose={(wordSort) => updateProfile({ wordSort })}
+            />
           </FilterDock>
         </>
       )}

@@ -1,10 +1,10 @@
 import { memo, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useToday } from "@/lib/hooks/use-today";
 import { formatTime, useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
-import { isDue } from "@/lib/rules/saved-words";
-import { useDevice } from "@/lib/state/device";
+import { dueOn, sensesOf } from "@/lib/rules/saved-words";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction } from "../base/button";
@@ -28,7 +28,7 @@ const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
 
 export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): ReactElement {
   const { t, language } = useWording();
-  const due = useDevice(({ now }) => isDue(word, now));
+  const due = dueOn(useToday())(word);
   const when = due
     ? t("words.dueNow")
     : t("words.dueOn", { date: formatTime(word.dueAt, language, "short") });
@@ -49,14 +49,18 @@ export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): Rea
       onSwipeableWillOpen={onSwiped}
     >
       <Card gap="xs" style={styles.card} testID={`word-row-${word.lemma}`}>
-        <WordEntry word={word} example={word.example}>
-          <IconAction
-            icon="delete"
-            tone="muted"
-            label={t("words.delete", { lemma: word.lemma })}
-            onPress={() => removeWithUndo(word.lemma)}
-          />
-        </WordEntry>
+        {sensesOf(word).map((sense, at) => (
+          <WordEntry key={at} word={sense} example={sense.example}>
+            {at === 0 && (
+              <IconAction
+                icon="delete"
+                tone="muted"
+                label={t("words.delete", { lemma: word.lemma })}
+                onPress={() => removeWithUndo(word.lemma)}
+              />
+            )}
+          </WordEntry>
+        ))}
         <AppText
           variant="small"
           tone={due ? "accent" : "muted"}

@@ -1,7 +1,7 @@
 import type { Article, WordSense } from "../content";
 import { statusOf } from "../recommendations";
-import type { Records, SavedWord } from "../records";
-import { lemmaKey } from "../saved-words";
+import type { Records } from "../records";
+import { lemmaKey, sensesOf } from "../saved-words";
 import { levelRank, type PartOfSpeech, type Topic } from "../taxonomy";
 
 export const LEAST_POOL = 4;
@@ -38,13 +38,10 @@ export function buildLexicon(
   { words: saved, progress }: Pick<Records, "words" | "progress">,
 ): Lexicon {
   const articleById = new Map(articles.map((article) => [article.id, article]));
-  const savedFrom = new Set([...saved.values()].map(({ articleId }) => articleId));
+  const savedSenses = [...saved.values()].flatMap(sensesOf);
+  const savedFrom = new Set(savedSenses.map(({ source }) => source?.articleId));
 
-  function quizWord(
-    sense: WordSense | SavedWord,
-    articleId: string,
-    familiarity: QuizWord["familiarity"],
-  ): QuizWord {
+  function quizWord(sense: WordSense, articleId: string, familiarity: QuizWord["familiarity"]): QuizWord {
     const article = articleById.get(articleId);
     return {
       key: lemmaKey(sense.lemma),
@@ -57,7 +54,9 @@ export function buildLexicon(
   }
 
   const words = [
-    ...[...saved.values()].map((word) => quizWord(word, word.articleId, "saved")),
+    ...savedSenses.map(({ lemma, pos, tr, synonymsEn = [], synonymsTr = [], otherSensesTr = [], source }) =>
+      quizWord({ lemma, pos, tr, synonymsEn, synonymsTr, otherSensesTr }, source?.articleId ?? "", "saved"),
+    ),
     ...articles.flatMap(({ id, words: senses }) => {
       const read = savedFrom.has(id) || statusOf(progress, id) !== "new";
       return senses.map((sense) => quizWord(sense, id, read ? "read" : "unmet"));

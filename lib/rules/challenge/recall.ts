@@ -14,6 +14,7 @@ export function recallAfter(
   const { asked = 0, missed = 0, run = 0, confusedWith = [] } = earlier ?? {};
   const confusions = !right && chosen ? [...new Set([chosen.key, ...confusedWith])] : confusedWith;
   return {
+    ...earlier,
     lemma: word.sense.lemma,
     asked: asked + 1,
     missed: missed + Number(!right),

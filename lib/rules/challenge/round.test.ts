@@ -2,7 +2,7 @@ import { hasRead, savedWords } from "@/testing/learner";
 import { articleAt, ARTICLES, bodyOf } from "@/testing/library";
 import type { Article, WordSense } from "../content";
 import { seededRandom, shuffled } from "../random";
-import { applyChanges, NO_RECORDS, type Change, type Records } from "../records";
+import { applyChanges, NO_RECORDS, type Change, type Records, type SavedWord } from "../records";
 import { buildLexicon, LEAST_POOL, poolOf } from "./lexicon";
 import { recallAfter } from "./recall";
 import { buildRound, type QuizQuestion } from "./round";
@@ -45,7 +45,7 @@ function custom(...entries: [lemma: string, tr: string, more?: Partial<WordSense
     return {
       table: "words",
       key: lemma,
-      row: { ...row, lemma, tr, pos, synonymsEn: [], synonymsTr: [], otherSensesTr: [], ...more },
+      row: { ...row, lemma, senses: [{ tr, pos, ...more }] },
     } as Change;
   });
 }
@@ -164,8 +164,8 @@ test("words that could both be right never meet", () => {
 });
 
 describe.each([0, 2, 3, 4])("with %d saved words", (count) => {
-  // From a withdrawn article, so that saving them adds no article's key words.
-  const saved = savedWords(articleAt("A2", 1).body, count, { articleId: "withdrawn" });
+  // From the dictionary, so that saving them adds no article's key words.
+  const saved = savedWords(articleAt("A2", 1).body, count, {}, { source: undefined });
 
   test("and a read article there are ten questions", () => {
     const records = having(...saved, ...hasRead(b1));
@@ -203,7 +203,7 @@ test("with no catalogue and only clashing words there is no round", () => {
 
 test("one verb among five nouns is not the only option ending in -mek or -mak", () => {
   const ofClass = (pos: string, count: number) =>
-    everyWord.filter(({ row }) => (row as WordSense).pos === pos).slice(0, count);
+    everyWord.filter(({ row }) => (row as SavedWord).senses[0].pos === pos).slice(0, count);
   const asked = play(having(...ofClass("verb", 1), ...ofClass("noun", 5)), 20, 6)
     .flat()
     .filter(({ word, direction }) => word.sense.pos === "verb" && direction === "en-tr");
