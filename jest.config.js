@@ -7,7 +7,7 @@ const shared = {
 };
 
 const SHIPPED_AS_SOURCE =
-  "(jest-)?react-native|@react-native|expo|@expo|@rn-primitives|@shopify|@noble|standard-navigation";
+  "(jest-)?react-native|@react-native|expo|@expo|@rn-primitives|@shopify|@noble|standard-navigation|p-timeout";
 
 const phone = (platform) => ({
   ...shared,
@@ -16,6 +16,7 @@ const phone = (platform) => ({
   testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
   testMatch: ["<rootDir>/lib/{services,state,components}/**/*.test.{ts,tsx}"],
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE})`],
+  transform: { "\\.pack$": "<rootDir>/testing/pack-transformer.js" },
   setupFilesAfterEnv: ["<rootDir>/testing/phone.ts"],
 });
 
@@ -25,6 +26,7 @@ module.exports = {
     {
       ...shared,
       displayName: "node",
+      transformIgnorePatterns: ["node_modules/(?!@noble)"],
       testMatch: ["<rootDir>/{lib/rules,locales,publisher,server}/**/*.test.ts"],
     },
     phone("ios"),

@@ -138,6 +138,9 @@ test("a corrupt or cut-short download is discarded with Retry, and a whole level
   standIn.setFault();
   await page.route(/bundle/, (route) => setTimeout(() => void route.continue(), 100));
   await app.button("Retry").click();
+  await app.id(`downloaded-${id}`).waitFor();
+  await expect(app.id("download-all")).toHaveText(/\(26\)/);
+  await app.tap("download-all");
   await expect(app.id("download-progress")).toContainText("of 30");
   await expect(app.id("download-progress")).toHaveCount(0);
   await page.reload();

@@ -1,41 +1,61 @@
-import { mkdirSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import type { Edition } from "./build-edition";
+import { LIST_NAMES, LISTS, markOf, type ListName, type Versioned } from "@/lib/rules/edition";
+import { stampList } from "@/lib/rules/list-sync";
+import { itemLines, type PackFile, type PackManifest } from "@/lib/rules/pack-format";
+import type { Edition as ArticleEdition } from "./build-edition";
 
-export function writeServerFiles({ index, articles }: Edition, folder: string): void {
+type List = { items: readonly Versioned[]; withdrawn: readonly Versioned[] };
+type Edition = ArticleEdition & { dictionary?: { senses: Versioned[]; withdrawn: Versioned[] } };
+
+function listsOf({ index, dictionary }: Edition): Record<ListName, List> {
+  return {
+    catalogue: { items: index.articles, withdrawn: index.withdrawn },
+    dictionary: { items: dictionary?.senses ?? [], withdrawn: dictionary?.withdrawn ?? [] },
+    "word-index": { items: [], withdrawn: index.withdrawn },
+  };
+}
+
+export function writeServerFiles(edition: Edition, folder: string): void {
   rmSync(folder, { recursive: true, force: true });
   mkdirSync(join(folder, "articles"), { recursive: true });
-  writeFileSync(join(folder, "index.json"), JSON.stringify(index));
-  for (const { entry, json, bundle } of articles) {
+  const lists = listsOf(edition);
+  for (const name of LIST_NAMES) {
+    const { file, field } = LISTS[name];
+    const { items, withdrawn } = lists[name];
+    writeFileSync(
+      join(folder, file),
+      JSON.stringify({ version: edition.index.version, [field]: items, withdrawn }),
+    );
+  }
+  for (const { entry, json, bundle } of edition.articles) {
     writeFileSync(join(folder, "articles", `${entry.id}.json`), json);
     writeFileSync(join(folder, "articles", `${entry.id}.zip`), bundle);
   }
 }
 
-/** Hermes stores a string at two bytes a character unless all of it is ASCII. */
-function asciiOnly(json: string): string {
-  return json.replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
-  );
-}
+/** The files are always the same six, so the app's bundle doesn't grow with the library. */
+export function writeAppPack(
+  edition: Edition,
+  folder: string,
+  keyWordSensesFile: string = "content/key-word-senses.json",
+): void {
+  const write = (file: PackFile, text: string): void =>
+    writeFileSync(join(folder, "pack", `${file}.pack`), text);
+  mkdirSync(join(folder, "pack"), { recursive: true });
 
-/** The pack inside the app keeps its JSON as strings and its words and texts apart, so nothing is read before it is needed. */
-export function writeAppPack({ index, articles }: Edition, folder: string): void {
-  const free = articles.filter(({ entry }) => !entry.isPremium);
-  const pack = {
-    version: index.version,
-    entries: asciiOnly(JSON.stringify(index.articles.map((article) => ({ ...article, words: undefined })))),
-    articles: free.map(({ entry: { id, version } }) => ({ id, version })),
+  const lists = listsOf(edition);
+  const heads = LIST_NAMES.map((name) => {
+    const { head, items } = stampList(edition.index.version, lists[name].items, []);
+    write(LISTS[name].packFile, [...itemLines(items)].join(""));
+    return [name, head];
+  });
+  const free = edition.articles.filter(({ entry }) => !entry.isPremium);
+  const manifest: PackManifest = {
+    lists: Object.fromEntries(heads) as PackManifest["lists"],
+    articles: free.map(({ entry }) => ({ id: entry.id, version: entry.version, mark: markOf(entry) })),
   };
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(join(folder, "pack.json"), JSON.stringify(pack));
-  writeFileSync(
-    join(folder, "pack-words.json"),
-    JSON.stringify({ words: index.articles.map(({ words }) => asciiOnly(JSON.stringify(words))) }),
-  );
-  writeFileSync(
-    join(folder, "pack-texts.json"),
-    JSON.stringify({ texts: free.map(({ json }) => asciiOnly(json)) }),
-  );
+  write("manifest", JSON.stringify(manifest));
+  write("texts", free.map(({ json }) => `${json}\n`).join(""));
+  write("key-word-senses", existsSync(keyWordSensesFile) ? readFileSync(keyWordSensesFile, "utf8") : "{}");
 }

@@ -1,16 +1,19 @@
 import { createHash } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import * as v from "valibot";
-import { articleBodySchema, catalogueSchema } from "@/lib/rules/content";
+import { articleBodySchema, articleSchema } from "@/lib/rules/content";
 import { ARTICLES, CATALOGUE_FOLDER, EDITION } from "@/testing/library";
 import { createApi } from "./api";
 
 const api = createApi(CATALOGUE_FOLDER);
 const { id, version } = ARTICLES[0]!;
-const ROUTES = ["/catalogue", `/articles/${id}`, `/articles/${id}/bundle`];
+const ROUTES = ["/catalogue", "/dictionary", "/word-index", `/articles/${id}`, `/articles/${id}/bundle`];
 
 test("every listed article and its bundle is served as the catalogue describes", async () => {
-  const { articles } = v.parse(catalogueSchema, await (await api.request("/catalogue")).json());
+  const { articles } = v.parse(
+    v.object({ articles: v.array(articleSchema) }),
+    await (await api.request("/catalogue")).json(),
+  );
   expect(articles).toHaveLength(ARTICLES.length);
   for (const article of articles) {
     expect(
@@ -27,6 +30,7 @@ test("every listed article and its bundle is served as the catalogue describes",
 test.each([EDITION.version, 999_999])("since=%d has no news", async (since) => {
   expect(await (await api.request(`/catalogue?since=${since}`)).json()).toEqual({
     version: EDITION.version,
+    digest: expect.any(Number),
     articles: [],
     removed: [],
   });

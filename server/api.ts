@@ -1,41 +1,73 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Hono, type Context } from "hono";
-import { catalogueSince, type EditionIndex } from "@/lib/rules/edition";
-import { CORS_HEADERS, errorReply, prepareReply, type Reply } from "./reply";
+import { LRUCache } from "lru-cache";
+import {
+  LIST_NAMES,
+  LISTS,
+  markOf,
+  type EditionIndex,
+  type ListName,
+  type Versioned,
+} from "@/lib/rules/edition";
+import { newsSince, stampList, type StampedList } from "@/lib/rules/list-sync";
+import { CORS_HEADERS, errorReply, prepareReply, type PreparedReply, type Reply } from "./reply";
 
 const REVALIDATE = "public, max-age=0, s-maxage=60, must-revalidate";
 const FOR_EVER = "public, max-age=31536000, immutable";
 const ALLOWED_METHODS = "GET, HEAD, OPTIONS";
+const REPLY_CACHE_BYTES = 32 * 2 ** 20;
 
-/** The three read-only routes over one content build. Only ids in its index ever reach the disk. */
+export const API_PATH = new RegExp(`^/(${[...LIST_NAMES, "articles"].join("|")})(/|$)`);
+
+type ListFile = { version: number } & Record<"articles" | "senses" | "withdrawn", Versioned[]>;
+
+function readList(folder: string, name: ListName): StampedList {
+  const { file, field } = LISTS[name];
+  const list = JSON.parse(readFileSync(join(folder, file), "utf8")) as ListFile;
+  return stampList(list.version, list[field], list.withdrawn);
+}
+
+/** The read-only routes over one content build. Only ids in its index ever reach the disk. */
 export function createApi(folder: string): Hono {
-  const index = JSON.parse(readFileSync(join(folder, "index.json"), "utf8")) as EditionIndex;
-  const versions = new Map(index.articles.map(({ id, version }) => [id, String(version)]));
-  const replies = new Map<string | number, Reply>();
+  const index = JSON.parse(readFileSync(join(folder, LISTS.catalogue.file), "utf8")) as EditionIndex;
+  const listed = new Map(
+    index.articles.map((entry) => [entry.id, { version: String(entry.version), mark: markOf(entry) }]),
+  );
+  const replies = new LRUCache<string, PreparedReply>({
+    maxSize: REPLY_CACHE_BYTES,
+    sizeCalculation: ({ bytes }) => bytes,
+  });
 
-  function cached(key: string | number, prepare: () => Reply): Reply {
+  function cached(key: string, prepare: () => PreparedReply): Reply {
     let reply = replies.get(key);
     if (!reply) replies.set(key, (reply = prepare()));
-    return reply;
+    return reply.send;
   }
 
-  function catalogue(context: Context): Response {
-    const typed = context.req.query("since") ?? "0";
-    if (!/^\d{1,15}$/.test(typed)) return errorReply(400, "since must be a whole number, 0 or more");
-    // Clamped, so that made-up versions can't grow the cache.
-    const since = Math.min(Number(typed), index.version);
-    const prepare = (): Reply =>
-      prepareReply(Buffer.from(JSON.stringify(catalogueSince(index, since))), "application/json", REVALIDATE);
-    return cached(since, prepare)(context);
+  function list(name: ListName): Reply {
+    const stamped = readList(folder, name);
+    return (context) => {
+      const typed = context.req.query("since") ?? "0";
+      if (!/^\d{1,15}$/.test(typed)) return errorReply(400, "since must be a whole number, 0 or more");
+      // Clamped, so that made-up versions can't push real replies out of the cache.
+      const since = Math.min(Number(typed), stamped.head.version);
+      const prepare = (): PreparedReply => {
+        const { items, ...news } = newsSince(stamped, since);
+        const json = JSON.stringify({ ...news, [LISTS[name].field]: items });
+        return prepareReply(Buffer.from(json), "application/json", REVALIDATE);
+      };
+      return cached(`${name} ${since}`, prepare)(context);
+    };
   }
 
   function article(context: Context, extension: "json" | "zip"): Response {
     const id = context.req.param("id") ?? "";
-    const version = versions.get(id);
-    if (!version) return errorReply(404, "No article has this id");
-    const cacheControl = context.req.query("v") === version ? FOR_EVER : REVALIDATE;
-    const prepare = (): Reply =>
+    const current = listed.get(id);
+    if (!current) return errorReply(404, "No article has this id");
+    const { v: version, mark = current.mark } = context.req.query();
+    const cacheControl = version === current.version && mark === current.mark ? FOR_EVER : REVALIDATE;
+    const prepare = (): PreparedReply =>
       prepareReply(
         readFileSync(join(folder, "articles", `${id}.${extension}`)),
         `application/${extension}`,
@@ -58,8 +90,9 @@ export function createApi(folder: string): Hono {
       return new Response(null, { status: 204, headers: { ...CORS_HEADERS, ...allowed } });
     };
 
-  return new Hono()
-    .all("/catalogue", readOnly(catalogue))
+  const api = new Hono();
+  for (const name of LIST_NAMES) api.all(`/${name}`, readOnly(list(name)));
+  return api
     .all(
       "/articles/:id",
       readOnly((context) => article(context, "json")),

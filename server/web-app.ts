@@ -1,9 +1,9 @@
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
+import { API_PATH } from "./api";
 import { errorReply } from "./reply";
 
 const HASHED_FILE = /^\/(_expo|assets)\//;
-const API_PATH = /^\/(catalogue|articles)(\/|$)/;
 
 /** Serves the exported web app. Any page address gets the app's shell, which routes in the browser. */
 export function createWebApp(root: string): Hono {
@@ -19,7 +19,9 @@ export function createWebApp(root: string): Hono {
     .get("*", serveStatic({ root, precompressed: true }))
     .get("*", (context, next) => {
       const { path } = context.req;
-      return API_PATH.test(path) || path.includes(".") ? next() : shell(context, next);
+      return API_PATH.test(path) || HASHED_FILE.test(path) || path.includes(".")
+        ? next()
+        : shell(context, next);
     })
     .notFound(() => errorReply(404, "No such path"));
 }

@@ -1,6 +1,9 @@
+import type * as Texts from "@/lib/state/article-texts";
 import type * as Catalogue from "@/lib/state/catalogue";
 import type * as Device from "@/lib/state/device";
+import type * as Dictionary from "@/lib/state/dictionary";
 import type * as Downloads from "@/lib/state/downloads";
+import type * as Sync from "@/lib/state/library-sync";
 import type * as Preferences from "@/lib/state/preferences";
 import type * as Premium from "@/lib/state/premium";
 import type * as Records from "@/lib/state/records";
@@ -8,13 +11,27 @@ import type * as Actions from "@/lib/state/study-actions";
 
 type App = typeof Catalogue &
   typeof Device &
+  typeof Dictionary &
+  typeof Texts &
+  typeof Sync &
   typeof Downloads &
   typeof Preferences &
   typeof Premium &
   typeof Records &
   typeof Actions;
 
-const MODULES = ["catalogue", "device", "downloads", "preferences", "premium", "records", "study-actions"];
+const MODULES = [
+  "article-texts",
+  "catalogue",
+  "device",
+  "dictionary",
+  "library-sync",
+  "downloads",
+  "preferences",
+  "premium",
+  "records",
+  "study-actions",
+];
 
 /** Starts the app's state afresh, with nothing left in memory from an earlier launch. */
 export async function launch(): Promise<App> {

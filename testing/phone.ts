@@ -3,6 +3,7 @@ import { wipeDevice } from "./fakes/device";
 import { host } from "./host";
 
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./fakes/async-storage"));
+jest.mock("expo-asset", () => jest.requireActual("./fakes/asset"));
 jest.mock("expo-file-system", () => jest.requireActual("./fakes/file-system"));
 jest.mock("react-native-zip-archive", () => jest.requireActual("./fakes/zip-archive"));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import type { Article, ArticleBody } from "@/lib/rules/content";
-import { instantBody, openBody } from "@/lib/state/catalogue";
+import { instantBody, openBody } from "@/lib/state/article-texts";
 
 export type BodyLoad = { body?: ArticleBody; failed: boolean; retry: () => void };
 

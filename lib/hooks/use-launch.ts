@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
+import { preloadTexts } from "@/lib/state/article-texts";
 import { loadCatalogue } from "@/lib/state/catalogue";
 import { useDevice, watchDevice } from "@/lib/state/device";
-import { syncLibrary } from "@/lib/state/downloads";
+import { syncLibrary } from "@/lib/state/library-sync";
 import { recheckPremium } from "@/lib/state/premium";
 import { loadRecords, loadWords, useStorageStatus, type StorageStatus } from "@/lib/state/records";
 
@@ -24,6 +25,7 @@ export function useLaunch(): StorageStatus["phase"] {
 
   useEffect(() => {
     if (phase !== "ready") return;
+    preloadTexts();
     const frame = requestAnimationFrame(() => void loadWords());
     const timer = setTimeout(() => {
       void recheckPremium();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import type { QuizWord } from "@/lib/rules/challenge/lexicon";
 import { lemmaKey, meetWord, sensesOf, type MetWord } from "@/lib/rules/saved-words";
-import { storedBody } from "@/lib/state/catalogue";
+import { storedBody } from "@/lib/state/article-texts";
 import { useRecords } from "@/lib/state/records";
 
 /** A quiz word's pattern, example and sentence: from the saved word, or else from its article on the device. */

@@ -133,11 +133,6 @@ export const articleSchema = v.object({
 /** An article's entry in the catalogue; its text is the `ArticleBody`. */
 export type Article = v.InferOutput<typeof articleSchema>;
 
-export const catalogueSchema = v.object({
-  version: countSchema,
-  articles: v.array(articleSchema),
-  removed: v.array(v.string()),
-});
-export type Catalogue = v.InferOutput<typeof catalogueSchema>;
+export type Catalogue = { version: number; articles: Article[] };
 
 export const BUNDLE_ENTRY = "article.json";

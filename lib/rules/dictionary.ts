@@ -28,3 +28,35 @@ export const senseSchema = v.object({
   pattern: v.optional(v.string()),
 });
 export type Sense = v.InferOutput<typeof senseSchema>;
+
+export type Dictionary = {
+  senses: readonly Sense[];
+  sense: (id: string) => Sense | undefined;
+  /** Commonest first. The lemma's case does not matter. */
+  sensesOf: (lemma: string) => readonly Sense[];
+};
+
+/** Takes senses one at a time, so that a phone can pause between them. */
+export function growingDictionary(): Dictionary & { add: (sense: Sense) => void } {
+  const senses: Sense[] = [];
+  const byId = new Map<string, Sense>();
+  const byLemma = new Map<string, Sense[]>();
+  return {
+    senses,
+    sense: (id) => byId.get(id),
+    sensesOf: (lemma) =>
+      [...(byLemma.get(lemma.toLowerCase()) ?? [])].sort((a, b) => (a.rank ?? 0) - (b.rank ?? 0)),
+    add(sense) {
+      const lemma = sense.lemma.toLowerCase();
+      senses.push(sense);
+      byId.set(sense.id, sense);
+      byLemma.set(lemma, [...(byLemma.get(lemma) ?? []), sense]);
+    },
+  };
+}
+
+export function dictionaryOf(senses: readonly Sense[]): Dictionary {
+  const dictionary = growingDictionary();
+  senses.forEach(dictionary.add);
+  return dictionary;
+}

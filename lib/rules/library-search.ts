@@ -1,4 +1,4 @@
-import type { Article, Catalogue } from "./content";
+import type { Article } from "./content";
 import { statusOf } from "./recommendations";
 import type { ArticleStatus, Records } from "./records";
 import {
@@ -26,16 +26,6 @@ export type LibraryFilters = {
 
 export function inLibraryOrder(a: Article, b: Article): number {
   return levelRank(a.level) - levelRank(b.level) || a.position - b.position;
-}
-
-/** Applies the reply to `?since=` to the catalogue that it was asked for. */
-export function mergeCatalogue(known: Catalogue, news: Catalogue): Catalogue {
-  if (news.version <= known.version) return known;
-  const replaced = new Set([...news.removed, ...news.articles.map(({ id }) => id)]);
-  const articles = [...known.articles.filter(({ id }) => !replaced.has(id)), ...news.articles].sort(
-    inLibraryOrder,
-  );
-  return { version: news.version, articles, removed: [] };
 }
 
 /** `structureNames` gives a structure's name in both languages. */

@@ -1,6 +1,8 @@
+import Constants, { ExecutionEnvironment } from "expo-constants";
 import { Directory, File, Paths } from "expo-file-system";
 import { listContents, unzip } from "react-native-zip-archive";
 import { newId } from "./ids";
+import { unzipInMemory } from "./unzip-in-memory";
 
 /** The zip library takes plain paths. */
 function pathOf({ uri }: File | Directory): string {
@@ -13,6 +15,9 @@ export async function readZipEntry(
   name: string,
   maxBytes: number,
 ): Promise<string | undefined> {
+  // Expo Go lacks the zip library's native module.
+  if (Constants.executionEnvironment === ExecutionEnvironment.StoreClient)
+    return unzipInMemory(zip, name, maxBytes);
   const scratch = new Directory(Paths.cache, newId());
   scratch.create();
   try {

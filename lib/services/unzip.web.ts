@@ -1,8 +1,1 @@
-import { unzipSync } from "fflate";
-
-export function readZipEntry(zip: Uint8Array, name: string, maxBytes: number): Promise<string | undefined> {
-  const entry = unzipSync(zip, { filter: (file) => file.name === name && file.originalSize <= maxBytes })[
-    name
-  ];
-  return Promise.resolve(entry && new TextDecoder().decode(entry));
-}
+export { unzipInMemory as readZipEntry } from "./unzip-in-memory";

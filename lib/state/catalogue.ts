@@ -1,88 +1,59 @@
 import { create } from "zustand";
-import type { Article, ArticleBody, Catalogue } from "@/lib/rules/content";
-import { mergeCatalogue } from "@/lib/rules/library-search";
-import {
-  cacheBody,
-  cacheCatalogue,
-  discardBody,
-  packedBody,
-  readCache,
-  readCachedBody,
-  type StoredVersions,
-} from "@/lib/services/catalogue-cache";
-import { fetchBody, fetchCatalogue } from "@/lib/services/catalogue-client";
+import { articleSchema, type Article, type Catalogue } from "@/lib/rules/content";
+import { inLibraryOrder } from "@/lib/rules/library-search";
+import { listCopies, type Copy } from "@/lib/services/article-files";
 import { logFailure } from "@/lib/services/log";
-import { useDevice } from "./device";
+import { joinable } from "@/lib/services/once";
+import { SyncedList } from "@/lib/services/synced-list";
+
+/** The texts on the device, by article id. An article of the pack may also have a newer file. */
+export type StoredCopies = ReadonlyMap<string, readonly Copy[]>;
 
 type CatalogueState = {
   catalogue: Catalogue;
-  stored: StoredVersions;
+  /** Also true of an article that this app can't understand, and so does not list. */
+  isPublished?: (id: string) => boolean;
+  stored: StoredCopies;
   refresh: "idle" | "running" | "failed";
 };
 
 export const useCatalogue = create<CatalogueState>(() => ({
-  catalogue: { version: 0, articles: [], removed: [] },
+  catalogue: { version: 0, articles: [] },
   stored: new Map(),
   refresh: "idle",
 }));
 
-export async function loadCatalogue(): Promise<void> {
-  useCatalogue.setState(await readCache());
+const list = new SyncedList("catalogue", articleSchema);
+
+async function readCatalogue(): Promise<Pick<CatalogueState, "catalogue" | "isPublished">> {
+  const { version, items, has } = await list.read();
+  return { catalogue: { version, articles: items.sort(inLibraryOrder) }, isPublished: has };
 }
 
-export async function refreshCatalogue(): Promise<void> {
-  const { catalogue: known, refresh } = useCatalogue.getState();
-  if (refresh === "running") return;
-  useCatalogue.setState({ refresh: "running" });
+export async function loadCatalogue(): Promise<void> {
   try {
-    const catalogue = mergeCatalogue(known, await fetchCatalogue(known.version));
-    useCatalogue.setState({ catalogue, refresh: "idle" });
-    if (catalogue !== known) await cacheCatalogue(catalogue).catch(logFailure);
+    const [listed, copies] = await Promise.all([readCatalogue(), listCopies()]);
+    const stored = new Map<string, Copy[]>();
+    for (const copy of copies) stored.set(copy.id, [...(stored.get(copy.id) ?? []), copy]);
+    useCatalogue.setState({ ...listed, stored });
   } catch (error) {
     logFailure(error);
     useCatalogue.setState({ refresh: "failed" });
   }
 }
 
-function noteStored(id: string, version: number | undefined): void {
-  const stored = new Map(useCatalogue.getState().stored);
-  if (version === undefined) stored.delete(id);
-  else stored.set(id, version);
-  useCatalogue.setState({ stored });
+export function listedArticle(id: string): Article | undefined {
+  return useCatalogue.getState().catalogue.articles.find((article) => article.id === id);
 }
 
-export async function keepBody(body: ArticleBody): Promise<void> {
-  const kept = useCatalogue.getState().stored.get(body.id);
-  if (kept !== undefined && kept > body.version) return;
-  await cacheBody(body, kept);
-  noteStored(body.id, body.version);
-}
-
-/** The copy on the device, of any version. A damaged file is dropped, so it can be downloaded again. */
-export async function storedBody(id: string): Promise<ArticleBody | undefined> {
-  const version = useCatalogue.getState().stored.get(id);
-  if (version === undefined) return undefined;
+export const refreshCatalogue = joinable(async () => {
+  useCatalogue.setState({ refresh: "running" });
   try {
-    return await readCachedBody(id, version);
+    // A browser can lose its connection between the page and the pack.
+    if (!useCatalogue.getState().isPublished) await loadCatalogue();
+    useCatalogue.setState({ ...((await list.sync()) && (await readCatalogue())), refresh: "idle" });
   } catch (error) {
     logFailure(error);
-    await discardBody(id, version).catch(logFailure);
-    const packed = packedBody(id);
-    noteStored(id, packed?.version);
-    return packed;
+    useCatalogue.setState({ refresh: "failed" });
   }
-}
-
-/** The text, if it is in the app's own pack and so needs no wait. */
-export function instantBody({ id, version }: Article): ArticleBody | undefined {
-  return packedBody(id, version);
-}
-
-/** Prefers the current version, and settles for an older copy when that can't be fetched. */
-export async function openBody(article: Article): Promise<ArticleBody | undefined> {
-  const stored = await storedBody(article.id);
-  if ((stored && stored.version >= article.version) || !useDevice.getState().online) return stored;
-  const fetched = await fetchBody(article).catch(logFailure);
-  if (fetched) keepBody(fetched).catch(logFailure);
-  return fetched ?? stored;
-}
+});

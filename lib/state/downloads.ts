@@ -1,9 +1,10 @@
 import { create } from "zustand";
 import type { Article } from "@/lib/rules/content";
-import type { StoredVersions } from "@/lib/services/catalogue-cache";
 import { fetchBundle } from "@/lib/services/catalogue-client";
+import { UnusableReply } from "@/lib/services/http";
 import { logFailure } from "@/lib/services/log";
-import { keepBody, refreshCatalogue, useCatalogue } from "./catalogue";
+import { isCurrent, keepBody } from "./article-texts";
+import { listedArticle, refreshCatalogue, useCatalogue } from "./catalogue";
 
 const AT_ONCE = 3;
 
@@ -27,8 +28,17 @@ function mark(ids: readonly string[], state?: DownloadState): void {
   useDownloads.setState({ states });
 }
 
-export function isCurrent({ id, version }: Article, stored: StoredVersions): boolean {
-  return (stored.get(id) ?? -1) >= version;
+async function downloadListed(id: string): Promise<void> {
+  const article = listedArticle(id);
+  if (!article) return;
+  try {
+    await keepBody(article, await fetchBundle(article));
+  } catch (error) {
+    // The article may have been corrected or withdrawn since the catalogue was read.
+    if (error instanceof UnusableReply) await refreshCatalogue();
+    if (listedArticle(id)?.bundleSha256 === article.bundleSha256) throw error;
+    await downloadListed(id);
+  }
 }
 
 async function work(): Promise<void> {
@@ -37,8 +47,7 @@ async function work(): Promise<void> {
     if (id === undefined || idsIn("running").length >= AT_ONCE) return;
     mark([id], "running");
     try {
-      const article = useCatalogue.getState().catalogue.articles.find((listed) => listed.id === id);
-      if (article) await keepBody(await fetchBundle(article));
+      await downloadListed(id);
       mark([id]);
     } catch (error) {
       logFailure(error);
@@ -50,22 +59,18 @@ async function work(): Promise<void> {
 export async function download(articles: readonly Article[]): Promise<void> {
   const { states } = useDownloads.getState();
   const { stored } = useCatalogue.getState();
-  const ids = articles
-    .filter((article) => !isCurrent(article, stored) && states.get(article.id) !== "running")
-    .map(({ id }) => id);
-  mark(ids, "queued");
-  // A checksum fails when the server has moved on, so a retry starts from a fresh catalogue.
-  if (ids.some((id) => states.get(id) === "failed")) await refreshCatalogue();
+  const wanted = articles.filter(
+    (article) => !isCurrent(article, stored) && states.get(article.id) !== "running",
+  );
+  mark(
+    wanted.map(({ id }) => id),
+    "queued",
+  );
   await Promise.all(Array.from({ length: AT_ONCE }, work));
 }
 
-export function cancelDownloads(): void {
-  mark(idsIn("queued"));
-}
-
-/** Refreshes the catalogue, then updates the articles on the device that have changed. */
-export async function syncLibrary(): Promise<void> {
-  await refreshCatalogue();
-  const { catalogue, stored, refresh } = useCatalogue.getState();
-  if (refresh === "idle") await download(catalogue.articles.filter(({ id }) => stored.has(id)));
+/** Stops those of these articles that have not begun. */
+export function cancelDownloads(articles: readonly Article[]): void {
+  const { states } = useDownloads.getState();
+  mark(articles.map(({ id }) => id).filter((id) => states.get(id) === "queued"));
 }

@@ -2,6 +2,8 @@
 const fresh = () => ({
   storage: new Map<string, string>(),
   files: new Map<string, string | Uint8Array>(),
+  /** The app's own files that it has asked for. */
+  assets: new Map<string, string>(),
   /** Runs before each single key is written, and may throw. */
   beforeWrite: undefined as ((key: string) => void) | undefined,
   failReads: false,

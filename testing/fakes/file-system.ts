@@ -3,17 +3,16 @@ import { device } from "./device";
 // Follows expo-file-system's documented rules: nothing is overwritten unasked, and a missing file throws.
 class Entry {
   uri: string;
-  constructor(
-    parent: { uri: string },
-    public name: string,
-  ) {
-    this.uri = `${parent.uri}/${name}`;
+  name: string;
+  constructor(...parts: (string | { uri: string })[]) {
+    this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
+    this.name = this.uri.split("/").at(-1)!;
   }
 }
 
 export class File extends Entry {
   private content() {
-    const content = device.files.get(this.uri);
+    const content = device.files.get(this.uri) ?? device.assets.get(this.uri);
     if (content === undefined) throw new Error(`No file at ${this.uri}`);
     return content;
   }

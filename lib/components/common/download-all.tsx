@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/recommendations";
+import { isCurrent } from "@/lib/state/article-texts";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";
-import { cancelDownloads, download, isCurrent, useDownloads } from "@/lib/state/downloads";
+import { cancelDownloads, download, useDownloads } from "@/lib/state/downloads";
 import { usePremium } from "@/lib/state/premium";
 import { Button } from "../base/button";
 import { Column, flex, Row, Meter } from "../base/layout";
@@ -26,12 +27,11 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
   const { states } = useDownloads();
   const unlocked = articles.filter((article) => !isLocked(article, premium));
   const missing = unlocked.filter((article) => !isCurrent(article, stored));
-  const failed = missing.filter(({ id }) => states.get(id) === "failed").length;
+  const failed = missing.filter(({ id }) => states.get(id) === "failed");
   const done = unlocked.length - missing.length;
-  const start = (): void => void download(missing);
 
   if (missing.length === 0) return doneText ? <Notice icon="downloaded" text={doneText} /> : null;
-  if (missing.filter(({ id }) => states.has(id)).length > failed) {
+  if (missing.filter(({ id }) => states.has(id)).length > failed.length) {
     return (
       <Row>
         <Column gap="xs" style={flex.fill}>
@@ -40,14 +40,14 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
           </AppText>
           <Meter fraction={done / unlocked.length} />
         </Column>
-        <Button kind="quiet" label={t("common.cancel")} onPress={cancelDownloads} />
+        <Button kind="quiet" label={t("common.cancel")} onPress={() => cancelDownloads(missing)} />
       </Row>
     );
   }
-  if (failed > 0) {
+  if (failed.length > 0) {
     return (
-      <Notice problem text={t("downloads.failed", { count: failed })}>
-        <Button label={t("common.retry")} onPress={start} />
+      <Notice problem text={t("downloads.failed", { count: failed.length })}>
+        <Button label={t("common.retry")} onPress={() => void download(failed)} />
       </Notice>
     );
   }
@@ -57,7 +57,7 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
       icon="download"
       label={`${label} (${missing.length})`}
       disabled={!online}
-      onPress={start}
+      onPress={() => void download(missing)}
       testID="download-all"
     />
   );

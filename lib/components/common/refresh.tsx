@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";
-import { syncLibrary } from "@/lib/state/downloads";
+import { syncLibrary } from "@/lib/state/library-sync";
 import { Notice } from "../base/notice";
 import { AppText } from "../base/text";
 

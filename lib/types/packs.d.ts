@@ -1,0 +1,4 @@
+declare module "*.pack" {
+  const asset: number;
+  export default asset;
+}
