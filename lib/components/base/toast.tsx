@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
+import { announce } from "./announce";
 import { Touch } from "./button";
 import { Row } from "./layout";
 import { AppText } from "./text";
@@ -17,7 +18,7 @@ const useToast = create<{ toast?: Toast }>(() => ({}));
 export function showToast(text: string, action?: Toast["action"]): Toast {
   const toast = { text, action };
   useToast.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
   return toast;
 }
 
