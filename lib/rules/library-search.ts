@@ -1,5 +1,5 @@
 import type { Article } from "./content";
-import { statusOf } from "./recommendations";
+import { statusOf } from "./article-status";
 import type { ArticleStatus, Records } from "./records";
 import {
   FIELD_OF_TOPIC,

@@ -3,7 +3,8 @@ import { SEEDED } from "@/testing/host";
 import { hasRead } from "@/testing/learner";
 import { articleAt, ARTICLES } from "@/testing/library";
 import type { Article } from "./content";
-import { hasPremium, recommend, suggestedLevel } from "./recommendations";
+import { hasPremium } from "./premium-access";
+import { recommend, suggestedLevel } from "./recommendations";
 import { applyChanges, NO_RECORDS, profileOf, type ArticleProgress } from "./records";
 import { EXAMS, LEVELS } from "./taxonomy";
 

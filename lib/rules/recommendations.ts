@@ -1,5 +1,7 @@
+import { statusOf } from "./article-status";
 import type { Article } from "./content";
-import type { ArticleStatus, Entitlement, Profile, Records } from "./records";
+import { isLocked } from "./premium-access";
+import type { Profile, Records } from "./records";
 import { completedArticles } from "./statistics";
 import { levelAbove, TOPICS, type Level } from "./taxonomy";
 
@@ -7,18 +9,6 @@ const MAX_RECOMMENDATIONS = 5;
 const MAX_TOPIC_POINTS = 3;
 const STRONG_SCORE = 80;
 const STRONG_TESTS_TO_MOVE_UP = 5;
-
-export function hasPremium(entitlement: Entitlement | undefined, now: number): boolean {
-  return entitlement?.premium === true && now < (entitlement.expiresAt ?? Infinity);
-}
-
-export function isLocked(article: Article, premium: boolean): boolean {
-  return article.isPremium && !premium;
-}
-
-export function statusOf(progress: Records["progress"], articleId: string): ArticleStatus {
-  return progress.get(articleId)?.status ?? "new";
-}
 
 export function recommend(
   articles: readonly Article[],
@@ -45,14 +35,6 @@ export function recommend(
     .sort((a, b) => a.locked - b.locked || b.score - a.score || a.article.wordCount - b.article.wordCount)
     .slice(0, MAX_RECOMMENDATIONS)
     .map(({ article }) => article);
-}
-
-/** Articles in progress, the last one read first. */
-export function unfinished(articles: readonly Article[], progress: Records["progress"]): Article[] {
-  const readAt = ({ id }: Article): number => progress.get(id)?.readAt ?? 0;
-  return articles
-    .filter(({ id }) => statusOf(progress, id) === "in_progress")
-    .sort((a, b) => readAt(b) - readAt(a));
 }
 
 export function suggestedLevel(

@@ -1,5 +1,5 @@
 import type { BillingService } from "@/lib/rules/billing";
-import { hasPremium } from "@/lib/rules/recommendations";
+import { hasPremium } from "@/lib/rules/premium-access";
 import { SINGLE_ROW, type Entitlement } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
 import { sandboxBilling } from "@/lib/services/sandbox-billing";

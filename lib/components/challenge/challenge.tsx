@@ -7,7 +7,7 @@ import { useVoice } from "@/lib/hooks/use-voice";
 import { useWording } from "@/lib/i18n";
 import { buildLexicon, poolOf } from "@/lib/rules/challenge/lexicon";
 import { buildDrill, buildRound, type QuizQuestion, type RoundContext } from "@/lib/rules/challenge/round";
-import { isLocked } from "@/lib/rules/recommendations";
+import { isLocked } from "@/lib/rules/premium-access";
 import { profileOf } from "@/lib/rules/records";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { updateProfile } from "@/lib/state/preferences";

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from "react";
 import { useArticleBody } from "@/lib/hooks/use-article-body";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
-import { isLocked } from "@/lib/rules/recommendations";
+import { isLocked } from "@/lib/rules/premium-access";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";

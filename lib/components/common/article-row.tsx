@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
-import { isLocked } from "@/lib/rules/recommendations";
+import { isLocked } from "@/lib/rules/premium-access";
 import type { ArticleProgress } from "@/lib/rules/records";
 import { lemmaKey } from "@/lib/rules/saved-words";
 import { percent } from "@/lib/rules/statistics";

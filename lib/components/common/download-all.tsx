@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
-import { isLocked } from "@/lib/rules/recommendations";
+import { isLocked } from "@/lib/rules/premium-access";
 import { isCurrent } from "@/lib/state/article-texts";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";

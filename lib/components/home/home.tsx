@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { RefreshControl } from "react-native";
 import { useAllProgress, useReadableArticles, useRecommendations } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
-import { unfinished } from "@/lib/rules/recommendations";
+import { unfinished } from "@/lib/rules/article-status";
 
 import { Button, IconAction } from "../base/button";
 import { Section } from "../base/layout";

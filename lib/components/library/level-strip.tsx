@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAllProgress } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
-import { statusOf } from "@/lib/rules/recommendations";
+import { statusOf } from "@/lib/rules/article-status";
 import { LEVELS, type Level } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
 

@@ -1,5 +1,5 @@
 import type { Article, WordSense } from "../content";
-import { statusOf } from "../recommendations";
+import { statusOf } from "../article-status";
 import type { Records } from "../records";
 import { lemmaKey, sensesOf } from "../saved-words";
 import { levelRank, type PartOfSpeech, type Topic } from "../taxonomy";
