@@ -1,8 +1,9 @@
 import type { ExpoConfig } from "expo/config";
-import { withGradleProperties, type ConfigPlugin } from "expo/config-plugins";
+import { withEntitlementsPlist, withGradleProperties, type ConfigPlugin } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = "app.readingpractice.exam";
+const TURKISH_NAME = "Okuma Pratiği";
 const VIOLET = "#8418d8";
 const RECORDS_DATABASE_MB = 64;
 
@@ -15,11 +16,19 @@ const withRoomForRecords: ConfigPlugin = (config) =>
     return gradle;
   });
 
+/** The reminder is local, and a free Apple account can't sign the push entitlement that its library adds. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
 const config: ExpoConfig = {
   name: "Reading Practice",
   slug: "reading-practice",
   scheme: "readingpractice",
   version,
+  locales: { tr: { ios: { CFBundleDisplayName: TURKISH_NAME }, android: { app_name: TURKISH_NAME } } },
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
@@ -45,7 +54,9 @@ const config: ExpoConfig = {
     // The benchmark exports its bare app from another folder of routes.
     ["expo-router", { root: process.env.APP_ROUTES ?? "app", sitemap: false }],
     "expo-font",
-    ["expo-notifications", { icon: "./assets/mark.png", color: VIOLET }],
+    // iOS 27 ends an app at launch unless it has a scene manifest.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: VIOLET }],
     ["expo-localization", { supportedLocales: ["tr", "en"] }],
     [
       "expo-audio",
@@ -64,4 +75,4 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default withRoomForRecords(config);
+export default withoutPush(withRoomForRecords(config));

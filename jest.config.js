@@ -27,7 +27,7 @@ module.exports = {
       ...shared,
       displayName: "node",
       transformIgnorePatterns: ["node_modules/(?!@noble)"],
-      testMatch: ["<rootDir>/{lib/rules,locales,publisher,server}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{lib/rules,locales,publisher,scripts,server}/**/*.test.ts"],
     },
     phone("ios"),
     phone("android"),

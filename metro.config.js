@@ -5,9 +5,14 @@ const config = getDefaultConfig(__dirname);
 // The content that ships with the app is read from files, so it adds nothing to the bundle.
 config.resolver.assetExts.push("pack");
 
-// A module loads when it is first used, so the launch does not pay for other screens' libraries.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (_entryFiles, { dev, platform }) => {
+  if (!dev && platform !== "web" && !process.env.EXPO_PUBLIC_CATALOGUE_URL) {
+    throw new Error(
+      "Set EXPO_PUBLIC_CATALOGUE_URL to the catalogue's HTTPS address. Without it, a release would sell articles that it can't fetch.",
+    );
+  }
+  // A module loads when it is first used, so the launch does not pay for other screens' libraries.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 module.exports = config;

@@ -1,10 +1,10 @@
-import { Stack } from "expo-router";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { AppShell } from "@/lib/components/shell/app-shell";
 import { profileOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
-import { usePalette } from "@/lib/theme/palette";
+import { PALETTES, usePalette } from "@/lib/theme/palette";
 
 export { CrashScreen as ErrorBoundary } from "@/lib/components/base/crash-screen";
 
@@ -29,25 +29,30 @@ const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Routes(): ReactElement {
   const onboarded = useRecords((records) => profileOf(records).onboarded);
+  const palette = usePalette();
+  const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+  // The navigator paints its own background between screens.
+  const theme = { ...base, colors: { ...base.colors, background: palette.page, card: palette.card } };
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        // Back swipes from the edge only, or it would fight the sideways swipe in the Reader's sheet.
-        fullScreenGestureEnabled: false,
-        presentation: PRESENTATION,
-        contentStyle: { backgroundColor: usePalette().page },
-      }}
-    >
-      <Stack.Protected guard={onboarded}>
-        {STUDY_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={!onboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          // Back swipes from the edge only, or it would fight the sideways swipe in the Reader's sheet.
+          fullScreenGestureEnabled: false,
+          presentation: PRESENTATION,
+        }}
+      >
+        <Stack.Protected guard={onboarded}>
+          {STUDY_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
 

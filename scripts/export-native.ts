@@ -6,15 +6,19 @@ const MAX_ANDROID_MB = 8;
 // Hermes has no compiler for Linux on Arm.
 const bytecode = !(process.platform === "linux" && process.arch === "arm64");
 
-expoExport([
-  "--platform",
-  "android",
-  "--platform",
-  "ios",
-  "--output-dir",
-  "dist/native",
-  ...(bytecode ? [] : ["--no-bytecode"]),
-]);
+expoExport(
+  [
+    "--platform",
+    "android",
+    "--platform",
+    "ios",
+    "--output-dir",
+    "dist/native",
+    ...(bytecode ? [] : ["--no-bytecode"]),
+  ],
+  // These bundles are only measured, never shipped.
+  { EXPO_PUBLIC_CATALOGUE_URL: process.env.EXPO_PUBLIC_CATALOGUE_URL ?? "https://catalogue.invalid" },
+);
 
 for (const platform of ["android", "ios"]) {
   const folder = join("dist/native/_expo/static/js", platform);

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter } from "expo-router/testing-library";
 import type { Change } from "@/lib/rules/records";
 import { useDevice } from "@/lib/state/device";
+import { useVoiceSearch } from "@/lib/state/voice";
 import { useStorageStatus } from "@/lib/state/records";
 import { wipeDevice } from "./fakes/device";
 import { asStored } from "./learner";
@@ -35,6 +36,7 @@ export async function renderApp(initialUrl: string, records: Change[] = []) {
   wipeDevice(asStored(records));
   useStorageStatus.setState(useStorageStatus.getInitialState());
   useDevice.setState(useDevice.getInitialState(), true);
+  useVoiceSearch.setState({}, true);
   jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("No server"));
   renderRouter("./app", { initialUrl });
   await wait(200);

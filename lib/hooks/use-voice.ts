@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 import { profileOf } from "@/lib/rules/records";
 import { silence, speak, type SpeechOutcome } from "@/lib/services/speech";
-import { ensureVoice, useDevice } from "@/lib/state/device";
 import { useRecords } from "@/lib/state/records";
+import { ensureVoice, useVoiceSearch } from "@/lib/state/voice";
 import { useOnScreen } from "./use-on-screen";
 
 export function say(text: string, onEnd: (outcome: SpeechOutcome) => void = () => undefined): void {
-  const { voice } = useDevice.getState();
+  const { voice } = useVoiceSearch.getState();
   if (voice) speak(text, { voice, rate: profileOf(useRecords.getState()).speechRate }, onEnd);
   else onEnd("failed");
 }

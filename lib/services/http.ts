@@ -31,7 +31,7 @@ function serverAddress(): string {
   if (!__DEV__) return "";
   // On a phone, localhost is the phone: the server is wherever the bundle came from.
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? globalThis.location?.hostname;
-  return `http://${host}:${DEVELOPMENT_PORT}`;
+  return `http://${host}:${process.env.EXPO_PUBLIC_CATALOGUE_PORT ?? DEVELOPMENT_PORT}`;
 }
 
 async function receive(path: string, maxBytes: number, signal: AbortSignal): Promise<Reply> {

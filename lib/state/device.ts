@@ -1,7 +1,6 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { watchConnection } from "@/lib/services/connection";
-import { findEnglishVoice, listedEnglishVoice } from "@/lib/services/speech";
 
 const TICK_MS = 20_000;
 
@@ -10,31 +9,9 @@ type Device = {
   now: number;
   foreground: boolean;
   online: boolean;
-  /** `null` once it is known that there is none. */
-  voice?: string | null;
 };
 
 export const useDevice = create<Device>(() => ({ now: Date.now(), foreground: true, online: true }));
-
-let voiceSearch: Promise<void> | undefined;
-
-/** Looks again while there is none, since the learner may have installed a voice meanwhile. */
-export function ensureVoice(): void {
-  if (useDevice.getState().voice) return;
-  voiceSearch ??= findEnglishVoice().then(async (voice) => {
-    voiceSearch = undefined;
-    useDevice.setState({ voice: voice ?? null });
-    // A slow engine may still answer.
-    const late = !voice && (await listedEnglishVoice());
-    if (late) useDevice.setState({ voice: late });
-  });
-}
-
-/** For when speaking fails, since the voice may have been removed. */
-export function findVoiceAgain(): void {
-  useDevice.setState({ voice: undefined });
-  ensureVoice();
-}
 
 export function watchDevice(): () => void {
   useDevice.setState({ foreground: AppState.currentState !== "background", now: Date.now() });

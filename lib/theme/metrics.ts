@@ -6,6 +6,7 @@ export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 680;
 export const MOTION_MS = { quick: 100, calm: 200 } as const;
 
+export const ICON_FONT = "Icons";
 export const READING_FONT = "Literata";
 
 export function readingStyle(fontSize: number): TextStyle {

@@ -87,7 +87,7 @@ export function Body(props: ScrollViewProps): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={500}
+      scrollEventThrottle={16}
       contentContainerStyle={styles.body}
       tabIndex={0}
       {...props}

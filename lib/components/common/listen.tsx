@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { say } from "@/lib/hooks/use-voice";
 import { i18n, useWording } from "@/lib/i18n";
-import { findVoiceAgain, useDevice } from "@/lib/state/device";
+import { findVoiceAgain, useVoiceSearch } from "@/lib/state/voice";
 import { IconAction } from "../base/button";
 import { showToast } from "../base/toast";
 
@@ -17,7 +17,7 @@ export function listenTo(text: string): void {
 }
 
 export function useHasVoice(): boolean {
-  return useDevice(({ voice }) => Boolean(voice));
+  return useVoiceSearch(({ voice }) => Boolean(voice));
 }
 
 /** Hidden on a device with no English voice. */

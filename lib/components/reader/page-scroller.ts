@@ -75,7 +75,7 @@ export function createPageScroller(
     holdPlace: () => (holding = true),
     scrollProps: {
       ref,
-      scrollEventThrottle: 32,
+      scrollEventThrottle: 16,
       onContentSizeChange: restorePlace,
       onScrollBeginDrag: takeOver,
       onTouchMove: takeOver,

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
-import { useDevice } from "@/lib/state/device";
+import { useVoiceSearch } from "@/lib/state/voice";
 import { useRecords } from "@/lib/state/records";
 import { Notice } from "../base/notice";
 import { AppText } from "../base/text";
@@ -16,10 +16,10 @@ export function TapHint(): ReactElement | null {
 
 export function NoVoiceNote(): ReactElement | null {
   const { t } = useWording();
-  const missing = useDevice(({ voice }) => voice === null);
-  return missing ? (
+  const lack = useVoiceSearch((search) => search.lack);
+  return lack ? (
     <AppText tone="muted" style={styles.aside} maxFontSizeMultiplier={1.5}>
-      {t("speech.noVoice")}
+      {t(`speech.${lack}`)}
     </AppText>
   ) : null;
 }

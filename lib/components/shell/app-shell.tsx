@@ -11,9 +11,9 @@ import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { COLUMN_WIDTH } from "@/lib/theme/metrics";
 import { PaletteContext, PALETTES } from "@/lib/theme/palette";
-import { useFontsReady } from "@/lib/theme/use-fonts-ready";
 import { flex } from "../base/layout";
 import { ToastHost } from "../base/toast";
+import { useFontsReady } from "../base/use-fonts-ready";
 import { RecordsUnavailable, StorageBanner } from "./storage-problems";
 
 void SplashScreen.preventAutoHideAsync();
