@@ -1,12 +1,14 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
+import { CrashedApp, CrashedScreen } from "@/lib/components/base/crash-screen";
 import { AppShell } from "@/lib/components/shell/app-shell";
 import { profileOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { PALETTES, usePalette } from "@/lib/theme/palette";
 
-export { CrashScreen as ErrorBoundary } from "@/lib/components/base/crash-screen";
+export const ErrorBoundary = CrashedApp;
+export const unstable_settings = { screenErrorBoundary: CrashedScreen };
 
 const STUDY_ROUTES = [
   "(tabs)",

@@ -156,16 +156,26 @@ test("Settings changes the language, downloads everything, and can cancel that",
   await expect(page.locator("html")).toHaveAttribute("lang", "tr");
 });
 
-test("the browser's Back button asks before it drops a test's answers", async ({ app, page }) => {
+test("the browser's Back button keeps a test's answers, and asks before it drops an edited plan", async ({
+  app,
+  page,
+}) => {
   await app.open(`/article/${article.id}`);
-  await app.tap("take-test", "question-0-option-1", "question-1-option-1");
+  await app.tap("take-test", "question-0-option-1");
+  await page.evaluate("history.back()");
+  await app.tap("take-test");
+  await expect(app.id("question-0-option-1")).toBeChecked();
+
+  await page.goto("/profile");
+  await app.tap("open-plan");
+  await app.id("minutesGoal").fill("45");
+  await app.id("reviewGoal").fill("5");
   await page.evaluate("history.back()");
   await app.button("Stay").click();
-  await expect(app.id("question-0-option-1")).toBeChecked();
+  await expect(app.id("minutesGoal")).toHaveValue("45");
   await page.evaluate("history.back()");
   await app.tap("leave");
-  await expect(app.id("take-test")).toBeVisible();
-  await expect(page).toHaveURL(new RegExp(`/article/${article.id}$`));
+  await expect(page).toHaveURL(/\/profile$/);
 });
 
 test("a sheet of choices closes when its screen is left", async ({ app, page }) => {

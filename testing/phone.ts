@@ -24,11 +24,14 @@ jest.mock("expo-speech", () => ({
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DAILY: "daily" },
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(() => Promise.resolve()),
   requestPermissionsAsync: jest.fn(() => Promise.resolve({ granted: true })),
   scheduleNotificationAsync: jest.fn(() => Promise.resolve()),
   cancelScheduledNotificationAsync: jest.fn(() => Promise.resolve()),
 }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(() => Promise.resolve()) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 for (const [name, value] of Object.entries(host.web))
   Object.defineProperty(globalThis, name, { value, writable: true, configurable: true });

@@ -34,6 +34,11 @@ export function touch(element: Parameters<typeof fireEvent.press>[0], pageX = 20
 /** The whole app on fake timers, with no server. */
 export async function renderApp(initialUrl: string, records: Change[] = []) {
   wipeDevice(asStored(records));
+  await reopenApp(initialUrl);
+}
+
+/** The app with what the device holds now, as after a restart. */
+export async function reopenApp(initialUrl: string) {
   useStorageStatus.setState(useStorageStatus.getInitialState());
   useDevice.setState(useDevice.getInitialState(), true);
   useVoiceSearch.setState({}, true);

@@ -46,7 +46,7 @@ export class App {
   }
 
   /** Two taps in one place. The times are the touches' own, so a busy machine doesn't pull them apart. */
-  async doubleTap(control: Locator, gapMs = 200) {
+  async doubleTap(control: Locator, { gapMs = 200, across = 0.5 } = {}) {
     await control.hover();
     await this.page.waitForTimeout(DOUBLE_TAP_MS);
     const { x, y, width, height } = (await control.boundingBox())!;
@@ -54,7 +54,7 @@ export class App {
     const start = Date.now();
     for (const delay of [0, gapMs]) {
       await this.page.waitForTimeout(delay);
-      const touch = { x: x + width / 2, y: y + height / 2, timestamp: (start + delay) / 1000 };
+      const touch = { x: x + width * across, y: y + height / 2, timestamp: (start + delay) / 1000 };
       for (const type of ["mousePressed", "mouseReleased"] as const)
         await input.send("Input.dispatchMouseEvent", { type, button: "left", clickCount: 1, ...touch });
     }

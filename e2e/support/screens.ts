@@ -29,6 +29,7 @@ export const SCREENS = {
   readingOptions: [article, "mode-try", (app) => app.tap("reading-options")],
   keyWords: [`${article}/words`, "article-challenge"],
   test: [`${article}/test`, "test-submit"],
+  testPassage: [`${article}/test`, "test-passage", (app) => app.tap("toggle-passage")],
   testResult: [`${article}/test`, "test-score", (app) => app.takeTest(body, 4)],
   words: ["/words", `word-row-${body.keyWords[5]!.lemma}`],
   flashcards: ["/flashcards", "card-knew", (app) => app.tap("card-flip")],

@@ -12,7 +12,7 @@ export const WORD_SORTS = ["date", "box"] as const;
 export type WordSort = (typeof WORD_SORTS)[number];
 
 /** Milliseconds since 1970. */
-const time = v.pipe(countSchema, v.maxValue(8.64e15));
+export const timeSchema = v.pipe(countSchema, v.maxValue(Date.UTC(9999, 0)));
 /** The learner's calendar day at the time, which a later change of time zone must not move. */
 const day = v.pipe(v.string(), v.isoDate());
 const texts = v.array(v.string());
@@ -43,12 +43,13 @@ const recallEntries = {
   /** Right answers since the last miss. */
   run: countSchema,
   /** When it was last asked, by the clock and by its deck's count of rounds. The next gap runs from there. */
-  lastAt: v.optional(time),
+  lastAt: v.optional(timeSchema),
   lastRound: v.optional(countSchema),
 };
 
 /** The option chosen for each question, by `questionPrint`. */
 const testAnswers = v.record(v.string(), v.pipe(countSchema, v.maxValue(3)));
+export type StoredAnswers = v.InferInput<typeof testAnswers>;
 
 /** These only check a row. It is kept as it was stored, unknown fields included, so defaults don't apply. */
 export const ROW_SCHEMAS = {
@@ -71,13 +72,15 @@ export const ROW_SCHEMAS = {
     articlesGoal: countSchema,
     reviewGoal: countSchema,
     reminderTime: v.optional(v.pipe(v.string(), v.isoTime())),
-    updatedAt: time,
+    updatedAt: timeSchema,
   }),
   entitlement: v.object({
     premium: v.boolean(),
     productId: v.optional(v.string()),
-    expiresAt: v.optional(time),
-    checkedAt: time,
+    expiresAt: v.optional(timeSchema),
+    checkedAt: timeSchema,
+    /** Whether Paywall has said that this subscription ended. */
+    lapseTold: v.optional(v.boolean()),
   }),
   totals: v.object({
     seconds: countSchema,
@@ -90,7 +93,7 @@ export const ROW_SCHEMAS = {
     /** The answers or seconds counted from each bucket of the history, which show up a torn write. */
     counted: v.record(v.string(), countSchema),
   }),
-  badges: v.object({ earnedAt: time, earnedOn: v.optional(day) }),
+  badges: v.object({ earnedAt: timeSchema, earnedOn: v.optional(day) }),
   progress: v.object({
     articleId: v.string(),
     level: v.picklist(LEVELS),
@@ -101,23 +104,23 @@ export const ROW_SCHEMAS = {
     sentenceCount: countSchema,
     lookedUp: v.array(v.string()),
     bestScore: v.pipe(countSchema, v.maxValue(100)),
-    readAt: time,
-    completedAt: v.optional(time),
+    readAt: timeSchema,
+    completedAt: v.optional(timeSchema),
     completedOn: v.optional(day),
   }),
   tests: v.object({
     draft: v.optional(testAnswers),
     result: v.optional(
-      v.object({ answers: testAnswers, correct: countSchema, total: countSchema, at: time }),
+      v.object({ answers: testAnswers, correct: countSchema, total: countSchema, at: timeSchema }),
     ),
   }),
   words: v.object({
     id: v.string(),
     lemma: v.string(),
     senses: v.tupleWithRest([savedSenseSchema], savedSenseSchema),
-    savedAt: time,
+    savedAt: timeSchema,
     box: v.picklist([1, 2, 3, 4, 5]),
-    dueAt: time,
+    dueAt: timeSchema,
     lastResult: v.picklist(["knew", "missed", "none"]),
     reviewedOn: v.optional(day),
   }),
@@ -140,14 +143,14 @@ export const ROW_SCHEMAS = {
     deck: v.optional(v.string()),
     /** In a flashcard sitting, the cards that had not been reviewed yet that day. */
     cards: v.optional(countSchema),
-    at: time,
+    at: timeSchema,
     day: v.optional(day),
   }),
   sessions: v.object({
     id: v.string(),
     date: day,
     seconds: countSchema,
-    startedAt: time,
+    startedAt: timeSchema,
   }),
 };
 
@@ -163,7 +166,7 @@ export type ArticleProgress = RowOf<"progress">;
 export type ArticleStatus = ArticleProgress["status"];
 export type SavedWord = RowOf<"words">;
 export type Recall = RowOf<"recall">;
-export type TestRecord = RowOf<"tests">;
+export type TestOutcome = NonNullable<RowOf<"tests">["result"]>;
 export type Attempt = RowOf<"attempts">;
 
 /** Everything known about the learner, by table and key. */

@@ -1,4 +1,3 @@
-/** `time` is HH:MM. */
-export type Reminder = { time: string; title: string; body: string };
+export type ReminderWording = { title: string; body: string };
 
-export type ReminderOutcome = "set" | "denied" | "unsupported";
+export type ReminderPermission = "granted" | "denied" | "unsupported";

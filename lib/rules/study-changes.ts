@@ -9,6 +9,7 @@ import {
   type Records,
 } from "./records";
 import { percent } from "./statistics";
+import { countCorrect, storedAnswers, type Answers } from "./test-answers";
 import { totalsWith, totalsWithTime } from "./totals";
 
 export type OpenArticle = { article: Article; body: ArticleBody };
@@ -64,19 +65,15 @@ export function attemptChanges(records: Records, attempt: Attempt): Change[] {
   ];
 }
 
-export function countCorrect({ questions }: ArticleBody, answers: readonly (number | undefined)[]): number {
-  return questions.filter(({ correctIndex }, at) => answers[at] === correctIndex).length;
-}
-
 export function testChanges(
   records: Records,
   open: OpenArticle,
-  answers: readonly (number | undefined)[],
+  answers: Answers,
   id: string,
   now: number,
 ): Change[] {
   const progress = progressOf(records, open, now);
-  const correct = countCorrect(open.body, answers);
+  const correct = countCorrect(open.body.questions, answers);
   const total = open.body.questions.length;
   const row: ArticleProgress = {
     ...progress,
@@ -84,8 +81,14 @@ export function testChanges(
     bestScore: Math.max(progress.bestScore, percent(correct, Math.max(1, total))),
     ...(progress.completedAt === undefined && { completedAt: now, completedOn: dayOf(now) }),
   };
+  const result = { answers: storedAnswers(open.body.questions, answers), correct, total, at: now };
   return [
     { table: "progress", key: row.articleId, row },
+    {
+      table: "tests",
+      key: row.articleId,
+      row: { ...records.tests.get(row.articleId), draft: undefined, result },
+    },
     ...attemptChanges(records, { id, kind: "test", articleId: row.articleId, correct, total, at: now }),
   ];
 }

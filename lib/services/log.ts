@@ -1,15 +1,21 @@
-const MAX_LINES = 200;
-const MAX_LINE_LENGTH = 2000;
+const MAX_ENTRIES = 100;
+const MAX_ENTRY_LENGTH = 4000;
 
-const lines: string[] = [];
+const entries: string[] = [];
+
+function describe(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const heading = `${error.name}: ${error.message}`;
+  // Hermes and Chromium begin the stack with the heading, and other browsers don't.
+  return error.stack?.startsWith(heading) ? error.stack : `${heading}\n${error.stack ?? ""}`;
+}
 
 /** Kept in memory and sent nowhere. The learner can copy it from Settings. */
 export function logFailure(error: unknown): void {
-  const detail = error instanceof Error ? `${error.name}: ${error.message}` : String(error);
-  lines.push(`${new Date().toISOString()} ${detail}`.slice(0, MAX_LINE_LENGTH));
-  lines.splice(0, lines.length - MAX_LINES);
+  entries.push(`${new Date().toISOString()} ${describe(error)}`.slice(0, MAX_ENTRY_LENGTH));
+  entries.splice(0, entries.length - MAX_ENTRIES);
 }
 
 export function logText(): string {
-  return lines.join("\n");
+  return entries.join("\n");
 }

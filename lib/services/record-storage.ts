@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { bucketOf, decodeBucket, encodeBucket, type Bucket } from "@/lib/rules/record-layout";
 import type { Change } from "@/lib/rules/records";
 import { readTexts, removeKeys, setAside, storageKey } from "./record-keys";
+import { swapRecords } from "./record-swap";
 import { removeSafetyCopy } from "./safety-copy";
 
 export type StoredBucket = { bucket: Bucket; rows: Change[]; unreadable: string[] };
@@ -49,10 +50,18 @@ export function storeChanges(changes: readonly Change[], tidy: readonly Bucket[]
   return inTurn(flush);
 }
 
+export function forgetUnsaved(): void {
+  unsaved.clear();
+}
+
+export function replaceStored(rows: readonly Change[]): Promise<void> {
+  return inTurn(() => swapRecords(rows).then(forgetUnsaved));
+}
+
 export function eraseRecords(): Promise<void> {
   return inTurn(async () => {
     await removeKeys((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:")));
+    forgetUnsaved();
     await removeSafetyCopy();
-    unsaved.clear();
   });
 }

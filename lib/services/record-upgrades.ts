@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { checkTables, decodeTables, type Bucket } from "@/lib/rules/record-layout";
 import { FORMAT, upgradeTables } from "@/lib/rules/record-upgrades";
+import { readKeyWordSenses } from "./pack";
 import { bucketKeysIn, readTexts, setAside } from "./record-keys";
 import { SWAPPING_KEY, swapRecords, undoSwap } from "./record-swap";
 
@@ -8,7 +9,7 @@ export class NewerFormatError extends Error {}
 
 async function upgrade(buckets: readonly Bucket[], format: number): Promise<number> {
   const decoded = decodeTables(await readTexts(buckets, format));
-  const checked = checkTables(upgradeTables(decoded.tables, format, {}));
+  const checked = checkTables(upgradeTables(decoded.tables, format, await readKeyWordSenses()));
   const unreadable = [...decoded.unreadable, ...checked.unreadable];
   await setAside(`v${format}`, unreadable);
   await swapRecords(checked.rows);

@@ -1,4 +1,4 @@
-import type { ReminderOutcome } from "@/lib/rules/reminder";
+import type { ReminderPermission } from "@/lib/rules/reminder";
 
 // A page can't wake itself at a set time, so the web has no reminder to set or cancel.
 
@@ -6,6 +6,10 @@ export function cancelReminder(): Promise<void> {
   return Promise.resolve();
 }
 
-export function scheduleReminder(): Promise<ReminderOutcome> {
+export function scheduleReminder(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function askToRemind(): Promise<ReminderPermission> {
   return Promise.resolve("unsupported");
 }

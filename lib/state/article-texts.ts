@@ -97,9 +97,9 @@ export function preloadTexts(): void {
   Promise.all([loadPackedTexts(), holdPack()]).catch(logFailure);
 }
 
-/** Removes the files of withdrawn articles, except those whose test or result still needs them. */
-export async function discardWithdrawn(isNeeded: (id: string) => boolean): Promise<void> {
+/** Removes the files of withdrawn articles. An open test holds its text in memory. */
+export async function discardWithdrawn(): Promise<void> {
   const { stored, isPublished } = useCatalogue.getState();
-  const unwanted = [...stored].filter(([id]) => isPublished?.(id) === false && !isNeeded(id));
+  const unwanted = [...stored].filter(([id]) => isPublished?.(id) === false);
   await Promise.all(unwanted.flatMap(([, copies]) => copies).map(discard));
 }

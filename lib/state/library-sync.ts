@@ -19,7 +19,7 @@ export async function syncLibrary(): Promise<void> {
   await refreshCatalogue();
   const { catalogue, stored, refresh } = useCatalogue.getState();
   if (refresh === "failed") return;
-  await discardWithdrawn(() => false);
+  await discardWithdrawn();
   await Promise.all([
     download(catalogue.articles.filter(({ id, isPremium }) => stored.has(id) || !isPremium)),
     syncWords(),

@@ -16,12 +16,28 @@ export function usePremium(): boolean {
   return useDevice(({ now }) => hasPremium(entitlement, now));
 }
 
+/** Whether a subscription has ended, and if so whether the learner has been told. */
+export function useLapse(): "untold" | "told" | undefined {
+  const entitlement = useRecords((records) => records.entitlement.get(SINGLE_ROW));
+  if (usePremium() || !entitlement?.productId) return undefined;
+  return entitlement.lapseTold ? "told" : "untold";
+}
+
+export function noteLapseTold(): void {
+  commit(({ entitlement }) =>
+    [...entitlement].map(([key, row]) => ({ table: "entitlement", key, row: { ...row, lapseTold: true } })),
+  );
+}
+
 async function askStore(question: () => Promise<Entitlement | "cancelled">): Promise<BillingOutcome> {
   if (!useDevice.getState().online) return "offline";
   try {
     const entitlement = await question();
     if (entitlement === "cancelled") return entitlement;
-    commit(() => [{ table: "entitlement", key: SINGLE_ROW, row: entitlement }]);
+    commit((records) => {
+      const lapseTold = !entitlement.premium && records.entitlement.get(SINGLE_ROW)?.lapseTold;
+      return [{ table: "entitlement", key: SINGLE_ROW, row: { ...entitlement, lapseTold } }];
+    });
     return entitlement.premium ? "unlocked" : "nothing";
   } catch (error) {
     logFailure(error);

@@ -15,8 +15,16 @@ import {
 } from "@/lib/rules/records";
 import { totalsAgree, totalsFromHistory } from "@/lib/rules/totals";
 import { logFailure } from "@/lib/services/log";
-import { eraseRecords, readBuckets, storeChanges, type StoredBucket } from "@/lib/services/record-storage";
+import {
+  eraseRecords,
+  forgetUnsaved,
+  readBuckets,
+  replaceStored,
+  storeChanges,
+  type StoredBucket,
+} from "@/lib/services/record-storage";
 import { NewerFormatError, openStorage } from "@/lib/services/record-upgrades";
+import { claimRecords } from "@/lib/services/tab-claim";
 import { useDevice } from "./device";
 
 const HISTORY_TABLES = ["attempts", "sessions"] as const;
@@ -28,11 +36,12 @@ const WORD_BUCKETS_AT_ONCE = 4;
 export const useRecords = create<Records>(() => NO_RECORDS);
 
 export type StorageStatus = {
-  phase: "loading" | "ready" | "unreadable" | "newer";
+  phase: "loading" | "ready" | "unreadable" | "newer" | "elsewhere";
   /** Words, recall, drills and tests load after the first screen, which does not need them. */
   wordsLoaded: boolean;
   setAside: number;
   writeFailed: boolean;
+  restoreUndone?: boolean;
 };
 
 export const useStorageStatus = create<StorageStatus>(() => ({
@@ -45,8 +54,18 @@ export const useStorageStatus = create<StorageStatus>(() => ({
 let wordBuckets: Bucket[] = [];
 let wordsLoading: Promise<void> | undefined;
 
+function isElsewhere(): boolean {
+  return useStorageStatus.getState().phase === "elsewhere";
+}
+
+function giveWayToOtherTab(): void {
+  forgetUnsaved();
+  useStorageStatus.setState({ phase: "elsewhere", writeFailed: false });
+}
+
 /** With no changes, tries again whatever is still unsaved. */
 export async function writeRecords(changes: readonly Change[] = [], tidy?: readonly Bucket[]): Promise<void> {
+  if (isElsewhere()) return;
   try {
     const found = await storeChanges(changes, tidy);
     const { setAside, writeFailed } = useStorageStatus.getState();
@@ -86,9 +105,11 @@ function stopLoading(error: unknown): void {
 
 /** Reads what the first screen needs. Old months stay on disk, since the totals stand for them. */
 export async function loadRecords(): Promise<void> {
+  if (isElsewhere()) useStorageStatus.setState({ phase: "loading" });
+  claimRecords(giveWayToOtherTab);
   try {
-    const { buckets, setAside } = await openStorage();
-    useStorageStatus.setState({ setAside });
+    const { buckets, setAside, restoreUndone } = await openStorage();
+    useStorageStatus.setState({ setAside, restoreUndone });
     const inTables = (tables: readonly string[]): Bucket[] =>
       buckets.filter((bucket) => tables.includes(tableOf(bucket)));
     const history = inTables(HISTORY_TABLES);
@@ -116,6 +137,7 @@ export async function loadRecords(): Promise<void> {
         row: { ...totalsOf(records), ...totalsFromHistory(withRows(NO_RECORDS, await readBuckets(history))) },
       });
     }
+    if (isElsewhere()) return;
     useRecords.setState(applyChanges(records, repairs));
     useStorageStatus.setState({ phase: "ready", wordsLoaded: false });
     await writeRecords(repairs);
@@ -139,6 +161,34 @@ async function readWords(): Promise<void> {
 export async function loadWords(): Promise<boolean> {
   await (wordsLoading ??= readWords().catch(stopLoading));
   return useStorageStatus.getState().wordsLoaded;
+}
+
+/** The records with all their history, and with whatever a full disk has kept from being stored. */
+export async function wholeRecords(): Promise<Records> {
+  if (!(await loadWords())) throw new Error("The saved words could not be read");
+  const { buckets } = await openStorage();
+  const history = buckets.filter((bucket) => HISTORY_TABLES.some((table) => table === tableOf(bucket)));
+  const { attempts, sessions } = withRows(NO_RECORDS, await readBuckets(history));
+  const shown = useRecords.getState();
+  return {
+    ...shown,
+    attempts: new Map([...attempts, ...shown.attempts]),
+    sessions: new Map([...sessions, ...shown.sessions]),
+  };
+}
+
+/** Replaces every record, or throws and leaves them as they were. */
+export async function replaceRecords(rows: readonly Change[]): Promise<void> {
+  await loadWords();
+  try {
+    await replaceStored(rows);
+  } catch (error) {
+    // Opening the storage undoes the half-made swap.
+    await openStorage().catch(stopLoading);
+    throw error;
+  }
+  await loadRecords();
+  await loadWords();
 }
 
 export async function resetRecords(): Promise<void> {

@@ -1,6 +1,7 @@
 import type { QuizQuestion } from "@/lib/rules/challenge/round";
 import { recallAfter } from "@/lib/rules/challenge/recall";
 import type { Answer } from "@/lib/rules/challenge/scoring";
+import type { Question } from "@/lib/rules/content";
 import { dayOf, type Stretch } from "@/lib/rules/days";
 import type { Attempt, SavedWord } from "@/lib/rules/records";
 import { hasSense, lemmaKey, newCard, reviewCard, withSense, type MetWord } from "@/lib/rules/saved-words";
@@ -11,6 +12,7 @@ import {
   testChanges,
   type OpenArticle,
 } from "@/lib/rules/study-changes";
+import { draftChanges, type Answers } from "@/lib/rules/test-answers";
 import { newId } from "@/lib/services/ids";
 import { commit, loadWords, useRecords } from "./records";
 
@@ -89,7 +91,11 @@ export function recordReading(open: OpenArticle, index: number, lookedUp: readon
   commit((records, now) => readingChanges(records, open, index, lookedUp, now));
 }
 
-export function submitTest(open: OpenArticle, answers: readonly (number | undefined)[]): void {
+export function chooseAnswer(question: Question, choice: number): void {
+  commit((records) => draftChanges(records, question, choice));
+}
+
+export function submitTest(open: OpenArticle, answers: Answers): void {
   commit((records, now) => testChanges(records, open, answers, newId(), now));
 }
 

@@ -51,6 +51,8 @@ export const ICON_NAMES = {
   plan: "calendar-check-outline",
   info: "information-outline",
   warning: "alert-circle-outline",
+  backup: "tray-arrow-up",
+  restore: "backup-restore",
   document: "file-document-outline",
   science: "flask-outline",
   technology: "chip",

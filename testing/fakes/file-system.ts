@@ -16,6 +16,9 @@ export class File extends Entry {
     if (content === undefined) throw new Error(`No file at ${this.uri}`);
     return content;
   }
+  get size() {
+    return Buffer.byteLength(this.content());
+  }
   get exists() {
     return device.files.has(this.uri);
   }

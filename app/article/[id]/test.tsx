@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { ArticleGate } from "@/lib/components/common/article-gate";
+import { WhenWordsLoaded } from "@/lib/components/common/when-words-loaded";
 import { ArticleTest } from "@/lib/components/test/article-test";
 
 export default function ArticleTestRoute(): ReactElement {
-  return <ArticleGate screen={ArticleTest} />;
+  return (
+    <WhenWordsLoaded>
+      <ArticleGate screen={ArticleTest} staysOpen />
+    </WhenWordsLoaded>
+  );
 }

@@ -8,22 +8,40 @@ import { Button } from "./button";
 import { copyText } from "./copy-text";
 import { flex } from "./layout";
 import { EmptyState } from "./notice";
+import { Header, Screen } from "./screen";
 import { ToastHost } from "./toast";
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+function CrashNote({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useWording();
   useEffect(() => logFailure(error), [error]);
   return (
+    <EmptyState icon="warning" text={t("problems.crash")} testID="crash">
+      <Button label={t("common.retry")} onPress={() => void retry()} />
+      <Button
+        kind="secondary"
+        icon="copy"
+        label={t("settings.copyLog")}
+        onPress={() => copyText(logText())}
+      />
+    </EmptyState>
+  );
+}
+
+/** Stands in for one screen. Back, the tabs and the other screens keep working. */
+export function CrashedScreen(props: ErrorBoundaryProps): ReactElement {
+  return (
+    <Screen>
+      <Header />
+      <CrashNote {...props} />
+    </Screen>
+  );
+}
+
+/** Stands in for the whole app, when the fault is in what surrounds the screens. */
+export function CrashedApp(props: ErrorBoundaryProps): ReactElement {
+  return (
     <View style={[flex.fill, { backgroundColor: usePalette().page }]}>
-      <EmptyState icon="warning" text={t("problems.crash")}>
-        <Button label={t("common.retry")} onPress={() => void retry()} />
-        <Button
-          kind="secondary"
-          icon="copy"
-          label={t("settings.copyLog")}
-          onPress={() => copyText(logText())}
-        />
-      </EmptyState>
+      <CrashNote {...props} />
       <ToastHost />
     </View>
   );

@@ -1,5 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
-import type { ComponentType, ReactElement } from "react";
+import { useState, type ComponentType, type ReactElement } from "react";
 import { useArticleBody } from "@/lib/hooks/use-article-body";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
@@ -7,7 +7,7 @@ import { isLocked } from "@/lib/rules/premium-access";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useDevice } from "@/lib/state/device";
-import { usePremium } from "@/lib/state/premium";
+import { useLapse, usePremium } from "@/lib/state/premium";
 import { Button } from "../base/button";
 import { EmptyState, Loading } from "../base/notice";
 import { Header, Screen } from "../base/screen";
@@ -45,14 +45,27 @@ export function MissingPage({ text }: { text: string }): ReactElement {
   );
 }
 
+type GateProps = Props & {
+  /** Once open, the screen outlasts a lapse of Premium and the article's withdrawal. */
+  staysOpen?: boolean;
+};
+
 /** Every route under /article/{id} passes through here, so no link gets round the lock. */
-export function ArticleGate({ screen }: Props): ReactElement {
+export function ArticleGate({ screen, staysOpen }: GateProps): ReactElement {
   const { t } = useWording();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const article = useCatalogue(({ catalogue }) => catalogue.articles.find((listed) => listed.id === id));
+  const listed = useCatalogue(({ catalogue }) => catalogue.articles.find((entry) => entry.id === id));
   const premium = usePremium();
-  if (!article) return <MissingPage text={t("article.missing")} />;
-  if (isLocked(article, premium))
-    return <Redirect href={{ pathname: "/paywall", params: { article: id } }} />;
-  return <WithBody key={id} article={article} screen={screen} />;
+  const lapseTold = useLapse() === "told";
+  const allowed = listed && !isLocked(listed, premium) ? listed : undefined;
+  const [opened, setOpened] = useState(allowed);
+  if (allowed && opened?.id !== id) setOpened(allowed);
+  const wasOpen = opened?.id === id;
+
+  const article = allowed ?? (staysOpen && wasOpen ? opened : undefined);
+  if (article) return <WithBody key={id} article={article} screen={screen} />;
+  if (!listed) return <MissingPage text={t("article.missing")} />;
+  // Several of an article's screens can be open at a lapse. Going back through them meets one Paywall.
+  if (wasOpen && lapseTold) return <MissingPage text={t("article.lockedAgain")} />;
+  return <Redirect href={{ pathname: "/paywall", params: { article: id } }} />;
 }

@@ -20,10 +20,7 @@ function catchBrowserBack(): () => void {
 }
 
 /** Holds back a move away from this screen until the learner has answered. */
-export function useLeaveGuard(
-  guarded: boolean,
-  about: "challenge" | "test" | "plan",
-): ReactElement | undefined {
+export function useLeaveGuard(guarded: boolean, about: "challenge" | "plan"): ReactElement | undefined {
   const { t } = useWording();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();

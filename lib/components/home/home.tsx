@@ -14,6 +14,7 @@ import { ArticleRow } from "../common/article-row";
 import { GoalRings } from "../common/goal-rings";
 import { RefreshNote, usePullToRefresh } from "../common/refresh";
 import { StudyPulse } from "../common/study-pulse";
+import { PracticeRow } from "./practice-row";
 
 const UNFINISHED_SHOWN = 2;
 /** Recommendations drawn in the first frame. What lies further down follows it. */
@@ -33,6 +34,7 @@ export function Home(): ReactElement {
       </TabHeader>
       <Body refreshControl={<RefreshControl {...refresh} />} testID="home">
         <GoalRings />
+        <PracticeRow />
         {started.length > 0 && (
           <Section title={t("home.continue")}>
             {started.map((article) => (

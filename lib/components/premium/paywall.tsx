@@ -5,7 +5,15 @@ import type { BillingPlan } from "@/lib/rules/billing";
 import { SINGLE_ROW } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { billing, buyPremium, restorePremium, usePremium, type BillingOutcome } from "@/lib/state/premium";
+import {
+  billing,
+  buyPremium,
+  noteLapseTold,
+  restorePremium,
+  useLapse,
+  usePremium,
+  type BillingOutcome,
+} from "@/lib/state/premium";
 import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
 import { ChoiceList } from "../base/choice";
@@ -14,6 +22,16 @@ import { Card, flex, Row } from "../base/layout";
 import { EmptyState, Notice } from "../base/notice";
 import { Body, Footer, goBack, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
+
+/** Says that Premium has ended, on the first Paywall after it did. */
+function LapseNote(): ReactElement | null {
+  const { t } = useWording();
+  const [untold] = useState(useLapse() === "untold");
+  useEffect(() => {
+    if (untold) noteLapseTold();
+  }, [untold]);
+  return untold ? <Notice icon="lock" text={t("paywall.lapsed")} testID="paywall-lapsed" /> : null;
+}
 
 function Offer(): ReactElement {
   const { t } = useWording();
@@ -47,6 +65,7 @@ function Offer(): ReactElement {
   return (
     <>
       <Body>
+        <LapseNote />
         {billing.isSandbox && <Notice text={t("paywall.sandbox")} />}
         <Card>
           <AppText variant="title">{t("paywall.headline", counts)}</AppText>

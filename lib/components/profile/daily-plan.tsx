@@ -3,8 +3,9 @@ import { Platform } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { parseClockTime } from "@/lib/rules/form-input";
 import { planOf } from "@/lib/rules/records";
-import { savePlan, type PlanOutcome } from "@/lib/state/preferences";
+import { saveGoals } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
+import { setReminder, type ReminderOutcome } from "@/lib/state/reminder";
 import { Button } from "../base/button";
 import { Field } from "../base/field";
 import { Notice } from "../base/notice";
@@ -18,23 +19,26 @@ export function DailyPlanForm(): ReactElement {
   const savedTime = useRecords((records) => planOf(records).reminderTime ?? "");
   const [typedTime, setTypedTime] = useState<string>();
   const [timeChecked, setTimeChecked] = useState(false);
-  const [outcome, setOutcome] = useState<PlanOutcome>();
+  const [outcome, setOutcome] = useState<ReminderOutcome | "asking">();
+  const [sentTime, setSentTime] = useState<string>();
   const timeText = typedTime ?? savedTime;
   const time = parseClockTime(timeText);
   const badTime = !time && timeText.trim() !== "";
-  const edited = goalsEdited || timeText !== savedTime;
+  // A time that has been sent off is no longer an unsaved edit, even if its prompt is still open.
+  const edited = goalsEdited || (timeText !== savedTime && timeText !== sentTime);
   const leavePrompt = useLeaveGuard(edited, "plan");
 
   async function save(): Promise<void> {
     setTimeChecked(true);
     if (!goals || badTime) return;
-    setOutcome(
-      await savePlan(
-        goals,
-        time ? { time, title: t("plan.reminderTitle"), body: t("plan.reminderBody") } : undefined,
-      ),
-    );
-    setTypedTime(undefined);
+    saveGoals(goals);
+    setSentTime(timeText);
+    setOutcome(time ? "asking" : "none");
+    const result = await setReminder(time, t("plan.notification", { returnObjects: true }));
+    if (!result) return;
+    setOutcome(result);
+    // After a failure the time stays, ready for another try.
+    if (result !== "failed") setTypedTime((typed) => (typed === timeText ? undefined : typed));
   }
 
   return (
@@ -45,9 +49,12 @@ export function DailyPlanForm(): ReactElement {
         <Field
           label={t("plan.reminder")}
           value={timeText}
-          onChangeText={setTypedTime}
+          onChangeText={(typed) => {
+            setTypedTime(typed);
+            setSentTime(undefined);
+          }}
           onBlur={() => setTimeChecked(true)}
-          placeholder="20:30"
+          placeholder={t("plan.noReminder")}
           keyboardType={Platform.select({ android: "numeric", default: "numbers-and-punctuation" })}
           hint={t("plan.reminderHint")}
           error={badTime && timeChecked ? t("plan.badTime") : undefined}

@@ -15,6 +15,7 @@ import { Card, Column } from "../base/layout";
 import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { DownloadAll } from "../common/download-all";
+import { BackupLinks } from "./backup-links";
 import { ResetPrompt } from "./reset-prompt";
 
 /** Each in its own language, so that it can be found from the other. */
@@ -66,6 +67,7 @@ export function Settings(): ReactElement {
           label={t("downloads.all")}
           doneText={t("downloads.done")}
         />
+        <BackupLinks />
         <Column>
           <LinkRow icon="plan" label={t("plan.title")} onPress={() => router.push("/plan")} />
           <LinkRow icon="document" label={t("terms.title")} onPress={() => router.push("/terms")} />

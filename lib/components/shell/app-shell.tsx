@@ -9,6 +9,7 @@ import { useLaunch } from "@/lib/hooks/use-launch";
 import { DEVICE_LANGUAGE, i18n, withCachedStrings, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
+import { rewordReminder } from "@/lib/state/reminder";
 import { COLUMN_WIDTH } from "@/lib/theme/metrics";
 import { PaletteContext, PALETTES } from "@/lib/theme/palette";
 import { flex } from "../base/layout";
@@ -39,6 +40,9 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     if (phase !== "loading") SplashScreen.hide();
   }, [phase]);
+  useEffect(() => {
+    if (phase === "ready") rewordReminder(t("plan.notification", { returnObjects: true }));
+  }, [phase, t]);
 
   return (
     <PaletteContext value={palette}>
@@ -48,7 +52,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
           <View style={[styles.column, flex.clipped]}>
             <StorageBanner />
             {phase === "ready" && children}
-            {(phase === "unreadable" || phase === "newer") && <RecordsUnavailable reason={phase} />}
+            {phase !== "ready" && phase !== "loading" && <RecordsUnavailable reason={phase} />}
             <PortalHost />
             <ToastHost />
           </View>

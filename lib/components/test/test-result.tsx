@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
-import type { Question } from "@/lib/rules/content";
 import { suggestedLevel } from "@/lib/rules/recommendations";
-import { profileOf } from "@/lib/rules/records";
+import { profileOf, type TestOutcome } from "@/lib/rules/records";
 import { percent } from "@/lib/rules/statistics";
-import { countCorrect, type OpenArticle } from "@/lib/rules/study-changes";
+import type { OpenArticle } from "@/lib/rules/study-changes";
+import type { Answers } from "@/lib/rules/test-answers";
 import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
@@ -15,55 +15,9 @@ import { Card, flex, Row, Section } from "../base/layout";
 import { Notice } from "../base/notice";
 import { Body, Footer } from "../base/screen";
 import { AppText } from "../base/text";
-import { openSentence } from "../common/article-links";
 import { ArticleRow } from "../common/article-row";
 import { NewBadges } from "../common/new-badges";
-
-function MarkedOption({ mark, text }: { mark: "right" | "wrong"; text?: string }): ReactElement {
-  const { t } = useWording();
-  return (
-    <Row style={flex.top} accessible role="img" aria-label={`${t(`common.${mark}`)}: ${text}`}>
-      <Icon name={mark} size={22} tone={mark} />
-      <AppText tone={mark} lang="en" style={flex.fill}>
-        {text}
-      </AppText>
-    </Row>
-  );
-}
-
-function Explanation({
-  question,
-  number,
-  answer,
-}: {
-  question: Question;
-  number: number;
-  answer?: number;
-}): ReactElement {
-  const { t } = useWording();
-  const { articleId, prompt, options, correctIndex, explanation, evidenceSentenceId } = question;
-  return (
-    <Card gap="s">
-      <AppText bold lang="en">{`${number}. ${prompt}`}</AppText>
-      {answer !== undefined && answer !== correctIndex && (
-        <MarkedOption mark="wrong" text={options[answer]} />
-      )}
-      <MarkedOption mark="right" text={options[correctIndex]} />
-      <AppText variant="small" lang="tr">
-        {explanation}
-      </AppText>
-      {evidenceSentenceId && (
-        <Button
-          kind="secondary"
-          icon="library"
-          label={t("test.evidence")}
-          onPress={() => openSentence(articleId, evidenceSentenceId)}
-          testID={`evidence-${number - 1}`}
-        />
-      )}
-    </Card>
-  );
-}
+import { Explanation } from "./explanation";
 
 function LevelOffer(): ReactElement | undefined {
   const { t } = useWording();
@@ -89,12 +43,16 @@ function LevelOffer(): ReactElement | undefined {
   );
 }
 
-type Props = OpenArticle & { answers: (number | undefined)[]; submittedAt: number; onScroll: () => void };
+type Props = OpenArticle & {
+  result: TestOutcome;
+  answers: Answers;
+  onRetake: () => void;
+  onScroll: () => void;
+};
 
-export function TestResult({ article, body, answers, submittedAt, onScroll }: Props): ReactElement {
+export function TestResult({ article, body, result, answers, onRetake, onScroll }: Props): ReactElement {
   const { t } = useWording();
-  const correct = countCorrect(body, answers);
-  const total = body.questions.length;
+  const { correct, total } = result;
   const best = useRecords(({ progress }) => progress.get(article.id)?.bestScore);
   const [next] = useRecommendations();
 
@@ -114,12 +72,29 @@ export function TestResult({ article, body, answers, submittedAt, onScroll }: Pr
               {t("statuses.completed")}
             </AppText>
           </Row>
-          <NewBadges since={submittedAt} />
+          <NewBadges since={result.at} until={result.at} />
           <LevelOffer />
+          <Row wrap>
+            <Button
+              kind="secondary"
+              label={t("test.retake")}
+              onPress={onRetake}
+              style={flex.share}
+              testID="test-retake"
+            />
+            <Button
+              kind="secondary"
+              label={t("challenge.title")}
+              aria-label={t("keyWords.challenge")}
+              onPress={() => router.push({ pathname: "/challenge", params: { article: article.id } })}
+              style={flex.share}
+              testID="test-challenge"
+            />
+          </Row>
         </Card>
         <Section title={t("test.answers")}>
           {body.questions.map((question, at) => (
-            <Explanation key={question.id} question={question} number={at + 1} answer={answers[at]} />
+            <Explanation key={question.id} question={question} at={at} answer={answers[at]} />
           ))}
         </Section>
         {next && (
