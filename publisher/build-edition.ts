@@ -1,19 +1,38 @@
+import type { Sense } from "@/lib/rules/dictionary";
 import type { EditionIndex } from "@/lib/rules/edition";
 import { inLibraryOrder } from "@/lib/rules/library-search";
-import type { CompiledArticle } from "./compile-article";
-import { catalogueVersion, type Ledger } from "./ledger";
-import { packageArticle, type PackagedArticle } from "./package-article";
+import { serveSenses } from "./dictionary/served-senses";
+import { catalogueVersion, type Content, type Ledger, type LedgerLines } from "./ledger";
+import { packageArticle, serveArticles, type PackagedArticle } from "./package-article";
 
-export type Edition = { index: EditionIndex; articles: PackagedArticle[] };
+type Withdrawn = EditionIndex["withdrawn"];
 
-export function buildEdition(compiled: readonly CompiledArticle[], ledger: Ledger): Edition {
-  const versions = new Map(ledger.map(({ id, version }) => [id, version]));
-  const articles = compiled
-    .map((article) => packageArticle(article, versions.get(article.source.id) ?? 0))
+export type Edition = {
+  index: EditionIndex;
+  articles: PackagedArticle[];
+  dictionary: { version: number; senses: (Sense & { version: number })[]; withdrawn: Withdrawn };
+};
+
+function versionsIn(lines: LedgerLines): (id: string) => number {
+  const versions = new Map(lines.map(({ id, version }) => [id, version]));
+  return (id) => versions.get(id) ?? 0;
+}
+
+function withdrawnIn(lines: LedgerLines): Withdrawn {
+  return lines.filter((line) => line.withdrawn).map(({ id, version }) => ({ id, version }));
+}
+
+export function buildEdition(content: Content, ledger: Ledger): Edition {
+  const version = catalogueVersion(ledger);
+  const articleVersion = versionsIn(ledger.articles);
+  const senseVersion = versionsIn(ledger.senses);
+  const articles = serveArticles(content.articles)
+    .map((served) => packageArticle(served, articleVersion(served.entry.id)))
     .sort((a, b) => inLibraryOrder(a.entry, b.entry));
-  const withdrawn = ledger.filter((line) => line.withdrawn).map(({ id, version }) => ({ id, version }));
+  const senses = serveSenses(content.lexicon.entries).map((sense) => ({ ...sense, version: senseVersion(sense.id) }));
   return {
-    index: { version: catalogueVersion(ledger), articles: articles.map(({ entry }) => entry), withdrawn },
+    index: { version, articles: articles.map(({ entry }) => entry), withdrawn: withdrawnIn(ledger.articles) },
     articles,
+    dictionary: { version, senses, withdrawn: withdrawnIn(ledger.senses) },
   };
 }

@@ -1,29 +1,55 @@
 import { checkAnswerBias } from "./checks/answer-bias";
+import { checkLevel } from "./checks/level";
+import { checkPractice } from "./checks/practice";
 import { checkRepeats } from "./checks/repeats";
 import { checkSpelling, loadSpellers } from "./checks/spelling";
 import { checkStandards } from "./checks/standards";
+import { readLedger } from "./ledger";
 import type { Problem } from "./problem";
-import { readLibrary, type ArticleFile } from "./read-article";
+import type { ArticleFile } from "./read-article";
+import { readArticles, readWords, type Library } from "./read-library";
 
-/** Checks the named files against the rest of the library, or with none named, the whole library. */
-export async function checkLibrary(
-  named: string[] = [],
-): Promise<{ articles: ArticleFile[]; problems: Problem[] }> {
-  const wholeLibrary = named.length === 0;
-  const { articles, problems: unreadable } = readLibrary(wholeLibrary ? undefined : named);
+/** The library as it would be with the drafts published. */
+export type DraftedLibrary = Library & { drafts: ArticleFile[]; replaced: string[] };
 
-  // A named file with a library article's id is a draft of that article, not a repeat of it.
-  const namedIds = new Set(articles.map(({ source }) => source.id));
-  const others = wholeLibrary ? [] : readLibrary().articles.filter(({ source }) => !namedIds.has(source.id));
+export function readWithDrafts(folder: string, draftPaths: readonly string[]): DraftedLibrary {
+  const { problems: dictionaryProblems, ...words } = readWords(folder, draftPaths);
+  const drafted = readArticles(draftPaths, words);
+  const published = readArticles([folder], words);
+  // A draft with a published article's id is that article's next version, not a repeat of it.
+  const draftIds = new Set(drafted.articles.map(({ source }) => source.id));
+  const replaced = published.articles.filter(({ source }) => draftIds.has(source.id)).map(({ file }) => file);
+  const isKept = ({ file }: { file: string }): boolean => !replaced.includes(file);
+  return {
+    articles: [...published.articles.filter(isKept), ...drafted.articles],
+    drafts: drafted.articles,
+    replaced,
+    lexicon: words.lexicon,
+    problems: [...dictionaryProblems, ...published.problems.filter(isKept), ...drafted.problems],
+  };
+}
 
-  const spellers = await loadSpellers();
-  const problems = [
-    ...unreadable,
-    ...articles.flatMap((article) =>
-      [...checkStandards(article), ...checkSpelling(article, spellers)].map(article.locate),
-    ),
-    ...checkRepeats(articles, others),
-    ...(wholeLibrary ? checkAnswerBias(articles) : []),
+/** Holds some of the library's articles to the standards. Bias shows only in the whole of it. */
+export async function checkArticles(
+  checked: readonly ArticleFile[],
+  library: Library,
+  folder: string,
+): Promise<Problem[]> {
+  const spellers = await loadSpellers(library.lexicon);
+  const publishedIds = new Set(readLedger(folder).articles.map(({ id }) => id));
+  const others = library.articles.filter((article) => !checked.includes(article));
+  return [
+    ...library.problems,
+    ...checked.flatMap((article) => {
+      const isNew = !publishedIds.has(article.source.id);
+      return [
+        ...checkLevel(article, isNew),
+        ...checkStandards(article),
+        ...(isNew || article.drills.length > 0 ? checkPractice(article) : []),
+        ...checkSpelling(article, spellers),
+      ].map(article.locate);
+    }),
+    ...checkRepeats(checked, others),
+    ...(others.length === 0 ? checkAnswerBias(checked, folder) : []),
   ];
-  return { articles, problems };
 }

@@ -3,16 +3,17 @@ import { unzipSync } from "fflate";
 import { catalogueSince } from "@/lib/rules/edition";
 import { host } from "@/testing/host";
 import { ARTICLES } from "@/testing/library";
-import { compiled, SAMPLE } from "@/testing/sample-article";
+import { compiled, lexiconOf, SAMPLE, SAMPLE_SENSES } from "@/testing/sample-article";
 import { buildEdition } from "./build-edition";
-import { updateLedger } from "./ledger";
-import { packageArticle } from "./package-article";
+import { EMPTY_LEDGER, updateLedger } from "./ledger";
+import { packageArticle, serveArticles } from "./package-article";
 
+const content = (articles, senses = SAMPLE_SENSES) => ({ articles, lexicon: lexiconOf(senses) });
 const other = compiled(SAMPLE.replace("awkward-text", "other"));
-const { ledger: first } = updateLedger([], [compiled(), other]);
+const { ledger: first } = updateLedger(EMPTY_LEDGER, content([compiled(), other]));
 
 test("an unchanged library keeps its ledger", () => {
-  expect(updateLedger(first, [other, compiled(`# A comment\n${SAMPLE}`)])).toEqual({
+  expect(updateLedger(first, content([other, compiled(`# A comment\n${SAMPLE}`)]))).toEqual({
     ledger: first,
     changed: [],
   });
@@ -20,31 +21,38 @@ test("an unchanged library keeps its ledger", () => {
 
 test.each([
   ["Awkward text", "Odd text"],
-  ["{2 arttı}", "{2 yükseldi}"],
+  ["{2 arttı}", "{2 artmıştı}"],
   ["answer: C", "answer: A"],
   ["position: 999", "position: 5"],
 ])("changing %s raises that article's version and the catalogue's", (from, to) => {
-  const articles = [compiled(SAMPLE.replace(from, to)), other];
-  const news = catalogueSince(buildEdition(articles, updateLedger(first, articles).ledger).index, 1);
+  const edited = content([compiled(SAMPLE.replace(from, to)), other]);
+  const news = catalogueSince(buildEdition(edited, updateLedger(first, edited).ledger).index, 1);
   expect(news).toMatchObject({ version: 2, articles: [{ id: "awkward-text", version: 2 }], removed: [] });
 });
 
 test("a deleted file is withdrawn, and can come back", () => {
-  const { ledger } = updateLedger(first, [other]);
-  const { index } = buildEdition([other], ledger);
+  const { ledger } = updateLedger(first, content([other]));
+  const { index } = buildEdition(content([other]), ledger);
   expect([catalogueSince(index, 1).removed, catalogueSince(index, 2).removed]).toEqual([
     ["awkward-text"],
     [],
   ]);
-  expect(updateLedger(ledger, [other]).changed).toEqual([]);
-  expect(updateLedger(ledger, [other, compiled()]).ledger[0]).toMatchObject({ version: 3, withdrawn: false });
+  expect(updateLedger(ledger, content([other])).changed).toEqual([]);
+  expect(updateLedger(ledger, content([other, compiled()])).ledger.articles[0]).toMatchObject({ version: 3, withdrawn: false });
+});
+
+test("a corrected sense and a removed one take the next version", () => {
+  const edited = content([compiled(), other], `${SAMPLE_SENSES}! rose | n | A2 | gül, gül ağacı | ~plant\n- last.v`);
+  const { dictionary } = buildEdition(edited, updateLedger(first, edited).ledger);
+  expect(dictionary.senses.filter(({ version }) => version === 2)).toMatchObject([{ id: "rose.n", tr: "gül, gül ağacı" }]);
+  expect(dictionary.withdrawn).toEqual([{ id: "last.v", version: 2 }]);
 });
 
 test("a bundle holds the article, and has the same bytes in any time zone", () => {
   host.setTimeZone("Pacific/Kiritimati");
-  const { bundle, json } = packageArticle(compiled(), 1);
+  const { bundle, json } = packageArticle(serveArticles([compiled()])[0]!, 1);
   host.setTimeZone("America/Los_Angeles");
-  expect(packageArticle(compiled(), 1).bundle).toEqual(bundle);
+  expect(packageArticle(serveArticles([compiled()])[0]!, 1).bundle).toEqual(bundle);
   expect(Buffer.from(unzipSync(bundle)["article.json"]!).toString()).toBe(json);
 });
 

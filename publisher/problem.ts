@@ -11,3 +11,14 @@ export class AuthoringError extends Error {}
 export function describeProblem({ file, line, cause }: Problem): string {
   return `${file}${line === undefined ? "" : `:${line}`}: ${cause}`;
 }
+
+/** Runs one step, and reports an author's mistake in it without stopping the others. */
+export function attempt<Result>(step: () => Result, report: (cause: string) => unknown): Result | undefined {
+  try {
+    return step();
+  } catch (error) {
+    if (!(error instanceof AuthoringError)) throw error;
+    report(error.message);
+    return undefined;
+  }
+}

@@ -2,17 +2,18 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { piecesText } from "@/lib/rules/sentence-layout";
-import { compiled, SAMPLE } from "@/testing/sample-article";
-import { packageArticle } from "./package-article";
+import { compiled, SAMPLE, SAMPLE_WORDS } from "@/testing/sample-article";
+import { serveArticles } from "./package-article";
 import { describeProblem } from "./problem";
 import { parseArticle, readArticle } from "./read-article";
+import { CONTENT_FOLDER, readWords } from "./read-library";
 
 const folder = mkdtempSync(join(tmpdir(), "articles-"));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 function readSaved(content: string | Buffer) {
   writeFileSync(join(folder, "saved.yaml"), content);
-  return readArticle(join(folder, "saved.yaml"));
+  return readArticle(join(folder, "saved.yaml"), SAMPLE_WORDS);
 }
 
 test("sentences are split by their author, not at full stops", () => {
@@ -67,33 +68,39 @@ test.each([
   ["no-break spaces after its keys", SAMPLE.replace(/: /g, ":\u00a0")],
   ["trailing spaces", SAMPLE.replace(/\n/g, "  \n")],
   ["a no-break space in a sentence", SAMPLE.replace("{2 with art}", "{2\u00a0with\u00a0art}")],
+  ["a zero-width space in a lemma", SAMPLE.replace("art, carry", "a\u200brt, carry")],
+  ["lower-case names", SAMPLE.replace("answer: C", "answer: c").replace("level: A1", "level: a1")],
+  ["a capitalised topic", SAMPLE.replace("topic: education", "topic: Education")],
+  ["semicolons in a list", SAMPLE.replace("[well-being, art, carry out]", "[well-being; art; carry out]")],
 ])("a file with %s builds the same bundle as a clean one", (_, text) => {
-  expect(packageArticle(readSaved(text).article!, 1).entry).toEqual(packageArticle(compiled(), 1).entry);
+  expect(serveArticles([readSaved(text).article!])).toEqual(serveArticles([compiled()]));
 });
 
-const overlapping = ["take part", "part of"]
-  .map(
-    (lemma) =>
-      `  - { lemma: ${lemma}, pos: noun, in: s6, tr: x, example: x, synonymsEn: [], synonymsTr: [] }\n`,
-  )
-  .join("");
+test("exams may be typed without brackets or Turkish letters", () => {
+  expect(compiled(SAMPLE.replace("exams: []", "exams: YDT, YOKDIL")).source.exams).toEqual(["YDT", "YÖKDİL"]);
+});
 
 test.each([
-  ["questions:", `${overlapping}questions:`, '39: key words "part of" and "take part" overlap'],
+  ["title: Awkward text", "title: The #1 killer", "4: the text from # on would be dropped"],
+  ["title: Awkward text", "title: “Awkward text”", "4: curly quotes round a value"],
+  ["why: Fiyatlar o yıl arttı.", 'why: "Fiyatlar "o yıl" arttı."', '35: a straight " inside a quoted value'],
+  ["o yıl arttı.\n", "o yıl arttı.\n---\n", "36: a line of --- starts a second document"],
+  ["art, carry out]", "{ lemma: art, tr: sanat }]", "28: tr: a key word now has only lemma and in"],
+  ["art, carry out]", "price]", '28: the key word "price" (fiyat) needs the dictionary line + price.n'],
   ['"{1 Prices} {2 rose} {3 by 3.5%} {4 in 2020}."', '"{1 …} !"', "12: a sentence needs words"],
   ["{2 arttı}", "arttı", "12: phrase 2 has no Turkish partner"],
   ["{2 arttı}", "{2 arttı", "12: a phrase mark is unclosed"],
   ["{2 arttı}", "{2 art}tı", '12: phrase 2 cuts the word "arttı"'],
-  ["form: carried … out", "form: carry out", '30: "carry out" is not in its sentence'],
-  ["evidence: s2", "evidence: s9", "39: no valid sentence is labelled s9"],
+  ["carry out]", "take part]", '28: no word there has a sense of the key word "take part"'],
+  ["evidence: s2", "evidence: s9", "30: no valid sentence is labelled s9"],
   ["  - s4:", "  - s1:", '18: "s1" is used twice'],
-  ["[1990, no,", "[No, no,", "39: two options are the same"],
-  ["answer: C", "answer: E", "42: answer:"],
+  ["[1990, no,", "[No, no,", "30: two options are the same"],
+  ["answer: C", "answer: E", "33: answer:"],
   ["topic: education", "topik: education", '6: unknown field "topik"'],
   ["id: awkward-text", "id: ../up", "1: id: use lower-case letters"],
-  ["title: Awkward text", "title: Awkward: text", "4: not valid YAML"],
+  ["title: Awkward text", "title: Awkward: text", "4: this value holds a colon"],
 ])("changing %s is refused with its line and cause", (from, to, expected) => {
-  expect(parseArticle("a.yaml", SAMPLE.replace(from, to)).problems.map(describeProblem).join("\n")).toContain(
+  expect(parseArticle("a.yaml", SAMPLE.replace(from, to), SAMPLE_WORDS).problems.map(describeProblem).join("\n")).toContain(
     `a.yaml:${expected}`,
   );
 });
@@ -101,7 +108,7 @@ test.each([
 test.each([
   ["UTF-16", Buffer.from(`\ufeff${SAMPLE}`, "utf16le"), /UTF-8/],
   ["over the size limit", "#".repeat(300_000), /larger than 200 KB/],
-  ["nested without end", "[".repeat(50_000), /not valid YAML|can't be read/],
+  ["nested without end", "[".repeat(50_000), /nested too deeply/],
   ["made of aliases", "a: &a [x, x]\nb: [*a, *a]\n", /alias/i],
   ["empty", "", /file:/],
 ])("a file that is %s is refused", (_, content, cause) => {
@@ -110,5 +117,5 @@ test.each([
 
 test("the example in the manual is a valid article", () => {
   const [, example] = /```yaml\n([^`]+)```/.exec(readFileSync("docs/article-format.md", "utf8"))!;
-  expect(parseArticle("example", example!).problems).toEqual([]);
+  expect(parseArticle("example", example!, readWords(CONTENT_FOLDER)).problems).toEqual([]);
 });

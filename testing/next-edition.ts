@@ -4,7 +4,7 @@ import { cpSync, mkdirSync, mkdtempSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { zipSync } from "fflate";
 import type { Article, ArticleBody } from "@/lib/rules/content";
-import { sha256 } from "@/publisher/package-article";
+import { sha256 } from "@/publisher/hash";
 import { createSite } from "@/server/site";
 import { CATALOGUE_FOLDER, EDITION } from "./library";
 

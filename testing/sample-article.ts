@@ -1,4 +1,41 @@
-import { parseArticle, type ArticleFile } from "@/publisher/read-article";
+import { parseDictionary } from "@/publisher/dictionary/files";
+import { indexEntries, type Lexicon } from "@/publisher/dictionary/lexicon";
+import { parseArticle, type ArticleFile, type WordSources } from "@/publisher/read-article";
+import { NO_PINS } from "@/publisher/senses/pins";
+
+export const SAMPLE_SENSES = `art | n | A1* | sanat | craft
++ art.n | güzel sanatlar | I like modern art. | Modern sanatı severim.
+by | prep | A1* | tarafından, ile
+carry | v | A1* | taşımak | bear
+carry out | pv | B1 | uygulamak | perform
++ carry_out.pv | yürütmek | We carry out a plan. | Bir planı uyguluyoruz.
+do | aux | A1* | (soru ve olumsuzluk kurar)
+in | prep | A1* | içinde, -de
+it | pron | A1* | o
+last | adj | A1* | geçen, son | previous
+last | v | B1* | sürmek | continue
+May | n | A1* | mayıs | ~time
+measure | v | B1* | ölçmek | gauge
+measure | n | B1* | önlem | step
+meet | v | A1* | tanışmak | encounter
+of | prep | A1* | -in
+out | adv | A1* | dışarı | outside
+part | n | A1* | kısım, parça | piece
+price | n | A1* | fiyat | cost
+rise | v | B1* | artmak | increase
+rose | n | A2* | gül | ~plant
+she | pron | A1* | o (kadın)
+start | v | A1* | başlamak | begin
+take | v | A1* | almak | get
+take part | v | A2 | katılmak | participate
+test | n | A1* | test | exam
+the | det | A1* | (belirli bir şeyi gösterir)
+they | pron | A1* | onlar
+we | pron | A1* | biz
+well-being | n | B2 | esenlik | welfare
++ well-being.n | refah | Sleep helps well-being. | Uyku esenliğe iyi gelir.
+with | prep | A1* | ile
+`;
 
 /** A small, well-formed article made of sentences that break naive splitting and matching. */
 export const SAMPLE = `id: awkward-text
@@ -27,17 +64,8 @@ paragraphs:
     s6:
       en: "{1 We} {2 take part} {3 of it}."
       tr: "{1 Biz} {3 onun} {2 bir kısmını alırız}."
-keyWords:
-  - { lemma: well-being, pos: noun, in: s3, tr: esenlik, example: Sleep helps well-being., synonymsEn: [welfare], synonymsTr: [] }
-  - { lemma: art, pos: noun, in: s4, tr: sanat, example: I like art., synonymsEn: [craft], synonymsTr: [] }
-  - lemma: carry out
-    pos: phrasal verb
-    in: s5
-    form: carried … out
-    tr: uygulamak
-    example: We carry out a plan.
-    synonymsEn: [perform]
-    synonymsTr: [yürütmek]
+      senses: [take_part.apart]
+keyWords: [well-being, art, carry out]
 questions:
   q1:
     ask: When did prices rise?
@@ -47,8 +75,16 @@ questions:
     why: Fiyatlar o yıl arttı.
 `;
 
+export function lexiconOf(text: string = SAMPLE_SENSES): Lexicon {
+  const { entries, problems } = parseDictionary([{ file: "senses.txt", text }]);
+  if (problems.length > 0) throw new Error(JSON.stringify(problems));
+  return indexEntries(entries);
+}
+
+export const SAMPLE_WORDS: WordSources = { lexicon: lexiconOf(), pinsOf: () => NO_PINS };
+
 export function compiled(text: string = SAMPLE): ArticleFile {
-  const { article, problems } = parseArticle("sample.yaml", text);
+  const { article, problems } = parseArticle("sample.yaml", text, SAMPLE_WORDS);
   if (!article) throw new Error(JSON.stringify(problems));
   return article;
 }

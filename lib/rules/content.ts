@@ -122,6 +122,10 @@ export const articleSchema = v.object({
   examTags: v.array(v.picklist(EXAM_TAGS)),
   examLength: v.boolean(),
   wordCount: countSchema,
+  /** From 1 (A1) to 6 (C2). A catalogue cached by version 1.0 lacks this and the next two. */
+  difficulty: v.optional(v.number()),
+  keySenseIds: v.optional(v.array(v.string()), []),
+  drillKinds: v.optional(v.array(v.picklist(DRILL_KINDS)), []),
   estMinutes: countSchema,
   isPremium: v.boolean(),
   version: countSchema,

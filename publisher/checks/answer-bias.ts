@@ -1,22 +1,37 @@
-import { LEVELS } from "@/lib/rules/taxonomy";
+import type { Drill } from "@/lib/rules/content";
+import { DRILL_KINDS, LEVELS } from "@/lib/rules/taxonomy";
 import { fold, wordsOf } from "@/lib/rules/text";
 import type { CompiledArticle } from "../compile-article";
 import type { Problem } from "../problem";
-import { CONTENT_FOLDER } from "../read-article";
 import { ANSWER_LETTERS } from "../source-schema";
 
 const MAX_BLIND_SHARE = 0.35;
 /** Below this, luck alone often passes the limit. */
-const LEAST_QUESTIONS = 40;
+const LEAST_ITEMS = 100;
 
 const HEDGE =
   /\b(may|might|could|can|some|sometimes|often|usually|perhaps|probably|possibly|likely|partly|largely|mostly|generally|tends?|seems?|appears?|suggests?|not (always|necessarily))\b/i;
+const CONTRAST =
+  /\b(but|yet|although|though|whereas|while|despite|in spite of|however|nevertheless|nonetheless|rather than|instead|unlike)\b/i;
+
+/** A question or drill, with the words that a guesser can see beside its options. */
+type Item = Pick<Drill, "options" | "correctIndex"> & { seen: Set<string> };
 
 /** Scores an option without understanding it. The top scorer is picked, and a tie is a guess. */
-type Strategy = (option: string, position: number, articleWords: Set<string>) => number;
+type Strategy = (option: string, position: number, item: Item) => number;
 
-function sharedWords(option: string, articleWords: Set<string>): string[] {
-  return [...new Set(wordsOf(fold(option)))].filter((word) => articleWords.has(word));
+export type BlindShare = { strategy: string; items: number; share: number };
+
+const wordSet = (text: string): Set<string> => new Set(wordsOf(fold(text)));
+
+function sharedWords(option: string, seen: Set<string>): string[] {
+  return [...wordSet(option)].filter((word) => seen.has(word));
+}
+
+function likeness(option: string, position: number, { options }: Item): number {
+  return options
+    .filter((_, at) => at !== position)
+    .reduce((sum, other) => sum + sharedWords(option, wordSet(other)).length / wordSet(`${option} ${other}`).size, 0);
 }
 
 const STRATEGIES: Record<string, Strategy> = {
@@ -28,50 +43,73 @@ const STRATEGIES: Record<string, Strategy> = {
   ),
   longest: (option) => option.length,
   shortest: (option) => -option.length,
-  "most shared words": (option, _, articleWords) => sharedWords(option, articleWords).length,
-  "most shared long words": (option, _, articleWords) =>
-    sharedWords(option, articleWords).filter((word) => word.length > 3).length,
+  "most shared words": (option, _, { seen }) => sharedWords(option, seen).length,
+  "most shared long words": (option, _, { seen }) =>
+    sharedWords(option, seen).filter((word) => word.length > 3).length,
+  "fewest shared words": (option, _, { seen }) => -sharedWords(option, seen).length,
   hedged: (option) => Number(HEDGE.test(option)),
+  "a contrast word": (option) => Number(CONTRAST.test(option)),
+  "most like the others": likeness,
+  "least like the others": (...choice) => -likeness(...choice),
 };
 
-/** The share of comprehension questions that each blind strategy gets right. */
-export function blindShares(articles: CompiledArticle[]): { questions: number; shares: [string, number][] } {
-  const asked = articles.flatMap(({ sentences, questions }) => {
-    const articleWords = new Set(sentences.flatMap(({ en }) => wordsOf(fold(en))));
-    return questions
-      .filter(({ type }) => type === "comprehension")
-      .map((question) => ({ ...question, articleWords }));
-  });
-  const shares = Object.entries(STRATEGIES).map(([name, strategy]): [string, number] => {
-    const wins = asked.reduce((sum, { options, correctIndex, articleWords }) => {
-      const scores = options.map((option, position) => strategy(option, position, articleWords));
+/** How often each strategy is right, among the items where it prefers some option to another. The best is first. */
+function blindShares(items: readonly Item[]): BlindShare[] {
+  const shares = Object.entries(STRATEGIES).map(([strategy, score]) => {
+    const chances = items.flatMap((item) => {
+      const scores = item.options.map((option, position) => score(option, position, item));
       const top = Math.max(...scores);
-      return scores[correctIndex] === top ? sum + 1 / scores.filter((score) => score === top).length : sum;
-    }, 0);
-    return [name, wins / Math.max(1, asked.length)];
+      const tied = scores.filter((other) => other === top).length;
+      return tied === scores.length ? [] : [Number(scores[item.correctIndex] === top) / tied];
+    });
+    const wins = chances.reduce((sum, chance) => sum + chance, 0);
+    return { strategy, items: chances.length, share: wins / Math.max(1, chances.length) };
   });
-  return { questions: asked.length, shares };
+  return shares.sort((a, b) => b.share - a.share);
 }
 
-export function describeShare([name, share]: [string, number]): string {
-  return `${name} ${Math.round(share * 100)}%`;
+export function questionShares(articles: readonly CompiledArticle[]): BlindShare[] {
+  return blindShares(
+    articles.flatMap(({ sentences, questions }) => {
+      const seen = wordSet(sentences.map(({ en }) => en).join(" "));
+      return questions.filter(({ type }) => type === "comprehension").map((question) => ({ ...question, seen }));
+    }),
+  );
 }
 
-export function checkAnswerBias(library: CompiledArticle[]): Problem[] {
-  const groups: [string, CompiledArticle[]][] = [
-    [CONTENT_FOLDER, library],
-    ...LEVELS.map((level): [string, CompiledArticle[]] => [
-      `${CONTENT_FOLDER}/${level}`,
-      library.filter(({ source }) => source.level === level),
+/** The shares for comprehension questions, gap items and each kind of drill. */
+export function sharesByKind(articles: readonly CompiledArticle[]): [kind: string, shares: BlindShare[]][] {
+  const alone = (items: Pick<Drill, "prompt" | "options" | "correctIndex">[]): BlindShare[] =>
+    blindShares(items.map((item) => ({ ...item, seen: wordSet(item.prompt) })));
+  const drills = articles.flatMap((article) => article.drills);
+  return [
+    ["comprehension questions", questionShares(articles)],
+    ["gap items", alone(articles.flatMap(({ questions }) => questions.filter(({ type }) => type === "gap")))],
+    ...DRILL_KINDS.map((kind): [string, BlindShare[]] => [
+      `${kind} drills`,
+      alone(drills.filter((drill) => drill.kind === kind)),
     ]),
   ];
-  return groups.flatMap(([file, articles]) => {
-    const { questions, shares } = blindShares(articles);
-    return shares
-      .filter(([, share]) => questions >= LEAST_QUESTIONS && share > MAX_BLIND_SHARE)
+}
+
+export function describeShare({ strategy, share, items }: BlindShare): string {
+  return `${strategy} ${Math.round(share * 100)}% of ${items}`;
+}
+
+export function checkAnswerBias(library: readonly CompiledArticle[], folder: string): Problem[] {
+  const groups = [
+    ...sharesByKind(library),
+    ...LEVELS.map((level): [string, BlindShare[]] => [
+      `${level} comprehension questions`,
+      questionShares(library.filter(({ source }) => source.level === level)),
+    ]),
+  ];
+  return groups.flatMap(([kind, shares]) =>
+    shares
+      .filter(({ items, share }) => items >= LEAST_ITEMS && share > MAX_BLIND_SHARE)
       .map((share) => ({
-        file,
-        cause: `a blind guess is right too often: ${describeShare(share)}, over ${MAX_BLIND_SHARE * 100}%`,
-      }));
-  });
+        file: folder,
+        cause: `a blind guess at ${kind} is right too often: ${describeShare(share)}, over ${MAX_BLIND_SHARE * 100}%`,
+      })),
+  );
 }

@@ -17,7 +17,7 @@ function textClaims(text: string, path: FieldPath): Claim[] {
   });
 }
 
-function claimsOf({ source, sentences, keyWords, questions, pathOf }: ArticleFile): Claim[] {
+function claimsOf({ source, sentences, questions, drills, pathOf }: ArticleFile): Claim[] {
   return [
     { key: `id:${source.id}`, path: ["id"], what: `the id ${source.id}` },
     { key: `title:${fold(source.title)}`, path: ["title"], what: "this title" },
@@ -27,13 +27,13 @@ function claimsOf({ source, sentences, keyWords, questions, pathOf }: ArticleFil
       what: `position ${source.position} of ${source.level}`,
     },
     ...sentences.flatMap(({ id, en }) => textClaims(en, pathOf(id))),
-    ...keyWords.flatMap(({ id, example }) => textClaims(example, pathOf(id))),
+    ...drills.flatMap(({ id, en, sentenceId }) => (sentenceId ? [] : textClaims(en, pathOf(id)))),
     ...questions.flatMap(({ id, type, prompt }) => (type === "gap" ? textClaims(prompt, pathOf(id)) : [])),
   ];
 }
 
 /** Finds ids, titles, positions and text in `checked` that an earlier article already has. */
-export function checkRepeats(checked: ArticleFile[], others: ArticleFile[]): Problem[] {
+export function checkRepeats(checked: readonly ArticleFile[], others: readonly ArticleFile[]): Problem[] {
   const owners = new Map(
     others.flatMap((other) => claimsOf(other).map(({ key }) => [key, other.file] as const)),
   );

@@ -3,12 +3,13 @@ import { dirname, join } from "node:path";
 import { loadModule } from "hunspell-asm";
 import { wordsOf } from "@/lib/rules/text";
 import type { CompiledArticle } from "../compile-article";
+import type { Lexicon } from "../dictionary/lexicon";
 import type { FieldPath, Finding } from "../problem";
 
 type Speller = (word: string) => boolean;
 export type Spellers = { en: Speller; tr: Speller };
 
-export async function loadSpellers(): Promise<Spellers> {
+export async function loadSpellers({ singleWords }: Lexicon): Promise<Spellers> {
   const factory = await loadModule();
   function load(dictionary: string): Speller {
     const mount = (extension: string): string =>
@@ -17,9 +18,16 @@ export async function loadSpellers(): Promise<Spellers> {
         `${dictionary}.${extension}`,
       );
     const hunspell = factory.create(mount("aff"), mount("dic"));
-    return (word) => hunspell.spell(word);
+    const verdicts = new Map<string, boolean>();
+    return (word) => {
+      const known = verdicts.get(word) ?? hunspell.spell(word);
+      verdicts.set(word, known);
+      return known;
+    };
   }
-  return { en: load("dictionary-en-gb"), tr: load("dictionary-tr") };
+  const british = load("dictionary-en-gb");
+  const isLemma: Speller = (word) => singleWords.get(word)?.some(({ entry }) => entry.lemma === word) ?? false;
+  return { en: (word) => british(word) || isLemma(word), tr: load("dictionary-tr") };
 }
 
 /** Names, numbers and quoted endings such as "-dığı" are in no dictionary. */
@@ -30,7 +38,7 @@ function checkableWords(text: string): string[] {
 }
 
 export function checkSpelling(
-  { source, sentences, keyWords, questions, pathOf }: CompiledArticle,
+  { source, sentences, keyWords, questions, drills, pathOf }: CompiledArticle,
   { en, tr }: Spellers,
 ): Finding[] {
   const allowed = new Set(source.allowedSpellings.map((word) => word.replace(/’/g, "'")));
@@ -55,13 +63,16 @@ export function checkSpelling(
     check([...path, "tr"], tr, sentence.tr);
     check([...path, "note"], either, sentence.note?.text);
   }
-  for (const word of keyWords) {
-    check(pathOf(word.id), en, word.lemma, word.example);
-    check([...pathOf(word.id), "tr"], tr, word.tr);
+  for (const { id, example } of keyWords) check(pathOf(id), en, example);
+  for (const { id, prompt, options, promptTr, optionsTr = [], optionNotes = [], explanation } of questions) {
+    check(pathOf(id), en, prompt, ...options);
+    check(pathOf(id), either, promptTr, ...optionsTr, ...optionNotes, explanation);
   }
-  for (const question of questions) {
-    check(pathOf(question.id), en, question.prompt, ...question.options);
-    check([...pathOf(question.id), "why"], either, question.explanation);
+  for (const drill of drills) {
+    const path = pathOf(drill.id);
+    check(path, en, drill.en);
+    check(path, either, drill.tr, ...drill.optionNotes);
+    check(path, drill.kind === "to-turkish" ? tr : en, ...drill.options);
   }
   return findings;
 }

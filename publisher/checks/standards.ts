@@ -1,22 +1,15 @@
-import type { KeyWord, Sentence, TextRange } from "@/lib/rules/content";
-import { isVerb, levelRank, type Level } from "@/lib/rules/taxonomy";
-import { meaningsOf, rangesOverlap, wordRanges, wordsOf } from "@/lib/rules/text";
+import type { Sentence, TextRange } from "@/lib/rules/content";
+import { levelRank, type Level } from "@/lib/rules/taxonomy";
+import { rangesOverlap, wordRanges, wordsOf } from "@/lib/rules/text";
 import type { CompiledArticle } from "../compile-article";
-import { LEVEL_STANDARDS, type Band } from "../level-standards";
-import type { FieldPath, Finding } from "../problem";
+import { LEVEL_STANDARDS } from "../level-standards";
+import type { Finding } from "../problem";
+import { findingsAt, outside, type Verdict } from "./verdict";
 
 const MAX_PHRASES = 10;
 const MAX_PHRASE_WORDS = 9;
 const MAX_UNLINKED_WORDS = 3;
 const MAX_SUMMARY_LETTERS = 90;
-const MAX_MEANING_LETTERS = 45;
-
-/** A rule that is broken gives its cause; one that holds gives `false`. */
-type Verdict = string | false;
-
-function outside(name: string, value: number, [low, high]: Band): Verdict {
-  return (value < low || value > high) && `${name} is ${Number(value.toFixed(2))}, outside ${low}–${high}`;
-}
 
 function wrongCount(name: string, found: number, wanted: number): Verdict {
   return found !== wanted && `has ${found} ${name}; this level takes ${wanted}`;
@@ -53,57 +46,36 @@ function sentenceVerdicts(sentence: Sentence, level: Level): Verdict[] {
   ];
 }
 
-function keyWordVerdicts(word: KeyWord, sentences: Sentence[]): Verdict[] {
-  const { lemma, pos, tr, example, synonymsEn, synonymsTr } = word;
-  return [
-    /^\p{Lu}/u.test(lemma) || /^\p{Lu}/u.test(tr) ? "a lemma and its meaning start in lower case" : false,
-    tr.length > MAX_MEANING_LETTERS && `the meaning is over ${MAX_MEANING_LETTERS} characters`,
-    isVerb(pos) &&
-      !meaningsOf(tr).every((meaning) => /m[ae]k$/.test(meaning)) &&
-      "a verb's meanings end in -mek or -mak",
-    sentences.some(({ en }) => en === example) && "the example must be a new sentence",
-    synonymsEn.length + synonymsTr.length === 0 && "give at least one near-synonym",
-  ];
-}
-
-/** Holds an article to its level's length, counts and linking rules. */
+/** Holds an article to its level's counts and linking rules. */
 export function checkStandards({
   source,
   sentences,
   keyWords,
   questions,
-  wordCount,
   pathOf,
 }: CompiledArticle): Finding[] {
   const standard = LEVEL_STANDARDS[source.level];
-  const bands = standard[source.length];
   const notes = sentences.filter((sentence) => sentence.note).length;
   const leastNotes =
     levelRank(source.level) < levelRank("B1") ? 2 : Math.max(2, Math.floor(sentences.length / 5));
-  const at = (path: FieldPath, verdicts: Verdict[]): Finding[] =>
-    verdicts.flatMap((cause) => (cause ? [{ path, cause }] : []));
 
   return [
-    ...at(["length"], [!bands && "exam length starts at B2"]),
-    ...at(
+    ...findingsAt(
       ["summary"],
       [
         source.summary.length > MAX_SUMMARY_LETTERS &&
           `the summary is over ${MAX_SUMMARY_LETTERS} characters`,
       ],
     ),
-    ...at(
+    ...findingsAt(
       ["paragraphs"],
       [
-        bands ? outside("the word count", wordCount, bands.words) : false,
-        bands ? outside("the mean sentence length", wordCount / sentences.length, bands.meanSentence) : false,
         notes < leastNotes && `has ${notes} notes; needs at least ${leastNotes}`,
       ],
     ),
-    ...sentences.flatMap((sentence) => at(pathOf(sentence.id), sentenceVerdicts(sentence, source.level))),
-    ...at(["keyWords"], [wrongCount("key words", keyWords.length, standard.keyWords)]),
-    ...keyWords.flatMap((word) => at(pathOf(word.id), keyWordVerdicts(word, sentences))),
-    ...at(
+    ...sentences.flatMap((sentence) => findingsAt(pathOf(sentence.id), sentenceVerdicts(sentence, source.level))),
+    ...findingsAt(["keyWords"], [wrongCount("key words", keyWords.length, standard.keyWords)]),
+    ...findingsAt(
       ["questions"],
       (["comprehension", "gap"] as const).map((type) =>
         wrongCount(
@@ -113,9 +85,9 @@ export function checkStandards({
         ),
       ),
     ),
-    ...questions.flatMap(({ id, explanation }) =>
-      at(pathOf(id), [
-        /(^|[\s(])[A-D]\)? (şıkk|seçene)/.test(explanation) &&
+    ...questions.flatMap(({ id, explanation, optionNotes = [] }) =>
+      findingsAt(pathOf(id), [
+        /(^|[\s(])[A-D]\)? (şıkk|seçene)/.test([explanation, ...optionNotes].join(" ")) &&
           "an explanation must not name an option by letter",
       ]),
     ),

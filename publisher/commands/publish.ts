@@ -1,10 +1,13 @@
-import { checkLibrary } from "../check-library";
-import { catalogueVersion, readLedger, updateLedger, writeLedger } from "../ledger";
+import { checkArticles, readWithDrafts } from "../check-library";
+import { publishLibrary } from "../publish-library";
+import { CONTENT_FOLDER } from "../read-library";
 import { exitOnProblems } from "./exit-on-problems";
 
-void checkLibrary().then(({ articles, problems }) => {
+const draftPaths = process.argv.slice(2);
+const library = readWithDrafts(CONTENT_FOLDER, draftPaths);
+
+void checkArticles(library.articles, library, CONTENT_FOLDER).then((problems) => {
   exitOnProblems(problems);
-  const { ledger, changed } = updateLedger(readLedger(), articles);
-  writeLedger(ledger);
-  console.log(`Catalogue version ${catalogueVersion(ledger)}. Articles changed: ${changed.length}.`);
+  const { version, changed } = publishLibrary(library, draftPaths, CONTENT_FOLDER);
+  console.log(`Catalogue version ${version}. Articles and senses changed: ${changed.length}.`);
 });

@@ -1,7 +1,7 @@
-import { lemmaKey } from "@/lib/rules/saved-words";
 import { EXAM_TAGS, FIELD_OF_TOPIC, LEVELS, TOPICS, YOKDIL_FIELDS } from "@/lib/rules/taxonomy";
-import { blindShares, describeShare } from "../checks/answer-bias";
-import { readLibrary, type ArticleFile } from "../read-article";
+import { describeShare, questionShares } from "../checks/answer-bias";
+import type { ArticleFile } from "../read-article";
+import { readLibrary } from "../read-library";
 import type { ArticleSource } from "../source-schema";
 import { exitOnProblems } from "./exit-on-problems";
 
@@ -11,7 +11,7 @@ exitOnProblems(problems);
 function measure(articles: ArticleFile[]): Record<string, number | string> {
   const sentences = articles.flatMap((article) => article.sentences);
   const words = articles.reduce((sum, { wordCount }) => sum + wordCount, 0);
-  const [bestGuess] = blindShares(articles).shares.sort((a, b) => b[1] - a[1]);
+  const [bestGuess] = questionShares(articles);
   return {
     articles: articles.length,
     "exam length": articles.filter(({ source }) => source.length === "exam").length,
@@ -19,8 +19,9 @@ function measure(articles: ArticleFile[]): Record<string, number | string> {
     sentences: sentences.length,
     "mean sentence": Number((words / Math.max(1, sentences.length)).toFixed(1)),
     notes: sentences.filter(({ note }) => note).length,
-    lemmas: new Set(articles.flatMap(({ keyWords }) => keyWords.map(({ lemma }) => lemmaKey(lemma)))).size,
+    lemmas: new Set(articles.flatMap(({ keyWords }) => keyWords.map(({ lemma }) => lemma))).size,
     questions: articles.flatMap(({ questions }) => questions).length,
+    drills: articles.flatMap(({ drills }) => drills).length,
     "best blind guess": bestGuess ? describeShare(bestGuess) : "",
   };
 }
