@@ -61,57 +61,12 @@ paragraphs:
       en: "{1 The answer} {2 takes} {3 ten minutes}."
       tr: "{1 Cevap} {3 on dakika} {2 sürüyor}."
 keyWords:
-  - lemma: adult
-    pos: noun
-    in: s2
-    form: adults
-    tr: yetişkin
-    example: We need tickets for two adults and one child.
-    synonymsEn: [grown-up, grown person, man or woman]
-    synonymsTr: [erişkin, büyük, ergin, reşit]
-  - lemma: twice
-    pos: adverb
-    in: s3
-    tr: iki kez
-    example: I brush my teeth twice a day.
-    pattern: twice a day / a week
-    synonymsEn: [two times, on two occasions, doubly]
-    synonymsTr: [iki kere, iki defa, iki sefer]
-    otherSensesTr: [iki kat, iki misli]
-  - lemma: understand
-    pos: verb
-    in: s5
-    tr: anlamak
-    example: I don’t understand this question.
-    synonymsEn: [follow, get, grasp, comprehend]
-    synonymsTr: [kavramak, idrak etmek, anlam vermek]
-    otherSensesTr: [anlayış göstermek, bilmek, yorumlamak, sonucunu çıkarmak]
-  - lemma: shy
-    pos: adjective
-    in: s9
-    tr: çekingen, utangaç
-    example: My son is shy with new people.
-    synonymsEn: [timid, quiet, nervous, reserved]
-    synonymsTr: [sıkılgan, mahcup, ürkek, içine kapanık]
-    otherSensesTr: [tereddütlü, isteksiz, utanmış, eksik]
-  - lemma: mistake
-    pos: noun
-    in: s10
-    form: mistakes
-    tr: hata
-    example: There are two mistakes in this email.
-    pattern: make a mistake
-    synonymsEn: [error, fault, slip]
-    synonymsTr: [yanlış, yanlışlık, kusur, yanılgı]
-    otherSensesTr: [karıştırmak, yanlış anlamak]
-  - lemma: practise
-    pos: verb
-    in: s13
-    tr: alıştırma yapmak
-    example: She practises the piano every evening.
-    synonymsEn: [train, rehearse, exercise, study]
-    synonymsTr: [pratik yapmak, çalışmak, prova yapmak, egzersiz yapmak]
-    otherSensesTr: [uygulamak, icra etmek, yapmak, tekrarlamak]
+  - { lemma: adult, in: s2 }
+  - { lemma: twice, in: s3 }
+  - { lemma: understand, in: s5 }
+  - { lemma: shy, in: s9 }
+  - { lemma: mistake, in: s10 }
+  - { lemma: practise, in: s13 }
 questions:
   q1:
     ask: Why does Nermin want to learn English?

@@ -57,55 +57,12 @@ paragraphs:
       en: "{1 They learn} {2 how to grow food} {3 on the water}."
       tr: "{3 Suyun üzerinde} {2 yiyecek yetiştirmeyi} {1 öğrenirler}."
 keyWords:
-  - lemma: low
-    pos: adjective
-    in: s1
-    tr: alçak, yüksek olmayan
-    example: The wall is low, so the dog can jump over it.
-    synonymsEn: [not high, low-lying, flat, short]
-    synonymsTr: [basık, engin, aşağıda, alçakta]
-    otherSensesTr: [düşük, az, kısık, keyifsiz, hafif, sığ, yetersiz, kalitesiz, ucuz, sessiz, yumuşak, küçük, kıt, güçsüz, çok az, sınırlı, mütevazı, zayıf, bitkin, kısa]
-  - lemma: season
-    pos: noun
-    in: s2
-    tr: mevsim
-    example: Spring is my favourite season.
-    synonymsEn: [time of year, period, time]
-    synonymsTr: [sezon, dönem, zaman]
-    otherSensesTr: [baharat katmak, süre]
-  - lemma: rise
-    pos: verb
-    in: s2
-    tr: yükselmek
-    example: The lake rises by a metre every spring.
-    synonymsEn: [go up, climb, increase, grow]
-    synonymsTr: [kabarmak, artmak, yukarı çıkmak]
-    otherSensesTr: [doğmak, ayağa kalkmak, artış, hızla yükselmek, yüzeye çıkmak, çoğalmak, kalkmak, ayaklanmak, şişmek]
-  - lemma: build
-    pos: verb
-    in: s6
-    form: builds
-    tr: inşa etmek
-    example: They want to build a hospital in our town.
-    synonymsEn: [construct, make, put up, create]
-    synonymsTr: [yapmak, kurmak, dikmek]
-    otherSensesTr: [geliştirmek, vücut yapısı, oluşturmak, artırmak]
-  - lemma: village
-    pos: noun
-    in: s7
-    tr: köy
-    example: Only sixty people live in our village.
-    synonymsEn: [hamlet, small town, settlement]
-    synonymsTr: [mezra, belde, küçük yerleşim]
-  - lemma: later
-    pos: adverb
-    in: s12
-    form: Later
-    tr: daha sonra
-    example: I am busy now, but I can call you later.
-    synonymsEn: [afterwards, then, after that, next]
-    synonymsTr: [sonra, sonradan, ardından, ileride]
-    otherSensesTr: [daha geç, sonraki]
+  - { lemma: low, in: s1 }
+  - { lemma: season, in: s2 }
+  - { lemma: rise, in: s2 }
+  - { lemma: build, in: s6 }
+  - { lemma: village, in: s7 }
+  - { lemma: later, in: s12 }
 questions:
   q1:
     ask: Why do some children stop going to school?

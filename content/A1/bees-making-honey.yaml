@@ -17,6 +17,7 @@ paragraphs:
       tr: "{2 Yalnızca} {3 nektar}, yani {4 sulu, tatlı bir öz} {1 vardır}."
       structure: apposition
       note: "Virgülden sonraki bölüm yeni bir şey saymaz, “nectar” sözcüğünü açıklar. Araya bir “yani” koyarak okuyun."
+      senses: [sweet.adj]
     s3:
       en: "{1 A bee} {2 collects} {3 it} {4 with her long tongue}."
       tr: "{1 Arı} {3 bunu} {4 uzun diliyle} {2 toplar}."
@@ -56,58 +57,12 @@ paragraphs:
       en: "{1 She works} {2 for a winter} {3 she never sees}."
       tr: "{3 Hiç görmeyeceği} {2 bir kış için} {1 çalışır}."
 keyWords:
-  - lemma: sweet
-    pos: adjective
-    in: s2
-    tr: tatlı
-    example: These apples are red and very sweet.
-    synonymsEn: [sugary, sweetened, honeyed]
-    synonymsTr: [şekerli, ballı, şerbetli]
-    otherSensesTr: [sevimli, hoş, şeker, şekerleme, kibar, taze, yumuşak]
-  - lemma: collect
-    pos: verb
-    in: s3
-    form: collects
-    tr: toplamak
-    example: The farmer collects the eggs every morning.
-    synonymsEn: [gather, pick up, pick, bring together]
-    synonymsTr: [biriktirmek, derlemek, bir araya getirmek]
-    otherSensesTr: [koleksiyon yapmak, gidip almak, tahsil etmek, toplanmak, almak, parça parça toplamak, azar azar toplamak, stoklamak, birikmek, vergi toplamak]
-  - lemma: full
-    pos: adjective
-    in: s5
-    tr: dolu
-    example: The bus is full, so we must wait.
-    pattern: full of something
-    synonymsEn: [filled, packed, loaded, crowded]
-    synonymsTr: [dolmuş, dopdolu, yüklü]
-    otherSensesTr: [tok, tam, bütün, eksiksiz, tüm, kalabalık, ayrıntılı]
-  - lemma: then
-    pos: linker
-    in: s8
-    form: Then
-    tr: sonra, ardından
-    example: I have breakfast, and then I walk to work.
-    synonymsEn: [next, after that, afterwards, later, after]
-    synonymsTr: [daha sonra, ondan sonra, arkasından]
-    otherSensesTr: [o zaman, öyleyse, o hâlde, bu yüzden, bunun üzerine, dolayısıyla, bu nedenle, buna göre, ayrıca, ki buna göre]
-  - lemma: together
-    pos: adverb
-    in: s10
-    tr: birlikte
-    example: On Sundays, my family cooks together.
-    synonymsEn: [jointly, as a group, with each other, at the same time]
-    synonymsTr: [beraber, bir arada, hep beraber, aynı anda]
-    otherSensesTr: [art arda]
-  - lemma: dry
-    pos: verb
-    in: s11
-    form: dries
-    tr: kurutmak
-    example: We dry tomatoes in the sun.
-    synonymsEn: [dry out, dehydrate, drain]
-    synonymsTr: [suyunu uçurmak, nemini almak, kurulamak]
-    otherSensesTr: [kuru, kurumak, kurak]
+  - { lemma: sweet, in: s2 }
+  - { lemma: collect, in: s3 }
+  - { lemma: full, in: s5 }
+  - { lemma: then, in: s8 }
+  - { lemma: together, in: s10 }
+  - { lemma: dry, in: s11 }
 questions:
   q1:
     ask: What is the job of the young bees?

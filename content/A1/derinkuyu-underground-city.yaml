@@ -57,57 +57,12 @@ paragraphs:
       en: "{1 Take} {2 a jacket}: {3 the rooms} {4 are cool}, {5 even in August}."
       tr: "{1 Yanınıza} {2 bir ceket} {1 alın}: {3 odalar} {5 ağustosta bile} {4 serindir}."
 keyWords:
-  - lemma: deep
-    pos: adjective
-    in: s3
-    tr: derin
-    example: The pool is two metres deep.
-    pattern: two metres deep
-    synonymsEn: [far down, bottomless, profound]
-    synonymsTr: [derinliğinde, derinlikte, dipsiz]
-    otherSensesTr: [koyu, kalın, yoğun, ağır, şiddetli]
-  - lemma: enemy
-    pos: noun
-    in: s6
-    form: Enemy
-    tr: düşman
-    example: The king has many enemies.
-    synonymsEn: [foe, opponent, rival]
-    synonymsTr: [hasım, rakip, karşı taraf]
-  - lemma: hide
-    pos: verb
-    in: s6
-    tr: saklanmak
-    example: The children hide under the table.
-    pattern: hide from someone
-    synonymsEn: [take cover, shelter, keep out of sight]
-    synonymsTr: [gizlenmek, sığınmak, sinmek]
-    otherSensesTr: [saklamak, gizlemek, post, örtmek, pusuda beklemek]
-  - lemma: bring
-    pos: verb
-    in: s7
-    tr: getirmek
-    example: Please bring your book to the lesson.
-    pattern: bring A to B
-    synonymsEn: [carry, take, fetch]
-    synonymsTr: [yanında getirmek, yanına almak, taşımak]
-    otherSensesTr: [yol açmak, kazandırmak, neden olmak, sağlamak, götürmek]
-  - lemma: narrow
-    pos: adjective
-    in: s10
-    tr: dar
-    example: This street is too narrow for a bus.
-    synonymsEn: [thin, tight, small]
-    synonymsTr: [daracık, ensiz, ince]
-    otherSensesTr: [sınırlı, daraltmak, daralmak, kısıtlı, sıkı, dar görüşlü]
-  - lemma: through
-    pos: preposition
-    in: s11
-    tr: içinden
-    example: The train goes through a long tunnel.
-    synonymsEn: [via, by way of, across]
-    synonymsTr: [arasından, içinden geçerek, bir ucundan öbür ucuna]
-    otherSensesTr: [boyunca, aracılığıyla, sayesinde, yüzünden, nedeniyle, -den dolayı, arasında, sırasında]
+  - { lemma: deep, in: s3 }
+  - { lemma: enemy, in: s6 }
+  - { lemma: hide, in: s6 }
+  - { lemma: bring, in: s7 }
+  - { lemma: narrow, in: s10 }
+  - { lemma: through, in: s11 }
 questions:
   q1:
     ask: Why do the families go under the ground?

@@ -57,59 +57,12 @@ paragraphs:
       en: "{1 She can make} {2 another flower}, {3 but} {4 never the same one}."
       tr: "{2 Başka bir çiçek} {1 yapabilir} {3 ama} {4 aynısını asla yapamaz}."
 keyWords:
-  - lemma: mix
-    pos: verb
-    in: s3
-    form: mixes
-    tr: karıştırmak
-    example: Mix the eggs with the milk.
-    pattern: mix A with B
-    synonymsEn: [blend, combine, stir]
-    synonymsTr: [harmanlamak, katmak, birleştirmek, karmak]
-    otherSensesTr: [karışmak, karışım, kaynaşmak, birbirine karıştırmak, arasına karışmak, bir araya getirmek]
-  - lemma: brush
-    pos: noun
-    in: s5
-    tr: fırça
-    example: I need a big brush to paint this wall.
-    synonymsEn: [paintbrush, painting tool]
-    synonymsTr: [boya fırçası, resim fırçası]
-    otherSensesTr: [fırçalamak, taramak, süpürge, çalılık]
-  - lemma: touch
-    pos: verb
-    in: s6
-    tr: değmek, dokunmak
-    example: Her long dress touches the floor.
-    synonymsEn: [contact, feel, brush, reach]
-    synonymsTr: [temas etmek, ellemek, el sürmek]
-    otherSensesTr: [duygulandırmak, dokunuş, temas, etkilemek, ulaşmak]
-  - lemma: drop
-    pos: noun
-    in: s7
-    form: drops
-    tr: damla
-    example: There are drops of rain on the window.
-    pattern: a drop of something
-    synonymsEn: [droplet, drip, spot]
-    synonymsTr: [damlacık, katre, zerre]
-    otherSensesTr: [düşürmek, düşmek, düşüş, bırakmak, ani düşüş, uçurum, çöküş]
-  - lemma: become
-    pos: verb
-    in: s10
-    form: becomes
-    tr: olmak, dönüşmek
-    example: Water becomes ice on very cold days.
-    synonymsEn: [turn into, change into, get, grow]
-    synonymsTr: [hâline gelmek, hâlini almak, oluvermek]
-    otherSensesTr: [yakışmak, yaraşmak]
-  - lemma: carefully
-    pos: adverb
-    in: s12
-    tr: dikkatle
-    example: Please drive carefully in the snow.
-    synonymsEn: [with care, cautiously, gently]
-    synonymsTr: [dikkatlice, özenle, itinayla, titizlikle]
-    otherSensesTr: [nazikçe, incitmeden, ayrıntılı olarak]
+  - { lemma: mix, in: s3 }
+  - { lemma: brush, in: s5 }
+  - { lemma: touch, in: s6 }
+  - { lemma: drop, in: s7 }
+  - { lemma: become, in: s10 }
+  - { lemma: carefully, in: s12 }
 questions:
   q1:
     ask: Why does the artist put something from a plant in the water?

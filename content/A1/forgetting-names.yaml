@@ -59,57 +59,12 @@ paragraphs:
       en: "{1 Maybe} {2 she} {3 cannot remember} {4 your name}, {5 either}."
       tr: "{1 Belki} {2 o} {5 da} {4 sizin adınızı} {3 hatırlayamıyordur}."
 keyWords:
-  - lemma: meet
-    pos: verb
-    in: s1
-    tr: tanışmak
-    example: I meet many new people in my job.
-    pattern: meet someone
-    synonymsEn: [get to know, be introduced to, come across]
-    synonymsTr: [tanımak, tanış olmak, karşılaşmak]
-    otherSensesTr: [buluşmak, karşılamak, toplanmak, görüşmek, bir noktada birleşmek, bir araya gelmek]
-  - lemma: forget
-    pos: verb
-    in: s4
-    tr: unutmak
-    example: I often forget my friends’ birthdays.
-    pattern: forget something / forget to do something
-    synonymsEn: [fail to remember, overlook, leave behind]
-    synonymsTr: [aklından çıkmak, hatırlamamak, anımsamamak]
-  - lemma: reason
-    pos: noun
-    in: s5
-    tr: neden, sebep
-    example: What is the reason for your visit?
-    pattern: the reason for something
-    synonymsEn: [cause, explanation, motive]
-    synonymsTr: [gerekçe, etken, açıklama]
-    otherSensesTr: [akıl, mantık, akıl yürütmek]
-  - lemma: busy
-    pos: adjective
-    in: s6
-    tr: meşgul
-    example: My brother is busy with his homework.
-    pattern: busy with something
-    synonymsEn: [occupied, engaged, not free]
-    synonymsTr: [yoğun, işi olan, dolu]
-    otherSensesTr: [kalabalık, işlek, hareketli, canlı]
-  - lemma: almost
-    pos: adverb
-    in: s10
-    tr: neredeyse
-    example: It is almost ten o’clock.
-    synonymsEn: [nearly, practically, about]
-    synonymsTr: [hemen hemen, az kalsın, yaklaşık, adeta]
-    otherSensesTr: [neredeyse tümüyle, aşağı yukarı, yaklaşık olarak]
-  - lemma: repeat
-    pos: verb
-    in: s11
-    tr: tekrarlamak
-    example: Can you repeat your phone number, please?
-    synonymsEn: [say again, restate, do again]
-    synonymsTr: [tekrar etmek, yinelemek, yeniden söylemek]
-    otherSensesTr: [tekrar, yeniden yapmak, yinelenmek, aynısını yapmak, tekrarlanmak]
+  - { lemma: meet, in: s1 }
+  - { lemma: forget, in: s4 }
+  - { lemma: reason, in: s5 }
+  - { lemma: busy, in: s6 }
+  - { lemma: almost, in: s10 }
+  - { lemma: repeat, in: s11 }
 questions:
   q1:
     ask: Why do we often not listen well to a new name?

@@ -51,55 +51,12 @@ paragraphs:
       en: "{1 One little piece} {2 can make} {3 a new bottle} {2 weak}."
       tr: "{1 Küçücük bir parça}, {3 yeni bir şişeyi} {2 dayanıksız hâle getirebilir}."
 keyWords:
-  - lemma: empty
-    pos: adjective
-    in: s1
-    tr: boş
-    example: The fridge is empty, so let’s go shopping.
-    synonymsEn: [vacant, bare, unfilled, free]
-    synonymsTr: [bomboş, içi boş, boşalmış]
-    otherSensesTr: [boşaltmak, anlamsız, ıssız, yoksun, boşuna, boşta, aç]
-  - lemma: ground
-    pos: noun
-    in: s2
-    tr: toprak, yer
-    example: Potatoes grow in the ground.
-    synonymsEn: [earth, soil, land, floor]
-    synonymsTr: [zemin, arazi, yeryüzü]
-    otherSensesTr: [saha, alan, gerekçe, neden, sebep, kara, dip, tarla]
-  - lemma: break
-    pos: verb
-    in: s4
-    tr: kırmak
-    example: Break the chocolate into four pieces.
-    pattern: break something into pieces
-    synonymsEn: [smash, crush, crack, shatter]
-    synonymsTr: [parçalamak, bölmek, ufalamak]
-    otherSensesTr: [kırılmak, bozmak, bozulmak, mola, ara, koparmak, kopmak, kuralları çiğnemek, çiğnemek, ihlal etmek, kesmek, yarmak, çözmek, haber vermek, patlamak, aşmak, ayırmak]
-  - lemma: soft
-    pos: adjective
-    in: s6
-    tr: yumuşak
-    example: Butter is soft on a hot day.
-    synonymsEn: [tender, flexible, spongy]
-    synonymsTr: [yumuşacık, esnek, gevşek]
-    otherSensesTr: [hafif, kısık, sessiz, nazik, hoşgörülü, alçak, uysal, kolay, soluk, güçsüz, narin, hassas, tatlı]
-  - lemma: again
-    pos: adverb
-    in: s7
-    tr: yeniden, tekrar
-    example: After the holiday, the shop is open again.
-    synonymsEn: [once more, anew, one more time]
-    synonymsTr: [yine, gene, bir daha, bir kez daha]
-  - lemma: save
-    pos: verb
-    in: s9
-    tr: tasarruf etmek
-    example: Short showers save a lot of water.
-    pattern: save energy / time / money
-    synonymsEn: [conserve, economise on, use less, keep]
-    synonymsTr: [tasarruf etmek, az harcamak, idareli kullanmak]
-    otherSensesTr: [kurtarmak, biriktirmek, kaydetmek, saklamak, korumak, ayırmak, depolamak, kazandırmak, tasarruf sağlamak]
+  - { lemma: empty, in: s1 }
+  - { lemma: ground, in: s2 }
+  - { lemma: break, in: s4 }
+  - { lemma: soft, in: s6 }
+  - { lemma: again, in: s7 }
+  - { lemma: save, in: s9 }
 questions:
   q1:
     ask: What happens to the old bottles first at the factory?

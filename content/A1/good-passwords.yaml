@@ -51,55 +51,12 @@ paragraphs:
       en: "{1 They are not secret} {2 now}."
       tr: "{1 Onlar} {2 artık} {1 gizli değil}."
 keyWords:
-  - lemma: guess
-    pos: verb
-    in: s3
-    tr: tahmin etmek
-    example: Can you guess my age?
-    synonymsEn: [estimate, predict, work out]
-    synonymsTr: [kestirmek, bilmek, tahminde bulunmak]
-    otherSensesTr: [sanmak, zannetmek, tahmin, varsaymak, öngörmek]
-  - lemma: common
-    pos: adjective
-    in: s4
-    tr: yaygın
-    example: Mehmet is a common name in Türkiye.
-    synonymsEn: [usual, widespread, popular, frequent]
-    synonymsTr: [sık görülen, sık rastlanan, bilindik, olağan]
-    otherSensesTr: [ortak, sıradan, genel, alışılmış, basit]
-  - lemma: choose
-    pos: verb
-    in: s6
-    tr: seçmek
-    example: You can choose fish or chicken.
-    synonymsEn: [pick, select, decide on, opt for]
-    synonymsTr: [tercih etmek, belirlemek, seçim yapmak]
-    otherSensesTr: [karar vermek, uygun bulmak, yeğlemek]
-  - lemma: account
-    pos: noun
-    in: s9
-    tr: hesap
-    example: I have one email account for work and one for friends.
-    synonymsEn: [profile, login, membership]
-    synonymsTr: [kullanıcı hesabı, üyelik, profil]
-    otherSensesTr: [anlatı, açıklama, rapor, kısa öykü, tanık ifadesi, fatura, yorum, neden, sebep, müşteri, hikâye, anekdot]
-  - lemma: share
-    pos: verb
-    in: s11
-    tr: paylaşmak
-    example: She shares all her news with her sister.
-    pattern: share A with B
-    synonymsEn: [tell, give out, pass on, reveal]
-    synonymsTr: [söylemek, başkasına vermek, açıklamak]
-    otherSensesTr: [bölüşmek, ortak kullanmak, pay, hisse, bölmek, dağıtmak, katılmak, anlatmak]
-  - lemma: secret
-    pos: adjective
-    in: s13
-    tr: gizli
-    example: The plan for her birthday party is secret.
-    synonymsEn: [private, hidden, confidential]
-    synonymsTr: [saklı, mahrem, özel]
-    otherSensesTr: [sır, giz, püf noktası, örtük, ketum]
+  - { lemma: guess, in: s3 }
+  - { lemma: common, in: s4 }
+  - { lemma: choose, in: s6 }
+  - { lemma: account, in: s9 }
+  - { lemma: share, in: s11 }
+  - { lemma: secret, in: s13 }
 questions:
   q1:
     ask: What problem does the writer see with your cat’s name as a password?

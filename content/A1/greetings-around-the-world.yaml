@@ -54,56 +54,12 @@ paragraphs:
       en: "{1 This} {2 shows} {3 respect}, and {4 on holidays} {5 it brings} {6 pocket money}."
       tr: "{1 Bu hareket} {3 saygı} {2 ifade eder}, {4 bayramlarda} da {6 harçlık} {5 kazandırır}."
 keyWords:
-  - lemma: greet
-    pos: verb
-    in: s2
-    tr: selamlamak
-    example: The teacher greets her students at the door.
-    pattern: greet someone with something
-    synonymsEn: [say hello to, welcome, salute, meet]
-    synonymsTr: [selam vermek, selamlaşmak, merhaba demek]
-    otherSensesTr: [karşılamak]
-  - lemma: both
-    pos: adjective
-    in: s4
-    tr: her iki
-    example: There are trees on both sides of the road.
-    synonymsEn: [the two, each, either]
-    synonymsTr: [ikisi de, her ikisi, iki]
-    otherSensesTr: [hem]
-  - lemma: kiss
-    pos: verb
-    in: s7
-    tr: öpüşmek, öpmek
-    example: The two sisters kiss and say goodbye.
-    pattern: kiss someone on the cheek
-    synonymsEn: [peck, give a kiss, embrace]
-    synonymsTr: [öpücük vermek, öpücük kondurmak, buse vermek]
-    otherSensesTr: [öpücük]
-  - lemma: sometimes
-    pos: adverb
-    in: s9
-    tr: bazen
-    example: I usually walk to work, but sometimes I take the bus.
-    synonymsEn: [occasionally, at times, now and then, from time to time]
-    synonymsTr: [ara sıra, zaman zaman, kimi zaman, arada bir]
-  - lemma: surprise
-    pos: noun
-    in: s11
-    tr: sürpriz, beklenmedik şey
-    example: Don’t tell her about the party, because it is a surprise.
-    synonymsEn: [shock, something unexpected, wonder]
-    synonymsTr: [şaşırtıcı şey, umulmadık olay, şok]
-    otherSensesTr: [şaşkınlık, şaşırtmak, hayret, beklenmedik durum]
-  - lemma: respect
-    pos: noun
-    in: s14
-    tr: saygı
-    example: I have a lot of respect for my teachers.
-    pattern: respect for someone
-    synonymsEn: [regard, esteem, honour, admiration]
-    synonymsTr: [hürmet, itibar, takdir]
-    otherSensesTr: [saygı duymak, bakım, yön]
+  - { lemma: greet, in: s2 }
+  - { lemma: both, in: s4 }
+  - { lemma: kiss, in: s7 }
+  - { lemma: sometimes, in: s9 }
+  - { lemma: surprise, in: s11 }
+  - { lemma: respect, in: s14 }
 questions:
   q1:
     ask: In Japan, what makes a bow small or deep?

@@ -54,59 +54,12 @@ paragraphs:
       en: "{1 Now} {2 she has} {3 a new problem}: {4 where} {5 can she find} {6 Black Sea fish}?"
       tr: "{1 Şimdi} {3 yeni bir derdi} {2 var}: {4 Nerede} {6 Karadeniz balığı} {5 bulabilir}?"
 keyWords:
-  - lemma: strange
-    pos: adjective
-    in: s4
-    tr: yabancı, tuhaf
-    example: I can’t sleep well in a strange bed.
-    synonymsEn: [unfamiliar, odd, unusual, foreign, different]
-    synonymsTr: [garip, alışılmadık, değişik, acayip, farklı, bilinmedik]
-    otherSensesTr: [şaşırtıcı, olağanüstü]
-  - lemma: often
-    pos: adverb
-    in: s5
-    tr: sık sık
-    example: We often eat fish on Fridays.
-    synonymsEn: [frequently, regularly, usually, a lot]
-    synonymsTr: [sıklıkla, çoğu zaman, sıkça, genellikle]
-    otherSensesTr: [çoğunlukla]
-  - lemma: habit
-    pos: noun
-    in: s7
-    form: habits
-    tr: alışkanlık
-    example: A walk after dinner is a good habit.
-    synonymsEn: [routine, custom, practice]
-    synonymsTr: [âdet, huy, rutin]
-    otherSensesTr: [bağımlılık, gelenek, kendine özgü huy]
-  - lemma: sit down
-    pos: phrasal verb
-    in: s9
-    form: sits down
-    tr: oturmak
-    example: You look tired, so please sit down on this chair.
-    synonymsEn: [sit, take a seat, be seated]
-    synonymsTr: [yerine geçmek, yerleşmek, kurulmak]
-  - lemma: smile
-    pos: verb
-    in: s11
-    form: smiles
-    tr: gülümsemek
-    example: The baby smiles at her father.
-    pattern: smile at someone
-    synonymsEn: [grin, beam, laugh]
-    synonymsTr: [tebessüm etmek, gülmek, sırıtmak]
-    otherSensesTr: [gülümseme, tebessüm]
-  - lemma: invite
-    pos: verb
-    in: s13
-    form: invites
-    tr: davet etmek
-    example: They invite us to their village every summer.
-    pattern: invite someone to something
-    synonymsEn: [ask, ask over, call, welcome]
-    synonymsTr: [çağırmak, buyur etmek, davette bulunmak]
-    otherSensesTr: [yol açmak]
+  - { lemma: strange, in: s4 }
+  - { lemma: often, in: s5 }
+  - { lemma: habit, in: s7 }
+  - { lemma: sit down, in: s9 }
+  - { lemma: smile, in: s11 }
+  - { lemma: invite, in: s13 }
 questions:
   q1:
     ask: Why is Sunday hard for Elif at first?

@@ -57,58 +57,12 @@ paragraphs:
       en: "{1 They} {2 even} {3 work} {4 without electricity}."
       tr: "{1 Bunlar} {4 elektrik olmadan} {2 bile} {3 çalışır}."
 keyWords:
-  - lemma: press
-    pos: verb
-    in: s1
-    tr: basmak
-    example: Press the green button to start the machine.
-    pattern: press a button
-    synonymsEn: [push, tap, click]
-    synonymsTr: [bastırmak, itmek, tıklamak]
-    otherSensesTr: [basın, ütülemek, sıkmak, baskı yapmak, sıkıştırmak, ısrar etmek, dayatmak, ısrarla öğütlemek, zorlamak, ezmek]
-  - lemma: floor
-    pos: noun
-    in: s2
-    tr: kat
-    example: Our office is on the third floor.
-    pattern: on the third floor
-    synonymsEn: [storey, level, deck]
-    synonymsTr: [bina katı, seviye, düzey]
-    otherSensesTr: [yer, zemin, döşeme, taban, dip]
-  - lemma: heavy
-    pos: adjective
-    in: s7
-    tr: ağır
-    example: My bag is heavy because it is full of books.
-    synonymsEn: [weighty, hard to lift, massive]
-    synonymsTr: [okkalı, yüklü, büyük]
-    otherSensesTr: [yoğun, şiddetli, kalın, zor, zorlu, aşırı, külfetli, hantal, bol]
-  - lemma: safe
-    pos: adjective
-    in: s10
-    tr: güvenli
-    example: This park is safe for small children.
-    pattern: safe for someone
-    synonymsEn: [secure, harmless, reliable]
-    synonymsTr: [emniyetli, tehlikesiz, güvenilir, emin]
-    otherSensesTr: [güvende, kasa, sağ salim, zararsız, sağlam, zarar görmemiş, hasarsız, sapasağlam, ihtiyatlı]
-  - lemma: carry
-    pos: verb
-    in: s12
-    tr: taşımak
-    example: This boat can carry twenty people.
-    synonymsEn: [hold, support, bear, take, bring]
-    synonymsTr: [kaldırmak, götürmek, çekmek, tutmak]
-    otherSensesTr: [yanında bulundurmak, iletmek, getirmek, nakletmek, aktarmak, içermek, barındırmak]
-  - lemma: without
-    pos: preposition
-    in: s15
-    tr: olmadan
-    example: I can’t read without my glasses.
-    pattern: without something
-    synonymsEn: [with no, lacking, minus]
-    synonymsTr: [olmaksızın, yokken, yoksun]
-    otherSensesTr: [dışında]
+  - { lemma: press, in: s1 }
+  - { lemma: floor, in: s2 }
+  - { lemma: heavy, in: s7 }
+  - { lemma: safe, in: s10 }
+  - { lemma: carry, in: s12 }
+  - { lemma: without, in: s15 }
 questions:
   q1:
     ask: Why does a lift have a heavy block?

@@ -50,63 +50,17 @@ paragraphs:
     s13:
       en: "{1 Most machines} {2 have} {3 a big, heavy block} {4 inside}."
       tr: "{1 Çoğu makinenin} {4 içinde} {3 büyük, ağır bir blok} {2 vardır}."
+      senses: [inside.adv]
     s14:
       en: "{1 You understand} {2 this} {3 when you move house}."
       tr: "{2 Bunu} {3 taşınırken} {1 anlarsınız}."
 keyWords:
-  - lemma: turn on
-    pos: phrasal verb
-    in: s1
-    tr: açmak, çalıştırmak
-    example: It is dark in here, so please turn on the light.
-    pattern: turn on something / turn something on
-    synonymsEn: [switch on, start, put on, activate]
-    synonymsTr: [başlatmak, devreye sokmak, yakmak, düğmesine basmak]
-    otherSensesTr: [bağlı olmak, temelde bir şeye bağlı olmak, dayanmak]
-  - lemma: happen
-    pos: verb
-    in: s2
-    form: happens
-    tr: olmak, meydana gelmek
-    example: Many accidents happen in the kitchen.
-    synonymsEn: [occur, take place, go on]
-    synonymsTr: [gerçekleşmek, yaşanmak, olup bitmek]
-    otherSensesTr: [başına gelmek, denk gelmek, ortaya çıkmak]
-  - lemma: hole
-    pos: noun
-    in: s3
-    form: holes
-    tr: delik
-    example: There is a hole in my sock.
-    pattern: a hole in something
-    synonymsEn: [opening, gap, space]
-    synonymsTr: [açıklık, boşluk, gözenek]
-    otherSensesTr: [çukur, oyuk, in, yuva, açık, kusur, zor durum]
-  - lemma: heat
-    pos: verb
-    in: s4
-    form: heats
-    tr: ısıtmak
-    example: Heat the soup for five minutes.
-    synonymsEn: [warm, warm up, heat up, boil]
-    synonymsTr: [kızdırmak, ılıtmak, sıcaklığını artırmak]
-    otherSensesTr: [ısı, sıcaklık, ısınmak, kızışmak]
-  - lemma: wet
-    pos: adjective
-    in: s9
-    tr: ıslak
-    example: Don’t go outside with wet hair.
-    synonymsEn: [damp, soaked, moist]
-    synonymsTr: [yaş, nemli, sırılsıklam, ıslanmış]
-    otherSensesTr: [yağışlı, ıslatmak]
-  - lemma: inside
-    pos: adverb
-    in: s13
-    tr: içinde, içeride
-    example: The box is big, but there is nothing inside.
-    synonymsEn: [within, in, indoors]
-    synonymsTr: [içerisinde, iç kısmında, içeri]
-    otherSensesTr: [içine, iç, iç taraf, kapalı alanda]
+  - { lemma: turn on, in: s1 }
+  - { lemma: happen, in: s2 }
+  - { lemma: hole, in: s3 }
+  - { lemma: heat, in: s4 }
+  - { lemma: wet, in: s9 }
+  - { lemma: inside, in: s13 }
 questions:
   q1:
     ask: What happens when the drum turns slowly?

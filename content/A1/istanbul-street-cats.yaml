@@ -56,54 +56,12 @@ paragraphs:
       en: "{1 And} {2 at every door}, {3 it looks} {4 very hungry}."
       tr: "{1 Üstelik} {2 her kapıda} {4 çok aç} {3 görünüyor}."
 keyWords:
-  - lemma: owner
-    pos: noun
-    in: s4
-    tr: sahip
-    example: Who is the owner of this red car?
-    pattern: the owner of something
-    synonymsEn: [keeper, master, holder, possessor]
-    synonymsTr: [mal sahibi, malik, iye]
-  - lemma: feed
-    pos: verb
-    in: s5
-    tr: beslemek
-    example: We feed the birds in the park on Sundays.
-    synonymsEn: [give food to, nourish, serve]
-    synonymsTr: [doyurmak, yedirmek, yem vermek, mama vermek]
-    otherSensesTr: [beslenmek, yem, sağlamak]
-  - lemma: dangerous
-    pos: adjective
-    in: s9
-    tr: tehlikeli
-    example: It is dangerous to swim in this river.
-    synonymsEn: [unsafe, risky, harmful]
-    synonymsTr: [riskli, güvensiz, sakıncalı]
-    otherSensesTr: [zararlı]
-  - lemma: neighbour
-    pos: noun
-    in: s10
-    form: neighbours
-    tr: komşu
-    example: Our neighbour has a key to our flat.
-    synonymsEn: [person next door, local, resident]
-    synonymsTr: [kapı komşusu, mahalleli, mahalle sakini]
-  - lemma: visit
-    pos: verb
-    in: s11
-    tr: ziyaret etmek
-    example: I visit my grandmother every Friday.
-    synonymsEn: [go to see, call on, drop in on]
-    synonymsTr: [uğramak, görmeye gitmek, misafirliğe gitmek]
-    otherSensesTr: [gezmek, ziyaret]
-  - lemma: hungry
-    pos: adjective
-    in: s14
-    tr: aç
-    example: The children are always hungry after school.
-    synonymsEn: [starving, ready to eat, peckish]
-    synonymsTr: [acıkmış, karnı aç, karnı acıkmış]
-    otherSensesTr: [istekli, hırslı]
+  - { lemma: owner, in: s4 }
+  - { lemma: feed, in: s5 }
+  - { lemma: dangerous, in: s9 }
+  - { lemma: neighbour, in: s10 }
+  - { lemma: visit, in: s11 }
+  - { lemma: hungry, in: s14 }
 questions:
   q1:
     ask: How do people help the cats in the cold months?

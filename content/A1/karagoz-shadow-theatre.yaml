@@ -51,58 +51,12 @@ paragraphs:
       en: "{1 So} {2 when Karagöz and Hacivat fight}, {3 one man} {4 is shouting} {5 at himself}."
       tr: "{1 Yani} {2 Karagöz ile Hacivat kavga ederken} {3 tek bir adam} {5 kendine} {4 bağırıyordur}."
 keyWords:
-  - lemma: curtain
-    pos: noun
-    in: s1
-    tr: perde
-    example: Close the curtain; the sun is in my eyes.
-    synonymsEn: [screen, drape, blind]
-    synonymsTr: [örtü, tül, sahne perdesi]
-  - lemma: shadow
-    pos: noun
-    in: s2
-    form: shadows
-    tr: gölge
-    example: In the evening, your shadow is very long.
-    synonymsEn: [shade, silhouette, outline]
-    synonymsTr: [karaltı, siluet, hayal]
-    otherSensesTr: [gizlice izlemek, iz]
-  - lemma: polite
-    pos: adjective
-    in: s3
-    tr: kibar
-    example: The waiter is polite to everyone.
-    pattern: polite to someone
-    synonymsEn: [courteous, well-mannered, respectful, kind]
-    synonymsTr: [nazik, terbiyeli, saygılı, ince]
-  - lemma: laugh
-    pos: verb
-    in: s5
-    form: laughs
-    tr: gülmek
-    example: The children laugh at the funny dog.
-    pattern: laugh at something
-    synonymsEn: [giggle, chuckle, smile]
-    synonymsTr: [kahkaha atmak, gülüşmek, kıkırdamak]
-    otherSensesTr: [kahkaha, gülüş, alay etmek, gülümsemek, alaya almak]
-  - lemma: voice
-    pos: noun
-    in: s10b
-    tr: ses
-    example: I know my mother’s voice on the phone.
-    synonymsEn: [tone, sound, speech]
-    synonymsTr: [insan sesi, seda, ses tonu]
-    otherSensesTr: [söz hakkı, dile getirmek, çatı]
-  - lemma: shout
-    pos: verb
-    in: s12
-    form: shouting
-    tr: bağırmak
-    example: Please don’t shout at the children.
-    pattern: shout at someone
-    synonymsEn: [yell, scream, cry out, call out]
-    synonymsTr: [haykırmak, sesini yükseltmek, seslenmek, çığlık atmak]
-    otherSensesTr: [bağırış, çığlık]
+  - { lemma: curtain, in: s1 }
+  - { lemma: shadow, in: s2 }
+  - { lemma: polite, in: s3 }
+  - { lemma: laugh, in: s5 }
+  - { lemma: voice, in: s10b }
+  - { lemma: shout, in: s12 }
 questions:
   q1:
     ask: What makes people laugh in the show?

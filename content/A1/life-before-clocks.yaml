@@ -54,58 +54,12 @@ paragraphs:
       en: "{1 An hour in June} {2 is long}, and {3 an hour in December} {4 is short}."
       tr: "{1 Haziranda bir saat} {2 uzundur}, {3 aralıkta bir saat} ise {4 kısadır}."
 keyWords:
-  - lemma: imagine
-    pos: verb
-    in: s1
-    form: Imagine
-    tr: hayal etmek
-    example: Close your eyes and imagine a quiet beach.
-    synonymsEn: [picture, think of, dream of, visualise]
-    synonymsTr: [düşünmek, gözünde canlandırmak, düşlemek]
-    otherSensesTr: [sanmak, zannetmek, varsaymak, tahmin etmek]
-  - lemma: wake up
-    pos: phrasal verb
-    in: s3
-    tr: uyanmak
-    example: I wake up at six, but I stay in bed until seven.
-    synonymsEn: [wake, awake, awaken, get up]
-    synonymsTr: [uykudan kalkmak, gözünü açmak, kalkmak]
-    otherSensesTr: [uyandırmak, farkına varmak, yataktan kalkmak]
-  - lemma: field
-    pos: noun
-    in: s3
-    form: fields
-    tr: tarla
-    example: My uncle is working in his field of corn.
-    synonymsEn: [farmland, land, meadow, ground]
-    synonymsTr: [arazi, ekin alanı, çayır, kır]
-    otherSensesTr: [alan, saha, dal, yer, toprak]
-  - lemma: cloudy
-    pos: adjective
-    in: s6
-    tr: bulutlu
-    example: It is cloudy tonight, so we can’t see the Moon.
-    synonymsEn: [overcast, grey, dull]
-    synonymsTr: [kapalı, güneşsiz, puslu]
-    otherSensesTr: [bulanık, belirsiz, muğlak, donuk, mat]
-  - lemma: burn
-    pos: verb
-    in: s9
-    form: burns
-    tr: yanmak
-    example: Dry wood burns very well.
-    synonymsEn: [be on fire, blaze, flame, glow]
-    synonymsTr: [tutuşmak, alev almak, yanıp tükenmek]
-    otherSensesTr: [yakmak, yanık, tutuşturmak, acımak, tüketmek]
-  - lemma: possible
-    pos: adjective
-    in: s12
-    tr: mümkün
-    example: Is it possible to walk to the station from here?
-    pattern: it is possible to do something
-    synonymsEn: [feasible, achievable, likely]
-    synonymsTr: [olanaklı, olabilir, yapılabilir]
-    otherSensesTr: [olası, muhtemel]
+  - { lemma: imagine, in: s1 }
+  - { lemma: wake up, in: s3 }
+  - { lemma: field, in: s3 }
+  - { lemma: cloudy, in: s6 }
+  - { lemma: burn, in: s9 }
+  - { lemma: possible, in: s12 }
 questions:
   q1:
     ask: On a sunny day, what tells people in the fields to eat?

@@ -59,58 +59,14 @@ paragraphs:
     s14:
       en: "{1 When the lamp is behind you}, {2 you have a full moon} {3 in your hand}."
       tr: "{1 Lamba arkanızdayken} {3 elinizde} {2 bir dolunay olur}."
+      senses: [behind.prep]
 keyWords:
-  - lemma: thin
-    pos: adjective
-    in: s2
-    tr: ince
-    example: This coat is too thin for winter.
-    synonymsEn: [narrow, fine, slim]
-    synonymsTr: [incecik, dar, ensiz]
-    otherSensesTr: [zayıf, seyrek, sulu, narin, yetersiz, çürük, dayanaksız, hafif, güçsüz, kıt, soluk, bünyesi zayıf]
-  - lemma: but
-    pos: linker
-    in: s3
-    form: But
-    tr: ama
-    example: The room is small, but it is clean.
-    synonymsEn: [however, yet, though, although]
-    synonymsTr: [fakat, ancak, lakin, oysa, yine de]
-    otherSensesTr: [hariç, dışında, bununla birlikte, buna karşılık, öte yandan]
-  - lemma: shape
-    pos: noun
-    in: s3
-    tr: şekil
-    example: The cake is in the shape of a heart.
-    pattern: in the shape of something
-    synonymsEn: [form, outline, figure]
-    synonymsTr: [biçim, form, görünüm]
-    otherSensesTr: [şekillendirmek, durum, kondisyon]
-  - lemma: bright
-    pos: adjective
-    in: s6
-    tr: aydınlık, parlak
-    example: Our kitchen is very bright in the morning.
-    synonymsEn: [light, shining, sunny, lit]
-    synonymsTr: [ışıklı, ışıltılı, aydın]
-    otherSensesTr: [zeki, akıllı, canlı, ışık saçan, umut verici, zekice, akıllıca, neşeli]
-  - lemma: hold
-    pos: verb
-    in: s11
-    form: Hold
-    tr: tutmak
-    example: Can you hold my bag for a minute?
-    synonymsEn: [carry, grip, keep, grasp]
-    synonymsTr: [elinde tutmak, kavramak, taşımak]
-    otherSensesTr: [düzenlemek, içine almak, beklemek, sahip olmak, içermek, barındırmak, yapmak, yürütmek, savunmak, ileri sürmek, saymak, olarak görmek, dayanmak, saklamak, korumak, sürdürmek, almak]
-  - lemma: behind
-    pos: preposition
-    in: s14
-    tr: arkasında
-    example: There is a small garden behind the house.
-    synonymsEn: [at the back of, after, beyond]
-    synonymsTr: [ardında, gerisinde, arkasına]
-    otherSensesTr: [geride, peşinde, ardından, ötesinde, altında]
+  - { lemma: thin, in: s2 }
+  - { lemma: but, in: s3 }
+  - { lemma: shape, in: s3 }
+  - { lemma: bright, in: s6 }
+  - { lemma: hold, in: s11 }
+  - { lemma: behind, in: s14 }
 questions:
   q1:
     ask: Why does the Moon look thin on some nights?

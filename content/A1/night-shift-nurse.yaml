@@ -15,6 +15,7 @@ paragraphs:
     s3:
       en: "{1 I get up} {2 at four in the afternoon}."
       tr: "{2 Öğleden sonra dörtte} {1 kalkıyorum}."
+      senses: [get_up.pv]
     s4:
       en: "{1 My family’s dinner} {2 is my breakfast}."
       tr: "{1 Ailemin akşam yemeği} {2 benim kahvaltım oluyor}."
@@ -59,59 +60,12 @@ paragraphs:
       en: "{1 At nine}, {2 I close} {3 the curtains} {4 and} {5 say}, “{6 Good night}!”"
       tr: "{1 Dokuzda} {3 perdeleri} {2 kapatıyor} {4 ve} “{6 İyi geceler}!” {5 diyorum}."
 keyWords:
-  - lemma: get up
-    pos: phrasal verb
-    in: s3
-    tr: yataktan kalkmak
-    example: On Sundays, we get up at ten.
-    synonymsEn: [get out of bed, rise, wake up]
-    synonymsTr: [kalkmak, uyanmak, yataktan çıkmak]
-    otherSensesTr: [ayağa kalkmak, doğrulmak]
-  - lemma: patient
-    pos: noun
-    in: s5
-    form: patients
-    tr: hasta
-    example: The doctor sees twenty patients a day.
-    synonymsEn: [sick person, case, sufferer]
-    synonymsTr: [tedavi gören kişi, yatan hasta, vaka]
-    otherSensesTr: [sabırlı]
-  - lemma: awake
-    pos: adjective
-    in: s7
-    tr: uyanık, uyumayan
-    example: It is midnight, but the baby is still awake.
-    pattern: be / stay awake
-    synonymsEn: [not asleep, up, sleepless, conscious]
-    synonymsTr: [uyumamış, uyanmış, ayakta, uykusuz]
-    otherSensesTr: [uyanmak, uyandırmak, bilinçli, tetikte, farkında]
-  - lemma: miss
-    pos: verb
-    in: s8
-    form: misses
-    tr: özlemek
-    example: My sister lives in Canada, and I miss her.
-    synonymsEn: [long for, pine for, yearn for]
-    synonymsTr: [hasret çekmek, özlem duymak, aramak]
-    otherSensesTr: [kaçırmak, ıskalamak, atlamak, gözden kaçırmak]
-  - lemma: difficult
-    pos: adjective
-    in: s10
-    tr: zor
-    example: The last question is very difficult.
-    pattern: difficult for someone
-    synonymsEn: [hard, tough, tiring]
-    synonymsTr: [güç, zorlu, çetin, zahmetli, ağır]
-    otherSensesTr: [huysuz, geçimsiz, baş edilmesi güç, külfetli, karmaşık]
-  - lemma: after
-    pos: preposition
-    in: s12
-    form: After
-    tr: sonra
-    example: We go for a walk after dinner.
-    synonymsEn: [following, later than, past]
-    synonymsTr: [ardından, sonrasında, arkasından]
-    otherSensesTr: [peşinden, peşinde, uygun olarak, -e uygun olarak]
+  - { lemma: get up, in: s3 }
+  - { lemma: patient, in: s5 }
+  - { lemma: awake, in: s7 }
+  - { lemma: miss, in: s8 }
+  - { lemma: difficult, in: s10 }
+  - { lemma: after, in: s12 }
 questions:
   q1:
     ask: What is the old man’s problem at night?

@@ -51,57 +51,12 @@ paragraphs:
       en: "{1 He} {2 still} {1 eats} {3 eggs}, but {4 only} {5 for breakfast}."
       tr: "{2 Hâlâ} {3 yumurta} {1 yiyor} ama {4 yalnızca} {5 kahvaltıda}."
 keyWords:
-  - lemma: salary
-    pos: noun
-    in: s1
-    tr: maaş
-    example: The job is interesting, but the salary is low.
-    synonymsEn: [pay, wage, income, earnings]
-    synonymsTr: [aylık, ücret, gelir, kazanç]
-  - lemma: so
-    pos: linker
-    in: s4
-    tr: bu yüzden
-    example: The shop is near, so we walk there.
-    synonymsEn: [therefore, that is why, as a result, thus]
-    synonymsTr: [bu nedenle, dolayısıyla, o yüzden, bundan dolayı]
-    otherSensesTr: [öyle, çok, o kadar, böylece, sonuç olarak, -sin diye, -mesi için, bunun üzerine, buna göre, ki buna göre]
-  - lemma: pay
-    pos: verb
-    in: s5
-    form: pays
-    tr: ödemek
-    example: Can I pay for the tickets by card?
-    pattern: pay a bill / pay for something
-    synonymsEn: [settle, spend, cover]
-    synonymsTr: [ödeme yapmak, parasını vermek, yatırmak]
-    otherSensesTr: [maaş, ücret, kazandırmak, karşılamak]
-  - lemma: half
-    pos: noun
-    in: s6
-    tr: yarı
-    example: Half of the students come by bus.
-    pattern: half of something
-    synonymsEn: [fifty per cent, one of two parts, part]
-    synonymsTr: [yarım, yarısı, yüzde elli]
-    otherSensesTr: [buçuk, devre]
-  - lemma: rest
-    pos: noun
-    in: s8
-    tr: geri kalan
-    example: Eat some cake now and keep the rest for tomorrow.
-    pattern: the rest of something
-    synonymsEn: [remainder, others, what is left, remains]
-    synonymsTr: [kalan, gerisi, artan, kalan kısım]
-    otherSensesTr: [dinlenme, dinlenmek, mola, ara, rahatlama]
-  - lemma: still
-    pos: adverb
-    in: s13
-    tr: hâlâ
-    example: My father is seventy, and he still works.
-    synonymsEn: [even now, yet, as before]
-    synonymsTr: [şimdi de, halen, henüz, yine]
-    otherSensesTr: [yine de, hareketsiz, durgun]
+  - { lemma: salary, in: s1 }
+  - { lemma: so, in: s4 }
+  - { lemma: pay, in: s5 }
+  - { lemma: half, in: s6 }
+  - { lemma: rest, in: s8 }
+  - { lemma: still, in: s13 }
 questions:
   q1:
     ask: What is Murat’s problem at the start?

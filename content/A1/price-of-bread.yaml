@@ -51,56 +51,12 @@ paragraphs:
       en: "{1 That is why} {2 he makes} {3 only a little bread} {4 in the evening}."
       tr: "{1 İşte bu yüzden} {4 akşamları} {3 yalnızca az miktarda ekmek} {2 yapar}."
 keyWords:
-  - lemma: flour
-    pos: noun
-    in: s4
-    tr: un
-    example: We need eggs, milk and flour for the cake.
-    synonymsEn: [meal, ground wheat, ground grain]
-    synonymsTr: [buğday unu, öğütülmüş tahıl, öğütülmüş buğday]
-  - lemma: cost
-    pos: verb
-    in: s5
-    tr: mal olmak, fiyatı olmak
-    example: These shoes cost fifty pounds.
-    synonymsEn: [be priced at, come to, sell for]
-    synonymsTr: [fiyatı olmak, etmek, değerinde olmak]
-    otherSensesTr: [maliyet, masraf, bedel, fiyat, kaybettirmek, maliyetini hesaplamak, tutmak]
-  - lemma: also
-    pos: adverb
-    in: s7
-    tr: de, ayrıca
-    example: Ece speaks English, and she also speaks German.
-    synonymsEn: [too, as well, in addition, moreover]
-    synonymsTr: [da, aynı zamanda, üstelik, bunun yanında, dahi]
-    otherSensesTr: [hem de]
-  - lemma: expensive
-    pos: adjective
-    in: s8
-    tr: pahalı
-    example: Hotels by the sea are expensive in summer.
-    synonymsEn: [costly, dear, pricey]
-    synonymsTr: [masraflı, yüksek fiyatlı, maliyetli]
-    otherSensesTr: [değerli, külfetli]
-  - lemma: rent
-    pos: noun
-    in: s10
-    tr: kira
-    example: The rent for our flat is very high.
-    pattern: pay the rent
-    synonymsEn: [rental, hire charge, fee]
-    synonymsTr: [kira bedeli, kira parası, kira ücreti]
-    otherSensesTr: [kiralamak, kiraya vermek]
-  - lemma: earn
-    pos: verb
-    in: s11
-    form: earns
-    tr: kazanmak
-    example: She earns good money as a dentist.
-    pattern: earn money from something
-    synonymsEn: [make, get, gain, receive, bring in]
-    synonymsTr: [para kazanmak, gelir elde etmek, kazanç sağlamak]
-    otherSensesTr: [hak etmek, elde etmek, edinmek, almak, kazandırmak, getirmek, sağlamak]
+  - { lemma: flour, in: s4 }
+  - { lemma: cost, in: s5 }
+  - { lemma: also, in: s7 }
+  - { lemma: expensive, in: s8 }
+  - { lemma: rent, in: s10 }
+  - { lemma: earn, in: s11 }
 questions:
   q1:
     ask: Which two things cost Hasan the same?

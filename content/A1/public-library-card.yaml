@@ -50,58 +50,12 @@ paragraphs:
       en: "{1 It is for the long bus ride} {2 home}."
       tr: "{2 Eve dönüşteki} {1 uzun otobüs yolculuğu için}."
 keyWords:
-  - lemma: quiet
-    pos: adjective
-    in: s3b
-    tr: sessiz
-    example: The house is quiet when the baby sleeps.
-    synonymsEn: [silent, calm, peaceful, still]
-    synonymsTr: [sakin, gürültüsüz, huzurlu]
-    otherSensesTr: [suskun, durgun, sessizlik, uysal, çekingen, hareketsiz, göze batmayan, hafif, alçak, ketum, yumuşak, gizli, tenha]
-  - lemma: free
-    pos: adjective
-    in: s7
-    tr: ücretsiz
-    example: The museum is free on Sundays.
-    synonymsEn: [free of charge, at no cost, complimentary]
-    synonymsTr: [bedava, parasız, bedelsiz]
-    otherSensesTr: [özgür, serbest, boş, müsait, boşta, engelsiz]
-  - lemma: member
-    pos: noun
-    in: s8
-    form: members
-    tr: üye
-    example: My uncle is a member of a tennis club.
-    pattern: a member of something
-    synonymsEn: [subscriber, participant, associate]
-    synonymsTr: [aza, mensup, katılımcı, abone]
-    otherSensesTr: [birey, fert]
-  - lemma: borrow
-    pos: verb
-    in: s8
-    tr: ödünç almak
-    example: Can I borrow your umbrella for an hour?
-    pattern: borrow A from B
-    synonymsEn: [take out, take on loan, have the use of]
-    synonymsTr: [borç almak, emanet almak, geçici olarak almak]
-    otherSensesTr: [alıntılamak, almak]
-  - lemma: shelf
-    pos: noun
-    in: s9
-    tr: raf
-    example: The cups are on the top shelf.
-    synonymsEn: [rack, ledge, bookshelf]
-    synonymsTr: [kitaplık, sergen, etajer]
-    otherSensesTr: [sahanlık]
-  - lemma: return
-    pos: verb
-    in: s10
-    tr: geri vermek
-    example: Please return the key to the hotel desk.
-    pattern: return A to B
-    synonymsEn: [give back, hand back, take back, bring back, come back]
-    synonymsTr: [iade etmek, geri getirmek, geri götürmek]
-    otherSensesTr: [dönmek, geri dönmek, geri gelmek, dönüş, karşılık vermek, yinelenmek, eski hâline dönmek, geri göndermek]
+  - { lemma: quiet, in: s3b }
+  - { lemma: free, in: s7 }
+  - { lemma: member, in: s8 }
+  - { lemma: borrow, in: s8 }
+  - { lemma: shelf, in: s9 }
+  - { lemma: return, in: s10 }
 questions:
   q1:
     ask: Why does Selin study at the library?

@@ -50,60 +50,12 @@ paragraphs:
       en: "{1 He is lucky}: {2 people} {3 often} {4 steal} {5 clothes} {6 from the changing room}."
       tr: "{1 Marcus şanslı}: {2 insanlar} {6 soyunma odasından} {3 sık sık} {5 giysi} {4 çalıyor}."
 keyWords:
-  - lemma: enter
-    pos: verb
-    in: s3
-    form: enters
-    tr: girmek
-    example: The students stand up when the teacher enters.
-    pattern: enter a place
-    synonymsEn: [go in, come in, go into, get in]
-    synonymsTr: [içeri girmek, giriş yapmak, adım atmak]
-    otherSensesTr: [katılmak, kaydetmek, yazmak, üye olmak]
-  - lemma: poor
-    pos: adjective
-    in: s4
-    tr: yoksul
-    example: The family is poor and cannot buy a car.
-    synonymsEn: [needy, penniless, destitute]
-    synonymsTr: [fakir, parasız, muhtaç]
-    otherSensesTr: [zavallı, kötü, yetersiz, zayıf, çok yoksul, kalitesiz, daha kötü, bahtsız, yoksun, kıt, perişan, vasat, güçsüz, beceriksiz, verimsiz]
-  - lemma: under
-    pos: preposition
-    in: s7
-    tr: altında
-    example: Your keys are under the newspaper.
-    synonymsEn: [below, beneath, underneath]
-    synonymsTr: [altına, altından, aşağısında]
-    otherSensesTr: [daha az, yönetiminde, uyarınca, -e göre, uygun olarak, -e uygun olarak, sırasında]
-  - lemma: noisy
-    pos: adjective
-    in: s9
-    tr: gürültülü
-    example: Our street is noisy at night.
-    synonymsEn: [loud, rowdy, deafening]
-    synonymsTr: [sesli, gürültücü, şamatalı, patırtılı]
-    otherSensesTr: [yüksek sesli]
-  - lemma: spend
-    pos: verb
-    in: s11
-    form: spends
-    tr: vakit geçirmek
-    example: We spend two weeks in our village every summer.
-    pattern: spend time somewhere
-    synonymsEn: [pass, stay, use, devote]
-    synonymsTr: [geçirmek, vakit geçirmek, zaman geçirmek, zaman ayırmak, kalmak]
-    otherSensesTr: [harcamak, para harcamak, tüketmek, ayırmak, (vakit) geçirmek]
-  - lemma: put on
-    pos: phrasal verb
-    in: s12
-    form: puts on
-    tr: giymek
-    example: Put on your coat before you go out.
-    pattern: put something on / put on something
-    synonymsEn: [wear, dress in, get into]
-    synonymsTr: [giyinmek, üstüne geçirmek, takmak]
-    otherSensesTr: [kilo almak, açmak, sahnelemek, sürmek, çalıştırmak, giyip denemek]
+  - { lemma: enter, in: s3 }
+  - { lemma: poor, in: s4 }
+  - { lemma: under, in: s7 }
+  - { lemma: noisy, in: s9 }
+  - { lemma: spend, in: s11 }
+  - { lemma: put on, in: s12 }
 questions:
   q1:
     ask: Why does Marcus wear wooden shoes?

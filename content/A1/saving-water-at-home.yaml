@@ -54,57 +54,12 @@ paragraphs:
       en: "{1 I can’t repair} {2 the toilet}, but {3 my neighbour} {4 can}."
       tr: "{2 Tuvaleti} {1 ben tamir edemem} ama {3 komşum} {4 edebilir}."
 keyWords:
-  - lemma: fill
-    pos: verb
-    in: s4
-    tr: doldurmak
-    example: Please fill this bottle with cold water.
-    pattern: fill A with B
-    synonymsEn: [fill up, load, top up, pack]
-    synonymsTr: [dolu hâle getirmek, ağzına kadar koymak, yüklemek]
-    otherSensesTr: [dolmak, dolgu yapmak, kaplamak, yeniden doldurmak, yer kaplamak]
-  - lemma: turn off
-    pos: phrasal verb
-    in: s7
-    form: turn … off
-    tr: kapatmak
-    example: Turn off the lights when you leave the room.
-    pattern: turn off something / turn something off
-    synonymsEn: [switch off, shut off, stop, close]
-    synonymsTr: [kapamak, kesmek, söndürmek, durdurmak]
-    otherSensesTr: [sapmak, soğutmak]
-  - lemma: tap
-    pos: noun
-    in: s7
-    tr: musluk
-    example: Can we drink the water from this tap?
-    synonymsEn: [faucet, valve, spout]
-    synonymsTr: [çeşme, vana, batarya]
-    otherSensesTr: [hafifçe vurmak, dokunmak, tıklatmak]
-  - lemma: lose
-    pos: verb
-    in: s9
-    tr: kaybetmek
-    example: A house loses a lot of heat through old windows.
-    synonymsEn: [leak, waste, let out, misplace]
-    synonymsTr: [yitirmek, kaçırmak, sızdırmak]
-    otherSensesTr: [yenilmek, kayıp vermek, yenik düşmek, atlatmak]
-  - lemma: check
-    pos: verb
-    in: s11
-    tr: kontrol etmek
-    example: I check the doors and windows every night.
-    synonymsEn: [test, examine, inspect, look at]
-    synonymsTr: [denetlemek, yoklamak, bakmak, gözden geçirmek]
-    otherSensesTr: [kontrol, hesap, çek, dizginlemek, engellemek, önlemek, önünü almak, frenlemek, araştırmak, taramak, kısıtlamak, incelemek, doğrulamak]
-  - lemma: repair
-    pos: verb
-    in: s14
-    tr: tamir etmek
-    example: This shop repairs old bicycles.
-    synonymsEn: [fix, mend, put right]
-    synonymsTr: [onarmak, düzeltmek, tamirini yapmak]
-    otherSensesTr: [tamir, onarım, telafi etmek, gidermek, yenilemek]
+  - { lemma: fill, in: s4 }
+  - { lemma: turn off, in: s7 }
+  - { lemma: tap, in: s7 }
+  - { lemma: lose, in: s9 }
+  - { lemma: check, in: s11 }
+  - { lemma: repair, in: s14 }
 questions:
   q1:
     ask: Where does the water for the plants come from?

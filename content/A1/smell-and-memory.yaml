@@ -50,59 +50,12 @@ paragraphs:
       en: "{1 She gets off} {2 the bus} and {3 calls} {4 her grandfather}."
       tr: "{2 Otobüsten} {1 iniyor} ve {4 dedesini} {3 arıyor}."
 keyWords:
-  - lemma: memory
-    pos: noun
-    in: s2
-    tr: anı
-    example: I have a happy memory of my first day at school.
-    pattern: a memory of something
-    synonymsEn: [recollection, remembrance, reminiscence]
-    synonymsTr: [hatıra, anımsanan şey, yaşantı]
-    otherSensesTr: [hafıza, bellek, kısa anı]
-  - lemma: come back
-    pos: phrasal verb
-    in: s2
-    form: comes back
-    tr: geri gelmek
-    example: The pain in my leg comes back every winter.
-    synonymsEn: [return, go back, get back, recur]
-    synonymsTr: [dönmek, geri dönmek, yeniden gelmek, aklına gelmek]
-    otherSensesTr: [yeniden moda olmak, karşılık vermek]
-  - lemma: send
-    pos: verb
-    in: s6
-    form: sends
-    tr: göndermek
-    example: Please send the photos to my sister.
-    pattern: send A to B
-    synonymsEn: [post, pass on, transmit, deliver]
-    synonymsTr: [yollamak, iletmek, ulaştırmak]
-    otherSensesTr: [sevk etmek, aktarmak]
-  - lemma: next to
-    pos: preposition
-    in: s7
-    tr: yanında
-    example: The bank is next to the post office.
-    synonymsEn: [beside, by, near, close to]
-    synonymsTr: [bitişiğinde, yanı başında, yakınında, yanına]
-    otherSensesTr: [neredeyse, sonra, kıyasla, oranla, yanı sıra]
-  - lemma: feeling
-    pos: noun
-    in: s7
-    form: feelings
-    tr: duygu
-    example: My father never talks about his feelings.
-    synonymsEn: [emotion, sense, mood]
-    synonymsTr: [his, duygulanım, ruh hâli]
-    otherSensesTr: [sezgi, kanı, izlenim, düşünce, fikir]
-  - lemma: remember
-    pos: verb
-    in: s9
-    tr: hatırlamak
-    example: Do you remember your first teacher?
-    synonymsEn: [recall, recollect, think back to]
-    synonymsTr: [anımsamak, aklına gelmek, aklında tutmak]
-    otherSensesTr: [unutmamak, anmak]
+  - { lemma: memory, in: s2 }
+  - { lemma: come back, in: s2 }
+  - { lemma: send, in: s6 }
+  - { lemma: next to, in: s7 }
+  - { lemma: feeling, in: s7 }
+  - { lemma: remember, in: s9 }
 questions:
   q1:
     ask: Where is Derya when she smells the orange?

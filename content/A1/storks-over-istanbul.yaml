@@ -54,57 +54,12 @@ paragraphs:
       en: "{1 In spring}, {2 many of them} {3 fly back} {4 to their old nests}."
       tr: "{1 İlkbaharda} {2 birçoğu} {4 eski yuvalarına} {3 uçarak geri döner}."
 keyWords:
-  - lemma: leave
-    pos: verb
-    in: s4
-    tr: ayrılmak
-    example: I leave the office at six.
-    pattern: leave a place
-    synonymsEn: [go away from, depart, quit, exit]
-    synonymsTr: [terk etmek, çıkmak, gitmek, yola çıkmak]
-    otherSensesTr: [bırakmak, unutmak, kalkmak, izin, miras bırakmak, boşaltmak, çekilmek, vazgeçmek]
-  - lemma: because
-    pos: linker
-    in: s6
-    tr: çünkü
-    example: I walk to work because my office is near.
-    synonymsEn: [since, as, for]
-    synonymsTr: [zira, için, nedeniyle, dolayı]
-    otherSensesTr: [-dığı için, gerekçesiyle, -dığından]
-  - lemma: land
-    pos: noun
-    in: s7
-    tr: kara parçası, toprak
-    example: Frogs can live in water and on land.
-    pattern: on land
-    synonymsEn: [ground, earth, shore]
-    synonymsTr: [toprak, yer, kara parçası]
-    otherSensesTr: [arazi, ülke, inmek, konmak, kara, tarla]
-  - lemma: wing
-    pos: noun
-    in: s8
-    form: wings
-    tr: kanat
-    example: This butterfly has blue wings.
-    synonymsEn: [pinion, flight limb, forelimb]
-    synonymsTr: [kuş kanadı, uçma organı, uçak kanadı]
-    otherSensesTr: [ek bina, kol, çamurluk]
-  - lemma: quickly
-    pos: adverb
-    in: s10
-    tr: çabuk, hızla
-    example: Ice cream melts quickly in the sun.
-    synonymsEn: [fast, rapidly, soon, swiftly]
-    synonymsTr: [çabucak, hızlıca, hemen, kısa sürede]
-  - lemma: cross
-    pos: verb
-    in: s12
-    tr: karşıya geçmek
-    example: We cross the river by boat.
-    pattern: cross a road / a river
-    synonymsEn: [go across, go over, pass over]
-    synonymsTr: [geçmek, aşmak, karşıdan karşıya geçmek]
-    otherSensesTr: [kesişmek, çarpı, haç, kızgın, karşı koymak, karşı gelmek, çaprazlamak]
+  - { lemma: leave, in: s4 }
+  - { lemma: because, in: s6 }
+  - { lemma: land, in: s7 }
+  - { lemma: wing, in: s8 }
+  - { lemma: quickly, in: s10 }
+  - { lemma: cross, in: s12 }
 questions:
   q1:
     ask: Why do storks not take the short way?

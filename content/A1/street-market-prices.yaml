@@ -56,57 +56,12 @@ paragraphs:
       en: "{1 Their tomatoes} {2 are a little soft}, {3 but} {4 they are good} {5 for soup}."
       tr: "{1 Onların domatesleri} {2 biraz yumuşaktır} {3 ama} {5 çorba için} {4 iyidir}."
 keyWords:
-  - lemma: sell
-    pos: verb
-    in: s1
-    form: sells
-    tr: satmak
-    example: This shop sells bread and milk.
-    pattern: sell A to B
-    synonymsEn: [trade, offer for sale, deal in]
-    synonymsTr: [satış yapmak, satışa sunmak, pazarlamak]
-    otherSensesTr: [satılmak, elden çıkarmak, belli bir fiyata alıcı bulmak, ikna etmek]
-  - lemma: customer
-    pos: noun
-    in: s5
-    form: customers
-    tr: müşteri
-    example: The restaurant has many customers at lunchtime.
-    synonymsEn: [buyer, shopper, client]
-    synonymsTr: [alıcı, tüketici, alışveriş yapan]
-  - lemma: look for
-    pos: phrasal verb
-    in: s5
-    tr: aramak
-    example: Many students look for a job in summer.
-    pattern: look for something
-    synonymsEn: [search for, seek, try to find]
-    synonymsTr: [bulmaya çalışmak, aranmak, bakınmak, peşinde olmak]
-    otherSensesTr: [araştırmak, ummak]
-  - lemma: cheap
-    pos: adjective
-    in: s9
-    tr: ucuz
-    example: Bus tickets are cheap in this city.
-    synonymsEn: [inexpensive, low-priced, affordable]
-    synonymsTr: [hesaplı, ehven, uygun fiyatlı, ekonomik]
-    otherSensesTr: [kalitesiz, adi, cimri, değersiz, kolaycı]
-  - lemma: fresh
-    pos: adjective
-    in: s11
-    tr: taze
-    example: We buy fresh fish by the sea.
-    synonymsEn: [new, just picked, crisp]
-    synonymsTr: [taptaze, körpe, yeni, bozulmamış]
-    otherSensesTr: [temiz, serin, dinç, ferah, canlı, zinde]
-  - lemma: before
-    pos: linker
-    in: s12
-    tr: önce
-    example: Wash your hands before you eat.
-    synonymsEn: [earlier than, prior to, ahead of]
-    synonymsTr: [evvel, öncesinde, önceden]
-    otherSensesTr: [daha önce, önünde, huzurunda, -meden önce, -meden, -maktansa]
+  - { lemma: sell, in: s1 }
+  - { lemma: customer, in: s5 }
+  - { lemma: look for, in: s5 }
+  - { lemma: cheap, in: s9 }
+  - { lemma: fresh, in: s11 }
+  - { lemma: before, in: s12 }
 questions:
   q1:
     ask: Why do some people pay more in the morning?

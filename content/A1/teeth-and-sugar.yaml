@@ -30,6 +30,7 @@ paragraphs:
     s7:
       en: "{1 The acid} {2 attacks} {3 the teeth} {4 for about half an hour}."
       tr: "{1 Asit} {4 yaklaşık yarım saat boyunca} {3 dişlere} {2 saldırır}."
+      senses: [attack.v]
     s8:
       en: "{1 Teeth} {2 can get strong} {3 again} {4 between meals}, but {5 they need time}."
       tr: "{1 Dişler} {4 öğünler arasında} {3 yeniden} {2 güçlenebilir} ama {5 zamana ihtiyaçları vardır}."
@@ -53,58 +54,12 @@ paragraphs:
       en: "“{1 And} {2 tell} {3 your sister}: {4 ten sweets} {5 is too many} {6 for her too}.”"
       tr: "“{1 Bir de} {3 kız kardeşinize} {2 söyleyin}: {4 On şeker} {6 onun için de} {5 çok fazla}.”"
 keyWords:
-  - lemma: hurt
-    pos: verb
-    in: s4
-    form: hurts
-    tr: ağrımak, acımak
-    example: My feet hurt after a long walk.
-    synonymsEn: [ache, be sore, be painful]
-    synonymsTr: [sızlamak, zonklamak, canı yanmak]
-    otherSensesTr: [incitmek, yaralamak, zarar vermek, kırmak, acıtmak, üzmek, yanmak]
-  - lemma: explain
-    pos: verb
-    in: s5
-    form: explains
-    tr: açıklamak
-    example: Can you explain this word to me?
-    pattern: explain something to someone
-    synonymsEn: [describe, make clear, clarify, tell]
-    synonymsTr: [anlatmak, izah etmek, açıklık getirmek]
-  - lemma: attack
-    pos: verb
-    in: s7
-    form: attacks
-    tr: saldırmak
-    example: These insects attack young plants.
-    synonymsEn: [harm, damage, hit, hurt]
-    synonymsTr: [hücum etmek, zarar vermek, aşındırmak]
-    otherSensesTr: [saldırı, kriz, eleştirmek, kınamak, çatmak]
-  - lemma: between
-    pos: preposition
-    in: s8
-    tr: arasında
-    example: We have a short break between lessons.
-    pattern: between A and B
-    synonymsEn: [among, in between, in the middle of]
-    synonymsTr: [arada, ortasında, aralarında, arasına]
-  - lemma: meal
-    pos: noun
-    in: s8
-    form: meals
-    tr: öğün
-    example: Breakfast is my favourite meal.
-    synonymsEn: [food, dish, dinner, lunch]
-    synonymsTr: [yemek, sofra, yemek vakti]
-    otherSensesTr: [un]
-  - lemma: advice
-    pos: noun
-    in: s10
-    tr: tavsiye, öğüt
-    example: I need your advice about my new job.
-    pattern: give someone advice
-    synonymsEn: [tips, guidance, suggestion, recommendation]
-    synonymsTr: [öneri, nasihat, akıl]
+  - { lemma: hurt, in: s4 }
+  - { lemma: explain, in: s5 }
+  - { lemma: attack, in: s7 }
+  - { lemma: between, in: s8 }
+  - { lemma: meal, in: s8 }
+  - { lemma: advice, in: s10 }
 questions:
   q1:
     ask: How is Maria different from Anna?

@@ -52,59 +52,12 @@ paragraphs:
       structure: quantifier
       note: "“not always” “hiçbir zaman” demek değildir: kaşık bazen işe yarar, bazen yaramaz."
 keyWords:
-  - lemma: usually
-    pos: adverb
-    in: s1
-    tr: genellikle
-    example: I usually go to bed at eleven.
-    synonymsEn: [normally, generally, mostly, often]
-    synonymsTr: [genelde, çoğunlukla, çoğu zaman, sık sık]
-    otherSensesTr: [sıklıkla, yaygın olarak]
-  - lemma: boil
-    pos: verb
-    in: s2
-    form: boils
-    tr: kaynamak
-    example: When the water boils, add the pasta.
-    synonymsEn: [bubble, simmer, heat up]
-    synonymsTr: [fokurdamak, kaynatmak, kaynar hâle gelmek]
-    otherSensesTr: [haşlamak, çıban]
-  - lemma: pour
-    pos: verb
-    in: s3
-    tr: dökmek
-    example: Pour the milk into a clean cup.
-    pattern: pour A into B
-    synonymsEn: [tip, serve, fill, spill]
-    synonymsTr: [doldurmak, boşaltmak, koymak, akıtmak]
-    otherSensesTr: [şiddetli yağmak, akmak, yağmak, servis etmek]
-  - lemma: mean
-    pos: verb
-    in: s8
-    form: means
-    tr: anlamına gelmek
-    example: A red light means “Stop”.
-    synonymsEn: [signify, indicate, show, stand for]
-    synonymsTr: [demek olmak, ifade etmek, göstermek]
-    otherSensesTr: [kastetmek, niyet etmek, cimri, kaba, ortalama, niyetinde olmak, işaret etmek, simgelemek, temsil etmek, gerektirmek]
-  - lemma: guest
-    pos: noun
-    in: s9
-    form: guests
-    tr: misafir
-    example: We have six guests for dinner tonight.
-    synonymsEn: [visitor, caller, company]
-    synonymsTr: [konuk, davetli, ziyaretçi]
-    otherSensesTr: [otel müşterisi, müşteri]
-  - lemma: arrive
-    pos: verb
-    in: s9
-    tr: gelmek, varmak
-    example: Our train arrives in Ankara at six.
-    pattern: arrive in a city / arrive at a place
-    synonymsEn: [come, get to, reach, turn up]
-    synonymsTr: [ulaşmak, erişmek, çıkagelmek]
-    otherSensesTr: [olmak]
+  - { lemma: usually, in: s1 }
+  - { lemma: boil, in: s2 }
+  - { lemma: pour, in: s3 }
+  - { lemma: mean, in: s8 }
+  - { lemma: guest, in: s9 }
+  - { lemma: arrive, in: s9 }
 questions:
   q1:
     ask: What is good about using two pots?

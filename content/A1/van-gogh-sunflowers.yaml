@@ -54,58 +54,12 @@ paragraphs:
       en: "{1 One} {2 is in London}, and {3 the other} {4 is in Munich}."
       tr: "{1 Biri} {2 Londra’da}, {3 diğeri} ise {4 Münih’te}."
 keyWords:
-  - lemma: alone
-    pos: adverb
-    in: s2
-    tr: tek başına
-    example: My grandmother lives alone in a small house.
-    synonymsEn: [by yourself, on your own, solo, lonely]
-    synonymsTr: [yalnız, yalnız başına, kendi başına, yapayalnız]
-    otherSensesTr: [sadece, yalnızca, yardımsız, bağımsız olarak, ancak]
-  - lemma: wait
-    pos: verb
-    in: s3
-    form: waiting
-    tr: beklemek
-    example: We wait for the bus at this corner.
-    pattern: wait for someone or something
-    synonymsEn: [await, expect, stay, hold on]
-    synonymsTr: [yolunu gözlemek, bekleyip durmak, gözlemek]
-    otherSensesTr: [bekleyiş, garsonluk yapmak]
-  - lemma: paint
-    pos: verb
-    in: s4
-    form: paints
-    tr: resim yapmak, boyamak
-    example: She paints boats and sells the pictures to tourists.
-    synonymsEn: [draw, depict, portray, colour]
-    synonymsTr: [resmetmek, resim yapmak, çizmek, resmini çizmek]
-    otherSensesTr: [boyamak, boya, betimlemek, göstermek, anlatmak, resmini yapmak]
-  - lemma: die
-    pos: verb
-    in: s5
-    tr: ölmek
-    example: These plants die in cold weather.
-    synonymsEn: [pass away, perish, wither, fade]
-    synonymsTr: [solmak, kurumak, can vermek, hayatını kaybetmek]
-    otherSensesTr: [sönmek, bitmek, yok olmak]
-  - lemma: different
-    pos: adjective
-    in: s11
-    tr: farklı
-    example: My sister and I like different films.
-    pattern: different from something
-    synonymsEn: [unlike, dissimilar, other, various]
-    synonymsTr: [değişik, başka, ayrı]
-    otherSensesTr: [çeşitli, birbirinden farklı, alışılmadık]
-  - lemma: famous
-    pos: adjective
-    in: s13
-    tr: ünlü
-    example: Gaziantep is famous for its food.
-    pattern: famous for something
-    synonymsEn: [well-known, popular, celebrated, renowned]
-    synonymsTr: [meşhur, tanınmış, şöhretli, bilinen]
+  - { lemma: alone, in: s2 }
+  - { lemma: wait, in: s3 }
+  - { lemma: paint, in: s4 }
+  - { lemma: die, in: s5 }
+  - { lemma: different, in: s11 }
+  - { lemma: famous, in: s13 }
 questions:
   q1:
     ask: Why does Vincent make the pictures?

@@ -48,57 +48,12 @@ paragraphs:
       en: "{1 And} {2 wash} {3 your thumbs}: {4 many people} {5 forget} {6 them}."
       tr: "{1 Bir de} {3 başparmaklarınızı} {2 yıkayın}: {4 birçok kişi} {6 onları} {5 unutur}."
 keyWords:
-  - lemma: stay
-    pos: verb
-    in: s2
-    form: stays
-    tr: kalmak
-    example: The snow stays on the mountain until May.
-    synonymsEn: [remain, stick, stop, wait]
-    synonymsTr: [durmak, yerinde kalmak, ayrılmamak]
-    otherSensesTr: [konaklamak, kalış, konaklama, ertelemek, durdurmak, beklemek]
-  - lemma: dirty
-    pos: adjective
-    in: s4
-    tr: kirli
-    example: Please put your dirty clothes in the machine.
-    synonymsEn: [unclean, filthy, muddy, dusty]
-    synonymsTr: [pis, kirlenmiş, lekeli]
-    otherSensesTr: [kirletmek, müstehcen]
-  - lemma: ill
-    pos: adjective
-    in: s5
-    tr: hasta
-    example: My daughter is ill, so she is in bed today.
-    synonymsEn: [sick, unwell, poorly]
-    synonymsTr: [rahatsız, keyifsiz, sağlıksız]
-    otherSensesTr: [kötü, zararlı, olumsuz]
-  - lemma: pull
-    pos: verb
-    in: s8
-    tr: çekmek
-    example: Two horses pull the car out of the river.
-    pattern: pull A off B / pull A out of B
-    synonymsEn: [draw, drag, tug, remove]
-    synonymsTr: [çekip almak, asılmak, sökmek, sürüklemek]
-    otherSensesTr: [koparmak, çıkarmak, cezbetmek]
-  - lemma: enough
-    pos: adjective
-    in: s9
-    tr: yeterli
-    example: One pizza is enough for two people.
-    pattern: enough for something
-    synonymsEn: [sufficient, adequate, plenty]
-    synonymsTr: [kâfi, yeter, yeterince, yetecek kadar]
-  - lemma: rub
-    pos: verb
-    in: s10
-    form: Rub
-    tr: ovmak, ovuşturmak
-    example: The baby rubs her eyes when she is tired.
-    synonymsEn: [scrub, massage, wipe]
-    synonymsTr: [ovalamak, sürtmek, silmek]
-    otherSensesTr: [sürmek, sürtünmek]
+  - { lemma: stay, in: s2 }
+  - { lemma: dirty, in: s4 }
+  - { lemma: ill, in: s5 }
+  - { lemma: pull, in: s8 }
+  - { lemma: enough, in: s9 }
+  - { lemma: rub, in: s10 }
 questions:
   q1:
     ask: Why does the writer tell you to put oil on your hands?

@@ -54,60 +54,12 @@ paragraphs:
       en: "{1 Under their feet}, {2 the fish} {3 stay} {4 alive} {5 all winter}."
       tr: "{1 Onların ayaklarının altında} {2 balıklar} {5 bütün kış} {4 hayatta} {3 kalır}."
 keyWords:
-  - lemma: bottom
-    pos: noun
-    in: s2
-    tr: dip
-    example: There is some sugar at the bottom of my cup.
-    pattern: the bottom of something
-    synonymsEn: [base, floor, bed, foot]
-    synonymsTr: [taban, alt, alt kısım, zemin]
-    otherSensesTr: [popo, son sıra, son, temel]
-  - lemma: close
-    pos: adjective
-    in: s5
-    tr: yakın
-    example: Our house is close to the station.
-    pattern: close to something / close together
-    synonymsEn: [near, nearby, next to]
-    synonymsTr: [yakında, bitişik, yan yana, dip dibe]
-    otherSensesTr: [kapatmak, kapanmak, samimi, birbirine yakın, çok yakın, sıkı, benzer, titiz, ketum, dar]
-  - lemma: space
-    pos: noun
-    in: s7
-    tr: yer, boşluk
-    example: There is no space for a table in my kitchen.
-    pattern: space for something
-    synonymsEn: [room, gap, area, place, hole]
-    synonymsTr: [alan, aralık, boş yer, açıklık]
-    otherSensesTr: [uzay, mekân, ara, mesafe, süre, uzaklık, zaman aralığı]
-  - lemma: light
-    pos: adjective
-    in: s9
-    form: lighter
-    tr: hafif
-    example: This bag is light, so a child can carry it.
-    synonymsEn: [lightweight, not heavy, weightless]
-    synonymsTr: [ağır olmayan, tüy gibi, yükte hafif]
-    otherSensesTr: [ışık, aydınlık, açık renkli, yakmak, lamba, parlak, soluk, yumuşak, kolay, ince, açık, belli belirsiz]
-  - lemma: cover
-    pos: verb
-    in: s11
-    form: covers
-    tr: kaplamak, örtmek
-    example: Snow covers the roads in January.
-    pattern: cover A with B
-    synonymsEn: [coat, hide, blanket, spread over]
-    synonymsTr: [üstünü kapatmak, bürümek, sarmak]
-    otherSensesTr: [kapak, örtü, kapsamak, karşılamak, içermek, gizlemek, saklamak, korumak, güvence altına almak, zararını karşılamak, yerini almak, ödemek, kat etmek, ele almak, kapatmak]
-  - lemma: alive
-    pos: adjective
-    in: s14
-    tr: hayatta, canlı
-    example: The tree looks dry, but it is alive.
-    synonymsEn: [living, live, breathing]
-    synonymsTr: [sağ, diri, yaşayan]
-    otherSensesTr: [hareketli, hayat dolu, dolu, duyarlı]
+  - { lemma: bottom, in: s2 }
+  - { lemma: close, in: s5 }
+  - { lemma: space, in: s7 }
+  - { lemma: light, in: s9 }
+  - { lemma: cover, in: s11 }
+  - { lemma: alive, in: s14 }
 questions:
   q1:
     ask: What happens to water when it freezes?

@@ -57,75 +57,14 @@ paragraphs:
       en: "{1 He died there} {2 in 1973}, {3 and} {4 his house} {5 is now a museum}."
       tr: "{2 1973’te} {1 orada öldü} {3 ve} {4 evi} {5 bugün bir müze}."
 keyWords:
-  - lemma: illness
-    pos: noun
-    in: s2
-    tr: hastalık
-    example: She missed a month of school because of her illness.
-    synonymsEn: [disease, sickness, ailment]
-    synonymsTr: [rahatsızlık, dert, illet]
-  - lemma: lonely
-    pos: adjective
-    in: s3
-    tr: yalnız, yalnızlık çeken
-    example: He felt lonely after his children left home.
-    synonymsEn: [alone, isolated, friendless]
-    synonymsTr: [kimsesiz, yapayalnız, tek başına]
-    otherSensesTr: [ıssız, tenha, ücra, tek, metruk, terk edilmiş]
-  - lemma: instrument
-    pos: noun
-    in: s5
-    tr: çalgı
-    example: The piano was the first instrument that I learned to play.
-    pattern: play an instrument
-    synonymsEn: [musical instrument, device, tool]
-    synonymsTr: [müzik aleti, enstrüman, saz]
-    otherSensesTr: [alet, araç, aygıt, cihaz, düzenek]
-  - lemma: by heart
-    pos: adverb
-    in: s5
-    tr: ezbere
-    example: I know my mother’s phone number by heart.
-    pattern: learn / know something by heart
-    synonymsEn: [from memory, by rote, word for word]
-    synonymsTr: [ezberden, ezberleyerek, akıldan]
-  - lemma: admire
-    pos: verb
-    in: s8
-    form: admired
-    tr: hayran olmak
-    example: I admire my grandmother for her energy.
-    pattern: admire someone for something
-    synonymsEn: [respect, look up to, appreciate, praise]
-    synonymsTr: [takdir etmek, çok beğenmek, hayranlık duymak, hayran kalmak]
-    otherSensesTr: [hayranlıkla seyretmek, derin saygı duymak, beğenmek, övmek]
-  - lemma: encourage
-    pos: verb
-    in: s8
-    form: encouraged
-    tr: yüreklendirmek, teşvik etmek
-    example: My teacher encouraged me to go to university.
-    pattern: encourage someone to do something
-    synonymsEn: [support, urge, motivate, inspire]
-    synonymsTr: [cesaretlendirmek, özendirmek, desteklemek, cesaret vermek]
-    otherSensesTr: [önünü açmak, harekete geçirmek, ısrarla öğütlemek, esin vermek, uyarmak]
-  - lemma: describe
-    pos: verb
-    in: s11
-    tr: anlatmak, betimlemek
-    example: In her letter, she describes life in a small town.
-    synonymsEn: [explain, portray, depict, tell about]
-    synonymsTr: [tarif etmek, tasvir etmek, tanımlamak, dile getirmek]
-    otherSensesTr: [nitelemek, açıklamak, resmetmek, ifade etmek, aktarmak, nakletmek]
-  - lemma: loyal
-    pos: adjective
-    in: s13
-    tr: sadık
-    example: A loyal friend stays with you in bad times.
-    pattern: loyal to someone
-    synonymsEn: [faithful, true, devoted]
-    synonymsTr: [vefalı, bağlı, vefakâr]
-    otherSensesTr: [güvenilir]
+  - { lemma: illness, in: s2 }
+  - { lemma: lonely, in: s3 }
+  - { lemma: instrument, in: s5 }
+  - { lemma: by heart, in: s5 }
+  - { lemma: admire, in: s8 }
+  - { lemma: encourage, in: s8 }
+  - { lemma: describe, in: s11 }
+  - { lemma: loyal, in: s13 }
 questions:
   q1:
     ask: Why did Veysel’s father give him a saz?

@@ -18,6 +18,7 @@ paragraphs:
     s3:
       en: "{1 Sometimes} {2 the whole shop} {3 closed} {4 for a day}, {5 just to count the things on its shelves}."
       tr: "{1 Bazen} {5 sırf raflardaki malları saymak için} {2 bütün mağaza} {4 bir günlüğüne} {3 kapanırdı}."
+      senses: [count.v]
   - s4:
       en: "{1 In 1949}, {2 a young American}, {3 Joseph Woodland}, {4 was thinking about this problem} {5 on a beach}."
       tr: "{1 1949’da} {3 Joseph Woodland} adlı {2 genç bir Amerikalı}, {5 bir kumsalda} {4 bu sorunu düşünüyordu}."
@@ -54,72 +55,14 @@ paragraphs:
       en: "{1 When you buy the last bottle of milk}, {2 the computer} {3 can ask for more} {4 before you get home}."
       tr: "{1 Siz son süt şişesini aldığınızda} {2 bilgisayar}, {4 siz daha eve varmadan} {3 yenisini isteyebilir}."
 keyWords:
-  - lemma: product
-    pos: noun
-    in: s1
-    tr: ürün
-    example: The company’s newest product is a small electric car.
-    synonymsEn: [item, goods, article, commodity]
-    synonymsTr: [mal, mamul, eşya]
-    otherSensesTr: [sonuç, çarpım, ticari mal]
-  - lemma: count
-    pos: verb
-    in: s3
-    tr: saymak
-    example: The driver counted the children before the bus left.
-    synonymsEn: [add up, calculate, total, tally]
-    synonymsTr: [sayım yapmak, hesaplamak, sayısını bulmak]
-    otherSensesTr: [önemli olmak, sayılmak, kont, olarak görmek, güvenmek, hesaba katmak]
-  - lemma: stripe
-    pos: noun
-    in: s6
-    form: stripes
-    tr: çizgi, şerit
-    example: He wore a white shirt with blue stripes.
-    synonymsEn: [line, band, bar, strip]
-    synonymsTr: [çubuk, bant, hat]
-    otherSensesTr: [rütbe şeridi]
-  - lemma: invent
-    pos: verb
-    in: s7
-    form: invented
-    tr: icat etmek
-    example: Who invented the washing machine?
-    synonymsEn: [create, design, devise, develop]
-    synonymsTr: [bulmak, geliştirmek, yaratmak, tasarlamak]
-    otherSensesTr: [uydurmak, keşfetmek, türetmek]
-  - lemma: useful
-    pos: adjective
-    in: s7b
-    tr: kullanışlı, yararlı
-    example: A small knife is very useful on a picnic.
-    synonymsEn: [helpful, practical, handy, valuable]
-    synonymsTr: [faydalı, işe yarar, elverişli, pratik]
-  - lemma: finally
-    pos: adverb
-    in: s8
-    tr: nihayet, sonunda
-    example: We waited for two hours, and the train finally came.
-    synonymsEn: [at last, eventually, in the end]
-    synonymsTr: [en sonunda, neticede, sonuçta]
-    otherSensesTr: [son olarak, kesin olarak]
-  - lemma: check
-    pos: verb
-    in: s10
-    form: checks
-    tr: kontrol etmek
-    example: A man at the gate checked our tickets.
-    synonymsEn: [examine, inspect, look at, confirm, test]
-    synonymsTr: [denetlemek, bakmak, incelemek, doğrulamak]
-    otherSensesTr: [hesap, çek, işaretlemek, durdurmak, dizginlemek, engellemek, önlemek, önünü almak, frenlemek, araştırmak, taramak, kısıtlamak]
-  - lemma: exactly
-    pos: adverb
-    in: s11
-    tr: tam olarak
-    example: Tell me exactly where you left the keys.
-    synonymsEn: [precisely, accurately, just]
-    synonymsTr: [kesin olarak, tamı tamına, tam, eksiksiz]
-    otherSensesTr: [aynen, kesinlikle, kelimesi kelimesine, olduğu gibi, tamamen]
+  - { lemma: product, in: s1 }
+  - { lemma: count, in: s3 }
+  - { lemma: stripe, in: s6 }
+  - { lemma: invent, in: s7 }
+  - { lemma: useful, in: s7b }
+  - { lemma: finally, in: s8 }
+  - { lemma: check, in: s10 }
+  - { lemma: exactly, in: s11 }
 questions:
   q1:
     ask: Why did shops wait so long to use Woodland’s idea?

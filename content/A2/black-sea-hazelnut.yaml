@@ -54,75 +54,14 @@ paragraphs:
       en: "{1 But} {2 the high prices} {3 did not help} {4 every farmer}, {5 because} {6 some} {7 had nothing to sell}."
       tr: "{1 Ama} {2 yüksek fiyatlar} {4 her çiftçiye} {3 yaramadı}, {5 çünkü} {6 bazılarının} {7 satacak hiçbir şeyi yoktu}."
 keyWords:
-  - lemma: harvest
-    pos: noun
-    in: s3
-    tr: hasat
-    example: The whole village works during the olive harvest.
-    synonymsEn: [picking, crop, gathering]
-    synonymsTr: [ürün toplama, hasat zamanı, ekin biçme]
-    otherSensesTr: [ürün, mahsul, hasat etmek, toplamak]
-  - lemma: ripe
-    pos: adjective
-    in: s3
-    tr: olgun
-    example: These bananas are still green, so they are not ripe.
-    synonymsEn: [mature, ready, fully grown]
-    synonymsTr: [olgunlaşmış, olmuş, ergin]
-    otherSensesTr: [hazır, elverişli, uygun]
-  - lemma: pick up
-    pos: phrasal verb
-    in: s5
-    tr: yerden almak, toplamak
-    example: Please pick up your clothes from the floor.
-    pattern: pick something up
-    synonymsEn: [lift, collect, gather, take]
-    synonymsTr: [kaldırmak, almak, eline almak, devşirmek]
-    otherSensesTr: [arabayla almak, öğrenmek, kapmak, telefonu açmak, bir uğraşa başlamak, toparlanmak, hızlanmak, satın almak]
-  - lemma: quality
-    pos: noun
-    in: s7
-    tr: kalite, nitelik
-    example: These shoes are cheap, but their quality is good.
-    synonymsEn: [standard, grade, condition]
-    synonymsTr: [vasıf, düzey, değer]
-    otherSensesTr: [özellik, meziyet, ayırt edici özellik]
-  - lemma: earn
-    pos: verb
-    in: s8
-    form: earns
-    tr: para kazanmak
-    example: She earns more in her new job.
-    synonymsEn: [make, get, gain, receive]
-    synonymsTr: [kazanmak, gelir elde etmek, kazanç sağlamak]
-    otherSensesTr: [hak etmek, elde etmek, edinmek, almak, kazandırmak, getirmek, sağlamak]
-  - lemma: remove
-    pos: verb
-    in: s9
-    form: removes
-    tr: çıkarmak
-    example: Remove the bones from the fish before you cook it.
-    pattern: remove A from B
-    synonymsEn: [take off, take out, take away, get rid of, separate]
-    synonymsTr: [ayırmak, ayıklamak, sökmek, kaldırmak]
-    otherSensesTr: [gidermek, uzaklaştırmak, görevden almak, silmek, ortadan kaldırmak, ayırıp çıkarmak, atmak, dışarı atmak, yok etmek, kayıttan çıkarmak, yerinden etmek, almak]
-  - lemma: abroad
-    pos: adverb
-    in: s10
-    tr: yurt dışına
-    example: My sister went abroad to study medicine.
-    pattern: go / live abroad
-    synonymsEn: [overseas, to another country, out of the country]
-    synonymsTr: [yurt dışında, ülke dışına, dış ülkelere]
-  - lemma: damage
-    pos: verb
-    in: s12
-    form: damaged
-    tr: zarar vermek
-    example: The strong wind damaged our roof.
-    synonymsEn: [harm, hurt, spoil, injure, destroy]
-    synonymsTr: [hasar vermek, zedelemek, bozmak, tahrip etmek]
-    otherSensesTr: [zarar, hasar, harap etmek, yaralamak, baltalamak, zayıflatmak, kırmak]
+  - { lemma: harvest, in: s3 }
+  - { lemma: ripe, in: s3 }
+  - { lemma: pick up, in: s5 }
+  - { lemma: quality, in: s7 }
+  - { lemma: earn, in: s8 }
+  - { lemma: remove, in: s9 }
+  - { lemma: abroad, in: s10 }
+  - { lemma: damage, in: s12 }
 questions:
   q1:
     ask: Why do people in Ordu and Giresun collect hazelnuts by hand?

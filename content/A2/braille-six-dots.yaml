@@ -54,72 +54,14 @@ paragraphs:
       en: "{1 Today} {2 you can probably find} {3 his dots} {4 on a box of medicine} {5 in your home}."
       tr: "{1 Bugün} {3 onun noktalarını} {2 büyük olasılıkla} {5 evinizdeki} {4 bir ilaç kutusunda} {2 bulabilirsiniz}."
 keyWords:
-  - lemma: injure
-    pos: verb
-    in: s1
-    form: injured
-    tr: yaralamak
-    example: She fell on the ice and injured her knee.
-    synonymsEn: [hurt, wound, harm, damage]
-    synonymsTr: [incitmek, sakatlamak, zedelemek, zarar vermek]
-    otherSensesTr: [kırmak]
-  - lemma: tool
-    pos: noun
-    in: s1
-    form: tools
-    tr: alet
-    example: I need some tools to repair this chair.
-    synonymsEn: [instrument, device, implement]
-    synonymsTr: [araç, gereç, takım, aygıt]
-    otherSensesTr: [cihaz]
-  - lemma: blind
-    pos: adjective
-    in: s2
-    tr: kör, görmeyen
-    example: Some dogs learn to help blind people.
-    synonymsEn: [sightless, unable to see, visually impaired]
-    synonymsTr: [görme engelli, âmâ, gözleri görmeyen]
-    otherSensesTr: [jaluzi, stor, kör etmek, körü körüne]
-  - lemma: spare time
-    pos: noun
-    in: s9
-    tr: boş zaman
-    example: My father paints in his spare time.
-    pattern: in your spare time
-    synonymsEn: [free time, leisure, time off]
-    synonymsTr: [boş vakit, serbest zaman, dinlenme zamanı]
-  - lemma: improve
-    pos: verb
-    in: s9
-    tr: geliştirmek, iyileştirmek
-    example: I watch films to improve my English.
-    synonymsEn: [develop, make better, enhance]
-    synonymsTr: [ilerletmek, düzeltmek, daha iyi yapmak]
-    otherSensesTr: [gelişmek, iyileşmek, düzelmek, artırmak, güçlendirmek, yükseltmek]
-  - lemma: recognise
-    pos: verb
-    in: s11
-    tr: tanımak
-    example: I recognised her voice on the phone.
-    synonymsEn: [know, identify, realise]
-    synonymsTr: [ayırt etmek, seçmek, teşhis etmek]
-    otherSensesTr: [kabul etmek, fark etmek, takdir etmek, onaylamak, anlamak, hatırlamak, algılamak, farkına varmak]
-  - lemma: immediately
-    pos: adverb
-    in: s12
-    tr: hemen
-    example: If you smell gas, leave the house immediately.
-    synonymsEn: [at once, right away, instantly, straight away]
-    synonymsTr: [derhal, anında, vakit kaybetmeden]
-    otherSensesTr: [çabuk, hızla, doğrudan]
-  - lemma: ordinary
-    pos: adjective
-    in: s12
-    tr: sıradan
-    example: It was an ordinary day, and nothing special happened.
-    synonymsEn: [normal, usual, common, regular]
-    synonymsTr: [olağan, alışılmış, normal, bildik, alelade, basit]
-    otherSensesTr: [vasat, yaygın, düz, mütevazı, geleneksel]
+  - { lemma: injure, in: s1 }
+  - { lemma: tool, in: s1 }
+  - { lemma: blind, in: s2 }
+  - { lemma: spare time, in: s9 }
+  - { lemma: improve, in: s9 }
+  - { lemma: recognise, in: s11 }
+  - { lemma: immediately, in: s12 }
+  - { lemma: ordinary, in: s12 }
 questions:
   q1:
     ask: What was one problem with the books at Louis’s school?

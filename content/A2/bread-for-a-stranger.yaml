@@ -18,6 +18,7 @@ paragraphs:
     s3:
       en: "{1 That evening}, {2 a stranger} {3 takes it home} {4 for his children}."
       tr: "{1 O akşam} {2 bir yabancı} {3 onu} {4 çocukları için} {3 eve götürüyor}."
+      senses: [stranger.n]
     s4:
       en: "{1 He is unemployed} {2 and} {3 cannot afford} {4 even bread} {5 this week}."
       tr: "{1 Adam işsiz} {2 ve} {5 bu hafta} {4 ekmeğe bile} {3 parası yetmiyor}."
@@ -57,73 +58,14 @@ paragraphs:
       en: "{1 Next month}, {2 perhaps} {3 he will pay} {4 for two}."
       tr: "{1 Gelecek ay} {2 belki} {4 iki ekmeğin parasını} {3 o ödeyecek}."
 keyWords:
-  - lemma: hang
-    pos: verb
-    in: s2
-    form: hangs
-    tr: asmak
-    example: You can hang your coat behind the door.
-    synonymsEn: [put up, suspend, hook]
-    synonymsTr: [takmak, askıya koymak, sarkıtmak]
-    otherSensesTr: [asılı durmak, sarkmak, idam etmek]
-  - lemma: stranger
-    pos: noun
-    in: s3
-    tr: yabancı, tanımadık kişi
-    example: A stranger helped me carry my bags up the stairs.
-    synonymsEn: [unknown person, outsider, newcomer]
-    synonymsTr: [el, tanınmayan kimse, yabancı biri]
-  - lemma: unemployed
-    pos: adjective
-    in: s4
-    tr: işsiz
-    example: She was unemployed for six months after the factory closed.
-    synonymsEn: [jobless, out of work, without a job]
-    synonymsTr: [çalışmayan, boşta, işi olmayan]
-    otherSensesTr: [atıl]
-  - lemma: afford
-    pos: verb
-    in: s4
-    tr: parası yetmek, gücü yetmek
-    example: Many students cannot afford a flat near the university.
-    pattern: can / cannot afford something
-    synonymsEn: [pay for, have enough money for, manage, buy]
-    synonymsTr: [alabilmek, karşılayabilmek, bütçesi elvermek]
-    otherSensesTr: [göze almak, sağlamak, vermek, sunmak, olanak tanımak, temin etmek, kazandırmak]
-  - lemma: tradition
-    pos: noun
-    in: s5
-    tr: gelenek
-    example: Eating together on Sundays is a tradition in our family.
-    synonymsEn: [custom, practice, habit, heritage]
-    synonymsTr: [âdet, görenek, töre, anane]
-    otherSensesTr: [miras, yerleşik kural]
-  - lemma: embarrassed
-    pos: adjective
-    in: s7
-    tr: mahcup, utanmış
-    example: I was embarrassed because I forgot her name.
-    pattern: embarrassed about something
-    synonymsEn: [ashamed, uncomfortable, awkward, shy]
-    synonymsTr: [sıkılmış, utanç içinde, utangaç, utanan]
-  - lemma: in return
-    pos: adverb
-    in: s9
-    tr: karşılığında
-    example: I help him with English, and he cooks for me in return.
-    pattern: in return for something
-    synonymsEn: [in exchange, back, as a reward]
-    synonymsTr: [karşılık olarak, buna karşılık, bedel olarak]
-  - lemma: bill
-    pos: noun
-    in: s12
-    form: bills
-    tr: fatura
-    example: Our gas bill is always high in winter.
-    pattern: pay a bill
-    synonymsEn: [invoice, charge, account]
-    synonymsTr: [hesap, ödeme belgesi, borç]
-    otherSensesTr: [banknot, yasa tasarısı, gaga]
+  - { lemma: hang, in: s2 }
+  - { lemma: stranger, in: s3 }
+  - { lemma: unemployed, in: s4 }
+  - { lemma: afford, in: s4 }
+  - { lemma: tradition, in: s5 }
+  - { lemma: embarrassed, in: s7 }
+  - { lemma: in return, in: s9 }
+  - { lemma: bill, in: s12 }
 questions:
   q1:
     ask: Why is it important that the two people do not meet?

@@ -57,76 +57,14 @@ paragraphs:
       en: "{1 Today} {2 Ürgüp has} {3 a statue of him}, {4 and} {5 the donkey} {6 is there too}."
       tr: "{1 Bugün} {2 Ürgüp’te} {3 onun bir heykeli} {2 var} {4 ve} {5 eşek} {6 de orada}."
 keyWords:
-  - lemma: unusual
-    pos: adjective
-    in: s5
-    tr: alışılmadık
-    example: Snow in May is very unusual here.
-    synonymsEn: [strange, uncommon, rare, odd]
-    synonymsTr: [sıra dışı, olağan dışı, değişik, tuhaf, ender]
-    otherSensesTr: [olağanüstü, az bulunur, farklı, dikkat çekici, şaşırtıcı, normalden sapmış, kendine özgü]
-  - lemma: solution
-    pos: noun
-    in: s5
-    tr: çözüm
-    example: We need a solution to the parking problem.
-    pattern: a solution to something
-    synonymsEn: [answer, remedy, way out, fix]
-    synonymsTr: [çare, çıkar yol, çözüm yolu]
-    otherSensesTr: [çözelti, eriyik, cevap, pratik çare]
-  - lemma: wooden
-    pos: adjective
-    in: s6
-    tr: tahta, ahşap
-    example: We sat at an old wooden table.
-    synonymsEn: [wood, timber, made of wood]
-    synonymsTr: [tahtadan, ağaçtan yapılmış, ahşaptan]
-    otherSensesTr: [donuk, ruhsuz, yapmacık]
-  - lemma: easily
-    pos: adverb
-    in: s7
-    tr: kolayca
-    example: You can easily walk to the station from here.
-    synonymsEn: [without difficulty, simply, readily, comfortably]
-    synonymsTr: [kolaylıkla, rahatça, zahmetsizce, rahatlıkla]
-    otherSensesTr: [açıkça, besbelli, açık ara]
-  - lemma: borrow
-    pos: verb
-    in: s8
-    form: borrowed
-    tr: ödünç almak
-    example: Can I borrow your umbrella until tomorrow?
-    pattern: borrow something from someone
-    synonymsEn: [take on loan, take out, use, rent]
-    synonymsTr: [emanet almak, borç almak, geçici olarak almak]
-    otherSensesTr: [alıntılamak, kredi çekmek, almak]
-  - lemma: tie
-    pos: verb
-    in: s6
-    form: tied
-    tr: bağlamak
-    example: He tied the boat to a tree.
-    pattern: tie A to B
-    synonymsEn: [fasten, attach, fix, bind, connect]
-    synonymsTr: [iple bağlamak, tutturmak, düğümlemek, birbirine bağlamak]
-    otherSensesTr: [kravat, bağ, berabere kalmak, ilişkilendirmek, birleştirmek, kısıtlamak]
-  - lemma: retire
-    pos: verb
-    in: s14
-    form: retired
-    tr: emekli olmak
-    example: My father retired at sixty and moved to the coast.
-    pattern: retire from a job
-    synonymsEn: [stop working, give up work, step down]
-    synonymsTr: [emekliye ayrılmak, işi bırakmak, görevden ayrılmak]
-    otherSensesTr: [çekilmek, yatmaya gitmek, ayrılmak, bırakmak, emekli etmek]
-  - lemma: statue
-    pos: noun
-    in: s15
-    tr: heykel
-    example: Let’s meet in front of the statue in the square.
-    synonymsEn: [sculpture, figure, monument]
-    synonymsTr: [yontu, anıt, büst]
+  - { lemma: unusual, in: s5 }
+  - { lemma: solution, in: s5 }
+  - { lemma: wooden, in: s6 }
+  - { lemma: easily, in: s7 }
+  - { lemma: borrow, in: s8 }
+  - { lemma: tie, in: s6 }
+  - { lemma: retire, in: s14 }
+  - { lemma: statue, in: s15 }
 questions:
   q1:
     ask: Why did so few people use the library at first?

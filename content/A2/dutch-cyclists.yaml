@@ -56,70 +56,14 @@ paragraphs:
       en: "{1 On some streets}, {2 a sign} {3 tells drivers} {4 that cars are only guests there}."
       tr: "{1 Bazı sokaklarda} {2 bir tabela}, {4 arabaların orada yalnızca misafir olduğunu} {3 sürücülere bildiriyor}."
 keyWords:
-  - lemma: flat
-    pos: adjective
-    in: s2
-    tr: düz
-    example: We put our tent on flat ground.
-    synonymsEn: [level, even, smooth]
-    synonymsTr: [düzlük, engebesiz, yassı]
-    otherSensesTr: [daire, apartman dairesi, patlak, yatay, donuk, mat, durağan, kesin, düpedüz]
-  - lemma: nearly
-    pos: adverb
-    in: s3
-    tr: az kalsın, neredeyse
-    example: I woke up late and nearly missed my plane.
-    synonymsEn: [almost, practically, just about]
-    synonymsTr: [az daha, hemen hemen, ramak kala]
-    otherSensesTr: [yaklaşık, neredeyse tümüyle, aşağı yukarı, yaklaşık olarak]
-  - lemma: destroy
-    pos: verb
-    in: s5
-    form: destroyed
-    tr: yıkmak, yok etmek
-    example: The storm destroyed the old bridge.
-    synonymsEn: [demolish, ruin, knock down, wreck]
-    synonymsTr: [tahrip etmek, mahvetmek, yerle bir etmek, ortadan kaldırmak]
-    otherSensesTr: [harap etmek, silip yok etmek, kasıp kavurmak, kökünü kazımak, bozmak, imha etmek]
-  - lemma: accident
-    pos: noun
-    in: s6
-    form: accidents
-    tr: kaza
-    example: He broke his leg in a car accident.
-    synonymsEn: [crash, collision, mishap]
-    synonymsTr: [çarpışma, trafik kazası, aksilik]
-    otherSensesTr: [tesadüf, rastlantı, şans eseri, beklenmedik durum]
-  - lemma: including
-    pos: preposition
-    in: s7
-    tr: dâhil
-    example: Six people came to dinner, including my sister.
-    synonymsEn: [counting, such as, together with]
-    synonymsTr: [aralarında, ile birlikte, içinde olmak üzere]
-    otherSensesTr: [gibi, arasında]
-  - lemma: petrol
-    pos: noun
-    in: s10
-    tr: benzin
-    example: We stopped to buy petrol for the car.
-    synonymsEn: [gasoline, gas, fuel]
-    synonymsTr: [yakıt, akaryakıt, araç yakıtı]
-  - lemma: separate
-    pos: adjective
-    in: s12
-    tr: ayrı
-    example: The children sleep in separate rooms.
-    synonymsEn: [different, individual, independent, distinct]
-    synonymsTr: [bağımsız, farklı, müstakil]
-    otherSensesTr: [ayırmak, ayrılmak, bölmek, ayrık, birbirinden farklı, münferit]
-  - lemma: grow up
-    pos: phrasal verb
-    in: s13
-    tr: büyümek
-    example: My mother grew up in a small village.
-    synonymsEn: [mature, get older, be raised]
-    synonymsTr: [yetişmek, yetişkin olmak, olgunlaşmak]
+  - { lemma: flat, in: s2 }
+  - { lemma: nearly, in: s3 }
+  - { lemma: destroy, in: s5 }
+  - { lemma: accident, in: s6 }
+  - { lemma: including, in: s7 }
+  - { lemma: petrol, in: s10 }
+  - { lemma: separate, in: s12 }
+  - { lemma: grow up, in: s13 }
 questions:
   q1:
     ask: What is the main idea of the text?

@@ -54,74 +54,14 @@ paragraphs:
       en: "{1 A hungry person} {3 can} {2 always} {3 fill} {5 a small plate} {4 twice}."
       tr: "{1 Aç bir insan} {5 küçük bir tabağı} {2 her zaman} {4 iki kez} {3 doldurabilir}."
 keyWords:
-  - lemma: flavour
-    pos: noun
-    in: s2
-    tr: tat, aroma
-    example: Fresh herbs give the soup a lovely flavour.
-    synonymsEn: [taste, aroma, savour]
-    synonymsTr: [lezzet, çeşni, rayiha]
-    otherSensesTr: [çeşit, tatlandırmak]
-  - lemma: brain
-    pos: noun
-    in: s5
-    tr: beyin
-    example: Your brain keeps working while you sleep.
-    synonymsEn: [mind, head, intellect]
-    synonymsTr: [zihin, akıl, kafa]
-    otherSensesTr: [zekâ]
-  - lemma: expect
-    pos: verb
-    in: s5
-    form: expects
-    tr: beklemek, ummak
-    example: We expected rain, but the day was sunny.
-    synonymsEn: [anticipate, predict, await, hope for, wait for]
-    synonymsTr: [tahmin etmek, öngörmek, beklenti içinde olmak]
-    otherSensesTr: [sanmak, istemek, varsaymak, talep etmek]
-  - lemma: especially
-    pos: adverb
-    in: s6
-    tr: özellikle
-    example: The roads are especially busy on Friday evenings.
-    synonymsEn: [particularly, above all, mainly, mostly]
-    synonymsTr: [bilhassa, hele, en çok]
-    otherSensesTr: [özel olarak]
-  - lemma: serve
-    pos: verb
-    in: s9
-    form: Serve
-    tr: sunmak, servis etmek
-    example: They serve the fish with salad and bread.
-    synonymsEn: [offer, present, dish up, provide]
-    synonymsTr: [ikram etmek, servis yapmak, vermek]
-    otherSensesTr: [hizmet etmek, görev yapmak, işe yaramak, sağlamak, dağıtmak]
-  - lemma: amount
-    pos: noun
-    in: s9
-    tr: miktar
-    example: Use only a small amount of salt.
-    pattern: an amount of + noun
-    synonymsEn: [quantity, volume, sum, portion]
-    synonymsTr: [ölçü, nicelik, oran]
-    otherSensesTr: [tutar, meblağ, toplam]
-  - lemma: seem
-    pos: verb
-    in: s10
-    tr: görünmek, gibi gelmek
-    example: The room seems bigger with white walls.
-    pattern: seem + adjective
-    synonymsEn: [appear, look, look like, feel, sound]
-    synonymsTr: [gözükmek, gibi görünmek, benzemek, izlenimi vermek]
-  - lemma: in fact
-    pos: linker
-    in: s13
-    form: In fact
-    tr: hatta, aslında
-    example: I know her well. In fact, we went to school together.
-    synonymsEn: [actually, indeed, in reality, really]
-    synonymsTr: [gerçekte, doğrusu, esasen, nitekim]
-    otherSensesTr: [dahası, üstelik, oysa, tersine]
+  - { lemma: flavour, in: s2 }
+  - { lemma: brain, in: s5 }
+  - { lemma: expect, in: s5 }
+  - { lemma: especially, in: s6 }
+  - { lemma: serve, in: s9 }
+  - { lemma: amount, in: s9 }
+  - { lemma: seem, in: s10 }
+  - { lemma: in fact, in: s13 }
 questions:
   q1:
     ask: When does colour have the biggest effect on us?

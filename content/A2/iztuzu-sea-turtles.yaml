@@ -56,76 +56,14 @@ paragraphs:
       structure: future
       note: "“will” ile birlikte kullanılan “in + süre”, o kadar zaman sonrasını anlatır: “yirmi otuz yıl sonra”."
 keyWords:
-  - lemma: during
-    pos: preposition
-    in: s1
-    form: During
-    tr: boyunca, sırasında
-    example: The shop stays open late during the summer.
-    pattern: during + noun
-    synonymsEn: [throughout, in the course of, through, while]
-    synonymsTr: [süresince, esnasında, iken]
-  - lemma: dig
-    pos: verb
-    in: s4
-    form: digs
-    tr: kazmak
-    example: We dug a hole for the new tree.
-    synonymsEn: [excavate, hollow out, burrow]
-    synonymsTr: [eşmek, oymak, çukur açmak]
-    otherSensesTr: [kazı, araştırmak, kazıp çıkarmak, bulup çıkarmak]
-  - lemma: nest
-    pos: noun
-    in: s5
-    tr: yuva
-    example: There are three small eggs in the nest.
-    synonymsEn: [den, home, burrow]
-    synonymsTr: [in, barınak, kuş yuvası]
-    otherSensesTr: [yuva yapmak]
-  - lemma: towards
-    pos: preposition
-    in: s7
-    tr: -e doğru
-    example: The child ran towards her mother.
-    synonymsEn: [toward, to, in the direction of]
-    synonymsTr: [yönünde, tarafına, istikametinde]
-    otherSensesTr: [-e karşı, -e yönelik, uğruna, konusunda]
-  - lemma: bright
-    pos: adjective
-    in: s7
-    form: brighter
-    tr: parlak, aydınlık
-    example: The moon is very bright tonight.
-    synonymsEn: [shining, shiny, brilliant, light]
-    synonymsTr: [ışıklı, ışıltılı, parıltılı]
-    otherSensesTr: [zeki, akıllı, canlı, ışık saçan, umut verici, zekice, akıllıca, neşeli]
-  - lemma: direction
-    pos: noun
-    in: s8
-    tr: yön
-    example: The station is in the other direction.
-    pattern: in the right / wrong direction
-    synonymsEn: [way, route, course]
-    synonymsTr: [taraf, istikamet, doğrultu]
-    otherSensesTr: [talimat, yönetim, yol tarifi, eğilim, seyir, gidişat]
-  - lemma: against
-    pos: preposition
-    in: s11
-    tr: -e karşı
-    example: Most people in the village are against the new road.
-    pattern: be against something
-    synonymsEn: [opposed to, anti, not in favour of]
-    synonymsTr: [aleyhinde, karşısında, muhalif]
-    otherSensesTr: [-e dayalı, -e aykırı, -in aksine, -e rağmen, rağmen, karşılığında, kıyasla, oranla, zararına, ile çelişen, -e meydan okuyarak]
-  - lemma: protect
-    pos: verb
-    in: s12
-    tr: korumak
-    example: A hat protects your head from the sun.
-    pattern: protect A from B
-    synonymsEn: [guard, defend, preserve, save, look after]
-    synonymsTr: [muhafaza etmek, kollamak, savunmak, gözetmek, koruma altına almak]
-    otherSensesTr: [güvence altına almak, saklamak]
+  - { lemma: during, in: s1 }
+  - { lemma: dig, in: s4 }
+  - { lemma: nest, in: s5 }
+  - { lemma: towards, in: s7 }
+  - { lemma: bright, in: s7 }
+  - { lemma: direction, in: s8 }
+  - { lemma: against, in: s11 }
+  - { lemma: protect, in: s12 }
 questions:
   q1:
     ask: How do the baby turtles find the sea?

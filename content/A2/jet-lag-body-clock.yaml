@@ -59,72 +59,14 @@ paragraphs:
       en: "{1 But} {2 you fly south}, {3 and} {4 the clocks there} {5 are just one hour behind}."
       tr: "{1 Ama} {2 güneye uçarsınız} {3 ve} {4 oradaki saatler} {5 yalnızca bir saat geridedir}."
 keyWords:
-  - lemma: take off
-    pos: phrasal verb
-    in: s1
-    form: takes off
-    tr: havalanmak
-    example: Our plane took off late because of the snow.
-    synonymsEn: [depart, lift off, leave, set off]
-    synonymsTr: [kalkmak, kalkış yapmak, yerden yükselmek]
-    otherSensesTr: [çıkarmak, izin almak, hızla yayılmak, tutmak, yaygınlaşmak, rağbet görmek, taklit etmek]
-  - lemma: fall asleep
-    pos: verb
-    in: s2
-    tr: uykuya dalmak
-    example: The baby fell asleep in the car.
-    synonymsEn: [go to sleep, drop off, doze off, sleep]
-    synonymsTr: [uyumak, uyuyakalmak, içi geçmek]
-  - lemma: common
-    pos: adjective
-    in: s4
-    tr: yaygın
-    example: Back pain is common among office workers.
-    synonymsEn: [usual, widespread, frequent, ordinary]
-    synonymsTr: [sık görülen, olağan, alışılmış, bilindik]
-    otherSensesTr: [ortak, sıradan, genel, basit]
-  - lemma: tiny
-    pos: adjective
-    in: s5
-    tr: küçücük
-    example: Our kitchen is tiny, with space for only one person.
-    synonymsEn: [very small, little, minute, miniature]
-    synonymsTr: [minik, ufacık, minicik, çok küçük]
-    otherSensesTr: [küçük, çok az, yok denecek kadar az]
-  - lemma: affect
-    pos: verb
-    in: s6
-    form: affects
-    tr: etkilemek
-    example: The weather affects the price of vegetables.
-    synonymsEn: [influence, change, have an effect on]
-    synonymsTr: [etki etmek, tesir etmek, değiştirmek]
-    otherSensesTr: [duygulandırmak, dokunmak, değmek, zarar vermek, bozmak, takınmak]
-  - lemma: get used to
-    pos: verb
-    in: s11
-    tr: alışmak
-    example: I soon got used to the noise of the city.
-    pattern: get used to + noun / -ing
-    synonymsEn: [adjust, adapt, become accustomed to]
-    synonymsTr: [uyum sağlamak, ayak uydurmak, kanıksamak]
-  - lemma: avoid
-    pos: verb
-    in: s12
-    tr: kaçınmak
-    example: The doctor told him to avoid salty food.
-    pattern: avoid + noun / -ing
-    synonymsEn: [stay away from, keep off, skip]
-    synonymsTr: [uzak durmak, sakınmak, kaçmak]
-    otherSensesTr: [önlemek, engellemek, atlatmak, önünü almak, savuşturmak]
-  - lemma: flight
-    pos: noun
-    in: s13
-    tr: uçuş
-    example: The flight from Ankara to Van was short and comfortable.
-    synonymsEn: [plane trip, air journey, trip]
-    synonymsTr: [uçak yolculuğu, uçak seferi, sefer]
-    otherSensesTr: [kaçış, uçma]
+  - { lemma: take off, in: s1 }
+  - { lemma: fall asleep, in: s2 }
+  - { lemma: common, in: s4 }
+  - { lemma: tiny, in: s5 }
+  - { lemma: affect, in: s6 }
+  - { lemma: get used to, in: s11 }
+  - { lemma: avoid, in: s12 }
+  - { lemma: flight, in: s13 }
 questions:
   q1:
     ask: About how long will your body clock need to reach Tokyo time?

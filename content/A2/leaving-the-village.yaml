@@ -51,74 +51,14 @@ paragraphs:
       en: "{1 But} {2 they are usually over sixty}, {3 and} {4 their grandchildren} {5 will only come} {6 in August}."
       tr: "{1 Ama} {2 bu kişiler genellikle altmış yaşın üzerinde} {3 ve} {4 torunları} {5 yalnızca} {6 ağustosta} {5 gelecek}."
 keyWords:
-  - lemma: because of
-    pos: preposition
-    in: s4
-    form: Because of
-    tr: yüzünden, nedeniyle
-    example: The match started late because of the rain.
-    pattern: because of + noun
-    synonymsEn: [due to, owing to, thanks to, as a result of]
-    synonymsTr: [sebebiyle, dolayı, ötürü, sayesinde]
-    otherSensesTr: [-den kaynaklanan, -den dolayı]
-  - lemma: field
-    pos: noun
-    in: s5
-    form: Fields
-    tr: tarla
-    example: They grow potatoes in the field behind the house.
-    synonymsEn: [farmland, land, meadow, plot]
-    synonymsTr: [arazi, toprak, çayır]
-    otherSensesTr: [alan, saha, dal, yer]
-  - lemma: salary
-    pos: noun
-    in: s6
-    tr: maaş
-    example: She spends half her salary on rent.
-    synonymsEn: [pay, wage, income, earnings]
-    synonymsTr: [aylık, ücret, gelir, kazanç]
-  - lemma: opportunity
-    pos: noun
-    in: s7
-    form: opportunities
-    tr: fırsat
-    example: This job is a good opportunity to travel.
-    pattern: an opportunity to do something
-    synonymsEn: [chance, possibility, opening]
-    synonymsTr: [imkân, olanak, şans]
-  - lemma: decide
-    pos: verb
-    in: s7
-    tr: karar vermek
-    example: We decided to sell the car.
-    pattern: decide to do something
-    synonymsEn: [choose, make up your mind, resolve]
-    synonymsTr: [kararlaştırmak, karar almak, seçmek]
-    otherSensesTr: [belirlemek, sonucuna varmak, saptamak, karara bağlamak, hükmetmek]
-  - lemma: move
-    pos: verb
-    in: s8
-    tr: taşınmak
-    example: My family moved to Bursa when I was six.
-    pattern: move to + place
-    synonymsEn: [relocate, migrate, go to live, leave]
-    synonymsTr: [göç etmek, göçmek, yerleşmek]
-    otherSensesTr: [hareket etmek, kımıldamak, taşımak, duygulandırmak, yerinden kımıldamak, kaymak, etkilemek, harekete geçirmek, aktarmak, nakletmek, önermek]
-  - lemma: nearby
-    pos: adverb
-    in: s9
-    tr: yakınlarda
-    example: Is there a chemist nearby?
-    synonymsEn: [close by, near, close, in the area, locally]
-    synonymsTr: [yakında, civarda, çevrede]
-    otherSensesTr: [yakındaki]
-  - lemma: crowded
-    pos: adjective
-    in: s11
-    tr: kalabalık
-    example: The bus was so crowded that I could not sit down.
-    synonymsEn: [busy, full, packed]
-    synonymsTr: [tıklım tıklım, dolu, sıkışık, yoğun]
+  - { lemma: because of, in: s4 }
+  - { lemma: field, in: s5 }
+  - { lemma: salary, in: s6 }
+  - { lemma: opportunity, in: s7 }
+  - { lemma: decide, in: s7 }
+  - { lemma: move, in: s8 }
+  - { lemma: nearby, in: s9 }
+  - { lemma: crowded, in: s11 }
 questions:
   q1:
     ask: Why does the writer talk about “one cold night”?

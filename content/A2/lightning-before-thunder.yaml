@@ -13,6 +13,7 @@ paragraphs:
     s2:
       en: "{1 Everything is quiet}, {2 and then} {3 a loud noise} {4 shakes the windows}."
       tr: "{1 Her yer sessizdir}, {2 derken} {3 şiddetli bir gürültü} {4 pencereleri sarsar}."
+      senses: [loud.adj]
     s3:
       en: "{1 Lightning and thunder} {2 seem to be two different events}, {3 but} {4 they actually begin} {5 together}."
       tr: "{1 Şimşek ve gök gürültüsü} {2 iki farklı olay gibi görünür} {3 ama} {4 aslında} {5 birlikte} {4 başlar}."
@@ -59,73 +60,14 @@ paragraphs:
       en: "{1 After the last thunder}, {2 wait} {3 half an hour} {4 before you go out}."
       tr: "{1 Son gök gürültüsünün ardından}, {4 dışarı çıkmadan önce} {3 yarım saat} {2 bekleyin}."
 keyWords:
-  - lemma: loud
-    pos: adjective
-    in: s2
-    tr: yüksek sesli, gürültülü
-    example: The music was too loud, so we could not talk.
-    synonymsEn: [noisy, deafening, booming]
-    synonymsTr: [gürültülü, gür, şiddetli, yüksek, patırtılı]
-    otherSensesTr: [cafcaflı, göze batan, göze çarpan, parlak, güçlü, dikkat çekici, şiddetli (ses)]
-  - lemma: actually
-    pos: adverb
-    in: s3
-    tr: aslında
-    example: He looks thirty, but he is actually forty-five.
-    synonymsEn: [in fact, really, in reality]
-    synonymsTr: [gerçekte, esasen, doğrusu, gerçekten]
-    otherSensesTr: [hatta, sahiden]
-  - lemma: surface
-    pos: noun
-    in: s4
-    tr: yüzey
-    example: There were yellow leaves on the surface of the lake.
-    synonymsEn: [outside, top, face, exterior]
-    synonymsTr: [yüz, satıh, dış yüz, üst]
-    otherSensesTr: [yüzeye çıkmak, ortaya çıkmak]
-  - lemma: reach
-    pos: verb
-    in: s7
-    form: reaches
-    tr: ulaşmak
-    example: We reached the hotel at midnight.
-    pattern: reach + place
-    synonymsEn: [get to, arrive at, come to]
-    synonymsTr: [varmak, erişmek, gelmek, yetişmek]
-    otherSensesTr: [uzanmak, iletişim kurmak, uzatmak, elde etmek, bulmak]
-  - lemma: measure
-    pos: verb
-    in: s9
-    tr: ölçmek
-    example: Measure the wall before you buy a new bookcase.
-    synonymsEn: [calculate, gauge, work out, weigh]
-    synonymsTr: [hesaplamak, ölçüsünü almak, ölçüm yapmak]
-    otherSensesTr: [önlem, tedbir, ölçü, değerlendirmek]
-  - lemma: distance
-    pos: noun
-    in: s9
-    tr: uzaklık, mesafe
-    example: The distance between the two towns is forty kilometres.
-    pattern: the distance between A and B
-    synonymsEn: [space, gap, length, range]
-    synonymsTr: [ara, aralık, açıklık]
-    otherSensesTr: [uzak, soğukluk]
-  - lemma: until
-    pos: linker
-    in: s10
-    tr: -e kadar
-    example: We played in the garden until it got dark.
-    synonymsEn: [till, up to, before]
-    synonymsTr: [-e dek, -e değin, -inceye kadar]
-    otherSensesTr: [-medikçe, önce]
-  - lemma: indoors
-    pos: adverb
-    in: s13
-    tr: içeride, kapalı alanda
-    example: It was very cold, so the children played indoors.
-    synonymsEn: [inside, at home, under cover]
-    synonymsTr: [bina içinde, evde, içeriye, kapalı mekânda]
-    otherSensesTr: [içinde]
+  - { lemma: loud, in: s2 }
+  - { lemma: actually, in: s3 }
+  - { lemma: surface, in: s4 }
+  - { lemma: reach, in: s7 }
+  - { lemma: measure, in: s9 }
+  - { lemma: distance, in: s9 }
+  - { lemma: until, in: s10 }
+  - { lemma: indoors, in: s13 }
 questions:
   q1:
     ask: You see lightning and hear the thunder six seconds later. How far away was the lightning?

@@ -50,76 +50,14 @@ paragraphs:
       en: "{1 His country} {2 soon} {3 lost a war with Persia}, {4 but} {5 the winners} {6 continued to make his coins}."
       tr: "{1 Ülkesi} {2 çok geçmeden} {3 Perslerle yaptığı savaşı kaybetti}, {4 ama} {5 kazananlar} {6 onun paralarını basmayı sürdürdü}."
 keyWords:
-  - lemma: coin
-    pos: noun
-    in: s1
-    form: coins
-    tr: madenî para
-    example: Do you have a coin for the coffee machine?
-    synonymsEn: [change, piece, money]
-    synonymsTr: [sikke, bozuk para, metal para, demir para]
-    otherSensesTr: [sözcük türetmek, para basmak]
-  - lemma: offer
-    pos: verb
-    in: s2
-    tr: teklif etmek
-    example: They offered me a good price for my old car.
-    pattern: offer someone something
-    synonymsEn: [propose, give, present, bid]
-    synonymsTr: [önermek, sunmak, vermek]
-    otherSensesTr: [teklif, ikram etmek, indirim, sağlamak, uzatmak]
-  - lemma: century
-    pos: noun
-    in: s4
-    form: centuries
-    tr: yüzyıl
-    example: This mosque is five centuries old.
-    synonymsEn: [hundred years, age, era]
-    synonymsTr: [asır, yüz sene, çağ]
-  - lemma: equal
-    pos: adjective
-    in: s7
-    tr: eşit
-    example: Cut the apple into four equal parts.
-    pattern: equal to something
-    synonymsEn: [same, identical, even, equivalent]
-    synonymsTr: [aynı, denk, eş, özdeş]
-    otherSensesTr: [eşit olmak, akran, birbirinin aynısı, eş değer]
-  - lemma: trust
-    pos: verb
-    in: s9
-    form: trusted
-    tr: güvenmek
-    example: I trust my doctor because she always tells me the truth.
-    synonymsEn: [believe in, rely on, depend on, count on]
-    synonymsTr: [inanmak, itimat etmek, güven duymak, bel bağlamak]
-    otherSensesTr: [güven, vakıf]
-  - lemma: simply
-    pos: adverb
-    in: s9
-    tr: yalnızca, sadece
-    example: To open the door, simply press this button.
-    synonymsEn: [just, only, merely]
-    synonymsTr: [sırf, yalnız, basitçe, kolayca]
-    otherSensesTr: [sade biçimde, gerçekten, ancak, açıkça, tamamen, büsbütün]
-  - lemma: valuable
-    pos: adjective
-    in: s10
-    tr: değerli
-    example: Do not leave valuable things in your car.
-    synonymsEn: [precious, expensive, costly]
-    synonymsTr: [kıymetli, pahalı, paha biçilmez]
-    otherSensesTr: [yararlı, önemli, kullanışlı]
-  - lemma: solve
-    pos: verb
-    in: s12
-    form: solved
-    tr: çözmek
-    example: More buses will not solve the traffic problem.
-    pattern: solve a problem
-    synonymsEn: [fix, resolve, work out, deal with]
-    synonymsTr: [halletmek, gidermek, çözüm bulmak]
-    otherSensesTr: [açıklığa kavuşturmak]
+  - { lemma: coin, in: s1 }
+  - { lemma: offer, in: s2 }
+  - { lemma: century, in: s4 }
+  - { lemma: equal, in: s7 }
+  - { lemma: trust, in: s9 }
+  - { lemma: simply, in: s9 }
+  - { lemma: valuable, in: s10 }
+  - { lemma: solve, in: s12 }
 questions:
   q1:
     ask: How did the lion’s head make business faster?

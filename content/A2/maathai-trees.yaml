@@ -53,74 +53,14 @@ paragraphs:
       en: "{1 By then}, {2 the women of Kenya} {3 had about thirty million new trees}."
       tr: "{1 O tarihe gelindiğinde} {2 Kenyalı kadınların} {3 yaklaşık otuz milyon yeni ağacı vardı}."
 keyWords:
-  - lemma: stream
-    pos: noun
-    in: s1
-    tr: dere
-    example: We filled our bottles from a mountain stream.
-    synonymsEn: [brook, creek, small river]
-    synonymsTr: [çay, akarsu, ırmak]
-    otherSensesTr: [akış, akıntı, yayın]
-  - lemma: cut down
-    pos: phrasal verb
-    in: s3
-    form: cutting down
-    tr: kesmek, kesip devirmek
-    example: They cut down the old tree because it was dangerous.
-    synonymsEn: [chop down, fell, clear]
-    synonymsTr: [devirmek, yıkmak, kesip atmak]
-    otherSensesTr: [azaltmak, kısmak, azar azar budamak, azar azar eksiltmek]
-  - lemma: suggest
-    pos: verb
-    in: s5
-    form: suggested
-    tr: önermek
-    example: The waiter suggested the fish soup.
-    pattern: suggest + noun / doing something
-    synonymsEn: [propose, recommend, put forward, offer, advise]
-    synonymsTr: [teklif etmek, tavsiye etmek, öneride bulunmak, ileri sürmek]
-    otherSensesTr: [göstermek, ima etmek, düşündürmek, işaret etmek, öne sürmek, anlamına gelmek]
-  - lemma: seed
-    pos: noun
-    in: s7
-    form: seeds
-    tr: tohum
-    example: Put the tomato seeds in the soil in March.
-    synonymsEn: [grain, pip, kernel]
-    synonymsTr: [çekirdek, tane, tohumluk]
-    otherSensesTr: [kaynak, soy]
-  - lemma: local
-    pos: adjective
-    in: s7
-    tr: yerel
-    example: We buy our vegetables from local farmers.
-    synonymsEn: [nearby, regional, native, neighbourhood]
-    synonymsTr: [yöresel, mahallî, bölgesel, yakındaki]
-    otherSensesTr: [yerli, lokal]
-  - lemma: look after
-    pos: phrasal verb
-    in: s9
-    form: looked after
-    tr: bakmak, ilgilenmek
-    example: My neighbour looks after my cat when I am away.
-    synonymsEn: [take care of, care for, protect, tend]
-    synonymsTr: [göz kulak olmak, bakımını yapmak, korumak, gözetmek]
-    otherSensesTr: [uğraşmak, idare etmek]
-  - lemma: government
-    pos: noun
-    in: s10
-    tr: hükûmet
-    example: The government is building ten new hospitals.
-    synonymsEn: [administration, state, authorities]
-    synonymsTr: [yönetim, devlet, iktidar, idare]
-  - lemma: give up
-    pos: phrasal verb
-    in: s11
-    tr: vazgeçmek, pes etmek
-    example: The puzzle was so hard that I gave up.
-    synonymsEn: [quit, stop, stop trying, surrender, abandon]
-    synonymsTr: [bırakmak, yılmak, teslim olmak, caymak]
-    otherSensesTr: [terk etmek, feda etmek, bir kenara bırakmak, kesmek]
+  - { lemma: stream, in: s1 }
+  - { lemma: cut down, in: s3 }
+  - { lemma: suggest, in: s5 }
+  - { lemma: seed, in: s7 }
+  - { lemma: local, in: s7 }
+  - { lemma: look after, in: s9 }
+  - { lemma: government, in: s10 }
+  - { lemma: give up, in: s11 }
 questions:
   q1:
     ask: Why were the trees disappearing?

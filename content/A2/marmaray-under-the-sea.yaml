@@ -54,72 +54,14 @@ paragraphs:
       en: "{1 All this} {2 caused a long delay}, {3 and} {4 the line} {5 opened} {6 in 2013}, {7 four years late}."
       tr: "{1 Bütün bunlar} {2 uzun bir gecikmeye yol açtı} {3 ve} {4 hat} {6 2013’te}, {7 dört yıl geç} {5 açıldı}."
 keyWords:
-  - lemma: get on
-    pos: phrasal verb
-    in: s1
-    tr: binmek
-    example: We got on the bus in front of the hospital.
-    pattern: get on a bus / train / plane
-    synonymsEn: [board, catch, take, enter]
-    synonymsTr: [araca binmek, taşıta girmek, atlamak]
-    otherSensesTr: [iyi geçinmek, anlaşmak, ilerlemek, devam etmek, giymek, idare etmek, yaşlanmak]
-  - lemma: connect
-    pos: verb
-    in: s3
-    form: connects
-    tr: birbirine bağlamak
-    example: A new bridge connects the island to the city.
-    pattern: connect A to B
-    synonymsEn: [link, join, attach]
-    synonymsTr: [bağlamak, birleştirmek, bağlantı kurmak]
-    otherSensesTr: [bağlanmak, ilişkilendirmek, bir araya getirmek, iletişim kurmak, birleşmek]
-  - lemma: shore
-    pos: noun
-    in: s5
-    tr: kıyı
-    example: We swam back to the shore before sunset.
-    synonymsEn: [coast, beach, seaside, bank]
-    synonymsTr: [sahil, deniz kenarı, kumsal, kara]
-    otherSensesTr: [kenar]
-  - lemma: sink
-    pos: verb
-    in: s6
-    tr: batmak
-    example: A stone sinks in water, but wood does not.
-    synonymsEn: [go down, go under, drop, descend]
-    synonymsTr: [dibe inmek, suya gömülmek, dibe çökmek]
-    otherSensesTr: [lavabo, batırmak, azalmak, çökmek, düşmek, alçalmak, kazmak, gömmek]
-  - lemma: below
-    pos: preposition
-    in: s8
-    tr: altında
-    example: From the plane, we saw the lights of the city below us.
-    synonymsEn: [under, beneath, underneath]
-    synonymsTr: [aşağısında, altına, aşağıda]
-  - lemma: bend
-    pos: verb
-    in: s9
-    tr: bükülmek
-    example: Young trees bend in the wind.
-    synonymsEn: [flex, curve, twist, lean]
-    synonymsTr: [eğilmek, esnemek, kıvrılmak]
-    otherSensesTr: [bükmek, eğmek, viraj, saptırmak, yönünü değiştirmek, çarpıtmak, kıvırmak, kırmak, boyun eğmek]
-  - lemma: gently
-    pos: adverb
-    in: s12
-    tr: nazikçe, incitmeden
-    example: She gently put the sleeping baby in its bed.
-    synonymsEn: [softly, carefully, lightly]
-    synonymsTr: [usulca, hafifçe, yavaşça, özenle, dikkatle]
-    otherSensesTr: [kibarca, tatlılıkla, yavaş yavaş, yumuşakça]
-  - lemma: delay
-    pos: noun
-    in: s14
-    tr: gecikme
-    example: There was a two-hour delay at the airport.
-    synonymsEn: [wait, hold-up, lateness]
-    synonymsTr: [rötar, aksama, erteleme]
-    otherSensesTr: [geciktirmek, ertelemek]
+  - { lemma: get on, in: s1 }
+  - { lemma: connect, in: s3 }
+  - { lemma: shore, in: s5 }
+  - { lemma: sink, in: s6 }
+  - { lemma: below, in: s8 }
+  - { lemma: bend, in: s9 }
+  - { lemma: gently, in: s12 }
+  - { lemma: delay, in: s14 }
 questions:
   q1:
     ask: How did engineers make the middle part of the tunnel?

@@ -42,6 +42,7 @@ paragraphs:
     s9:
       en: "{1 She became an expert}, {2 and} {3 professors} {4 travelled a long way} {5 to ask her questions}."
       tr: "{1 Uzman oldu} {2 ve} {3 profesörler} {5 ona soru sormak için} {4 çok uzaklardan geldi}."
+      senses: [expert.n]
     s10:
       en: "{1 However}, {2 their society in London} {3 did not allow} {4 women} {5 to join}."
       tr: "{1 Ancak} {2 onların Londra’daki derneği} {4 kadınların} {5 katılmasına} {3 izin vermiyordu}."
@@ -54,76 +55,14 @@ paragraphs:
       en: "{1 Today} {2 you can see} {3 her sea animals} {4 in London’s Natural History Museum}, {5 with her name beside them}."
       tr: "{1 Bugün} {3 onun deniz hayvanlarını} {4 Londra’daki Doğa Tarihi Müzesi’nde}, {5 yanlarında adı yazılı olarak} {2 görebilirsiniz}."
 keyWords:
-  - lemma: cliff
-    pos: noun
-    in: s2
-    form: cliffs
-    tr: sarp kayalık, uçurum
-    example: Do not walk near the edge of the cliff.
-    synonymsEn: [rock face, crag, precipice]
-    synonymsTr: [falez, yar, yalıyar, kayalık]
-    otherSensesTr: [yamaç]
-  - lemma: search
-    pos: verb
-    in: s4
-    form: searched
-    tr: aramak, taramak
-    example: We searched the whole house for my passport.
-    pattern: search A for B
-    synonymsEn: [look for, look through, explore, hunt, examine]
-    synonymsTr: [araştırmak, arama yapmak, didik didik etmek]
-    otherSensesTr: [üstünü aramak, arama, didik didik aramak, incelemek]
-  - lemma: storm
-    pos: noun
-    in: s4
-    form: storms
-    tr: fırtına
-    example: The boats stayed in the harbour during the storm.
-    synonymsEn: [gale, tempest, thunderstorm]
-    synonymsTr: [bora, kasırga, tipi]
-    otherSensesTr: [baskın yapmak]
-  - lemma: strange
-    pos: adjective
-    in: s6
-    tr: tuhaf
-    example: The car is making a strange noise.
-    synonymsEn: [odd, unusual, weird, curious]
-    synonymsTr: [garip, acayip, alışılmadık, sıra dışı]
-    otherSensesTr: [yabancı, tanıdık olmayan, şaşırtıcı, olağanüstü]
-  - lemma: impossible
-    pos: adjective
-    in: s7
-    tr: imkânsız
-    example: It is impossible to sleep with all this noise.
-    synonymsEn: [not possible, unthinkable, unbelievable]
-    synonymsTr: [olanaksız, mümkün olmayan, olamaz]
-    otherSensesTr: [çekilmez]
-  - lemma: expert
-    pos: noun
-    in: s9
-    tr: uzman
-    example: My uncle is an expert on old carpets.
-    pattern: an expert on / in + subject
-    synonymsEn: [specialist, authority, master, professional]
-    synonymsTr: [usta, bilirkişi, otorite, eksper]
-    otherSensesTr: [bilgin]
-  - lemma: allow
-    pos: verb
-    in: s10
-    tr: izin vermek
-    example: The museum does not allow visitors to take photos.
-    pattern: allow someone to do something
-    synonymsEn: [let, permit, enable]
-    synonymsTr: [müsaade etmek, bırakmak, kabul etmek]
-    otherSensesTr: [olanak sağlamak, imkân tanımak, olanak tanımak, göz yummak, hoş görmek, sağlamak, ayırmak, tanımak, onaylamak]
-  - lemma: join
-    pos: verb
-    in: s10
-    tr: katılmak, üye olmak
-    example: I joined a swimming club last month.
-    synonymsEn: [enter, enrol, sign up, take part in, attend]
-    synonymsTr: [girmek, dâhil olmak, kaydolmak]
-    otherSensesTr: [birleştirmek, bağlamak, birleşmek, birbirine bağlamak, bir araya getirmek, bir noktada birleşmek, arasına karışmak]
+  - { lemma: cliff, in: s2 }
+  - { lemma: search, in: s4 }
+  - { lemma: storm, in: s4 }
+  - { lemma: strange, in: s6 }
+  - { lemma: impossible, in: s7 }
+  - { lemma: expert, in: s9 }
+  - { lemma: allow, in: s10 }
+  - { lemma: join, in: s10 }
 questions:
   q1:
     ask: Why was bad weather good for Mary’s work?

@@ -50,6 +50,7 @@ paragraphs:
       tr: "{1 İlk model} {3 aşağı yukarı} {2 bir insan kadar uzundu} {4 ve} {5 ağırlığı 300 kilodan fazlaydı}."
       structure: comparison
       note: "“as tall as” eşitlik bildirir: “… kadar uzun”. Önündeki “about” burada “hakkında” değil, “aşağı yukarı” demektir."
+      senses: [weigh.v]
     s14:
       en: "{1 It cost more} {2 than a new car}, {3 so} {4 the buyers} {5 were mostly restaurants and other businesses}."
       tr: "{2 Yeni bir arabadan} {1 daha pahalıydı}; {3 bu yüzden} {4 alıcılar} {5 çoğunlukla lokantalar ve başka işletmelerdi}."
@@ -57,76 +58,14 @@ paragraphs:
       en: "{1 Most families} {2 had to wait} {3 thirty years or more} {4 for a small, cheap one}."
       tr: "{1 Çoğu aile}, {4 küçük ve ucuz bir fırın için} {3 otuz yıl ya da daha fazla} {2 beklemek zorunda kaldı}."
 keyWords:
-  - lemma: engineer
-    pos: noun
-    in: s2
-    tr: mühendis
-    example: Two engineers checked the new bridge.
-    synonymsEn: [technician, designer, mechanic]
-    synonymsTr: [teknisyen, teknik uzman, tasarımcı]
-    otherSensesTr: [makinist, tasarlamak]
-  - lemma: pocket
-    pos: noun
-    in: s5
-    tr: cep
-    example: Your ticket is in my coat pocket.
-    synonymsEn: [pouch, compartment, bag]
-    synonymsTr: [kese, göz, bölme]
-    otherSensesTr: [cebe atmak, bütçe, boşluk, oyuk]
-  - lemma: melt
-    pos: verb
-    in: s5
-    form: melting
-    tr: erimek
-    example: The snow melted in the morning sun.
-    synonymsEn: [thaw, soften, dissolve]
-    synonymsTr: [çözülmek, sıvılaşmak, yumuşamak]
-    otherSensesTr: [eritmek, buzu çözülmek, çözmek, yavaşça kaybolmak, dağılıp gitmek]
-  - lemma: curious
-    pos: adjective
-    in: s6
-    tr: meraklı
-    example: Curious children ask a lot of questions.
-    pattern: curious about something
-    synonymsEn: [interested, inquisitive, eager to know]
-    synonymsTr: [ilgili, öğrenmeye hevesli, merak eden]
-    otherSensesTr: [tuhaf, garip, ilginç, alışılmadık]
-  - lemma: find out
-    pos: phrasal verb
-    in: s6
-    tr: öğrenmek
-    example: I will call the station and find out when the train leaves.
-    pattern: find out why / when / that …
-    synonymsEn: [discover, learn, realise, work out]
-    synonymsTr: [keşfetmek, anlamak, ortaya çıkarmak, bulmak]
-    otherSensesTr: [araştırmak, düşünüp bulmak]
-  - lemma: explode
-    pos: verb
-    in: s8
-    form: exploded
-    tr: patlamak
-    example: A gas bottle can explode in a fire.
-    synonymsEn: [blow up, burst, go off]
-    synonymsTr: [infilak etmek, havaya uçmak, parçalanmak]
-    otherSensesTr: [patlatmak, hızla artmak, çürütmek, asılsızlığını göstermek, fırlamak, hızla yükselmek, hızla çoğalmak]
-  - lemma: weigh
-    pos: verb
-    in: s13
-    form: weighed
-    tr: ağırlığında olmak
-    example: My suitcase weighs twenty kilos.
-    pattern: weigh + amount
-    synonymsEn: [have a weight of, measure, come to]
-    synonymsTr: [gelmek, çekmek, ağırlığı olmak]
-    otherSensesTr: [tartmak, değerlendirmek, ölçmek, ağır basmak, karşılaştırmak]
-  - lemma: mostly
-    pos: adverb
-    in: s14
-    tr: çoğunlukla
-    example: The people in this building are mostly students.
-    synonymsEn: [mainly, largely, usually, generally]
-    synonymsTr: [genellikle, daha çok, büyük ölçüde, ağırlıklı olarak, çoğu zaman]
-    otherSensesTr: [ezici bir çoğunlukla, sıklıkla, sık sık, geniş ölçüde, özellikle, neredeyse tümüyle, ezici çoğunlukla]
+  - { lemma: engineer, in: s2 }
+  - { lemma: pocket, in: s5 }
+  - { lemma: melt, in: s5 }
+  - { lemma: curious, in: s6 }
+  - { lemma: find out, in: s6 }
+  - { lemma: explode, in: s8 }
+  - { lemma: weigh, in: s13 }
+  - { lemma: mostly, in: s14 }
 questions:
   q1:
     ask: Why did Spencer put corn near the machine?

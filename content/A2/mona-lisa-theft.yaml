@@ -34,6 +34,7 @@ paragraphs:
     s8:
       en: "{1 Her smile} {2 appeared} {3 on postcards and in advertisements}."
       tr: "{1 Gülümsemesi} {3 kartpostallarda ve reklamlarda} {2 boy gösterdi}."
+      senses: [appear.v]
     s9:
       en: "{1 Crowds} {2 came to the museum} {3 just to look at} {4 the empty space on the wall}."
       tr: "{1 Kalabalıklar} {3 sırf} {4 duvardaki boş yere} {3 bakmak için} {2 müzeye geldi}."
@@ -56,75 +57,14 @@ paragraphs:
       en: "{1 The Mona Lisa} {2 went home} {3 as a star}, {4 and} {5 today} {6 she smiles} {7 from behind thick glass}."
       tr: "{1 Mona Lisa} {3 bir yıldız olarak} {2 evine döndü} {4 ve} {5 bugün} {7 kalın bir camın ardından} {6 gülümsüyor}."
 keyWords:
-  - lemma: steal
-    pos: verb
-    in: s2
-    form: stole
-    tr: çalmak
-    example: Someone stole my wallet on the train.
-    pattern: steal A from B
-    synonymsEn: [take, rob, pinch]
-    synonymsTr: [aşırmak, hırsızlık yapmak, yürütmek]
-  - lemma: at first
-    pos: adverb
-    in: s4
-    form: At first
-    tr: başlangıçta, ilk başta
-    example: At first I did not like the city, but now I love it.
-    synonymsEn: [initially, in the beginning, to begin with, originally]
-    synonymsTr: [önceleri, başta, ilk önce, ilkin]
-    otherSensesTr: [ilk bakışta]
-  - lemma: realise
-    pos: verb
-    in: s6
-    form: realised
-    tr: fark etmek
-    example: On the bus, I realised that my keys were at home.
-    pattern: realise that …
-    synonymsEn: [notice, understand, recognise, find out, discover]
-    synonymsTr: [farkına varmak, anlamak, kavramak, ayırdına varmak, idrak etmek]
-    otherSensesTr: [gerçekleştirmek, elde etmek, paraya çevirmek, belli bir fiyata alıcı bulmak]
-  - lemma: suddenly
-    pos: adverb
-    in: s7
-    form: Suddenly
-    tr: birdenbire
-    example: Suddenly, all the lights went out.
-    synonymsEn: [all at once, unexpectedly, abruptly]
-    synonymsTr: [aniden, ansızın, birden, bir anda]
-  - lemma: appear
-    pos: verb
-    in: s8
-    form: appeared
-    tr: görünmek, belirmek
-    example: A message appeared on the screen.
-    synonymsEn: [show up, come out, emerge, turn up]
-    synonymsTr: [belirmek, ortaya çıkmak, gözükmek, yer almak]
-    otherSensesTr: [gibi görünmek, benzemek, yayımlanmak, gibi gelmek, sahne almak, yüzeye çıkmak, çıkmak, meydana gelmek, gelmek, boy göstermek]
-  - lemma: crowd
-    pos: noun
-    in: s9
-    form: Crowds
-    tr: kalabalık
-    example: A large crowd waited outside the stadium.
-    synonymsEn: [mass, group, throng]
-    synonymsTr: [topluluk, kitle, insan yığını]
-    otherSensesTr: [seyirci, doluşmak]
-  - lemma: thief
-    pos: noun
-    in: s11
-    tr: hırsız
-    example: The thief got in through the kitchen window.
-    synonymsEn: [robber, burglar, pickpocket]
-    synonymsTr: [soyguncu, yankesici, haydut]
-  - lemma: thick
-    pos: adjective
-    in: s15
-    tr: kalın
-    example: The castle has thick stone walls.
-    synonymsEn: [heavy, solid, dense, wide]
-    synonymsTr: [kalınca, enli, tok]
-    otherSensesTr: [yoğun, koyu, sık, gür, dolu, ağır, kalabalık, belirgin, kalın kafalı]
+  - { lemma: steal, in: s2 }
+  - { lemma: at first, in: s4 }
+  - { lemma: realise, in: s6 }
+  - { lemma: suddenly, in: s7 }
+  - { lemma: appear, in: s8 }
+  - { lemma: crowd, in: s9 }
+  - { lemma: thief, in: s11 }
+  - { lemma: thick, in: s15 }
 questions:
   q1:
     ask: Why were the guards not worried at first?
@@ -157,7 +97,7 @@ questions:
     evidence: s13
     why: Tabloyu satmak istediği adam polise haber verdi. Polis her yeri aramıştı ama hırsızı bu aramalarla bulmadı.
   g1:
-    gap: ____ the job was hard, but after a few weeks it became easy.
+    gap: "____ the job was hard, but after a few weeks it became easy."
     options: [Next year, At once, At first, From now on]
     answer: C
     why: “At first” sonradan değişen bir durumun başlangıcını anlatır. “At once” ona benzer ama “hemen” demektir.

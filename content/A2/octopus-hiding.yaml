@@ -59,74 +59,14 @@ paragraphs:
       en: "{1 When danger comes}, {2 they climb inside} {3 and} {4 close the door}."
       tr: "{1 Tehlike belirince} {2 içeri girer} {3 ve} {4 kapıyı kapatırlar}."
 keyWords:
-  - lemma: bone
-    pos: noun
-    in: s3
-    form: bones
-    tr: kemik
-    example: There are twenty-seven bones in your hand.
-    synonymsEn: [skeleton, rib, frame]
-    synonymsTr: [iskelet, kemik dokusu, kaburga]
-    otherSensesTr: [kılçık]
-  - lemma: skin
-    pos: noun
-    in: s4
-    tr: deri
-    example: A frog has thin, wet skin.
-    synonymsEn: [hide, covering, surface]
-    synonymsTr: [cilt, ten, post]
-    otherSensesTr: [kabuk, derisini yüzmek, tabaka]
-  - lemma: however
-    pos: linker
-    in: s4
-    tr: ancak, bununla birlikte
-    example: The hotel was cheap. The food, however, was expensive.
-    synonymsEn: [but, yet, nevertheless, though, still]
-    synonymsTr: [ama, fakat, yine de, oysa, ne var ki]
-    otherSensesTr: [ne kadar olursa olsun, her nasılsa, öte yandan, buna karşılık, buna rağmen]
-  - lemma: rough
-    pos: adjective
-    in: s7
-    tr: pürüzlü
-    example: The old wall felt rough under my hand.
-    synonymsEn: [uneven, bumpy, coarse]
-    synonymsTr: [pütürlü, engebeli, girintili çıkıntılı]
-    otherSensesTr: [kaba, sert, dalgalı, yaklaşık, zorlu, zor, çetin, üstünkörü, ham, işlenmemiş, derme çatma, kesin olmayan, şiddetli, düzensiz, ağır, özensiz, hasta]
-  - lemma: look like
-    pos: phrasal verb
-    in: s7
-    form: looks like
-    tr: benzemek
-    example: That cloud looks like a horse.
-    pattern: look like + noun
-    synonymsEn: [resemble, take after, seem, appear]
-    synonymsTr: [andırmak, gibi görünmek, gibi durmak]
-  - lemma: escape
-    pos: verb
-    in: s10
-    form: escapes
-    tr: kaçmak
-    example: A monkey escaped from the zoo last night.
-    pattern: escape from somewhere
-    synonymsEn: [get away, run away, flee]
-    synonymsTr: [kurtulmak, kaçıp kurtulmak, firar etmek, sıvışmak]
-    otherSensesTr: [kaçış, sızmak, atlatmak, kaçınmak]
-  - lemma: narrow
-    pos: adjective
-    in: s11
-    tr: dar
-    example: We could not get the sofa up the narrow stairs.
-    synonymsEn: [tight, thin, slim]
-    synonymsTr: [ensiz, ince, daracık]
-    otherSensesTr: [sınırlı, daraltmak, kıl payı, kısıtlı, sıkı, dar görüşlü]
-  - lemma: follow
-    pos: verb
-    in: s11
-    tr: peşinden gelmek, takip etmek
-    example: A little dog followed me all the way home.
-    synonymsEn: [go after, come after, chase, pursue]
-    synonymsTr: [izlemek, ardından gitmek, kovalamak, peşine düşmek]
-    otherSensesTr: [uymak, anlamak, peşinden koşmak, itaat etmek, örnek almak]
+  - { lemma: bone, in: s3 }
+  - { lemma: skin, in: s4 }
+  - { lemma: however, in: s4 }
+  - { lemma: rough, in: s7 }
+  - { lemma: look like, in: s7 }
+  - { lemma: escape, in: s10 }
+  - { lemma: narrow, in: s11 }
+  - { lemma: follow, in: s11 }
 questions:
   q1:
     ask: What happens when an octopus changes colour?

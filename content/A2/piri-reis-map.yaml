@@ -54,73 +54,14 @@ paragraphs:
       en: "{1 The missing part} {2 probably} {3 showed} {4 Asia} {5 and} {6 the rest of Africa and Europe}."
       tr: "{1 Eksik parça} {2 muhtemelen} {4 Asya’yı} {5 ve} {6 Afrika ile Avrupa’nın geri kalanını} {3 gösteriyordu}."
 keyWords:
-  - lemma: among
-    pos: preposition
-    in: s2
-    form: Among
-    tr: arasında
-    example: I found your letter among my books.
-    pattern: among + plural noun
-    synonymsEn: [amongst, between, in the middle of]
-    synonymsTr: [içinde, ortasında, aralarında]
-    otherSensesTr: [içinden, dâhil]
-  - lemma: coast
-    pos: noun
-    in: s3
-    tr: kıyı
-    example: Sinop is on the north coast of the country.
-    synonymsEn: [shore, seaside, coastline, beach]
-    synonymsTr: [sahil, deniz kenarı, kıyı şeridi]
-  - lemma: complete
-    pos: verb
-    in: s5
-    form: completed
-    tr: tamamlamak
-    example: They completed the bridge in three years.
-    synonymsEn: [finish, end, finalise]
-    synonymsTr: [bitirmek, sonuçlandırmak, sona erdirmek]
-    otherSensesTr: [tam, eksiksiz, doldurmak, yerine getirmek]
-  - lemma: distant
-    pos: adjective
-    in: s7
-    tr: uzak
-    example: She dreams of travelling to distant countries.
-    synonymsEn: [far, faraway, remote]
-    synonymsTr: [ırak, uzaktaki, ücra]
-    otherSensesTr: [mesafeli, soğuk, belli belirsiz]
-  - lemma: method
-    pos: noun
-    in: s8
-    tr: yöntem
-    example: What is the best method of learning new words?
-    pattern: a method of doing something
-    synonymsEn: [way, technique, system, approach]
-    synonymsTr: [metot, yol, usul, teknik]
-  - lemma: compare
-    pos: verb
-    in: s9
-    form: compared
-    tr: karşılaştırmak
-    example: Compare the prices before you buy a phone.
-    pattern: compare A with B
-    synonymsEn: [contrast, check against, weigh up]
-    synonymsTr: [kıyaslamak, mukayese etmek, kıyas etmek]
-    otherSensesTr: [benzetmek, bir tutmak, benzemek]
-  - lemma: missing
-    pos: adjective
-    in: s14
-    tr: eksik, kayıp
-    example: Two pages of this book are missing.
-    synonymsEn: [lost, absent, gone]
-    synonymsTr: [yitik, noksan, kaybolmuş, ortada olmayan]
-    otherSensesTr: [gelmemiş, hazır bulunmayan, yoksun]
-  - lemma: probably
-    pos: adverb
-    in: s14
-    tr: muhtemelen
-    example: The sky is dark, so it will probably rain.
-    synonymsEn: [most likely, perhaps, maybe, presumably]
-    synonymsTr: [büyük olasılıkla, herhâlde, galiba, belki]
+  - { lemma: among, in: s2 }
+  - { lemma: coast, in: s3 }
+  - { lemma: complete, in: s5 }
+  - { lemma: distant, in: s7 }
+  - { lemma: method, in: s8 }
+  - { lemma: compare, in: s9 }
+  - { lemma: missing, in: s14 }
+  - { lemma: probably, in: s14 }
 questions:
   q1:
     ask: How did Piri Reis learn about the coast of South America?

@@ -33,6 +33,7 @@ paragraphs:
       tr: "{1 Çoğu insan}, {3 yollar hâlâ açıkken} {2 kentten ayrıldı}."
       structure: time-clause
       note: "“while” aynı anda süren bir durumu verir ve çoğu zaman “-ken” ekiyle çevrilir: “yollar açıkken”. Türkçede bu bölüm fiilden önce gelir."
+      senses: [while.link]
     s9:
       en: "{1 Others} {2 felt safer} {3 at home} {4 and} {5 decided to wait}."
       tr: "{1 Diğerleri} {3 evde} {2 kendini daha güvende hissetti} {4 ve} {5 beklemeye karar verdi}."
@@ -57,73 +58,14 @@ paragraphs:
       en: "{1 Inside}, {2 there were} {3 about eighty round, black loaves}."
       tr: "{1 İçinde} {3 seksen kadar yuvarlak, kara somun} {2 vardı}."
 keyWords:
-  - lemma: earthquake
-    pos: noun
-    in: s4
-    form: earthquakes
-    tr: deprem
-    example: The earthquake damaged many old buildings.
-    synonymsEn: [quake, tremor, shock]
-    synonymsTr: [yer sarsıntısı, zelzele, sarsıntı]
-  - lemma: ignore
-    pos: verb
-    in: s4
-    form: ignored
-    tr: önemsememek
-    example: He ignored his doctor’s advice and went back to work.
-    synonymsEn: [disregard, overlook, pay no attention to, dismiss]
-    synonymsTr: [aldırmamak, görmezden gelmek, göz ardı etmek, umursamamak, yok saymak]
-    otherSensesTr: [dikkate almamak, ciddiye almamak, göz yummak]
-  - lemma: huge
-    pos: adjective
-    in: s5
-    tr: dev, kocaman
-    example: They live in a huge house with twelve bedrooms.
-    synonymsEn: [enormous, giant, massive, immense, vast]
-    synonymsTr: [devasa, çok büyük, muazzam, koskoca]
-  - lemma: while
-    pos: linker
-    in: s8
-    tr: -ken, -diği sırada
-    example: Someone called while you were in the shower.
-    synonymsEn: [when, as, during, as long as]
-    synonymsTr: [iken, sırasında, esnasında, -diği sürece]
-    otherSensesTr: [oysa, -e rağmen, süre, -dığı sürece, -se de, -mesine rağmen, olsa da, her ne kadar … olsa da, buna karşılık, bu sırada]
-  - lemma: weight
-    pos: noun
-    in: s10
-    tr: ağırlık
-    example: The shelf broke under the weight of the books.
-    synonymsEn: [heaviness, load, mass]
-    synonymsTr: [yük, kilo, kütle]
-    otherSensesTr: [önem, etki, nüfuz, külfet]
-  - lemma: survive
-    pos: verb
-    in: s12
-    form: survived
-    tr: hayatta kalmak
-    example: The car fell into the river, but the driver survived.
-    synonymsEn: [stay alive, live, escape, last]
-    synonymsTr: [sağ kalmak, kurtulmak, sağ çıkmak, yaşamak]
-    otherSensesTr: [günümüze ulaşmak, atlatmak, dayanmak, kalmak, kalıcı olmak, varlığını sürdürmek]
-  - lemma: bury
-    pos: verb
-    in: s13
-    form: buried
-    tr: gömmek
-    example: The dog buried a bone in the garden.
-    synonymsEn: [cover, hide, put underground]
-    synonymsTr: [örtmek, toprak altında bırakmak, üstünü kapatmak]
-    otherSensesTr: [defnetmek, toprağa vermek, saklamak, gizlemek, kaplamak]
-  - lemma: discover
-    pos: verb
-    in: s14
-    form: discovered
-    tr: keşfetmek
-    example: Two children discovered a cave near the village.
-    synonymsEn: [find, uncover, come across, find out]
-    synonymsTr: [bulmak, ortaya çıkarmak, gün yüzüne çıkarmak]
-    otherSensesTr: [öğrenmek, fark etmek, saptamak, anlamak, bulup çıkarmak, tespit etmek]
+  - { lemma: earthquake, in: s4 }
+  - { lemma: ignore, in: s4 }
+  - { lemma: huge, in: s5 }
+  - { lemma: while, in: s8 }
+  - { lemma: weight, in: s10 }
+  - { lemma: survive, in: s12 }
+  - { lemma: bury, in: s13 }
+  - { lemma: discover, in: s14 }
 questions:
   q1:
     ask: Why were people not worried about the earthquakes?

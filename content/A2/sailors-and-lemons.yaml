@@ -60,73 +60,14 @@ paragraphs:
       en: "{1 That is why} {2 the rats on those ships} {3 never needed} {4 a lemon}."
       tr: "{1 İşte bu yüzden} {2 o gemilerdeki sıçanlar} {4 limona} {3 hiç ihtiyaç duymadı}."
 keyWords:
-  - lemma: voyage
-    pos: noun
-    in: s1
-    tr: deniz yolculuğu
-    example: The voyage from Lisbon to Brazil took six weeks.
-    synonymsEn: [journey, trip, crossing, cruise]
-    synonymsTr: [yolculuk, sefer, seyahat]
-    otherSensesTr: [keşif gezisi]
-  - lemma: sailor
-    pos: noun
-    in: s2
-    form: sailors
-    tr: denizci
-    example: The sailors cleaned the ship every morning.
-    synonymsEn: [seaman, mariner, crew member]
-    synonymsTr: [gemici, tayfa, bahriyeli]
-    otherSensesTr: [yelkenci]
-  - lemma: weak
-    pos: adjective
-    in: s3
-    tr: güçsüz
-    example: I felt weak for a week after the flu.
-    synonymsEn: [feeble, frail, tired]
-    synonymsTr: [zayıf, hâlsiz, dermansız, bitkin]
-    otherSensesTr: [açık, hafif, yetersiz, bünyesi zayıf, çürük, dayanaksız, kırılgan, etkisiz, soluk, savunmasız, belli belirsiz, gevşek, dayanıksız]
-  - lemma: divide
-    pos: verb
-    in: s7
-    form: divided
-    tr: ayırmak, bölmek
-    example: The teacher divided the class into four groups.
-    pattern: divide A into B
-    synonymsEn: [split, separate, break up, share, cut]
-    synonymsTr: [bölüştürmek, gruplamak, parçalara ayırmak]
-    otherSensesTr: [paylaştırmak, ayrım, paylaşmak, dağıtmak, ayrılmak, bölünmek, ayrıştırmak, ayrışmak]
-  - lemma: such as
-    pos: preposition
-    in: s8
-    tr: gibi
-    example: I like winter sports, such as skiing.
-    pattern: such as + noun
-    synonymsEn: [like, for example, for instance, including]
-    synonymsTr: [örneğin, mesela, benzeri]
-  - lemma: unfortunately
-    pos: adverb
-    in: s11
-    form: Unfortunately
-    tr: ne yazık ki
-    example: Unfortunately, we missed the last bus.
-    synonymsEn: [sadly, unluckily, regrettably]
-    synonymsTr: [maalesef, yazık ki, şanssızlık eseri]
-  - lemma: regularly
-    pos: adverb
-    in: s12
-    tr: düzenli olarak
-    example: You should see your dentist regularly.
-    synonymsEn: [routinely, often, frequently]
-    synonymsTr: [düzenli aralıklarla, sık sık, sürekli, muntazaman]
-    otherSensesTr: [sıklıkla, istikrarlı biçimde, her zaman]
-  - lemma: contain
-    pos: verb
-    in: s13
-    tr: içermek
-    example: This drink contains a lot of sugar.
-    synonymsEn: [include, hold, have]
-    synonymsTr: [barındırmak, ihtiva etmek, kapsamak, bulundurmak]
-    otherSensesTr: [kontrol altına almak, zapt etmek, dizginlemek, sınırlı tutmak, tutmak, bastırmak, önünü almak, kısıtlamak, engellemek, almak, kontrol etmek]
+  - { lemma: voyage, in: s1 }
+  - { lemma: sailor, in: s2 }
+  - { lemma: weak, in: s3 }
+  - { lemma: divide, in: s7 }
+  - { lemma: such as, in: s8 }
+  - { lemma: unfortunately, in: s11 }
+  - { lemma: regularly, in: s12 }
+  - { lemma: contain, in: s13 }
 questions:
   q1:
     ask: How were Lind’s six pairs different?

@@ -15,6 +15,7 @@ paragraphs:
     s3:
       en: "{1 In the past}, {2 they received} {3 their lessons} {4 by post} {5 and} {6 studied alone}."
       tr: "{1 Eskiden} {3 derslerini} {4 postayla} {2 alır} {5 ve} {6 tek başlarına çalışırlardı}."
+      senses: [alone.adv]
     s4:
       en: "{1 They sometimes waited} {2 for weeks} {3 for a teacher’s answer}."
       tr: "{3 Öğretmenin yanıtını} {1 bazen} {2 haftalarca} {1 beklerlerdi}."
@@ -50,76 +51,14 @@ paragraphs:
       en: "{5 There}, {1 the youngest pupils} {2 may play} {3 their first football game} {4 with enough players for two teams}."
       tr: "{1 En küçük öğrenciler}, {4 iki takıma yetecek kadar oyuncunun bulunduğu} {3 ilk futbol maçlarını} {2 belki de} {5 orada} {2 oynar}."
 keyWords:
-  - lemma: far from
-    pos: preposition
-    in: s1
-    tr: -den uzak, uzağında
-    example: Our hotel was not far from the sea.
-    synonymsEn: [a long way from, distant from, away from]
-    synonymsTr: [uzak, uzağa, ötesinde]
-    otherSensesTr: [hiç de değil, şöyle dursun, -in aksine, uzakta]
-  - lemma: attend
-    pos: verb
-    in: s2
-    tr: katılmak, hazır bulunmak
-    example: She attends an English course on Saturdays.
-    synonymsEn: [go to, take part in, join, be present at]
-    synonymsTr: [gitmek, hazır bulunmak, iştirak etmek]
-    otherSensesTr: [ilgilenmek, bakmak, dikkat etmek, devam etmek, eşlik etmek]
-  - lemma: receive
-    pos: verb
-    in: s3
-    form: received
-    tr: almak
-    example: I received a letter from the bank this morning.
-    pattern: receive A from B
-    synonymsEn: [get, obtain, accept, collect, take]
-    synonymsTr: [teslim almak, eline geçmek, edinmek]
-    otherSensesTr: [kabul etmek, ağırlamak, karşılamak, elde etmek, kazanmak]
-  - lemma: alone
-    pos: adverb
-    in: s3
-    tr: tek başına
-    example: My grandmother lives alone in a small flat.
-    synonymsEn: [by yourself, on your own, individually, unaided]
-    synonymsTr: [yalnız, kendi başına, yalnız başına]
-    otherSensesTr: [sadece, yalnızca, yardımsız, bağımsız olarak, ancak]
-  - lemma: communicate
-    pos: verb
-    in: s5
-    tr: iletişim kurmak
-    example: We communicate with our customers by email.
-    pattern: communicate with someone
-    synonymsEn: [talk, speak, keep in touch, connect]
-    synonymsTr: [haberleşmek, görüşmek, konuşmak, anlaşmak]
-    otherSensesTr: [iletmek, aktarmak, ifade etmek, haber vermek, bildirmek, anlatmak, nakletmek, paylaşmak, bulaştırmak]
-  - lemma: pupil
-    pos: noun
-    in: s8
-    form: pupils
-    tr: öğrenci
-    example: There are twenty pupils in my daughter’s class.
-    synonymsEn: [student, schoolchild, learner]
-    synonymsTr: [talebe, okul çocuğu, çırak]
-    otherSensesTr: [göz bebeği]
-  - lemma: replace
-    pos: verb
-    in: s9
-    form: replaced
-    tr: yerini almak
-    example: Cars replaced horses on city streets.
-    synonymsEn: [take the place of, take over from, succeed, substitute, change]
-    synonymsTr: [yerine geçmek, yerini doldurmak, yerini tutmak]
-    otherSensesTr: [değiştirmek, yenilemek, yerine koymak, yerinden etmek]
-  - lemma: at least
-    pos: adverb
-    in: s11
-    form: At least
-    tr: en az
-    example: Try to sleep for at least seven hours.
-    synonymsEn: [no less than, a minimum of, no fewer than]
-    synonymsTr: [en azından, asgari, en aşağı]
-    otherSensesTr: [hiç olmazsa, bari]
+  - { lemma: far from, in: s1 }
+  - { lemma: attend, in: s2 }
+  - { lemma: receive, in: s3 }
+  - { lemma: alone, in: s3 }
+  - { lemma: communicate, in: s5 }
+  - { lemma: pupil, in: s8 }
+  - { lemma: replace, in: s9 }
+  - { lemma: at least, in: s11 }
 questions:
   q1:
     ask: Why was the radio a good choice for the new school?

@@ -13,6 +13,7 @@ paragraphs:
     s2:
       en: "{1 Today} {2 these clothes} {3 are popular} {4 with students, doctors and even film stars}."
       tr: "{1 Bugün} {2 bu giysiler} {4 öğrenciler, doktorlar, hatta film yıldızları arasında} {3 rağbet görüyor}."
+      senses: [popular.adj]
   - s3:
       en: "{1 Price} {2 is still the main reason}."
       tr: "{1 Fiyat} {2 hâlâ başlıca nedendir}."
@@ -47,6 +48,7 @@ paragraphs:
     s12:
       en: "{1 You cannot try on} {2 a jacket} {3 in a photo}, {4 and} {5 the seller} {6 may not take it back}."
       tr: "{3 Fotoğraftaki} {2 bir ceketi} {1 deneyemezsiniz}, {4 üstelik} {5 satıcı} {6 onu geri almayabilir}."
+      senses: [try_on.pv]
     s13:
       en: "{1 Low prices} {2 also} {3 make it easy} {4 to buy too much}."
       tr: "{1 Düşük fiyatlar} {4 gereğinden fazla alışveriş yapmayı} {2 da} {3 kolaylaştırıyor}."
@@ -54,71 +56,14 @@ paragraphs:
       en: "{1 Some people} {2 go online} {3 to sell one old shirt}, {4 but} {5 they buy three more} {6 the same evening}."
       tr: "{1 Kimileri} {3 tek bir eski gömleği satmak için} {2 internete giriyor} {4 ama} {6 aynı akşam} {5 üç tane daha alıyor}."
 keyWords:
-  - lemma: popular
-    pos: adjective
-    in: s2
-    tr: sevilen, rağbet gören
-    example: This café is popular with young families.
-    pattern: popular with + people
-    synonymsEn: [well liked, fashionable, favourite, common]
-    synonymsTr: [popüler, gözde, tutulan, beğenilen, revaçta]
-    otherSensesTr: [yaygın, halka ait, ünlü, çok arzulanan]
-  - lemma: condition
-    pos: noun
-    in: s4
-    tr: durum
-    example: The car is ten years old, but it is in excellent condition.
-    pattern: in good / bad condition
-    synonymsEn: [state, shape, quality]
-    synonymsTr: [hâl, vaziyet, kondisyon]
-    otherSensesTr: [koşul, şart, hastalık, rahatsızlık, ortam]
-  - lemma: simple
-    pos: adjective
-    in: s5
-    tr: kolay, basit
-    example: The rules of the game are very simple.
-    synonymsEn: [easy, straightforward, basic, plain]
-    synonymsTr: [zahmetsiz, anlaşılır, yalın]
-    otherSensesTr: [sade, gösterişsiz, sıradan, mütevazı, düz, ilkel, safdil, saf]
-  - lemma: no longer
-    pos: adverb
-    in: s6
-    tr: artık değil
-    example: She no longer works at the bank.
-    synonymsEn: [not any more, no more, not any longer]
-    synonymsTr: [artık, bundan böyle, bir daha]
-  - lemma: fashion
-    pos: noun
-    in: s8
-    form: Fashion
-    tr: moda
-    example: Long skirts are in fashion again this year.
-    synonymsEn: [style, trend, vogue]
-    synonymsTr: [akım, trend, giyim tarzı]
-    otherSensesTr: [biçim, tarz, şekil, yöntem]
-  - lemma: throw away
-    pos: phrasal verb
-    in: s8
-    tr: çöpe atmak
-    example: Do not throw away that box; I need it.
-    synonymsEn: [throw out, get rid of, discard, dispose of]
-    synonymsTr: [atmak, elden çıkarmak, kurtulmak]
-    otherSensesTr: [boşa harcamak, heba etmek, bertaraf etmek, başından atmak]
-  - lemma: reduce
-    pos: verb
-    in: s10
-    tr: azaltmak
-    example: Walking every day can reduce stress.
-    synonymsEn: [cut, cut down, lower, decrease, lessen]
-    synonymsTr: [düşürmek, indirmek, eksiltmek, kısmak]
-    otherSensesTr: [küçültmek, indirgemek, hafifletmek, kısaltmak, azalmak, zayıflatmak, daha alt bir konuma indirmek]
-  - lemma: try on
-    pos: phrasal verb
-    in: s12
-    tr: giyip denemek
-    example: Can I try on these shoes in a bigger size?
-    synonymsEn: [put on, test, try]
-    synonymsTr: [denemek, prova etmek, üzerinde denemek, giymek]
+  - { lemma: popular, in: s2 }
+  - { lemma: condition, in: s4 }
+  - { lemma: simple, in: s5 }
+  - { lemma: no longer, in: s6 }
+  - { lemma: fashion, in: s8 }
+  - { lemma: throw away, in: s8 }
+  - { lemma: reduce, in: s10 }
+  - { lemma: try on, in: s12 }
 questions:
   q1:
     ask: According to the text, what is the biggest reason for buying used clothes today?

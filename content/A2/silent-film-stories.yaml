@@ -34,6 +34,7 @@ paragraphs:
     s8:
       en: "{1 And the cinema itself} {2 was not quiet}, {3 because} {4 musicians} {5 performed} {6 during the film}."
       tr: "{1 Üstelik sinema salonunun kendisi} {2 sessiz değildi}, {3 çünkü} {6 film boyunca} {4 müzisyenler} {5 çalardı}."
+      senses: [perform.v]
     s9:
       en: "{1 They played} {2 fast} {3 for danger} {4 and} {5 slowly} {6 for a sad goodbye}."
       tr: "{3 Tehlike anında} {2 hızlı}, {6 hüzünlü bir vedada} {4 ise} {5 yavaş} {1 çalarlardı}."
@@ -55,73 +56,14 @@ paragraphs:
       en: "{1 Chaplin} {2 was from London}, {3 but} {4 he did not make} {5 a real talking film} {6 until 1940}."
       tr: "{1 Chaplin} {2 Londralıydı} {3 ama} {6 1940’a kadar} {5 gerçek anlamda sesli bir film} {4 çekmedi}."
 keyWords:
-  - lemma: silent
-    pos: adjective
-    in: s1
-    tr: sessiz
-    example: The house was dark and silent when we got home.
-    synonymsEn: [quiet, soundless, noiseless]
-    synonymsTr: [sesi olmayan, sözsüz, sakin]
-    otherSensesTr: [suskun, okunmayan, ketum, belirti vermeyen, gizli, örtük, sinsi]
-  - lemma: actor
-    pos: noun
-    in: s2
-    tr: oyuncu
-    example: The same actor plays both brothers in the film.
-    synonymsEn: [performer, actress, player, star]
-    synonymsTr: [aktör, artist, sanatçı]
-    otherSensesTr: [taraf, fail]
-  - lemma: instead
-    pos: adverb
-    in: s3
-    form: Instead
-    tr: bunun yerine
-    example: There was no coffee, so I had tea instead.
-    synonymsEn: [alternatively, rather, instead of, in its place]
-    synonymsTr: [onun yerine, yerine, buna karşılık]
-  - lemma: express
-    pos: verb
-    in: s3
-    form: expressed
-    tr: ifade etmek
-    example: It is hard to express your ideas in a new language.
-    synonymsEn: [show, communicate, convey, describe]
-    synonymsTr: [anlatmak, dile getirmek, göstermek, dışa vurmak, belirtmek]
-    otherSensesTr: [hızlı, ekspres, açıkça belirtmek, açıklamak, iletmek, aktarmak, açığa vurmak]
-  - lemma: screen
-    pos: noun
-    in: s6
-    tr: perde, ekran
-    example: We sat too close to the screen, and my neck hurt.
-    synonymsEn: [display, monitor, big screen]
-    synonymsTr: [beyaz perde, sinema perdesi, monitör]
-    otherSensesTr: [paravan, taramak, göstermek]
-  - lemma: perform
-    pos: verb
-    in: s8
-    form: performed
-    tr: sahne almak, icra etmek
-    example: Her band will perform in the park on Saturday.
-    synonymsEn: [play, act, sing, entertain]
-    synonymsTr: [icra etmek, sergilemek, sahneye çıkmak, gösteri yapmak, seslendirmek]
-    otherSensesTr: [yapmak, yerine getirmek, gerçekleştirmek, oynamak, çalmak, uygulamak, yürütmek, tamamlamak]
-  - lemma: foreign
-    pos: adjective
-    in: s10
-    tr: yabancı
-    example: My sister speaks two foreign languages.
-    synonymsEn: [overseas, international, alien]
-    synonymsTr: [dış, yurt dışındaki, ecnebi]
-    otherSensesTr: [alışılmadık, aykırı]
-  - lemma: translate
-    pos: verb
-    in: s11
-    tr: çevirmek, tercüme etmek
-    example: Can you translate this letter into Turkish?
-    pattern: translate A into B
-    synonymsEn: [interpret, render, convert]
-    synonymsTr: [çeviri yapmak, aktarmak, başka dile aktarmak]
-    otherSensesTr: [dönüştürmek, dönüşmek, yorumlamak]
+  - { lemma: silent, in: s1 }
+  - { lemma: actor, in: s2 }
+  - { lemma: instead, in: s3 }
+  - { lemma: express, in: s3 }
+  - { lemma: screen, in: s6 }
+  - { lemma: perform, in: s8 }
+  - { lemma: foreign, in: s10 }
+  - { lemma: translate, in: s11 }
 questions:
   q1:
     ask: Why does the writer talk about Chaplin’s shoe?

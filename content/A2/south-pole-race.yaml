@@ -54,75 +54,14 @@ paragraphs:
       en: "{1 The science station at the Pole} {2 now} {3 has} {4 the names of both leaders}."
       tr: "{1 Kutuptaki bilim istasyonu} {2 bugün} {4 her iki liderin adını} {3 taşıyor}."
 keyWords:
-  - lemma: race
-    pos: noun
-    in: s1
-    tr: yarış
-    example: She was the youngest runner in the race.
-    synonymsEn: [competition, contest, chase]
-    synonymsTr: [yarışma, müsabaka, koşu, rekabet]
-    otherSensesTr: [ırk, yarışmak, soy]
-  - lemma: lead
-    pos: verb
-    in: s2
-    form: led
-    tr: yönetmek, önderlik etmek
-    example: A young doctor leads the research team.
-    synonymsEn: [head, guide, direct, command, manage]
-    synonymsTr: [liderlik etmek, başında olmak, idare etmek, yol göstermek]
-    otherSensesTr: [götürmek, yol açmak, önde olmak, kurşun, yönlendirmek, neden olmak, yürütmek, sürmek]
-  - lemma: prepare
-    pos: verb
-    in: s3
-    form: prepared
-    tr: hazırlanmak
-    example: I have two months to prepare for the exam.
-    pattern: prepare for something
-    synonymsEn: [get ready, plan, train]
-    synonymsTr: [hazırlık yapmak, hazır olmak, çalışmak]
-    otherSensesTr: [hazırlamak]
-  - lemma: already
-    pos: adverb
-    in: s9
-    tr: çoktan, zaten
-    example: When we got to the station, the train was already there.
-    synonymsEn: [by then, by now, previously]
-    synonymsTr: [önceden, daha önce, hâlihazırda]
-    otherSensesTr: [şimdiden, bile]
-  - lemma: ahead of
-    pos: preposition
-    in: s10
-    tr: önünde, ilerisinde
-    example: Our team is three points ahead of theirs.
-    synonymsEn: [in front of, before, in advance of]
-    synonymsTr: [önde, ileride, önce]
-    otherSensesTr: [öncesinde, arifesinde, ötesinde]
-  - lemma: disappointed
-    pos: adjective
-    in: s11
-    tr: hayal kırıklığına uğramış
-    example: He was disappointed with his exam result.
-    pattern: disappointed with something
-    synonymsEn: [unhappy, upset, let down, sad]
-    synonymsTr: [düş kırıklığına uğramış, umduğunu bulamamış, üzgün, hüsrana uğramış]
-    otherSensesTr: [hoşnutsuz]
-  - lemma: go back
-    pos: phrasal verb
-    in: s11
-    tr: geri dönmek
-    example: I left my bag at the office and had to go back.
-    pattern: go back to + place
-    synonymsEn: [return, come back, turn back, get back]
-    synonymsTr: [dönmek, geri gitmek, geri gelmek]
-    otherSensesTr: [geçmişe dayanmak, uzanmak, geçmişe uzanmak, bir tarihe dayanmak, bir dönemden kalmak, dayanmak, caymak, geçmişe dönüp anmak]
-  - lemma: safely
-    pos: adverb
-    in: s12
-    tr: sağ salim, güvenle
-    example: The plane landed safely in the snow.
-    synonymsEn: [unharmed, securely, safe and sound]
-    synonymsTr: [güvenli biçimde, kazasız belasız, emniyetle]
-    otherSensesTr: [rahatlıkla, dikkatli, dikkatle]
+  - { lemma: race, in: s1 }
+  - { lemma: lead, in: s2 }
+  - { lemma: prepare, in: s3 }
+  - { lemma: already, in: s9 }
+  - { lemma: ahead of, in: s10 }
+  - { lemma: disappointed, in: s11 }
+  - { lemma: go back, in: s11 }
+  - { lemma: safely, in: s12 }
 questions:
   q1:
     ask: Where did Amundsen get some of his most useful knowledge?

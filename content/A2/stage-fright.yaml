@@ -57,74 +57,14 @@ paragraphs:
       en: "{1 Also}, {2 put your notes} {3 on the table}, {4 because} {5 paper} {6 shows} {7 every small movement of your hand}."
       tr: "{1 Ayrıca} {2 notlarınızı} {3 masaya} {2 koyun}, {4 çünkü} {5 kâğıt} {7 elinizin her küçük hareketini} {6 belli eder}."
 keyWords:
-  - lemma: shake
-    pos: verb
-    in: s2
-    form: shaking
-    tr: titremek
-    example: The little dog was shaking with cold.
-    pattern: shake with cold / fear
-    synonymsEn: [tremble, shiver, quiver]
-    synonymsTr: [sarsılmak, ürpermek, zangırdamak]
-    otherSensesTr: [sallamak, sallanmak, çalkalamak, sarsmak, tokalaşmak, titretmek, silkelemek]
-  - lemma: for example
-    pos: linker
-    in: s4
-    form: For example
-    tr: örneğin
-    example: Some birds cannot fly. For example, penguins only walk and swim.
-    synonymsEn: [for instance, such as, like]
-    synonymsTr: [mesela, söz gelimi, örnek olarak, gibi]
-  - lemma: rarely
-    pos: adverb
-    in: s5
-    tr: nadiren
-    example: It rarely snows in Antalya.
-    synonymsEn: [seldom, hardly ever, infrequently, occasionally]
-    synonymsTr: [seyrek olarak, ender olarak, pek az, kırk yılda bir]
-    otherSensesTr: [çok az, neredeyse hiç, ara sıra, az farkla, azıcık]
-  - lemma: behave
-    pos: verb
-    in: s6
-    tr: davranmak
-    example: Animals sometimes behave strangely before a storm.
-    pattern: behave well / badly
-    synonymsEn: [act, react, respond]
-    synonymsTr: [hareket etmek, tavır almak, tepki vermek]
-    otherSensesTr: [uslu durmak, terbiyeli olmak]
-  - lemma: audience
-    pos: noun
-    in: s10
-    tr: dinleyiciler, seyirciler
-    example: The audience stood up at the end of the concert.
-    synonymsEn: [listeners, spectators, viewers, crowd]
-    synonymsTr: [izleyiciler, seyirci, dinleyici, kalabalık]
-    otherSensesTr: [okur kitlesi, huzura kabul]
-  - lemma: notice
-    pos: verb
-    in: s10
-    form: notices
-    tr: fark etmek
-    example: Did you notice her new glasses?
-    synonymsEn: [see, spot, realise, detect, observe]
-    synonymsTr: [farkına varmak, görmek, sezmek, dikkat etmek]
-    otherSensesTr: [duyuru, ilan, uyarı, algılamak, saptamak]
-  - lemma: nervous
-    pos: adjective
-    in: s12
-    tr: gergin, heyecanlı
-    example: I was very nervous before my driving test.
-    pattern: nervous about something
-    synonymsEn: [anxious, worried, tense, afraid]
-    synonymsTr: [endişeli, kaygılı, tedirgin, huzursuz, stresli]
-    otherSensesTr: [sinirsel, sinirli, ürkek, çekingen, tereddütlü]
-  - lemma: breathe
-    pos: verb
-    in: s14
-    tr: nefes almak
-    example: The room was so hot that it was hard to breathe.
-    synonymsEn: [inhale, take a breath, take in air]
-    synonymsTr: [solumak, soluk almak, nefes alıp vermek]
+  - { lemma: shake, in: s2 }
+  - { lemma: for example, in: s4 }
+  - { lemma: rarely, in: s5 }
+  - { lemma: behave, in: s6 }
+  - { lemma: audience, in: s10 }
+  - { lemma: notice, in: s10 }
+  - { lemma: nervous, in: s12 }
+  - { lemma: breathe, in: s14 }
 questions:
   q1:
     ask: Why does the writer tell us about Barbra Streisand?

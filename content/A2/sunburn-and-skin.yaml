@@ -32,6 +32,7 @@ paragraphs:
       tr: "{1 Sonraki birkaç saat içinde} {2 vücut}, {4 bölgeyi onarmak için} {3 fazladan kan gönderir}."
       structure: purpose
       note: "“to repair” kanın neden gönderildiğini açıklar. Amaç bildiren bu “to”, Türkçede “-mek için” olur."
+      senses: [repair.v]
     s8:
       en: "{1 That blood} {2 makes} {3 your back} {2 red and warm}."
       tr: "{1 Bu kan} {3 sırtınızın} {2 kızarıp ısınmasına yol açar}."
@@ -57,74 +58,14 @@ paragraphs:
       en: "{1 Snow} {2 sends it back up} {3 like a mirror}, {4 so} {5 people on skiing holidays} {6 sometimes} {7 get burnt} {8 under their noses}."
       tr: "{1 Kar} {2 bu ışığı} {3 ayna gibi} {2 yukarı doğru geri yansıtır}, {4 bu yüzden} {5 kayak tatiline çıkanların} {6 bazen} {8 burunlarının altı} {7 yanar}."
 keyWords:
-  - lemma: painful
-    pos: adjective
-    in: s2
-    tr: ağrılı, acı veren
-    example: My knee is still painful after the fall.
-    synonymsEn: [sore, aching, hurting, tender]
-    synonymsTr: [acıyan, sancılı, ağrıyan, can yakan]
-    otherSensesTr: [üzücü, zahmetli, zor, çetin, zorlu, acı]
-  - lemma: cause
-    pos: verb
-    in: s4
-    tr: neden olmak
-    example: Ice on the road caused the accident.
-    synonymsEn: [lead to, bring about, produce, result in, create]
-    synonymsTr: [yol açmak, sebep olmak, doğurmak, meydana getirmek]
-    otherSensesTr: [neden, sebep, dava, amaç, oluşturmak, tetiklemek, yaratmak]
-  - lemma: harm
-    pos: verb
-    in: s6
-    form: harms
-    tr: zarar vermek
-    example: Very loud music can harm your ears.
-    synonymsEn: [damage, hurt, injure]
-    synonymsTr: [hasar vermek, incitmek, zedelemek, yaralamak]
-    otherSensesTr: [zarar, kötülük, bozmak, baltalamak]
-  - lemma: repair
-    pos: verb
-    in: s7
-    tr: onarmak
-    example: A man is coming to repair the roof tomorrow.
-    synonymsEn: [fix, mend, restore, heal]
-    synonymsTr: [tamir etmek, düzeltmek, iyileştirmek]
-    otherSensesTr: [onarım, tamir, telafi etmek, gidermek, yenilemek]
-  - lemma: increase
-    pos: verb
-    in: s11
-    form: increases
-    tr: artırmak
-    example: The company will increase its prices in January.
-    synonymsEn: [raise, add to, boost, grow]
-    synonymsTr: [yükseltmek, çoğaltmak, büyütmek]
-    otherSensesTr: [artmak, yükselmek, artış, çoğalmak, büyümek, güçlendirmek, genişlemek]
-  - lemma: prevent
-    pos: verb
-    in: s12
-    tr: önlemek
-    example: Good lights on a bicycle prevent accidents.
-    pattern: prevent A (from doing something)
-    synonymsEn: [stop, avoid, block, protect against]
-    synonymsTr: [engellemek, önüne geçmek, engel olmak, korumak]
-    otherSensesTr: [önünü almak, kösteklemek, alıkoymak]
-  - lemma: shade
-    pos: noun
-    in: s13
-    tr: gölge
-    example: We ate our lunch in the shade of a big tree.
-    pattern: in the shade
-    synonymsEn: [shadow, shelter, cover]
-    synonymsTr: [gölgelik, gölgeli yer, kuytu]
-    otherSensesTr: [renk tonu, abajur, güneşlik, perde]
-  - lemma: cloudy
-    pos: adjective
-    in: s14
-    tr: bulutlu
-    example: It was too cloudy to see the stars.
-    synonymsEn: [overcast, grey, dull]
-    synonymsTr: [kapalı, puslu, güneşsiz]
-    otherSensesTr: [bulanık, belirsiz, muğlak, donuk, mat]
+  - { lemma: painful, in: s2 }
+  - { lemma: cause, in: s4 }
+  - { lemma: harm, in: s6 }
+  - { lemma: repair, in: s7 }
+  - { lemma: increase, in: s11 }
+  - { lemma: prevent, in: s12 }
+  - { lemma: shade, in: s13 }
+  - { lemma: cloudy, in: s14 }
 questions:
   q1:
     ask: Why does burnt skin turn red?

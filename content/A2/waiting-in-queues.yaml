@@ -57,74 +57,14 @@ paragraphs:
       en: "{1 You stood there} {2 for half an hour}, {3 and} {4 you feel lucky}."
       tr: "{1 Orada} {2 yarım saat} {1 ayakta beklediniz} {3 ve} {4 kendinizi şanslı hissediyorsunuz}."
 keyWords:
-  - lemma: queue
-    pos: noun
-    in: s1
-    tr: kuyruk, sıra
-    example: There was a long queue at the ticket office.
-    pattern: wait in a queue
-    synonymsEn: [line, row, file]
-    synonymsTr: [bekleme sırası, dizi, saf]
-    otherSensesTr: [sıraya girmek, kuyrukta beklemek]
-  - lemma: several
-    pos: adjective
-    in: s2
-    tr: birkaç
-    example: I called her several times yesterday.
-    pattern: several + plural noun
-    synonymsEn: [some, a few, various, a number of]
-    synonymsTr: [çeşitli, birtakım, bazı, birçok]
-    otherSensesTr: [ayrı, farklı, birbirinden farklı]
-  - lemma: pay attention
-    pos: verb
-    in: s3
-    tr: dikkat etmek
-    example: Please pay attention to the road signs.
-    pattern: pay attention to something
-    synonymsEn: [notice, focus, concentrate, watch]
-    synonymsTr: [dikkatini vermek, odaklanmak, kulak vermek, önem vermek]
-    otherSensesTr: [dikkate almak]
-  - lemma: passenger
-    pos: noun
-    in: s8
-    form: passengers
-    tr: yolcu
-    example: All passengers must show their tickets.
-    synonymsEn: [traveller, rider, commuter]
-    synonymsTr: [seyahat eden, seyyah, gezgin]
-  - lemma: complain
-    pos: verb
-    in: s8
-    tr: şikâyet etmek
-    example: The guests complained about the noise.
-    pattern: complain about something
-    synonymsEn: [grumble, protest, moan, object]
-    synonymsTr: [yakınmak, söylenmek, sızlanmak, dert yanmak]
-  - lemma: fair
-    pos: adjective
-    in: s9
-    tr: adil
-    example: The rules are fair because they are the same for everyone.
-    synonymsEn: [just, equal, right, impartial]
-    synonymsTr: [adaletli, hakkaniyetli, eşit, tarafsız]
-    otherSensesTr: [fuar, panayır, açık tenli, makul, sarışın, doğru, uygun, elverişli, vasat, dürüst]
-  - lemma: single
-    pos: adjective
-    in: s11
-    tr: tek
-    example: A single key opens all the doors.
-    pattern: a single + noun
-    synonymsEn: [one, only, sole]
-    synonymsTr: [bir tek, yalnız bir, yegâne]
-    otherSensesTr: [bekâr, tek kişilik, tek yön bilet, yalnız, ayrı, münferit]
-  - lemma: trick
-    pos: noun
-    in: s13
-    tr: numara, hile
-    example: Shops use many tricks to make us spend more.
-    synonymsEn: [tactic, ploy, technique]
-    synonymsTr: [oyun, kurnazlık, taktik, aldatmaca]
-    otherSensesTr: [püf noktası, kandırmak, şaka, hüner, yöntem, yanılsama]
+  - { lemma: queue, in: s1 }
+  - { lemma: several, in: s2 }
+  - { lemma: pay attention, in: s3 }
+  - { lemma: passenger, in: s8 }
+  - { lemma: complain, in: s8 }
+  - { lemma: fair, in: s9 }
+  - { lemma: single, in: s11 }
+  - { lemma: trick, in: s13 }
 questions:
   q1:
     ask: Why do some restaurants give people the menu early?

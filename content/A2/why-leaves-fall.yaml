@@ -57,76 +57,14 @@ paragraphs:
       en: "{1 For this reason}, {2 workers in some parks} {3 now} {4 clean} {5 only the paths and the grass}."
       tr: "{1 Bu nedenle} {2 bazı parklardaki işçiler} {3 artık} {5 yalnızca yolları ve çimleri} {4 temizliyor}."
 keyWords:
-  - lemma: waste
-    pos: noun
-    in: s2
-    tr: israf
-    example: Washing just one shirt in the machine is a waste of water.
-    pattern: a waste of time / money
-    synonymsEn: [loss, misuse, squandering]
-    synonymsTr: [savurganlık, ziyan, kayıp, boşa harcama]
-    otherSensesTr: [atık, çöp, boşa harcamak, döküntü]
-  - lemma: freeze
-    pos: verb
-    in: s4
-    form: freezes
-    tr: donmak
-    example: The lake freezes every January.
-    synonymsEn: [turn to ice, ice over, harden]
-    synonymsTr: [buz tutmak, buzlanmak, buz kesmek]
-    otherSensesTr: [dondurmak, donakalmak, çok üşümek]
-  - lemma: store
-    pos: verb
-    in: s7
-    form: stores
-    tr: depolamak
-    example: We store potatoes in a cool, dark room.
-    synonymsEn: [keep, save, put away, stockpile]
-    synonymsTr: [saklamak, biriktirmek, muhafaza etmek, stoklamak]
-    otherSensesTr: [mağaza, dükkân, depo, istiflemek, kaydetmek, tutmak]
-  - lemma: damp
-    pos: adjective
-    in: s10
-    tr: nemli
-    example: Clean the table with a damp cloth.
-    synonymsEn: [moist, wet, humid]
-    synonymsTr: [rutubetli, ıslak, yaş]
-    otherSensesTr: [nem, rutubet]
-  - lemma: turn into
-    pos: phrasal verb
-    in: s11
-    tr: dönüşmek
-    example: In the evening, the rain turned into snow.
-    pattern: turn into + noun
-    synonymsEn: [become, change into, grow into]
-    synonymsTr: [olmak, hâline gelmek, dönmek]
-    otherSensesTr: [dönüştürmek, çevirmek, sapmak]
-  - lemma: soil
-    pos: noun
-    in: s11
-    tr: toprak
-    example: Carrots grow best in light soil.
-    synonymsEn: [earth, ground, dirt, land]
-    synonymsTr: [yer, zemin, arazi]
-    otherSensesTr: [kirletmek, ülke, kara]
-  - lemma: provide
-    pos: verb
-    in: s12
-    form: provides
-    tr: sağlamak
-    example: The school provides lunch for all its students.
-    pattern: provide something for someone
-    synonymsEn: [give, supply, offer]
-    synonymsTr: [temin etmek, vermek, sunmak, tedarik etmek]
-    otherSensesTr: [geçindirmek, öngörmek, donatmak, kazandırmak, şart koşmak, olanak tanımak]
-  - lemma: tidy
-    pos: adjective
-    in: s14
-    tr: derli toplu
-    example: Her desk is always clean and tidy.
-    synonymsEn: [neat, orderly, clean, organised]
-    synonymsTr: [düzenli, tertipli, muntazam, temiz]
-    otherSensesTr: [toplamak, düzenlemek, titiz, hatırı sayılır]
+  - { lemma: waste, in: s2 }
+  - { lemma: freeze, in: s4 }
+  - { lemma: store, in: s7 }
+  - { lemma: damp, in: s10 }
+  - { lemma: turn into, in: s11 }
+  - { lemma: soil, in: s11 }
+  - { lemma: provide, in: s12 }
+  - { lemma: tidy, in: s14 }
 questions:
   q1:
     ask: According to the text, how does dropping its leaves help a tree?

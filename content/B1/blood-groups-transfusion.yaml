@@ -15,6 +15,7 @@ paragraphs:
       tr: "{1 Bazı hastalar} {2 iyileşiyordu}, {3 ama} {4 bazıları} {6 yeni kan vücutlarına girer girmez} {5 titremeye başlıyordu}."
       structure: time-clause
       note: "“as soon as” karşılaştırma yapmaz; iki olay arasında hiç zaman geçmediğini söyler. Türkçesi “-er -mez” kalıbıdır: “girer girmez”."
+      senses: [as_soon_as.link]
     s3:
       en: "{1s The reaction} {2v was often fatal}, and {3sv nobody could explain} {4 why it happened}."
       tr: "{1 Bu tepki} {2 çoğu kez ölümcüldü} ve {4 neden ortaya çıktığını} {3 kimse açıklayamıyordu}."
@@ -67,93 +68,16 @@ paragraphs:
       structure: relative-clause
       note: "Özne “The people who supply this blood” bölümünün tamamıdır. “supply” yan cümleye aittir; ana fiil, ondan sonra gelen “are” sözcüğüdür."
 keyWords:
-  - lemma: desperate
-    pos: adjective
-    in: s1
-    tr: çaresiz
-    example: The desperate parents had searched the forest all night.
-    synonymsEn: [hopeless, despairing, helpless, frantic]
-    synonymsTr: [umutsuz, ümitsiz, çaresiz kalmış, her şeyi göze almış]
-    otherSensesTr: [can atan, vahim, acil, şiddetli, aşırı, perişan]
-  - lemma: as soon as
-    pos: linker
-    in: s2
-    tr: -er -mez
-    example: Call me as soon as your plane lands.
-    pattern: as soon as + clause
-    synonymsEn: [once, the moment, when, immediately after]
-    synonymsTr: [-diği anda, -ince hemen, -diği gibi, hemen ardından]
-  - lemma: fatal
-    pos: adjective
-    in: s3
-    tr: ölümcül
-    example: The bite of this snake can be fatal to a child.
-    synonymsEn: [deadly, lethal, mortal, life-threatening]
-    synonymsTr: [öldürücü, ölümle sonuçlanan, ölüme yol açan]
-    otherSensesTr: [vahim, yıkıcı, felaket boyutunda]
-  - lemma: sample
-    pos: noun
-    in: s5
-    form: samples
-    tr: örnek, numune
-    example: Scientists took samples of soil from six different fields.
-    synonymsEn: [specimen, example, portion, piece]
-    synonymsTr: [örneklik, parça, deneme örneği]
-    otherSensesTr: [örneklem, eşantiyon, tadına bakmak]
-  - lemma: combine
-    pos: verb
-    in: s6
-    form: combined
-    tr: birleştirmek
-    example: Combine the flour with the eggs in a large bowl.
-    pattern: combine A with B
-    synonymsEn: [mix, blend, join, merge, put together]
-    synonymsTr: [karıştırmak, bir araya getirmek, katmak, harmanlamak]
-    otherSensesTr: [birleşmek, biçerdöver, birbirine karıştırmak, kaynaşmak, bir noktada birleşmek, birbirine bağlamak, toplamak]
-  - lemma: refer to
-    pos: phrasal verb
-    in: s9
-    tr: ifade etmek, belirtmek
-    example: The numbers on the map refer to the height of the hills.
-    synonymsEn: [stand for, indicate, mean, represent, describe]
-    synonymsTr: [göstermek, anlamına gelmek, işaret etmek, kastetmek]
-    otherSensesTr: [başvurmak, söz etmek, atıfta bulunmak, sevk etmek, bakmak, ilgilendirmek, çare olarak başvurmak]
-  - lemma: inherit
-    pos: verb
-    in: s9
-    tr: kalıtım yoluyla almak
-    example: She inherited her green eyes from her father.
-    pattern: inherit A from B
-    synonymsEn: [receive, get, derive, be born with]
-    synonymsTr: [genlerle almak, soydan almak, miras almak]
-    otherSensesTr: [mirasa konmak, devralmak, almak]
-  - lemma: in case
-    pos: linker
-    in: s14
-    tr: ihtimaline karşı
-    example: Take an umbrella in case it rains.
-    pattern: in case + clause
-    synonymsEn: [for fear that, lest, just in case]
-    synonymsTr: [olasılığına karşı, -ir diye, ne olur ne olmaz diye]
-    otherSensesTr: [durumunda, hâlinde, -diği takdirde, korkusuyla, olmasın diye, olur da … diye]
-  - lemma: emergency
-    pos: noun
-    in: s15
-    tr: acil durum
-    example: Use this door only in an emergency.
-    pattern: in an emergency
-    synonymsEn: [crisis, urgent situation, danger, accident]
-    synonymsTr: [acil vaka, kriz, tehlike anı, olağanüstü durum]
-    otherSensesTr: [acil servis, acil, beklenmedik durum, tehlike]
-  - lemma: suitable
-    pos: adjective
-    in: s15
-    tr: uygun
-    example: This film is not suitable for young children.
-    pattern: suitable for
-    synonymsEn: [appropriate, right, fit, proper, apt]
-    synonymsTr: [elverişli, münasip, yerinde, uyumlu]
-    otherSensesTr: [yeterli, kullanışlı]
+  - { lemma: desperate, in: s1 }
+  - { lemma: as soon as, in: s2 }
+  - { lemma: fatal, in: s3 }
+  - { lemma: sample, in: s5 }
+  - { lemma: combine, in: s6 }
+  - { lemma: refer to, in: s9 }
+  - { lemma: inherit, in: s9 }
+  - { lemma: in case, in: s14 }
+  - { lemma: emergency, in: s15 }
+  - { lemma: suitable, in: s15 }
 questions:
   q1:
     ask: What did Landsteiner do in his experiment?

@@ -16,6 +16,7 @@ paragraphs:
     s3:
       en: "{1s Most experts} {2v were convinced} {3 that} {4 the disease} {3 was due to} {5 the city’s foul air}."
       tr: "{1 Uzmanların çoğu}, {4 hastalığın} {5 kentin pis havasından} {3 kaynaklandığından} {2 emindi}."
+      senses: [due_to.prep]
     s4:
       en: "{1s A doctor named John Snow}, {2 however}, {3v had suspected} {4 for years} {5 that it spread through contaminated water}."
       tr: "{1 John Snow adlı bir doktor} {2 ise} {4 yıllardır} {5 hastalığın kirlenmiş suyla yayıldığından} {3 şüpheleniyordu}."
@@ -64,98 +65,16 @@ paragraphs:
       en: "{1s His map of Soho}, {2 with a black bar for each death}, {3v is still shown} {4 to medical students}."
       tr: "{1 Snow’un}, {2 her ölüm için siyah bir çizgi içeren} {1 Soho haritası}, {4 tıp öğrencilerine} {3 bugün de gösteriliyor}."
 keyWords:
-  - lemma: resident
-    pos: noun
-    in: s2
-    form: residents
-    tr: bir yerin sakini, bir yerde oturan
-    example: Residents have complained about the noise from the airport.
-    synonymsEn: [inhabitant, local, citizen, occupant]
-    synonymsTr: [oturan, ikamet eden, mahalleli, yerli]
-    otherSensesTr: [asistan doktor, yerleşik, sakin]
-  - lemma: convinced
-    pos: adjective
-    in: s3
-    tr: emin
-    example: I am convinced that we have met before.
-    pattern: be convinced that …
-    synonymsEn: [sure, certain, confident, persuaded]
-    synonymsTr: [ikna olmuş, inanmış, kuşkusu olmayan]
-    otherSensesTr: [kararlı]
-  - lemma: due to
-    pos: preposition
-    in: s3
-    tr: -den dolayı, yüzünden
-    example: The delay was due to thick fog.
-    pattern: due to + noun
-    synonymsEn: [because of, owing to, caused by, as a result of, thanks to]
-    synonymsTr: [nedeniyle, -den dolayı, sebebiyle, -e bağlı]
-    otherSensesTr: [sayesinde, -den kaynaklanan]
-  - lemma: suspect
-    pos: verb
-    in: s4
-    form: suspected
-    tr: şüphelenmek
-    example: The police suspect that the fire was started on purpose.
-    pattern: suspect that …
-    synonymsEn: [guess, suppose, believe, assume]
-    synonymsTr: [kuşkulanmak, sezmek, sanmak, tahmin etmek]
-    otherSensesTr: [şüpheli, zanlı, varsaymak, zannetmek]
-  - lemma: investigate
-    pos: verb
-    in: s5
-    tr: araştırmak
-    example: A team was sent to investigate the cause of the crash.
-    synonymsEn: [examine, look into, study, explore]
-    synonymsTr: [incelemek, soruşturmak, tahkik etmek]
-    otherSensesTr: [kontrol etmek]
-  - lemma: majority
-    pos: noun
-    in: s6
-    tr: çoğunluk
-    example: The majority of our students come by bus.
-    pattern: the majority of something
-    synonymsEn: [most, bulk, greater part]
-    synonymsTr: [çoğu, büyük bölüm, ekseriyet]
-    otherSensesTr: [reşitlik, oy farkı]
-  - lemma: exception
-    pos: noun
-    in: s7
-    form: exceptions
-    tr: istisna
-    example: Most shops close on Sunday, but the bakery is an exception.
-    pattern: an exception to a rule
-    synonymsEn: [special case, oddity, anomaly]
-    synonymsTr: [kural dışı durum, ayrıksı örnek, özel durum]
-    otherSensesTr: [aykırılık, itiraz]
-  - lemma: turn out
-    pos: phrasal verb
-    in: s10
-    form: turned out
-    tr: ortaya çıkmak, anlaşılmak
-    example: It turned out that we had been at the same school.
-    pattern: it turns out that … or turn out to be
-    synonymsEn: [prove, emerge, become clear, come to light]
-    synonymsTr: [belli olmak, meydana çıkmak, açığa çıkmak, çıkmak]
-    otherSensesTr: [sonuçlanmak, katılmak, söndürmek, üretmek, ile sonuçlanmak, sonunda … olmak, kapatmak, yetiştirmek]
-  - lemma: persuade
-    pos: verb
-    in: s11
-    form: persuaded
-    tr: ikna etmek
-    example: We persuaded our father to see a doctor.
-    pattern: persuade someone to do something
-    synonymsEn: [convince, talk into, encourage]
-    synonymsTr: [razı etmek, inandırmak, kandırmak]
-    otherSensesTr: [aklını çelmek]
-  - lemma: widely
-    pos: adverb
-    in: s15
-    tr: geniş ölçüde, yaygın olarak
-    example: English is widely spoken in the Netherlands.
-    synonymsEn: [generally, commonly, broadly]
-    synonymsTr: [yaygın biçimde, genel olarak, geniş çapta, büyük ölçüde]
-    otherSensesTr: [önemli ölçüde, genellikle]
+  - { lemma: resident, in: s2 }
+  - { lemma: convinced, in: s3 }
+  - { lemma: due to, in: s3 }
+  - { lemma: suspect, in: s4 }
+  - { lemma: investigate, in: s5 }
+  - { lemma: majority, in: s6 }
+  - { lemma: exception, in: s7 }
+  - { lemma: turn out, in: s10 }
+  - { lemma: persuade, in: s11 }
+  - { lemma: widely, in: s15 }
 questions:
   q1:
     ask: Why was the widow’s death important for Snow’s theory?

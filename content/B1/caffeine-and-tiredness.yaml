@@ -64,91 +64,16 @@ paragraphs:
       en: "{1 For them}, {2s the first cup of the morning} {3v may do little more than} {4 bring the brain back to normal}."
       tr: "{1 Onlar için} {2 sabahın ilk fincanı}, {4 beyni normale döndürmekten} {3 öte pek bir şey yapmıyor olabilir}."
 keyWords:
-  - lemma: source
-    pos: noun
-    in: s1
-    tr: kaynak
-    example: Beans are a cheap source of protein.
-    pattern: a source of something
-    synonymsEn: [origin, cause, supply, root]
-    synonymsTr: [köken, menşe, çıkış noktası]
-    otherSensesTr: [pınar, tedarik etmek, neden, sebep]
-  - lemma: occupy
-    pos: verb
-    in: s6
-    tr: işgal etmek, yer kaplamak
-    example: Two students occupied the only free seats on the bus.
-    synonymsEn: [take up, fill, take, hold]
-    synonymsTr: [kaplamak, doldurmak, işgal etmek, yer tutmak]
-    otherSensesTr: [meşgul etmek, oyalamak, ikamet etmek, tutmak, oturmak, yerleşmek]
-  - lemma: alert
-    pos: adjective
-    in: s7
-    tr: tetikte, uyanık
-    example: Pilots must stay alert during long night flights.
-    synonymsEn: [awake, attentive, watchful, sharp]
-    synonymsTr: [tetikte, dikkatli, zinde, ayık]
-    otherSensesTr: [uyarı, alarm, uyarmak, canlı, bilinçli, dinç]
-  - lemma: meanwhile
-    pos: linker
-    in: s8
-    tr: bu sırada
-    example: Boil the pasta; meanwhile, prepare the sauce.
-    synonymsEn: [in the meantime, at the same time, simultaneously]
-    synonymsTr: [bu arada, o esnada, aynı anda, bu süre içinde]
-    otherSensesTr: [öte yandan, -ken, -diği sırada]
-  - lemma: wear off
-    pos: phrasal verb
-    in: s9
-    form: wears off
-    tr: etkisini yitirmek
-    example: My tooth began to hurt when the injection wore off.
-    synonymsEn: [fade, disappear, subside, pass, weaken]
-    synonymsTr: [etkisi geçmek, azalmak, yavaş yavaş kaybolmak, geçmek]
-    otherSensesTr: [aşınmak, silinmek, azala azala bitmek, yok olup gitmek, yıpranmak]
-  - lemma: exhausted
-    pos: adjective
-    in: s9
-    tr: bitkin
-    example: The climbers were exhausted when they reached the top.
-    synonymsEn: [worn out, tired out, very tired, weary]
-    synonymsTr: [çok yorgun, bitap, hâlsiz, yorgun argın]
-    otherSensesTr: [tükenmiş, bitmiş, perişan]
-  - lemma: break down
-    pos: phrasal verb
-    in: s10
-    form: breaks down
-    tr: parçalamak, ayrıştırmak
-    example: Bacteria in the soil break down dead leaves.
-    pattern: break A down into B
-    synonymsEn: [decompose, digest, dissolve, split up]
-    synonymsTr: [yıkmak, çözmek, sindirmek, bileşenlerine ayırmak]
-    otherSensesTr: [bozulmak, arızalanmak, çökmek, ağlamaya başlamak, yüke dayanamamak, parçalanmak, ayrışmak, dayanamayıp çökmek]
-  - lemma: disturb
-    pos: verb
-    in: s12
-    tr: rahatsız etmek, bozmak
-    example: Noise from the airport disturbs our sleep.
-    synonymsEn: [interrupt, disrupt, upset, bother]
-    synonymsTr: [bölmek, aksatmak, kesintiye uğratmak, sekteye uğratmak]
-    otherSensesTr: [rahatsız etmek, tedirgin etmek, kaygılandırmak, karıştırmak, araya girmek, engellemek]
-  - lemma: consume
-    pos: verb
-    in: s14
-    tr: tüketmek
-    example: Most children consume too much sugar.
-    synonymsEn: [eat, drink, use, use up, take in]
-    synonymsTr: [yiyip içmek, kullanmak, harcamak, almak]
-    otherSensesTr: [yakıp kül etmek, yutmak, yok etmek, bitirmek, yemek, içmek]
-  - lemma: sensitive
-    pos: adjective
-    in: s14
-    tr: duyarlı, hassas
-    example: Her eyes are very sensitive to bright light.
-    pattern: sensitive to something
-    synonymsEn: [responsive, susceptible, delicate, vulnerable]
-    synonymsTr: [kolay etkilenen, çabuk etkilenen, nazik]
-    otherSensesTr: [alıngan, anlayışlı, gizli, etkiye açık, kırılgan, narin, ince, savunmasız]
+  - { lemma: source, in: s1 }
+  - { lemma: occupy, in: s6 }
+  - { lemma: alert, in: s7 }
+  - { lemma: meanwhile, in: s8 }
+  - { lemma: wear off, in: s9 }
+  - { lemma: exhausted, in: s9 }
+  - { lemma: break down, in: s10 }
+  - { lemma: disturb, in: s12 }
+  - { lemma: consume, in: s14 }
+  - { lemma: sensitive, in: s14 }
 questions:
   q1:
     ask: According to the text, how does caffeine keep us awake?

@@ -36,6 +36,7 @@ paragraphs:
     s8:
       en: "{1s Business travellers} {2 often} {3v have urgent meetings}, and {4s their employers} {5v are willing} {6 to pay much more}."
       tr: "{1 İş için yolculuk edenlerin} {2 sık sık} {3 acil toplantıları olur} ve {4 işverenleri} {6 çok daha fazlasını ödemeye} {5 razıdır}."
+      senses: [willing.adj]
     s9:
       en: "{1s The airline} {2 therefore} {3v sells} {4 a limited number of seats} {5 cheaply} and {6v saves the rest} {7 for people who decide late}."
       tr: "{1 Şirket} {2 bu nedenle} {4 sınırlı sayıda koltuğu} {5 ucuza} {3 satar}, {6 geri kalanını} ise {7 geç karar verenlere} {6 saklar}."
@@ -63,88 +64,16 @@ paragraphs:
       en: "{1 Usually}, {2s somebody else} {3v has just bought} {4 the last seat at the lower price}."
       tr: "{1 Genellikle} {4 daha düşük fiyatlı son koltuğu} {2 bir başkası} {3 az önce satın almıştır}."
 keyWords:
-  - lemma: departure
-    pos: noun
-    in: s3
-    tr: kalkış
-    example: Please be at the gate thirty minutes before departure.
-    synonymsEn: [take-off, leaving, exit, start]
-    synonymsTr: [hareket, gidiş, yola çıkış, ayrılış]
-    otherSensesTr: [sapma, ayrılma, başlangıç, aykırılık]
-  - lemma: worthless
-    pos: adjective
-    in: s3
-    tr: değersiz
-    example: The ring looked like gold, but it was worthless.
-    synonymsEn: [valueless, useless, of no value]
-    synonymsTr: [kıymetsiz, beş para etmez, işe yaramaz, yararsız]
-    otherSensesTr: [önemsiz, boş, boşuna, kayda değmez, kalitesiz]
-  - lemma: willing
-    pos: adjective
-    in: s8
-    tr: razı, istekli
-    example: Are you willing to work at weekends?
-    pattern: be willing to do
-    synonymsEn: [ready, prepared, happy, eager]
-    synonymsTr: [hazır, gönüllü, hevesli, niyetli]
-  - lemma: flexible
-    pos: adjective
-    in: s7
-    tr: esnek
-    example: My working hours are flexible, so I can start at ten.
-    synonymsEn: [adaptable, adjustable, changeable, open]
-    synonymsTr: [değiştirilebilir, değişebilir, uyarlanabilir]
-    otherSensesTr: [bükülebilir, uyumlu, değişken, yumuşak, çok yönlü]
-  - lemma: charge
-    pos: verb
-    in: s14
-    tr: para istemek, ücret almak
-    example: The hotel charged us ten euros for breakfast.
-    pattern: charge somebody for
-    synonymsEn: [ask, bill, demand, levy]
-    synonymsTr: [ücret istemek, fiyat biçmek, ücretlendirmek, para almak]
-    otherSensesTr: [suçlamak, şarj etmek, saldırmak, ücret, yüklemek, doldurmak, talep etmek, ödetmek, görevlendirmek, itham etmek]
-  - lemma: fare
-    pos: noun
-    in: s7
-    tr: bilet ücreti
-    example: Students pay half the normal bus fare.
-    synonymsEn: [ticket price, charge, fee, price]
-    synonymsTr: [yol parası, ücret, bilet fiyatı, tarife]
-    otherSensesTr: [yiyecek, taksi yolcusu]
-  - lemma: urgent
-    pos: adjective
-    in: s8
-    tr: acil
-    example: The doctor left the dinner to answer an urgent call.
-    synonymsEn: [pressing, immediate, critical, crucial]
-    synonymsTr: [ivedi, acele, beklemeye gelmez]
-    otherSensesTr: [zorunlu, ısrarlı]
-  - lemma: keep up with
-    pos: phrasal verb
-    in: s10
-    tr: yetişmek, ayak uydurmak
-    example: The small bakery could not keep up with all the orders.
-    synonymsEn: [keep pace with, follow, cope with, match, keep up]
-    synonymsTr: [geri kalmamak, takip etmek, hızına yetişmek, başa çıkmak]
-    otherSensesTr: [görüşmeyi sürdürmek]
-  - lemma: suspicion
-    pos: noun
-    in: s15
-    tr: kuşku
-    example: I have a suspicion that somebody has read my letters.
-    pattern: a suspicion that …
-    synonymsEn: [doubt, distrust, feeling, hunch]
-    synonymsTr: [şüphe, zan, güvensizlik, sezgi]
-    otherSensesTr: [tahmin]
-  - lemma: competitor
-    pos: noun
-    in: s13
-    tr: rakip
-    example: The shop lost many customers to a larger competitor.
-    synonymsEn: [rival, opponent, challenger]
-    synonymsTr: [rakip firma, hasım, rekabet eden]
-    otherSensesTr: [yarışmacı, aday]
+  - { lemma: departure, in: s3 }
+  - { lemma: worthless, in: s3 }
+  - { lemma: willing, in: s8 }
+  - { lemma: flexible, in: s7 }
+  - { lemma: charge, in: s14 }
+  - { lemma: fare, in: s7 }
+  - { lemma: urgent, in: s8 }
+  - { lemma: keep up with, in: s10 }
+  - { lemma: suspicion, in: s15 }
+  - { lemma: competitor, in: s13 }
 questions:
   q1:
     ask: Why does an airline leave some seats unsold for months?

@@ -64,90 +64,16 @@ paragraphs:
       en: "{1 Before long}, {2s it} {3v was so cheap} {4 that people added it to their laundry} {5 to make shirts look whiter}."
       tr: "{1 Çok geçmeden} {2 bu boya} {3 o kadar ucuzladı} {4 ki insanlar}, {5 gömlekler daha beyaz görünsün diye} {4 onu çamaşırlarına katar oldu}."
 keyWords:
-  - lemma: precious
-    pos: adjective
-    in: s3
-    tr: değerli
-    example: The crown is covered with precious jewels.
-    synonymsEn: [valuable, costly, priceless, expensive]
-    synonymsTr: [kıymetli, pahalı, paha biçilmez]
-    otherSensesTr: [sevgili, aziz, yapmacık, sevilen]
-  - lemma: import
-    pos: verb
-    in: s3
-    form: imported
-    tr: ithal etmek
-    example: Japan imports most of its oil from the Middle East.
-    pattern: import A from B
-    synonymsEn: [bring in, buy in, ship in, purchase]
-    synonymsTr: [dışarıdan getirtmek, yurt dışından almak, dışalım yapmak]
-    otherSensesTr: [içe aktarmak, ithalat, ithal mal, getirmek, aktarmak]
-  - lemma: grind
-    pos: verb
-    in: s6
-    tr: öğütmek
-    example: Farmers brought their wheat here to grind it into flour.
-    pattern: grind A into B
-    synonymsEn: [crush, mill, pound, powder]
-    synonymsTr: [ezmek, toz hâline getirmek, çekmek, dövmek]
-    otherSensesTr: [bilemek, gıcırdatmak, ufalamak]
-  - lemma: dull
-    pos: adjective
-    in: s6
-    tr: donuk, mat
-    example: The sky was a dull grey all afternoon.
-    synonymsEn: [pale, drab, faded, lifeless]
-    synonymsTr: [soluk, cansız, sönük, parlak olmayan]
-    otherSensesTr: [sıkıcı, kör, kapalı, durgun, bulutlu, hafif, durağan, sıradan, bulanık]
-  - lemma: extract
-    pos: verb
-    in: s7
-    tr: ayırıp çıkarmak
-    example: This machine extracts oil from olives.
-    pattern: extract A from B
-    synonymsEn: [remove, obtain, separate, take out, retrieve]
-    synonymsTr: [çıkarmak, elde etmek, ayırmak, özütlemek]
-    otherSensesTr: [çekmek, alıntı, öz, bulup çıkarmak, almak, koparmak, ayrıştırmak, para çekmek]
-  - lemma: quantity
-    pos: noun
-    in: s8
-    tr: miktar
-    example: The factory uses a large quantity of water every day.
-    pattern: a large / small quantity of
-    synonymsEn: [amount, volume, number, portion]
-    synonymsTr: [nicelik, ölçü, adet, sayı]
-  - lemma: specify
-    pos: verb
-    in: s10
-    form: specified
-    tr: açıkça belirtmek
-    example: Please specify the size and colour when you order.
-    synonymsEn: [state, stipulate, indicate, define, point out]
-    synonymsTr: [belirtmek, belirlemek, şart koşmak, tanımlamak]
-    otherSensesTr: [saptamak]
-  - lemma: even though
-    pos: linker
-    in: s13
-    tr: -mesine rağmen
-    example: She went to work even though she had a high temperature.
-    pattern: even though + clause
-    synonymsEn: [although, though, while, in spite of, despite]
-    synonymsTr: [-diği hâlde, -mesine karşın, her ne kadar, -e rağmen]
-    otherSensesTr: [-se de, -se bile, olsa da, her ne kadar … olsa da]
-  - lemma: affordable
-    pos: adjective
-    in: s14
-    tr: uygun fiyatlı
-    example: Young families are looking for affordable flats outside the city.
-    synonymsEn: [cheap, inexpensive, reasonable, economical]
-    synonymsTr: [hesaplı, ucuz, ekonomik, bütçeye uygun]
-  - lemma: merchant
-    pos: noun
-    in: s4
-    tr: tüccar
-    example: A rich silk merchant built this house.
-    synonymsEn: [trader, dealer, seller, businessman]
-    synonymsTr: [tacir, satıcı, bezirgân, esnaf]
+  - { lemma: precious, in: s3 }
+  - { lemma: import, in: s3 }
+  - { lemma: grind, in: s6 }
+  - { lemma: dull, in: s6 }
+  - { lemma: extract, in: s7 }
+  - { lemma: quantity, in: s8 }
+  - { lemma: specify, in: s10 }
+  - { lemma: even though, in: s13 }
+  - { lemma: affordable, in: s14 }
+  - { lemma: merchant, in: s4 }
 questions:
   q1:
     ask: Why was grinding the stone not enough to make good paint?

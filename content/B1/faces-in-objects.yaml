@@ -64,88 +64,16 @@ paragraphs:
       en: "{1s Round ones} {2v make} {3 a small car} {2 look} {4 friendly}, {5 while narrow ones} {6 make} {7 a sports car} {6 look} {8 aggressive}."
       tr: "{1 Yuvarlak olanlar} {3 küçük bir arabayı} {4 cana yakın} {2 gösterir}, {5 dar olanlar ise} {7 spor bir arabayı} {8 saldırgan} {6 gösterir}."
 keyWords:
-  - lemma: come across
-    pos: phrasal verb
-    in: s1
-    form: came across
-    tr: rastlamak
-    example: I came across my old diary while I was tidying the cupboard.
-    synonymsEn: [find, encounter, stumble upon, discover, run into]
-    synonymsTr: [karşılaşmak, tesadüfen bulmak, denk gelmek, rast gelmek]
-    otherSensesTr: [izlenim bırakmak, anlaşılmak, gibi görünmek]
-  - lemma: insist
-    pos: verb
-    in: s2
-    form: insisted
-    tr: ısrar etmek
-    example: The driver insisted that the light had been green.
-    pattern: insist that … / insist on
-    synonymsEn: [maintain, claim, assert, argue, contend]
-    synonymsTr: [diretmek, ısrarla söylemek, ayak diremek, iddia etmek, üstelemek]
-    otherSensesTr: [savunmak, ileri sürmek, dayatmak, talep etmek, şart koşmak, iddiasında olmak]
-  - lemma: stare
-    pos: verb
-    in: s5
-    tr: gözlerini dikmek
-    example: Everyone stared at the man who had come in wearing pyjamas.
-    pattern: stare at
-    synonymsEn: [gaze, look, watch, glare]
-    synonymsTr: [dik dik bakmak, uzun uzun bakmak, bakakalmak, bakmak]
-  - lemma: phenomenon
-    pos: noun
-    in: s4
-    tr: olgu
-    example: A rainbow is a natural phenomenon that is easy to explain.
-    synonymsEn: [event, occurrence, happening, fact]
-    synonymsTr: [olay, fenomen, görüngü, hadise]
-    otherSensesTr: [olağanüstü kişi, harika]
-  - lemma: resemble
-    pos: verb
-    in: s6
-    form: resembles
-    tr: benzemek
-    example: On the map, Italy resembles a boot.
-    synonymsEn: [look like, be similar to, take after, mirror]
-    synonymsTr: [andırmak, benzer olmak, gibi görünmek]
-  - lemma: newborn
-    pos: adjective
-    in: s7
-    tr: yeni doğmuş
-    example: A newborn lamb can stand within an hour.
-    synonymsEn: [newly born, infant, baby]
-    synonymsTr: [yenidoğan, yeni doğan, dünyaya yeni gelmiş]
-  - lemma: harmless
-    pos: adjective
-    in: s11
-    tr: zararsız
-    example: Most spiders in this region are completely harmless.
-    synonymsEn: [safe, innocuous, innocent, benign]
-    synonymsTr: [tehlikesiz, masum, zarar vermeyen, güvenli]
-  - lemma: tendency
-    pos: noun
-    in: s13
-    tr: eğilim
-    example: He has a tendency to talk too fast when he is nervous.
-    pattern: a tendency to do
-    synonymsEn: [inclination, habit, trend, leaning]
-    synonymsTr: [yatkınlık, meyil, yönelim, huy]
-    otherSensesTr: [alışkanlık]
-  - lemma: automatically
-    pos: adverb
-    in: s14
-    tr: kendiliğinden
-    example: When the phone rings, I automatically reach for my pocket.
-    synonymsEn: [instinctively, unconsciously, spontaneously, without thinking]
-    synonymsTr: [otomatik olarak, düşünmeden, ister istemez, farkında olmadan]
-    otherSensesTr: [kendi başına, kendi kendine]
-  - lemma: take advantage of
-    pos: verb
-    in: s15
-    tr: yararlanmak
-    example: We took advantage of the dry weather to paint the fence.
-    synonymsEn: [make use of, exploit, benefit from, use, harness]
-    synonymsTr: [faydalanmak, istifade etmek, değerlendirmek, kullanmak]
-    otherSensesTr: [sömürmek, istismar etmek, gücünden yararlanmak]
+  - { lemma: come across, in: s1 }
+  - { lemma: insist, in: s2 }
+  - { lemma: stare, in: s5 }
+  - { lemma: phenomenon, in: s4 }
+  - { lemma: resemble, in: s6 }
+  - { lemma: newborn, in: s7 }
+  - { lemma: harmless, in: s11 }
+  - { lemma: tendency, in: s13 }
+  - { lemma: automatically, in: s14 }
+  - { lemma: take advantage of, in: s15 }
 questions:
   q1:
     ask: What happened to the “face” on Mars in the end?

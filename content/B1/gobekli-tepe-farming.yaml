@@ -67,99 +67,16 @@ paragraphs:
       en: "{1 Meanwhile}, {2s most of the hill} {3v has never been dug}, and {4s more circles} {5v are waiting} {6 under the soil}."
       tr: "{1 Öte yandan} {2 tepenin büyük bölümü} {3 bugüne dek hiç kazılmadı} ve {6 toprağın altında} {4 başka çemberler} {5 bekliyor}."
 keyWords:
-  - lemma: settle
-    pos: verb
-    in: s2
-    form: settled
-    tr: yerleşmek
-    example: After years of travelling, the family settled in Bursa.
-    pattern: settle in a place
-    synonymsEn: [make a home, move in, take up residence]
-    synonymsTr: [yurt edinmek, mesken tutmak, yerleşik hayata geçmek]
-    otherSensesTr: [çözmek, uzlaşmak, ödemek, yatışmak, karar vermek, çökmek, yatıştırmak, halletmek, belirlemek]
-  - lemma: monument
-    pos: noun
-    in: s2
-    form: monuments
-    tr: anıt
-    example: The monument in the square was built for the city’s firefighters.
-    synonymsEn: [memorial, landmark, statue]
-    synonymsTr: [abide, anıt yapı, tarihî eser]
-    otherSensesTr: [heykel, simge yapı]
-  - lemma: reveal
-    pos: verb
-    in: s5
-    form: revealed
-    tr: ortaya çıkarmak
-    example: The X-ray revealed a second painting under the first one.
-    synonymsEn: [uncover, show, expose, bring to light, disclose, indicate]
-    synonymsTr: [açığa çıkarmak, gün yüzüne çıkarmak, göstermek, ortaya koymak]
-    otherSensesTr: [açıklamak, ifşa etmek, açığa vurmak, sergilemek, belli etmek]
-  - lemma: carve
-    pos: verb
-    in: s6
-    form: carved
-    tr: oymak
-    example: Someone had carved a date into the wooden door.
-    pattern: carve A into B
-    synonymsEn: [cut, engrave, sculpt]
-    synonymsTr: [yontmak, kazımak, işlemek]
-    otherSensesTr: [dilimlemek, kesmek, kazmak]
-  - lemma: remains
-    pos: noun
-    in: s8
-    tr: kalıntılar
-    example: Workers found the remains of a Roman wall under the road.
-    pattern: the remains of something
-    synonymsEn: [ruins, traces, leftovers, remnants]
-    synonymsTr: [artıklar, kalıntı, izler, harabe]
-    otherSensesTr: [naaş, ceset, geri kalan, döküntü, iz, enkaz]
-  - lemma: according to
-    pos: preposition
-    in: s11
-    form: According to
-    tr: -e göre
-    example: According to the guide, the castle is 800 years old.
-    synonymsEn: [in the view of, as stated by, in the opinion of]
-    synonymsTr: [göre, görüşüne göre, dediğine göre]
-    otherSensesTr: [uyarınca, -e uygun olarak, uygun olarak, dayanarak, -e dayanarak]
-  - lemma: gather
-    pos: verb
-    in: s11
-    form: gathered
-    tr: toplanmak
-    example: A crowd gathered outside the station to welcome the team.
-    synonymsEn: [meet, come together, assemble, collect, get together]
-    synonymsTr: [bir araya gelmek, buluşmak, birikmek]
-    otherSensesTr: [toplamak, sonuç çıkarmak, bir araya getirmek, derlemek, biriktirmek, sonucunu çıkarmak, sonucuna varmak, anlamak, parça parça toplamak, azar azar toplamak, kazanmak]
-  - lemma: assume
-    pos: verb
-    in: s13
-    form: assumed
-    tr: varsaymak
-    example: The lights were off, so I assumed that the shop was closed.
-    pattern: assume that …
-    synonymsEn: [suppose, presume, believe, take for granted]
-    synonymsTr: [farz etmek, sanmak, zannetmek, kabul etmek]
-    otherSensesTr: [üstlenmek, takınmak, baştan varsaymak, saymak, tahmin etmek, olarak görmek, doğal karşılamak, benimsemek, almak]
-  - lemma: permanent
-    pos: adjective
-    in: s15
-    tr: kalıcı
-    example: After six months in hotels, they found a permanent place to live.
-    synonymsEn: [lasting, fixed, long-term]
-    synonymsTr: [daimî, sürekli, temelli, devamlı]
-    otherSensesTr: [kadrolu, müzmin, geri döndürülemez, sabit]
-  - lemma: although
-    pos: linker
-    in: s16
-    form: Although
-    tr: -se de, -mesine rağmen
-    example: Although the road was long, nobody complained.
-    pattern: although + clause
-    synonymsEn: [though, even though, while, despite, in spite of]
-    synonymsTr: [-e rağmen, -e karşın, her ne kadar, -diği hâlde]
-    otherSensesTr: [olsa da, her ne kadar … olsa da, -se bile, ama, ancak, oysa, bununla birlikte, gerçi]
+  - { lemma: settle, in: s2 }
+  - { lemma: monument, in: s2 }
+  - { lemma: reveal, in: s5 }
+  - { lemma: carve, in: s6 }
+  - { lemma: remains, in: s8 }
+  - { lemma: according to, in: s11 }
+  - { lemma: gather, in: s11 }
+  - { lemma: assume, in: s13 }
+  - { lemma: permanent, in: s15 }
+  - { lemma: although, in: s16 }
 questions:
   q1:
     ask: What showed that the builders were not farmers?

@@ -14,6 +14,7 @@ paragraphs:
     s2:
       en: "{1s West German industry} {2v was short of labour}, {3 so} {4 in 1961} {5s the country} {6v signed a deal} {7 to recruit workers from Turkey}."
       tr: "{1 Batı Alman sanayisi} {2 iş gücü sıkıntısı çekiyordu}; {3 bu yüzden} {5 ülke} {4 1961’de} {7 Türkiye’den işçi almak için} {6 bir anlaşma imzaladı}."
+      senses: [recruit.v]
     s3:
       en: "{1s Applicants} {2v had to pass} {3 a strict medical examination}, {4 in which even their teeth were checked}."
       tr: "{1 Başvuranların}, {4 dişlerine bile bakılan} {3 sıkı bir sağlık muayenesinden} {2 geçmesi gerekiyordu}."
@@ -59,6 +60,7 @@ paragraphs:
     s15:
       en: "{1 Today} {2s around three million people in Germany} {3v have Turkish roots}, and {4s they} {5v contribute} {6 to every profession}."
       tr: "{1 Bugün} {2 Almanya’da yaklaşık üç milyon kişi} {3 Türkiye kökenli} ve {4 bu insanlar} {6 her meslek dalına} {5 katkıda bulunuyor}."
+      senses: [contribute.v]
     s16:
       en: "{1s One of them, Uğur Şahin}, {2v helped to develop} {3 a leading Covid vaccine}."
       tr: "{1 Bunlardan biri olan Uğur Şahin}, {3 önde gelen bir Covid aşısının} {2 geliştirilmesinde rol aldı}."
@@ -66,95 +68,16 @@ paragraphs:
       en: "{1sv He had arrived} {2 at the age of four} {3 to join his father}, {4 who built cars in Cologne}."
       tr: "{4 Köln’de otomobil üretiminde çalışan} {3 babasının yanına} {2 dört yaşındayken} {1 gelmişti}."
 keyWords:
-  - lemma: intend
-    pos: verb
-    in: s1
-    form: intended
-    tr: niyetinde olmak
-    example: We intend to sell the house next spring.
-    pattern: intend to do
-    synonymsEn: [plan, mean, aim, propose]
-    synonymsTr: [niyetlenmek, amaçlamak, planlamak, düşünmek, niyet etmek]
-    otherSensesTr: [kastetmek, tasarlamak]
-  - lemma: recruit
-    pos: verb
-    in: s2
-    tr: işe almak
-    example: The hospital is recruiting nurses from abroad.
-    synonymsEn: [hire, employ, take on, enlist]
-    synonymsTr: [eleman almak, istihdam etmek, işçi almak]
-    otherSensesTr: [askere almak, üye toplamak, acemi er, toplamak, kaydetmek, almak, bünyesine katmak]
-  - lemma: applicant
-    pos: noun
-    in: s3
-    form: Applicants
-    tr: başvuran, aday
-    example: There were two hundred applicants for one job.
-    pattern: an applicant for
-    synonymsEn: [candidate, job seeker, entrant]
-    synonymsTr: [başvuru sahibi, başvurucu, müracaat eden, talip]
-  - lemma: strict
-    pos: adjective
-    in: s3
-    tr: sıkı, katı
-    example: The airport has strict rules about liquids.
-    synonymsEn: [rigorous, tough, severe, rigid, tight]
-    synonymsTr: [sert, titiz, tavizsiz, ciddi]
-    otherSensesTr: [otoriter, tam, kesin, şiddetli, ağır]
-  - lemma: accommodation
-    pos: noun
-    in: s5
-    tr: barınma yeri, kalacak yer
-    example: The university offers cheap accommodation to new students.
-    synonymsEn: [housing, lodging, rooms, shelter]
-    synonymsTr: [konaklama, konut, barınak, lojman]
-    otherSensesTr: [uzlaşma, uyum, yer, orta yol, anlaşma]
-  - lemma: reluctant
-    pos: adjective
-    in: s7
-    tr: isteksiz
-    example: He was reluctant to lend his new car to anyone.
-    pattern: be reluctant to do
-    synonymsEn: [unwilling, hesitant, loath, disinclined]
-    synonymsTr: [gönülsüz, çekingen, hevessiz, tereddütlü, çekimser]
-  - lemma: end up
-    pos: phrasal verb
-    in: s12
-    form: ended up
-    tr: kendini bir durumda bulmak
-    example: We missed the last bus and ended up walking home.
-    pattern: end up + -ing
-    synonymsEn: [finish up, wind up, turn out]
-    synonymsTr: [kendini bir durumda bulmak, sonunda varmak, ile sonuçlanmak]
-    otherSensesTr: [soluğu bir yerde almak, boylamak, sonunda … yapmak, sonunda … olmak, dönüşmek]
-  - lemma: in spite of
-    pos: preposition
-    in: s13
-    form: In spite of
-    tr: -e rağmen
-    example: The match continued in spite of the heavy rain.
-    pattern: in spite of + noun
-    synonymsEn: [despite, regardless of, notwithstanding, even though, although]
-    synonymsTr: [-e karşın, -diği hâlde, -mesine rağmen, -e bakmaksızın]
-    otherSensesTr: [rağmen, -e bakılmaksızın, -e meydan okuyarak]
-  - lemma: discrimination
-    pos: noun
-    in: s13
-    tr: ayrımcılık
-    example: The law protects older workers from discrimination.
-    pattern: discrimination against
-    synonymsEn: [prejudice, bias, unfair treatment, inequality]
-    synonymsTr: [ayrım, ayrım gözetme, dışlama, haksız muamele]
-    otherSensesTr: [ayırt etme, ön yargı, kayırmacılık, eşitsizlik]
-  - lemma: contribute
-    pos: verb
-    in: s15
-    tr: katkıda bulunmak
-    example: Every member of the team contributed to the project.
-    pattern: contribute to
-    synonymsEn: [add, help, give, take part in]
-    synonymsTr: [katkı sağlamak, katkı yapmak, payı olmak]
-    otherSensesTr: [bağışta bulunmak, yol açmak, yazı vermek, katılmak, neden olmak, sağlamak, vermek]
+  - { lemma: intend, in: s1 }
+  - { lemma: recruit, in: s2 }
+  - { lemma: applicant, in: s3 }
+  - { lemma: strict, in: s3 }
+  - { lemma: accommodation, in: s5 }
+  - { lemma: reluctant, in: s7 }
+  - { lemma: end up, in: s12 }
+  - { lemma: in spite of, in: s13 }
+  - { lemma: discrimination, in: s13 }
+  - { lemma: contribute, in: s15 }
 questions:
   q1:
     ask: Why was the two-year rule ended?
@@ -187,7 +110,7 @@ questions:
     evidence: s12
     why: Metin, iki yıllık diye düşünülen işçi alımının kalıcı bir topluluğa dönüşmesini anlatıyor. Bilim insanı Uğur Şahin bunun yalnızca bir örneği.
   g1:
-    gap: ____ his broken arm, he managed to swim to the shore.
+    gap: "____ his broken arm, he managed to swim to the shore."
     options: [Instead of, Even though, In spite of, According to]
     answer: C
     why: Kırık kol bir engel ve boşluktan sonra isim öbeği geliyor; bu yüzden “in spite of” gerekir. “even though” anlamca yakındır ama ardından tam cümle ister.

@@ -66,94 +66,16 @@ paragraphs:
       en: "{1sv He died} {2 at eighty-eight}, {3 reportedly} {4 begging heaven} {5 for just five more years}."
       tr: "{2 Seksen sekiz yaşında}, {3 anlatılanlara göre} {5 yalnızca beş yıl daha vermesi için} {4 göklere yalvararak} {1 öldü}."
 keyWords:
-  - lemma: in the distance
-    pos: adverb
-    in: s2
-    form: In the distance
-    tr: uzakta
-    example: We could hear a train in the distance.
-    synonymsEn: [far away, far off, on the horizon]
-    synonymsTr: [uzaklarda, ötede, ufukta, ileride]
-  - lemma: debt
-    pos: noun
-    in: s3
-    tr: borç
-    example: It took him ten years to pay off his debt.
-    pattern: be in debt
-    synonymsEn: [money owed, loan, liability]
-    synonymsTr: [borçluluk, verecek, yükümlülük]
-    otherSensesTr: [minnet]
-  - lemma: afford
-    pos: verb
-    in: s7
-    tr: gücü yetmek
-    example: We cannot afford a new car this year.
-    pattern: can afford something or can afford to do something
-    synonymsEn: [pay for, have enough money for, manage]
-    synonymsTr: [parası yetmek, karşılayabilmek, bütçesi elvermek]
-    otherSensesTr: [göze almak, sağlamak, vermek, sunmak, olanak tanımak, temin etmek, kazandırmak]
-  - lemma: wear out
-    pos: phrasal verb
-    in: s8
-    form: wore out
-    tr: aşınmak, yıpranmak
-    example: Children’s shoes wear out very quickly.
-    synonymsEn: [wear down, wear away, erode, deteriorate]
-    synonymsTr: [eskimek, kullanılmaz olmak, bozulmak]
-    otherSensesTr: [yormak, bitkin düşürmek, eskitmek, tüketmek, etkisini yitirmek, yıpratmak]
-  - lemma: delicate
-    pos: adjective
-    in: s8
-    tr: ince, narin
-    example: The cup was decorated with a delicate pattern of leaves.
-    synonymsEn: [fine, fragile, thin, sensitive]
-    synonymsTr: [zarif, hassas, kırılgan, nazik]
-    otherSensesTr: [duyarlı, hafif, bünyesi zayıf, incelikli, zor fark edilen, yumuşak, kibar]
-  - lemma: depth
-    pos: noun
-    in: s10
-    tr: derinlik
-    example: Shadows give a drawing a feeling of depth.
-    synonymsEn: [deepness, perspective, distance]
-    synonymsTr: [derinlik duygusu, perspektif, boyut]
-    otherSensesTr: [yoğunluk, dip]
-  - lemma: intense
-    pos: adjective
-    in: s11
-    tr: yoğun
-    example: The sky turned an intense red just before sunset.
-    synonymsEn: [strong, deep, vivid, bright, powerful, extreme]
-    synonymsTr: [koyu, canlı, güçlü, keskin]
-    otherSensesTr: [şiddetli, aşırı, hararetli, derin, ağır, çok güçlü, parlak, gergin]
-  - lemma: import
-    pos: verb
-    in: s11
-    form: imported
-    tr: ithal etmek
-    example: Turkey imports most of its coffee from Brazil.
-    pattern: import A from B
-    synonymsEn: [bring in, buy from abroad, ship in]
-    synonymsTr: [dışarıdan getirmek, yurt dışından almak, ithalat yapmak]
-    otherSensesTr: [ithalat, içe aktarmak, getirmek, aktarmak]
-  - lemma: inspire
-    pos: verb
-    in: s13
-    form: inspired
-    tr: esin vermek
-    example: The novel was inspired by a true story.
-    pattern: be inspired by something
-    synonymsEn: [influence, motivate, encourage, stimulate]
-    synonymsTr: [ilham vermek, esinlemek, esin kaynağı olmak, etkilemek]
-    otherSensesTr: [teşvik etmek, uyandırmak, yüreklendirmek, aşılamak, harekete geçirmek]
-  - lemma: satisfied
-    pos: adjective
-    in: s14
-    tr: hoşnut, memnun
-    example: Are you satisfied with your exam results?
-    pattern: satisfied with something
-    synonymsEn: [pleased, content, happy]
-    synonymsTr: [tatmin olmuş, razı, mutlu]
-    otherSensesTr: [ikna olmuş, doymuş, emin, hâlinden fazlasıyla memnun]
+  - { lemma: in the distance, in: s2 }
+  - { lemma: debt, in: s3 }
+  - { lemma: afford, in: s7 }
+  - { lemma: wear out, in: s8 }
+  - { lemma: delicate, in: s8 }
+  - { lemma: depth, in: s10 }
+  - { lemma: intense, in: s11 }
+  - { lemma: import, in: s11 }
+  - { lemma: inspire, in: s13 }
+  - { lemma: satisfied, in: s14 }
 questions:
   q1:
     ask: Why can nobody see Hokusai’s drawing for the picture today?

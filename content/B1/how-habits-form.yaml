@@ -64,91 +64,16 @@ paragraphs:
       en: "{1s The clumsy movement} {2v disrupted} {3 the habit}, and {4s more of the week-old popcorn} {5v stayed} {6 in the box}."
       tr: "{1 Bu acemice hareket} {3 alışkanlığı} {2 kesintiye uğrattı} ve {4 bir haftalık mısırın daha büyük bölümü} {6 kutuda} {5 kaldı}."
 keyWords:
-  - lemma: roughly
-    pos: adverb
-    in: s3
-    tr: aşağı yukarı
-    example: The journey to the coast takes roughly three hours.
-    synonymsEn: [about, approximately, around, nearly, almost]
-    synonymsTr: [yaklaşık, kabaca, yaklaşık olarak, hemen hemen, neredeyse]
-    otherSensesTr: [sertçe, hoyratça]
-  - lemma: surroundings
-    pos: noun
-    in: s5
-    tr: ortam, çevre
-    example: The cat soon got used to its new surroundings.
-    synonymsEn: [environment, setting, location, habitat]
-    synonymsTr: [etraf, civar, muhit, mekân]
-  - lemma: reward
-    pos: noun
-    in: s5
-    tr: ödül
-    example: The dog gets a biscuit as a reward for sitting still.
-    pattern: a reward for something
-    synonymsEn: [prize, award, benefit, incentive]
-    synonymsTr: [mükâfat, karşılık, armağan]
-    otherSensesTr: [ödüllendirmek, teşvik]
-  - lemma: trigger
-    pos: verb
-    in: s7
-    tr: tetiklemek
-    example: Bright lights can trigger a headache.
-    synonymsEn: [cause, set off, start, lead to, bring on, spark, prompt]
-    synonymsTr: [başlatmak, harekete geçirmek, yol açmak, neden olmak]
-    otherSensesTr: [tetik, tetikleyici, doğurmak, tutuşturmak, uyarmak]
-  - lemma: take part in
-    pos: phrasal verb
-    in: s9
-    form: took part in
-    tr: katılmak
-    example: Over forty schools took part in the competition.
-    pattern: take part in something
-    synonymsEn: [participate in, join, join in, attend]
-    synonymsTr: [yer almak, iştirak etmek, dâhil olmak]
-  - lemma: vary
-    pos: verb
-    in: s11
-    form: varied
-    tr: değişmek, farklılık göstermek
-    example: Rents vary from one district to another.
-    pattern: vary from A to B
-    synonymsEn: [differ, change, range, diverge]
-    synonymsTr: [farklı olmak, çeşitlilik göstermek, değişkenlik göstermek]
-    otherSensesTr: [çeşitlendirmek, değiştirmek, farklılaşmak, değişiklik yapmak, ayrışmak]
-  - lemma: get rid of
-    pos: phrasal verb
-    in: s13
-    tr: kurtulmak, başından atmak
-    example: It took me weeks to get rid of that cough.
-    pattern: get rid of something
-    synonymsEn: [remove, eliminate, give up, do away with, dispose of]
-    synonymsTr: [başından atmak, yok etmek, ortadan kaldırmak, bırakmak]
-    otherSensesTr: [atmak, elden çıkarmak, bertaraf etmek, çöpe atmak, savuşturmak]
-  - lemma: promising
-    pos: adjective
-    in: s14
-    tr: umut verici
-    example: The first tests of the new medicine gave promising results.
-    synonymsEn: [hopeful, encouraging, favourable]
-    synonymsTr: [ümit verici, gelecek vadeden, umut vadeden]
-    otherSensesTr: [parlak, elverişli]
-  - lemma: effort
-    pos: noun
-    in: s14
-    tr: çaba
-    example: Carrying the piano upstairs took a lot of effort.
-    pattern: make an effort to do something
-    synonymsEn: [work, energy, attempt, struggle]
-    synonymsTr: [gayret, emek, uğraş, zahmet]
-    otherSensesTr: [girişim, deneme]
-  - lemma: instead of
-    pos: preposition
-    in: s15
-    tr: yerine
-    example: We took the ferry instead of the bus.
-    pattern: instead of doing something
-    synonymsEn: [rather than, in place of, in lieu of]
-    synonymsTr: [-mektense, -eceğine, karşılık olarak]
+  - { lemma: roughly, in: s3 }
+  - { lemma: surroundings, in: s5 }
+  - { lemma: reward, in: s5 }
+  - { lemma: trigger, in: s7 }
+  - { lemma: take part in, in: s9 }
+  - { lemma: vary, in: s11 }
+  - { lemma: get rid of, in: s13 }
+  - { lemma: promising, in: s14 }
+  - { lemma: effort, in: s14 }
+  - { lemma: instead of, in: s15 }
 questions:
   q1:
     ask: What does the result in the meeting room suggest?

@@ -12,6 +12,7 @@ paragraphs:
     s2:
       en: "{1s The two-day break} {2 that many employees take for granted} {3v is} {4 barely} {3 a century old}."
       tr: "{2 Birçok çalışanın doğal karşıladığı} {1 iki günlük tatil} {4 ancak} {3 bir asırlıktır}."
+      senses: [take_for_granted.v]
   - s3:
       en: "{1 In early industrial Britain}, {2s the only official day of rest in the week} {3v was Sunday}."
       tr: "{1 Britanya’da sanayileşmenin ilk döneminde} {2 haftanın tek resmî dinlenme günü} {3 pazardı}."
@@ -63,89 +64,16 @@ paragraphs:
       en: "{1s Many English football matches} {2v still begin} {3 at three on Saturday}, {4 a time that once suited} {5 men leaving the factories at lunchtime}."
       tr: "{1 İngiltere’de birçok futbol maçı} {2 hâlâ} {3 cumartesi saat üçte} {2 başlıyor}; {4 bu saat bir zamanlar}, {5 öğle vakti fabrikadan çıkan erkeklere} {4 uygun düşüyordu}."
 keyWords:
-  - lemma: take for granted
-    pos: verb
-    in: s2
-    tr: kanıksamak, değerini bilmemek
-    example: We take clean water for granted until the supply is cut.
-    pattern: take something for granted
-    synonymsEn: [assume, expect, undervalue, presume]
-    synonymsTr: [olağan saymak, kanıksamak, değerini bilmemek, çantada keklik görmek]
-    otherSensesTr: [varsaymak, kesin gözüyle bakmak, baştan varsaymak, hafife almak, doğal karşılamak]
-  - lemma: barely
-    pos: adverb
-    in: s2
-    tr: zar zor, ancak
-    example: She was barely sixteen when she started university.
-    synonymsEn: [hardly, only just, scarcely, merely]
-    synonymsTr: [anca, güçlükle, kıl payı, henüz, yalnızca]
-    otherSensesTr: [neredeyse hiç, çok az, ucu ucuna, az farkla, azıcık]
-  - lemma: wage
-    pos: noun
-    in: s4
-    form: wages
-    tr: ücret
-    example: The farm pays its workers their wages every Friday.
-    synonymsEn: [pay, salary, earnings, income]
-    synonymsTr: [maaş, haftalık, yevmiye, kazanç]
-    otherSensesTr: [savaş yürütmek, gelir]
-  - lemma: absent
-    pos: adjective
-    in: s4
-    tr: gelmemiş, mevcut olmayan
-    example: Five pupils were absent from school with flu.
-    pattern: absent from something
-    synonymsEn: [away, missing, not present, off]
-    synonymsTr: [yok, devamsız, mevcut olmayan, eksik]
-    otherSensesTr: [dalgın, kayıp, yoksun, hazır bulunmayan]
-  - lemma: custom
-    pos: noun
-    in: s5
-    tr: âdet, gelenek
-    example: It is the custom here to take off your shoes at the door.
-    synonymsEn: [tradition, habit, practice, convention]
-    synonymsTr: [görenek, alışkanlık, töre, teamül]
-    otherSensesTr: [gümrük, özel yapım, yerleşik kural]
-  - lemma: reliable
-    pos: adjective
-    in: s6
-    tr: güvenilir
-    example: We need a reliable driver who is never late.
-    synonymsEn: [dependable, trustworthy, responsible, stable]
-    synonymsTr: [güvenilebilir, sağlam, emin, sözüne sadık]
-    otherSensesTr: [tutarlı, sadık, güvenli, doğru]
-  - lemma: in return for
-    pos: preposition
-    in: s7
-    tr: karşılığında
-    example: She teaches me Italian in return for guitar lessons.
-    synonymsEn: [in exchange for, as payment for, as a reward for]
-    synonymsTr: [karşılık olarak, mukabilinde, bedeli olarak]
-  - lemma: demand
-    pos: verb
-    in: s11
-    form: demanding
-    tr: talep etmek
-    example: The angry passengers demanded their money back.
-    synonymsEn: [ask for, insist on, call for, request, require]
-    synonymsTr: [istemek, ısrarla istemek, talepte bulunmak]
-    otherSensesTr: [gerektirmek, talep, rağbet, ihtiyaç duymak, şart koşmak, ısrar etmek, dayatmak, beklemek]
-  - lemma: leisure
-    pos: noun
-    in: s12
-    tr: boş zaman
-    example: With two jobs, he has very little leisure.
-    synonymsEn: [free time, spare time, recreation, time off]
-    synonymsTr: [boş vakit, serbest zaman, dinlenme, eğlence]
-  - lemma: spread
-    pos: verb
-    in: s14
-    tr: yayılmak
-    example: The fashion soon spread to other cities.
-    pattern: spread to a place
-    synonymsEn: [expand, extend, circulate, catch on]
-    synonymsTr: [yaygınlaşmak, dağılmak, genişlemek, sıçramak]
-    otherSensesTr: [yaymak, sürmek, sermek, dağıtmak, çoğaltıp yaymak, kaplamak, dolaşmak, bulaşmak]
+  - { lemma: take for granted, in: s2 }
+  - { lemma: barely, in: s2 }
+  - { lemma: wage, in: s4 }
+  - { lemma: absent, in: s4 }
+  - { lemma: custom, in: s5 }
+  - { lemma: reliable, in: s6 }
+  - { lemma: in return for, in: s7 }
+  - { lemma: demand, in: s11 }
+  - { lemma: leisure, in: s12 }
+  - { lemma: spread, in: s14 }
 questions:
   q1:
     ask: Why did British factory owners offer time off on Saturday?

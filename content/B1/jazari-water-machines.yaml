@@ -63,91 +63,16 @@ paragraphs:
       en: "{1s His instructions} {2v are so accurate} {3 that modern engineers have built} {4 working copies}, {5 including a huge elephant clock} {6 in a Dubai shopping centre}."
       tr: "{1 Verdiği talimatlar} {2 o kadar doğrudur} {3 ki günümüz mühendisleri}, {6 Dubai’deki bir alışveriş merkezinde duran} {5 dev bir fil saati de dâhil olmak üzere} {4 çalışan kopyalar} {3 yapmıştır}."
 keyWords:
-  - lemma: remarkable
-    pos: adjective
-    in: s4
-    tr: dikkat çekici, olağanüstü
-    example: The child has a remarkable memory for numbers.
-    synonymsEn: [extraordinary, impressive, striking, outstanding, noticeable]
-    synonymsTr: [kayda değer, dikkate değer, çarpıcı, etkileyici, sıra dışı]
-    otherSensesTr: [göze çarpan, şaşırtıcı, alışılmadık, belirgin, gözle görülür, fark edilir, muazzam, seçkin, akıl almaz]
-  - lemma: float
-    pos: verb
-    in: s5
-    form: floated
-    tr: su üstünde yüzmek
-    example: Dry leaves were floating on the lake.
-    synonymsEn: [drift, stay afloat, bob, swim]
-    synonymsTr: [yüzmek, su yüzünde durmak, batmamak]
-    otherSensesTr: [havada süzülmek, dalgalanmaya bırakmak, sürüklenmek, önermek, ileri sürmek]
-  - lemma: in detail
-    pos: adverb
-    in: s15
-    tr: ayrıntılı olarak
-    example: We will discuss the plan in detail tomorrow.
-    synonymsEn: [thoroughly, fully, at length, in depth]
-    synonymsTr: [ayrıntılarıyla, detaylı biçimde, etraflıca, uzun uzadıya]
-  - lemma: thanks to
-    pos: preposition
-    in: s9
-    form: Thanks to
-    tr: sayesinde
-    example: Thanks to the new bridge, the journey takes only ten minutes.
-    pattern: thanks to + noun
-    synonymsEn: [because of, due to, owing to, as a result of, by virtue of]
-    synonymsTr: [nedeniyle, yardımıyla, -den dolayı, yüzünden]
-    otherSensesTr: [aracılığıyla]
-  - lemma: mechanism
-    pos: noun
-    in: s9
-    tr: düzenek
-    example: Dust had got into the mechanism of the lock.
-    synonymsEn: [device, system, machinery, apparatus]
-    synonymsTr: [mekanizma, aygıt, sistem, tertibat]
-    otherSensesTr: [işleyiş, yöntem, cihaz]
-  - lemma: in order to
-    pos: linker
-    in: s10
-    tr: -mek için, -mek amacıyla
-    example: She took a second job in order to pay for her studies.
-    pattern: in order to do something
-    synonymsEn: [to, so as to, so that, with the aim of]
-    synonymsTr: [-mek üzere, -mek maksadıyla, -sin diye, -mesi için]
-  - lemma: entertain
-    pos: verb
-    in: s10
-    tr: eğlendirmek
-    example: Her uncle entertained the children with card tricks.
-    synonymsEn: [amuse, delight, please, divert]
-    synonymsTr: [oyalamak, hoş vakit geçirtmek, neşelendirmek]
-    otherSensesTr: [ağırlamak, aklından geçirmek, davet etmek, beslemek, misafir etmek]
-  - lemma: convert
-    pos: verb
-    in: s12
-    form: converted
-    tr: çevirmek, dönüştürmek
-    example: Solar panels convert sunlight into electricity.
-    pattern: convert A into B
-    synonymsEn: [change, turn, transform, alter]
-    synonymsTr: [değiştirmek, hâline getirmek, döndürmek]
-    otherSensesTr: [din değiştirmek, bozdurmak, dönüşmek, uyarlamak]
-  - lemma: illustration
-    pos: noun
-    in: s15
-    form: illustrations
-    tr: çizim, resim
-    example: The dictionary has an illustration of every bird it mentions.
-    synonymsEn: [picture, drawing, image, diagram, figure]
-    synonymsTr: [görsel, şekil, illüstrasyon, tasvir]
-    otherSensesTr: [örnek, açıklama]
-  - lemma: accurate
-    pos: adjective
-    in: s16
-    tr: doğru, hatasız
-    example: The witness gave an accurate description of the car.
-    synonymsEn: [correct, exact, precise, true]
-    synonymsTr: [kesin, tam, isabetli, hassas]
-    otherSensesTr: [kusursuz, eksiksiz, gerçek, titiz, güvenilir]
+  - { lemma: remarkable, in: s4 }
+  - { lemma: float, in: s5 }
+  - { lemma: in detail, in: s15 }
+  - { lemma: thanks to, in: s9 }
+  - { lemma: mechanism, in: s9 }
+  - { lemma: in order to, in: s10 }
+  - { lemma: entertain, in: s10 }
+  - { lemma: convert, in: s12 }
+  - { lemma: illustration, in: s15 }
+  - { lemma: accurate, in: s16 }
 questions:
   q1:
     ask: What measured the time in the elephant clock?

@@ -63,93 +63,16 @@ paragraphs:
       en: "{1 Still}, {2s most Kenyan adults} {3 now} {4v use} {5 mobile money}, and {6s even the bus fare} {7v can be paid} {8 by phone}."
       tr: "{1 Yine de} {3 bugün} {2 Kenyalı yetişkinlerin çoğu} {5 mobil para} {4 kullanıyor}; {6 otobüs ücreti bile} {8 telefonla} {7 ödenebiliyor}."
 keyWords:
-  - lemma: lack
-    pos: verb
-    in: s2
-    form: lacked
-    tr: sahip olmamak, yoksun olmak
-    example: Many small schools lack a proper library.
-    pattern: lack something
-    synonymsEn: [be without, be short of, need, miss]
-    synonymsTr: [-i olmamak, mahrum olmak, eksikliğini çekmek]
-    otherSensesTr: [eksiklik, yokluk, ihtiyaç duymak]
-  - lemma: rural
-    pos: adjective
-    in: s2
-    tr: kırsal
-    example: Bus services are poor in many rural areas.
-    synonymsEn: [country, agricultural, rustic, remote]
-    synonymsTr: [köye ait, taşra, kırsal kesimdeki]
-  - lemma: set up
-    pos: phrasal verb
-    in: s4
-    tr: kurmak, başlatmak
-    example: She set up her own company at the age of twenty-five.
-    synonymsEn: [establish, found, start, launch, create]
-    synonymsTr: [oluşturmak, hayata geçirmek, açmak, tesis etmek]
-    otherSensesTr: [ayarlamak, düzenlemek, tuzak kurmak, kandırmak]
-  - lemma: originally
-    pos: adverb
-    in: s5
-    tr: başlangıçta
-    example: The hotel was originally a railway station.
-    synonymsEn: [at first, initially, in the beginning]
-    synonymsTr: [ilk başta, önceleri, ilk olarak, aslında]
-    otherSensesTr: [aslen, özgün biçimde]
-  - lemma: loan
-    pos: noun
-    in: s5
-    form: loans
-    tr: kredi, borç para
-    example: They took out a loan to buy a tractor.
-    pattern: take out or repay a loan
-    synonymsEn: [credit, advance, debt]
-    synonymsTr: [borç, ödünç para, avans]
-    otherSensesTr: [ödünç vermek]
-  - lemma: withdraw
-    pos: verb
-    in: s9
-    form: withdraws
-    tr: para çekmek
-    example: I withdrew some cash from my account before the trip.
-    pattern: withdraw money from an account
-    synonymsEn: [take out, draw out, remove]
-    synonymsTr: [çekmek, hesaptan almak, hesaptan çekmek]
-    otherSensesTr: [geri çekilmek, geri çekmek, vazgeçmek, çekilmek, geri almak, ayrılmak, çıkarmak, gerilemek]
-  - lemma: expand
-    pos: verb
-    in: s11
-    form: expanded
-    tr: genişlemek
-    example: The city has expanded towards the north.
-    synonymsEn: [grow, spread, extend, increase]
-    synonymsTr: [büyümek, yayılmak, gelişmek]
-    otherSensesTr: [genleşmek, genişletmek, büyütmek, şişmek, uzatmak, geliştirmek, artırmak, yaymak]
-  - lemma: household
-    pos: noun
-    in: s12
-    tr: hane
-    example: The average household in the town owns one car.
-    synonymsEn: [family, home, house]
-    synonymsTr: [ev halkı, aile, hane halkı, ev]
-  - lemma: fee
-    pos: noun
-    in: s15
-    form: fees
-    tr: ücret, hizmet bedeli
-    example: The bank charges a small fee for each payment.
-    synonymsEn: [charge, cost, price, fare]
-    synonymsTr: [işlem ücreti, harç, bedel, masraf]
-    otherSensesTr: [aidat, bilet ücreti]
-  - lemma: argue
-    pos: verb
-    in: s15
-    tr: savunmak, ileri sürmek
-    example: Some doctors argue that school should start later.
-    pattern: argue that …
-    synonymsEn: [claim, maintain, contend, assert]
-    synonymsTr: [öne sürmek, iddia etmek, görüşünde olmak]
-    otherSensesTr: [tartışmak, kavga etmek, çekişmek, iddiasında olmak, göstermek]
+  - { lemma: lack, in: s2 }
+  - { lemma: rural, in: s2 }
+  - { lemma: set up, in: s4 }
+  - { lemma: originally, in: s5 }
+  - { lemma: loan, in: s5 }
+  - { lemma: withdraw, in: s9 }
+  - { lemma: expand, in: s11 }
+  - { lemma: household, in: s12 }
+  - { lemma: fee, in: s15 }
+  - { lemma: argue, in: s15 }
 questions:
   q1:
     ask: Why did the company change its plan for M-Pesa?

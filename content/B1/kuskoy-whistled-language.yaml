@@ -67,88 +67,16 @@ paragraphs:
       structure: relative-clause
       note: "“where” burada “nerede” diye sormaz, önündeki yeri tanımlar. Çeviriye sondan başlayın: “telefonların çekmediği tarlalar”."
 keyWords:
-  - lemma: steep
-    pos: adjective
-    in: s2
-    tr: dik, sarp
-    example: The path was so steep that we had to stop twice.
-    synonymsEn: [sharp, sheer, precipitous]
-    synonymsTr: [yalçın, çok eğimli, yokuşlu]
-    otherSensesTr: [fahiş, aşırı, demlemek, pahalı]
-  - lemma: visible
-    pos: adjective
-    in: s3
-    tr: görülebilen, görünür
-    example: On clear days the islands are visible from our balcony.
-    synonymsEn: [in sight, noticeable, observable, obvious]
-    synonymsTr: [gözle görülür, görünen, seçilebilen, belirgin]
-    otherSensesTr: [fark edilir, göze çarpan, belli, apaçık]
-  - lemma: fade
-    pos: verb
-    in: s4
-    tr: solmak, yavaşça kaybolmak
-    example: The music faded as we walked away from the square.
-    synonymsEn: [die away, weaken, disappear, decline]
-    synonymsTr: [sönmek, azalmak, yitip gitmek, kaybolmak]
-    otherSensesTr: [solmak, rengi atmak, giderek azalmak, ortadan kaybolmak, yok olmak, dağılıp gitmek, unutulup kalmak, zayıflamak]
-  - lemma: imitate
-    pos: verb
-    in: s7
-    tr: taklit etmek
-    example: Some parrots can imitate the sound of a doorbell.
-    synonymsEn: [copy, mimic, reproduce]
-    synonymsTr: [öykünmek, benzetmek, kopyalamak]
-    otherSensesTr: [örnek almak, aynısını yapmak, benzemek]
-  - lemma: even if
-    pos: linker
-    in: s8
-    tr: -se bile
-    example: The match will go ahead even if it snows.
-    pattern: even if + clause
-    synonymsEn: [even though, even when, although, though, whether or not]
-    synonymsTr: [-se de, -se dahi, -mesine rağmen, -diği hâlde, her ne kadar]
-    otherSensesTr: [olsa da, her ne kadar … olsa da]
-  - lemma: remote
-    pos: adjective
-    in: s9
-    tr: ücra
-    example: The doctor visits remote villages once a month.
-    synonymsEn: [distant, isolated, faraway]
-    synonymsTr: [uzak, ıssız, sapa, tenha]
-    otherSensesTr: [uzaktan, zayıf, kumanda, çok az, yok denecek kadar az, mesafeli]
-  - lemma: unlike
-    pos: preposition
-    in: s11
-    form: Unlike
-    tr: -in aksine
-    example: Unlike his sister, Mert hates cold weather.
-    pattern: unlike + noun
-    synonymsEn: [in contrast to, contrary to, as opposed to]
-    synonymsTr: [-in tersine, -den farklı olarak, aksine]
-    otherSensesTr: [benzemeyen, farklı, -den farklı]
-  - lemma: privacy
-    pos: noun
-    in: s11
-    tr: gizlilik, mahremiyet
-    example: There is little privacy in an office with glass walls.
-    synonymsEn: [secrecy, confidentiality, seclusion]
-    synonymsTr: [özel yaşam, özel alan, özel hayatın gizliliği]
-  - lemma: heritage
-    pos: noun
-    in: s14
-    tr: miras
-    example: These wooden houses are part of the town’s heritage.
-    synonymsEn: [legacy, tradition, inheritance]
-    synonymsTr: [kültürel miras, kalıt, gelenek]
-    otherSensesTr: [soy]
-  - lemma: preserve
-    pos: verb
-    in: s15
-    tr: korumak
-    example: The museum works to preserve old folk songs.
-    synonymsEn: [protect, conserve, maintain, save, keep, sustain]
-    synonymsTr: [muhafaza etmek, yaşatmak, sürdürmek, saklamak]
-    otherSensesTr: [konserve yapmak, reçel, aynı düzeyde tutmak, kurtarmak, güvence altına almak, tutmak]
+  - { lemma: steep, in: s2 }
+  - { lemma: visible, in: s3 }
+  - { lemma: fade, in: s4 }
+  - { lemma: imitate, in: s7 }
+  - { lemma: even if, in: s8 }
+  - { lemma: remote, in: s9 }
+  - { lemma: unlike, in: s11 }
+  - { lemma: privacy, in: s11 }
+  - { lemma: heritage, in: s14 }
+  - { lemma: preserve, in: s15 }
 questions:
   q1:
     ask: Why can the villagers whistle about almost any subject?

@@ -64,88 +64,16 @@ paragraphs:
       structure: cleft
       note: "Baştaki “What” soru sormaz; “-dikleri şey” anlamıyla özneyi kurar. Vurgulanan bilgi “is” fiilinden sonra gelir."
 keyWords:
-  - lemma: hardly
-    pos: adverb
-    in: s1
-    tr: güçlükle, neredeyse hiç
-    example: The music was so loud that I could hardly hear you.
-    synonymsEn: [barely, scarcely, only just, almost not]
-    synonymsTr: [zar zor, zorlukla, ancak, hemen hemen hiç]
-    otherSensesTr: [pek değil, hiç de, kesinlikle değil, hiçbir şekilde, çok az, nadiren, büyük zahmetle, az farkla, azıcık]
-  - lemma: sticky
-    pos: adjective
-    in: s2
-    tr: yapışkan
-    example: The children’s fingers were sticky with jam.
-    synonymsEn: [gluey, adhesive, gummy, tacky]
-    synonymsTr: [yapış yapış, yapışan, ağdalı]
-    otherSensesTr: [nemli, zor, çetin, zorlu]
-  - lemma: substance
-    pos: noun
-    in: s3
-    tr: madde
-    example: Tobacco smoke contains many harmful substances.
-    synonymsEn: [material, matter, stuff, chemical]
-    synonymsTr: [malzeme, cisim, materyal]
-    otherSensesTr: [öz, içerik, esas, varlık, mal varlığı]
-  - lemma: nutrient
-    pos: noun
-    in: s5
-    form: nutrients
-    tr: besin maddesi
-    example: Plants take water and nutrients from the soil.
-    synonymsEn: [nourishment, food, mineral]
-    synonymsTr: [besin, besin ögesi, gıda, besleyici madde]
-  - lemma: multiply
-    pos: verb
-    in: s5
-    tr: çoğalmak
-    example: Germs multiply quickly in warm milk.
-    synonymsEn: [reproduce, increase, breed, proliferate, grow]
-    synonymsTr: [üremek, artmak, katlanmak, türemek]
-    otherSensesTr: [çarpmak, çoğaltmak, hızla çoğalmak, artırmak, çoğaltıp yaymak]
-  - lemma: largely
-    pos: adverb
-    in: s8
-    tr: büyük ölçüde
-    example: The island’s income comes largely from tourism.
-    synonymsEn: [mainly, mostly, chiefly, predominantly, primarily]
-    synonymsTr: [çoğunlukla, ağırlıklı olarak, başlıca, genellikle]
-    otherSensesTr: [geniş ölçüde, önemli ölçüde, ezici bir çoğunlukla, neredeyse tümüyle, ezici çoğunlukla]
-  - lemma: disgusting
-    pos: adjective
-    in: s10
-    tr: iğrenç
-    example: A disgusting smell was coming from the bins.
-    synonymsEn: [revolting, horrible, repulsive, nasty]
-    synonymsTr: [mide bulandırıcı, tiksindirici, berbat, itici]
-  - lemma: occur
-    pos: verb
-    in: s10
-    form: occurred
-    tr: meydana gelmek
-    example: Most road accidents occur close to home.
-    synonymsEn: [happen, take place, arise, come about]
-    synonymsTr: [olmak, gerçekleşmek, oluşmak, yaşanmak, ortaya çıkmak]
-    otherSensesTr: [aklına gelmek, bulunmak]
-  - lemma: use up
-    pos: phrasal verb
-    in: s12
-    form: used up
-    tr: tüketmek
-    example: Somebody has used up all the hot water.
-    synonymsEn: [consume, exhaust, finish, deplete, run out of]
-    synonymsTr: [bitirmek, harcamak, kullanıp bitirmek]
-    otherSensesTr: [elinde kalmamak]
-  - lemma: launch
-    pos: verb
-    in: s13
-    form: launched
-    tr: başlatmak
-    example: The city has launched a campaign against noise.
-    synonymsEn: [start, begin, initiate, set up, introduce]
-    synonymsTr: [başlamak, girişmek, hayata geçirmek, devreye sokmak]
-    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek, kurmak, uygulamaya koymak, çıkarmak, atmak]
+  - { lemma: hardly, in: s1 }
+  - { lemma: sticky, in: s2 }
+  - { lemma: substance, in: s3 }
+  - { lemma: nutrient, in: s5 }
+  - { lemma: multiply, in: s5 }
+  - { lemma: largely, in: s8 }
+  - { lemma: disgusting, in: s10 }
+  - { lemma: occur, in: s10 }
+  - { lemma: use up, in: s12 }
+  - { lemma: launch, in: s13 }
 questions:
   q1:
     ask: What does the text say about the algae?

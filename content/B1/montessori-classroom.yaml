@@ -31,6 +31,7 @@ paragraphs:
     s7:
       en: "{1s Pupils} {2v selected} {3 their own activities} {4 from low shelves}, and {5s the teacher} {6v tried not to interrupt them}."
       tr: "{1 Öğrenciler} {3 kendi etkinliklerini} {4 alçak raflardan} {2 seçiyordu}; {5 öğretmen} de {6 onların işini bölmemeye çalışıyordu}."
+      senses: [interrupt.v]
     s8:
       en: "{1 To Montessori’s surprise}, {2s they} {3v often ignored} {4 the expensive toys} and {5v chose real tasks}, {6 such as sweeping or serving lunch}."
       tr: "{1 Montessori’yi şaşırtan şuydu}: {2 Çocuklar} {4 pahalı oyuncaklara} {3 çoğu kez yüz vermiyordu} ve {6 yer süpürmek ya da öğle yemeği dağıtmak gibi} {5 gerçek işleri seçiyordu}."
@@ -66,90 +67,16 @@ paragraphs:
       en: "{1s The families of her first pupils} {2v could never have paid} {3 the fees}."
       tr: "{1 İlk öğrencilerinin aileleri} {3 bu ücretleri} {2 asla ödeyemezdi}."
 keyWords:
-  - lemma: wander
-    pos: verb
-    in: s2
-    form: wandered
-    tr: başıboş dolaşmak
-    example: We wandered around the old town without a map.
-    pattern: wander around / through
-    synonymsEn: [roam, stroll, drift, ramble]
-    synonymsTr: [gezinmek, dolaşmak, amaçsızca gezmek, dolanmak]
-    otherSensesTr: [dalıp gitmek, konudan sapmak, sürüklenmek, gezmek]
-  - lemma: bring up
-    pos: phrasal verb
-    in: s4
-    form: brought up
-    tr: yetiştirmek, büyütmek
-    example: He was brought up by his grandparents in a small village.
-    synonymsEn: [raise, rear, educate, look after]
-    synonymsTr: [terbiye etmek, eğitmek, bakıp büyütmek]
-    otherSensesTr: [gündeme getirmek, konu açmak, kusmak, ileri sürmek, bakmak, belirtmek, dikkat çekmek]
-  - lemma: obey
-    pos: verb
-    in: s4
-    tr: itaat etmek, uymak
-    example: Soldiers are expected to obey their officers.
-    synonymsEn: [follow, comply, submit to, respect]
-    synonymsTr: [söz dinlemek, boyun eğmek, riayet etmek, yerine getirmek]
-  - lemma: interrupt
-    pos: verb
-    in: s7
-    tr: sözünü kesmek, araya girmek
-    example: Please don’t interrupt me while I am counting.
-    synonymsEn: [disturb, break in, cut in, disrupt]
-    synonymsTr: [sözünü kesmek, kesmek, yarıda kesmek, rahatsız etmek]
-    otherSensesTr: [ara vermek, kesintiye uğratmak, aksatmak, bozmak, müdahale etmek, engellemek, bölmek]
-  - lemma: so that
-    pos: linker
-    in: s9
-    tr: -sin diye, -mesi için
-    example: Please speak slowly so that everyone can understand you.
-    pattern: so that + clause
-    synonymsEn: [in order that, in order to, so as to, so]
-    synonymsTr: [-mek için, -mesi amacıyla, -mek amacıyla, -ecek biçimde]
-    otherSensesTr: [böylece, öyle ki, bu yüzden, olmasın diye, bu yolla, ki bu yolla]
-  - lemma: independently
-    pos: adverb
-    in: s9
-    tr: kendi başına, bağımsız olarak
-    example: At ninety, my grandmother still lives independently.
-    synonymsEn: [alone, on one’s own, by oneself, separately]
-    synonymsTr: [tek başına, yardımsız, bağımsızca, kendi kendine]
-    otherSensesTr: [birbirinden habersiz, ayrı ayrı, tek tek]
-  - lemma: punishment
-    pos: noun
-    in: s13
-    form: punishments
-    tr: ceza
-    example: As a punishment, he had to stay behind after the lesson.
-    pattern: punishment for
-    synonymsEn: [penalty, sanction, discipline, sentence]
-    synonymsTr: [cezalandırma, yaptırım, müeyyide]
-  - lemma: approach
-    pos: noun
-    in: s14
-    tr: yaklaşım
-    example: The new manager has a different approach to training.
-    pattern: an approach to
-    synonymsEn: [method, way, technique, strategy]
-    synonymsTr: [yöntem, tutum, anlayış, yol]
-    otherSensesTr: [yaklaşmak, yaklaşma, başvurmak, girişim]
-  - lemma: encouraging
-    pos: adjective
-    in: s14
-    tr: umut verici
-    example: The first tests of the new medicine are encouraging.
-    synonymsEn: [promising, hopeful, positive, reassuring]
-    synonymsTr: [cesaret verici, yüreklendirici, olumlu, teşvik edici]
-  - lemma: evaluate
-    pos: verb
-    in: s15
-    tr: değerlendirmek
-    example: We need another month to evaluate the new system.
-    synonymsEn: [assess, judge, appraise, measure, gauge]
-    synonymsTr: [ölçmek, değer biçmek, tartmak, incelemek]
-    otherSensesTr: [hesaplamak]
+  - { lemma: wander, in: s2 }
+  - { lemma: bring up, in: s4 }
+  - { lemma: obey, in: s4 }
+  - { lemma: interrupt, in: s7 }
+  - { lemma: so that, in: s9 }
+  - { lemma: independently, in: s9 }
+  - { lemma: punishment, in: s13 }
+  - { lemma: approach, in: s14 }
+  - { lemma: encouraging, in: s14 }
+  - { lemma: evaluate, in: s15 }
 questions:
   q1:
     ask: Why was the first classroom opened?

@@ -64,94 +64,16 @@ paragraphs:
       en: "{1s Experts} {2v predict} {3 that} {4 the layer over Antarctica} {3 will heal} {5 by about 2066}, {6 if countries keep their promises}."
       tr: "{1 Uzmanlar}, {6 ülkeler sözlerini tutarsa} {4 Antarktika üzerindeki tabakanın} {5 yaklaşık 2066’ya kadar} {3 iyileşeceğini} {2 öngörüyor}."
 keyWords:
-  - lemma: stable
-    pos: adjective
-    in: s3
-    tr: istikrarlı, kolay değişmeyen
-    example: Gold is so stable that it stays bright for thousands of years.
-    synonymsEn: [steady, constant, unchanging, inert]
-    synonymsTr: [istikrarlı, sabit, dengeli, durağan]
-    otherSensesTr: [ahır, sağlam, kararlı, tutarlı, kalıcı, sarsılmaz, güvenilir, sürekli, güvenli, dayanıklı]
-  - lemma: warn
-    pos: verb
-    in: s4
-    form: warned
-    tr: uyarmak
-    example: Doctors warn that the heat may be dangerous for older people.
-    pattern: warn that … or warn someone about something
-    synonymsEn: [caution, alert, advise]
-    synonymsTr: [ikaz etmek, uyarıda bulunmak, dikkat çekmek]
-    otherSensesTr: [haber vermek]
-  - lemma: harmful
-    pos: adjective
-    in: s6
-    tr: zararlı
-    example: Some garden plants are harmful to cats.
-    pattern: harmful to something
-    synonymsEn: [damaging, dangerous, unhealthy, adverse]
-    synonymsTr: [zarar verici, tehlikeli, sakıncalı, yıkıcı]
-    otherSensesTr: [olumsuz]
-  - lemma: lead to
-    pos: phrasal verb
-    in: s7
-    tr: yol açmak
-    example: Heavy rain can lead to floods in the valley.
-    pattern: lead to something
-    synonymsEn: [cause, result in, bring about, trigger, give rise to]
-    synonymsTr: [neden olmak, sebep olmak, doğurmak, tetiklemek, ile sonuçlanmak]
-    otherSensesTr: [götürmek, bir yere çıkmak, kapısını açmak, önünü açmak]
-  - lemma: evidence
-    pos: noun
-    in: s8
-    tr: kanıt
-    example: There is no evidence that the diet works.
-    pattern: evidence of something or evidence that …
-    synonymsEn: [proof, sign, indication, clue]
-    synonymsTr: [delil, bulgu, ispat, belirti]
-    otherSensesTr: [ifade, tanıklık, tanık ifadesi, iz, işaret, ipucu]
-  - lemma: urgent
-    pos: adjective
-    in: s10
-    tr: acil
-    example: The roof is in urgent need of repair.
-    synonymsEn: [pressing, immediate, critical]
-    synonymsTr: [ivedi, ertelenemez, acele, öncelikli]
-    otherSensesTr: [zorunlu, ısrarlı]
-  - lemma: agreement
-    pos: noun
-    in: s11
-    tr: anlaşma
-    example: The two countries reached an agreement on fishing.
-    pattern: reach or sign an agreement
-    synonymsEn: [treaty, deal, contract, pact]
-    synonymsTr: [sözleşme, antlaşma, mutabakat, uzlaşma]
-    otherSensesTr: [görüş birliği, uyum, onay, orta yol]
-  - lemma: ban
-    pos: verb
-    in: s12
-    form: banned
-    tr: yasaklamak
-    example: The city has banned cars from the old town.
-    pattern: ban A from B
-    synonymsEn: [forbid, prohibit, outlaw, bar]
-    synonymsTr: [yasak etmek, men etmek, yasak koymak]
-    otherSensesTr: [yasak, engellemek]
-  - lemma: steadily
-    pos: adverb
-    in: s14
-    tr: istikrarlı biçimde
-    example: The town’s population has grown steadily for thirty years.
-    synonymsEn: [gradually, constantly, continuously, regularly]
-    synonymsTr: [düzenli olarak, sürekli, durmadan, giderek, yavaş yavaş]
-    otherSensesTr: [sarsılmadan, değişmez biçimde]
-  - lemma: predict
-    pos: verb
-    in: s16
-    tr: öngörmek
-    example: Nobody can predict exactly when an earthquake will happen.
-    synonymsEn: [forecast, foresee, expect, estimate]
-    synonymsTr: [tahmin etmek, kestirmek, önceden bilmek, önceden söylemek]
-    otherSensesTr: [beklemek]
+  - { lemma: stable, in: s3 }
+  - { lemma: warn, in: s4 }
+  - { lemma: harmful, in: s6 }
+  - { lemma: lead to, in: s7 }
+  - { lemma: evidence, in: s8 }
+  - { lemma: urgent, in: s10 }
+  - { lemma: agreement, in: s11 }
+  - { lemma: ban, in: s12 }
+  - { lemma: steadily, in: s14 }
+  - { lemma: predict, in: s16 }
 questions:
   q1:
     ask: Why did the stability of CFCs turn out to be a problem?

@@ -15,6 +15,7 @@ paragraphs:
       tr: "{1 Aslında} {2 yamaç}, {6 binlerce yıldır} {5 orada oluşmakta olan} {4 traverten adlı bir kayaçtan} {3 meydana gelir}."
       structure: perfect
       note: "“has been forming … for” geçmişte başlayıp hâlâ süren bir işi anlatır. Türkçede “binlerce yıldır oluşuyor” deriz; oluşum bitmiş değildir."
+      senses: [consist_of.pv]
   - s3:
       en: "{1s The process} {2v begins} {3 when rain sinks deep into the ground} {4 and is heated by hot rock}."
       tr: "{1 Süreç}, {3 yağmur suyu yerin derinliklerine indiğinde} {4 ve sıcak kayalar tarafından ısıtıldığında} {2 başlar}."
@@ -26,6 +27,7 @@ paragraphs:
       tr: "{1 Bu asit}, {4 içinden geçtiği} {3 kireç taşının bir bölümünü} {2 çözer}."
       structure: relative-clause
       note: "Sondaki “through” boşta kalmış değildir; nesnesi önceki “limestone” sözcüğüdür: “içinden geçtiği kireç taşı”."
+      senses: [dissolve.v]
     s6:
       en: "{1s The water} {2 then} {3v rises} {4 through cracks made by earthquakes} and {5v emerges} {6 at about thirty-five degrees}."
       tr: "{1 Su} {2 daha sonra} {4 depremlerin açtığı çatlaklardan} {3 yükselir} ve {6 yaklaşık otuz beş derece sıcaklıkta} {5 yüzeye çıkar}."
@@ -34,6 +36,7 @@ paragraphs:
       tr: "{2 Su}, {1 açık havada}, {4 tıpkı} {5 şişeyi açtığınızda} {4 maden suyunun yaptığı gibi} {3 gazını} {2 salar}."
       structure: ellipsis
       note: "“does”, önceki fiili yinelememek için kullanılır ve “gives off its gas” yerine geçer: maden suyu da gazını salar."
+      senses: [give_off.pv]
     s8:
       en: "{1 Without the gas}, {2sv it can no longer hold} {3 so much dissolved limestone}, {4 so} {5sv it deposits} {6 a soft white layer}."
       tr: "{1 Gaz olmayınca} {3 o kadar çok çözünmüş kireç taşını} {2 artık taşıyamaz}, {4 bu yüzden} {6 yumuşak, beyaz bir tabaka} {5 bırakır}."
@@ -67,93 +70,16 @@ paragraphs:
       en: "{1s A pool} {2 that is full on your postcard} {3v may be dry} {4 on the day you arrive}."
       tr: "{2 Kartpostalınızda dolu olan} {1 bir havuz}, {4 sizin vardığınız gün} {3 kuru olabilir}."
 keyWords:
-  - lemma: slope
-    pos: noun
-    in: s1
-    tr: yamaç
-    example: Tea is grown on the slopes above the Black Sea.
-    synonymsEn: [hillside, incline, bank, mountainside]
-    synonymsTr: [bayır, yokuş, sırt, etek]
-    otherSensesTr: [eğim, meyil, pist]
-  - lemma: consist of
-    pos: phrasal verb
-    in: s2
-    form: consists of
-    tr: -den oluşmak
-    example: The exam consists of eighty questions.
-    synonymsEn: [be made up of, be composed of, comprise, contain, include]
-    synonymsTr: [-den oluşmak, -den ibaret olmak, içermek]
-    otherSensesTr: [özünde -den ibaret olmak, özünde bir şeyden ibaret olmak, oluşmak, -den meydana gelmek]
-  - lemma: dissolve
-    pos: verb
-    in: s5
-    form: dissolves
-    tr: sıvıda eritmek, çözündürmek
-    example: Dissolve the tablet in a glass of water.
-    pattern: dissolve A in B
-    synonymsEn: [melt, break down, liquefy, eat away]
-    synonymsTr: [çözündürmek, çözünmek, erimek]
-    otherSensesTr: [feshetmek, dağıtmak, dağılmak, dağılıp gitmek, ortadan kaybolmak, yavaşça kaybolmak, yok olmak, ortadan kaldırmak, bozmak, ayrıştırmak, çözmek, eritmek]
-  - lemma: emerge
-    pos: verb
-    in: s6
-    form: emerges
-    tr: yüzeye çıkmak, ortaya çıkmak
-    example: The train emerged from the tunnel.
-    pattern: emerge from
-    synonymsEn: [come out, appear, surface, arise, turn out]
-    synonymsTr: [çıkmak, belirmek, dışarı çıkmak, meydana çıkmak, görünmek]
-    otherSensesTr: [anlaşılmak, doğmak, sonradan anlaşılmak, meydana gelmek, boy göstermek, oluşmak]
-  - lemma: give off
-    pos: phrasal verb
-    in: s7
-    form: gives off
-    tr: yaymak, dışarı salmak
-    example: Burning plastic gives off poisonous smoke.
-    synonymsEn: [release, emit, produce, send out, let out]
-    synonymsTr: [çıkarmak, saçmak, dışarı vermek, bırakmak]
-    otherSensesTr: [salmak]
-  - lemma: fragile
-    pos: adjective
-    in: s9
-    tr: kırılgan
-    example: Wrap the glasses well, because they are fragile.
-    synonymsEn: [delicate, breakable, brittle, weak, frail]
-    synonymsTr: [narin, hassas, dayanıksız, kolay kırılan, nazik]
-    otherSensesTr: [bünyesi zayıf, güçsüz, ince]
-  - lemma: edge
-    pos: noun
-    in: s10
-    tr: kenar
-    example: Don’t put your cup so near the edge of the table.
-    synonymsEn: [rim, border, side, margin, brink]
-    synonymsTr: [uç, kıyı, sınır, ağız]
-    otherSensesTr: [üstünlük, keskin taraf, dış kenar, çeper, sınır bölgesi]
-  - lemma: shallow
-    pos: adjective
-    in: s11
-    tr: sığ
-    example: The river is shallow enough to cross on foot.
-    synonymsEn: [not deep, low, superficial]
-    synonymsTr: [derin olmayan, derinliği az, yayvan]
-    otherSensesTr: [yüzeysel, alçak, kolaycı, üstünkörü, hafif]
-  - lemma: deposit
-    pos: verb
-    in: s8
-    form: deposits
-    tr: tortu olarak bırakmak
-    example: Every spring the river deposits rich mud on the fields.
-    synonymsEn: [leave, lay down, drop, leave behind]
-    synonymsTr: [bırakmak, biriktirmek, çökeltmek, yığmak]
-    otherSensesTr: [para yatırmak, depozito, maden yatağı, yatırmak, koymak, depolamak, emanet etmek, dökmek]
-  - lemma: in turn
-    pos: adverb
-    in: s16
-    tr: sırayla
-    example: The teacher spoke to each student in turn.
-    synonymsEn: [one after another, one by one, alternately, in succession]
-    synonymsTr: [sırasıyla, dönüşümlü olarak, birer birer, nöbetleşe]
-    otherSensesTr: [bunun sonucunda, karşılığında, art arda, tek tek]
+  - { lemma: slope, in: s1 }
+  - { lemma: consist of, in: s2 }
+  - { lemma: dissolve, in: s5 }
+  - { lemma: emerge, in: s6 }
+  - { lemma: give off, in: s7 }
+  - { lemma: fragile, in: s9 }
+  - { lemma: edge, in: s10 }
+  - { lemma: shallow, in: s11 }
+  - { lemma: deposit, in: s8 }
+  - { lemma: in turn, in: s16 }
 questions:
   q1:
     ask: What makes the water leave stone behind on the slope?

@@ -67,90 +67,16 @@ paragraphs:
       en: "{1 In a shopping centre}, {2s your dot} {3v may owe} {4 more} {5 to a restaurant’s internet} {4 than to anything in space}."
       tr: "{1 Bir alışveriş merkezinde} {2 noktanız}, yerini {4 uzaydaki herhangi bir şeyden çok} {5 bir restoranın internetine} {3 borçlu olabilir}."
 keyWords:
-  - lemma: depend on
-    pos: phrasal verb
-    in: s1
-    form: depends on
-    tr: bağlı olmak
-    example: The success of the harvest depends on the spring rain.
-    pattern: depend on something
-    synonymsEn: [rely on, hinge on, need, require]
-    synonymsTr: [dayanmak, bağımlı olmak, ihtiyaç duymak]
-    otherSensesTr: [güvenmek, bel bağlamak, temelde bir şeye bağlı olmak]
-  - lemma: approximately
-    pos: adverb
-    in: s2
-    tr: yaklaşık
-    example: The flight to Van takes approximately two hours.
-    synonymsEn: [about, roughly, around, nearly]
-    synonymsTr: [yaklaşık olarak, aşağı yukarı, takriben, hemen hemen, kabaca]
-    otherSensesTr: [neredeyse]
-  - lemma: slight
-    pos: adjective
-    in: s5
-    tr: küçük, hafif
-    example: There has been a slight rise in the price of bread.
-    synonymsEn: [small, minor, tiny, little, modest]
-    synonymsTr: [ufak, az, önemsiz, belli belirsiz]
-    otherSensesTr: [narin, ince yapılı, çok az, çok küçük, küçücük, ince, zor fark edilen, kayda değmez, yok denecek kadar az, sınırlı, yüzeysel, bünyesi zayıf]
-  - lemma: device
-    pos: noun
-    in: s6
-    tr: cihaz
-    example: This device measures the amount of sugar in your blood.
-    synonymsEn: [machine, gadget, tool, instrument]
-    synonymsTr: [aygıt, alet, araç, düzenek]
-    otherSensesTr: [yöntem, hile, numara, pratik çare]
-  - lemma: calculate
-    pos: verb
-    in: s6
-    form: calculates
-    tr: hesaplamak
-    example: We calculated the cost of the trip before we booked it.
-    synonymsEn: [work out, compute, estimate, determine]
-    synonymsTr: [hesap etmek, hesabını yapmak, bulmak]
-    otherSensesTr: [tahmin etmek, tasarlamak, ölçmek, kestirmek, saymak, saptamak, belirlemek, öngörmek]
-  - lemma: sufficient
-    pos: adjective
-    in: s7
-    tr: yeterli
-    example: Two days will be sufficient to see the old town.
-    pattern: sufficient for something or to do something
-    synonymsEn: [enough, adequate, satisfactory]
-    synonymsTr: [kâfi, yeter, yetecek kadar]
-  - lemma: error
-    pos: noun
-    in: s10
-    tr: hata
-    example: The bill was too high because of a computer error.
-    synonymsEn: [mistake, fault, slip]
-    synonymsTr: [yanlış, yanlışlık, yanılgı, kusur]
-  - lemma: adjust
-    pos: verb
-    in: s11
-    tr: ayarlamak
-    example: Adjust the mirrors before you start driving.
-    synonymsEn: [set, correct, alter, regulate]
-    synonymsTr: [düzeltmek, ayar yapmak, düzenlemek]
-    otherSensesTr: [uyum sağlamak, alışmak, uyarlamak, ufak ayarlar yapmak, değişiklik yapmak, uydurmak, ayak uydurmak, uymak, dengelemek]
-  - lemma: occasionally
-    pos: adverb
-    in: s14
-    tr: ara sıra
-    example: I usually walk to work, but occasionally I take the bus.
-    synonymsEn: [sometimes, now and then, from time to time]
-    synonymsTr: [bazen, zaman zaman, arada bir, kimi zaman]
-    otherSensesTr: [nadiren]
-  - lemma: clue
-    pos: noun
-    in: s15
-    form: clues
-    tr: ipucu
-    example: His accent gave us a clue about where he grew up.
-    pattern: a clue to or about something
-    synonymsEn: [hint, sign, indication]
-    synonymsTr: [işaret, iz, belirti, emare]
-    otherSensesTr: [kanıt, fikir]
+  - { lemma: depend on, in: s1 }
+  - { lemma: approximately, in: s2 }
+  - { lemma: slight, in: s5 }
+  - { lemma: device, in: s6 }
+  - { lemma: calculate, in: s6 }
+  - { lemma: sufficient, in: s7 }
+  - { lemma: error, in: s10 }
+  - { lemma: adjust, in: s11 }
+  - { lemma: occasionally, in: s14 }
+  - { lemma: clue, in: s15 }
 questions:
   q1:
     ask: Why does a phone need a fourth satellite?

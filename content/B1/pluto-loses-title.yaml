@@ -69,92 +69,16 @@ paragraphs:
       en: "{1 When a spacecraft finally flew past} {2 in 2015}, {3sv it photographed} {4 mountains of ice}, {5 a thin blue atmosphere} and {6 a vast plain shaped like a heart}."
       tr: "{1 Bir uzay aracı nihayet} {2 2015’te} {1 Plüton’un yakınından geçtiğinde} {4 buzdan dağları}, {5 ince ve mavi bir atmosferi} ve {6 kalp biçiminde uçsuz bucaksız bir ovayı} {3 görüntüledi}."
 keyWords:
-  - lemma: faint
-    pos: adjective
-    in: s1
-    tr: soluk, belli belirsiz
-    example: We could see a faint light at the end of the tunnel.
-    synonymsEn: [dim, weak, pale, slight]
-    synonymsTr: [sönük, zayıf, silik, hafif]
-    otherSensesTr: [bayılmak, baygın, güçsüz, bitkin, belirsiz, bulanık, zor fark edilen, donuk, küçük, çok az]
-  - lemma: initially
-    pos: adverb
-    in: s3
-    tr: başlangıçta
-    example: Initially, I found the job difficult, but now I enjoy it.
-    synonymsEn: [at first, originally, in the beginning]
-    synonymsTr: [ilk başta, önceleri, ilkin, aslında]
-  - lemma: estimate
-    pos: verb
-    in: s3
-    form: estimated
-    tr: tahmin etmek
-    example: The builders estimate that the work will take six weeks.
-    pattern: estimate that …
-    synonymsEn: [guess, calculate, reckon, predict, gauge]
-    synonymsTr: [kestirmek, hesaplamak, öngörmek, değer biçmek]
-    otherSensesTr: [tahmin, fiyat teklifi, değerlendirmek, ölçmek]
-  - lemma: beyond
-    pos: preposition
-    in: s6
-    tr: ötesinde
-    example: There is a small lake beyond those hills.
-    synonymsEn: [past, further than, on the far side of, behind]
-    synonymsTr: [ilerisinde, ardında, öbür yanında, ötesine]
-    otherSensesTr: [dışında, -i aşan, sonra, arkasında, uzağında, -den başka, -den uzak]
-  - lemma: similar
-    pos: adjective
-    in: s7
-    tr: benzer
-    example: Her handwriting is very similar to mine.
-    pattern: similar to A in B
-    synonymsEn: [alike, comparable, close, like]
-    synonymsTr: [benzeyen, yakın, andıran, benzeş]
-    otherSensesTr: [birbirine yakın]
-  - lemma: deserve
-    pos: verb
-    in: s8
-    form: deserved
-    tr: hak etmek
-    example: After such a long week, you deserve a rest.
-    pattern: deserve something or deserve to do something
-    synonymsEn: [merit, earn, be worthy of, warrant]
-    synonymsTr: [layık olmak, değmek, hak kazanmak]
-  - lemma: define
-    pos: verb
-    in: s9
-    form: defined
-    tr: tanımlamak
-    example: The law defines a child as anyone under eighteen.
-    pattern: define A as B
-    synonymsEn: [describe, explain, specify]
-    synonymsTr: [tarif etmek, tanımını yapmak, açıklamak]
-    otherSensesTr: [belirlemek, sınırlarını çizmek, açıkça belirtmek, saptamak, betimlemek]
-  - lemma: orbit
-    pos: noun
-    in: s12
-    tr: yörünge
-    example: The rocket put the satellite into orbit around the Earth.
-    pattern: in orbit around something
-    synonymsEn: [path, course, circuit]
-    synonymsTr: [dolanma yolu, rota, yol]
-    otherSensesTr: [yörüngede dönmek, etki alanı]
-  - lemma: therefore
-    pos: linker
-    in: s14
-    tr: bu nedenle
-    example: The bridge is unsafe and has therefore been closed.
-    synonymsEn: [so, consequently, as a result, thus, hence]
-    synonymsTr: [bu yüzden, dolayısıyla, bundan dolayı, sonuç olarak]
-    otherSensesTr: [böylece, buna göre, ki buna göre]
-  - lemma: reject
-    pos: verb
-    in: s15
-    tr: reddetmek
-    example: The committee rejected the plan because it was too expensive.
-    synonymsEn: [refuse, turn down, dismiss, oppose, deny]
-    synonymsTr: [geri çevirmek, kabul etmemek, karşı çıkmak]
-    otherSensesTr: [dışlamak, defolu ürün, sahiplenmeyi reddetmek, yadsımak, inkâr etmek, atmak]
+  - { lemma: faint, in: s1 }
+  - { lemma: initially, in: s3 }
+  - { lemma: estimate, in: s3 }
+  - { lemma: beyond, in: s6 }
+  - { lemma: similar, in: s7 }
+  - { lemma: deserve, in: s8 }
+  - { lemma: define, in: s9 }
+  - { lemma: orbit, in: s12 }
+  - { lemma: therefore, in: s14 }
+  - { lemma: reject, in: s15 }
 questions:
   q1:
     ask: Why was the discovery of Eris a problem for astronomers?

@@ -29,6 +29,7 @@ paragraphs:
     s7:
       en: "{1s The brain} {2v treats} {3 this relief} {4 as a reward}, {5 so} {6sv we tend} {7 to escape in the same way} {8 next time}."
       tr: "{1 Beyin} {3 bu rahatlamayı} {4 bir ödül olarak} {2 görür}; {5 bu yüzden} {8 bir dahaki sefere de} {7 aynı yolla kaçma} {6 eğiliminde oluruz}."
+      senses: [tend.v]
     s8:
       en: "{1 Unfortunately}, {2s the benefit} {3v is temporary}, {4 because the task is still unfinished} {5 and the deadline is closer}."
       tr: "{1 Ne yazık ki} {2 bu yarar} {3 geçicidir}, {4 çünkü iş hâlâ bitmemiştir} {5 ve son teslim tarihi daha da yaklaşmıştır}."
@@ -66,91 +67,16 @@ paragraphs:
       en: "{1s The fridge}, {2 which has no deadline}, {3v can wait} {4 until Saturday}."
       tr: "{2 Son teslim tarihi olmayan} {1 buzdolabı} ise {4 cumartesiye kadar} {3 bekleyebilir}."
 keyWords:
-  - lemma: put off
-    pos: phrasal verb
-    in: s2
-    form: puts off
-    tr: ertelemek
-    example: He has put off his visit to the dentist three times.
-    pattern: put off doing something
-    synonymsEn: [postpone, delay, defer, call off]
-    synonymsTr: [sonraya bırakmak, geciktirmek, ötelemek, tehir etmek]
-    otherSensesTr: [soğutmak, caydırmak, savuşturmak, geçiştirmek, vazgeçirmek]
-  - lemma: obvious
-    pos: adjective
-    in: s2
-    tr: apaçık, belli
-    example: It was obvious from her face that she had passed.
-    synonymsEn: [clear, evident, plain, apparent]
-    synonymsTr: [açık, bariz, aşikâr, belirgin, ortada]
-    otherSensesTr: [göze çarpan, gözle görülür, fark edilir, görünür, anlaşılır]
-  - lemma: anxious
-    pos: adjective
-    in: s5
-    tr: kaygılı
-    example: Many people feel anxious before a job interview.
-    pattern: anxious about something
-    synonymsEn: [worried, nervous, uneasy, concerned]
-    synonymsTr: [endişeli, tedirgin, gergin, huzursuz]
-    otherSensesTr: [istekli, can atan, heyecanlı, meraklı, endişe verici]
-  - lemma: relief
-    pos: noun
-    in: s6
-    tr: rahatlama
-    example: She felt great relief when the plane finally landed.
-    synonymsEn: [comfort, ease, reassurance]
-    synonymsTr: [ferahlama, ferahlık, iç rahatlığı]
-    otherSensesTr: [yardım, kabartma, hafifleme, teselli]
-  - lemma: tend
-    pos: verb
-    in: s7
-    tr: eğiliminde olmak
-    example: Older people tend to wake up earlier.
-    pattern: tend to do something
-    synonymsEn: [be likely, be inclined, be prone]
-    synonymsTr: [meyilli olmak, yatkın olmak, eğilim göstermek]
-    otherSensesTr: [bakmak, ilgilenmek]
-  - lemma: temporary
-    pos: adjective
-    in: s8
-    tr: geçici
-    example: The army built a temporary bridge after the flood.
-    synonymsEn: [short-term, brief, short-lived]
-    synonymsTr: [kısa süreli, süreli, gelip geçici, kısa vadeli]
-  - lemma: deadline
-    pos: noun
-    in: s8
-    tr: son teslim tarihi
-    example: The deadline for the essay is Monday at noon.
-    pattern: meet or miss a deadline
-    synonymsEn: [time limit, due date, closing date]
-    synonymsTr: [son tarih, süre sonu, mühlet, son gün]
-  - lemma: blame
-    pos: verb
-    in: s12
-    form: blaming
-    tr: suçlamak
-    example: The coach blamed the referee for the result.
-    pattern: blame A for B
-    synonymsEn: [accuse, criticise, hold responsible]
-    synonymsTr: [sorumlu tutmak, kabahatli bulmak, itham etmek]
-    otherSensesTr: [suç, kabahat, kınamak, açıkça suçlamak, suçlu göstermek, yüklemek, atfetmek, bir nedene bağlamak, bağlamak]
-  - lemma: specific
-    pos: adjective
-    in: s15
-    tr: belirli
-    example: Do you have a specific date in mind for the meeting?
-    synonymsEn: [particular, exact, precise, definite]
-    synonymsTr: [belli, net, somut, kesin]
-    otherSensesTr: [özgü, özel, kendine özgü, ayırt edici, belirgin, ayrıntılı]
-  - lemma: frequently
-    pos: adverb
-    in: s16
-    tr: sıklıkla
-    example: Flights are frequently cancelled in winter.
-    synonymsEn: [often, regularly, commonly]
-    synonymsTr: [sık sık, çoğu zaman, çoğu kez, sıkça]
-    otherSensesTr: [çoğunlukla, genellikle, yaygın olarak, düzenli olarak]
+  - { lemma: put off, in: s2 }
+  - { lemma: obvious, in: s2 }
+  - { lemma: anxious, in: s5 }
+  - { lemma: relief, in: s6 }
+  - { lemma: tend, in: s7 }
+  - { lemma: temporary, in: s8 }
+  - { lemma: deadline, in: s8 }
+  - { lemma: blame, in: s12 }
+  - { lemma: specific, in: s15 }
+  - { lemma: frequently, in: s16 }
 questions:
   q1:
     ask: According to the text, why does delaying work become a habit?

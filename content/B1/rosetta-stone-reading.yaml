@@ -64,95 +64,16 @@ paragraphs:
       en: "{1 According to his family}, {2sv he rushed} {3 into his brother’s office}, {4v shouted} {5 “I’ve got it!”} and {6v fainted}."
       tr: "{1 Ailesinin anlattığına göre} {3 ağabeyinin çalışma odasına} {2 daldı}, {5 “Buldum!”} {4 diye bağırdı} ve {6 bayıldı}."
 keyWords:
-  - lemma: ancient
-    pos: adjective
-    in: s2
-    tr: antik, çok eski
-    example: Ephesus was one of the largest cities of the ancient world.
-    synonymsEn: [very old, antique, early, classical]
-    synonymsTr: [antik, çok eski, eski çağlara ait, tarihî]
-    otherSensesTr: [köklü, ilk, başlangıçtan kalma, eski, kadim]
-  - lemma: praise
-    pos: verb
-    in: s4
-    form: praised
-    tr: övmek
-    example: The teacher praised her for her honest answer.
-    pattern: praise someone for something
-    synonymsEn: [compliment, admire, applaud, honour]
-    synonymsTr: [methetmek, takdir etmek, yüceltmek, övgüyle söz etmek]
-    otherSensesTr: [övgü, şükretmek, göklere çıkarmak, övgüyle karşılamak]
-  - lemma: defeat
-    pos: verb
-    in: s5
-    form: defeated
-    tr: yenmek
-    example: Our team defeated the champions in the final.
-    synonymsEn: [beat, overcome, conquer]
-    synonymsTr: [mağlup etmek, bozguna uğratmak, alt etmek]
-    otherSensesTr: [yenilgi, boşa çıkarmak, engellemek, üstesinden gelmek]
-  - lemma: scholar
-    pos: noun
-    in: s6
-    form: Scholars
-    tr: bilgin
-    example: Scholars still disagree about who wrote the poem.
-    synonymsEn: [academic, researcher, expert, intellectual]
-    synonymsTr: [âlim, akademisyen, araştırmacı, bilim insanı, uzman]
-    otherSensesTr: [burslu öğrenci]
-  - lemma: progress
-    pos: noun
-    in: s6
-    tr: ilerleme
-    example: She has made good progress in maths this year.
-    pattern: make progress in something
-    synonymsEn: [advance, improvement, development, breakthrough]
-    synonymsTr: [gelişme, gelişim, aşama, atılım]
-    otherSensesTr: [ilerlemek, gidişat, seyir]
-  - lemma: represent
-    pos: verb
-    in: s7
-    form: represented
-    tr: temsil etmek, simgelemek
-    example: The blue lines on the map represent rivers.
-    synonymsEn: [stand for, symbolise, show, depict, indicate]
-    synonymsTr: [göstermek, karşılık gelmek, ifade etmek, belirtmek]
-    otherSensesTr: [vekillik etmek, oluşturmak, betimlemek, resmetmek, teşkil etmek, anlamına gelmek, işaret etmek, anlatmak]
-  - lemma: examine
-    pos: verb
-    in: s8
-    form: examined
-    tr: incelemek
-    example: The police examined the letter for fingerprints.
-    synonymsEn: [study, inspect, analyse, investigate, look into]
-    synonymsTr: [araştırmak, gözden geçirmek, tetkik etmek, irdelemek]
-    otherSensesTr: [muayene etmek, sınav yapmak, sorgulamak, kontrol etmek, denetlemek, değerlendirmek, taramak]
-  - lemma: conclude
-    pos: verb
-    in: s10
-    form: concluded
-    tr: sonucuna varmak
-    example: From the wet streets, we concluded that it had rained.
-    pattern: conclude that …
-    synonymsEn: [decide, infer, deduce, judge]
-    synonymsTr: [sonuç çıkarmak, kanısına varmak, hükmetmek, çıkarım yapmak]
-    otherSensesTr: [bitirmek, sona ermek, sonuçlandırmak, sonucunu çıkarmak, tamamlamak, karar vermek, anlamak, kararlaştırmak]
-  - lemma: fluent
-    pos: adjective
-    in: s12
-    tr: akıcı konuşan
-    example: After two years in Madrid, he was fluent in Spanish.
-    pattern: fluent in a language
-    synonymsEn: [proficient, articulate, skilled, adept]
-    synonymsTr: [akıcı, dile hâkim, rahat konuşan, yetkin]
-  - lemma: native
-    pos: adjective
-    in: s14
-    tr: yerli
-    example: The native people of the island had their own calendar.
-    synonymsEn: [indigenous, local, original]
-    synonymsTr: [yerel, oralı, doğma büyüme]
-    otherSensesTr: [ana, doğuştan, özgü, doğuştan gelen, doğal olarak sahip, kendine özgü]
+  - { lemma: ancient, in: s2 }
+  - { lemma: praise, in: s4 }
+  - { lemma: defeat, in: s5 }
+  - { lemma: scholar, in: s6 }
+  - { lemma: progress, in: s6 }
+  - { lemma: represent, in: s7 }
+  - { lemma: examine, in: s8 }
+  - { lemma: conclude, in: s10 }
+  - { lemma: fluent, in: s12 }
+  - { lemma: native, in: s14 }
 questions:
   q1:
     ask: Why did early attempts to read the hieroglyphs go slowly?

@@ -56,6 +56,7 @@ paragraphs:
       tr: "{2 Depolama için} {1 yerleri kalmadı}; {3 suları} da {5 yeni gemiler için} {4 fazla sığ kalıyordu}."
       structure: comparison
       note: "“too + sıfat + for” yalnızca “çok” demek değildir; işe engel olan bir fazlalık bildirir. Yeni gemiler bu sulara giremiyordu."
+      senses: [run_out_of.pv]
     s14:
       en: "{1s London’s old docks} {2v had} {1 all} {2 closed} {3 by 1981}, and {4s thousands of men} {5v were left unemployed}."
       tr: "{3 1981’e gelindiğinde} {1 Londra’nın eski rıhtımlarının hepsi} {2 kapanmıştı} ve {4 binlerce erkek} {5 işsiz kalmıştı}."
@@ -69,96 +70,16 @@ paragraphs:
       en: "{1s Those sailors} {2v rarely know} {3 what most of the boxes contain}."
       tr: "{1 Bu denizciler}, {3 kutuların çoğunda ne olduğunu} {2 nadiren biliyor}."
 keyWords:
-  - lemma: deal with
-    pos: phrasal verb
-    in: s2
-    tr: uğraşmak, ilgilenmek
-    example: Our office deals with hundreds of letters every day.
-    pattern: deal with something
-    synonymsEn: [handle, manage, take care of, cope with, attend to]
-    synonymsTr: [ele almak, halletmek, meşgul olmak, başa çıkmak]
-    otherSensesTr: [konu edinmek, iş yapmak, bakmak, ilgilendirmek, idare etmek]
-  - lemma: goods
-    pos: noun
-    in: s3
-    form: Goods
-    tr: mallar
-    example: The shop sells leather goods such as bags and belts.
-    synonymsEn: [products, merchandise, items, cargo]
-    synonymsTr: [ürünler, eşya, mal, yük]
-    otherSensesTr: [ticari mal, emtia, ürün, kişisel eşyalar]
-  - lemma: individually
-    pos: adverb
-    in: s2
-    tr: tek tek
-    example: The teacher spoke to each student individually.
-    synonymsEn: [separately, one by one, one at a time, singly]
-    synonymsTr: [ayrı ayrı, birer birer, teker teker]
-    otherSensesTr: [bireysel olarak, tek başına, kendi başına, bağımsız olarak]
-  - lemma: entire
-    pos: adjective
-    in: s5
-    tr: bütün, tüm
-    example: The storm left the entire village without electricity.
-    synonymsEn: [whole, complete, full, total]
-    synonymsTr: [tam, tamamı, eksiksiz, koca]
-    otherSensesTr: [hasarsız, sapasağlam]
-  - lemma: load
-    pos: verb
-    in: s7
-    form: loaded
-    tr: yüklemek
-    example: We loaded the furniture onto the van.
-    pattern: load A onto B
-    synonymsEn: [pack, fill, put on board, stack]
-    synonymsTr: [doldurmak, bindirmek, istiflemek]
-    otherSensesTr: [yük, silah doldurmak]
-  - lemma: efficient
-    pos: adjective
-    in: s10
-    tr: verimli
-    example: The new ticket system is faster and more efficient.
-    synonymsEn: [productive, effective, economical, well-organised]
-    synonymsTr: [etkin, randımanlı, etkili, tasarruflu]
-    otherSensesTr: [becerikli, pratik, kullanışlı]
-  - lemma: consequence
-    pos: noun
-    in: s12
-    form: consequences
-    tr: sonuç
-    example: Closing the mine had serious consequences for the town.
-    pattern: the consequences of A for B
-    synonymsEn: [result, effect, outcome, impact]
-    synonymsTr: [netice, etki, akıbet, bedel]
-    otherSensesTr: [önem, dolaylı sonuç, yansıma]
-  - lemma: run out of
-    pos: phrasal verb
-    in: s13
-    form: ran out of
-    tr: elinde kalmamak, bitirmek
-    example: We ran out of petrol ten kilometres from home.
-    pattern: run out of something
-    synonymsEn: [use up, exhaust, have no more, consume]
-    synonymsTr: [bitirmek, tükenmek, bitmek, kalmamak]
-    otherSensesTr: [tüketmek]
-  - lemma: shallow
-    pos: adjective
-    in: s13
-    tr: sığ
-    example: The river is shallow enough to walk across.
-    synonymsEn: [not deep, low, superficial]
-    synonymsTr: [derin olmayan, az derin, alçak]
-    otherSensesTr: [yüzeysel, kolaycı, üstünkörü, hafif]
-  - lemma: transform
-    pos: verb
-    in: s15
-    form: transformed
-    tr: dönüştürmek
-    example: Tourism has transformed the fishing village into a busy town.
-    pattern: transform A into B
-    synonymsEn: [change, convert, alter, revolutionise, turn into, reshape]
-    synonymsTr: [kökten değiştirmek, değiştirmek, çevirmek, başkalaştırmak]
-    otherSensesTr: [dönüşmek]
+  - { lemma: deal with, in: s2 }
+  - { lemma: goods, in: s3 }
+  - { lemma: individually, in: s2 }
+  - { lemma: entire, in: s5 }
+  - { lemma: load, in: s7 }
+  - { lemma: efficient, in: s10 }
+  - { lemma: consequence, in: s12 }
+  - { lemma: run out of, in: s13 }
+  - { lemma: shallow, in: s13 }
+  - { lemma: transform, in: s15 }
 questions:
   q1:
     ask: What problem was McLean’s idea meant to solve?

@@ -19,6 +19,7 @@ paragraphs:
     s4:
       en: "{1 Throughout his career}, {2 however}, {3sv he had} {4 one great rival}: {5 Hagia Sophia}, {6 completed a thousand years earlier}."
       tr: "{2 Ancak} {1 meslek yaşamı boyunca} {4 tek bir büyük rakibi} {3 vardı}: {6 ondan bin yıl önce tamamlanmış olan} {5 Ayasofya}."
+      senses: [rival.n]
     s5:
       en: "{1 According to his memoirs}, {2s some architects} {3v claimed} {4 that no Muslim could build} {5 such an enormous dome}."
       tr: "{1 Sinan’ın anılarına göre} {2 bazı mimarlar}, {4 hiçbir Müslüman’ın} {5 böyle devasa bir kubbe} {4 yapamayacağını} {3 ileri sürüyordu}."
@@ -67,91 +68,16 @@ paragraphs:
       structure: ellipsis
       note: "“Sinan’s” sözünden sonra “dome” düşmüştür. Türkçede bu boşluğu “-ki” eki doldurur: “Sinan’ınki”."
 keyWords:
-  - lemma: masterpiece
-    pos: noun
-    in: s1
-    tr: başyapıt
-    example: Many readers think that her last novel is her masterpiece.
-    synonymsEn: [greatest work, masterwork, classic]
-    synonymsTr: [şaheser, ustalık eseri, en büyük eser]
-  - lemma: appoint
-    pos: verb
-    in: s3
-    form: appointed
-    tr: atamak
-    example: She was appointed head of the hospital last year.
-    pattern: appoint someone (as) something
-    synonymsEn: [name, assign, select, nominate]
-    synonymsTr: [tayin etmek, görevlendirmek, göreve getirmek]
-    otherSensesTr: [kararlaştırmak, belirlemek, seçmek, işe almak, saptamak, donatmak]
-  - lemma: throughout
-    pos: preposition
-    in: s4
-    form: Throughout
-    tr: boyunca
-    example: The pool stays open throughout the winter.
-    synonymsEn: [during, all through, through]
-    synonymsTr: [süresince, baştan sona, sırasında]
-    otherSensesTr: [her yerinde, genelinde]
-  - lemma: rival
-    pos: noun
-    in: s4
-    tr: rakip
-    example: The two teams have been rivals for a hundred years.
-    synonymsEn: [competitor, opponent, challenger, enemy]
-    synonymsTr: [hasım, yarışmacı, karşı taraf]
-    otherSensesTr: [boy ölçüşmek, rekabet etmek, düşman]
-  - lemma: enormous
-    pos: adjective
-    in: s5
-    tr: devasa
-    example: An enormous ship was passing under the bridge.
-    synonymsEn: [huge, massive, vast, immense]
-    synonymsTr: [kocaman, çok büyük, muazzam, dev]
-  - lemma: enable
-    pos: verb
-    in: s9
-    form: enables
-    tr: olanak tanımak
-    example: The new tunnel enables drivers to cross the city in minutes.
-    pattern: enable someone to do something
-    synonymsEn: [allow, permit, make possible, let]
-    synonymsTr: [sağlamak, olanak sağlamak, fırsat vermek, mümkün kılmak, olanak vermek, izin vermek]
-    otherSensesTr: [etkinleştirmek, önünü açmak]
-  - lemma: surround
-    pos: verb
-    in: s11
-    tr: çevrelemek
-    example: High walls surround the old town.
-    synonymsEn: [encircle, enclose, ring]
-    synonymsTr: [kuşatmak, etrafını sarmak, çevirmek, sarmak]
-    otherSensesTr: [çevresini sarmak]
-  - lemma: confirm
-    pos: verb
-    in: s14
-    tr: doğrulamak
-    example: A blood test confirmed the doctor’s opinion.
-    synonymsEn: [prove, verify, support, bear out, corroborate]
-    synonymsTr: [teyit etmek, kanıtlamak, desteklemek, doğru çıkarmak]
-    otherSensesTr: [onaylamak, kesinleştirmek, pekiştirmek, güçlendirmek, haklı çıkarmak, kanıt olmak, tanıklık etmek]
-  - lemma: on the other hand
-    pos: linker
-    in: s16
-    form: On the other hand
-    tr: öte yandan
-    example: The flat is small. On the other hand, it is very cheap.
-    synonymsEn: [however, in contrast, then again, conversely]
-    synonymsTr: [diğer yandan, buna karşılık, diğer taraftan, ancak]
-    otherSensesTr: [bununla birlikte, oysa, ama, tersine, yine de]
-  - lemma: collapse
-    pos: verb
-    in: s16
-    form: collapsed
-    tr: çökmek
-    example: The roof collapsed under the weight of the snow.
-    synonymsEn: [fall down, cave in, give way, crumble]
-    synonymsTr: [yıkılmak, göçmek, devrilmek]
-    otherSensesTr: [bayılmak, yığılmak, iflas etmek, batmak, dağılmak, hızla düşmek, katlanmak]
+  - { lemma: masterpiece, in: s1 }
+  - { lemma: appoint, in: s3 }
+  - { lemma: throughout, in: s4 }
+  - { lemma: rival, in: s4 }
+  - { lemma: enormous, in: s5 }
+  - { lemma: enable, in: s9 }
+  - { lemma: surround, in: s11 }
+  - { lemma: confirm, in: s14 }
+  - { lemma: on the other hand, in: s16 }
+  - { lemma: collapse, in: s16 }
 questions:
   q1:
     ask: How is the Selimiye different from the Süleymaniye?

@@ -64,89 +64,16 @@ paragraphs:
       en: "{1 Since 2022}, {2s large stores in England} {3v have not been allowed} {4 to offer} {5 many unhealthy snacks} {6 in that spot}."
       tr: "{1 2022’den beri} {2 İngiltere’deki büyük mağazaların} {5 birçok sağlıksız atıştırmalığı} {6 o noktada} {4 satışa sunmasına} {3 izin verilmiyor}."
 keyWords:
-  - lemma: profit
-    pos: noun
-    in: s3
-    tr: kâr
-    example: The bakery began to make a profit in its second year.
-    pattern: make a profit on something
-    synonymsEn: [gain, earnings, return, income]
-    synonymsTr: [kazanç, getiri, gelir]
-    otherSensesTr: [yarar, fayda, yararlanmak]
-  - lemma: purchase
-    pos: noun
-    in: s3
-    tr: alışveriş, satın alma
-    example: Keep the receipt for every purchase you make.
-    pattern: make a purchase
-    synonymsEn: [buy, acquisition, order]
-    synonymsTr: [alım, satın alınan şey, alış]
-    otherSensesTr: [satın almak]
-  - lemma: display
-    pos: verb
-    in: s4
-    form: displayed
-    tr: sergilemek
-    example: The museum displays the coins in a glass case.
-    synonymsEn: [show, exhibit, present, reveal]
-    synonymsTr: [teşhir etmek, göstermek, vitrine koymak]
-    otherSensesTr: [ekran, sergi, görüntülemek, açığa vurmak, sunmak, ortaya koymak]
-  - lemma: essential
-    pos: adjective
-    in: s5
-    tr: temel, zorunlu
-    example: Lorries brought water and other essential supplies to the town.
-    synonymsEn: [basic, necessary, vital, indispensable, crucial]
-    synonymsTr: [gerekli, vazgeçilmez, şart, hayati, elzem, başlıca, ana]
-    otherSensesTr: [esas, asıl]
-  - lemma: partly
-    pos: adverb
-    in: s6
-    tr: kısmen
-    example: The accident was partly my fault.
-    synonymsEn: [partially, in part, to some extent]
-    synonymsTr: [bir ölçüde, bir dereceye kadar, bir bakıma]
-  - lemma: tempt
-    pos: verb
-    in: s7
-    tr: cezbetmek, aklını çelmek
-    example: The smell of fresh bread tempted me into the bakery.
-    pattern: tempt someone to do something
-    synonymsEn: [attract, lure, entice, persuade]
-    synonymsTr: [ayartmak, özendirmek, baştan çıkarmak, çekmek, imrendirmek]
-    otherSensesTr: [teşvik etmek, ikna etmek, kışkırtmak]
-  - lemma: unless
-    pos: linker
-    in: s10
-    tr: -medikçe, -mezse
-    example: The plants will die unless you water them.
-    synonymsEn: [if not, except if, except when]
-    synonymsTr: [-mediği sürece, -mediği takdirde, -meden]
-  - lemma: attract
-    pos: verb
-    in: s11
-    tr: kendine çekmek, cezbetmek
-    example: The festival attracts visitors from all over the country.
-    pattern: attract attention
-    synonymsEn: [draw, pull in, tempt, appeal to]
-    synonymsTr: [cezbetmek, toplamak, kendine çekmek, aklını çelmek]
-    otherSensesTr: [merakını uyandırmak, ilgisini çekmek, çekmek]
-  - lemma: bargain
-    pos: noun
-    in: s12
-    tr: kelepir
-    example: At half price, this coat was a real bargain.
-    synonymsEn: [good deal, good buy, special offer, discount]
-    synonymsTr: [fırsat ürünü, ucuz mal, hesaplı alışveriş]
-    otherSensesTr: [pazarlık, anlaşma, pazarlık etmek, alışveriş, uzlaşma, fırsat]
-  - lemma: significantly
-    pos: adverb
-    in: s14
-    tr: önemli ölçüde
-    example: Air quality has improved significantly since the factory closed.
-    synonymsEn: [considerably, greatly, markedly, substantially]
-    synonymsTr: [büyük ölçüde, belirgin biçimde, hayli, epeyce]
-    otherSensesTr: [anlamlı biçimde, hissedilir ölçüde, manidar biçimde, geniş ölçüde]
+  - { lemma: profit, in: s3 }
+  - { lemma: purchase, in: s3 }
+  - { lemma: display, in: s4 }
+  - { lemma: essential, in: s5 }
+  - { lemma: partly, in: s6 }
+  - { lemma: tempt, in: s7 }
+  - { lemma: unless, in: s10 }
+  - { lemma: attract, in: s11 }
+  - { lemma: bargain, in: s12 }
+  - { lemma: significantly, in: s14 }
 questions:
   q1:
     ask: What does the writer say about the position of milk in a store?

@@ -67,90 +67,16 @@ paragraphs:
       structure: conditional
       note: "“If … could …, … could …” geçmişi anlatmaz. Bugün henüz gerçek olmayan bir durum hayal ediliyor: “kurutulabilseydi ulaşabilirdi”."
 keyWords:
-  - lemma: creature
-    pos: noun
-    in: s1
-    tr: canlı, yaratık
-    example: Strange creatures live at the bottom of the ocean.
-    synonymsEn: [animal, living thing, being, organism]
-    synonymsTr: [mahluk, varlık, hayvan, organizma]
-  - lemma: require
-    pos: verb
-    in: s4
-    form: requires
-    tr: ihtiyaç duymak
-    example: Young plants require plenty of light.
-    synonymsEn: [need, demand, call for, depend on]
-    synonymsTr: [gereksinim duymak, gerektirmek, gerek duymak, istemek]
-    otherSensesTr: [zorunlu kılmak, şart koşmak, talep etmek, dayatmak]
-  - lemma: layer
-    pos: noun
-    in: s4
-    tr: tabaka, katman
-    example: A thick layer of dust covered the books.
-    pattern: a layer of something
-    synonymsEn: [coat, sheet, film, covering]
-    synonymsTr: [kat, örtü, kaplama]
-  - lemma: shrink
-    pos: verb
-    in: s5
-    form: shrinks
-    tr: küçülmek
-    example: The lake shrinks every summer when the rain stops.
-    synonymsEn: [get smaller, contract, decrease]
-    synonymsTr: [büzülmek, ufalmak, daralmak, azalmak]
-    otherSensesTr: [çekmek, küçültmek, çekinmek, giderek azalmak, azaltmak, kaçınmak]
-  - lemma: recover
-    pos: verb
-    in: s8
-    tr: kendine gelmek, iyileşmek
-    example: It took her a week to recover from the long journey.
-    pattern: recover from something
-    synonymsEn: [get better, revive, get over, heal]
-    synonymsTr: [toparlanmak, düzelmek, canlanmak, atlatmak, eski hâline dönmek]
-    otherSensesTr: [geri almak, kurtarmak, yeniden kazanmak, geri kazanmak, bulup çıkarmak, telafi etmek, zararını karşılamak]
-  - lemma: extreme
-    pos: adjective
-    in: s9
-    tr: aşırı
-    example: Schools were closed because of the extreme heat.
-    synonymsEn: [severe, intense, harsh]
-    synonymsTr: [şiddetli, uç, çetin, olağanüstü]
-    otherSensesTr: [radikal, uç nokta, ağır, yoğun, çok büyük]
-  - lemma: carry out
-    pos: phrasal verb
-    in: s10
-    form: carried out
-    tr: gerçekleştirmek, yürütmek
-    example: Engineers carry out safety tests on the bridge every year.
-    pattern: carry out an experiment, a test or a study
-    synonymsEn: [conduct, perform, do, run]
-    synonymsTr: [yapmak, uygulamak, yerine getirmek, icra etmek]
-  - lemma: expose
-    pos: verb
-    in: s11
-    form: exposed
-    tr: maruz bırakmak
-    example: Do not expose a baby’s skin to strong sunlight.
-    pattern: expose A to B
-    synonymsEn: [subject, leave open, uncover]
-    synonymsTr: [açıkta bırakmak, etkisinde bırakmak, karşı karşıya bırakmak]
-    otherSensesTr: [ortaya çıkarmak, ifşa etmek, açığa çıkarmak, açığa vurmak, sergilemek, göstermek]
-  - lemma: reputation
-    pos: noun
-    in: s14
-    tr: ün
-    example: The town has a reputation for excellent food.
-    pattern: a reputation for something
-    synonymsEn: [name, fame, image]
-    synonymsTr: [şöhret, nam, itibar, saygınlık]
-  - lemma: relatively
-    pos: adverb
-    in: s15
-    tr: nispeten
-    example: Houses are relatively cheap in this part of the country.
-    synonymsEn: [comparatively, fairly, rather, quite]
-    synonymsTr: [görece, göreceli olarak, oldukça, kısmen]
+  - { lemma: creature, in: s1 }
+  - { lemma: require, in: s4 }
+  - { lemma: layer, in: s4 }
+  - { lemma: shrink, in: s5 }
+  - { lemma: recover, in: s8 }
+  - { lemma: extreme, in: s9 }
+  - { lemma: carry out, in: s10 }
+  - { lemma: expose, in: s11 }
+  - { lemma: reputation, in: s14 }
+  - { lemma: relatively, in: s15 }
 questions:
   q1:
     ask: What can be understood from the experiment in 2007?

@@ -66,92 +66,16 @@ paragraphs:
       en: "{1 Without looking back}, {2sv can you say} {3 which group did better} {4 after five minutes}?"
       tr: "{1 Geriye dönüp bakmadan}, {4 beş dakika sonra} {3 hangi grubun daha başarılı olduğunu} {2 söyleyebilir misiniz}?"
 keyWords:
-  - lemma: go over
-    pos: phrasal verb
-    in: s2
-    tr: gözden geçirmek
-    example: Let’s go over the plan once more before we start.
-    synonymsEn: [review, revise, check, go through]
-    synonymsTr: [üzerinden geçmek, tekrar etmek, incelemek, kontrol etmek]
-    otherSensesTr: [aşmak, yanına gitmek, araştırmak]
-  - lemma: familiar
-    pos: adjective
-    in: s2
-    tr: tanıdık
-    example: Her face looked familiar, but I had forgotten her name.
-    pattern: familiar to someone
-    synonymsEn: [well-known, known, recognisable]
-    synonymsTr: [bildik, aşina, bilinen, alışılmış]
-    otherSensesTr: [samimi, senli benli, yakın, yaygın]
-  - lemma: indicate
-    pos: verb
-    in: s3
-    form: indicates
-    tr: göstermek, işaret etmek
-    example: The figures indicate that fewer people are smoking.
-    pattern: indicate that …
-    synonymsEn: [show, suggest, point to, reveal]
-    synonymsTr: [ortaya koymak, belirtmek, göstergesi olmak]
-    otherSensesTr: [sinyal vermek, anlamına gelmek, ifade etmek, açıkça belirtmek, kanıt olmak]
-  - lemma: recall
-    pos: verb
-    in: s6
-    tr: hatırlamak
-    example: I cannot recall the name of my first teacher.
-    synonymsEn: [remember, recollect, retrieve, call to mind]
-    synonymsTr: [anımsamak, aklına getirmek, hatırına getirmek]
-    otherSensesTr: [geri çağırmak, piyasadan toplatmak, geri almak, geri çekmek, hatırlatmak]
-  - lemma: confident
-    pos: adjective
-    in: s7
-    tr: kendine güvenen
-    example: After months of practice, she felt confident about the exam.
-    pattern: confident about something
-    synonymsEn: [sure, self-assured, certain, convinced]
-    synonymsTr: [emin, kendinden emin, öz güvenli]
-    otherSensesTr: [güvenli]
-  - lemma: outcome
-    pos: noun
-    in: s8
-    tr: sonuç
-    example: Nobody could guess the outcome of the election.
-    pattern: the outcome of something
-    synonymsEn: [result, consequence, effect]
-    synonymsTr: [netice, akıbet, çıktı]
-    otherSensesTr: [ürün]
-  - lemma: misleading
-    pos: adjective
-    in: s10
-    tr: yanıltıcı
-    example: The photographs of the hotel were misleading; our room was tiny.
-    synonymsEn: [deceptive, confusing, false]
-    synonymsTr: [aldatıcı, yanlış yönlendiren, kandırıcı]
-    otherSensesTr: [şaşırtıcı, kafa karıştırıcı, sahte]
-  - lemma: attempt
-    pos: noun
-    in: s13
-    tr: deneme, girişim
-    example: He passed his driving test at the third attempt.
-    pattern: an attempt to do something
-    synonymsEn: [try, effort, go]
-    synonymsTr: [teşebbüs, çaba, gayret]
-    otherSensesTr: [denemek, kalkışmak]
-  - lemma: apart from
-    pos: preposition
-    in: s14
-    tr: dışında
-    example: The office was empty apart from one cleaner.
-    synonymsEn: [except, except for, other than, besides, aside from]
-    synonymsTr: [hariç, -den başka, haricinde]
-    otherSensesTr: [-in yanı sıra, -e ek olarak, yanı sıra, -den bağımsız olarak, ötesinde, uzağında, yanında, -den uzak]
-  - lemma: abandon
-    pos: verb
-    in: s16
-    tr: vazgeçmek, bırakmak
-    example: They abandoned the plan because it was too expensive.
-    synonymsEn: [give up, drop, quit, stop]
-    synonymsTr: [yarıda bırakmak, caymak, son vermek]
-    otherSensesTr: [terk etmek, ayrılmak, gözden çıkarmak, rafa kaldırmak, yüzüstü bırakmak, boşaltmak]
+  - { lemma: go over, in: s2 }
+  - { lemma: familiar, in: s2 }
+  - { lemma: indicate, in: s3 }
+  - { lemma: recall, in: s6 }
+  - { lemma: confident, in: s7 }
+  - { lemma: outcome, in: s8 }
+  - { lemma: misleading, in: s10 }
+  - { lemma: attempt, in: s13 }
+  - { lemma: apart from, in: s14 }
+  - { lemma: abandon, in: s16 }
 questions:
   q1:
     ask: What was true of the group that studied the passage four times?

@@ -43,6 +43,7 @@ paragraphs:
     s10:
       en: "{1 Besides these raw materials}, {2sv there were} {3 luxuries} {4 such as ivory, African wood and Baltic amber}."
       tr: "{1 Bu ham maddelerin yanı sıra} {4 fil dişi, Afrika ahşabı ve Baltık kehribarı gibi} {3 lüks mallar} da {2 vardı}."
+      senses: [raw.adj]
     s11:
       en: "{1s One tiny gold object} {2v carried} {3 the name of Nefertiti}, {4 the Egyptian queen}."
       tr: "{1 Küçücük bir altın nesne}, {4 Mısır kraliçesi} {3 Nefertiti’nin adını} {2 taşıyordu}."
@@ -64,94 +65,16 @@ paragraphs:
       en: "{1sv They were probably sailing} {2 towards Greece}, {3 where somebody was waiting} {4 for a delivery that never came}."
       tr: "{1 Büyük olasılıkla} {2 Yunanistan’a doğru} {1 yol alıyorlardı}; {3 orada birileri}, {4 hiç gelmeyecek bir teslimatı} {3 bekliyordu}."
 keyWords:
-  - lemma: inform
-    pos: verb
-    in: s2
-    form: informed
-    tr: haber vermek
-    example: Please inform the bank if you change your address.
-    pattern: inform somebody of / about
-    synonymsEn: [tell, notify, advise, alert]
-    synonymsTr: [bildirmek, bilgilendirmek, bilgi vermek, haberdar etmek]
-    otherSensesTr: [ihbar etmek, biçimlendirmek, iletmek, etkilemek]
-  - lemma: beneath
-    pos: preposition
-    in: s4
-    tr: altında
-    example: A Roman road lies beneath the modern street.
-    synonymsEn: [under, below, underneath]
-    synonymsTr: [aşağısında, altına, dibinde]
-    otherSensesTr: [-e yakışmayan]
-  - lemma: cargo
-    pos: noun
-    in: s7
-    tr: yük
-    example: The ship was carrying a cargo of wheat.
-    synonymsEn: [load, freight, goods, shipment]
-    synonymsTr: [kargo, taşınan mal, gemi yükü, hamule]
-    otherSensesTr: [mallar, ticari mal]
-  - lemma: point out
-    pos: phrasal verb
-    in: s8
-    tr: dikkat çekmek, belirtmek
-    example: She pointed out that the shop would be closed on Sunday.
-    pattern: point out that …
-    synonymsEn: [note, mention, observe, indicate, remark]
-    synonymsTr: [işaret etmek, vurgulamak, ifade etmek, altını çizmek]
-    otherSensesTr: [göstermek, ayırıp işaret etmek, özellikle belirtmek, ileri sürmek, seçip öne çıkarmak]
-  - lemma: equip
-    pos: verb
-    in: s9
-    form: equipped
-    tr: donatmak
-    example: The school has equipped every classroom with a computer.
-    pattern: equip A with B
-    synonymsEn: [supply, provide, arm, fit out]
-    synonymsTr: [teçhiz etmek, donanım sağlamak, silahlandırmak]
-    otherSensesTr: [hazırlamak, sağlamak, kazandırmak]
-  - lemma: besides
-    pos: preposition
-    in: s10
-    form: Besides
-    tr: yanı sıra
-    example: Besides English, she speaks German and a little Arabic.
-    pattern: besides + noun
-    synonymsEn: [in addition to, as well as, apart from, along with, in addition]
-    synonymsTr: [-e ek olarak, -den başka, dışında, yanında]
-    otherSensesTr: [ayrıca, üstelik, zaten, ötesinde, haricinde]
-  - lemma: raw
-    pos: adjective
-    in: s10
-    tr: ham, işlenmemiş
-    example: The region exports raw cotton and buys back finished clothes.
-    pattern: raw materials
-    synonymsEn: [unprocessed, natural, crude, untreated]
-    synonymsTr: [doğal, işlem görmemiş, arıtılmamış]
-    otherSensesTr: [çiğ, acemi, taze, ağrılı, hassas, vasıfsız, deneyimsiz]
-  - lemma: complex
-    pos: adjective
-    in: s12
-    tr: karmaşık
-    example: The tax rules are too complex for most people to follow.
-    synonymsEn: [complicated, intricate, elaborate, sophisticated]
-    synonymsTr: [karışık, girift, çok yönlü, çetrefilli]
-    otherSensesTr: [site, tesis, kompleks, zor, ayrıntılı, incelikli]
-  - lemma: determine
-    pos: verb
-    in: s13
-    tr: belirlemek, saptamak
-    example: Police are trying to determine the cause of the fire.
-    synonymsEn: [establish, find out, identify, ascertain, work out]
-    synonymsTr: [tespit etmek, bulmak, ortaya çıkarmak, tayin etmek]
-    otherSensesTr: [karar vermek, azmetmek, kararlaştırmak, hesaplamak, ölçmek, kestirmek, sonucuna varmak, etkilemek, tanımlamak]
-  - lemma: belongings
-    pos: noun
-    in: s14
-    tr: kişisel eşyalar
-    example: Do not leave your belongings on the train.
-    synonymsEn: [possessions, things, property, goods]
-    synonymsTr: [eşya, özel eşya, mal mülk, pılı pırtı]
-    otherSensesTr: [mallar, mal varlığı]
+  - { lemma: inform, in: s2 }
+  - { lemma: beneath, in: s4 }
+  - { lemma: cargo, in: s7 }
+  - { lemma: point out, in: s8 }
+  - { lemma: equip, in: s9 }
+  - { lemma: besides, in: s10 }
+  - { lemma: raw, in: s10 }
+  - { lemma: complex, in: s12 }
+  - { lemma: determine, in: s13 }
+  - { lemma: belongings, in: s14 }
 questions:
   q1:
     ask: Why did the work on the wreck last so many years?

@@ -64,97 +64,16 @@ paragraphs:
       en: "{1s Several}, {2 including Fakir Baykurt and Mahmut Makal}, {3v became} {4 well-known authors} and {5v described} {6 village poverty} {7 from the inside}."
       tr: "{2 Aralarında Fakir Baykurt ile Mahmut Makal’ın da bulunduğu} {1 birkaçı} {4 tanınmış yazarlar} {3 oldu} ve {6 köy yoksulluğunu} {7 içeriden} {5 anlattı}."
 keyWords:
-  - lemma: shortage
-    pos: noun
-    in: s2
-    tr: eksiklik, açık
-    example: The dry summer caused a shortage of water.
-    pattern: a shortage of something
-    synonymsEn: [lack, scarcity, deficit, absence]
-    synonymsTr: [kıtlık, yetersizlik, sıkıntı, darlık, yokluk]
-  - lemma: unwilling
-    pos: adjective
-    in: s2
-    tr: isteksiz
-    example: The bank was unwilling to lend them any more money.
-    pattern: unwilling to do something
-    synonymsEn: [reluctant, hesitant, loath]
-    synonymsTr: [gönülsüz, hevessiz, razı olmayan, yanaşmayan]
-    otherSensesTr: [tereddütlü]
-  - lemma: propose
-    pos: verb
-    in: s3
-    form: proposed
-    tr: önermek
-    example: The mayor proposed closing the square to traffic.
-    pattern: propose doing something
-    synonymsEn: [suggest, recommend, put forward, offer]
-    synonymsTr: [teklif etmek, öne sürmek, ileri sürmek, tavsiye etmek]
-    otherSensesTr: [evlenme teklif etmek, niyet etmek, niyetinde olmak, sunmak, tasarlamak]
-  - lemma: establish
-    pos: verb
-    in: s4
-    form: established
-    tr: kurmak
-    example: The university was established in 1956.
-    synonymsEn: [found, set up, create, start, construct]
-    synonymsTr: [tesis etmek, oluşturmak, açmak, inşa etmek]
-    otherSensesTr: [saptamak, kanıtlamak, belirlemek, başlatmak, doğrulamak, kökleştirmek, yerleştirmek]
-  - lemma: eventually
-    pos: adverb
-    in: s5
-    form: Eventually
-    tr: sonunda
-    example: We got lost twice but eventually found the hotel.
-    synonymsEn: [finally, in the end, at last, ultimately]
-    synonymsTr: [nihayet, en sonunda, zamanla, sonuçta]
-    otherSensesTr: [er geç, eninde sonunda, uzun vadede, zamanı gelince, daha sonra]
-  - lemma: practical
-    pos: adjective
-    in: s7
-    tr: uygulamalı
-    example: Nurses get practical training in a hospital.
-    synonymsEn: [hands-on, applied, real-world]
-    synonymsTr: [pratik, uygulamaya dönük, tatbikî]
-    otherSensesTr: [kullanışlı, gerçekçi, uygulanabilir, elverişli, yararlı, yapılabilir, mantıklı, becerikli, akılcı, faydacı, uygun, mümkün]
-  - lemma: in addition
-    pos: linker
-    in: s8
-    form: In addition
-    tr: ayrıca
-    example: The job is well paid; in addition, it comes with a flat.
-    synonymsEn: [moreover, furthermore, besides, also]
-    synonymsTr: [buna ek olarak, üstelik, bunun yanı sıra, dahası]
-    otherSensesTr: [yanı sıra, bununla birlikte]
-  - lemma: approve
-    pos: verb
-    in: s11
-    form: approved
-    tr: onaylamak, uygun bulmak
-    example: Her parents did not approve of her new friends.
-    pattern: approve of something
-    synonymsEn: [support, favour, agree with, accept]
-    synonymsTr: [tasvip etmek, doğru bulmak, beğenmek, hoş karşılamak]
-    otherSensesTr: [kabul etmek, tasdik etmek, uygun görmek, izin vermek, benimsemek, hoş görmek]
-  - lemma: influence
-    pos: noun
-    in: s12
-    tr: nüfuz, etki
-    example: The newspaper has great influence over voters.
-    pattern: influence on or over someone
-    synonymsEn: [power, authority, impact, effect]
-    synonymsTr: [güç, ağırlık, tesir, sözü geçerlik]
-    otherSensesTr: [etkilemek, olumsuz etki]
-  - lemma: accuse
-    pos: verb
-    in: s13
-    form: accused
-    tr: suçlamak
-    example: They accused him of copying in the exam.
-    pattern: accuse someone of doing something
-    synonymsEn: [blame, charge, denounce]
-    synonymsTr: [itham etmek, suç yüklemek, sorumlu tutmak]
-    otherSensesTr: [açıkça suçlamak, suçlu göstermek, payı olduğunu öne sürmek]
+  - { lemma: shortage, in: s2 }
+  - { lemma: unwilling, in: s2 }
+  - { lemma: propose, in: s3 }
+  - { lemma: establish, in: s4 }
+  - { lemma: eventually, in: s5 }
+  - { lemma: practical, in: s7 }
+  - { lemma: in addition, in: s8 }
+  - { lemma: approve, in: s11 }
+  - { lemma: influence, in: s12 }
+  - { lemma: accuse, in: s13 }
 questions:
   q1:
     ask: Why did Tonguç want the new teachers to come from villages?

@@ -18,6 +18,7 @@ paragraphs:
     s3:
       en: "{1 In their absence}, {2s large deer called elk} {3v multiplied} and {4v ate} {5 the young willows} {6 along the streams}."
       tr: "{1 Onların yokluğunda} {2 Kanada geyiği denen iri geyikler} {3 çoğaldı} ve {6 dere boylarındaki} {5 genç söğütleri} {4 yedi}."
+      senses: [absence.n]
     s4:
       en: "{1 As a result}, {2s beavers}, {3 which need willows for food and for their dams}, {4v became scarce}."
       tr: "{1 Sonuç olarak}, {3 beslenmek ve bent kurmak için söğüde ihtiyaç duyan} {2 kunduzlar} {4 az bulunur hâle geldi}."
@@ -64,93 +65,16 @@ paragraphs:
       en: "{1s Their disagreement} {2v is about} {3 how large it is} and {4 whether} {5 the old landscape} {4 can ever be restored}."
       tr: "{1 Aralarındaki anlaşmazlık}, {3 bu etkinin ne kadar büyük olduğu} ve {5 eski doğal yapının} {4 bir gün geri getirilip getirilemeyeceği} {2 üzerinedir}."
 keyWords:
-  - lemma: regard
-    pos: verb
-    in: s2
-    form: regarded
-    tr: olarak görmek, saymak
-    example: She is regarded as the best doctor in the town.
-    pattern: regard A as B
-    synonymsEn: [consider, see, view, think of]
-    synonymsTr: [kabul etmek, addetmek, değerlendirmek, gözüyle bakmak]
-    otherSensesTr: [saygı, dikkatle bakmak, ilgilendirmek, bakmak, saygı duymak]
-  - lemma: threat
-    pos: noun
-    in: s2
-    tr: tehdit
-    example: Plastic waste is a serious threat to sea birds.
-    pattern: a threat to something
-    synonymsEn: [danger, risk, menace]
-    synonymsTr: [tehlike, risk, gözdağı]
-  - lemma: absence
-    pos: noun
-    in: s3
-    tr: yokluk
-    example: In the manager’s absence, Elif runs the office.
-    pattern: in the absence of something
-    synonymsEn: [lack, being away, want]
-    synonymsTr: [bulunmama, eksiklik, olmayış]
-    otherSensesTr: [devamsızlık, gıyap, kıtlık]
-  - lemma: as a result
-    pos: linker
-    in: s4
-    form: As a result
-    tr: sonuç olarak
-    example: It snowed all night. As a result, the roads were closed.
-    synonymsEn: [therefore, consequently, so, thus, hence, accordingly, for this reason]
-    synonymsTr: [bu yüzden, bu nedenle, dolayısıyla, bunun sonucunda]
-    otherSensesTr: [bundan dolayı, böylece, bunun üzerine]
-  - lemma: scarce
-    pos: adjective
-    in: s4
-    tr: az bulunur, kıt
-    example: Fresh fruit was scarce during the war.
-    synonymsEn: [rare, limited, in short supply, uncommon]
-    synonymsTr: [nadir, seyrek, ender, sınırlı, yetersiz]
-    otherSensesTr: [çok az, bulunması zor, yok denecek kadar az, tek tük görülen, eksik]
-  - lemma: release
-    pos: verb
-    in: s5
-    form: released
-    tr: salmak, serbest bırakmak
-    example: The turtle was released into the sea after its treatment.
-    synonymsEn: [free, set free, let go]
-    synonymsTr: [salıvermek, bırakmak, özgür bırakmak]
-    otherSensesTr: [yayımlamak, piyasaya sürmek, yaymak, boşaltmak, çıkarmak, açıklamak, kurtarmak, sorumluluktan kurtarmak, çözmek, tahliye etmek]
-  - lemma: decline
-    pos: verb
-    in: s6
-    form: declined
-    tr: azalmak
-    example: The population of the village has declined since the mine closed.
-    pattern: decline by an amount
-    synonymsEn: [decrease, fall, drop, shrink]
-    synonymsTr: [düşmek, gerilemek, eksilmek, küçülmek]
-    otherSensesTr: [reddetmek, geri çevirmek, kötüleşmek, giderek azalmak, zayıflamak, daralmak, bozulmak, çökmek]
-  - lemma: gradually
-    pos: adverb
-    in: s7
-    tr: yavaş yavaş
-    example: The days gradually get longer after December.
-    synonymsEn: [slowly, little by little, step by step, steadily]
-    synonymsTr: [giderek, gitgide, zamanla, aşamalı olarak]
-  - lemma: artificial
-    pos: adjective
-    in: s14
-    tr: yapay
-    example: The town gets its water from an artificial lake.
-    synonymsEn: [man-made, synthetic, fake]
-    synonymsTr: [suni, insan yapımı, yapma]
-    otherSensesTr: [yapmacık, sahte, zorlama, düzmece, uydurma]
-  - lemma: deny
-    pos: verb
-    in: s15
-    tr: yadsımak, inkâr etmek
-    example: Nobody can deny that the city has become noisier.
-    pattern: deny that … or deny doing something
-    synonymsEn: [reject, dispute, contradict]
-    synonymsTr: [reddetmek, yalanlamak, kabul etmemek]
-    otherSensesTr: [vermemek, esirgemek, yoksun bırakmak, geri çevirmek, sahiplenmeyi reddetmek, engellemek, mahrum etmek]
+  - { lemma: regard, in: s2 }
+  - { lemma: threat, in: s2 }
+  - { lemma: absence, in: s3 }
+  - { lemma: as a result, in: s4 }
+  - { lemma: scarce, in: s4 }
+  - { lemma: release, in: s5 }
+  - { lemma: decline, in: s6 }
+  - { lemma: gradually, in: s7 }
+  - { lemma: artificial, in: s14 }
+  - { lemma: deny, in: s15 }
 questions:
   q1:
     ask: Why does the writer mention bears and mountain lions?

@@ -17,6 +17,7 @@ paragraphs:
       tr: "{1 Beklenen yaşam süresinin uzunluğu}, {3 açıklamanın} {2 yalnızca bir parçasıdır}; {4 çünkü doğum oranı} {7 1970’lerin ortasından beri} {6 nüfusu aynı düzeyde tutmaya yetmeyecek kadar} {5 düşüktür}."
       structure: comparison
       note: "“too + sıfat + to” içinde “not” olmasa da anlam olumsuzdur: “aynı düzeyde tutmaya yetmeyecek kadar düşük”."
+      senses: [sustain.v]
     s3:
       en: "{1 As the workforce contracts}, {2s the burden of pensions and medical care} {3v falls} {4 on ever fewer shoulders}, {5 while in the countryside} {6 schools close and houses stand empty}."
       tr: "{1 İş gücü daraldıkça} {2 emekli aylıklarının ve sağlık hizmetlerinin yükü} {4 gitgide daha az kişinin omzuna} {3 biniyor}; {5 kırsalda ise} {6 okullar kapanıyor, evler boş duruyor}."
@@ -41,91 +42,16 @@ paragraphs:
       en: "{1s South Korea and China}, {2 which are now ageing even more rapidly}, {3v will have} {4 less time} {5 to adapt to the same pressures}."
       tr: "{2 Bugün daha da hızlı yaşlanan} {1 Güney Kore ile Çin’in} {5 aynı baskılara uyum sağlamak için} {4 daha az zamanı} {3 olacak}."
 keyWords:
-  - lemma: proportion
-    pos: noun
-    in: s1
-    tr: oran
-    example: A large proportion of our students come from abroad.
-    pattern: the proportion of A
-    synonymsEn: [share, percentage, ratio, fraction]
-    synonymsTr: [pay, yüzde, nispet, bölüm]
-    otherSensesTr: [orantı, boyut, miktar, denge]
-  - lemma: life expectancy
-    pos: noun
-    in: s2
-    tr: beklenen yaşam süresi
-    example: Clean water has greatly increased life expectancy.
-    synonymsEn: [lifespan, longevity, length of life]
-    synonymsTr: [yaşam beklentisi, ortalama ömür, ortalama yaşam süresi]
-  - lemma: sustain
-    pos: verb
-    in: s2
-    tr: sürdürmek, devam ettirmek
-    example: The economy cannot sustain this rate of growth for long.
-    synonymsEn: [maintain, keep up, support, preserve]
-    synonymsTr: [devam ettirmek, korumak, ayakta tutmak]
-    otherSensesTr: [uğramak, beslemek, maruz kalmak, taşımak, dayanmak, kaldırmak, desteklemek, doğrulamak, onaylamak, aynı düzeyde tutmak]
-  - lemma: contract
-    pos: verb
-    in: s3
-    form: contracts
-    tr: daralmak
-    example: The car market contracted by five per cent last year.
-    synonymsEn: [shrink, decrease, decline, diminish]
-    synonymsTr: [küçülmek, azalmak, büzülmek]
-    otherSensesTr: [sözleşme, kasılmak, hastalık kapmak, sözleşme yapmak, çekmek, daraltmak, kısaltmak, yakalanmak, giderek azalmak, gerilemek]
-  - lemma: burden
-    pos: noun
-    in: s3
-    tr: yük
-    example: School fees are a heavy burden on many families.
-    pattern: a burden on A
-    synonymsEn: [load, weight, strain, responsibility]
-    synonymsTr: [külfet, ağırlık, sorumluluk, yükümlülük]
-    otherSensesTr: [yüklemek, çile, borç, dert]
-  - lemma: reluctant
-    pos: adjective
-    in: s4
-    tr: isteksiz
-    example: Banks are reluctant to lend to new businesses.
-    pattern: reluctant to do
-    synonymsEn: [unwilling, hesitant, loath, disinclined]
-    synonymsTr: [gönülsüz, çekingen, tereddütlü, hevessiz]
-  - lemma: substantially
-    pos: adverb
-    in: s5
-    tr: önemli ölçüde
-    example: The new tunnel has substantially reduced journey times.
-    synonymsEn: [considerably, significantly, greatly, markedly]
-    synonymsTr: [büyük ölçüde, hayli, epeyce, ciddi biçimde]
-    otherSensesTr: [esasen, özünde, belirgin biçimde, hissedilir ölçüde, geniş ölçüde, ağırlıklı olarak, aslında, çoğunlukla]
-  - lemma: call for
-    pos: phrasal verb
-    in: s6
-    form: called for
-    tr: talep etmek
-    example: Teachers are calling for smaller classes.
-    synonymsEn: [demand, ask for, urge, request, advocate]
-    synonymsTr: [istemek, çağrıda bulunmak, çağrısı yapmak]
-    otherSensesTr: [gerektirmek, uğrayıp almak, aramak]
-  - lemma: subsidy
-    pos: noun
-    in: s7
-    form: Subsidies
-    tr: devlet desteği
-    example: Farmers receive a subsidy for every hectare of wheat.
-    pattern: a subsidy for A
-    synonymsEn: [grant, aid, allowance, funding, incentive]
-    synonymsTr: [sübvansiyon, ödenek, para yardımı, teşvik]
-  - lemma: adapt
-    pos: verb
-    in: s9
-    tr: uyum sağlamak
-    example: It took her a year to adapt to life in a big city.
-    pattern: adapt to A
-    synonymsEn: [adjust, get used to, acclimatise]
-    synonymsTr: [alışmak, ayak uydurmak, intibak etmek]
-    otherSensesTr: [uyarlamak, uydurmak, uymak, ayarlamak, dönüştürmek, değişiklik yapmak, çevirmek]
+  - { lemma: proportion, in: s1 }
+  - { lemma: life expectancy, in: s2 }
+  - { lemma: sustain, in: s2 }
+  - { lemma: contract, in: s3 }
+  - { lemma: burden, in: s3 }
+  - { lemma: reluctant, in: s4 }
+  - { lemma: substantially, in: s5 }
+  - { lemma: call for, in: s6 }
+  - { lemma: subsidy, in: s7 }
+  - { lemma: adapt, in: s9 }
 questions:
   q1:
     ask: According to the passage, Japan’s earliest response to the lack of workers was to

@@ -66,93 +66,16 @@ paragraphs:
       en: "{1s The arrangement} {2v resembles} {3 the way a city funds its firefighters}, {4 who are paid} {5 even in a week without fires}."
       tr: "{1 Bu düzenleme}, {3 bir şehrin}, {5 yangınsız geçen bir haftada bile} {4 maaş alan} {3 itfaiyecilerini finanse etme biçimine} {2 benziyor}."
 keyWords:
-  - lemma: withstand
-    pos: verb
-    in: s5
-    tr: dayanmak
-    example: These plants can withstand long periods of frost.
-    synonymsEn: [resist, endure, tolerate, survive, cope with]
-    synonymsTr: [direnmek, karşı koymak, göğüs germek, kaldırmak, katlanmak]
-    otherSensesTr: [meydan okumak]
-  - lemma: wipe out
-    pos: phrasal verb
-    in: s6
-    form: wipes out
-    tr: yok etmek
-    example: A single disease wiped out half of the country’s banana plants.
-    synonymsEn: [destroy, eliminate, eradicate, kill off]
-    synonymsTr: [ortadan kaldırmak, kökünü kazımak, silip süpürmek, imha etmek]
-    otherSensesTr: [bitkin düşürmek, silmek, bertaraf etmek, tüketmek]
-  - lemma: vulnerable
-    pos: adjective
-    in: s6
-    tr: savunmasız
-    example: Newborn babies are especially vulnerable to infection.
-    pattern: vulnerable to A
-    synonymsEn: [defenceless, weak, exposed, susceptible, prone]
-    synonymsTr: [korunmasız, zayıf, hassas, kırılgan, dayanıksız, yatkın]
-    otherSensesTr: [etkiye açık, güçsüz, duyarlı, tehlikede, güvencesiz, eğilimli]
-  - lemma: moreover
-    pos: linker
-    in: s7
-    form: Moreover
-    tr: üstelik, dahası
-    example: The flat is too small; moreover, it is a long way from the station.
-    synonymsEn: [furthermore, in addition, besides, also]
-    synonymsTr: [ayrıca, bunun yanı sıra, ek olarak, kaldı ki]
-    otherSensesTr: [yanı sıra, hatta, bununla birlikte, öte yandan]
-  - lemma: accelerate
-    pos: verb
-    in: s8
-    form: accelerated
-    tr: hızlandırmak
-    example: Heat accelerates most chemical reactions.
-    synonymsEn: [speed up, hasten, quicken]
-    synonymsTr: [çabuklaştırmak, ivme kazandırmak, hız vermek]
-    otherSensesTr: [hızlanmak, gaza basmak, artırmak, hız kazanmak]
-  - lemma: prescribe
-    pos: verb
-    in: s9
-    form: prescribed
-    tr: reçete etmek, ilaç yazmak
-    example: The doctor prescribed a cream for her dry skin.
-    pattern: prescribe A for B
-    synonymsEn: [order, recommend, advise]
-    synonymsTr: [reçeteye yazmak, reçete yazmak, ilaç vermek]
-    otherSensesTr: [öngörmek, buyurmak, belirlemek, şart koşmak, önermek, dayatmak, kurala bağlamak, saptamak, emretmek]
-  - lemma: whereas
-    pos: linker
-    in: s12
-    tr: oysa
-    example: Lions hunt in groups, whereas tigers hunt alone.
-    synonymsEn: [while, but, in contrast, although, yet]
-    synonymsTr: [hâlbuki, oysaki, buna karşılık, -iken, ama]
-    otherSensesTr: [-ken, öte yandan, ancak, tersine, göz önüne alındığında, -mesine rağmen]
-  - lemma: deliberately
-    pos: adverb
-    in: s13
-    tr: bilerek
-    example: She deliberately left the last question unanswered.
-    synonymsEn: [intentionally, on purpose, purposely, consciously]
-    synonymsTr: [kasten, kasıtlı olarak, bilinçli olarak, isteyerek]
-    otherSensesTr: [ağır ağır, dikkatle, kendi isteğiyle, özellikle, yavaş yavaş]
-  - lemma: severe
-    pos: adjective
-    in: s13
-    tr: ağır, şiddetli
-    example: The driver was taken to hospital with severe injuries.
-    synonymsEn: [serious, grave, acute, critical, extreme]
-    synonymsTr: [ciddi, vahim, kritik]
-    otherSensesTr: [sert, katı, çetin, aşırı, zorlu, yoğun, sıkı, zor, çok güçlü, sade]
-  - lemma: incentive
-    pos: noun
-    in: s15
-    tr: teşvik
-    example: Free parking gives drivers no incentive to take the bus.
-    pattern: an incentive to do something
-    synonymsEn: [encouragement, motivation, motive, reward]
-    synonymsTr: [özendirme, özendirici neden, güdü, dürtü]
-    otherSensesTr: [prim, ödül]
+  - { lemma: withstand, in: s5 }
+  - { lemma: wipe out, in: s6 }
+  - { lemma: vulnerable, in: s6 }
+  - { lemma: moreover, in: s7 }
+  - { lemma: accelerate, in: s8 }
+  - { lemma: prescribe, in: s9 }
+  - { lemma: whereas, in: s12 }
+  - { lemma: deliberately, in: s13 }
+  - { lemma: severe, in: s13 }
+  - { lemma: incentive, in: s15 }
 questions:
   q1:
     ask: Why does the writer say that bacteria “learn nothing”?

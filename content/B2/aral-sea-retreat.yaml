@@ -64,93 +64,16 @@ paragraphs:
       en: "{1s Uzbekistan} {2v is now planting} {3 desert bushes} {4 on the old lake bed} {5 to hold the dust in place}."
       tr: "{1 Özbekistan} {2 şimdi}, {5 tozu yerinde tutmak için} {4 eski göl yatağına} {3 çöl çalıları} {2 dikiyor}."
 keyWords:
-  - lemma: thriving
-    pos: adjective
-    in: s2
-    tr: canlı, gelişen
-    example: What began as one stall is now a thriving business.
-    synonymsEn: [flourishing, prosperous, booming, successful]
-    synonymsTr: [işlek, büyüyen, başarılı, refah içinde, hareketli]
-    otherSensesTr: [varlıklı, kazançlı, kârlı]
-  - lemma: evaporate
-    pos: verb
-    in: s3
-    form: evaporated
-    tr: buharlaşmak
-    example: Cook the sauce until most of the liquid has evaporated.
-    synonymsEn: [vaporise, dry up, dissipate, vanish]
-    synonymsTr: [buhar olmak, uçmak, buğulaşmak]
-    otherSensesTr: [uçup gitmek, yok olmak, buharlaştırmak, ortadan kaybolmak, dağılıp gitmek, yavaşça kaybolmak, dağılmak]
-  - lemma: divert
-    pos: verb
-    in: s4
-    form: diverted
-    tr: yönünü değiştirmek
-    example: Police diverted the traffic away from the square.
-    pattern: divert A from B to C
-    synonymsEn: [redirect, reroute, deflect, channel]
-    synonymsTr: [başka yöne çevirmek, saptırmak, yönlendirmek]
-    otherSensesTr: [dikkatini dağıtmak, oyalamak, eğlendirmek, çevirmek, aktarmak, uzaklaştırmak, kaydırmak]
-  - lemma: arid
-    pos: adjective
-    in: s4
-    tr: kurak
-    example: Few trees can survive in such an arid climate.
-    synonymsEn: [dry, parched, barren, waterless]
-    synonymsTr: [kuru, çorak, kıraç, susuz]
-    otherSensesTr: [yavan, sıkıcı]
-  - lemma: underestimate
-    pos: verb
-    in: s7
-    form: underestimated
-    tr: hafife almak
-    example: We underestimated the difficulty of the climb.
-    synonymsEn: [underrate, misjudge, undervalue, understate]
-    synonymsTr: [küçümsemek, azımsamak, eksik tahmin etmek, ciddiye almamak]
-    otherSensesTr: [önemsememek, olduğundan az göstermek]
-  - lemma: livelihood
-    pos: noun
-    in: s8
-    form: livelihoods
-    tr: geçim kaynağı
-    example: Tourism provides a livelihood for half the island.
-    synonymsEn: [living, income, means of support, occupation]
-    synonymsTr: [geçim, ekmek kapısı, geçim yolu, rızık]
-    otherSensesTr: [gelir]
-  - lemma: contaminate
-    pos: verb
-    in: s9
-    form: contaminated
-    tr: kirletmek
-    example: Oil from the factory contaminated the village wells.
-    pattern: be contaminated by / with A
-    synonymsEn: [pollute, poison, infect, taint]
-    synonymsTr: [bulaştırmak, zehirlemek, pisletmek]
-    otherSensesTr: [bozmak]
-  - lemma: resume
-    pos: verb
-    in: s14
-    form: resumed
-    tr: yeniden başlamak
-    example: The talks will resume after the holiday.
-    synonymsEn: [restart, begin again, continue, recommence]
-    synonymsTr: [kaldığı yerden sürmek, devam etmek, tekrar başlamak]
-    otherSensesTr: [yeniden başlatmak, sürdürmek, geri almak, kaldığı yerden devam etmek]
-  - lemma: cut down on
-    pos: phrasal verb
-    in: s15
-    tr: azaltmak
-    example: My doctor told me to cut down on salt.
-    synonymsEn: [reduce, cut back on, limit, curtail, decrease]
-    synonymsTr: [kısmak, sınırlamak, kısıtlamak, düşürmek]
-    otherSensesTr: [kesmek]
-  - lemma: irrigation
-    pos: noun
-    in: s15
-    tr: sulama
-    example: Without irrigation, nothing would grow here in summer.
-    synonymsEn: [watering, water supply, sprinkling]
-    synonymsTr: [tarımsal sulama, su verme, sulama sistemi]
+  - { lemma: thriving, in: s2 }
+  - { lemma: evaporate, in: s3 }
+  - { lemma: divert, in: s4 }
+  - { lemma: arid, in: s4 }
+  - { lemma: underestimate, in: s7 }
+  - { lemma: livelihood, in: s8 }
+  - { lemma: contaminate, in: s9 }
+  - { lemma: resume, in: s14 }
+  - { lemma: cut down on, in: s15 }
+  - { lemma: irrigation, in: s15 }
 questions:
   q1:
     ask: What does the writer suggest about the Soviet planners?

@@ -15,6 +15,7 @@ paragraphs:
       tr: "{1 Polise yardım etmeye kararlı olduğu için} {3 adamın yüzünü} {2 inceledi} ve {4 daha sonra} {7 bir dizi fotoğraf arasından} {6 Ronald Cotton’ı} {5 seçti}."
       structure: reduced-clause
       note: "“Determined” burada çekimli fiil değil, öznenin durumunu anlatan sıfattır. Başına “Because she was” koyarak okuyun."
+      senses: [pick_out.pv]
     s3:
       en: "{1sv He was convicted} {2 largely on her testimony} and {3v spent} {4 over ten years} {5 in prison} {6 before a DNA test proved} {7 that he was innocent}."
       tr: "{1 Cotton}, {2 büyük ölçüde Thompson’ın ifadesine dayanılarak} {1 mahkûm edildi} ve {6 bir DNA testi} {7 suçsuz olduğunu} {6 kanıtlayana kadar} {4 on yılı aşkın bir süreyi} {5 hapiste} {3 geçirdi}."
@@ -66,97 +67,16 @@ paragraphs:
       en: "{1s Thompson and Cotton}, {2 who became friends} {3 after his release}, {4v have campaigned together} {5 for such reforms}."
       tr: "{3 Cotton’ın tahliyesinden sonra} {2 dost olan} {1 Thompson ile Cotton}, {5 bu tür reformlar için} {4 birlikte mücadele etti}."
 keyWords:
-  - lemma: pick out
-    pos: phrasal verb
-    in: s2
-    form: picked out
-    tr: arasından seçmek
-    example: Can you pick out your grandmother in this old school photograph?
-    pattern: pick out A from B
-    synonymsEn: [identify, select, choose, single out, recognise]
-    synonymsTr: [seçmek, ayırt etmek, teşhis etmek, tanımak]
-    otherSensesTr: [ayıklamak, belirginleştirmek, birbirinden ayırt etmek, ayırıp işaret etmek, özellikle belirtmek, seçip öne çıkarmak]
-  - lemma: convict
-    pos: verb
-    in: s3
-    form: convicted
-    tr: mahkûm etmek
-    example: The court convicted both men of robbery.
-    pattern: convict A of B
-    synonymsEn: [find guilty, condemn, sentence]
-    synonymsTr: [suçlu bulmak, hüküm giydirmek, cezaya çarptırmak]
-    otherSensesTr: [hükümlü, mahkûm, suçlu]
-  - lemma: testimony
-    pos: noun
-    in: s3
-    tr: tanık ifadesi
-    example: The driver’s testimony lasted two hours and surprised the judge.
-    synonymsEn: [evidence, statement, account]
-    synonymsTr: [ifade, tanıklık, şahitlik, beyan]
-    otherSensesTr: [kanıt, gösterge]
-  - lemma: fragment
-    pos: noun
-    in: s5
-    form: fragments
-    tr: parça, kırıntı
-    example: Through the wall I could hear only fragments of their conversation.
-    pattern: a fragment of A
-    synonymsEn: [piece, bit, scrap, shard, part]
-    synonymsTr: [bölüm, kesit, kısım, kırık]
-    otherSensesTr: [parçalamak, parçalanmak, kırık parça, küçük bir bölüm, kalıntı]
-  - lemma: reconstruct
-    pos: verb
-    in: s5
-    form: reconstructs
-    tr: yeniden kurmak
-    example: Detectives used phone records to reconstruct the events of that evening.
-    synonymsEn: [rebuild, recreate, piece together, restore]
-    synonymsTr: [yeniden oluşturmak, yeniden inşa etmek, yeniden kurgulamak, canlandırmak]
-    otherSensesTr: [onarmak, yeniden yapılandırmak, yenilemek, yeniden canlandırmak, tamir etmek]
-  - lemma: subtle
-    pos: adjective
-    in: s9
-    tr: zor fark edilen, ince
-    example: There is a subtle difference between these two shades of blue.
-    synonymsEn: [slight, faint, delicate, unobtrusive]
-    synonymsTr: [belli belirsiz, hafif, göze çarpmayan, üstü kapalı]
-    otherSensesTr: [incelikli, kurnaz, ustaca, örtük, sinsi, gizli, göze batmayan, zekice, kurnazca, küçük, hassas]
-  - lemma: hesitant
-    pos: adjective
-    in: s10
-    tr: tereddütlü
-    example: After a long pause, he gave a hesitant answer.
-    pattern: hesitant about A / to do
-    synonymsEn: [uncertain, unsure, tentative, doubtful, reluctant]
-    synonymsTr: [kararsız, çekingen, ikircikli, duraksayan]
-    otherSensesTr: [isteksiz, gönülsüz]
-  - lemma: nevertheless
-    pos: linker
-    in: s13
-    form: Nevertheless
-    tr: yine de
-    example: The treatment is risky; nevertheless, most patients choose it.
-    synonymsEn: [nonetheless, however, even so, all the same, still]
-    synonymsTr: [buna rağmen, bununla birlikte, buna karşın, ancak]
-    otherSensesTr: [ama, fakat, olsa da]
-  - lemma: dismiss
-    pos: verb
-    in: s13
-    tr: göz ardı etmek, ciddiye almamak
-    example: Managers dismissed the warning as a joke.
-    pattern: dismiss A as B
-    synonymsEn: [reject, disregard, ignore, rule out, discount]
-    synonymsTr: [reddetmek, yok saymak, önemsememek, dikkate almamak]
-    otherSensesTr: [işten çıkarmak, kovmak, görevden almak, dağıtmak, davayı düşürmek, geri çevirmek, hafife almak, küçümsemek, atmak, uzaklaştırmak, göndermek, yerinden etmek, serbest bırakmak, salmak, çıkarmak, dışarı atmak]
-  - lemma: provided that
-    pos: linker
-    in: s14
-    tr: koşuluyla
-    example: You may borrow the car provided that you return it by six.
-    pattern: provided that + clause
-    synonymsEn: [as long as, if, on condition that, so long as]
-    synonymsTr: [şartıyla, yeter ki, -diği sürece, -diği takdirde]
-    otherSensesTr: [-dığı sürece]
+  - { lemma: pick out, in: s2 }
+  - { lemma: convict, in: s3 }
+  - { lemma: testimony, in: s3 }
+  - { lemma: fragment, in: s5 }
+  - { lemma: reconstruct, in: s5 }
+  - { lemma: subtle, in: s9 }
+  - { lemma: hesitant, in: s10 }
+  - { lemma: nevertheless, in: s13 }
+  - { lemma: dismiss, in: s13 }
+  - { lemma: provided that, in: s14 }
 questions:
   q1:
     ask: What shows that Thompson’s mistake was an honest one?

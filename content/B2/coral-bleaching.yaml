@@ -45,93 +45,16 @@ paragraphs:
       en: "{1s Limiting pollution and fishing} {2v makes} {3 reefs} {2 more resilient}, {4 though such local measures} {5 merely buy time} {6 while the oceans continue to warm}."
       tr: "{1 Kirliliği ve balıkçılığı sınırlamak} {3 resifleri} {2 daha dirençli kılar}, {4 ancak bu tür yerel önlemler}, {6 okyanuslar ısınmaya devam ettiği sürece} {5 yalnızca zaman kazandırır}."
 keyWords:
-  - lemma: marine
-    pos: adjective
-    in: s1
-    tr: denizde yaşayan, denize ait
-    example: Whales and seals are marine mammals.
-    synonymsEn: [oceanic, aquatic, maritime, sea]
-    synonymsTr: [denizel, deniz, denizle ilgili]
-    otherSensesTr: [deniz piyadesi, denizcilikle ilgili]
-  - lemma: abundance
-    pos: noun
-    in: s2
-    tr: bolluk
-    example: The valley is known for its abundance of wild flowers.
-    pattern: an abundance of A
-    synonymsEn: [plenty, wealth, richness, profusion]
-    synonymsTr: [çokluk, zenginlik, bereket]
-    otherSensesTr: [fazlalık, refah]
-  - lemma: account for
-    pos: phrasal verb
-    in: s3
-    tr: oluşturmak
-    example: Rent accounts for nearly half of their monthly spending.
-    pattern: account for + share of a total
-    synonymsEn: [make up, constitute, represent, comprise, amount to]
-    synonymsTr: [teşkil etmek, meydana getirmek, karşılık gelmek, karşılamak]
-    otherSensesTr: [açıklamak, hesabını vermek, nedeni olmak, yol açmak, tutmak, hesaba katmak]
-  - lemma: expel
-    pos: verb
-    in: s5
-    form: expelling
-    tr: dışarı atmak
-    example: We cough in order to expel dust from our lungs.
-    pattern: expel A from B
-    synonymsEn: [eject, force out, drive out, discharge]
-    synonymsTr: [çıkarmak, atmak, kovmak, püskürtmek]
-    otherSensesTr: [okuldan atmak, sınır dışı etmek, ihraç etmek, sürmek, uzaklaştırmak, boşaltmak, salmak, yerinden etmek]
-  - lemma: transparent
-    pos: adjective
-    in: s5
-    tr: saydam
-    example: Liquids must be carried in a transparent plastic bag.
-    synonymsEn: [clear, see-through, translucent]
-    synonymsTr: [şeffaf, içi görünen, berrak]
-    otherSensesTr: [açık, apaçık, anlaşılır, belli, açık sözlü]
-  - lemma: contrary to
-    pos: preposition
-    in: s6
-    form: Contrary to
-    tr: -in aksine
-    example: Contrary to expectations, house prices fell last year.
-    synonymsEn: [unlike, against, in contrast to, at odds with, despite]
-    synonymsTr: [-in tersine, -e aykırı olarak, -e zıt olarak]
-    otherSensesTr: [-e karşı, ile çelişen, -e rağmen, rağmen]
-  - lemma: deprive
-    pos: verb
-    in: s7
-    form: Deprived
-    tr: yoksun bırakmak
-    example: The new tower deprives the whole street of sunlight.
-    pattern: deprive A of B
-    synonymsEn: [deny, rob, strip, starve]
-    synonymsTr: [mahrum etmek, mahrum bırakmak, elinden almak]
-    otherSensesTr: [vermemek, esirgemek]
-  - lemma: interval
-    pos: noun
-    in: s8
-    tr: ara, zaman aralığı
-    example: The interval between the two doses should be four weeks.
-    pattern: the interval between A and B
-    synonymsEn: [gap, period, pause, break]
-    synonymsTr: [aralık, süre, fasıla]
-    otherSensesTr: [perde arası, mola, mesafe, boşluk, kısa dönem, uzaklık]
-  - lemma: resilient
-    pos: adjective
-    in: s10
-    tr: dirençli, çabuk toparlanan
-    example: Mixed forests are more resilient after storms and fires.
-    synonymsEn: [tough, hardy, robust, resistant, strong]
-    synonymsTr: [dayanıklı, sağlam, güçlü]
-    otherSensesTr: [esnek, metanetli]
-  - lemma: merely
-    pos: adverb
-    in: s10
-    tr: yalnızca
-    example: The tablets merely reduce the pain; they do not cure the illness.
-    synonymsEn: [only, just, simply, solely]
-    synonymsTr: [sadece, ancak, salt, sırf]
+  - { lemma: marine, in: s1 }
+  - { lemma: abundance, in: s2 }
+  - { lemma: account for, in: s3 }
+  - { lemma: expel, in: s5 }
+  - { lemma: transparent, in: s5 }
+  - { lemma: contrary to, in: s6 }
+  - { lemma: deprive, in: s7 }
+  - { lemma: interval, in: s8 }
+  - { lemma: resilient, in: s10 }
+  - { lemma: merely, in: s10 }
 questions:
   q1:
     ask: According to the passage, a coral looks white because

@@ -16,6 +16,7 @@ paragraphs:
       tr: "{1 İlk tesisler tatlı suyu} {2 kaynatma yoluyla} {1 elde ederken} {3 yeni tesislerin çoğu} {5 deniz suyunu}, {6 tuzu tutan bir zardan} {4 basınçla geçirir}."
       structure: contrast
       note: "“Whereas” eski ve yeni yöntemi karşı karşıya koyar. “plants” burada “bitkiler” değil, “tesisler” demektir; “force” ise fiildir."
+      senses: [facility.n]
     s3:
       en: "{1s This method} {2v has cut} {3 energy use} {4 dramatically}, {5 but} {6s further savings} {7v will be limited}, {8 since the best plants are approaching} {9 the minimum that physics allows}."
       tr: "{1 Bu yöntem} {3 enerji kullanımını} {4 çarpıcı biçimde} {2 azaltmıştır}; {5 ancak} {6 bundan sonraki tasarruf} {7 sınırlı kalacaktır}, {8 çünkü en iyi tesisler} {9 fiziğin izin verdiği alt sınıra} {8 yaklaşmaktadır}."
@@ -45,92 +46,16 @@ paragraphs:
       en: "{1 In many places}, {2s repairing old pipes and recycling waste water} {3v would deliver} {4 the same amount} {5 for considerably less money}."
       tr: "{1 Pek çok yerde} {2 eski boruları onarmak ve atık suyu geri kazanmak}, {4 aynı miktarı} {5 çok daha az parayla} {3 sağlardı}."
 keyWords:
-  - lemma: obtain
-    pos: verb
-    in: s2
-    form: obtained
-    tr: elde etmek
-    example: Sugar is obtained from two quite different crops.
-    pattern: obtain A from B
-    synonymsEn: [get, acquire, gain, extract, derive]
-    synonymsTr: [edinmek, sağlamak, temin etmek, almak]
-    otherSensesTr: [kazanmak]
-  - lemma: facility
-    pos: noun
-    in: s2
-    form: facilities
-    tr: tesis
-    example: The city is building a new recycling facility.
-    synonymsEn: [plant, installation, site, amenity]
-    synonymsTr: [işletme, kuruluş, merkez]
-    otherSensesTr: [olanak, imkân, kolaylık, yetenek, sosyal tesis, hüner, yatkınlık, kredi]
-  - lemma: as long as
-    pos: linker
-    in: s4
-    form: As long as
-    tr: -dığı sürece
-    example: The plants will survive as long as you water them.
-    synonymsEn: [provided that, so long as, on condition that, while, if]
-    synonymsTr: [-dığı müddetçe, -dıkça, koşuluyla, şartıyla, yeter ki]
-    otherSensesTr: [-diği sürece, olduğu ölçüde, mademki, -dığı ölçüde]
-  - lemma: emission
-    pos: noun
-    in: s4
-    form: emissions
-    tr: salım, emisyon
-    example: Emissions from cars have fallen since the law was passed.
-    synonymsEn: [release, discharge, output, exhaust]
-    synonymsTr: [emisyon, gaz çıkışı, yayılım, salınım]
-  - lemma: discharge
-    pos: verb
-    in: s6
-    form: discharges
-    tr: boşaltmak
-    example: The factory was fined for discharging oil into the river.
-    pattern: discharge A into B
-    synonymsEn: [release, emit, pour out, expel, dump]
-    synonymsTr: [salmak, akıtmak, dökmek, tahliye etmek, deşarj etmek]
-    otherSensesTr: [taburcu etmek, terhis etmek, yerine getirmek, serbest bırakmak, dışarı atmak, atmak, çıkarmak, ödemek, işten çıkarmak, yaymak, aklamak, sorumluluktan kurtarmak, ateşlemek]
-  - lemma: concentrated
-    pos: adjective
-    in: s6
-    tr: yoğun, derişik
-    example: Mix the concentrated juice with four parts of water.
-    synonymsEn: [strong, condensed, undiluted, dense]
-    synonymsTr: [yoğunlaştırılmış, konsantre, koyu]
-    otherSensesTr: [odaklanmış, bir yerde toplanmış, birikmiş, güçlü]
-  - lemma: disperse
-    pos: verb
-    in: s7
-    tr: dağıtmak
-    example: A strong wind soon dispersed the smoke.
-    synonymsEn: [scatter, spread, dissipate, dispel]
-    synonymsTr: [yaymak, saçmak, seyreltmek]
-    otherSensesTr: [dağılmak, yayılmak, dağılıp gitmek, gidermek]
-  - lemma: worthwhile
-    pos: adjective
-    in: s8
-    tr: yapmaya değer
-    example: The climb is hard, but the view makes it worthwhile.
-    synonymsEn: [valuable, rewarding, beneficial, justified]
-    synonymsTr: [zahmete değer, yararlı, faydalı, değerli]
-    otherSensesTr: [kazançlı, kârlı]
-  - lemma: regardless of
-    pos: preposition
-    in: s8
-    tr: -den bağımsız olarak
-    example: The club welcomes everyone, regardless of age.
-    synonymsEn: [irrespective of, whatever, despite, in spite of, notwithstanding]
-    synonymsTr: [-e bakılmaksızın, ne olursa olsun, gözetmeksizin, -e aldırmadan, -e rağmen]
-    otherSensesTr: [rağmen]
-  - lemma: vast
-    pos: adjective
-    in: s9
-    tr: çok büyük, muazzam
-    example: The project has already consumed vast sums of money.
-    synonymsEn: [huge, enormous, immense, massive]
-    synonymsTr: [devasa, kocaman, çok fazla, engin]
-    otherSensesTr: [geniş, uçsuz bucaksız, dev, bol]
+  - { lemma: obtain, in: s2 }
+  - { lemma: facility, in: s2 }
+  - { lemma: as long as, in: s4 }
+  - { lemma: emission, in: s4 }
+  - { lemma: discharge, in: s6 }
+  - { lemma: concentrated, in: s6 }
+  - { lemma: disperse, in: s7 }
+  - { lemma: worthwhile, in: s8 }
+  - { lemma: regardless of, in: s8 }
+  - { lemma: vast, in: s9 }
 questions:
   q1:
     ask: What does the passage say about the energy used in desalination?

@@ -32,6 +32,7 @@ paragraphs:
     s7:
       en: "{1s The beams} {2v are made} {3 weaker than the columns} {4 so that they give way first}, {5 since a damaged beam affects one floor}, {6 whereas a failed column} {7 can bring down everything above it}."
       tr: "{1 Kirişler}, {4 önce onlar dayanımını yitirsin diye} {3 kolonlardan daha zayıf} {2 yapılır}; {5 çünkü hasarlı bir kiriş tek katı etkiler}, {6 oysa çöken bir kolon} {7 üstündeki her şeyi yıkabilir}."
+      senses: [give_way.pv]
     s8:
       en: "{1s A building} {2 that has to be demolished afterwards} {3v may} {4 therefore} {3v have performed} {5 exactly as intended}, {6 provided everyone got out alive}."
       tr: "{4 Dolayısıyla} {2 sonradan yıkılması gereken} {1 bir bina}, {6 herkes sağ çıkmışsa}, {5 tam da amaçlandığı gibi} {3 davranmış olabilir}."
@@ -64,91 +65,16 @@ paragraphs:
       en: "{1 Once the concrete has been poured}, {2s a missing steel bar} {3v is invisible to} {4 the family buying the flat}."
       tr: "{1 Beton döküldükten sonra}, {4 daireyi satın alan aile} {2 bir çelik çubuğun eksik olduğunu} {3 göremez}."
 keyWords:
-  - lemma: horizontal
-    pos: adjective
-    in: s2
-    tr: yatay
-    example: Draw a horizontal line across the middle of the page.
-    synonymsEn: [level, flat, sideways, lateral]
-    synonymsTr: [yere paralel, düz, yanal]
-  - lemma: reinforce
-    pos: verb
-    in: s5
-    form: reinforced
-    tr: güçlendirmek
-    example: The old bridge was reinforced with steel cables.
-    pattern: reinforce A with B
-    synonymsEn: [strengthen, support, fortify, shore up]
-    synonymsTr: [sağlamlaştırmak, takviye etmek, desteklemek]
-    otherSensesTr: [pekiştirmek, kökleştirmek, artırmak]
-  - lemma: absorb
-    pos: verb
-    in: s5
-    tr: soğurmak, emmek
-    example: A helmet absorbs much of the shock in a fall.
-    synonymsEn: [soak up, take in, cushion]
-    synonymsTr: [içine çekmek, yutmak, sönümlemek, absorbe etmek]
-    otherSensesTr: [özümsemek, kavramak, bünyesine katmak, çekmek, almak, hafifletmek, anlamak, benimsemek, karşılamak]
-  - lemma: in advance
-    pos: adverb
-    in: s6
-    tr: önceden
-    example: Tickets are cheaper if you book them in advance.
-    synonymsEn: [beforehand, ahead of time, earlier]
-    synonymsTr: [peşinen, evvelden, baştan]
-    otherSensesTr: [peşin]
-  - lemma: give way
-    pos: phrasal verb
-    in: s7
-    tr: dayanamayıp çökmek
-    example: The shelf gave way under the weight of the books.
-    synonymsEn: [collapse, yield, fail, break, buckle]
-    synonymsTr: [çökmek, kırılmak, dayanımını yitirmek, bel vermek]
-    otherSensesTr: [yol vermek, boyun eğmek, yerini bırakmak, yüke dayanamamak, pes etmek, teslim olmak, kopmak]
-  - lemma: demolish
-    pos: verb
-    in: s8
-    form: demolished
-    tr: yıkmak
-    example: The cinema was demolished to make room for a car park.
-    synonymsEn: [knock down, pull down, destroy, raze]
-    synonymsTr: [yerle bir etmek, yıktırmak, ortadan kaldırmak]
-    otherSensesTr: [çürütmek, yok etmek, harap etmek, silip yok etmek, tahrip etmek]
-  - lemma: intact
-    pos: adjective
-    in: s11
-    tr: sapasağlam, hasarsız
-    example: The box was crushed, but the glasses inside were intact.
-    pattern: remain intact
-    synonymsEn: [undamaged, whole, unharmed, unscathed]
-    synonymsTr: [sağlam, bozulmamış, zarar görmemiş, eksiksiz]
-    otherSensesTr: [el değmemiş, bütün, tam, tüm]
-  - lemma: defect
-    pos: noun
-    in: s12
-    form: defects
-    tr: kusur
-    example: The cars were recalled because of a defect in the brakes.
-    pattern: a defect in A
-    synonymsEn: [fault, flaw, weakness, imperfection]
-    synonymsTr: [hata, bozukluk, arıza, eksiklik]
-    otherSensesTr: [karşı tarafa geçmek, iltica etmek, sakınca]
-  - lemma: thorough
-    pos: adjective
-    in: s14b
-    tr: titiz, eksiksiz
-    example: The police made a thorough search of the house.
-    synonymsEn: [careful, exhaustive, meticulous, complete, painstaking]
-    synonymsTr: [kapsamlı, ayrıntılı, özenli, esaslı]
-    otherSensesTr: [çok kapsamlı, derin, sıkı, düpedüz, tam]
-  - lemma: inspection
-    pos: noun
-    in: s14b
-    tr: denetim
-    example: The restaurant was closed after a health inspection.
-    synonymsEn: [examination, check, scrutiny, review]
-    synonymsTr: [teftiş, kontrol, inceleme, muayene]
-    otherSensesTr: [yakın denetim, sıkı denetim]
+  - { lemma: horizontal, in: s2 }
+  - { lemma: reinforce, in: s5 }
+  - { lemma: absorb, in: s5 }
+  - { lemma: in advance, in: s6 }
+  - { lemma: give way, in: s7 }
+  - { lemma: demolish, in: s8 }
+  - { lemma: intact, in: s11 }
+  - { lemma: defect, in: s12 }
+  - { lemma: thorough, in: s14b }
+  - { lemma: inspection, in: s14b }
 questions:
   q1:
     ask: Why are thicker walls rarely a solution in themselves?

@@ -19,6 +19,7 @@ paragraphs:
   - s3:
       en: "{1 Short of vaccine}, {2s a team in eastern Nigeria} {3v had come up with} {4 an alternative}."
       tr: "{2 Nijerya’nın doğusundaki bir ekip}, {1 elinde yeterli aşı olmadığından} {4 başka bir yol} {3 bulmuştu}."
+      senses: [come_up_with.pv]
     s4:
       en: "{1s Its members} {2v tracked down} {3 every outbreak}, {4v isolated} {5 the sick} and {6v vaccinated} {7 those around them}, {8 forming a ring} {9 that the infection could not cross}."
       tr: "{1 Ekip üyeleri} {3 her salgının} {2 izini sürüp yerini buluyor}, {5 hastaları} {4 tecrit ediyor} ve {7 çevrelerindekileri} {6 aşılıyor}, {8 böylece} {9 enfeksiyonun aşamayacağı} {8 bir halka oluşturuyordu}."
@@ -42,95 +43,16 @@ paragraphs:
       structure: relative-clause
       note: "“the people it infects” öbeğinde “that” (ya da “whom”) düşmüştür: “bulaştığı insanlar”. Ana yüklemi bulmak için iki virgülün arasını atlayın."
 keyWords:
-  - lemma: launch
-    pos: verb
-    in: s1
-    form: launched
-    tr: başlatmak
-    example: The city has launched a programme to plant a million trees.
-    pattern: launch a campaign / an inquiry
-    synonymsEn: [start, begin, initiate, set up, embark on]
-    synonymsTr: [girişmek, hayata geçirmek, başlamak, yürürlüğe koymak]
-    otherSensesTr: [fırlatmak, piyasaya sürmek, denize indirmek, kurmak, uygulamaya koymak, çıkarmak, atmak]
-  - lemma: densely
-    pos: adverb
-    in: s2
-    tr: yoğun biçimde
-    example: The hills behind the town are densely covered with pine trees.
-    pattern: densely populated / packed
-    synonymsEn: [thickly, heavily, tightly]
-    synonymsTr: [yoğun olarak, sık, sıkışık biçimde]
-  - lemma: inadequate
-    pos: adjective
-    in: s2
-    tr: yetersiz
-    example: Two buses a day are inadequate for a town of this size.
-    pattern: inadequate for A
-    synonymsEn: [insufficient, deficient, lacking, scarce]
-    synonymsTr: [eksik, kifayetsiz, az, elverişsiz]
-    otherSensesTr: [beceriksiz]
-  - lemma: come up with
-    pos: phrasal verb
-    in: s3
-    tr: düşünüp bulmak
-    example: Nobody has come up with a better name for the shop.
-    pattern: come up with + idea / plan
-    synonymsEn: [think of, devise, invent, put forward, propose]
-    synonymsTr: [bulmak, akıl etmek, geliştirmek, ortaya atmak, üretmek]
-    otherSensesTr: [temin etmek, denkleştirmek, ileri sürmek, oluşturmak]
-  - lemma: outbreak
-    pos: noun
-    in: s4
-    tr: salgın
-    example: Dirty water caused an outbreak of cholera in the camp.
-    pattern: an outbreak of A
-    synonymsEn: [epidemic, flare-up, wave]
-    synonymsTr: [epidemi, baş gösterme, hastalık dalgası]
-    otherSensesTr: [patlak verme, başlama, başlangıç]
-  - lemma: owing to
-    pos: preposition
-    in: s5
-    tr: nedeniyle
-    example: The match was cancelled owing to heavy snow.
-    pattern: owing to + noun
-    synonymsEn: [because of, due to, thanks to, on account of, by virtue of]
-    synonymsTr: [yüzünden, sayesinde, -den dolayı, sebebiyle, -den ötürü]
-    otherSensesTr: [-den kaynaklanan]
-  - lemma: distinctive
-    pos: adjective
-    in: s6
-    tr: kendine özgü, ayırt edici
-    example: She has such a distinctive voice that I knew her at once.
-    synonymsEn: [characteristic, unique, recognisable, distinct]
-    synonymsTr: [belirgin, karakteristik, özgün, tipik]
-    otherSensesTr: [farklı, göze çarpan, dikkat çekici]
-  - lemma: immunity
-    pos: noun
-    in: s6
-    tr: bağışıklık
-    example: Babies get some immunity to infection from their mothers.
-    pattern: immunity to A
-    synonymsEn: [resistance, protection, defence]
-    synonymsTr: [direnç, korunma, dayanıklılık]
-    otherSensesTr: [dokunulmazlık, muafiyet]
-  - lemma: die out
-    pos: phrasal verb
-    in: s7
-    form: died out
-    tr: yok olup gitmek
-    example: Many village crafts died out when the factories opened.
-    synonymsEn: [disappear, vanish, become extinct, perish, peter out]
-    synonymsTr: [yok olmak, soyu tükenmek, ortadan kalkmak, ortadan kaybolmak, sönmek]
-    otherSensesTr: [azala azala bitmek, tükenmek]
-  - lemma: eradicate
-    pos: verb
-    in: s8
-    form: eradicated
-    tr: kökünü kazımak
-    example: The government has promised to eradicate child poverty.
-    synonymsEn: [eliminate, wipe out, destroy, stamp out, abolish]
-    synonymsTr: [yok etmek, ortadan kaldırmak, kökünü kurutmak, silip süpürmek]
-    otherSensesTr: [silip yok etmek, silmek, kaldırmak, gidermek]
+  - { lemma: launch, in: s1 }
+  - { lemma: densely, in: s2 }
+  - { lemma: inadequate, in: s2 }
+  - { lemma: come up with, in: s3 }
+  - { lemma: outbreak, in: s4 }
+  - { lemma: owing to, in: s5 }
+  - { lemma: distinctive, in: s6 }
+  - { lemma: immunity, in: s6 }
+  - { lemma: die out, in: s7 }
+  - { lemma: eradicate, in: s8 }
 questions:
   q1:
     ask: The team in Nigeria developed its method because

@@ -19,6 +19,7 @@ paragraphs:
       tr: "{1 Gece yol alanlar}, {5 çevresinde yıldızların dönüyormuş gibi göründüğü} {4 noktayı bularak} {3 kuzeyin} {2 yerini belirler}."
       structure: relative-clause
       note: "“around which” içindeki “which”, “the point” demektir. Önce “yıldızlar bu noktanın çevresinde döner” diye kurun, sonra adın önüne taşıyın."
+      senses: [rotate.v]
     s4:
       en: "{1 When clouds hide both sun and stars}, {2s birds} {3v can make up for} {4 the loss} {5 by detecting the Earth’s magnetic field}, {6 probably with special molecules in their eyes}."
       tr: "{1 Bulutlar hem güneşi hem yıldızları gizlediğinde} {2 kuşlar}, {6 muhtemelen gözlerindeki özel moleküllerle} {5 Dünya’nın manyetik alanını algılayarak} {4 bu kaybı} {3 telafi edebilir}."
@@ -41,88 +42,18 @@ paragraphs:
       tr: "{1 Görünüşe göre} {2 yön doğuştan geliyor}; {3 haritanın ise}, {4 belki} {5 yol boyunca fark edilen} {4 belirgin yer işaretlerinden, kokulardan ve manyetik örüntülerden} {3 öğrenilmesi gerekiyor}."
       structure: hedging
       note: "“It seems” ve “perhaps” iki ayrı yerde ihtiyat payı bırakır. Bu cümleyi kesin bir bulgu gibi veren çeviri yanlış olur."
+      senses: [landmark.n]
 keyWords:
-  - lemma: migrate
-    pos: verb
-    in: s1
-    tr: göç etmek
-    example: These whales migrate to warmer waters every winter.
-    pattern: migrate from A to B
-    synonymsEn: [move, travel, relocate, emigrate]
-    synonymsTr: [göçmek, yer değiştirmek, taşınmak]
-    otherSensesTr: [aktarmak, taşımak]
-  - lemma: precisely
-    pos: adverb
-    in: s1
-    tr: tam olarak
-    example: Nobody knows precisely how old the tree is.
-    synonymsEn: [exactly, accurately, just]
-    synonymsTr: [tam, tamı tamına, kesin olarak, aynen]
-    otherSensesTr: [titizlikle, kesinlikle, kelimesi kelimesine, dikkatle, özellikle]
-  - lemma: allow for
-    pos: phrasal verb
-    in: s2
-    tr: hesaba katmak
-    example: Leave early to allow for delays on the motorway.
-    synonymsEn: [take into account, consider, adjust for, compensate for, make up for]
-    synonymsTr: [göz önünde bulundurmak, dikkate almak, pay bırakmak]
-    otherSensesTr: [olanak tanımak, imkân vermek, izin vermek]
-  - lemma: rotate
-    pos: verb
-    in: s3
-    tr: ekseni çevresinde dönmek
-    example: The hands of a clock rotate around a small metal pin.
-    synonymsEn: [turn, spin, revolve, circle]
-    synonymsTr: [dönmek, ekseni çevresinde dönmek, deveran etmek, devir yapmak]
-    otherSensesTr: [döndürmek, dönüşümlü yapmak, nöbetleşmek, çevirmek, bir merkez çevresinde dönmek]
-  - lemma: make up for
-    pos: phrasal verb
-    in: s4
-    tr: telafi etmek
-    example: She worked all weekend to make up for the days she had missed.
-    synonymsEn: [compensate, compensate for, offset, balance, allow for]
-    synonymsTr: [karşılamak, gidermek, dengelemek, açığını kapatmak]
-    otherSensesTr: [kapatmak]
-  - lemma: detect
-    pos: verb
-    in: s4
-    form: detecting
-    tr: algılamak, saptamak
-    example: Sharks can detect tiny amounts of blood in the water.
-    synonymsEn: [sense, notice, perceive, identify, discover]
-    synonymsTr: [tespit etmek, sezmek, fark etmek, bulmak]
-    otherSensesTr: [ortaya çıkarmak, keşfetmek, belirlemek, ayırt etmek, anlamak]
-  - lemma: in contrast
-    pos: linker
-    in: s8
-    tr: buna karşılık
-    example: The coast is mild in winter; the mountains, in contrast, are bitterly cold.
-    synonymsEn: [by contrast, on the other hand, conversely, however, whereas]
-    synonymsTr: [aksine, tersine, öte yandan, oysa]
-  - lemma: destination
-    pos: noun
-    in: s8
-    tr: varış yeri, gidilen yer
-    example: We reached our destination shortly before midnight.
-    synonymsEn: [goal, end point, target]
-    synonymsTr: [gidilecek yer, hedef, varış noktası, menzil]
-  - lemma: innate
-    pos: adjective
-    in: s9
-    tr: doğuştan gelen
-    example: Babies have an innate ability to suck and swallow.
-    synonymsEn: [inborn, instinctive, natural, inherited, hereditary]
-    synonymsTr: [doğuştan, içgüdüsel, kalıtsal, doğal]
-    otherSensesTr: [özünde olan]
-  - lemma: landmark
-    pos: noun
-    in: s9
-    form: landmarks
-    tr: nirengi noktası, simge yapı
-    example: The clock tower is a useful landmark if you get lost.
-    synonymsEn: [marker, feature, reference point]
-    synonymsTr: [nirengi noktası, işaret noktası, yer işareti]
-    otherSensesTr: [dönüm noktası, simge yapı, anıt, işaret, yön bulduran belirgin yer]
+  - { lemma: migrate, in: s1 }
+  - { lemma: precisely, in: s1 }
+  - { lemma: allow for, in: s2 }
+  - { lemma: rotate, in: s3 }
+  - { lemma: make up for, in: s4 }
+  - { lemma: detect, in: s4 }
+  - { lemma: in contrast, in: s8 }
+  - { lemma: destination, in: s8 }
+  - { lemma: innate, in: s9 }
+  - { lemma: landmark, in: s9 }
 questions:
   q1:
     ask: According to the passage, birds need a sense of time because

@@ -61,92 +61,16 @@ paragraphs:
       en: "{1s The potters} {2 who revived the craft} {6 in the late twentieth century} {3v had to work backwards} {4 from broken fragments}, {5 by trial and error}."
       tr: "{6 Yirminci yüzyılın sonlarında} {2 bu zanaatı yeniden canlandıran} {1 çömlekçiler}, {4 kırık parçalardan yola çıkıp} {5 deneme yanılma yoluyla} {3 geriye doğru iz sürmek zorunda kaldı}."
 keyWords:
-  - lemma: vibrant
-    pos: adjective
-    in: s2
-    tr: canlı, parlak
-    example: The dancers wore vibrant shades of orange and green.
-    synonymsEn: [vivid, bright, brilliant, intense]
-    synonymsTr: [göz alıcı, çarpıcı, ışıl ışıl]
-    otherSensesTr: [hareketli, hayat dolu, coşkulu, dinç]
-  - lemma: outstanding
-    pos: adjective
-    in: s2
-    tr: olağanüstü
-    example: She won the prize for her outstanding work in chemistry.
-    synonymsEn: [exceptional, remarkable, excellent, superb]
-    synonymsTr: [üstün, seçkin, göze çarpan, dikkate değer, mükemmel]
-    otherSensesTr: [ödenmemiş, çözülmemiş, bekleyen, dikkat çekici, belirgin, muazzam]
-  - lemma: dominate
-    pos: verb
-    in: s5
-    tr: egemen olmak
-    example: Two large firms dominate the market for aircraft.
-    synonymsEn: [control, rule, lead, prevail in]
-    synonymsTr: [hâkim olmak, ağır basmak, baskın olmak, hükmetmek]
-    otherSensesTr: [tepeden bakmak, baskı altına almak, yönetmek, kontrol etmek, gölgede bırakmak]
-  - lemma: craftsman
-    pos: noun
-    in: s6
-    form: craftsmen
-    tr: usta, zanaatkâr
-    example: A local craftsman made the table from a single tree.
-    synonymsEn: [artisan, master, skilled worker]
-    synonymsTr: [el sanatçısı, esnaf, sanatkâr]
-  - lemma: dictate
-    pos: verb
-    in: s7
-    tr: dayatmak
-    example: The winning side dictated the conditions of the peace.
-    pattern: dictate A to B
-    synonymsEn: [impose, lay down, prescribe, decree]
-    synonymsTr: [zorla kabul ettirmek, buyurmak, dikte etmek]
-    otherSensesTr: [yazdırmak, belirlemek, gerektirmek, şart koşmak, emretmek, yönlendirmek]
-  - lemma: keep up
-    pos: phrasal verb
-    in: s8
-    tr: ayak uydurmak
-    example: Orders are arriving so fast that the factory cannot keep up.
-    pattern: keep up (with A)
-    synonymsEn: [keep pace, keep up with, match, stay level]
-    synonymsTr: [yetişmek, geri kalmamak, aynı hızda gitmek]
-    otherSensesTr: [sürdürmek, devam ettirmek, uyutmamak, ayakta tutmak, başa çıkmak]
-  - lemma: consequently
-    pos: linker
-    in: s9
-    form: Consequently
-    tr: bu nedenle, sonuç olarak
-    example: The bridge was closed; consequently, the journey took twice as long.
-    synonymsEn: [therefore, as a result, thus, hence, accordingly]
-    synonymsTr: [dolayısıyla, bu yüzden, bunun sonucunda, böylece]
-    otherSensesTr: [bundan dolayı, bunun üzerine, buna göre, ki buna göre]
-  - lemma: restrict
-    pos: verb
-    in: s9
-    form: restricting
-    tr: kısıtlamak
-    example: The new law restricts hunting to two months a year.
-    pattern: restrict A to B
-    synonymsEn: [limit, curb, constrain, confine, curtail]
-    synonymsTr: [sınırlamak, sınırlandırmak, kısmak, daraltmak]
-    otherSensesTr: [sınırlı tutmak, dizginlemek, engellemek]
-  - lemma: inferior
-    pos: adjective
-    in: s12
-    tr: kalitesiz, daha kötü
-    example: The copy is cheaper but clearly inferior to the original.
-    pattern: inferior to A
-    synonymsEn: [poorer, worse, second-rate, mediocre]
-    synonymsTr: [düşük nitelikli, niteliksiz, ikinci sınıf, adi]
-    otherSensesTr: [ast, aşağı, alt, vasat, değersiz, alçak]
-  - lemma: trial and error
-    pos: noun
-    in: s15
-    tr: deneme yanılma
-    example: I learnt to bake bread by trial and error.
-    pattern: by trial and error
-    synonymsEn: [experimentation, experiment, testing]
-    synonymsTr: [sınama yanılma, deneyerek öğrenme, deneme]
+  - { lemma: vibrant, in: s2 }
+  - { lemma: outstanding, in: s2 }
+  - { lemma: dominate, in: s5 }
+  - { lemma: craftsman, in: s6 }
+  - { lemma: dictate, in: s7 }
+  - { lemma: keep up, in: s8 }
+  - { lemma: consequently, in: s9 }
+  - { lemma: restrict, in: s9 }
+  - { lemma: inferior, in: s12 }
+  - { lemma: trial and error, in: s15 }
 questions:
   q1:
     ask: Why did İznik’s potters use quartz?

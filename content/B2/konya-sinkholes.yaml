@@ -61,90 +61,16 @@ paragraphs:
       structure: relative-clause
       note: "“the water he saves” arasında “that” düşmüştür: “tasarruf ettiği su”. Bu öznenin fiili “saves” değil, “may flow”dur."
 keyWords:
-  - lemma: swallow
-    pos: verb
-    in: s2
-    tr: yutmak
-    example: A huge wave swallowed the little boat.
-    synonymsEn: [engulf, consume, take in, devour]
-    synonymsTr: [içine çekmek, içine almak, yalayıp yutmak]
-    otherSensesTr: [yutkunmak, sineye çekmek, kırlangıç, bastırmak, tüketmek]
-  - lemma: soluble
-    pos: adjective
-    in: s5
-    tr: çözünebilir
-    example: Salt is soluble in water, but sand is not.
-    pattern: soluble in A
-    synonymsEn: [dissolvable, able to dissolve, water-soluble]
-    synonymsTr: [eriyebilen, çözünür, suda eriyen]
-    otherSensesTr: [çözülebilir, halledilebilir]
-  - lemma: cavity
-    pos: noun
-    in: s5
-    form: cavities
-    tr: boşluk, oyuk
-    example: The owls nest in a cavity in the old tree.
-    synonymsEn: [hole, hollow, gap, chamber]
-    synonymsTr: [kovuk, çukur, delik, mağara]
-    otherSensesTr: [diş çürüğü]
-  - lemma: abruptly
-    pos: adverb
-    in: s6
-    tr: aniden
-    example: The music stopped abruptly when the lights went out.
-    synonymsEn: [suddenly, unexpectedly, all at once, sharply]
-    synonymsTr: [birdenbire, ansızın, birden, beklenmedik biçimde]
-    otherSensesTr: [kabaca, ters bir biçimde, bir anda, sertçe]
-  - lemma: cave in
-    pos: phrasal verb
-    in: s6
-    tr: çökmek
-    example: The roof caved in under the weight of the snow.
-    synonymsEn: [collapse, fall in, give way, subside]
-    synonymsTr: [göçmek, yıkılmak, içe çökmek]
-    otherSensesTr: [boyun eğmek, pes etmek, yüke dayanamamak, vazgeçmek, teslim olmak, dayanamayıp çökmek]
-  - lemma: cultivate
-    pos: verb
-    in: s9
-    form: cultivated
-    tr: yetiştirmek
-    example: Olives have been cultivated here since ancient times.
-    synonymsEn: [grow, farm, raise, plant]
-    synonymsTr: [ekmek, ekip biçmek, tarımını yapmak, üretmek]
-    otherSensesTr: [toprağı işlemek, geliştirmek, büyütmek, beslemek, işlemek, edinmek]
-  - lemma: profitable
-    pos: adjective
-    in: s10
-    tr: kârlı
-    example: The airline kept only its most profitable routes.
-    synonymsEn: [lucrative, money-making, rewarding, commercial]
-    synonymsTr: [kazançlı, getirisi yüksek, para getiren]
-    otherSensesTr: [yararlı, verimli]
-  - lemma: consumption
-    pos: noun
-    in: s12
-    tr: tüketim
-    example: Electricity consumption rises sharply in hot weather.
-    synonymsEn: [use, usage, intake, demand]
-    synonymsTr: [kullanım, harcama, sarfiyat]
-  - lemma: hazard
-    pos: noun
-    in: s13
-    tr: tehlike
-    example: Ice on the roads is a serious hazard to drivers.
-    pattern: a hazard to A
-    synonymsEn: [danger, risk, threat, peril]
-    synonymsTr: [risk, tehdit, tehlike kaynağı]
-    otherSensesTr: [engel, rastlantı, sakınca]
-  - lemma: regulate
-    pos: verb
-    in: s14
-    form: regulating
-    tr: denetlemek, kurala bağlamak
-    example: The sale of medicines is regulated by law.
-    synonymsEn: [control, govern, supervise, manage]
-    synonymsTr: [düzenlemek, kontrol etmek, denetim altına almak]
-    otherSensesTr: [ayarlamak, yazılı kurala bağlamak, yönetmek, dengelemek]
+  - { lemma: swallow, in: s2 }
+  - { lemma: soluble, in: s5 }
+  - { lemma: cavity, in: s5 }
+  - { lemma: abruptly, in: s6 }
+  - { lemma: cave in, in: s6 }
+  - { lemma: cultivate, in: s9 }
+  - { lemma: profitable, in: s10 }
+  - { lemma: consumption, in: s12 }
+  - { lemma: hazard, in: s13 }
+  - { lemma: regulate, in: s14 }
 questions:
   q1:
     ask: According to the article, groundwater

@@ -61,97 +61,16 @@ paragraphs:
       en: "{1 Instead}, {2s the flames} {3v baked} {4 the clay} {3v hard}, and {5s some letters} {6v were still sealed} {7 in their clay envelopes} {8 when archaeologists lifted them from the ruins}."
       tr: "{1 Oysa} {2 alevler} {4 kili} {3 pişirip sertleştirdi} ve {5 bazı mektuplar}, {8 arkeologlar onları yıkıntılardan çıkardığında} {6 hâlâ} {7 kil zarflarının içinde} {6 mühürlü duruyordu}."
 keyWords:
-  - lemma: dispute
-    pos: noun
-    in: s3
-    form: disputes
-    tr: anlaşmazlık
-    example: The two villages had a long dispute over water.
-    pattern: a dispute over A
-    synonymsEn: [disagreement, argument, conflict, quarrel, controversy]
-    synonymsTr: [uyuşmazlık, ihtilaf, çekişme, tartışma]
-    otherSensesTr: [itiraz etmek, karşı çıkmak, kavga, itiraz]
-  - lemma: indispensable
-    pos: adjective
-    in: s5
-    tr: vazgeçilmez
-    example: A good dictionary is indispensable for translators.
-    pattern: indispensable for/to A
-    synonymsEn: [essential, vital, necessary, crucial]
-    synonymsTr: [zorunlu, olmazsa olmaz, elzem, gerekli, hayati]
-    otherSensesTr: [temel]
-  - lemma: despite
-    pos: preposition
-    in: s6
-    form: Despite
-    tr: -e rağmen
-    example: Despite the heavy snow, the trains ran on time.
-    pattern: despite + noun / -ing
-    synonymsEn: [in spite of, notwithstanding, regardless of, for all]
-    synonymsTr: [-e karşın, rağmen, -diği hâlde]
-    otherSensesTr: [-e bakılmaksızın]
-  - lemma: lucrative
-    pos: adjective
-    in: s6
-    tr: kazançlı
-    example: She left a lucrative job in banking to become a teacher.
-    synonymsEn: [profitable, well-paid, rewarding]
-    synonymsTr: [kârlı, getirisi yüksek, para getiren]
-    otherSensesTr: [verimli]
-  - lemma: impose
-    pos: verb
-    in: s7
-    form: imposed
-    tr: dayatmak, zorunlu kılmak
-    example: The government has imposed a new tax on sugary drinks.
-    pattern: impose A on B
-    synonymsEn: [levy, enforce, introduce, charge]
-    synonymsTr: [uygulamak, getirmek, koymak, vergi koymak]
-    otherSensesTr: [dayatmak, zorla kabul ettirmek, yük olmak, uygulamaya koymak, yüklemek, şart koşmak, uygulatmak]
-  - lemma: evade
-    pos: verb
-    in: s8
-    form: evaded
-    tr: kaçmak, atlatmak
-    example: The company was fined for trying to evade customs duties.
-    synonymsEn: [avoid, dodge, escape, get around]
-    synonymsTr: [kaçınmak, sıyrılmak, kurtulmak, yan çizmek, vergi kaçırmak]
-    otherSensesTr: [geçiştirmek, kaçamak cevap vermek, uzak durmak]
-  - lemma: rely on
-    pos: phrasal verb
-    in: s10
-    form: relied on
-    tr: dayanmak, bel bağlamak
-    example: The island’s economy relies on fishing and tourism.
-    pattern: rely on A for B
-    synonymsEn: [depend on, count on, rest on, hinge on]
-    synonymsTr: [bağlı olmak, bağımlı olmak, muhtaç olmak]
-    otherSensesTr: [güvenmek, itimat etmek, temelde bir şeye bağlı olmak, yararlanmak]
-  - lemma: on behalf of
-    pos: preposition
-    in: s10
-    tr: adına
-    example: A lawyer signed the contract on behalf of the family.
-    synonymsEn: [for, in the name of, representing]
-    synonymsTr: [namına, yerine, -i temsilen, hesabına]
-    otherSensesTr: [uğruna, için]
-  - lemma: frank
-    pos: adjective
-    in: s11
-    tr: açık sözlü
-    example: The minister was frank about the mistakes she had made.
-    pattern: frank about A
-    synonymsEn: [honest, direct, candid, open, blunt]
-    synonymsTr: [dobra, dürüst, samimi, içten, sözünü sakınmayan]
-  - lemma: inhabitant
-    pos: noun
-    in: s13
-    form: inhabitants
-    tr: bir yerin sakini, bir yerde oturan
-    example: The town has fewer than five thousand inhabitants.
-    synonymsEn: [resident, dweller, occupant, citizen]
-    synonymsTr: [yerleşik kişi, oturan, yaşayan, yerli]
-    otherSensesTr: [sakin]
+  - { lemma: dispute, in: s3 }
+  - { lemma: indispensable, in: s5 }
+  - { lemma: despite, in: s6 }
+  - { lemma: lucrative, in: s6 }
+  - { lemma: impose, in: s7 }
+  - { lemma: evade, in: s8 }
+  - { lemma: rely on, in: s10 }
+  - { lemma: on behalf of, in: s10 }
+  - { lemma: frank, in: s11 }
+  - { lemma: inhabitant, in: s13 }
 questions:
   q1:
     ask: According to the writer, what makes the Kültepe tablets unusual?

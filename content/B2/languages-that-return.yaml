@@ -64,91 +64,16 @@ paragraphs:
       en: "{1s Some of those first pupils} {2v are now raising} {3 families of their own} {4 in Hawaiian}."
       tr: "{1 O ilk öğrencilerden bazıları} {2 şimdi} {3 kendi çocuklarını} {4 Hawaii diliyle} {2 büyütüyor}."
 keyWords:
-  - lemma: ancestor
-    pos: noun
-    in: s2
-    form: ancestors
-    tr: ata
-    example: Her ancestors came to Izmir from Crete.
-    synonymsEn: [forefather, forebear, predecessor]
-    synonymsTr: [ecdat, cet, dede]
-    otherSensesTr: [öncü, ilk örnek, öncel, önceki örnek, soy, selef]
-  - lemma: fate
-    pos: noun
-    in: s3
-    tr: akıbet, kader
-    example: Nobody knows the fate of the missing sailors.
-    synonymsEn: [destiny, end, outcome, doom]
-    synonymsTr: [son, kader, yazgı, alın yazısı]
-    otherSensesTr: [talih, kısmet, sonuç]
-  - lemma: seldom
-    pos: adverb
-    in: s4
-    tr: nadiren
-    example: It seldom snows on this part of the coast.
-    synonymsEn: [rarely, hardly ever, infrequently, scarcely]
-    synonymsTr: [seyrek olarak, ender olarak, pek az, kırk yılda bir]
-    otherSensesTr: [çok az, neredeyse hiç, az farkla, azıcık]
-  - lemma: mock
-    pos: verb
-    in: s5
-    form: mocked
-    tr: alaya almak
-    example: His classmates mocked him for his accent.
-    pattern: mock A for B
-    synonymsEn: [ridicule, make fun of, tease, laugh at]
-    synonymsTr: [alay etmek, dalga geçmek, eğlenmek, küçümsemek]
-    otherSensesTr: [sahte, deneme amaçlı, hicvetmek, taklit etmek, gülmek]
-  - lemma: pass on
-    pos: phrasal verb
-    in: s5
-    form: pass … on
-    tr: aktarmak
-    example: The old carpenter passed on his skills to his daughter.
-    pattern: pass A on to B
-    synonymsEn: [hand down, transmit, transfer, convey]
-    synonymsTr: [devretmek, iletmek, geçirmek, miras bırakmak]
-    otherSensesTr: [bulaştırmak, vefat etmek, yansıtmak, yaymak]
-  - lemma: dominant
-    pos: adjective
-    in: s6
-    tr: baskın
-    example: English is the dominant language of science.
-    synonymsEn: [leading, prevailing, main, predominant]
-    synonymsTr: [egemen, hâkim, başat, önde gelen]
-    otherSensesTr: [yaygın]
-  - lemma: apart from
-    pos: preposition
-    in: s6
-    tr: dışında
-    example: Apart from a few scratches, the car was undamaged.
-    synonymsEn: [except for, other than, aside from, besides]
-    synonymsTr: [haricinde, hariç, -den başka]
-    otherSensesTr: [yanı sıra, -e ek olarak, -den bağımsız olarak, ötesinde, uzağında, yanında, -den uzak]
-  - lemma: reverse
-    pos: verb
-    in: s8
-    tr: tersine çevirmek
-    example: The new manager hopes to reverse the fall in sales.
-    synonymsEn: [undo, turn around, overturn, invert]
-    synonymsTr: [geri çevirmek, ters yüz etmek, geri döndürmek]
-    otherSensesTr: [geri geri gitmek, iptal etmek, ters, arka yüz, tersine dönmek, bozmak, geçersiz kılmak, geri almak, çevirmek, yönünü değiştirmek]
-  - lemma: compulsory
-    pos: adjective
-    in: s9
-    tr: zorunlu
-    example: Helmets are compulsory for everyone on the building site.
-    synonymsEn: [obligatory, mandatory, required]
-    synonymsTr: [mecburi, şart, gerekli]
-  - lemma: revive
-    pos: verb
-    in: s10
-    form: revived
-    tr: yeniden canlandırmak
-    example: Young artists have revived the town’s pottery tradition.
-    synonymsEn: [restore, bring back, renew, revitalise]
-    synonymsTr: [canlandırmak, diriltmek, hayata döndürmek, ihya etmek]
-    otherSensesTr: [ayıltmak, kendine gelmek, canlanmak, iyileşmek, yenilemek, yeniden başlatmak]
+  - { lemma: ancestor, in: s2 }
+  - { lemma: fate, in: s3 }
+  - { lemma: seldom, in: s4 }
+  - { lemma: mock, in: s5 }
+  - { lemma: pass on, in: s5 }
+  - { lemma: dominant, in: s6 }
+  - { lemma: apart from, in: s6 }
+  - { lemma: reverse, in: s8 }
+  - { lemma: compulsory, in: s9 }
+  - { lemma: revive, in: s10 }
 questions:
   q1:
     ask: According to the text, what most often begins the loss of a language?

@@ -26,6 +26,7 @@ paragraphs:
   - s5:
       en: "{1s The usual objection} {2v is that} {3 pupils} {2v would simply stay up later}."
       tr: "{1 Alışılmış itiraz}, {3 öğrencilerin} {2 sadece daha geç yatacağı yönündedir}."
+      senses: [stay_up.pv]
     s6:
       en: "{1 However}, {2 when Seattle postponed the first lesson} {3 by nearly an hour} {4 in 2016}, {5s wrist monitors} {6v showed} {7 that bedtimes hardly changed} {8 and sleep increased by over thirty minutes}."
       tr: "{1 Ancak} {2 Seattle} {4 2016’da} {2 ilk dersi} {3 bir saate yakın} {2 ertelediğinde}, {5 bileğe takılan ölçüm cihazları}, {7 yatma saatlerinin pek değişmediğini} {8 ve uykunun otuz dakikadan fazla arttığını} {6 gösterdi}."
@@ -44,95 +45,16 @@ paragraphs:
       structure: relative-clause
       note: "İlk gördüğünüz fiil olan “accepted”, özneyi niteleyen “that” bölümüne aittir. Ana fiil “have restored”dur."
 keyWords:
-  - lemma: struggle
-    pos: verb
-    in: s1
-    tr: zorlanmak
-    example: Many small shops struggle to pay their rent.
-    pattern: struggle to do A
-    synonymsEn: [have difficulty, find it hard, strive, battle]
-    synonymsTr: [güçlük çekmek, çabalamak, uğraşmak, bocalamak]
-    otherSensesTr: [mücadele etmek, boğuşmak, çırpınmak, çekişmek, karşı koymak]
-  - lemma: adolescence
-    pos: noun
-    in: s2
-    tr: ergenlik
-    example: Friends become more important during adolescence.
-    synonymsEn: [teenage years, teens, youth, puberty]
-    synonymsTr: [ergenlik çağı, ilk gençlik, delikanlılık, buluğ çağı]
-  - lemma: shift
-    pos: verb
-    in: s2
-    form: shifts
-    tr: kaymak, yer değiştirmek
-    example: The centre of the city has slowly shifted to the west.
-    pattern: shift from A to B
-    synonymsEn: [move, change, drift, switch]
-    synonymsTr: [yer değiştirmek, değişmek, ötelenmek]
-    otherSensesTr: [kaydırmak, değiştirmek, vardiya, taşımak, taşınmak, yerinden kımıldamak, yönünü değiştirmek, aktarmak]
-  - lemma: chronic
-    pos: adjective
-    in: s3
-    tr: sürekli, müzmin
-    example: The region suffers from a chronic shortage of teachers.
-    synonymsEn: [persistent, long-term, constant, prolonged]
-    synonymsTr: [kronik, süreğen, geçmeyen, kalıcı, uzun süreli]
-    otherSensesTr: [uzun süren, yineleyen]
-  - lemma: disrupt
-    pos: verb
-    in: s3
-    form: disrupts
-    tr: bozmak, aksatmak
-    example: Heavy snow disrupted train services all day.
-    synonymsEn: [disturb, interrupt, upset, interfere with]
-    synonymsTr: [sekteye uğratmak, altüst etmek, kesintiye uğratmak, engellemek]
-    otherSensesTr: [bölmek, kesmek, baltalamak, kösteklemek, karıştırmak, araya girmek]
-  - lemma: objection
-    pos: noun
-    in: s5
-    tr: itiraz
-    example: My only objection to the plan is its cost.
-    pattern: an objection to A
-    synonymsEn: [protest, opposition, complaint, criticism]
-    synonymsTr: [karşı çıkma, karşı görüş, eleştiri, çekince]
-    otherSensesTr: [sakınca]
-  - lemma: stay up
-    pos: phrasal verb
-    in: s5
-    tr: geç saate kadar uyanık kalmak
-    example: We stayed up until two to watch the election results.
-    synonymsEn: [stay awake, sit up, keep late hours]
-    synonymsTr: [uyanık kalmak, yatmamak, geç saate kadar oturmak, sabahlamak]
-    otherSensesTr: [ayakta kalmak, geç yatmak]
-  - lemma: postpone
-    pos: verb
-    in: s6
-    form: postponed
-    tr: ertelemek
-    example: The wedding was postponed until the spring.
-    pattern: postpone A until B
-    synonymsEn: [put off, delay, defer, put back]
-    synonymsTr: [geciktirmek, sonraya bırakmak, ötelemek, ileri almak, tehir etmek]
-    otherSensesTr: [rafa kaldırmak]
-  - lemma: attendance
-    pos: noun
-    in: s7
-    form: Attendance
-    tr: derse devam, katılım
-    example: Regular attendance is required in order to pass the course.
-    pattern: attendance at A
-    synonymsEn: [presence, participation, turnout]
-    synonymsTr: [devam, devamlılık, hazır bulunma, katılma]
-    otherSensesTr: [seyirci sayısı, yoklama, dinleyiciler, seyirciler, bakım]
-  - lemma: obstacle
-    pos: noun
-    in: s8
-    form: obstacles
-    tr: engel
-    example: Lack of money is the main obstacle to reform.
-    pattern: an obstacle to A
-    synonymsEn: [barrier, hurdle, impediment, difficulty]
-    synonymsTr: [mâni, güçlük, ayak bağı, pürüz]
+  - { lemma: struggle, in: s1 }
+  - { lemma: adolescence, in: s2 }
+  - { lemma: shift, in: s2 }
+  - { lemma: chronic, in: s3 }
+  - { lemma: disrupt, in: s3 }
+  - { lemma: objection, in: s5 }
+  - { lemma: stay up, in: s5 }
+  - { lemma: postpone, in: s6 }
+  - { lemma: attendance, in: s7 }
+  - { lemma: obstacle, in: s8 }
 questions:
   q1:
     ask: According to the passage, teenagers are tired at school mainly because they

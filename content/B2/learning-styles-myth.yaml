@@ -66,91 +66,16 @@ paragraphs:
       en: "{1s Even the keenest listener} {2v needs} {3 a map} {4 to learn the shape of Africa}, and {5s no diagram} {6v can teach} {7 what a French vowel sounds like}."
       tr: "{1 En hevesli dinleyici bile} {4 Afrika’nın biçimini öğrenmek için} {3 haritaya} {2 ihtiyaç duyar} ve {5 hiçbir şema} {7 Fransızcadaki bir ünlü sesin kulağa nasıl geldiğini} {6 öğretemez}."
 keyWords:
-  - lemma: widespread
-    pos: adjective
-    in: s1
-    tr: yaygın
-    example: There is widespread support for the new law.
-    synonymsEn: [common, prevalent, extensive, general]
-    synonymsTr: [yayılmış, sık görülen, geniş çaplı, genel]
-  - lemma: tailor
-    pos: verb
-    in: s2
-    form: tailored
-    tr: uyarlamak
-    example: The course is tailored to the needs of nurses.
-    pattern: tailor A to B
-    synonymsEn: [adapt, adjust, customise, fit]
-    synonymsTr: [uygun hâle getirmek, özel olarak hazırlamak, ayarlamak, uydurmak]
-    otherSensesTr: [terzi, dikmek]
-  - lemma: notion
-    pos: noun
-    in: s3
-    tr: düşünce, fikir
-    example: She rejects the notion that talent is fixed at birth.
-    pattern: the notion that …
-    synonymsEn: [idea, belief, concept, view]
-    synonymsTr: [görüş, kanı, anlayış, inanış]
-    otherSensesTr: [kavram, heves, anlık heves, varsayım]
-  - lemma: straightforward
-    pos: adjective
-    in: s5
-    tr: basit, kolay
-    example: Applying for the visa is a straightforward process.
-    synonymsEn: [simple, easy, uncomplicated, clear]
-    synonymsTr: [anlaşılır, açık, zahmetsiz, yalın]
-    otherSensesTr: [dürüst, açık sözlü, dobra, düz, apaçık, belli]
-  - lemma: randomly
-    pos: adverb
-    in: s6
-    tr: rastgele
-    example: The winners were chosen randomly by a computer.
-    synonymsEn: [at random, by chance, arbitrarily]
-    synonymsTr: [gelişigüzel, tesadüfen, rastlantısal olarak, kurayla]
-  - lemma: valid
-    pos: adjective
-    in: s7
-    tr: geçerli
-    example: The argument is valid only if the figures are correct.
-    synonymsEn: [sound, well-founded, legitimate, reasonable]
-    synonymsTr: [doğru, sağlam, haklı, mantıklı]
-    otherSensesTr: [yürürlükte, yasal, ikna edici, güvenilir, uygun]
-  - lemma: contradict
-    pos: verb
-    in: s8
-    form: contradicted
-    tr: çelişmek, ters düşmek
-    example: The new findings contradict earlier reports.
-    synonymsEn: [conflict with, go against, dispute, refute]
-    synonymsTr: [ters düşmek, aykırı olmak, bağdaşmamak]
-    otherSensesTr: [yalanlamak, aksini söylemek, karşı çıkmak, inkâr etmek, yadsımak, çürütmek, ile çelişmek]
-  - lemma: overlook
-    pos: verb
-    in: s12
-    form: overlooking
-    tr: gözden kaçırmak
-    example: It is easy to overlook a small error in a long report.
-    synonymsEn: [miss, fail to notice, ignore, neglect]
-    synonymsTr: [fark etmemek, atlamak, göz ardı etmek]
-    otherSensesTr: [görmezden gelmek, hoş görmek, tepeden bakmak, göz yummak, dikkate almamak, önemsememek, unutmak]
-  - lemma: discourage
-    pos: verb
-    in: s13
-    tr: caydırmak
-    example: High fees discourage many young people from applying.
-    pattern: discourage A from doing B
-    synonymsEn: [deter, put off, dissuade, prevent]
-    synonymsTr: [vazgeçirmek, hevesini kırmak, cesaretini kırmak, soğutmak]
-    otherSensesTr: [engellemek, önlemek, uzaklaştırmak]
-  - lemma: as for
-    pos: preposition
-    in: s15
-    form: As for
-    tr: -e gelince
-    example: The hotel was excellent; as for the weather, it rained every day.
-    synonymsEn: [regarding, as to, with regard to, concerning, in terms of]
-    synonymsTr: [konusunda, ile ilgili olarak, söz konusu olduğunda, açısından]
-    otherSensesTr: [bakımından]
+  - { lemma: widespread, in: s1 }
+  - { lemma: tailor, in: s2 }
+  - { lemma: notion, in: s3 }
+  - { lemma: straightforward, in: s5 }
+  - { lemma: randomly, in: s6 }
+  - { lemma: valid, in: s7 }
+  - { lemma: contradict, in: s8 }
+  - { lemma: overlook, in: s12 }
+  - { lemma: discourage, in: s13 }
+  - { lemma: as for, in: s15 }
 questions:
   q1:
     ask: Which result would support the theory of learning styles?

@@ -15,6 +15,7 @@ paragraphs:
       tr: "{3 Pilinden dışarı} {1 hiçbir şey} {2 sızmamıştır}; {4 pil}, {6 fabrikadan çıkarken} {5 içerdiği kadar} {4 lityum içerir}."
       structure: ellipsis
       note: "“as it did” içindeki “did”, “contained” fiilinin yerini tutar. Yardımcı fiili tek başına görünce asıl fiili cümlenin öncesinde arayın."
+      senses: [leak.v]
     s3:
       en: "{1s The underlying problem} {2v is that} {3 less and less of that lithium} {2v is free to move}."
       tr: "{1 Altta yatan sorun}, {3 bu lityumun giderek daha azının} {2 serbestçe hareket edebiliyor olmasıdır}."
@@ -45,6 +46,7 @@ paragraphs:
       tr: "{1 Isı} {3 bu yıpratıcı tepkimeleri} {2 hızlandırır}; {6 uzun süreler boyunca} {5 tam dolu kalmak} {4 da aynı etkiyi yapar}."
       structure: inversion
       note: "“so does + özne” devrik bir yapıdır ve “o da öyle yapar” anlamına gelir. Buradaki “so” sonuç bildirmez."
+      senses: [prolonged.adj]
     s11:
       en: "{1s A full phone} {2 left in a hot car} {3v is} {4 therefore} {3v ageing rapidly}, {5 even if it is switched off}."
       tr: "{4 Dolayısıyla} {2 sıcak bir arabada bırakılan} {1 şarjı dolu bir telefon}, {5 kapalı olsa bile} {3 hızla yaşlanmaktadır}."
@@ -64,97 +66,16 @@ paragraphs:
       en: "{1s Many recent models}, {2 however}, {3v let} {4 the owner} {5 stop the charge at eighty per cent}, {6 giving up part of today’s battery} {7 to keep more of next year’s}."
       tr: "{2 Ancak} {1 birçok yeni model}, {4 kullanıcının} {5 şarjı yüzde seksende durdurmasına}, {6 böylece} {7 gelecek yıla daha fazla pil kapasitesi saklamak için} {6 bugünkünün bir kısmından vazgeçmesine} {3 olanak tanıyor}."
 keyWords:
-  - lemma: leak
-    pos: verb
-    in: s2
-    form: leaked
-    tr: sızmak
-    example: Oil was leaking from the bottom of the engine.
-    pattern: leak from / out of A
-    synonymsEn: [seep, escape, drip, ooze]
-    synonymsTr: [akmak, kaçmak, damlamak]
-    otherSensesTr: [sızdırmak, ifşa etmek, sızıntı, açığa vurmak, kaçırmak]
-  - lemma: beneficial
-    pos: adjective
-    in: s6
-    tr: yararlı
-    example: A short daily walk is beneficial to the heart.
-    pattern: beneficial to A
-    synonymsEn: [useful, helpful, advantageous, favourable]
-    synonymsTr: [faydalı, yarar sağlayan, olumlu, hayırlı]
-    otherSensesTr: [kazançlı, kârlı, elverişli, kullanışlı]
-  - lemma: swell
-    pos: verb
-    in: s7
-    form: swells
-    tr: şişmek
-    example: Wooden doors often swell in wet weather.
-    synonymsEn: [expand, enlarge, bulge, inflate]
-    synonymsTr: [kabarmak, genişlemek, genleşmek]
-    otherSensesTr: [artmak, çoğalmak, büyümek, artırmak, büyütmek, yükselmek, şişirmek]
-  - lemma: result in
-    pos: phrasal verb
-    in: s8
-    tr: ile sonuçlanmak
-    example: The storm resulted in the closure of three airports.
-    pattern: cause + result in + effect
-    synonymsEn: [lead to, cause, bring about, give rise to, end in]
-    synonymsTr: [yol açmak, neden olmak, sebep olmak, doğurmak, sonuç vermek]
-    otherSensesTr: [tetiklemek]
-  - lemma: noticeable
-    pos: adjective
-    in: s8
-    tr: gözle görülür, fark edilir
-    example: There has been a noticeable improvement in her writing.
-    synonymsEn: [visible, obvious, evident, marked, apparent]
-    synonymsTr: [belirgin, hissedilir, bariz, dikkat çekici]
-    otherSensesTr: [göze çarpan, görünür, görülebilen, belli, apaçık]
-  - lemma: deteriorate
-    pos: verb
-    in: s9
-    form: deteriorates
-    tr: bozulmak, kötüleşmek
-    example: Old photographs deteriorate quickly in damp rooms.
-    synonymsEn: [worsen, decline, degrade, decay, wear out]
-    synonymsTr: [kötüye gitmek, yıpranmak, gerilemek, eskimek]
-    otherSensesTr: [zayıflamak, körelmek, çökmek, ağırlaşmak]
-  - lemma: prolonged
-    pos: adjective
-    in: s10
-    tr: uzun süren
-    example: Prolonged use of headphones can damage your hearing.
-    synonymsEn: [lengthy, extended, long, sustained]
-    synonymsTr: [uzun süreli, uzun, uzatılmış, sürekli]
-    otherSensesTr: [müzmin]
-  - lemma: pose
-    pos: verb
-    in: s12
-    form: poses
-    tr: oluşturmak, teşkil etmek
-    example: Plastic waste poses a serious threat to sea birds.
-    pattern: pose a risk / threat to A
-    synonymsEn: [present, create, constitute, cause]
-    synonymsTr: [yaratmak, doğurmak, arz etmek, yol açmak]
-    otherSensesTr: [poz vermek, soru yöneltmek, gibi davranmak, neden olmak, ileri sürmek, sunmak]
-  - lemma: in terms of
-    pos: preposition
-    in: s13
-    form: In terms of
-    tr: bakımından, açısından
-    example: In terms of population, Istanbul is larger than many countries.
-    synonymsEn: [with regard to, regarding, as regards, with respect to]
-    synonymsTr: [yönünden, itibarıyla, ile ilgili olarak, konusunda]
-    otherSensesTr: [cinsinden, -e göre, -e gelince]
-  - lemma: sacrifice
-    pos: verb
-    in: s15
-    form: sacrificed
-    tr: feda etmek
-    example: The designers sacrificed comfort for speed.
-    pattern: sacrifice A for B
-    synonymsEn: [give up, forgo, surrender, trade]
-    synonymsTr: [vazgeçmek, gözden çıkarmak, ödün vermek]
-    otherSensesTr: [kurban etmek, fedakârlık, kurban, kurban vermek]
+  - { lemma: leak, in: s2 }
+  - { lemma: beneficial, in: s6 }
+  - { lemma: swell, in: s7 }
+  - { lemma: result in, in: s8 }
+  - { lemma: noticeable, in: s8 }
+  - { lemma: deteriorate, in: s9 }
+  - { lemma: prolonged, in: s10 }
+  - { lemma: pose, in: s12 }
+  - { lemma: in terms of, in: s13 }
+  - { lemma: sacrifice, in: s15 }
 questions:
   q1:
     ask: According to the text, an old battery holds less energy mainly because

@@ -64,95 +64,16 @@ paragraphs:
       en: "{1 When he suggested such tricks to other children}, {2s they} {3v waited} {4 considerably longer} {5 too}."
       tr: "{1 Bu tür taktikleri başka çocuklara önerdiğinde} {2 onlar} {5 da} {4 epeyce daha uzun süre} {3 bekledi}."
 keyWords:
-  - lemma: resist
-    pos: verb
-    in: s1
-    tr: karşı koymak
-    example: I could not resist a second slice of cake.
-    pattern: resist A / doing A
-    synonymsEn: [withstand, hold out against, refuse, fight]
-    synonymsTr: [direnmek, dayanmak, kendini tutmak, karşı durmak]
-    otherSensesTr: [karşı çıkmak, dayanıklı olmak, meydan okumak]
-  - lemma: conduct
-    pos: verb
-    in: s2
-    form: conducting
-    tr: yürütmek, yapmak
-    example: The ministry conducted a survey of ten thousand homes.
-    pattern: conduct an experiment / a survey
-    synonymsEn: [carry out, perform, run, undertake]
-    synonymsTr: [gerçekleştirmek, uygulamak, düzenlemek]
-    otherSensesTr: [iletmek, yönetmek, davranmak, davranış, önderlik etmek, yönlendirmek, sürdürmek, aktarmak, taşımak, nakletmek]
-  - lemma: interpret
-    pos: verb
-    in: s4
-    form: interpreted
-    tr: yorumlamak
-    example: Her silence was interpreted as agreement.
-    pattern: interpret A as B
-    synonymsEn: [understand, read, construe, regard]
-    synonymsTr: [anlam vermek, değerlendirmek, anlamlandırmak]
-    otherSensesTr: [tercüme etmek, sözlü çeviri yapmak, çevirmek, açıklamak, anlamak, olarak görmek]
-  - lemma: willpower
-    pos: noun
-    in: s4
-    tr: irade
-    example: It takes willpower to study after a long day at work.
-    synonymsEn: [self-control, determination, self-discipline, resolve]
-    synonymsTr: [irade gücü, öz denetim, kararlılık, azim]
-  - lemma: look into
-    pos: phrasal verb
-    in: s6
-    form: looked into
-    tr: araştırmak
-    example: The bank has promised to look into my complaint.
-    synonymsEn: [investigate, examine, explore, study]
-    synonymsTr: [incelemek, soruşturmak, irdelemek, ele almak]
-    otherSensesTr: [içine bakmak, bakmak, ilgilenmek, gözden geçirmek]
-  - lemma: diverse
-    pos: adjective
-    in: s6
-    tr: çeşitli, birbirinden farklı
-    example: The course attracts students with diverse interests.
-    synonymsEn: [varied, various, mixed, different]
-    synonymsTr: [türlü, değişik, çeşit çeşit, muhtelif]
-    otherSensesTr: [farklı, çok yönlü]
-  - lemma: associate
-    pos: verb
-    in: s7
-    form: associated
-    tr: ilişkilendirmek
-    example: Lack of sleep is associated with weight gain.
-    pattern: be associated with A
-    synonymsEn: [link, connect, relate, correlate]
-    synonymsTr: [bağdaştırmak, bağlantı kurmak, ilişkili olmak, bağlamak]
-    otherSensesTr: [arkadaşlık etmek, çağrıştırmak, birbirine bağlamak, birleştirmek, bir tutmak, kaynaşmak, arasına karışmak]
-  - lemma: upbringing
-    pos: noun
-    in: s9
-    tr: yetiştirilme biçimi, terbiye
-    example: He had a strict upbringing in a mountain village.
-    synonymsEn: [childhood, rearing, background, raising]
-    synonymsTr: [terbiye, aile terbiyesi, yetiştirme, büyütülme]
-    otherSensesTr: [yetişme]
-  - lemma: give in
-    pos: phrasal verb
-    in: s12
-    form: gave in
-    tr: pes etmek
-    example: The children begged for a dog until their father gave in.
-    pattern: give in (to A)
-    synonymsEn: [yield, surrender, give up, succumb, give way]
-    synonymsTr: [boyun eğmek, teslim olmak, yenik düşmek, razı olmak]
-    otherSensesTr: [teslim etmek, vazgeçmek, çökmek, sözüne uymak, görüşüne uymak]
-  - lemma: rational
-    pos: adjective
-    in: s13
-    tr: akılcı, mantıklı
-    example: It is hard to make rational choices when you are frightened.
-    synonymsEn: [logical, reasonable, sensible, sound]
-    synonymsTr: [akla uygun, makul, rasyonel, akıllıca]
-    otherSensesTr: [bilinçli, tutarlı]
+  - { lemma: resist, in: s1 }
+  - { lemma: conduct, in: s2 }
+  - { lemma: interpret, in: s4 }
+  - { lemma: willpower, in: s4 }
+  - { lemma: look into, in: s6 }
+  - { lemma: diverse, in: s6 }
+  - { lemma: associate, in: s7 }
+  - { lemma: upbringing, in: s9 }
+  - { lemma: give in, in: s12 }
+  - { lemma: rational, in: s13 }
 questions:
   q1:
     ask: What weakness of the original research does the writer point out?

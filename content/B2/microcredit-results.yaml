@@ -18,6 +18,7 @@ paragraphs:
     s3:
       en: "{1s His Grameen Bank} {2v lent} {3 mainly to women}, {4 who met in small groups} {5 and put pressure on any member} {6 who fell behind with her payments}."
       tr: "{1 Kurduğu Grameen Bankası} {3 çoğunlukla kadınlara} {2 kredi veriyordu}; {4 bu kadınlar küçük gruplar hâlinde toplanıyor} {5 ve} {6 ödemelerinde geciken} {5 her üyeye baskı yapıyordu}."
+      senses: [fall_behind.pv]
     s4:
       en: "{1 By 2006}, {2 when he won the Nobel Peace Prize}, {3s microcredit} {4v was being promoted} {5 worldwide} {6 as a cure for poverty}."
       tr: "{2 Nobel Barış Ödülü’nü kazandığı} {1 2006 yılına gelindiğinde} {3 mikrokredi}, {5 dünya çapında} {6 yoksulluğun çaresi olarak} {4 tanıtılıyordu}."
@@ -57,93 +58,21 @@ paragraphs:
       tr: "{1 Kredi}, {3 bir ailenin} {5 tek ineğini satmak yerine} {4 böyle bir masrafı haftalara yaymasına} {2 olanak tanır}."
       structure: contrast
       note: "“rather than” iki yalın fiili karşılaştırıyor: yapılan “spread”, kaçınılan “sell”. Türkçede kaçınılan önce söylenir: “satmak yerine”."
+      senses: [rather_than.link]
     s15:
       en: "{1s That flexibility} {2v hardly shows up} {3 in income statistics}, {4 yet} {5s customers} {6v are willing} {7 to pay high interest for it}."
       tr: "{1 Bu esneklik} {3 gelir istatistiklerine} {2 pek yansımaz}; {4 yine de} {5 müşteriler} {7 onun için yüksek faiz ödemeye} {6 razıdır}."
 keyWords:
-  - lemma: put forward
-    pos: phrasal verb
-    in: s2
-    tr: ileri sürmek
-    example: Several theories have been put forward to explain the crash.
-    synonymsEn: [propose, suggest, advance, present, postulate]
-    synonymsTr: [öne sürmek, ortaya atmak, önermek, sunmak]
-    otherSensesTr: [aday göstermek, öne almak, ileri almak, belirtmek, ifade etmek]
-  - lemma: entrepreneur
-    pos: noun
-    in: s2
-    form: entrepreneurs
-    tr: girişimci
-    example: The young entrepreneur started her first company at nineteen.
-    synonymsEn: [business owner, businessperson, founder]
-    synonymsTr: [müteşebbis, iş insanı, iş kuran kişi]
-  - lemma: fall behind
-    pos: phrasal verb
-    in: s3
-    form: fell behind
-    tr: geride kalmak, ödemede gecikmek
-    example: After losing his job, he fell behind with the rent.
-    pattern: fall behind with A
-    synonymsEn: [lag behind, get behind, be late, trail]
-    synonymsTr: [geride kalmak, aksatmak, geciktirmek, yetişememek]
-    otherSensesTr: [gerisinde kalmak, geri kalmak, gecikmek, karşılayamamak]
-  - lemma: poverty
-    pos: noun
-    in: s4
-    tr: yoksulluk
-    example: A third of the region’s children grow up in poverty.
-    synonymsEn: [hardship, need, deprivation, destitution]
-    synonymsTr: [fakirlik, sefalet, yokluk, geçim sıkıntısı]
-    otherSensesTr: [eksiklik, kıtlık]
-  - lemma: enthusiasm
-    pos: noun
-    in: s5
-    tr: coşku
-    example: The plan was greeted with great enthusiasm.
-    pattern: enthusiasm for A
-    synonymsEn: [eagerness, excitement, passion, keenness]
-    synonymsTr: [heves, heyecan, şevk, istek]
-    otherSensesTr: [merak, tutku]
-  - lemma: ambitious
-    pos: adjective
-    in: s6
-    tr: hırslı
-    example: She is an ambitious lawyer who hopes to become a judge.
-    synonymsEn: [driven, determined, aspiring, motivated]
-    synonymsTr: [azimli, gözü yükseklerde, tutkulu, istekli]
-    otherSensesTr: [iddialı, büyük çaplı]
-  - lemma: assess
-    pos: verb
-    in: s7
-    tr: değerlendirmek
-    example: Engineers were sent to assess the damage to the bridge.
-    synonymsEn: [evaluate, judge, appraise, gauge, measure]
-    synonymsTr: [ölçmek, tartmak, değer biçmek, saptamak]
-    otherSensesTr: [incelemek, belirlemek, kestirmek, tahmin etmek, hesaplamak, vergi koymak]
-  - lemma: irregular
-    pos: adjective
-    in: s13
-    tr: düzensiz
-    example: Nurses often work long and irregular hours.
-    synonymsEn: [uneven, erratic, unpredictable, sporadic]
-    synonymsTr: [değişken, istikrarsız, aralıklı, dengesiz]
-    otherSensesTr: [kuralsız, usulsüz, kural dışı, kesintili, arada bir olan, pürüzlü, tutarsız, alışılmadık, aykırı, normalden sapmış]
-  - lemma: as well as
-    pos: linker
-    in: s13
-    tr: yanı sıra
-    example: The course covers grammar as well as pronunciation.
-    pattern: A as well as B
-    synonymsEn: [in addition to, besides, along with, together with, apart from, moreover, furthermore]
-    synonymsTr: [ek olarak, ile birlikte, hem de, yanında, ayrıca, üstelik]
-    otherSensesTr: [kadar iyi, bununla birlikte]
-  - lemma: rather than
-    pos: linker
-    in: s14
-    tr: yerine, -maktansa
-    example: We decided to walk rather than wait for the bus.
-    synonymsEn: [instead of, in place of, as opposed to, in lieu of]
-    synonymsTr: [-den ziyade, -den çok, -acağına]
+  - { lemma: put forward, in: s2 }
+  - { lemma: entrepreneur, in: s2 }
+  - { lemma: fall behind, in: s3 }
+  - { lemma: poverty, in: s4 }
+  - { lemma: enthusiasm, in: s5 }
+  - { lemma: ambitious, in: s6 }
+  - { lemma: assess, in: s7 }
+  - { lemma: irregular, in: s13 }
+  - { lemma: as well as, in: s13 }
+  - { lemma: rather than, in: s14 }
 questions:
   q1:
     ask: How did the Grameen Bank make sure that it got its money back?

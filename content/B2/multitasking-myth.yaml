@@ -27,6 +27,7 @@ paragraphs:
     s5:
       en: "{1 In laboratory experiments}, {2s volunteers who keep changing tasks} {3v are consistently slower and more prone to error} {4 than those who repeat a single one}."
       tr: "{1 Laboratuvar deneylerinde}, {2 sürekli görev değiştiren gönüllüler} {4 tek bir görevi yineleyenlere göre} {3 tutarlı biçimde daha yavaş ve hataya daha yatkındır}."
+      senses: [prone.adj]
     s6:
       en: "{1s The delay}, {2 typically a fraction of a second}, {3v seems trivial} {4 until one considers} {5 how far a car travels in that time}."
       tr: "{2 Genellikle saniyenin küçük bir bölümü kadar olan} {1 bu gecikme}, {5 bir arabanın o sürede ne kadar yol aldığı} {4 düşünülene dek} {3 önemsiz görünür}."
@@ -45,89 +46,16 @@ paragraphs:
       en: "{1s The researchers} {2v suggested} {3 that the habit may reflect} {4 difficulty in ignoring distractions} {5 more than any special talent}."
       tr: "{1 Araştırmacılar}, {3 bu alışkanlığın} {5 özel bir yetenekten çok} {4 dikkat dağıtıcıları görmezden gelmekte çekilen güçlüğü} {3 yansıtıyor olabileceğini} {2 ileri sürdü}."
 keyWords:
-  - lemma: cope with
-    pos: phrasal verb
-    in: s1
-    tr: başa çıkmak
-    example: Small hospitals could not cope with so many patients.
-    synonymsEn: [deal with, handle, manage, tackle]
-    synonymsTr: [baş etmek, üstesinden gelmek, altından kalkmak, idare etmek]
-    otherSensesTr: [uğraşmak, katlanmak]
-  - lemma: simultaneously
-    pos: adverb
-    in: s1
-    tr: aynı anda
-    example: The film was released simultaneously in forty countries.
-    synonymsEn: [at the same time, at once, concurrently, together]
-    synonymsTr: [eş zamanlı olarak, aynı zamanda, birlikte]
-  - lemma: as though
-    pos: linker
-    in: s1
-    tr: sanki, -miş gibi
-    example: He spends money as though he owned a bank.
-    synonymsEn: [as if, like, just as if]
-    synonymsTr: [-mişçesine, adeta, güya, gibi]
-  - lemma: conscious
-    pos: adjective
-    in: s2
-    tr: bilinçli
-    example: She made a conscious effort to speak more slowly.
-    synonymsEn: [deliberate, intentional, aware]
-    synonymsTr: [şuurlu, kasıtlı, bilerek yapılan]
-    otherSensesTr: [farkında, bilinci yerinde, ayık, uyanık, duyarlı]
-  - lemma: alternate
-    pos: verb
-    in: s3
-    form: alternates
-    tr: birbirini izlemek, dönüşümlü olmak
-    example: All week the weather alternated between sun and snow.
-    pattern: alternate between A and B
-    synonymsEn: [switch, rotate, take turns, fluctuate]
-    synonymsTr: [sırayla yapmak, nöbetleşe yapmak, geçiş yapmak, birbirini izlemek]
-    otherSensesTr: [yedek, alternatif, değişmek, değiştirmek, gidip gelmek, dönüşümlü yapmak]
-  - lemma: illusion
-    pos: noun
-    in: s3
-    tr: yanılsama
-    example: Large mirrors give the illusion of extra space.
-    pattern: the illusion of A
-    synonymsEn: [false impression, delusion, misconception, fantasy]
-    synonymsTr: [yanılgı, aldanma, göz aldanması, sanrı, illüzyon]
-    otherSensesTr: [hayal, kuruntu, hayal ürünü]
-  - lemma: prone
-    pos: adjective
-    in: s5
-    tr: yatkın
-    example: Tired athletes are more prone to injury.
-    pattern: prone to A
-    synonymsEn: [liable, susceptible, inclined, vulnerable, likely]
-    synonymsTr: [eğilimli, meyilli, açık]
-    otherSensesTr: [yüzüstü, etkiye açık, duyarlı, savunmasız, hassas, yatay]
-  - lemma: fraction
-    pos: noun
-    in: s6
-    tr: küçük bir bölüm
-    example: Only a fraction of the museum’s collection is on display.
-    pattern: a fraction of A
-    synonymsEn: [portion, part, bit, fragment]
-    synonymsTr: [küçük parça, kısım, az bir miktar]
-    otherSensesTr: [kesir, oran, parça, kırıntı]
-  - lemma: trivial
-    pos: adjective
-    in: s6
-    tr: önemsiz
-    example: They argued for an hour about a trivial detail.
-    synonymsEn: [unimportant, minor, insignificant, negligible, petty]
-    synonymsTr: [ufak tefek, değersiz, ehemmiyetsiz, sudan]
-    otherSensesTr: [sıradan, basit, kayda değmez, küçük, çok küçük, çok az, yok denecek kadar az, kolay, hafif]
-  - lemma: distraction
-    pos: noun
-    in: s7
-    tr: dikkat dağıtan şey
-    example: The television is a constant distraction when I study.
-    synonymsEn: [interruption, disturbance, diversion, interference]
-    synonymsTr: [dikkat dağıtıcı, dikkat dağınıklığı, oyalayıcı şey]
-    otherSensesTr: [eğlence, oyalanma, bozucu etki]
+  - { lemma: cope with, in: s1 }
+  - { lemma: simultaneously, in: s1 }
+  - { lemma: as though, in: s1 }
+  - { lemma: conscious, in: s2 }
+  - { lemma: alternate, in: s3 }
+  - { lemma: illusion, in: s3 }
+  - { lemma: prone, in: s5 }
+  - { lemma: fraction, in: s6 }
+  - { lemma: trivial, in: s6 }
+  - { lemma: distraction, in: s7 }
 questions:
   q1:
     ask: According to the passage, people can walk and chat at the same time because

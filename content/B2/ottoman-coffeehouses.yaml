@@ -29,6 +29,7 @@ paragraphs:
       tr: "{1 Şairler} {3 yeni dizeler} {2 okuyor}, {4 meddahlar} {5 gösteri yapıyor}, {6 okuma bilenler de} {8 bilmeyenlere} {7 yüksek sesle okuyordu}."
       structure: relative-clause
       note: "Yan yana iki “read” hata değildir: ilki özneye aittir (“okuma bilenler”), ikincisi bu öznenin geçmiş zamanlı fiilidir."
+      senses: [recite.v]
     s7:
       en: "{1s The gathering} {2v was never open} {3 to everyone}, {4 however}, {5 since women were excluded}."
       tr: "{4 Bununla birlikte} {1 bu meclis} {2 hiçbir zaman} {3 herkese} {2 açık olmadı}; {5 çünkü kadınlar içeri alınmıyordu}."
@@ -63,88 +64,16 @@ paragraphs:
       en: "{1s Their reports} {2v survive} {3 in the archives}, {4 preserving the opinions of barbers and boatmen} {5 who never wrote a line themselves}."
       tr: "{1 Muhbirlerin raporları} {3 arşivlerde} {2 hâlâ duruyor} {4 ve} {5 kendileri tek satır yazmamış} {4 berberlerle kayıkçıların görüşlerini koruyor}."
 keyWords:
-  - lemma: spring up
-    pos: phrasal verb
-    in: s2
-    form: sprung up
-    tr: türemek, hızla ortaya çıkmak
-    example: New hotels are springing up all along the coast.
-    synonymsEn: [appear, emerge, pop up, proliferate]
-    synonymsTr: [mantar gibi bitmek, belirmek, peyda olmak, çoğalmak]
-    otherSensesTr: [ayağa fırlamak, ortaya çıkmak, patlak vermek, yaygınlaşmak]
-  - lemma: respectable
-    pos: adjective
-    in: s3
-    tr: saygın
-    example: Acting was not then considered a respectable profession.
-    synonymsEn: [decent, reputable, proper, honourable]
-    synonymsTr: [saygıdeğer, itibarlı, muteber, edepli]
-    otherSensesTr: [hatırı sayılır, fena olmayan, yeterli, seçkin, namuslu]
-  - lemma: rank
-    pos: noun
-    in: s5
-    tr: mevki, rütbe
-    example: Guests were seated according to their rank.
-    synonymsEn: [status, position, standing, grade]
-    synonymsTr: [makam, konum, statü, derece]
-    otherSensesTr: [sıra, saf, sıralamak]
-  - lemma: recite
-    pos: verb
-    in: s6
-    form: recited
-    tr: ezberden okumak
-    example: Each child had to recite a poem in front of the class.
-    synonymsEn: [say aloud, perform, deliver, repeat]
-    synonymsTr: [okumak, şiir okumak, yüksek sesle söylemek]
-    otherSensesTr: [sayıp dökmek, sıralamak, anlatmak, nakletmek, saymak, tekrarlamak]
-  - lemma: beverage
-    pos: noun
-    in: s8
-    tr: içecek
-    example: Tea is the most popular hot beverage in the country.
-    synonymsEn: [drink, refreshment, liquid]
-    synonymsTr: [meşrubat, içki, içilecek şey]
-  - lemma: rumour
-    pos: noun
-    in: s9
-    form: Rumours
-    tr: söylenti
-    example: There is a rumour that the factory is going to close.
-    pattern: a rumour about A / that …
-    synonymsEn: [gossip, hearsay, talk, speculation]
-    synonymsTr: [dedikodu, rivayet, şayia, duyum]
-  - lemma: circulate
-    pos: verb
-    in: s9
-    form: circulated
-    tr: dolaşmak, yayılmak
-    example: False stories circulate quickly on the internet.
-    synonymsEn: [spread, go round, travel, be passed on]
-    synonymsTr: [ağızdan ağıza dolaşmak, elden ele geçmek, dolaşımda olmak]
-    otherSensesTr: [dağıtmak, dolaştırmak, yaymak, devretmek, dönmek, arasına karışmak]
-  - lemma: do away with
-    pos: phrasal verb
-    in: s10
-    tr: ortadan kaldırmak
-    example: The company has done away with paper tickets.
-    synonymsEn: [abolish, get rid of, eliminate, dispense with, scrap]
-    synonymsTr: [kaldırmak, son vermek, yok etmek, feshetmek]
-    otherSensesTr: [öldürmek, kurtulmak, bertaraf etmek, iptal etmek, atmak, bir kenara bırakmak, aşamalı olarak kaldırmak, vazgeçmek]
-  - lemma: in vain
-    pos: adverb
-    in: s11
-    tr: boşuna
-    example: We searched in vain for the missing key.
-    synonymsEn: [without success, to no avail, fruitlessly, futile]
-    synonymsTr: [boş yere, nafile, sonuçsuz, beyhude]
-  - lemma: overhear
-    pos: verb
-    in: s13
-    form: overheard
-    tr: kulak misafiri olmak
-    example: I overheard two nurses discussing my test results.
-    synonymsEn: [hear, catch, listen in on, eavesdrop]
-    synonymsTr: [kulağına çalınmak, tesadüfen duymak, işitmek, gizlice dinlemek]
+  - { lemma: spring up, in: s2 }
+  - { lemma: respectable, in: s3 }
+  - { lemma: rank, in: s5 }
+  - { lemma: recite, in: s6 }
+  - { lemma: beverage, in: s8 }
+  - { lemma: rumour, in: s9 }
+  - { lemma: circulate, in: s9 }
+  - { lemma: do away with, in: s10 }
+  - { lemma: in vain, in: s11 }
+  - { lemma: overhear, in: s13 }
 questions:
   q1:
     ask: According to the article, coffeehouses spread quickly because they

@@ -29,9 +29,11 @@ paragraphs:
     s6:
       en: "{1 Unable to compete on price}, {2s many} {3v took up} {4 photography} {5 themselves} {6 or} {7v earned a living} {8 by colouring prints by hand}."
       tr: "{1 Fiyat konusunda rekabet edemedikleri için} {2 birçoğu} {5 bizzat} {4 fotoğrafçılığa} {3 başladı} {6 ya da} {8 baskıları elle renklendirerek} {7 geçimini sağladı}."
+      senses: [take_up.pv]
   - s7:
       en: "{1s Other artists} {2v treated} {3 their rival} {4 as a teacher}."
       tr: "{1 Başka sanatçılar ise} {3 bu rakibi} {4 bir öğretmen olarak} {2 gördü}."
+      senses: [rival.n]
     s8:
       en: "{1s Galloping horses}, {2 for instance}, {3v had conventionally been depicted} {4 flying through the air} {5 with all four legs stretched out}."
       tr: "{2 Örneğin} {1 dörtnala giden atlar}, {3 geleneksel olarak} {5 dört bacağı da açılmış hâlde} {4 havada uçarken} {3 betimlenmişti}."
@@ -64,92 +66,16 @@ paragraphs:
       en: "{1sv It is fitting}, {2 all the same}, {3 that} {4 the first Impressionist exhibition}, {5 in 1874}, {3 was held in a photographer’s former studio}."
       tr: "{2 Yine de} {5 1874’teki} {4 ilk İzlenimci serginin} {3 bir fotoğrafçının eski stüdyosunda açılmış olması} {1 duruma uygun düşer}."
 keyWords:
-  - lemma: genuine
-    pos: adjective
-    in: s2
-    tr: gerçek, sahici
-    example: She showed a genuine interest in our work.
-    synonymsEn: [real, authentic, true, sincere]
-    synonymsTr: [hakiki, içten, samimi]
-    otherSensesTr: [orijinal, özgün]
-  - lemma: pursue
-    pos: verb
-    in: s3
-    form: pursuing
-    tr: peşinden koşmak
-    example: He moved to Vienna to pursue his dream of becoming a pianist.
-    synonymsEn: [seek, chase, strive for, follow]
-    synonymsTr: [peşine düşmek, elde etmeye çalışmak, kovalamak, amaçlamak]
-    otherSensesTr: [sürdürmek, izlemek, takip etmek, peşinden gelmek, yürütmek, devam etmek, aramak, araştırmak]
-  - lemma: take up
-    pos: phrasal verb
-    in: s6
-    form: took up
-    tr: bir uğraşa başlamak
-    example: My father took up gardening after he retired.
-    synonymsEn: [start, begin, adopt, embark on]
-    synonymsTr: [başlamak, uğraş edinmek, merak salmak, girişmek]
-    otherSensesTr: [yer kaplamak, zaman almak, kabul etmek, ele almak, atılmak, koyulmak, tutmak, yerden almak, devralmak, uğraşmak, ilgilenmek, üstlenmek]
-  - lemma: rival
-    pos: noun
-    in: s7
-    tr: rakip
-    example: The company sells twice as many cars as its nearest rival.
-    synonymsEn: [competitor, opponent, challenger, adversary]
-    synonymsTr: [hasım, karşı taraf, yarışmacı]
-    otherSensesTr: [boy ölçüşmek, rekabet etmek, düşman]
-  - lemma: depict
-    pos: verb
-    in: s8
-    form: depicted
-    tr: betimlemek, resmetmek
-    example: The mosaic depicts a hunter and his dogs.
-    pattern: depict A as B
-    synonymsEn: [portray, show, represent, illustrate]
-    synonymsTr: [tasvir etmek, göstermek, çizmek, anlatmak]
-    otherSensesTr: [resmini yapmak, tanımlamak, temsil etmek, yansıtmak, yeniden canlandırmak]
-  - lemma: sequence
-    pos: noun
-    in: s9
-    tr: dizi
-    example: The dance is a sequence of eight simple steps.
-    pattern: a sequence of A
-    synonymsEn: [series, succession, chain, order]
-    synonymsTr: [seri, silsile, zincir, sıra]
-    otherSensesTr: [sahne, dizilim, sıralama]
-  - lemma: vivid
-    pos: adjective
-    in: s13
-    tr: canlı, parlak
-    example: The male bird has vivid blue feathers.
-    synonymsEn: [bright, brilliant, intense, vibrant]
-    synonymsTr: [göz alıcı, çarpıcı, capcanlı]
-    otherSensesTr: [net, ayrıntılı, güçlü, belirgin, yoğun]
-  - lemma: distort
-    pos: verb
-    in: s14
-    form: distorted
-    tr: çarpıtmak, biçimini bozmak
-    example: The curved mirror distorted our faces.
-    synonymsEn: [twist, deform, warp, bend]
-    synonymsTr: [bozmak, eğip bükmek, deforme etmek]
-    otherSensesTr: [saptırmak, tahrif etmek, bükmek]
-  - lemma: altogether
-    pos: adverb
-    in: s14
-    tr: büsbütün, tamamen
-    example: The pain grew weaker and then stopped altogether.
-    synonymsEn: [completely, entirely, totally, wholly]
-    synonymsTr: [tümüyle, bütünüyle, hepten]
-    otherSensesTr: [toplamda, genel olarak, birlikte, tam olarak, hep birlikte]
-  - lemma: sole
-    pos: adjective
-    in: s15
-    tr: tek, yegâne
-    example: Fishing is the village’s sole source of income.
-    synonymsEn: [only, single, exclusive, lone]
-    synonymsTr: [biricik, bir tek, yalnız]
-    otherSensesTr: [ayak tabanı, ayakkabı tabanı, dil balığı]
+  - { lemma: genuine, in: s2 }
+  - { lemma: pursue, in: s3 }
+  - { lemma: take up, in: s6 }
+  - { lemma: rival, in: s7 }
+  - { lemma: depict, in: s8 }
+  - { lemma: sequence, in: s9 }
+  - { lemma: vivid, in: s13 }
+  - { lemma: distort, in: s14 }
+  - { lemma: altogether, in: s14 }
+  - { lemma: sole, in: s15 }
 questions:
   q1:
     ask: How does the writer treat the remark that painting was dead?

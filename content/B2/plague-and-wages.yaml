@@ -64,94 +64,16 @@ paragraphs:
       structure: idiom
       note: "Özne bir dönem olduğunda “see”, “sahne olmak, tanık olmak” demektir. Yaşanan olay fiilin ardından gelir."
 keyWords:
-  - lemma: plentiful
-    pos: adjective
-    in: s2
-    tr: bol
-    example: Tomatoes are plentiful and cheap in August.
-    synonymsEn: [abundant, ample, copious, common]
-    synonymsTr: [çok, bereketli, bol miktarda, gani]
-    otherSensesTr: [verimli, yaygın, cömert]
-  - lemma: shortage
-    pos: noun
-    in: s4
-    tr: kıtlık, eksiklik
-    example: The region faces a serious shortage of nurses.
-    pattern: a shortage of A
-    synonymsEn: [lack, scarcity, deficit, absence]
-    synonymsTr: [yetersizlik, darlık, açık, sıkıntı, yokluk]
-  - lemma: swiftly
-    pos: adverb
-    in: s7
-    tr: hızla
-    example: The crew acted swiftly and put out the fire.
-    synonymsEn: [quickly, rapidly, promptly, immediately]
-    synonymsTr: [çabucak, süratle, hemen, vakit kaybetmeden]
-    otherSensesTr: [çabuk]
-  - lemma: legislation
-    pos: noun
-    in: s8
-    form: Legislation
-    tr: yasalar, mevzuat
-    example: New legislation will protect tenants from sudden rent rises.
-    pattern: legislation on A
-    synonymsEn: [law, laws, statute, regulation, decree]
-    synonymsTr: [yasa, kanun, yasal düzenleme]
-    otherSensesTr: [yasama]
-  - lemma: prohibit
-    pos: verb
-    in: s8
-    form: prohibited
-    tr: yasaklamak
-    example: The rules prohibit visitors from feeding the animals.
-    pattern: prohibit A from doing
-    synonymsEn: [forbid, ban, bar, prevent, proscribe]
-    synonymsTr: [menetmek, yasak etmek, engellemek, izin vermemek]
-    otherSensesTr: [önlemek]
-  - lemma: enforce
-    pos: verb
-    in: s9
-    tr: uygulatmak
-    example: Cameras are used to enforce the speed limit.
-    pattern: enforce a law / a rule
-    synonymsEn: [impose, implement, apply, uphold, carry out]
-    synonymsTr: [uygulamak, yürütmek, uyulmasını sağlamak]
-    otherSensesTr: [dayatmak, zorlamak, uygulamaya koymak, yürürlüğe koymak]
-  - lemma: undermine
-    pos: verb
-    in: s9
-    form: undermined
-    tr: baltalamak
-    example: Constant criticism can undermine a child’s confidence.
-    synonymsEn: [weaken, erode, damage, sabotage, impair]
-    synonymsTr: [zayıflatmak, sarsmak, zedelemek, altını oymak]
-    otherSensesTr: [zarar vermek, aşındırmak, bozmak, kösteklemek, çürütmek]
-  - lemma: take over
-    pos: phrasal verb
-    in: s14
-    form: taken over
-    tr: devralmak
-    example: She took over the bakery when her father retired.
-    pattern: take over A from B
-    synonymsEn: [take control of, assume, acquire, inherit]
-    synonymsTr: [üstlenmek, teslim almak, başına geçmek]
-    otherSensesTr: [ele geçirmek, yerini almak, satın almak]
-  - lemma: virtually
-    pos: adverb
-    in: s14
-    tr: neredeyse tümüyle
-    example: The two phones are virtually identical.
-    synonymsEn: [almost, nearly, practically, all but]
-    synonymsTr: [neredeyse, hemen hemen, adeta, fiilen]
-    otherSensesTr: [sanal olarak, tam olarak, aslında]
-  - lemma: inevitable
-    pos: adjective
-    in: s15
-    tr: kaçınılmaz
-    example: With so many cars on the road, delays are inevitable.
-    synonymsEn: [unavoidable, inescapable, certain]
-    synonymsTr: [önlenemez, mukadder, kesin]
-    otherSensesTr: [zorunlu]
+  - { lemma: plentiful, in: s2 }
+  - { lemma: shortage, in: s4 }
+  - { lemma: swiftly, in: s7 }
+  - { lemma: legislation, in: s8 }
+  - { lemma: prohibit, in: s8 }
+  - { lemma: enforce, in: s9 }
+  - { lemma: undermine, in: s9 }
+  - { lemma: take over, in: s14 }
+  - { lemma: virtually, in: s14 }
+  - { lemma: inevitable, in: s15 }
 questions:
   q1:
     ask: Why was the law of 1351 difficult to apply?

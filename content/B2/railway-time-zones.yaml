@@ -41,90 +41,16 @@ paragraphs:
       structure: inversion
       note: "“Not until 1918” başa gelince “did” öznenin önüne geçer. Cümleyi olumlu çevirin ve tarihin önüne “ancak” koyun."
 keyWords:
-  - lemma: tolerate
-    pos: verb
-    in: s2
-    form: tolerated
-    tr: hoş görmek
-    example: The school does not tolerate rude behaviour.
-    synonymsEn: [put up with, accept, bear, endure, allow]
-    synonymsTr: [katlanmak, göz yummak, tahammül etmek, idare etmek]
-    otherSensesTr: [dayanmak, kaldırabilmek, izin vermek, kaldırmak]
-  - lemma: confusion
-    pos: noun
-    in: s2
-    tr: karışıklık
-    example: The two streets have similar names, which often leads to confusion.
-    synonymsEn: [muddle, disorder, misunderstanding, uncertainty]
-    synonymsTr: [kafa karışıklığı, kargaşa, karmaşa, belirsizlik]
-    otherSensesTr: [şaşkınlık, bilinç bulanıklığı, çalkantı]
-  - lemma: adopt
-    pos: verb
-    in: s3
-    form: adopted
-    tr: benimsemek
-    example: Turkey adopted the metric system in the 1930s.
-    synonymsEn: [take up, embrace, accept, take on]
-    synonymsTr: [kabul etmek, kullanmaya başlamak, uygulamaya koymak]
-    otherSensesTr: [evlat edinmek, sahiplenmek, edinmek, onaylamak, seçmek, almak, uygulamak]
-  - lemma: resistance
-    pos: noun
-    in: s4
-    tr: direnç, direniş
-    example: There was strong resistance to the new tax.
-    pattern: resistance to A
-    synonymsEn: [opposition, objection, defiance, hostility]
-    synonymsTr: [karşı koyma, muhalefet, karşı çıkma, tepki]
-    otherSensesTr: [dayanıklılık, bağışıklık, itiraz]
-  - lemma: compromise
-    pos: noun
-    in: s4
-    tr: uzlaşma, orta yol
-    example: After hours of argument, the two sides reached a compromise.
-    pattern: a compromise between A and B
-    synonymsEn: [middle ground, settlement, agreement, deal]
-    synonymsTr: [uzlaşı, anlaşma, ara çözüm]
-    otherSensesTr: [ödün, taviz, tehlikeye atmak]
-  - lemma: uniform
-    pos: adjective
-    in: s5
-    tr: tek tip
-    example: The chain charges a uniform price in all its shops.
-    synonymsEn: [standard, identical, consistent, unvarying]
-    synonymsTr: [bir örnek, her yerde aynı, değişmez, standart, tekdüze]
-    otherSensesTr: [üniforma, forma, birbirinin aynısı, özdeş, eşit, tutarlı, benzer, tek, düzenli]
-  - lemma: impractical
-    pos: adjective
-    in: s5
-    tr: kullanışsız
-    example: A white carpet is impractical in a house with three dogs.
-    synonymsEn: [unworkable, unrealistic, unsuitable, inconvenient]
-    synonymsTr: [uygulanamaz, elverişsiz, pratik olmayan, gerçekçi olmayan]
-  - lemma: intervene
-    pos: verb
-    in: s7
-    tr: müdahale etmek
-    example: The central bank intervened to stop the currency from falling.
-    pattern: intervene in A
-    synonymsEn: [step in, interfere, get involved, mediate]
-    synonymsTr: [araya girmek, karışmak, devreye girmek, el atmak]
-    otherSensesTr: [aradan geçmek, zaman geçmek]
-  - lemma: voluntarily
-    pos: adverb
-    in: s7
-    tr: kendi isteğiyle
-    example: Nobody forced him out; he left the job voluntarily.
-    synonymsEn: [willingly, freely, by choice, of one’s own accord]
-    synonymsTr: [gönüllü olarak, isteyerek, kendi rızasıyla, kendiliğinden]
-    otherSensesTr: [bilerek]
-  - lemma: convenient
-    pos: adjective
-    in: s8
-    tr: pratik, elverişli
-    example: Paying by card is more convenient than carrying cash.
-    synonymsEn: [handy, practical, easy, suitable]
-    synonymsTr: [kullanışlı, uygun, kolay, rahat]
-    otherSensesTr: [müsait, yakın, yararlı]
+  - { lemma: tolerate, in: s2 }
+  - { lemma: confusion, in: s2 }
+  - { lemma: adopt, in: s3 }
+  - { lemma: resistance, in: s4 }
+  - { lemma: compromise, in: s4 }
+  - { lemma: uniform, in: s5 }
+  - { lemma: impractical, in: s5 }
+  - { lemma: intervene, in: s7 }
+  - { lemma: voluntarily, in: s7 }
+  - { lemma: convenient, in: s8 }
 questions:
   q1:
     ask: Local times had caused little trouble before the railways because

@@ -59,94 +59,16 @@ paragraphs:
       en: "{1s Their pictures} {2v contain} {3 information} {4 that no single window could offer}."
       tr: "{1 Onların resimleri}, {4 hiçbir pencerenin tek başına sunamayacağı} {3 bilgiler} {2 içerir}."
 keyWords:
-  - lemma: devise
-    pos: verb
-    in: s1
-    form: devised
-    tr: tasarlamak
-    example: The teacher devised a game to practise irregular verbs.
-    synonymsEn: [invent, design, come up with, conceive, concoct]
-    synonymsTr: [düşünüp bulmak, icat etmek, geliştirmek, kurgulamak]
-    otherSensesTr: [kurmak, oluşturmak, uydurmak, bulmak, türetmek]
-  - lemma: tell apart
-    pos: phrasal verb
-    in: s4
-    form: told apart
-    tr: birbirinden ayırt etmek
-    example: The two kinds of mushroom are hard to tell apart.
-    pattern: tell A and B apart
-    synonymsEn: [distinguish, differentiate, discriminate, separate]
-    synonymsTr: [ayırt etmek, ayırmak, farkını görmek, ayrım yapmak]
-    otherSensesTr: [seçmek, arasından seçmek]
-  - lemma: diminish
-    pos: verb
-    in: s5
-    tr: küçülmek, azalmak
-    example: The ship slowly diminished until it was a dot on the horizon.
-    synonymsEn: [shrink, decrease, lessen, dwindle, decline, contract]
-    synonymsTr: [ufalmak, eksilmek, daralmak, zayıflamak]
-    otherSensesTr: [azaltmak, küçültmek, önemini azaltmak, giderek azalmak, gerilemek, hafifletmek, zayıflatmak, küçümsemek, yavaşça kaybolmak]
-  - lemma: consistent
-    pos: adjective
-    in: s5
-    tr: tutarlı
-    example: Children need consistent rules at home and at school.
-    synonymsEn: [coherent, uniform, steady, constant]
-    synonymsTr: [istikrarlı, değişmez, çelişkisiz]
-    otherSensesTr: [uyumlu, bağdaşan, sürekli, kararlı, kolay değişmeyen, tek tip, uygun, güvenilir]
-  - lemma: furthermore
-    pos: linker
-    in: s6
-    form: Furthermore
-    tr: üstelik, dahası
-    example: The new engine is quieter; furthermore, it uses less fuel.
-    synonymsEn: [moreover, in addition, besides, also, what is more, as well as]
-    synonymsTr: [ayrıca, bunun yanı sıra, ek olarak, kaldı ki]
-    otherSensesTr: [yanı sıra, hatta, bununla birlikte, öte yandan]
-  - lemma: converge
-    pos: verb
-    in: s8
-    tr: bir noktada birleşmek
-    example: Six roads converge at the main square.
-    pattern: converge at / on A
-    synonymsEn: [meet, join, merge, come together]
-    synonymsTr: [birleşmek, buluşmak, kavuşmak, kesişmek]
-    otherSensesTr: [yakınsamak, birbirine yaklaşmak, toplanmak, örtüşmek, bir araya gelmek]
-  - lemma: catch on
-    pos: phrasal verb
-    in: s10
-    form: caught on
-    tr: yaygınlaşmak, rağbet görmek
-    example: Electric scooters caught on quickly among students.
-    synonymsEn: [become popular, take off, spread]
-    synonymsTr: [rağbet görmek, benimsenmek, moda olmak, yayılmak]
-    otherSensesTr: [kavramak, anlamak, ortaya çıkmak, kafasına dank etmek, öğrenmek, tutmak]
-  - lemma: conceal
-    pos: verb
-    in: s12
-    form: concealed
-    tr: gizlemek
-    example: He tried to conceal his disappointment from the children.
-    pattern: conceal A from B
-    synonymsEn: [hide, disguise, mask, obscure, cover up]
-    synonymsTr: [saklamak, örtmek, örtbas etmek, maskelemek]
-    otherSensesTr: [gizli tutmak]
-  - lemma: motionless
-    pos: adjective
-    in: s13
-    tr: hareketsiz
-    example: The cat sat motionless, watching the bird.
-    synonymsEn: [still, stationary, immobile, inert]
-    synonymsTr: [kıpırtısız, sabit, durgun, durağan]
-    otherSensesTr: [atıl]
-  - lemma: convention
-    pos: noun
-    in: s14
-    tr: gelenek, yerleşik kural
-    example: By convention, north is at the top of a map.
-    synonymsEn: [custom, tradition, norm, practice]
-    synonymsTr: [teamül, âdet, uzlaşım, görenek]
-    otherSensesTr: [sözleşme, kongre, toplantı, anlaşma]
+  - { lemma: devise, in: s1 }
+  - { lemma: tell apart, in: s4 }
+  - { lemma: diminish, in: s5 }
+  - { lemma: consistent, in: s5 }
+  - { lemma: furthermore, in: s6 }
+  - { lemma: converge, in: s8 }
+  - { lemma: catch on, in: s10 }
+  - { lemma: conceal, in: s12 }
+  - { lemma: motionless, in: s13 }
+  - { lemma: convention, in: s14 }
 questions:
   q1:
     ask: In a medieval painting, an unusually large figure was often

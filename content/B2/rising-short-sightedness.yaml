@@ -45,91 +45,16 @@ paragraphs:
       en: "{1 After Taiwan began urging schools} {2 to take pupils outside} {3 for two hours daily} {4 in 2010}, {5s its long rise in poor eyesight} {6v went into reverse}."
       tr: "{1 Tayvan} {4 2010’da} {1 okulları}, {2 öğrencileri} {3 her gün iki saat} {2 dışarı çıkarmaya} {1 teşvik etmeye başladıktan sonra}, {5 ülkede görme bozukluğunda uzun süredir yaşanan artış} {6 tersine döndü}."
 keyWords:
-  - lemma: result from
-    pos: phrasal verb
-    in: s1
-    form: results from
-    tr: -den kaynaklanmak
-    example: Most house fires result from simple carelessness.
-    synonymsEn: [stem from, arise from, be caused by, come from]
-    synonymsTr: [-den doğmak, -den ileri gelmek, sonucu olmak]
-    otherSensesTr: [kaynaklanmak, -den meydana gelmek, -den oluşmak, türemek, ortaya çıkmak]
-  - lemma: blurred
-    pos: adjective
-    in: s1
-    tr: bulanık
-    example: The photograph is so blurred that I cannot recognise anyone.
-    synonymsEn: [unclear, fuzzy, hazy, out of focus]
-    synonymsTr: [flu, belirsiz, net olmayan, puslu]
-    otherSensesTr: [belli belirsiz, muğlak, silik]
-  - lemma: minority
-    pos: noun
-    in: s2
-    tr: azınlık
-    example: Only a minority of the workers voted for the strike.
-    pattern: a minority of A
-    synonymsEn: [small part, small proportion, fraction, handful]
-    synonymsTr: [küçük bir kesim, az bir bölüm, azlık]
-  - lemma: alarming
-    pos: adjective
-    in: s3
-    tr: endişe verici
-    example: The forests are disappearing at an alarming rate.
-    synonymsEn: [worrying, disturbing, frightening, unsettling]
-    synonymsTr: [kaygı verici, korkutucu, ürkütücü, telaşlandırıcı]
-    otherSensesTr: [ciddi, tedirgin edici, tehlikeli]
-  - lemma: excessive
-    pos: adjective
-    in: s4
-    form: Excessive
-    tr: aşırı
-    example: Excessive speed is the main cause of accidents on this road.
-    synonymsEn: [extreme, too much, undue, immoderate]
-    synonymsTr: [gereğinden fazla, ölçüsüz, haddinden fazla, fahiş]
-    otherSensesTr: [gereksiz, fazlalık]
-  - lemma: play a part
-    pos: verb
-    in: s4
-    tr: payı olmak
-    example: Luck played a part in the discovery.
-    pattern: play a part in A
-    synonymsEn: [contribute, play a role, be a factor, be involved]
-    synonymsTr: [rol oynamak, etkili olmak, katkıda bulunmak]
-    otherSensesTr: [katılmak, etkilemek]
-  - lemma: stimulate
-    pos: verb
-    in: s7
-    tr: harekete geçirmek, canlandırmak
-    example: The smell of food stimulates the production of stomach acid.
-    synonymsEn: [trigger, encourage, prompt, activate]
-    synonymsTr: [tetiklemek, canlandırmak, teşvik etmek, artırmak]
-    otherSensesTr: [ilgi uyandırmak, heveslendirmek, esin vermek, merakını uyandırmak, hızlandırmak, yüreklendirmek, uyarmak]
-  - lemma: prevention
-    pos: noun
-    in: s8
-    form: Prevention
-    tr: önleme, önlem alma
-    example: The city spends too little on the prevention of crime.
-    pattern: the prevention of A
-    synonymsEn: [avoidance, precaution, protection]
-    synonymsTr: [korunma, engelleme, önüne geçme, tedbir]
-  - lemma: onset
-    pos: noun
-    in: s9
-    tr: başlangıç
-    example: Exercise can delay the onset of heart disease.
-    pattern: the onset of A
-    synonymsEn: [start, beginning, outbreak, appearance]
-    synonymsTr: [başlama, ortaya çıkış, ilk belirtiler]
-  - lemma: go into reverse
-    pos: verb
-    in: s10
-    form: went into reverse
-    tr: tersine dönmek
-    example: After ten years of growth, the economy went into reverse.
-    synonymsEn: [reverse, turn around, change direction]
-    synonymsTr: [yön değiştirmek, geriye gitmek, gerilemeye başlamak]
-    otherSensesTr: [geri vitese geçmek, gerilemek, geri tepmek]
+  - { lemma: result from, in: s1 }
+  - { lemma: blurred, in: s1 }
+  - { lemma: minority, in: s2 }
+  - { lemma: alarming, in: s3 }
+  - { lemma: excessive, in: s4 }
+  - { lemma: play a part, in: s4 }
+  - { lemma: stimulate, in: s7 }
+  - { lemma: prevention, in: s8 }
+  - { lemma: onset, in: s9 }
+  - { lemma: go into reverse, in: s10 }
 questions:
   q1:
     ask: Why does the writer doubt that genes explain the rise in myopia?

@@ -30,6 +30,7 @@ paragraphs:
     s7:
       en: "{1 In central Europe}, {2s a continuous sequence built in this way} {3v now dates back} {4 more than twelve thousand years}."
       tr: "{1 Orta Avrupa’da} {2 bu yolla kurulan kesintisiz bir dizi}, {3 bugün} {4 on iki bin yıldan daha öncesine} {3 uzanıyor}."
+      senses: [date_back.pv]
   - s8:
       en: "{1 Precise as it is}, {2s the method} {3v reveals} {4 only when the wood grew}."
       tr: "{1 Kesin olmasına karşın} {2 bu yöntem}, {4 yalnızca odunun ne zaman oluştuğunu} {3 ortaya koyar}."
@@ -61,91 +62,16 @@ paragraphs:
       en: "{1s Europeans} {2v were chopping} {3 wood} {4 in America} {5 in 1021}."
       tr: "{1 Avrupalılar} {5 1021’de} {4 Amerika’da} {3 odun} {2 kesiyordu}."
 keyWords:
-  - lemma: distinct
-    pos: adjective
-    in: s1
-    tr: belirgin, ayrı
-    example: The island has two distinct seasons, one wet and one dry.
-    pattern: distinct from A
-    synonymsEn: [clear, marked, separate, definite, pronounced]
-    synonymsTr: [ayrı, farklı, açık seçik, net, ayırt edilebilir]
-    otherSensesTr: [ayrık, birbirinden farklı, belli, apaçık, kesin, fark edilir, gözle görülür, kendine özgü, belirli]
-  - lemma: annual
-    pos: adjective
-    in: s2
-    tr: yıllık
-    example: The company publishes its annual report in March.
-    synonymsEn: [yearly, once-a-year, year-long]
-    synonymsTr: [senelik, her yılki, yılda bir olan]
-  - lemma: favourable
-    pos: adjective
-    in: s2
-    tr: elverişli
-    example: The ship waited in port for a favourable wind.
-    pattern: favourable to / for A
-    synonymsEn: [suitable, advantageous, beneficial, conducive]
-    synonymsTr: [uygun, müsait, yararlı, avantajlı]
-    otherSensesTr: [olumlu, lehte, onaylayan, umut verici]
-  - lemma: drought
-    pos: noun
-    in: s2
-    tr: kuraklık
-    example: After three years of drought, the lake was almost empty.
-    synonymsEn: [dry spell, lack of rain, water shortage]
-    synonymsTr: [susuzluk, yağışsızlık, kurak dönem]
-    otherSensesTr: [kıtlık]
-  - lemma: specimen
-    pos: noun
-    in: s6
-    form: specimens
-    tr: örnek, numune
-    example: The museum holds thousands of insect specimens.
-    synonymsEn: [sample, example, piece]
-    synonymsTr: [örnek parça, model, misal]
-  - lemma: extend
-    pos: verb
-    in: s6
-    form: extended
-    tr: uzatmak
-    example: The council plans to extend the railway to the airport.
-    pattern: extend A to / beyond B
-    synonymsEn: [lengthen, stretch, prolong, expand]
-    synonymsTr: [genişletmek, büyütmek, ileri götürmek]
-    otherSensesTr: [uzanmak, yayılmak, sunmak, genişlemek, yaymak, sürmek, ertelemek, iletmek]
-  - lemma: date back
-    pos: phrasal verb
-    in: s7
-    form: dates back
-    tr: bir tarihe dayanmak, bir dönemden kalmak
-    example: The oldest houses in the street date back to the 1700s.
-    pattern: date back to A
-    synonymsEn: [go back, date from, originate, stretch back]
-    synonymsTr: [dayanmak, -den kalmak, tarihlenmek, uzanmak]
-    otherSensesTr: [geçmişe uzanmak]
-  - lemma: precise
-    pos: adjective
-    in: s8
-    form: Precise
-    tr: kesin, hassas
-    example: Lasers allow extremely precise measurements.
-    synonymsEn: [exact, accurate, specific, meticulous]
-    synonymsTr: [tam, doğru, net, şaşmaz]
-    otherSensesTr: [titiz, dakik, hatasız, belirli, belli, eksiksiz, ayrıntılı, kusursuz, ince]
-  - lemma: timber
-    pos: noun
-    in: s10
-    tr: kereste
-    example: The forest supplied timber for the navy’s ships.
-    synonymsEn: [wood, lumber, logs, beams]
-    synonymsTr: [ahşap, odun, tomruk, kalas]
-  - lemma: otherwise
-    pos: linker
-    in: s10
-    tr: aksi takdirde
-    example: Keep the receipt; otherwise, you cannot return the goods.
-    synonymsEn: [or else, if not, failing that]
-    synonymsTr: [yoksa, aksi hâlde, öyle olmazsa]
-    otherSensesTr: [başka türlü, bunun dışında, başka bakımlardan, -mezse, tersine]
+  - { lemma: distinct, in: s1 }
+  - { lemma: annual, in: s2 }
+  - { lemma: favourable, in: s2 }
+  - { lemma: drought, in: s2 }
+  - { lemma: specimen, in: s6 }
+  - { lemma: extend, in: s6 }
+  - { lemma: date back, in: s7 }
+  - { lemma: precise, in: s8 }
+  - { lemma: timber, in: s10 }
+  - { lemma: otherwise, in: s10 }
 questions:
   q1:
     ask: Douglass could connect two pieces of wood only if they

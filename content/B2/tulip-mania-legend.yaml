@@ -43,9 +43,11 @@ paragraphs:
     s10:
       en: "{1 Having spent years in Dutch archives}, {2s the historian Anne Goldgar} {3v could not find} {4 a single person} {5 who went bankrupt because of tulips}."
       tr: "{2 Tarihçi Anne Goldgar}, {1 Hollanda arşivlerinde yıllar geçirdikten sonra}, {5 laleler yüzünden iflas etmiş} {4 tek bir kişi bile} {3 bulamadı}."
+      senses: [bankrupt.adj]
     s11:
       en: "{1s The trade} {2v was confined} {3 to a fairly small circle} {4 of prosperous merchants and craftsmen}."
       tr: "{1 Bu ticaret}, {4 varlıklı tüccar ve zanaatkârlardan oluşan} {3 oldukça dar bir çevreyle} {2 sınırlıydı}."
+      senses: [confine.v]
     s12:
       en: "{1 As little money had actually changed hands}, {2s most buyers} {3v simply backed out of} {4 their contracts} {5 or} {6v paid} {7 a small penalty}."
       tr: "{1 Gerçekte pek az para el değiştirmiş olduğundan} {2 alıcıların çoğu} {4 sözleşmelerinden} {3 caymakla} {5 ya da} {7 küçük bir ceza} {6 ödemekle} {3 yetindi}."
@@ -64,97 +66,16 @@ paragraphs:
       en: "{1s It} {2v is still in print} and {3v is regularly recommended} {4 to investors} {5 as a warning against believing} {6 what everyone else believes}."
       tr: "{1 Kitap} {2 hâlâ basılıyor} ve {6 herkesin inandığı şeye} {5 inanmaya karşı bir uyarı olarak} {4 yatırımcılara} {3 sık sık öneriliyor}."
 keyWords:
-  - lemma: allegedly
-    pos: adverb
-    in: s3
-    tr: iddiaya göre
-    example: The minister allegedly accepted gifts from a building company.
-    synonymsEn: [supposedly, reportedly, purportedly, apparently]
-    synonymsTr: [sözde, güya, söylendiğine göre, iddia edildiğine göre]
-    otherSensesTr: [sözüm ona]
-  - lemma: fetch
-    pos: verb
-    in: s6
-    tr: belli bir fiyata satılmak
-    example: The painting is expected to fetch two million pounds.
-    pattern: fetch + price
-    synonymsEn: [sell for, bring in, earn, go for]
-    synonymsTr: [satılmak, para etmek, para getirmek, alıcı bulmak]
-    otherSensesTr: [gidip getirmek, getirmek, alıp gelmek, bulup çıkarmak, kazandırmak, belli bir fiyata alıcı bulmak]
-  - lemma: vanish
-    pos: verb
-    in: s8
-    form: vanished
-    tr: ortadan kaybolmak
-    example: The thief ran round the corner and vanished.
-    synonymsEn: [disappear, fade, melt away, die out]
-    synonymsTr: [yok olmak, kaybolmak, gözden kaybolmak, yitmek]
-    otherSensesTr: [yavaşça kaybolmak, dağılıp gitmek, buharlaşmak]
-  - lemma: exaggerate
-    pos: verb
-    in: s9
-    form: exaggerated
-    tr: abartmak
-    example: Advertisements often exaggerate the benefits of vitamins.
-    synonymsEn: [overstate, inflate, magnify, embellish]
-    synonymsTr: [büyütmek, şişirmek, mübalağa etmek]
-    otherSensesTr: [süsleyip abartmak]
-  - lemma: bankrupt
-    pos: adjective
-    in: s10
-    tr: iflas etmiş
-    example: The airline went bankrupt after three years of losses.
-    pattern: go bankrupt
-    synonymsEn: [insolvent, ruined, broke]
-    synonymsTr: [batmış, müflis, batık]
-    otherSensesTr: [iflas ettirmek, yoksun]
-  - lemma: confine
-    pos: verb
-    in: s11
-    form: confined
-    tr: sınırlı tutmak
-    example: Please confine your questions to today’s topic.
-    pattern: be confined to A
-    synonymsEn: [limit, restrict, constrain, contain]
-    synonymsTr: [sınırlamak, kısıtlamak, sınırlandırmak]
-    otherSensesTr: [hapsetmek, kapatmak, tutmak, dizginlemek]
-  - lemma: prosperous
-    pos: adjective
-    in: s11
-    tr: varlıklı, refah içinde
-    example: The silk trade made Bursa a prosperous city.
-    synonymsEn: [wealthy, rich, affluent, well-off, thriving]
-    synonymsTr: [zengin, müreffeh, hâli vakti yerinde, gönençli]
-    otherSensesTr: [başarılı, gelişen, kazançlı, kârlı]
-  - lemma: back out of
-    pos: phrasal verb
-    in: s12
-    form: backed out of
-    tr: caymak
-    example: The buyer backed out of the deal at the last minute.
-    pattern: back out of + agreement
-    synonymsEn: [withdraw from, pull out of, abandon, go back on]
-    synonymsTr: [vazgeçmek, çekilmek, sözünden dönmek, geri adım atmak]
-    otherSensesTr: [geri geri çıkmak]
-  - lemma: quarrel
-    pos: noun
-    in: s13
-    form: quarrels
-    tr: kavga
-    example: The brothers had a quarrel over their father’s land.
-    pattern: a quarrel with A over B
-    synonymsEn: [argument, dispute, row, disagreement]
-    synonymsTr: [tartışma, çekişme, anlaşmazlık, münakaşa]
-    otherSensesTr: [kavga etmek, tartışmak, itiraz]
-  - lemma: greed
-    pos: noun
-    in: s14
-    tr: açgözlülük
-    example: His greed made him demand an even larger share of the profits.
-    pattern: greed for A
-    synonymsEn: [avarice, greediness, selfishness]
-    synonymsTr: [hırs, tamah, doyumsuzluk, para hırsı]
-    otherSensesTr: [oburluk]
+  - { lemma: allegedly, in: s3 }
+  - { lemma: fetch, in: s6 }
+  - { lemma: vanish, in: s8 }
+  - { lemma: exaggerate, in: s9 }
+  - { lemma: bankrupt, in: s10 }
+  - { lemma: confine, in: s11 }
+  - { lemma: prosperous, in: s11 }
+  - { lemma: back out of, in: s12 }
+  - { lemma: quarrel, in: s13 }
+  - { lemma: greed, in: s14 }
 questions:
   q1:
     ask: Why did the most admired tulips remain rare?

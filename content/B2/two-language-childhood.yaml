@@ -54,100 +54,25 @@ paragraphs:
     s12:
       en: "{1s Children} {2v acquire} {3 the language of school and street} {4 with little effort}, {5 but} {6s the home language} {7v survives} {8 only with regular exposure} {9 and a reason to use it}."
       tr: "{1 Çocuklar} {3 okulun ve sokağın dilini} {4 pek çaba harcamadan} {2 edinir}; {6 ev dili} {5 ise} {8 ancak ona düzenli olarak maruz kalınırsa} {9 ve onu kullanmak için bir neden varsa} {7 ayakta kalır}."
+      senses: [exposure.n]
     s13:
       en: "{1s Cartoons} {2v are a poor substitute} {3 for conversation}, {4 since a screen never waits for an answer}."
       tr: "{1 Çizgi filmler} {3 karşılıklı konuşmanın} {2 yerini pek tutmaz}; {4 çünkü ekran hiçbir zaman yanıt beklemez}."
+      senses: [substitute.n]
     s14:
       en: "{1 Without such practice}, {2s the girl in Berlin} {3v may grow} {4 into a teenager} {5 who understands everything her grandmother says} {6 and replies in German}."
       tr: "{1 Böyle bir alıştırma olmazsa} {2 Berlin’deki kız}, {3 büyüyünce} {5 büyükannesinin her söylediğini anlayan} {6 ve Almanca yanıt veren} {4 bir genç} {3 olabilir}."
 keyWords:
-  - lemma: urge
-    pos: verb
-    in: s2
-    form: urged
-    tr: ısrarla tavsiye etmek
-    example: Doctors urge older people to stay indoors during heatwaves.
-    pattern: urge A to do
-    synonymsEn: [encourage, press, advise, persuade, call on]
-    synonymsTr: [teşvik etmek, ısrar etmek, çağrıda bulunmak, tavsiye etmek]
-    otherSensesTr: [dürtü, güçlü istek, zorlamak, yüreklendirmek, önermek, sıkıştırmak, ısrarla öğütlemek]
-  - lemma: flawed
-    pos: adjective
-    in: s3
-    tr: kusurlu
-    example: The survey was flawed because it included only men.
-    synonymsEn: [faulty, defective, unsound, imperfect]
-    synonymsTr: [hatalı, sakat, eksik, sorunlu]
-    otherSensesTr: [çürük]
-  - lemma: distinguish
-    pos: verb
-    in: s4
-    tr: ayırt etmek
-    example: Some people cannot distinguish between red and green.
-    pattern: distinguish between A and B
-    synonymsEn: [tell apart, differentiate, discriminate, separate]
-    synonymsTr: [ayırmak, ayrım yapmak, farkını görmek]
-    otherSensesTr: [seçmek, farklı kılmak, sivrilmek, fark etmek, tanımak, ayrıştırmak, algılamak]
-  - lemma: admittedly
-    pos: adverb
-    in: s6
-    form: Admittedly
-    tr: kabul etmek gerekir ki
-    example: Admittedly, the flat is small, but it is close to the station.
-    synonymsEn: [granted, it is true that, to be sure]
-    synonymsTr: [gerçi, doğrusu, itiraf etmek gerekir ki, kuşkusuz]
-    otherSensesTr: [aslında, açıkçası]
-  - lemma: comparable
-    pos: adjective
-    in: s7
-    tr: birbirine yakın, benzer
-    example: Rents here are comparable to those in the capital.
-    pattern: comparable to A
-    synonymsEn: [similar, equivalent, equal, alike]
-    synonymsTr: [denk, eş değer, kıyaslanabilir, karşılaştırılabilir]
-    otherSensesTr: [yakın, eşit, orantılı, andıran]
-  - lemma: enhance
-    pos: verb
-    in: s9
-    form: enhances
-    tr: artırmak, geliştirmek
-    example: A little lemon enhances the flavour of the soup.
-    synonymsEn: [improve, boost, strengthen, increase, amplify]
-    synonymsTr: [güçlendirmek, iyileştirmek, yükseltmek, zenginleştirmek]
-    otherSensesTr: [büyütmek, pekiştirmek, takviye etmek]
-  - lemma: controversial
-    pos: adjective
-    in: s10
-    tr: tartışmalı
-    example: The plan to build a third bridge was highly controversial.
-    synonymsEn: [disputed, debatable, contentious, divisive]
-    synonymsTr: [ihtilaflı, tartışma yaratan, çekişmeli]
-  - lemma: acquire
-    pos: verb
-    in: s12
-    tr: edinmek
-    example: She acquired her business skills in the family shop.
-    synonymsEn: [gain, obtain, pick up, learn, get]
-    synonymsTr: [kazanmak, elde etmek, öğrenmek]
-    otherSensesTr: [satın almak, devralmak, almak, temin etmek, sağlamak, bünyesine katmak, sahip olmak]
-  - lemma: exposure
-    pos: noun
-    in: s12
-    tr: maruz kalma
-    example: Early exposure to music may shape a child’s tastes.
-    pattern: exposure to A
-    synonymsEn: [contact, experience, acquaintance]
-    synonymsTr: [temas, karşılaşma, etkisinde kalma, maruziyet]
-    otherSensesTr: [ifşa, açığa çıkma, pozlama]
-  - lemma: substitute
-    pos: noun
-    in: s13
-    tr: yerini tutan şey
-    example: Honey can be used as a substitute for sugar.
-    pattern: a substitute for A
-    synonymsEn: [replacement, alternative, stand-in, proxy]
-    synonymsTr: [ikame, yedek, alternatif, muadil]
-    otherSensesTr: [vekil, yedek oyuncu, yerine koymak]
+  - { lemma: urge, in: s2 }
+  - { lemma: flawed, in: s3 }
+  - { lemma: distinguish, in: s4 }
+  - { lemma: admittedly, in: s6 }
+  - { lemma: comparable, in: s7 }
+  - { lemma: enhance, in: s9 }
+  - { lemma: controversial, in: s10 }
+  - { lemma: acquire, in: s12 }
+  - { lemma: exposure, in: s12 }
+  - { lemma: substitute, in: s13 }
 questions:
   q1:
     ask: What was wrong with many of the early studies?

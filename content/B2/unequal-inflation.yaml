@@ -45,90 +45,16 @@ paragraphs:
       structure: relative-clause
       note: "“in which” burada “when” gibi çalışır ve “months” sözcüğünü niteler. Türkçede tek bir ekle karşılanır: “ödediği aylar”."
 keyWords:
-  - lemma: devote
-    pos: verb
-    in: s2
-    tr: adamak, tahsis etmek
-    example: The newspaper devoted six pages to the election.
-    pattern: devote A to B
-    synonymsEn: [dedicate, allocate, commit, set aside]
-    synonymsTr: [tahsis etmek, harcamak, vermek]
-    otherSensesTr: [adamak, vakfetmek, feda etmek, ayırmak]
-  - lemma: thus
-    pos: linker
-    in: s2
-    tr: dolayısıyla, bu nedenle
-    example: Cold air is heavier than warm air and thus sinks to the floor.
-    synonymsEn: [therefore, consequently, hence, so, as a result, accordingly]
-    synonymsTr: [bu yüzden, bundan dolayı, sonuç olarak, böylece]
-    otherSensesTr: [bu şekilde, böyle, bu yolla, buna göre, örneğin, ki bu yolla, ki buna göre]
-  - lemma: soar
-    pos: verb
-    in: s2
-    tr: fırlamak, hızla yükselmek
-    example: Demand for fans soared during the hot summer.
-    synonymsEn: [rocket, surge, shoot up, climb, escalate]
-    synonymsTr: [hızla artmak, tırmanmak, tavan yapmak, yükselmek]
-    otherSensesTr: [süzülmek, yüksekten uçmak, artmak, uçmak]
-  - lemma: exceed
-    pos: verb
-    in: s2
-    form: exceeds
-    tr: aşmak
-    example: Your luggage must not exceed twenty kilograms.
-    synonymsEn: [surpass, go beyond, top, outstrip]
-    synonymsTr: [geçmek, üzerine çıkmak, fazla olmak, geride bırakmak]
-    otherSensesTr: [sayıca fazla olmak, ağır basmak, gölgede bırakmak]
-  - lemma: wealthy
-    pos: adjective
-    in: s4
-    tr: varlıklı
-    example: The hospital was founded by a wealthy widow.
-    synonymsEn: [rich, affluent, well-off, prosperous]
-    synonymsTr: [zengin, hâli vakti yerinde, servet sahibi, paralı]
-    otherSensesTr: [refah içinde]
-  - lemma: erode
-    pos: verb
-    in: s6
-    form: erodes
-    tr: aşındırmak
-    example: Rising costs have eroded the company’s profits.
-    synonymsEn: [wear away, eat into, undermine, reduce, weaken]
-    synonymsTr: [eritmek, yıpratmak, zayıflatmak, azaltmak, kemirmek]
-    otherSensesTr: [erozyona uğratmak, aşınmak, baltalamak, ufalanmak, zayıflamak, giderek azalmak, oymak]
-  - lemma: asset
-    pos: noun
-    in: s6
-    form: assets
-    tr: mal varlığı, varlık
-    example: The firm sold its land and other assets to pay its debts.
-    synonymsEn: [possession, property, holding, resource]
-    synonymsTr: [mal, mülk, kıymet, servet]
-    otherSensesTr: [değerli özellik, avantaj, kazanç, kaynak, mallar]
-  - lemma: in the long run
-    pos: adverb
-    in: s6
-    tr: uzun vadede
-    example: Good shoes cost more but are cheaper in the long run.
-    synonymsEn: [in the long term, eventually, ultimately, over time]
-    synonymsTr: [uzun dönemde, zamanla, eninde sonunda, sonunda]
-  - lemma: overnight
-    pos: adverb
-    in: s9
-    tr: bir gecede
-    example: Old habits cannot be changed overnight.
-    synonymsEn: [suddenly, instantly, immediately, abruptly]
-    synonymsTr: [bir anda, aniden, akşamdan sabaha, birdenbire]
-    otherSensesTr: [gece boyunca, geceleyin, bir gecelik, hemen, hızla]
-  - lemma: compensate
-    pos: verb
-    in: s10
-    tr: telafi etmek, zararını karşılamak
-    example: The airline compensated us for the lost suitcase.
-    pattern: compensate A for B
-    synonymsEn: [make up for, repay, reimburse, offset]
-    synonymsTr: [tazmin etmek, karşılamak, tazminat ödemek, gidermek]
-    otherSensesTr: [dengelemek, ücret ödemek, ödemek, denkleştirmek]
+  - { lemma: devote, in: s2 }
+  - { lemma: thus, in: s2 }
+  - { lemma: soar, in: s2 }
+  - { lemma: exceed, in: s2 }
+  - { lemma: wealthy, in: s4 }
+  - { lemma: erode, in: s6 }
+  - { lemma: asset, in: s6 }
+  - { lemma: in the long run, in: s6 }
+  - { lemma: overnight, in: s9 }
+  - { lemma: compensate, in: s10 }
 questions:
   q1:
     ask: According to the passage, poorer families can face higher inflation than the official rate because

@@ -64,94 +64,16 @@ paragraphs:
       structure: relative-clause
       note: "“the rate at which …” kalıbında edat “which”in önüne geçmiştir. Sondan başa okuyun: “tırnakların uzadığı hız”."
 keyWords:
-  - lemma: coincidence
-    pos: noun
-    in: s2
-    tr: rastlantı
-    example: It was pure coincidence that we booked the same hotel.
-    synonymsEn: [chance, accident, luck]
-    synonymsTr: [tesadüf, denk gelme, şans]
-    otherSensesTr: [çakışma, örtüşme]
-  - lemma: drift
-    pos: verb
-    in: s3
-    form: drifted
-    tr: sürüklenmek
-    example: The empty boat drifted slowly towards the rocks.
-    synonymsEn: [float, wander, be carried]
-    synonymsTr: [akıntıya kapılmak, kaymak, savrulmak]
-    otherSensesTr: [amaçsızca dolaşmak, uzaklaşmak, kar yığını, başıboş dolaşmak, dolaşmak, su üstünde yüzmek, birikmek]
-  - lemma: assemble
-    pos: verb
-    in: s4
-    form: assembled
-    tr: toplamak, bir araya getirmek
-    example: The lawyers spent months assembling the facts of the case.
-    synonymsEn: [gather, collect, compile, put together, accumulate]
-    synonymsTr: [derlemek, biriktirmek, birleştirmek]
-    otherSensesTr: [monte etmek, kurmak, toplanmak, bir araya gelmek, inşa etmek, oluşturmak, parça parça toplamak]
-  - lemma: identical
-    pos: adjective
-    in: s5
-    form: Identical
-    tr: birbirinin aynısı, özdeş
-    example: The two students gave identical answers to every question.
-    pattern: identical to A
-    synonymsEn: [same, matching, alike, indistinguishable]
-    synonymsTr: [aynı, tıpatıp aynı, eş, farksız]
-    otherSensesTr: [tek yumurta, eşit, eş değer]
-  - lemma: hostile
-    pos: adjective
-    in: s7
-    tr: düşmanca
-    example: Local people were hostile to the plan for a new airport.
-    pattern: hostile to/towards A
-    synonymsEn: [unfriendly, aggressive, opposed, antagonistic]
-    synonymsTr: [hasmane, saldırgan, karşıt, düşman]
-    otherSensesTr: [elverişsiz, çetin, olumsuz, zorlu]
-  - lemma: supposedly
-    pos: adverb
-    in: s8
-    tr: sözde, güya
-    example: This supposedly waterproof coat let in the rain at once.
-    synonymsEn: [allegedly, reportedly, apparently, ostensibly]
-    synonymsTr: [iddiaya göre, söylendiğine göre, sözüm ona]
-    otherSensesTr: [kâğıt üzerinde, herhâlde]
-  - lemma: prejudice
-    pos: noun
-    in: s9
-    tr: ön yargı
-    example: Older applicants often face prejudice from employers.
-    pattern: prejudice against A
-    synonymsEn: [bias, intolerance, preconception, discrimination]
-    synonymsTr: [peşin hüküm, taraflılık, yanlılık]
-    otherSensesTr: [zarar, ayrımcılık]
-  - lemma: expedition
-    pos: noun
-    in: s11
-    tr: keşif gezisi
-    example: She led a scientific expedition to the Amazon.
-    pattern: an expedition to A
-    synonymsEn: [journey, voyage, mission, exploration]
-    synonymsTr: [sefer, araştırma gezisi, keşif yolculuğu, yolculuk]
-    otherSensesTr: [deniz yolculuğu]
-  - lemma: bring about
-    pos: phrasal verb
-    in: s15
-    form: brought about
-    tr: yol açmak
-    example: The railway brought about great changes in country life.
-    synonymsEn: [cause, lead to, produce, result in, give rise to]
-    synonymsTr: [neden olmak, sebep olmak, meydana getirmek, doğurmak, sonuçlanmak]
-    otherSensesTr: [gerçekleştirmek, sağlamak, ile sonuçlanmak, tetiklemek, oluşturmak, başlatmak]
-  - lemma: approximately
-    pos: adverb
-    in: s16
-    tr: yaklaşık olarak
-    example: The flight takes approximately four hours.
-    synonymsEn: [roughly, about, around, nearly]
-    synonymsTr: [aşağı yukarı, yaklaşık, takriben, hemen hemen]
-    otherSensesTr: [neredeyse]
+  - { lemma: coincidence, in: s2 }
+  - { lemma: drift, in: s3 }
+  - { lemma: assemble, in: s4 }
+  - { lemma: identical, in: s5 }
+  - { lemma: hostile, in: s7 }
+  - { lemma: supposedly, in: s8 }
+  - { lemma: prejudice, in: s9 }
+  - { lemma: expedition, in: s11 }
+  - { lemma: bring about, in: s15 }
+  - { lemma: approximately, in: s16 }
 questions:
   q1:
     ask: Why was the small reptile important to Wegener’s argument?

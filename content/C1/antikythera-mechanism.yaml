@@ -12,6 +12,7 @@ paragraphs:
       tr: "{2 Sünger dalgıçlarının 1901’de} {3 Yunan adası Antikitera açıklarındaki bir batıktan} {2 çıkardığı} {1 heykellerin arasında} {5 pek bir şey vaat etmeyen, paslanmış bir tunç kütlesi} {4 duruyordu}."
       structure: inversion
       note: "Cümle, yer bildiren uzun bir öbekle açıldığı için özne en sona kalmıştır. Ana fiil “lie” fiilinin geçmiş biçimi olan “lay”, özne ise “lump” sözcüğüdür."
+      senses: [retrieve.v]
     s2:
       en: "{1 Only months later} {2v did} {3s anyone} {2 notice} {4 that a gear wheel was embedded in it}."
       tr: "{3 Birileri}, {4 kütlenin içinde bir dişli çarkın gömülü olduğunu} {1 ancak aylar sonra} {2 fark etti}."
@@ -63,108 +64,18 @@ paragraphs:
       structure: conditional
       note: "“Had the ship reached”, “If the ship had reached” demektir. “if” düşünce “had” başa geçer; anlatılan, gerçekleşmemiş bir geçmiştir."
 keyWords:
-  - lemma: retrieve
-    pos: verb
-    in: s1
-    form: retrieved
-    tr: bulup çıkarmak, geri almak
-    example: Divers retrieved the flight recorder from the seabed.
-    pattern: retrieve A from B
-    synonymsEn: [recover, salvage, rescue, get back]
-    synonymsTr: [çıkarmak, kurtarmak, geri getirmek, geri kazanmak]
-    otherSensesTr: [erişmek, hatırlamak, telafi etmek, almak, getirmek]
-  - lemma: embedded
-    pos: adjective
-    in: s2
-    tr: gömülü
-    example: The surgeon removed a piece of glass embedded in his hand.
-    pattern: embedded in something
-    synonymsEn: [fixed, lodged, buried, implanted]
-    synonymsTr: [saplanmış, yerleşik, içine yerleşmiş]
-    otherSensesTr: [kökleşmiş, tümleşik]
-  - lemma: anomaly
-    pos: noun
-    in: s3
-    tr: aykırılık
-    example: One warm winter may be an anomaly, but ten suggest a trend.
-    synonymsEn: [irregularity, oddity, exception, abnormality]
-    synonymsTr: [anormallik, sapma, istisna, kural dışılık, tuhaflık]
-    otherSensesTr: [tutarsızlık, çarpıklık, kusur]
-  - lemma: painstaking
-    pos: adjective
-    in: s4
-    tr: titiz, emek isteyen
-    example: The mosaic was restored after years of painstaking work.
-    synonymsEn: [meticulous, thorough, careful, laborious]
-    synonymsTr: [özenli, zahmetli, dikkatli, kılı kırk yaran]
-    otherSensesTr: [ayrıntılı, eksiksiz, incelikli, hassas, külfetli]
-  - lemma: rule out
-    pos: phrasal verb
-    in: s4
-    form: ruled out
-    tr: elemek, ihtimal dışı saymak
-    example: Blood tests ruled out an infection.
-    synonymsEn: [exclude, eliminate, dismiss, preclude]
-    synonymsTr: [dışlamak, reddetmek, olanaksız kılmak, saf dışı bırakmak]
-    otherSensesTr: [bir kenara bırakmak, ortadan kaldırmak, bertaraf etmek]
-  - lemma: brittle
-    pos: adjective
-    in: s4
-    tr: kırılgan
-    example: Old paper becomes so brittle that it cracks when folded.
-    synonymsEn: [fragile, breakable, delicate, crumbly]
-    synonymsTr: [gevrek, kolay kırılan, narin, dayanıksız]
-    otherSensesTr: [gergin, hassas]
-  - lemma: decipher
-    pos: verb
-    in: s5
-    tr: okuyup çözmek
-    example: Nobody has yet deciphered the script of the Indus cities.
-    synonymsEn: [decode, interpret, work out, make out]
-    synonymsTr: [çözmek, yazıyı sökmek, deşifre etmek, sökmek, şifresini çözmek]
-    otherSensesTr: [anlamak, yorumlamak]
-  - lemma: discard
-    pos: verb
-    in: s13
-    tr: atmak, elden çıkarmak
-    example: Millions of working phones are discarded every year.
-    synonymsEn: [throw away, dispose of, get rid of, abandon]
-    synonymsTr: [çöpe atmak, ıskartaya çıkarmak, bir kenara bırakmak, gözden çıkarmak]
-    otherSensesTr: [bırakmak, vazgeçmek, reddetmek, dışarı atmak, çıkarmak]
-  - lemma: ingenious
-    pos: adjective
-    in: s8
-    tr: dâhiyane, zekice
-    example: The villagers found an ingenious way of collecting water from fog.
-    synonymsEn: [clever, inventive, brilliant, imaginative]
-    synonymsTr: [ustaca, yaratıcı, akıllıca, hünerli]
-    otherSensesTr: [becerikli, usta, kurnazca]
-  - lemma: alternately
-    pos: adverb
-    in: s9
-    tr: dönüşümlü olarak
-    example: The metal is alternately heated and cooled to make it stronger.
-    synonymsEn: [in turn, by turns, one after the other]
-    synonymsTr: [sırayla, nöbetleşe, art arda]
-    otherSensesTr: [bunun yerine]
-  - lemma: draw on
-    pos: phrasal verb
-    in: s10
-    form: drawing on
-    tr: yararlanmak
-    example: The novel draws on the author’s years as a ship’s doctor.
-    synonymsEn: [use, make use of, rely on, exploit, harness]
-    synonymsTr: [faydalanmak, beslenmek, dayanmak, başvurmak, kullanmak]
-    otherSensesTr: [yaklaşmak, çare olarak başvurmak, giymek]
-  - lemma: predecessor
-    pos: noun
-    in: s13
-    form: predecessors
-    tr: selef, bir önceki
-    example: The new telescope is ten times as powerful as its predecessor.
-    synonymsEn: [forerunner, precursor, ancestor]
-    synonymsTr: [selef, öncü, ata, öncül]
-    otherSensesTr: [öncel, önceki örnek]
+  - { lemma: retrieve, in: s1 }
+  - { lemma: embedded, in: s2 }
+  - { lemma: anomaly, in: s3 }
+  - { lemma: painstaking, in: s4 }
+  - { lemma: rule out, in: s4 }
+  - { lemma: brittle, in: s4 }
+  - { lemma: decipher, in: s5 }
+  - { lemma: discard, in: s13 }
+  - { lemma: ingenious, in: s8 }
+  - { lemma: alternately, in: s9 }
+  - { lemma: draw on, in: s10 }
+  - { lemma: predecessor, in: s13 }
 questions:
   q1:
     ask: Why did some people doubt that the object belonged to the ship?

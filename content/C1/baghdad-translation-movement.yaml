@@ -10,6 +10,7 @@ paragraphs:
   - s1:
       en: "{1 Between the eighth and tenth centuries}, {2s most of the Greek science and philosophy} {3 still obtainable in the Near East} {4v was rendered into Arabic}, {5 along with Persian and Indian works}."
       tr: "{1 Sekizinci ve onuncu yüzyıllar arasında}, {3 Yakın Doğu’da hâlâ bulunabilen} {2 Yunan bilim ve felsefesinin büyük bölümü}, {5 İran ve Hint eserleriyle birlikte} {4 Arapçaya çevrildi}."
+      senses: [render.v.translate]
     s2:
       en: "{1 According to a famous story}, {2s the enterprise} {3v began} {4 when Aristotle appeared in a dream} {5 to the Abbasid caliph al-Mamun}."
       tr: "{1 Ünlü bir anlatıya göre} {2 bu girişim}, {4 Aristoteles’in} {5 Abbasi halifesi Memun’un} {4 rüyasına girmesiyle} {3 başlamıştır}."
@@ -60,106 +61,18 @@ paragraphs:
       structure: conditional
       note: "Buradaki “If” bir varsayım kurmaz; talep gerçekten azalmıştır. “If …, it was because …” bilinen bir olgunun nedenini açıklar."
 keyWords:
-  - lemma: render
-    pos: verb
-    in: s1
-    form: rendered
-    tr: çevirmek, aktarmak
-    example: The joke is almost impossible to render into English.
-    pattern: render A into B
-    synonymsEn: [translate, put, convert, express]
-    synonymsTr: [tercüme etmek, dile çevirmek, ifade etmek]
-    otherSensesTr: [kılmak, duruma getirmek, sunmak, vermek, betimlemek, resmetmek, yorumlamak, sağlamak, dönüştürmek, eritmek, çalmak, yapmak]
-  - lemma: pragmatic
-    pos: adjective
-    in: s3
-    tr: pragmatik, faydacı
-    example: The two parties cooperated for purely pragmatic reasons.
-    synonymsEn: [practical, realistic, down-to-earth, utilitarian]
-    synonymsTr: [pratik, yararcı, gerçekçi, pragmatik]
-    otherSensesTr: [akılcı, mantıklı, uygulamaya dönük]
-  - lemma: revenue
-    pos: noun
-    in: s4
-    tr: gelir
-    example: Tourism provides a third of the island’s revenue.
-    synonymsEn: [income, earnings, receipts, proceeds]
-    synonymsTr: [hasılat, kazanç, devlet geliri, ciro]
-  - lemma: refute
-    pos: verb
-    in: s4
-    form: refuting
-    tr: çürütmek
-    example: A single photograph was enough to refute his claim.
-    synonymsEn: [disprove, rebut, debunk, contradict]
-    synonymsTr: [yanlışlığını kanıtlamak, yalanlamak, aksini ispatlamak, reddetmek]
-    otherSensesTr: [asılsızlığını göstermek, yadsımak, inkâr etmek]
-  - lemma: legitimacy
-    pos: noun
-    in: s5
-    tr: meşruiyet
-    example: A government that cancels elections soon loses its legitimacy.
-    synonymsEn: [lawfulness, validity, rightfulness, authority]
-    synonymsTr: [meşruluk, yasallık, geçerlilik, haklılık]
-  - lemma: flourish
-    pos: verb
-    in: s6
-    tr: gelişmek, serpilmek
-    example: Small businesses flourished once the railway arrived.
-    synonymsEn: [thrive, prosper, boom, blossom]
-    synonymsTr: [büyümek, canlanmak, parlamak, ilerlemek]
-    otherSensesTr: [sallamak, gösterişli hareket, yükselmek]
-  - lemma: patron
-    pos: noun
-    in: s8
-    form: patrons
-    tr: hami, koruyucu
-    example: Without a wealthy patron, the composer could not have survived.
-    synonymsEn: [sponsor, benefactor, backer, supporter]
-    synonymsTr: [destekçi, velinimet, himaye eden, sponsor]
-    otherSensesTr: [müşteri, müdavim]
-  - lemma: procure
-    pos: verb
-    in: s9
-    tr: temin etmek
-    example: The hospital struggled to procure enough oxygen.
-    synonymsEn: [obtain, acquire, get hold of, secure]
-    synonymsTr: [tedarik etmek, edinmek, elde etmek, sağlamak, bulmak]
-    otherSensesTr: [almak, satın almak, kazanmak]
-  - lemma: literal
-    pos: adjective
-    in: s10
-    tr: sözcüğü sözcüğüne
-    example: A literal translation of the idiom would make no sense.
-    synonymsEn: [word-for-word, verbatim, exact, faithful]
-    synonymsTr: [kelimesi kelimesine, harfi harfine, bire bir]
-    otherSensesTr: [gerçek anlamda, mecazi olmayan, gerçek, düz, sadık, birbirinin aynısı]
-  - lemma: intermediary
-    pos: noun
-    in: s11
-    form: intermediaries
-    tr: aracı
-    example: The two sides negotiated through an intermediary.
-    synonymsEn: [go-between, mediator, middleman, agent]
-    synonymsTr: [ara bulucu, vasıta, komisyoncu]
-  - lemma: commission
-    pos: verb
-    in: s12
-    form: commissioned
-    tr: sipariş etmek, yaptırmak
-    example: The city commissioned a statue for the main square.
-    synonymsEn: [order, request, contract, engage]
-    synonymsTr: [sipariş etmek, yaptırmak, sipariş vermek, görevlendirmek]
-    otherSensesTr: [komisyon, kurul, hizmete sokmak, atamak, görev vermek, ısmarlamak]
-  - lemma: dwindle
-    pos: verb
-    in: s14
-    form: dwindled
-    tr: giderek azalmak
-    example: The village’s population has dwindled to fifty.
-    synonymsEn: [diminish, shrink, decline, wane, decrease]
-    synonymsTr: [azalmak, küçülmek, eksilmek, erimek, gerilemek]
-    otherSensesTr: [zayıflamak, daralmak, yavaşça kaybolmak, tükenmek]
+  - { lemma: render, in: s1 }
+  - { lemma: pragmatic, in: s3 }
+  - { lemma: revenue, in: s4 }
+  - { lemma: refute, in: s4 }
+  - { lemma: legitimacy, in: s5 }
+  - { lemma: flourish, in: s6 }
+  - { lemma: patron, in: s8 }
+  - { lemma: procure, in: s9 }
+  - { lemma: literal, in: s10 }
+  - { lemma: intermediary, in: s11 }
+  - { lemma: commission, in: s12 }
+  - { lemma: dwindle, in: s14 }
 questions:
   q1:
     ask: What does the writer indicate about the story of the caliph’s dream?

@@ -36,6 +36,7 @@ paragraphs:
   - s8:
       en: "{1s The reality}, {2 admittedly}, {3v often fell short of} {4 the rhetoric}, {5 since many objects that looked machine-made} {6 were in fact laboriously assembled by hand}."
       tr: "{2 Kabul etmek gerekir ki} {1 gerçekler} {3 çoğu kez} {4 söylemin} {3 gerisinde kaldı}; {5 çünkü makine yapımı gibi görünen birçok nesne} {6 aslında büyük zahmetle, elle birleştiriliyordu}."
+      senses: [fall_short_of.pv]
     s9:
       en: "{1s The celebrated table lamp of 1924} {2v cost} {3 far more than a labourer could afford}, and {4s the school’s most profitable product} {5v turned out to be} {6 a range of wallpaper}."
       tr: "{1 1924 tarihli ünlü masa lambası}, {3 bir işçinin karşılayabileceğinden çok daha pahalıya} {2 mal oluyordu}; {4 okulun en kârlı ürünü} ise {6 bir duvar kâğıdı serisi} {5 oldu}."
@@ -57,105 +58,18 @@ paragraphs:
       en: "{1s The original pieces}, {2 meanwhile}, {3v have become} {4 coveted antiques}, and {5s collectors} {6v pay a fortune} {7 for a teapot} {8 from a school that hoped to supply everyone}."
       tr: "{1 Özgün parçalar} {2 ise} {4 çok arzulanan antikalara} {3 dönüştü}; {5 koleksiyoncular}, {8 herkese ürün sunmayı uman bir okulun elinden çıkmış} {7 bir demlik için} {6 servet ödüyor}."
 keyWords:
-  - lemma: unobtrusive
-    pos: adjective
-    in: s1
-    tr: göze batmayan
-    example: Modern hearing aids are small and unobtrusive.
-    synonymsEn: [inconspicuous, discreet, unnoticeable, understated]
-    synonymsTr: [dikkat çekmeyen, gösterişsiz, fark edilmeyen]
-    otherSensesTr: [zor fark edilen, mütevazı, belli belirsiz, sessiz]
-  - lemma: denounce
-    pos: verb
-    in: s2
-    form: denounced
-    tr: açıkça suçlamak, kınamak
-    example: The opposition denounced the election as a fraud.
-    pattern: denounce A as B
-    synonymsEn: [condemn, criticise, attack, deplore]
-    synonymsTr: [suçlamak, yermek, itham etmek, eleştirmek]
-    otherSensesTr: [ihbar etmek, ele vermek, haber vermek, feshetmek]
-  - lemma: artisan
-    pos: noun
-    in: s3
-    tr: zanaatkâr
-    example: Local artisans still make copper pans by hand.
-    synonymsEn: [craftsman, craftsperson, skilled worker]
-    synonymsTr: [usta, el sanatları ustası, esnaf]
-  - lemma: preliminary
-    pos: adjective
-    in: s4
-    tr: hazırlık niteliğinde, ön
-    example: After some preliminary training, the volunteers began work.
-    synonymsEn: [introductory, preparatory, initial]
-    synonymsTr: [ilk, başlangıç, hazırlayıcı]
-    otherSensesTr: [eleme, geçici, kesin olmayan]
-  - lemma: ornament
-    pos: noun
-    in: s6
-    form: Ornament
-    tr: süsleme
-    example: The palace gates are covered in elaborate ornament.
-    synonymsEn: [decoration, embellishment, adornment]
-    synonymsTr: [süs, bezeme, bezek]
-    otherSensesTr: [biblo, süs eşyası]
-  - lemma: sturdy
-    pos: adjective
-    in: s7
-    tr: sağlam
-    example: You will need sturdy boots for the mountain path.
-    synonymsEn: [strong, robust, solid, durable]
-    synonymsTr: [dayanıklı, güçlü, mukavim]
-    otherSensesTr: [gürbüz, kararlı, dirençli, sapasağlam, sarsılmaz, dinç]
-  - lemma: reportedly
-    pos: adverb
-    in: s7
-    tr: söylendiğine göre
-    example: The composer reportedly wrote the song in a single night.
-    synonymsEn: [allegedly, supposedly, apparently]
-    synonymsTr: [iddiaya göre, rivayete göre, bildirildiğine göre]
-    otherSensesTr: [sözde, güya]
-  - lemma: fall short of
-    pos: phrasal verb
-    in: s8
-    form: fell short of
-    tr: altında kalmak, karşılayamamak
-    example: Ticket sales fell short of the organisers’ expectations.
-    synonymsEn: [fail to meet, fail to reach, miss]
-    synonymsTr: [yetersiz kalmak, altında kalmak, ulaşamamak]
-    otherSensesTr: [geri kalmak, geride kalmak, yetişememek, gerisinde kalmak]
-  - lemma: laboriously
-    pos: adverb
-    in: s8
-    tr: büyük zahmetle
-    example: Each stone was laboriously dragged up the hill.
-    synonymsEn: [painstakingly, arduously, with great effort]
-    synonymsTr: [güçlükle, emek vererek, zar zor]
-    otherSensesTr: [titizlikle]
-  - lemma: proclaim
-    pos: verb
-    in: s10
-    form: proclaimed
-    tr: ilan etmek
-    example: The new constitution proclaimed freedom of worship.
-    synonymsEn: [declare, announce, profess, assert]
-    synonymsTr: [duyurmak, açıklamak, beyan etmek]
-    otherSensesTr: [açığa vurmak, açıkça belirtmek, göstermek, bildirmek]
-  - lemma: persecution
-    pos: noun
-    in: s12
-    tr: zulüm
-    example: Thousands crossed the ocean to escape religious persecution.
-    synonymsEn: [oppression, victimisation, ill-treatment, repression]
-    synonymsTr: [baskı, eziyet, kötü muamele]
-  - lemma: coveted
-    pos: adjective
-    in: s14
-    tr: çok arzulanan
-    example: She won the most coveted prize in architecture.
-    synonymsEn: [sought-after, desired, prized]
-    synonymsTr: [gözde, imrenilen, rağbet gören, aranan]
-    otherSensesTr: [sevilen, değerli]
+  - { lemma: unobtrusive, in: s1 }
+  - { lemma: denounce, in: s2 }
+  - { lemma: artisan, in: s3 }
+  - { lemma: preliminary, in: s4 }
+  - { lemma: ornament, in: s6 }
+  - { lemma: sturdy, in: s7 }
+  - { lemma: reportedly, in: s7 }
+  - { lemma: fall short of, in: s8 }
+  - { lemma: laboriously, in: s8 }
+  - { lemma: proclaim, in: s10 }
+  - { lemma: persecution, in: s12 }
+  - { lemma: coveted, in: s14 }
 questions:
   q1:
     ask: How had the school’s outlook changed by 1923?

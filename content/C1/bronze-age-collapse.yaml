@@ -12,6 +12,7 @@ paragraphs:
     s2:
       en: "{1s Its cargo} {2v testifies to} {3 a prosperous world} {4 in which} {5 Egyptian, Hittite and Mycenaean rulers} {4 were bound together} {6 by an intricate web of commerce and diplomacy}."
       tr: "{1 Geminin yükü}, {5 Mısır, Hitit ve Miken hükümdarlarının} {6 karmaşık bir ticaret ve diplomasi ağıyla} {4 birbirine bağlandığı} {3 müreffeh bir dünyaya} {2 tanıklık eder}."
+      senses: [testify.v]
     s3:
       en: "{1 Yet} {2 by the middle of the twelfth century BC}, {3s the Hittite empire} {4v had disintegrated}, {5s the palaces of Greece} {6v lay in ruins} and {7s even Egypt} {8v was in retreat}."
       tr: "{1 Oysa} {2 MÖ on ikinci yüzyılın ortalarına gelindiğinde} {3 Hitit İmparatorluğu} {4 dağılmış}, {5 Yunanistan’ın sarayları} {6 harabeye dönmüş}, {7 Mısır bile} {8 gerilemeye başlamıştı}."
@@ -64,109 +65,18 @@ paragraphs:
       structure: cleft
       note: "“It was … that” çerçevesini kaldırınca düz cümle kalır: “Their alphabet taught …”. Vurgulanan öge Türkçede yüklemin hemen önüne gelir."
 keyWords:
-  - lemma: testify
-    pos: verb
-    in: s2
-    form: testifies
-    tr: tanıklık etmek
-    example: The size of the theatre testifies to the city’s former wealth.
-    pattern: testify to something
-    synonymsEn: [attest, bear witness, demonstrate, bear out]
-    synonymsTr: [kanıtlamak, göstermek, şahitlik etmek, doğrulamak]
-    otherSensesTr: [ifade vermek, kanıt olmak, işaret etmek]
-  - lemma: intricate
-    pos: adjective
-    in: s2
-    tr: karmaşık, girift
-    example: An intricate network of canals carried water to every field.
-    synonymsEn: [complex, complicated, elaborate, sophisticated]
-    synonymsTr: [çapraşık, ayrıntılı, incelikli, karışık]
-    otherSensesTr: [ince, birbirine dolaşmış]
-  - lemma: disintegrate
-    pos: verb
-    in: s3
-    form: disintegrated
-    tr: parçalanmak, dağılmak
-    example: The alliance disintegrated as soon as the war was over.
-    synonymsEn: [fall apart, break up, collapse, crumble]
-    synonymsTr: [parçalanmak, çözülmek, çökmek, yıkılmak]
-    otherSensesTr: [ufalanmak, dağılıp gitmek, ayrışmak, yok olmak, parçalamak, ayrıştırmak, bozulmak]
-  - lemma: upheaval
-    pos: noun
-    in: s4
-    tr: altüst oluş, çalkantı
-    example: Millions left their villages during the upheaval of the civil war.
-    synonymsEn: [turmoil, disruption, disorder, disturbance]
-    synonymsTr: [kargaşa, karışıklık, sarsıntı, köklü değişim]
-  - lemma: obscure
-    pos: adjective
-    in: s5
-    tr: belirsiz, az bilinen
-    example: The origins of the custom remain obscure.
-    synonymsEn: [unclear, unknown, uncertain, mysterious]
-    synonymsTr: [meçhul, muğlak, bilinmeyen, karanlık]
-    otherSensesTr: [anlaşılması güç, gizlemek, örtmek, karmaşık, anlaşılmaz, bulanık, gizli, belli belirsiz, ücra, örtük, önemsiz, zor fark edilen, kesin olmayan, soluk, göze batmayan]
-  - lemma: impartial
-    pos: adjective
-    in: s7
-    tr: tarafsız
-    example: Both sides agreed to accept the decision of an impartial judge.
-    synonymsEn: [neutral, unbiased, objective, fair]
-    synonymsTr: [yansız, nesnel, adil, ön yargısız]
-    otherSensesTr: [hakkaniyetli]
-  - lemma: correspondence
-    pos: noun
-    in: s10
-    tr: yazışma
-    example: The correspondence between the two poets fills three volumes.
-    pattern: correspondence with somebody / between A and B
-    synonymsEn: [letters, mail, written communication]
-    synonymsTr: [mektuplaşma, mektuplar, haberleşme]
-    otherSensesTr: [benzerlik, uygunluk, örtüşme, karşılıklı ilişki]
-  - lemma: bear out
-    pos: phrasal verb
-    in: s10
-    form: bears … out
-    tr: doğrulamak
-    example: The latest figures bear out what teachers have been saying for years.
-    synonymsEn: [confirm, support, corroborate, verify, testify]
-    synonymsTr: [teyit etmek, desteklemek, haklı çıkarmak, kanıtlamak]
-  - lemma: withstand
-    pos: verb
-    in: s11
-    form: withstood
-    tr: dayanmak
-    example: The tower was built to withstand violent storms.
-    synonymsEn: [resist, endure, survive, bear]
-    synonymsTr: [direnmek, karşı koymak, göğüs germek, katlanmak]
-    otherSensesTr: [meydan okumak]
-  - lemma: in succession
-    pos: adverb
-    in: s12
-    form: in rapid succession
-    tr: art arda
-    example: The harvest failed for three years in succession.
-    pattern: in quick / rapid succession
-    synonymsEn: [in a row, consecutively, one after another]
-    synonymsTr: [üst üste, peş peşe, arka arkaya]
-    otherSensesTr: [sırayla]
-  - lemma: set off
-    pos: phrasal verb
-    in: s13
-    tr: başlatmak, tetiklemek
-    example: The rise in bread prices set off a wave of protests.
-    synonymsEn: [trigger, spark, start, give rise to, cause]
-    synonymsTr: [yol açmak, ateşlemek, harekete geçirmek, neden olmak]
-    otherSensesTr: [yola çıkmak, patlatmak, çalıştırmak, telafi etmek, koyulmak]
-  - lemma: demise
-    pos: noun
-    in: s14
-    tr: sona erme, yok oluş
-    example: Cheap flights hastened the demise of the great passenger ships.
-    pattern: the demise of something
-    synonymsEn: [end, downfall, collapse, fall]
-    synonymsTr: [çöküş, son, yıkılış, ortadan kalkma]
-    otherSensesTr: [ölüm, vefat]
+  - { lemma: testify, in: s2 }
+  - { lemma: intricate, in: s2 }
+  - { lemma: disintegrate, in: s3 }
+  - { lemma: upheaval, in: s4 }
+  - { lemma: obscure, in: s5 }
+  - { lemma: impartial, in: s7 }
+  - { lemma: correspondence, in: s10 }
+  - { lemma: bear out, in: s10 }
+  - { lemma: withstand, in: s11 }
+  - { lemma: in succession, in: s12 }
+  - { lemma: set off, in: s13 }
+  - { lemma: demise, in: s14 }
 questions:
   q1:
     ask: The writer mentions the Uluburun ship in order to

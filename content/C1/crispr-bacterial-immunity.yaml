@@ -63,108 +63,18 @@ paragraphs:
       en: "{1s These too} {2v are now being borrowed} {3 by researchers}, {4 who hope to use them} {5 as a brake on their own invention}."
       tr: "{2 Şimdi} {1 bu proteinler de}, {4 onları} {5 kendi buluşları için bir fren olarak} {4 kullanmayı uman} {3 araştırmacılar tarafından} {2 ödünç alınmaktadır}."
 keyWords:
-  - lemma: foresee
-    pos: verb
-    in: s1
-    form: foreseen
-    tr: öngörmek
-    example: Few economists foresaw the crash of 2008.
-    synonymsEn: [predict, anticipate, envisage, forecast]
-    synonymsTr: [önceden görmek, tahmin etmek, kestirmek, sezmek]
-    otherSensesTr: [beklemek]
-  - lemma: intrigue
-    pos: verb
-    in: s2
-    form: intrigued
-    tr: merakını uyandırmak
-    example: The locked door at the end of the corridor intrigued the children.
-    synonymsEn: [fascinate, interest, captivate, puzzle]
-    synonymsTr: [ilgisini çekmek, meraklandırmak, cezbetmek]
-    otherSensesTr: [entrika, entrika çevirmek, ilgi uyandırmak]
-  - lemma: peculiar
-    pos: adjective
-    in: s2
-    tr: tuhaf
-    example: The water had a peculiar taste, rather like metal.
-    synonymsEn: [strange, odd, unusual, curious]
-    synonymsTr: [garip, acayip, alışılmadık, sıra dışı]
-    otherSensesTr: [özgü, has, kendine özgü, ayırt edici, özel, olağanüstü]
-  - lemma: corresponding
-    pos: adjective
-    in: s4
-    tr: karşılık gelen, ilgili
-    example: Each key opens the locker with the corresponding number.
-    synonymsEn: [matching, equivalent, related, respective]
-    synonymsTr: [denk düşen, eşleşen, tekabül eden, uyan]
-    otherSensesTr: [yazışan, benzer, eş değer, orantılı, uygun]
-  - lemma: incorporate
-    pos: verb
-    in: s7
-    form: incorporated
-    tr: bünyesine katmak
-    example: The architect incorporated the old tower into the new museum.
-    pattern: incorporate A into B
-    synonymsEn: [include, integrate, absorb, take in]
-    synonymsTr: [dâhil etmek, içine almak, eklemek, birleştirmek]
-    otherSensesTr: [şirketleştirmek, içermek, barındırmak, bir araya getirmek]
-  - lemma: intruder
-    pos: noun
-    in: s7
-    form: intruder’s
-    tr: davetsiz misafir
-    example: The dog barked at an intruder in the garden.
-    synonymsEn: [invader, trespasser, interloper, burglar]
-    synonymsTr: [izinsiz giren, istilacı, saldırgan, işgalci]
-    otherSensesTr: [yabancı]
-  - lemma: fend off
-    pos: phrasal verb
-    in: s8
-    tr: savuşturmak
-    example: The plant makes a bitter chemical to fend off insects.
-    synonymsEn: [ward off, repel, fight off, stave off, deflect]
-    synonymsTr: [püskürtmek, uzak tutmak, defetmek, savmak]
-    otherSensesTr: [bertaraf etmek, önlemek, geçiştirmek]
-  - lemma: hitherto
-    pos: adverb
-    in: s10
-    tr: o zamana dek
-    example: The telescope revealed moons that had hitherto been invisible.
-    synonymsEn: [until then, previously, until now, formerly]
-    synonymsTr: [şimdiye dek, o güne kadar, daha önce, bugüne değin]
-    otherSensesTr: [önceden, şimdilik]
-  - lemma: versatile
-    pos: adjective
-    in: s11
-    tr: çok yönlü
-    example: Bamboo is a versatile material, used for everything from bridges to socks.
-    synonymsEn: [adaptable, flexible, multi-purpose, all-round]
-    synonymsTr: [çok amaçlı, kullanışlı, esnek, çok işlevli]
-    otherSensesTr: [becerikli, hünerli]
-  - lemma: pave the way for
-    pos: verb
-    in: s11
-    form: paving the way for
-    tr: önünü açmak
-    example: The ceasefire paved the way for peace talks.
-    synonymsEn: [lead to, make possible, prepare for, usher in, enable]
-    synonymsTr: [zemin hazırlamak, yolunu açmak, olanak sağlamak, kapı aralamak]
-    otherSensesTr: [olanak tanımak]
-  - lemma: inadvertently
-    pos: adverb
-    in: s12
-    tr: yanlışlıkla, istemeden
-    example: I inadvertently sent the message to the whole office.
-    synonymsEn: [accidentally, unintentionally, unwittingly, by mistake]
-    synonymsTr: [kazara, farkında olmadan, bilmeden, sehven]
-    otherSensesTr: [dikkatsizlikle]
-  - lemma: contentious
-    pos: adjective
-    in: s12
-    tr: tartışmalı
-    example: The retirement age is a contentious issue in many countries.
-    synonymsEn: [controversial, disputed, debatable, divisive]
-    synonymsTr: [ihtilaflı, çekişmeli, tartışma yaratan]
-    otherSensesTr: [kavgacı]
+  - { lemma: foresee, in: s1 }
+  - { lemma: intrigue, in: s2 }
+  - { lemma: peculiar, in: s2 }
+  - { lemma: corresponding, in: s4 }
+  - { lemma: incorporate, in: s7 }
+  - { lemma: intruder, in: s7 }
+  - { lemma: fend off, in: s8 }
+  - { lemma: hitherto, in: s10 }
+  - { lemma: versatile, in: s11 }
+  - { lemma: pave the way for, in: s11 }
+  - { lemma: inadvertently, in: s12 }
+  - { lemma: contentious, in: s12 }
 questions:
   q1:
     ask: What first convinced Mojica that the repeated pattern was important?

@@ -63,111 +63,18 @@ paragraphs:
       en: "{1 For the present}, {2s astronomers} {3v can map} {4 dark matter} {5 across billions of light years} {6 without being able to say} {7 what it is made of}."
       tr: "{2 Gök bilimciler} {1 şimdilik}, {7 nelerden oluştuğunu} {6 söyleyemeseler de} {4 karanlık maddenin} {5 milyarlarca ışık yılı boyunca} {3 haritasını çıkarabilmektedir}."
 keyWords:
-  - lemma: infer
-    pos: verb
-    in: s2
-    form: inferred
-    tr: çıkarım yapmak, sonucunu çıkarmak
-    example: From the wet pavement, she inferred that it had rained overnight.
-    pattern: infer A from B
-    synonymsEn: [deduce, conclude, gather, reason]
-    synonymsTr: [çıkarım yapmak, sonucuna varmak, anlamak]
-    otherSensesTr: [anlam çıkarmak, tahmin etmek]
-  - lemma: discrepancy
-    pos: noun
-    in: s3
-    tr: tutarsızlık
-    example: The accountant found a discrepancy between the receipts and the totals.
-    pattern: a discrepancy between A and B
-    synonymsEn: [inconsistency, mismatch, disparity, difference]
-    synonymsTr: [uyuşmazlık, çelişki, fark, uyumsuzluk]
-    otherSensesTr: [aykırılık, eşitsizlik, açık, anlaşmazlık]
-  - lemma: meticulous
-    pos: adjective
-    in: s4
-    tr: titiz
-    example: The captain kept meticulous records of every voyage.
-    synonymsEn: [careful, thorough, painstaking, scrupulous]
-    synonymsTr: [özenli, dikkatli, kılı kırk yaran, itinalı]
-    otherSensesTr: [hassas, ayrıntılı, eksiksiz, emek isteyen, incelikli, ince, kusursuz]
-  - lemma: luminous
-    pos: adjective
-    in: s5
-    tr: ışık saçan
-    example: The divers were surrounded by tiny luminous creatures.
-    synonymsEn: [shining, glowing, bright, radiant]
-    synonymsTr: [parlak, ışıklı, ışıltılı, aydınlık]
-    otherSensesTr: [canlı, göz alıcı]
-  - lemma: periphery
-    pos: noun
-    in: s5
-    tr: dış kenar, çeper
-    example: Most of the warehouses stand on the periphery of the city.
-    pattern: on the periphery of A
-    synonymsEn: [edge, fringe, margin, outskirts]
-    synonymsTr: [çevre, kenar, dış sınır]
-    otherSensesTr: [sınır bölgesi]
-  - lemma: corroborate
-    pos: verb
-    in: s7
-    form: corroborated
-    tr: doğrulamak
-    example: Two neighbours corroborated the driver’s account of the crash.
-    synonymsEn: [confirm, verify, bear out, support, substantiate]
-    synonymsTr: [teyit etmek, desteklemek, kanıtlamak]
-    otherSensesTr: [pekiştirmek, güçlendirmek, onaylamak, tanıklık etmek, kanıt olmak, haklı çıkarmak]
-  - lemma: deflect
-    pos: verb
-    in: s8
-    form: deflects
-    tr: saptırmak
-    example: The Earth’s magnetic field deflects charged particles from the Sun.
-    synonymsEn: [divert, bend, turn aside, redirect]
-    synonymsTr: [yönünü değiştirmek, bükmek, çevirmek]
-    otherSensesTr: [savuşturmak, uzaklaştırmak, yönlendirmek, sapmak, sektirmek, atlatmak]
-  - lemma: collide
-    pos: verb
-    in: s9
-    form: collided
-    tr: çarpışmak
-    example: A ferry collided with a fishing boat in thick fog.
-    pattern: collide with A
-    synonymsEn: [crash, hit, smash into]
-    synonymsTr: [çarpmak, toslamak, birbirine girmek]
-    otherSensesTr: [çatışmak, ters düşmek, ile çelişmek, çelişmek]
-  - lemma: bulk
-    pos: noun
-    in: s10
-    tr: büyük bölüm
-    example: The bulk of the harvest is sold abroad.
-    pattern: the bulk of A
-    synonymsEn: [majority, greater part, most]
-    synonymsTr: [çoğunluk, büyük kısım, ana bölüm]
-    otherSensesTr: [hacim, cüsse, yığın, ağırlık]
-  - lemma: nonetheless
-    pos: linker
-    in: s12
-    tr: yine de
-    example: The route was dangerous; nonetheless, traders used it for centuries.
-    synonymsEn: [nevertheless, even so, still, however, yet]
-    synonymsTr: [buna rağmen, bununla birlikte, buna karşın, ancak]
-    otherSensesTr: [ama, fakat, olsa da]
-  - lemma: elusive
-    pos: adjective
-    in: s12
-    tr: ele geçmez, bulunması zor
-    example: A cure for the common cold has proved elusive.
-    synonymsEn: [hard to find, evasive, slippery]
-    synonymsTr: [yakalanması zor, ulaşılması güç, kaçak]
-    otherSensesTr: [anlaşılması zor, tanımlanması güç, anlaşılmaz, muğlak, belirsiz, zor fark edilen]
-  - lemma: for the present
-    pos: adverb
-    in: s15
-    form: For the present
-    tr: şimdilik
-    example: The museum will stay closed for the present.
-    synonymsEn: [for now, for the time being, for the moment]
-    synonymsTr: [şu an için, geçici olarak, şu aşamada]
+  - { lemma: infer, in: s2 }
+  - { lemma: discrepancy, in: s3 }
+  - { lemma: meticulous, in: s4 }
+  - { lemma: luminous, in: s5 }
+  - { lemma: periphery, in: s5 }
+  - { lemma: corroborate, in: s7 }
+  - { lemma: deflect, in: s8 }
+  - { lemma: collide, in: s9 }
+  - { lemma: bulk, in: s10 }
+  - { lemma: nonetheless, in: s12 }
+  - { lemma: elusive, in: s12 }
+  - { lemma: for the present, in: s15 }
 questions:
   q1:
     ask: How did most astronomers at first respond to Zwicky’s finding?

@@ -55,6 +55,7 @@ paragraphs:
     s12:
       en: "{1s South Korea} {2v exploited} {3 this transient advantage} {4 to spectacular effect}, {5sv but it pays off} {6 only if there are jobs} {7 for the young to fill}."
       tr: "{1 Güney Kore} {3 bu gelip geçici üstünlükten} {4 göz kamaştırıcı bir başarıyla} {2 yararlandı}; {5 ama bu üstünlük} {6 ancak} {7 gençlerin girebileceği} {6 işler varsa} {5 karşılığını verir}."
+      senses: [pay_off.pv]
     s13:
       en: "{1s The same large generation} {2v later retires}, {3 putting pensions and hospitals under strain} {4 just as the number of taxpayers begins to fall}."
       tr: "{1 Aynı kalabalık kuşak} {2 daha sonra emekli olur} ve {4 tam da vergi ödeyenlerin sayısı düşmeye başlarken} {3 emeklilik sistemini ve hastaneleri baskı altına sokar}."
@@ -65,106 +66,18 @@ paragraphs:
       en: "{1 In South Korea} {2sv it has sunk} {3 below one}, {4 despite generous subsidies for parents}, and {5sv nobody can yet say} {6 what the final stage of the transition looks like}."
       tr: "{1 Güney Kore’de} {2 bu oran}, {4 anne babalara verilen cömert devlet desteklerine karşın} {3 birin altına} {2 inmiştir} ve {5 henüz kimse} {6 geçişin son evresinin nasıl olduğunu} {5 söyleyememektedir}."
 keyWords:
-  - lemma: trajectory
-    pos: noun
-    in: s2
-    tr: seyir, gidişat
-    example: The two economies have followed very different trajectories since 1990.
-    synonymsEn: [path, course, route, direction]
-    synonymsTr: [yol, gelişim çizgisi, rota, doğrultu]
-    otherSensesTr: [yörünge]
-  - lemma: mortality
-    pos: noun
-    in: s3
-    tr: ölüm oranı
-    example: Clean water sharply reduced mortality in the cities.
-    synonymsEn: [death rate, deaths, fatality, loss of life]
-    synonymsTr: [ölüm hızı, ölümler, can kaybı]
-    otherSensesTr: [ölümlülük, fanilik]
-  - lemma: precede
-    pos: verb
-    in: s5
-    form: precedes
-    tr: önce gelmek
-    example: A series of small tremors preceded the eruption.
-    synonymsEn: [come before, predate, antedate, lead up to]
-    synonymsTr: [önce olmak, öncesinde yaşanmak, önden gitmek, öncelemek]
-    otherSensesTr: [-den öncesine uzanmak, daha eski olmak]
-  - lemma: unprecedented
-    pos: adjective
-    in: s6
-    tr: benzeri görülmemiş
-    example: The fires caused destruction on an unprecedented scale.
-    synonymsEn: [unparalleled, unheard-of, unmatched, exceptional]
-    synonymsTr: [eşi görülmemiş, emsalsiz, eşsiz, görülmedik]
-    otherSensesTr: [olağanüstü, alışılmadık]
-  - lemma: liability
-    pos: noun
-    in: s8
-    tr: yük, külfet
-    example: The old building costs so much to heat that it has become a liability.
-    synonymsEn: [burden, drawback, handicap, encumbrance]
-    synonymsTr: [ayak bağı, engel, dert, sakınca]
-    otherSensesTr: [sorumluluk, yükümlülük, borç]
-  - lemma: rear
-    pos: verb
-    in: s8
-    form: rearing
-    tr: büyütmek, yetiştirmek
-    example: She reared four children on a nurse’s salary.
-    synonymsEn: [bring up, raise, nurture, care for]
-    synonymsTr: [bakmak, beslemek, terbiye etmek]
-    otherSensesTr: [arka, şaha kalkmak, yükselmek, kaldırmak, dikmek]
-  - lemma: entail
-    pos: verb
-    in: s8
-    form: entails
-    tr: gerektirmek
-    example: The job entails a great deal of travel.
-    synonymsEn: [involve, require, necessitate, demand]
-    synonymsTr: [beraberinde getirmek, zorunlu kılmak, içermek, yol açmak]
-    otherSensesTr: [neden olmak, doğurmak, anlamına gelmek, getirmek, şart koşmak]
-  - lemma: dependant
-    pos: noun
-    in: s11
-    form: dependants
-    tr: bakmakla yükümlü olunan kişi
-    example: The insurance covers each employee and up to three dependants.
-    synonymsEn: [family member, charge, ward]
-    synonymsTr: [bağımlı kişi, bakıma muhtaç kişi, eline bakan]
-  - lemma: transient
-    pos: adjective
-    in: s12
-    tr: gelip geçici
-    example: The side effects are mild and transient.
-    synonymsEn: [temporary, fleeting, short-lived, ephemeral, passing]
-    synonymsTr: [geçici, kısa süreli, kısa ömürlü, süreksiz]
-  - lemma: pay off
-    pos: phrasal verb
-    in: s12
-    form: pays off
-    tr: meyvesini vermek, işe yaramak
-    example: Years of practice paid off when she won the competition.
-    synonymsEn: [bear fruit, succeed, be worthwhile, work]
-    synonymsTr: [meyvesini vermek, işe yaramak, sonuç vermek, kazandırmak]
-    otherSensesTr: [borcu kapatmak, rüşvet vermek, karşılığını vermek, kapatmak]
-  - lemma: level off
-    pos: phrasal verb
-    in: s14
-    tr: yatay seyretmek, sabitlenmek
-    example: House prices levelled off after rising for a decade.
-    pattern: level off at A
-    synonymsEn: [stabilise, plateau, flatten out, settle]
-    synonymsTr: [yatay seyretmek, dengelenmek, istikrar kazanmak, sabit kalmak]
-    otherSensesTr: [düzlemek, durulmak]
-  - lemma: subsidy
-    pos: noun
-    in: s15
-    form: subsidies
-    tr: devlet desteği
-    example: Without a subsidy, the ferry service would have to close.
-    synonymsEn: [grant, financial aid, allowance, support]
-    synonymsTr: [sübvansiyon, para yardımı, teşvik, ödenek]
+  - { lemma: trajectory, in: s2 }
+  - { lemma: mortality, in: s3 }
+  - { lemma: precede, in: s5 }
+  - { lemma: unprecedented, in: s6 }
+  - { lemma: liability, in: s8 }
+  - { lemma: rear, in: s8 }
+  - { lemma: entail, in: s8 }
+  - { lemma: dependant, in: s11 }
+  - { lemma: transient, in: s12 }
+  - { lemma: pay off, in: s12 }
+  - { lemma: level off, in: s14 }
+  - { lemma: subsidy, in: s15 }
 questions:
   q1:
     ask: According to the text, world population rose so fast in the twentieth century because

@@ -48,6 +48,7 @@ paragraphs:
   - s11:
       en: "{1s The ten o’clock rule} {2v was abandoned} {3 in the 1970s}, and {4s managers} {5v now resort to} {6 burning forests deliberately} {7 in cool, damp conditions}, {8 often after thinning them}."
       tr: "{1 Saat on kuralı} {3 1970’lerde} {2 terk edildi}; {4 yöneticiler} {5 artık} {6 ormanları}, {8 çoğu kez seyrelttikten sonra}, {7 serin ve nemli koşullarda} {6 bilerek yakma} {5 yoluna başvuruyor}."
+      senses: [resort_to.pv]
     s12:
       en: "{1s Areas treated in this way} {2v generally suffer} {3 less severe damage} {4 when a wildfire arrives}, {5 yet} {6s the work} {7v proceeds} {8 far more slowly than ecologists recommend}."
       tr: "{1 Bu şekilde işlem görmüş alanlar}, {4 orman yangını geldiğinde} {2 genellikle} {3 daha hafif zarar} {2 görüyor}; {5 ancak} {6 çalışmalar} {8 ekologların önerdiğinden çok daha yavaş} {7 ilerliyor}."
@@ -58,108 +59,18 @@ paragraphs:
       en: "{1s An official} {2 whose planned fire gets out of control} {3v will be held personally responsible}, {4 whereas one who lets the fuel pile up} {5 will probably have retired} {6 before it burns}."
       tr: "{2 Planladığı yangın denetimden çıkan} {1 bir yetkili} {3 bizzat sorumlu tutulacaktır}; {4 oysa yakıtın birikmesine göz yuman bir yetkili}, {6 o yakıt yanmadan önce} {5 muhtemelen emekli olmuş olacaktır}."
 keyWords:
-  - lemma: ravage
-    pos: verb
-    in: s1
-    form: ravaged
-    tr: kasıp kavurmak, harap etmek
-    example: Civil war ravaged the country for more than a decade.
-    synonymsEn: [devastate, destroy, ruin, lay waste]
-    synonymsTr: [yakıp yıkmak, tahrip etmek, mahvetmek]
-    otherSensesTr: [yağmalamak, yıkmak, yok etmek, yerle bir etmek, zarar vermek]
-  - lemma: recurrence
-    pos: noun
-    in: s1
-    tr: yinelenme
-    example: New barriers were built to avoid a recurrence of the flooding.
-    pattern: a recurrence of A
-    synonymsEn: [repetition, return, repeat, reappearance]
-    synonymsTr: [tekrar, tekrarlanma, yeniden olma]
-    otherSensesTr: [nüksetme]
-  - lemma: blaze
-    pos: noun
-    in: s2
-    tr: yangın
-    example: It took sixty firefighters to put out the blaze at the warehouse.
-    synonymsEn: [fire, inferno, conflagration]
-    synonymsTr: [büyük yangın, ateş, alev]
-    otherSensesTr: [parıltı, ışıltı]
-  - lemma: ignite
-    pos: verb
-    in: s5
-    form: ignited
-    tr: tutuşturmak
-    example: A spark from the engine ignited the dry grass.
-    synonymsEn: [set alight, light, kindle, set fire to]
-    synonymsTr: [ateşlemek, yakmak, ateşe vermek]
-    otherSensesTr: [tutuşmak, alevlendirmek, tetiklemek, başlatmak, yanmak, harekete geçirmek]
-  - lemma: unscathed
-    pos: adjective
-    in: s6
-    tr: hasarsız, zarar görmemiş
-    example: The old mosque came through the earthquake unscathed.
-    synonymsEn: [unharmed, undamaged, intact, unhurt]
-    synonymsTr: [sapasağlam, yara almamış, sağ salim]
-    otherSensesTr: [sağlam, etkilenmeyen, el değmemiş]
-  - lemma: suppress
-    pos: verb
-    in: s7
-    form: suppressed
-    tr: bastırmak
-    example: Sprinklers suppressed the flames before they reached the roof.
-    synonymsEn: [put down, extinguish, quell, stifle, restrain]
-    synonymsTr: [söndürmek, durdurmak, önlemek, baskılamak]
-    otherSensesTr: [gizlemek, örtbas etmek, dizginlemek, engellemek, boğmak, saklamak, yasaklamak, tutmak]
-  - lemma: debris
-    pos: noun
-    in: s7
-    tr: döküntü, enkaz
-    example: After the storm, the paths were covered in leaves and other debris.
-    synonymsEn: [litter, remains, waste, wreckage]
-    synonymsTr: [kalıntı, artık, süprüntü]
-    otherSensesTr: [enkaz, moloz, kalıntılar, kırıntı, tortu, kırık parça]
-  - lemma: aggravate
-    pos: verb
-    in: s9
-    form: aggravated
-    tr: kötüleştirmek, ağırlaştırmak
-    example: Running on hard roads aggravated her knee injury.
-    synonymsEn: [worsen, exacerbate, intensify, compound]
-    synonymsTr: [kötüleştirmek, şiddetlendirmek, azdırmak, artırmak]
-    otherSensesTr: [sinirlendirmek, kızdırmak, büyütmek, daha kötü hâle getirmek]
-  - lemma: flammable
-    pos: adjective
-    in: s9
-    tr: kolay tutuşan
-    example: Flammable liquids must be stored away from heaters.
-    synonymsEn: [inflammable, combustible, burnable]
-    synonymsTr: [yanıcı, tutuşabilir, alev alabilen]
-  - lemma: fiercely
-    pos: adverb
-    in: s10
-    tr: şiddetle
-    example: The wind blew fiercely all night and tore tiles from the roof.
-    synonymsEn: [violently, intensely, furiously, ferociously]
-    synonymsTr: [şiddetli biçimde, kıyasıya, sertçe]
-    otherSensesTr: [öfkeyle, son derece, yoğun biçimde]
-  - lemma: resort to
-    pos: phrasal verb
-    in: s11
-    tr: çare olarak başvurmak
-    example: When talks failed, the workers resorted to blocking the gates.
-    pattern: resort to doing A
-    synonymsEn: [turn to, fall back on, have recourse to]
-    synonymsTr: [başvurmak, yoluna gitmek, medet ummak]
-    otherSensesTr: [çaresiz kalınca başvurmak, yararlanmak]
-  - lemma: ruinous
-    pos: adjective
-    in: s13
-    tr: yıkıcı
-    example: A second failed harvest would be ruinous for small farmers.
-    pattern: ruinous for A
-    synonymsEn: [disastrous, devastating, catastrophic, destructive]
-    synonymsTr: [feci, mahvedici, felaket getiren]
-    otherSensesTr: [harap, aşırı pahalı, felaket boyutunda, zararlı, pahalı, ölümcül, perişan]
+  - { lemma: ravage, in: s1 }
+  - { lemma: recurrence, in: s1 }
+  - { lemma: blaze, in: s2 }
+  - { lemma: ignite, in: s5 }
+  - { lemma: unscathed, in: s6 }
+  - { lemma: suppress, in: s7 }
+  - { lemma: debris, in: s7 }
+  - { lemma: aggravate, in: s9 }
+  - { lemma: flammable, in: s9 }
+  - { lemma: fiercely, in: s10 }
+  - { lemma: resort to, in: s11 }
+  - { lemma: ruinous, in: s13 }
 questions:
   q1:
     ask: What was the effect of the frequent fires of the past on dry pine forests?

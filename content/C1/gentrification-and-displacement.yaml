@@ -38,110 +38,24 @@ paragraphs:
       tr: "{1 Maddi açıdan kazançlı çıkıp çıkmayacakları} {3 mülk sahipliğine} {2 bağlıdır}; {4 çünkü ev sahibini zenginleştiren fiyat artışı}, {5 kiracının yalnızca giderlerini artırır}."
       structure: noun-clause
       note: "Baştaki “Whether” burada “ister … ister” demek değildir. “comes” fiiline kadar olan bölüm öznedir: “çıkıp çıkmayacakları”."
+      senses: [come_down_to.pv]
     s9:
       en: "{1s Researchers} {2 who count only departures} {3v are thus liable to miss} {4 both the people who stay at a cost} {5 and those who can never move in}."
       tr: "{2 Yalnızca ayrılanları sayan} {1 araştırmacılar} {3 bu yüzden} {4 hem bir bedel ödeyerek kalanları} {5 hem de mahalleye hiç taşınamayanları} {3 gözden kaçırmaya yatkındır}."
+      senses: [liable.adj]
 keyWords:
-  - lemma: affluent
-    pos: adjective
-    in: s1
-    tr: varlıklı
-    example: Private schools are concentrated in the more affluent suburbs.
-    synonymsEn: [wealthy, rich, prosperous, well-off]
-    synonymsTr: [zengin, hâli vakti yerinde, müreffeh]
-    otherSensesTr: [refah içinde, bol]
-  - lemma: renovation
-    pos: noun
-    in: s2
-    tr: yenileme, tadilat
-    example: The theatre reopened after a renovation lasting two years.
-    synonymsEn: [restoration, refurbishment, repair, renewal]
-    synonymsTr: [onarım, yenilenme, restorasyon]
-  - lemma: derelict
-    pos: adjective
-    in: s2
-    tr: metruk, terk edilmiş
-    example: Pigeons nest in the derelict mill by the river.
-    synonymsEn: [abandoned, dilapidated, run-down, disused]
-    synonymsTr: [harap, yıkık dökük, sahipsiz, bakımsız]
-    otherSensesTr: [ihmalkâr, artık kullanılmayan]
-  - lemma: oust
-    pos: verb
-    in: s2
-    tr: yerinden etmek
-    example: Grey squirrels have ousted red ones from most English woods.
-    pattern: oust A from B
-    synonymsEn: [drive out, displace, expel, force out]
-    synonymsTr: [kovmak, çıkarmak, uzaklaştırmak]
-    otherSensesTr: [devirmek, görevden almak, dışarı atmak, atmak, sürmek, yerini almak]
-  - lemma: substantiate
-    pos: verb
-    in: s3
-    tr: kanıtlamak
-    example: The journalist had no documents to substantiate her claims.
-    synonymsEn: [prove, confirm, corroborate, verify, back up]
-    synonymsTr: [doğrulamak, ispat etmek, temellendirmek, desteklemek]
-    otherSensesTr: [kanıt olmak, haklı çıkarmak]
-  - lemma: marginally
-    pos: adverb
-    in: s4
-    tr: az farkla, azıcık
-    example: The new route is only marginally shorter than the old one.
-    synonymsEn: [slightly, barely, fractionally]
-    synonymsTr: [biraz, azıcık, az farkla, hafifçe]
-    otherSensesTr: [çok az, zar zor, ancak, kıl payı]
-  - lemma: eviction
-    pos: noun
-    in: s5
-    tr: evden çıkarılma, tahliye
-    example: Families who fall behind with the rent may face eviction.
-    synonymsEn: [expulsion, removal, ejection]
-    synonymsTr: [evden atılma, zorla çıkarma, kovulma]
-  - lemma: vacate
-    pos: verb
-    in: s6
-    form: vacated
-    tr: boşaltmak
-    example: Guests must vacate their rooms by eleven.
-    synonymsEn: [leave, move out of, quit, give up]
-    synonymsTr: [terk etmek, tahliye etmek, çıkmak]
-    otherSensesTr: [görevi bırakmak, ayrılmak, bırakmak, geçersiz kılmak]
-  - lemma: amenity
-    pos: noun
-    in: s7
-    form: amenities
-    tr: olanak, sosyal tesis
-    example: The village lacks basic amenities such as a clinic and a playground.
-    synonymsEn: [facility, service, convenience]
-    synonymsTr: [imkân, kolaylık, hizmet, donatı]
-    otherSensesTr: [hoşluk, konfor, tesis]
-  - lemma: alienated
-    pos: adjective
-    in: s7
-    tr: yabancılaşmış
-    example: Many young voters feel alienated from politics.
-    pattern: alienated from A
-    synonymsEn: [estranged, isolated, excluded, detached]
-    synonymsTr: [dışlanmış, kopmuş, soğumuş, uzaklaşmış]
-    otherSensesTr: [küskün, yabancı]
-  - lemma: come down to
-    pos: phrasal verb
-    in: s8
-    form: comes down to
-    tr: temelde bir şeye bağlı olmak
-    example: The choice between the two flats comes down to price.
-    synonymsEn: [depend on, boil down to, hinge on, rest on]
-    synonymsTr: [bağlı olmak, dayanmak, düğümlenmek, indirgenmek]
-    otherSensesTr: [miras kalmak, günümüze ulaşmak, özünde -den ibaret olmak, özünde bir şeyden ibaret olmak, anlamına gelmek, -den kaynaklanmak, kaynaklanmak]
-  - lemma: liable
-    pos: adjective
-    in: s9
-    tr: yatkın, eğilimli
-    example: Tired drivers are liable to misjudge distances.
-    pattern: be liable to do A
-    synonymsEn: [likely, prone, apt, inclined]
-    synonymsTr: [meyilli, olası, açık]
-    otherSensesTr: [sorumlu, yükümlü, etkiye açık, borçlu, maruz, tabi]
+  - { lemma: affluent, in: s1 }
+  - { lemma: renovation, in: s2 }
+  - { lemma: derelict, in: s2 }
+  - { lemma: oust, in: s2 }
+  - { lemma: substantiate, in: s3 }
+  - { lemma: marginally, in: s4 }
+  - { lemma: eviction, in: s5 }
+  - { lemma: vacate, in: s6 }
+  - { lemma: amenity, in: s7 }
+  - { lemma: alienated, in: s7 }
+  - { lemma: come down to, in: s8 }
+  - { lemma: liable, in: s9 }
 questions:
   q1:
     ask: What have several American studies found about poor tenants in gentrifying areas?

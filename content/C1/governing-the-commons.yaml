@@ -50,6 +50,7 @@ paragraphs:
       tr: "{2 Nepal kendi ormanlarını devletleştirdiğinde olduğu gibi}, {1 uzaktaki bakanlıkların bu tür gelenekleri geçersiz kıldığı yerlerde} {3 köylülerin} {4 çoğu kez} {5 ölçülü davranmak için} {4 hiçbir nedeni kalmıyordu}."
       structure: ellipsis
       note: "“as happened when …” öznesiz kurulur ve örnek verir: “… olduğunda görüldüğü gibi”. Araya “it” eklemek gerekmez."
+      senses: [restraint.n]
   - s13:
       en: "{1s Ostrom}, {2 who in 2009 became the first woman} {3 to win the Nobel prize in economics}, {4v never presented} {5 local control} {6 as a panacea}."
       tr: "{2 2009’da} {3 Nobel Ekonomi Ödülü’nü kazanan} {2 ilk kadın olan} {1 Ostrom}, {5 yerel denetimi} {4 hiçbir zaman} {6 her derde deva olarak} {4 sunmadı}."
@@ -62,110 +63,18 @@ paragraphs:
       structure: noun-clause
       note: "“Whether” ile açılan özne “-ip -meyeceği” diye çevrilir. Fiilini bulmak için araya giren “whose …” bölümünü geçip “remains” sözcüğüne ulaşın."
 keyWords:
-  - lemma: reap
-    pos: verb
-    in: s2
-    form: reaps
-    tr: elde etmek, semeresini almak
-    example: The town is now reaping the benefits of its investment in schools.
-    pattern: reap the benefits / rewards of something
-    synonymsEn: [gain, obtain, collect, receive]
-    synonymsTr: [kazanmak, sağlamak, meyvesini toplamak]
-    otherSensesTr: [biçmek, hasat etmek, toplamak, yararlanmak, almak]
-  - lemma: doomed
-    pos: adjective
-    in: s3
-    tr: yok olmaya mahkûm
-    example: Without fresh funding, the railway was doomed.
-    pattern: doomed to failure / to fail
-    synonymsEn: [condemned, ill-fated, hopeless, destined to fail]
-    synonymsTr: [sonu belli, başarısızlığa mahkûm, umutsuz, bahtsız]
-  - lemma: on the grounds that
-    pos: linker
-    in: s4
-    tr: gerekçesiyle
-    example: The film was banned on the grounds that it encouraged violence.
-    pattern: on the grounds that + clause
-    synonymsEn: [because, since, given that, on the basis that]
-    synonymsTr: [nedeniyle, sebebiyle, diye, ileri sürerek]
-    otherSensesTr: [-dığı için, çünkü]
-  - lemma: compile
-    pos: verb
-    in: s5
-    form: compiled
-    tr: derlemek
-    example: It took twenty years to compile the dictionary.
-    synonymsEn: [collect, gather, assemble, put together]
-    synonymsTr: [toplamak, bir araya getirmek, hazırlamak]
-    otherSensesTr: [oluşturmak, parça parça toplamak, azar azar toplamak]
-  - lemma: rivalry
-    pos: noun
-    in: s6
-    tr: rekabet
-    example: The rivalry between the two ports lasted for centuries.
-    pattern: rivalry between A and B / over something
-    synonymsEn: [competition, contest, conflict, contention]
-    synonymsTr: [çekişme, yarış, mücadele, sürtüşme]
-    otherSensesTr: [husumet]
-  - lemma: equitable
-    pos: adjective
-    in: s8
-    tr: hakkaniyetli
-    example: The treaty provides for an equitable division of the river’s water.
-    synonymsEn: [fair, just, impartial, even-handed]
-    synonymsTr: [adil, adaletli, eşitlikçi, tarafsız]
-    otherSensesTr: [eşit]
-  - lemma: entitled
-    pos: adjective
-    in: s8
-    tr: hak sahibi
-    example: Every employee is entitled to four weeks of paid holiday.
-    pattern: entitled to something / to do something
-    synonymsEn: [eligible, authorised, qualified, allowed]
-    synonymsTr: [hakkı olan, yetkili, hak kazanmış]
-    otherSensesTr: [başlıklı, adlı]
-  - lemma: amend
-    pos: verb
-    in: s10
-    tr: değişiklik yapmak
-    example: Parliament amended the law to cover online sales.
-    synonymsEn: [revise, modify, alter, change]
-    synonymsTr: [değiştirmek, düzeltmek, tadil etmek, gözden geçirmek]
-    otherSensesTr: [iyileştirmek, ufak ayarlar yapmak, düzenlemek]
-  - lemma: lenient
-    pos: adjective
-    in: s11
-    tr: hoşgörülü, hafif
-    example: Many people thought that a small fine was too lenient a punishment.
-    synonymsEn: [mild, merciful, tolerant, light]
-    synonymsTr: [yumuşak, müsamahalı, ılımlı, bağışlayıcı]
-    otherSensesTr: [gevşek, esnek, insaflı]
-  - lemma: override
-    pos: verb
-    in: s12
-    form: overrode
-    tr: geçersiz kılmak
-    example: The governor has the power to override the council’s decisions.
-    synonymsEn: [overrule, cancel, set aside, overturn]
-    synonymsTr: [hükümsüz kılmak, çiğnemek, iptal etmek, bozmak]
-    otherSensesTr: [ağır basmak, önüne geçmek, reddetmek, dikkate almamak, yerini almak, geri çevirmek]
-  - lemma: restraint
-    pos: noun
-    in: s12
-    tr: ölçülülük, kendini tutma
-    example: Both governments were urged to show restraint.
-    pattern: exercise / show restraint
-    synonymsEn: [self-control, moderation, self-discipline]
-    synonymsTr: [itidal, öz denetim, ılımlılık]
-    otherSensesTr: [kısıtlama, sınırlama, engel]
-  - lemma: panacea
-    pos: noun
-    in: s13
-    tr: her derde deva
-    example: Technology is no panacea for the problems of rural schools.
-    pattern: a panacea for something
-    synonymsEn: [cure-all, universal remedy, magic solution]
-    synonymsTr: [sihirli çözüm, mucize ilaç, kesin çare]
+  - { lemma: reap, in: s2 }
+  - { lemma: doomed, in: s3 }
+  - { lemma: on the grounds that, in: s4 }
+  - { lemma: compile, in: s5 }
+  - { lemma: rivalry, in: s6 }
+  - { lemma: equitable, in: s8 }
+  - { lemma: entitled, in: s8 }
+  - { lemma: amend, in: s10 }
+  - { lemma: lenient, in: s11 }
+  - { lemma: override, in: s12 }
+  - { lemma: restraint, in: s12 }
+  - { lemma: panacea, in: s13 }
 questions:
   q1:
     ask: In Ostrom’s view, what was Hardin’s mistake?

@@ -46,108 +46,18 @@ paragraphs:
       structure: idiom
       note: "“have yet to + fiil” zorunluluk bildirmez; işin henüz yapılmadığını söyler."
 keyWords:
-  - lemma: implicate
-    pos: verb
-    in: s1
-    form: implicated
-    tr: payı olduğunu öne sürmek
-    example: Air pollution has been implicated in heart disease.
-    pattern: be implicated in something
-    synonymsEn: [link, involve, blame, associate]
-    synonymsTr: [payı olduğunu göstermek, ilişkilendirmek, sorumlu tutmak, bağlantılı göstermek]
-    otherSensesTr: [suça bulaştırmak, ima etmek, suçlu göstermek, suçlamak]
-  - lemma: ailment
-    pos: noun
-    in: s1
-    form: ailments
-    tr: rahatsızlık
-    example: The spring was once believed to cure every ailment of the skin.
-    synonymsEn: [illness, disorder, complaint, disease]
-    synonymsTr: [hastalık, dert, illet, sağlık sorunu]
-    otherSensesTr: [çile]
-  - lemma: ward off
-    pos: phrasal verb
-    in: s2
-    tr: savuşturmak
-    example: Sailors ate lemons to ward off disease.
-    synonymsEn: [fend off, prevent, repel, stave off]
-    synonymsTr: [önlemek, uzak tutmak, defetmek, engellemek]
-    otherSensesTr: [bertaraf etmek, savmak]
-  - lemma: flimsy
-    pos: adjective
-    in: s2
-    form: flimsier
-    tr: çürük, dayanaksız
-    example: He was convicted on very flimsy evidence.
-    synonymsEn: [weak, unconvincing, feeble, shaky, dubious]
-    synonymsTr: [zayıf, temelsiz, inandırıcı olmayan, sudan]
-    otherSensesTr: [dayanıksız, ince, derme çatma, kırılgan, güçsüz, yetersiz]
-  - lemma: harbour
-    pos: verb
-    in: s3
-    tr: barındırmak
-    example: Damp towels can harbour bacteria.
-    synonymsEn: [host, contain, house, carry, shelter]
-    synonymsTr: [taşımak, içermek, bulundurmak]
-    otherSensesTr: [liman, beslemek, saklamak, yataklık etmek, gizlemek, korumak]
-  - lemma: correlation
-    pos: noun
-    in: s3
-    tr: karşılıklı ilişki, bağıntı
-    example: There is a strong correlation between income and life expectancy.
-    pattern: a correlation between A and B
-    synonymsEn: [association, link, connection, relationship]
-    synonymsTr: [bağıntı, ilişki, bağlantı, korelasyon, ilgileşim]
-  - lemma: extrapolate
-    pos: verb
-    in: s5
-    tr: genelleme yapmak
-    example: We cannot extrapolate from one village to the whole country.
-    pattern: extrapolate from A (to B)
-    synonymsEn: [generalise, infer, project, deduce]
-    synonymsTr: [genellemek, çıkarım yapmak, sonuç çıkarmak, kestirmek]
-    otherSensesTr: [sonucunu çıkarmak, sonucuna varmak, tahmin etmek, öngörmek]
-  - lemma: negligible
-    pos: adjective
-    in: s5
-    tr: yok denecek kadar az
-    example: The difference in price between the two brands is negligible.
-    synonymsEn: [insignificant, trivial, minimal, slight]
-    synonymsTr: [önemsiz, ihmal edilebilir, göz ardı edilebilir, cüzi]
-    otherSensesTr: [çok az, kayda değmez, çok küçük, küçük, küçücük, değersiz, belli belirsiz, hafif]
-  - lemma: recurrent
-    pos: adjective
-    in: s6
-    tr: yineleyen
-    example: She has suffered from recurrent headaches since childhood.
-    synonymsEn: [recurring, repeated, periodic, persistent]
-    synonymsTr: [tekrarlayan, nükseden, yinelenen, tekrar eden]
-    otherSensesTr: [sürekli, müzmin, arada bir olan]
-  - lemma: warrant
-    pos: verb
-    in: s8
-    form: warrants
-    tr: haklı kılmak, gerektirmek
-    example: The results so far do not warrant such optimism.
-    synonymsEn: [justify, merit, support, bear out]
-    synonymsTr: [haklı kılmak, gerektirmek, haklı göstermek, doğrulamak]
-    otherSensesTr: [garanti etmek, arama izni, yetki belgesi, hak etmek, güvence altına almak, izin vermek, haklı çıkarmak]
-  - lemma: efficacy
-    pos: noun
-    in: s8
-    tr: etkililik
-    example: The efficacy of the vaccine was tested in three countries.
-    synonymsEn: [effectiveness, potency, usefulness]
-    synonymsTr: [etkinlik, yararlılık, tesir, işe yararlık]
-    otherSensesTr: [etki]
-  - lemma: dubious
-    pos: adjective
-    in: s9
-    tr: şüpheli
-    example: The advertisement makes some dubious claims about weight loss.
-    synonymsEn: [questionable, doubtful, suspect, unreliable, flimsy]
-    synonymsTr: [kuşkulu, güvenilmez, su götürür, tartışmalı]
-    otherSensesTr: [kararsız, kuşku duyan, doğruluğu kuşkulu, tereddütlü, belirsiz, kesin olmayan]
+  - { lemma: implicate, in: s1 }
+  - { lemma: ailment, in: s1 }
+  - { lemma: ward off, in: s2 }
+  - { lemma: flimsy, in: s2 }
+  - { lemma: harbour, in: s3 }
+  - { lemma: correlation, in: s3 }
+  - { lemma: extrapolate, in: s5 }
+  - { lemma: negligible, in: s5 }
+  - { lemma: recurrent, in: s6 }
+  - { lemma: warrant, in: s8 }
+  - { lemma: efficacy, in: s8 }
+  - { lemma: dubious, in: s9 }
 questions:
   q1:
     ask: What weakness does the writer find in most human studies?

@@ -66,107 +66,18 @@ paragraphs:
       en: "{1 Meanwhile}, {2 in much of Africa}, {3s farmers} {4v still harvest} {5 a fraction of what their land could produce} {6 because they cannot afford a sack of fertiliser}."
       tr: "{1 Bu arada} {2 Afrika’nın büyük bölümünde} {3 çiftçiler}, {6 bir çuval gübreye güçleri yetmediği için} {4 hâlâ} {5 topraklarının verebileceği ürünün ancak küçük bir kısmını} {4 hasat etmektedir}."
 keyWords:
-  - lemma: deplete
-    pos: verb
-    in: s2
-    form: depletes
-    tr: tüketmek
-    example: Years of overfishing have depleted the stocks of tuna.
-    synonymsEn: [use up, exhaust, drain, reduce]
-    synonymsTr: [azaltmak, bitirmek, eksiltmek, boşaltmak]
-    otherSensesTr: [zayıflatmak, kurutmak, azalmak, eritmek]
-  - lemma: replenish
-    pos: verb
-    in: s2
-    form: replenished
-    tr: yenilemek, yeniden doldurmak
-    example: The winter rains replenish the city’s reservoirs.
-    synonymsEn: [refill, restock, restore, renew, top up]
-    synonymsTr: [tazelemek, ikmal etmek, takviye etmek, eksiğini tamamlamak]
-    otherSensesTr: [doldurmak, tamamlamak]
-  - lemma: imminent
-    pos: adjective
-    in: s3
-    tr: eli kulağında, çok yakın
-    example: The black clouds told us that a storm was imminent.
-    synonymsEn: [impending, approaching, looming, near]
-    synonymsTr: [kapıda, yaklaşan, an meselesi, olmak üzere]
-    otherSensesTr: [yakın]
-  - lemma: by means of
-    pos: preposition
-    in: s4
-    tr: aracılığıyla
-    example: The stones were lifted by means of ropes and wooden ramps.
-    synonymsEn: [through, using, via, with the help of]
-    synonymsTr: [vasıtasıyla, yoluyla, yardımıyla, sayesinde]
-  - lemma: immense
-    pos: adjective
-    in: s4
-    tr: muazzam
-    example: The earthquake caused immense damage along the coast.
-    synonymsEn: [enormous, huge, vast, tremendous]
-    synonymsTr: [çok büyük, devasa, uçsuz bucaksız, kocaman]
-    otherSensesTr: [dev]
-  - lemma: feasible
-    pos: adjective
-    in: s6
-    tr: yapılabilir, mümkün
-    example: A tunnel is technically feasible but would cost too much.
-    synonymsEn: [practicable, viable, possible, workable, achievable]
-    synonymsTr: [uygulanabilir, elverişli, olanaklı, gerçekleştirilebilir]
-    otherSensesTr: [mantıklı, uygun]
-  - lemma: break out
-    pos: phrasal verb
-    in: s7
-    form: broke out
-    tr: patlak vermek
-    example: Fighting broke out soon after the election.
-    synonymsEn: [erupt, begin, flare up, start]
-    synonymsTr: [çıkmak, başlamak, baş göstermek]
-    otherSensesTr: [kaçmak, firar etmek, ortaya çıkmak, hızla ortaya çıkmak, kurtulmak]
-  - lemma: sever
-    pos: verb
-    in: s7
-    form: severed
-    tr: koparmak, kesmek
-    example: The two countries severed diplomatic relations in 1961.
-    pattern: sever links / ties with
-    synonymsEn: [cut off, break off, disconnect, cut]
-    synonymsTr: [ayırmak, son vermek, kesip atmak]
-    otherSensesTr: [bölmek]
-  - lemma: slaughter
-    pos: noun
-    in: s8b
-    tr: kıyım, katliam
-    example: Both armies were horrified by the slaughter of the first day.
-    synonymsEn: [massacre, killing, carnage, bloodshed]
-    synonymsTr: [kırım, toplu öldürme, kan dökme]
-    otherSensesTr: [kesim, hayvan kesmek, katletmek]
-  - lemma: legacy
-    pos: noun
-    in: s11
-    tr: miras
-    example: Polluted soil is a legacy of the region’s mining past.
-    synonymsEn: [inheritance, heritage, aftermath, bequest]
-    synonymsTr: [kalıt, kalıntı, geride kalan, iz]
-    otherSensesTr: [kalıntılar]
-  - lemma: remainder
-    pos: noun
-    in: s12
-    tr: geri kalan
-    example: Half the loan is due now and the remainder in June.
-    synonymsEn: [rest, balance, residue, remnant]
-    synonymsTr: [artan, kalan kısım, bakiye, gerisi]
-    otherSensesTr: [kalıntı, kalıntılar, fazlalık]
-  - lemma: build up
-    pos: phrasal verb
-    in: s12
-    form: builds up
-    tr: birikmek
-    example: Fat can build up inside the arteries over many years.
-    synonymsEn: [accumulate, collect, pile up, accrue, mount]
-    synonymsTr: [toplanmak, yığılmak, çoğalmak, artmak]
-    otherSensesTr: [geliştirmek, güçlendirmek, biriktirmek, oluşturmak, kurmak, büyütmek, büyümek, toplamak]
+  - { lemma: deplete, in: s2 }
+  - { lemma: replenish, in: s2 }
+  - { lemma: imminent, in: s3 }
+  - { lemma: by means of, in: s4 }
+  - { lemma: immense, in: s4 }
+  - { lemma: feasible, in: s6 }
+  - { lemma: break out, in: s7 }
+  - { lemma: sever, in: s7 }
+  - { lemma: slaughter, in: s8b }
+  - { lemma: legacy, in: s11 }
+  - { lemma: remainder, in: s12 }
+  - { lemma: build up, in: s12 }
 questions:
   q1:
     ask: What was Bosch’s contribution, according to the text?

@@ -67,104 +67,18 @@ paragraphs:
       structure: hedging
       note: "“would have been” gerçekleşmemiş bir durumu düşündürür; “presumably” de bunun kanıt değil, akla yatkın bir tahmin olduğunu gösterir."
 keyWords:
-  - lemma: recur
-    pos: verb
-    in: s1
-    tr: yinelenmek
-    example: Images of the sea recur in all her novels.
-    synonymsEn: [reappear, return, repeat, happen again]
-    synonymsTr: [tekrarlanmak, tekrar etmek, yeniden ortaya çıkmak]
-    otherSensesTr: [nüksetmek, tekrarlamak, yeniden başlamak]
-  - lemma: elaborate
-    pos: adjective
-    in: s4
-    tr: incelikli, ayrıntılı
-    example: The thieves had devised an elaborate plan to get past the guards.
-    synonymsEn: [intricate, complex, detailed, sophisticated]
-    synonymsTr: [karmaşık, girift, özenli, detaylı, gelişkin]
-    otherSensesTr: [ayrıntıya girmek, süslü, titiz, emek isteyen, çok kapsamlı]
-  - lemma: improvise
-    pos: verb
-    in: s4
-    tr: doğaçlama yapmak
-    example: The actor forgot his lines and had to improvise.
-    synonymsEn: [ad-lib, extemporise, make up, invent]
-    synonymsTr: [doğaçlamak, doğaçtan söylemek, irticalen söylemek]
-    otherSensesTr: [uydurmak, eldekiyle idare etmek]
-  - lemma: verbatim
-    pos: adverb
-    in: s6
-    tr: kelimesi kelimesine
-    example: The newspaper printed the minister’s speech verbatim.
-    synonymsEn: [word for word, exactly, literally]
-    synonymsTr: [harfi harfine, aynen, bire bir, olduğu gibi]
-    otherSensesTr: [tam olarak]
-  - lemma: rendition
-    pos: noun
-    in: s6
-    form: renditions
-    tr: yorumlama, seslendirme
-    example: The choir gave a moving rendition of an old folk song.
-    pattern: a rendition of something
-    synonymsEn: [performance, interpretation, version, rendering]
-    synonymsTr: [seslendirme, söyleyiş, okuyuş, sunum]
-    otherSensesTr: [çeviri, iade, icra, yorum]
-  - lemma: akin to
-    pos: adjective
-    in: s8
-    tr: benzer
-    example: She felt something akin to grief when the old house was sold.
-    synonymsEn: [similar to, comparable to, like, analogous to, reminiscent]
-    synonymsTr: [yakın, andıran, gibi, benzeyen]
-    otherSensesTr: [akraba, birbirine yakın, eş değer, aynı anlama gelen]
-  - lemma: apprentice
-    pos: noun
-    in: s9
-    tr: çırak
-    example: He left school at fifteen to become an apprentice to a tailor.
-    synonymsEn: [trainee, learner, novice, pupil]
-    synonymsTr: [yamak, stajyer, acemi, öğrenci]
-  - lemma: accomplished
-    pos: adjective
-    in: s10
-    tr: usta, hünerli
-    example: By the age of twenty she was an accomplished pianist.
-    synonymsEn: [skilled, expert, adept, proficient, gifted]
-    synonymsTr: [becerikli, yetkin, mahir, başarılı, yetenekli]
-    otherSensesTr: [tamamlanmış, seçkin]
-  - lemma: compress
-    pos: verb
-    in: s10
-    tr: sıkıştırmak
-    example: The film compresses thirty years into two hours.
-    pattern: compress A into B
-    synonymsEn: [condense, squeeze, shorten, abridge]
-    synonymsTr: [kısaltmak, özetlemek, yoğunlaştırmak, daraltmak]
-    otherSensesTr: [bastırmak, kompres, basmak, küçültmek, sığdırmak]
-  - lemma: in accordance with
-    pos: preposition
-    in: s10
-    tr: -e uygun olarak, uyarınca
-    example: The bridge was built in accordance with the latest safety rules.
-    synonymsEn: [in line with, in keeping with, according to, following]
-    synonymsTr: [uyarınca, gereğince, doğrultusunda, göre]
-    otherSensesTr: [-e göre, dayanarak, ışığında, -e dayanarak, uygun olarak]
-  - lemma: presumably
-    pos: adverb
-    in: s15
-    tr: herhâlde
-    example: The lights are off, so presumably they have gone to bed.
-    synonymsEn: [probably, in all probability, supposedly, no doubt]
-    synonymsTr: [muhtemelen, galiba, büyük olasılıkla, tahminen]
-  - lemma: baffle
-    pos: verb
-    in: s15
-    form: baffled
-    tr: şaşırtmak, aklını karıştırmak
-    example: The illness baffled every doctor who examined him.
-    synonymsEn: [puzzle, perplex, bewilder, mystify, confuse]
-    synonymsTr: [afallatmak, şaşkına çevirmek, kafasını karıştırmak, hayrete düşürmek]
-    otherSensesTr: [engellemek, boşa çıkarmak, kösteklemek]
+  - { lemma: recur, in: s1 }
+  - { lemma: elaborate, in: s4 }
+  - { lemma: improvise, in: s4 }
+  - { lemma: verbatim, in: s6 }
+  - { lemma: rendition, in: s6 }
+  - { lemma: akin to, in: s8 }
+  - { lemma: apprentice, in: s9 }
+  - { lemma: accomplished, in: s10 }
+  - { lemma: compress, in: s10 }
+  - { lemma: in accordance with, in: s10 }
+  - { lemma: presumably, in: s15 }
+  - { lemma: baffle, in: s15 }
 questions:
   q1:
     ask: According to Parry, what mainly decided which label a hero received in a given line?

@@ -24,6 +24,7 @@ paragraphs:
       tr: "{3 Canlı topluluğuna} {1 enerji sağlayan şey}, {2 bunlardan biri olan hidrojen sülfürdür}; {4 çünkü mikroplar}, {6 tıpkı bitkilerin ışığı kullanması gibi}, {5 besin üretmek için} {4 onun enerjisinden yararlanır}."
       structure: cleft
       note: "“It is X that …” kalıbı X’i vurgular: “… sağlayan şey X’tir”. Virgülden sonraki “for” burada “için” değil, “çünkü” demektir."
+      senses: [harness.v]
     s5:
       en: "{1 Devoid of both mouth and gut}, {2s the adult tube worm} {3v houses} {4 billions of such bacteria}, {5 supplying them with raw materials} {6 in return for nourishment}."
       tr: "{1 Hem ağızdan hem bağırsaktan yoksun olan} {2 yetişkin tüp solucanı}, {4 bu tür milyarlarca bakteriyi} {3 barındırır} ve {6 besin karşılığında} {5 onlara ham madde sağlar}."
@@ -44,111 +45,18 @@ paragraphs:
       structure: conditional
       note: "“Were it not for X”, “If it were not for X” yapısının devrik biçimidir ve “X olmasaydı” diye çevrilir."
 keyWords:
-  - lemma: presume
-    pos: verb
-    in: s1
-    form: presumed
-    tr: varsaymak
-    example: Historians presume that the letter was destroyed in the fire.
-    pattern: presume that …
-    synonymsEn: [assume, suppose, believe, take for granted]
-    synonymsTr: [farz etmek, sanmak, kabul etmek, tahmin etmek]
-    otherSensesTr: [cüret etmek, baştan varsaymak, saymak, olarak görmek]
-  - lemma: sparse
-    pos: adjective
-    in: s1
-    tr: seyrek
-    example: Vegetation becomes sparse above three thousand metres.
-    synonymsEn: [scarce, scanty, thin, scattered]
-    synonymsTr: [kıt, az, tek tük, dağınık]
-    otherSensesTr: [az bulunur, tek tük görülen, çok az, yetersiz, sınırlı]
-  - lemma: stumble upon
-    pos: phrasal verb
-    in: s2
-    form: stumbled upon
-    tr: tesadüfen bulmak, rastlamak
-    example: A shepherd stumbled upon the cave while looking for a lost goat.
-    synonymsEn: [come across, chance upon, encounter, discover]
-    synonymsTr: [denk gelmek, karşılaşmak, rast gelmek, keşfetmek]
-  - lemma: seep
-    pos: verb
-    in: s3
-    form: seeps
-    tr: sızmak
-    example: Oil from the old tanks had seeped into the soil.
-    pattern: seep into / through something
-    synonymsEn: [leak, ooze, trickle, penetrate]
-    synonymsTr: [süzülmek, işlemek, nüfuz etmek, akmak]
-    otherSensesTr: [sızıntı yapmak, yayılmak]
-  - lemma: harness
-    pos: verb
-    in: s4
-    tr: gücünden yararlanmak
-    example: The dam harnesses the river to generate electricity.
-    synonymsEn: [exploit, utilise, tap, draw on]
-    synonymsTr: [kullanmak, faydalanmak, yararlanmak, değerlendirmek]
-    otherSensesTr: [koşum takmak, dizginlemek, bağlamak]
-  - lemma: devoid
-    pos: adjective
-    in: s5
-    form: Devoid
-    tr: yoksun
-    example: The island is almost devoid of trees.
-    pattern: devoid of something
-    synonymsEn: [lacking, without, empty, deprived]
-    synonymsTr: [mahrum, eksik, yoksun kalmış]
-    otherSensesTr: [boş]
-  - lemma: nourishment
-    pos: noun
-    in: s5
-    tr: besin
-    example: A seedling draws its first nourishment from the seed itself.
-    synonymsEn: [food, nutrition, sustenance, nutrient]
-    synonymsTr: [gıda, yiyecek, beslenme]
-    otherSensesTr: [besin maddesi]
-  - lemma: albeit
-    pos: linker
-    in: s6
-    tr: olsa da
-    example: The economy is growing again, albeit slowly.
-    pattern: albeit + adjective / adverb
-    synonymsEn: [although, though, even if, even though]
-    synonymsTr: [her ne kadar, gerçi, olmakla birlikte, rağmen]
-    otherSensesTr: [-se de, -mesine rağmen, -se bile, her ne kadar … olsa da, ama, ancak, yine de]
-  - lemma: precarious
-    pos: adjective
-    in: s6
-    tr: güvencesiz
-    example: Seasonal workers lead a precarious existence.
-    synonymsEn: [insecure, unstable, uncertain, fragile, risky, hazardous]
-    synonymsTr: [istikrarsız, riskli, kırılgan, belirsiz, tehlikeli]
-    otherSensesTr: [tehlikede, kesin olmayan, şüpheli, oynak, hassas, sallantılı]
-  - lemma: give rise to
-    pos: phrasal verb
-    in: s7
-    form: gave rise to
-    tr: yol açmak
-    example: The minister’s absence gave rise to rumours about her health.
-    synonymsEn: [cause, lead to, bring about, prompt, set off]
-    synonymsTr: [neden olmak, doğurmak, sebep olmak, tetiklemek]
-    otherSensesTr: [ile sonuçlanmak, oluşturmak, başlatmak, kapısını açmak, önünü açmak]
-  - lemma: speculation
-    pos: noun
-    in: s7
-    tr: tahmin
-    example: There is much speculation about who will lead the party.
-    pattern: speculation that … / about something
-    synonymsEn: [conjecture, guesswork, supposition, hypothesis]
-    synonymsTr: [varsayım, kurgu, söylenti, spekülasyon]
-    otherSensesTr: [vurgunculuk]
-  - lemma: perish
-    pos: verb
-    in: s9
-    tr: yok olmak, ölmek
-    example: Thousands of cattle perished in the drought.
-    synonymsEn: [die, die out, be destroyed]
-    synonymsTr: [can vermek, telef olmak, mahvolmak]
-    otherSensesTr: [çürümek, bozulmak, yitip gitmek]
+  - { lemma: presume, in: s1 }
+  - { lemma: sparse, in: s1 }
+  - { lemma: stumble upon, in: s2 }
+  - { lemma: seep, in: s3 }
+  - { lemma: harness, in: s4 }
+  - { lemma: devoid, in: s5 }
+  - { lemma: nourishment, in: s5 }
+  - { lemma: albeit, in: s6 }
+  - { lemma: precarious, in: s6 }
+  - { lemma: give rise to, in: s7 }
+  - { lemma: speculation, in: s7 }
+  - { lemma: perish, in: s9 }
 questions:
   q1:
     ask: Why was the 1977 discovery unexpected?

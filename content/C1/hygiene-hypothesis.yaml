@@ -41,108 +41,18 @@ paragraphs:
       structure: conditional
       note: "Koşul, “who” cümleciğinde gizlidir: “If parents grew lax …”. Bu yüzden “grew” geçmişi değil, bir varsayımı anlatır."
 keyWords:
-  - lemma: recede
-    pos: verb
-    in: s1
-    form: receded
-    tr: gerilemek, çekilmek
-    example: The threat of war receded after the talks.
-    synonymsEn: [retreat, diminish, subside, decline, wane]
-    synonymsTr: [azalmak, geri çekilmek, uzaklaşmak, hafiflemek]
-    otherSensesTr: [giderek azalmak, zayıflamak, yavaşça kaybolmak, küçülmek]
-  - lemma: incidence
-    pos: noun
-    in: s1
-    tr: görülme sıklığı
-    example: The incidence of lung cancer fell as fewer people smoked.
-    pattern: the incidence of A
-    synonymsEn: [rate, frequency, occurrence, prevalence]
-    synonymsTr: [sıklık, oran, yaygınlık, görülme oranı]
-  - lemma: given that
-    pos: linker
-    in: s2
-    form: Given that
-    tr: göz önüne alındığında
-    example: Given that she is only twelve, her playing is remarkable.
-    synonymsEn: [considering that, since, seeing that, inasmuch as]
-    synonymsTr: [düşünülürse, dikkate alındığında, mademki, olduğuna göre]
-    otherSensesTr: [-dığı için, çünkü, koşuluyla]
-  - lemma: culprit
-    pos: noun
-    in: s2
-    tr: asıl sorumlu, suçlu
-    example: When teeth decay, sugar is usually the culprit.
-    synonymsEn: [cause, offender, guilty party, source]
-    synonymsTr: [fail, kabahatli, neden, müsebbip]
-    otherSensesTr: [sebep]
-  - lemma: sibling
-    pos: noun
-    in: s3
-    form: siblings
-    tr: kardeş
-    example: As an only child, he envied friends who had siblings.
-    synonymsEn: [brother, sister, brother or sister]
-    synonymsTr: [kız kardeş, erkek kardeş, abla, ağabey]
-  - lemma: adjacent
-    pos: adjective
-    in: s4
-    tr: bitişik
-    example: The fire quickly spread to the adjacent buildings.
-    pattern: adjacent to A
-    synonymsEn: [neighbouring, adjoining, next, bordering]
-    synonymsTr: [komşu, yan yana, yanındaki, sınırdaş]
-    otherSensesTr: [yakın, çok yakın, birbirine yakın]
-  - lemma: predisposition
-    pos: noun
-    in: s4
-    tr: yatkınlık
-    example: Some families have a predisposition to heart disease.
-    pattern: a predisposition to A
-    synonymsEn: [tendency, susceptibility, inclination, propensity]
-    synonymsTr: [eğilim, meyil, istidat]
-  - lemma: confer
-    pos: verb
-    in: s5
-    tr: bahşetmek, kazandırmak
-    example: A single dose of the vaccine confers lasting immunity.
-    pattern: confer A on B
-    synonymsEn: [give, grant, provide, bestow, impart]
-    synonymsTr: [vermek, bahşetmek, sunmak, tanımak]
-    otherSensesTr: [görüşmek, danışmak, müzakere etmek, sağlamak]
-  - lemma: benign
-    pos: adjective
-    in: s6
-    tr: zararsız
-    example: Most of the bacteria on our skin are entirely benign.
-    synonymsEn: [harmless, innocuous, safe, mild]
-    synonymsTr: [iyi huylu, tehlikesiz, selim, masum]
-    otherSensesTr: [iyi kalpli, ılıman, yumuşak, uysal, elverişli, hafif, kibar]
-  - lemma: discriminate
-    pos: verb
-    in: s6
-    tr: ayırt etmek
-    example: Newborn babies can discriminate between familiar and strange voices.
-    pattern: discriminate between A and B
-    synonymsEn: [distinguish, differentiate, tell apart, separate]
-    synonymsTr: [ayırmak, farkı görmek, ayrım yapmak]
-    otherSensesTr: [ayrımcılık yapmak, ayrıştırmak, seçmek]
-  - lemma: tentative
-    pos: adjective
-    in: s7
-    tr: kesin olmayan
-    example: With so few patients, any conclusion must be tentative.
-    synonymsEn: [provisional, uncertain, preliminary, inconclusive]
-    synonymsTr: [geçici, belirsiz, kesinleşmemiş, ihtiyatlı, deneme niteliğinde]
-    otherSensesTr: [çekingen, tereddütlü, ön, hazırlık niteliğinde, şüpheli]
-  - lemma: lax
-    pos: adjective
-    in: s8
-    tr: gevşek, özensiz
-    example: The hotel was criticised for being lax about fire safety.
-    pattern: lax about A
-    synonymsEn: [careless, slack, negligent, lenient]
-    synonymsTr: [ihmalkâr, savruk, umursamaz, dikkatsiz]
-    otherSensesTr: [hoşgörülü, üstünkörü, yumuşak, esnek]
+  - { lemma: recede, in: s1 }
+  - { lemma: incidence, in: s1 }
+  - { lemma: given that, in: s2 }
+  - { lemma: culprit, in: s2 }
+  - { lemma: sibling, in: s3 }
+  - { lemma: adjacent, in: s4 }
+  - { lemma: predisposition, in: s4 }
+  - { lemma: confer, in: s5 }
+  - { lemma: benign, in: s6 }
+  - { lemma: discriminate, in: s6 }
+  - { lemma: tentative, in: s7 }
+  - { lemma: lax, in: s8 }
 questions:
   q1:
     ask: The comparison between Finland and Karelia is significant because the two populations

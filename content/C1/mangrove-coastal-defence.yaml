@@ -39,107 +39,18 @@ paragraphs:
       en: "{1s Ecologists} {2v often obtain} {3 better results} {4 by breaching the banks of abandoned ponds} {5 and letting the tide deliver the seeds}."
       tr: "{1 Ekologlar}, {4 terk edilmiş havuzların setlerinde gedik açarak} {5 ve tohumları getirmeyi gelgite bırakarak} {2 çoğu zaman} {3 daha iyi sonuç} {2 almaktadır}."
 keyWords:
-  - lemma: buffer
-    pos: noun
-    in: s1
-    tr: tampon
-    example: A line of trees acts as a buffer between the houses and the motorway.
-    pattern: a buffer between A and B / against A
-    synonymsEn: [cushion, shield, barrier, protection]
-    synonymsTr: [kalkan, koruyucu engel, siper, set]
-    otherSensesTr: [ara bellek, koruyucu]
-  - lemma: tangled
-    pos: adjective
-    in: s2
-    tr: birbirine dolaşmış
-    example: Behind the desk lay a heap of tangled cables.
-    synonymsEn: [knotted, twisted, entwined, matted]
-    synonymsTr: [dolaşık, karmakarışık, iç içe geçmiş, düğümlenmiş]
-    otherSensesTr: [karmaşık, çapraşık, girift, kafa karıştırıcı]
-  - lemma: sediment
-    pos: noun
-    in: s2
-    tr: tortu
-    example: The reservoir is slowly filling with sediment from the river.
-    synonymsEn: [silt, deposit, residue, mud]
-    synonymsTr: [çökelti, birikinti, çökel, mil]
-    otherSensesTr: [kalıntı]
-  - lemma: crumble
-    pos: verb
-    in: s3
-    form: crumbles
-    tr: ufalanmak
-    example: The old bricks crumbled as soon as we touched them.
-    synonymsEn: [disintegrate, fall apart, break up, decay]
-    synonymsTr: [dağılmak, parçalanmak, dökülmek, un ufak olmak]
-    otherSensesTr: [çökmek, ufalamak, yıkılmak, dağılıp gitmek, çözülmek]
-  - lemma: erect
-    pos: verb
-    in: s3
-    form: erected
-    tr: dikmek, inşa etmek
-    example: The police erected barriers around the square.
-    synonymsEn: [build, put up, construct, raise]
-    synonymsTr: [kurmak, yapmak, yükseltmek]
-    otherSensesTr: [dik, dimdik]
-  - lemma: keep pace with
-    pos: verb
-    in: s3
-    tr: ayak uydurmak
-    example: Wages have not kept pace with rents.
-    synonymsEn: [keep up with, match, keep abreast of]
-    synonymsTr: [yetişmek, aynı hızda gitmek, geri kalmamak]
-  - lemma: fringe
-    pos: noun
-    in: s4
-    tr: kenar, sınır bölgesi
-    example: A fringe of reeds surrounds the lake.
-    pattern: a fringe of A
-    synonymsEn: [border, edge, strip, margin, periphery]
-    synonymsTr: [kenar, şerit, kuşak, çeper]
-    otherSensesTr: [saçak, kâkül, marjinal, dış kenar]
-  - lemma: appreciably
-    pos: adverb
-    in: s5
-    tr: hissedilir ölçüde
-    example: The air is appreciably cooler under the trees.
-    synonymsEn: [noticeably, considerably, markedly, significantly]
-    synonymsTr: [belirgin biçimde, kayda değer ölçüde, fark edilir derecede, hayli]
-    otherSensesTr: [önemli ölçüde, büyük ölçüde, geniş ölçüde]
-  - lemma: call off
-    pos: phrasal verb
-    in: s5
-    tr: iptal etmek
-    example: The match was called off because of heavy snow.
-    synonymsEn: [cancel, abandon, scrap, halt]
-    synonymsTr: [vazgeçmek, durdurmak, son vermek]
-    otherSensesTr: [geri çağırmak]
-  - lemma: on the strength of
-    pos: preposition
-    in: s5
-    tr: -e dayanarak, -e güvenerek
-    example: She was hired on the strength of a single interview.
-    synonymsEn: [on the basis of, relying on, because of, by virtue of]
-    synonymsTr: [istinaden, sayesinde, bakarak, esas alarak]
-    otherSensesTr: [nedeniyle, ışığında, -e göre, -den dolayı, güvenerek, dayanarak]
-  - lemma: submerge
-    pos: verb
-    in: s7
-    form: submerged
-    tr: su altında bırakmak
-    example: The new dam submerged a dozen villages.
-    synonymsEn: [flood, inundate, immerse, drown]
-    synonymsTr: [suya batırmak, sulara gömmek, daldırmak, su basmak]
-    otherSensesTr: [dalmak, bastırmak, batmak, batırmak, gömmek, boğmak, kaplamak, örtmek, gizlemek]
-  - lemma: breach
-    pos: verb
-    in: s8
-    form: breaching
-    tr: gedik açmak, yarmak
-    example: The attackers breached the city walls at dawn.
-    synonymsEn: [break through, pierce, rupture, penetrate]
-    synonymsTr: [delmek, yıkıp geçmek, aşmak]
-    otherSensesTr: [ihlal etmek, çiğnemek, ihlal, kuralları çiğnemek, bozmak, kırmak]
+  - { lemma: buffer, in: s1 }
+  - { lemma: tangled, in: s2 }
+  - { lemma: sediment, in: s2 }
+  - { lemma: crumble, in: s3 }
+  - { lemma: erect, in: s3 }
+  - { lemma: keep pace with, in: s3 }
+  - { lemma: fringe, in: s4 }
+  - { lemma: appreciably, in: s5 }
+  - { lemma: call off, in: s5 }
+  - { lemma: on the strength of, in: s5 }
+  - { lemma: submerge, in: s7 }
+  - { lemma: breach, in: s8 }
 questions:
   q1:
     ask: What advantage over concrete walls does the passage claim for mangroves?

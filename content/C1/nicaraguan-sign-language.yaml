@@ -65,111 +65,18 @@ paragraphs:
       structure: ellipsis
       note: "“intending to” sözünden sonra “supply them” düşmüştür. Tek başına kalan “to”, az önce geçen fiili hatırlatır."
 keyWords:
-  - lemma: get by
-    pos: phrasal verb
-    in: s1
-    form: getting by
-    tr: geçinmek, idare etmek
-    example: My German is poor, but I can get by in shops and hotels.
-    pattern: get by with / on A
-    synonymsEn: [manage, cope, make do, survive]
-    synonymsTr: [işini görmek, yetinmek, geçinmek, başının çaresine bakmak]
-    otherSensesTr: [başa çıkmak, onsuz idare etmek]
-  - lemma: makeshift
-    pos: adjective
-    in: s1
-    tr: derme çatma
-    example: The survivors slept in makeshift shelters of plastic and cardboard.
-    synonymsEn: [improvised, temporary, stopgap, rough]
-    synonymsTr: [eğreti, geçici, uydurma, üstünkörü]
-    otherSensesTr: [ilkel]
-  - lemma: enrol
-    pos: verb
-    in: s2
-    form: enrolled
-    tr: kaydettirmek, kaydolmak
-    example: They enrolled their daughter in a music school.
-    pattern: enrol someone in / at A
-    synonymsEn: [register, sign up, admit, enlist]
-    synonymsTr: [kaydolmak, kayıt yaptırmak, yazılmak, kaydettirmek]
-    otherSensesTr: [katılmak, üye olmak, girmek, işe almak, kaydetmek, yazdırmak]
-  - lemma: pool
-    pos: verb
-    in: s4
-    form: pooling
-    tr: bir araya getirmek
-    example: The three villages pooled their money to buy a tractor.
-    synonymsEn: [combine, share, merge, put together]
-    synonymsTr: [birleştirmek, ortaklaşa kullanmak, ortaya koymak, paylaşmak]
-    otherSensesTr: [havuz, gölcük, birikmek, toplamak, toplanmak]
-  - lemma: rudimentary
-    pos: adjective
-    in: s6
-    tr: ilkel, gelişmemiş
-    example: The clinic had only the most rudimentary equipment.
-    synonymsEn: [basic, primitive, elementary, crude, undeveloped]
-    synonymsTr: [basit, temel, başlangıç düzeyinde, kaba]
-    otherSensesTr: [derme çatma, yüzeysel, ilk, yetersiz]
-  - lemma: surpass
-    pos: verb
-    in: s7
-    form: surpassed
-    tr: geride bırakmak, aşmak
-    example: Within five years the student had surpassed her teacher.
-    synonymsEn: [exceed, outdo, outstrip, overtake, eclipse]
-    synonymsTr: [geçmek, üstün gelmek, gölgede bırakmak]
-    otherSensesTr: [yenmek]
-  - lemma: cohort
-    pos: noun
-    in: s8
-    form: cohorts
-    tr: yaş grubu, kuşak
-    example: The study follows a cohort of children born in 2000.
-    synonymsEn: [age group, generation, group, intake]
-    synonymsTr: [nesil, grup, dönem, küme]
-    otherSensesTr: [yandaş, topluluk]
-  - lemma: convey
-    pos: verb
-    in: s9
-    form: conveyed
-    tr: aktarmak, iletmek
-    example: A good map conveys a great deal of information at a glance.
-    synonymsEn: [communicate, express, impart, get across]
-    synonymsTr: [ifade etmek, anlatmak, yansıtmak, bildirmek]
-    otherSensesTr: [taşımak, nakletmek, göndermek, devretmek, götürmek, haber vermek]
-  - lemma: discrete
-    pos: adjective
-    in: s11
-    tr: ayrık, ayrı
-    example: The course is divided into six discrete units.
-    synonymsEn: [separate, distinct, individual, detached]
-    synonymsTr: [bağımsız, müstakil, ayrı ayrı, kesikli]
-    otherSensesTr: [farklı]
-  - lemma: compelling
-    pos: adjective
-    in: s12
-    tr: ikna edici
-    example: The defence offered no compelling reason to delay the trial.
-    synonymsEn: [convincing, persuasive, powerful, cogent]
-    synonymsTr: [inandırıcı, güçlü, sağlam]
-    otherSensesTr: [sürükleyici, zorlayıcı, çok güçlü, etkili, cezbedici, geçerli]
-  - lemma: unaided
-    pos: adverb
-    in: s13
-    tr: yardımsız
-    example: A month after the operation he could walk unaided.
-    synonymsEn: [without help, alone, single-handed, independently]
-    synonymsTr: [tek başına, kendi başına, yardım almadan, desteksiz]
-    otherSensesTr: [bağımsız olarak]
-  - lemma: refine
-    pos: verb
-    in: s14
-    form: refining
-    tr: geliştirmek, mükemmelleştirmek
-    example: Surgeons have been refining the technique for twenty years.
-    synonymsEn: [improve, perfect, polish, hone]
-    synonymsTr: [iyileştirmek, mükemmelleştirmek, işlemek, yetkinleştirmek]
-    otherSensesTr: [arıtmak, rafine etmek, bilemek, ufak ayarlar yapmak, inceltmek]
+  - { lemma: get by, in: s1 }
+  - { lemma: makeshift, in: s1 }
+  - { lemma: enrol, in: s2 }
+  - { lemma: pool, in: s4 }
+  - { lemma: rudimentary, in: s6 }
+  - { lemma: surpass, in: s7 }
+  - { lemma: cohort, in: s8 }
+  - { lemma: convey, in: s9 }
+  - { lemma: discrete, in: s11 }
+  - { lemma: compelling, in: s12 }
+  - { lemma: unaided, in: s13 }
+  - { lemma: refine, in: s14 }
 questions:
   q1:
     ask: What was unusual about Kegl’s findings?

@@ -53,6 +53,7 @@ paragraphs:
       tr: "{5 Riskleri açıklama yükümlülüğü} {7 zarar vermeme yükümlülüğüyle} {6 çatıştığı ölçüde}, {1 bu bulgular} {3 hekimleri} {4 bir ikilemle} {2 karşı karşıya bırakır}."
       structure: hedging
       note: "“insofar as” bir yargının ne kadar geçerli olduğunu sınırlar. İkilem, iki yükümlülük “çatıştığı ölçüde” vardır."
+      senses: [insofar_as.link]
     s13:
       en: "{1s Withholding the information} {2v would violate} {3 the principle of informed consent}, {6 yet} {4s reciting every conceivable side effect} {5v may help to produce it}."
       tr: "{1 Bilgiyi saklamak} {3 aydınlatılmış onam ilkesini} {2 çiğnemek olur}; {6 öte yandan} {4 akla gelebilecek her yan etkiyi sıralamak} {5 o etkinin doğmasına katkıda bulunabilir}."
@@ -63,108 +64,18 @@ paragraphs:
       en: "{1s Early experiments with such wording} {2v are encouraging}, {3 though it remains unclear} {4 how long the benefit lasts} {6 once} {5 the patient gets home} {6 and reads the leaflet}."
       tr: "{1 Bu tür ifadelerle yapılan ilk deneyler} {2 umut vericidir}; {3 ancak} {5 hasta eve varıp} {6 kullanma talimatını okuduktan sonra} {4 yararın ne kadar sürdüğü} {3 henüz belli değildir}."
 keyWords:
-  - lemma: subjective
-    pos: adjective
-    in: s4
-    tr: öznel
-    example: Tiredness is subjective, so no instrument can measure it directly.
-    synonymsEn: [personal, individual, felt]
-    synonymsTr: [kişisel, kişiye göre değişen, bireysel]
-    otherSensesTr: [taraflı, keyfî]
-  - lemma: dread
-    pos: verb
-    in: s8
-    form: dreads
-    tr: çok korkmak
-    example: Many adults dread a visit to the dentist.
-    pattern: dread doing A
-    synonymsEn: [fear, be afraid of, shrink from]
-    synonymsTr: [korkmak, ödü kopmak, ürkmek, çekinmek]
-    otherSensesTr: [dehşet, korku, kaygılanmak]
-  - lemma: spontaneous
-    pos: adjective
-    in: s2
-    tr: kendiliğinden olan
-    example: Nobody organised the protest; it was entirely spontaneous.
-    synonymsEn: [unprompted, natural, unplanned]
-    synonymsTr: [kendiliğinden, kendi kendine olan, doğal]
-    otherSensesTr: [içten gelen, doğaçlama, anlık]
-  - lemma: nausea
-    pos: noun
-    in: s4
-    tr: bulantı
-    example: The rough crossing left half the passengers suffering from nausea.
-    synonymsEn: [sickness, queasiness, biliousness]
-    synonymsTr: [mide bulantısı, kusma hissi, iç bulanması]
-    otherSensesTr: [tiksinti]
-  - lemma: anticipation
-    pos: noun
-    in: s6
-    tr: beklenti
-    example: The anticipation of a holiday can be as enjoyable as the trip itself.
-    pattern: in anticipation of A
-    synonymsEn: [expectation, expectancy, prospect]
-    synonymsTr: [bekleyiş, umma, bekleme]
-    otherSensesTr: [öngörü, tahmin, önleme, heyecan]
-  - lemma: alleviate
-    pos: verb
-    in: s7
-    tr: hafifletmek
-    example: A warm bath may alleviate stiffness in the joints.
-    synonymsEn: [ease, relieve, lessen, mitigate, soothe]
-    synonymsTr: [dindirmek, azaltmak, yatıştırmak, gidermek]
-    otherSensesTr: [iyileştirmek, bastırmak]
-  - lemma: bring on
-    pos: phrasal verb
-    in: s8
-    tr: yol açmak, tetiklemek
-    example: Flashing lights can bring on a severe headache.
-    synonymsEn: [cause, trigger, induce, provoke, give rise to]
-    synonymsTr: [neden olmak, sebep olmak, başlatmak, doğurmak]
-    otherSensesTr: [oyuna sokmak, geliştirmek, ile sonuçlanmak, yetiştirmek]
-  - lemma: inert
-    pos: adjective
-    in: s9
-    tr: etkisiz
-    example: The capsule’s coating is inert and has no effect on the body.
-    synonymsEn: [inactive, unreactive, neutral]
-    synonymsTr: [tepkimeye girmeyen, etkin olmayan, tesirsiz]
-    otherSensesTr: [hareketsiz, atıl, durgun, durağan]
-  - lemma: adverse
-    pos: adjective
-    in: s9
-    tr: olumsuz, istenmeyen
-    example: Noise has an adverse effect on children’s concentration.
-    pattern: an adverse effect on A
-    synonymsEn: [harmful, negative, unfavourable, detrimental]
-    synonymsTr: [ters, zararlı, kötü, aleyhte]
-    otherSensesTr: [elverişsiz, aykırı, zorlu, çetin]
-  - lemma: markedly
-    pos: adverb
-    in: s11
-    tr: belirgin biçimde
-    example: The two sisters have markedly different accents.
-    synonymsEn: [noticeably, distinctly, considerably, strikingly]
-    synonymsTr: [gözle görülür biçimde, önemli ölçüde, bariz şekilde]
-    otherSensesTr: [hissedilir ölçüde, büyük ölçüde, açıkça, besbelli]
-  - lemma: insofar as
-    pos: linker
-    in: s12
-    tr: olduğu ölçüde
-    example: A map is useful only insofar as it is accurate.
-    synonymsEn: [to the extent that, inasmuch as, as far as]
-    synonymsTr: [ölçüde, kadarıyla, olduğu kadar, bakımından]
-    otherSensesTr: [olduğu kadarıyla, -mesi bakımından, -dığı sürece, -dığı için, -dığı ölçüde]
-  - lemma: withhold
-    pos: verb
-    in: s13
-    form: Withholding
-    tr: vermemek, esirgemek
-    example: The company was fined for withholding test results from inspectors.
-    pattern: withhold A from B
-    synonymsEn: [hold back, keep back, conceal, suppress]
-    synonymsTr: [esirgemek, gizlemek, alıkoymak]
-    otherSensesTr: [kesinti yapmak, tutmak, hesaptan düşmek, kesmek, yoksun bırakmak, saklamak]
+  - { lemma: subjective, in: s4 }
+  - { lemma: dread, in: s8 }
+  - { lemma: spontaneous, in: s2 }
+  - { lemma: nausea, in: s4 }
+  - { lemma: anticipation, in: s6 }
+  - { lemma: alleviate, in: s7 }
+  - { lemma: bring on, in: s8 }
+  - { lemma: inert, in: s9 }
+  - { lemma: adverse, in: s9 }
+  - { lemma: markedly, in: s11 }
+  - { lemma: insofar as, in: s12 }
+  - { lemma: withhold, in: s13 }
 questions:
   q1:
     ask: Why do researchers need an untreated group?

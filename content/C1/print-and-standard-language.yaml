@@ -29,6 +29,7 @@ paragraphs:
   - s6:
       en: "{1s Uniformity} {2v came slowly}, {3 however}, {4 particularly with regard to spelling}, {5 which early printers altered at will} {6 to make a line fit the page}."
       tr: "{3 Ne var ki} {1 tek biçimlilik} {2 yavaş sağlandı}; {4 bu durum özellikle}, {5 ilk matbaacıların} {6 bir satırı sayfaya uydurmak için} {5 diledikleri gibi değiştirdiği} {4 yazım konusunda geçerliydi}."
+      senses: [at_will.adv]
     s7:
       en: "{1 Not until the mid-seventeenth century} {2v were} {3s English printing conventions} {2v broadly settled}, and {4s private letters} {6v remained erratic} {5 for much longer}."
       tr: "{3 İngilizcenin basımdaki yazım kuralları} {1 ancak on yedinci yüzyılın ortasında} {2 büyük ölçüde oturdu}; {4 özel mektuplar} ise {5 çok daha uzun süre} {6 tutarsız kaldı}."
@@ -41,108 +42,18 @@ paragraphs:
       en: "{1s Every learner} {2 who puzzles over the silent letters in “knight”} {3v is looking} {4 at a fairly faithful record} {5 of medieval speech}."
       tr: "{2 “knight” sözcüğündeki okunmayan harflere kafa yoran} {1 her öğrenci}, {5 Orta Çağ konuşmasının} {4 oldukça sadık bir kaydına} {3 bakmaktadır}."
 keyWords:
-  - lemma: recount
-    pos: verb
-    in: s1
-    form: recounted
-    tr: anlatmak, nakletmek
-    example: In her diary she recounts the long journey across the desert.
-    synonymsEn: [relate, narrate, tell, describe]
-    synonymsTr: [aktarmak, hikâye etmek, dile getirmek]
-    otherSensesTr: [yeniden saymak, betimlemek]
-  - lemma: anecdote
-    pos: noun
-    in: s2
-    tr: anekdot, kısa anı
-    example: The speaker began with an anecdote about her first day at work.
-    synonymsEn: [story, tale, account]
-    synonymsTr: [anekdot, hikâye, anı, fıkra]
-    otherSensesTr: [kısa öykü, yaşanmış olay]
-  - lemma: diverge
-    pos: verb
-    in: s2
-    form: diverged
-    tr: ayrışmak, farklılaşmak
-    example: The two parties’ views on taxation have diverged sharply.
-    pattern: diverge from A
-    synonymsEn: [differ, separate, deviate, vary]
-    synonymsTr: [ayrılmak, uzaklaşmak, farklı olmak]
-    otherSensesTr: [sapmak, farklılık göstermek, ters düşmek, ile çelişmek, değişmek]
-  - lemma: recoup
-    pos: verb
-    in: s3
-    tr: geri kazanmak
-    example: The studio needed three years to recoup the cost of the film.
-    synonymsEn: [recover, regain, get back, earn back]
-    synonymsTr: [telafi etmek, geri almak, masrafını çıkarmak, karşılamak]
-    otherSensesTr: [zararını karşılamak, kurtarmak, çıkarmak]
-  - lemma: decree
-    pos: noun
-    in: s4
-    tr: ferman, kararname
-    example: The king banned the sale of coffee by decree.
-    pattern: by decree
-    synonymsEn: [order, edict, ruling, command]
-    synonymsTr: [buyruk, emir, karar, hüküm]
-  - lemma: intelligible
-    pos: adjective
-    in: s4
-    tr: anlaşılır
-    example: Legal documents should be intelligible to ordinary citizens.
-    pattern: intelligible to A
-    synonymsEn: [understandable, comprehensible, clear]
-    synonymsTr: [anlaşılabilir, açık, kavranabilir]
-    otherSensesTr: [okunaklı]
-  - lemma: vernacular
-    pos: noun
-    in: s5
-    form: vernaculars
-    tr: halk dili
-    example: Dante chose to write in the vernacular instead of Latin.
-    synonymsEn: [dialect, everyday speech, local language]
-    synonymsTr: [yerel dil, konuşma dili, ağız, lehçe]
-    otherSensesTr: [yöresel]
-  - lemma: uniformity
-    pos: noun
-    in: s6
-    form: Uniformity
-    tr: tek biçimlilik
-    example: Factory production brought uniformity to the size of bricks.
-    synonymsEn: [consistency, sameness, regularity, homogeneity]
-    synonymsTr: [birlik, aynılık, tutarlılık, tek tiplik]
-    otherSensesTr: [tekdüzelik]
-  - lemma: with regard to
-    pos: preposition
-    in: s6
-    tr: bakımından, konusunda
-    example: The two schools differ greatly with regard to discipline.
-    synonymsEn: [regarding, concerning, with respect to, in terms of, as regards]
-    synonymsTr: [açısından, ile ilgili olarak, hakkında, yönünden]
-    otherSensesTr: [-e gelince]
-  - lemma: at will
-    pos: adverb
-    in: s6
-    tr: dilediği gibi
-    example: Guests may come and go at will.
-    synonymsEn: [freely, as one pleases, as one wishes]
-    synonymsTr: [istediği gibi, keyfince, serbestçe, istediği zaman]
-    otherSensesTr: [kendi isteğiyle, rastgele]
-  - lemma: erratic
-    pos: adjective
-    in: s7
-    tr: tutarsız, düzensiz
-    example: The bus service is so erratic that nobody trusts the timetable.
-    synonymsEn: [inconsistent, irregular, unpredictable, volatile]
-    synonymsTr: [değişken, istikrarsız, kararsız, oynak]
-    otherSensesTr: [dengesiz, arada bir olan, kesintili]
-  - lemma: obsolete
-    pos: adjective
-    in: s8
-    tr: kullanımdan kalkmış
-    example: Computers made the typewriter obsolete within a generation.
-    synonymsEn: [outdated, out of date, disused, archaic]
-    synonymsTr: [eskimiş, modası geçmiş, köhne, artık kullanılmayan]
-    otherSensesTr: [eski, geçersiz]
+  - { lemma: recount, in: s1 }
+  - { lemma: anecdote, in: s2 }
+  - { lemma: diverge, in: s2 }
+  - { lemma: recoup, in: s3 }
+  - { lemma: decree, in: s4 }
+  - { lemma: intelligible, in: s4 }
+  - { lemma: vernacular, in: s5 }
+  - { lemma: uniformity, in: s6 }
+  - { lemma: with regard to, in: s6 }
+  - { lemma: at will, in: s6 }
+  - { lemma: erratic, in: s7 }
+  - { lemma: obsolete, in: s8 }
 questions:
   q1:
     ask: Why does the writer include the story about the eggs?

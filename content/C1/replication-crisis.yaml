@@ -62,108 +62,18 @@ paragraphs:
       en: "{1s Studies published in this way} {2v confirm} {3 their authors’ predictions} {4 far less often} {5 than conventional ones do}, {6 a record of disappointment} {7 that the reformers cite with some pride}."
       tr: "{1 Bu yolla yayımlanan çalışmalar}, {3 yazarlarının öngörülerini} {5 geleneksel çalışmalara göre} {4 çok daha seyrek} {2 doğrulamaktadır}; {6 bu}, {7 reformcuların biraz da gururla andığı} {6 bir hayal kırıklığı tablosudur}."
 keyWords:
-  - lemma: conventional
-    pos: adjective
-    in: s2
-    tr: alışılmış, geleneksel
-    example: She turned to herbal remedies after conventional treatment failed.
-    synonymsEn: [standard, traditional, usual, orthodox, customary]
-    synonymsTr: [olağan, klasik, yerleşik, sıradan]
-    otherSensesTr: [basmakalıp, nükleer olmayan, yaygın]
-  - lemma: in the wake of
-    pos: preposition
-    in: s4
-    form: In the wake of
-    tr: ardından
-    example: Building rules were tightened in the wake of the earthquake.
-    synonymsEn: [following, after, in the aftermath of, as a result of]
-    synonymsTr: [sonrasında, akabinde, peşinden, sonucunda]
-    otherSensesTr: [sonra, arkasında, nedeniyle, yüzünden]
-  - lemma: replicate
-    pos: verb
-    in: s4
-    tr: yinelemek, aynısını yapmak
-    example: No other laboratory has been able to replicate the experiment.
-    synonymsEn: [repeat, reproduce, duplicate, copy]
-    synonymsTr: [tekrarlamak, kopyalamak, yeniden üretmek]
-    otherSensesTr: [çoğalmak, eşlenmek, taklit etmek, çoğaltmak, çoğaltıp yaymak]
-  - lemma: sobering
-    pos: adjective
-    in: s5
-    tr: düşündürücü
-    example: The accident was a sobering reminder of how dangerous the job is.
-    synonymsEn: [worrying, serious, chastening, unsettling]
-    synonymsTr: [ibret verici, ayıltıcı, ciddi, kaygı verici, aklını başına getiren]
-    otherSensesTr: [endişe verici, tedirgin edici]
-  - lemma: outright
-    pos: adjective
-    in: s6
-    form: Outright
-    tr: düpedüz
-    example: Some of his claims were exaggerations and others were outright lies.
-    synonymsEn: [complete, downright, utter, absolute, blatant]
-    synonymsTr: [apaçık, tam, kesin, açık]
-    otherSensesTr: [tamamen, hemen, açıkça, bütün, tüm, eksiksiz, açık sözlü, mutlak]
-  - lemma: tweak
-    pos: verb
-    in: s8
-    form: tweaks
-    tr: ufak ayarlar yapmak
-    example: The chef tweaked the recipe until the sauce was just right.
-    synonymsEn: [adjust, fine-tune, modify, alter]
-    synonymsTr: [ince ayar yapmak, ayarlamak, biraz değiştirmek, rötuş yapmak]
-    otherSensesTr: [çimdiklemek, bükmek, değişiklik yapmak, çekmek]
-  - lemma: fluke
-    pos: noun
-    in: s8
-    tr: rastlantı, şans eseri
-    example: Their second victory proved that the first had not been a fluke.
-    synonymsEn: [chance, accident, coincidence, stroke of luck]
-    synonymsTr: [tesadüf, şans, talih, denk gelme]
-  - lemma: compound
-    pos: verb
-    in: s9
-    form: compounded
-    tr: daha da kötüleştirmek
-    example: A shortage of doctors compounded the effects of the epidemic.
-    synonymsEn: [worsen, aggravate, exacerbate, intensify]
-    synonymsTr: [kötüleştirmek, şiddetlendirmek, artırmak, katmerleştirmek]
-    otherSensesTr: [bileşik, birleştirmek, yerleşke, karıştırmak, büyütmek, pekiştirmek, ağırlaştırmak]
-  - lemma: shelve
-    pos: verb
-    in: s9
-    form: shelved
-    tr: rafa kaldırmak
-    example: Plans for a new airport were shelved for lack of money.
-    synonymsEn: [put aside, postpone, suspend, abandon, put off]
-    synonymsTr: [askıya almak, ertelemek, bir kenara bırakmak, vazgeçmek]
-    otherSensesTr: [rafa dizmek]
-  - lemma: skew
-    pos: verb
-    in: s10
-    form: skewed
-    tr: çarpıtmak
-    example: A few very high salaries can skew the average.
-    synonymsEn: [distort, bias, slant, warp]
-    synonymsTr: [saptırmak, yanlı kılmak, eğmek, kaydırmak, bozmak]
-    otherSensesTr: [eğri, çarpık, biçimini bozmak, yönünü değiştirmek]
-  - lemma: robust
-    pos: adjective
-    in: s12
-    tr: sağlam
-    example: There is robust evidence that exercise protects the heart.
-    synonymsEn: [strong, solid, sturdy, reliable, resilient]
-    synonymsTr: [güçlü, dayanıklı, güvenilir, kuvvetli]
-    otherSensesTr: [gürbüz, dinç, dirençli, çok güçlü, sapasağlam, sarsılmaz, etkili, sağlıklı]
-  - lemma: whereby
-    pos: linker
-    in: s13
-    tr: ki bu yolla, ki buna göre
-    example: They run a scheme whereby staff can buy shares in the company.
-    pattern: a system / process whereby + clause
-    synonymsEn: [by which, through which, according to which, thereby]
-    synonymsTr: [aracılığıyla, sayesinde, böylece, uyarınca]
-    otherSensesTr: [bu yolla, buna göre]
+  - { lemma: conventional, in: s2 }
+  - { lemma: in the wake of, in: s4 }
+  - { lemma: replicate, in: s4 }
+  - { lemma: sobering, in: s5 }
+  - { lemma: outright, in: s6 }
+  - { lemma: tweak, in: s8 }
+  - { lemma: fluke, in: s8 }
+  - { lemma: compound, in: s9 }
+  - { lemma: shelve, in: s9 }
+  - { lemma: skew, in: s10 }
+  - { lemma: robust, in: s12 }
+  - { lemma: whereby, in: s13 }
 questions:
   q1:
     ask: Why did the 2011 paper worry psychologists?

@@ -65,109 +65,18 @@ paragraphs:
       structure: inversion
       note: "Baştaki “Should” öğüt ya da soru bildirmez; “If these critics are right” koşulunun devrik ve resmî biçimidir."
 keyWords:
-  - lemma: endowed with
-    pos: adjective
-    in: s2
-    tr: bahşedilmiş, donatılmış
-    example: The region is endowed with fertile soil and a mild climate.
-    pattern: be endowed with A
-    synonymsEn: [blessed with, rich in, equipped with, provided with]
-    synonymsTr: [sahip, zengin, bahşedilmiş]
-    otherSensesTr: [doğal olarak sahip]
-  - lemma: at the expense of
-    pos: preposition
-    in: s4
-    tr: pahasına
-    example: He built his career at the expense of his health.
-    synonymsEn: [at the cost of, to the detriment of, at the price of]
-    synonymsTr: [zararına, aleyhine, feda ederek]
-    otherSensesTr: [hesabına, parasıyla, uğruna, karşılığında]
-  - lemma: commodity
-    pos: noun
-    in: s5
-    form: Commodity
-    tr: emtia, ticari mal
-    example: Coffee is the country’s most valuable commodity.
-    synonymsEn: [raw material, product, goods]
-    synonymsTr: [mal, ham madde, ürün, meta]
-    otherSensesTr: [mallar, madde]
-  - lemma: volatile
-    pos: adjective
-    in: s5
-    tr: oynak, değişken
-    example: Small investors are nervous when markets are volatile.
-    synonymsEn: [unstable, unpredictable, erratic, changeable]
-    synonymsTr: [istikrarsız, dalgalı, kararsız]
-    otherSensesTr: [uçucu, çabuk parlayan, tutarsız, düzensiz, gergin, kolay tutuşan]
-  - lemma: slump
-    pos: noun
-    in: s5
-    tr: çöküş, ani düşüş
-    example: Thousands of builders lost their jobs in the housing slump.
-    pattern: a slump in A
-    synonymsEn: [downturn, recession, decline, collapse]
-    synonymsTr: [durgunluk, gerileme, daralma, bunalım]
-    otherSensesTr: [yığılmak]
-  - lemma: hence
-    pos: linker
-    in: s8
-    tr: bundan dolayı
-    example: The village lies on a fault line; hence the strict building rules.
-    synonymsEn: [therefore, thus, consequently, accordingly, as a result]
-    synonymsTr: [bu yüzden, dolayısıyla, bu nedenle, sonuç olarak]
-    otherSensesTr: [bundan sonra, böylece, buna göre, ki buna göre]
-  - lemma: lucrative
-    pos: adjective
-    in: s9
-    tr: kazançlı
-    example: She left teaching for a more lucrative post in banking.
-    synonymsEn: [profitable, well-paid, rewarding]
-    synonymsTr: [kârlı, getirisi yüksek, çok para getiren]
-    otherSensesTr: [verimli]
-  - lemma: windfall
-    pos: noun
-    in: s9
-    tr: beklenmedik kazanç
-    example: The tax refund was a welcome windfall for the family.
-    synonymsEn: [bonanza, bonus, unexpected gain]
-    synonymsTr: [talih kuşu, havadan gelen para, piyango]
-    otherSensesTr: [rüzgârın düşürdüğü meyve]
-  - lemma: squander
-    pos: verb
-    in: s9
-    form: squandered
-    tr: çarçur etmek
-    example: He squandered his inheritance on racehorses.
-    pattern: squander A on B
-    synonymsEn: [waste, throw away, fritter away, misspend]
-    synonymsTr: [israf etmek, boşa harcamak, savurmak, heba etmek]
-    otherSensesTr: [tüketmek, harcamak]
-  - lemma: prudent
-    pos: adjective
-    in: s11
-    tr: ihtiyatlı
-    example: It is prudent to keep some savings for emergencies.
-    synonymsEn: [cautious, sensible, wise, careful]
-    synonymsTr: [tedbirli, sağduyulu, akıllıca, temkinli, basiretli]
-    otherSensesTr: [tutumlu, mantıklı, akılcı]
-  - lemma: restrain
-    pos: verb
-    in: s11
-    form: restrains
-    tr: dizginlemek
-    example: Higher interest rates are meant to restrain inflation.
-    synonymsEn: [curb, check, hold back, limit, contain]
-    synonymsTr: [frenlemek, sınırlamak, kısıtlamak, engellemek]
-    otherSensesTr: [zapt etmek, bastırmak, tutmak, sınırlı tutmak, kısmak, önlemek, alıkoymak]
-  - lemma: magnify
-    pos: verb
-    in: s13
-    form: magnifies
-    tr: büyütmek, artırmak
-    example: Poor planning magnified the effects of the drought.
-    synonymsEn: [amplify, intensify, heighten, increase]
-    synonymsTr: [şiddetlendirmek, güçlendirmek, çoğaltmak]
-    otherSensesTr: [abartmak, ağırlaştırmak, yüceltmek]
+  - { lemma: endowed with, in: s2 }
+  - { lemma: at the expense of, in: s4 }
+  - { lemma: commodity, in: s5 }
+  - { lemma: volatile, in: s5 }
+  - { lemma: slump, in: s5 }
+  - { lemma: hence, in: s8 }
+  - { lemma: lucrative, in: s9 }
+  - { lemma: windfall, in: s9 }
+  - { lemma: squander, in: s9 }
+  - { lemma: prudent, in: s11 }
+  - { lemma: restrain, in: s11 }
+  - { lemma: magnify, in: s13 }
 questions:
   q1:
     ask: According to the passage, why do farms and factories suffer when mining expands?

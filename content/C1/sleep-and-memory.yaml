@@ -19,6 +19,7 @@ paragraphs:
     s3:
       en: "{1 For decades}, {2s this advantage} {3v was attributed} {4 to the mere absence of interference}, {5 since a sleeper encounters nothing new} {6 that might displace} {7 earlier learning}."
       tr: "{5 Uyuyan kişi}, {7 önceden öğrenilenlerin} {6 yerini alabilecek} {5 yeni hiçbir şeyle karşılaşmadığından} {2 bu üstünlük} {1 onlarca yıl boyunca} {4 yalnızca bozucu etkinin yokluğuna} {3 bağlandı}."
+      senses: [attribute.v]
   - s4:
       en: "{1 Only when researchers began recording} {2 individual brain cells} {3v did} {4s firm evidence of a more active role} {3v emerge}."
       tr: "{4 Daha etkin bir role ilişkin sağlam kanıtlar}, {1 ancak araştırmacılar} {2 tek tek beyin hücrelerini} {1 kaydetmeye başlayınca} {3 ortaya çıktı}."
@@ -47,109 +48,18 @@ paragraphs:
       en: "{1s Those who play unfamiliar lectures} {2 beside the pillow} {3v are}, {4 in all probability}, {3v simply disturbing} {5 their own rest}."
       tr: "{2 Yastıklarının yanında} {1 daha önce dinlemedikleri ders kayıtlarını çalanlar}, {4 büyük olasılıkla} {5 kendi uykularını} {3 bölmekle kalıyor}."
 keyWords:
-  - lemma: endure
-    pos: verb
-    in: s1
-    form: endures
-    tr: kalıcı olmak
-    example: Their friendship endured through forty years of separation.
-    synonymsEn: [last, persist, survive, remain]
-    synonymsTr: [sürmek, devam etmek, varlığını korumak]
-    otherSensesTr: [katlanmak, dayanmak, tahammül etmek, kalmak, hayatta kalmak, çekmek, karşı koymak, hoş görmek]
-  - lemma: interval
-    pos: noun
-    in: s2
-    tr: süre, zaman aralığı
-    example: The second dose is given after an interval of six weeks.
-    synonymsEn: [period, gap, span, pause]
-    synonymsTr: [ara, aralık, dönem]
-    otherSensesTr: [perde arası, mesafe, boşluk, kısa dönem, uzaklık]
-  - lemma: attribute
-    pos: verb
-    in: s3
-    form: attributed
-    tr: bir nedene bağlamak, atfetmek
-    example: The coach attributed the defeat to poor preparation.
-    pattern: attribute A to B
-    synonymsEn: [ascribe, put down to, credit, assign]
-    synonymsTr: [bağlamak, yormak, dayandırmak, mal etmek]
-    otherSensesTr: [nitelik, özellik, yakıştırmak, yüklemek, ilişkilendirmek]
-  - lemma: interference
-    pos: noun
-    in: s3
-    tr: olumsuz etki, karışma
-    example: Interference from a first language can make new sounds hard to learn.
-    pattern: interference from A
-    synonymsEn: [disruption, disturbance, intrusion]
-    synonymsTr: [ket vurma, karışma, engelleme]
-    otherSensesTr: [müdahale, parazit, girişim, engel, bozucu etki]
-  - lemma: rehearsal
-    pos: noun
-    in: s6
-    tr: tekrar, prova
-    example: Silent rehearsal keeps a phone number in mind for a few seconds.
-    synonymsEn: [repetition, practice, replay]
-    synonymsTr: [yineleme, alıştırma, zihinsel tekrar]
-    otherSensesTr: [prova, yinelenme, deneme]
-  - lemma: consolidate
-    pos: verb
-    in: s6
-    tr: pekiştirmek
-    example: These exercises consolidate the grammar covered last week.
-    synonymsEn: [strengthen, reinforce, cement, secure]
-    synonymsTr: [sağlamlaştırmak, güçlendirmek, kalıcı kılmak]
-    otherSensesTr: [birleştirmek, bir araya getirmek, toplamak, kökleştirmek, takviye etmek]
-  - lemma: impair
-    pos: verb
-    in: s7
-    form: impairs
-    tr: zayıflatmak, bozmak
-    example: Even a little alcohol impairs a driver’s judgement.
-    synonymsEn: [weaken, damage, harm, undermine, diminish]
-    synonymsTr: [zarar vermek, kötüleştirmek, zedelemek, azaltmak]
-    otherSensesTr: [baltalamak, aksatmak, engellemek, kösteklemek]
-  - lemma: accidental
-    pos: adjective
-    in: s7
-    tr: rastlantısal
-    example: The resemblance between the two songs is purely accidental.
-    synonymsEn: [chance, incidental, unintended, coincidental]
-    synonymsTr: [tesadüfi, rastgele, kasıtsız]
-    otherSensesTr: [kazara olan]
-  - lemma: steer
-    pos: verb
-    in: s8
-    form: steered
-    tr: yönlendirmek
-    example: She steered the discussion towards safer topics.
-    pattern: steer A towards B
-    synonymsEn: [guide, direct, channel, control]
-    synonymsTr: [yön vermek, yöneltmek, idare etmek]
-    otherSensesTr: [dümen tutmak, sürmek, yönetmek, önderlik etmek, yönünü değiştirmek, çevirmek]
-  - lemma: cue
-    pos: noun
-    in: s8
-    tr: ipucu, işaret
-    example: Longer days are the cue for many birds to start nesting.
-    pattern: a cue for A
-    synonymsEn: [signal, prompt, reminder, trigger, hint]
-    synonymsTr: [uyaran, sinyal, hatırlatıcı]
-    otherSensesTr: [isteka, replik]
-  - lemma: modest
-    pos: adjective
-    in: s9
-    tr: mütevazı, sınırlı
-    example: The campaign produced only a modest rise in sales.
-    synonymsEn: [small, limited, moderate, slight]
-    synonymsTr: [küçük, az, ılımlı, ufak, cüzi]
-    otherSensesTr: [alçak gönüllü, gösterişsiz, hafif, basit, çekingen, utangaç, mahcup, göze batmayan, sıradan, uygun fiyatlı, vasat, sade, edepli]
-  - lemma: in all probability
-    pos: adverb
-    in: s10
-    tr: büyük olasılıkla
-    example: In all probability, the missing letters were burnt long ago.
-    synonymsEn: [most likely, probably, in all likelihood, presumably]
-    synonymsTr: [muhtemelen, büyük ihtimalle, herhâlde]
+  - { lemma: endure, in: s1 }
+  - { lemma: interval, in: s2 }
+  - { lemma: attribute, in: s3 }
+  - { lemma: interference, in: s3 }
+  - { lemma: rehearsal, in: s6 }
+  - { lemma: consolidate, in: s6 }
+  - { lemma: impair, in: s7 }
+  - { lemma: accidental, in: s7 }
+  - { lemma: steer, in: s8 }
+  - { lemma: cue, in: s8 }
+  - { lemma: modest, in: s9 }
+  - { lemma: in all probability, in: s10 }
 questions:
   q1:
     ask: How was the result of the 1920s experiments long explained?

@@ -11,6 +11,7 @@ paragraphs:
   - s1:
       en: "{1 As countries phase out coal}, {2sv they lose} {3 a fuel that could be stockpiled for months} and {4v come to depend} {5 on sources that are inherently intermittent}."
       tr: "{1 Ülkeler kömürü aşamalı olarak bıraktıkça} {3 aylarca stoklanabilen bir yakıtı} {2 yitiriyor} ve {5 doğası gereği kesintili olan kaynaklara} {4 bağımlı hâle geliyor}."
+      senses: [phase_out.pv]
     s2:
       en: "{1 Since a grid must match supply to demand} {2 at every instant}, {3s any surplus from wind or sunshine} {4v has to be exported, stored or wasted}."
       tr: "{1 Bir şebeke} {2 her an} {1 arzı taleple denkleştirmek zorunda olduğundan} {3 rüzgârdan ya da güneşten gelen her fazlalığın} {4 ihraç edilmesi, depolanması ya da boşa harcanması gerekir}."
@@ -25,11 +26,13 @@ paragraphs:
       tr: "{1 Aynı donanım}, {2 ender görülen karanlık ve rüzgârsız bir dönem için} {1 ayrılsaydı} {4 yılın büyük bölümünde} {3 atıl kalırdı} ve {5 sağlanan her birim} {6 karşılanamayacak kadar pahalı olurdu}."
       structure: conditional
       note: "“if” atılmış, “Were” başa geçmiştir: “ayrılsaydı”. Ardından gelen iki “would” bu varsayımın iki sonucunu verir."
+      senses: [spell.n.period]
     s6:
       en: "{1s Pumping water uphill} {2s and releasing it through turbines} {3v is a proven alternative}, {4 but one constrained by geography}."
       tr: "{1 Suyu yukarıya pompalayıp} {2 türbinlerden geçirerek salmak} {3 kendini kanıtlamış bir seçenektir} {4 ama coğrafyayla kısıtlıdır}."
       structure: reference
       note: "“one” sayı değildir, “an alternative” yerine geçer. “constrained” da yüklem değil, onu niteleyen ortaçtır."
+      senses: [constrain.v]
   - s7:
       en: "{1s Hydrogen}, {2 made by splitting water with electricity}, {3v looks unpromising at first}, {4 as well over half the energy} {5 is typically lost} {6 in conversion and reconversion}."
       tr: "{2 Suyun elektrikle ayrıştırılmasıyla elde edilen} {1 hidrojen} {3 ilk bakışta umut vermez}; {4 çünkü enerjinin yarısından epey fazlası} {6 dönüştürme ve yeniden elektriğe çevirme sırasında} {5 genellikle kaybolur}."
@@ -42,111 +45,18 @@ paragraphs:
       en: "{1 The more rarely a reserve is used}, {3v the less} {2s its efficiency} {3v matters} {4 relative to the cost of holding it}, {7 so} {8s future grids} {5v may well combine} {6 efficient batteries with this wasteful gas}."
       tr: "{1 Bir rezerv ne kadar seyrek kullanılırsa} {2 verimliliği}, {4 onu elde tutmanın maliyetine kıyasla} {3 o kadar az önem taşır}; {7 dolayısıyla} {8 geleceğin şebekeleri} {6 verimli bataryalarla bu yüksek kayıplı gazı} {5 pekâlâ bir arada kullanabilir}."
 keyWords:
-  - lemma: phase out
-    pos: phrasal verb
-    in: s1
-    tr: aşamalı olarak kaldırmak
-    example: The airline will phase out its oldest planes over five years.
-    synonymsEn: [withdraw gradually, discontinue, eliminate, do away with]
-    synonymsTr: [kademeli olarak bırakmak, yavaş yavaş son vermek, kullanımdan kaldırmak]
-    otherSensesTr: [ortadan kaldırmak, azar azar budamak, yavaş yavaş azaltmak, azaltmak, azar azar eksiltmek]
-  - lemma: stockpile
-    pos: verb
-    in: s1
-    form: stockpiled
-    tr: stoklamak, biriktirmek
-    example: Hospitals stockpiled masks before the winter.
-    synonymsEn: [store, hoard, amass, accumulate]
-    synonymsTr: [depolamak, yığmak, istiflemek]
-    otherSensesTr: [stok, yığınak, toplamak, saklamak]
-  - lemma: intermittent
-    pos: adjective
-    in: s1
-    tr: kesintili
-    example: The mountain hut has only an intermittent phone signal.
-    synonymsEn: [irregular, sporadic, occasional, erratic]
-    synonymsTr: [aralıklı, düzensiz, süreksiz, kesik kesik]
-    otherSensesTr: [arada bir olan, tek tük görülen, yineleyen]
-  - lemma: surplus
-    pos: noun
-    in: s2
-    tr: fazlalık
-    example: Farmers keep what they need and sell the surplus.
-    pattern: a surplus of A
-    synonymsEn: [excess, glut, remainder, extra]
-    synonymsTr: [fazla, artan miktar, üretim fazlası]
-    otherSensesTr: [geri kalan, bolluk]
-  - lemma: plummet
-    pos: verb
-    in: s3
-    form: plummeted
-    tr: hızla düşmek
-    example: Temperatures in the desert plummet after sunset.
-    synonymsEn: [plunge, tumble, drop, slump]
-    synonymsTr: [çakılmak, dibe vurmak, birden azalmak]
-    otherSensesTr: [çökmek, azalmak, gerilemek]
-  - lemma: viable
-    pos: adjective
-    in: s4
-    tr: uygulanabilir
-    example: The ferry route is viable only during the tourist season.
-    synonymsEn: [feasible, workable, practicable, sustainable]
-    synonymsTr: [sürdürülebilir, yapılabilir, elverişli, kârlı, ekonomik]
-    otherSensesTr: [yaşayabilir, mümkün, geçerli, kazançlı, pratik, uygun, mantıklı]
-  - lemma: spell
-    pos: noun
-    in: s5
-    tr: kısa dönem
-    example: A spell of warm weather brought the trees into flower.
-    pattern: a spell of A
-    synonymsEn: [period, stretch, interval, bout]
-    synonymsTr: [süre, dönem, devre]
-    otherSensesTr: [büyü, nöbet, harf harf söylemek, zaman aralığı]
-  - lemma: idle
-    pos: adjective
-    in: s5
-    tr: atıl, boşta
-    example: Half the machines were idle because orders had dried up.
-    pattern: stand idle
-    synonymsEn: [unused, inactive, out of use]
-    synonymsTr: [kullanılmayan, çalışmayan, boş]
-    otherSensesTr: [tembel, aylak, boşuna, işsiz, hareketsiz, asılsız, sonuçsuz, dayanaksız]
-  - lemma: prohibitively
-    pos: adverb
-    in: s5
-    tr: caydırıcı ölçüde
-    example: Rents in the capital are prohibitively high for students.
-    pattern: prohibitively expensive
-    synonymsEn: [excessively, unaffordably, exorbitantly]
-    synonymsTr: [aşırı derecede, caydırıcı ölçüde, fahiş biçimde]
-    otherSensesTr: [karşılanamayacak ölçüde]
-  - lemma: constrain
-    pos: verb
-    in: s6
-    form: constrained
-    tr: kısıtlamak
-    example: The city’s growth is constrained by a shortage of water.
-    pattern: be constrained by A
-    synonymsEn: [limit, restrict, restrain, hold back]
-    synonymsTr: [sınırlamak, sınırlandırmak, engellemek]
-    otherSensesTr: [zorlamak, mecbur etmek, sınırlı tutmak, dizginlemek, kösteklemek, bastırmak, kısmak]
-  - lemma: conversion
-    pos: noun
-    in: s7
-    tr: dönüştürme
-    example: The conversion of sugar into alcohol releases carbon dioxide.
-    pattern: the conversion of A into B
-    synonymsEn: [transformation, change, alteration]
-    synonymsTr: [dönüşüm, çevirme, çevrim]
-    otherSensesTr: [din değiştirme, tadilat]
-  - lemma: relative to
-    pos: preposition
-    in: s9
-    tr: kıyasla, oranla
-    example: Crows have large brains relative to their body size.
-    synonymsEn: [compared with, in comparison with, in relation to]
-    synonymsTr: [göre, nazaran, karşılaştırıldığında]
-    otherSensesTr: [ile ilgili, -e göre, konusunda, bakımından, açısından, yanında]
+  - { lemma: phase out, in: s1 }
+  - { lemma: stockpile, in: s1 }
+  - { lemma: intermittent, in: s1 }
+  - { lemma: surplus, in: s2 }
+  - { lemma: plummet, in: s3 }
+  - { lemma: viable, in: s4 }
+  - { lemma: spell, in: s5 }
+  - { lemma: idle, in: s5 }
+  - { lemma: prohibitively, in: s5 }
+  - { lemma: constrain, in: s6 }
+  - { lemma: conversion, in: s7 }
+  - { lemma: relative to, in: s9 }
 questions:
   q1:
     ask: Which advantage of coal does the passage mention?

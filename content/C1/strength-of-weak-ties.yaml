@@ -59,108 +59,18 @@ paragraphs:
       structure: idiom
       note: "“next to nothing” “neredeyse hiç” demektir. “run” fiilinin nesnesi de önceki “risk” sözcüğüdür: “run a risk”, riski göze almak."
 keyWords:
-  - lemma: defy
-    pos: verb
-    in: s2
-    form: defied
-    tr: ters düşmek, meydan okumak
-    example: Her rapid recovery defied all medical expectations.
-    synonymsEn: [contradict, challenge, resist, go against]
-    synonymsTr: [aykırı düşmek, karşı gelmek, çelişmek, boşa çıkarmak]
-    otherSensesTr: [başkaldırmak, direnmek, karşı koymak, ile çelişmek, kuralları çiğnemek, hiçe saymak, dayanmak]
-  - lemma: indebted
-    pos: adjective
-    in: s3
-    tr: borçlu, minnettar
-    example: I am indebted to my first teacher for my love of poetry.
-    pattern: indebted to somebody (for something)
-    synonymsEn: [grateful, obliged, thankful, beholden]
-    synonymsTr: [müteşekkir, gönül borcu olan, şükran duyan]
-  - lemma: acquaintance
-    pos: noun
-    in: s3
-    form: acquaintances
-    tr: tanıdık
-    example: She has hundreds of acquaintances but only two real friends.
-    synonymsEn: [contact, associate, connection]
-    synonymsTr: [ahbap, tanış, bildik]
-    otherSensesTr: [tanışıklık, aşinalık]
-  - lemma: sporadic
-    pos: adjective
-    in: s3
-    tr: arada bir olan, düzensiz
-    example: After he emigrated, his letters became sporadic.
-    synonymsEn: [occasional, irregular, intermittent, infrequent]
-    synonymsTr: [seyrek, aralıklı, münferit, tek tük, ara sıra görülen]
-    otherSensesTr: [kesintili]
-  - lemma: overlap
-    pos: verb
-    in: s5
-    tr: örtüşmek
-    example: The duties of the two departments overlap considerably.
-    pattern: overlap with something
-    synonymsEn: [coincide, intersect, correspond]
-    synonymsTr: [çakışmak, kesişmek, üst üste binmek]
-    otherSensesTr: [kaplamak, örtmek]
-  - lemma: redundant
-    pos: adjective
-    in: s5
-    tr: gereksiz, fazlalık
-    example: The last chapter is redundant, as it only repeats the first.
-    synonymsEn: [superfluous, unnecessary, needless, surplus]
-    synonymsTr: [lüzumsuz, ihtiyaç fazlası, fuzuli]
-    otherSensesTr: [işten çıkarılmış, yedek, işsiz, aşırı, boşta, atıl, artık kullanılmayan]
-  - lemma: mingle
-    pos: verb
-    in: s6
-    form: mingles
-    tr: arasına karışmak, kaynaşmak
-    example: After the concert, the musicians mingled with the audience.
-    pattern: mingle with somebody
-    synonymsEn: [mix, socialise, associate, circulate]
-    synonymsTr: [bir araya gelmek, görüşmek, karışmak, sosyalleşmek]
-    otherSensesTr: [karıştırmak, birleştirmek, dolaşmak, katılmak]
-  - lemma: vacancy
-    pos: noun
-    in: s6
-    tr: açık kadro
-    example: The school has a vacancy for a chemistry teacher.
-    pattern: a vacancy for somebody
-    synonymsEn: [opening, post, position]
-    synonymsTr: [boş kadro, açık pozisyon, iş fırsatı]
-    otherSensesTr: [boş oda, boşluk]
-  - lemma: disseminate
-    pos: verb
-    in: s7
-    form: disseminated
-    tr: yaymak
-    example: The ministry used radio to disseminate advice to farmers.
-    synonymsEn: [spread, circulate, distribute, broadcast]
-    synonymsTr: [dağıtmak, duyurmak, yaygınlaştırmak, iletmek]
-    otherSensesTr: [çoğaltıp yaymak, aktarmak, paylaşmak, yayılmak]
-  - lemma: insular
-    pos: adjective
-    in: s8
-    tr: dışa kapalı
-    example: It was an insular community that distrusted newcomers.
-    synonymsEn: [inward-looking, isolated, closed, narrow-minded]
-    synonymsTr: [içe kapanık, yalıtılmış, dar görüşlü]
-    otherSensesTr: [adaya özgü]
-  - lemma: at random
-    pos: adverb
-    in: s10
-    tr: rastgele
-    example: Fifty households were chosen at random for the survey.
-    synonymsEn: [randomly, by chance, arbitrarily]
-    synonymsTr: [gelişigüzel, tesadüfen, rastlantısal olarak, seçkisiz]
-  - lemma: predominantly
-    pos: adverb
-    in: s13
-    tr: ağırlıklı olarak
-    example: The region is still predominantly agricultural.
-    synonymsEn: [mainly, mostly, chiefly, largely, overwhelmingly]
-    synonymsTr: [çoğunlukla, büyük ölçüde, esas olarak, başlıca]
-    otherSensesTr: [ezici bir çoğunlukla, genellikle, geniş ölçüde, yaygın olarak, ezici çoğunlukla]
+  - { lemma: defy, in: s2 }
+  - { lemma: indebted, in: s3 }
+  - { lemma: acquaintance, in: s3 }
+  - { lemma: sporadic, in: s3 }
+  - { lemma: overlap, in: s5 }
+  - { lemma: redundant, in: s5 }
+  - { lemma: mingle, in: s6 }
+  - { lemma: vacancy, in: s6 }
+  - { lemma: disseminate, in: s7 }
+  - { lemma: insular, in: s8 }
+  - { lemma: at random, in: s10 }
+  - { lemma: predominantly, in: s13 }
 questions:
   q1:
     ask: According to Granovetter, why are close friends often of limited help in finding work?

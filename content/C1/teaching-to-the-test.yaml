@@ -43,105 +43,18 @@ paragraphs:
       en: "{1s The most trustworthy figures}, {2 ironically}, {3v may come} {4 from tests on which nobody’s career depends}."
       tr: "{2 İşin ironik yanı}, {1 en güvenilir rakamlar} {4 kimsenin kariyerinin bağlı olmadığı sınavlardan} {3 geliyor olabilir}."
 keyWords:
-  - lemma: exert
-    pos: verb
-    in: s1
-    tr: baskı uygulamak, güç kullanmak
-    example: The unions exerted considerable pressure on the government.
-    pattern: exert pressure / influence on something
-    synonymsEn: [apply, exercise, wield, impose]
-    synonymsTr: [kullanmak, tatbik etmek, göstermek]
-    otherSensesTr: [çaba harcamak, kendini zorlamak, sarf etmek, uygulamak]
-  - lemma: pertinent
-    pos: adjective
-    in: s2
-    tr: geçerli, konuyla ilgili
-    example: Her warning is as pertinent today as it was fifty years ago.
-    pattern: pertinent to something
-    synonymsEn: [relevant, applicable, apt, appropriate]
-    synonymsTr: [yerinde, ilgili, uygun, isabetli]
-  - lemma: proxy
-    pos: noun
-    in: s3
-    tr: dolaylı gösterge
-    example: Historians use average height as a proxy for living standards.
-    pattern: a proxy for something
-    synonymsEn: [indicator, substitute, stand-in, measure]
-    synonymsTr: [gösterge, ikame, dolaylı ölçüt]
-    otherSensesTr: [vekil, temsilci, vekâlet, yerini tutan şey, aracı]
-  - lemma: at stake
-    pos: adjective
-    in: s4
-    tr: tehlikede
-    example: Two thousand jobs are at stake if the talks fail.
-    synonymsEn: [at risk, in danger, on the line, in jeopardy]
-    synonymsTr: [risk altında, söz konusu, tehdit altında]
-  - lemma: to the detriment of
-    pos: preposition
-    in: s4
-    tr: zararına
-    example: He worked every weekend, to the detriment of his health.
-    synonymsEn: [at the expense of, at the cost of, to the disadvantage of]
-    synonymsTr: [aleyhine, pahasına, zarar verecek biçimde]
-  - lemma: deem
-    pos: verb
-    in: s5
-    form: deemed
-    tr: saymak, olarak görmek
-    example: The building was deemed unsafe after the earthquake.
-    pattern: be deemed + adjective / noun
-    synonymsEn: [consider, regard, judge, presume]
-    synonymsTr: [addetmek, kabul etmek, değerlendirmek, varsaymak]
-    otherSensesTr: [uygun bulmak, görmek, bulmak]
-  - lemma: soar
-    pos: verb
-    in: s6
-    tr: hızla yükselmek
-    example: Rents soared when the university opened.
-    synonymsEn: [rocket, surge, shoot up, rise]
-    synonymsTr: [fırlamak, tırmanmak, hızla artmak]
-    otherSensesTr: [süzülmek, yüksekten uçmak, artmak, uçmak]
-  - lemma: stagnant
-    pos: adjective
-    in: s6
-    tr: durağan, yerinde sayan
-    example: Wages have been stagnant for a decade.
-    synonymsEn: [static, flat, unchanged, sluggish]
-    synonymsTr: [durgun, hareketsiz, değişmeyen, sabit]
-    otherSensesTr: [atıl, bayat]
-  - lemma: rash
-    pos: adjective
-    in: s7
-    tr: aceleci, düşüncesiz
-    example: It would be rash to resign before finding another job.
-    synonymsEn: [hasty, reckless, unwise, impulsive]
-    synonymsTr: [ihtiyatsız, tedbirsiz, fevri, düşünmeden yapılan]
-    otherSensesTr: [döküntü, kızarıklık]
-  - lemma: abolish
-    pos: verb
-    in: s7
-    form: abolished
-    tr: yürürlükten kaldırmak
-    example: The tax on salt was finally abolished after years of protest.
-    synonymsEn: [do away with, scrap, eliminate, end]
-    synonymsTr: [yürürlükten kaldırmak, son vermek, lağvetmek, feshetmek]
-    otherSensesTr: [ortadan kaldırmak, yok etmek, geçersiz kılmak, kökünü kazımak, kaldırmak]
-  - lemma: mitigate
-    pos: verb
-    in: s8
-    form: mitigates
-    tr: hafifletmek
-    example: Sea walls can mitigate the damage caused by storms.
-    synonymsEn: [reduce, lessen, alleviate, ease]
-    synonymsTr: [azaltmak, yumuşatmak, etkisini azaltmak, yatıştırmak]
-    otherSensesTr: [zayıflatmak]
-  - lemma: distortion
-    pos: noun
-    in: s8
-    tr: çarpıklık, çarpıtma
-    example: Counting only city schools introduces a serious distortion into the figures.
-    synonymsEn: [bias, misrepresentation, skew, deformation]
-    synonymsTr: [bozulma, sapma, saptırma, tahrif]
+  - { lemma: exert, in: s1 }
+  - { lemma: pertinent, in: s2 }
+  - { lemma: proxy, in: s3 }
+  - { lemma: at stake, in: s4 }
+  - { lemma: to the detriment of, in: s4 }
+  - { lemma: deem, in: s5 }
+  - { lemma: soar, in: s6 }
+  - { lemma: stagnant, in: s6 }
+  - { lemma: rash, in: s7 }
+  - { lemma: abolish, in: s7 }
+  - { lemma: mitigate, in: s8 }
+  - { lemma: distortion, in: s8 }
 questions:
   q1:
     ask: According to the passage, marks reflect wider knowledge only if

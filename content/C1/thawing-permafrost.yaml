@@ -63,106 +63,18 @@ paragraphs:
       en: "{1s The size of the leak} {2v nevertheless depends on} {3 how high temperatures are allowed to rise}, {6 so} {4s each tonne of coal left unburnt} {5v also keeps} {7 some Siberian carbon} {8 underground}."
       tr: "{2 Yine de} {1 sızıntının büyüklüğü}, {3 sıcaklıkların ne kadar yükselmesine izin verileceğine} {2 bağlıdır}; {6 dolayısıyla} {4 yakılmadan bırakılan her ton kömür}, {7 Sibirya’daki karbonun bir kısmını} {5 da} {8 yer altında} {5 tutar}."
 keyWords:
-  - lemma: consecutive
-    pos: adjective
-    in: s2
-    tr: art arda gelen
-    example: Prices have fallen for six consecutive months.
-    synonymsEn: [successive, in a row, in succession, continuous]
-    synonymsTr: [ardışık, üst üste, peş peşe, birbirini izleyen]
-    otherSensesTr: [ardından gelen]
-  - lemma: inhibit
-    pos: verb
-    in: s3
-    form: inhibits
-    tr: engellemek
-    example: Salt inhibits the growth of bacteria in food.
-    synonymsEn: [hinder, restrain, prevent, suppress, impede]
-    synonymsTr: [ketlemek, baskılamak, önlemek, yavaşlatmak, kısıtlamak]
-    otherSensesTr: [bastırmak, dizginlemek, kösteklemek, önünü almak]
-  - lemma: decay
-    pos: noun
-    in: s3
-    tr: çürüme
-    example: The beams were treated with oil to protect them from decay.
-    synonymsEn: [rot, decomposition, deterioration]
-    synonymsTr: [bozulma, ayrışma, kokuşma]
-    otherSensesTr: [çöküş, gerileme, bozunma, çürümek]
-  - lemma: dormant
-    pos: adjective
-    in: s5
-    tr: uyku hâlinde
-    example: The seeds can lie dormant in the desert for years.
-    pattern: lie / remain dormant
-    synonymsEn: [inactive, latent, asleep, idle]
-    synonymsTr: [uykuda, etkin olmayan, hareketsiz, uyuyan, durgun]
-    otherSensesTr: [atıl, gizli, belirti vermeyen, durağan]
-  - lemma: potent
-    pos: adjective
-    in: s6
-    tr: güçlü, etkili
-    example: The drug is so potent that a single drop is enough.
-    synonymsEn: [powerful, strong, effective, forceful]
-    synonymsTr: [kuvvetli, tesirli, kudretli]
-    otherSensesTr: [çok güçlü, ikna edici, şiddetli, yoğun, derişik, sert]
-  - lemma: amplify
-    pos: verb
-    in: s7
-    form: amplified
-    tr: güçlendirmek
-    example: Soft ground can amplify the shaking caused by an earthquake.
-    synonymsEn: [intensify, magnify, increase, strengthen, boost]
-    synonymsTr: [artırmak, büyütmek, şiddetlendirmek, yükseltmek]
-    otherSensesTr: [ayrıntılandırmak, pekiştirmek, abartmak, genişletmek]
-  - lemma: gauge
-    pos: verb
-    in: s8
-    tr: ölçmek, tahmin etmek
-    example: It is too early to gauge the effect of the new law.
-    synonymsEn: [assess, estimate, measure, judge, ascertain]
-    synonymsTr: [tahmin etmek, değerlendirmek, tartmak, saptamak]
-    otherSensesTr: [gösterge, ölçü aleti, hesaplamak, belirlemek, kestirmek]
-  - lemma: thaw
-    pos: verb
-    in: s8
-    tr: buzu çözülmek
-    example: The lake does not thaw until the end of April.
-    synonymsEn: [melt, defrost, unfreeze, soften]
-    synonymsTr: [erimek, çözülmek, buzunu çözmek]
-    otherSensesTr: [yumuşamak, yumuşama, eritmek, çözmek]
-  - lemma: uniformly
-    pos: adverb
-    in: s8
-    tr: eşit biçimde, aynı şekilde
-    example: The rules are not applied uniformly across the country.
-    synonymsEn: [evenly, equally, consistently]
-    synonymsTr: [eşit biçimde, bir örnek, aynı ölçüde, tutarlı biçimde]
-    otherSensesTr: [her yerde aynı biçimde, değişmez biçimde, düzenli olarak, istikrarlı biçimde]
-  - lemma: offset
-    pos: verb
-    in: s11
-    tr: dengelemek
-    example: Higher exports offset the fall in sales at home.
-    synonymsEn: [counterbalance, compensate for, make up for, cancel out]
-    synonymsTr: [telafi etmek, karşılamak, gidermek, denkleştirmek]
-    otherSensesTr: [zararını karşılamak, hesaptan düşmek, mahsup etmek]
-  - lemma: in the light of
-    pos: preposition
-    in: s13
-    form: In the light of
-    tr: ışığında
-    example: The advice was revised in the light of new research.
-    synonymsEn: [in view of, considering, given, on the basis of]
-    synonymsTr: [göz önüne alındığında, dikkate alınarak, doğrultusunda, dayanarak]
-    otherSensesTr: [-e göre, nedeniyle, -e dayanarak]
-  - lemma: irreversible
-    pos: adjective
-    in: s14
-    tr: geri döndürülemez
-    example: Loud noise can cause irreversible damage to hearing.
-    synonymsEn: [permanent, irreparable, irrevocable, lasting]
-    synonymsTr: [kalıcı, geri dönüşsüz, telafisi olmayan, tersinmez]
-    otherSensesTr: [kesin]
+  - { lemma: consecutive, in: s2 }
+  - { lemma: inhibit, in: s3 }
+  - { lemma: decay, in: s3 }
+  - { lemma: dormant, in: s5 }
+  - { lemma: potent, in: s6 }
+  - { lemma: amplify, in: s7 }
+  - { lemma: gauge, in: s8 }
+  - { lemma: thaw, in: s8 }
+  - { lemma: uniformly, in: s8 }
+  - { lemma: offset, in: s11 }
+  - { lemma: in the light of, in: s13 }
+  - { lemma: irreversible, in: s14 }
 questions:
   q1:
     ask: According to the text, what determines whether thawed soil gives off methane?

@@ -26,6 +26,7 @@ paragraphs:
       tr: "{1 Deneyimli okurlar} {3 bu tür belirsizliği} {4 bağlam yardımıyla} {2 gideriyordu}; {5 ancak} {8 yeni başlayanlar}, {6 bir sözcüğü} {7 sökebilmek için önce onu} {6 bilmek zorunda olduklarından} {9 ilerlemekte zorlanıyordu}."
       structure: passive
       note: "“by” ardından kişi değil, bir durum geliyor: “having to know”, yani “bilmek zorunda olmak”. Bu öbeği neden bildiren bir yan cümleyle çevirebilirsiniz: “… zorunda olduklarından”."
+      senses: [hold_back.pv]
     s6:
       en: "{1s The new alphabet}, {2 in which each letter corresponds} {3 almost invariably} {4 to one sound}, {5v could be mastered} {6 in a fraction of the time}."
       tr: "{2 Her harfin} {3 hemen hemen her zaman} {4 tek bir sese} {2 karşılık geldiği} {1 yeni alfabe}, {6 eskisinden çok daha kısa sürede} {5 öğrenilebiliyordu}."
@@ -61,107 +62,18 @@ paragraphs:
       en: "{1 Today}, {2 when nearly every adult in Turkey can read}, {3s a family} {4 that inherits a bundle of letters from 1920} {5v usually needs} {6 a specialist} {7 to find out what they say}."
       tr: "{2 Türkiye’de hemen her yetişkinin okuyabildiği} {1 günümüzde}, {4 kendisine 1920’den bir deste mektup miras kalan} {3 bir aile}, {7 bunlarda ne yazdığını öğrenmek için} {5 genellikle} {6 bir uzmana} {5 ihtiyaç duyuyor}."
 keyWords:
-  - lemma: illiterate
-    pos: adjective
-    in: s9
-    tr: okuma yazma bilmeyen
-    example: Being illiterate, he signed the contract with his thumb.
-    synonymsEn: [unable to read, unlettered, uneducated]
-    synonymsTr: [okuması yazması olmayan, ümmi, eğitimsiz]
-    otherSensesTr: [cahil, bilgisiz]
-  - lemma: envisage
-    pos: verb
-    in: s2
-    form: envisaged
-    tr: öngörmek
-    example: The original plan envisaged a bridge with six lanes.
-    synonymsEn: [foresee, anticipate, imagine, envision]
-    synonymsTr: [tasarlamak, düşünmek, tasavvur etmek, beklemek]
-    otherSensesTr: [gözünde canlandırmak, hayal etmek, tahmin etmek]
-  - lemma: comply
-    pos: verb
-    in: s2
-    tr: kurala uymak, riayet etmek
-    example: Restaurants that fail to comply with the rules will be closed.
-    pattern: comply with A
-    synonymsEn: [obey, conform, abide by, adhere]
-    synonymsTr: [riayet etmek, yerine getirmek, itaat etmek]
-    otherSensesTr: [boyun eğmek, uymak]
-  - lemma: formidable
-    pos: adjective
-    in: s3
-    tr: çok güçlü, zorlu
-    example: The prosecution assembled a formidable body of evidence.
-    synonymsEn: [powerful, impressive, daunting, compelling]
-    synonymsTr: [güçlü, çetin, müthiş, yaman, etkileyici]
-    otherSensesTr: [ürkütücü, heybetli, muazzam, zor, baş edilmesi güç, olağanüstü]
-  - lemma: hold back
-    pos: phrasal verb
-    in: s5
-    form: held back
-    tr: ilerlemesini engellemek
-    example: Poor roads have held the region back for generations.
-    synonymsEn: [hinder, hamper, impede, restrain]
-    synonymsTr: [engellemek, geri bırakmak, köstek olmak, frenlemek]
-    otherSensesTr: [saklamak, tutmak, dizginlemek, çekinmek, ertelemek, geciktirmek, zapt etmek]
-  - lemma: decipher
-    pos: verb
-    in: s5
-    tr: yazıyı sökmek, çözmek
-    example: Only the pharmacist could decipher the doctor’s handwriting.
-    synonymsEn: [decode, make out, work out, interpret]
-    synonymsTr: [okumak, şifresini çözmek, deşifre etmek, anlamını çıkarmak]
-    otherSensesTr: [anlamak, yorumlamak, okuyup çözmek]
-  - lemma: invariably
-    pos: adverb
-    in: s6
-    tr: her zaman, istisnasız
-    example: The evening train is invariably crowded on Fridays.
-    synonymsEn: [always, without exception, consistently]
-    synonymsTr: [daima, hep, istisnasız]
-    otherSensesTr: [sürekli, istikrarlı biçimde, her yerde aynı biçimde, aynı şekilde, değişmez biçimde]
-  - lemma: mobilise
-    pos: verb
-    in: s7
-    form: mobilised
-    tr: seferber etmek
-    example: The charity mobilised thousands of volunteers after the flood.
-    synonymsEn: [rally, marshal, organise, deploy]
-    synonymsTr: [harekete geçirmek, örgütlemek, göreve çağırmak]
-    otherSensesTr: [silah altına almak, toplamak, bir araya getirmek]
-  - lemma: census
-    pos: noun
-    in: s8
-    tr: nüfus sayımı
-    example: The latest census shows that the island’s population is ageing.
-    synonymsEn: [population count, survey, head count]
-    synonymsTr: [sayım, genel sayım, nüfus yazımı]
-  - lemma: impediment
-    pos: noun
-    in: s10
-    tr: engel
-    example: High rents are a serious impediment to starting a business.
-    pattern: an impediment to A
-    synonymsEn: [obstacle, barrier, hindrance, obstruction]
-    synonymsTr: [mâni, köstek, ayak bağı, güçlük]
-    otherSensesTr: [konuşma bozukluğu, kusur]
-  - lemma: lag behind
-    pos: phrasal verb
-    in: s11
-    form: lagged … behind
-    tr: gerisinde kalmak
-    example: Wages have lagged behind prices for several years.
-    synonymsEn: [fall behind, trail, drop behind]
-    synonymsTr: [geri kalmak, yetişememek, ayak uyduramamak]
-    otherSensesTr: [gecikmek, geride kalmak, ödemede gecikmek, altında kalmak]
-  - lemma: cumbersome
-    pos: adjective
-    in: s12
-    tr: külfetli, kullanışsız
-    example: The visa procedure is slow and cumbersome.
-    synonymsEn: [awkward, unwieldy, complicated, burdensome]
-    synonymsTr: [hantal, zahmetli, karmaşık, elverişsiz]
-    otherSensesTr: [taşıması zor, ağır]
+  - { lemma: illiterate, in: s9 }
+  - { lemma: envisage, in: s2 }
+  - { lemma: comply, in: s2 }
+  - { lemma: formidable, in: s3 }
+  - { lemma: hold back, in: s5 }
+  - { lemma: decipher, in: s5 }
+  - { lemma: invariably, in: s6 }
+  - { lemma: mobilise, in: s7 }
+  - { lemma: census, in: s8 }
+  - { lemma: impediment, in: s10 }
+  - { lemma: lag behind, in: s11 }
+  - { lemma: cumbersome, in: s12 }
 questions:
   q1:
     ask: Why was the old script particularly hard for beginners?

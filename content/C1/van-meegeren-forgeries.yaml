@@ -61,111 +61,18 @@ paragraphs:
       en: "{1s A forger} {2v unwittingly paints} {3 the taste of his own age} {4 into the past}, {5 where his contemporaries}, {6 who share that taste}, {7 are the people least equipped to see it}."
       tr: "{1 Bir sahteci}, {3 kendi çağının beğenisini} {2 farkında olmadan fırçasıyla} {4 geçmişe} {2 taşır}; {6 aynı beğeniyi paylaşan} {5 çağdaşları ise} {7 bunu görebilecek en son kişilerdir}."
 keyWords:
-  - lemma: scrutiny
-    pos: noun
-    in: s3
-    tr: sıkı denetim, dikkatli inceleme
-    example: The bank’s accounts have come under close scrutiny.
-    pattern: under scrutiny
-    synonymsEn: [examination, inspection, observation, investigation]
-    synonymsTr: [gözetim, tetkik, denetleme, dikkatli inceleme]
-    otherSensesTr: [yakın denetim, denetim, inceleme]
-  - lemma: resentment
-    pos: noun
-    in: s4
-    tr: hınç, içerleme
-    example: The unequal pay rises caused resentment among the staff.
-    pattern: resentment towards somebody / at something
-    synonymsEn: [bitterness, grudge, anger, indignation]
-    synonymsTr: [kin, kırgınlık, öfke, gücenme, garez]
-    otherSensesTr: [husumet]
-  - lemma: mediocre
-    pos: adjective
-    in: s4
-    tr: vasat
-    example: Good acting could not save a mediocre script.
-    synonymsEn: [second-rate, ordinary, average, undistinguished]
-    synonymsTr: [sıradan, orta karar, ikinci sınıf, alelade]
-    otherSensesTr: [kalitesiz, yetersiz, ortalama]
-  - lemma: shrewd
-    pos: adjective
-    in: s6
-    form: shrewdest
-    tr: kurnaz, zeki
-    example: Buying land near the future station was a shrewd decision.
-    synonymsEn: [astute, clever, cunning, ingenious]
-    synonymsTr: [zekice, kurnaz, açıkgöz, isabetli, dâhiyane]
-    otherSensesTr: [kurnazca, uyanık, becerikli, mantıklı, akıllıca]
-  - lemma: eminent
-    pos: adjective
-    in: s7
-    tr: seçkin
-    example: The letter was signed by forty eminent scientists.
-    synonymsEn: [distinguished, prominent, renowned, respected]
-    synonymsTr: [saygın, ünlü, tanınmış, önde gelen]
-    otherSensesTr: [saygıdeğer, olağanüstü]
-  - lemma: hail
-    pos: verb
-    in: s7
-    form: hailed
-    tr: övgüyle karşılamak, göklere çıkarmak
-    example: The drug was hailed as a turning point in the treatment of cancer.
-    pattern: hail A as B
-    synonymsEn: [acclaim, praise, applaud, celebrate]
-    synonymsTr: [övmek, alkışlamak, ilan etmek, yüceltmek]
-    otherSensesTr: [selamlamak, seslenmek, dolu yağmak, dolu, çağırmak]
-  - lemma: vouch for
-    pos: phrasal verb
-    in: s8
-    form: vouched for
-    tr: kefil olmak
-    example: I have worked with her for years and can vouch for her honesty.
-    synonymsEn: [guarantee, attest, confirm, bear out, testify]
-    synonymsTr: [doğrulamak, güvence vermek, teyit etmek, tanıklık etmek]
-    otherSensesTr: [desteklemek]
-  - lemma: banish
-    pos: verb
-    in: s10
-    form: banished
-    tr: sürgün etmek, kovmak
-    example: The poet was banished from Rome and never saw the city again.
-    pattern: banish A from B
-    synonymsEn: [exile, expel, remove, relegate]
-    synonymsTr: [sürgün etmek, kovmak, dışlamak, defetmek]
-    otherSensesTr: [aklından çıkarmak, dışarı atmak, atmak, çıkarmak, ortadan kaldırmak, gidermek, yerinden etmek, yok etmek, silmek, sürmek, uzaklaştırmak]
-  - lemma: feat
-    pos: noun
-    in: s12
-    tr: hüner, büyük başarı
-    example: The tunnel was a remarkable feat of engineering.
-    pattern: a feat of something
-    synonymsEn: [achievement, accomplishment, exploit, triumph]
-    synonymsTr: [başarı, marifet, ustalık, kahramanlık]
-  - lemma: with hindsight
-    pos: adverb
-    in: s14
-    form: With hindsight
-    tr: geriye dönüp bakıldığında
-    example: With hindsight, we should have sold the house a year earlier.
-    synonymsEn: [in retrospect, looking back, in hindsight]
-    synonymsTr: [sonradan bakınca, bugünden bakıldığında, şimdi düşününce]
-  - lemma: reminiscent
-    pos: adjective
-    in: s14
-    tr: andıran
-    example: The narrow streets are reminiscent of an Aegean village.
-    pattern: reminiscent of something
-    synonymsEn: [suggestive, evocative, similar]
-    synonymsTr: [anımsatan, hatırlatan, çağrıştıran, benzeyen]
-    otherSensesTr: [benzer, özlem dolu]
-  - lemma: unwittingly
-    pos: adverb
-    in: s15
-    tr: farkında olmadan
-    example: Travellers unwittingly carried the seeds on their boots.
-    synonymsEn: [unknowingly, inadvertently, unintentionally, accidentally]
-    synonymsTr: [bilmeden, istemeden, bilmeyerek, kasıtsız olarak]
-    otherSensesTr: [yanlışlıkla]
+  - { lemma: scrutiny, in: s3 }
+  - { lemma: resentment, in: s4 }
+  - { lemma: mediocre, in: s4 }
+  - { lemma: shrewd, in: s6 }
+  - { lemma: eminent, in: s7 }
+  - { lemma: hail, in: s7 }
+  - { lemma: vouch for, in: s8 }
+  - { lemma: banish, in: s10 }
+  - { lemma: feat, in: s12 }
+  - { lemma: with hindsight, in: s14 }
+  - { lemma: reminiscent, in: s14 }
+  - { lemma: unwittingly, in: s15 }
 questions:
   q1:
     ask: Why did van Meegeren admit to forgery?

@@ -66,111 +66,18 @@ paragraphs:
       structure: inversion
       note: "Sıfat öbeği vurgu için başa alınmıştır. Özne “is” fiilinden sonra gelen “a preference that …” bölümüdür."
 keyWords:
-  - lemma: prospect
-    pos: noun
-    in: s2
-    tr: ihtimal
-    example: The prospect of moving abroad kept her awake at night.
-    pattern: the prospect of doing something
-    synonymsEn: [possibility, likelihood, chance, expectation]
-    synonymsTr: [olasılık, beklenti, olanak]
-    otherSensesTr: [manzara, aday, gelecek, umut, fırsat]
-  - lemma: outweigh
-    pos: verb
-    in: s2
-    form: outweighs
-    tr: ağır basmak
-    example: For most patients, the benefits of the drug outweigh its risks.
-    synonymsEn: [exceed, override, surpass, prevail over]
-    synonymsTr: [baskın gelmek, üstün gelmek, aşmak, daha önemli olmak]
-    otherSensesTr: [gölgede bırakmak, geride bırakmak]
-  - lemma: aversion
-    pos: noun
-    in: s3
-    tr: hoşlanmama, kaçınma
-    example: His aversion to risk kept him in the same job for thirty years.
-    pattern: an aversion to something
-    synonymsEn: [dislike, distaste, reluctance, avoidance, dread]
-    synonymsTr: [isteksizlik, sakınma, çekinme]
-    otherSensesTr: [tiksinti, nefret]
-  - lemma: unsettling
-    pos: adjective
-    in: s4
-    tr: tedirgin edici
-    example: There was an unsettling silence after the announcement.
-    synonymsEn: [disturbing, worrying, troubling, disquieting]
-    synonymsTr: [rahatsız edici, huzursuz edici, kaygı verici, sarsıcı]
-    otherSensesTr: [endişe verici, kafa karıştırıcı, düşündürücü]
-  - lemma: portray
-    pos: verb
-    in: s4
-    form: portrayed
-    tr: göstermek, betimlemek
-    example: The press portrayed the agreement as a defeat for the unions.
-    pattern: portray A as B
-    synonymsEn: [depict, present, represent, describe]
-    synonymsTr: [tasvir etmek, sunmak, yansıtmak, resmetmek]
-    otherSensesTr: [canlandırmak, anlatmak, resmini yapmak, temsil etmek, tanımlamak]
-  - lemma: overwhelmingly
-    pos: adverb
-    in: s7
-    tr: ezici çoğunlukla
-    example: Members voted overwhelmingly to accept the offer.
-    synonymsEn: [predominantly, decisively, largely]
-    synonymsTr: [büyük çoğunlukla, ağırlıklı olarak, ezici biçimde, büyük ölçüde]
-    otherSensesTr: [büyük olasılıkla, çoğunlukla, neredeyse tümüyle, yoğun biçimde, ezici bir çoğunlukla]
-  - lemma: opt for
-    pos: phrasal verb
-    in: s7
-    form: opted for
-    tr: seçmek
-    example: Many older workers opt for shorter hours.
-    synonymsEn: [choose, select, go for, favour]
-    synonymsTr: [tercih etmek, yeğlemek, karar kılmak]
-    otherSensesTr: [arasından seçmek]
-  - lemma: susceptible
-    pos: adjective
-    in: s10
-    tr: etkiye açık
-    example: Young children are especially susceptible to advertising.
-    pattern: susceptible to something
-    synonymsEn: [vulnerable, prone, liable, sensitive]
-    synonymsTr: [kolay etkilenen, yatkın, duyarlı, savunmasız, hassas, eğilimli]
-    otherSensesTr: [kolay inanan, dayanıksız]
-  - lemma: thereby
-    pos: linker
-    in: s11
-    tr: böylece
-    example: The firm moved its warehouse to the port, thereby halving its transport costs.
-    pattern: thereby doing something
-    synonymsEn: [thus, in this way, hence, consequently]
-    synonymsTr: [bu yolla, bu sayede, böylelikle, dolayısıyla]
-    otherSensesTr: [bu nedenle, bu yüzden, bundan dolayı, sonuç olarak, ki bu yolla]
-  - lemma: stem from
-    pos: phrasal verb
-    in: s12
-    tr: kaynaklanmak
-    example: Many of the hospital’s problems stem from a shortage of nurses.
-    synonymsEn: [arise from, result from, derive from, originate in]
-    synonymsTr: [ileri gelmek, doğmak, kökenini almak]
-    otherSensesTr: [-den kaynaklanmak, türemek, -den meydana gelmek, dayanmak]
-  - lemma: contend
-    pos: verb
-    in: s13
-    tr: ileri sürmek
-    example: Her lawyers contend that the contract was never valid.
-    pattern: contend that …
-    synonymsEn: [argue, claim, maintain, assert]
-    synonymsTr: [iddia etmek, savunmak, öne sürmek]
-    otherSensesTr: [yarışmak, mücadele etmek, uğraşmak, çekişmek, iddiasında olmak, ısrar etmek, tartışmak]
-  - lemma: trivial
-    pos: adjective
-    in: s13
-    tr: önemsiz
-    example: The brothers quarrelled over a trivial sum of money.
-    synonymsEn: [insignificant, minor, negligible, petty]
-    synonymsTr: [ufak tefek, değersiz, cüzi, göz ardı edilebilir]
-    otherSensesTr: [sıradan, basit, kayda değmez, küçük, çok küçük, çok az, yok denecek kadar az, kolay, hafif]
+  - { lemma: prospect, in: s2 }
+  - { lemma: outweigh, in: s2 }
+  - { lemma: aversion, in: s3 }
+  - { lemma: unsettling, in: s4 }
+  - { lemma: portray, in: s4 }
+  - { lemma: overwhelmingly, in: s7 }
+  - { lemma: opt for, in: s7 }
+  - { lemma: susceptible, in: s10 }
+  - { lemma: thereby, in: s11 }
+  - { lemma: stem from, in: s12 }
+  - { lemma: contend, in: s13 }
+  - { lemma: trivial, in: s13 }
 questions:
   q1:
     ask: How did the two groups in the disease study differ?

@@ -44,112 +44,18 @@ paragraphs:
       en: "{1s The drawback} {2v is that} {3 a table of thirty indicators} {4 makes a poor headline}."
       tr: "{1 Bunun sakıncası} {2 şudur}: {3 Otuz göstergelik bir tablodan} {4 iyi manşet çıkmaz}."
 keyWords:
-  - lemma: caution
-    pos: verb
-    in: s1
-    form: cautioned
-    tr: uyarmak
-    example: Doctors caution that the new drug is not a cure.
-    pattern: caution that … / caution against A
-    synonymsEn: [warn, advise, alert, admonish]
-    synonymsTr: [ikaz etmek, uyarıda bulunmak, dikkatini çekmek]
-    otherSensesTr: [dikkat, ihtiyat, uyarı, ısrarla öğütlemek, tembihlemek]
-  - lemma: welfare
-    pos: noun
-    in: s1
-    tr: refah
-    example: The council is responsible for the welfare of the town’s residents.
-    synonymsEn: [well-being, prosperity, comfort, good]
-    synonymsTr: [gönenç, esenlik, iyilik, huzur]
-    otherSensesTr: [sosyal yardım, devlet desteği]
-  - lemma: omit
-    pos: verb
-    in: s2
-    form: omits
-    tr: dışarıda bırakmak
-    example: The report omits the names of the witnesses.
-    pattern: omit A from B
-    synonymsEn: [leave out, exclude, skip, overlook]
-    synonymsTr: [atlamak, yer vermemek, dâhil etmemek, çıkarmak]
-    otherSensesTr: [ihmal etmek, gözden kaçırmak, unutmak, göz ardı etmek]
-  - lemma: conversely
-    pos: linker
-    in: s4
-    form: Conversely
-    tr: buna karşılık, tersine
-    example: Cold makes metals shrink; conversely, heat makes them expand.
-    synonymsEn: [on the other hand, in contrast, by contrast, inversely]
-    synonymsTr: [öte yandan, aksine, bunun tersine, diğer taraftan]
-    otherSensesTr: [buna karşın, oysa]
-  - lemma: dispose of
-    pos: phrasal verb
-    in: s4
-    form: disposing of
-    tr: bertaraf etmek, atmak
-    example: Hospitals must dispose of used needles safely.
-    synonymsEn: [get rid of, discard, throw away, dump, jettison]
-    synonymsTr: [yok etmek, imha etmek, kurtulmak, ortadan kaldırmak]
-    otherSensesTr: [elden çıkarmak, satmak, çöpe atmak, halletmek]
-  - lemma: deduct
-    pos: verb
-    in: s5
-    form: deducted
-    tr: hesaptan düşmek
-    example: The cost of the repairs will be deducted from your deposit.
-    pattern: deduct A from B
-    synonymsEn: [subtract, take away, take off, withhold]
-    synonymsTr: [çıkarmak, kesmek, indirmek, eksiltmek]
-    otherSensesTr: [düşmek, azaltmak]
-  - lemma: congestion
-    pos: noun
-    in: s5
-    tr: trafik sıkışıklığı
-    example: The new metro line has eased congestion in the city centre.
-    synonymsEn: [traffic jams, overcrowding, gridlock, blockage]
-    synonymsTr: [tıkanıklık, yoğunluk, izdiham, sıkışıklık]
-    otherSensesTr: [burun tıkanıklığı, kan toplanması, kalabalık]
-  - lemma: put up with
-    pos: phrasal verb
-    in: s5
-    tr: katlanmak
-    example: She put up with low pay because she loved the work.
-    synonymsEn: [tolerate, endure, bear, stand]
-    synonymsTr: [tahammül etmek, dayanmak, çekmek, sineye çekmek]
-  - lemma: disparity
-    pos: noun
-    in: s6
-    form: disparities
-    tr: eşitsizlik
-    example: There is a wide disparity between urban and rural incomes.
-    pattern: a disparity between A and B
-    synonymsEn: [inequality, gap, imbalance, discrepancy, difference]
-    synonymsTr: [fark, uçurum, dengesizlik, farklılık]
-    otherSensesTr: [tutarsızlık, aykırılık]
-  - lemma: arbitrary
-    pos: adjective
-    in: s7
-    tr: keyfî
-    example: The age limit is arbitrary, and nobody can explain why it was chosen.
-    synonymsEn: [random, subjective, capricious, unjustified]
-    synonymsTr: [gelişigüzel, rastgele, dayanaksız, öznel]
-    otherSensesTr: [rastlantısal]
-  - lemma: supplement
-    pos: verb
-    in: s8
-    tr: tamamlamak, takviye etmek
-    example: He supplements his pension with private lessons.
-    pattern: supplement A with B
-    synonymsEn: [add to, complement, augment, top up]
-    synonymsTr: [desteklemek, ek yapmak, bütünlemek, eklemek]
-    otherSensesTr: [ek, takviye, ilave, artırmak, katkıda bulunmak]
-  - lemma: drawback
-    pos: noun
-    in: s9
-    tr: sakınca
-    example: The only drawback of the flat is its distance from the station.
-    synonymsEn: [disadvantage, downside, snag, shortcoming]
-    synonymsTr: [dezavantaj, olumsuz yan, mahzur, kusur, eksiklik]
-    otherSensesTr: [engel]
+  - { lemma: caution, in: s1 }
+  - { lemma: welfare, in: s1 }
+  - { lemma: omit, in: s2 }
+  - { lemma: conversely, in: s4 }
+  - { lemma: dispose of, in: s4 }
+  - { lemma: deduct, in: s5 }
+  - { lemma: congestion, in: s5 }
+  - { lemma: put up with, in: s5 }
+  - { lemma: disparity, in: s6 }
+  - { lemma: arbitrary, in: s7 }
+  - { lemma: supplement, in: s8 }
+  - { lemma: drawback, in: s9 }
 questions:
   q1:
     ask: The example of the man and his mother shows that

@@ -13,6 +13,7 @@ paragraphs:
       tr: "{1 Arşiv} {2 kolayca} {3 geçmişin tarafsız tortusu} {2 sanılır}; {4 sanki belgeler orada} {6 kimsenin iradesi olmadan}, {5 alüvyon misali} {4 birikmiştir}."
       structure: subjunctive
       note: "“as though + geçmiş zaman” gerçek olmayan bir benzetme kurar. Yazar, belgelerin kendiliğinden birikmediğini daha ilk cümlede sezdiriyor."
+      senses: [apt.adj]
     s2:
       en: "{1 In reality} {2s most records} {3v were compiled} {4 at the behest of authorities} {5 intent on taxing, conscripting or punishing}, {6 to whom the humble were of interest} {7 only when they owed something or transgressed}."
       tr: "{1 Gerçekte} {2 kayıtların çoğu}, {5 vergi almayı, askere yazmayı ya da cezalandırmayı kafasına koymuş} {4 yetkililerin buyruğuyla} {3 derlenmiştir}; {6 sıradan insanlar onları} {7 ancak bir borçları olduğunda ya da kuralları çiğnediklerinde} {6 ilgilendirirdi}."
@@ -32,6 +33,7 @@ paragraphs:
     s6:
       en: "{1 Yet} {2s testimony extracted under duress} {3 and translated into a clerk’s formulas} {4v scarcely amounts to} {5 a voice}."
       tr: "{1 Ne var ki} {2 baskı altında alınmış} {3 ve bir kâtibin kalıp sözlerine çevrilmiş} {2 bir ifade}, {4 pek de} {5 bir ses} {4 sayılmaz}."
+      senses: [duress.n]
     s7:
       en: "{1s Some scholars} {2 therefore} {3v fill the gaps} {4 with disciplined imagination}, {5 at the risk of making the dead say} {6 whatever the present would like to hear}."
       tr: "{2 Bu yüzden} {1 bazı araştırmacılar}, {5 ölülere} {6 bugünün duymak istediği ne varsa onu} {5 söyletme tehlikesini göze alarak} {3 boşlukları} {4 disiplinli bir hayal gücüyle} {3 doldurur}."
@@ -39,108 +41,18 @@ paragraphs:
       en: "{1s Those who refuse to speculate} {2v are no more neutral}, {3 however}, {4 since confining oneself to what was written down} {5 allows yesterday’s officials} {6 to go on deciding who mattered}."
       tr: "{3 Bununla birlikte} {1 tahmin yürütmeyi reddedenler de} {2 daha tarafsız değildir}; {4 çünkü yazıya geçmiş olanla yetinmek}, {5 dünün görevlilerinin} {6 kimin önemli olduğuna karar vermeyi sürdürmesine} {5 olanak tanır}."
 keyWords:
-  - lemma: apt
-    pos: adjective
-    in: s1
-    tr: yatkın, eğilimli
-    example: Tired drivers are apt to misjudge distances.
-    pattern: be apt to do something
-    synonymsEn: [prone, liable, inclined, likely]
-    synonymsTr: [meyilli, elverişli, müsait]
-    otherSensesTr: [yerinde, uygun, yetenekli, konuyla ilgili, becerikli, zeki, isabetli]
-  - lemma: residue
-    pos: noun
-    in: s1
-    tr: tortu, kalıntı
-    example: When the water evaporates, it leaves a white residue.
-    synonymsEn: [remainder, remnant, deposit, sediment, vestige]
-    synonymsTr: [artık, çökelti, iz, bakiye]
-    otherSensesTr: [geri kalan, kalıntılar, birikinti]
-  - lemma: at the behest of
-    pos: preposition
-    in: s2
-    tr: buyruğuyla, isteği üzerine
-    example: The mosque was built at the behest of the sultan’s mother.
-    synonymsEn: [on the orders of, at the request of, at the bidding of]
-    synonymsTr: [emriyle, talimatıyla, talebiyle]
-  - lemma: intent on
-    pos: adjective
-    in: s2
-    tr: kafasına koymuş, kararlı
-    example: The new owners seem intent on closing the factory.
-    pattern: be intent on doing something
-    synonymsEn: [bent on, set on, determined, resolved]
-    synonymsTr: [azimli, niyetli, aklına koymuş]
-    otherSensesTr: [dalmış, istekli]
-  - lemma: transgress
-    pos: verb
-    in: s2
-    form: transgressed
-    tr: kuralları çiğnemek
-    example: Monks who transgressed were put on bread and water.
-    synonymsEn: [offend, violate, infringe, sin]
-    synonymsTr: [ihlal etmek, suç işlemek, sınırı aşmak, günah işlemek]
-    otherSensesTr: [aşmak, çiğnemek]
-  - lemma: posterity
-    pos: noun
-    in: s3
-    tr: gelecek kuşaklar
-    example: The last speakers of the dialect were recorded for posterity.
-    pattern: for posterity
-    synonymsEn: [future generations, descendants, successors]
-    synonymsTr: [gelecek nesiller, sonraki kuşaklar, torunlar]
-    otherSensesTr: [soy]
-  - lemma: oblivion
-    pos: noun
-    in: s3
-    tr: unutulma, unutulmuşluk
-    example: Most bestsellers sink into oblivion within a decade.
-    pattern: consign A to oblivion
-    synonymsEn: [obscurity, neglect, nothingness]
-    synonymsTr: [unutulma, unutulmuşluk, hiçlik]
-    otherSensesTr: [kendinden geçme, yok oluş, unutuluş]
-  - lemma: on the eve of
-    pos: preposition
-    in: s4
-    tr: arifesinde
-    example: The scandal broke on the eve of the election.
-    synonymsEn: [just before, on the brink of, in the run-up to]
-    synonymsTr: [hemen öncesinde, eşiğinde, öncesinde]
-  - lemma: incriminate
-    pos: verb
-    in: s4
-    tr: suçlu göstermek
-    example: He refused to answer for fear of incriminating his brother.
-    synonymsEn: [implicate, accuse, inculpate]
-    synonymsTr: [suçlamak, töhmet altında bırakmak, zan altında bırakmak, ele vermek]
-    otherSensesTr: [payı olduğunu öne sürmek]
-  - lemma: glean
-    pos: verb
-    in: s5
-    form: gleaning
-    tr: parça parça toplamak
-    example: What we know of her childhood has been gleaned from a few letters.
-    pattern: glean A from B
-    synonymsEn: [gather, collect, extract, piece together]
-    synonymsTr: [azar azar toplamak, derlemek, devşirmek, edinmek, toplamak]
-    otherSensesTr: [başak toplamak, tahmin etmek, elde etmek, bulup çıkarmak, bir araya getirmek, sonucunu çıkarmak, öğrenmek]
-  - lemma: duress
-    pos: noun
-    in: s6
-    tr: baskı, zorlama
-    example: A contract signed under duress is not legally binding.
-    pattern: under duress
-    synonymsEn: [coercion, compulsion, pressure, force]
-    synonymsTr: [cebir, tehdit, zor]
-  - lemma: amount to
-    pos: phrasal verb
-    in: s6
-    form: amounts to
-    tr: anlamına gelmek, sayılmak
-    example: Ignoring the warnings amounted to criminal negligence.
-    synonymsEn: [constitute, be tantamount to, add up to, boil down to]
-    synonymsTr: [demek olmak, eş değer olmak, niteliğinde olmak]
-    otherSensesTr: [tutmak, ulaşmak, toplamı olmak, özünde -den ibaret olmak, oluşturmak, ile sonuçlanmak, ifade etmek]
+  - { lemma: apt, in: s1 }
+  - { lemma: residue, in: s1 }
+  - { lemma: at the behest of, in: s2 }
+  - { lemma: intent on, in: s2 }
+  - { lemma: transgress, in: s2 }
+  - { lemma: posterity, in: s3 }
+  - { lemma: oblivion, in: s3 }
+  - { lemma: on the eve of, in: s4 }
+  - { lemma: incriminate, in: s4 }
+  - { lemma: glean, in: s5 }
+  - { lemma: duress, in: s6 }
+  - { lemma: amount to, in: s6 }
 questions:
   q1:
     ask: What does the plantation ledger illustrate?

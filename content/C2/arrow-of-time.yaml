@@ -39,107 +39,18 @@ paragraphs:
       structure: noun-clause
       note: "“Why” ile açılan bölüm soru değil, “remains” fiilinin öznesidir. İçindeki “should have” gereklilik bildirmez, şaşkınlık katar."
 keyWords:
-  - lemma: inasmuch as
-    pos: linker
-    in: s1
-    tr: -dığı için, -mesi bakımından
-    example: The trial was unusual inasmuch as no witnesses were called.
-    synonymsEn: [in that, insofar as, since, because, given that]
-    synonymsTr: [çünkü, -dığından, -dığına göre, -dığı ölçüde]
-    otherSensesTr: [ölçüde, olduğu ölçüde, olduğu kadarıyla, göz önüne alındığında, mademki]
-  - lemma: replete
-    pos: adjective
-    in: s2
-    tr: dopdolu
-    example: The report is replete with errors of fact.
-    pattern: be replete with
-    synonymsEn: [full, filled, teeming, rife, abounding]
-    synonymsTr: [dopdolu, yüklü, zengin]
-    otherSensesTr: [tok, doymuş, donatılmış, bol, dolu]
-  - lemma: dissipate
-    pos: verb
-    in: s2
-    form: dissipates
-    tr: dağılıp gitmek
-    example: The morning fog had dissipated by the time the ferry sailed.
-    synonymsEn: [disperse, scatter, vanish, fade]
-    synonymsTr: [dağılmak, kaybolmak, yayılmak, yok olmak]
-    otherSensesTr: [çarçur etmek, dağıtmak, ortadan kaybolmak, yavaşça kaybolmak, gidermek, ortadan kaldırmak, tüketmek, yaymak, buharlaşmak, azalmak, giderek azalmak, zayıflamak]
-  - lemma: shard
-    pos: noun
-    in: s2
-    form: shards
-    tr: kırık parça
-    example: Shards of glass covered the pavement after the storm.
-    synonymsEn: [fragment, splinter, piece, sliver]
-    synonymsTr: [kırık, parça, kıymık]
-    otherSensesTr: [kırıntı]
-  - lemma: construe
-    pos: verb
-    in: s3
-    form: construing
-    tr: yorumlamak
-    example: Her silence was construed as agreement.
-    pattern: construe A as B
-    synonymsEn: [interpret, understand, regard, read]
-    synonymsTr: [anlamak, anlam vermek, değerlendirmek, -e yormak]
-    otherSensesTr: [olarak görmek, saymak, sonucunu çıkarmak, çevirmek]
-  - lemma: outnumber
-    pos: verb
-    in: s4
-    tr: sayıca fazla olmak
-    example: In summer, visitors outnumber the islanders by ten to one.
-    synonymsEn: [exceed, surpass, be more numerous than]
-    synonymsTr: [sayıca üstün olmak, sayıca geçmek, aşmak]
-    otherSensesTr: [geride bırakmak]
-  - lemma: inexorably
-    pos: adverb
-    in: s4
-    tr: önlenemez biçimde
-    example: The cost of caring for an ageing population is rising inexorably.
-    synonymsEn: [relentlessly, inevitably, unstoppably, inescapably]
-    synonymsTr: [kaçınılmaz olarak, durdurulamaz biçimde, amansızca]
-  - lemma: equilibrium
-    pos: noun
-    in: s4
-    tr: denge
-    example: Heat flows between the two bodies until they reach equilibrium.
-    synonymsEn: [balance, stability, steady state]
-    synonymsTr: [denge durumu, kararlılık, istikrar]
-    otherSensesTr: [soğukkanlılık, iç huzur]
-  - lemma: conundrum
-    pos: noun
-    in: s5
-    tr: muamma
-    example: How to cut emissions without raising prices is a conundrum for every government.
-    synonymsEn: [puzzle, riddle, enigma, dilemma]
-    synonymsTr: [bilmece, açmaz, çetin sorun, gizem]
-    otherSensesTr: [zor durum, çıkmaz]
-  - lemma: postulate
-    pos: verb
-    in: s6
-    tr: varsaymak
-    example: Astronomers postulated that an unseen planet was disturbing the orbit.
-    pattern: postulate that …
-    synonymsEn: [posit, assume, hypothesise, suppose]
-    synonymsTr: [farz etmek, öne sürmek, doğru kabul etmek]
-    otherSensesTr: [ön kabul, varsayım, ileri sürmek, baştan varsaymak, tahmin etmek, öngörmek, önermek]
-  - lemma: primordial
-    pos: adjective
-    in: s7
-    tr: ilk, başlangıçtan kalma
-    example: Comets preserve some of the primordial material of the solar system.
-    synonymsEn: [primeval, original, earliest, primal]
-    synonymsTr: [ilksel, ezelî, en eski, kadim]
-    otherSensesTr: [ilkel, temel, eski]
-  - lemma: conjecture
-    pos: noun
-    in: s8
-    tr: tahmin, varsayım
-    example: With no written records, any account of their beliefs is pure conjecture.
-    pattern: a matter of conjecture
-    synonymsEn: [speculation, guesswork, supposition, surmise]
-    synonymsTr: [varsayım, sanı, spekülasyon, kestirim]
+  - { lemma: inasmuch as, in: s1 }
+  - { lemma: replete, in: s2 }
+  - { lemma: dissipate, in: s2 }
+  - { lemma: shard, in: s2 }
+  - { lemma: construe, in: s3 }
+  - { lemma: outnumber, in: s4 }
+  - { lemma: inexorably, in: s4 }
+  - { lemma: equilibrium, in: s4 }
+  - { lemma: conundrum, in: s5 }
+  - { lemma: postulate, in: s6 }
+  - { lemma: primordial, in: s7 }
+  - { lemma: conjecture, in: s8 }
 questions:
   q1:
     ask: On Boltzmann’s account, a broken vase fails to mend itself because

@@ -21,6 +21,7 @@ paragraphs:
   - s4:
       en: "{1s Its drawback} {2v is that} {3 it is at odds with} {4 nearly everything} {5 that anthropologists have observed} {6 among people who actually live without coins}."
       tr: "{1 Anlatının zayıf yanı}, {5 antropologların} {6 gerçekten sikkesiz yaşayan insanlar arasında} {5 gözlemlediği} {4 hemen her şeyle} {3 çelişiyor} {2 olmasıdır}."
+      senses: [at_odds_with.prep]
     s5:
       en: "{1v Nowhere have} {2s ethnographers} {1 come upon} {3 a community} {4 whose members habitually obtain their necessities} {5 by haggling with one another} {6 over goods swapped on the spot}."
       tr: "{2 Etnograflar}, {4 üyelerinin temel ihtiyaçlarını düzenli olarak}, {6 oracıkta değiş tokuş edilen mallar üzerinde} {5 birbirleriyle pazarlık ederek} {4 karşıladığı} {3 bir topluluğa} {1 hiçbir yerde rastlamamıştır}."
@@ -34,6 +35,7 @@ paragraphs:
     s7:
       en: "{1s Barter} {2v does occur}, {3 but typically between strangers} {4 who may never meet again}, {5 or among people already accustomed to money} {6 who are obliged to improvise} {7 for want of a reliable currency}."
       tr: "{1 Takas} {2 gerçekten de görülür}; {3 ama genellikle} {4 bir daha hiç karşılaşmayabilecek} {3 yabancılar arasında} {5 ya da} {7 güvenilir bir para birimi bulunmadığından} {6 eldekiyle idare etmek zorunda kalan}, {5 paraya zaten alışkın insanlar arasında} olur."
+      senses: [for_want_of.prep]
     s8:
       en: "{1 When Russian factories paid one another in goods} {2 during the 1990s}, {3 for instance}, {4sv they were coping} {5 with the breakdown of a monetary system}, {6 and} {7sv they continued} {8 to reckon in roubles}."
       tr: "{3 Örneğin} {1 Rus fabrikaları} {2 1990’larda} {1 birbirlerine malla ödeme yaparken} {5 bir para sisteminin çöküşüyle} {4 baş etmeye çalışıyor} {6 ve} {8 hesaplarını rubleyle tutmayı} {7 sürdürüyordu}."
@@ -74,110 +76,18 @@ paragraphs:
       structure: comparison
       note: "“no more A than B” iki yargıyı birden reddeder: “B nasıl doğru değilse A da değildir”. İkinci yarıda “not” olmasa da anlam olumsuzdur."
 keyWords:
-  - lemma: exasperated
-    pos: adjective
-    in: s2
-    form: Exasperated
-    tr: "bıkıp usanmış, çileden çıkmış"
-    example: "Exasperated by the delays, she cancelled the order."
-    pattern: exasperated by something
-    synonymsEn: [irritated, frustrated, infuriated, disgruntled]
-    synonymsTr: [bezmiş, sabrı taşmış, sinirlenmiş, öfkeli]
-  - lemma: hoard
-    pos: verb
-    in: s2
-    tr: istiflemek
-    example: Rumours of a shortage led people to hoard sugar.
-    synonymsEn: [stockpile, amass, store up, accumulate]
-    synonymsTr: [biriktirmek, stoklamak, yığmak, saklamak]
-    otherSensesTr: [define, zula, depolamak, toplamak]
-  - lemma: in due course
-    pos: adverb
-    in: s2
-    tr: zamanı gelince
-    example: Applicants will be told the result in due course.
-    synonymsEn: [eventually, in time, in the end, duly]
-    synonymsTr: [zamanla, vakti gelince, sonunda, sırası gelince]
-    otherSensesTr: [daha sonra, uzun vadede, ileride]
-  - lemma: at odds with
-    pos: preposition
-    in: s4
-    tr: ile çelişen
-    example: His account of the evening is at odds with the camera footage.
-    pattern: be at odds with something
-    synonymsEn: [inconsistent with, contrary to, in conflict with, at variance with]
-    synonymsTr: [-e ters düşen, -e aykırı, ile bağdaşmayan]
-    otherSensesTr: [ile arası açık, ile anlaşmazlık içinde, -in aksine, -e karşı]
-  - lemma: haggle
-    pos: verb
-    in: s5
-    form: haggling
-    tr: pazarlık etmek
-    example: We haggled over the price of the carpet for an hour.
-    pattern: haggle with someone over something
-    synonymsEn: [bargain, negotiate, wrangle]
-    synonymsTr: [çekişmek, fiyat kırmaya çalışmak, pazarlığa tutuşmak]
-  - lemma: reciprocate
-    pos: verb
-    in: s6
-    tr: karşılık vermek
-    example: "They had us to dinner in May, and we hope to reciprocate soon."
-    synonymsEn: [return the favour, repay, respond in kind]
-    synonymsTr: [mukabele etmek, karşılığını vermek, altta kalmamak]
-    otherSensesTr: [aynısını yapmak, gidip gelmek]
-  - lemma: for want of
-    pos: preposition
-    in: s7
-    tr: yokluğundan, olmadığı için
-    example: The case was dropped for want of evidence.
-    synonymsEn: [for lack of, in the absence of, without]
-    synonymsTr: [yokluğundan, olmadığı için, eksikliği yüzünden]
-    otherSensesTr: [olmadan, bulunmadığından]
-  - lemma: predate
-    pos: verb
-    in: s9
-    tr: daha eski olmak, öncesine dayanmak
-    example: The bridge predates the town by two centuries.
-    pattern: A predates B by a period
-    synonymsEn: [precede, antedate, come before]
-    synonymsTr: [daha eski olmak, önce gelmek, öncesine dayanmak]
-    otherSensesTr: [-den öncesine uzanmak]
-  - lemma: surmise
-    pos: verb
-    in: s11
-    form: surmised
-    tr: tahmin etmek
-    example: From the wet footprints she surmised that he had only just come in.
-    pattern: surmise that …
-    synonymsEn: [infer, conjecture, guess, deduce, presume]
-    synonymsTr: [sanmak, çıkarsamak, kestirmek, varsaymak]
-    otherSensesTr: [tahmin, sanı, sonucunu çıkarmak, sonucuna varmak, şüphelenmek]
-  - lemma: coercion
-    pos: noun
-    in: s12
-    tr: zorlama
-    example: A confession obtained by coercion has no legal value.
-    synonymsEn: [force, compulsion, duress, intimidation]
-    synonymsTr: [baskı, cebir, zor kullanma, dayatma]
-  - lemma: levy
-    pos: verb
-    in: s12
-    form: levied
-    tr: "vergi toplamak, vergi koymak"
-    example: The city levies a small tax on every hotel booking.
-    pattern: levy a tax on something
-    synonymsEn: [impose, charge, collect, exact]
-    synonymsTr: [tahsil etmek, vergi salmak, vergilendirmek]
-    otherSensesTr: [harç, asker toplamak, haczetmek, uygulamak, yüklemek, uygulamaya koymak, ücret almak, toplamak]
-  - lemma: tally
-    pos: noun
-    in: s17
-    tr: çetele, sayım
-    example: The barman kept a tally of what each customer owed.
-    pattern: keep a tally of something
-    synonymsEn: [count, record, reckoning, total]
-    synonymsTr: [hesap, kayıt, sayım, döküm]
-    otherSensesTr: [uyuşmak, skor]
+  - { lemma: exasperated, in: s2 }
+  - { lemma: hoard, in: s2 }
+  - { lemma: in due course, in: s2 }
+  - { lemma: at odds with, in: s4 }
+  - { lemma: haggle, in: s5 }
+  - { lemma: reciprocate, in: s6 }
+  - { lemma: for want of, in: s7 }
+  - { lemma: predate, in: s9 }
+  - { lemma: surmise, in: s11 }
+  - { lemma: coercion, in: s12 }
+  - { lemma: levy, in: s12 }
+  - { lemma: tally, in: s17 }
 questions:
   q1:
     ask: Why does the baker’s difficulty not arise in real communities without coins?

@@ -26,6 +26,7 @@ paragraphs:
     s5:
       en: "{1sv The trouble is that} {2 the word “cancer”} {3 covers} {4 both tumours that kill within months} {5 and others so indolent that} {6 their owners will die of something else} {7 long before noticing them}."
       tr: "{1 Sorun şu ki} {2 “kanser” sözcüğü} {4 hem birkaç ayda öldüren tümörleri} {5 hem de} {6 sahiplerinin} {7 onları fark etmeden çok önce} {6 başka bir nedenle öleceği} {5 kadar yavaş seyredenleri} {3 kapsar}."
+      senses: [indolent.adj.slow]
     s6:
       en: "{1s Autopsies} {2 of elderly men who died of unrelated causes}, {3 for instance}, {4v reveal} {5 latent prostate cancer} {6 in a proportion} {7 that dwarfs the share of men it actually kills}."
       tr: "{3 Örneğin} {2 başka nedenlerle ölen yaşlı erkeklere yapılan} {1 otopsiler}, {7 hastalığın gerçekten öldürdüğü erkeklerin payını gölgede bırakan} {6 bir oranda} {5 gizli prostat kanseri} {4 ortaya çıkarır}."
@@ -75,105 +76,18 @@ paragraphs:
       en: "{1 Under the microscope} {2s the cells} {3v look} {4 exactly as they did before}, {5 but} {6s those who carry them} {7v are less likely to be given radioactive treatment}."
       tr: "{2 Hücreler} {1 mikroskop altında} {4 tıpkı eskisi gibi} {3 görünüyor}; {5 ama} {6 onları taşıyanlara} {7 radyoaktif tedavi uygulanması olasılığı daha düşük}."
 keyWords:
-  - lemma: indolent
-    pos: adjective
-    in: s5
-    tr: yavaş ilerleyen
-    example: The disease is so indolent that many patients need no treatment for years.
-    synonymsEn: [slow-growing, sluggish, inactive, lazy]
-    synonymsTr: [ağır ilerleyen, yavaş, durgun]
-    otherSensesTr: [tembel, uyuşuk, üşengeç, yavaş seyreden]
-  - lemma: latent
-    pos: adjective
-    in: s6
-    tr: gizli, henüz ortaya çıkmamış
-    example: The virus can remain latent in the body for decades.
-    synonymsEn: [dormant, hidden, undetected, inactive]
-    synonymsTr: [örtük, saklı, gizil, uykuda]
-    otherSensesTr: [potansiyel, uyku hâlinde, atıl, sinsi, etkisiz, belirti vermeyen]
-  - lemma: dwarf
-    pos: verb
-    in: s6
-    form: dwarfs
-    tr: gölgede bırakmak
-    example: The cost of the war dwarfed the entire education budget.
-    synonymsEn: [overshadow, eclipse, exceed, outstrip]
-    synonymsTr: [küçük göstermek, kat kat aşmak, geride bırakmak]
-    otherSensesTr: [cüce, bodur bırakmak, aşmak]
-  - lemma: perversely
-    pos: adverb
-    in: s7
-    tr: ne gariptir ki, beklenenin aksine
-    example: Perversely, the new tax rewards the firms that pollute most.
-    synonymsEn: [paradoxically, ironically, contrarily]
-    synonymsTr: [beklenenin aksine, çelişkili biçimde, ne gariptir ki]
-    otherSensesTr: [inatla, inadına, işin tersliğine bakın ki, ters biçimde]
-  - lemma: futile
-    pos: adjective
-    in: s10
-    tr: boşuna, sonuçsuz
-    example: Every attempt to restart the engine proved futile.
-    synonymsEn: [pointless, useless, vain, fruitless]
-    synonymsTr: [nafile, beyhude, yararsız, faydasız, boş]
-    otherSensesTr: [etkisiz, gereksiz]
-  - lemma: pass for
-    pos: phrasal verb
-    in: s10
-    tr: sanılmak
-    example: With her perfect accent she could pass for a native of Madrid.
-    synonymsEn: [be taken for, be mistaken for, pass as, masquerade as]
-    synonymsTr: [zannedilmek, diye geçmek, gibi görünmek, sayılmak]
-    otherSensesTr: [benzemek]
-  - lemma: intractable
-    pos: adjective
-    in: s11
-    tr: çözümsüz, baş edilmesi güç
-    example: Youth unemployment is among the region’s most intractable problems.
-    synonymsEn: [insoluble, stubborn, unmanageable, thorny]
-    synonymsTr: [çetin, çetrefilli, içinden çıkılmaz, zorlu]
-    otherSensesTr: [inatçı, dik başlı, zor, kalıba uymayan, dirençli]
-  - lemma: lest
-    pos: linker
-    in: s12
-    tr: korkusuyla, olmasın diye
-    example: They spoke in whispers lest the guard should hear them.
-    pattern: lest + subject + (should) verb
-    synonymsEn: [for fear that, in case, so that … not]
-    synonymsTr: [endişesiyle, kaygısıyla, ihtimaline karşı]
-    otherSensesTr: [olur da … diye, -mesin diye]
-  - lemma: advocate
-    pos: noun
-    in: s13
-    tr: savunucu
-    example: She has long been an advocate of prison reform.
-    pattern: an advocate of something
-    synonymsEn: [supporter, champion, proponent, defender]
-    synonymsTr: [destekçi, taraftar, yandaş]
-    otherSensesTr: [avukat, savunmak, koruyucu, hami]
-  - lemma: delusion
-    pos: noun
-    in: s14
-    tr: yanılgı, kuruntu
-    example: The belief that the war would be short proved a costly delusion.
-    synonymsEn: [illusion, misconception, fallacy, fantasy]
-    synonymsTr: [yanılsama, aldanma, vehim, hayal]
-    otherSensesTr: [sanrı, hezeyan, hayal ürünü]
-  - lemma: hinge on
-    pos: phrasal verb
-    in: s15
-    form: hinges on
-    tr: bağlı olmak
-    example: The whole case hinges on the word of a single witness.
-    synonymsEn: [depend on, turn on, rest on, rely on]
-    synonymsTr: [dayanmak, bağlı bulunmak, göre değişmek]
-    otherSensesTr: [temelde bir şeye bağlı olmak]
-  - lemma: innocuous
-    pos: adjective
-    in: s17
-    tr: zararsız
-    example: Some deadly mushrooms closely resemble innocuous ones.
-    synonymsEn: [harmless, benign, safe, inoffensive]
-    synonymsTr: [tehlikesiz, masum, iyi huylu]
+  - { lemma: indolent, in: s5 }
+  - { lemma: latent, in: s6 }
+  - { lemma: dwarf, in: s6 }
+  - { lemma: perversely, in: s7 }
+  - { lemma: futile, in: s10 }
+  - { lemma: pass for, in: s10 }
+  - { lemma: intractable, in: s11 }
+  - { lemma: lest, in: s12 }
+  - { lemma: advocate, in: s13 }
+  - { lemma: delusion, in: s14 }
+  - { lemma: hinge on, in: s15 }
+  - { lemma: innocuous, in: s17 }
 questions:
   q1:
     ask: How does overdiagnosis differ from a false alarm?

@@ -29,6 +29,7 @@ paragraphs:
     s6:
       en: "{1s A diploma} {2 then} {3v attests to} {4 intelligence, tenacity and a tolerance for tedium} {5 that its holder possessed on arrival}, {6 rather as} {7 a jeweller’s certificate} {8 raises the price of a stone} {9 without improving it}."
       tr: "{2 Bu durumda} {1 diploma}, {6 bir bakıma} {7 kuyumcu sertifikasının} {8 bir taşın fiyatını}, {9 onu iyileştirmeden} {8 artırması} {6 gibi}, {5 sahibinin daha okula başlarken taşıdığı} {4 zekâya, azme ve sıkıcılığa katlanma gücüne} {3 tanıklık eder}."
+      senses: [attest.v]
   - s7:
       en: "{1s Proponents of this signalling theory} {2v make much of the finding} {3 that the final year of a course} {4 appears to pay far better} {5 than any of the preceding ones}."
       tr: "{1 Bu sinyal kuramını savunanlar}, {3 bir programın son yılının} {5 önceki yılların herhangi birinden} {4 çok daha fazla kazandırıyor gibi göründüğü} {2 bulgusuna büyük önem verir}."
@@ -66,112 +67,18 @@ paragraphs:
       structure: reference
       note: "“it does” önceki cümledeki “explain” fiilinin yerini tutar. “To the extent that” yargıyı sınırlar: açıklama ne kadar doğruysa sonuç da o kadar geçerlidir."
 keyWords:
-  - lemma: purportedly
-    pos: adverb
-    in: s2
-    tr: sözde, iddiaya göre
-    example: The letter, purportedly written by the king, was a forgery.
-    synonymsEn: [supposedly, allegedly, ostensibly, reputedly]
-    synonymsTr: [güya, sözüm ona, görünüşte, söylendiğine göre]
-  - lemma: hone
-    pos: verb
-    in: s3
-    form: hones
-    tr: bilemek, geliştirmek
-    example: She honed her debating skills in the student union.
-    synonymsEn: [sharpen, refine, polish, perfect]
-    synonymsTr: [keskinleştirmek, ilerletmek, yetkinleştirmek]
-    otherSensesTr: [inceltmek, iyileştirmek, güçlendirmek]
-  - lemma: impart
-    pos: verb
-    in: s4
-    form: imparted
-    tr: kazandırmak, aktarmak
-    example: Good teachers impart curiosity as well as facts.
-    pattern: impart A to B
-    synonymsEn: [convey, pass on, transmit, instil]
-    synonymsTr: [vermek, iletmek, öğretmek, aşılamak]
-    otherSensesTr: [katmak, bildirmek, açığa vurmak, açıklamak, anlatmak, nakletmek, paylaşmak, sağlamak, haber vermek]
-  - lemma: aptitude
-    pos: noun
-    in: s5
-    tr: yetenek, yatkınlık
-    example: He showed an early aptitude for mathematics.
-    pattern: an aptitude for something
-    synonymsEn: [talent, ability, flair, gift]
-    synonymsTr: [kabiliyet, istidat, beceri]
-    otherSensesTr: [hüner, eğilim]
-  - lemma: ordeal
-    pos: noun
-    in: s5
-    tr: çile, zorlu deneyim
-    example: For shy children, reading aloud in class can be an ordeal.
-    synonymsEn: [trial, hardship, torment, tribulation]
-    synonymsTr: [eziyet, sıkıntı, işkence, badire]
-    otherSensesTr: [zor durum, zorlu sınav]
-  - lemma: attest
-    pos: verb
-    in: s6
-    form: attests
-    tr: tanıklık etmek, kanıtlamak
-    example: The ruined palaces attest to the city’s former wealth.
-    pattern: attest to something
-    synonymsEn: [testify, bear witness, demonstrate, confirm]
-    synonymsTr: [kanıt olmak, göstermek, doğrulamak, belgelemek, tasdik etmek]
-    otherSensesTr: [onaylamak, işaret etmek]
-  - lemma: tenacity
-    pos: noun
-    in: s6
-    tr: azim
-    example: It took ten years and great tenacity to win the case.
-    synonymsEn: [persistence, perseverance, determination, doggedness]
-    synonymsTr: [sebat, kararlılık, direşkenlik, ısrar]
-    otherSensesTr: [inat, irade]
-  - lemma: curtail
-    pos: verb
-    in: s10
-    form: curtailed
-    tr: kısaltmak, kısmak
-    example: Bad weather forced us to curtail our visit.
-    synonymsEn: [shorten, cut back, reduce, restrict]
-    synonymsTr: [azaltmak, kısıtlamak, daraltmak, sınırlamak]
-    otherSensesTr: [sınırlı tutmak, kesmek, dizginlemek, yarıda kesmek]
-  - lemma: immaterial
-    pos: adjective
-    in: s12
-    tr: önemsiz
-    example: Whether he meant to break the rule is immaterial.
-    pattern: immaterial to someone / something
-    synonymsEn: [irrelevant, unimportant, inconsequential, trivial]
-    synonymsTr: [ilgisiz, konu dışı, fark etmeyen]
-    otherSensesTr: [maddi olmayan, manevi]
-  - lemma: follow suit
-    pos: verb
-    in: s14
-    form: follows suit
-    tr: aynısını yapmak
-    example: One airline cut its fares, and the rest soon followed suit.
-    synonymsEn: [do likewise, imitate, copy, emulate]
-    synonymsTr: [izinden gitmek, örnek almak, taklit etmek, ayak uydurmak]
-    otherSensesTr: [uymak, takip etmek]
-  - lemma: commensurate
-    pos: adjective
-    in: s15
-    tr: orantılı
-    example: The salary will be commensurate with experience.
-    pattern: commensurate with something
-    synonymsEn: [proportionate, corresponding, equivalent, comparable]
-    synonymsTr: [denk, uygun, eş değer, ölçüsünde]
-    otherSensesTr: [eşit, karşılık gelen]
-  - lemma: to the extent that
-    pos: linker
-    in: s16
-    form: To the extent that
-    tr: -dığı ölçüde, olduğu kadarıyla
-    example: To the extent that the law is enforced, it protects tenants well.
-    synonymsEn: [insofar as, inasmuch as, as far as]
-    synonymsTr: [ölçüsünde, oranda, kadarıyla, derecede]
-    otherSensesTr: [öyle ki, olduğu ölçüde, -dığı sürece, -mesi bakımından, ölçüde]
+  - { lemma: purportedly, in: s2 }
+  - { lemma: hone, in: s3 }
+  - { lemma: impart, in: s4 }
+  - { lemma: aptitude, in: s5 }
+  - { lemma: ordeal, in: s5 }
+  - { lemma: attest, in: s6 }
+  - { lemma: tenacity, in: s6 }
+  - { lemma: curtail, in: s10 }
+  - { lemma: immaterial, in: s12 }
+  - { lemma: follow suit, in: s14 }
+  - { lemma: commensurate, in: s15 }
+  - { lemma: to the extent that, in: s16 }
 questions:
   q1:
     ask: The two observations in the first paragraph are meant to suggest that

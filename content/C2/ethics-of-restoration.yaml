@@ -20,6 +20,7 @@ paragraphs:
       tr: "{1 Çağdaşı John Ruskin’e göre} ise {2 her türlü restorasyon} {3 yıkımla eş değerdi}; {4 çünkü} {6 ölüler nasıl diriltilemezse} {4 zamanın aşındırdığı bir taş da} {5 öyle yenilenemezdi}."
       structure: comparison
       note: "“no more A than B” iki şeyi birlikte reddeder: B ne kadar olanaksızsa A da o kadar olanaksızdır. “than” sonrası olumlu görünse de olumsuz çevrilir."
+      senses: [tantamount.adj]
     s4:
       en: "{1s Monuments}, {2 he insisted}, {3v should be tended diligently}, {4v propped up} {5 when they falter} {6v and finally allowed to die}, {7 the living being merely their custodians}."
       tr: "{2 Israrla savunduğuna göre} {1 anıtlara} {3 özenle bakılmalı}, {5 sendelediklerinde} {4 destek verilmeli} {6 ve sonunda ölmelerine izin verilmeliydi}; {7 çünkü yaşayanlar onların yalnızca emanetçisiydi}."
@@ -55,12 +56,14 @@ paragraphs:
       tr: "{1 Bu tür titizlikler takdire değer olsa da} {3 özgünlüğün malzemede bulunduğunu} {2 varsayar}; {4 bu ise} {5 hiç de herkesçe paylaşılmayan} {4 bir varsayımdır}."
       structure: concession
       note: "“Sıfat + though + özne + fiil” dizilişi “although such scruples are admirable” ile aynı anlamdadır; övgünün ardından itiraz gelir."
+      senses: [by_no_means.adv]
   - s13:
       en: "{1s Japan’s Ise Shrine} {2v has been rebuilt from fresh timber} {3 at twenty-year intervals}, {4 with some interruptions}, {5 for thirteen centuries}, {6 and} {7s what is held to endure there} {8v is the form and the rite}."
       tr: "{1 Japonya’daki Ise Tapınağı}, {4 bazı kesintilerle} {5 on üç yüzyıldır} {3 yirmi yılda bir} {2 yeni keresteyle baştan yapılmaktadır} {6 ve} {7 orada kalıcı sayılan şey} {8 biçim ile törendir}."
     s14:
       en: "{1sv Nor would many begrudge} {2 the people of Warsaw} {3 their Old Town}, {4 razed in 1944} {5 and painstakingly recreated}, {6 partly from eighteenth-century paintings}, {7 in defiance of those who had destroyed it}."
       tr: "{4 1944’te yerle bir edilen} {5 ve} {7 onu yıkanlara meydan okurcasına}, {6 kısmen on sekizinci yüzyıl tablolarına bakılarak} {5 büyük emekle yeniden yapılan} {3 Eski Kent’i} {2 Varşova halkına} {1 çok görecek pek kimse de yoktur}."
+      senses: [in_defiance_of.prep]
     s15:
       en: "{1 By Ruskin’s standard} {2s it} {3v is a counterfeit}, {4 although to have left the rubble untouched} {5 would have been} {6 to let the occupier have the last word}."
       tr: "{1 Ruskin’in ölçüsüne göre} {2 burası} {3 bir taklittir}; {4 gerçi enkaza hiç dokunmamak}, {6 son sözü işgalciye bırakmak} {5 olurdu}."
@@ -68,113 +71,18 @@ paragraphs:
       en: "{1 As for the spire} {2 that Viollet-le-Duc added to Notre-Dame}, {3s it} {4v had become so venerable} {5 by the time it burnt down in 2019} {6 that France resolved} {7 to reproduce it exactly}."
       tr: "{2 Viollet-le-Duc’ün Notre-Dame’a eklediği} {1 sivri kuleye gelince}, {3 bu kule} {5 2019’da yandığında} {4 öylesine saygın bir eser olmuştu} {6 ki Fransa} {7 onu tıpatıp yeniden yapmaya} {6 karar verdi}."
 keyWords:
-  - lemma: adorn
-    pos: verb
-    in: s2
-    form: adorning
-    tr: bezemek
-    example: The walls of the palace are adorned with blue tiles.
-    pattern: adorn A with B
-    synonymsEn: [decorate, ornament, embellish, deck]
-    synonymsTr: [süslemek, donatmak, güzelleştirmek]
-  - lemma: incongruous
-    pos: adjective
-    in: s2
-    tr: aykırı, uyumsuz
-    example: The glass tower looks incongruous among the wooden houses.
-    synonymsEn: [out of place, inappropriate, discordant, jarring]
-    synonymsTr: [yersiz, eğreti, bağdaşmayan, yakışmayan]
-    otherSensesTr: [tutarsız, tuhaf]
-  - lemma: tantamount
-    pos: adjective
-    in: s3
-    tr: eş değer
-    example: Refusing to answer would be tantamount to admitting guilt.
-    pattern: be tantamount to
-    synonymsEn: [equivalent, equal, as good as]
-    synonymsTr: [denk, farksız, aynı anlama gelen, eşit]
-    otherSensesTr: [özdeş, birbirinin aynısı, karşılık gelen, benzer]
-  - lemma: custodian
-    pos: noun
-    in: s4
-    form: custodians
-    tr: emanetçi, koruyucu
-    example: Farmers often see themselves as custodians of the land.
-    pattern: a custodian of
-    synonymsEn: [guardian, keeper, steward, trustee]
-    synonymsTr: [bekçi, muhafız, gözetici]
-    otherSensesTr: [hademe, vasi, hami]
-  - lemma: revere
-    pos: verb
-    in: s6
-    form: revered
-    tr: yüceltmek, derin saygı duymak
-    example: She is revered by younger poets for her honesty.
-    pattern: revere A for / as B
-    synonymsEn: [venerate, admire, honour, esteem]
-    synonymsTr: [ululamak, hürmet etmek, baş tacı etmek, hayranlık duymak]
-    otherSensesTr: [hayran olmak, saymak, göklere çıkarmak]
-  - lemma: detractor
-    pos: noun
-    in: s7
-    form: Detractors
-    tr: kötüleyen kişi, aleyhtar
-    example: Even his detractors admit that the reform saved money.
-    synonymsEn: [critic, opponent, disparager]
-    synonymsTr: [eleştirmen, muhalif, aleyhtar, kötüleyen]
-    otherSensesTr: [karşı çıkan, yeren kimse]
-  - lemma: obliterate
-    pos: verb
-    in: s8
-    tr: silip yok etmek
-    example: The flood obliterated every trace of the village.
-    synonymsEn: [erase, wipe out, destroy, efface]
-    synonymsTr: [yok etmek, silmek, ortadan kaldırmak, izini bırakmamak]
-    otherSensesTr: [yerle bir etmek, yıkmak, kökünü kazımak, harap etmek]
-  - lemma: accretion
-    pos: noun
-    in: s8
-    form: accretions
-    tr: birikinti, sonradan eklenen şey
-    example: The original tale lies buried under the accretions of later storytellers.
-    synonymsEn: [addition, accumulation, build-up, layer]
-    synonymsTr: [ek, ilave, birikinti, katman]
-    otherSensesTr: [birikme, büyüme, tortu, tabaka, zamanla biriken eklenti]
-  - lemma: by no means
-    pos: adverb
-    in: s12
-    tr: hiçbir şekilde, kesinlikle değil
-    example: It is by no means certain that the painting is genuine.
-    synonymsEn: [not at all, in no way, far from, certainly not]
-    synonymsTr: [asla, hiçbir şekilde, katiyen]
-    otherSensesTr: [neredeyse hiç, hiç de]
-  - lemma: begrudge
-    pos: verb
-    in: s14
-    tr: çok görmek
-    example: After forty years of work, nobody begrudged her a long holiday.
-    pattern: begrudge someone something
-    synonymsEn: [grudge, resent, envy]
-    synonymsTr: [esirgemek, kıskanmak, gözü kalmak]
-    otherSensesTr: [istemeyerek vermek, vermemek]
-  - lemma: raze
-    pos: verb
-    in: s14
-    form: razed
-    tr: yerle bir etmek
-    example: Whole districts were razed to make way for the motorway.
-    pattern: raze A to the ground
-    synonymsEn: [demolish, flatten, level, destroy, obliterate]
-    synonymsTr: [yıkmak, dümdüz etmek, yok etmek, taş üstünde taş bırakmamak]
-    otherSensesTr: [silip yok etmek, harap etmek, ortadan kaldırmak]
-  - lemma: in defiance of
-    pos: preposition
-    in: s14
-    tr: -e meydan okuyarak
-    example: Thousands marched in defiance of the ban.
-    synonymsEn: [in disregard of, in opposition to, despite, in the face of]
-    synonymsTr: [-e inat, -i hiçe sayarak, -e karşı gelerek, -e rağmen]
-    otherSensesTr: [rağmen, -e karşı, -in aksine, -e bakılmaksızın]
+  - { lemma: adorn, in: s2 }
+  - { lemma: incongruous, in: s2 }
+  - { lemma: tantamount, in: s3 }
+  - { lemma: custodian, in: s4 }
+  - { lemma: revere, in: s6 }
+  - { lemma: detractor, in: s7 }
+  - { lemma: obliterate, in: s8 }
+  - { lemma: accretion, in: s8 }
+  - { lemma: by no means, in: s12 }
+  - { lemma: begrudge, in: s14 }
+  - { lemma: raze, in: s14 }
+  - { lemma: in defiance of, in: s14 }
 questions:
   q1:
     ask: Which course of action would Ruskin have approved for a leaning medieval wall?

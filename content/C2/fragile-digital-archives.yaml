@@ -69,105 +69,18 @@ paragraphs:
       en: "{1 In 2020} {2s a vast collection of computer code} {3v was deposited} {4 in a disused Arctic mine}, {5 printed on reels of film}, {6 with instructions readable through a magnifying glass}."
       tr: "{1 2020’de} {2 devasa bir bilgisayar kodu koleksiyonu}, {5 film makaralarına basılmış olarak} ve {6 büyüteçle okunabilen yönergelerle birlikte} {4 Kuzey Kutup bölgesindeki artık kullanılmayan bir madene} {3 yerleştirildi}."
 keyWords:
-  - lemma: elapse
-    pos: verb
-    in: s2
-    form: elapsed
-    tr: zaman geçmek
-    example: Six months elapsed before anyone noticed the error.
-    synonymsEn: [pass, go by, slip by]
-    synonymsTr: [geçmek, akıp gitmek, geride kalmak]
-    otherSensesTr: [aradan geçmek, dolmak]
-  - lemma: all but
-    pos: adverb
-    in: s2
-    tr: neredeyse tümüyle
-    example: The craft had all but died out by the end of the century.
-    synonymsEn: [almost, nearly, virtually, practically]
-    synonymsTr: [neredeyse, hemen hemen, âdeta]
-    otherSensesTr: [dışında hepsi, az kalsın, büyük ölçüde]
-  - lemma: requisite
-    pos: adjective
-    in: s2
-    tr: gerekli
-    example: Few applicants had the requisite experience.
-    synonymsEn: [necessary, required, needed, essential]
-    synonymsTr: [gereken, zorunlu, lazım olan, aranan]
-    otherSensesTr: [gereklilik, koşul, vazgeçilmez, temel, yeterli]
-  - lemma: belie
-    pos: verb
-    in: s3
-    form: belies
-    tr: yalanlamak, ters düşmek
-    example: The empty shops belie official claims of a recovery.
-    synonymsEn: [contradict, disprove, refute, give the lie to]
-    synonymsTr: [çürütmek, yanlışlığını göstermek, ters düşmek]
-    otherSensesTr: [gizlemek, yanlış izlenim vermek, ile çelişmek, çelişmek, saklamak, örtmek, asılsızlığını göstermek]
-  - lemma: incremental
-    pos: adjective
-    in: s6
-    tr: kademeli, azar azar artan
-    example: Most progress in battery design has come from incremental improvements.
-    synonymsEn: [gradual, step-by-step, cumulative, piecemeal]
-    synonymsTr: [kademeli, aşamalı, adım adım, birikimli]
-  - lemma: defunct
-    pos: adjective
-    in: s6
-    tr: artık kullanılmayan
-    example: The cycle path follows the route of a defunct railway.
-    synonymsEn: [obsolete, extinct, disused, discontinued]
-    synonymsTr: [işlemeyen, ömrünü tamamlamış, kapanmış, tarihe karışmış]
-    otherSensesTr: [ölü, feshedilmiş, kullanımdan kalkmış, atıl]
-  - lemma: in perpetuity
-    pos: adverb
-    in: s7
-    tr: sonsuza dek
-    example: The forest was given to the town in perpetuity.
-    synonymsEn: [for ever, permanently, indefinitely, eternally]
-    synonymsTr: [süresiz olarak, ebediyen, kalıcı olarak, daima]
-    otherSensesTr: [her zaman]
-  - lemma: upkeep
-    pos: noun
-    in: s10
-    tr: bakım, bakım masrafı
-    example: The family could no longer afford the upkeep of the house.
-    pattern: the upkeep of
-    synonymsEn: [maintenance, care, running costs]
-    synonymsTr: [bakım gideri, idame, onarım]
-    otherSensesTr: [geçim]
-  - lemma: jettison
-    pos: verb
-    in: s11
-    tr: gözden çıkarmak, atmak
-    example: The party jettisoned its most unpopular policies before the election.
-    synonymsEn: [discard, abandon, dump, drop, dispose of]
-    synonymsTr: [başından atmak, terk etmek, elden çıkarmak, vazgeçmek]
-    otherSensesTr: [denize yük atmak, bırakmak, dışarı atmak, feda etmek, rafa kaldırmak, boşaltmak]
-  - lemma: whim
-    pos: noun
-    in: s11
-    tr: anlık heves
-    example: They bought the boat on a whim and never sailed it.
-    pattern: on a whim
-    synonymsEn: [impulse, caprice, fancy, urge]
-    synonymsTr: [kapris, geçici istek, keyif, esinti]
-  - lemma: inundate
-    pos: verb
-    in: s15
-    form: inundated
-    tr: yağmuruna tutmak, akınına uğratmak
-    example: After the broadcast, the station was inundated with complaints.
-    pattern: be inundated with
-    synonymsEn: [overwhelm, swamp, flood, deluge]
-    synonymsTr: [bunaltmak, doldurup taşırmak, gark etmek]
-    otherSensesTr: [su altında bırakmak, sel basmak, boğmak, batırmak]
-  - lemma: ephemeral
-    pos: adjective
-    in: s15
-    tr: gelip geçici
-    example: Fame on the internet is usually ephemeral.
-    synonymsEn: [short-lived, fleeting, transient, temporary]
-    synonymsTr: [kısa ömürlü, geçici, uçucu, fani]
+  - { lemma: elapse, in: s2 }
+  - { lemma: all but, in: s2 }
+  - { lemma: requisite, in: s2 }
+  - { lemma: belie, in: s3 }
+  - { lemma: incremental, in: s6 }
+  - { lemma: defunct, in: s6 }
+  - { lemma: in perpetuity, in: s7 }
+  - { lemma: upkeep, in: s10 }
+  - { lemma: jettison, in: s11 }
+  - { lemma: whim, in: s11 }
+  - { lemma: inundate, in: s15 }
+  - { lemma: ephemeral, in: s15 }
 questions:
   q1:
     ask: Why does the writer regard the physical decay of disks as a minor problem?

@@ -72,102 +72,18 @@ paragraphs:
       en: "{1s It} {2v does mean} {3 that a flat line on the graph} {4 admits of two interpretations}, {5 and that} {6 the person who ticked the boxes} {7 may be unable to tell us} {8 which is correct}."
       tr: "{2 Ama} {1 bütün bunlar} {2 şu anlama gelir}: {3 Grafikteki düz bir çizgi} {4 iki yoruma açıktır} {5 ve} {6 kutucukları işaretleyen kişi} {8 hangisinin doğru olduğunu} {7 bize söyleyemeyebilir}."
 keyWords:
-  - lemma: wretched
-    pos: adjective
-    in: s2
-    tr: perişan
-    example: He felt wretched for weeks after the quarrel.
-    synonymsEn: [miserable, unhappy, desolate, dejected]
-    synonymsTr: [bedbaht, mutsuz, acınası, bitkin]
-    otherSensesTr: [sefil, berbat, kahrolası, bahtsız, çaresiz, çok yoksul, yoksul, iğrenç, hasta, zavallı]
-  - lemma: elation
-    pos: noun
-    in: s3
-    tr: büyük sevinç
-    example: Her elation at passing the exam lasted all weekend.
-    synonymsEn: [joy, euphoria, delight, jubilation]
-    synonymsTr: [coşku, mutluluk, neşe, kıvanç]
-  - lemma: fleeting
-    pos: adjective
-    in: s3
-    tr: gelip geçici
-    example: For most pop singers fame is fleeting.
-    synonymsEn: [transient, ephemeral, short-lived, temporary, momentary]
-    synonymsTr: [kısa süreli, anlık, geçici, uçucu]
-  - lemma: revert
-    pos: verb
-    in: s3
-    tr: eski hâline dönmek
-    example: After a month of dieting he reverted to his old habits.
-    pattern: revert to something
-    synonymsEn: [return, go back, relapse, regress]
-    synonymsTr: [geri dönmek, eskiye dönmek, yeniden başlamak]
-    otherSensesTr: [eski sahibine geçmek, dönmek]
-  - lemma: dwell on
-    pos: phrasal verb
-    in: s5
-    tr: üzerinde uzun uzun durmak
-    example: There is no need to dwell on last year’s mistakes.
-    synonymsEn: [brood over, linger over, fixate on, harp on]
-    synonymsTr: [takılıp kalmak, kafaya takmak, üzerinde durmak, düşünüp durmak]
-  - lemma: wear off
-    pos: phrasal verb
-    in: s8
-    form: wears off
-    tr: etkisini yitirmek
-    example: The novelty of working from home soon wore off.
-    synonymsEn: [fade, subside, wane, peter out, dissipate]
-    synonymsTr: [geçmek, azalmak, sönmek, yavaş yavaş kaybolmak]
-    otherSensesTr: [aşınmak, silinmek, azala azala bitmek, yok olup gitmek, yıpranmak]
-  - lemma: bereavement
-    pos: noun
-    in: s8
-    tr: bir yakınını kaybetme
-    example: Staff may take a week’s leave after a bereavement.
-    synonymsEn: [loss, grief, mourning]
-    synonymsTr: [yas, matem, ölüm acısı, kayıp]
-    otherSensesTr: [bir yakının kaybı]
-  - lemma: budge
-    pos: verb
-    in: s10
-    form: budged
-    tr: yerinden kımıldamak
-    example: "Wages have doubled, but the price of a ticket has hardly budged."
-    synonymsEn: [move, shift, stir, change]
-    synonymsTr: [kıpırdamak, yerinden oynamak, değişmek]
-    otherSensesTr: [geri adım atmak, fikir değiştirmek, kaymak, kımıldatmak]
-  - lemma: lurk
-    pos: verb
-    in: s11
-    form: lurks
-    tr: "gizlenmek, pusuda beklemek"
-    example: Several dangers lurk beneath the calm surface of the lake.
-    synonymsEn: [hide, lie hidden, lie in wait, skulk]
-    synonymsTr: [saklanmak, pusuya yatmak, sinsice beklemek]
-  - lemma: yardstick
-    pos: noun
-    in: s13
-    tr: ölçüt
-    example: Profit is a poor yardstick for judging a hospital.
-    synonymsEn: [criterion, benchmark, standard, measure, gauge]
-    synonymsTr: [kıstas, ölçü, kriter, mihenk taşı]
-    otherSensesTr: [ölçü çubuğu]
-  - lemma: destitute
-    pos: adjective
-    in: s15
-    tr: çok yoksul
-    example: The floods left thousands of families destitute.
-    synonymsEn: [penniless, impoverished, poverty-stricken, needy]
-    synonymsTr: [muhtaç, sefil, beş parasız, düşkün]
-    otherSensesTr: [yoksun, mahrum, yoksul, perişan]
-  - lemma: stoical
-    pos: adjective
-    in: s16
-    tr: metanetli
-    example: She remained stoical throughout months of painful treatment.
-    synonymsEn: [stoic, uncomplaining, long-suffering, resigned, patient]
-    synonymsTr: [sabırlı, dayanıklı, metin, tevekküllü]
-    otherSensesTr: [dirençli, soğukkanlı]
+  - { lemma: wretched, in: s2 }
+  - { lemma: elation, in: s3 }
+  - { lemma: fleeting, in: s3 }
+  - { lemma: revert, in: s3 }
+  - { lemma: dwell on, in: s5 }
+  - { lemma: wear off, in: s8 }
+  - { lemma: bereavement, in: s8 }
+  - { lemma: budge, in: s10 }
+  - { lemma: lurk, in: s11 }
+  - { lemma: yardstick, in: s13 }
+  - { lemma: destitute, in: s15 }
+  - { lemma: stoical, in: s16 }
 questions:
   q1:
     ask: What troubling consequence does the writer draw from a strict belief in adaptation?

@@ -70,112 +70,18 @@ paragraphs:
       en: "{1 In northern Australia}, {2 meanwhile}, {3s Aboriginal rangers} {4v are now paid} {5 to light the small seasonal fires} {6 that officials once did their utmost to prevent}."
       tr: "{2 Bu arada} {1 Avustralya’nın kuzeyinde} {3 Aborjin koruculara}, {6 yetkililerin bir zamanlar önlemek için ellerinden geleni yaptığı} {5 küçük mevsimlik ateşleri yakmaları için} {4 artık para ödeniyor}."
 keyWords:
-  - lemma: shun
-    pos: verb
-    in: s1
-    tr: uzak durmak
-    example: The novelist shuns publicity and has never given an interview.
-    synonymsEn: [avoid, steer clear of, eschew, spurn, evade]
-    synonymsTr: [kaçınmak, sakınmak, yüz çevirmek]
-    otherSensesTr: [dışlamak, kaçmak, reddetmek]
-  - lemma: extol
-    pos: verb
-    in: s2
-    tr: göklere çıkarmak
-    example: The brochure extols the virtues of country life.
-    synonymsEn: [praise, laud, celebrate, glorify]
-    synonymsTr: [övmek, yüceltmek, methetmek]
-    otherSensesTr: [övgüyle karşılamak]
-  - lemma: hallowed
-    pos: adjective
-    in: s3
-    tr: kutsal sayılan
-    example: "For the club’s supporters, the old stadium is hallowed ground."
-    synonymsEn: [sacred, revered, holy, venerable]
-    synonymsTr: [kutsal, mukaddes, saygın, kutsanmış]
-    otherSensesTr: [saygıdeğer, köklü]
-  - lemma: enshrine
-    pos: verb
-    in: s4
-    form: enshrined
-    tr: güvence altına almak
-    example: The right to education is enshrined in the constitution.
-    pattern: enshrine something in law
-    synonymsEn: [guarantee, preserve, codify, entrench]
-    synonymsTr: [yasalaştırmak, koruma altına almak, hükme bağlamak]
-    otherSensesTr: [kutsallaştırmak, korumak, yazılı kurala bağlamak, kurala bağlamak, yüceltmek, saklamak]
-  - lemma: pristine
-    pos: adjective
-    in: s5
-    tr: el değmemiş
-    example: The island still has miles of pristine beach.
-    synonymsEn: [untouched, unspoilt, virgin, immaculate]
-    synonymsTr: [bozulmamış, bakir, doğal hâlinde]
-    otherSensesTr: [tertemiz, yepyeni, kusursuz, sapasağlam, hasarsız, zarar görmemiş, taze]
-  - lemma: encroach
-    pos: verb
-    in: s7
-    form: encroached
-    tr: yavaş yavaş istila etmek
-    example: New suburbs are encroaching on the best farmland.
-    pattern: encroach on something
-    synonymsEn: [intrude, invade, impinge, trespass]
-    synonymsTr: [alanına taşmak, sokulmak, ele geçirmek, sınırını aşmak]
-    otherSensesTr: [hakkını çiğnemek, el uzatmak, müdahale etmek, işgal etmek]
-  - lemma: expunge
-    pos: verb
-    in: s9
-    form: expunging
-    tr: "silmek, kayıttan çıkarmak"
-    example: His name was expunged from the official history of the party.
-    pattern: expunge A from B
-    synonymsEn: [erase, delete, remove, obliterate, wipe out]
-    synonymsTr: [kazımak, çıkarmak, yok etmek]
-    otherSensesTr: [silip yok etmek, ortadan kaldırmak, kaldırmak]
-  - lemma: absolve
-    pos: verb
-    in: s11
-    form: absolved
-    tr: "aklamak, sorumluluktan kurtarmak"
-    example: The report absolved the driver of all blame.
-    pattern: absolve someone of something
-    synonymsEn: [exonerate, clear, acquit, excuse, vindicate]
-    synonymsTr: [temize çıkarmak, muaf tutmak, suçsuz saymak]
-    otherSensesTr: [günahını bağışlamak, haklı çıkarmak, kurtarmak, serbest bırakmak, bağışlamak, affetmek]
-  - lemma: disparage
-    pos: verb
-    in: s11
-    form: disparages
-    tr: küçümsemek
-    example: He disparages any music written after his own youth.
-    synonymsEn: [belittle, denigrate, deprecate, play down]
-    synonymsTr: [hor görmek, kötülemek, aşağılamak, yermek]
-    otherSensesTr: [hafife almak, alaya almak]
-  - lemma: figment
-    pos: noun
-    in: s13
-    tr: hayal ürünü
-    example: The face at the window was a figment of her imagination.
-    pattern: a figment of the imagination
-    synonymsEn: [invention, fantasy, illusion, fabrication, delusion]
-    synonymsTr: [uydurma, kuruntu, düş, yanılsama]
-  - lemma: gleefully
-    pos: adverb
-    in: s14
-    tr: "sevinçle, keyifle"
-    example: His rivals gleefully reported every mistake that he made.
-    synonymsEn: [delightedly, joyfully, triumphantly, happily]
-    synonymsTr: [keyifle, neşeyle, zevkle]
-    otherSensesTr: [sevinerek, ellerini ovuşturarak]
-  - lemma: imprint
-    pos: noun
-    in: s15
-    tr: iz
-    example: The city still bears the imprint of its Roman founders.
-    pattern: bear the imprint of something
-    synonymsEn: [mark, trace, stamp, impression, vestige]
-    synonymsTr: [damga, etki, eser]
-    otherSensesTr: [baskı, yayınevi markası, damgalamak]
+  - { lemma: shun, in: s1 }
+  - { lemma: extol, in: s2 }
+  - { lemma: hallowed, in: s3 }
+  - { lemma: enshrine, in: s4 }
+  - { lemma: pristine, in: s5 }
+  - { lemma: encroach, in: s7 }
+  - { lemma: expunge, in: s9 }
+  - { lemma: absolve, in: s11 }
+  - { lemma: disparage, in: s11 }
+  - { lemma: figment, in: s13 }
+  - { lemma: gleefully, in: s14 }
+  - { lemma: imprint, in: s15 }
 questions:
   q1:
     ask: What does the writer suggest lay behind the new admiration for wild country?

@@ -32,6 +32,7 @@ paragraphs:
     s7:
       en: "{1s Officials caught tampering with the results} {2v could be executed}, {3 yet} {4s the miniature books} {5s and closely inscribed undergarments} {6 preserved in museums} {7v show} {8 that ingenuity kept pace with supervision}."
       tr: "{1 Sonuçlarla oynarken yakalanan memurlar} {2 idam edilebilirdi}; {3 yine de} {6 müzelerde saklanan} {4 minyatür kitaplar} {5 ve sık yazılarla kaplı iç çamaşırları}, {8 yaratıcılığın denetime ayak uydurduğunu} {7 gösterir}."
+      senses: [tamper_with.pv]
   - s8:
       en: "{1s Whether the system lived up to its reputation} {2 for openness} {3v is a question} {4 on which} {5 the same records} {4 have yielded opposite answers}."
       tr: "{1 Sistemin}, {2 herkese açık olduğu yolundaki} {1 ününün hakkını verip vermediği}, {5 aynı kayıtlardan} {4 zıt yanıtların çıktığı} {3 bir sorudur}."
@@ -67,112 +68,18 @@ paragraphs:
       en: "{1s The court} {2 that finally abolished the ordeal} {3v thereby severed} {4 its strongest tie} {5 to the ambitious families of the provinces}, {6 and} {7sv it outlasted the examinations} {8 by less than seven years}."
       tr: "{2 Bu çileyi sonunda kaldıran} {1 saray}, {3 böylece} {5 taşranın hırslı aileleriyle} {4 en güçlü bağını} {3 koparmış oldu} {6 ve} {7 sınavların ardından} {8 yedi yıldan az bir süre} {7 ayakta kaldı}."
 keyWords:
-  - lemma: aspirant
-    pos: noun
-    in: s2
-    form: Aspirants
-    tr: "aday, talip"
-    example: Aspirants to the presidency must be at least forty.
-    pattern: an aspirant to something
-    synonymsEn: [candidate, applicant, hopeful, contender]
-    synonymsTr: [istekli, hevesli, namzet]
-    otherSensesTr: [başvuran]
-  - lemma: arduous
-    pos: adjective
-    in: s3
-    tr: çetin
-    example: The refugees faced an arduous journey over the mountains.
-    synonymsEn: [gruelling, strenuous, laborious, onerous]
-    synonymsTr: [zorlu, meşakkatli, zahmetli, yorucu, külfetli]
-    otherSensesTr: [zor, ağır, emek isteyen, dik, sarp]
-  - lemma: by rote
-    pos: adverb
-    in: s3
-    tr: ezbere
-    example: We learnt the dates by rote without knowing why they mattered.
-    pattern: learn something by rote
-    synonymsEn: [by heart, mechanically, from memory]
-    synonymsTr: [ezberleyerek, ezberden, papağan gibi]
-  - lemma: forestall
-    pos: verb
-    in: s6
-    tr: önceden engellemek, önünü almak
-    example: The minister published the figures early to forestall criticism.
-    synonymsEn: [prevent, pre-empt, avert, stave off, thwart]
-    synonymsTr: [önlemek, engellemek, önüne geçmek, savuşturmak]
-    otherSensesTr: [önce davranmak, kösteklemek]
-  - lemma: tamper with
-    pos: phrasal verb
-    in: s7
-    form: tampering with
-    tr: "kurcalamak, tahrif etmek"
-    example: Someone had tampered with the evidence before the police arrived.
-    synonymsEn: [interfere with, meddle with, falsify, manipulate]
-    synonymsTr: [kurcalamak, hile karıştırmak, izinsiz değiştirmek, müdahale etmek]
-    otherSensesTr: [ile oynamak]
-  - lemma: live up to
-    pos: phrasal verb
-    in: s8
-    form: lived up to
-    tr: beklentiyi karşılamak, hakkını vermek
-    example: The restaurant did not live up to its reputation.
-    pattern: live up to expectations
-    synonymsEn: [fulfil, match, measure up to, meet]
-    synonymsTr: [beklentiyi karşılamak, layık olmak, boşa çıkarmamak, yaraşmak]
-    otherSensesTr: [ayak uydurmak, karşılığını vermek, meyvesini vermek]
-  - lemma: nominally
-    pos: adverb
-    in: s10
-    tr: kâğıt üzerinde
-    example: "The king was nominally in charge, but his uncle took every decision."
-    synonymsEn: [in name only, officially, theoretically, ostensibly, supposedly]
-    synonymsTr: [sözde, ismen, görünüşte, teoride]
-    otherSensesTr: [güya]
-  - lemma: steeped in
-    pos: adjective
-    in: s13
-    form: Steeped in
-    tr: ile yoğrulmuş
-    example: She grew up in a family steeped in classical music.
-    synonymsEn: [immersed in, imbued with, saturated with]
-    synonymsTr: [ile dolu, ile iç içe, içine işlemiş]
-    otherSensesTr: [suya yatırılmış, demlenmiş, dolu, gömülü]
-  - lemma: ossify
-    pos: verb
-    in: s15
-    form: ossified
-    tr: kemikleşmek
-    example: Rules that were once flexible have ossified into dogma.
-    synonymsEn: [harden, fossilise, become rigid, stagnate]
-    synonymsTr: [katılaşmak, kalıplaşmak, donup kalmak, taşlaşmak]
-    otherSensesTr: [donmak, yerinde saymak]
-  - lemma: stifle
-    pos: verb
-    in: s15
-    form: stifled
-    tr: "boğmak, bastırmak"
-    example: Too much paperwork stifles innovation.
-    synonymsEn: [suppress, smother, inhibit, curb, hamper]
-    synonymsTr: [engellemek, köreltmek, ket vurmak, kösteklemek]
-    otherSensesTr: [bunaltmak, nefessiz bırakmak, dizginlemek, kısıtlamak, önlemek, tutmak]
-  - lemma: favouritism
-    pos: noun
-    in: s6
-    tr: kayırmacılık
-    example: The coach was accused of favouritism when he picked his own son.
-    synonymsEn: [partiality, bias, nepotism, preferential treatment]
-    synonymsTr: [iltimas, torpil, adam kayırma, taraf tutma]
-    otherSensesTr: [ayrımcılık]
-  - lemma: sever
-    pos: verb
-    in: s17
-    form: severed
-    tr: koparmak
-    example: The two countries severed all ties after the incident.
-    pattern: sever ties with someone
-    synonymsEn: [cut, break off, cut off, terminate]
-    synonymsTr: [kesmek, ayırmak, sona erdirmek]
-    otherSensesTr: [bölmek]
+  - { lemma: aspirant, in: s2 }
+  - { lemma: arduous, in: s3 }
+  - { lemma: by rote, in: s3 }
+  - { lemma: forestall, in: s6 }
+  - { lemma: tamper with, in: s7 }
+  - { lemma: live up to, in: s8 }
+  - { lemma: nominally, in: s10 }
+  - { lemma: steeped in, in: s13 }
+  - { lemma: ossify, in: s15 }
+  - { lemma: stifle, in: s15 }
+  - { lemma: favouritism, in: s6 }
+  - { lemma: sever, in: s17 }
 questions:
   q1:
     ask: What chiefly attracted the Song emperors to examinations?

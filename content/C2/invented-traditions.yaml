@@ -22,6 +22,7 @@ paragraphs:
       tr: "{3 Yöneticiler}, {1 tam da} {2 sanayi ile göç eski bağlılıkları çözdüğünde}, {7 değişimin uyandırdığı} {6 tedirginliği yatıştırma umuduyla} {5 hayalî bir geçmişi} {4 anmaya yönelir}."
       structure: cleft
       note: "“It is … that” çerçevesi burada bir zaman cümleciğini vurgular. Çerçeveyi atınca asıl cümle kalır: “rulers hark back … when …”."
+      senses: [hark_back_to.pv]
   - s5:
       en: "{1 Entertaining though such revelations are}, {2sv they risk implying} {3 that the public will swallow} {4 whatever its superiors see fit to concoct}."
       tr: "{1 Bu tür ifşalar eğlenceli olsa da} {3 halkın}, {4 tepedekilerin uydurmayı uygun gördüğü her şeyi} {3 yutacağını} {2 ima etme tehlikesi taşır}."
@@ -39,104 +40,18 @@ paragraphs:
       en: "{1s A Scot} {2 who marries in the tartan his grandfather wore} {3v is honouring} {4 a real inheritance}, {5 however bogus the pedigree} {6 with which it was originally sold}."
       tr: "{2 Dedesinin giydiği ekoseyi kuşanarak evlenen} {1 bir İskoç}, {6 o desen ilk satılırken öne sürülen} {5 soy kütüğü ne denli düzmece olursa olsun}, {4 gerçek bir mirasa} {3 saygı göstermektedir}."
 keyWords:
-  - lemma: from time immemorial
-    pos: adverb
-    in: s1
-    tr: ezelden beri
-    example: Shepherds have used this pass from time immemorial.
-    synonymsEn: [since ancient times, for ages, always]
-    synonymsTr: [çok eskiden beri, oldum olası, kadimden beri, öteden beri]
-    otherSensesTr: [eskiden beri]
-  - lemma: venerable
-    pos: adjective
-    in: s2
-    tr: "köklü, saygıdeğer"
-    example: The bank is one of the city’s most venerable institutions.
-    synonymsEn: [respected, time-honoured, revered, hallowed]
-    synonymsTr: [saygın, kadim, muhterem, asırlık]
-    otherSensesTr: [kutsal sayılan, eski, seçkin]
-  - lemma: fabricate
-    pos: verb
-    in: s2
-    form: fabricated
-    tr: "uydurmak, sahtesini düzenlemek"
-    example: The researcher was dismissed for fabricating data.
-    synonymsEn: [forge, fake, invent, concoct, falsify]
-    synonymsTr: [sahtesini yapmak, düzmek, kurgulamak]
-    otherSensesTr: [imal etmek, üretmek, yapmak, inşa etmek]
-  - lemma: antiquity
-    pos: noun
-    in: s2
-    tr: eskilik
-    example: The village is proud of the antiquity of its olive trees.
-    synonymsEn: [great age, ancientness, oldness]
-    synonymsTr: [kadimlik, köklülük, eskiye dayanma]
-    otherSensesTr: [Antik Çağ, İlk Çağ, eski eser, kalıntı, kalıntılar]
-  - lemma: pageantry
-    pos: noun
-    in: s3
-    tr: görkemli törenler
-    example: Millions watched the pageantry of the coronation.
-    synonymsEn: [ceremony, pomp, spectacle, splendour]
-    synonymsTr: [tantana, debdebe, şatafat, merasim]
-  - lemma: inept
-    pos: adjective
-    in: s3
-    tr: beceriksiz
-    example: The government’s inept handling of the strike cost it the election.
-    synonymsEn: [incompetent, clumsy, bungling, unskilful]
-    synonymsTr: [acemi, yeteneksiz, sakar, yetersiz]
-    otherSensesTr: [yersiz]
-  - lemma: hark back to
-    pos: phrasal verb
-    in: s4
-    tr: geçmişe dönüp anmak
-    example: My father is always harking back to his student days.
-    synonymsEn: [recall, look back to, evoke, revert to]
-    synonymsTr: [yâd etmek, hatırlamak, geçmişe gönderme yapmak]
-    otherSensesTr: [andırmak, çağrıştırmak, geçmişe uzanmak, geri dönmek, benzemek, bir tarihe dayanmak]
-  - lemma: allay
-    pos: verb
-    in: s4
-    tr: yatıştırmak
-    example: The test results did much to allay her fears.
-    pattern: allay fears or doubts
-    synonymsEn: [calm, ease, soothe, alleviate, dispel, quell]
-    synonymsTr: [gidermek, hafifletmek, dindirmek, azaltmak]
-    otherSensesTr: [bastırmak, ortadan kaldırmak, dağıtmak]
-  - lemma: catch on
-    pos: phrasal verb
-    in: s6
-    tr: "yaygınlaşmak, rağbet görmek"
-    example: Video calls took decades to catch on.
-    synonymsEn: [become popular, take off, spread, take hold]
-    synonymsTr: [benimsenmek, rağbet görmek, moda olmak]
-    otherSensesTr: [anlamak, kavramak, kafasına dank etmek, öğrenmek, tutmak]
-  - lemma: conspicuous
-    pos: adjective
-    in: s6
-    tr: göze çarpan
-    example: The new tower is the most conspicuous building in town.
-    synonymsEn: [noticeable, prominent, obvious, striking]
-    synonymsTr: [dikkat çekici, belirgin, bariz, çarpıcı]
-    otherSensesTr: [apaçık, belli, gözle görülür, fark edilir, görünür, görülebilen]
-  - lemma: resonate
-    pos: verb
-    in: s6
-    tr: yankı bulmak
-    example: Her speech resonated with younger voters.
-    pattern: resonate with someone or something
-    synonymsEn: [strike a chord, chime, appeal, echo]
-    synonymsTr: [karşılık bulmak, hitap etmek, örtüşmek]
-    otherSensesTr: [çınlamak, yankılanmak, etkilemek]
-  - lemma: bogus
-    pos: adjective
-    in: s8
-    tr: düzmece
-    example: He obtained the post with a bogus diploma.
-    synonymsEn: [fake, false, spurious, counterfeit, fraudulent]
-    synonymsTr: [sahte, uydurma, asılsız]
-    otherSensesTr: [yapmacık, yapay, yanıltıcı]
+  - { lemma: from time immemorial, in: s1 }
+  - { lemma: venerable, in: s2 }
+  - { lemma: fabricate, in: s2 }
+  - { lemma: antiquity, in: s2 }
+  - { lemma: pageantry, in: s3 }
+  - { lemma: inept, in: s3 }
+  - { lemma: hark back to, in: s4 }
+  - { lemma: allay, in: s4 }
+  - { lemma: catch on, in: s6 }
+  - { lemma: conspicuous, in: s6 }
+  - { lemma: resonate, in: s6 }
+  - { lemma: bogus, in: s8 }
 questions:
   q1:
     ask: What does the passage indicate about British royal ceremonies?

@@ -11,6 +11,7 @@ paragraphs:
   - s1:
       en: "{1s Engineers who automate a process} {2v commonly do so} {3 on the premise that} {4 the human operator is its most fallible component} {5 and one they would gladly do without}."
       tr: "{1 Bir süreci otomatikleştiren mühendisler} {2 bunu genellikle}, {4 insan operatörün, sürecin hataya en açık parçası} {5 ve seve seve vazgeçecekleri bir parça} {4 olduğu} {3 varsayımıyla} {2 yapar}."
+      senses: [premise.n, do_without.pv]
     s2:
       en: "{1 Yet}, {2 as the psychologist Lisanne Bainbridge noted in 1983}, {3s that same operator} {4v is retained} {5 to handle whatever contingencies} {6 the designers were unable to foresee}."
       tr: "{1 Oysa} {2 psikolog Lisanne Bainbridge’in 1983’te belirttiği gibi}, {3 aynı operatör}, {6 tasarımcıların öngöremediği} {5 her türlü beklenmedik durumla baş etmesi için} {4 görevde tutulur}."
@@ -41,106 +42,18 @@ paragraphs:
       structure: cleft
       note: "“It is … that” çerçevesinin içine iki ara söz girmiş. Onları atınca “It is the most successful systems that may need …” kalır."
 keyWords:
-  - lemma: premise
-    pos: noun
-    in: s1
-    tr: varsayım, öncül
-    example: The policy rests on the premise that people act rationally.
-    pattern: on the premise that …
-    synonymsEn: [assumption, supposition, presupposition, proposition]
-    synonymsTr: [ön kabul, dayanak, önerme, tahmin]
-  - lemma: fallible
-    pos: adjective
-    in: s1
-    tr: hataya açık, yanılabilir
-    example: Judges are as fallible as the rest of us.
-    synonymsEn: [error-prone, imperfect, unreliable]
-    synonymsTr: [hata yapabilen, kusurlu, güvenilmez]
-  - lemma: do without
-    pos: phrasal verb
-    in: s1
-    tr: onsuz idare etmek, onsuz yapmak
-    example: Few students today could do without a laptop.
-    synonymsEn: [manage without, dispense with, forgo, go without]
-    synonymsTr: [onsuz yapmak, yokluğuna katlanmak, gerek duymamak, bir kenara bırakmak]
-    otherSensesTr: [idare etmek, vazgeçmek]
-  - lemma: contingency
-    pos: noun
-    in: s2
-    form: contingencies
-    tr: beklenmedik durum
-    example: No plan can provide for every contingency.
-    synonymsEn: [eventuality, possibility, emergency, accident]
-    synonymsTr: [olasılık, ihtimal, acil durum, umulmadık olay]
-    otherSensesTr: [olumsallık, rastlantı, beklenmedik şey]
-  - lemma: mundane
-    pos: adjective
-    in: s3
-    tr: sıradan
-    example: Much of a detective’s day is spent on mundane paperwork.
-    synonymsEn: [routine, ordinary, humdrum, everyday, banal]
-    synonymsTr: [gündelik, olağan, tekdüze, alelade]
-    otherSensesTr: [dünyevi, alışılmış, basit, önemsiz, vasat, sıkıcı]
-  - lemma: relegate
-    pos: verb
-    in: s3
-    form: relegated
-    tr: geri plana itmek, alt konuma düşürmek
-    example: After the merger she was relegated to answering the telephone.
-    pattern: relegate A to B
-    synonymsEn: [demote, downgrade, reduce, consign]
-    synonymsTr: [indirgemek, geri plana itmek, rütbesini indirmek]
-    otherSensesTr: [küme düşürmek, havale etmek, sürmek, uzaklaştırmak, devretmek, daha alt bir konuma indirmek]
-  - lemma: vigilance
-    pos: noun
-    in: s3
-    tr: dikkat, tetikte olma
-    example: Thanks to the vigilance of a night guard, the fire was spotted early.
-    synonymsEn: [alertness, watchfulness, attentiveness]
-    synonymsTr: [uyanıklık, teyakkuz, ihtiyat]
-  - lemma: atrophy
-    pos: verb
-    in: s4
-    tr: körelmek
-    example: A foreign language soon atrophies if it is never spoken.
-    synonymsEn: [wither, decay, deteriorate, waste away, wane]
-    synonymsTr: [zayıflamak, dumura uğramak, gerilemek, paslanmak]
-    otherSensesTr: [erimek, körelme, küçülmek, bozulmak]
-  - lemma: duly
-    pos: adverb
-    in: s5
-    tr: gerektiği gibi
-    example: The form was duly signed and returned to the embassy.
-    synonymsEn: [properly, accordingly, as expected, correctly]
-    synonymsTr: [usulünce, beklendiği gibi, gereğince, layıkıyla]
-    otherSensesTr: [vaktinde, zamanı gelince, zamanında, tam olarak]
-  - lemma: relinquish
-    pos: verb
-    in: s5
-    form: relinquished
-    tr: bırakmak, devretmek
-    example: At eighty, the founder finally relinquished control of the firm.
-    pattern: relinquish A to B
-    synonymsEn: [give up, surrender, hand over, cede]
-    synonymsTr: [vazgeçmek, feragat etmek, teslim etmek, elden çıkarmak]
-    otherSensesTr: [feda etmek, gözden çıkarmak, terk etmek, çekilmek]
-  - lemma: bewildered
-    pos: adjective
-    in: s5
-    tr: şaşkına dönmüş
-    example: Bewildered tourists stood staring at the ticket machine.
-    synonymsEn: [confused, baffled, perplexed, disoriented]
-    synonymsTr: [şaşkın, afallamış, kafası karışmış]
-  - lemma: exonerate
-    pos: verb
-    in: s6
-    form: exonerates
-    tr: aklamak
-    example: The inquiry exonerated the captain from all blame.
-    pattern: exonerate A from / of B
-    synonymsEn: [clear, absolve, acquit, vindicate]
-    synonymsTr: [temize çıkarmak, suçsuz bulmak, beraat ettirmek]
-    otherSensesTr: [sorumluluktan kurtarmak, haklı çıkarmak]
+  - { lemma: premise, in: s1 }
+  - { lemma: fallible, in: s1 }
+  - { lemma: do without, in: s1 }
+  - { lemma: contingency, in: s2 }
+  - { lemma: mundane, in: s3 }
+  - { lemma: relegate, in: s3 }
+  - { lemma: vigilance, in: s3 }
+  - { lemma: atrophy, in: s4 }
+  - { lemma: duly, in: s5 }
+  - { lemma: relinquish, in: s5 }
+  - { lemma: bewildered, in: s5 }
+  - { lemma: exonerate, in: s6 }
 questions:
   q1:
     ask: What inconsistency does the passage find in the thinking of engineers?

@@ -10,6 +10,7 @@ paragraphs:
   - s1:
       en: "{1 To Victorians who fretted} {2 that Britain’s coal might run out}, {3s the obvious reassurance} {4v was that} {5 ever more frugal engines} {6 would eke out the reserves} {7 indefinitely}."
       tr: "{2 Britanya’nın kömürü tükenebilir diye} {1 kaygılanan Viktorya dönemi insanları için} {3 ilk akla gelen teselli} {4 şuydu}: {5 Gitgide daha tutumlu makineler}, {6 rezervlerin} {7 süresiz olarak} {6 yetmesini sağlayacaktı}."
+      senses: [eke_out.pv]
     s2:
       en: "{1 In 1865} {2s the economist William Stanley Jevons} {3v set out to dispel} {4 this comforting notion}, {5 contending} {6 that the very opposite was true}."
       tr: "{1 1865’te} {2 iktisatçı William Stanley Jevons}, {6 bunun tam tersinin doğru olduğunu} {5 ileri sürerek} {4 bu rahatlatıcı kanıyı} {3 ortadan kaldırmaya girişti}."
@@ -24,6 +25,7 @@ paragraphs:
   - s5:
       en: "{1s The mechanism} {2v is no great mystery}, {3 since a gain in efficiency} {4 is tantamount to a cut in price}, {5 and people generally buy more} {6 of whatever becomes cheaper}."
       tr: "{1 İşleyiş} {2 pek de gizemli değildir}; {3 çünkü verimlilikteki artış} {4 fiyat indirimiyle eş değerdir} {5 ve insanlar genellikle} {6 ne ucuzlarsa ondan} {5 daha çok alır}."
+      senses: [tantamount.adj]
     s6:
       en: "{1s The owner of a thriftier car} {2v drives a little further}, {3 and should any savings remain}, {4s they} {5v may well be spent} {6 on a flight}, {7 which no survey} {8 of motoring habits} {7 will ever record}."
       tr: "{1 Daha az yakan bir arabanın sahibi} {2 biraz daha fazla yol yapar}; {3 geriye bir tasarruf kalırsa} {4 bu da} {5 pekâlâ} {6 bir uçak yolculuğuna} {5 harcanabilir} {7 ki} {8 sürüş alışkanlıklarına dair} {7 hiçbir anket bunu kayda geçirmez}."
@@ -71,109 +73,18 @@ paragraphs:
       structure: reduced-clause
       note: "“efficiency having owed …” kendi öznesi olan bir ortaç öbeğidir ve neden bildirir: “because efficiency has owed …”."
 keyWords:
-  - lemma: fret
-    pos: verb
-    in: s1
-    form: fretted
-    tr: kaygılanmak
-    example: Parents fret that their children spend too long online.
-    pattern: fret about something / that …
-    synonymsEn: [worry, agonise, brood, be anxious]
-    synonymsTr: [endişelenmek, tasalanmak, dert etmek, üzülmek]
-    otherSensesTr: [aşındırmak, sızlanmak]
-  - lemma: frugal
-    pos: adjective
-    in: s1
-    tr: tutumlu
-    example: Desert plants are remarkably frugal with water.
-    pattern: frugal with something
-    synonymsEn: [thrifty, economical, sparing, prudent]
-    synonymsTr: [idareli, tasarruflu, hesaplı, ekonomik]
-    otherSensesTr: [sade, mütevazı, basit]
-  - lemma: eke out
-    pos: phrasal verb
-    in: s1
-    tr: idareli kullanıp yetirmek
-    example: The climbers eked out their food for another week.
-    synonymsEn: [stretch, spin out, ration, make last]
-    synonymsTr: [idareli kullanmak, yetirmek, idare etmek]
-    otherSensesTr: [kıt kanaat geçinmek, desteklemek, yetinmek, idareli kullanıp yetmesini sağlamak]
-  - lemma: dispel
-    pos: verb
-    in: s2
-    tr: ortadan kaldırmak, gidermek
-    example: The president appeared in public to dispel rumours of his illness.
-    synonymsEn: [banish, dissipate, allay, drive away]
-    synonymsTr: [dağıtmak, yok etmek, silmek, çürütmek]
-    otherSensesTr: [uzaklaştırmak, yatıştırmak, kovmak, kaldırmak, asılsızlığını göstermek]
-  - lemma: insatiable
-    pos: adjective
-    in: s4
-    tr: doymak bilmez
-    example: She has an insatiable curiosity about other people’s lives.
-    synonymsEn: [voracious, unquenchable, limitless, greedy]
-    synonymsTr: [doyumsuz, açgözlü, dinmez, sınırsız]
-  - lemma: tantamount
-    pos: adjective
-    in: s5
-    tr: eş değer, aynı anlama gelen
-    example: To stay silent would be tantamount to admitting guilt.
-    pattern: be tantamount to something
-    synonymsEn: [equivalent, equal, as good as]
-    synonymsTr: [denk, eşit, farksız, bir]
-    otherSensesTr: [özdeş, birbirinin aynısı, karşılık gelen, benzer]
-  - lemma: repercussion
-    pos: noun
-    in: s7
-    form: repercussions
-    tr: yansıma, dolaylı sonuç
-    example: The strike had repercussions far beyond the docks.
-    pattern: repercussions for / on something
-    synonymsEn: [consequence, effect, ramification, fallout]
-    synonymsTr: [etki, sonuç, yankı, yan etki]
-    otherSensesTr: [olumsuz etki]
-  - lemma: spawn
-    pos: verb
-    in: s7
-    form: spawns
-    tr: doğurmak, türetmek
-    example: The novel’s success spawned dozens of imitations.
-    synonymsEn: [generate, give rise to, produce, engender]
-    synonymsTr: [ortaya çıkarmak, yol açmak, yaratmak, üretmek]
-    otherSensesTr: [yumurtlamak, neden olmak, tetiklemek, meydana getirmek]
-  - lemma: seize on
-    pos: phrasal verb
-    in: s9
-    form: seized on
-    tr: dört elle sarılmak, fırsat bilmek
-    example: The opposition seized on the minister’s slip as a sign of weakness.
-    pattern: seize on A as B
-    synonymsEn: [pounce on, exploit, latch on to, jump on]
-    synonymsTr: [üzerine atlamak, koz olarak kullanmak, yararlanmak]
-  - lemma: backfire
-    pos: verb
-    in: s9
-    tr: ters tepmek
-    example: The ban backfired by making the book a bestseller.
-    synonymsEn: [misfire, rebound, be counterproductive, go wrong]
-    synonymsTr: [ters tepmek, ters sonuç vermek, aleyhine dönmek]
-    otherSensesTr: [tersine dönmek, geri tepmek]
-  - lemma: pent up
-    pos: adjective
-    in: s13
-    tr: bastırılmış, birikmiş
-    example: Demand that had been pent up during the war produced a boom in car sales.
-    synonymsEn: [suppressed, repressed, bottled up, unmet]
-    synonymsTr: [karşılanmamış, ertelenmiş, içe atılmış, dizginlenmiş]
-  - lemma: loath
-    pos: adjective
-    in: s17
-    tr: isteksiz
-    example: Scientists are loath to abandon a theory that has served them well.
-    pattern: be loath to do something
-    synonymsEn: [reluctant, unwilling, disinclined, averse]
-    synonymsTr: [gönülsüz, hevessiz, yanaşmayan]
-    otherSensesTr: [tereddütlü, çekingen]
+  - { lemma: fret, in: s1 }
+  - { lemma: frugal, in: s1 }
+  - { lemma: eke out, in: s1 }
+  - { lemma: dispel, in: s2 }
+  - { lemma: insatiable, in: s4 }
+  - { lemma: tantamount, in: s5 }
+  - { lemma: repercussion, in: s7 }
+  - { lemma: spawn, in: s7 }
+  - { lemma: seize on, in: s9 }
+  - { lemma: backfire, in: s9 }
+  - { lemma: pent up, in: s13 }
+  - { lemma: loath, in: s17 }
 questions:
   q1:
     ask: Why is a flight mentioned in the second paragraph?

@@ -72,108 +72,18 @@ paragraphs:
       en: "{1s His most famous phrase}, {2 meanwhile}, {3v has escaped} {4 into the business world}, {5 where a paradigm shift may now denote} {6 a new way of selling mattresses}."
       tr: "{2 Bu arada} {1 en ünlü sözü} {4 iş dünyasına} {3 sıçramıştır}; {5 orada paradigma değişimi artık} {6 yatak satmanın yeni bir yolu} {5 anlamına gelebilmektedir}."
 keyWords:
-  - lemma: dawn on
-    pos: phrasal verb
-    in: s2
-    form: dawned on
-    tr: kafasına dank etmek
-    example: It slowly dawned on me that I was on the wrong train.
-    pattern: it dawns on someone that …
-    synonymsEn: [occur to, strike, become clear to, realise]
-    synonymsTr: [farkına varmak, anlamaya başlamak, kavramak, aklına gelmek]
-    otherSensesTr: [anlaşılmak]
-  - lemma: seminal
-    pos: adjective
-    in: s3
-    tr: çığır açıcı
-    example: Her seminal paper shaped the field for forty years.
-    synonymsEn: [groundbreaking, influential, pioneering, formative]
-    synonymsTr: [ufuk açıcı, öncü, etkili, yol gösterici]
-    otherSensesTr: [temel]
-  - lemma: adherent
-    pos: noun
-    in: s5
-    form: adherents
-    tr: yandaş
-    example: The movement has few adherents outside the capital.
-    pattern: an adherent of something
-    synonymsEn: [follower, supporter, advocate, proponent]
-    synonymsTr: [taraftar, savunucu, destekçi, takipçi]
-    otherSensesTr: [yapışık, üye]
-  - lemma: play down
-    pos: phrasal verb
-    in: s5
-    form: playing down
-    tr: önemsiz göstermek
-    example: The airline tried to play down the seriousness of the fault.
-    synonymsEn: [downplay, minimise, make light of, gloss over]
-    synonymsTr: [hafife almak, küçümsemek, geçiştirmek, önemsememek]
-  - lemma: recalcitrant
-    pos: adjective
-    in: s5
-    tr: "kalıba uymayan, dik başlı"
-    example: One recalcitrant figure refused to fit the accountant’s calculations.
-    synonymsEn: [stubborn, intractable, unruly, defiant]
-    synonymsTr: [inatçı, söz dinlemez, direngen, aykırı]
-    otherSensesTr: [itaatsiz, asi, baş edilmesi güç, uyumsuz]
-  - lemma: obstinacy
-    pos: noun
-    in: s6
-    tr: inat
-    example: His obstinacy kept the talks from making any progress.
-    synonymsEn: [stubbornness, persistence, intransigence, tenacity]
-    synonymsTr: [inatçılık, dik kafalılık, ayak direme, ısrar]
-    otherSensesTr: [direnç]
-  - lemma: capitulate
-    pos: verb
-    in: s8
-    tr: teslim olmak
-    example: After a month of strikes the management capitulated.
-    pattern: capitulate to someone
-    synonymsEn: [surrender, give in, yield, succumb]
-    synonymsTr: [boyun eğmek, pes etmek, direnmeyi bırakmak]
-    otherSensesTr: [yenik düşmek]
-  - lemma: allegiance
-    pos: noun
-    in: s10
-    tr: bağlılık
-    example: Many voters have switched their allegiance to smaller parties.
-    pattern: allegiance to something
-    synonymsEn: [loyalty, fidelity, devotion, commitment]
-    synonymsTr: [sadakat, biat, vefa]
-  - lemma: hallmark
-    pos: noun
-    in: s11
-    tr: ayırt edici özellik
-    example: Attention to detail is the hallmark of a good editor.
-    pattern: the hallmark of something
-    synonymsEn: [distinguishing feature, trademark, characteristic, mark]
-    synonymsTr: [alametifarika, belirgin nitelik, nişane]
-    otherSensesTr: [ayar damgası, kendine özgü yan, işaret, nitelik, kendine özgü huy]
-  - lemma: docile
-    pos: adjective
-    in: s11
-    tr: uysal
-    example: The owners wanted a docile workforce that would never strike.
-    synonymsEn: [obedient, submissive, compliant, meek]
-    synonymsTr: [itaatkâr, yumuşak başlı, söz dinleyen, munis]
-  - lemma: nebulous
-    pos: adjective
-    in: s12
-    tr: muğlak
-    example: His plans for the future are still rather nebulous.
-    synonymsEn: [vague, hazy, ill-defined, obscure, elusive]
-    synonymsTr: [belirsiz, bulanık, müphem]
-    otherSensesTr: [bulutsu, puslu, kesin olmayan, belli belirsiz, bulutlu, anlaşılmaz]
-  - lemma: disown
-    pos: verb
-    in: s15
-    form: disowning
-    tr: sahiplenmeyi reddetmek
-    example: The director later disowned the film and had her name removed.
-    synonymsEn: [repudiate, renounce, disavow, reject]
-    synonymsTr: [reddetmek, yadsımak, tanımamak, sahip çıkmamak]
-    otherSensesTr: [evlatlıktan reddetmek, inkâr etmek]
+  - { lemma: dawn on, in: s2 }
+  - { lemma: seminal, in: s3 }
+  - { lemma: adherent, in: s5 }
+  - { lemma: play down, in: s5 }
+  - { lemma: recalcitrant, in: s5 }
+  - { lemma: obstinacy, in: s6 }
+  - { lemma: capitulate, in: s8 }
+  - { lemma: allegiance, in: s10 }
+  - { lemma: hallmark, in: s11 }
+  - { lemma: docile, in: s11 }
+  - { lemma: nebulous, in: s12 }
+  - { lemma: disown, in: s15 }
 questions:
   q1:
     ask: What resolved Kuhn’s puzzlement about Aristotle?

@@ -65,116 +65,25 @@ paragraphs:
     s15:
       en: "{1s Much of the remaining quarrel} {2v boils down to} {3 how large an effect must be} {4 before it deserves to be called profound}, {5 a question} {6 that no experiment can settle}."
       tr: "{1 Geriye kalan tartışmanın büyük kısmı}, {3 bir etkinin} {4 derin diye nitelenmeyi hak etmesi için} {3 ne kadar büyük olması gerektiğinden} {2 ibarettir}; {5 bu da} {6 hiçbir deneyin çözemeyeceği} {5 bir sorudur}."
+      senses: [boil_down_to.pv]
     s16:
       en: "{1s Whorf}, {2 who earned his living} {3 inspecting factories for fire hazards}, {4v would presumably be gratified} {5 by the revival of his hypothesis}, {6 if somewhat dismayed} {7 to find it measured in milliseconds}."
       tr: "{2 Geçimini} {3 fabrikaları yangın tehlikesine karşı denetleyerek} {2 sağlayan} {1 Whorf}, {7 milisaniyelerle ölçüldüğünü görünce} {6 biraz hayal kırıklığına uğrasa da} {5 hipotezinin yeniden canlanmasından} {4 herhâlde memnun olurdu}."
       structure: concession
       note: "“if + sıfat” burada koşul bildirmez; “though” gibi okunur: “biraz hayal kırıklığına uğrasa da”."
 keyWords:
-  - lemma: seductive
-    pos: adjective
-    in: s1
-    tr: cezbedici
-    example: The promise of growth without sacrifice is a seductive one for voters.
-    synonymsEn: [alluring, tempting, enticing, attractive]
-    synonymsTr: [çekici, cazip, albenili, ayartıcı]
-    otherSensesTr: [baştan çıkarıcı, çok arzulanan, ikna edici]
-  - lemma: for all
-    pos: preposition
-    in: s3
-    form: For all
-    tr: -e rağmen
-    example: For all his wealth, he lived in two rented rooms.
-    pattern: for all + noun phrase
-    synonymsEn: [despite, in spite of, notwithstanding]
-    synonymsTr: [-e karşın, -e karşılık, olmasına rağmen]
-    otherSensesTr: [hepsi için, herkes için, rağmen]
-  - lemma: disrepute
-    pos: noun
-    in: s4
-    tr: itibarsızlık
-    example: The bribery scandal brought the whole profession into disrepute.
-    pattern: fall into disrepute
-    synonymsEn: [disgrace, discredit, dishonour, disfavour]
-    synonymsTr: [gözden düşme, kötü şöhret, itibar kaybı]
-  - lemma: untenable
-    pos: adjective
-    in: s5
-    tr: savunulamaz
-    example: The new fossils made the old chronology untenable.
-    synonymsEn: [indefensible, unsustainable, unjustifiable, unsound]
-    synonymsTr: [dayanaksız, çürük, tutarsız]
-    otherSensesTr: [sürdürülemez, asılsız]
-  - lemma: recount
-    pos: verb
-    in: s7
-    form: recounting
-    tr: anlatmak
-    example: The memoir recounts her childhood in a mining town.
-    synonymsEn: [narrate, relate, tell, describe, report]
-    synonymsTr: [nakletmek, aktarmak, hikâye etmek]
-    otherSensesTr: [yeniden saymak, betimlemek]
-  - lemma: instil
-    pos: verb
-    in: s8
-    tr: aşılamak
-    example: Her parents instilled in her a respect for evidence.
-    pattern: instil A in B
-    synonymsEn: [inculcate, implant, impart, foster]
-    synonymsTr: [kazandırmak, benimsetmek, yerleştirmek, telkin etmek]
-    otherSensesTr: [aktarmak, kökleştirmek]
-  - lemma: uncanny
-    pos: adjective
-    in: s10
-    tr: akıl almaz
-    example: He has an uncanny ability to guess what customers will want next.
-    synonymsEn: [extraordinary, remarkable, eerie, astonishing]
-    synonymsTr: [şaşırtıcı, olağanüstü, esrarengiz, inanılmaz]
-    otherSensesTr: [tekinsiz, ürkütücü, tuhaf, tedirgin edici, alışılmadık, anlaşılmaz]
-  - lemma: straddle
-    pos: verb
-    in: s11
-    tr: iki yakasına yayılmak
-    example: The national park straddles the border between the two countries.
-    synonymsEn: [span, bridge, extend across]
-    synonymsTr: [iki yanına düşmek, iki yakasına yayılmak, iki tarafı kapsamak]
-    otherSensesTr: [ata biner gibi oturmak, kapsamak, iki yanında yer almak]
-  - lemma: tellingly
-    pos: adverb
-    in: s12
-    form: Tellingly
-    tr: manidar biçimde
-    example: Tellingly, none of the directors had bought shares in their own firm.
-    synonymsEn: [revealingly, significantly, notably]
-    synonymsTr: [anlamlı biçimde, dikkat çekici biçimde, ilginçtir ki]
-    otherSensesTr: [etkili biçimde]
-  - lemma: retort
-    pos: verb
-    in: s13
-    tr: sertçe karşılık vermek
-    example: Accused of haste, the minister retorted that delay would cost lives.
-    pattern: retort that …
-    synonymsEn: [counter, reply, respond, object]
-    synonymsTr: [karşılık vermek, itiraz etmek, cevabı yapıştırmak]
-    otherSensesTr: [imbik, terslemek]
-  - lemma: disentangle
-    pos: verb
-    in: s14
-    tr: ayrıştırmak
-    example: It is hard to disentangle the effects of diet from those of income.
-    pattern: disentangle A from B
-    synonymsEn: [separate, distinguish, untangle, tease apart]
-    synonymsTr: [ayırmak, ayırt etmek, ayıklamak]
-    otherSensesTr: [çözmek, kurtarmak, ayırıp çıkarmak]
-  - lemma: boil down to
-    pos: phrasal verb
-    in: s15
-    form: boils down to
-    tr: özünde bir şeyden ibaret olmak
-    example: Their long dispute boils down to who pays for the repairs.
-    synonymsEn: [come down to, amount to, reduce to, hinge on]
-    synonymsTr: [-e indirgenmek, -e dayanmak, -de düğümlenmek, anlamına gelmek]
-    otherSensesTr: [temelde bir şeye bağlı olmak, bağlı olmak, dayanmak, özünde -den ibaret olmak]
+  - { lemma: seductive, in: s1 }
+  - { lemma: for all, in: s3 }
+  - { lemma: disrepute, in: s4 }
+  - { lemma: untenable, in: s5 }
+  - { lemma: recount, in: s7 }
+  - { lemma: instil, in: s8 }
+  - { lemma: uncanny, in: s10 }
+  - { lemma: straddle, in: s11 }
+  - { lemma: tellingly, in: s12 }
+  - { lemma: retort, in: s13 }
+  - { lemma: disentangle, in: s14 }
+  - { lemma: boil down to, in: s15 }
 questions:
   q1:
     ask: What flaw does the writer find in the logic of Whorf’s case?
@@ -217,7 +126,7 @@ questions:
     evidence: s15
     why: Tartışma, bir etkinin ne zaman “derin” sayılacağında düğümleniyor ve bunu deney çözemez. Sorun ölçüm araçlarında değildir; etkiler milisaniyelerle zaten ölçülebiliyor.
   g1:
-    gap: ____ its technical brilliance, the film left most of its audience bored.
+    gap: "____ its technical brilliance, the film left most of its audience bored."
     options: [By virtue of, In lieu of, For all, For want of]
     answer: C
     why: Teknik ustalık ile sıkılan seyirci arasında karşıtlık var; “for all” “rağmen” demektir. “by virtue of” (sayesinde) ustalığı sıkıntının nedeni yapardı.

@@ -23,6 +23,7 @@ paragraphs:
     s5:
       en: "{1s The inherited surname}, {2 which now feels like the most intimate of possessions}, {3v was in many places foisted on people} {4 by officials} {5 intent on taxing or conscripting them}."
       tr: "{2 Bugün sahip olduğumuz en kişisel şey gibi gelen}, {1 kuşaktan kuşağa geçen soyadı}, {3 birçok yerde insanlara}, {5 onları vergilendirmeye ya da askere almaya kararlı} {4 görevlilerce} {3 dayatılmıştır}."
+      senses: [foist.v]
     s6:
       en: "{1 In the Philippines}, {2s a Spanish decree of 1849} {3v had surnames allotted} {4 from an alphabetical catalogue}, {5 with the result that} {6 in certain towns} {7 many families bear names} {8 beginning with the same letter}."
       tr: "{1 Filipinler’de} {2 1849 tarihli bir İspanyol kararnamesi}, {4 alfabetik bir katalogdan} {3 soyadı dağıttırmıştır}; {5 bunun sonucunda} {6 bazı kasabalarda} {7 birçok aile} {8 aynı harfle başlayan} {7 adlar taşır}."
@@ -68,112 +69,18 @@ paragraphs:
       en: "{1s The Dutch population registers}, {2 among the finest in Europe}, {3v had been perfected} {4 by conscientious civil servants} {5 for the ordinary business of administration}; {6 after May 1940} {7sv they were at the disposal} {8 of the Nazi occupiers}."
       tr: "{2 Avrupa’nın en iyileri arasında yer alan} {1 Hollanda nüfus kayıtları}, {4 titiz memurlarca} {5 olağan yönetim işleri için} {3 kusursuzlaştırılmıştı}; {6 Mayıs 1940’tan sonra} ise {8 Nazi işgalcilerin} {7 elinin altındaydı}."
 keyWords:
-  - lemma: pretension
-    pos: noun
-    in: s1
-    form: pretensions
-    tr: iddia
-    example: The book has no pretensions to scholarship.
-    pattern: pretensions to
-    synonymsEn: [claim, aspiration, ambition]
-    synonymsTr: [hak iddiası, heves, sav, özenti]
-    otherSensesTr: [gösteriş, kendini beğenmişlik, kibir]
-  - lemma: inscrutable
-    pos: adjective
-    in: s3
-    tr: anlaşılmaz
-    example: The workings of the tax office remain inscrutable to most citizens.
-    synonymsEn: [impenetrable, unfathomable, opaque, incomprehensible, obscure]
-    synonymsTr: [akıl sır ermez, çözülemez, esrarengiz, kapalı]
-    otherSensesTr: [duygularını belli etmeyen, gizemli]
-  - lemma: understate
-    pos: verb
-    in: s3
-    tr: olduğundan az göstermek
-    example: Official figures understate the true level of unemployment.
-    synonymsEn: [play down, minimise, downplay, under-report]
-    synonymsTr: [eksik bildirmek, küçük göstermek, hafife almak, önemsizleştirmek]
-    otherSensesTr: [küçümsemek, azımsamak]
-  - lemma: legible
-    pos: adjective
-    in: s4
-    tr: okunaklı
-    example: After two thousand years the inscription is still legible.
-    synonymsEn: [readable, decipherable, clear, intelligible]
-    synonymsTr: [okunabilir, okunur, açık seçik, anlaşılır]
-    otherSensesTr: [açık]
-  - lemma: idiosyncrasy
-    pos: noun
-    in: s4
-    form: idiosyncrasies
-    tr: kendine özgü huy, tuhaflık
-    example: Every old engine has its idiosyncrasies, which only its driver knows.
-    synonymsEn: [peculiarity, quirk, oddity, eccentricity]
-    synonymsTr: [tuhaflık, ayırt edici özellik, huy, özgünlük]
-    otherSensesTr: [kendine özgü yan]
-  - lemma: foist
-    pos: verb
-    in: s5
-    form: foisted
-    tr: zorla kabul ettirmek
-    example: Teachers resented the new syllabus that had been foisted on them.
-    pattern: foist A on B
-    synonymsEn: [impose, force, thrust, inflict]
-    synonymsTr: [zorla kabul ettirmek, empoze etmek, yüklemek]
-    otherSensesTr: [yutturmak, kakalamak, yamamak, dayatmak]
-  - lemma: proscribe
-    pos: verb
-    in: s7
-    form: proscribed
-    tr: yasaklamak
-    example: The treaty proscribes the use of chemical weapons.
-    synonymsEn: [ban, prohibit, forbid, outlaw]
-    synonymsTr: [menetmek, yasa dışı ilan etmek, yasak koymak]
-    otherSensesTr: [sürgün etmek, kınamak, sürmek]
-  - lemma: in lieu of
-    pos: preposition
-    in: s9
-    tr: yerine
-    example: Staff may take extra holiday in lieu of overtime pay.
-    synonymsEn: [instead of, in place of, rather than]
-    synonymsTr: [-in yerine, -e karşılık, -e bedel olarak]
-    otherSensesTr: [karşılığında]
-  - lemma: purport
-    pos: verb
-    in: s10
-    form: purported
-    tr: iddiasında olmak
-    example: The letter purports to come from the bank, but it is a forgery.
-    pattern: purport to do
-    synonymsEn: [claim, profess, pretend]
-    synonymsTr: [gibi görünmek, süsü vermek, iddia etmek, ileri sürmek]
-    otherSensesTr: [anlam, meal, görünmek, anlamına gelmek]
-  - lemma: allot
-    pos: verb
-    in: s6
-    form: allotted
-    tr: dağıtmak, tahsis etmek
-    example: Seats were allotted to the delegates in order of arrival.
-    pattern: allot A to B
-    synonymsEn: [assign, allocate, distribute, apportion]
-    synonymsTr: [pay etmek, ayırmak, vermek, bölüştürmek]
-    otherSensesTr: [paylaştırmak, bölmek]
-  - lemma: facile
-    pos: adjective
-    in: s12
-    tr: kolaycı, yüzeysel
-    example: Blaming parents is a facile answer to a complicated problem.
-    synonymsEn: [simplistic, superficial, glib, shallow]
-    synonymsTr: [sığ, basite kaçan, üstünkörü, ucuz]
-    otherSensesTr: [zahmetsiz, kolay, basit, akıcı konuşan]
-  - lemma: all the same
-    pos: linker
-    in: s12
-    tr: bununla birlikte, yine de
-    example: The risk is small; all the same, patients should be told about it.
-    synonymsEn: [nevertheless, nonetheless, even so, still, however]
-    synonymsTr: [buna rağmen, gene de, böyle olsa da, ancak]
-    otherSensesTr: [hepsi aynı, fark etmez, ama, olsa da]
+  - { lemma: pretension, in: s1 }
+  - { lemma: inscrutable, in: s3 }
+  - { lemma: understate, in: s3 }
+  - { lemma: legible, in: s4 }
+  - { lemma: idiosyncrasy, in: s4 }
+  - { lemma: foist, in: s5 }
+  - { lemma: proscribe, in: s7 }
+  - { lemma: in lieu of, in: s9 }
+  - { lemma: purport, in: s10 }
+  - { lemma: allot, in: s6 }
+  - { lemma: facile, in: s12 }
+  - { lemma: all the same, in: s12 }
 questions:
   q1:
     ask: What was the consequence of local variety for pre-modern rulers?

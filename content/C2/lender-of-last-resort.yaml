@@ -65,6 +65,7 @@ paragraphs:
       tr: "{3 Ne var ki} {1 bu tür önlemler} {2 külfetlidir} {4 ve sorunları önlemeyi ne kadar uzun süre başarırlarsa} {6 lobicilerin} {7 onları gereksiz göstermesi} {8 ve azar azar budatması} {5 o kadar kolaylaşır}."
       structure: causative
       note: "“have them whittled away” ettirgen yapıdır: kuralları lobiciler değil, onların etkisiyle başkaları budar. “them”, “safeguards” yerine geçer."
+      senses: [whittle_away.pv]
     s17:
       en: "{1 In 2018} {2s Congress} {3v relaxed} {4 the rules for medium-sized banks}, {5 on the argument that} {6 their failure would not endanger the wider economy}."
       tr: "{1 2018’de} {2 Kongre}, {6 batmalarının ekonominin genelini tehlikeye atmayacağı} {5 savıyla} {4 orta ölçekli bankalara ilişkin kuralları} {3 gevşetti}."
@@ -72,103 +73,18 @@ paragraphs:
       en: "{1 When one of them, Silicon Valley Bank, collapsed} {2 five years later}, {3s officials} {4v took a single weekend} {5 to declare it a threat to the system} {6 and guarantee every deposit}."
       tr: "{2 Beş yıl sonra} {1 bunlardan biri olan Silicon Valley Bank çökünce} {3 yetkililerin} {5 onu sistem için tehdit ilan etmesi} {6 ve bütün mevduata güvence vermesi} {4 tek bir hafta sonu sürdü}."
 keyWords:
-  - lemma: precipitate
-    pos: verb
-    in: s2
-    tr: tetiklemek, hızlandırmak
-    example: The rise in bread prices precipitated a wave of riots.
-    synonymsEn: [trigger, bring about, hasten, provoke, set off]
-    synonymsTr: [yol açmak, neden olmak, başlatmak, çabuklaştırmak]
-    otherSensesTr: [çökeltmek, aceleci, doğurmak, harekete geçirmek, tortu olarak bırakmak, çökelmek]
-  - lemma: quell
-    pos: verb
-    in: s3
-    tr: yatıştırmak, bastırmak
-    example: The statement did little to quell public anxiety.
-    synonymsEn: [calm, suppress, subdue, allay]
-    synonymsTr: [dindirmek, gidermek, sakinleştirmek, söndürmek]
-    otherSensesTr: [dizginlemek, ortadan kaldırmak, hafifletmek, boğmak, yenmek]
-  - lemma: collateral
-    pos: noun
-    in: s3
-    tr: teminat
-    example: They used their house as collateral for the loan.
-    synonymsEn: [security, guarantee, surety, pledge]
-    synonymsTr: [güvence, rehin, ipotek, karşılık]
-    otherSensesTr: [ikincil, yan, garanti]
-  - lemma: solvent
-    pos: adjective
-    in: s4
-    tr: ödeme gücü olan
-    example: The club had to sell its best players to remain solvent.
-    synonymsEn: [financially sound, creditworthy, in the black]
-    synonymsTr: [borcunu ödeyebilen, mali durumu sağlam, batık olmayan]
-    otherSensesTr: [çözücü]
-  - lemma: founder
-    pos: verb
-    in: s4
-    tr: batmak
-    example: The company foundered after losing its only large customer.
-    synonymsEn: [fail, collapse, sink, go under]
-    synonymsTr: [çökmek, iflas etmek, başarısız olmak, suya düşmek]
-    otherSensesTr: [kurucu, dağılmak]
-  - lemma: beneficiary
-    pos: noun
-    in: s5
-    form: beneficiaries
-    tr: yararlanan kişi
-    example: Large landowners were the main beneficiaries of the reform.
-    pattern: a beneficiary of something
-    synonymsEn: [recipient, receiver, heir]
-    synonymsTr: [yararlanıcı, lehtar, hak sahibi]
-    otherSensesTr: [mirasçı]
-  - lemma: accrue
-    pos: verb
-    in: s9
-    tr: hanesine yazılmak, payına düşmek
-    example: Most of the gains from the boom accrued to property owners.
-    pattern: accrue to someone
-    synonymsEn: [flow, fall, accumulate, build up]
-    synonymsTr: [birikmek, tahakkuk etmek, eline geçmek]
-    otherSensesTr: [çoğalmak, toplanmak, biriktirmek, kazanmak, artmak, elde etmek, toplamak]
-  - lemma: for the sake of
-    pos: preposition
-    in: s11
-    tr: uğruna
-    example: She gave up a good salary for the sake of her independence.
-    synonymsEn: [for the purpose of, in the interests of, for the benefit of]
-    synonymsTr: [için, hatırına, amacıyla, adına]
-  - lemma: ensuing
-    pos: adjective
-    in: s13
-    tr: ardından gelen
-    example: The dam burst, and the ensuing flood destroyed three villages.
-    synonymsEn: [subsequent, resulting, following, consequent]
-    synonymsTr: [izleyen, sonraki, bunun sonucunda doğan]
-  - lemma: shore up
-    pos: phrasal verb
-    in: s13
-    tr: ayakta tutmak, desteklemek
-    example: The government raised interest rates to shore up the currency.
-    synonymsEn: [prop up, support, bolster, reinforce, underpin]
-    synonymsTr: [güçlendirmek, payanda olmak, takviye etmek, sağlamlaştırmak]
-  - lemma: onerous
-    pos: adjective
-    in: s16
-    tr: külfetli
-    example: Small firms find the new reporting duties onerous.
-    synonymsEn: [burdensome, demanding, arduous, cumbersome]
-    synonymsTr: [ağır, zahmetli, meşakkatli, yorucu]
-    otherSensesTr: [zor, zorlu, çetin, emek isteyen]
-  - lemma: whittle away
-    pos: phrasal verb
-    in: s16
-    form: whittled away
-    tr: azar azar eksiltmek, aşındırmak
-    example: Successive governments have whittled away the powers of local councils.
-    synonymsEn: [erode, chip away at, wear down, reduce]
-    synonymsTr: [aşındırmak, yavaş yavaş azaltmak, kırpmak, eritmek]
-    otherSensesTr: [yontmak, azar azar budamak, azaltmak, tüketmek, aşamalı olarak kaldırmak]
+  - { lemma: precipitate, in: s2 }
+  - { lemma: quell, in: s3 }
+  - { lemma: collateral, in: s3 }
+  - { lemma: solvent, in: s4 }
+  - { lemma: founder, in: s4 }
+  - { lemma: beneficiary, in: s5 }
+  - { lemma: accrue, in: s9 }
+  - { lemma: for the sake of, in: s11 }
+  - { lemma: ensuing, in: s13 }
+  - { lemma: shore up, in: s13 }
+  - { lemma: onerous, in: s16 }
+  - { lemma: whittle away, in: s16 }
 questions:
   q1:
     ask: Why might someone who knows a rumour to be false still withdraw money?

@@ -16,6 +16,7 @@ paragraphs:
     s2:
       en: "{1s That claim} {2v was dented} {3 in the 1970s}, {4 when} {5 Richard Nisbett and Timothy Wilson} {4 asked shoppers to appraise} {6 four pairs of stockings} {7 that were}, {8 unbeknown to them}, {7 identical}."
       tr: "{1 Bu iddia}, {3 1970’lerde} {5 Richard Nisbett ile Timothy Wilson} {4 müşterilerden}, {8 onlar bilmese de} {7 birbirinin aynısı olan} {6 dört çift çorabı} {4 değerlendirmelerini isteyince} {2 yara aldı}."
+      senses: [unbeknown_to.prep]
     s3:
       en: "{1s The shoppers} {2v showed a pronounced preference} {3 for the pair on the far right}, {4v yet cited its superior texture} {5v and almost unanimously repudiated} {6 the suggestion that position had swayed them}."
       tr: "{1 Müşteriler} {3 en sağdaki çifti} {2 belirgin biçimde yeğledi}; {4 ama gerekçe olarak dokusunun üstünlüğünü gösterdi} {5 ve} {6 konumun kendilerini etkilediği fikrini} {5 neredeyse oy birliğiyle reddetti}."
@@ -25,6 +26,7 @@ paragraphs:
   - s5:
       en: "{1s Such confabulation} {2v is distinct from lying}, {3 for the speaker is the first} {4 to be taken in by it}."
       tr: "{1 Bu tür masallama} {2 yalan söylemekten farklıdır}; {3 çünkü} {4 ona kanan} {3 ilk kişi konuşanın kendisidir}."
+      senses: [take_in.pv]
     s6:
       en: "{1sv It appears that} {2 we concoct our motives} {3 from the same stock of plausible explanations} {4 that an onlooker would use}, {5 and then mistake the inference for a perception}."
       tr: "{1 Öyle görünüyor ki} {2 güdülerimizi}, {4 dışarıdan bakan birinin de kullanacağı} {3 aynı akla yatkın açıklamalar dağarcığından} {2 uyduruyoruz}, {5 sonra da bu çıkarımı bir algı sanıyoruz}."
@@ -39,104 +41,18 @@ paragraphs:
       structure: ellipsis
       note: "“ones” önceki cümledeki açıklamaların yerini tutar; “the false” sözünden sonra o da düşmüştür: “the false ones”."
 keyWords:
-  - lemma: impute
-    pos: verb
-    in: s1
-    tr: atfetmek, isnat etmek
-    example: It is unfair to impute selfish motives to every donor.
-    pattern: impute A to B
-    synonymsEn: [attribute, ascribe, assign]
-    synonymsTr: [isnat etmek, yüklemek, mal etmek, bağlamak]
-    otherSensesTr: [bir nedene bağlamak, suçlamak, ilişkilendirmek, yakıştırmak]
-  - lemma: unimpeded
-    pos: adjective
-    in: s1
-    tr: engelsiz
-    example: Aid workers demanded unimpeded access to the camps.
-    synonymsEn: [unhindered, unobstructed, unrestricted, free]
-    synonymsTr: [serbest, kısıtlamasız, engellenmemiş]
-  - lemma: appraise
-    pos: verb
-    in: s2
-    tr: değerlendirmek
-    example: Managers appraise each employee’s work once a year.
-    synonymsEn: [assess, evaluate, judge, rate]
-    synonymsTr: [değer biçmek, ölçüp tartmak, kıymet takdir etmek]
-    otherSensesTr: [ölçmek, kestirmek, incelemek, tahmin etmek]
-  - lemma: unbeknown to
-    pos: preposition
-    in: s2
-    tr: haberi olmaksızın
-    example: Unbeknown to her parents, she had applied to study abroad.
-    pattern: unbeknown to someone
-    synonymsEn: [unknown to, without the knowledge of, unbeknownst to]
-    synonymsTr: [habersiz, bilgisi dışında, gizlice, o bilmeden]
-  - lemma: pronounced
-    pos: adjective
-    in: s3
-    tr: belirgin
-    example: He has walked with a pronounced limp since the accident.
-    synonymsEn: [marked, noticeable, distinct, conspicuous]
-    synonymsTr: [bariz, göze çarpan, açık, aşikâr]
-    otherSensesTr: [telaffuz edilen, gözle görülür, fark edilir, belli, apaçık, dikkat çekici, güçlü, kesin, görünür]
-  - lemma: repudiate
-    pos: verb
-    in: s3
-    form: repudiated
-    tr: reddetmek
-    example: The author angrily repudiated the charge of plagiarism.
-    synonymsEn: [reject, deny, disown, disavow]
-    synonymsTr: [yadsımak, inkâr etmek, kabul etmemek, yalanlamak]
-    otherSensesTr: [tanımamak, sahiplenmeyi reddetmek, geri çevirmek]
-  - lemma: surreptitiously
-    pos: adverb
-    in: s4
-    tr: gizlice
-    example: She glanced surreptitiously at her watch during the speech.
-    synonymsEn: [secretly, covertly, furtively, stealthily]
-    synonymsTr: [el altından, çaktırmadan, sezdirmeden, haberi olmaksızın]
-  - lemma: take in
-    pos: phrasal verb
-    in: s5
-    form: taken in
-    tr: kandırmak
-    example: Even the experts were taken in by the forged letters.
-    pattern: be taken in by something
-    synonymsEn: [deceive, fool, dupe, mislead]
-    synonymsTr: [aldatmak, yanıltmak, oyuna getirmek]
-    otherSensesTr: [kavramak, içine almak, barındırmak, daraltmak, anlamak, öğrenmek, kapsamak]
-  - lemma: concoct
-    pos: verb
-    in: s6
-    tr: uydurmak
-    example: He concocted an excuse about a cancelled train.
-    synonymsEn: [invent, fabricate, make up, devise]
-    synonymsTr: [kurgulamak, düzmek, tezgâhlamak, icat etmek]
-    otherSensesTr: [karıştırıp hazırlamak, tasarlamak, hazırlamak, sahtesini düzenlemek]
-  - lemma: onlooker
-    pos: noun
-    in: s6
-    tr: seyirci, olayı izleyen kişi
-    example: A crowd of onlookers gathered as the firefighters went in.
-    synonymsEn: [observer, bystander, spectator, witness]
-    synonymsTr: [izleyici, gözlemci, tanık]
-    otherSensesTr: [seyirciler, dışarıdan bakan]
-  - lemma: spurious
-    pos: adjective
-    in: s7
-    tr: asılsız, sahte
-    example: The court dismissed the claim as spurious.
-    synonymsEn: [false, bogus, fake, unfounded]
-    synonymsTr: [uydurma, düzmece, temelsiz, yanlış]
-    otherSensesTr: [doğruluğu kuşkulu, yanıltıcı, dayanaksız, çürük, yapay, yapmacık, şüpheli]
-  - lemma: disconcerting
-    pos: adjective
-    in: s8
-    tr: tedirgin edici
-    example: It is disconcerting to hear a recording of your own voice.
-    synonymsEn: [unsettling, disturbing, unnerving, troubling]
-    synonymsTr: [rahatsız edici, huzursuz edici, kaygı verici, şaşırtıcı]
-    otherSensesTr: [endişe verici, kafa karıştırıcı]
+  - { lemma: impute, in: s1 }
+  - { lemma: unimpeded, in: s1 }
+  - { lemma: appraise, in: s2 }
+  - { lemma: unbeknown to, in: s2 }
+  - { lemma: pronounced, in: s3 }
+  - { lemma: repudiate, in: s3 }
+  - { lemma: surreptitiously, in: s4 }
+  - { lemma: take in, in: s5 }
+  - { lemma: concoct, in: s6 }
+  - { lemma: onlooker, in: s6 }
+  - { lemma: spurious, in: s7 }
+  - { lemma: disconcerting, in: s8 }
 questions:
   q1:
     ask: What was revealing about the shoppers’ behaviour?

@@ -40,106 +40,18 @@ paragraphs:
       structure: idiom
       note: "“ill” burada “hasta” değil, “pek … değil” anlamında zarftır. “could ill afford” “altından pek kalkamazdı” diye okunur."
 keyWords:
-  - lemma: spurn
-    pos: verb
-    in: s1
-    form: spurned
-    tr: geri çevirmek
-    example: The board spurned a generous offer from its main rival.
-    synonymsEn: [reject, rebuff, turn down, refuse]
-    synonymsTr: [reddetmek, elinin tersiyle itmek, tepmek]
-    otherSensesTr: [hor görmek, küçümsemek]
-  - lemma: ascertain
-    pos: verb
-    in: s2
-    tr: saptamak
-    example: Investigators are trying to ascertain why the bridge failed.
-    pattern: ascertain whether / what …
-    synonymsEn: [determine, establish, find out, verify]
-    synonymsTr: [belirlemek, tespit etmek, öğrenmek, doğrulamak]
-    otherSensesTr: [anlamak, ortaya çıkarmak, araştırmak, keşfetmek, bulmak]
-  - lemma: loath
-    pos: adjective
-    in: s3
-    tr: gönülsüz
-    example: Banks are loath to lend to firms with no trading history.
-    pattern: be loath to do
-    synonymsEn: [reluctant, unwilling, disinclined, averse]
-    synonymsTr: [isteksiz, razı olmayan, hevessiz]
-    otherSensesTr: [tereddütlü, çekingen]
-  - lemma: whereupon
-    pos: linker
-    in: s3
-    tr: bunun üzerine
-    example: She asked to see the accounts, whereupon the treasurer resigned.
-    synonymsEn: [at which point, after which, and then]
-    synonymsTr: [bunun ardından, hemen sonra, bunun sonucunda]
-    otherSensesTr: [sonra, ardından, böylece, sonuç olarak]
-  - lemma: peter out
-    pos: phrasal verb
-    in: s3
-    tr: azala azala bitmek
-    example: The protests petered out as winter set in.
-    synonymsEn: [fizzle out, die away, dwindle, fade, die out]
-    synonymsTr: [sönüp gitmek, tükenmek, giderek azalmak, yavaş yavaş yok olmak]
-    otherSensesTr: [yok olup gitmek, etkisini yitirmek, durulmak]
-  - lemma: thwart
-    pos: verb
-    in: s4
-    tr: engellemek
-    example: Heavy snow thwarted every attempt to reach the summit.
-    synonymsEn: [frustrate, foil, prevent, obstruct, hinder]
-    synonymsTr: [önlemek, boşa çıkarmak, köstek olmak, set çekmek]
-    otherSensesTr: [kösteklemek, baltalamak, bozmak, önünü almak, aksatmak]
-  - lemma: by the same token
-    pos: linker
-    in: s5
-    form: By the same token
-    tr: aynı mantıkla
-    example: One cold winter does not disprove warming; by the same token, one hot summer does not prove it.
-    synonymsEn: [likewise, similarly, equally, for the same reason]
-    synonymsTr: [aynı şekilde, benzer biçimde, aynı nedenle]
-    otherSensesTr: [ayrıca, dahası, üstelik]
-  - lemma: frail
-    pos: adjective
-    in: s5
-    tr: bünyesi zayıf
-    example: He was too frail to undergo a second operation.
-    synonymsEn: [weak, infirm, feeble, delicate]
-    synonymsTr: [güçsüz, çelimsiz, dayanıksız, hastalıklı]
-    otherSensesTr: [kırılgan, narin, ince, elden ayaktan düşmüş]
-  - lemma: manifestly
-    pos: adverb
-    in: s6
-    tr: açıkça, besbelli
-    example: The old system was manifestly unfair to tenants.
-    synonymsEn: [clearly, obviously, evidently, patently]
-    synonymsTr: [apaçık, gözle görülür biçimde, bariz şekilde]
-    otherSensesTr: [belirgin biçimde]
-  - lemma: warranty
-    pos: noun
-    in: s7
-    form: warranties
-    tr: garanti, garanti belgesi
-    example: The boiler broke down a week after its warranty expired.
-    synonymsEn: [guarantee, assurance, cover]
-    synonymsTr: [güvence, teminat, taahhüt]
-  - lemma: superfluous
-    pos: adjective
-    in: s7
-    tr: gereksiz
-    example: The diagram is so clear that the caption is superfluous.
-    synonymsEn: [unnecessary, redundant, needless, surplus]
-    synonymsTr: [lüzumsuz, fazlalık, fuzuli, ihtiyaç fazlası]
-    otherSensesTr: [aşırı, boşuna]
-  - lemma: rogue
-    pos: noun
-    in: s8
-    tr: düzenbaz
-    example: A charming rogue persuaded them to invest in a mine that did not exist.
-    synonymsEn: [cheat, swindler, scoundrel, crook]
-    synonymsTr: [dolandırıcı, sahtekâr, hilekâr, üçkâğıtçı]
-    otherSensesTr: [haylaz, başına buyruk]
+  - { lemma: spurn, in: s1 }
+  - { lemma: ascertain, in: s2 }
+  - { lemma: loath, in: s3 }
+  - { lemma: whereupon, in: s3 }
+  - { lemma: peter out, in: s3 }
+  - { lemma: thwart, in: s4 }
+  - { lemma: by the same token, in: s5 }
+  - { lemma: frail, in: s5 }
+  - { lemma: manifestly, in: s6 }
+  - { lemma: warranty, in: s7 }
+  - { lemma: superfluous, in: s7 }
+  - { lemma: rogue, in: s8 }
 questions:
   q1:
     ask: In Akerlof’s account, what sets the decline of the market in motion?

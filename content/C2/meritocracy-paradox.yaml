@@ -31,6 +31,7 @@ paragraphs:
       tr: "{2 Ardından} {1 çocukları}, {5 titizlikle değerlendirilen sınavlarda} {4 daha yoksul rakiplerini} {3 geride bırakır}; {6 böylece} {8 kimsenin hile yapmasına gerek kalmadan} {7 ayrıcalık kökleşir}."
       structure: cause-result
       note: "Virgülden sonra gelen “so that” burada amaç değil sonuç bildirir: “böylece”. “anyone”, “having to cheat” eyleminin öznesidir."
+      senses: [entrench.v]
     s7:
       en: "{1s What goes into the system} {2 as money} {3v comes out} {4 as merit}, {5 bearing a certificate} {6 that makes its origins} {7 awkward to mention} {8 and easy to forget}."
       tr: "{1 Sisteme} {2 para olarak} {1 giren şey}, {6 kökenini} {7 anmayı yakışıksız}, {8 unutmayı ise kolay} {6 kılan} {5 bir belge taşıyarak} {4 liyakat olarak} {3 çıkar}."
@@ -76,108 +77,18 @@ paragraphs:
       structure: cleft
       note: "“It is … that” çerçevesi “on that second question” öbeğini vurgular. İlk “that” “o” anlamındadır; çerçeveyi kapatan ikincisidir."
 keyWords:
-  - lemma: supplant
-    pos: verb
-    in: s2
-    form: supplanted
-    tr: yerini almak
-    example: Within a generation, the motor car had supplanted the horse.
-    synonymsEn: [replace, displace, supersede, oust, take over from]
-    synonymsTr: [yerine geçmek, yerinden etmek, ayağını kaydırmak]
-  - lemma: complacent
-    pos: adjective
-    in: s2
-    tr: rehavete kapılmış
-    example: Years of easy profits had made the directors complacent.
-    pattern: complacent about something
-    synonymsEn: [smug, self-satisfied, unconcerned]
-    synonymsTr: [rehavete kapılmış, kendinden hoşnut, kayıtsız, kendini beğenmiş]
-    otherSensesTr: [hoşnut, memnun, hâlinden fazlasıyla memnun]
-  - lemma: beyond reproach
-    pos: adjective
-    in: s3
-    tr: kusursuz, eleştirilemez
-    example: A judge’s private conduct must be beyond reproach.
-    synonymsEn: [blameless, faultless, impeccable, irreproachable]
-    synonymsTr: [lekesiz, hatasız, mükemmel, toz kondurulamaz]
-    otherSensesTr: [sarsılmaz]
-  - lemma: by virtue of
-    pos: preposition
-    in: s5
-    tr: sayesinde
-    example: She sits on the committee by virtue of her long experience.
-    pattern: by virtue of something / doing something
-    synonymsEn: [thanks to, because of, owing to, due to, by means of]
-    synonymsTr: [nedeniyle, dolayısıyla, yoluyla, aracılığıyla, yüzünden]
-    otherSensesTr: [dayanarak, güvenerek, gereğince, -e dayanarak, -e güvenerek]
-  - lemma: bequeath
-    pos: verb
-    in: s5
-    tr: miras bırakmak
-    example: He bequeathed his library to the town where he was born.
-    pattern: bequeath A to B
-    synonymsEn: [leave, hand down, pass on, will]
-    synonymsTr: [vasiyet etmek, devretmek, aktarmak]
-    otherSensesTr: [bırakmak]
-  - lemma: scrupulously
-    pos: adverb
-    in: s6
-    tr: titizlikle
-    example: The accounts were scrupulously checked before publication.
-    synonymsEn: [meticulously, carefully, conscientiously, rigorously, painstakingly]
-    synonymsTr: [özenle, dikkatle, kılı kırk yararak, dürüstçe]
-    otherSensesTr: [ayrıntılı olarak]
-  - lemma: entrench
-    pos: verb
-    in: s6
-    form: entrenched
-    tr: kökleştirmek
-    example: The new voting rules will entrench the power of the largest parties.
-    synonymsEn: [embed, consolidate, cement, reinforce, shore up]
-    synonymsTr: [pekiştirmek, sağlamlaştırmak, yerleştirmek, kalıcılaştırmak]
-    otherSensesTr: [siper kazmak, güçlendirmek, güvence altına almak, yerleşmek]
-  - lemma: gloss over
-    pos: phrasal verb
-    in: s10
-    tr: geçiştirmek
-    example: The official biography glosses over his years in prison.
-    synonymsEn: [play down, skate over, cover up, ignore]
-    synonymsTr: [üstünü örtmek, örtbas etmek, es geçmek, önemsiz göstermek]
-    otherSensesTr: [üstünkörü geçmek]
-  - lemma: solace
-    pos: noun
-    in: s12
-    tr: teselli
-    example: After her husband’s death she found solace in music.
-    pattern: find solace in something
-    synonymsEn: [comfort, consolation, relief]
-    synonymsTr: [avuntu, avunma, huzur, avunç]
-    otherSensesTr: [rahatlama]
-  - lemma: hubris
-    pos: noun
-    in: s13
-    tr: kibir
-    example: It was sheer hubris to declare the ship unsinkable.
-    synonymsEn: [arrogance, pride, conceit, overconfidence]
-    synonymsTr: [aşırı gurur, küstahlık, kendini beğenmişlik, böbürlenme]
-  - lemma: conflate
-    pos: verb
-    in: s16
-    tr: birbirine karıştırmak, bir tutmak
-    example: Voters often conflate the national debt with the annual deficit.
-    pattern: conflate A with B
-    synonymsEn: [confuse, merge, mix up, equate]
-    synonymsTr: [karıştırmak, özdeşleştirmek, aynı kefeye koymak]
-    otherSensesTr: [birleştirmek, bir araya getirmek]
-  - lemma: reticent
-    pos: adjective
-    in: s18
-    tr: ketum
-    example: The minister was reticent about the cost of the project.
-    pattern: reticent about something
-    synonymsEn: [reserved, uncommunicative, tight-lipped, taciturn]
-    synonymsTr: [ağzı sıkı, suskun, az konuşan, çekingen]
-    otherSensesTr: [sessiz, isteksiz, gönülsüz, tereddütlü, utangaç]
+  - { lemma: supplant, in: s2 }
+  - { lemma: complacent, in: s2 }
+  - { lemma: beyond reproach, in: s3 }
+  - { lemma: by virtue of, in: s5 }
+  - { lemma: bequeath, in: s5 }
+  - { lemma: scrupulously, in: s6 }
+  - { lemma: entrench, in: s6 }
+  - { lemma: gloss over, in: s10 }
+  - { lemma: solace, in: s12 }
+  - { lemma: hubris, in: s13 }
+  - { lemma: conflate, in: s16 }
+  - { lemma: reticent, in: s18 }
 questions:
   q1:
     ask: Why, in the writer’s view, was Young’s book so widely misunderstood?

@@ -68,106 +68,18 @@ paragraphs:
       en: "{1s What the revisionists have demolished} {2v is the assumption} {3 that} {4 this outcome} {3 was already ordained} {5 on the night Süleyman died in his tent} {6 outside a Hungarian fortress}."
       tr: "{1 Eski tezi sorgulayanların yıktığı şey}, {4 bu sonucun} {5 Süleyman’ın} {6 bir Macar kalesinin önünde} {5 çadırında öldüğü gece} {3 çoktan kadere yazılmış olduğu} {2 varsayımıdır}."
 keyWords:
-  - lemma: zenith
-    pos: noun
-    in: s1
-    tr: doruk
-    example: Venetian power was at its zenith in the fifteenth century.
-    pattern: reach its zenith
-    synonymsEn: [peak, height, apex, pinnacle]
-    synonymsTr: [zirve, tepe noktası, en parlak dönem]
-    otherSensesTr: [başucu noktası]
-  - lemma: usher in
-    pos: phrasal verb
-    in: s1
-    form: ushered in
-    tr: başlatmak, önünü açmak
-    example: The treaty ushered in forty years of peace.
-    synonymsEn: [herald, inaugurate, bring in, introduce, initiate]
-    synonymsTr: [yolunu açmak, habercisi olmak, beraberinde getirmek]
-    otherSensesTr: [içeri buyur etmek, yol açmak, tetiklemek, kapısını açmak]
-  - lemma: venal
-    pos: adjective
-    in: s2
-    tr: rüşvetçi
-    example: A few venal inspectors had signed the permits in return for cash.
-    synonymsEn: [corrupt, bribable, mercenary, dishonest]
-    synonymsTr: [yiyici, satılık, yozlaşmış, çıkarcı]
-  - lemma: unassailable
-    pos: adjective
-    in: s4
-    tr: sarsılmaz
-    example: Her argument was unassailable, and nobody tried to answer it.
-    synonymsEn: [irrefutable, indisputable, incontrovertible, impregnable]
-    synonymsTr: [çürütülemez, tartışılmaz, su götürmez, karşı çıkılamaz]
-    otherSensesTr: [ele geçirilemez, sağlam, eleştirilemez, kesin, çok güçlü, kusursuz]
-  - lemma: disgruntled
-    pos: adjective
-    in: s6
-    tr: küskün, hoşnutsuz
-    example: The documents were leaked by a disgruntled former employee.
-    synonymsEn: [dissatisfied, resentful, discontented, aggrieved]
-    synonymsTr: [kırgın, dargın, memnuniyetsiz, gücenmiş]
-  - lemma: at face value
-    pos: adverb
-    in: s7
-    tr: olduğu gibi, sorgulamadan
-    example: No editor should take a company’s own figures at face value.
-    pattern: take A at face value
-    synonymsEn: [uncritically, literally, on trust, without question]
-    synonymsTr: [göründüğü gibi, irdelemeden, harfi harfine]
-    otherSensesTr: [nominal değerinden]
-  - lemma: eclipse
-    pos: verb
-    in: s9
-    form: eclipsed
-    tr: gölgede bırakmak
-    example: Within a generation the railways had eclipsed the canals.
-    synonymsEn: [overshadow, outshine, surpass, dwarf, supplant]
-    synonymsTr: [geride bırakmak, önüne geçmek, gölgelemek]
-    otherSensesTr: [tutulma, karartmak, aşmak, yerini almak, örtmek]
-  - lemma: expedient
-    pos: noun
-    in: s9
-    tr: pratik çare
-    example: The council balanced its budget by the simple expedient of selling land.
-    pattern: the expedient of doing
-    synonymsEn: [measure, stopgap, device, means]
-    synonymsTr: [çare, geçici çözüm, çıkar yol, önlem]
-    otherSensesTr: [elverişli, çıkara uygun, çözüm, yöntem]
-  - lemma: attest
-    pos: verb
-    in: s10
-    tr: kanıt olmak
-    example: The size of the harbour attests to the town’s former wealth.
-    pattern: attest to
-    synonymsEn: [testify, bear witness, demonstrate, confirm]
-    synonymsTr: [tanıklık etmek, göstermek, kanıtlamak, doğrulamak]
-    otherSensesTr: [tasdik etmek, onaylamak, işaret etmek]
-  - lemma: moribund
-    pos: adjective
-    in: s11
-    tr: can çekişen
-    example: Cheap flights revived the island’s moribund economy.
-    synonymsEn: [dying, failing, stagnant, declining]
-    synonymsTr: [ölmek üzere olan, çökmekte olan, tükenmiş, durgun]
-    otherSensesTr: [yok olmaya mahkûm, durağan, yerinde sayan, atıl]
-  - lemma: pretext
-    pos: noun
-    in: s12
-    tr: bahane
-    example: A minor border incident served as the pretext for invasion.
-    pattern: a pretext for
-    synonymsEn: [excuse, pretence, ostensible reason]
-    synonymsTr: [mazeret, sözde gerekçe, kılıf, vesile]
-  - lemma: calamitous
-    pos: adjective
-    in: s14
-    tr: felaket boyutunda
-    example: Three calamitous harvests emptied the villages.
-    synonymsEn: [disastrous, catastrophic, ruinous, devastating]
-    synonymsTr: [feci, yıkıcı, korkunç, vahim]
-    otherSensesTr: [ölümcül]
+  - { lemma: zenith, in: s1 }
+  - { lemma: usher in, in: s1 }
+  - { lemma: venal, in: s2 }
+  - { lemma: unassailable, in: s4 }
+  - { lemma: disgruntled, in: s6 }
+  - { lemma: at face value, in: s7 }
+  - { lemma: eclipse, in: s9 }
+  - { lemma: expedient, in: s9 }
+  - { lemma: attest, in: s10 }
+  - { lemma: moribund, in: s11 }
+  - { lemma: pretext, in: s12 }
+  - { lemma: calamitous, in: s14 }
 questions:
   q1:
     ask: Why does the writer compare the Ottoman advice writers to a modern opposition?

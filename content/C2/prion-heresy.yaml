@@ -16,9 +16,11 @@ paragraphs:
     s2:
       en: "{1s Scrapie}, {2 a fatal brain disease of sheep}, {3v was an anomaly}: {4 whatever transmitted it} {5 seemed impervious} {6 to doses of radiation} {7 that should have destroyed its genes}."
       tr: "{2 Koyunlarda görülen ölümcül bir beyin hastalığı olan} {1 scrapie} {3 aykırı bir durumdu}: {4 Onu bulaştıran her ne ise}, {7 genlerini yok etmiş olması gereken} {6 radyasyon dozlarından} {5 etkilenmiyor gibiydi}."
+      senses: [impervious.adj]
     s3:
       en: "{1 When} {2 Stanley Prusiner}, {3 building on earlier speculation}, {4 singled out a protein} {5 as the sole culprit} {6 in 1982} {1 and named it a prion}, {7s many colleagues} {8v dismissed the claim} {9 as heresy}."
       tr: "{2 Stanley Prusiner} {6 1982’de}, {3 daha önceki tahminlerden yola çıkarak} {5 tek sorumlu olarak} {4 bir proteine işaret edip} {1 ona prion adını verdiğinde} {7 birçok meslektaşı} {8 bu iddiayı} {9 sapkınlık sayarak} {8 reddetti}."
+      senses: [single_out.pv]
   - s4:
       en: "{1s The protein}, {2 it transpired}, {3v is made} {4 by healthy brains too}, {5v and becomes lethal} {6 only on adopting an aberrant shape}, {7 which then induces} {8 normal molecules} {7 to misfold likewise}."
       tr: "{2 Sonradan anlaşıldı ki} {1 bu protein} {4 sağlıklı beyinlerde de} {3 üretilir} {5 ve} {6 ancak anormal bir biçim aldığında} {5 öldürücü olur}; {7 bu biçim de ardından} {8 normal molekülleri} {7 aynı şekilde yanlış katlanmaya sevk eder}."
@@ -41,108 +43,18 @@ paragraphs:
       en: "{1 Even so}, {2s the old orthodoxy} {3v was only partly overturned}, {4 since genes} {5 still dictate the protein’s sequence}; {6s what the prion propagates} {7v is its shape}."
       tr: "{1 Yine de} {2 eski yerleşik görüş} {3 yalnızca kısmen yıkıldı}; {4 çünkü} {5 proteinin dizisini hâlâ} {4 genler} {5 belirler}, {6 prionun çoğaltıp yaydığı şey} ise {7 kendi biçimidir}."
 keyWords:
-  - lemma: tenet
-    pos: noun
-    in: s1
-    tr: temel ilke
-    example: Informed consent is a central tenet of medical ethics.
-    pattern: a tenet of
-    synonymsEn: [principle, doctrine, belief, axiom]
-    synonymsTr: [ilke, prensip, öğreti, temel inanç]
-  - lemma: impervious
-    pos: adjective
-    in: s2
-    tr: etkilenmeyen, aldırmayan
-    example: The old judge was impervious to flattery.
-    pattern: be impervious to
-    synonymsEn: [immune, resistant, unaffected, invulnerable]
-    synonymsTr: [dayanıklı, dirençli, bağışık, kayıtsız]
-    otherSensesTr: [geçirimsiz, su geçirmez]
-  - lemma: single out
-    pos: phrasal verb
-    in: s3
-    form: singled out
-    tr: seçip öne çıkarmak, özellikle belirtmek
-    example: The report singles out poor housing as the main cause of the illness.
-    pattern: single out A as / for B
-    synonymsEn: [pick out, identify, pinpoint, select]
-    synonymsTr: [seçip ayırmak, özellikle belirtmek, öne çıkarmak, saptamak]
-    otherSensesTr: [hedef almak, seçmek, arasından seçmek, ayırıp işaret etmek, dikkat çekmek, belirtmek, birbirinden ayırt etmek]
-  - lemma: heresy
-    pos: noun
-    in: s3
-    tr: sapkınlık, aykırı görüş
-    example: To question free trade was heresy among economists at the time.
-    synonymsEn: [dissent, unorthodoxy, heterodoxy, blasphemy]
-    synonymsTr: [sapkın inanç, aykırılık, dinden sapma, sapma]
-  - lemma: transpire
-    pos: verb
-    in: s4
-    form: transpired
-    tr: sonradan anlaşılmak
-    example: It later transpired that the two samples had been switched.
-    pattern: it transpires that …
-    synonymsEn: [emerge, turn out, come to light, become known]
-    synonymsTr: [ortaya çıkmak, belli olmak, meydana çıkmak]
-    otherSensesTr: [olmak, meydana gelmek, terlemek, anlaşılmak]
-  - lemma: aberrant
-    pos: adjective
-    in: s4
-    tr: normalden sapmış
-    example: The immune system removes most aberrant cells before they can divide.
-    synonymsEn: [abnormal, deviant, anomalous, atypical]
-    synonymsTr: [anormal, olağan dışı, sapkın, kural dışı]
-    otherSensesTr: [aykırı, alışılmadık, tuhaf, düzensiz]
-  - lemma: hereditary
-    pos: adjective
-    in: s5
-    tr: kalıtsal
-    example: Some forms of deafness are hereditary.
-    synonymsEn: [inherited, genetic, heritable, familial]
-    synonymsTr: [kalıtımsal, irsî, genetik, soydan gelen]
-    otherSensesTr: [babadan oğula geçen, doğuştan gelen]
-  - lemma: sporadic
-    pos: adjective
-    in: s5
-    tr: münferit, tek tük görülen
-    example: Sporadic cases of the fever are still reported in mountain villages.
-    synonymsEn: [occasional, isolated, scattered, intermittent]
-    synonymsTr: [seyrek, sporadik, arada bir olan, dağınık, düzensiz, ara sıra olan]
-    otherSensesTr: [kesintili]
-  - lemma: conclusively
-    pos: adverb
-    in: s7
-    tr: kesin olarak
-    example: The blood tests showed conclusively that the drug was not to blame.
-    synonymsEn: [definitively, decisively, beyond doubt, irrefutably]
-    synonymsTr: [kuşkuya yer bırakmadan, kesin biçimde, tartışmasız]
-    otherSensesTr: [kesinlikle]
-  - lemma: vindicate
-    pos: verb
-    in: s7
-    form: vindicated
-    tr: haklı çıkarmak
-    example: Later excavations vindicated the archaeologist whom everyone had mocked.
-    synonymsEn: [justify, prove right, bear out, confirm]
-    synonymsTr: [haklılığını kanıtlamak, doğrulamak, teyit etmek]
-    otherSensesTr: [aklamak, temize çıkarmak, kanıtlamak, savunmak]
-  - lemma: orthodoxy
-    pos: noun
-    in: s8
-    tr: yerleşik görüş
-    example: Her findings challenged the prevailing orthodoxy on diet and heart disease.
-    synonymsEn: [dogma, doctrine, received wisdom, convention]
-    synonymsTr: [egemen görüş, genel kabul, dogma, geleneksel öğreti]
-    otherSensesTr: [Ortodoksluk, gelenekçilik, gelenek, yerleşik kural]
-  - lemma: propagate
-    pos: verb
-    in: s8
-    form: propagates
-    tr: çoğaltıp yaymak
-    example: A virus propagates its genes by taking over the machinery of a cell.
-    synonymsEn: [spread, reproduce, transmit, disseminate]
-    synonymsTr: [yaymak, çoğaltmak, üretmek, aktarmak]
-    otherSensesTr: [yayılmak, üremek, propagandasını yapmak, çoğalmak, hızla çoğalmak, iletmek, yetiştirmek, türetmek]
+  - { lemma: tenet, in: s1 }
+  - { lemma: impervious, in: s2 }
+  - { lemma: single out, in: s3 }
+  - { lemma: heresy, in: s3 }
+  - { lemma: transpire, in: s4 }
+  - { lemma: aberrant, in: s4 }
+  - { lemma: hereditary, in: s5 }
+  - { lemma: sporadic, in: s5 }
+  - { lemma: conclusively, in: s7 }
+  - { lemma: vindicate, in: s7 }
+  - { lemma: orthodoxy, in: s8 }
+  - { lemma: propagate, in: s8 }
 questions:
   q1:
     ask: Why did scrapie puzzle biologists?

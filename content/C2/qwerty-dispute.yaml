@@ -74,107 +74,18 @@ paragraphs:
       en: "{1s Turkey}, {2 which in 1955 adopted the F keyboard} {3 after analysing the letter frequencies of Turkish}, {4v saw it marginalised} {5 within a generation} {6 of the arrival of imported computers}."
       tr: "{3 Türkçenin harf sıklıklarını inceledikten sonra} {2 1955’te F klavyeyi benimseyen} {1 Türkiye}, {6 ithal bilgisayarların gelişinin üzerinden} {5 bir kuşak geçmeden} {4 bu klavyenin kenara itildiğine tanık oldu}."
 keyWords:
-  - lemma: hamper
-    pos: verb
-    in: s2
-    tr: "kösteklemek, engellemek"
-    example: Thick fog hampered the search for survivors.
-    synonymsEn: [hinder, impede, obstruct, inhibit, thwart]
-    synonymsTr: [güçleştirmek, aksatmak, zorlaştırmak, ket vurmak]
-    otherSensesTr: [sepet, kısıtlamak, baltalamak, önlemek]
-  - lemma: apocryphal
-    pos: adjective
-    in: s2
-    tr: "uydurma, doğruluğu kuşkulu"
-    example: "The story of the king and the spider is charming, but it is almost certainly apocryphal."
-    synonymsEn: [fictitious, unverified, dubious, spurious, bogus]
-    synonymsTr: [asılsız, şüpheli, sahte, düzmece]
-    otherSensesTr: [tartışmalı]
-  - lemma: fortuitous
-    pos: adjective
-    in: s4
-    tr: rastlantısal
-    example: A fortuitous meeting on a ferry led to her first job.
-    synonymsEn: [accidental, chance, coincidental, unplanned]
-    synonymsTr: [tesadüfi, rastgele, beklenmedik]
-    otherSensesTr: [şanslı, talihli]
-  - lemma: irrespective of
-    pos: preposition
-    in: s6
-    tr: -e bakılmaksızın
-    example: The fee is the same irrespective of age or income.
-    synonymsEn: [regardless of, notwithstanding, whatever, despite]
-    synonymsTr: [-den bağımsız olarak, gözetmeksizin, ne olursa olsun]
-    otherSensesTr: [-e rağmen, rağmen]
-  - lemma: languish
-    pos: verb
-    in: s7
-    form: languished
-    tr: ihmal edilmek, unutulup gitmek
-    example: The manuscript languished in a drawer for thirty years.
-    pattern: languish in something
-    synonymsEn: [be neglected, moulder, stagnate, waste away]
-    synonymsTr: [sürünmek, ihmal edilmek, çürümeye terk edilmek]
-    otherSensesTr: [güçten düşmek, erimek, çürümek, zayıflamak, yerinde saymak, körelmek, unutulup kalmak]
-  - lemma: purport
-    pos: verb
-    in: s7
-    form: purporting
-    tr: iddiasında olmak
-    example: The book purports to explain the whole of human history.
-    pattern: purport to do something
-    synonymsEn: [claim, profess, pretend, allege]
-    synonymsTr: [iddia etmek, öne sürmek, gibi görünmek]
-    otherSensesTr: [anlam, meal, görünmek, anlamına gelmek]
-  - lemma: debunk
-    pos: verb
-    in: s8
-    form: debunking
-    tr: "çürütmek, asılsızlığını göstermek"
-    example: Doctors have repeatedly debunked the claim that the diet cures asthma.
-    synonymsEn: [refute, disprove, discredit, expose, dispel]
-    synonymsTr: [yanlışlamak, foyasını çıkarmak, yalanlamak]
-    otherSensesTr: [yıkmak, maskesini düşürmek]
-  - lemma: cursory
-    pos: adjective
-    in: s8
-    tr: üstünkörü
-    example: The guard gave our passports only a cursory glance.
-    synonymsEn: [superficial, hasty, perfunctory, brief]
-    synonymsTr: [yüzeysel, gelişigüzel, baştan savma, alelacele]
-    otherSensesTr: [özensiz, aceleci]
-  - lemma: vested interest
-    pos: noun
-    in: s9
-    tr: kişisel çıkar
-    example: Landlords have a vested interest in keeping housing scarce.
-    pattern: have a vested interest in something
-    synonymsEn: [stake, personal interest, self-interest]
-    synonymsTr: [menfaat, çıkar, pay]
-    otherSensesTr: [kazanılmış hak, çıkar grubu]
-  - lemma: acrimony
-    pos: noun
-    in: s12
-    tr: "husumet, hırçınlık"
-    example: The partnership ended in acrimony and two lawsuits.
-    synonymsEn: [bitterness, rancour, hostility, animosity]
-    synonymsTr: [düşmanlık, kin, sertlik, hınç]
-    otherSensesTr: [içerleme, kavga]
-  - lemma: perilously
-    pos: adverb
-    in: s15
-    tr: tehlikeli ölçüde
-    example: The bus came perilously close to the edge of the cliff.
-    pattern: perilously close to something
-    synonymsEn: [dangerously, precariously, alarmingly]
-    synonymsTr: [tehlikeli biçimde, riskli biçimde, korkutucu derecede]
-  - lemma: inertia
-    pos: noun
-    in: s17
-    tr: atalet, eylemsizlik
-    example: Many customers stay with the same bank out of sheer inertia.
-    synonymsEn: [inaction, passivity, inactivity, sluggishness]
-    synonymsTr: [eylemsizlik, durağanlık, hareketsizlik, uyuşukluk]
+  - { lemma: hamper, in: s2 }
+  - { lemma: apocryphal, in: s2 }
+  - { lemma: fortuitous, in: s4 }
+  - { lemma: irrespective of, in: s6 }
+  - { lemma: languish, in: s7 }
+  - { lemma: purport, in: s7 }
+  - { lemma: debunk, in: s8 }
+  - { lemma: cursory, in: s8 }
+  - { lemma: vested interest, in: s9 }
+  - { lemma: acrimony, in: s12 }
+  - { lemma: perilously, in: s15 }
+  - { lemma: inertia, in: s17 }
 questions:
   q1:
     ask: In David’s account, QWERTY kept its position because

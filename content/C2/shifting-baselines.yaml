@@ -41,106 +41,18 @@ paragraphs:
       structure: conditional
       note: "“provided” burada “sağladı” değil, “-mek koşuluyla” anlamında bağlaçtır. İlk “it” toplumu, ikincisi okyanusu gösterir."
 keyWords:
-  - lemma: unwittingly
-    pos: adverb
-    in: s1
-    tr: farkında olmadan
-    example: Travellers unwittingly carried the seeds home on their boots.
-    synonymsEn: [unknowingly, inadvertently, unintentionally, unconsciously]
-    synonymsTr: [bilmeden, istemeden, kasıtsız olarak, bilinçsizce]
-    otherSensesTr: [yanlışlıkla]
-  - lemma: benchmark
-    pos: noun
-    in: s1
-    tr: ölçüt
-    example: Last year’s results will serve as the benchmark for future tests.
-    pattern: a benchmark for
-    synonymsEn: [standard, yardstick, criterion, baseline]
-    synonymsTr: [kıstas, kıyas noktası, referans, ölçü]
-  - lemma: embark on
-    pos: phrasal verb
-    in: s1
-    form: embarking on
-    tr: girişmek, koyulmak
-    example: At fifty she embarked on a second career as a translator.
-    synonymsEn: [begin, undertake, set out on, launch into]
-    synonymsTr: [başlamak, koyulmak, adım atmak, kalkışmak]
-    otherSensesTr: [gemiye binmek, bir uğraşa başlamak, başlatmak, binmek, atılmak]
-  - lemma: appal
-    pos: verb
-    in: s2
-    tr: dehşete düşürmek
-    example: Conditions in the prison appalled the inspectors.
-    synonymsEn: [horrify, shock, dismay, outrage]
-    synonymsTr: [sarsmak, şoke etmek, ürkütmek, kanını dondurmak]
-    otherSensesTr: [şaşırtmak, korkutmak]
-  - lemma: paltry
-    pos: adjective
-    in: s3
-    tr: kayda değmez, çok az
-    example: The workers were offered a paltry sum in compensation.
-    synonymsEn: [meagre, trifling, negligible, trivial, insignificant]
-    synonymsTr: [cüzi, önemsiz, değersiz, gülünç derecede az]
-    otherSensesTr: [yok denecek kadar az, çok küçük, küçük, küçücük, yetersiz, kıt]
-  - lemma: jubilant
-    pos: adjective
-    in: s3
-    tr: çok sevinçli
-    example: Jubilant crowds filled the square when the result was announced.
-    synonymsEn: [overjoyed, elated, exultant, triumphant]
-    synonymsTr: [coşkulu, sevinçten uçan, mutlu, neşeli]
-  - lemma: insidious
-    pos: adjective
-    in: s4
-    tr: sinsi
-    example: High blood pressure is insidious because it causes no symptoms for years.
-    synonymsEn: [stealthy, creeping, treacherous, subtle]
-    synonymsTr: [gizlice ilerleyen, içten içe zarar veren, hain]
-    otherSensesTr: [gizli, kurnazca]
-  - lemma: discount
-    pos: verb
-    in: s5
-    tr: önemsememek, dikkate almamak
-    example: Doctors at first discounted her symptoms as signs of stress.
-    pattern: discount A as B
-    synonymsEn: [dismiss, disregard, ignore, rule out]
-    synonymsTr: [ciddiye almamak, göz ardı etmek, yok saymak, hesaba katmamak]
-    otherSensesTr: [indirim, indirim yapmak, hafife almak, küçümsemek, hesaptan düşmek, dışarıda bırakmak, reddetmek]
-  - lemma: scour
-    pos: verb
-    in: s5
-    tr: didik didik aramak
-    example: Police scoured the woods for the missing child.
-    pattern: scour A for B
-    synonymsEn: [comb, search, ransack, sift through]
-    synonymsTr: [taramak, didik didik etmek, karış karış aramak, araştırmak]
-    otherSensesTr: [ovmak, aşındırmak, aramak, ovalamak, oymak]
-  - lemma: teem
-    pos: verb
-    in: s5
-    form: teeming
-    tr: dolup taşmak
-    example: In spring the marshes teem with insects.
-    pattern: teem with
-    synonymsEn: [swarm, abound, be full of, overflow]
-    synonymsTr: [dolu olmak, bol olmak, cıvıl cıvıl olmak]
-    otherSensesTr: [şakır şakır yağmak, kaynamak, kaynaşmak]
-  - lemma: embellish
-    pos: verb
-    in: s6
-    tr: süsleyip abartmak
-    example: He embellished the story a little more each time he told it.
-    synonymsEn: [exaggerate, embroider, elaborate, dress up]
-    synonymsTr: [allayıp pullamak, abartmak, süslemek, ballandırmak]
-    otherSensesTr: [bezemek, güzelleştirmek, donatmak]
-  - lemma: settle for
-    pos: phrasal verb
-    in: s8
-    tr: yetinmek
-    example: They had hoped for a house but settled for a small flat.
-    synonymsEn: [accept, make do with, be content with]
-    synonymsTr: [razı olmak, kanaat etmek, idare etmek, kabullenmek]
-    otherSensesTr: [katlanmak]
+  - { lemma: unwittingly, in: s1 }
+  - { lemma: benchmark, in: s1 }
+  - { lemma: embark on, in: s1 }
+  - { lemma: appal, in: s2 }
+  - { lemma: paltry, in: s3 }
+  - { lemma: jubilant, in: s3 }
+  - { lemma: insidious, in: s4 }
+  - { lemma: discount, in: s5 }
+  - { lemma: scour, in: s5 }
+  - { lemma: teem, in: s5 }
+  - { lemma: embellish, in: s6 }
+  - { lemma: settle for, in: s8 }
 questions:
   q1:
     ask: According to Pauly, why does the full decline go unnoticed?

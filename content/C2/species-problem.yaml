@@ -15,6 +15,7 @@ paragraphs:
     s2:
       en: "{1s More than twenty definitions} {2v vie for acceptance}, {3 each of them serviceable} {4 within the speciality that produced it} {5 and each confounded by some organism or other} {6 outside it}."
       tr: "{1 Yirmiden fazla tanım} {2 kabul görmek için yarışır}; {3 her biri} {4 kendisini doğuran uzmanlık alanında} {3 iş görür}, {6 o alanın dışında ise} {5 her birini şu ya da bu canlı boşa çıkarır}."
+      senses: [vie.v]
   - s3:
       en: "{1s The best known}, {2 formulated by Ernst Mayr in 1942}, {3v stipulates} {4 that a species consists of populations} {5 which can interbreed} {6 and are reproductively isolated} {7 from all others}."
       tr: "{2 Ernst Mayr’ın 1942’de ortaya koyduğu} {1 en bilinen tanım}, {4 bir türün} {5 kendi aralarında üreyebilen} {6 ve} {7 diğerlerinin hepsinden} {6 üreme bakımından yalıtılmış} {4 popülasyonlardan oluşmasını} {3 şart koşar}."
@@ -68,109 +69,18 @@ paragraphs:
       structure: inversion
       note: "Sondaki “had evolution never taken place”, “if” kullanılmadan kurulmuş koşuldur. Cümle sonunda ve virgülsüz geldiği için gözden kaçması kolaydır."
 keyWords:
-  - lemma: vie
-    pos: verb
-    in: s2
-    tr: yarışmak, çekişmek
-    example: Five cities are vying for the right to host the games.
-    pattern: vie with A for B
-    synonymsEn: [compete, contend, struggle, jostle]
-    synonymsTr: [rekabet etmek, mücadele etmek, boy ölçüşmek]
-  - lemma: stipulate
-    pos: verb
-    in: s3
-    form: stipulates
-    tr: şart koşmak
-    example: The contract stipulates that the work must be finished by June.
-    pattern: stipulate that …
-    synonymsEn: [specify, require, lay down, prescribe]
-    synonymsTr: [öngörmek, hükme bağlamak, zorunlu kılmak, belirtmek]
-    otherSensesTr: [açıkça belirtmek, belirlemek, gerektirmek, kurala bağlamak, talep etmek]
-  - lemma: adjudicate
-    pos: verb
-    in: s4
-    tr: hakemlik etmek
-    example: An independent panel adjudicates when the two sides cannot agree.
-    pattern: adjudicate on / between
-    synonymsEn: [judge, arbitrate, decide, rule]
-    synonymsTr: [karara bağlamak, hüküm vermek, karar vermek, yargılamak]
-    otherSensesTr: [çözmek, değerlendirmek, hükmetmek]
-  - lemma: notwithstanding
-    pos: preposition
-    in: s5
-    tr: rağmen
-    example: The bad reviews notwithstanding, the play ran for three years.
-    pattern: notwithstanding A / A notwithstanding
-    synonymsEn: [despite, in spite of, for all, regardless of]
-    synonymsTr: [karşın, bakmaksızın, olsa da]
-    otherSensesTr: [yine de, buna rağmen, -e rağmen, -e bakılmaksızın, -den bağımsız olarak]
-  - lemma: conjecture
-    pos: noun
-    in: s5
-    tr: tahmin, varsayım
-    example: With no written records, the purpose of the stones remains pure conjecture.
-    synonymsEn: [speculation, guesswork, supposition, surmise]
-    synonymsTr: [varsayım, sanı, kestirim, spekülasyon]
-    otherSensesTr: [tahmin etmek]
-  - lemma: porous
-    pos: adjective
-    in: s6
-    tr: geçirgen
-    example: Goods and people move easily across the porous border.
-    synonymsEn: [permeable, penetrable, leaky]
-    synonymsTr: [geçirimli, sızdıran, kolay aşılan]
-    otherSensesTr: [gözenekli, delikli]
-  - lemma: vestige
-    pos: noun
-    in: s7
-    form: vestiges
-    tr: iz, kalıntı
-    example: The ceremony is a last vestige of the town’s medieval past.
-    pattern: a vestige of something
-    synonymsEn: [trace, remnant, relic, remains]
-    synonymsTr: [artık, eser, emare, yadigâr]
-    otherSensesTr: [kalıntılar, kırıntı]
-  - lemma: dispense with
-    pos: phrasal verb
-    in: s8
-    form: dispenses with
-    tr: bir kenara bırakmak, gerek duymamak
-    example: As we all know each other, let us dispense with the introductions.
-    synonymsEn: [do without, do away with, forgo, discard, drop]
-    synonymsTr: [vazgeçmek, onsuz yapmak, ortadan kaldırmak, terk etmek]
-    otherSensesTr: [onsuz idare etmek, kurtulmak, atmak, bertaraf etmek]
-  - lemma: lineage
-    pos: noun
-    in: s8
-    tr: soy
-    example: Birds belong to the only dinosaur lineage that survived.
-    synonymsEn: [line, ancestry, descent, pedigree]
-    synonymsTr: [nesep, soy hattı, sülale, köken]
-    otherSensesTr: [ata]
-  - lemma: minute
-    pos: adjective
-    in: s9
-    tr: çok küçük
-    example: The water contained minute quantities of lead.
-    synonymsEn: [tiny, minuscule, microscopic, infinitesimal]
-    synonymsTr: [ufacık, minicik, eser miktarda]
-    otherSensesTr: [dakika, ayrıntılı, tutanak, küçücük, küçük, çok az, önemsiz, yok denecek kadar az, ince, titiz, kayda değmez, belli belirsiz, zor fark edilen]
-  - lemma: pedantry
-    pos: noun
-    in: s10
-    tr: bilgiçlik, kılı kırk yarma
-    example: Correcting the grammar of a love letter is sheer pedantry.
-    synonymsEn: [hair-splitting, nit-picking, fussiness]
-    synonymsTr: [bilgiçlik, ukalalık, kılı kırk yarma]
-    otherSensesTr: [ukalaca ayrıntıcılık]
-  - lemma: stalemate
-    pos: noun
-    in: s12
-    tr: çıkmaz, kilitlenme
-    example: After months of talks, the negotiations ended in stalemate.
-    synonymsEn: [deadlock, impasse, standstill, stand-off]
-    synonymsTr: [açmaz, kilitlenme, kördüğüm, yenişememe]
-    otherSensesTr: [pat, tıkanıklık]
+  - { lemma: vie, in: s2 }
+  - { lemma: stipulate, in: s3 }
+  - { lemma: adjudicate, in: s4 }
+  - { lemma: notwithstanding, in: s5 }
+  - { lemma: conjecture, in: s5 }
+  - { lemma: porous, in: s6 }
+  - { lemma: vestige, in: s7 }
+  - { lemma: dispense with, in: s8 }
+  - { lemma: lineage, in: s8 }
+  - { lemma: minute, in: s9 }
+  - { lemma: pedantry, in: s10 }
+  - { lemma: stalemate, in: s12 }
 questions:
   q1:
     ask: What does the writer find attractive about Mayr’s definition?
@@ -213,7 +123,7 @@ questions:
     evidence: s16
     why: Türler yavaş yavaş ayrıştığı için ara durumlar kaçınılmaz; kusursuz bir tanım ancak evrim olmasaydı beklenirdi. Genetik veri sorunu çözmüyor, tersine tür sayısını artırıyor.
   g1:
-    gap: ____ the heavy snow, which closed most roads, every guest arrived on time.
+    gap: "____ the heavy snow, which closed most roads, every guest arrived on time."
     options: [Owing to, Notwithstanding, In lieu of, By means of]
     answer: B
     why: Yollar kapandığı hâlde herkes vaktinde gelmiş; “notwithstanding” “rağmen” demektir. “owing to” karı, vaktinde gelmenin nedeni yapardı.

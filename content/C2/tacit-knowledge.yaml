@@ -16,6 +16,7 @@ paragraphs:
     s2:
       en: "{1 Asked to articulate} {2 how she knows the clay is ready}, {3s an adept potter} {4v will fall back on} {5 maxims} {6 that are intelligible} {7 only to those who no longer need them}."
       tr: "{2 Kilin hazır olduğunu nasıl anladığını} {1 söze dökmesi istenen} {3 usta bir çömlekçi}, {7 yalnızca artık onlara ihtiyacı kalmayanların} {6 anlayabileceği} {5 özlü sözlere} {4 başvurur}."
+      senses: [adept.adj, fall_back_on.pv]
     s3:
       en: "{1v Nor is} {2s science} {1 exempt}: {3 the sociologist Harry Collins found} {4 that none of the laboratories} {5 he studied} {4 had built} {6 a new type of laser} {7 from published accounts alone}, {8 without personal contact with successful builders}."
       tr: "{2 Bilim} {1 de bundan muaf değildir}: {3 Sosyolog Harry Collins}, {5 incelediği} {4 laboratuvarlardan hiçbirinin} {6 yeni tür bir lazeri}, {8 bunu başarmış kişilerle bizzat temas kurmadan}, {7 yalnızca yayımlanmış açıklamalarla} {4 yapmadığını} {3 saptamıştır}."
@@ -27,6 +28,7 @@ paragraphs:
     s5:
       en: "{1s The arrangement} {2v exacts a price}, {3 since a learner} {4 who cannot yet distinguish the essential from the incidental} {5 must defer to authority}, {6 absorbing superstitions} {7 along with skills}."
       tr: "{1 Bu düzen} {2 bir bedel ödetir}; {3 çünkü} {4 asıl olanı ikincil olandan henüz ayıramayan} {3 öğrenci}, {5 otoriteye uymak zorundadır} {6 ve} {7 becerilerle birlikte} {6 boş inançları da özümser}."
+      senses: [exact.v, defer_to.pv]
     s6:
       en: "{1s Guilds}, {2 moreover}, {3v have always found it convenient} {4 to declare inexpressible} {5 whatever they would rather not disclose}."
       tr: "{2 Üstelik} {5 açıklamak istemedikleri her şeyi} {4 anlatılamaz ilan etmek} {3 öteden beri} {1 loncaların} {3 işine gelmiştir}."
@@ -38,107 +40,18 @@ paragraphs:
       structure: reduced-clause
       note: "Son öbek, kendi öznesi olan fiilsiz bir yapıdır: “although its documentation is intact” diye açılır."
 keyWords:
-  - lemma: tacit
-    pos: adjective
-    in: s1
-    tr: örtük
-    example: There was a tacit understanding that nobody would mention the debt.
-    synonymsEn: [implicit, unspoken, unstated, implied]
-    synonymsTr: [söze dökülmemiş, zımni, üstü kapalı, sözsüz]
-    otherSensesTr: [sessiz, gizli]
-  - lemma: exhaustive
-    pos: adjective
-    in: s1
-    tr: eksiksiz, çok kapsamlı
-    example: The list of side effects is long but not exhaustive.
-    synonymsEn: [comprehensive, thorough, complete, all-inclusive]
-    synonymsTr: [ayrıntılı, etraflı, tam, kapsamlı]
-    otherSensesTr: [titiz]
-  - lemma: adept
-    pos: adjective
-    in: s2
-    tr: usta, becerikli
-    example: She is adept at calming anxious patients.
-    pattern: be adept at
-    synonymsEn: [skilled, proficient, expert, accomplished]
-    synonymsTr: [mahir, hünerli, yetkin, uzman]
-  - lemma: fall back on
-    pos: phrasal verb
-    in: s2
-    tr: çaresiz kalınca başvurmak
-    example: When the projector failed, he fell back on chalk and a blackboard.
-    synonymsEn: [resort to, turn to, rely on, make do with]
-    synonymsTr: [başvurmak, sığınmak, medet ummak, bel bağlamak]
-    otherSensesTr: [çare olarak başvurmak, dayanmak, yararlanmak]
-  - lemma: maxim
-    pos: noun
-    in: s2
-    form: maxims
-    tr: özlü söz
-    example: “Measure twice, cut once” is an old carpenter’s maxim.
-    synonymsEn: [saying, adage, precept, aphorism]
-    synonymsTr: [özdeyiş, düstur, vecize, ilke]
-    otherSensesTr: [temel ilke, öğüt]
-  - lemma: novice
-    pos: noun
-    in: s4
-    tr: acemi
-    example: Even a novice can learn to sail in these calm waters.
-    synonymsEn: [beginner, learner, apprentice, newcomer]
-    synonymsTr: [çaylak, yeni başlayan, çırak, toy]
-    otherSensesTr: [rahip adayı]
-  - lemma: menial
-    pos: adjective
-    in: s4
-    tr: vasıfsız, ayak işi türünden
-    example: Many qualified migrants are forced to accept menial jobs.
-    synonymsEn: [lowly, unskilled, humble, routine]
-    synonymsTr: [sıradan, basit, niteliksiz, angarya]
-    otherSensesTr: [önemsiz, değersiz, alçak, bayağı]
-  - lemma: glean
-    pos: verb
-    in: s4
-    form: gleans
-    tr: azar azar toplamak
-    example: What we know of her life has been gleaned from a handful of letters.
-    pattern: glean A from B
-    synonymsEn: [gather, pick up, collect, extract]
-    synonymsTr: [derlemek, edinmek, devşirmek, kapmak, parça parça toplamak]
-    otherSensesTr: [başak toplamak, tahmin etmek, elde etmek, bulup çıkarmak, bir araya getirmek, sonucunu çıkarmak, öğrenmek]
-  - lemma: exact
-    pos: verb
-    in: s5
-    form: exacts
-    tr: zorla almak, ödetmek
-    example: Years of night work exact a heavy price from the body.
-    pattern: exact a price / a toll
-    synonymsEn: [demand, impose, extract, inflict]
-    synonymsTr: [zorla almak, dayatmak, talep etmek]
-    otherSensesTr: [tam, kesin, gerektirmek, almak, koparmak, mal olmak, vergi toplamak]
-  - lemma: defer to
-    pos: phrasal verb
-    in: s5
-    tr: görüşüne uymak, kararı ona bırakmak
-    example: On questions of safety the captain defers to the chief engineer.
-    synonymsEn: [yield to, submit to, bow to, give way to]
-    synonymsTr: [boyun eğmek, riayet etmek, itaat etmek, kararı bırakmak]
-    otherSensesTr: [ertelemek, sözüne uymak]
-  - lemma: codify
-    pos: verb
-    in: s7
-    tr: yazılı kurala bağlamak
-    example: The rules of football were first codified in the nineteenth century.
-    synonymsEn: [formalise, systematise, set down, standardise]
-    synonymsTr: [kurallaştırmak, sistemleştirmek, yazıya dökmek]
-    otherSensesTr: [yasalaştırmak, kodlamak, kurala bağlamak, derlemek, düzenlemek]
-  - lemma: irretrievably
-    pos: adverb
-    in: s7
-    tr: geri dönülmez biçimde
-    example: By then the trust between the partners had broken down irretrievably.
-    synonymsEn: [irreversibly, irrevocably, irreparably, permanently]
-    synonymsTr: [geri dönülmez biçimde, telafisiz biçimde, temelli, kalıcı olarak]
-    otherSensesTr: [kesin olarak, geri gelmemecesine, sonsuza dek, büsbütün, tamamen]
+  - { lemma: tacit, in: s1 }
+  - { lemma: exhaustive, in: s1 }
+  - { lemma: adept, in: s2 }
+  - { lemma: fall back on, in: s2 }
+  - { lemma: maxim, in: s2 }
+  - { lemma: novice, in: s4 }
+  - { lemma: menial, in: s4 }
+  - { lemma: glean, in: s4 }
+  - { lemma: exact, in: s5 }
+  - { lemma: defer to, in: s5 }
+  - { lemma: codify, in: s7 }
+  - { lemma: irretrievably, in: s7 }
 questions:
   q1:
     ask: What does the writer imply about the potter’s maxims?

@@ -45,6 +45,7 @@ paragraphs:
       tr: "{1 Ne var ki} {2 Tanpınar eski kültürü her ne kadar el üstünde tutsa da} {4 anlatıcısının çocukluğunu}, {7 sonradan yerlerini alan bürokratlarla aynı ölçüde} {6 hayale kapılmış} {5 simyacılar, define avcıları ve asalaklarla} {3 doldurur}."
       structure: concession
       note: "Cümleciğin başındaki “much as” miktar karşılaştırmaz; “although … very much” demektir: “her ne kadar çok … -sa da”."
+      senses: [much_as.link]
     s11:
       en: "{1s The psychoanalyst} {2 who reproaches Hayri} {3 for having the wrong dreams}, {4 and supplies him with a list of suitable ones}, {5v differs} {6 from these charlatans} {7 chiefly in having studied in Vienna}."
       tr: "{3 Yanlış rüyalar gördüğü için} {2 Hayri’yi azarlayan} {4 ve eline uygun rüyaların listesini veren} {1 psikanalist}, {6 bu şarlatanlardan} {7 esas olarak Viyana’da okumuş olmasıyla} {5 ayrılır}."
@@ -56,6 +57,7 @@ paragraphs:
     s13:
       en: "{1v Nor is} {2s anyone} {1 simply a victim}, {3 for the pretence survives} {4 only because} {5 clerks, journalists and dignitaries} {6 all find it profitable} {7 to connive at it}."
       tr: "{1 Üstelik} {2 kimse} {1 salt kurban da değildir}; {3 çünkü bu aldatmaca}, {4 ancak} {5 memurların, gazetecilerin ve ileri gelenlerin} {6 hepsi} {7 ona göz yummayı} {6 kârlı bulduğu} {4 için} {3 ayakta kalır}."
+      senses: [connive.v]
     s14:
       en: "{1s Hayri himself}, {2 who protests his scepticism} {3 while pocketing his salary}, {4v is} {5 so plausible and so self-pitying} {4 a witness} {6 that the reader ends up} {7 making excuses for him}."
       tr: "{3 Bir yandan maaşını cebe indirirken} {2 bir yandan da bu işe inanmadığını ısrarla söyleyen} {1 Hayri’nin kendisi}, {5 öyle inandırıcı ve kendine öyle acıyan} {4 bir tanıktır} {6 ki okur sonunda kendini} {7 ona mazeret ararken} {6 bulur}."
@@ -74,103 +76,18 @@ paragraphs:
       en: "{1s The task of winding it up} {2v is entrusted} {3 to a permanent liquidation committee}, {4 on which} {5 places are found} {6 for the existing employees}."
       tr: "{1 Kurumu tasfiye etme görevi}, {4 içinde} {6 mevcut çalışanlara} {5 yer bulunan} {3 daimî bir tasfiye komisyonuna} {2 emanet edilir}."
 keyWords:
-  - lemma: lampoon
-    pos: verb
-    in: s2
-    form: lampooned
-    tr: hicvetmek
-    example: The cartoon lampoons ministers who never answer a question.
-    synonymsEn: [satirise, mock, ridicule, parody]
-    synonymsTr: [alaya almak, yermek, taşlamak, alay etmek]
-    otherSensesTr: [hiciv, taşlama]
-  - lemma: hapless
-    pos: adjective
-    in: s3
-    tr: bahtsız
-    example: The hapless passengers were sent to the wrong airport twice.
-    synonymsEn: [unlucky, unfortunate, luckless, ill-fated]
-    synonymsTr: [talihsiz, şanssız, zavallı, bedbaht]
-  - lemma: forfeit
-    pos: verb
-    in: s4
-    form: forfeited
-    tr: yitirmek
-    example: He forfeited our trust through his own carelessness.
-    synonymsEn: [lose, sacrifice, relinquish, squander]
-    synonymsTr: [kaybetmek, elden kaçırmak, yoksun kalmak]
-    otherSensesTr: [hakkını kaybetmek, ceza, bedel, feda etmek, vazgeçmek, bırakmak]
-  - lemma: proliferate
-    pos: verb
-    in: s5
-    tr: hızla çoğalmak
-    example: Private language schools proliferated as demand for English grew.
-    synonymsEn: [multiply, mushroom, spread, propagate]
-    synonymsTr: [türemek, artmak, yayılmak, üremek]
-    otherSensesTr: [çoğalmak, hızla artmak]
-  - lemma: sinecure
-    pos: noun
-    in: s5
-    form: sinecures
-    tr: "arpalık, zahmetsiz makam"
-    example: The former mayor was rewarded with a sinecure on the harbour board.
-    synonymsEn: [easy job, cushy post, soft option]
-    synonymsTr: [kolay iş, rahat görev, yemlik]
-  - lemma: preposterous
-    pos: adjective
-    in: s5
-    tr: "akıl almaz, saçma"
-    example: It is preposterous to charge guests for using the stairs.
-    synonymsEn: [absurd, ridiculous, ludicrous, outlandish]
-    synonymsTr: [abes, gülünç, mantıksız, akıl dışı]
-  - lemma: credulous
-    pos: adjective
-    in: s7
-    tr: "safdil, kolay inanan"
-    example: Credulous investors handed over their savings without a question.
-    synonymsEn: [gullible, naive, trusting, unsuspecting]
-    synonymsTr: [saf, bön, çabuk kanan, her şeye inanan]
-  - lemma: wistful
-    pos: adjective
-    in: s9
-    tr: özlem dolu
-    example: She gave a wistful smile as the train passed her old village.
-    synonymsEn: [nostalgic, yearning, melancholy, longing]
-    synonymsTr: [hasretli, hüzünlü, buruk, nostaljik]
-    otherSensesTr: [dalgın]
-  - lemma: much as
-    pos: linker
-    in: s10
-    tr: her ne kadar … olsa da
-    example: "Much as I admire her courage, I cannot support her plan."
-    pattern: much as + subject + verb
-    synonymsEn: [although, even though, though, albeit, for all]
-    synonymsTr: [-e rağmen, -e karşın, gerçi, olsa da]
-    otherSensesTr: [tıpkı, gibi, -se de, -mesine rağmen, -se bile]
-  - lemma: trappings
-    pos: noun
-    in: s12
-    tr: statü simgeleri, şatafat
-    example: "He enjoyed the trappings of power, especially the official car."
-    pattern: the trappings of something
-    synonymsEn: [outward signs, accessories, trimmings, symbols]
-    synonymsTr: [simgeler, süsler, şatafat, alametler]
-    otherSensesTr: [koşum takımı, dış göstergeler]
-  - lemma: connive
-    pos: verb
-    in: s13
-    tr: göz yummak
-    example: Several guards had connived at the smuggling for years.
-    pattern: connive at something
-    synonymsEn: [condone, overlook, turn a blind eye, collude]
-    synonymsTr: [görmezden gelmek, ses çıkarmamak, suç ortaklığı etmek]
-    otherSensesTr: [gizlice iş birliği yapmak, dolap çevirmek, hoş görmek]
-  - lemma: indignantly
-    pos: adverb
-    in: s15
-    tr: öfkeyle
-    example: She indignantly denied having read the letter.
-    synonymsEn: [angrily, resentfully, furiously, fiercely]
-    synonymsTr: [kızgınlıkla, hiddetle, içerleyerek]
+  - { lemma: lampoon, in: s2 }
+  - { lemma: hapless, in: s3 }
+  - { lemma: forfeit, in: s4 }
+  - { lemma: proliferate, in: s5 }
+  - { lemma: sinecure, in: s5 }
+  - { lemma: preposterous, in: s5 }
+  - { lemma: credulous, in: s7 }
+  - { lemma: wistful, in: s9 }
+  - { lemma: much as, in: s10 }
+  - { lemma: trappings, in: s12 }
+  - { lemma: connive, in: s13 }
+  - { lemma: indignantly, in: s15 }
 questions:
   q1:
     ask: Why does Hayri write the life of the seventeenth-century master?
@@ -213,7 +130,7 @@ questions:
     evidence: s16
     why: Çalışanlar yeniliği ancak kamu parasıyla ve kendi evlerinden uzakta yapıldığında destekliyor. Merkez binasına harcanan paraya kızmıyorlar; o tasarımı alkışlamışlardı.
   g1:
-    gap: ____ I would like to attend the wedding, I simply cannot afford the flight.
+    gap: "____ I would like to attend the wedding, I simply cannot afford the flight."
     options: [Inasmuch as, Much as, As soon as, Provided that]
     answer: B
     why: İstek ile imkânsızlık arasında karşıtlık var; “much as” bunu verir. “inasmuch as” gerekçe bildirir, oysa gitmek istemek parasızlığın nedeni değildir.

@@ -20,6 +20,7 @@ paragraphs:
       tr: "{3 Bırakın} {4 söz oyunlarıyla çağrışımları}, {2 uyakları bile} {1 aynı biçimde dağılmış iki dil yoktur}; {6 İtalyancada zahmetsizce kurulan} {5 bir örüntü} {7 İngilizcede kulağa zorlama gelebilir}."
       structure: idiom
       note: "“let alone” olumsuz bir yargının ardından daha da olanaksız olanı ekler. Türkçede sıra tersine döner: “Bırakın B’yi, A bile …”."
+      senses: [let_alone.link]
     s4:
       en: "{1s Grammar}, {2 too}, {3v exacts a price}: {4 a Turkish love lyric} {5 need never divulge} {6 whether the beloved is a man or a woman}, {7 whereas an English pronoun} {8 gives the game away} {9 at once}."
       tr: "{1 Dil bilgisi} {2 de} {3 bir bedel ödetir}: {4 Türkçe bir aşk şiiri}, {6 sevgilinin erkek mi kadın mı olduğunu} {5 hiçbir zaman açığa vurmak zorunda değildir}; {7 oysa İngilizce bir zamir} {8 sırrı} {9 anında} {8 ele verir}."
@@ -74,105 +75,18 @@ paragraphs:
       structure: conditional
       note: "“Had … been deterred”, “If … had been deterred” yerine kullanılan devrik koşuldur. Gerçekte yılmadılar; cümle olmamış bir geçmişi kurguluyor."
 keyWords:
-  - lemma: inextricably
-    pos: adverb
-    in: s2
-    tr: ayrılmaz biçimde
-    example: The city’s fortunes are inextricably linked to those of its port.
-    pattern: inextricably linked to / entwined with something
-    synonymsEn: [inseparably, indissolubly, intimately]
-    synonymsTr: [sıkı sıkıya, kopmaz biçimde, çözülmez biçimde]
-  - lemma: let alone
-    pos: linker
-    in: s3
-    tr: şöyle dursun, bir yana
-    example: He can hardly boil an egg, let alone cook for twenty guests.
-    pattern: not A, let alone B
-    synonymsEn: [much less, still less, never mind, not to mention]
-    synonymsTr: [bir yana, nerede kaldı, kaldı ki]
-    otherSensesTr: [rahat bırakmak, bırakın]
-  - lemma: connotation
-    pos: noun
-    in: s3
-    form: connotations
-    tr: çağrışım, yan anlam
-    example: The word “cheap” has a connotation of poor quality.
-    synonymsEn: [association, overtone, implication, nuance]
-    synonymsTr: [ima, örtük anlam, anlam inceliği]
-  - lemma: contrived
-    pos: adjective
-    in: s3
-    tr: zorlama, yapmacık
-    example: The film’s happy ending feels contrived.
-    synonymsEn: [forced, artificial, strained, laboured]
-    synonymsTr: [yapay, suni, eğreti, uydurma]
-    otherSensesTr: [düzmece, sahte]
-  - lemma: divulge
-    pos: verb
-    in: s4
-    tr: açığa vurmak
-    example: The journalist refused to divulge the name of her source.
-    pattern: divulge A to B
-    synonymsEn: [reveal, disclose, give away, betray]
-    synonymsTr: [ifşa etmek, açıklamak, ele vermek, ortaya çıkarmak]
-    otherSensesTr: [paylaşmak, sızdırmak, yaymak]
-  - lemma: predicament
-    pos: noun
-    in: s5
-    tr: açmaz, zor durum
-    example: With no money and no passport, he explained his predicament to the consul.
-    synonymsEn: [dilemma, plight, quandary, difficulty]
-    synonymsTr: [çıkmaz, ikilem, müşkül durum, sıkıntı]
-  - lemma: salvage
-    pos: verb
-    in: s5
-    tr: kurtarmak
-    example: Only a few manuscripts were salvaged from the fire.
-    pattern: salvage A from B
-    synonymsEn: [rescue, save, recover, retrieve]
-    synonymsTr: [enkazdan çıkarmak, geri kazanmak, korumak]
-    otherSensesTr: [bulup çıkarmak]
-  - lemma: ungainly
-    pos: adjective
-    in: s6
-    tr: hantal
-    example: The report is written in long, ungainly sentences.
-    synonymsEn: [clumsy, awkward, inelegant, cumbersome, unwieldy]
-    synonymsTr: [kaba saba, biçimsiz, zarafetsiz, sakar]
-    otherSensesTr: [beceriksiz, kullanışsız]
-  - lemma: deplore
-    pos: verb
-    in: s9
-    tr: kınamak
-    example: Historians deplore the demolition of the old quarter.
-    synonymsEn: [condemn, denounce, disapprove of, lament]
-    synonymsTr: [ayıplamak, yermek, eleştirmek, esefle karşılamak]
-    otherSensesTr: [üzülmek, hayıflanmak, karşı çıkmak, açıkça suçlamak]
-  - lemma: presuppose
-    pos: verb
-    in: s12
-    form: presupposes
-    tr: baştan varsaymak
-    example: The plan presupposes that oil will remain cheap.
-    synonymsEn: [assume, presume, take for granted, posit]
-    synonymsTr: [varsaymak, farz etmek, peşinen kabul etmek]
-    otherSensesTr: [gerektirmek, önceden varsaymak]
-  - lemma: fidelity
-    pos: noun
-    in: s12
-    tr: sadakat, aslına bağlılık
-    example: The film was praised for its fidelity to the novel.
-    pattern: fidelity to something
-    synonymsEn: [faithfulness, loyalty, accuracy]
-    synonymsTr: [bağlılık, aslına uygunluk, vefa, doğruluk]
-  - lemma: make do with
-    pos: phrasal verb
-    in: s14
-    tr: yetinmek
-    example: There was no coffee, so we had to make do with tea.
-    synonymsEn: [manage with, settle for, get by with]
-    synonymsTr: [idare etmek, kanaat etmek, razı olmak]
-    otherSensesTr: [onsuz idare etmek]
+  - { lemma: inextricably, in: s2 }
+  - { lemma: let alone, in: s3 }
+  - { lemma: connotation, in: s3 }
+  - { lemma: contrived, in: s3 }
+  - { lemma: divulge, in: s4 }
+  - { lemma: predicament, in: s5 }
+  - { lemma: salvage, in: s5 }
+  - { lemma: ungainly, in: s6 }
+  - { lemma: deplore, in: s9 }
+  - { lemma: presuppose, in: s12 }
+  - { lemma: fidelity, in: s12 }
+  - { lemma: make do with, in: s14 }
 questions:
   q1:
     ask: Why does the writer refer to a Turkish love lyric?

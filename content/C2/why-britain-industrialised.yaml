@@ -67,107 +67,18 @@ paragraphs:
       en: "{1 As for the people who lived through it}, {2s few} {3v can have suspected} {4 that they were to be envied}, {5 since workers’ earnings largely stagnated} {6 for two generations} {7 while output climbed}."
       tr: "{1 O dönemi yaşayanlara gelince}, {4 imrenilecek durumda oldukları} {2 pek azının} {3 aklından geçmiş olsa gerek}; {5 çünkü} {7 üretim tırmanırken} {5 işçilerin kazançları} {6 iki kuşak boyunca} {5 büyük ölçüde yerinde saydı}."
 keyWords:
-  - lemma: turmoil
-    pos: noun
-    in: s1
-    tr: çalkantı
-    example: The country was in turmoil after the disputed election.
-    pattern: in turmoil
-    synonymsEn: [upheaval, unrest, chaos, disorder]
-    synonymsTr: [kargaşa, karışıklık, karmaşa, altüst oluş]
-  - lemma: preordained
-    pos: adjective
-    in: s2
-    tr: "önceden belirlenmiş, mukadder"
-    example: There was nothing preordained about the champion’s victory.
-    synonymsEn: [predestined, fated, inevitable, predetermined]
-    synonymsTr: [kaçınılmaz, kaderde yazılı, önceden yazılmış, alna yazılmış]
-  - lemma: voracious
-    pos: adjective
-    in: s4
-    tr: doymak bilmez
-    example: Data centres have a voracious appetite for electricity.
-    synonymsEn: [insatiable, ravenous, greedy, gluttonous]
-    synonymsTr: [obur, açgözlü, doyumsuz]
-    otherSensesTr: [aç]
-  - lemma: emulate
-    pos: verb
-    in: s5
-    tr: örnek almak
-    example: Other cities hope to emulate the success of the scheme.
-    synonymsEn: [imitate, copy, follow, match]
-    synonymsTr: [öykünmek, taklit etmek, izinden gitmek]
-    otherSensesTr: [aşık atmak, aynısını yapmak, yarışmak]
-  - lemma: pittance
-    pos: noun
-    in: s6
-    tr: "üç kuruş, çok az para"
-    example: The pickers work twelve hours a day for a pittance.
-    synonymsEn: [tiny sum, trifle, peanuts]
-    synonymsTr: [cüzi ücret, boğaz tokluğu, düşük ücret]
-  - lemma: abound
-    pos: verb
-    in: s8
-    form: abounded
-    tr: bol olmak, dolup taşmak
-    example: The region abounds in rivers and lakes.
-    pattern: abound in something
-    synonymsEn: [teem, be rich in, overflow, proliferate]
-    synonymsTr: [bol olmak, kaynamak, zengin olmak, çok bulunmak]
-    otherSensesTr: [çoğalmak, hızla çoğalmak]
-  - lemma: curb
-    pos: verb
-    in: s9
-    form: curbed
-    tr: dizginlemek
-    example: The new law is meant to curb the power of the banks.
-    synonymsEn: [restrain, limit, check, constrain, rein in]
-    synonymsTr: [sınırlamak, frenlemek, kısıtlamak, gem vurmak]
-    otherSensesTr: [kaldırım kenarı, bastırmak, engellemek, önlemek, önünü almak, sınırlı tutmak, kısmak, azaltmak, kontrol etmek, denetlemek, tutmak, kontrol altına almak]
-  - lemma: conducive
-    pos: adjective
-    in: s9
-    tr: elverişli
-    example: A noisy flat is hardly conducive to study.
-    pattern: conducive to something
-    synonymsEn: [favourable, helpful, beneficial, propitious]
-    synonymsTr: [uygun, yardımcı, olanak sağlayan, müsait]
-    otherSensesTr: [yararlı]
-  - lemma: bear on
-    pos: phrasal verb
-    in: s10
-    form: bears on
-    tr: ilgilendirmek
-    example: The judge will hear only evidence that bears on the case.
-    synonymsEn: [relate to, concern, affect, be relevant to]
-    synonymsTr: [ilgili olmak, etkilemek, ilişkili olmak]
-    otherSensesTr: [yük olmak, bastırmak, ile ilgili olmak]
-  - lemma: plunder
-    pos: noun
-    in: s13
-    tr: yağma
-    example: The army lived by plunder as it marched south.
-    synonymsEn: [looting, pillage, robbery, spoils]
-    synonymsTr: [talan, çapul, soygun]
-    otherSensesTr: [ganimet, yağmalamak]
-  - lemma: confluence
-    pos: noun
-    in: s16
-    tr: bir araya gelme
-    example: The crisis arose from a confluence of bad weather and bad policy.
-    pattern: a confluence of factors
-    synonymsEn: [combination, convergence, conjunction, meeting]
-    synonymsTr: [birleşme, kesişme, üst üste gelme, buluşma]
-    otherSensesTr: [ırmak kavşağı]
-  - lemma: stagnate
-    pos: verb
-    in: s17
-    form: stagnated
-    tr: yerinde saymak
-    example: Sales have stagnated for the past five years.
-    synonymsEn: [stand still, stall, languish, level off]
-    synonymsTr: [durgunlaşmak, duraklamak, ilerlememek, tıkanmak]
-    otherSensesTr: [durmak]
+  - { lemma: turmoil, in: s1 }
+  - { lemma: preordained, in: s2 }
+  - { lemma: voracious, in: s4 }
+  - { lemma: emulate, in: s5 }
+  - { lemma: pittance, in: s6 }
+  - { lemma: abound, in: s8 }
+  - { lemma: curb, in: s9 }
+  - { lemma: conducive, in: s9 }
+  - { lemma: bear on, in: s10 }
+  - { lemma: plunder, in: s13 }
+  - { lemma: confluence, in: s16 }
+  - { lemma: stagnate, in: s17 }
 questions:
   q1:
     ask: On Allen’s account, why were other countries slow to adopt British machinery?

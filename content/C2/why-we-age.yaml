@@ -42,108 +42,18 @@ paragraphs:
       en: "{1 If ageing reflects} {2 a multitude of separate oversights and compromises}, {3s those seeking a single master switch} {4v may be hunting for} {5 something that evolution had no reason to install}."
       tr: "{1 Yaşlanma} {2 çok sayıda ayrı ihmalin ve ödünün} {1 yansımasıysa}, {3 tek bir ana şalter arayanlar} {5 evrimin yerleştirmesi için hiçbir neden bulunmayan bir şeyin} {4 peşinde olabilir}."
 keyWords:
-  - lemma: perplexing
-    pos: adjective
-    in: s1
-    tr: "şaşırtıcı, kafa karıştırıcı"
-    example: The doctors found her symptoms perplexing.
-    synonymsEn: [puzzling, baffling, bewildering, confusing]
-    synonymsTr: [anlaşılmaz, hayret verici, akıl karıştırıcı]
-    otherSensesTr: [karmaşık, tuhaf, düşündürücü, akıl almaz]
-  - lemma: decrepit
-    pos: adjective
-    in: s2
-    tr: elden ayaktan düşmüş
-    example: The dog was too decrepit to climb the stairs.
-    synonymsEn: [frail, infirm, feeble, worn out]
-    synonymsTr: [düşkün, çökmüş, dermansız, yıpranmış]
-    otherSensesTr: [köhne, harap, döküntü, bünyesi zayıf, güçsüz, bitkin, eski, perişan]
-  - lemma: succumb
-    pos: verb
-    in: s3
-    tr: yenik düşmek
-    example: Many of the young trees succumbed to the frost.
-    pattern: succumb to something
-    synonymsEn: [yield, give in, fall victim, perish, capitulate]
-    synonymsTr: [yenilmek, dayanamamak, kurban gitmek]
-    otherSensesTr: [boyun eğmek, teslim olmak, ölmek, yok olmak, pes etmek]
-  - lemma: wane
-    pos: verb
-    in: s3
-    tr: "azalmak, zayıflamak"
-    example: Public interest in the trial began to wane.
-    synonymsEn: [decline, diminish, dwindle, fade, subside]
-    synonymsTr: [sönmek, gerilemek, gücünü yitirmek, etkisini yitirmek]
-    otherSensesTr: [küçülmek, giderek azalmak, yavaşça kaybolmak, çekilmek]
-  - lemma: deleterious
-    pos: adjective
-    in: s4
-    form: Deleterious
-    tr: zararlı
-    example: Night work has deleterious effects on health.
-    synonymsEn: [harmful, detrimental, damaging, adverse]
-    synonymsTr: [olumsuz, sakıncalı, yıkıcı, muzır]
-  - lemma: accordingly
-    pos: linker
-    in: s4
-    tr: dolayısıyla
-    example: The road was flooded; the race was accordingly postponed.
-    synonymsEn: [therefore, consequently, hence, thus, as a result]
-    synonymsTr: [bu nedenle, bu yüzden, sonuç olarak, böylece]
-    otherSensesTr: [buna göre, gereğince, ona uygun olarak, bundan dolayı, bunun üzerine, ki buna göre]
-  - lemma: confer
-    pos: verb
-    in: s5
-    form: conferring
-    tr: bahşetmek, kazandırmak
-    example: A single dose confers protection for ten years.
-    pattern: confer A on B
-    synonymsEn: [bestow, grant, give, impart]
-    synonymsTr: [sağlamak, vermek, bahşetmek]
-    otherSensesTr: [danışmak, görüşmek, tevcih etmek, sunmak, tanımak, müzakere etmek]
-  - lemma: vigour
-    pos: noun
-    in: s5
-    tr: dinçlik
-    example: At eighty she still has the vigour of a much younger woman.
-    synonymsEn: [vitality, energy, strength, robustness]
-    synonymsTr: [zindelik, canlılık, güç, kuvvet]
-    otherSensesTr: [gayret, şiddet, coşku]
-  - lemma: stave off
-    pos: phrasal verb
-    in: s6
-    form: staving off
-    tr: savuşturmak
-    example: The company sold its offices to stave off bankruptcy.
-    synonymsEn: [ward off, avert, fend off, delay, hold back]
-    synonymsTr: [önlemek, geciktirmek, uzak tutmak, defetmek, ertelemek, engellemek]
-    otherSensesTr: [bertaraf etmek, geçiştirmek, ilerlemesini engellemek]
-  - lemma: lavish
-    pos: adjective
-    in: s6
-    tr: "bol, cömert"
-    example: The project survived thanks to lavish state funding.
-    synonymsEn: [generous, extravagant, abundant, profuse]
-    synonymsTr: [bol, savurgan, müsrif, aşırı]
-    otherSensesTr: [gösterişli, şatafatlı, bol bol vermek, bol keseden, pahalı, muazzam, zengin]
-  - lemma: longevity
-    pos: noun
-    in: s7
-    form: Longevity
-    tr: uzun ömür
-    example: The islanders attribute their longevity to a simple diet.
-    synonymsEn: [long life, lifespan, durability]
-    synonymsTr: [uzun yaşam, uzun ömürlülük, yaşam süresi]
-    otherSensesTr: [kalıcılık, dayanıklılık, beklenen yaşam süresi]
-  - lemma: oversight
-    pos: noun
-    in: s9
-    form: oversights
-    tr: "ihmal, gözden kaçırma"
-    example: Her name was left off the list through an oversight.
-    synonymsEn: [omission, lapse, slip, error]
-    synonymsTr: [dikkatsizlik, dalgınlık, atlama, hata]
-    otherSensesTr: [gözetim, denetim, yakın denetim, kusur, sıkı denetim]
+  - { lemma: perplexing, in: s1 }
+  - { lemma: decrepit, in: s2 }
+  - { lemma: succumb, in: s3 }
+  - { lemma: wane, in: s3 }
+  - { lemma: deleterious, in: s4 }
+  - { lemma: accordingly, in: s4 }
+  - { lemma: confer, in: s5 }
+  - { lemma: vigour, in: s5 }
+  - { lemma: stave off, in: s6 }
+  - { lemma: lavish, in: s6 }
+  - { lemma: longevity, in: s7 }
+  - { lemma: oversight, in: s9 }
 questions:
   q1:
     ask: What is wrong with the idea that the old die for the benefit of the young?

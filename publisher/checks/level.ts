@@ -11,7 +11,7 @@ function without(words: readonly LevelledWord[], lemmas: readonly string[]): Lev
   return words.filter((word) => !word.lemmas.some((lemma) => left.has(lemma)));
 }
 
-/** Holds an article to its level's bands. A published one keeps its level, whatever its difficulty. */
+/** Holds an article to its level's bands. A published one keeps its level, whatever its difficulty or ease. */
 export function checkLevel(article: CompiledArticle, isNew: boolean): Finding[] {
   const { source, sentences, keyWords, wordCount, vocabulary, difficulty } = article;
   const bands = LEVEL_STANDARDS[source.level][source.length];
@@ -23,6 +23,7 @@ export function checkLevel(article: CompiledArticle, isNew: boolean): Finding[] 
     return verdict && `${verdict}: ${[...new Set(words.map(({ text }) => text))].join(", ")}`;
   };
   const keyLemmas = keyWords.map(({ lemma }) => lemma);
+  const hardBand: Band = isNew ? bands.percentHard : [0, bands.percentHard[1]];
   const label = levelRank(source.level) + 1;
   return findingsAt(
     ["paragraphs"],
@@ -34,7 +35,7 @@ export function checkLevel(article: CompiledArticle, isNew: boolean): Finding[] 
         without(wordsAbove(counted, source.level), keyLemmas),
         [0, LEVEL_STANDARDS[source.level].percentAbove],
       ),
-      shareVerdict("the percentage of words at B2 or harder", wordsAbove(counted, "B1"), bands.percentHard),
+      shareVerdict("the percentage of words at B2 or harder", wordsAbove(counted, "B1"), hardBand),
       isNew && outside("the difficulty", difficulty, [label - 0.5, label + 0.5]),
     ],
   );

@@ -38,7 +38,7 @@ function checkableWords(text: string): string[] {
 }
 
 export function checkSpelling(
-  { source, sentences, keyWords, questions, drills, pathOf }: CompiledArticle,
+  { source, sentences, questions, drills, pathOf }: CompiledArticle,
   { en, tr }: Spellers,
 ): Finding[] {
   const allowed = new Set(source.allowedSpellings.map((word) => word.replace(/’/g, "'")));
@@ -63,7 +63,6 @@ export function checkSpelling(
     check([...path, "tr"], tr, sentence.tr);
     check([...path, "note"], either, sentence.note?.text);
   }
-  for (const { id, example } of keyWords) check(pathOf(id), en, example);
   for (const { id, prompt, options, promptTr, optionsTr = [], optionNotes = [], explanation } of questions) {
     check(pathOf(id), en, prompt, ...options);
     check(pathOf(id), either, promptTr, ...optionsTr, ...optionNotes, explanation);

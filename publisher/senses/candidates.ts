@@ -1,11 +1,12 @@
 import { groupedBy } from "@/lib/rules/grouping";
-import { isVerb } from "@/lib/rules/taxonomy";
+import { isVerb, type PartOfSpeech } from "@/lib/rules/taxonomy";
 import type { Entry } from "../dictionary/entry";
 import type { Lexicon, Spelling } from "../dictionary/lexicon";
 import { INFLECTS_AS, type Token } from "./tokens";
 
 /** The longest object that may part a verb from its particle. */
 const MAX_OBJECT_WORDS = 8;
+const OWN_ENTRY_WINS: readonly PartOfSpeech[] = ["auxiliary", "adjective", "adverb"];
 
 /** Some tokens of a sentence, and the senses that they could have together. */
 export type Candidate = { places: number[]; senses: Entry[] };
@@ -24,7 +25,10 @@ export function sensesOfToken(token: Token, { singleWords }: Lexicon): Entry[] {
   const spellings = [...words].flatMap((word) =>
     (singleWords.get(word) ?? []).filter((spelling) => isFormOf(token, word, spelling.entry) && fitsCase(token, spelling)),
   );
-  return [...new Set(spellings.map(({ entry }) => entry))];
+  const senses = [...new Set(spellings.map(({ entry }) => entry))];
+  // "could" and "later" have entries of their own, so they are not read as "can" and "late".
+  const own = senses.filter(({ lemma, pos }) => OWN_ENTRY_WINS.includes(pos) && token.plain.includes(lemma));
+  return senses.filter((sense) => own.includes(sense) || !own.some(({ pos }) => pos === sense.pos));
 }
 
 /** Where the spelling's words lie if it starts at this token. */

@@ -41,6 +41,10 @@ test("a pick can name one occurrence", () => {
   expect(found).toEqual(["light=light.adj", "light=light.n"]);
 });
 
+test("a picked word is not swallowed by a phrase", () => {
+  expect(read("{1 take part}", "{1 katılmak}", ["take.v"]).found).toEqual(["take=take.v", "part=part.n"]);
+});
+
 test("an unknown word and a pick that fits nothing are named", () => {
   expect(read("{1 modern art}", "{1 modern sanat}", ["rose.n"]).questions).toEqual([
     "no word of this sentence can have the sense rose.n",

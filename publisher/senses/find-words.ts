@@ -79,8 +79,10 @@ export function findWords(
     .filter((pick) => !allChoices.flat().some(({ id, numbered }) => pick === id || pick === numbered))
     .map((pick) => `no word of this sentence can have the sense ${pick}`);
   const taken = new Set<number>();
-  const isPickedPhrase = ({ places, picked }: Unit): number => Number(places.length > 1 && picked.length > 0);
-  for (const unit of units.sort((a, b) => isPickedPhrase(b) - isPickedPhrase(a))) {
+  // A picked phrase claims its words first, then a word picked for that very place, then any other phrase.
+  const priority = ({ places, picked }: Unit): number =>
+    places.length > 1 ? 2 * Number(picked.length > 0) : Number(picked.some(({ numbered }) => picks.includes(numbered)));
+  for (const unit of units.sort((a, b) => priority(b) - priority(a))) {
     if (unit.places.some((place) => taken.has(place))) continue;
     const ruling = rule(unit);
     if (ruling === "ask") {

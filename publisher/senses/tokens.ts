@@ -37,7 +37,7 @@ function lemmasOf(word: string): Token["lemmas"] {
   const plural = regular(/(?<=..[^s])s$/, [""]);
   const verb = lemmatize.verb(word);
   return {
-    noun: [lemmatize.noun(word), ...plural],
+    noun: [lemmatize.noun(word), ...plural, word.replace(/(?<=...)men$/, "man")],
     verb: [verb, ...plural, ...regular(/(?<=...)(ed|ing)$/, verb === word ? ["e", ""] : ["e"])],
     adjective: [lemmatize.adjective(word)],
   };
