@@ -29,7 +29,10 @@ export function buildEdition(content: Content, ledger: Ledger): Edition {
   const articles = serveArticles(content.articles)
     .map((served) => packageArticle(served, articleVersion(served.entry.id)))
     .sort((a, b) => inLibraryOrder(a.entry, b.entry));
-  const senses = serveSenses(content.lexicon.entries).map((sense) => ({ ...sense, version: senseVersion(sense.id) }));
+  const senses = serveSenses(content.lexicon.entries).map((sense) => ({
+    ...sense,
+    version: senseVersion(sense.id),
+  }));
   return {
     index: { version, articles: articles.map(({ entry }) => entry), withdrawn: withdrawnIn(ledger.articles) },
     articles,

@@ -57,7 +57,8 @@ export function compileArticle(
         const linked = linkPhrases(en, tr);
         const { words, questions } = findWords(linked, lexicon, senses, pins(linked.en));
         // An article without drills is from version 1.0, and keeps only the senses that need no pick.
-        if (Object.keys(source.drills).length > 0) findings.push(...questions.map((cause) => ({ path, cause: `${label}: ${cause}` })));
+        if (Object.keys(source.drills).length > 0)
+          findings.push(...questions.map((cause) => ({ path, cause: `${label}: ${cause}` })));
         const tagged = structure && note && { note: { structure, text: note } };
         return { id, articleId, index: sentences.length, paragraph, ...linked, words, ...tagged };
       });
@@ -72,7 +73,9 @@ export function compileArticle(
     }),
   );
   const questions = Object.entries(source.questions).flatMap(([label, typed]) =>
-    compile("q", label, ["questions", label], (id) => compileQuestion({ id, articleId }, typed, labelled(typed.evidence))),
+    compile("q", label, ["questions", label], (id) =>
+      compileQuestion({ id, articleId }, typed, labelled(typed.evidence)),
+    ),
   );
   const drills = Object.entries(source.drills).flatMap(([label, typed]) =>
     compile("d", label, ["drills", label], (id) => compileDrill(id, typed, labelled(typed.from))),
@@ -82,11 +85,25 @@ export function compileArticle(
     .flatMap((id) => lexicon.byId.get(id) ?? [])
     .map(({ id, lemma, pos, tr }) => ({ id, lemma, pos, tr }));
   const wordCount = sentences.reduce((sum, { en }) => sum + wordsOf(en).length, 0);
-  const vocabulary = levelWords(sentences.map(({ en }) => en), lexicon);
+  const vocabulary = levelWords(
+    sentences.map(({ en }) => en),
+    lexicon,
+  );
   const difficulty = difficultyOf(vocabulary, wordCount / sentences.length);
   const pathOf = (id: string): FieldPath => paths.get(id) ?? [];
   return {
-    article: { source, sentences, keyWords, questions, drills, senses, wordCount, vocabulary, difficulty, pathOf },
+    article: {
+      source,
+      sentences,
+      keyWords,
+      questions,
+      drills,
+      senses,
+      wordCount,
+      vocabulary,
+      difficulty,
+      pathOf,
+    },
     findings,
   };
 }

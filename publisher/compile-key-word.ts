@@ -4,7 +4,12 @@ import type { Lexicon } from "./dictionary/lexicon";
 import { AuthoringError } from "./problem";
 
 /** A key word is the first word of these sentences whose sense has its lemma. */
-export function compileKeyWord(id: string, lemma: string, sentences: readonly Sentence[], { byId }: Lexicon): KeyWord {
+export function compileKeyWord(
+  id: string,
+  lemma: string,
+  sentences: readonly Sentence[],
+  { byId }: Lexicon,
+): KeyWord {
   const wanted = fold(lemma.replace("...", "…"));
   for (const { articleId, index, words } of sentences) {
     for (const { senseId, spans } of words) {
@@ -16,7 +21,19 @@ export function compileKeyWord(id: string, lemma: string, sentences: readonly Se
           `the key word "${lemma}" (${tr}) needs the dictionary line + ${senseId} | Turkish near-synonyms | example | its Turkish | pattern`,
         );
       }
-      return { id, articleId, senseId, lemma: entry.lemma, pos, tr, synonymsEn, ...teaching, otherSensesTr: [], sentenceIndex: index, spans };
+      return {
+        id,
+        articleId,
+        senseId,
+        lemma: entry.lemma,
+        pos,
+        tr,
+        synonymsEn,
+        ...teaching,
+        otherSensesTr: [],
+        sentenceIndex: index,
+        spans,
+      };
     }
   }
   throw new AuthoringError(

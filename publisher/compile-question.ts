@@ -16,17 +16,25 @@ export function compileQuestion(
   const [prompt, promptTr, ...surplus] = splitColumns(ask ?? gap?.replace(/_{2,}/g, GAP_MARK) ?? "");
   if (!prompt || (ask && gap)) throw new AuthoringError("a question has either ask or gap");
   if (surplus.length > 0) throw new AuthoringError("write the question as English | Turkish");
-  if (gap && prompt.split(GAP_MARK).length !== 2) throw new AuthoringError(`a gap item needs one ${GAP_MARK}`);
+  if (gap && prompt.split(GAP_MARK).length !== 2)
+    throw new AuthoringError(`a gap item needs one ${GAP_MARK}`);
   if (ask && !evidence) throw new AuthoringError("a comprehension question needs its evidence sentence");
-  if (promptTr && ask && !skill) throw new AuthoringError("a comprehension question needs its skill, such as detail");
+  if (promptTr && ask && !skill)
+    throw new AuthoringError("a comprehension question needs its skill, such as detail");
 
   const correctIndex = ANSWER_LETTERS.indexOf(answer);
   const rows = options.map((line, at) => {
-    const wanted = ["option", ...(ask ? ["its Turkish"] : []), ...(at === correctIndex ? [] : ["why it is wrong"])];
+    const wanted = [
+      "option",
+      ...(ask ? ["its Turkish"] : []),
+      ...(at === correctIndex ? [] : ["why it is wrong"]),
+    ];
     const columns = splitColumns(line);
     if (promptTr && (columns.length !== wanted.length || columns.includes(""))) {
       const role = at === correctIndex ? "the answer" : "wrong";
-      throw new AuthoringError(`option ${ANSWER_LETTERS[at]} is ${role}, so write it as ${wanted.join(" | ")}`);
+      throw new AuthoringError(
+        `option ${ANSWER_LETTERS[at]} is ${role}, so write it as ${wanted.join(" | ")}`,
+      );
     }
     return columns;
   });

@@ -38,13 +38,21 @@ test("a deleted file is withdrawn, and can come back", () => {
     [],
   ]);
   expect(updateLedger(ledger, content([other])).changed).toEqual([]);
-  expect(updateLedger(ledger, content([other, compiled()])).ledger.articles[0]).toMatchObject({ version: 3, withdrawn: false });
+  expect(updateLedger(ledger, content([other, compiled()])).ledger.articles[0]).toMatchObject({
+    version: 3,
+    withdrawn: false,
+  });
 });
 
 test("a corrected sense and a removed one take the next version", () => {
-  const edited = content([compiled(), other], `${SAMPLE_SENSES}! rose | n | A2 | gül, gül ağacı | ~plant\n- last.v`);
+  const edited = content(
+    [compiled(), other],
+    `${SAMPLE_SENSES}! rose | n | A2 | gül, gül ağacı | ~plant\n- last.v`,
+  );
   const { dictionary } = buildEdition(edited, updateLedger(first, edited).ledger);
-  expect(dictionary.senses.filter(({ version }) => version === 2)).toMatchObject([{ id: "rose.n", tr: "gül, gül ağacı" }]);
+  expect(dictionary.senses.filter(({ version }) => version === 2)).toMatchObject([
+    { id: "rose.n", tr: "gül, gül ağacı" },
+  ]);
   expect(dictionary.withdrawn).toEqual([{ id: "last.v", version: 2 }]);
 });
 

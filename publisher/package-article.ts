@@ -38,7 +38,14 @@ function serveArticle(article: CompiledArticle, library: readonly CompiledArticl
       structures: [...new Set(sentences.flatMap(({ note }) => note?.structure ?? []))],
       drillKinds: [...new Set(drills.map(({ kind }) => kind))],
       keySenseIds: keyWords.flatMap(({ senseId }) => senseId ?? []),
-      words: keyWords.map(({ lemma, pos, tr, synonymsEn, synonymsTr, otherSensesTr }) => ({ lemma, pos, tr, synonymsEn, synonymsTr, otherSensesTr })),
+      words: keyWords.map(({ lemma, pos, tr, synonymsEn, synonymsTr, otherSensesTr }) => ({
+        lemma,
+        pos,
+        tr,
+        synonymsEn,
+        synonymsTr,
+        otherSensesTr,
+      })),
     },
   };
 }
@@ -50,5 +57,9 @@ export function serveArticles(library: readonly CompiledArticle[]): ServedArticl
 export function packageArticle({ entry, body }: ServedArticle, version: number): PackagedArticle {
   const json = JSON.stringify({ id: entry.id, version, ...body } satisfies ArticleBody);
   const bundle = zipSync({ [BUNDLE_ENTRY]: Buffer.from(json) }, { mtime: ZIP_DATE });
-  return { entry: { ...entry, version, bundleSha256: sha256(bundle), bundleBytes: bundle.length }, json, bundle };
+  return {
+    entry: { ...entry, version, bundleSha256: sha256(bundle), bundleBytes: bundle.length },
+    json,
+    bundle,
+  };
 }

@@ -35,14 +35,15 @@ test("a published batch is in the library, under a current ledger", () => {
 });
 
 test("a rival sense changes no published article", () => {
-  expect(publish({ "senses.txt": "price | v | B2 | fiyat koymak | value\nstart | n | A2 | baş | beginning" })).toEqual([
-    "price.v",
-    "start.n",
-  ]);
+  expect(
+    publish({ "senses.txt": "price | v | B2 | fiyat koymak | value\nstart | n | A2 | baş | beginning" }),
+  ).toEqual(["price.v", "start.n"]);
   expect(readLibrary(content).problems).toEqual([]);
 });
 
 test("a draft with a published id replaces that article, even at another level", () => {
   expect(publish({ "next.yaml": SAMPLE.replace("level: A1", "level: A2") })).toEqual(["awkward-text"]);
-  expect(readLibrary(content).articles.map(({ file }) => file)).toEqual([join(content, "A2", "awkward-text.yaml")]);
+  expect(readLibrary(content).articles.map(({ file }) => file)).toEqual([
+    join(content, "A2", "awkward-text.yaml"),
+  ]);
 });

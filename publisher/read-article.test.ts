@@ -100,9 +100,9 @@ test.each([
   ["id: awkward-text", "id: ../up", "1: id: use lower-case letters"],
   ["title: Awkward text", "title: Awkward: text", "4: this value holds a colon"],
 ])("changing %s is refused with its line and cause", (from, to, expected) => {
-  expect(parseArticle("a.yaml", SAMPLE.replace(from, to), SAMPLE_WORDS).problems.map(describeProblem).join("\n")).toContain(
-    `a.yaml:${expected}`,
-  );
+  expect(
+    parseArticle("a.yaml", SAMPLE.replace(from, to), SAMPLE_WORDS).problems.map(describeProblem).join("\n"),
+  ).toContain(`a.yaml:${expected}`);
 });
 
 test.each([

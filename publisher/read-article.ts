@@ -28,7 +28,8 @@ function offsetOf(document: Document, path: FieldPath): number {
 function schemaFinding(issue: v.BaseIssue<unknown>): Finding {
   const path = (issue.path ?? []).map(({ key }) => key as string | number);
   const field = path.findLast((key) => typeof key === "string") ?? "file";
-  if (issue.type === "strict_object" && issue.expected === "never") return { path, cause: `unknown field "${field}"` };
+  if (issue.type === "strict_object" && issue.expected === "never")
+    return { path, cause: `unknown field "${field}"` };
   if (issue.received === "undefined") return { path, cause: `missing field "${field}"` };
   return { path, cause: `${field}: ${issue.message}` };
 }
@@ -37,7 +38,11 @@ export function parseArticle(file: string, text: string, { lexicon, pinsOf }: Wo
   const lineCounter = new LineCounter();
   const typed = tidyTyping(text);
   const document = parseDocument(typed, { schema: "failsafe", lineCounter, prettyErrors: false });
-  const problemAt = (offset: number, cause: string): Problem => ({ file, line: lineCounter.linePos(offset).line, cause });
+  const problemAt = (offset: number, cause: string): Problem => ({
+    file,
+    line: lineCounter.linePos(offset).line,
+    cause,
+  });
   const slips = findSlips(document, typed);
   if (slips.length > 0) return { problems: slips.map(({ offset, cause }) => problemAt(offset, cause)) };
 

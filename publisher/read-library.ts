@@ -24,9 +24,16 @@ export function authoredFiles(path: string): string[] {
 }
 
 /** The published dictionary, with what the drafts add to it. */
-export function readWords(folder: string, drafts: readonly string[] = []): WordSources & { problems: Problem[] } {
-  const files = [...authoredFiles(join(folder, DICTIONARY_FOLDER)), ...drafts.flatMap(authoredFiles)].filter(isSenseFile);
-  const { entries, problems } = readDictionary([...new Map(files.map((file) => [resolve(file), file])).values()]);
+export function readWords(
+  folder: string,
+  drafts: readonly string[] = [],
+): WordSources & { problems: Problem[] } {
+  const files = [...authoredFiles(join(folder, DICTIONARY_FOLDER)), ...drafts.flatMap(authoredFiles)].filter(
+    isSenseFile,
+  );
+  const { entries, problems } = readDictionary([
+    ...new Map(files.map((file) => [resolve(file), file])).values(),
+  ]);
   return {
     lexicon: indexEntries(inDictionaryOrder(entries)),
     pinsOf: (articleId) => readPins(join(folder, PINS_FOLDER), articleId),

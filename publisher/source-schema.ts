@@ -39,7 +39,9 @@ const sentence = v.strictObject({
 });
 
 const movedToDictionary = v.optional(
-  v.never("a key word now has only lemma and in; its meaning and example go in the dictionary (docs/dictionary.md)"),
+  v.never(
+    "a key word now has only lemma and in; its meaning and example go in the dictionary (docs/dictionary.md)",
+  ),
 );
 
 const keyWord = v.strictObject({
@@ -55,7 +57,10 @@ const question = v.strictObject({
   ask: v.optional(text),
   gap: v.optional(text),
   skill: v.optional(oneOf(SKILLS)),
-  options: v.pipe(lines, v.length(4, "needs exactly four options, parted by commas or on lines of their own")),
+  options: v.pipe(
+    lines,
+    v.length(4, "needs exactly four options, parted by commas or on lines of their own"),
+  ),
   answer: oneOf(ANSWER_LETTERS),
   evidence: v.optional(label),
   why: text,
@@ -85,7 +90,9 @@ export const sourceSchema = v.strictObject({
   keyWords: v.pipe(
     v.array(v.unknown(), "expected a list such as [remedy, take into account]"),
     v.transform((typed) =>
-      typed.flatMap((item) => (typeof item === "string" ? splitList(item).map((lemma) => ({ lemma })) : [item])),
+      typed.flatMap((item) =>
+        typeof item === "string" ? splitList(item).map((lemma) => ({ lemma })) : [item],
+      ),
     ),
     v.array(keyWord),
   ),

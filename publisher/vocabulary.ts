@@ -26,7 +26,12 @@ function rankOfToken(token: Token, { singleWords }: Lexicon): number {
   const { text } = token;
   if (rank < UNLISTED || !text.endsWith("ly")) return rank;
   // The lists leave out most -ly adverbs, which are clear from B1 to whoever knows the adjective.
-  const adjectives = [text.slice(0, -2), text.replace(/ily$/, "y"), text.replace(/y$/, "e"), text.replace(/ally$/, "")];
+  const adjectives = [
+    text.slice(0, -2),
+    text.replace(/ily$/, "y"),
+    text.replace(/y$/, "e"),
+    text.replace(/ally$/, ""),
+  ];
   return Math.max(levelRank("B1"), rankOf(adjectives));
 }
 
@@ -39,13 +44,16 @@ function levelWord(written: string, opensSentence: boolean, lexicon: Lexicon): L
   const whole = phraseCandidates(tokens, lexicon).filter(({ places }) => places.length === tokens.length);
   const listedWhole = easiest(whole.flatMap(({ senses }) => senses));
   const parts = tokens.filter((token) => !isOnly(token, "number") && !isOnly(token, "affix"));
-  const rank = listedWhole < UNLISTED ? listedWhole : Math.max(0, ...parts.map((token) => rankOfToken(token, lexicon)));
+  const rank =
+    listedWhole < UNLISTED ? listedWhole : Math.max(0, ...parts.map((token) => rankOfToken(token, lexicon)));
   const isName = /^\p{Lu}/u.test(written) && !/^I\b/.test(written) && (!opensSentence || rank === UNLISTED);
   return isName ? [] : [{ text, lemmas: [text, ...tokens.flatMap(lemmasOf)], rank }];
 }
 
 export function levelWords(sentences: readonly string[], lexicon: Lexicon): LevelledWord[] {
-  return sentences.flatMap((sentence) => wordsOf(sentence).flatMap((word, at) => levelWord(word, at === 0, lexicon)));
+  return sentences.flatMap((sentence) =>
+    wordsOf(sentence).flatMap((word, at) => levelWord(word, at === 0, lexicon)),
+  );
 }
 
 export function wordsAbove(words: readonly LevelledWord[], level: Level): LevelledWord[] {

@@ -9,7 +9,12 @@ const MAX_BLIND_SHARE = 0.35;
 /** Below this, luck alone often passes the limit. */
 const LEAST_ITEMS = 100;
 /** These fail the check once the questions of version 1.0 are rewritten. */
-const ONLY_REPORTED = ["fewest shared words", "a contrast word", "most like the others", "least like the others"];
+const ONLY_REPORTED = [
+  "fewest shared words",
+  "a contrast word",
+  "most like the others",
+  "least like the others",
+];
 
 const HEDGE =
   /\b(may|might|could|can|some|sometimes|often|usually|perhaps|probably|possibly|likely|partly|largely|mostly|generally|tends?|seems?|appears?|suggests?|not (always|necessarily))\b/i;
@@ -33,7 +38,10 @@ function sharedWords(option: string, seen: Set<string>): string[] {
 function likeness(option: string, position: number, { options }: Item): number {
   return options
     .filter((_, at) => at !== position)
-    .reduce((sum, other) => sum + sharedWords(option, wordSet(other)).length / wordSet(`${option} ${other}`).size, 0);
+    .reduce(
+      (sum, other) => sum + sharedWords(option, wordSet(other)).length / wordSet(`${option} ${other}`).size,
+      0,
+    );
 }
 
 const STRATEGIES: Record<string, Strategy> = {
@@ -74,7 +82,9 @@ export function questionShares(articles: readonly CompiledArticle[]): BlindShare
   return blindShares(
     articles.flatMap(({ sentences, questions }) => {
       const seen = wordSet(sentences.map(({ en }) => en).join(" "));
-      return questions.filter(({ type }) => type === "comprehension").map((question) => ({ ...question, seen }));
+      return questions
+        .filter(({ type }) => type === "comprehension")
+        .map((question) => ({ ...question, seen }));
     }),
   );
 }

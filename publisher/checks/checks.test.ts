@@ -30,13 +30,17 @@ test("an article is held to its level's bands and counts", () => {
 });
 
 test("difficulty fails only a new article", () => {
-  expect(causes(checkLevel(compiled(SAMPLE.replace("level: A1", "level: B1")), false))).not.toContain("difficulty");
+  expect(causes(checkLevel(compiled(SAMPLE.replace("level: A1", "level: B1")), false))).not.toContain(
+    "difficulty",
+  );
 });
 
 test("words above the level are named, unless they are topic terms", () => {
   const hard = (text) => causes(checkLevel(compiled(text), true));
   expect(hard(SAMPLE)).toMatch(/B2 or harder is .*: well-being/);
-  expect(hard(SAMPLE.replace("exams: []", "exams: []\ntopicTerms: [well-being]"))).not.toContain("B2 or harder");
+  expect(hard(SAMPLE.replace("exams: []", "exams: []\ntopicTerms: [well-being]"))).not.toContain(
+    "B2 or harder",
+  );
 });
 
 test("too many unlinked words are refused", () => {
@@ -72,8 +76,20 @@ test.each([
       ),
     );
   const even = ["aaaaaa", "bbbbbb", "cccccc", "dddddd"];
-  expect(checkAnswerBias(library(() => even), "content")).toEqual([]);
-  expect(causes(checkAnswerBias(library((at) => even.with(at % 4, right)), "content"))).toContain(`${strategy} 100%`);
+  expect(
+    checkAnswerBias(
+      library(() => even),
+      "content",
+    ),
+  ).toEqual([]);
+  expect(
+    causes(
+      checkAnswerBias(
+        library((at) => even.with(at % 4, right)),
+        "content",
+      ),
+    ),
+  ).toContain(`${strategy} 100%`);
 });
 
 test("the command names misspellings in both languages by file and line, and fails", () => {

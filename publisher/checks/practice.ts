@@ -22,7 +22,9 @@ export function checkPractice({ source, sentences, questions, drills, pathOf }: 
     ...questions.flatMap(({ id, promptTr, optionNotes }) =>
       findingsAt(pathOf(id), [
         !promptTr && "add the question's Turkish after a |, and a note to each wrong option",
-        !!optionNotes && new Set(optionNotes).size < optionNotes.length && "each wrong option needs its own note",
+        !!optionNotes &&
+          new Set(optionNotes).size < optionNotes.length &&
+          "each wrong option needs its own note",
       ]),
     ),
     ...findingsAt(
@@ -34,7 +36,8 @@ export function checkPractice({ source, sentences, questions, drills, pathOf }: 
     ),
     ...drills.flatMap(({ id, en }, at) =>
       findingsAt(pathOf(id), [
-        drills.slice(0, at).some((earlier) => earlier.en === en) && "another drill already uses this sentence",
+        drills.slice(0, at).some((earlier) => earlier.en === en) &&
+          "another drill already uses this sentence",
       ]),
     ),
   ];

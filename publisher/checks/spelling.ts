@@ -26,7 +26,8 @@ export async function loadSpellers({ singleWords }: Lexicon): Promise<Spellers> 
     };
   }
   const british = load("dictionary-en-gb");
-  const isLemma: Speller = (word) => singleWords.get(word)?.some(({ entry }) => entry.lemma === word) ?? false;
+  const isLemma: Speller = (word) =>
+    singleWords.get(word)?.some(({ entry }) => entry.lemma === word) ?? false;
   return { en: (word) => british(word) || isLemma(word), tr: load("dictionary-tr") };
 }
 

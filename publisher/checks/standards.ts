@@ -67,13 +67,10 @@ export function checkStandards({
           `the summary is over ${MAX_SUMMARY_LETTERS} characters`,
       ],
     ),
-    ...findingsAt(
-      ["paragraphs"],
-      [
-        notes < leastNotes && `has ${notes} notes; needs at least ${leastNotes}`,
-      ],
+    ...findingsAt(["paragraphs"], [notes < leastNotes && `has ${notes} notes; needs at least ${leastNotes}`]),
+    ...sentences.flatMap((sentence) =>
+      findingsAt(pathOf(sentence.id), sentenceVerdicts(sentence, source.level)),
     ),
-    ...sentences.flatMap((sentence) => findingsAt(pathOf(sentence.id), sentenceVerdicts(sentence, source.level))),
     ...findingsAt(["keyWords"], [wrongCount("key words", keyWords.length, standard.keyWords)]),
     ...findingsAt(
       ["questions"],

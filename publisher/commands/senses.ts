@@ -10,7 +10,8 @@ for (const { file, sentences, pathOf } of articles) {
   console.log(file);
   for (const sentence of sentences) {
     const doubts = doubtfulWords(sentence, words.lexicon);
-    if (doubts.length > 0) console.log(`  ${pathOf(sentence.id).at(-1)}: ${sentence.en}\n    ${doubts.join("; ")}`);
+    if (doubts.length > 0)
+      console.log(`  ${pathOf(sentence.id).at(-1)}: ${sentence.en}\n    ${doubts.join("; ")}`);
   }
 }
 exitOnProblems([...words.problems, ...problems]);

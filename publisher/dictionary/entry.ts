@@ -36,14 +36,25 @@ export type Entry = {
 };
 
 export function lemmaId(lemma: string): string {
-  return lemma.toLowerCase().replace(/’/g, "'").replace(/\./g, "").replace(/[\s…,]+/g, "_");
+  return lemma
+    .toLowerCase()
+    .replace(/’/g, "'")
+    .replace(/\./g, "")
+    .replace(/[\s…,]+/g, "_");
 }
 
 export function senseId({ lemma, pos, label }: Pick<Entry, "lemma" | "pos" | "label">): string {
   return [lemmaId(lemma), CLASS_CODES[pos], label].filter(Boolean).join(".");
 }
 
-const CONTENT_CLASSES: readonly PartOfSpeech[] = ["noun", "verb", "phrasal verb", "adjective", "adverb", "linker"];
+const CONTENT_CLASSES: readonly PartOfSpeech[] = [
+  "noun",
+  "verb",
+  "phrasal verb",
+  "adjective",
+  "adverb",
+  "linker",
+];
 
 /** A basic preposition ("of") is told from one with a meaning of its own ("despite") by having no synonym. */
 export function isGrammarWord({ pos, synonymsEn, group }: Entry): boolean {

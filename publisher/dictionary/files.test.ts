@@ -31,7 +31,11 @@ test.each([
 
 test("a correction keeps the sense's listed level and its example", () => {
   const { entries } = parse(SAMPLE_SENSES, "! art | n | C1 | sanat, resim | craft");
-  expect(entries[0]).toMatchObject({ tr: "sanat, resim", level: "A1", teaching: { example: "I like modern art." } });
+  expect(entries[0]).toMatchObject({
+    tr: "sanat, resim",
+    level: "A1",
+    teaching: { example: "I like modern art." },
+  });
 });
 
 test("what is written out reads back the same", () => {

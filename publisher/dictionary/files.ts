@@ -29,7 +29,9 @@ function applyLine(line: DictionaryLine, entries: Map<string, Entry>): void {
     entries.set(id, { ...line.entry, level, listed, teaching: known.teaching });
   } else if ("teaching" in line) {
     if (known.teaching && line.does === "teach")
-      throw new AuthoringError(`${id} already has an example; delete this line, or start it with !+ to replace that one`);
+      throw new AuthoringError(
+        `${id} already has an example; delete this line, or start it with !+ to replace that one`,
+      );
     entries.set(id, { ...known, teaching: line.teaching });
   } else {
     entries.delete(id);
@@ -40,11 +42,12 @@ function applyLine(line: DictionaryLine, entries: Map<string, Entry>): void {
 function findTwins(entries: readonly Entry[]): [Entry, Entry][] {
   const glosses = ({ tr }: Entry): string[] => splitList(tr.replace(/,(?=[^(]*\))/g, ""));
   const leads = (a: Entry, b: Entry): boolean => glosses(b).includes(glosses(a)[0] ?? "");
-  return [...groupedBy(entries, ({ lemma, pos }) => lemma + senseId({ lemma, pos })).values()].flatMap((senses) =>
-    senses.flatMap((later, at): [Entry, Entry][] => {
-      const earlier = senses.slice(0, at).find((other) => leads(later, other) || leads(other, later));
-      return earlier ? [[later, earlier]] : [];
-    }),
+  return [...groupedBy(entries, ({ lemma, pos }) => lemma + senseId({ lemma, pos })).values()].flatMap(
+    (senses) =>
+      senses.flatMap((later, at): [Entry, Entry][] => {
+        const earlier = senses.slice(0, at).find((other) => leads(later, other) || leads(other, later));
+        return earlier ? [[later, earlier]] : [];
+      }),
   );
 }
 
@@ -79,7 +82,11 @@ export function readDictionary(files: readonly string[]): { entries: Entry[]; pr
   const unreadable: Problem[] = [];
   const typed = files.map((file) => ({
     file,
-    text: attempt(() => readTypedFile(file, MAX_FILE_KB), (cause) => unreadable.push({ file, cause })) ?? "",
+    text:
+      attempt(
+        () => readTypedFile(file, MAX_FILE_KB),
+        (cause) => unreadable.push({ file, cause }),
+      ) ?? "",
   }));
   const { entries, problems } = parseDictionary(typed);
   return { entries, problems: [...unreadable, ...problems] };
@@ -96,6 +103,8 @@ export function inDictionaryOrder(entries: readonly Entry[]): Entry[] {
 export function writeDictionary(entries: readonly Entry[], folder: string): void {
   const files = groupedBy(inDictionaryOrder(entries), ({ lemma }) => `${fold(lemma).charAt(0)}.txt`);
   mkdirSync(folder, { recursive: true });
-  for (const [name, senses] of files) writeFileSync(join(folder, name), `${senses.map(formatEntry).join("\n")}\n`);
-  for (const name of readdirSync(folder)) if (name.endsWith(".txt") && !files.has(name)) rmSync(join(folder, name));
+  for (const [name, senses] of files)
+    writeFileSync(join(folder, name), `${senses.map(formatEntry).join("\n")}\n`);
+  for (const name of readdirSync(folder))
+    if (name.endsWith(".txt") && !files.has(name)) rmSync(join(folder, name));
 }

@@ -26,7 +26,10 @@ export function indexEntries(entries: readonly Entry[]): Lexicon {
   return {
     entries,
     byId: new Map(entries.map((entry) => [entry.id, entry])),
-    singleWords: groupedBy(spellings.filter((spelling) => !isPhrase(spelling)), firstWord),
+    singleWords: groupedBy(
+      spellings.filter((spelling) => !isPhrase(spelling)),
+      firstWord,
+    ),
     phrasesByFirstWord: groupedBy(spellings.filter(isPhrase), firstWord),
   };
 }

@@ -17,7 +17,9 @@ function parseSense(columns: string[]): Entry {
   if (!tr || columns.length > 5)
     throw new AuthoringError("a sense is written lemma | class | level | Turkish | near-synonyms");
 
-  const [lemma = "", ...spellings] = head.split("/").map((spelling) => spelling.trim().replace("...", "…").replace(/'/g, "’"));
+  const [lemma = "", ...spellings] = head
+    .split("/")
+    .map((spelling) => spelling.trim().replace("...", "…").replace(/'/g, "’"));
   if (![lemma, ...spellings].every((spelling) => LEMMA.test(spelling)))
     throw new AuthoringError(`"${head}" is not a lemma; use letters, spaces, hyphens and apostrophes`);
 
@@ -43,7 +45,10 @@ function parseSense(columns: string[]): Entry {
     listed: typedLevel.endsWith("*"),
     tr,
     synonymsEn: related.filter((word) => !word.startsWith("~")),
-    group: related.find((word) => word.startsWith("~"))?.slice(1).trim(),
+    group: related
+      .find((word) => word.startsWith("~"))
+      ?.slice(1)
+      .trim(),
   };
 
   const kind = isGrammarWord(entry) ? "grammar" : "content";
@@ -63,7 +68,12 @@ function parseTeaching(columns: string[]): Teaching {
       "an example is written + sense id | Turkish near-synonyms | example | its Turkish | pattern, if it has one",
     );
   }
-  return { synonymsTr: splitList(synonyms).filter((word) => word !== "-"), example, exampleTr, ...(pattern && { pattern }) };
+  return {
+    synonymsTr: splitList(synonyms).filter((word) => word !== "-"),
+    example,
+    exampleTr,
+    ...(pattern && { pattern }),
+  };
 }
 
 export function parseLine(line: string): DictionaryLine {
@@ -74,10 +84,12 @@ export function parseLine(line: string): DictionaryLine {
 
   const id = columns[0]?.toLowerCase().replace(/’/g, "'") ?? "";
   if (sign === "-") {
-    if (columns.length > 1) throw new AuthoringError("a line that starts with - removes a sense, and holds only its id");
+    if (columns.length > 1)
+      throw new AuthoringError("a line that starts with - removes a sense, and holds only its id");
     return { does: "remove", id };
   }
-  if (sign.endsWith("+")) return { does: sign === "+" ? "teach" : "reteach", id, teaching: parseTeaching(columns) };
+  if (sign.endsWith("+"))
+    return { does: sign === "+" ? "teach" : "reteach", id, teaching: parseTeaching(columns) };
   const entry = parseSense(columns);
   return { does: sign ? "correct" : "add", id: entry.id, entry };
 }

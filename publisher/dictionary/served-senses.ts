@@ -20,7 +20,10 @@ function unlessEmpty(items: string[] = []): string[] | undefined {
   return items.length > 0 ? items : undefined;
 }
 
-function serveSense({ id, lemma, spellings, pos, tr, level, synonymsEn, group, teaching }: Entry, rank: number): Sense {
+function serveSense(
+  { id, lemma, spellings, pos, tr, level, synonymsEn, group, teaching }: Entry,
+  rank: number,
+): Sense {
   const inflection = INFLECTS_AS[pos];
   const irregular = (inflection && IRREGULAR[inflection].get(lemma)) ?? [];
   return {
@@ -39,5 +42,7 @@ function serveSense({ id, lemma, spellings, pos, tr, level, synonymsEn, group, t
 }
 
 export function serveSenses(entries: readonly Entry[]): Sense[] {
-  return [...groupedBy(entries, ({ lemma }) => lemma.toLowerCase()).values()].flatMap((senses) => senses.map(serveSense));
+  return [...groupedBy(entries, ({ lemma }) => lemma.toLowerCase()).values()].flatMap((senses) =>
+    senses.map(serveSense),
+  );
 }

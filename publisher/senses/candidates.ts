@@ -23,7 +23,9 @@ function isFormOf(token: Token, word: string, { pos }: Entry): boolean {
 export function sensesOfToken(token: Token, { singleWords }: Lexicon): Entry[] {
   const words = new Set([...token.plain, ...Object.values(token.lemmas).flat()]);
   const spellings = [...words].flatMap((word) =>
-    (singleWords.get(word) ?? []).filter((spelling) => isFormOf(token, word, spelling.entry) && fitsCase(token, spelling)),
+    (singleWords.get(word) ?? []).filter(
+      (spelling) => isFormOf(token, word, spelling.entry) && fitsCase(token, spelling),
+    ),
   );
   const senses = [...new Set(spellings.map(({ entry }) => entry))];
   // "could" and "later" have entries of their own, so they are not read as "can" and "late".
@@ -48,7 +50,11 @@ function matchPhrase(spelling: Spelling, start: number, tokens: readonly Token[]
     return fits ? run.map((_, offset) => from + offset) : undefined;
   }
 
-  function matchPieces([first = [], ...later]: string[][], from: number, reach: number): number[] | undefined {
+  function matchPieces(
+    [first = [], ...later]: string[][],
+    from: number,
+    reach: number,
+  ): number[] | undefined {
     const places = matchRun(first, from);
     if (!places || later.length === 0) return places;
     for (let gap = 0; gap <= reach; gap += 1) {

@@ -8,7 +8,8 @@ import { evidenceFor, linkedTurkish } from "./turkish-evidence";
 export function doubtfulWords(sentence: Sentence, { byId }: Lexicon): string[] {
   return sentence.words.flatMap(({ spans, senseId }) => {
     const entry = byId.get(senseId);
-    if (!entry || isGrammarWord(entry) || evidenceFor(entry.tr, linkedTurkish(sentence, spans)) > 0) return [];
+    if (!entry || isGrammarWord(entry) || evidenceFor(entry.tr, linkedTurkish(sentence, spans)) > 0)
+      return [];
     return [`${piecesText(sentence.en, spans)} = ${senseId} (${entry.tr})`];
   });
 }

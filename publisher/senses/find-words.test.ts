@@ -33,7 +33,10 @@ test.each([
 test("a word that the Turkish doesn't settle is asked about, and a pick settles it", () => {
   const unclear = ["{1 light} {2 art}", "{1 kolay} {2 sanat}"] as const;
   expect(read(...unclear).questions).toEqual(['pick a sense for "light": light.n (ışık); light.adj (hafif)']);
-  expect(read(...unclear, ["light.adj"])).toMatchObject({ found: ["light=light.adj", "art=art.n"], questions: [] });
+  expect(read(...unclear, ["light.adj"])).toMatchObject({
+    found: ["light=light.adj", "art=art.n"],
+    questions: [],
+  });
 });
 
 test("a pick can name one occurrence", () => {

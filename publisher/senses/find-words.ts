@@ -32,7 +32,9 @@ function listChoices(candidates: readonly Candidate[], tokens: readonly Token[])
 function question(text: string, choices: readonly Choice[]): string {
   if (choices.every(({ ruling }) => ruling === "none"))
     return `"${text}" is not in the dictionary; add its sense, or pick ${choices[0]?.id} if it is no English word`;
-  const listed = choices.map(({ numbered, ruling }) => (typeof ruling === "string" ? numbered : `${numbered} (${ruling.tr})`));
+  const listed = choices.map(({ numbered, ruling }) =>
+    typeof ruling === "string" ? numbered : `${numbered} (${ruling.tr})`,
+  );
   return `pick a sense for "${text}": ${listed.join("; ")}`;
 }
 
@@ -64,7 +66,9 @@ export function findWords(
     if (!published) return undefined;
     const pin = published.find((word) => word.spans.join() === spans.join());
     if (pin) return senses.find(({ id }) => id === pin.senseId);
-    const wasInPhrase = published.some((word) => word.spans.some((a) => spans.some((b) => rangesOverlap(a, b))));
+    const wasInPhrase = published.some((word) =>
+      word.spans.some((a) => spans.some((b) => rangesOverlap(a, b))),
+    );
     return places.length === 1 && wasInPhrase ? undefined : "none";
   }
 
@@ -81,12 +85,16 @@ export function findWords(
   const taken = new Set<number>();
   // A picked phrase claims its words first, then a word picked for that very place, then any other phrase.
   const priority = ({ places, picked }: Unit): number =>
-    places.length > 1 ? 2 * Number(picked.length > 0) : Number(picked.some(({ numbered }) => picks.includes(numbered)));
+    places.length > 1
+      ? 2 * Number(picked.length > 0)
+      : Number(picked.some(({ numbered }) => picks.includes(numbered)));
   for (const unit of units.sort((a, b) => priority(b) - priority(a))) {
     if (unit.places.some((place) => taken.has(place))) continue;
     const ruling = rule(unit);
     if (ruling === "ask") {
-      questions.push(question(unit.spans.map((span) => sentence.en.slice(...span)).join(" … "), unit.choices));
+      questions.push(
+        question(unit.spans.map((span) => sentence.en.slice(...span)).join(" … "), unit.choices),
+      );
     } else if (ruling !== "none") {
       words.push({ spans: unit.spans, senseId: ruling.id });
       for (const place of unit.places) taken.add(place);

@@ -28,7 +28,8 @@ function onlyOne(senses: readonly Entry[]): Ruling {
 /** Turkish often turns a noun into a verb, so the English word before has the first say on the class. */
 function fittingGrammar(senses: Entry[], token: Token, previous?: Token): Entry[] {
   const word = token.before === " " ? (previous?.plain[0] ?? "") : "";
-  const isBaseOrPlural = ({ lemma }: Entry): boolean => token.plain.includes(lemma) || token.text.endsWith("s");
+  const isBaseOrPlural = ({ lemma }: Entry): boolean =>
+    token.plain.includes(lemma) || token.text.endsWith("s");
   const fitting = senses.filter((sense) =>
     BEFORE_A_VERB.test(word)
       ? sense.pos !== "noun" && sense.pos !== "adjective"
@@ -45,7 +46,9 @@ export function judgeWord({ places, senses }: Candidate, context: Context): Ruli
   const fitting = fittingGrammar(senses, token, context.tokens[place - 1]);
   if (fitting.length === 0) return "ask";
   const grammar = fitting.filter(isGrammarWord);
-  const keptInTurkish = token.capitalised && wordsOf(context.sentence.tr.replace(/['’]/g, " ")).includes(token.text.replace(/['’]s$/, ""));
+  const keptInTurkish =
+    token.capitalised &&
+    wordsOf(context.sentence.tr.replace(/['’]/g, " ")).includes(token.text.replace(/['’]s$/, ""));
   if (fitting.length === 1 && !keptInTurkish) return onlyOne(fitting);
 
   const shown = bestShown({ places, senses: fitting }, context);
@@ -68,7 +71,9 @@ export function judgePhrase(candidate: Candidate, context: Context): Ruling {
   if (!senses.some(({ pos }) => isVerb(pos))) return shown.length > 0 ? chosen : "ask";
 
   // A particle that belongs to the verb is linked with it, where a preposition goes on to its own noun.
-  const home = sentence.phrases.find(({ en }) => spans.every((span) => en.some((range) => rangesOverlap(range, span))));
+  const home = sentence.phrases.find(({ en }) =>
+    spans.every((span) => en.some((range) => rangesOverlap(range, span))),
+  );
   const endsItsPiece = home?.en.some(([, end]) => end === spans.at(-1)?.[1]) ?? false;
   if (shown.length > 0 && (endsItsPiece || places.length > 2)) return chosen;
   return endsItsPiece || shown.length > 0 || (home && places.length > 2) ? "ask" : "none";

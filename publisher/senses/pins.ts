@@ -10,8 +10,11 @@ export const NO_PINS: Pins = () => undefined;
 
 /** A line is a hash of the English, then each word as "5-12+22-25=carry_out.pv". */
 export function encodePins(sentences: readonly Sentence[]): string {
-  const encodeWord = ({ spans, senseId }: Word): string => `${spans.map((span) => span.join("-")).join("+")}=${senseId}`;
-  return sentences.map(({ en, words }) => `${[shortHash(en), ...words.map(encodeWord)].join(" ")}\n`).join("");
+  const encodeWord = ({ spans, senseId }: Word): string =>
+    `${spans.map((span) => span.join("-")).join("+")}=${senseId}`;
+  return sentences
+    .map(({ en, words }) => `${[shortHash(en), ...words.map(encodeWord)].join(" ")}\n`)
+    .join("");
 }
 
 export function decodePins(text: string): Pins {
@@ -33,8 +36,11 @@ export function writePins(
   articles: readonly { source: { id: string }; sentences: readonly Sentence[] }[],
   folder: string,
 ): void {
-  const files = new Map(articles.map(({ source, sentences }) => [`${source.id}.pins`, encodePins(sentences)]));
+  const files = new Map(
+    articles.map(({ source, sentences }) => [`${source.id}.pins`, encodePins(sentences)]),
+  );
   mkdirSync(folder, { recursive: true });
   for (const [name, pins] of files) writeFileSync(join(folder, name), pins);
-  for (const name of readdirSync(folder)) if (name.endsWith(".pins") && !files.has(name)) rmSync(join(folder, name));
+  for (const name of readdirSync(folder))
+    if (name.endsWith(".pins") && !files.has(name)) rmSync(join(folder, name));
 }

@@ -33,7 +33,8 @@ const FUSED: Record<string, string> = { "won't": "will", "can't": "can", cannot:
 
 function lemmasOf(word: string): Token["lemmas"] {
   // The library gives one lemma, and only one that WordNet has: "hop" for "hoped", and nothing for "apps".
-  const regular = (ending: RegExp, stems: string[]): string[] => stems.map((stem) => word.replace(ending, stem));
+  const regular = (ending: RegExp, stems: string[]): string[] =>
+    stems.map((stem) => word.replace(ending, stem));
   const plural = regular(/(?<=..[^s])s$/, [""]);
   const verb = lemmatize.verb(word);
   return {
@@ -47,7 +48,9 @@ export function tokenize(sentence: string): Token[] {
   return wordRanges(sentence.replace(/-/g, " ")).map((range, at, ranges) => {
     const text = sentence.slice(...range);
     const word = fold(text);
-    const host = Object.hasOwn(FUSED, word) ? (FUSED[word] ?? word) : word.replace(/(n't|'(s|re|ve|ll|d|m))$/, "");
+    const host = Object.hasOwn(FUSED, word)
+      ? (FUSED[word] ?? word)
+      : word.replace(/(n't|'(s|re|ve|ll|d|m))$/, "");
     const before = sentence.slice(ranges[at - 1]?.[1] ?? 0, range[0]);
     return {
       range,
