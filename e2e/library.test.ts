@@ -56,7 +56,7 @@ test("search finds words and grammar in both languages, and offers other levels"
   for (const query of [
     "GOBEKLİ",
     first.article.summaryTr.toLocaleUpperCase("tr"),
-    first.article.words
+    first.body.keyWords
       .slice(0, 3)
       .map(({ tr }) => tr)
       .join(" "),
@@ -72,6 +72,10 @@ test("search finds words and grammar in both languages, and offers other levels"
       app,
       ARTICLES.filter(({ structures }) => structures.includes("inversion")),
     );
+  }
+  for (const query of ["sağlık", "health"]) {
+    await app.id("search").fill(query);
+    await expect(row(app, ARTICLES.find(({ topic }) => topic === "health")!)).toBeVisible();
   }
 });
 

@@ -1,18 +1,26 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import type { ArticleBody } from "@/lib/rules/content";
+import type { Sense } from "@/lib/rules/dictionary";
 import { LIST_NAMES, LISTS, markOf, type ListName, type Versioned } from "@/lib/rules/edition";
 import { stampList } from "@/lib/rules/list-sync";
 import { itemLines, type PackFile, type PackManifest } from "@/lib/rules/pack-format";
 import type { Edition as ArticleEdition } from "./build-edition";
+import { indexWords } from "./word-index";
 
 type List = { items: readonly Versioned[]; withdrawn: readonly Versioned[] };
-type Edition = ArticleEdition & { dictionary?: { senses: Versioned[]; withdrawn: Versioned[] } };
+type Edition = ArticleEdition & { dictionary?: { senses: (Sense & Versioned)[]; withdrawn: Versioned[] } };
 
-function listsOf({ index, dictionary }: Edition): Record<ListName, List> {
+function listsOf({ index, articles, dictionary }: Edition): Record<ListName, List> {
+  const senses = new Map(dictionary?.senses.map((sense) => [sense.id, sense]));
+  const indexed = articles.map(({ entry, json }) => ({
+    ...indexWords(JSON.parse(json) as ArticleBody, (id) => senses.get(id)),
+    version: entry.version,
+  }));
   return {
     catalogue: { items: index.articles, withdrawn: index.withdrawn },
     dictionary: { items: dictionary?.senses ?? [], withdrawn: dictionary?.withdrawn ?? [] },
-    "word-index": { items: [], withdrawn: index.withdrawn },
+    "word-index": { items: indexed, withdrawn: index.withdrawn },
   };
 }
 

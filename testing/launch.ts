@@ -7,6 +7,7 @@ import type * as Sync from "@/lib/state/library-sync";
 import type * as Preferences from "@/lib/state/preferences";
 import type * as Premium from "@/lib/state/premium";
 import type * as Records from "@/lib/state/records";
+import type * as Search from "@/lib/state/search";
 import type * as Actions from "@/lib/state/study-actions";
 
 type App = typeof Catalogue &
@@ -14,6 +15,7 @@ type App = typeof Catalogue &
   typeof Dictionary &
   typeof Texts &
   typeof Sync &
+  typeof Search &
   typeof Downloads &
   typeof Preferences &
   typeof Premium &
@@ -26,6 +28,7 @@ const MODULES = [
   "device",
   "dictionary",
   "library-sync",
+  "search",
   "downloads",
   "preferences",
   "premium",

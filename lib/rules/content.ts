@@ -11,6 +11,20 @@ export const articleIdSchema = v.pipe(
   v.maxLength(80),
 );
 
+/** A later publisher may know more kinds of thing than this app does. What can't be understood is left out. */
+function knownItems<Item>(schema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.array(ifKnown(schema)),
+    v.transform((items) => items.filter((item) => item !== undefined)),
+  );
+}
+
+function ifKnown<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+): v.OptionalSchema<v.GenericSchema<unknown, Value | undefined>, undefined> {
+  return v.optional(v.fallback(v.optional(schema), undefined));
+}
+
 const textRangeSchema = v.tuple([countSchema, countSchema]);
 /** String offsets, end exclusive. */
 export type TextRange = v.InferOutput<typeof textRangeSchema>;
@@ -18,7 +32,7 @@ export type TextRange = v.InferOutput<typeof textRangeSchema>;
 const phraseSchema = v.object({
   en: v.array(textRangeSchema),
   tr: v.array(textRangeSchema),
-  role: v.optional(v.picklist(["subject", "verb", "subject-verb"])),
+  role: ifKnown(v.picklist(["subject", "verb", "subject-verb"])),
 });
 export type Phrase = v.InferOutput<typeof phraseSchema>;
 
@@ -35,7 +49,7 @@ const sentenceSchema = v.object({
   tr: v.string(),
   phrases: v.array(phraseSchema),
   words: v.optional(v.array(wordSchema), []),
-  note: v.optional(v.object({ structure: v.picklist(STRUCTURES), text: v.string() })),
+  note: ifKnown(v.object({ structure: v.picklist(STRUCTURES), text: v.string() })),
 });
 export type Sentence = v.InferOutput<typeof sentenceSchema>;
 
@@ -77,7 +91,7 @@ const questionSchema = v.object({
   ...choiceEntries,
   articleId: v.string(),
   type: v.picklist(["comprehension", "gap"]),
-  skill: v.optional(v.picklist(SKILLS)),
+  skill: ifKnown(v.picklist(SKILLS)),
   /** For a gap item, the Turkish of the whole right sentence. */
   promptTr: v.optional(v.string()),
   optionsTr: v.optional(fourTexts),
@@ -105,10 +119,10 @@ export const articleBodySchema = v.object({
   id: articleIdSchema,
   version: countSchema,
   sentences: v.pipe(v.array(sentenceSchema), v.nonEmpty()),
-  keyWords: v.array(keyWordSchema),
-  questions: v.array(questionSchema),
-  drills: v.optional(v.array(drillSchema), []),
-  senses: v.optional(v.array(glossSchema), []),
+  keyWords: knownItems(keyWordSchema),
+  questions: knownItems(questionSchema),
+  drills: v.optional(knownItems(drillSchema), []),
+  senses: v.optional(knownItems(glossSchema), []),
 });
 export type ArticleBody = v.InferOutput<typeof articleBodySchema>;
 
@@ -118,8 +132,9 @@ export const articleSchema = v.object({
   position: countSchema,
   title: v.string(),
   summaryTr: v.string(),
-  topic: v.picklist(TOPICS),
-  examTags: v.array(v.picklist(EXAM_TAGS)),
+  /** A topic that this app doesn't know is shown as the broadest one. */
+  topic: v.fallback(v.picklist(TOPICS), "society"),
+  examTags: knownItems(v.picklist(EXAM_TAGS)),
   examLength: v.boolean(),
   wordCount: countSchema,
   /** From 1 (A1) to 6 (C2). A catalogue cached by version 1.0 lacks this and the next two. */
@@ -129,10 +144,10 @@ export const articleSchema = v.object({
   estMinutes: countSchema,
   isPremium: v.boolean(),
   version: countSchema,
-  structures: v.array(v.picklist(STRUCTURES)),
+  structures: knownItems(v.picklist(STRUCTURES)),
   bundleSha256: v.string(),
   bundleBytes: countSchema,
-  words: v.array(wordSenseSchema),
+  words: v.optional(knownItems(wordSenseSchema), []),
 });
 /** An article's entry in the catalogue; its text is the `ArticleBody`. */
 export type Article = v.InferOutput<typeof articleSchema>;

@@ -6,11 +6,9 @@ import {
   levelRank,
   type ExamTag,
   type Level,
-  type Structure,
   type Topic,
   type YokdilField,
 } from "./taxonomy";
-import { fold } from "./text";
 
 export const ARTICLE_SORTS = ["order", "shortest", "longest"] as const;
 export type ArticleSort = (typeof ARTICLE_SORTS)[number];
@@ -26,25 +24,6 @@ export type LibraryFilters = {
 
 export function inLibraryOrder(a: Article, b: Article): number {
   return levelRank(a.level) - levelRank(b.level) || a.position - b.position;
-}
-
-/** `structureNames` gives a structure's name in both languages. */
-export function searchableText(article: Article, structureNames: (structure: Structure) => string): string {
-  const words = article.words.map(({ lemma, tr }) => `${lemma} ${tr}`);
-  return fold(
-    [article.title, article.summaryTr, ...words, ...article.structures.map(structureNames)].join(" "),
-  );
-}
-
-export function searchArticles(
-  articles: readonly Article[],
-  query: string,
-  textOf: (article: Article) => string,
-): readonly Article[] {
-  const terms = fold(query).split(" ").filter(Boolean);
-  return terms.length === 0
-    ? articles
-    : articles.filter((article) => terms.every((term) => textOf(article).includes(term)));
 }
 
 export function filterArticles(
@@ -64,7 +43,7 @@ export function filterArticles(
   );
 }
 
-/** The catalogue is already in library order, which breaks ties. */
+/** The articles come in library order, or the best match first, and that breaks ties. */
 export function sortArticles(articles: readonly Article[], sort: ArticleSort): readonly Article[] {
   if (sort === "order") return articles;
   return [...articles].sort((a, b) => (a.wordCount - b.wordCount) * (sort === "shortest" ? 1 : -1));

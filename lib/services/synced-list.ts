@@ -8,6 +8,7 @@ import {
   isSameItem,
   type ListHead,
   type ListItem,
+  type ListNews,
 } from "@/lib/rules/list-sync";
 import { itemLines, linesOf } from "@/lib/rules/pack-format";
 import { fetchNews } from "./catalogue-client";
@@ -89,6 +90,13 @@ export class SyncedList<Item> {
     await inSlices(itemLines(changed), (line) => (lines += line));
     await this.keep({ version: news.version, digest: news.digest, removed, lines });
     return true;
+  }
+
+  /** Adds the items that the pack lacks from a newer list, until a sync can check them. */
+  async adopt({ version, items }: ListNews): Promise<void> {
+    const { head, held } = await this.readItems();
+    const lines = [...itemLines(items.filter(({ id }) => !held.has(id)))].join("");
+    if (version > head.version) await this.keep({ version: head.version, removed: [], lines });
   }
 
   private async changes(): Promise<Changes> {

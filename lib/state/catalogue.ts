@@ -3,6 +3,7 @@ import { articleSchema, type Article, type Catalogue } from "@/lib/rules/content
 import { inLibraryOrder } from "@/lib/rules/library-search";
 import { listCopies, type Copy } from "@/lib/services/article-files";
 import { logFailure } from "@/lib/services/log";
+import { moveOldCatalogue } from "@/lib/services/old-catalogue";
 import { joinable } from "@/lib/services/once";
 import { SyncedList } from "@/lib/services/synced-list";
 
@@ -32,10 +33,11 @@ async function readCatalogue(): Promise<Pick<CatalogueState, "catalogue" | "isPu
 
 export async function loadCatalogue(): Promise<void> {
   try {
-    const [listed, copies] = await Promise.all([readCatalogue(), listCopies()]);
+    const moved = moveOldCatalogue((old) => list.adopt(old)).catch(logFailure);
+    const [listed, copies, wasOld] = await Promise.all([readCatalogue(), listCopies(), moved]);
     const stored = new Map<string, Copy[]>();
     for (const copy of copies) stored.set(copy.id, [...(stored.get(copy.id) ?? []), copy]);
-    useCatalogue.setState({ ...listed, stored });
+    useCatalogue.setState({ ...(wasOld ? await readCatalogue() : listed), stored });
   } catch (error) {
     logFailure(error);
     useCatalogue.setState({ refresh: "failed" });

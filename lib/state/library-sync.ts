@@ -4,10 +4,12 @@ import { discardWithdrawn } from "./article-texts";
 import { refreshCatalogue, useCatalogue } from "./catalogue";
 import { syncDictionary } from "./dictionary";
 import { download } from "./downloads";
+import { syncWordIndex } from "./search";
 
 const syncWords = joinable(async () => {
   try {
     await syncDictionary();
+    await syncWordIndex();
   } catch (error) {
     logFailure(error);
     useCatalogue.setState({ refresh: "failed" });

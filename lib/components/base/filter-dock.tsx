@@ -10,10 +10,15 @@ import { AppText } from "./text";
 
 const MAX_QUERY_LENGTH = 100;
 
-type Props = PropsWithChildren<{ label: string; query: string; onQuery: (query: string) => void }>;
+type Props = PropsWithChildren<{
+  label: string;
+  query: string;
+  onQuery: (query: string) => void;
+  onFocus?: () => void;
+}>;
 
 /** Search and its buttons, in thumb reach above the tabs. */
-export function FilterDock({ label, query, onQuery, children }: Props): ReactElement {
+export function FilterDock({ label, query, onQuery, onFocus, children }: Props): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -30,7 +35,10 @@ export function FilterDock({ label, query, onQuery, children }: Props): ReactEle
         <TextInput
           value={query}
           onChangeText={onQuery}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => setFocused(false)}
           aria-label={label}
           placeholder={t("common.search")}

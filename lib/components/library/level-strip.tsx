@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAllProgress } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
-import { statusOf } from "@/lib/rules/article-status";
+import { tallyByLevel, type Tally } from "@/lib/rules/article-status";
 import { LEVELS, type Level } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
 
@@ -15,21 +15,22 @@ import { DownloadAll } from "../common/download-all";
 
 const STRIP_TEXT_SCALE = 1.3;
 
-type LevelProps = { level: Level; chosen: boolean; onChoose: (level: Level) => void };
+type LevelProps = Tally & { level: Level; chosen: boolean; onChoose: (level: Level) => void };
 
-const LevelButton = memo(function LevelButton({ level, chosen, onChoose }: LevelProps): ReactElement {
+const LevelButton = memo(function LevelButton({
+  level,
+  done,
+  total,
+  chosen,
+  onChoose,
+}: LevelProps): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
-  const own = useCatalogue(({ catalogue }) => catalogue.articles).filter(
-    (article) => article.level === level,
-  );
-  const progress = useAllProgress();
-  const done = own.filter(({ id }) => statusOf(progress, id) === "completed").length;
   return (
     <Touch
       role="radio"
       aria-checked={chosen}
-      aria-label={`${level}, ${t("library.completed", { done, total: own.length })}`}
+      aria-label={`${level}, ${t("library.completed", { done, total })}`}
       onPress={() => onChoose(level)}
       style={[styles.level, { backgroundColor: chosen ? palette.accent : palette.card }]}
       testID={`level-${level}`}
@@ -41,7 +42,7 @@ const LevelButton = memo(function LevelButton({ level, chosen, onChoose }: Level
         tone={chosen ? "onAccent" : "muted"}
         style={styles.count}
         maxFontSizeMultiplier={STRIP_TEXT_SCALE}
-      >{`${done}/${own.length}`}</AppText>
+      >{`${done}/${total}`}</AppText>
     </Touch>
   );
 });
@@ -55,10 +56,18 @@ export function LevelStrip({
   onChoose: (level: Level) => void;
 }): ReactElement {
   const { t } = useWording();
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  const tallies = tallyByLevel(articles, useAllProgress());
   return (
     <Row gap="xs" role="radiogroup" aria-label={t("filters.level")} style={styles.strip}>
       {LEVELS.map((level) => (
-        <LevelButton key={level} level={level} chosen={level === chosen} onChoose={onChoose} />
+        <LevelButton
+          key={level}
+          level={level}
+          {...tallies[level]}
+          chosen={level === chosen}
+          onChoose={onChoose}
+        />
       ))}
     </Row>
   );

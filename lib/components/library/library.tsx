@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useAllProgress, useReadableArticles } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
@@ -6,7 +6,6 @@ import type { Article } from "@/lib/rules/content";
 import {
   ARTICLE_SORTS,
   filterArticles,
-  searchArticles,
   sortArticles,
   type ArticleSort,
   type LibraryFilters,
@@ -19,40 +18,20 @@ import { Button, IconAction } from "../base/button";
 import { DockButton, FilterDock } from "../base/filter-dock";
 import { Column, flex, Row } from "../base/layout";
 import { LongList } from "../base/long-list";
-import { EmptyState } from "../base/notice";
+import { EmptyState, Loading } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
 import { ModalSheet } from "../base/sheet";
-import { useAfterPaint } from "../base/use-after-paint";
 import { ArticleRow } from "../common/article-row";
 import { OfflineBanner, RefreshNote, usePullToRefresh } from "../common/refresh";
 import { SortButton } from "../common/sort-button";
 import { FilterChoices } from "./filter-choices";
 import { LevelStrip, LevelSummary } from "./level-strip";
-import { searchTextOf, warmSearch } from "./search-index";
+import { useSearchIndex } from "./use-search-index";
 
 const FILTER_SHEET_HEIGHT = 620;
 
 function renderRow({ item }: { item: Article }): ReactElement {
   return <ArticleRow article={item} />;
-}
-
-type OtherLevelsProps = {
-  filters: LibraryFilters;
-  matching: (filters: LibraryFilters) => readonly Article[];
-  onPress: () => void;
-};
-
-/** Searching every level is six times the work, so it waits until this level's results are drawn. */
-function OtherLevels({ filters, matching, onPress }: OtherLevelsProps): ReactElement | null {
-  const { t } = useWording();
-  const search = useAfterPaint(matching);
-  const count = useMemo(
-    () => search?.({ ...filters, level: undefined }).filter(({ level }) => level !== filters.level).length,
-    [search, filters],
-  );
-  return count ? (
-    <Button kind="quiet" label={t("library.elsewhere", { count })} onPress={onPress} testID="other-levels" />
-  ) : null;
 }
 
 function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
@@ -64,20 +43,20 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
   const [sort, setSort] = useState<ArticleSort>("order");
   const [filtering, setFiltering] = useState(false);
   const refresh = usePullToRefresh();
-  useEffect(() => warmSearch(articles), [articles]);
+  const [searchBegun, setSearchBegun] = useState(false);
+  const searching = query.trim() !== "";
+  const index = useSearchIndex(searchBegun || searching);
 
   const { level, ...narrowing } = filters;
   const activeFilters = Object.values(narrowing).filter(Boolean).length;
-  const matching = useCallback(
-    (among: LibraryFilters) => searchArticles(filterArticles(articles, among, progress), query, searchTextOf),
-    [articles, progress, query],
-  );
-  const shown = useMemo(() => sortArticles(matching(filters), sort), [matching, filters, sort]);
+  const filtered = filterArticles(articles, narrowing, progress);
+  const found = searching ? (index?.search(filtered, query) ?? []) : filtered;
+  const shown = sortArticles(filterArticles(found, { level }, progress), sort);
+  const elsewhere = searching || activeFilters > 0 ? found.length - shown.length : 0;
 
-  const chooseLevel = useCallback(
-    (chosen?: Level) => setFilters((current) => ({ ...current, level: chosen })),
-    [],
-  );
+  function chooseLevel(chosen?: Level): void {
+    setFilters((current) => ({ ...current, level: chosen }));
+  }
   function clear(): void {
     setFilters({ level });
     setQuery("");
@@ -109,17 +88,31 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState icon="search" text={t("library.empty")}>
-            <Button label={t("filters.clear")} onPress={clear} />
-          </EmptyState>
+          searching && !index ? (
+            <Loading />
+          ) : (
+            <EmptyState icon="search" text={t("library.empty")}>
+              <Button label={t("filters.clear")} onPress={clear} />
+            </EmptyState>
+          )
         }
         ListFooterComponent={
-          level && (query !== "" || activeFilters > 0) ? (
-            <OtherLevels filters={filters} matching={matching} onPress={() => chooseLevel()} />
+          elsewhere > 0 ? (
+            <Button
+              kind="quiet"
+              label={t("library.elsewhere", { count: elsewhere })}
+              onPress={() => chooseLevel()}
+              testID="other-levels"
+            />
           ) : null
         }
       />
-      <FilterDock label={t("library.search")} query={query} onQuery={setQuery}>
+      <FilterDock
+        label={t("library.search")}
+        query={query}
+        onQuery={setQuery}
+        onFocus={() => setSearchBegun(true)}
+      >
         <DockButton
           icon="filter"
           label={t("filters.title")}

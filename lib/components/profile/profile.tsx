@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWording } from "@/lib/i18n";
+import { tallyByLevel } from "@/lib/rules/article-status";
 import { profileOf, totalsOf } from "@/lib/rules/records";
-import { completedArticles, successRate } from "@/lib/rules/statistics";
+import { successRate } from "@/lib/rules/statistics";
 import { LEVELS } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useRecords } from "@/lib/state/records";
@@ -17,13 +18,15 @@ import { StudyPulse } from "../common/study-pulse";
 function CompletedByLevel(): ReactElement {
   const { t } = useWording();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
-  const completed = completedArticles(useRecords((records) => records.progress));
+  const tallies = tallyByLevel(
+    articles,
+    useRecords((records) => records.progress),
+  );
   return (
     <Card>
       <AppText variant="heading">{t("profile.completed")}</AppText>
       {LEVELS.map((level) => {
-        const done = completed.filter((article) => article.level === level).length;
-        const total = Math.max(done, articles.filter((article) => article.level === level).length);
+        const { done, total } = tallies[level];
         return (
           <Row key={level} gap="m" accessible testID={`completed-${level}`}>
             <AppText bold>{level}</AppText>
