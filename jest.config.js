@@ -1,6 +1,6 @@
 const shared = {
   testEnvironment: "<rootDir>/testing/environment.js",
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: { "^@/generated/pack/(.*)$": "<rootDir>/dist/fixed/pack/$1", "^@/(.*)$": "<rootDir>/$1" },
   // Globals are slow to reach from inside the sandbox, and the rules use this one in their inner loops.
   sandboxInjectedGlobals: ["Math"],
   modulePathIgnorePatterns: ["<rootDir>/dist/"],
@@ -21,6 +21,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: "<rootDir>/testing/global-setup.js",
   testTimeout: 120_000,
   projects: [
     {

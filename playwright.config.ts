@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { BROWSER } from "./scripts/browser";
+import { FIXED_BUILD } from "./testing/folders";
 
 const PORT = process.env.TEST_PORT ?? "8790";
 
@@ -21,7 +22,9 @@ export default defineConfig({
     launchOptions: BROWSER,
   },
   webServer: {
-    command: "npm run serve",
+    command: process.env.REAL_LIBRARY
+      ? "npm run serve"
+      : `npx tsx testing/build-site.ts && node ${FIXED_BUILD}/server.cjs`,
     env: { PORT, HOST: "127.0.0.1" },
     url: `http://127.0.0.1:${PORT}/catalogue`,
   },

@@ -35,7 +35,7 @@ test("it opens at the learner's level, and a row says all that is needed to choo
     ...hasRead(second, {}, 5),
     ...hasRead(third, { status: "completed", bestScore: 60 }),
   );
-  await expect(app.id("level-B1")).toHaveAccessibleName("B1, 1 of 30 completed");
+  await expect(app.id("level-B1")).toHaveAccessibleName("B1, 1 of 6 completed");
   await expect(app.id("level-summary")).toContainText("Suits YDT");
   const { title, summaryTr, estMinutes, examTags } = first.article;
   for (const text of [title, summaryTr, `${estMinutes} min`, ...examTags, "Teaches 3 of your words"])
@@ -48,6 +48,8 @@ test("it opens at the learner's level, and a row says all that is needed to choo
     app,
     ARTICLES.filter(({ level }) => level === "C2"),
   );
+  await app.tap("open-filters", "filter-level-all", "show-results");
+  await expectListed(app, ARTICLES);
   expect(await app.id(/^article-row-/).count()).toBeLessThan(15);
 });
 
@@ -75,7 +77,12 @@ test("search finds words and grammar in both languages, and offers other levels"
   }
   for (const query of ["sağlık", "health"]) {
     await app.id("search").fill(query);
-    await expect(row(app, ARTICLES.find(({ topic }) => topic === "health")!)).toBeVisible();
+    await expect(
+      row(
+        app,
+        ARTICLES.find(({ topic }) => topic === "health")!,
+      ),
+    ).toBeVisible();
   }
 });
 
@@ -88,7 +95,7 @@ test("filters and sorting combine, and the empty state clears them", async ({ ap
     "filter-status-all",
     "filter-exam-YÖKDİL",
     "filter-field-saglik",
-    "filter-length-exam",
+    "filter-length-full",
     "filter-level-all",
     "show-results",
     "open-sort",
@@ -96,7 +103,7 @@ test("filters and sorting combine, and the empty state clears them", async ({ ap
   );
   await expectListed(
     app,
-    ARTICLES.filter(({ topic, examLength }) => examLength && ["health", "psychology"].includes(topic)).sort(
+    ARTICLES.filter(({ topic, examLength }) => !examLength && ["health", "psychology"].includes(topic)).sort(
       (a, b) => b.wordCount - a.wordCount,
     ),
   );
@@ -110,9 +117,9 @@ test("filters and sorting combine, and the empty state clears them", async ({ ap
 });
 
 test("filters and the scroll position survive a visit to the Reader", async ({ app, page }) => {
-  const { article } = articleAt("A1", 14);
+  const { article } = articleAt("B1", 3);
   await app.open("/library");
-  await app.tap("level-A1", "open-filters", "filter-length-full", "show-results");
+  await app.tap("open-filters", "filter-level-all", "filter-length-full", "show-results");
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 300);
@@ -143,15 +150,15 @@ test("a corrupt or cut-short download is discarded with Retry, and a whole level
   await page.route(/bundle/, (route) => setTimeout(() => void route.continue(), 100));
   await app.button("Retry").click();
   await app.id(`downloaded-${id}`).waitFor();
-  await expect(app.id("download-all")).toHaveText(/\(26\)/);
+  await expect(app.id("download-all")).toHaveText(/\(2\)/);
   await app.tap("download-all");
-  await expect(app.id("download-progress")).toContainText("of 30");
+  await expect(app.id("download-progress")).toContainText("of 6");
   await expect(app.id("download-progress")).toHaveCount(0);
   await page.reload();
   await app.id(`downloaded-${id}`).waitFor();
   await context.setOffline(true);
   await app.tap("open-filters");
-  await expect(app.id("show-results")).toHaveText("Show 30");
+  await expect(app.id("show-results")).toHaveText("Show 6");
   await app.tap("show-results", `article-row-${id}`);
   await expect(app.id("sentence-0")).toHaveText(fourth.body.sentences[0]!.en);
 });

@@ -1,6 +1,6 @@
 import type { Sense } from "@/lib/rules/dictionary";
 import type { EditionIndex } from "@/lib/rules/edition";
-import { inLibraryOrder } from "@/lib/rules/library-search";
+import { inLibraryOrder } from "@/lib/rules/library-filters";
 import { serveSenses } from "./dictionary/served-senses";
 import { catalogueVersion, type Content, type Ledger, type LedgerLines } from "./ledger";
 import { packageArticle, serveArticles, type PackagedArticle } from "./package-article";

@@ -1,25 +1,24 @@
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { ArticleBody } from "@/lib/rules/content";
-import type { Sense } from "@/lib/rules/dictionary";
 import { LIST_NAMES, LISTS, markOf, type ListName, type Versioned } from "@/lib/rules/edition";
 import { stampList } from "@/lib/rules/list-sync";
 import { itemLines, type PackFile, type PackManifest } from "@/lib/rules/pack-format";
-import type { Edition as ArticleEdition } from "./build-edition";
+import type { Edition } from "./build-edition";
+import { CONTENT_FOLDER } from "./read-library";
 import { indexWords } from "./word-index";
 
 type List = { items: readonly Versioned[]; withdrawn: readonly Versioned[] };
-type Edition = ArticleEdition & { dictionary?: { senses: (Sense & Versioned)[]; withdrawn: Versioned[] } };
 
 function listsOf({ index, articles, dictionary }: Edition): Record<ListName, List> {
-  const senses = new Map(dictionary?.senses.map((sense) => [sense.id, sense]));
+  const senses = new Map(dictionary.senses.map((sense) => [sense.id, sense]));
   const indexed = articles.map(({ entry, json }) => ({
     ...indexWords(JSON.parse(json) as ArticleBody, (id) => senses.get(id)),
     version: entry.version,
   }));
   return {
     catalogue: { items: index.articles, withdrawn: index.withdrawn },
-    dictionary: { items: dictionary?.senses ?? [], withdrawn: dictionary?.withdrawn ?? [] },
+    dictionary: { items: dictionary.senses, withdrawn: dictionary.withdrawn },
     "word-index": { items: indexed, withdrawn: index.withdrawn },
   };
 }
@@ -43,11 +42,7 @@ export function writeServerFiles(edition: Edition, folder: string): void {
 }
 
 /** The files are always the same six, so the app's bundle doesn't grow with the library. */
-export function writeAppPack(
-  edition: Edition,
-  folder: string,
-  keyWordSensesFile: string = "content/key-word-senses.json",
-): void {
+export function writeAppPack(edition: Edition, folder: string, contentFolder: string = CONTENT_FOLDER): void {
   const write = (file: PackFile, text: string): void =>
     writeFileSync(join(folder, "pack", `${file}.pack`), text);
   mkdirSync(join(folder, "pack"), { recursive: true });
@@ -65,5 +60,5 @@ export function writeAppPack(
   };
   write("manifest", JSON.stringify(manifest));
   write("texts", free.map(({ json }) => `${json}\n`).join(""));
-  write("key-word-senses", existsSync(keyWordSensesFile) ? readFileSync(keyWordSensesFile, "utf8") : "{}");
+  write("key-word-senses", readFileSync(join(contentFolder, "key-word-senses.json"), "utf8"));
 }

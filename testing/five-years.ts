@@ -49,7 +49,7 @@ export function fiveYears(now: number = Date.now()): Change[] {
   });
   const sessions = Array.from({ length: DAYS }, (_, day) => studied(addDays(now, -day), 1800));
   const progress = opened
-    .filter(({ article }) => article.position > 6)
+    .filter(({ article }) => article.position > 4)
     .flatMap((open) =>
       hasRead(open, {
         status: "completed",

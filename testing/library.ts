@@ -3,9 +3,9 @@ import type { ArticleBody } from "@/lib/rules/content";
 import type { Sense } from "@/lib/rules/dictionary";
 import type { EditionIndex } from "@/lib/rules/edition";
 import type { Level } from "@/lib/rules/taxonomy";
+import { BUILD } from "./folders";
 
-// The real library, as `npm run generate` last built it.
-export const CATALOGUE_FOLDER = "dist/catalogue";
+export const CATALOGUE_FOLDER = `${BUILD}/catalogue`;
 export const EDITION = JSON.parse(readFileSync(`${CATALOGUE_FOLDER}/index.json`, "utf8")) as EditionIndex;
 export const SENSES = JSON.parse(readFileSync(`${CATALOGUE_FOLDER}/dictionary.json`, "utf8"))
   .senses as Sense[];

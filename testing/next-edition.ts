@@ -6,6 +6,7 @@ import { zipSync } from "fflate";
 import type { Article, ArticleBody } from "@/lib/rules/content";
 import { sha256 } from "@/publisher/hash";
 import { createSite } from "@/server/site";
+import { WEB_FOLDER } from "./folders";
 import { CATALOGUE_FOLDER, EDITION } from "./library";
 
 type Revision = { article: Article; body: ArticleBody; entries?: Record<string, Uint8Array> };
@@ -35,5 +36,5 @@ export function writeNextEdition(revisions: readonly Revision[], withdrawn: read
 
 /** The built web app, with an API whose catalogue is newer than the one inside the app. */
 export function siteWithNextEdition(...changes: Parameters<typeof writeNextEdition>): Hono {
-  return createSite(writeNextEdition(...changes), "dist/web");
+  return createSite(writeNextEdition(...changes), WEB_FOLDER);
 }

@@ -4,7 +4,9 @@ import type { ArticleBody } from "@/lib/rules/content";
 import type { Change } from "@/lib/rules/records";
 import { createSite } from "@/server/site";
 import { startStandIn, type StandIn } from "@/server/stand-in";
+import { WEB_FOLDER } from "@/testing/folders";
 import { asStored, onboarded } from "@/testing/learner";
+import { CATALOGUE_FOLDER } from "@/testing/library";
 
 export { expect };
 
@@ -164,7 +166,7 @@ export const test = base.extend<{ app: App; standIn: StandIn }>({
   },
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
   standIn: async ({}, run) => {
-    const standIn = await startStandIn(createSite("dist/catalogue", "dist/web"));
+    const standIn = await startStandIn(createSite(CATALOGUE_FOLDER, WEB_FOLDER));
     await run(standIn);
     standIn.close();
   },

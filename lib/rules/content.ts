@@ -140,7 +140,7 @@ export const articleSchema = v.object({
   /** From 1 (A1) to 6 (C2). A catalogue cached by version 1.0 lacks this and the next two. */
   difficulty: v.optional(v.number()),
   keySenseIds: v.optional(v.array(v.string()), []),
-  drillKinds: v.optional(v.array(v.picklist(DRILL_KINDS)), []),
+  drillKinds: v.optional(knownItems(v.picklist(DRILL_KINDS)), []),
   estMinutes: countSchema,
   isPremium: v.boolean(),
   version: countSchema,

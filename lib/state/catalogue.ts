@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { articleSchema, type Article, type Catalogue } from "@/lib/rules/content";
-import { inLibraryOrder } from "@/lib/rules/library-search";
+import { inLibraryOrder } from "@/lib/rules/library-filters";
 import { listCopies, type Copy } from "@/lib/services/article-files";
 import { logFailure } from "@/lib/services/log";
 import { moveOldCatalogue } from "@/lib/services/old-catalogue";

@@ -8,5 +8,6 @@ declare namespace NodeJS {
     HOST?: string;
     PATH?: string;
     PORT?: string;
+    REAL_LIBRARY?: string;
   }
 }

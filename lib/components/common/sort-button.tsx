@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
-import type { ArticleSort } from "@/lib/rules/library-search";
+import type { ArticleSort } from "@/lib/rules/library-filters";
 import type { WordSort } from "@/lib/rules/records";
 import { ChoiceList } from "../base/choice";
 import { DockButton } from "../base/filter-dock";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
-import type { LibraryFilters } from "@/lib/rules/library-search";
+import type { LibraryFilters } from "@/lib/rules/library-filters";
 import { EXAM_TAGS, LEVELS, TOPICS, YOKDIL_FIELDS } from "@/lib/rules/taxonomy";
 import { ChoiceChips } from "../base/choice";
 

@@ -9,7 +9,7 @@ import {
   sortArticles,
   type ArticleSort,
   type LibraryFilters,
-} from "@/lib/rules/library-search";
+} from "@/lib/rules/library-filters";
 import { profileOf } from "@/lib/rules/records";
 import type { Level } from "@/lib/rules/taxonomy";
 import { useRecords } from "@/lib/state/records";
