@@ -61,7 +61,7 @@ test("records of format 1 open, go into a downloaded backup, and come back after
   await (await picker).setFiles(file);
   await expect(app.id("backup-holdings")).toContainText("Saved words4");
   await app.tap("backup-confirm");
-  await expect(app.text("Ayarlar")).toBeVisible();
+  await expect(app.id("toast")).toHaveText("Yedek geri yüklendi.");
   expect(new Set(await app.rows("words"))).toEqual(new Set(words));
   expect(await app.rows("entitlement")).toEqual([]);
 });

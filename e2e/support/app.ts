@@ -160,7 +160,9 @@ export const test = base.extend<{ app: App; standIn: StandIn }>({
   app: async ({ page }, run) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
-    await page.addInitScript('addEventListener("click", (event) => (window.lastClick = event), true)');
+    await page
+      .context()
+      .addInitScript('addEventListener("click", (event) => (window.lastClick = event), true)');
     await run(new App(page));
     expect(errors).toEqual([]);
   },

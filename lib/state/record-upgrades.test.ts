@@ -29,6 +29,15 @@ test("records saved in format 1 open whole", async () => {
   expect(app.useStorageStatus.getState()).toMatchObject({ phase: "ready", setAside: 0 });
 });
 
+test("old cards are tied to their senses, and one that can't be keeps its wording", async () => {
+  const words = version1["reading:v1:words:27"].replace(".w.relief", ".w.withdrawn");
+  wipeDevice({ ...version1, "reading:v1:words:27": words });
+  const cards = (await launch()).useRecords.getState().words;
+  expect(cards.get("put off")?.senses).toMatchObject([{ senseId: "put_off.pv" }]);
+  const [{ senseId, tr }] = cards.get("relief")!.senses;
+  expect([senseId, tr]).toEqual([undefined, "rahatlama"]);
+});
+
 test("records saved in format 2 open whole, and each row is looked for where it was put", async () => {
   wipeDevice(version2);
   const app = await launch();

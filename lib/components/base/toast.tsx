@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,11 +31,12 @@ function hideToast(): void {
   useToast.setState({ toast: undefined });
 }
 
-/** Over the top bar, clear of Back: the foot of most screens holds a sheet or the dock, and their body buttons. */
+/** At the top, since the foot of most screens holds a sheet or the dock: over a tab's title, or under Back. */
 export function ToastHost(): ReactElement {
   const { toast } = useToast();
   const { top } = useSafeAreaInsets();
   const palette = usePalette();
+  const inTabs = useSegments()[0] === "(tabs)";
   const action = toast?.action;
 
   useEffect(() => {
@@ -44,7 +46,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { top: top + SPACE.xs }]}>
+    <View role="status" style={[styles.host, { top: top + (inTabs ? SPACE.xs : TOUCH_TARGET + SPACE.m) }]}>
       {toast && (
         <Row
           style={[styles.toast, !action && styles.seeThrough, { backgroundColor: palette.text }]}
@@ -73,7 +75,7 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", left: TOUCH_TARGET + SPACE.s, right: SPACE.s, pointerEvents: "box-none" },
+  host: { position: "absolute", left: SPACE.m, right: SPACE.m, pointerEvents: "box-none" },
   toast: { minHeight: TOUCH_TARGET, borderRadius: RADIUS.card },
   seeThrough: { pointerEvents: "none" },
   text: { flex: 1, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useLaunch } from "@/lib/hooks/use-launch";
+import { useReturnToPlace } from "@/lib/hooks/use-return-to-place";
 import { DEVICE_LANGUAGE, i18n, withCachedStrings, WordingContext } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
@@ -37,6 +38,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   const wording = useMemo(() => ({ t: withCachedStrings(t), language }), [t, language]);
   const launch = useLaunch();
   const phase = useFontsReady() ? launch : "loading";
+  useReturnToPlace(phase === "ready");
   useEffect(() => {
     if (phase !== "loading") SplashScreen.hide();
   }, [phase]);
