@@ -53,6 +53,7 @@ function Routes(): ReactElement {
         <Stack.Protected guard={!onboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="find-level" />
       </Stack>
     </ThemeProvider>
   );

@@ -1,6 +1,6 @@
 import type { Sense } from "@/lib/rules/dictionary";
 import type { EditionIndex } from "@/lib/rules/edition";
-import { inLibraryOrder } from "@/lib/rules/library-filters";
+import { inLibraryOrder } from "@/lib/rules/library-order";
 import { serveSenses } from "./dictionary/served-senses";
 import { catalogueVersion, type Content, type Ledger, type LedgerLines } from "./ledger";
 import { packageArticle, serveArticles, type PackagedArticle } from "./package-article";
@@ -26,9 +26,9 @@ export function buildEdition(content: Content, ledger: Ledger): Edition {
   const version = catalogueVersion(ledger);
   const articleVersion = versionsIn(ledger.articles);
   const senseVersion = versionsIn(ledger.senses);
-  const articles = serveArticles(content.articles)
-    .map((served) => packageArticle(served, articleVersion(served.entry.id)))
-    .sort((a, b) => inLibraryOrder(a.entry, b.entry));
+  const articles = inLibraryOrder(
+    serveArticles(content.articles).map((served) => ({ ...served.entry, served })),
+  ).map(({ id, served }) => packageArticle(served, articleVersion(id)));
   const senses = serveSenses(content.lexicon.entries).map((sense) => ({
     ...sense,
     version: senseVersion(sense.id),

@@ -1,10 +1,10 @@
 import { zipSync } from "fflate";
 import { BUNDLE_ENTRY, type Article, type ArticleBody } from "@/lib/rules/content";
+import { FREE_ARTICLES_A_LEVEL } from "@/lib/rules/library-order";
 import type { CompiledArticle } from "./compile-article";
 import { sha256 } from "./hash";
 import { LEVEL_STANDARDS } from "./level-standards";
 
-const FREE_ARTICLES_A_LEVEL = 3;
 // Zip times are local, so a local date gives the same bytes in every time zone.
 const ZIP_DATE = "2020-01-01T12:00:00";
 

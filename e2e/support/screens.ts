@@ -53,6 +53,7 @@ export const SCREENS = {
   paywall: ["/paywall", "paywall-buy"],
   settings: ["/settings", "open-reset"],
   reset: ["/settings", "reset-word", (app) => app.tap("open-reset")],
+  findLevel: ["/find-level", "placement-prompt"],
   terms: ["/terms", "back"],
   licences: ["/licences", "back"],
 } satisfies Record<string, Visit>;

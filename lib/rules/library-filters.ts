@@ -1,14 +1,7 @@
 import type { Article } from "./content";
 import { statusOf } from "./article-status";
 import type { ArticleStatus, Records } from "./records";
-import {
-  FIELD_OF_TOPIC,
-  levelRank,
-  type ExamTag,
-  type Level,
-  type Topic,
-  type YokdilField,
-} from "./taxonomy";
+import { FIELD_OF_TOPIC, type ExamTag, type Level, type Topic, type YokdilField } from "./taxonomy";
 
 export const ARTICLE_SORTS = ["order", "shortest", "longest"] as const;
 export type ArticleSort = (typeof ARTICLE_SORTS)[number];
@@ -21,10 +14,6 @@ export type LibraryFilters = {
   field?: YokdilField;
   length?: "exam" | "full";
 };
-
-export function inLibraryOrder(a: Article, b: Article): number {
-  return levelRank(a.level) - levelRank(b.level) || a.position - b.position;
-}
 
 export function filterArticles(
   articles: readonly Article[],

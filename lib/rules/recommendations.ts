@@ -3,16 +3,14 @@ import type { Article } from "./content";
 import { isLocked } from "./premium-access";
 import type { Profile, Records } from "./records";
 import { completedArticles } from "./statistics";
-import { levelAbove, TOPICS, type Level } from "./taxonomy";
+import { FIELD_OF_TOPIC, levelAbove, TOPICS, type Level } from "./taxonomy";
 
 const MAX_RECOMMENDATIONS = 5;
 const MAX_TOPIC_POINTS = 3;
-const STRONG_SCORE = 80;
-const STRONG_TESTS_TO_MOVE_UP = 5;
 
 export function recommend(
   articles: readonly Article[],
-  { level, exam }: Pick<Profile, "level" | "exam">,
+  { level, exam, field }: Pick<Profile, "level" | "exam" | "field">,
   progress: Records["progress"],
   premium: boolean,
 ): Article[] {
@@ -24,10 +22,10 @@ export function recommend(
     ]),
   );
   const levels = [level, levelAbove(level)];
+  const suitsExam = ({ examTags, topic }: Article): boolean =>
+    examTags.some((tag) => tag === exam) && (exam !== "YÖKDİL" || !field || FIELD_OF_TOPIC[topic] === field);
   const scoreOf = (article: Article): number =>
-    (article.level === level ? 2 : 0) +
-    (topicPoints.get(article.topic) ?? 0) +
-    (article.examTags.some((tag) => tag === exam) ? 1 : 0);
+    (article.level === level ? 2 : 0) + (topicPoints.get(article.topic) ?? 0) + Number(suitsExam(article));
 
   return articles
     .filter((article) => levels.includes(article.level) && statusOf(progress, article.id) === "new")
@@ -35,15 +33,4 @@ export function recommend(
     .sort((a, b) => a.locked - b.locked || b.score - a.score || a.article.wordCount - b.article.wordCount)
     .slice(0, MAX_RECOMMENDATIONS)
     .map(({ article }) => article);
-}
-
-export function suggestedLevel(
-  { level, declinedLevel }: Profile,
-  progress: Records["progress"],
-): Level | undefined {
-  const strong = completedArticles(progress).filter(
-    (done) => done.level === level && done.bestScore >= STRONG_SCORE,
-  );
-  const next = levelAbove(level);
-  return strong.length >= STRONG_TESTS_TO_MOVE_UP && next !== declinedLevel ? next : undefined;
 }

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { articleSchema, type Article, type Catalogue } from "@/lib/rules/content";
-import { inLibraryOrder } from "@/lib/rules/library-filters";
+import { inLibraryOrder } from "@/lib/rules/library-order";
 import { listCopies, type Copy } from "@/lib/services/article-files";
 import { logFailure } from "@/lib/services/log";
 import { moveOldCatalogue } from "@/lib/services/old-catalogue";
@@ -28,7 +28,7 @@ const list = new SyncedList("catalogue", articleSchema);
 
 async function readCatalogue(): Promise<Pick<CatalogueState, "catalogue" | "isPublished">> {
   const { version, items, has } = await list.read();
-  return { catalogue: { version, articles: items.sort(inLibraryOrder) }, isPublished: has };
+  return { catalogue: { version, articles: inLibraryOrder(items) }, isPublished: has };
 }
 
 export async function loadCatalogue(): Promise<void> {

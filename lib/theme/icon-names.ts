@@ -48,6 +48,7 @@ export const ICON_NAMES = {
   streak: "fire",
   badge: "trophy",
   premium: "crown-outline",
+  level: "stairs-up",
   plan: "calendar-check-outline",
   info: "information-outline",
   warning: "alert-circle-outline",

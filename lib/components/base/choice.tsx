@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import { Fragment, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -14,22 +14,33 @@ export type ChoiceProps<Value> = {
   nameOf: (value: Value) => string;
   onChoose: (value: Value) => void;
   testIdOf?: (value: Value) => string;
+  /** A further choice that the chosen value leads to. */
+  underChosen?: ReactNode;
 };
 
 type GroupProps<Value> = ChoiceProps<Value> & {
   look: (value: Value, isChosen: boolean) => Pick<ComponentProps<typeof Touch>, "style" | "children">;
 };
 
-function Radios<Value>({ values, chosen, onChoose, testIdOf, look }: GroupProps<Value>): ReactElement[] {
+function Radios<Value>({
+  values,
+  chosen,
+  onChoose,
+  testIdOf,
+  look,
+  underChosen,
+}: GroupProps<Value>): ReactElement[] {
   return values.map((value, at) => (
-    <Touch
-      key={at}
-      role="radio"
-      aria-checked={value === chosen}
-      testID={testIdOf?.(value)}
-      onPress={() => onChoose(value)}
-      {...look(value, value === chosen)}
-    />
+    <Fragment key={at}>
+      <Touch
+        role="radio"
+        aria-checked={value === chosen}
+        testID={testIdOf?.(value)}
+        onPress={() => onChoose(value)}
+        {...look(value, value === chosen)}
+      />
+      {value === chosen && underChosen}
+    </Fragment>
   ));
 }
 

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
+import { hardnessOf } from "@/lib/rules/library-order";
 import { isLocked } from "@/lib/rules/premium-access";
 import type { ArticleProgress } from "@/lib/rules/records";
 import { lemmaKey } from "@/lib/rules/saved-words";
@@ -95,7 +96,9 @@ export const ArticleRow = memo(function ArticleRow({
   );
   const failed = useDownloads(({ states }) => states.get(article.id) === "failed");
   const started = progress && progress.status !== "new";
+  const hardness = hardnessOf(article);
   const details = [
+    ...(hardness ? [t(`hardness.${hardness}`, { level: article.level })] : []),
     t("common.minutes", { count: article.estMinutes }),
     ...(article.examLength ? [t("lengths.exam")] : []),
     ...article.examTags,

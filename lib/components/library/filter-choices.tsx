@@ -34,7 +34,8 @@ export function FilterChoices({ filters, onChange }: Props): ReactElement {
     <>
       {chips("status", ["new", "in_progress", "completed"], (status) => t(`statuses.${status}`))}
       {chips("exam", EXAM_TAGS, String)}
-      {filters.exam === "YÖKDİL" && chips("field", YOKDIL_FIELDS, (field) => t(`fields.${field}`))}
+      {(filters.exam === "YÖKDİL" || filters.field) &&
+        chips("field", YOKDIL_FIELDS, (field) => t(`fields.${field}`))}
       {chips("length", ["exam", "full"], (length) => t(`lengths.${length}`))}
       {chips("topic", TOPICS, (topic) => t(`topics.${topic}`))}
       {chips("level", LEVELS, String)}

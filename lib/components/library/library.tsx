@@ -22,6 +22,7 @@ import { EmptyState, Loading } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
 import { ModalSheet } from "../base/sheet";
 import { ArticleRow } from "../common/article-row";
+import { FieldChoice } from "../common/field-choice";
 import { OfflineBanner, RefreshNote, usePullToRefresh } from "../common/refresh";
 import { SortButton } from "../common/sort-button";
 import { FilterChoices } from "./filter-choices";
@@ -42,6 +43,7 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
   const [query, setQuery] = useState("");
   const [sort, setSort] = useState<ArticleSort>("order");
   const [filtering, setFiltering] = useState(false);
+  const sitsYokdil = useRecords((records) => profileOf(records).exam === "YÖKDİL");
   const refresh = usePullToRefresh();
   const [searchBegun, setSearchBegun] = useState(false);
   const searching = query.trim() !== "";
@@ -85,6 +87,13 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
             <OfflineBanner />
             <RefreshNote />
             {level && <LevelSummary level={level} />}
+            {sitsYokdil && (
+              <FieldChoice
+                chosen={filters.field}
+                onChoose={(field) => setFilters({ ...filters, field })}
+                testPrefix="library"
+              />
+            )}
           </Column>
         }
         ListEmptyComponent={

@@ -1,9 +1,10 @@
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
-import { finishOnboarding } from "@/lib/state/preferences";
+import { finishOnboarding, updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -12,16 +13,16 @@ import { Column, flex, Row, Meter } from "../base/layout";
 import { Body, Footer, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { useEscape } from "../base/use-keys";
+import { FieldChoice } from "../common/field-choice";
 import { useGoalFields } from "../common/goal-fields";
 
 const STEPS = ["exam", "level", "goals"] as const;
 
 export function Onboarding(): ReactElement {
   const { t } = useWording();
-  const defaults = useRecords(profileOf);
+  // Choices go straight into the profile, where Find my level puts its own.
+  const { exam, field, level } = useRecords(profileOf);
   const [position, setPosition] = useState(0);
-  const [exam, setExam] = useState(defaults.exam);
-  const [level, setLevel] = useState(defaults.level);
   const { fields, goals } = useGoalFields(["minutesGoal", "articlesGoal"]);
   const step = STEPS[position] ?? "goals";
   const back = (): void => setPosition(position - 1);
@@ -56,10 +57,28 @@ export function Onboarding(): ReactElement {
             label={t("filters.exam")}
             values={EXAMS}
             chosen={exam}
-            onChoose={setExam}
+            onChoose={(chosen) => updateProfile({ exam: chosen })}
             testIdOf={(value) => `onboarding-exam-${value}`}
             nameOf={(value) => t(`exams.${value}.name`)}
             detailOf={(value) => t(`exams.${value}.detail`)}
+            underChosen={
+              exam === "YÖKDİL" && (
+                <FieldChoice
+                  chosen={field}
+                  onChoose={(chosen) => updateProfile({ field: chosen })}
+                  testPrefix="onboarding"
+                />
+              )
+            }
+          />
+        )}
+        {step === "level" && (
+          <Button
+            kind="secondary"
+            icon="level"
+            label={t("placement.offer")}
+            onPress={() => router.push("/find-level")}
+            testID="find-level"
           />
         )}
         {step === "level" && (
@@ -67,10 +86,10 @@ export function Onboarding(): ReactElement {
             label={t("filters.level")}
             values={LEVELS}
             chosen={level}
-            onChoose={setLevel}
+            onChoose={(chosen) => updateProfile({ level: chosen })}
             testIdOf={(value) => `onboarding-level-${value}`}
             nameOf={(value) => `${value} · ${t(`levels.${value}.name`)}`}
-            detailOf={(value) => t(`levels.${value}.meaning`)}
+            detailOf={(value) => t(`levels.${value}.sample`)}
           />
         )}
         {step === "goals" && fields}

@@ -15,6 +15,7 @@ import { Card, Column } from "../base/layout";
 import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { DownloadAll } from "../common/download-all";
+import { FieldChoice } from "../common/field-choice";
 import { BackupLinks } from "./backup-links";
 import { ResetPrompt } from "./reset-prompt";
 
@@ -40,13 +41,32 @@ export function Settings(): ReactElement {
             nameOf={(exam) => t(`exams.${exam}.name`)}
             onChoose={(exam) => updateProfile({ exam })}
           />
-          <ChoiceChips
-            label={t("filters.level")}
-            values={LEVELS}
-            chosen={profile.level}
-            nameOf={String}
-            onChoose={(level) => updateProfile({ level })}
-          />
+          {profile.exam === "YÖKDİL" && (
+            <FieldChoice
+              chosen={profile.field}
+              onChoose={(field) => updateProfile({ field })}
+              testPrefix="settings"
+            />
+          )}
+          <Column>
+            <ChoiceChips
+              label={t("filters.level")}
+              values={LEVELS}
+              chosen={profile.level}
+              nameOf={String}
+              onChoose={(level) => updateProfile({ level })}
+            />
+            <AppText variant="small" tone="muted" lang="en">
+              {t(`levels.${profile.level}.sample`)}
+            </AppText>
+            <Button
+              kind="secondary"
+              icon="level"
+              label={t("placement.offer")}
+              onPress={() => router.push("/find-level")}
+              testID="find-level"
+            />
+          </Column>
           <ChoiceChips
             label={t("settings.speechRate")}
             values={SPEECH_RATES}

@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
 import { useWording } from "@/lib/i18n";
-import { suggestedLevel } from "@/lib/rules/recommendations";
+import { suggestedLevel } from "@/lib/rules/level-offer";
 import { profileOf, type TestOutcome } from "@/lib/rules/records";
 import { percent } from "@/lib/rules/statistics";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import type { Answers } from "@/lib/rules/test-answers";
+import { levelAbove } from "@/lib/rules/taxonomy";
 import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
@@ -21,10 +22,15 @@ import { Explanation } from "./explanation";
 
 function LevelOffer(): ReactElement | undefined {
   const { t } = useWording();
-  const level = useRecords((records) => suggestedLevel(profileOf(records), records.progress));
+  const level = useRecords(suggestedLevel);
+  const isHigher = useRecords((records) => level === levelAbove(profileOf(records).level));
   return (
     level && (
-      <Notice icon="badge" text={t("test.levelOffer", { level })} testID="level-offer">
+      <Notice
+        icon={isHigher ? "badge" : "info"}
+        text={t(isHigher ? "test.levelOffer" : "test.easierOffer", { level })}
+        testID="level-offer"
+      >
         <Row wrap>
           <Button
             kind="quiet"
@@ -33,7 +39,7 @@ function LevelOffer(): ReactElement | undefined {
             style={flex.share}
           />
           <Button
-            label={t("test.moveUp", { level })}
+            label={t(isHigher ? "test.moveUp" : "test.moveDown", { level })}
             onPress={() => updateProfile({ level })}
             style={flex.share}
           />

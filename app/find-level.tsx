@@ -1,0 +1,1 @@
+export { FindLevel as default } from "@/lib/components/placement/find-level";
