@@ -109,7 +109,8 @@ test.each([
   ["over the size limit", "#".repeat(300_000), /larger than 200 KB/],
   ["nested without end", "[".repeat(50_000), /nested too deeply/],
   ["made of aliases", "a: &a [x, x]\nb: [*a, *a]\n", /alias/i],
-  ["empty", "", /file:/],
+  ["empty", "", /holds no article/],
+  ["in a Markdown fence", `\`\`\`yaml\n${SAMPLE}\`\`\``, /Markdown/],
 ])("a file that is %s is refused", (_, content, cause) => {
   expect(readSaved(content).problems[0]?.cause).toMatch(cause);
 });

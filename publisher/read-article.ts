@@ -30,6 +30,8 @@ function schemaFinding(issue: v.BaseIssue<unknown>): Finding {
   const field = path.findLast((key) => typeof key === "string") ?? "file";
   if (issue.type === "strict_object" && issue.expected === "never")
     return { path, cause: `unknown field "${field}"` };
+  if (path.length === 0)
+    return { path, cause: "it holds no article; start with lines such as id: and level:" };
   if (issue.received === "undefined") return { path, cause: `missing field "${field}"` };
   return { path, cause: `${field}: ${issue.message}` };
 }

@@ -7,6 +7,7 @@ function explain({ code, message, pos: [offset] }: YAMLError, text: string): str
   const line = text.slice(text.lastIndexOf("\n", offset - 1) + 1).split("\n", 1)[0] ?? "";
   const value = line.replace(/^[\s-]*(\w+:)?\s*/, "");
   const quotes = value.split('"').length - 1;
+  if (/^```/m.test(text)) return "a line of ``` is Markdown, not part of the article; delete it";
   if (code === "MULTIPLE_DOCS")
     return "a line of --- starts a second document; delete it, and keep one article a file";
   if (code === "RESOURCE_EXHAUSTION") return "it is nested too deeply to be read";

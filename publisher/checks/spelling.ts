@@ -28,7 +28,7 @@ export async function loadSpellers({ singleWords }: Lexicon): Promise<Spellers> 
   const british = load("dictionary-en-gb");
   const isLemma: Speller = (word) =>
     singleWords.get(word)?.some(({ entry }) => entry.lemma === word) ?? false;
-  return { en: (word) => british(word) || isLemma(word), tr: load("dictionary-tr") };
+  return { en: (word) => british(word) || isLemma(word.replace(/'s$/, "")), tr: load("dictionary-tr") };
 }
 
 /** Names, numbers and quoted endings such as "-dığı" are in no dictionary. */

@@ -23,6 +23,7 @@ test.each([
   ["{1 Prices} {2 rose}", "{1 Fiyatlar} {2 arttı}", ["Prices=price.n", "rose=rise.v"]],
   ["{1 The rose’s} {2 color}", "{1 Gülün} {2 rengi}", ["The=the.det", "rose’s=rose.n", "color=colour.n"]],
   ["{1 Kaya} {2 doesn’t start}", "{1 Kaya} {2 başlamıyor}", ["doesn’t=do.aux", "start=start.v"]],
+  ["{1 doing} {2 art}", "{2 sanat} {1 yapmak}", ["doing=do.aux", "art=art.n"]],
   ["{1 two-part} {2 tests}", "{1 iki kısımlı} {2 testler}", ["two=two.num", "part=part.n", "tests=test.n"]],
   ["{1 carried} {2 it} {1 out}", "{2 onu} {1 uyguladı}", ["carried … out=carry_out.pv", "it=it.pron"]],
   ["{1 either art} {2 or 3}", "{1 ya sanat} {2 ya da 3}", ["either … or=either_or.link", "art=art.n"]],

@@ -39,7 +39,7 @@ function lemmasOf(word: string): Token["lemmas"] {
   const verb = lemmatize.verb(word);
   return {
     noun: [lemmatize.noun(word), ...plural, word.replace(/(?<=...)men$/, "man")],
-    verb: [verb, ...plural, ...regular(/(?<=...)(ed|ing)$/, verb === word ? ["e", ""] : ["e"])],
+    verb: [verb, ...plural, ...regular(/((?<=...)ed|(?<=..)ing)$/, verb === word ? ["e", ""] : ["e"])],
     adjective: [lemmatize.adjective(word)],
   };
 }
