@@ -99,8 +99,9 @@ test("at 200%, a 45-word sentence scrolls inside the sheet and its controls stay
 
 test("at 200%, a long option wraps and every option can be reached", async ({ app, page }) => {
   const tr = "göz önünde bulundurmak, hesaba katmak";
-  const [long, ...others] = savedWords(articleAt("B1", 1).body, 4);
-  await app.open("/challenge", { ...long, row: { ...long!.row, pos: "verb", tr } } as never, ...others);
+  const words = articleAt("B1", 1).body;
+  const long = savedWords(words, 1, {}, { senseId: undefined, pos: "verb", tr });
+  await app.open("/challenge", ...long, ...savedWords(words, 4).slice(1));
   await app.tap("pace-untimed", "challenge-start");
   for (
     let question = 1;

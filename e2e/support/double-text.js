@@ -7,7 +7,7 @@ const texts = [...document.querySelectorAll("#root *, [role=dialog] *")]
       node.matches("span[lang]"),
   )
   .map((node) => ({ node, style: getComputedStyle(node) }))
-  .filter(({ node, style }) => !style.fontFamily.includes("MaterialDesignIcons") && !node.dataset.doubled)
+  .filter(({ node, style }) => !style.fontFamily.includes("Icons") && !node.dataset.doubled)
   .map(({ node, style }) => ({ node, size: parseFloat(style.fontSize), line: parseFloat(style.lineHeight) }));
 
 for (const { node, size, line } of texts) {
