@@ -60,8 +60,9 @@ export function replaceStored(rows: readonly Change[]): Promise<void> {
 
 export function eraseRecords(): Promise<void> {
   return inTurn(async () => {
+    // First, so that nothing can be stored between erasing the keys and emptying the memory.
+    await removeSafetyCopy();
     await removeKeys((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("reading:")));
     forgetUnsaved();
-    await removeSafetyCopy();
   });
 }

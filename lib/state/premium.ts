@@ -55,5 +55,8 @@ export function restorePremium(): Promise<BillingOutcome> {
 
 /** Picks up a renewal or a lapse. Someone who has not bought on this install uses Restore. */
 export async function recheckPremium(): Promise<void> {
-  if (useRecords.getState().entitlement.has(SINGLE_ROW)) await askStore(() => billing.getEntitlement());
+  const hasBought = (): boolean => useRecords.getState().entitlement.has(SINGLE_ROW);
+  // An answer that arrives after a reset is dropped, or the next launch would skip onboarding.
+  if (hasBought())
+    await askStore(() => billing.getEntitlement().then((found) => (hasBought() ? found : "cancelled")));
 }

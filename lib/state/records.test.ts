@@ -199,3 +199,15 @@ test("Reset erases the records, and Restore brings Premium back", async () => {
   expect([...device.storage.keys()]).toEqual(["sandbox-store:ledger"]);
   expect(await (await launch()).restorePremium()).toBe("unlocked");
 });
+
+test("the store's answer after a reset leaves nothing behind", async () => {
+  wipeDevice(version2);
+  const app = await launch();
+  const entitlement = await app.billing.getEntitlement();
+  jest
+    .spyOn(app.billing, "getEntitlement")
+    .mockImplementation(() => app.resetEverything().then(() => entitlement));
+  await app.recheckPremium();
+  await app.writeRecords();
+  expect([...device.storage.keys()]).toEqual(["sandbox-store:ledger"]);
+});
