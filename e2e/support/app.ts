@@ -79,7 +79,7 @@ export class App {
     await this.tap("onboarding-next", "onboarding-level-B1", "onboarding-next", "onboarding-next");
   }
 
-  /** Clicks a sentence's closing full stop, which is never part of a key word. */
+  /** Clicks a sentence's closing full stop, which answers for its last word. */
   async tapSentence(index: number) {
     const sentence = this.id(`sentence-${index}`);
     await sentence.hover({ trial: true });
@@ -89,7 +89,8 @@ export class App {
           const { right, top, height } = [...span.getClientRects()].at(-1)!;
           return { x: right - 2, y: top + height / 2 };
         };
-        if (document.elementFromPoint(point().x, point().y) !== span) span.scrollIntoView({ block: "start" });
+        if (!span.contains(document.elementFromPoint(point().x, point().y)))
+          span.scrollIntoView({ block: "start" });
         return point();
       });
       await this.page.mouse.click(end.x, end.y);
@@ -97,6 +98,21 @@ export class App {
     }).toPass();
 
     await expect(this.id("reader-sheet")).toBeInViewport({ ratio: 0.99 });
+  }
+
+  /** Taps the word at this offset of a sentence's English, and gives it. */
+  async tapWord(index: number, offset: number) {
+    const pieces = this.id(`sentence-${index}`).locator("> span");
+    await pieces.first().waitFor();
+    const pieceAt = async () => {
+      let passed = 0;
+      return pieces.nth(
+        (await pieces.allTextContents()).findIndex((text) => (passed += text.length) > offset),
+      );
+    };
+    await this.press(await pieceAt());
+    await expect(this.id("reader-sheet")).toBeInViewport({ ratio: 0.99 });
+    return pieceAt();
   }
 
   async drag(from: Locator, right: number, down: number) {

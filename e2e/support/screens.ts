@@ -23,7 +23,7 @@ export const SCREENS = {
   library: ["/library", `article-row-${open.article.id}`],
   filters: ["/library", "show-results", (app) => app.tap("open-filters")],
   reader: [article, "play-article"],
-  sentence: [sentence, "sentence-note", (app) => app.tap("phrase-en-1")],
+  sentence: [sentence, "sentence-note", (app) => app.tap("phrase-tr-1")],
   pairs: [sentence, "pair-0", (app) => app.tap("toggle-pairs")],
   word: [article, "word-save", (app) => app.tap(`key-word-${body.keyWords[0]!.id}`)],
   readingOptions: [article, "mode-try", (app) => app.tap("reading-options")],

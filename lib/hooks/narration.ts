@@ -1,3 +1,4 @@
+import type { Sentence } from "@/lib/rules/content";
 import { silence } from "@/lib/services/speech";
 import type { ReadingSession } from "@/lib/state/reading-session";
 import { say } from "./use-voice";
@@ -8,11 +9,20 @@ export function playFrom(session: ReadingSession, index: number, onFailure: () =
   if (!sentence) return session.view.setState({ playing: false, spoken: undefined });
 
   silence();
-  session.view.setState({ playing: true, spoken: index });
-  session.reach(index);
+  session.hear(index);
   say(sentence.en, (outcome) => {
     if (outcome === "done") return playFrom(session, index + 1, onFailure);
     session.view.setState({ playing: false });
+    if (outcome === "failed") onFailure();
+  });
+}
+
+/** Speaks one sentence, which is highlighted for as long as that takes. */
+export function playSentence(session: ReadingSession, { en, index }: Sentence, onFailure: () => void): void {
+  silence();
+  session.view.setState({ spoken: index });
+  say(en, (outcome) => {
+    session.view.setState({ spoken: undefined });
     if (outcome === "failed") onFailure();
   });
 }

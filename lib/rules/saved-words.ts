@@ -1,7 +1,7 @@
 import type { KeyWord, Sentence } from "./content";
 import { addDays, dayAfter, dayOf, startOf, type Day } from "./days";
-import type { SavedSense, SavedWord, WordSort } from "./records";
-import { fold, meaningsOf } from "./text";
+import type { SavedSense, SavedWord } from "./records";
+import { meaningsOf } from "./text";
 
 const BOX_DAYS = { 1: 0, 2: 1, 3: 3, 4: 7, 5: 14 } as const;
 export const TOP_BOX = 5;
@@ -13,11 +13,14 @@ export function lemmaKey(lemma: string): string {
   return lemma.toLowerCase();
 }
 
+export function sourceOf({ articleId, id, en, tr }: Sentence): SavedSense["source"] {
+  return { articleId, sentenceId: id, en, tr };
+}
+
 export function meetWord(keyWord: KeyWord, sentences: readonly Sentence[]): MetWord {
-  const { id, articleId, sentenceIndex, spans: _spans, ...entry } = keyWord;
+  const { id, articleId: _articleId, sentenceIndex, spans: _spans, ...entry } = keyWord;
   const sentence = sentences[sentenceIndex];
-  const source = sentence && { articleId, sentenceId: sentence.id, en: sentence.en, tr: sentence.tr };
-  return { ...entry, keyWordId: id, source };
+  return { ...entry, keyWordId: id, source: sentence && sourceOf(sentence) };
 }
 
 export function sensesOf({ lemma, senses }: SavedWord): MetWord[] {
@@ -27,7 +30,7 @@ export function sensesOf({ lemma, senses }: SavedWord): MetWord[] {
 type SenseMark = Pick<SavedSense, "senseId" | "pos" | "tr">;
 
 /** Without both ids, as in an article downloaded before there were senses, a shared meaning decides. */
-function sameSense(a: SenseMark, b: SenseMark): boolean {
+export function sameSense(a: SenseMark, b: SenseMark): boolean {
   if (a.senseId && b.senseId) return a.senseId === b.senseId;
   return a.pos === b.pos && meaningsOf(a.tr).some((meaning) => meaningsOf(b.tr).includes(meaning));
 }
@@ -66,17 +69,4 @@ export function dueCards(cards: Iterable<SavedWord>, today: Day): SavedWord[] {
 export function nextDueAt(cards: Iterable<SavedWord>): number | undefined {
   const soonest = [...cards].reduce((earliest, { dueAt }) => Math.min(earliest, dueAt), Infinity);
   return Number.isFinite(soonest) ? soonest : undefined;
-}
-
-export type IndexedWord = { word: SavedWord; text: string };
-
-export function indexWords(words: Iterable<SavedWord>, sort: WordSort): IndexedWord[] {
-  return [...words]
-    .sort((a, b) => (sort === "box" ? a.box - b.box : 0) || b.savedAt - a.savedAt)
-    .map((word) => ({ word, text: fold([word.lemma, ...word.senses.map(({ tr }) => tr)].join(" | ")) }));
-}
-
-export function searchWords(index: readonly IndexedWord[], query: string): SavedWord[] {
-  const wanted = fold(query);
-  return index.filter(({ text }) => text.includes(wanted)).map(({ word }) => word);
 }

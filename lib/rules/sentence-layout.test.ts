@@ -1,7 +1,14 @@
 import * as fc from "fast-check";
 import { SEEDED } from "@/testing/host";
 import { articleAt } from "@/testing/library";
-import { blocksOf, extentInLines, firstVisibleIndex, offsetToReveal, segmentText } from "./sentence-layout";
+import {
+  blocksOf,
+  extentInLines,
+  firstVisibleIndex,
+  isWithin,
+  offsetToReveal,
+  segmentText,
+} from "./sentence-layout";
 
 test("segments always join to the text, even from overlapping or overlong ranges", () => {
   fc.assert(
@@ -25,7 +32,7 @@ test.each([
     ["One two.", "Three four five.", "Six."].map((en, index) => ({ ...sample!, en, index })),
     false,
   );
-  const lines = ["One two.", "Three four", "five. Six."].map((text, at) => ({
+  const lines = ["One two.\u00a0\u{f06e9}", "Three four", "five. Six."].map((text, at) => ({
     text: text + space,
     y: at * 30,
     height: 30,
@@ -35,6 +42,7 @@ test.each([
     { top: 30, bottom: 90 },
     { top: 60, bottom: 90 },
   ]);
+  expect(extentInLines(block!, 1, lines, [11, 15])).toEqual({ top: 60, bottom: 90 });
 });
 
 test("after revealing, a sentence that fits is wholly in view, and a taller one shows its start", () => {
@@ -49,9 +57,21 @@ test("after revealing, a sentence that fits is wholly in view, and a taller one 
   );
 });
 
-test("the first visible sentence is the first that has not left the top", () => {
-  const extentOf = (index: number) => ({ top: index * 100, bottom: index * 100 + 100 });
-  expect([0, 99, 100, 450, 9999].map((offset) => firstVisibleIndex(10, offset, extentOf))).toEqual([
-    0, 0, 1, 4, 9,
+test("of a sentence too tall for the room, the touched word is revealed", () => {
+  fc.assert(
+    fc.property(fc.nat(3000), fc.nat(570), fc.nat(3000), (top, down, offset) => {
+      const word = { top: top + down, bottom: top + down + 30 };
+      const moved =
+        offsetToReveal({ top, bottom: top + 600 }, { top: offset, bottom: offset + 200 }, word) ?? offset;
+      expect(isWithin(word, { top: moved, bottom: moved + 200 })).toBe(true);
+    }),
+    SEEDED,
+  );
+});
+
+test("the first visible sentence shows its start or most of itself, and not just a line shared with the next", () => {
+  const extentOf = (index: number) => ({ top: index * 90, bottom: index * 90 + 120 });
+  expect([0, 30, 78, 90, 450, 9999].map((offset) => firstVisibleIndex(10, offset, extentOf))).toEqual([
+    0, 0, 1, 1, 5, 9,
   ]);
 });

@@ -1,4 +1,4 @@
-import type { KeyWord, Sentence, TextRange } from "./content";
+import type { Sentence, TextRange } from "./content";
 
 export type Segment<Owner> = { text: string; start: number; owner?: Owner };
 
@@ -25,10 +25,6 @@ export function piecesText(text: string, ranges: readonly TextRange[]): string {
   return ranges.map((range) => text.slice(...range)).join(" … ");
 }
 
-export function keyWordsIn(sentence: Sentence, keyWords: readonly KeyWord[]): KeyWord[] {
-  return keyWords.filter(({ sentenceIndex }) => sentenceIndex === sentence.index);
-}
-
 /** Sentences that flow together: a paragraph, or one sentence when each has its Turkish under it. */
 export type Block = { first: Sentence; sentences: Sentence[] };
 
@@ -45,31 +41,54 @@ export function blocksOf(sentences: readonly Sentence[], oneEach: boolean): Bloc
 export type Extent = { top: number; bottom: number };
 export type TextLine = { text: string; y: number; height: number };
 
-/** Where a sentence lies among its block's lines. Platforms differ on spaces at a wrap, so those are not counted. */
-export function extentInLines(block: Block, index: number, lines: readonly TextLine[]): Extent | undefined {
-  const letters = (text: string): number => text.replace(/\s/g, "").length;
-  const lettersBefore = (limit: number): number =>
-    block.sentences.reduce((sum, sentence) => sum + (sentence.index < limit ? letters(sentence.en) : 0), 0);
+/**
+ * Where a sentence, or a range of it, lies among its block's lines. Only letters and digits are counted,
+ * since platforms differ on spaces at a wrap, and the lines also hold the marks for notes.
+ */
+export function extentInLines(
+  block: Block,
+  index: number,
+  lines: readonly TextLine[],
+  [start, end]: TextRange = [0, Infinity],
+): Extent | undefined {
+  const letters = (text: string): number => text.replace(/[^\p{L}\p{N}]/gu, "").length;
+  const lettersBefore = (offset: number): number =>
+    block.sentences
+      .filter((sentence) => sentence.index <= index)
+      .reduce((sum, { en, index: at }) => sum + letters(at === index ? en.slice(0, offset) : en), 0);
   const lineHolding = (letter: number): TextLine | undefined => {
     let passed = 0;
     return lines.find((line) => (passed += letters(line.text)) > letter) ?? lines.at(-1);
   };
-  const first = lineHolding(lettersBefore(index));
-  const last = lineHolding(lettersBefore(index + 1) - 1);
+  const first = lineHolding(lettersBefore(start));
+  const last = lineHolding(lettersBefore(end) - 1);
   return first && last && { top: first.y, bottom: last.y + last.height };
 }
 
-const REVEAL_MARGIN = 12;
+export const REVEAL_MARGIN = 12;
 
-/** The least scroll that shows the sentence, or its start if it is too tall. Nothing if it already shows. */
-export function offsetToReveal(sentence: Extent, visible: Extent): number | undefined {
-  if (sentence.top >= visible.top && sentence.bottom <= visible.bottom) return undefined;
-  const atTop = sentence.top - REVEAL_MARGIN;
-  const atBottom = sentence.bottom + REVEAL_MARGIN - (visible.bottom - visible.top);
-  return Math.max(0, sentence.top < visible.top ? atTop : Math.min(atTop, atBottom));
+export function isWithin(inner: Extent, outer: Extent): boolean {
+  return inner.top >= outer.top && inner.bottom <= outer.bottom;
 }
 
-/** The first sentence that has not scrolled off the top. */
+/**
+ * The least scroll that shows the sentence. Of one that is too tall it shows the touched part, or else
+ * the start. Nothing if that already shows.
+ */
+export function offsetToReveal(sentence: Extent, visible: Extent, touched?: Extent): number | undefined {
+  const room = visible.bottom - visible.top;
+  const spare = room - (sentence.bottom - sentence.top);
+  if (spare < 0 && touched) return offsetToReveal(touched, visible);
+  if (isWithin(sentence, visible)) return undefined;
+  const margin = Math.max(0, Math.min(REVEAL_MARGIN, spare / 2));
+  const fromTop = sentence.top < visible.top || spare < 0;
+  return Math.max(0, fromTop ? sentence.top - margin : sentence.bottom + margin - room);
+}
+
+/** Less than a line. The line where one sentence ends and the next begins belongs to the next. */
+const SHARED_LINE = 16;
+
+/** The sentence being read at the top of the screen: the first that shows its start, or most of itself. */
 export function firstVisibleIndex(
   count: number,
   offset: number,
@@ -79,7 +98,8 @@ export function firstVisibleIndex(
   let high = count - 1;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if ((extentOf(middle)?.bottom ?? Infinity) > offset) high = middle;
+    const { top, bottom } = extentOf(middle) ?? { top: Infinity, bottom: Infinity };
+    if (top > offset - SHARED_LINE / 2 || (top + bottom) / 2 > offset + SHARED_LINE) high = middle;
     else low = middle + 1;
   }
   return low;

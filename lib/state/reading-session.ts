@@ -1,125 +1,153 @@
 import { createStore, type StoreApi } from "zustand";
-import type { KeyWord, Phrase } from "@/lib/rules/content";
-import { profileOf } from "@/lib/rules/records";
+import type { Phrase, Sentence } from "@/lib/rules/content";
+import { pageWordsOf, type PageWord } from "@/lib/rules/page-words";
 import { resumeIndex, type OpenArticle } from "@/lib/rules/study-changes";
-import { updateProfile } from "./preferences";
+import { createReadingPlace, type Place, type ReadingPlace } from "./reading-place";
 import { useRecords } from "./records";
-import { recordReading } from "./study-actions";
 
-/** Storing waits for a lull, so that it never delays the next tap. */
-const STORE_AFTER_MS = 500;
+/** All that the sheet shows. It is replaced whole, so no frame can mix two words or two sentences. */
+export type Selection = {
+  sentence: Sentence;
+  word?: PageWord;
+  phrase?: Phrase;
+  entryOpen?: boolean;
+  /** The phrases that have been touched, which "Try first" no longer covers. */
+  uncovered: readonly Phrase[];
+};
 
 export type ReadingView = {
-  sheet?: "sentence" | "word";
-  /** The sentence in the sheet. */
-  selected: number;
-  /** The key word in the sheet, or the one that its sentence leads back to. */
-  word?: KeyWord;
-  /** The phrase of that sentence that is lit. */
-  phrase?: Phrase;
+  /** The sheet is open while there is one. */
+  selection?: Selection;
+  asPairs: boolean;
+  copying: boolean;
+  /** Looking back is not reading: until the sheet closes, taps and scrolls leave the place alone. */
+  lookingBack: boolean;
   /** While going over earlier look-ups, the only sentences that previous and next visit. */
   trail?: readonly number[];
-  /** The sentence being read aloud, or where that paused. */
+  /** The sentence being spoken, or where read-aloud paused. */
   spoken?: number;
   playing: boolean;
 };
 
 export type ReadingSession = OpenArticle & {
   view: StoreApi<ReadingView>;
-  startIndex: number;
-  showSentence: (index: number, trail?: readonly number[]) => void;
-  showWord: (word: KeyWord) => void;
-  showSentenceOfWord: () => void;
-  lightPhrase: (phrase?: Phrase) => void;
+  place: Pick<ReadingPlace, "get" | "store">;
+  wordsIn: (sentence: Sentence) => readonly PageWord[];
+  select: (sentence: Sentence, word?: PageWord) => void;
+  lightPhrase: (phrase: Phrase) => void;
+  uncoverAll: () => void;
+  toggleEntry: () => void;
+  togglePairs: () => void;
+  toggleCopying: () => void;
   step: (by: -1 | 1) => void;
+  review: (trail: readonly number[]) => void;
   closeSheet: () => void;
-  /** Notes that reading has got to this sentence. */
-  reach: (index: number) => void;
-  /** Where reading has got to, or the start once it has reached the end. */
+  /** The learner has scrolled the page. */
+  scrolledTo: (place: Place) => void;
+  /** Read-aloud has got to this sentence. */
+  hear: (index: number) => void;
+  /** Where read-aloud starts: at the place, or at the top if the article has been read. */
   placeToPlay: () => number;
-  storeProgress: () => void;
 };
 
-export function wordInSheet({ sheet, word }: ReadingView): KeyWord | undefined {
-  return sheet === "word" ? word : undefined;
-}
-
 export function neighbourOf(
-  { selected, trail }: ReadingView,
+  { selection, trail }: ReadingView,
   by: -1 | 1,
-  sentenceCount: number,
-): number | undefined {
-  const index = trail ? trail[trail.indexOf(selected) + by] : selected + by;
-  return index !== undefined && index >= 0 && index < sentenceCount ? index : undefined;
+  sentences: readonly Sentence[],
+): Sentence | undefined {
+  if (!selection) return undefined;
+  const from = selection.sentence.index;
+  if (!trail) return sentences[from + by];
+  const index = trail.filter((stop) => (stop - from) * by > 0).at(by === 1 ? 0 : -1);
+  return index === undefined ? undefined : sentences[index];
 }
 
 /** One visit to the Reader. Each sentence watches `view` for itself, so a tap never renders the article. */
 export function createReadingSession(open: OpenArticle, evidenceId?: string): ReadingSession {
   const { sentences } = open.body;
-  const evidence = sentences.find(({ id }) => id === evidenceId)?.index;
-  const startIndex = evidence ?? resumeIndex(useRecords.getState().progress.get(open.article.id), open.body);
+  const evidence = sentences.find(({ id }) => id === evidenceId);
+  const stored = useRecords.getState().progress.get(open.article.id);
+  const place = createReadingPlace(open, evidence?.index ?? resumeIndex(stored, open.body));
   const view = createStore<ReadingView>(() => ({
-    selected: startIndex,
+    selection: evidence && { sentence: evidence, uncovered: [] },
+    asPairs: false,
+    copying: false,
+    lookingBack: evidence !== undefined,
     playing: false,
-    sheet: evidence === undefined ? undefined : "sentence",
   }));
 
-  let place = startIndex;
-  let unstored: { index: number; lookedUp: string[] } | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function storeProgress(): void {
-    clearTimeout(timer);
-    if (!unstored) return;
-    recordReading(open, unstored.index, unstored.lookedUp);
-    if (unstored.lookedUp.length > 0 && !profileOf(useRecords.getState()).tapHintSeen)
-      updateProfile({ tapHintSeen: true });
-    unstored = undefined;
+  /** While read-aloud plays, the place is the voice's. A pause is forgotten once reading has moved on. */
+  function read(to: Partial<Place>, lookedUp?: string): void {
+    const { lookingBack, playing, spoken } = view.getState();
+    if (lookingBack) return;
+    place.move(playing ? {} : to, lookedUp);
+    if (spoken !== undefined && spoken !== place.get().index) view.setState({ spoken: undefined });
   }
 
-  function reach(index: number, lookedUp: string[] = []): void {
-    // Going back to the top must not erase the step that began the article.
-    if (index === 0 && unstored?.index) storeProgress();
-    place = index;
-    unstored = { index, lookedUp: [...(unstored?.lookedUp ?? []), ...lookedUp] };
-    clearTimeout(timer);
-    timer = setTimeout(storeProgress, STORE_AFTER_MS);
+  function change(update: (selection: Selection) => Partial<Selection>): void {
+    const { selection } = view.getState();
+    if (selection) view.setState({ selection: { ...selection, ...update(selection) }, copying: false });
   }
 
-  function showSentence(index: number, trail?: readonly number[], word?: KeyWord): void {
-    view.setState({ sheet: "sentence", selected: index, trail, word, phrase: undefined });
-    reach(
-      index,
-      sentences.slice(index, index + 1).map(({ id }) => id),
-    );
+  function light(phrase?: Phrase, word?: PageWord): void {
+    change(({ uncovered }) => ({
+      word,
+      phrase,
+      entryOpen: word?.keyWord !== undefined,
+      uncovered: phrase ? [...uncovered, phrase] : uncovered,
+    }));
+  }
+
+  function select(sentence: Sentence, word?: PageWord): void {
+    if (view.getState().selection?.sentence === sentence) light(word?.phrase, word);
+    else {
+      const entryOpen = word?.keyWord !== undefined;
+      view.setState({
+        selection: { sentence, word, phrase: word?.phrase, entryOpen, uncovered: [] },
+        copying: false,
+      });
+    }
+    read({ index: sentence.index, chosen: true }, sentence.id);
   }
 
   return {
     ...open,
     view,
-    startIndex,
-    reach,
-    placeToPlay: () => (place === sentences.length - 1 ? 0 : place),
-    storeProgress,
-    showSentence,
-    showWord(word) {
-      view.setState(({ trail }) => ({
-        sheet: "word",
-        selected: word.sentenceIndex,
-        word,
-        trail: trail?.includes(word.sentenceIndex) ? trail : undefined,
-      }));
-      reach(word.sentenceIndex);
+    place,
+    wordsIn: pageWordsOf(open.body),
+    select,
+    lightPhrase(phrase) {
+      const { word } = view.getState().selection ?? {};
+      if (word?.phrase === phrase) change(({ uncovered }) => ({ uncovered: [...uncovered, phrase] }));
+      else light(phrase);
     },
-    showSentenceOfWord() {
-      const { selected, trail, word } = view.getState();
-      showSentence(selected, trail, word);
+    uncoverAll: () => change(({ sentence }) => ({ uncovered: sentence.phrases })),
+    toggleEntry: () => change(({ entryOpen }) => ({ entryOpen: !entryOpen })),
+    togglePairs() {
+      change(() => ({ entryOpen: false }));
+      view.setState(({ asPairs }) => ({ asPairs: !asPairs }));
     },
-    lightPhrase: (phrase) => view.setState({ phrase }),
+    toggleCopying: () => view.setState(({ copying }) => ({ copying: !copying })),
     step(by) {
-      const index = neighbourOf(view.getState(), by, sentences.length);
-      if (index !== undefined) showSentence(index, view.getState().trail);
+      const sentence = neighbourOf(view.getState(), by, sentences);
+      if (sentence) select(sentence);
     },
-    closeSheet: () => view.setState({ sheet: undefined }),
+    review(trail) {
+      const sentence = sentences[trail[0] ?? -1];
+      if (sentence)
+        view.setState({ selection: { sentence, uncovered: [] }, trail, lookingBack: true, copying: false });
+    },
+    closeSheet: () =>
+      view.setState({ selection: undefined, trail: undefined, lookingBack: false, copying: false }),
+    scrolledTo: read,
+    hear(index) {
+      place.move({ index, chosen: true, atEnd: false });
+      view.setState({ playing: true, spoken: index });
+    },
+    placeToPlay() {
+      const { spoken, selection } = view.getState();
+      const { index } = place.get();
+      return spoken ?? selection?.sentence.index ?? (index === sentences.length - 1 ? 0 : index);
+    },
   };
 }

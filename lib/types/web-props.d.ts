@@ -8,6 +8,7 @@ declare module "react-native" {
   interface ViewStyle {
     visibility?: "hidden";
     contain?: "strict";
+    overflowAnchor?: "none";
   }
   interface TextStyle {
     whiteSpace?: "pre-wrap";

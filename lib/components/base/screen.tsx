@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
-import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { HEADER_HEIGHT, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
 import { Column, flex, Row } from "./layout";
@@ -101,7 +101,7 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TOUCH_TARGET + SPACE.s, paddingHorizontal: SPACE.xs },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.l },
   balance: { width: TOUCH_TARGET },
   body: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },

@@ -1,11 +1,11 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import { useIsFocused } from "expo-router";
 import {
   useEffect,
   useId,
   useState,
-  useMemo,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -15,7 +15,7 @@ import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
-import { usePalette } from "@/lib/theme/palette";
+import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
 import { flex, Row } from "./layout";
 import { Footer } from "./screen";
@@ -24,71 +24,56 @@ import { AppText } from "./text";
 import { useEscape } from "./use-keys";
 import { useSheetMotion } from "./use-sheet-motion";
 
-const HANDLE_HEIGHT = 12;
 const ANIMATION = { duration: MOTION_MS.quick, easing: Easing.out(Easing.exp) };
 /** Leaves sideways swipes to the content. */
 const DRAG_FROM: [number, number] = [-10, 10];
 
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  const palette = usePalette();
-  return (
-    <View style={[style, styles.background, { backgroundColor: palette.card, borderColor: palette.line }]} />
-  );
-}
+type SheetProps = PropsWithChildren<{ open: boolean; height: number; tone?: Tone; onClose: () => void }>;
 
-function Handle(): ReactElement {
+/** Stays mounted while closed, which makes it open in a third of the time that a modal sheet takes. */
+export function Sheet({ open, height, tone = "card", onClose, children }: SheetProps): ReactElement {
+  const palette = usePalette();
+  const [firstIndex] = useState(open ? 0 : -1);
+  const { sheet, position, showing, onLayout } = useSheetMotion(open, onClose);
+
+  // The library leaves a closed sheet where it was when the window grows, so that one is hidden.
   return (
-    <View style={styles.handle}>
-      <View style={[styles.grip, { backgroundColor: usePalette().line }]} />
+    <View style={[styles.layer, !showing && styles.hidden]}>
+      <BottomSheet
+        ref={sheet}
+        index={firstIndex}
+        animatedIndex={position}
+        // Leaves clipping to the screen: the library's own clip can be scrolled on the web.
+        detached
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableOverDrag={false}
+        activeOffsetY={DRAG_FROM}
+        animationConfigs={ANIMATION}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
+      >
+        <View
+          onLayout={onLayout}
+          style={[styles.surface, { backgroundColor: palette[tone], borderColor: palette.line }]}
+        >
+          <View style={[styles.grip, { backgroundColor: palette.line }]} />
+          <View style={flex.fill}>{children}</View>
+        </View>
+      </BottomSheet>
     </View>
   );
 }
 
-type SheetProps = PropsWithChildren<{ open: boolean; height: number; onClose: () => void }>;
-
-/** Stays mounted while closed, which makes it open in a third of the time that a modal sheet takes. */
-export function Sheet({ open, height, onClose, children }: SheetProps): ReactElement {
-  const snapPoints = useMemo(() => [height], [height]);
-  const [firstIndex] = useState(open ? 0 : -1);
-  const { sheet, position } = useSheetMotion(open, onClose);
-
-  return (
-    <BottomSheet
-      ref={sheet}
-      index={firstIndex}
-      animatedIndex={position}
-      // Leaves clipping to the screen: the library's own clip can be scrolled on the web.
-      detached
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      enableOverDrag={false}
-      activeOffsetY={DRAG_FROM}
-      animationConfigs={ANIMATION}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-    >
-      {children}
-    </BottomSheet>
-  );
-}
-
-export function SheetHeader({ open, onClose, children }: Omit<SheetProps, "height">): ReactElement {
+export function SheetClose(
+  props: Pick<ComponentProps<typeof IconAction>, "onPress" | "style" | "testID">,
+): ReactElement {
   const { t } = useWording();
-  return (
-    <Row gap="xs" style={styles.header}>
-      {children}
-      <IconAction
-        icon="close"
-        label={t("common.close")}
-        onPress={onClose}
-        testID={open ? "sheet-close" : undefined}
-      />
-    </Row>
-  );
+  return <IconAction icon="close" label={t("common.close")} testID="sheet-close" {...props} />;
 }
 
 type ModalProps = PropsWithChildren<{
@@ -139,11 +124,12 @@ export function ModalSheet({
         />
         <Sheet open height={Math.min(tallest, height + bottom)} onClose={onClose}>
           <View style={[flex.fill, { paddingBottom: bottom }]}>
-            <SheetHeader open onClose={onClose}>
+            <Row gap="xs" style={styles.header}>
               <AppText variant="heading" style={flex.fill}>
                 {title}
               </AppText>
-            </SheetHeader>
+              <SheetClose onPress={onClose} />
+            </Row>
             <BottomSheetScrollView contentContainerStyle={styles.content}>{children}</BottomSheetScrollView>
             {footer && <Footer>{footer}</Footer>}
           </View>
@@ -154,14 +140,16 @@ export function ModalSheet({
 }
 
 const styles = StyleSheet.create({
-  background: {
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  hidden: { opacity: 0, pointerEvents: "none", ...flex.outOfSight },
+  surface: {
+    flex: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
-  grip: { width: 36, height: 4, borderRadius: RADIUS.pill },
+  grip: { alignSelf: "center", marginTop: SPACE.s - 2, width: 36, height: 4, borderRadius: RADIUS.pill },
   header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs },
   content: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
 });

@@ -1,26 +1,11 @@
-import type { CSSProperties, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { unstable_createElement as createElement } from "react-native-web";
 import type { TextRunProps } from "./text-run-props";
 
-// On the web, StyleSheet is also the function that turns styles into class names and inline CSS.
-const toCss = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | undefined];
-
 /** A plain element. The library's Text sets up gestures and layout events, and builds a Locale on every render. */
-export function TextRun(props: TextRunProps): ReactElement {
-  const [className, inlineStyle] = toCss([styles.run, props.style]);
-  const Tag = props.role === "heading" ? "h1" : "span";
-  return (
-    <Tag
-      className={className}
-      style={inlineStyle}
-      role={props.role}
-      lang={props.lang}
-      data-testid={props.testID}
-      onClick={props.onPress}
-    >
-      {props.children}
-    </Tag>
-  );
+export function TextRun({ style, role, lang, testID, children }: TextRunProps): ReactElement {
+  return createElement("span", { style: [styles.run, style], role, lang, testID, children });
 }
 
 const styles = StyleSheet.create({

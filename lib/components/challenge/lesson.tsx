@@ -8,7 +8,6 @@ import { readingStyle } from "@/lib/theme/metrics";
 import { Icon } from "../base/icon";
 import { Card, Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
-import { Listen } from "../common/listen";
 import { WordEntry } from "../common/word-entry";
 
 type Props = { question: QuizQuestion; answer: Answer };
@@ -37,9 +36,7 @@ export function Lesson({ question, answer }: Props): ReactElement {
           <WrongChoice question={question} answer={answer} />
         </View>
       </Row>
-      <WordEntry word={sense} pattern={met?.pattern}>
-        <Listen text={sense.lemma} />
-      </WordEntry>
+      <WordEntry word={met ?? sense} open />
       {met?.source && (
         <Column gap="xs">
           <AppText variant="small" tone="muted">

@@ -21,7 +21,7 @@ export function useHasVoice(): boolean {
 }
 
 /** Hidden on a device with no English voice. */
-export function Listen({ text }: { text: string }): ReactElement | null {
+export function Listen({ text, testID = "listen" }: { text: string; testID?: string }): ReactElement | null {
   const { t } = useWording();
   if (!useHasVoice()) return null;
   return (
@@ -30,7 +30,7 @@ export function Listen({ text }: { text: string }): ReactElement | null {
       tone="accent"
       label={t("speech.listen")}
       onPress={() => listenTo(text)}
-      testID="listen"
+      testID={testID}
     />
   );
 }

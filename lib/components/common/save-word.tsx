@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { i18n, useWording } from "@/lib/i18n";
 import { hasSense, lemmaKey, type MetWord } from "@/lib/rules/saved-words";
 import { useRecords } from "@/lib/state/records";
 import { addSenses, removeWord, saveWord } from "@/lib/state/study-actions";
-import { Button, IconAction } from "../base/button";
-import { flex } from "../base/layout";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { IconAction, Touch } from "../base/button";
+import { Icon } from "../base/icon";
+import { AppText } from "../base/text";
 import { isShowing, showToast, type Toast } from "../base/toast";
-
-export function useIsSaved(lemma: string): boolean {
-  return useRecords(({ words }) => words.has(lemmaKey(lemma)));
-}
 
 function useIsSenseSaved(word: MetWord): boolean {
   return useRecords(({ words }) => hasSense(words.get(lemmaKey(word.lemma)), word));
@@ -44,18 +44,24 @@ async function save(word: MetWord): Promise<void> {
     });
 }
 
+/** The labelled button beside a tapped word. */
 export function SaveButton({ word }: { word: MetWord }): ReactElement {
   const { t } = useWording();
+  const palette = usePalette();
   const saved = useIsSenseSaved(word);
+  const ink = saved ? "right" : "onAccent";
   return (
-    <Button
-      kind={saved ? "right" : "primary"}
-      icon={saved ? "saved" : "save"}
-      label={t(saved ? "word.saved" : "word.save")}
+    <Touch
       onPress={() => void save(word)}
-      style={flex.share}
+      subject={word.senseId ?? word.lemma}
+      style={[styles.button, { backgroundColor: palette[saved ? "rightTint" : "accent"] }]}
       testID="word-save"
-    />
+    >
+      <Icon name={saved ? "saved" : "save"} size={20} tone={ink} />
+      <AppText tone={ink} bold style={styles.label} maxFontSizeMultiplier={1.5}>
+        {t(saved ? "word.saved" : "word.save")}
+      </AppText>
+    </Touch>
   );
 }
 
@@ -68,7 +74,20 @@ export function SaveAction({ word }: { word: MetWord }): ReactElement {
       tone={saved ? "right" : "accent"}
       label={`${t(saved ? "word.saved" : "word.save")}: ${word.lemma}`}
       onPress={() => void save(word)}
+      subject={word.senseId ?? word.lemma}
       testID={`save-${word.lemma}`}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: TOUCH_TARGET + SPACE.m,
+    minHeight: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.s,
+    borderRadius: RADIUS.card,
+  },
+  label: { fontSize: 12, lineHeight: 16 },
+});

@@ -1,52 +1,180 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDictionary } from "@/lib/hooks/use-dictionary";
 import { useWording } from "@/lib/i18n";
-import type { WordSense } from "@/lib/rules/content";
+import type { MetWord } from "@/lib/rules/saved-words";
+import { otherMeaningsOf, withTeaching } from "@/lib/rules/word-entries";
+import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { Touch } from "../base/button";
+import { Icon } from "../base/icon";
 import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
+import { Listen } from "./listen";
 
-type Props = PropsWithChildren<{
-  word: Pick<WordSense, "lemma" | "pos" | "tr">;
-  pattern?: string;
-  example?: string;
+type HeadwordProps = PropsWithChildren<{
+  english: string;
+  /** A part of speech, or a phrase's role. */
+  kind?: string;
+  turkish?: string;
   large?: boolean;
+  testID?: string;
 }>;
 
-/** A bold lemma, its part of speech, the meaning and a muted example. Children are its buttons. */
-export function WordEntry({ word, pattern, example, large, children }: Props): ReactElement {
-  const { t } = useWording();
+/** Bold English, an italic label and the Turkish. Children follow the label. */
+export function Headword({ english, kind, turkish, large, testID, children }: HeadwordProps): ReactElement {
   return (
-    <Row gap="xs" style={flex.top}>
-      <Column gap="xs" style={flex.fill}>
-        <Row wrap style={styles.headword}>
-          <AppText variant={large ? "title" : "body"} bold lang="en" style={flex.shrink}>
-            {word.lemma}
-          </AppText>
-          <AppText variant="small" tone="muted" style={styles.italic}>
-            {t(`partsOfSpeech.${word.pos}`)}
-          </AppText>
-        </Row>
-        <AppText lang="tr" style={large && styles.largeMeaning}>
-          {word.tr}
+    <>
+      <Row wrap style={styles.headword}>
+        <AppText bold lang="en" style={[flex.shrink, large && styles.largeLemma]}>
+          {english}
         </AppText>
+        {kind && (
+          <AppText variant="small" tone="muted" style={styles.italic}>
+            {kind}
+          </AppText>
+        )}
+        {children}
+      </Row>
+      {turkish && (
+        <AppText lang="tr" style={large && styles.largeMeaning} testID={testID}>
+          {turkish}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function Labelled({ label, lang, text }: { label: string; lang: "en" | "tr"; text: string }): ReactElement {
+  return (
+    <AppText variant="small" tone="muted">
+      {`${label} `}
+      <AppText variant="small" lang={lang}>
+        {text}
+      </AppText>
+    </AppText>
+  );
+}
+
+/** What an open entry adds. It shows what the word carries at once, and the rest when the dictionary is in. */
+function Details({ word, listenId }: { word: MetWord; listenId: string }): ReactElement {
+  const { t } = useWording();
+  const dictionary = useDictionary();
+  const { lemma, pattern, example, exampleTr, synonymsEn = [] } = withTeaching(word, dictionary);
+  return (
+    <Row gap="xs" style={flex.top} testID="word-details">
+      <Column gap="xs" style={styles.details}>
         {pattern && (
           <AppText variant="small" tone="accent" bold lang="en">
             {pattern}
           </AppText>
         )}
         {example && (
-          <AppText variant={large ? "body" : "small"} tone="muted" lang="en">
-            {example}
-          </AppText>
+          <View>
+            <AppText variant="small" lang="en" style={styles.italic}>
+              {example}
+            </AppText>
+            {exampleTr && (
+              <AppText variant="small" tone="muted" lang="tr">
+                {exampleTr}
+              </AppText>
+            )}
+          </View>
         )}
+        {synonymsEn.length > 0 && (
+          <Labelled label={t("word.similar")} lang="en" text={synonymsEn.join(", ")} />
+        )}
+        {otherMeaningsOf(word, dictionary).map(({ pos, meanings }) => (
+          <Labelled
+            key={pos}
+            label={t("word.alsoMeans", { pos: t(`partsOfSpeech.${pos}`) })}
+            lang="tr"
+            text={meanings.join("; ")}
+          />
+        ))}
       </Column>
-      {children}
+      <Listen text={lemma} testID={listenId} />
     </Row>
   );
 }
 
+type Props = PropsWithChildren<{
+  word: MetWord;
+  /** Adds the pattern, the example with its Turkish, near-synonyms, other senses and Listen. */
+  open?: boolean;
+  /** Makes the head a button that opens and closes the entry. */
+  onToggle?: () => void;
+  /** Shows the example while closed too. */
+  withExample?: boolean;
+  /** For the one word that a screen is about. */
+  large?: boolean;
+  /** Shown at the end of the open entry. */
+  footer?: ReactNode;
+}>;
+
+/** A word in one sense, as every screen shows it. Children are its buttons. */
+export function WordEntry({
+  word,
+  open,
+  onToggle,
+  withExample,
+  large,
+  footer,
+  children,
+}: Props): ReactElement {
+  const { t } = useWording();
+  const head = (
+    <Headword
+      english={word.lemma}
+      kind={t(`partsOfSpeech.${word.pos}`)}
+      turkish={word.tr}
+      large={large}
+      testID={large ? "word-meaning" : undefined}
+    >
+      {onToggle && (
+        <View style={styles.chevron}>
+          <Icon name={open ? "fold" : "unfold"} size={20} tone="accent" />
+        </View>
+      )}
+    </Headword>
+  );
+  return (
+    <View testID={open ? "word-entry" : undefined}>
+      <Row gap="xs" wrap style={flex.top}>
+        {onToggle ? (
+          <Touch onPress={onToggle} aria-expanded={open ?? false} style={styles.head} testID="word-more">
+            {head}
+          </Touch>
+        ) : (
+          <View style={styles.head}>{head}</View>
+        )}
+        {children}
+      </Row>
+      {open && <Details word={word} listenId={large ? "word-listen" : "listen"} />}
+      {open && footer}
+      {!open && withExample && word.example && (
+        <AppText variant="small" tone="muted" lang="en">
+          {word.example}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** An entry in a list, which opens at a tap. A row that the list reuses for another word is closed again. */
+export function FoldingWordEntry(props: Omit<Props, "open" | "onToggle">): ReactElement {
+  const id = props.word.senseId ?? `${props.word.lemma} ${props.word.tr}`;
+  const [opened, setOpened] = useState<string>();
+  return (
+    <WordEntry {...props} open={opened === id} onToggle={() => setOpened(opened === id ? undefined : id)} />
+  );
+}
+
 const styles = StyleSheet.create({
+  head: { flexGrow: 1, flexBasis: "50%", minHeight: TOUCH_TARGET, justifyContent: "center" },
   headword: { alignItems: "baseline", rowGap: 0 },
+  chevron: { alignSelf: "center", marginLeft: -SPACE.xs },
+  details: { flex: 1, paddingTop: SPACE.s },
   italic: { fontStyle: "italic" },
-  largeMeaning: { fontSize: 19, lineHeight: 26 },
+  largeLemma: { fontSize: 20, lineHeight: 26 },
+  largeMeaning: { fontSize: 17, lineHeight: 22 },
 });

@@ -13,7 +13,6 @@ export function ArticleFoot({ session }: { session: ReadingSession }): ReactElem
   const { id, sentences, keyWords } = session.body;
   const lookedUp = new Set(useRecords(({ progress }) => progress.get(id)?.lookedUp));
   const trail = sentences.filter((sentence) => lookedUp.has(sentence.id)).map(({ index }) => index);
-  const [first] = trail;
 
   return (
     <Column style={styles.foot}>
@@ -29,12 +28,12 @@ export function ArticleFoot({ session }: { session: ReadingSession }): ReactElem
         label={`${t("keyWords.title")} (${keyWords.length})`}
         onPress={() => router.push(`/article/${id}/words`)}
       />
-      {first !== undefined && (
+      {trail.length > 0 && (
         <Button
           kind="secondary"
           icon="lookedUp"
           label={t("reader.revisit", { count: trail.length })}
-          onPress={() => session.showSentence(first, trail)}
+          onPress={() => session.review(trail)}
           testID="revisit"
         />
       )}

@@ -1,5 +1,5 @@
-import { Fragment, memo, useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Fragment, useDeferredValue, useEffect, useState, type ReactElement } from "react";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
 import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
@@ -10,14 +10,15 @@ import { readingStyle, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Column } from "../base/layout";
 import { AppText } from "../base/text";
+import { useScreenReader } from "../base/use-screen-reader";
 import { ArticleFoot } from "./article-foot";
 import { createPageScroller, type PageScroller } from "./page-scroller";
 import { PageSentence } from "./page-sentence";
 import { TapHint } from "./reader-notes";
+import { TURKISH_STEP } from "./turkish-text";
 
-/** A long article is drawn this many sentences at a time. Most fit in the first go. */
-const SENTENCES_AT_ONCE = 36;
-const NEXT_BATCH_MS = 120;
+/** The first frame holds this many sentences from the place on, which fills any screen. */
+const SENTENCES_AT_ONCE = 24;
 
 type BlockProps = {
   session: ReadingSession;
@@ -25,15 +26,10 @@ type BlockProps = {
   scroller: PageScroller;
   size: number;
   parallel: boolean;
+  whole: boolean;
 };
 
-const TextBlock = memo(function TextBlock({
-  session,
-  block,
-  scroller,
-  size,
-  parallel,
-}: BlockProps): ReactElement {
+function TextBlock({ session, block, scroller, size, parallel, whole }: BlockProps): ReactElement {
   const { accent } = usePalette();
   return (
     <>
@@ -41,7 +37,7 @@ const TextBlock = memo(function TextBlock({
         {block.sentences.map((sentence) => (
           <Fragment key={sentence.id}>
             {sentence !== block.first && " "}
-            <PageSentence session={session} sentence={sentence} />
+            <PageSentence session={session} sentence={sentence} size={size} whole={whole} />
           </Fragment>
         ))}
       </AppText>
@@ -49,7 +45,7 @@ const TextBlock = memo(function TextBlock({
         <AppText
           lang="tr"
           tone="muted"
-          style={[readingStyle(size - 2), styles.turkish, { borderColor: accent }]}
+          style={[readingStyle(size - TURKISH_STEP), styles.turkish, { borderColor: accent }]}
           testID={`parallel-${block.first.index}`}
         >
           {block.first.tr}
@@ -57,21 +53,18 @@ const TextBlock = memo(function TextBlock({
       )}
     </>
   );
-});
+}
 
 type Props = { session: ReadingSession; sheetHeight: number; onInteraction: () => void };
 
-export const ArticlePage = memo(function ArticlePage({
-  session,
-  sheetHeight,
-  onInteraction,
-}: Props): ReactElement {
+export function ArticlePage({ session, sheetHeight, onInteraction }: Props): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
   const { article, body } = session;
   const size = useRecords((records) => profileOf(records).textSize);
   const parallel = useRecords((records) => profileOf(records).readingMode === "parallel");
-  const blocks = useMemo(() => blocksOf(body.sentences, parallel), [body, parallel]);
+  const blocks = blocksOf(body.sentences, parallel);
+  const screenReader = useScreenReader();
 
   const progress = useSharedValue(0);
   const progressStyle = useAnimatedStyle(() => ({
@@ -86,15 +79,8 @@ export const ArticlePage = memo(function ArticlePage({
     }),
   );
   useEffect(() => scroller.follow(sheetHeight), [scroller, sheetHeight]);
-  useLayoutEffect(() => scroller.holdPlace, [scroller, size, parallel]);
-
-  const [drawn, setDrawn] = useState(session.startIndex + SENTENCES_AT_ONCE);
-  const whole = drawn >= body.sentences.length;
-  useEffect(() => {
-    if (whole) return;
-    const timer = setTimeout(() => setDrawn(drawn + SENTENCES_AT_ONCE), NEXT_BATCH_MS);
-    return () => clearTimeout(timer);
-  }, [drawn, whole]);
+  const [firstDrawn] = useState(() => session.place.get().index + SENTENCES_AT_ONCE);
+  const drawn = useDeferredValue(Math.max(firstDrawn, body.sentences.length), firstDrawn);
 
   return (
     <>
@@ -104,7 +90,12 @@ export const ArticlePage = memo(function ArticlePage({
           testID="reading-progress"
         />
       </View>
-      <ScrollView contentContainerStyle={styles.content} testID="article-page" {...scroller.scrollProps}>
+      <ScrollView
+        style={styles.page}
+        contentContainerStyle={styles.content}
+        testID="article-page"
+        {...scroller.scrollProps}
+      >
         <Column>
           <AppText variant="title" lang="en">
             {article.title}
@@ -128,16 +119,21 @@ export const ArticlePage = memo(function ArticlePage({
               scroller={scroller}
               size={size}
               parallel={parallel}
+              whole={screenReader}
             />
           ))}
         {/* As tall as the sheet, so that the last sentence can rise above it. */}
-        <View style={{ minHeight: sheetHeight }}>{whole && <ArticleFoot session={session} />}</View>
+        <View style={{ minHeight: sheetHeight }}>
+          {drawn >= body.sentences.length && <ArticleFoot session={session} />}
+        </View>
       </ScrollView>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  // The scroller keeps the place itself, as it must on a phone.
+  page: Platform.select({ web: { overflowAnchor: "none" }, default: {} }),
   track: { height: 3 },
   progress: { height: 3, transformOrigin: "left" },
   content: { paddingHorizontal: SPACE.l + SPACE.xs, paddingTop: SPACE.l },

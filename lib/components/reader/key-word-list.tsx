@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useVoice } from "@/lib/hooks/use-voice";
 import { useWording } from "@/lib/i18n";
 import { meetWord } from "@/lib/rules/saved-words";
 import type { OpenArticle } from "@/lib/rules/study-changes";
@@ -9,10 +10,12 @@ import { Body, Footer, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { SaveAll } from "../common/save-all";
 import { SaveAction } from "../common/save-word";
-import { WordEntry } from "../common/word-entry";
+import { FoldingWordEntry } from "../common/word-entry";
 
 export function KeyWordList({ article, body }: OpenArticle): ReactElement {
   const { t } = useWording();
+  const words = body.keyWords.map((word) => meetWord(word, body.sentences));
+  useVoice();
   return (
     <Screen>
       <Header title={t("keyWords.title")} />
@@ -20,13 +23,13 @@ export function KeyWordList({ article, body }: OpenArticle): ReactElement {
         <AppText tone="muted" lang="en">
           {article.title}
         </AppText>
-        <SaveAll words={body.keyWords.map((word) => meetWord(word, body.sentences))} />
+        <SaveAll words={words} />
         <Column>
-          {body.keyWords.map((word) => (
-            <Card key={word.id}>
-              <WordEntry word={word} pattern={word.pattern} example={word.example}>
-                <SaveAction word={meetWord(word, body.sentences)} />
-              </WordEntry>
+          {words.map((word) => (
+            <Card key={word.keyWordId}>
+              <FoldingWordEntry word={word} withExample>
+                <SaveAction word={word} />
+              </FoldingWordEntry>
             </Card>
           ))}
         </Column>

@@ -1,117 +1,166 @@
 import { createRef, type RefObject } from "react";
-import type { ScrollView, ScrollViewProps } from "react-native";
-import { firstVisibleIndex, offsetToReveal } from "@/lib/rules/sentence-layout";
-import type { ReadingSession } from "@/lib/state/reading-session";
-import { afterPaint } from "../base/use-after-paint";
+import type { NativeScrollEvent, ScrollView, ScrollViewProps } from "react-native";
+import {
+  firstVisibleIndex,
+  isWithin,
+  offsetToReveal,
+  REVEAL_MARGIN,
+  type Extent,
+} from "@/lib/rules/sentence-layout";
+import type { ReadingSession, ReadingView } from "@/lib/state/reading-session";
+import { TOUCH_TARGET } from "@/lib/theme/metrics";
 import { createLocator } from "./sentence-locator";
 import type { SentenceLocator } from "./sentence-locator-types";
 
-/** Scroll events this soon after our own scroll are ours, not the learner's. */
-const OWN_SCROLL_MS = 700;
+/** Scroll events are ours until our own scroll arrives, or for this long if it is cut short. */
+const OWN_SCROLL_MS = 1000;
 /** How long read-aloud leaves the page alone after the learner has scrolled it. */
 const HANDS_OFF_MS = 5000;
-const SETTLE_MS = 150;
+/** Layout and scroll events round their figures differently. */
+const ROUNDING = 2;
 
 export type PageScroller = Pick<SentenceLocator, "blockProps"> & {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  /** Keeps the place while the text is laid out anew. */
-  holdPlace: () => void;
   /** Follows the session until the returned function is called. */
   follow: (sheetHeight: number) => () => void;
 };
 
 type Options = { animated: boolean; onProgress: (fraction: number) => void; onInteraction: () => void };
 
-/** Moves the page to the sentence that matters, and tells the session where the learner has scrolled to. */
+/** Moves the page to the sentence that matters, and tells the session of the learner's scrolling. It keeps no place. */
 export function createPageScroller(
   session: ReadingSession,
   { animated, onProgress, onInteraction }: Options,
 ): PageScroller {
   const ref = createRef<ScrollView>();
-  const locator = createLocator(ref, restorePlace);
+  const locator = createLocator(ref, keepPlace);
   const count = session.body.sentences.length;
-  let offset = 0;
-  let height = 0;
-  let covered = 0;
-  let ownUntil = 0;
+  const page = { offset: 0, height: 0, contentHeight: 0, sheetHeight: 0 };
+  let own: { y: number; until: number } | undefined;
   let handsOffUntil = 0;
-  let place = session.startIndex;
-  // Layout arrives in pieces, so the place is restored after each until the learner moves on.
-  let holding = true;
-  let settling: ReturnType<typeof setTimeout> | undefined;
+  /** Where the text lay when the learner last saw it. Unknown while it is being laid out, which comes in pieces. */
+  let seen: { index: number; top?: number } | undefined;
 
-  function scrollTo(y: number | undefined, smoothly: boolean): void {
-    if (y === undefined) return;
-    ownUntil = Date.now() + OWN_SCROLL_MS;
+  const near = (a: number, b: number): boolean => Math.abs(a - b) <= ROUNDING;
+  const ownTarget = (): number | undefined => (own && Date.now() < own.until ? own.y : undefined);
+
+  function visibleFrom(top: number): Extent {
+    return { top, bottom: top + page.height - (session.view.getState().selection ? page.sheetHeight : 0) };
+  }
+
+  function see(index: number): void {
+    const top = locator.extentOf(index)?.top;
+    seen = top === undefined ? undefined : { index, top };
+  }
+
+  function scrollTo(y: number, smoothly: boolean): void {
+    const reachable = page.contentHeight ? Math.min(y, page.contentHeight - page.height) : y;
+    const moves = ownTarget() !== undefined || !near(Math.max(0, reachable), page.offset);
+    own = moves ? { y: reachable, until: Date.now() + OWN_SCROLL_MS } : undefined;
     ref.current?.scrollTo({ y, animated: smoothly });
   }
 
-  function reveal(index: number): void {
+  function offsetFor(index: number, visible: Extent): number | undefined {
+    const { selection } = session.view.getState();
+    const [range] =
+      (selection?.sentence.index === index && (selection.word?.spans ?? selection.phrase?.en)) || [];
     const extent = locator.extentOf(index);
-    const bottom = offset + height - (session.view.getState().sheet ? covered : 0);
-    place = index;
-    holding = !extent;
-    scrollTo(extent && offsetToReveal(extent, { top: offset, bottom }), animated);
+    return extent && offsetToReveal(extent, visible, range && locator.extentOf(index, range));
   }
 
-  function restorePlace(): void {
-    if (!holding || (place === 0 && !session.view.getState().sheet)) return;
-    const extent = locator.extentOf(place);
-    scrollTo(extent && offsetToReveal(extent, { top: Infinity, bottom: Infinity }), false);
+  function reveal(index: number): void {
+    const y = offsetFor(index, visibleFrom(ownTarget() ?? page.offset));
+    if (y !== undefined) scrollTo(y, animated);
+    see(index);
   }
 
-  function notePlace(): void {
-    place = firstVisibleIndex(count, offset, locator.extentOf);
-    session.reach(place);
+  /** After a change of mode, size or width, puts the open sentence, or else the place, back at the top. */
+  function keepPlace(): void {
+    if (page.height === 0 || (seen && seen.top === locator.extentOf(seen.index)?.top)) return;
+    seen = undefined;
+    const { selection } = session.view.getState();
+    const index = selection?.sentence.index ?? session.place.get().index;
+    const extent = locator.extentOf(index);
+    if (!extent || (index === 0 && !selection && page.offset === 0)) return;
+    const atTop = Math.max(0, extent.top - REVEAL_MARGIN);
+    scrollTo((selection && offsetFor(index, visibleFrom(atTop))) ?? atTop, false);
+  }
+
+  function noteReading(): void {
+    const visible = { top: page.offset, bottom: page.offset + page.height };
+    const { index, chosen } = session.place.get();
+    const extent = locator.extentOf(index);
+    const stays = chosen && extent !== undefined && isWithin(extent, visible);
+    const first = firstVisibleIndex(count, page.offset, locator.extentOf);
+    const end = locator.extentOf(count - 1)?.bottom ?? Infinity;
+    session.scrolledTo({
+      index: stays ? index : first,
+      chosen: stays,
+      atEnd: first > 0 && end + TOUCH_TARGET <= visibleFrom(page.offset).bottom,
+    });
+    see(first);
+  }
+
+  function onScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    if (layoutMeasurement.height === 0 || y === page.offset) return;
+    // A page that has shrunk or grown is scrolled by the system, at times before it reports its new size.
+    const resized =
+      !near(contentSize.height, page.contentHeight) || !near(layoutMeasurement.height, page.height);
+    Object.assign(page, { offset: y, height: layoutMeasurement.height, contentHeight: contentSize.height });
+    const end = locator.extentOf(count - 1)?.bottom ?? page.contentHeight;
+    onProgress(y / Math.max(1, end + TOUCH_TARGET - visibleFrom(0).bottom));
+
+    const target = ownTarget();
+    if (resized) keepPlace();
+    else if (target === undefined) {
+      handsOffUntil = Date.now() + HANDS_OFF_MS;
+      onInteraction();
+      noteReading();
+    } else if (Math.abs(y - target) < 1) own = undefined;
+  }
+
+  function onChange(view: ReadingView, before: ReadingView): void {
+    if (view.selection && view.selection !== before.selection) reveal(view.selection.sentence.index);
+    else if (before.trail && !view.trail) {
+      // The review is over, so the page goes back to where it began.
+      reveal(session.place.get().atEnd ? count - 1 : session.place.get().index);
+    } else if (
+      view.playing &&
+      view.spoken !== undefined &&
+      (view.spoken !== before.spoken || !before.playing)
+    ) {
+      onInteraction();
+      if (!before.playing || (!view.selection && Date.now() > handsOffUntil)) reveal(view.spoken);
+    }
   }
 
   function takeOver(): void {
-    ownUntil = 0;
-    holding = false;
+    own = undefined;
   }
 
   return {
     blockProps: locator.blockProps,
-    holdPlace: () => (holding = true),
     scrollProps: {
       ref,
       scrollEventThrottle: 16,
-      onContentSizeChange: restorePlace,
       onScrollBeginDrag: takeOver,
       onTouchMove: takeOver,
       onWheel: takeOver,
-      onLayout: ({ nativeEvent }) => (height = nativeEvent.layout.height || height),
-      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        if (layoutMeasurement.height === 0 || contentOffset.y === offset) return;
-        offset = contentOffset.y;
-        onProgress(offset / Math.max(1, contentSize.height - layoutMeasurement.height - covered));
-        if (Date.now() < ownUntil) return;
-        holding = false;
-        handsOffUntil = Date.now() + HANDS_OFF_MS;
-        onInteraction();
-        clearTimeout(settling);
-        settling = setTimeout(notePlace, SETTLE_MS);
+      onScroll: ({ nativeEvent }) => onScroll(nativeEvent),
+      onContentSizeChange(_, height) {
+        page.contentHeight = height || page.contentHeight;
+        keepPlace();
+      },
+      onLayout({ nativeEvent }) {
+        page.height = nativeEvent.layout.height || page.height;
+        const { selection } = session.view.getState();
+        if (selection && seen) reveal(selection.sentence.index);
+        keepPlace();
       },
     },
     follow(sheetHeight) {
-      covered = sheetHeight;
-      const stop = session.view.subscribe((view, before) => {
-        if (view.sheet && (!before.sheet || view.selected !== before.selected)) {
-          clearTimeout(settling);
-          afterPaint(() => reveal(view.selected));
-        } else if (
-          view.spoken !== undefined &&
-          view.playing &&
-          (view.spoken !== before.spoken || !before.playing)
-        ) {
-          onInteraction();
-          if (!before.playing || (!view.sheet && Date.now() > handsOffUntil)) reveal(view.spoken);
-        }
-      });
-      return () => {
-        clearTimeout(settling);
-        stop();
-      };
+      page.sheetHeight = sheetHeight;
+      return session.view.subscribe(onChange);
     },
   };
 }

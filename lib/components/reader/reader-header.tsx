@@ -30,8 +30,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
   const playing = useStore(session.view, (view) => view.playing);
   const rate = useRecords((records) => profileOf(records).speechRate);
   const rateName = t("speech.rate", { rate });
-  const play = (): void =>
-    playFrom(session, session.view.getState().spoken ?? session.placeToPlay(), reportSpeechFailure);
+  const play = (): void => playFrom(session, session.placeToPlay(), reportSpeechFailure);
 
   function changeRate(): void {
     updateProfile({ speechRate: SPEECH_RATES[(SPEECH_RATES.indexOf(rate) + 1) % SPEECH_RATES.length] });

@@ -1,60 +1,47 @@
-import { memo, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useWording } from "@/lib/i18n";
-import { wordInSheet, type ReadingSession } from "@/lib/state/reading-session";
+import type { ReadingSession } from "@/lib/state/reading-session";
+import { RADIUS, SPACE } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
 import { flex } from "../base/layout";
-import { Sheet, SheetHeader } from "../base/sheet";
-import { AppText } from "../base/text";
-import { useAfterPaint } from "../base/use-after-paint";
+import { Sheet, SheetClose } from "../base/sheet";
 import { useEscape, useKeys } from "../base/use-keys";
-import { LitPair } from "./lit-pair";
 import { SentenceActions } from "./sentence-actions";
-import { SentenceHeading } from "./sentence-heading";
 import { SheetBody } from "./sheet-body";
-import { WordActions } from "./word-panel";
 
-/** The controls stay mounted while the sheet is closed, so opening it draws only the meaning. */
-const Panel = memo(function Panel({ session }: { session: ReadingSession }): ReactElement {
+type Props = { session: ReadingSession };
+
+function useIsOpen(session: ReadingSession): boolean {
+  return useStore(session.view, ({ selection }) => selection !== undefined);
+}
+
+function Panel({ session, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useWording();
-  const [asPairs, setAsPairs] = useState(false);
-  const open = useStore(session.view, ({ sheet }) => sheet !== undefined);
-  // The controls change over a frame after the meaning.
-  const word = useAfterPaint(useStore(session.view, wordInSheet));
+  const open = useIsOpen(session);
   return (
     <View
       role="dialog"
       aria-hidden={!open}
-      aria-label={t(word ? "sheet.keyWord" : "sheet.toSentence")}
+      aria-label={t("sheet.title")}
       onAccessibilityEscape={session.closeSheet}
       style={[flex.fill, flex.contained, !open && flex.outOfSight]}
       testID="reader-sheet"
     >
-      <SheetHeader open={open} onClose={session.closeSheet}>
-        {word ? (
-          <AppText tone="muted" bold style={flex.fill}>
-            {t("sheet.keyWord")}
-          </AppText>
-        ) : (
-          <SentenceHeading session={session} asPairs={asPairs} onPairs={setAsPairs} />
-        )}
-      </SheetHeader>
-      <SheetBody session={session} asPairs={asPairs} />
-      {!asPairs && <LitPair session={session} />}
-      {word ? <WordActions session={session} word={word} /> : <SentenceActions session={session} />}
+      {children}
+      <SheetClose
+        onPress={session.closeSheet}
+        style={[styles.close, { backgroundColor: usePalette().well }]}
+        testID={open ? "sheet-close" : undefined}
+      />
     </View>
   );
-});
+}
 
-/** One sheet for sentences and key words, with no backdrop: the page stays live behind it. */
-export const ReaderSheet = memo(function ReaderSheet({
-  session,
-  height,
-}: {
-  session: ReadingSession;
-  height: number;
-}): ReactElement {
-  const open = useStore(session.view, ({ sheet }) => sheet !== undefined);
+/** It has no backdrop, so the page stays live. Its controls stay mounted, so opening it draws only the meaning. */
+export function ReaderSheet({ session, height }: Props & { height: number }): ReactElement {
+  const open = useIsOpen(session);
   useEscape(open, session.closeSheet);
   useKeys((key) => {
     if (!open || (key !== "ArrowLeft" && key !== "ArrowRight")) return false;
@@ -62,8 +49,15 @@ export const ReaderSheet = memo(function ReaderSheet({
     return true;
   });
   return (
-    <Sheet open={open} height={height} onClose={session.closeSheet}>
-      <Panel session={session} />
+    <Sheet open={open} height={height} tone="well" onClose={session.closeSheet}>
+      <Panel session={session}>
+        <SheetBody session={session} />
+        <SentenceActions session={session} />
+      </Panel>
     </Sheet>
   );
+}
+
+const styles = StyleSheet.create({
+  close: { position: "absolute", top: SPACE.xs, right: 0, borderRadius: RADIUS.pill },
 });

@@ -19,10 +19,10 @@ export const createLocator: CreateLocator = (_scroller, onMeasured) => {
       onLayout: ({ nativeEvent }) => note(block, { y: nativeEvent.layout.y }),
       onTextLayout: ({ nativeEvent }) => note(block, { lines: nativeEvent.lines }),
     }),
-    extentOf(index) {
+    extentOf(index, range) {
       const block = blockOfSentence.get(index);
       const { y, lines } = (block && measures.get(block)) ?? {};
-      const extent = block && lines && extentInLines(block, index, lines);
+      const extent = block && lines && extentInLines(block, index, lines, range);
       return extent && y !== undefined ? { top: y + extent.top, bottom: y + extent.bottom } : undefined;
     },
   };

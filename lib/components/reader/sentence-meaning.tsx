@@ -1,109 +1,102 @@
-import { memo, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-
+import { useStore } from "zustand";
 import { useWording } from "@/lib/i18n";
-import type { ArticleBody, Phrase, Sentence } from "@/lib/rules/content";
-import { profileOf } from "@/lib/rules/records";
-import { meetWord } from "@/lib/rules/saved-words";
-import { keyWordsIn } from "@/lib/rules/sentence-layout";
-import { useRecords } from "@/lib/state/records";
+import type { Sentence } from "@/lib/rules/content";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
-import { Card } from "../base/layout";
+import { Icon } from "../base/icon";
+import { Card, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
-import { useAfterPaint } from "../base/use-after-paint";
-import { SaveAction } from "../common/save-word";
-import { WordEntry } from "../common/word-entry";
-import { LinkedText, type PhraseLinks } from "./linked-text";
+import { ROLE_TONES, showsRoles } from "./phrase-look";
 import { PhrasePairs } from "./phrase-pairs";
+import { TurkishText, useCover, type SelectionProps } from "./turkish-text";
 
-const SentenceExtras = memo(function SentenceExtras({
-  sentence,
-  body,
-}: {
-  sentence: Sentence;
-  body: ArticleBody;
-}): ReactElement {
+const ROLES = ["subject", "verb", "subject-verb"] as const;
+
+/** Which sentence this is, and what its colours mean. */
+function Caption({
+  session,
+  selection: { sentence },
+  asPairs,
+}: SelectionProps & { asPairs: boolean }): ReactElement {
   const { t } = useWording();
+  const trail = useStore(session.view, (view) => view.trail);
+  const stop = trail?.indexOf(sentence.index) ?? -1;
+  const roles = ROLES.filter((role) => sentence.phrases.some((phrase) => phrase.role === role));
   return (
-    <>
-      {sentence.note && (
-        <Card tone="well" gap="xs" style={styles.note} testID="sentence-note">
-          <AppText variant="small" tone="accent" bold>
-            {t(`structures.${sentence.note.structure}`)}
+    <Row wrap gap="m" style={styles.caption}>
+      {!asPairs &&
+        showsRoles(session.article.level) &&
+        roles.map((role) => (
+          <AppText key={role} tone={ROLE_TONES[role]} bold style={styles.fine} testID={`role-${role}`}>
+            {t(`roles.${role}`)}
           </AppText>
-          <AppText variant="small" lang="tr">
-            {sentence.note.text}
+        ))}
+      <Row gap="xs" style={styles.position}>
+        {trail && (
+          <AppText tone="accent" bold style={styles.fine} testID="reviewing">
+            {t("sheet.reviewing")}
           </AppText>
-        </Card>
-      )}
-      {keyWordsIn(sentence, body.keyWords).map((word, at) => (
-        <WordEntry key={at} word={word}>
-          <SaveAction word={meetWord(word, body.sentences)} />
-        </WordEntry>
-      ))}
-    </>
+        )}
+        {(!trail || stop >= 0) && (
+          <AppText tone="muted" style={styles.fine} testID="sentence-position">
+            {trail
+              ? `${stop + 1} / ${trail.length}`
+              : `${sentence.index + 1} / ${session.body.sentences.length}`}
+          </AppText>
+        )}
+      </Row>
+    </Row>
   );
-});
+}
 
-type Props = {
-  sentence: Sentence;
-  body: ArticleBody;
-  asPairs: boolean;
-  active?: Phrase;
-  onActive: (phrase?: Phrase) => void;
-};
-
-export function SentenceMeaning({ sentence, body, asPairs, active, onActive }: Props): ReactElement {
+function Note({ structure, text }: NonNullable<Sentence["note"]>): ReactElement {
   const { t } = useWording();
-  const size = useRecords((records) => profileOf(records).textSize);
-  const tryFirst = useRecords((records) => profileOf(records).readingMode === "try");
-  const [uncovered, setUncovered] = useState<{ sentence: Sentence; phrases: readonly Phrase[] }>();
-  if (uncovered && uncovered.sentence !== sentence) setUncovered(undefined);
-  const revealed = uncovered?.phrases ?? [];
-  const anyCovered = tryFirst && sentence.phrases.some((phrase) => !revealed.includes(phrase));
+  return (
+    <Row style={[flex.top, styles.note]} testID="sentence-note">
+      <Icon name="note" size={18} tone="accent" />
+      <AppText variant="small" lang="tr" style={flex.fill}>
+        <AppText variant="small" tone="accent" bold>
+          {`${t(`structures.${structure}`)}  `}
+        </AppText>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
 
-  const settled = useAfterPaint(sentence);
-
-  const links: PhraseLinks = {
-    active,
-    isCovered: (phrase) => anyCovered && !(phrase && revealed.includes(phrase)),
-    onTouch(phrase) {
-      onActive(phrase === active ? undefined : phrase);
-      if (phrase && anyCovered) setUncovered({ sentence, phrases: [...revealed, phrase] });
-    },
-  };
-
+export function SentenceMeaning({ session, selection }: SelectionProps): ReactElement {
+  const { t } = useWording();
+  const asPairs = useStore(session.view, (view) => view.asPairs);
+  const anyCovered = useCover(selection)();
+  const { note } = selection.sentence;
+  const Meaning = asPairs ? PhrasePairs : TurkishText;
   return (
     <>
-      {asPairs ? (
-        <PhrasePairs sentence={sentence} {...links} />
-      ) : (
-        <>
-          <LinkedText sentence={sentence} side="tr" size={size - 1} testID="sentence-meaning" {...links} />
-          <LinkedText sentence={sentence} side="en" size={size - 3} testID="sentence-english" {...links} />
-          {!active && (
-            <AppText variant="small" tone="muted">
-              {t(anyCovered ? "sheet.tryHint" : "sheet.phraseHint")}
-            </AppText>
-          )}
-        </>
-      )}
+      <Card gap="xs" style={styles.card}>
+        <Meaning session={session} selection={selection} />
+        <Caption session={session} selection={selection} asPairs={asPairs} />
+      </Card>
       {anyCovered ? (
         <Button
           kind="secondary"
           icon="reveal"
           label={t("sheet.revealAll")}
-          onPress={() => setUncovered({ sentence, phrases: sentence.phrases })}
+          onPress={session.uncoverAll}
           testID="reveal-all"
         />
       ) : (
-        settled && <SentenceExtras sentence={settled} body={body} />
+        note && <Note {...note} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { padding: SPACE.m },
+  card: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  caption: { rowGap: 0 },
+  position: { marginLeft: "auto" },
+  fine: { fontSize: 12, lineHeight: 16 },
+  note: { paddingHorizontal: SPACE.m },
 });

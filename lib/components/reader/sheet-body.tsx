@@ -1,89 +1,121 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { memo, useEffect, useMemo, useRef, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
-import { profileOf } from "@/lib/rules/records";
-import { wordInSheet, type ReadingSession } from "@/lib/state/reading-session";
-import { useRecords } from "@/lib/state/records";
-import { SPACE } from "@/lib/theme/metrics";
+import { useWording } from "@/lib/i18n";
+import type { ReadingSession } from "@/lib/state/reading-session";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
+import { Touch } from "../base/button";
+import { Icon } from "../base/icon";
+import { flex } from "../base/layout";
+import { LitWord, PossibleSenses, SentenceKeyWords } from "./lit-word";
 import { SentenceMeaning } from "./sentence-meaning";
-import { WordDetails } from "./word-panel";
+import type { SelectionProps } from "./turkish-text";
+import { useAnnouncements } from "./use-announcements";
 
 const SWIPE_DISTANCE = 48;
+/** The cue scrolls by this share of the sheet, which leaves a line or two in view. */
+const PAGE_SHARE = 0.75;
 
-type Props = { session: ReadingSession; asPairs: boolean };
-
-function Selection({ session, asPairs }: Props): ReactElement | undefined {
-  const word = useStore(session.view, wordInSheet);
-  const sentence = useStore(session.view, ({ sheet, selected }) =>
-    sheet === "sentence" ? session.body.sentences[selected] : undefined,
-  );
-  const active = useStore(session.view, (view) => view.phrase);
-  useEffect(() => {
-    // The page stays live and keeps the focus, so a screen reader is told what the sheet now holds.
-    const meaning =
-      word?.tr ?? (profileOf(useRecords.getState()).readingMode === "try" ? undefined : sentence?.tr);
-    if (meaning) AccessibilityInfo.announceForAccessibility(meaning);
-  }, [word, sentence]);
-  if (word) return <WordDetails word={word} />;
+export function SheetContents({ session, selection }: SelectionProps): ReactElement {
+  const { word, sentence } = selection;
+  useAnnouncements(selection);
   return (
-    sentence && (
-      <SentenceMeaning
-        sentence={sentence}
-        body={session.body}
-        asPairs={asPairs}
-        active={active}
-        onActive={session.lightPhrase}
-      />
-    )
+    <>
+      <LitWord session={session} selection={selection} />
+      <SentenceMeaning session={session} selection={selection} />
+      {!word && <SentenceKeyWords session={session} selection={selection} />}
+      {word && !word.met && <PossibleSenses word={word} sentence={sentence} />}
+    </>
   );
 }
 
-/** Scrolls when its content is long, and steps between sentences on a sideways swipe. */
-export const SheetBody = memo(function SheetBody({ session, asPairs }: Props): ReactElement {
+function Selected({ session }: { session: ReadingSession }): ReactElement | undefined {
+  const selection = useStore(session.view, (view) => view.selection);
+  return selection && <SheetContents session={session} selection={selection} />;
+}
+
+function MoreBelow({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useWording();
+  const { tint, line } = usePalette();
+  return (
+    <Touch aria-label={t("sheet.moreBelow")} onPress={onPress} style={styles.cue} testID="sheet-more">
+      <View style={[styles.pill, { backgroundColor: tint, borderColor: line }]}>
+        <Icon name="unfold" size={20} tone="accent" />
+      </View>
+    </Touch>
+  );
+}
+
+/** Scrolls when its content is long, with a cue, and steps between sentences on a sideways swipe. */
+export function SheetBody({ session }: { session: ReadingSession }): ReactElement {
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const scrolled = useRef(false);
+  const sizes = useRef({ offset: 0, window: 0, content: 0 });
+  const [moreBelow, setMoreBelow] = useState(false);
+
+  function measured(change: Partial<typeof sizes.current>): void {
+    const { offset, window, content } = Object.assign(sizes.current, change);
+    setMoreBelow(window > 0 && content - offset - window > SPACE.m);
+  }
+
+  function pageDown(): void {
+    const { offset, window } = sizes.current;
+    scroller.current?.scrollTo({ y: offset + window * PAGE_SHARE });
+  }
 
   useEffect(
     () =>
-      session.view.subscribe((view, before) => {
-        const moved = view.selected !== before.selected || view.sheet !== before.sheet;
-        if (moved && scrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
+      session.view.subscribe(({ selection, asPairs }, before) => {
+        const anotherWord = selection?.word && selection.word !== before.selection?.word;
+        if (anotherWord || selection?.sentence !== before.selection?.sentence || asPairs !== before.asPairs)
+          if (sizes.current.offset > 0) scroller.current?.scrollTo({ y: 0, animated: false });
       }),
     [session],
   );
 
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-16, 16])
-        .failOffsetY([-10, 10])
-        .onEnd(({ translationX }) => {
-          if (Math.abs(translationX) > SWIPE_DISTANCE) session.step(translationX < 0 ? 1 : -1);
-        }),
-    [session],
-  );
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-16, 16])
+    .failOffsetY([-10, 10])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) > SWIPE_DISTANCE) session.step(translationX < 0 ? 1 : -1);
+    });
 
   return (
-    <BottomSheetScrollView
-      ref={scroller}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
-      contentContainerStyle={styles.grow}
-      tabIndex={0}
-      testID="sheet-scroll"
-    >
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View style={styles.content} collapsable={false}>
-          <Selection session={session} asPairs={asPairs} />
-        </View>
-      </GestureDetector>
-    </BottomSheetScrollView>
+    <View style={flex.fill} onLayout={({ nativeEvent }) => measured({ window: nativeEvent.layout.height })}>
+      <BottomSheetScrollView
+        ref={scroller}
+        onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
+        onContentSizeChange={(_, content) => measured({ content })}
+        contentContainerStyle={styles.grow}
+        tabIndex={0}
+        testID="sheet-scroll"
+      >
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+          <View style={styles.content} collapsable={false}>
+            <Selected session={session} />
+          </View>
+        </GestureDetector>
+      </BottomSheetScrollView>
+      {moreBelow && <MoreBelow onPress={pageDown} />}
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
+  content: { flexGrow: 1, gap: SPACE.s, padding: SPACE.s, paddingTop: SPACE.xs },
+  cue: {
+    position: "absolute",
+    right: SPACE.xs,
+    bottom: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET - SPACE.xs,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingBottom: SPACE.xs,
+  },
+  pill: { padding: SPACE.xs, borderRadius: RADIUS.pill, borderWidth: StyleSheet.hairlineWidth },
 });

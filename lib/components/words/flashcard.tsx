@@ -1,19 +1,20 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useDictionary } from "@/lib/hooks/use-dictionary";
 import { useWording } from "@/lib/i18n";
 import type { SavedSense, SavedWord } from "@/lib/rules/records";
+import { currentSensesOf } from "@/lib/rules/word-entries";
 import { MOTION_MS, RADIUS, readingStyle, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
-import { Card } from "../base/layout";
 import { AppText } from "../base/text";
 import { Listen } from "../common/listen";
+import { SourceSentence } from "../common/source-sentence";
 
 const EDGE_ON = 80;
 
 function Meaning({ sense: { tr, example, source } }: { sense: SavedSense }): ReactElement {
-  const { t } = useWording();
   return (
     <>
       <AppText variant="title" role={undefined} tone="accent" lang="tr" centred style={styles.line}>
@@ -24,21 +25,7 @@ function Meaning({ sense: { tr, example, source } }: { sense: SavedSense }): Rea
           {example}
         </AppText>
       )}
-      {source && (
-        <Card tone="well" gap="xs" style={styles.source} testID="card-source">
-          <AppText variant="small" tone="muted">
-            {t("flashcards.source")}
-          </AppText>
-          <AppText lang="en" style={readingStyle(15)}>
-            {source.en}
-          </AppText>
-          {source.tr && (
-            <AppText variant="small" tone="muted" lang="tr">
-              {source.tr}
-            </AppText>
-          )}
-        </Card>
-      )}
+      {source && <SourceSentence {...source} />}
     </>
   );
 }
@@ -53,6 +40,7 @@ export function Flashcard({
   onFlip: () => void;
 }): ReactElement {
   const { t } = useWording();
+  const senses = currentSensesOf(card, useDictionary());
   const angle = useSharedValue(0);
   useEffect(() => {
     if (!flipped) return;
@@ -75,9 +63,9 @@ export function Flashcard({
           {card.lemma}
         </AppText>
         <AppText tone="muted" style={styles.italic}>
-          {[...new Set(card.senses.map(({ pos }) => t(`partsOfSpeech.${pos}`)))].join(", ")}
+          {[...new Set(senses.map(({ pos }) => t(`partsOfSpeech.${pos}`)))].join(", ")}
         </AppText>
-        {flipped && card.senses.map((sense, at) => <Meaning key={at} sense={sense} />)}
+        {flipped && senses.map((sense, at) => <Meaning key={at} sense={sense} />)}
       </Touch>
       {/* Beside the card's button, not inside it, so that a screen reader can reach it. */}
       {flipped && (
@@ -101,7 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   listen: { position: "absolute", top: 0, right: 0 },
-  source: { alignSelf: "stretch", padding: SPACE.m },
   line: { maxWidth: "100%" },
   italic: { fontStyle: "italic" },
 });

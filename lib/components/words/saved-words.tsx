@@ -1,11 +1,15 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useDictionary, useDictionaryIndex } from "@/lib/hooks/use-dictionary";
 import { useDueCount } from "@/lib/hooks/use-due-count";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
+import { useVoice } from "@/lib/hooks/use-voice";
 import { useWording } from "@/lib/i18n";
+import type { Sense } from "@/lib/rules/dictionary";
 import { profileOf, WORD_SORTS, type SavedWord } from "@/lib/rules/records";
-import { indexWords, searchWords } from "@/lib/rules/saved-words";
+import { indexWords, searchWords } from "@/lib/rules/word-search";
+import { useDictionaryStore } from "@/lib/state/dictionary";
 import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
@@ -13,14 +17,48 @@ import { Button } from "../base/button";
 import { FilterDock } from "../base/filter-dock";
 import { flex, Row } from "../base/layout";
 import { LongList } from "../base/long-list";
-import { EmptyState } from "../base/notice";
+import { EmptyState, Loading } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
 import { AppText } from "../base/text";
 import { SortButton } from "../common/sort-button";
+import { SenseRow } from "./sense-row";
 import { WordRow } from "./word-row";
 
-function renderRow({ item }: { item: SavedWord }): ReactElement {
-  return <WordRow word={item} />;
+type Item = SavedWord | "heading" | Sense;
+
+function kindOf(item: Item): string {
+  if (item === "heading") return item;
+  return "box" in item ? "saved" : "listed";
+}
+
+function DictionaryHeading(): ReactElement {
+  const { t } = useWording();
+  return (
+    <AppText variant="small" tone="muted" bold role="heading">
+      {t("word.inDictionary")}
+    </AppText>
+  );
+}
+
+function renderRow({ item }: { item: Item }): ReactElement {
+  if (item === "heading") return <DictionaryHeading />;
+  return "box" in item ? <WordRow word={item} /> : <SenseRow sense={item} />;
+}
+
+function NoWords(): ReactElement {
+  const { t } = useWording();
+  return (
+    <EmptyState icon="words" text={t("words.empty")}>
+      <Button kind="secondary" label={t("common.openLibrary")} onPress={() => router.navigate("/library")} />
+    </EmptyState>
+  );
+}
+
+function NoMatch({ lookedUp }: { lookedUp: boolean }): ReactElement {
+  const { t } = useWording();
+  const failed = useDictionaryStore((store) => store.failed);
+  if (!lookedUp && !failed) return <Loading />;
+  return <EmptyState icon="search" text={t(lookedUp ? "words.noMatch" : "words.dictionaryFailed")} />;
 }
 
 function Counts({ saved }: { saved: number }): ReactElement {
@@ -37,12 +75,15 @@ export function SavedWords(): ReactElement {
   const { t } = useWording();
   const words = useWhileFocused(useRecords((records) => records.words));
   const [query, setQuery] = useState("");
-  // The search box goes with the last word, and must not filter the next one unseen.
-  if (words.size === 0 && query) setQuery("");
   const sort = useRecords((records) => profileOf(records).wordSort ?? "date");
-  const index = useMemo(() => indexWords(words.values(), sort), [words, sort]);
-  const asked = useDeferredValue(query);
-  const shown = useMemo(() => searchWords(index, asked), [index, asked]);
+  const asked = useDeferredValue(query.trim());
+  const dictionary = useDictionary(words.size > 0);
+  // The compiler can't tell that a search leaves this unchanged, and would build it again at every key.
+  const index = useMemo(() => indexWords(words.values(), sort, dictionary), [words, sort, dictionary]);
+  const dictionaryIndex = useDictionaryIndex(asked !== "");
+  const { saved, listed } = searchWords(index, asked, dictionaryIndex);
+  const items: Item[] = listed.length > 0 ? [...saved, "heading", ...listed] : saved;
+  useVoice();
 
   return (
     <Screen inTabs>
@@ -61,33 +102,23 @@ export function SavedWords(): ReactElement {
           testID="open-challenge"
         />
       </Row>
-      {words.size === 0 ? (
-        <EmptyState icon="words" text={t("words.empty")}>
-          <Button
-            kind="secondary"
-            label={t("common.openLibrary")}
-            onPress={() => router.navigate("/library")}
-          />
-        </EmptyState>
+      {words.size === 0 && !asked ? (
+        <NoWords />
       ) : (
-        <>
-          <LongList
-            data={shown}
-            question={`${sort} ${asked}`}
-            renderItem={renderRow}
-            ListEmptyComponent={<EmptyState icon="search" text={t("words.noMatch")} />}
-            testID="word-list"
-          />
-
-          <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
-            <SortButton
-              sorts={WORD_SORTS}
-              chosen={sort}
-              onChoose={(wordSort) => updateProfile({ wordSort })}
-            />
-          </FilterDock>
-        </>
+        <LongList
+          data={items}
+          question={`${sort} ${asked}`}
+          renderItem={renderRow}
+          getItemType={kindOf}
+          ListEmptyComponent={<NoMatch lookedUp={dictionaryIndex !== undefined} />}
+          testID="word-list"
+        />
       )}
+      <FilterDock label={t("words.search")} query={query} onQuery={setQuery}>
+        {words.size > 0 && (
+          <SortButton sorts={WORD_SORTS} chosen={sort} onChoose={(wordSort) => updateProfile({ wordSort })} />
+        )}
+      </FilterDock>
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
-import { memo, useRef, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useDictionary } from "@/lib/hooks/use-dictionary";
 import { useToday } from "@/lib/hooks/use-today";
 import { formatTime, useWording } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
-import { dueOn, sensesOf } from "@/lib/rules/saved-words";
+import { dueOn } from "@/lib/rules/saved-words";
+import { currentSensesOf } from "@/lib/rules/word-entries";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction } from "../base/button";
@@ -12,7 +14,8 @@ import { Icon } from "../base/icon";
 import { Card } from "../base/layout";
 import { AppText } from "../base/text";
 import { removeWithUndo } from "../common/save-word";
-import { WordEntry } from "../common/word-entry";
+import { SourceSentence } from "../common/source-sentence";
+import { FoldingWordEntry } from "../common/word-entry";
 
 const DELETE_WIDTH = 120;
 
@@ -26,8 +29,9 @@ function DeleteBackdrop(): ReactElement {
 
 const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
 
-export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): ReactElement {
+export function WordRow({ word }: { word: SavedWord }): ReactElement {
   const { t, language } = useWording();
+  const senses = currentSensesOf(word, useDictionary());
   const due = dueOn(useToday())(word);
   const when = due
     ? t("words.dueNow")
@@ -49,8 +53,19 @@ export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): Rea
       onSwipeableWillOpen={onSwiped}
     >
       <Card gap="xs" style={styles.card} testID={`word-row-${word.lemma}`}>
-        {sensesOf(word).map((sense, at) => (
-          <WordEntry key={at} word={sense} example={sense.example}>
+        {senses.map((sense, at) => (
+          <FoldingWordEntry
+            key={at}
+            word={sense}
+            withExample
+            footer={
+              sense.source && (
+                <View style={styles.source}>
+                  <SourceSentence {...sense.source} />
+                </View>
+              )
+            }
+          >
             {at === 0 && (
               <IconAction
                 icon="delete"
@@ -59,7 +74,7 @@ export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): Rea
                 onPress={() => removeWithUndo(word.lemma)}
               />
             )}
-          </WordEntry>
+          </FoldingWordEntry>
         ))}
         <AppText
           variant="small"
@@ -68,10 +83,11 @@ export const WordRow = memo(function WordRow({ word }: { word: SavedWord }): Rea
       </Card>
     </Swipeable>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.m, paddingRight: SPACE.xs },
+  card: { paddingTop: SPACE.s, paddingBottom: SPACE.m, paddingRight: SPACE.xs },
+  source: { marginVertical: SPACE.s, marginRight: SPACE.m },
   backdrop: {
     width: DELETE_WIDTH,
     alignItems: "center",
