@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { SEEDED } from "@/testing/host";
-import { applyNews, isInStep, newsSince, stampList, type ListItem } from "./list-sync";
+import { isInStep, newsSince, stampList, type ListItem } from "./list-sync";
 
 /** Each release gives some ids a text, or withdraws them. */
 const releases = fc.array(fc.dictionary(fc.constantFrom(..."abcde"), fc.option(fc.nat(3))), { maxLength: 4 });
@@ -27,9 +27,8 @@ test("news is in step exactly when it leaves the app with the server's list, and
     fc.property(releases, releases, releases, (shared, abandoned, later) => {
       const known = publish([...shared, ...abandoned]);
       const served = publish([...shared, ...later]);
-      const held = byId(known.items);
       const news = newsSince(served, known.head.version);
-      applyNews(held, news);
+      const held = byId([...known.items.filter(({ id }) => !news.removed.includes(id)), ...news.items]);
 
       const same = asText(held) === asText(byId(served.items));
       expect(isInStep(held, news, known.head)).toBe(same);

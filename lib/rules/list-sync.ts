@@ -47,12 +47,7 @@ export function changesNothing(news: ListNews, known: ListHead): boolean {
   return same && news.items.length === 0 && news.removed.length === 0;
 }
 
-export function applyNews(held: Map<string, ListItem>, { items, removed }: ListNews): void {
-  for (const id of removed) held.delete(id);
-  for (const item of items) held.set(item.id, item);
-}
-
-/** False when the server's history is not the one that the app followed, so that only the whole list will do. */
+/** False when the server's history is not the one that the app followed. */
 export function isInStep(held: ReadonlyMap<string, ListItem>, news: ListHead, known: ListHead): boolean {
   return news.digest === undefined ? news.version >= known.version : digestOf(held.values()) === news.digest;
 }

@@ -12,7 +12,7 @@ import type { ListItem, ListNews } from "@/lib/rules/list-sync";
 import { get, textOf } from "./http";
 import { readZipEntry } from "./unzip";
 
-const MAX_LIST_BYTES = 16 * 2 ** 20;
+const MAX_LIST_MIB: Record<ListName, number> = { catalogue: 16, dictionary: 16, "word-index": 32 };
 const MAX_ARTICLE_BYTES = 2 * 2 ** 20;
 
 const newsSchema = v.looseObject({
@@ -43,7 +43,7 @@ function parseNews(name: ListName, json: string): ListNews {
 export function fetchNews(name: ListName, since?: number): Promise<ListNews> {
   return get({
     path: since === undefined ? `/${name}` : `/${name}?since=${since}`,
-    maxBytes: MAX_LIST_BYTES,
+    maxBytes: MAX_LIST_MIB[name] * 2 ** 20,
     read: async (body) => parseNews(name, await textOf(body)),
   });
 }

@@ -2,7 +2,6 @@ import * as v from "valibot";
 import { countSchema } from "@/lib/rules/content";
 import { LISTS, type ListName } from "@/lib/rules/edition";
 import {
-  applyNews,
   changesNothing,
   isInStep,
   isSameItem,
@@ -37,6 +36,16 @@ async function parseItems(lines: string): Promise<Items> {
     for (const item of JSON.parse(line) as ListItem[]) items.set(item.id, item);
   });
   return items;
+}
+
+async function withNews(
+  known: Items,
+  { items, removed }: Pick<ListNews, "items" | "removed">,
+): Promise<Items> {
+  const held = new Map(known);
+  for (const id of removed) held.delete(id);
+  await inSlices(items, (item) => held.set(item.id, item));
+  return held;
 }
 
 /** A list that ships in the pack and then follows the server. Only how it differs from the pack is cached. */
@@ -74,12 +83,19 @@ export class SyncedList<Item> {
       return true;
     }
 
-    const { packed, held } = await this.readItems();
-    applyNews(held, news);
-    if (!isInStep(held, news, known)) {
+    const pack = await this.packHead();
+    const { packed, held: cached } = await this.readItems();
+    let held = await withNews(cached, news);
+    // After a rollback the pack is the likeliest common ground. Failing that, only the whole list will do.
+    let inStep = isInStep(held, news, known);
+    if (!inStep && known.digest !== pack.digest) {
+      news = await fetchNews(this.name, pack.version);
+      held = await withNews(packed, news);
+      inStep = isInStep(held, news, pack);
+    }
+    if (!inStep) {
       news = await fetchNews(this.name);
-      held.clear();
-      await inSlices(news.items, (item) => held.set(item.id, item));
+      held = await withNews(new Map(), news);
     }
 
     const changed: ListItem[] = [];
@@ -141,8 +157,10 @@ export class SyncedList<Item> {
       await removeFile(this.file).catch(logFailure);
       return this.readItems();
     }
-    const held = new Map(packed);
-    applyNews(held, { ...changes, items: [...changed.values()] });
-    return { head: changes, packed, held };
+    return {
+      head: changes,
+      packed,
+      held: await withNews(packed, { ...changes, items: [...changed.values()] }),
+    };
   }
 }
