@@ -163,6 +163,51 @@ test("a corrupt or cut-short download is discarded with Retry, and a whole level
   await expect(app.id("sentence-0")).toHaveText(fourth.body.sentences[0]!.en);
 });
 
+test("a damaged copy in the browser's cache does not outlast the fault", async ({ app, standIn }) => {
+  const fifth = articleAt("B1", 5);
+  await app.open(`${standIn.url}/library`, subscribed());
+  standIn.setFault("corrupt", /^\/articles/);
+  await app.tap(`download-${fourth.article.id}`);
+  await expect(row(app, fourth.article)).toContainText("Download failed");
+  standIn.setFault();
+  await app.tap(`download-${fourth.article.id}`);
+  await app.id(`downloaded-${fourth.article.id}`).waitFor();
+
+  standIn.setFault("corrupt", /^\/articles/);
+  await app.tap(`article-row-${fifth.article.id}`);
+  await app.button("Retry").waitFor();
+  standIn.setFault();
+  await app.press(app.button("Retry"));
+  await expect(app.id("sentence-0")).toHaveText(fifth.body.sentences[0]!.en);
+});
+
+test("after the connection drops, a word of a text is still found and its article opens", async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open("/library");
+  await page.waitForLoadState("networkidle");
+  await context.setOffline(true);
+  await app.id("search").fill("Monuments");
+  await expectListed(app, [first.article]);
+  await app.tap(`article-row-${first.article.id}`);
+  await expect(app.id("sentence-0")).toHaveText(first.body.sentences[0]!.en);
+});
+
+test("Library and Profile both still count a completed article that is withdrawn", async ({
+  app,
+  standIn,
+}) => {
+  standIn.setSite(siteWithNextEdition([], [second.article.id]));
+  await app.open(`${standIn.url}/library`, ...hasRead(second, { status: "completed" }));
+  await row(app, first.article).waitFor();
+  await expect(row(app, second.article)).toHaveCount(0);
+  await expect(app.id("level-B1")).toContainText("1/6");
+  await app.tap("tab-profile");
+  await expect(app.id("completed-B1")).toContainText("1/6");
+});
+
 test("a changed article updates with its progress, and a withdrawn one leaves its words", async ({
   app,
   standIn,

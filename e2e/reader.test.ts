@@ -1,5 +1,5 @@
 import { piecesText } from "@/lib/rules/sentence-layout";
-import { packageArticle } from "@/publisher/package-article";
+import { packageArticle, serveArticles } from "@/publisher/package-article";
 import { hasRead, onboarded, savedWords } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import { siteWithNextEdition } from "@/testing/next-edition";
@@ -195,7 +195,7 @@ test("awkward text stays whole on the page, in the sheet, the copy and speech", 
   context,
   standIn,
 }) => {
-  const { entry, json } = packageArticle(compiled(), 0);
+  const { entry, json } = packageArticle(serveArticles([compiled()])[0]!, 0);
   const body = JSON.parse(json) as typeof open.body;
   const [dr, prices] = body.sentences;
   standIn.setSite(siteWithNextEdition([{ article: entry, body }]));

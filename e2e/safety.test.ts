@@ -2,13 +2,14 @@ import { spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { tmpdir } from "node:os";
 import { resolve } from "node:path";
+import { LIST_NAMES } from "@/lib/rules/edition";
 import { savedWords, subscribed } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import { expect, test } from "./support/app";
 
 const { article, body } = articleAt("B1", 1);
 
-test("a study visit sends only the three anonymous GETs and requests for the app's files", async ({
+test("a study visit sends only the API's anonymous GETs and requests for the app's files", async ({
   app,
   page,
   baseURL,
@@ -50,13 +51,13 @@ test("a study visit sends only the three anonymous GETs and requests for the app
   expect(
     (await Promise.all(sent))
       .filter((request) => !ownFile.test(request))
-      .map((request) => request.replace(/\d+$/, "N"))
+      .map((request) => request.replace(/=\w+/g, "=N"))
       .sort(),
   ).toEqual(
     [
-      "GET /catalogue?since=N",
-      `GET /articles/${read!.article.id}?v=N`,
-      `GET /articles/${downloaded!.article.id}/bundle?v=N`,
+      ...LIST_NAMES.map((name) => `GET /${name}?since=N`),
+      `GET /articles/${read!.article.id}?v=N&mark=N`,
+      `GET /articles/${downloaded!.article.id}/bundle?v=N&mark=N`,
     ].sort(),
   );
 });

@@ -4,7 +4,7 @@ import { termsOf, type IndexedWords } from "@/lib/rules/search-terms";
 import type { PartOfSpeech } from "@/lib/rules/taxonomy";
 import { meaningsOf } from "@/lib/rules/text";
 
-const USES_OF_A_MAIN_WORD = 3;
+const USES_OF_A_MAIN_WORD = 2;
 const CONTENT_CLASSES: readonly PartOfSpeech[] = [
   "noun",
   "verb",

@@ -4,6 +4,7 @@ import { articleAt } from "@/testing/library";
 import { SearchIndex } from "./search-index";
 
 const TEXTS = {
+  diet: { title: "Diet", summaryTr: "", main: "", text: "", meanings: "" },
   mentions: {
     title: "Warm seas",
     summaryTr: "Denizler nasıl ısınır?",
@@ -25,7 +26,7 @@ const TEXTS = {
     text: "die",
     meanings: "bobrek",
   },
-  fishing: { title: "Empty nets", summaryTr: "Balıklar.", main: "net", text: "sea", meanings: "asiri" },
+  fishing: { title: "Empty nets", summaryTr: "Balıklar.", main: "net asit", text: "sea", meanings: "asiri" },
 };
 
 const index = new SearchIndex();
@@ -46,6 +47,7 @@ test.each([
   ["a word is completed from its start", "vacc", "pox"],
   ["never from its middle", "oral", ""],
   ["a short word is not found inside or before others", "aşı", "pox"],
+  ["a whole word comes before a longer one, wherever they are", "die", "pox diet"],
   ["a label counts", "Sağlık", "pox"],
   ["every word must match, in any order", "sea  empty", "fishing"],
   ["case, Turkish letters and endings after an apostrophe don't matter", "IZNIK'in", "reefs"],

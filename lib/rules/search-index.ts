@@ -14,6 +14,10 @@ const FIELDS = [
 
 const STEM_WEIGHT = 0.8;
 const COMPLETION_WEIGHT = 0.4;
+/** When what was typed is a word already, any use of it comes before a longer word: "aşı" before "âşık". */
+const LONGER_WORD_WEIGHT = 0.1;
+const FURTHER_MATCH_WEIGHT = 0.25;
+const SHORT_WORD = 3;
 const SHORTEST_MISSPELLING = 5;
 
 /** For each field, the numbers of the articles that have a term in it. */
@@ -71,10 +75,14 @@ export class SearchIndex {
       terms
         .filter((stem) => this.postings.has(stem))
         .map((stem) => ({ postings: this.postings.get(stem), weight: STEM_WEIGHT }));
+    const isWord = this.postings.has(term);
+    // A short word begins many others, so like a first letter it is completed only where a row shows it.
+    const typed = isWord && term.length <= SHORT_WORD ? 1 : term.length;
+    const completion = isWord ? LONGER_WORD_WEIGHT : COMPLETION_WEIGHT;
     const begun = [...this.tree.atPrefix(term)].map(([word, postings]): Match =>
       word === term
         ? { postings, weight: 1 }
-        : { postings, weight: (COMPLETION_WEIGHT * term.length) / word.length, typed: term.length },
+        : { postings, weight: (completion * term.length) / word.length, typed },
     );
     const plain = [...begun, ...whole(stemsOf(term))];
     if (plain.length > 0) return plain;
@@ -83,14 +91,17 @@ export class SearchIndex {
     return whole([...this.tree.fuzzyGet(term, 1).keys()]);
   }
 
-  /** Each article's best match for one typed word. */
+  /** Each article's best match for one typed word, and a little for its other matches. */
   private scoresFor(term: string): Float32Array {
     const scores = new Float32Array(this.numbers.size);
     for (const { postings, weight, typed = Infinity } of this.matchesFor(term)) {
       FIELDS.forEach((field, at) => {
         const score = weight * field.weight;
         if (typed < field.from) return;
-        for (const number of postings?.[at] ?? []) if (score > (scores[number] ?? 0)) scores[number] = score;
+        for (const number of postings?.[at] ?? []) {
+          const before = scores[number] ?? 0;
+          scores[number] = Math.max(before, score) + FURTHER_MATCH_WEIGHT * Math.min(before, score);
+        }
       });
     }
     return scores;

@@ -4,7 +4,7 @@ import { fold } from "./text";
 /** An article's part of the word index: its terms, joined by spaces, each in the first field that it earns. */
 export const indexedWordsSchema = v.object({
   id: v.string(),
-  /** Its key words and the words that it keeps returning to, with their Turkish. */
+  /** Its key words and the words that it uses more than once, with their Turkish. */
   main: v.string(),
   /** Every other word, as written and as its lemma. */
   text: v.string(),
@@ -23,6 +23,7 @@ const INFLECTIONS: Ending[] = [
   [/i(es|ed|er|est)$/, "y"],
   [/(.)\1(ed|ing|er|est)$/, "$1"],
   [/ying$/, "ie"],
+  [/l([iu])g([iuae]|[iu]n)$/, "l$1k"],
   [/l[ae]r([iu]n?|[ae]|d[ae]n?)?$/, ""],
 ];
 
