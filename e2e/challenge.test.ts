@@ -1,3 +1,4 @@
+import type { Change } from "@/lib/rules/records";
 import { savedWords } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import { expect, test } from "./support/app";
@@ -48,8 +49,9 @@ test("a wrong answer by key waits and teaches, and a time-out does too", async (
     word.lemma,
     word.tr,
     word.pattern ?? "",
-    "Your choice:",
+    "Your choice",
     body.sentences[word.sentenceIndex]!.en,
+    body.sentences[word.sentenceIndex]!.tr,
   ])
     await expect(app.id("challenge-lesson")).toContainText(text);
   await expect(app.id("challenge-next")).toBeFocused();
@@ -108,6 +110,78 @@ test("Key Words starts an untimed round on its article, which sets no best score
   expect(await app.rows("totals")).toEqual([expect.not.objectContaining({ best: expect.anything() })]);
   await app.tap("challenge-again");
   await expect(app.id("challenge-progress")).toHaveText("1/10");
+});
+
+test("words missed in an article's round can be practised and saved, and Untimed is remembered", async ({
+  app,
+  page,
+}) => {
+  await app.open(`/challenge?article=${article.id}`, ...savedWords(articleAt("A2", 1).body, 4));
+  await app.tap("pace-untimed", "challenge-start");
+  const { word } = await app.quizQuestion(body);
+  await app.playRound(body, "-", 10);
+  await page.goto("/challenge");
+  await expect(app.id("pace-untimed")).toBeChecked();
+  await app.tap("challenge-hardest");
+  await app.playRound(body, "+");
+  await app.tap("challenge-decks", `save-${word.lemma}`);
+  await expect
+    .poll(() => app.rows("words"))
+    .toContainEqual(
+      expect.objectContaining({
+        lemma: word.lemma,
+        senses: [expect.objectContaining({ source: expect.objectContaining({ articleId: article.id }) })],
+      }),
+    );
+});
+
+test("a first Mixed round plays offline, teaches each miss, and leaves it waiting in its deck", async ({
+  app,
+  context,
+}) => {
+  await app.open("/words");
+  await app.tap("open-challenge");
+  await context.setOffline(true);
+  await app.tap("challenge-deck-mixed", "challenge-start");
+  const missed = [];
+  for (let at = 1; at <= 10; at += 1) {
+    await expect(app.id("challenge-progress")).toHaveText(`${at}/10`);
+    const { drill, right, options } = await app.drillQuestion();
+    if (drill.kind !== "completion") {
+      await app.tap(`challenge-option-${right}`);
+      continue;
+    }
+    const wrong = (right + 1) % 4;
+    await app.tap(`challenge-option-${wrong}`);
+    for (const text of [drill.en, drill.tr, drill.optionNotes[drill.options.indexOf(options[wrong]!)]!])
+      await expect(app.id("challenge-lesson")).toContainText(text);
+    await app.tap("review-sentence");
+    await expect(app.id("sentence-meaning")).toHaveText(drill.tr);
+    await app.tap("back", "challenge-next");
+    missed.push(drill.id);
+  }
+  await expect(app.id("challenge-score")).toHaveText("7/10");
+  await app.tap("challenge-decks");
+  await expect(app.id("challenge-deck-completion")).toContainText("0% right lately · 3 misses waiting");
+  await expect(app.id("challenge-best")).toHaveCount(0);
+
+  await app.tap("challenge-start");
+  const { drill, right } = await app.drillQuestion();
+  expect(missed).toContain(drill.id);
+  expect(Number(await app.id("challenge-seconds").textContent())).toBeGreaterThan(30);
+  await app.tap(`challenge-option-${right}`, "back", "leave", "tab-profile");
+  await expect(app.id("success-rate")).toHaveText("73%");
+});
+
+test("the weakest deck is suggested", async ({ app }) => {
+  const played = (key: string, rights: number): Change => ({
+    table: "decks",
+    key,
+    row: { rounds: 1, recent: Array.from({ length: 10 }, (_, at) => at < rights) },
+  });
+  await app.open("/challenge", played("linker", 8), played("translation", 4));
+  await expect(app.id("challenge-deck-translation")).toContainText("Suggested40% right lately");
+  await expect(app.id("weakest-deck")).toHaveCount(1);
 });
 
 test("with no words, the empty state leads to an article", async ({ app }) => {

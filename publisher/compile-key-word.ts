@@ -30,7 +30,6 @@ export function compileKeyWord(
         tr,
         synonymsEn,
         ...teaching,
-        otherSensesTr: [],
         sentenceIndex: index,
         spans,
       };

@@ -36,16 +36,8 @@ function serveArticle(article: CompiledArticle, library: readonly CompiledArticl
       estMinutes: Math.max(1, Math.round(wordCount / LEVEL_STANDARDS[level].wordsPerMinute)),
       isPremium: level !== "A1" && ahead.length >= FREE_ARTICLES_A_LEVEL,
       structures: [...new Set(sentences.flatMap(({ note }) => note?.structure ?? []))],
-      drillKinds: [...new Set(drills.map(({ kind }) => kind))],
+      drillKinds: drills.map(({ kind }) => kind),
       keySenseIds: keyWords.flatMap(({ senseId }) => senseId ?? []),
-      words: keyWords.map(({ lemma, pos, tr, synonymsEn, synonymsTr, otherSensesTr }) => ({
-        lemma,
-        pos,
-        tr,
-        synonymsEn,
-        synonymsTr,
-        otherSensesTr,
-      })),
     },
   };
 }

@@ -1,5 +1,6 @@
 import type * as Texts from "@/lib/state/article-texts";
 import type * as Catalogue from "@/lib/state/catalogue";
+import type * as Challenge from "@/lib/state/challenge";
 import type * as Device from "@/lib/state/device";
 import type * as Dictionary from "@/lib/state/dictionary";
 import type * as Downloads from "@/lib/state/downloads";
@@ -11,6 +12,7 @@ import type * as Search from "@/lib/state/search";
 import type * as Actions from "@/lib/state/study-actions";
 
 type App = typeof Catalogue &
+  typeof Challenge &
   typeof Device &
   typeof Dictionary &
   typeof Texts &
@@ -25,6 +27,7 @@ type App = typeof Catalogue &
 const MODULES = [
   "article-texts",
   "catalogue",
+  "challenge",
   "device",
   "dictionary",
   "library-sync",

@@ -1,14 +1,20 @@
+import type { Deck } from "@/lib/rules/challenge/decks";
+import type { QuizQuestion } from "@/lib/rules/challenge/question";
+import { answerChanges, type RoundMode } from "@/lib/rules/challenge/round";
 import type { ArticleBody } from "@/lib/rules/content";
 import { dayOf } from "@/lib/rules/days";
+import type { Gloss } from "@/lib/rules/dictionary";
 import { encodeBuckets } from "@/lib/rules/record-layout";
 import { FORMAT } from "@/lib/rules/record-upgrades";
 import {
+  applyChanges,
   NO_RECORDS,
   SINGLE_ROW,
   profileOf,
   type ArticleProgress,
   type Change,
   type Profile,
+  type Records,
   type SavedSense,
   type SavedWord,
 } from "@/lib/rules/records";
@@ -47,6 +53,34 @@ export function savedWords(
       ...card,
     },
   }));
+}
+
+/** Cards saved from the dictionary. */
+export function cardsFor(senses: readonly Gloss[], more: Partial<SavedSense> = {}): Change[] {
+  return senses.map(({ id, lemma, pos, tr }) => ({
+    table: "words",
+    key: lemmaKey(lemma),
+    row: newCard({ senseId: id, lemma, pos, tr, ...more }, id, 0),
+  }));
+}
+
+/** The records after a round of these questions. */
+export function answerRound(
+  before: Records,
+  deck: Deck,
+  questions: QuizQuestion[],
+  knows: (question: QuizQuestion) => boolean,
+  { mode = "timed", now = 0 }: { mode?: RoundMode; now?: number } = {},
+): Records {
+  const round = { id: `round-${before.attempts.size}`, deck, mode, questions, startedAt: now };
+  const answers = questions.map((question) => {
+    const right = knows(question);
+    return { right, choice: question.options.findIndex((option) => option.right === right), ms: 1000 };
+  });
+  return answers.reduce(
+    (records, _, at) => applyChanges(records, answerChanges(records, round, answers.slice(0, at + 1), now)),
+    before,
+  );
 }
 
 export function hasRead(open: OpenArticle, progress: Partial<ArticleProgress> = {}, index = 1): Change[] {

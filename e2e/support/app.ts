@@ -6,7 +6,7 @@ import { createSite } from "@/server/site";
 import { startStandIn, type StandIn } from "@/server/stand-in";
 import { WEB_FOLDER } from "@/testing/folders";
 import { asStored, onboarded } from "@/testing/learner";
-import { CATALOGUE_FOLDER } from "@/testing/library";
+import { ARTICLES, bodyOf, CATALOGUE_FOLDER } from "@/testing/library";
 
 export { expect };
 
@@ -138,6 +138,14 @@ export class App {
     const options = await this.id(/^challenge-option-/).allTextContents();
     expect(new Set(options).size).toBe(4);
     return { word, right: options.indexOf(prompt === word.lemma ? word.tr : word.lemma) };
+  }
+
+  /** The drill on the board, and which of its options is right. */
+  async drillQuestion() {
+    const prompt = await this.id("challenge-prompt").textContent();
+    const drill = ARTICLES.flatMap(({ id }) => bodyOf(id).drills).find((listed) => listed.prompt === prompt)!;
+    const options = await this.id(/^challenge-option-/).allTextContents();
+    return { drill, options, right: options.indexOf(drill.options[drill.correctIndex]!) };
   }
 
   /** Answers each question in turn, rightly where `pattern` has a +. */

@@ -42,6 +42,15 @@ export const SCREENS = {
       await app.tap(`challenge-option-${((await app.quizQuestion(body)).right + 1) % 4}`);
     },
   ],
+  drill: ["/challenge", "challenge-prompt", (app) => app.tap("challenge-deck-completion", "challenge-start")],
+  drillLesson: [
+    "/challenge",
+    "challenge-lesson",
+    async (app) => {
+      await app.tap("challenge-deck-translation", "challenge-start");
+      await app.tap(`challenge-option-${((await app.drillQuestion()).right + 1) % 4}`);
+    },
+  ],
   challengeResult: [
     "/challenge",
     "challenge-result",

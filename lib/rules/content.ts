@@ -53,19 +53,12 @@ const sentenceSchema = v.object({
 });
 export type Sentence = v.InferOutput<typeof sentenceSchema>;
 
-/** What search and Mini Challenge need to know of a word. */
-export const wordSenseSchema = v.object({
+const keyWordSchema = v.object({
   lemma: v.string(),
   pos: v.picklist(PARTS_OF_SPEECH),
   tr: v.string(),
   synonymsEn: v.array(v.string()),
   synonymsTr: v.array(v.string()),
-  otherSensesTr: v.array(v.string()),
-});
-export type WordSense = v.InferOutput<typeof wordSenseSchema>;
-
-const keyWordSchema = v.object({
-  ...wordSenseSchema.entries,
   id: v.string(),
   articleId: v.string(),
   senseId: v.optional(v.string()),
@@ -140,6 +133,7 @@ export const articleSchema = v.object({
   /** From 1 (A1) to 6 (C2). A catalogue cached by version 1.0 lacks this and the next two. */
   difficulty: v.optional(v.number()),
   keySenseIds: v.optional(v.array(v.string()), []),
+  /** One for each drill, so that a round can be chosen before any article is read. */
   drillKinds: v.optional(knownItems(v.picklist(DRILL_KINDS)), []),
   estMinutes: countSchema,
   isPremium: v.boolean(),
@@ -147,7 +141,6 @@ export const articleSchema = v.object({
   structures: knownItems(v.picklist(STRUCTURES)),
   bundleSha256: v.string(),
   bundleBytes: countSchema,
-  words: v.optional(knownItems(wordSenseSchema), []),
 });
 /** An article's entry in the catalogue; its text is the `ArticleBody`. */
 export type Article = v.InferOutput<typeof articleSchema>;

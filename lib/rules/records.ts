@@ -17,6 +17,13 @@ export const timeSchema = v.pipe(countSchema, v.maxValue(Date.UTC(9999, 0)));
 const day = v.pipe(v.string(), v.isoDate());
 const texts = v.array(v.string());
 
+const sourceSchema = v.object({
+  articleId: v.string(),
+  sentenceId: v.string(),
+  en: v.string(),
+  tr: v.optional(v.string()),
+});
+
 /** One meaning on a card, with its own copy of the wording in case the dictionary drops the sense. */
 const savedSenseSchema = v.object({
   /** Missing if the word came from an old article and has no match in the dictionary. */
@@ -26,14 +33,11 @@ const savedSenseSchema = v.object({
   tr: v.string(),
   synonymsEn: v.optional(texts),
   synonymsTr: v.optional(texts),
-  otherSensesTr: v.optional(texts),
   example: v.optional(v.string()),
   exampleTr: v.optional(v.string()),
   pattern: v.optional(v.string()),
   /** The sentence that it was saved from. A word saved from the dictionary has none. */
-  source: v.optional(
-    v.object({ articleId: v.string(), sentenceId: v.string(), en: v.string(), tr: v.optional(v.string()) }),
-  ),
+  source: v.optional(sourceSchema),
 });
 export type SavedSense = v.InferInput<typeof savedSenseSchema>;
 
@@ -124,7 +128,15 @@ export const ROW_SCHEMAS = {
     lastResult: v.picklist(["knew", "missed", "none"]),
     reviewedOn: v.optional(day),
   }),
-  recall: v.object({ ...recallEntries, lemma: v.string(), lastMs: countSchema, confusedWith: texts }),
+  recall: v.object({
+    ...recallEntries,
+    lemma: v.string(),
+    lastMs: countSchema,
+    confusedWith: texts,
+    /** The sense last missed, and its sentence if the word had no card, so that it can be practised or saved. */
+    senseId: v.optional(v.string()),
+    source: v.optional(sourceSchema),
+  }),
   drills: v.object({ ...recallEntries, articleId: v.string(), kind: v.picklist(DRILL_KINDS) }),
   decks: v.object({
     rounds: countSchema,
@@ -166,6 +178,9 @@ export type ArticleProgress = RowOf<"progress">;
 export type ArticleStatus = ArticleProgress["status"];
 export type SavedWord = RowOf<"words">;
 export type Recall = RowOf<"recall">;
+export type DrillRecord = RowOf<"drills">;
+/** What is remembered alike of a word and of a drill. */
+export type History = Pick<Recall, keyof typeof recallEntries>;
 export type TestOutcome = NonNullable<RowOf<"tests">["result"]>;
 export type Attempt = RowOf<"attempts">;
 

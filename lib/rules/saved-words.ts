@@ -1,6 +1,6 @@
 import type { KeyWord, Sentence } from "./content";
 import { addDays, dayAfter, dayOf, startOf, type Day } from "./days";
-import type { SavedSense, SavedWord } from "./records";
+import type { Records, SavedSense, SavedWord } from "./records";
 import { meaningsOf } from "./text";
 
 const BOX_DAYS = { 1: 0, 2: 1, 3: 3, 4: 7, 5: 14 } as const;
@@ -37,6 +37,17 @@ export function sameSense(a: SenseMark, b: SenseMark): boolean {
 
 export function hasSense(card: SavedWord | undefined, sense: SenseMark): boolean {
   return card?.senses.some((saved) => sameSense(saved, sense)) ?? false;
+}
+
+const savedSenseIds = new WeakMap<Records["words"], Set<string | undefined>>();
+
+/** How many of these senses are on a card. Every row of a list asks, so the cards are gone through once. */
+export function countSaved(senseIds: readonly string[], words: Records["words"]): number {
+  const saved =
+    savedSenseIds.get(words) ??
+    new Set([...words.values()].flatMap(({ senses }) => senses.map(({ senseId }) => senseId)));
+  savedSenseIds.set(words, saved);
+  return senseIds.filter((id) => saved.has(id)).length;
 }
 
 export function newCard({ lemma, ...sense }: MetWord, id: string, now: number): SavedWord {

@@ -35,3 +35,14 @@ export function meaningsOf(gloss: string): string[] {
 export function rangesOverlap(a: TextRange, b: TextRange): boolean {
   return a[0] < b[1] && b[0] < a[1];
 }
+
+/** Makes one range of those that only a space parts. They must be in order. */
+export function joinNeighbours(ranges: readonly TextRange[], text: string): TextRange[] {
+  const joined: TextRange[] = [];
+  for (const [start, end] of ranges) {
+    const last = joined.at(-1);
+    if (last && text.slice(last[1], start) === " ") last[1] = end;
+    else joined.push([start, end]);
+  }
+  return joined;
+}

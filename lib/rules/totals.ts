@@ -15,7 +15,7 @@ export function cardsIn({ cards, total }: Attempt): number {
 
 /** Adds an attempt to the running totals. One that grows answer by answer passes its earlier state. */
 export function totalsWith(before: Totals, attempt: Attempt, earlier?: Attempt): Totals {
-  const { kind, correct, total, points, at } = attempt;
+  const { kind, correct, total, points, deck, at } = attempt;
   const answered = total - (earlier?.total ?? 0);
   const totals = counting(before, monthBucket("attempts", at), answered);
   if (kind === "flashcard")
@@ -27,6 +27,8 @@ export function totalsWith(before: Totals, attempt: Attempt, earlier?: Attempt):
     correct: totals.correct + correct - (earlier?.correct ?? 0),
   };
   if (kind === "test" || total < ROUND_LENGTH || answered === 0) return scored;
+
+  if (deck) return { ...scored, rounds: totals.rounds + 1 };
 
   const isBest = points !== undefined && beats({ correct, points }, totals.best);
   return {

@@ -1,9 +1,6 @@
-import type { QuizQuestion } from "@/lib/rules/challenge/round";
-import { recallAfter } from "@/lib/rules/challenge/recall";
-import type { Answer } from "@/lib/rules/challenge/scoring";
 import type { Question } from "@/lib/rules/content";
 import { dayOf, type Stretch } from "@/lib/rules/days";
-import type { Attempt, SavedWord } from "@/lib/rules/records";
+import type { SavedWord } from "@/lib/rules/records";
 import { hasSense, lemmaKey, newCard, reviewCard, withSense, type MetWord } from "@/lib/rules/saved-words";
 import {
   attemptChanges,
@@ -76,15 +73,6 @@ export function answerCard(lemma: string, knew: boolean, sittingId: string): voi
       }),
     ];
   });
-}
-
-/** `attempt` is the round so far. A drill has none, and so leaves the success rate alone. */
-export function recordQuizAnswer({ word, options }: QuizQuestion, answer: Answer, attempt?: Attempt): void {
-  const chosen = answer.choice === undefined ? undefined : options[answer.choice];
-  commit((records) => [
-    { table: "recall", key: word.key, row: recallAfter(records.recall.get(word.key), word, answer, chosen) },
-    ...(attempt ? attemptChanges(records, attempt) : []),
-  ]);
 }
 
 export function recordReading(open: OpenArticle, index: number, lookedUp: readonly string[]): void {

@@ -53,6 +53,7 @@ test("a double tap pushes a screen once", async () => {
 test("a tap just after time runs out leaves the lesson open", async () => {
   await renderApp("/challenge", [onboarded(), ...savedWords(body, 10)]);
   touch(control("challenge-start"));
+  await wait(0);
   await wait(14_900);
   await wait(300);
   touch(control("challenge-next"));

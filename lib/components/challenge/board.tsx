@@ -1,19 +1,22 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, type View } from "react-native";
-
+import { Platform, ScrollView, StyleSheet, type View } from "react-native";
 import { useWording } from "@/lib/i18n";
-import type { QuizQuestion } from "@/lib/rules/challenge/round";
+import { lessonOf, type QuizQuestion } from "@/lib/rules/challenge/question";
 import type { Answer } from "@/lib/rules/challenge/scoring";
-import { optionText, promptText } from "@/lib/rules/challenge/wrong-options";
-import { SPACE } from "@/lib/theme/metrics";
+import { GAP_MARK } from "@/lib/rules/content";
+import { readingStyle, SPACE } from "@/lib/theme/metrics";
+import { announce } from "../base/announce";
 import { Button } from "../base/button";
-import { Column, flex } from "../base/layout";
+import { Card, Column } from "../base/layout";
 import { Footer } from "../base/screen";
 import { AppText } from "../base/text";
-import { useAfterPaint } from "../base/use-after-paint";
 import { useKeys } from "../base/use-keys";
-import { Lesson } from "./lesson";
+import { LessonView } from "./lesson";
+import { Marked } from "./marked";
 import { OptionTile } from "./option-tile";
+
+/** Longer texts are read, not glanced at, so they are set smaller and from the left. */
+const GLANCE_LETTERS = 48;
 
 type Props = {
   question: QuizQuestion;
@@ -27,85 +30,109 @@ function takeFocus(button: View | null): void {
   if (Platform.OS === "web") button?.focus();
 }
 
+function Prompt({
+  question,
+  outcome,
+  right,
+}: {
+  question: QuizQuestion;
+  outcome?: string;
+  right?: boolean;
+}): ReactElement {
+  const { t } = useWording();
+  const { task, pos, prompt, context, deck } = question;
+  const isWord = deck === "words";
+  return (
+    <Column style={styles.prompt} aria-live="polite">
+      <AppText variant="small" tone="muted" centred={isWord}>
+        {t(`challenge.ask.${task}`)}
+        {pos && ` · ${t(`partsOfSpeech.${pos}`)}`}
+      </AppText>
+      <Marked
+        value={prompt}
+        role="heading"
+        centred={isWord}
+        style={isWord ? styles.word : styles.sentence}
+        testID="challenge-prompt"
+      />
+      {context && <Marked value={context} centred style={styles.context} testID="challenge-context" />}
+      <AppText
+        variant="small"
+        bold
+        centred={isWord}
+        tone={right ? "right" : "wrong"}
+        testID="challenge-outcome"
+      >
+        {outcome ?? " "}
+      </AppText>
+    </Column>
+  );
+}
+
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
   const { t } = useWording();
   const scroller = useRef<ScrollView>(null);
-  const { word, direction, options, answerIndex } = question;
-  const [promptLang, optionLang] = direction === "en-tr" ? (["en", "tr"] as const) : (["tr", "en"] as const);
-  const prompt = promptText(word.sense, direction);
-  const outcome =
-    answer &&
-    (answer.right
-      ? t("common.right")
-      : t("challenge.answerIs", { answer: optionText(word.sense, direction) }));
+  const { prompt, context, options, optionLang } = question;
+  const lesson = answer?.right === false ? lessonOf(question, answer) : undefined;
+  const long = options.some(({ text }) => text.length > GLANCE_LETTERS);
 
-  const missed = useAfterPaint(answer?.right === false ? answer : undefined);
-  const lesson = missed === answer ? missed : undefined;
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(outcome ?? prompt), [outcome, prompt]);
+  const asked = [prompt.text, context?.text ?? ""]
+    .join(" ")
+    .replaceAll(GAP_MARK, t("challenge.blank"))
+    .trim();
+  const rightText = options.find(({ right }) => right)?.text;
+  const verdict = answer?.right ? t("common.right") : t("challenge.answerIs", { answer: rightText });
+  const spoken = answer ? verdict : asked;
+  useEffect(() => announce(spoken), [spoken]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [question]);
   useKeys((key) => {
     if (/^[1-4]$/.test(key)) onChoose(Number(key) - 1);
   });
 
   function markOf(index: number): "right" | "wrong" | undefined {
-    if (answer && index === answerIndex) return "right";
+    if (answer && options[index]?.right) return "right";
     return index === answer?.choice ? "wrong" : undefined;
   }
 
   return (
     <>
-      <ScrollView
-        ref={scroller}
-        contentContainerStyle={styles.board}
-        onContentSizeChange={() =>
-          lesson ? scroller.current?.scrollToEnd() : scroller.current?.scrollTo({ y: 0, animated: false })
-        }
-      >
-        <Column gap="xs" style={[flex.centre, styles.prompt]} aria-live="polite">
-          <AppText
-            variant="small"
-            tone="muted"
-            centred
-          >{`${t(`challenge.ask.${direction}`)} · ${t(`partsOfSpeech.${word.sense.pos}`)}`}</AppText>
-          <AppText
-            variant="title"
-            lang={promptLang}
-            centred
-            style={styles.promptText}
-            testID="challenge-prompt"
-          >
-            {prompt}
-          </AppText>
-          <AppText
-            variant="small"
-            bold
-            centred
-            tone={answer?.right ? "right" : "wrong"}
-            testID="challenge-outcome"
-          >
-            {outcome ?? " "}
-          </AppText>
-        </Column>
+      <ScrollView ref={scroller} contentContainerStyle={styles.board}>
+        <Prompt
+          question={question}
+          outcome={answer && t(answer.right ? "common.right" : "common.wrong")}
+          right={answer?.right}
+        />
         <Column style={!lesson && styles.options}>
-          {options.map(({ sense }, index) => (
+          {options.map(({ text }, index) => (
             <OptionTile
               key={index}
               index={index}
-              text={optionText(sense, direction)}
+              text={text}
               lang={optionLang}
+              long={long}
               mark={markOf(index)}
               onChoose={onChoose}
             />
           ))}
         </Column>
-        {lesson && <Lesson question={question} answer={lesson} />}
+        {lesson && (
+          <Card
+            // To its top, not the page's end: a long lesson is taller than a small screen.
+            onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.s })}
+            testID="challenge-lesson"
+          >
+            <LessonView lesson={lesson} right={false} />
+          </Card>
+        )}
       </ScrollView>
       {lesson && (
         <Footer>
           <Button
             label={t("common.next")}
             onPress={onNext}
-            sudden={lesson.choice === undefined}
+            sudden={answer?.choice === undefined}
             ref={takeFocus}
             testID="challenge-next"
           />
@@ -116,8 +143,10 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, gap: SPACE.s, padding: SPACE.l, paddingTop: SPACE.s },
-  prompt: { flexGrow: 1 },
-  promptText: { maxWidth: "100%", fontSize: 28, lineHeight: 36 },
+  board: { flexGrow: 1, gap: SPACE.s, padding: SPACE.l, paddingTop: SPACE.xs },
+  prompt: { flexGrow: 1, justifyContent: "center" },
+  word: { fontSize: 28, lineHeight: 36, fontWeight: "700" },
+  sentence: { ...readingStyle(19), fontWeight: "400" },
+  context: readingStyle(16),
   options: { flexGrow: 1 },
 });

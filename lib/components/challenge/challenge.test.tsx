@@ -1,13 +1,12 @@
 import * as Haptics from "expo-haptics";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo } from "react-native";
-import * as wording from "@/lib/rules/challenge/wrong-options";
+import { AccessibilityInfo, AppState, type AppStateStatus } from "react-native";
 import { totalsOf } from "@/lib/rules/records";
-import { useDevice } from "@/lib/state/device";
 import { useRecords } from "@/lib/state/records";
 import { onboarded, savedWords } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import { renderApp, wait } from "@/testing/render-app";
+import * as board from "./board";
 
 jest.mock("expo-haptics", () => ({
   NotificationFeedbackType: { Success: "success", Error: "error" },
@@ -27,6 +26,7 @@ function rightTile() {
 beforeEach(async () => {
   await renderApp("/challenge", [onboarded(), ...savedWords(body, 10)]);
   press("challenge-start");
+  await wait(0);
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -60,20 +60,50 @@ test("two taps in one frame are one answer, felt and announced", async () => {
   expect(screen.getByTestId("challenge-progress")).toHaveTextContent("2/10");
 });
 
-test("five minutes away hides the question, stops its clock and adds no study time", async () => {
-  await wait(5000);
-  act(() => useDevice.setState({ foreground: false }));
-  expect(screen.queryByTestId("challenge-prompt")).toBeNull();
-  await wait(300_000);
-  act(() => useDevice.setState({ foreground: true }));
-  await wait(100);
-  expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("10");
-  expect(totalsOf(useRecords.getState()).seconds).toBe(5);
+function becomes(state: AppStateStatus) {
+  const listeners = jest.mocked(AppState).addEventListener.mock.calls.filter(([event]) => event === "change");
+  act(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
+// iOS goes inactive, not to the background, for a call or the app switcher.
+test.each(["background", "inactive"] as const)(
+  "five minutes %s hides the question, stops its clock and adds no study time",
+  async (state) => {
+    await wait(5000);
+    becomes(state);
+    expect(screen.queryByTestId("challenge-prompt")).toBeNull();
+    await wait(300_000);
+    becomes("active");
+    await wait(100);
+    expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("10");
+    expect(totalsOf(useRecords.getState()).seconds).toBe(5);
+    expect(attempts()).toEqual([]);
+    await wait(10_000);
+    expect(screen.getByText("Time ran out.")).toBeOnTheScreen();
+  },
+);
+
+test("an answer given just before leaving the app is kept, and the next question waits", async () => {
+  fireEvent.press(rightTile());
+  becomes("background");
+  expect(attempts()).toMatchObject([{ correct: 1, total: 1 }]);
+  await wait(60_000);
+  expect(screen.getByTestId("challenge-progress")).toHaveTextContent("1/10");
+  becomes("active");
+  await wait(1000);
+  expect(screen.getByTestId("challenge-progress")).toHaveTextContent("2/10");
+  expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("15");
+});
+
+test("a miss announces the right answer", async () => {
+  const answer = rightTile().props.children;
+  await wait(15_500);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`The answer is: ${answer}`);
 });
 
 test("the countdown does not render the board", async () => {
   await wait(500);
-  const drawn = jest.spyOn(wording, "promptText");
+  const drawn = jest.spyOn(board, "Board");
   await wait(13_500);
   expect(screen.getByTestId("challenge-seconds")).toHaveTextContent("1");
   expect(drawn).not.toHaveBeenCalled();

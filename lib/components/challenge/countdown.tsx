@@ -8,7 +8,6 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { useWording } from "@/lib/i18n";
-import { QUESTION_MS } from "@/lib/rules/challenge/scoring";
 import { RADIUS } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
@@ -19,12 +18,12 @@ const URGENT_SECONDS = 5;
 const TICK_MS = 100;
 
 // Both keep their own time, so the countdown never renders the board. Give each question a new key.
-type Props = { running: boolean; elapsed: () => number };
+type Props = { running: boolean; limitMs: number; elapsed: () => number };
 
-export function SecondsLeft({ running, elapsed }: Props): ReactElement {
+export function SecondsLeft({ running, limitMs, elapsed }: Props): ReactElement {
   const { t } = useWording();
-  const [seconds, setSeconds] = useState(QUESTION_MS / 1000);
-  const tick = useEffectEvent(() => setSeconds(Math.max(0, Math.ceil((QUESTION_MS - elapsed()) / 1000))));
+  const [seconds, setSeconds] = useState(limitMs / 1000);
+  const tick = useEffectEvent(() => setSeconds(Math.max(0, Math.ceil((limitMs - elapsed()) / 1000))));
   useEffect(() => {
     if (!running) return;
     const timer = setInterval(tick, TICK_MS);
@@ -45,12 +44,12 @@ export function SecondsLeft({ running, elapsed }: Props): ReactElement {
   );
 }
 
-export function TimeBar({ running, elapsed }: Props): ReactElement {
+export function TimeBar({ running, limitMs, elapsed }: Props): ReactElement {
   const palette = usePalette();
   const left = useSharedValue(1);
   const sync = useEffectEvent(() => {
-    const remaining = Math.max(0, QUESTION_MS - elapsed());
-    left.set(remaining / QUESTION_MS);
+    const remaining = Math.max(0, limitMs - elapsed());
+    left.set(remaining / limitMs);
     // The bar tells the time, so reduced motion must not jump it to its end.
     if (running)
       left.set(

@@ -1,52 +1,85 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { useMetWord } from "@/lib/hooks/use-met-word";
+import { StyleSheet } from "react-native";
 import { useWording } from "@/lib/i18n";
-import type { QuizQuestion } from "@/lib/rules/challenge/round";
-import type { Answer } from "@/lib/rules/challenge/scoring";
-import { readingStyle } from "@/lib/theme/metrics";
+import type { Lesson } from "@/lib/rules/challenge/kinds/shape";
+import { readingStyle, SPACE } from "@/lib/theme/metrics";
+import { Button } from "../base/button";
 import { Icon } from "../base/icon";
-import { Card, Column, flex, Row } from "../base/layout";
+import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
-import { WordEntry } from "../common/word-entry";
+import { openSentence } from "../common/article-links";
+import { SaveAction } from "../common/save-word";
+import { FoldingWordEntry, WordEntry } from "../common/word-entry";
+import { Marked } from "./marked";
 
-type Props = { question: QuizQuestion; answer: Answer };
+const SENTENCE = readingStyle(16);
 
-/** What the learner picked instead, and what that means. */
-export function WrongChoice({ question, answer }: Props): ReactElement {
-  const { t } = useWording();
-  const chosen = answer.choice === undefined ? undefined : question.options[answer.choice]?.sense;
+function Labelled({ mark, label }: { mark: "right" | "wrong"; label: string }): ReactElement {
   return (
-    <AppText variant="small" tone="wrong" testID="wrong-choice">
-      {chosen ? t("challenge.youChose", { lemma: chosen.lemma, meaning: chosen.tr }) : t("challenge.timeUp")}
-    </AppText>
+    <Row gap="xs">
+      <Icon name={mark} size={18} tone={mark} />
+      <AppText variant="small" bold tone={mark} style={flex.fill}>
+        {label}
+      </AppText>
+    </Row>
   );
 }
 
-export function Lesson({ question, answer }: Props): ReactElement {
+function Miss({ lesson: { chosen, note } }: { lesson: Lesson }): ReactElement {
   const { t } = useWording();
-  const { sense } = question.word;
-  const met = useMetWord(question.word);
   return (
-    <Card gap="s" testID="challenge-lesson">
-      {/* On a small screen the marked options have scrolled away, so the miss comes first. */}
-      <Row>
-        <Icon name="wrong" tone="wrong" />
-        <View style={flex.fill}>
-          <WrongChoice question={question} answer={answer} />
-        </View>
-      </Row>
-      <WordEntry word={met ?? sense} open />
-      {met?.source && (
-        <Column gap="xs">
-          <AppText variant="small" tone="muted">
-            {t("challenge.metHere")}
-          </AppText>
-          <AppText lang="en" style={readingStyle(15)}>
-            {met.source.en}
-          </AppText>
-        </Column>
-      )}
-    </Card>
+    <Column gap="xs" testID="wrong-choice">
+      <Labelled mark="wrong" label={t(chosen ? "challenge.youChose" : "challenge.timeUp")} />
+      {chosen && <Marked value={chosen} markAs="wrong" style={SENTENCE} />}
+      {note ? (
+        <AppText lang="tr" testID="challenge-note">
+          {note}
+        </AppText>
+      ) : null}
+    </Column>
   );
 }
+
+type Props = {
+  lesson: Lesson;
+  right: boolean;
+  /** In a list, a word's details wait for a tap. */
+  folded?: boolean;
+};
+
+/** What was chosen and why it fails, if it was a miss; then the right answer in its whole sentence. */
+export function LessonView({ lesson, right, folded }: Props): ReactElement {
+  const { t } = useWording();
+  const { word, place } = lesson;
+  const Entry = folded ? FoldingWordEntry : WordEntry;
+  const [sentence, translation] = lesson.sentences;
+  return (
+    <Column gap="m">
+      {!right && <Miss lesson={lesson} />}
+      <Column gap="xs">
+        <Labelled mark="right" label={t(right ? "common.right" : "challenge.rightAnswer")} />
+        {word && (
+          <Entry word={word} open>
+            <SaveAction word={word} />
+          </Entry>
+        )}
+        {sentence && <Marked value={sentence} markAs="right" style={SENTENCE} />}
+        {translation && <Marked value={translation} tone="muted" />}
+        {place && (
+          <Button
+            kind="quiet"
+            icon="library"
+            label={t("challenge.inArticle")}
+            onPress={() => openSentence(place.articleId, place.sentenceId)}
+            style={styles.link}
+            testID="review-sentence"
+          />
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: "flex-start", maxWidth: "100%", paddingHorizontal: 0, marginBottom: -SPACE.m },
+});

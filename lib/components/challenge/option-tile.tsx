@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
@@ -12,17 +12,13 @@ type Props = {
   text: string;
   lang: "en" | "tr";
   index: number;
+  /** The options are sentences. */
+  long: boolean;
   mark?: "right" | "wrong";
   onChoose: (index: number) => void;
 };
 
-export const OptionTile = memo(function OptionTile({
-  text,
-  lang,
-  index,
-  mark,
-  onChoose,
-}: Props): ReactElement {
+export function OptionTile({ text, lang, index, long, mark, onChoose }: Props): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
   const colours = mark
@@ -35,14 +31,19 @@ export const OptionTile = memo(function OptionTile({
       style={[styles.tile, colours]}
       testID={`challenge-option-${index}`}
     >
-      <View style={styles.side} />
-      <AppText lang={lang} tone={mark} centred style={[flex.fill, styles.text]}>
+      {!long && <View style={styles.side} />}
+      <AppText
+        lang={lang}
+        tone={mark}
+        centred={!long}
+        style={[flex.fill, long ? styles.sentence : styles.text]}
+      >
         {text}
       </AppText>
       <View style={styles.side}>{mark && <Icon name={mark} tone={mark} />}</View>
     </Touch>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: {
@@ -57,4 +58,5 @@ const styles = StyleSheet.create({
   },
   side: { width: 24 },
   text: { fontSize: 18, lineHeight: 24 },
+  sentence: { lineHeight: 23, paddingLeft: SPACE.xs },
 });

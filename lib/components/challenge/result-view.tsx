@@ -1,75 +1,43 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useMetWord } from "@/lib/hooks/use-met-word";
-import type { Round } from "@/lib/hooks/use-round";
+import { useStandings } from "@/lib/hooks/use-standings";
 import { useWording } from "@/lib/i18n";
-import type { QuizQuestion } from "@/lib/rules/challenge/round";
+import { lessonOf } from "@/lib/rules/challenge/question";
+import { isScored, type Round } from "@/lib/rules/challenge/round";
 import { beats, tally, type Answer } from "@/lib/rules/challenge/scoring";
 import type { Totals } from "@/lib/rules/records";
-import { SPACE } from "@/lib/theme/metrics";
-import { Button, IconAction } from "../base/button";
-import { Icon } from "../base/icon";
-import { Card, Column, Figure, flex, Row, Section } from "../base/layout";
+import { Button } from "../base/button";
+import { Card, Figure, flex, Row, Section } from "../base/layout";
 import { Notice } from "../base/notice";
 import { Body, Footer, Header } from "../base/screen";
 import { AppText } from "../base/text";
-import { openSentence } from "../common/article-links";
 import { NewBadges } from "../common/new-badges";
-import { SaveAction } from "../common/save-word";
-import { WordEntry } from "../common/word-entry";
-import { WrongChoice } from "./lesson";
+import { useStandingText } from "./deck-row";
+import { LessonView } from "./lesson";
+import { StartButton, type Starter } from "./start-button";
 
-function ReviewedWord({ question, answer }: { question: QuizQuestion; answer: Answer }): ReactElement {
-  const { t } = useWording();
-  const met = useMetWord(question.word);
-  const source = met?.source;
-  const mark = answer.right ? "right" : "wrong";
-  return (
-    <Card style={styles.reviewed} testID="challenge-review">
-      <Row>
-        <View role="img" accessible aria-label={t(`common.${mark}`)}>
-          <Icon name={mark} tone={mark} />
-        </View>
-        <Column gap="xs" style={flex.fill}>
-          <WordEntry word={question.word.sense} />
-          {!answer.right && <WrongChoice question={question} answer={answer} />}
-        </Column>
-        {met && (
-          <View style={styles.actions}>
-            {source && (
-              <IconAction
-                icon="library"
-                tone="accent"
-                label={t("challenge.inArticle", { lemma: met.lemma })}
-                onPress={() => openSentence(source.articleId, source.sentenceId)}
-                testID="review-sentence"
-              />
-            )}
-            <SaveAction word={met} />
-          </View>
-        )}
-      </Row>
-    </Card>
-  );
-}
-
-type Props = {
+type Props = Starter & {
   round: Round;
+  title: string;
   answers: Answer[];
   bestBefore: Totals["best"];
-  onStart: (missed?: QuizQuestion[]) => void;
+  onDone: () => void;
 };
 
-export function ResultView({ round, answers, bestBefore, onStart }: Props): ReactElement {
+export function ResultView({ round, title, answers, bestBefore, onDone, ...starter }: Props): ReactElement {
   const { t, language } = useWording();
-  const timed = round.mode === "timed";
-  const score = tally(answers, timed);
-  const missed = round.questions.filter((_, at) => !answers[at]?.right);
+  const { deck, mode, questions } = round;
+  const score = tally(answers);
+  const standing = useStandingText(useStandings()[deck]);
+  const mistakes = questions.filter((_, at) => !answers[at]?.right);
   const average = (score.averageMs / 1000).toLocaleString(language, { maximumFractionDigits: 1 });
+  const isBest = deck === "words" && mode === "timed" && score.correct > 0 && beats(score, bestBefore);
+  const reviewed = questions
+    .flatMap((question, at) => (answers[at] ? { question, answer: answers[at], at } : []))
+    .sort((a, b) => Number(a.answer.right) - Number(b.answer.right));
 
   return (
     <>
-      <Header title={t(round.mode === "drill" ? "challenge.drill" : "challenge.title")} />
+      <Header title={title} />
       <Body>
         <Card testID="challenge-result">
           <AppText
@@ -83,42 +51,48 @@ export function ResultView({ round, answers, bestBefore, onStart }: Props): Reac
             <Figure value={String(score.longestStreak)} label={t("challenge.longestStreak")} />
             <Figure value={t("challenge.seconds", { seconds: average })} label={t("challenge.averageTime")} />
           </Row>
-          {timed && score.correct > 0 && beats(score, bestBefore) && (
-            <Notice icon="points" text={t("challenge.newBest")} />
-          )}
+          {isBest && <Notice icon="points" text={t("challenge.newBest")} />}
           <NewBadges since={round.startedAt} />
+          {isScored(round) && (
+            <AppText variant="small" tone="muted" centred testID="challenge-standing">
+              {standing}
+            </AppText>
+          )}
+          <Button
+            kind="secondary"
+            label={t("challenge.allDecks")}
+            onPress={onDone}
+            testID="challenge-decks"
+          />
         </Card>
         <Section title={t("challenge.review")}>
-          {round.questions.map(
-            (question, at) =>
-              answers[at] && <ReviewedWord key={at} question={question} answer={answers[at]} />,
-          )}
+          {reviewed.map(({ question, answer, at }) => (
+            <Card key={at} testID="challenge-review">
+              <LessonView lesson={lessonOf(question, answer)} right={answer.right} folded />
+            </Card>
+          ))}
         </Section>
       </Body>
       <Footer>
         <Row wrap>
-          {missed.length > 0 && (
+          {mistakes.length > 0 && (
             <Button
               kind="secondary"
-              label={t("challenge.drill")}
-              onPress={() => onStart(missed)}
+              label={t("challenge.mistakes")}
+              onPress={() => starter.onStart({ deck, mistakes })}
               style={flex.share}
               testID="challenge-drill"
             />
           )}
-          <Button
+          <StartButton
             label={t("challenge.again")}
-            onPress={() => onStart()}
+            request={mode === "hardest" ? { deck, hardest: true } : { deck }}
             style={flex.share}
             testID="challenge-again"
+            {...starter}
           />
         </Row>
       </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  reviewed: { padding: SPACE.m, paddingRight: 0 },
-  actions: { flexDirection: "row" },
-});

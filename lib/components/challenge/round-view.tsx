@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
-import { useRound, type Round } from "@/lib/hooks/use-round";
+import { useRound } from "@/lib/hooks/use-round";
 import { useWording } from "@/lib/i18n";
-import type { QuizQuestion } from "@/lib/rules/challenge/round";
+import type { Round } from "@/lib/rules/challenge/round";
 import { tally } from "@/lib/rules/challenge/scoring";
 import { totalsOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
@@ -13,35 +13,40 @@ import { Column, flex, Row } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Header } from "../base/screen";
 import { AppText } from "../base/text";
-import { useAfterPaint } from "../base/use-after-paint";
 import { useLeaveGuard } from "../common/leave-guard";
 import { Board } from "./board";
 import { SecondsLeft, TimeBar } from "./countdown";
 import { ResultView } from "./result-view";
+import type { Starter } from "./start-button";
 
-type Props = { round: Round; onStart: (missed?: QuizQuestion[]) => void };
+type Props = Starter & { round: Round; onDone: () => void };
 
-export function RoundView({ round, onStart }: Props): ReactElement {
+export function RoundView({ round, ...afterwards }: Props): ReactElement {
   const { t } = useWording();
   const [bestBefore] = useState(() => totalsOf(useRecords.getState()).best);
   const [finished, setFinished] = useState(false);
   const quitPrompt = useLeaveGuard(!finished, "challenge");
   const paused = !useOnScreen() || quitPrompt !== undefined;
   const { position, answers, elapsed, choose, next } = useRound(round, paused);
-  const scored = useAfterPaint(answers) ?? answers;
   const question = round.questions[position];
+  const { deck, mode } = round;
+  const title = t(
+    mode === "mistakes" || mode === "hardest" ? `challenge.${mode}` : `challenge.decks.${deck}`,
+  );
   if (!question && !finished) setFinished(true);
   if (!question)
-    return <ResultView round={round} answers={answers} bestBefore={bestBefore} onStart={onStart} />;
+    return (
+      <ResultView round={round} answers={answers} bestBefore={bestBefore} title={title} {...afterwards} />
+    );
 
-  const timed = round.mode === "timed";
+  const timed = mode === "timed";
   const answer = answers[position];
-  const clock = { running: !scored[position] && !paused, elapsed };
-  const { points, streak } = tally(scored, timed);
+  const clock = { running: !answer && !paused, limitMs: question.limitMs, elapsed };
+  const { points, streak } = tally(answers);
 
   return (
     <>
-      <Header title={t(round.mode === "drill" ? "challenge.drill" : "challenge.title")} />
+      <Header title={title} />
       <Column style={styles.status}>
         <Row>
           <View style={[flex.fill, flex.top]}>{timed && <SecondsLeft key={position} {...clock} />}</View>
@@ -79,7 +84,7 @@ export function RoundView({ round, onStart }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: SPACE.l },
+  status: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
   score: { flex: 1, justifyContent: "flex-end" },
   streak: { marginRight: SPACE.xs },
 });

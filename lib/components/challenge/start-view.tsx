@@ -1,136 +1,126 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
+import { useStandings } from "@/lib/hooks/use-standings";
 import { useWording } from "@/lib/i18n";
-import { LEAST_POOL, type Pool } from "@/lib/rules/challenge/lexicon";
-import { hardestWords } from "@/lib/rules/challenge/recall";
-import { ROUND_LENGTH } from "@/lib/rules/challenge/scoring";
-import { totalsOf } from "@/lib/rules/records";
+import { EXAM_DECKS, type Deck } from "@/lib/rules/challenge/decks";
+import { weakestDeck } from "@/lib/rules/challenge/standing";
+import { LEAST_POOL, poolSourceOf } from "@/lib/rules/challenge/word-pool";
+import type { Article } from "@/lib/rules/content";
+import { profileOf } from "@/lib/rules/records";
+import { useCatalogue } from "@/lib/state/catalogue";
+import { updateProfile } from "@/lib/state/preferences";
 import { useRecords } from "@/lib/state/records";
 import { Button } from "../base/button";
-import { ChoiceList } from "../base/choice";
-import { Icon } from "../base/icon";
-import { Card, Figure, flex, Row, Section } from "../base/layout";
-import { EmptyState } from "../base/notice";
+import { ChoiceChips } from "../base/choice";
+import { Column, flex, Row } from "../base/layout";
 import { Body, Footer, Header } from "../base/screen";
 import { AppText } from "../base/text";
 import { ArticleRow } from "../common/article-row";
+import { DeckRow } from "./deck-row";
+import { StartButton, type Starter } from "./start-button";
+import { HardestWords, WordScores } from "./word-history";
 
-const HARDEST_SHOWN = 5;
-
-function NoWordsYet(): ReactElement {
+function FirstArticle(): ReactElement {
   const { t } = useWording();
   const [article] = useRecommendations();
-  return (
-    <EmptyState icon="challenge" text={t("challenge.empty")} testID="challenge-empty">
-      {article ? (
-        <ArticleRow article={article} testPrefix="suggested" />
-      ) : (
-        <Button label={t("common.openLibrary")} onPress={() => router.dismissTo("/library")} />
-      )}
-    </EmptyState>
+  return article ? (
+    <ArticleRow article={article} testPrefix="suggested" />
+  ) : (
+    <Button kind="secondary" label={t("common.openLibrary")} onPress={() => router.dismissTo("/library")} />
   );
 }
 
-function History(): ReactElement {
+function Pace({ deck }: { deck: Deck }): ReactElement {
   const { t } = useWording();
-  const { recentScores } = useRecords(totalsOf);
-  const hardest = hardestWords(
-    useRecords((records) => records.recall),
-    HARDEST_SHOWN,
-  );
+  const timed = useRecords((records) => !profileOf(records).untimed);
+  const timedDetail = deck === "words" ? "challenge.timedWords" : "challenge.timedExam";
   return (
-    <>
-      {recentScores.length > 0 && (
-        <Section title={t("challenge.recent")}>
-          <Card testID="recent-scores">
-            <Row wrap gap="l">
-              {[...recentScores].reverse().map((score, at) => (
-                <AppText
-                  key={at}
-                  bold={at === 0}
-                  tone={at === 0 ? "text" : "muted"}
-                >{`${score}/${ROUND_LENGTH}`}</AppText>
-              ))}
-            </Row>
-          </Card>
-        </Section>
-      )}
-      {hardest.length > 0 && (
-        <Section title={t("challenge.hardest")}>
-          <Card gap="s" testID="hardest-words">
-            {hardest.map(({ lemma, missed }) => (
-              <Row key={lemma} wrap style={flex.apart}>
-                <AppText bold lang="en">
-                  {lemma}
-                </AppText>
-                <AppText variant="small" tone="muted">
-                  {t("challenge.missed", { count: missed })}
-                </AppText>
-              </Row>
-            ))}
-          </Card>
-        </Section>
-      )}
-    </>
+    <Column>
+      <ChoiceChips
+        label={t("challenge.pace")}
+        values={[true, false]}
+        chosen={timed}
+        onChoose={(chosen) => updateProfile({ untimed: !chosen })}
+        testIdOf={(value) => (value ? "pace-timed" : "pace-untimed")}
+        nameOf={(value) => t(value ? "challenge.timed" : "challenge.untimed")}
+      />
+      <AppText variant="small" tone="muted">
+        {t(timed ? timedDetail : "challenge.untimedDetail")}
+      </AppText>
+    </Column>
   );
 }
 
-type Props = {
-  pool: Pool;
-  articleTitle?: string;
-  timed: boolean;
-  onTimed: (timed: boolean) => void;
-  onStart: () => void;
+type Props = Starter & {
+  /** The round is on this article's key words, and the exam decks are left out. */
+  article?: Article;
+  deck?: Deck;
+  onDeck: (deck: Deck) => void;
 };
 
-export function StartView({ pool, articleTitle, timed, onTimed, onStart }: Props): ReactElement {
+export function StartView({ article, deck, onDeck, ...starter }: Props): ReactElement {
   const { t } = useWording();
-  const { best } = useRecords(totalsOf);
-  const header = <Header title={t("challenge.title")} />;
-  if (pool.words.length < LEAST_POOL)
-    return (
-      <>
-        {header}
-        <Body>
-          <NoWordsYet />
-        </Body>
-      </>
-    );
+  const articles = useCatalogue(({ catalogue }) => catalogue.articles);
+  const known = useRecords(useShallow(({ words, progress }) => ({ words, progress })));
+  const level = useRecords((records) => profileOf(records).level);
+  const standings = useStandings();
+  const weakest = weakestDeck(standings);
+  const source = poolSourceOf(articles, known, article);
+  const hasWords = source.size >= LEAST_POOL;
+  const chosen = deck ?? (hasWords || article ? "words" : "mixed");
 
   return (
     <>
-      {header}
+      <Header title={t("challenge.title")} />
       <Body>
-        <Card gap="l">
-          <Row gap="m">
-            <Icon name="challenge" size={32} tone="accent" />
-            <AppText style={flex.fill} testID="challenge-source">
-              {t(`challenge.source.${pool.source}`, { count: pool.words.length, title: articleTitle })}
-            </AppText>
-          </Row>
-          <Row wrap>
-            <Figure
-              value={best ? `${best.correct}/${ROUND_LENGTH}` : "—"}
-              label={t("challenge.best")}
-              testID="challenge-best"
-            />
-            <Figure value={best ? String(best.points) : "—"} label={t("challenge.points")} />
-          </Row>
-        </Card>
-        <ChoiceList
-          label={t("challenge.pace")}
-          values={[true, false]}
-          chosen={timed}
-          onChoose={onTimed}
-          testIdOf={(value) => (value ? "pace-timed" : "pace-untimed")}
-          nameOf={(value) => t(value ? "challenge.timed" : "challenge.untimed")}
-          detailOf={(value) => t(value ? "challenge.timedDetail" : "challenge.untimedDetail")}
-        />
-        <History />
+        <Column gap="l" role="radiogroup" aria-label={t("challenge.deck")}>
+          <Column gap="xs" testID={hasWords ? undefined : "challenge-empty"}>
+            <DeckRow deck="words" standing={standings.words} chosen={chosen === "words"} onChoose={onDeck}>
+              <AppText variant="small" testID="challenge-source">
+                {hasWords
+                  ? t(`challenge.source.${source.name}`, { count: source.size, title: article?.title })
+                  : t("challenge.empty")}
+              </AppText>
+            </DeckRow>
+            {!hasWords && <FirstArticle />}
+          </Column>
+          {!article && (
+            <Column gap="xs">
+              <Row wrap style={flex.apart}>
+                <AppText variant="heading">{t("challenge.examDecks")}</AppText>
+                <AppText variant="small" tone="muted">
+                  {t("challenge.nearLevel", { level })}
+                </AppText>
+              </Row>
+              {EXAM_DECKS.map((exam) => (
+                <DeckRow
+                  key={exam}
+                  deck={exam}
+                  standing={standings[exam]}
+                  about={t(`challenge.about.${exam}`)}
+                  chosen={chosen === exam}
+                  weakest={weakest === exam}
+                  onChoose={onDeck}
+                />
+              ))}
+            </Column>
+          )}
+        </Column>
+        <Pace deck={chosen} />
+        <WordScores />
+        <HardestWords onStart={starter.onStart} />
       </Body>
       <Footer>
-        <Button icon="play" label={t("challenge.start")} onPress={() => onStart()} testID="challenge-start" />
+        <StartButton
+          icon="play"
+          label={t("challenge.start", { deck: t(`challenge.decks.${chosen}`) })}
+          request={{ deck: chosen }}
+          disabled={chosen === "words" && !hasWords}
+          testID="challenge-start"
+          {...starter}
+        />
       </Footer>
     </>
   );

@@ -5,7 +5,7 @@ import type { Article } from "@/lib/rules/content";
 import { hardnessOf } from "@/lib/rules/library-order";
 import { isLocked } from "@/lib/rules/premium-access";
 import type { ArticleProgress } from "@/lib/rules/records";
-import { lemmaKey } from "@/lib/rules/saved-words";
+import { countSaved } from "@/lib/rules/saved-words";
 import { percent } from "@/lib/rules/statistics";
 import { isCurrent } from "@/lib/state/article-texts";
 import { useCatalogue } from "@/lib/state/catalogue";
@@ -90,10 +90,7 @@ export const ArticleRow = memo(function ArticleRow({
   const palette = usePalette();
   const locked = isLocked(article, usePremium());
   const progress = useRecords((records) => records.progress.get(article.id));
-  // With nothing saved, as at launch, the article's key words stay unparsed.
-  const saved = useRecords(
-    ({ words }) => words.size && article.words.filter(({ lemma }) => words.has(lemmaKey(lemma))).length,
-  );
+  const saved = useRecords(({ words }) => countSaved(article.keySenseIds, words));
   const failed = useDownloads(({ states }) => states.get(article.id) === "failed");
   const started = progress && progress.status !== "new";
   const hardness = hardnessOf(article);

@@ -10,7 +10,10 @@ import { useAfterPaint } from "../base/use-after-paint";
 
 /** A browser's Back button goes round the navigator's guard, so it is turned into the app's own Back. */
 function catchBrowserBack(): () => void {
+  const guardedEntry = window.navigation?.currentEntry?.key;
   function listener(event: NavigateEvent): void {
+    // Coming back from a screen above this one, such as a lesson's article, leaves nothing.
+    if (window.navigation?.currentEntry?.key !== guardedEntry) return;
     if (event.navigationType !== "traverse" || !event.cancelable) return;
     event.preventDefault();
     goBack();

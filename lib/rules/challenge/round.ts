@@ -1,73 +1,68 @@
-import { rankBy, shuffled, type Random } from "../random";
-import type { Records } from "../records";
-import type { Lexicon, QuizWord } from "./lexicon";
-import { weakness } from "./recall";
-import { ROUND_LENGTH } from "./scoring";
-import { pickWrongOptions, WRONG_OPTIONS, type Direction } from "./wrong-options";
+import { shuffled, type Random } from "../random";
+import { applyChanges, type Attempt, type Change, type Records } from "../records";
+import { attemptChanges } from "../study-changes";
+import { roundsOf, type Deck } from "./decks";
+import { remember, type QuizQuestion } from "./question";
+import { tally, type Answer } from "./scoring";
 
-export type QuizQuestion = { word: QuizWord; direction: Direction; options: QuizWord[]; answerIndex: number };
+/** A deck's accuracy is taken over this many of its latest answers. */
+const RECENT_ANSWERS = 30;
 
-export type RoundContext = { lexicon: Lexicon; records: Pick<Records, "recall" | "words">; random: Random };
+/** "mistakes" goes over the round just played, and "hardest" over the hardest words. Neither is scored. */
+export type RoundMode = "timed" | "untimed" | "mistakes" | "hardest";
 
-/** Goes through the whole pool, weak words likelier first, before any word comes again. */
-function drawWords(pool: readonly QuizWord[], { records, random }: RoundContext): QuizWord[] {
-  const drawn: QuizWord[] = [];
-  while (pool.length > 0 && drawn.length < ROUND_LENGTH) {
-    const pass = rankBy(pool, (word) => Math.log(random()) / weakness(word, records));
-    if (pass[0] === drawn.at(-1)) pass.reverse();
-    drawn.push(...pass.slice(0, ROUND_LENGTH));
-  }
-  return drawn.slice(0, ROUND_LENGTH);
+export type Round = { id: string; deck: Deck; mode: RoundMode; questions: QuizQuestion[]; startedAt: number };
+
+export function isScored({ mode }: Round): boolean {
+  return mode === "timed" || mode === "untimed";
 }
 
-/** Half each way. A word that comes again is asked the other way while that half has room. */
-function drawDirections(words: readonly QuizWord[], random: Random): Direction[] {
-  const left = shuffled(
-    words.map((_, at): Direction => (at % 2 ? "en-tr" : "tr-en")),
-    random,
-  );
-  const lastAsked = new Map<QuizWord, Direction | undefined>();
-  return words.flatMap((word) => {
-    const taken = left.splice(
-      Math.max(
-        0,
-        left.findIndex((direction) => direction !== lastAsked.get(word)),
-      ),
-      1,
-    );
-    lastAsked.set(word, taken[0]);
-    return taken;
+/** Each question once, with its options in a new order. */
+export function askAgain(questions: readonly QuizQuestion[], random: Random): QuizQuestion[] {
+  const distinct = new Map(questions.map((question) => [question.id, question]));
+  return shuffled([...distinct.values()], random).map((question) => ({
+    ...question,
+    options: shuffled(question.options, random),
+  }));
+}
+
+function attemptOf({ id, deck, mode, startedAt }: Round, answers: readonly Answer[]): Attempt {
+  const { correct, points } = tally(answers);
+  return {
+    id,
+    kind: "challenge",
+    correct,
+    total: answers.length,
+    at: startedAt,
+    ...(mode === "timed" && { points }),
+    ...(deck !== "words" && { deck }),
+  };
+}
+
+/** What the last of these answers changes. An answer in Mixed also counts for the deck of its kind. */
+export function answerChanges(
+  records: Records,
+  round: Round,
+  answers: readonly Answer[],
+  now: number,
+): Change[] {
+  const question = round.questions[answers.length - 1];
+  const answer = answers.at(-1);
+  if (!question || !answer) return [];
+
+  const opensRound = answers.length === 1 && round.mode !== "mistakes";
+  const deckChanges = [...new Set([round.deck, question.deck])].map((deck): Change => {
+    const earlier = records.decks.get(deck) ?? { rounds: 0, recent: [] };
+    const rounds = earlier.rounds + Number(opensRound && deck === round.deck);
+    const recent = isScored(round)
+      ? [...earlier.recent, answer.right].slice(-RECENT_ANSWERS)
+      : earlier.recent;
+    return { table: "decks", key: deck, row: { ...earlier, rounds, recent } };
   });
-}
-
-function askInTurn(
-  asked: readonly Pick<QuizQuestion, "word" | "direction">[],
-  { lexicon, records, random }: RoundContext,
-): QuizQuestion[] {
-  return asked.map(({ word, direction }, at) => {
-    const confusedWith = records.recall.get(word.key)?.confusedWith ?? [];
-    const askedAlready = asked.slice(0, at).map((earlier) => earlier.word.key);
-    const options = shuffled(
-      [word, ...pickWrongOptions(word, direction, { lexicon, confusedWith, askedAlready, random })],
-      random,
-    );
-    return { word, direction, options, answerIndex: options.indexOf(word) };
-  });
-}
-
-/** Ten questions, or none if the lexicon can't give each of them three fair wrong options. */
-export function buildRound(pool: readonly QuizWord[], context: RoundContext): QuizQuestion[] {
-  const words = drawWords(pool, context);
-  const directions = drawDirections(words, context.random);
-  const questions = askInTurn(
-    words.map((word, at) => ({ word, direction: directions[at] ?? "en-tr" })),
-    context,
-  );
-  return questions.every(({ options }) => options.length > WRONG_OPTIONS) ? questions : [];
-}
-
-/** Each missed word once, asked the same way with its options drawn afresh. */
-export function buildDrill(missed: readonly QuizQuestion[], context: RoundContext): QuizQuestion[] {
-  const distinct = new Map(missed.map((question) => [question.word.key, question]));
-  return askInTurn(shuffled([...distinct.values()], context.random), context);
+  const { decks } = applyChanges(records, deckChanges);
+  return [
+    ...deckChanges,
+    remember(question, answer, records, { now, round: roundsOf(question.deck, decks) }),
+    ...(isScored(round) ? attemptChanges(records, attemptOf(round, answers)) : []),
+  ];
 }

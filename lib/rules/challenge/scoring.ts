@@ -1,13 +1,12 @@
 export const ROUND_LENGTH = 10;
-export const QUESTION_MS = 15_000;
 
 const BASE_POINTS = 100;
 const MAX_SPEED_POINTS = 50;
 const STREAK_POINTS = 10;
 const MAX_STREAK_STEPS = 5;
 
-/** `choice` is missing when time ran out. */
-export type Answer = { choice?: number; right: boolean; ms: number };
+/** `choice` is missing when time ran out, and `limitMs` when there was no clock. */
+export type Answer = { choice?: number; right: boolean; ms: number; limitMs?: number };
 
 export type Tally = {
   correct: number;
@@ -17,12 +16,12 @@ export type Tally = {
   averageMs: number;
 };
 
-export function tally(answers: readonly Answer[], timed: boolean): Tally {
+export function tally(answers: readonly Answer[]): Tally {
   const sum: Tally = { correct: 0, points: 0, streak: 0, longestStreak: 0, averageMs: 0 };
-  for (const { right, ms } of answers) {
+  for (const { right, ms, limitMs } of answers) {
     sum.averageMs += ms / answers.length;
     if (right) {
-      const speed = timed ? Math.round(MAX_SPEED_POINTS * Math.max(0, 1 - ms / QUESTION_MS)) : 0;
+      const speed = limitMs ? Math.round(MAX_SPEED_POINTS * Math.max(0, 1 - ms / limitMs)) : 0;
       sum.points += BASE_POINTS + speed + STREAK_POINTS * Math.min(MAX_STREAK_STEPS, sum.streak);
       sum.correct += 1;
     }

@@ -1,18 +1,19 @@
-import type { WordSense } from "../content";
+import type { Dictionary } from "../dictionary";
+import { groupedBy } from "../grouping";
 import { bestFirst, type Random } from "../random";
-import { isVerb } from "../taxonomy";
-import { termsOf } from "./clash";
-import type { Lexicon, QuizWord } from "./lexicon";
+import { lemmaKey } from "../saved-words";
+import { isVerb, levelRank, type PartOfSpeech } from "../taxonomy";
+import { termFinder } from "./clash";
+import type { Direction } from "./kinds/shape";
+import type { Pool, QuizSense } from "./word-pool";
 
-export const WRONG_OPTIONS = 3;
+const WRONG_OPTIONS = 3;
+/** Of a longer list, only this many words and the look-alikes are weighed. */
+const SAMPLE = 60;
+const LOOK_ALIKE_FROM = 0.55;
+const PULL = { confused: 8, askedAlready: -7, lookAlike: 4, shape: 2, length: -2, levelStep: -1, chance: 3 };
 
-export type Direction = "en-tr" | "tr-en";
-
-export function promptText({ lemma, tr }: WordSense, direction: Direction): string {
-  return direction === "en-tr" ? lemma : tr;
-}
-
-export function optionText({ lemma, tr }: WordSense, direction: Direction): string {
+export function optionText({ lemma, tr }: QuizSense, direction: Direction): string {
   return direction === "en-tr" ? tr : lemma;
 }
 
@@ -31,77 +32,103 @@ function likeness(a: string, b: string): number {
   return (head + tail) / Math.max(a.length, b.length);
 }
 
-// Familiarity outweighs the other pulls, or the one word that the learner knows would be the answer.
-const PULL = {
-  saved: 12,
-  read: 6,
-  unmet: 0,
-  confused: 7,
-  askedAlready: -5,
-  lookAlike: 4,
-  shape: 2,
-  topic: 0.5,
-  levelStep: -1,
-  chance: 3,
-};
-const LOOK_ALIKE_FROM = 0.55;
+type Shelf = (pos: PartOfSpeech) => readonly QuizSense[];
 
-export type OptionContext = {
-  lexicon: Lexicon;
+/** Sorts the senses by class only if they are ever needed. */
+function shelfOf(senses: readonly QuizSense[]): Shelf {
+  let byClass: Map<PartOfSpeech, QuizSense[]> | undefined;
+  return (pos) => (byClass ??= groupedBy(senses, (sense) => sense.pos)).get(pos) ?? [];
+}
+
+export type WantedOptions = {
+  answer: QuizSense;
+  direction: Direction;
   confusedWith: readonly string[];
   /** Earlier answers of this round, which a player can rule out without knowing the word. */
   askedAlready: readonly string[];
-  random: Random;
 };
 
-/** The most tempting words that can't be defended as right. Fewer than three only if the lexicon has no more. */
-export function pickWrongOptions(
-  answer: QuizWord,
-  direction: Direction,
-  { lexicon, confusedWith, askedAlready, random }: OptionContext,
-): QuizWord[] {
-  const answerShape = shapeOf(optionText(answer.sense, direction));
-  const hasAnswerShape = (word: QuizWord): boolean =>
-    shapeOf(optionText(word.sense, direction)) === answerShape;
-  const history = new Map([
-    ...confusedWith.map((key) => [key, PULL.confused] as const),
-    ...askedAlready.map((key) => [key, PULL.askedAlready] as const),
-  ]);
-  const pull = (word: QuizWord): number =>
-    PULL[word.familiarity] +
-    (history.get(word.key) ?? 0) +
-    (likeness(word.key, answer.key) >= LOOK_ALIKE_FROM ? PULL.lookAlike : 0) +
-    (hasAnswerShape(word) ? PULL.shape : 0) +
-    (word.topic === answer.topic ? PULL.topic : 0) +
-    PULL.levelStep * Math.abs((word.rank ?? 0) - (answer.rank ?? word.rank ?? 0)) +
-    PULL.chance * random();
+/** Gives the three most tempting words that can't be defended as right, or nothing if there are too few. */
+export function wrongOptionPicker(
+  pool: Pool,
+  dictionary: Dictionary,
+  random: Random,
+): (wanted: WantedOptions) => QuizSense[] | undefined {
+  const termsOf = termFinder(dictionary);
+  const familiar = pool.words.map(({ sense }) => sense);
+  const [inPool, ...further] = [
+    shelfOf(familiar),
+    shelfOf(pool.alsoMet),
+    shelfOf(dictionary.senses),
+  ] as const;
 
-  const taken = new Set(termsOf(answer, lexicon));
-  const picked: QuizWord[] = [];
-  function fill(count: number, candidates: Iterable<QuizWord>): void {
-    for (const word of candidates) {
-      if (picked.length >= count) return;
-      const terms = termsOf(word, lexicon);
-      if (terms.some((term) => taken.has(term))) continue;
-      picked.push(word);
-      for (const term of terms) taken.add(term);
+  function shortlist(
+    senses: readonly QuizSense[],
+    { answer, confusedWith }: WantedOptions,
+  ): readonly QuizSense[] {
+    if (senses.length <= SAMPLE) return senses;
+    const [first, second] = answer.lemma;
+    const alike = senses.filter(
+      ({ lemma }) =>
+        lemma[0] === first && lemma[1] === second && likeness(lemma, answer.lemma) >= LOOK_ALIKE_FROM,
+    );
+    const confused = confusedWith.flatMap(dictionary.sensesOf).filter((sense) => senses.includes(sense));
+    const sample = Array.from(
+      { length: SAMPLE },
+      () => senses[Math.floor(random() * senses.length)] ?? answer,
+    );
+    return [...alike, ...confused, ...sample];
+  }
+
+  return (wanted) => {
+    const { answer, direction, confusedWith, askedAlready } = wanted;
+    const answerText = optionText(answer, direction);
+    const hasAnswerShape = (sense: QuizSense): boolean =>
+      shapeOf(optionText(sense, direction)) === shapeOf(answerText);
+    const pull = (sense: QuizSense): number =>
+      (confusedWith.includes(lemmaKey(sense.lemma)) ? PULL.confused : 0) +
+      (askedAlready.includes(sense.lemma) ? PULL.askedAlready : 0) +
+      (likeness(sense.lemma, answer.lemma) >= LOOK_ALIKE_FROM ? PULL.lookAlike : 0) +
+      (hasAnswerShape(sense) ? PULL.shape : 0) +
+      PULL.length * Math.abs(Math.log(optionText(sense, direction).length / answerText.length)) +
+      (sense.level && answer.level
+        ? PULL.levelStep * Math.abs(levelRank(sense.level) - levelRank(answer.level))
+        : 0) +
+      PULL.chance * random();
+
+    const taken = new Set(termsOf(answer));
+    const picked: QuizSense[] = [];
+    /** Takes up to `count` more from these lists, the first list first. */
+    function take(
+      count: number,
+      lists: (() => readonly QuizSense[])[],
+      fits?: (sense: QuizSense) => boolean,
+    ): void {
+      const enough = Math.min(WRONG_OPTIONS, picked.length + count);
+      for (const list of lists) {
+        if (picked.length === enough) return;
+        const candidates = shortlist(list(), wanted).filter((sense) => fits?.(sense) ?? true);
+        for (const sense of bestFirst(candidates, candidates.map(pull))) {
+          const terms = termsOf(sense);
+          if (terms.some((term) => taken.has(term))) continue;
+          for (const term of terms) taken.add(term);
+          if (picked.push(sense) === enough) return;
+        }
+      }
     }
-  }
+    const ofClass = (pos: PartOfSpeech): (() => readonly QuizSense[])[] =>
+      [inPool, ...further].map((shelf) => () => shelf(pos));
 
-  const sameClass = lexicon.byPartOfSpeech.get(answer.sense.pos) ?? [];
-  const pulls = sameClass.map(pull);
-  // One option has the answer's shape, so that the answer is never the only phrase or single word.
-  fill(
-    1,
-    bestFirst(
-      sameClass,
-      sameClass.map((word, at) => (hasAnswerShape(word) ? (pulls[at] ?? 0) : -Infinity)),
-    ),
-  );
-  fill(WRONG_OPTIONS, bestFirst(sameClass, pulls));
-  if (picked.length < WRONG_OPTIONS) {
-    const sameForm = lexicon.words.filter(({ sense }) => isVerb(sense.pos) === isVerb(answer.sense.pos));
-    fill(WRONG_OPTIONS, bestFirst(sameForm, sameForm.map(pull)));
-  }
-  return picked;
+    // The answer is never the only phrase or single word of its class,
+    take(1, ofClass(answer.pos), hasAnswerShape);
+    take(WRONG_OPTIONS, [() => inPool(answer.pos)]);
+    // nor the only familiar word. One of another class brings a partner, or its class would rule it out.
+    if (!picked.some((sense) => familiar.includes(sense))) {
+      take(1, [() => familiar]);
+      take(1, ofClass(picked.at(-1)?.pos ?? answer.pos));
+    }
+    take(WRONG_OPTIONS, ofClass(answer.pos));
+    take(WRONG_OPTIONS, [() => dictionary.senses], ({ pos }) => isVerb(pos) === isVerb(answer.pos));
+    return picked.length === WRONG_OPTIONS ? picked : undefined;
+  };
 }

@@ -119,3 +119,58 @@ questions:
     answer: D
     why: Yıllarca kalabilmek için işin “permanent”, yani kalıcı olması gerekir. “ancient” da uzun zamanı çağrıştırır ama “çok eski çağlardan kalma” demektir.
 allowedSpellings: [hikâye, hikâyeyi, hâli, Schmidt, yetiştirmiyorlardı]
+drills:
+  d1:
+    kind: linker
+    from: s9
+    gap: so
+    wrong:
+      - unless | Cümlede bir koşul yok.
+      - whereas | İki yargı karşıt değil.
+      - although | İkinci yargı, ilkinin sonucudur.
+  d2:
+    kind: preposition
+    en: A good harvest depends <on> the amount <of> rain in spring.
+    tr: İyi bir hasat, ilkbahardaki yağış miktarına bağlıdır.
+    wrong:
+      - to / of | “depend” fiili “to” almaz.
+      - from / for | “from” kaynak bildirir.
+      - at / with | “amount” sözcüğü “of” ister.
+  d3:
+    kind: phrasal-verb
+    en: The team <carried out> its first dig in 1995.
+    tr: Ekip ilk kazısını 1995’te gerçekleştirdi.
+    wrong:
+      - ran into | Kazıya rastlanmaz.
+      - looked up | “look up” sözlükte aramaktır.
+      - put on | “put on” giymek demektir.
+  d4:
+    kind: verb-form
+    from: s7
+    gap: were constructed
+    wrong:
+      - have constructed | Çemberler inşa etmez, edilir.
+      - are constructed | “ago” geçmiş zaman ister.
+      - will be constructed | “ago” gelecekle kullanılmaz.
+  d5:
+    kind: completion
+    from: s3
+    gap: seemed too busy for such huge projects
+    wrong:
+      - because the animals moved with the seasons | Ana cümle yüklemsiz kalır.
+      - which left them little time to rest | İkinci bir sıfat cümleciği yüklem olamaz.
+      - they could not build large monuments | Cümlenin öznesi zaten var.
+  d6:
+    kind: to-turkish
+    from: s1
+    wrong:
+      - Geçen yüzyılın başında tarihçiler, uzak geçmişimiz hakkında basit bir hikâye anlattı. | “most of”, “başında” demek değildir.
+      - Geçen yüzyılın büyük bölümünde tarihçiler, yakın geçmişimiz hakkında basit bir hikâye anlattı. | “distant”, “uzak” demektir.
+      - Geçen yüzyılın başında tarihçiler, yakın geçmişimiz hakkında basit bir hikâye anlattı. | Hem süre hem “distant” yanlış çevrilmiş.
+  d7:
+    kind: to-english
+    from: s6
+    wrong:
+      - Foxes, snakes and birds had been carved into the stone with a few metal tools. | Hiç metal alet kullanılmamış.
+      - Foxes, snakes and birds had been painted on the stone without any metal tools. | “oymak”, “paint” değildir.
+      - Foxes, snakes and birds had been painted on the stone with a few metal tools. | Hem fiil hem alet yanlış.

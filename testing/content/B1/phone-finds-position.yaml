@@ -119,3 +119,58 @@ questions:
     answer: B
     why: Bir şişe su çölde bir güne yetmez; “sufficient for” bunu anlatır. “accurate” ölçüm ve bilgilerin doğruluğu için kullanılır, miktarın yetmesi için değil.
 allowedSpellings: [internetine]
+drills:
+  d1:
+    kind: linker
+    from: s5
+    gap: Although
+    wrong:
+      - Because | Hız, gecikmenin nedeni değildir.
+      - Unless | Cümlede bir koşul yok.
+      - So that | Hız bir amaç değildir.
+  d2:
+    kind: preposition
+    from: s1
+    gap: depends <on>
+    wrong:
+      - of | “depend” fiili “of” almaz.
+      - to | Türkçedeki “-e bağlı” yanıltır.
+      - from | “from” kaynak bildirir.
+  d3:
+    kind: phrasal-verb
+    en: A phone can <work out> its position in seconds.
+    tr: Bir telefon, konumunu saniyeler içinde hesaplayabilir.
+    wrong:
+      - take after | “take after” birine benzemektir.
+      - run out | “run out” nesne almaz.
+      - put on | “put on” giymek demektir.
+  d4:
+    kind: verb-form
+    from: s8
+    gap: could determine
+    wrong:
+      - has determined | Gerçek dışı koşul “could” ya da “would” ister.
+      - is determined | Cümle edilgen değil.
+      - determines | “were” ile geniş zaman uyuşmaz.
+  d5:
+    kind: completion
+    from: s7
+    gap: because countless places are the same distance from that satellite
+    wrong:
+      - so that the signal can pass through thick cloud | Yetersizlik bir amaca hizmet etmez.
+      - which the satellite had sent a moment earlier | Sıfat cümleciği “sufficient” sözcüğünü niteleyemez.
+      - whereas one measurement cannot show where you are | İki yargı karşıt değil.
+  d6:
+    kind: to-turkish
+    from: s3
+    wrong:
+      - Her uydu ara sıra, kendi konumunu ve tam saati bildiren bir radyo mesajı gönderir. | “constantly”, “sürekli” demektir.
+      - Bazı uydular sürekli olarak, kendi konumunu ve tam saati bildiren bir radyo mesajı gönderir. | “each”, “her” demektir.
+      - Bazı uydular ara sıra, kendi konumunu ve tam saati bildiren bir radyo mesajı gönderir. | Hem özne hem sıklık yanlış.
+  d7:
+    kind: to-english
+    from: s9
+    wrong:
+      - Therefore, the atomic clocks used in satellites are far too big and expensive for a phone. | “ancak” sonuç bildirmez.
+      - However, the atomic clocks used in satellites are far too big and heavy for a phone. | “pahalı”, “heavy” değildir.
+      - Therefore, the atomic clocks used in satellites are far too big and heavy for a phone. | Hem bağlaç hem sıfat yanlış.

@@ -119,3 +119,58 @@ questions:
     answer: C
     why: Yol buzlu olduğuna göre sürücüyü suçlamamak gerekir; kalıp “blame someone for” biçimindedir. “forgive” de “for” alır ama buzlu yol, sürücüyü affetmemek için gerekçe olamaz.
 allowedSpellings: [dahaki, hastalanıyorlardı]
+drills:
+  d1:
+    kind: linker
+    from: s8
+    gap: because
+    wrong:
+      - unless | Cümlede bir koşul yok.
+      - so that | İşin bitmemesi bir amaç değildir.
+      - in case | Bir önlemden söz edilmiyor.
+  d2:
+    kind: preposition
+    from: s4
+    gap: lies <in>
+    wrong:
+      - at | Sorunun kaynağı “lie in” ile söylenir.
+      - of | “lie” fiili “of” almaz.
+      - for | “for” amaç bildirir.
+  d3:
+    kind: phrasal-verb
+    from: s2
+    gap: puts off
+    wrong:
+      - takes after | “take after” birine benzemektir.
+      - breaks into | “break into” zorla girmektir.
+      - runs out | “run out” nesne almaz.
+  d4:
+    kind: verb-form
+    from: s1
+    gap: have been cleaning
+    wrong:
+      - are cleaned | Özne temizlenen değil, temizleyendir.
+      - will clean | “for the last hour” geleceğe uymaz.
+      - had been cleaned | Cümle edilgen değil.
+  d5:
+    kind: completion
+    from: s6
+    gap: the unpleasant feeling disappears and we experience instant relief
+    wrong:
+      - which makes the task seem less urgent than it did before | Ana cümle eksik kalır.
+      - because the brain prefers an easy reward to a hard task | İki yan cümle bir cümle etmez.
+      - the deadline had passed long before anyone noticed it | Zamanlar uyuşmuyor.
+  d6:
+    kind: to-turkish
+    from: s9
+    wrong:
+      - Tanınmış bir araştırma, bir grup Amerikalı lisans öğrencisini bütün bir yıl boyunca izledi. | “semester”, “dönem” demektir.
+      - Yeni bir araştırma, bir grup Amerikalı lisans öğrencisini bütün bir dönem boyunca izledi. | “well-known”, “yeni” değildir.
+      - Yeni bir araştırma, bir grup Amerikalı lisans öğrencisini bütün bir yıl boyunca izledi. | Hem sıfat hem süre yanlış.
+  d7:
+    kind: to-english
+    from: s5
+    wrong:
+      - A demanding task must make us feel overwhelmed, anxious or unsure of our ability. | Cümlede zorunluluk yok.
+      - A demanding task can make us feel overwhelmed, anxious or proud of our ability. | “güvensizlik”, “proud” değildir.
+      - A demanding task must make us feel overwhelmed, anxious or proud of our ability. | Hem kip hem duygu yanlış.

@@ -119,3 +119,58 @@ questions:
     answer: A
     why: Kazak küçük geleceğine göre yün çekiyor, yani küçülüyor; bu “shrink” demektir. “survive” zarar görmeden çıkmayı anlatır ve bu sonuçla çelişir.
 allowedSpellings: [Tardigrades, dayanıksızdırlar, tardigrade, tardigrades, tardigrat, dâhil, imkânsız, kurutulabilseydi, kurutulabilirse, hâline]
+drills:
+  d1:
+    kind: linker
+    from: s1
+    gap: If
+    wrong:
+      - Unless | İncelemeden görülemez.
+      - Although | İki yargı karşıt değil.
+      - Whereas | Bir karşılaştırma yok.
+  d2:
+    kind: preposition
+    from: s7
+    gap: cells <from>
+    wrong:
+      - of | “shield” fiili “of” almaz.
+      - to | “to” yön bildirir.
+      - at | “at” yer bildirir.
+  d3:
+    kind: phrasal-verb
+    en: The pond <dries up> every summer, leaving only dust.
+    tr: Gölet her yaz kurur ve geriye yalnızca toz kalır.
+    wrong:
+      - fills up | Dolan gölette toz kalmaz.
+      - grows up | “grow up” canlılar için kullanılır.
+      - sets off | “set off” yola çıkmaktır.
+  d4:
+    kind: verb-form
+    from: s3
+    gap: have been found
+    wrong:
+      - have found | Su ayıları bulan değil, bulunandır.
+      - are finding | Cümle edilgen olmalı.
+      - will find | “find” burada nesnesiz kalır.
+  d5:
+    kind: completion
+    from: s5
+    gap: the tardigrade pulls in its legs and shrinks into a little ball
+    wrong:
+      - which can happen within a few hours on a hot day | Ana cümle eksik kalır.
+      - so that the animal does not lose the water that is left in its cells | Amaç cümleciği ana cümle olamaz.
+      - the animal had already found a wetter place to live | Zamanlar uyuşmuyor.
+  d6:
+    kind: to-turkish
+    from: s4
+    wrong:
+      - Bu hayvan, etkin kalmak için vücudunun çevresinde kalın bir su tabakasına ihtiyaç duyar. | “thin”, “ince” demektir.
+      - Bu hayvan, büyümek için vücudunun çevresinde ince bir su tabakasına ihtiyaç duyar. | Büyümekten söz edilmiyor.
+      - Bu hayvan, büyümek için vücudunun çevresinde kalın bir su tabakasına ihtiyaç duyar. | Hem amaç hem sıfat yanlış.
+  d7:
+    kind: to-english
+    from: s8
+    wrong:
+      - The animal can remain in this state for months and then recover within hours of getting wet. | “yıllarca”, “for years” demektir.
+      - The animal can remain in this state for years and then recover within days of getting wet. | Gün değil, saat deniyor.
+      - The animal can remain in this state for months and then recover within days of getting wet. | İki süre de yanlış.
