@@ -10,7 +10,6 @@ import {
 } from "@/lib/services/article-files";
 import { fetchBody, type FetchedBody } from "@/lib/services/catalogue-client";
 import { logFailure } from "@/lib/services/log";
-import { holdPack } from "@/lib/services/pack";
 import { listedArticle, refreshCatalogue, useCatalogue, type StoredCopies } from "./catalogue";
 import { useDevice } from "./device";
 
@@ -94,7 +93,7 @@ export async function openBody(article: Article): Promise<ArticleBody | undefine
 
 /** Reads the free articles without parsing them, so that one opens with no wait. */
 export function preloadTexts(): void {
-  Promise.all([loadPackedTexts(), holdPack()]).catch(logFailure);
+  loadPackedTexts().catch(logFailure);
 }
 
 /** Removes the files of withdrawn articles. An open test holds its text in memory. */

@@ -5,6 +5,7 @@ import { listCopies, type Copy } from "@/lib/services/article-files";
 import { logFailure } from "@/lib/services/log";
 import { moveOldCatalogue } from "@/lib/services/old-catalogue";
 import { joinable } from "@/lib/services/once";
+import { holdPack } from "@/lib/services/pack";
 import { SyncedList } from "@/lib/services/synced-list";
 
 /** The texts on the device, by article id. An article of the pack may also have a newer file. */
@@ -38,6 +39,7 @@ export async function loadCatalogue(): Promise<void> {
     const stored = new Map<string, Copy[]>();
     for (const copy of copies) stored.set(copy.id, [...(stored.get(copy.id) ?? []), copy]);
     useCatalogue.setState({ ...(wasOld ? await readCatalogue() : listed), stored });
+    holdPack().catch(logFailure);
   } catch (error) {
     logFailure(error);
     useCatalogue.setState({ refresh: "failed" });

@@ -32,8 +32,9 @@ export async function loadDictionary(): Promise<Dictionary | undefined> {
 }
 
 export async function syncDictionary(): Promise<void> {
-  if (!(await list.sync()) || !wanted) return;
-  // A first read that is still under way must not land after this one.
+  const changed = await list.sync();
+  if (!wanted) return;
+  // Retries a first read that failed, and keeps one that is under way from landing after the next.
   await loadDictionary();
-  await read();
+  if (changed) await read();
 }

@@ -15,10 +15,12 @@ export const useSearch = create<{ index?: SearchIndex }>(() => ({}));
 const list = new SyncedList("word-index", indexedWordsSchema);
 
 let latest: { articles: readonly Article[]; labelsOf: LabelsOf; built: Promise<SearchIndex> } | undefined;
+let lacksWords = false;
 
-/** If the word index can't be read, titles, summaries and labels are still found. */
+/** If the word index can't be read, titles, summaries and labels are found until a sync tries again. */
 async function buildIndex(articles: readonly Article[], labelsOf: LabelsOf): Promise<SearchIndex> {
   const indexed = await list.read().catch(logFailure);
+  lacksWords = !indexed;
   const words = new Map(indexed?.items.map((item) => [item.id, item]));
   const index = new SearchIndex();
   await inSlices(articles, (article) => index.add(article, labelsOf(article), words.get(article.id)));
@@ -39,5 +41,5 @@ export async function loadSearch(labelsOf: LabelsOf): Promise<void> {
 }
 
 export async function syncWordIndex(): Promise<void> {
-  if ((await list.sync()) && latest) await rebuild(latest.labelsOf);
+  if (((await list.sync()) || lacksWords) && latest) await rebuild(latest.labelsOf);
 }

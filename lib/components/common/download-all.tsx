@@ -44,21 +44,23 @@ export function DownloadAll({ articles, label, doneText }: Props): ReactElement 
       </Row>
     );
   }
-  if (failed.length > 0) {
-    return (
-      <Notice problem text={t("downloads.failed", { count: failed.length })}>
-        <Button label={t("common.retry")} onPress={() => void download(failed)} />
-      </Notice>
-    );
-  }
   return (
-    <Button
-      kind="secondary"
-      icon="download"
-      label={`${label} (${missing.length})`}
-      disabled={!online}
-      onPress={() => void download(missing)}
-      testID="download-all"
-    />
+    <Column>
+      {failed.length > 0 && (
+        <Notice problem text={t("downloads.failed", { count: failed.length })}>
+          <Button label={t("common.retry")} onPress={() => void download(failed)} />
+        </Notice>
+      )}
+      {missing.length > failed.length && (
+        <Button
+          kind="secondary"
+          icon="download"
+          label={`${label} (${missing.length})`}
+          disabled={!online}
+          onPress={() => void download(missing)}
+          testID="download-all"
+        />
+      )}
+    </Column>
   );
 }

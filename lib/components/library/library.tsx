@@ -18,7 +18,7 @@ import { Button, IconAction } from "../base/button";
 import { DockButton, FilterDock } from "../base/filter-dock";
 import { Column, flex, Row } from "../base/layout";
 import { LongList } from "../base/long-list";
-import { EmptyState, Loading } from "../base/notice";
+import { EmptyState, Loading, Notice } from "../base/notice";
 import { Screen, TabHeader } from "../base/screen";
 import { ModalSheet } from "../base/sheet";
 import { ArticleRow } from "../common/article-row";
@@ -53,7 +53,9 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
   const activeFilters = Object.values(narrowing).filter(Boolean).length;
   const filtered = filterArticles(articles, narrowing, progress);
   const found = searching ? (index?.search(filtered, query) ?? []) : filtered;
-  const shown = sortArticles(filterArticles(found, { level }, progress), sort);
+  const atLevel = filterArticles(found, { level }, progress);
+  const widened = searching && atLevel.length === 0 && found.length > 0;
+  const shown = sortArticles(widened ? found : atLevel, sort);
   const elsewhere = searching || activeFilters > 0 ? found.length - shown.length : 0;
 
   function chooseLevel(chosen?: Level): void {
@@ -86,7 +88,8 @@ function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
           <Column style={styles.above}>
             <OfflineBanner />
             <RefreshNote />
-            {level && <LevelSummary level={level} />}
+            {level && !searching && <LevelSummary level={level} />}
+            {widened && <Notice text={t("library.onlyElsewhere", { level })} testID="only-elsewhere" />}
             {sitsYokdil && (
               <FieldChoice
                 chosen={filters.field}

@@ -18,7 +18,7 @@ function inBothLanguages(key: ParseKeys): string[] {
 function labelsOf({ topic, examTags, structures }: Article): string[] {
   const keys: ParseKeys[] = [`topics.${topic}`, ...structures.map((name) => `structures.${name}` as const)];
   if (examTags.includes("YÖKDİL")) keys.push(`fields.${FIELD_OF_TOPIC[topic]}`);
-  return [...keys.flatMap(inBothLanguages), ...termsOf(examTags.join(" "))];
+  return [...new Set([...keys.flatMap(inBothLanguages), ...termsOf(examTags.join(" "))])];
 }
 
 /** Loads the index once it is wanted, and gives nothing until it is ready. */
