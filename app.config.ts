@@ -51,8 +51,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", name: "English Reading Exam Practice", favicon: "./assets/icon.png" },
   plugins: [
-    // The benchmark exports its bare app from another folder of routes.
-    ["expo-router", { root: process.env.APP_ROUTES ?? "app", sitemap: false }],
+    ["expo-router", { sitemap: false }],
     "expo-font",
     // iOS 27 ends an app at launch unless it has a scene manifest.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -2,7 +2,6 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_CATALOGUE_URL?: string;
     EXPO_PUBLIC_CATALOGUE_PORT?: string;
-    APP_ROUTES?: string;
     BENCH_RUNS?: string;
     CHROMIUM_PATH?: string;
     HOST?: string;

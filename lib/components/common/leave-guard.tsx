@@ -1,12 +1,11 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useEffect, useState, type ReactElement } from "react";
+import { useDeferredValue, useEffect, useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { Button } from "../base/button";
 import { Prompt } from "../base/dialog";
 import { goBack } from "../base/screen";
-import { useAfterPaint } from "../base/use-after-paint";
 
 /** A browser's Back button goes round the navigator's guard, so it is turned into the app's own Back. */
 function catchBrowserBack(): () => void {
@@ -28,7 +27,7 @@ export function useLeaveGuard(guarded: boolean, about: "challenge" | "plan"): Re
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   // Arming it renders the whole navigator, which must not hold up the tap that did it.
-  const armed = useAfterPaint(guarded) === true;
+  const armed = useDeferredValue(guarded);
   usePreventRemove(armed, ({ data }) => setHeldBack(data.action));
   useEffect(() => (armed && Platform.OS === "web" ? catchBrowserBack() : undefined), [armed]);
   if (!heldBack) return undefined;

@@ -9,7 +9,6 @@ import { Button, IconAction } from "../base/button";
 import { Section } from "../base/layout";
 import { EmptyState } from "../base/notice";
 import { Body, Screen, TabHeader } from "../base/screen";
-import { useAfterPaint } from "../base/use-after-paint";
 import { ArticleRow } from "../common/article-row";
 import { GoalRings } from "../common/goal-rings";
 import { RefreshNote, usePullToRefresh } from "../common/refresh";
@@ -17,14 +16,11 @@ import { StudyPulse } from "../common/study-pulse";
 import { PracticeRow } from "./practice-row";
 
 const UNFINISHED_SHOWN = 2;
-/** Recommendations drawn in the first frame. What lies further down follows it. */
-const FIRST_SCREENFUL = 2;
 
 export function Home(): ReactElement {
   const { t } = useWording();
   const started = unfinished(useReadableArticles(), useAllProgress()).slice(0, UNFINISHED_SHOWN);
   const recommended = useRecommendations();
-  const drawn = useAfterPaint(true);
   const refresh = usePullToRefresh();
 
   return (
@@ -44,7 +40,7 @@ export function Home(): ReactElement {
         )}
 
         <Section title={t("home.recommended")}>
-          {recommended.slice(0, drawn ? undefined : FIRST_SCREENFUL).map((article) => (
+          {recommended.map((article) => (
             <ArticleRow key={article.id} article={article} testPrefix="recommended" />
           ))}
           {recommended.length === 0 && (
@@ -57,7 +53,7 @@ export function Home(): ReactElement {
             </EmptyState>
           )}
         </Section>
-        {drawn && <StudyPulse form="strip" />}
+        <StudyPulse form="strip" />
         <RefreshNote />
       </Body>
     </Screen>
