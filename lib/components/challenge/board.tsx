@@ -15,9 +15,6 @@ import { LessonView } from "./lesson";
 import { Marked } from "./marked";
 import { OptionTile } from "./option-tile";
 
-/** Longer texts are read, not glanced at, so they are set smaller and from the left. */
-const GLANCE_LETTERS = 48;
-
 type Props = {
   question: QuizQuestion;
   answer?: Answer;
@@ -72,9 +69,9 @@ function Prompt({
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
   const { t } = useWording();
   const scroller = useRef<ScrollView>(null);
-  const { prompt, context, options, optionLang } = question;
+  const { deck, prompt, context, options, optionLang } = question;
   const lesson = answer?.right === false ? lessonOf(question, answer) : undefined;
-  const long = options.some(({ text }) => text.length > GLANCE_LETTERS);
+  const long = deck === "completion" || deck === "translation";
 
   const asked = [prompt.text, context?.text ?? ""]
     .join(" ")

@@ -12,7 +12,7 @@ type Props = {
   text: string;
   lang: "en" | "tr";
   index: number;
-  /** The options are sentences. */
+  /** A clause or a sentence is read, not glanced at, so it is set smaller and from the left. */
   long: boolean;
   mark?: "right" | "wrong";
   onChoose: (index: number) => void;

@@ -67,10 +67,9 @@ export function wrongOptionPicker(
     { answer, confusedWith }: WantedOptions,
   ): readonly QuizSense[] {
     if (senses.length <= SAMPLE) return senses;
-    const [first, second] = answer.lemma;
+    const start = answer.lemma.slice(0, 2);
     const alike = senses.filter(
-      ({ lemma }) =>
-        lemma[0] === first && lemma[1] === second && likeness(lemma, answer.lemma) >= LOOK_ALIKE_FROM,
+      ({ lemma }) => lemma.startsWith(start) && likeness(lemma, answer.lemma) >= LOOK_ALIKE_FROM,
     );
     const confused = confusedWith.flatMap(dictionary.sensesOf).filter((sense) => senses.includes(sense));
     const sample = Array.from(
