@@ -222,7 +222,7 @@ describe("the files of version 1.0", () => {
 
   test("a download that is newer than the pack is still listed, until the server says otherwise", async () => {
     store("later");
-    const articles = [...ARTICLES, { ...premium.article, id: "later", version: 0, words: undefined }];
+    const articles = [...ARTICLES, { ...premium.article, id: "later", version: 0 }];
     device.files.set(
       `${FOLDER}/catalogue.json`,
       `${JSON.stringify({ version: NEXT, articles, removed: [] })}\n[]\n`,
