@@ -1,14 +1,15 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { Platform, ScrollView, StyleSheet, type View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useWording } from "@/lib/i18n";
 import { lessonOf, type QuizQuestion } from "@/lib/rules/challenge/question";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { GAP_MARK } from "@/lib/rules/content";
-import { readingStyle, SPACE } from "@/lib/theme/metrics";
+import { RADIUS, readingStyle, SPACE } from "@/lib/theme/metrics";
+import { usePalette } from "@/lib/theme/palette";
 import { announce } from "../base/announce";
 import { Button } from "../base/button";
-import { Card, Column } from "../base/layout";
-import { Footer } from "../base/screen";
+import { Column, flex } from "../base/layout";
+import { Body, Footer } from "../base/screen";
 import { AppText } from "../base/text";
 import { useKeys } from "../base/use-keys";
 import { LessonView } from "./lesson";
@@ -68,6 +69,7 @@ function Prompt({
 
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
   const { t } = useWording();
+  const { card, line } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const { deck, prompt, context, options, optionLang } = question;
   const lesson = answer?.right === false ? lessonOf(question, answer) : undefined;
@@ -95,7 +97,7 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
 
   return (
     <>
-      <ScrollView ref={scroller} contentContainerStyle={styles.board}>
+      <ScrollView ref={scroller} style={flex.fill} contentContainerStyle={styles.board}>
         <Prompt
           question={question}
           outcome={answer && t(answer.right ? "common.right" : "common.wrong")}
@@ -114,26 +116,22 @@ export function Board({ question, answer, onChoose, onNext }: Props): ReactEleme
             />
           ))}
         </Column>
-        {lesson && (
-          <Card
-            // To its top, not the page's end: a long lesson is taller than a small screen.
-            onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.s })}
-            testID="challenge-lesson"
-          >
-            <LessonView lesson={lesson} right={false} />
-          </Card>
-        )}
       </ScrollView>
       {lesson && (
-        <Footer>
-          <Button
-            label={t("common.next")}
-            onPress={onNext}
-            sudden={answer?.choice === undefined}
-            ref={takeFocus}
-            testID="challenge-next"
-          />
-        </Footer>
+        <View style={[styles.lesson, { backgroundColor: card, borderColor: line }]}>
+          <Body contentContainerStyle={styles.lessonBody} testID="challenge-lesson">
+            <LessonView lesson={lesson} right={false} />
+          </Body>
+          <Footer>
+            <Button
+              label={t("common.next")}
+              onPress={onNext}
+              sudden={answer?.choice === undefined}
+              ref={takeFocus}
+              testID="challenge-next"
+            />
+          </Footer>
+        </View>
       )}
     </>
   );
@@ -146,4 +144,13 @@ const styles = StyleSheet.create({
   sentence: { ...readingStyle(19), fontWeight: "400" },
   context: readingStyle(16),
   options: { flexGrow: 1 },
+  // It has a scroll of its own, so that its start is in view however long the question is.
+  lesson: {
+    maxHeight: "68%",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  lessonBody: { padding: SPACE.l },
 });
