@@ -49,6 +49,13 @@ test("a picked word is not swallowed by a phrase", () => {
   expect(read("{1 take part}", "{1 katılmak}", ["take.v"]).found).toEqual(["take=take.v", "part=part.n"]);
 });
 
+test("a lower-case part of a name can be picked as one", () => {
+  expect(read("{1 de la rose}", "{1 de la rose}", ["de.name", "la.name", "rose.name"])).toMatchObject({
+    found: [],
+    questions: [],
+  });
+});
+
 test("an unknown word and a pick that fits nothing are named", () => {
   expect(read("{1 modern art}", "{1 modern sanat}", ["rose.n"]).questions).toEqual([
     "no word of this sentence can have the sense rose.n",

@@ -14,11 +14,9 @@ function listChoices(candidates: readonly Candidate[], tokens: readonly Token[])
   const offers = candidates.map(({ places: [start = 0, ...rest], senses }) => {
     const token = tokens[start];
     const refusal =
-      rest.length > 0
-        ? `${lemmaId(senses[0]?.lemma ?? "")}.apart`
-        : (token?.capitalised || senses.length === 0) && `${token?.plain.at(-1)}.name`;
+      rest.length > 0 ? `${lemmaId(senses[0]?.lemma ?? "")}.apart` : `${token?.plain.at(-1)}.name`;
     const choices: { id: string; ruling: Ruling }[] = senses.map((ruling) => ({ id: ruling.id, ruling }));
-    return { start, choices: refusal ? [...choices, { id: refusal, ruling: "none" as const }] : choices };
+    return { start, choices: [...choices, { id: refusal, ruling: "none" as const }] };
   });
   return offers.map(({ start, choices }) =>
     choices.map((choice) => {
@@ -32,9 +30,9 @@ function listChoices(candidates: readonly Candidate[], tokens: readonly Token[])
 function question(text: string, choices: readonly Choice[]): string {
   if (choices.every(({ ruling }) => ruling === "none"))
     return `"${text}" is not in the dictionary; add its sense, or pick ${choices[0]?.id} if it is no English word`;
-  const listed = choices.map(({ numbered, ruling }) =>
-    typeof ruling === "string" ? numbered : `${numbered} (${ruling.tr})`,
-  );
+  const listed = choices
+    .filter(({ id }) => /^\p{Lu}/u.test(text) || !id.endsWith(".name"))
+    .map(({ numbered, ruling }) => (typeof ruling === "string" ? numbered : `${numbered} (${ruling.tr})`));
   return `pick a sense for "${text}": ${listed.join("; ")}`;
 }
 
