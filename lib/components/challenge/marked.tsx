@@ -24,7 +24,7 @@ export function Marked({
   const colours = { color: palette[ink], backgroundColor: palette[fill] };
   const marked = marks.flatMap(([start, end], at) => [
     text.slice(marks[at - 1]?.[1], start),
-    <TextRun key={start} style={[styles.mark, colours]} testID={`mark-${markAs}`}>
+    <TextRun key={start} style={[rest.style, styles.mark, colours]} testID={`mark-${markAs}`}>
       {text.slice(start, end)}
     </TextRun>,
   ]);
