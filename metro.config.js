@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const shippedPackages = require("./scripts/shipped-packages.json");
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,6 +14,15 @@ config.transformer.getTransformOptions = async (_entryFiles, { dev, platform }) 
   }
   // A module loads when it is first used, so the launch does not pay for other screens' libraries.
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
+
+// The licences screen is made from this list, so no package may ship without being on it.
+const keepsModule = config.serializer.processModuleFilter;
+config.serializer.processModuleFilter = (module) => {
+  const name = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(module.path.replaceAll("\\", "/"))?.[1];
+  if (name && process.env.NODE_ENV === "production" && !shippedPackages.includes(name))
+    throw new Error(`${name} is in the bundle; add it to scripts/shipped-packages.json`);
+  return keepsModule(module);
 };
 
 module.exports = config;

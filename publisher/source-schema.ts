@@ -102,6 +102,5 @@ export const sourceSchema = v.strictObject({
 });
 
 export type ArticleSource = v.InferOutput<typeof sourceSchema>;
-export type KeyWordSource = v.InferOutput<typeof keyWord>;
 export type QuestionSource = v.InferOutput<typeof question>;
 export type DrillSource = v.InferOutput<typeof drill>;

@@ -1,31 +1,6 @@
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
-
-/** Tools that the app's libraries depend on, but that run only on a developer's machine. */
-const BUILD_TOOL =
-  /^(@expo\/(cli|config|devtools|env|fingerprint|image-utils|json-file|local-build|metro(?!-runtime)|plist|prebuild|require-utils|schema|spawn)|@react-native\/(codegen|community-cli|gradle)|@babel\/(?!runtime)|@types\/|@testing-library\/|babel-|metro|expo-modules-autolinking|hermes-compiler|react-devtools|yargs|commander)/;
-
-type Manifest = { name: string; license?: string; dependencies?: Record<string, string> };
-
-function manifestIn(folder: string): Manifest {
-  return JSON.parse(readFileSync(join(folder, "package.json"), "utf8")) as Manifest;
-}
-
-function folderOf(name: string, from: string): string {
-  const folder = join(from, "node_modules", name);
-  return existsSync(folder) || from === "." ? folder : folderOf(name, dirname(from));
-}
-
-const folders = new Map<string, string>();
-function visit(folder: string): void {
-  for (const name of Object.keys(manifestIn(folder).dependencies ?? {})) {
-    if (folders.has(name) || BUILD_TOOL.test(name)) continue;
-    const found = folderOf(name, folder);
-    folders.set(name, found);
-    visit(found);
-  }
-}
-visit(".");
+import { mkdirSync, writeFileSync } from "node:fs";
+import { init as scanLicences, type ModuleInfos } from "license-checker-rseidelsohn";
+import shippedPackages from "./shipped-packages.json";
 
 // Most licences repeat the same paragraphs, so each is stored once.
 const paragraphs = new Map<string, number>();
@@ -35,20 +10,23 @@ function numberOf(paragraph: string): number {
   return number;
 }
 
-const packages = [...folders]
-  .sort(([a], [b]) => a.localeCompare(b, "en"))
-  .map(([name, folder]) => ({
-    name,
-    licence: manifestIn(folder).license ?? "",
-    paragraphs: readdirSync(folder)
-      .filter((file) => /^licen[cs]e/i.test(file))
-      .flatMap((file) =>
-        readFileSync(join(folder, file), "utf8")
-          .trim()
-          .split(/\n\s*\n/),
-      )
-      .map((paragraph) => numberOf(paragraph.replace(/\s+/g, " ").trim())),
-  }));
+function writeNotices(found: ModuleInfos): void {
+  const packages = shippedPackages.map((name) => {
+    const notice = Object.values(found).find((candidate) => candidate.name === name);
+    if (!notice) throw new Error(`${name} is not installed; remove it from scripts/shipped-packages.json`);
+    // For a package with no licence file, the scanner offers its README.
+    const text = /readme/i.test(notice.licenseFile ?? "") ? "" : (notice.licenseText ?? "");
+    return {
+      name,
+      licence: String(notice.licenses),
+      paragraphs: text.split(/\n\s*\n/).map((paragraph) => numberOf(paragraph.replace(/\s+/g, " ").trim())),
+    };
+  });
+  mkdirSync("generated", { recursive: true });
+  writeFileSync("generated/licences.json", JSON.stringify({ packages, paragraphs: [...paragraphs.keys()] }));
+}
 
-mkdirSync("generated", { recursive: true });
-writeFileSync("generated/licences.json", JSON.stringify({ packages, paragraphs: [...paragraphs.keys()] }));
+scanLicences({ start: ".", customFormat: { name: "", licenseText: "" } }, (error, found) => {
+  if (error) throw error;
+  writeNotices(found);
+});

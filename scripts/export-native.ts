@@ -2,7 +2,7 @@ import { readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { expoExport } from "./expo";
 
-const MAX_ANDROID_MB = 8;
+const MAX_ANDROID_MB = 6.3;
 // Hermes has no compiler for Linux on Arm.
 const bytecode = !(process.platform === "linux" && process.arch === "arm64");
 
@@ -25,6 +25,6 @@ for (const platform of ["android", "ios"]) {
   const megabytes =
     readdirSync(folder).reduce((sum, name) => sum + statSync(join(folder, name)).size, 0) / 1e6;
   console.log(`${platform} bundle: ${megabytes.toFixed(2)} MB`);
-  if (platform === "android" && megabytes >= MAX_ANDROID_MB)
+  if (platform === "android" && bytecode && megabytes >= MAX_ANDROID_MB)
     throw new Error(`The Android bundle must stay under ${MAX_ANDROID_MB} MB`);
 }

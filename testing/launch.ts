@@ -1,7 +1,7 @@
 import type * as Texts from "@/lib/state/article-texts";
 import type * as Catalogue from "@/lib/state/catalogue";
 import type * as Challenge from "@/lib/state/challenge";
-import type * as Device from "@/lib/state/device";
+import type * as Network from "@/lib/state/network";
 import type * as Dictionary from "@/lib/state/dictionary";
 import type * as Downloads from "@/lib/state/downloads";
 import type * as Sync from "@/lib/state/library-sync";
@@ -13,7 +13,7 @@ import type * as Actions from "@/lib/state/study-actions";
 
 type App = typeof Catalogue &
   typeof Challenge &
-  typeof Device &
+  typeof Network &
   typeof Dictionary &
   typeof Texts &
   typeof Sync &
@@ -28,7 +28,7 @@ const MODULES = [
   "article-texts",
   "catalogue",
   "challenge",
-  "device",
+  "network",
   "dictionary",
   "library-sync",
   "search",

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter } from "expo-router/testing-library";
 import type { Change } from "@/lib/rules/records";
-import { useDevice } from "@/lib/state/device";
+import { useNetwork } from "@/lib/state/network";
 import { useVoiceSearch } from "@/lib/state/voice";
 import { useStorageStatus } from "@/lib/state/records";
 import { wipeDevice } from "./fakes/device";
@@ -40,7 +40,7 @@ export async function renderApp(initialUrl: string, records: Change[] = []) {
 /** The app with what the device holds now, as after a restart. */
 export async function reopenApp(initialUrl: string) {
   useStorageStatus.setState(useStorageStatus.getInitialState());
-  useDevice.setState(useDevice.getInitialState(), true);
+  useNetwork.setState(useNetwork.getInitialState(), true);
   useVoiceSearch.setState({}, true);
   jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("No server"));
   renderRouter("./app", { initialUrl });

@@ -1,8 +1,10 @@
 import { useEffect, useState } from "react";
 import { preloadTexts } from "@/lib/state/article-texts";
 import { loadCatalogue } from "@/lib/state/catalogue";
-import { useDevice, watchDevice } from "@/lib/state/device";
+import { watchClock } from "@/lib/state/clock";
+import { watchForeground } from "@/lib/state/foreground";
 import { syncLibrary } from "@/lib/state/library-sync";
+import { useNetwork, watchNetwork } from "@/lib/state/network";
 import { recheckPremium } from "@/lib/state/premium";
 import { loadRecords, loadWords, useStorageStatus, type StorageStatus } from "@/lib/state/records";
 
@@ -20,8 +22,10 @@ export function useLaunch(): StorageStatus["phase"] {
     // Android can rebuild the screens while the stores live on.
     if (useStorageStatus.getState().phase !== "ready") void loadRecords();
     void catalogueLoading.then(() => setCatalogueLoaded(true));
-    return watchDevice();
   }, [catalogueLoading]);
+  useEffect(() => watchClock(), []);
+  useEffect(() => watchForeground(), []);
+  useEffect(() => watchNetwork(), []);
 
   useEffect(() => {
     if (phase !== "ready") return;
@@ -31,8 +35,8 @@ export function useLaunch(): StorageStatus["phase"] {
       void recheckPremium();
       void syncLibrary();
     }, BACKGROUND_WORK_AFTER_MS);
-    const stopWatching = useDevice.subscribe((device, before) => {
-      if (device.online && !before.online) void syncLibrary();
+    const stopWatching = useNetwork.subscribe((network, before) => {
+      if (network.online && !before.online) void syncLibrary();
     });
     return () => {
       cancelAnimationFrame(frame);

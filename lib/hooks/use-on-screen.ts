@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { useDevice } from "@/lib/state/device";
+import { useForeground } from "@/lib/state/foreground";
 
 /** True while this screen is on top and the app is in the foreground. */
 export function useOnScreen(): boolean {
   const focused = useIsFocused();
-  const foreground = useDevice((device) => device.foreground);
+  const foreground = useForeground((app) => app.foreground);
   return focused && foreground;
 }
 

@@ -3,7 +3,7 @@ import type { Article } from "@/lib/rules/content";
 import { recommend } from "@/lib/rules/recommendations";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { useDevice } from "@/lib/state/device";
+import { useNetwork } from "@/lib/state/network";
 import { usePremium } from "@/lib/state/premium";
 import { useRecords } from "@/lib/state/records";
 import { useWhileFocused } from "./use-on-screen";
@@ -11,7 +11,7 @@ import { useWhileFocused } from "./use-on-screen";
 /** The whole catalogue, or with no connection, only what is downloaded. */
 export function useReadableArticles(): Article[] {
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
-  const online = useDevice((device) => device.online);
+  const online = useNetwork((network) => network.online);
   const stored = useCatalogue((state) => (online ? undefined : state.stored));
   return useMemo(() => (stored ? articles.filter(({ id }) => stored.has(id)) : articles), [articles, stored]);
 }

@@ -1,6 +1,6 @@
 import { dayOf, type Day } from "@/lib/rules/days";
-import { useDevice } from "@/lib/state/device";
+import { useClock } from "@/lib/state/clock";
 
 export function useToday(): Day {
-  return useDevice(({ now }) => dayOf(now));
+  return useClock(({ now }) => dayOf(now));
 }

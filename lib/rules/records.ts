@@ -6,7 +6,6 @@ export const LANGUAGES = ["tr", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
 export const SPEECH_RATES = [0.75, 1, 1.25] as const;
 export const READING_MODES = ["tap", "try", "parallel"] as const;
-export type ReadingMode = (typeof READING_MODES)[number];
 export const TEXT_SIZES = [16, 19, 22, 26] as const;
 export const WORD_SORTS = ["date", "box"] as const;
 export type WordSort = (typeof WORD_SORTS)[number];

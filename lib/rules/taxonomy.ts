@@ -5,7 +5,6 @@ export const EXAM_TAGS = ["YDS", "YÖKDİL", "YDT", "TOEFL"] as const;
 export type ExamTag = (typeof EXAM_TAGS)[number];
 
 export const EXAMS = [...EXAM_TAGS, "General"] as const;
-export type Exam = (typeof EXAMS)[number];
 
 export const YOKDIL_FIELDS = ["fen", "saglik", "sosyal"] as const;
 export type YokdilField = (typeof YOKDIL_FIELDS)[number];
@@ -64,7 +63,6 @@ export const SKILLS = [
   "word-meaning",
   "not-stated",
 ] as const;
-export type Skill = (typeof SKILLS)[number];
 
 export const DRILL_KINDS = [
   "linker",
@@ -116,7 +114,6 @@ export const STRUCTURES = [
   "subjunctive",
   "idiom",
 ] as const;
-export type Structure = (typeof STRUCTURES)[number];
 
 export function levelRank(level: Level): number {
   return LEVELS.indexOf(level);

@@ -11,7 +11,7 @@ import {
 import { fetchBody, type FetchedBody } from "@/lib/services/catalogue-client";
 import { logFailure } from "@/lib/services/log";
 import { listedArticle, refreshCatalogue, useCatalogue, type StoredCopies } from "./catalogue";
-import { useDevice } from "./device";
+import { useNetwork } from "./network";
 
 function isCopyOf(article: Article, { version, mark = markOf(article) }: Copy): boolean {
   return version === article.version && mark === markOf(article);
@@ -85,7 +85,7 @@ async function keepOpened({ id, version }: Article, fetched: FetchedBody): Promi
 export async function openBody(article: Article): Promise<ArticleBody | undefined> {
   const stored = await storedBody(article.id, article);
   const current = stored && isCurrent(article, useCatalogue.getState().stored);
-  if (current || !useDevice.getState().online) return stored;
+  if (current || !useNetwork.getState().online) return stored;
   const fetched = await fetchBody(article).catch(logFailure);
   if (fetched) keepOpened(article, fetched).catch(logFailure);
   return fetched?.body ?? stored;

@@ -20,7 +20,7 @@ function launchWith(...records: Change[]) {
 
 test.each(EXAM_DECKS)("a free learner plays %s offline from the first launch", async (deck) => {
   const app = await launchWith();
-  app.useDevice.setState({ online: false });
+  app.useNetwork.setState({ online: false });
   const round = await app.newRound({ deck });
   expect(round!.questions.length).toBeGreaterThanOrEqual(3);
   expect(isPremium(round)).toBe(false);
@@ -28,13 +28,13 @@ test.each(EXAM_DECKS)("a free learner plays %s offline from the first launch", a
 
 test("a Premium round fetches what it lacks, and has it offline afterwards", async () => {
   const app = await launchWith(subscribed());
-  app.useDevice.setState({ online: false });
+  app.useNetwork.setState({ online: false });
   expect(isPremium(await app.newRound({ deck: "linker" }))).toBe(false);
-  app.useDevice.setState({ online: true });
+  app.useNetwork.setState({ online: true });
   expect(isPremium(await app.newRound({ deck: "linker" }))).toBe(true);
 
   const again = await launch();
-  again.useDevice.setState({ online: false });
+  again.useNetwork.setState({ online: false });
   expect(isPremium(await again.newRound({ deck: "linker" }))).toBe(true);
 });
 

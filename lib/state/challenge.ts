@@ -16,7 +16,7 @@ import { meetWord } from "@/lib/rules/saved-words";
 import { newId } from "@/lib/services/ids";
 import { isCurrent, openBody, storedBody } from "./article-texts";
 import { useCatalogue } from "./catalogue";
-import { useDevice } from "./device";
+import { useNetwork } from "./network";
 import { loadDictionary } from "./dictionary";
 import { commit, useRecords } from "./records";
 
@@ -76,7 +76,7 @@ function forgetRemovedDrills({ id, drills }: ArticleBody): void {
 
 function examQuestions(deck: ExamDeck): Promise<QuizQuestion[]> {
   const { stored } = useCatalogue.getState();
-  let canFetch = useDevice.getState().online;
+  let canFetch = useNetwork.getState().online;
 
   async function readDrills(article: Article): Promise<Drill[]> {
     const fetching = canFetch && !isCurrent(article, stored);

@@ -209,7 +209,7 @@ describe("the files of version 1.0", () => {
   test("a download opens offline, and is replaced once there is a connection", async () => {
     store(id);
     const app = await launch();
-    app.useDevice.setState({ online: false });
+    app.useNetwork.setState({ online: false });
     expect(await app.openBody(premium.article)).toMatchObject({
       sentences,
       questions,

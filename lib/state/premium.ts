@@ -3,7 +3,8 @@ import { hasPremium } from "@/lib/rules/premium-access";
 import { SINGLE_ROW, type Entitlement } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
 import { sandboxBilling } from "@/lib/services/sandbox-billing";
-import { useDevice } from "./device";
+import { useClock } from "./clock";
+import { useNetwork } from "./network";
 import { commit, useRecords } from "./records";
 
 /** The one line to change when store billing is connected. */
@@ -13,7 +14,7 @@ export type BillingOutcome = "unlocked" | "cancelled" | "nothing" | "offline" | 
 
 export function usePremium(): boolean {
   const entitlement = useRecords((records) => records.entitlement.get(SINGLE_ROW));
-  return useDevice(({ now }) => hasPremium(entitlement, now));
+  return useClock(({ now }) => hasPremium(entitlement, now));
 }
 
 /** Whether a subscription has ended, and if so whether the learner has been told. */
@@ -30,7 +31,7 @@ export function noteLapseTold(): void {
 }
 
 async function askStore(question: () => Promise<Entitlement | "cancelled">): Promise<BillingOutcome> {
-  if (!useDevice.getState().online) return "offline";
+  if (!useNetwork.getState().online) return "offline";
   try {
     const entitlement = await question();
     if (entitlement === "cancelled") return entitlement;

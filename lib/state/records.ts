@@ -25,7 +25,7 @@ import {
 } from "@/lib/services/record-storage";
 import { NewerFormatError, openStorage } from "@/lib/services/record-upgrades";
 import { claimRecords } from "@/lib/services/tab-claim";
-import { useDevice } from "./device";
+import { useClock } from "./clock";
 
 const HISTORY_TABLES = ["attempts", "sessions"] as const;
 const WORD_TABLES: readonly Table[] = ["words", "recall", "drills", "tests"];
@@ -85,7 +85,7 @@ export function commit(changesFor: (records: Records, now: number) => Change[]):
   const badges = newBadges(changed, now);
   useRecords.setState(applyChanges(changed, badges));
   // A word saved this instant must already count as due.
-  useDevice.setState({ now });
+  useClock.setState({ now });
   void writeRecords([...changes, ...badges]);
 }
 

@@ -6,7 +6,7 @@ import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/premium-access";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { useDevice } from "@/lib/state/device";
+import { useNetwork } from "@/lib/state/network";
 import { useLapse, usePremium } from "@/lib/state/premium";
 import { Button } from "../base/button";
 import { EmptyState, Loading } from "../base/notice";
@@ -16,7 +16,7 @@ type Props = { screen: ComponentType<OpenArticle> };
 
 function WithBody({ article, screen: Content }: Props & { article: Article }): ReactElement {
   const { t } = useWording();
-  const online = useDevice((device) => device.online);
+  const online = useNetwork((network) => network.online);
   const { body, failed, retry } = useArticleBody(article);
   if (body) return <Content article={article} body={body} />;
   return (

@@ -4,7 +4,7 @@ import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/premium-access";
 import { isCurrent } from "@/lib/state/article-texts";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { useDevice } from "@/lib/state/device";
+import { useNetwork } from "@/lib/state/network";
 import { cancelDownloads, download, useDownloads } from "@/lib/state/downloads";
 import { usePremium } from "@/lib/state/premium";
 import { Button } from "../base/button";
@@ -22,7 +22,7 @@ type Props = {
 export function DownloadAll({ articles, label, doneText }: Props): ReactElement | null {
   const { t } = useWording();
   const premium = usePremium();
-  const online = useDevice((device) => device.online);
+  const online = useNetwork((network) => network.online);
   const stored = useCatalogue((state) => state.stored);
   const { states } = useDownloads();
   const unlocked = articles.filter((article) => !isLocked(article, premium));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useWording } from "@/lib/i18n";
 import { useCatalogue } from "@/lib/state/catalogue";
-import { useDevice } from "@/lib/state/device";
+import { useNetwork } from "@/lib/state/network";
 import { syncLibrary } from "@/lib/state/library-sync";
 import { Notice } from "../base/notice";
 import { AppText } from "../base/text";
@@ -18,14 +18,14 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useWording();
-  return useDevice(({ online }) => online) ? null : (
+  return useNetwork(({ online }) => online) ? null : (
     <Notice icon="offline" text={t("library.offline")} testID="offline-banner" />
   );
 }
 
 export function RefreshNote(): ReactElement | null {
   const { t } = useWording();
-  const online = useDevice((device) => device.online);
+  const online = useNetwork((network) => network.online);
   const failed = useCatalogue(({ refresh }) => refresh === "failed");
   return online && failed ? (
     <AppText variant="small" tone="muted" testID="refresh-note">
