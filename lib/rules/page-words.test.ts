@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { SEEDED } from "@/testing/host";
 import { ARTICLES, bodyOf } from "@/testing/library";
 import { pageWordsOf, piecesOf } from "./page-words";
-import { sheetHeightFor } from "./sheet-height";
+import { sheetHeightFor } from "./page-fit";
 import { wordRanges } from "./text";
 
 const bodies = ARTICLES.map(({ id }) => bodyOf(id));

@@ -7,7 +7,7 @@ declare module "react-native" {
   }
   interface ViewStyle {
     visibility?: "hidden";
-    contain?: "strict";
+    contain?: "strict" | "layout";
     overflowAnchor?: "none";
   }
   interface TextStyle {

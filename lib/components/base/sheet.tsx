@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWording } from "@/lib/i18n";
@@ -141,7 +141,7 @@ export function ModalSheet({
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
-  hidden: { opacity: 0, pointerEvents: "none", ...flex.outOfSight },
+  hidden: Platform.select({ web: { visibility: "hidden" }, default: { opacity: 0, pointerEvents: "none" } }),
   surface: {
     flex: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -1,7 +1,8 @@
-import { Fragment, useDeferredValue, useEffect, useState, type ReactElement } from "react";
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Fragment, useEffect, useState, type ReactElement } from "react";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
 import { useWording } from "@/lib/i18n";
+import { endOfScreenful } from "@/lib/rules/page-fit";
 import { profileOf } from "@/lib/rules/records";
 import { blocksOf, type Block } from "@/lib/rules/sentence-layout";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -16,9 +17,6 @@ import { createPageScroller, type PageScroller } from "./page-scroller";
 import { PageSentence } from "./page-sentence";
 import { TapHint } from "./reader-notes";
 import { TURKISH_STEP } from "./turkish-text";
-
-/** The first frame holds this many sentences from the place on, which fills any screen. */
-const SENTENCES_AT_ONCE = 24;
 
 type BlockProps = {
   session: ReadingSession;
@@ -55,9 +53,21 @@ function TextBlock({ session, block, scroller, size, parallel, whole }: BlockPro
   );
 }
 
-type Props = { session: ReadingSession; sheetHeight: number; onInteraction: () => void };
+type Props = {
+  session: ReadingSession;
+  sheetHeight: number;
+  onInteraction: () => void;
+  laidOut: boolean;
+  onLaidOut: () => void;
+};
 
-export function ArticlePage({ session, sheetHeight, onInteraction }: Props): ReactElement {
+export function ArticlePage({
+  session,
+  sheetHeight,
+  onInteraction,
+  laidOut,
+  onLaidOut,
+}: Props): ReactElement {
   const { t } = useWording();
   const palette = usePalette();
   const { article, body } = session;
@@ -75,12 +85,17 @@ export function ArticlePage({ session, sheetHeight, onInteraction }: Props): Rea
     createPageScroller(session, {
       animated,
       onInteraction,
+      onLaidOut,
       onProgress: (fraction) => progress.set(fraction),
     }),
   );
   useEffect(() => scroller.follow(sheetHeight), [scroller, sheetHeight]);
-  const [firstDrawn] = useState(() => session.place.get().index + SENTENCES_AT_ONCE);
-  const drawn = useDeferredValue(Math.max(firstDrawn, body.sentences.length), firstDrawn);
+  // Until its first layout, the page holds only what fills the screen.
+  const { width, height } = useWindowDimensions();
+  const [firstDrawn] = useState(() =>
+    endOfScreenful(body.sentences, session.place.get().index, { width, height, textSize: size }),
+  );
+  const drawn = laidOut ? body.sentences.length : firstDrawn;
 
   return (
     <>
@@ -137,6 +152,7 @@ const styles = StyleSheet.create({
   track: { height: 3 },
   progress: { height: 3, transformOrigin: "left" },
   content: { paddingHorizontal: SPACE.l + SPACE.xs, paddingTop: SPACE.l },
-  block: { marginTop: SPACE.l },
+  // On the web, a tap then lays out and paints no other paragraph.
+  block: { marginTop: SPACE.l, ...Platform.select({ web: { contain: "layout" } }) },
   turkish: { marginTop: SPACE.xs, paddingLeft: SPACE.m, borderLeftWidth: 2 },
 });

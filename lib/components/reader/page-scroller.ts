@@ -25,12 +25,17 @@ export type PageScroller = Pick<SentenceLocator, "blockProps"> & {
   follow: (sheetHeight: number) => () => void;
 };
 
-type Options = { animated: boolean; onProgress: (fraction: number) => void; onInteraction: () => void };
+type Options = {
+  animated: boolean;
+  onProgress: (fraction: number) => void;
+  onInteraction: () => void;
+  onLaidOut: () => void;
+};
 
 /** Moves the page to the sentence that matters, and tells the session of the learner's scrolling. It keeps no place. */
 export function createPageScroller(
   session: ReadingSession,
-  { animated, onProgress, onInteraction }: Options,
+  { animated, onProgress, onInteraction, onLaidOut }: Options,
 ): PageScroller {
   const ref = createRef<ScrollView>();
   const locator = createLocator(ref, keepPlace);
@@ -156,6 +161,7 @@ export function createPageScroller(
         const { selection } = session.view.getState();
         if (selection && seen) reveal(selection.sentence.index);
         keepPlace();
+        onLaidOut();
       },
     },
     follow(sheetHeight) {

@@ -39,8 +39,14 @@ function Panel({ session, children }: PropsWithChildren<Props>): ReactElement {
   );
 }
 
-/** It has no backdrop, so the page stays live. Its controls stay mounted, so opening it draws only the meaning. */
-export function ReaderSheet({ session, height }: Props & { height: number }): ReactElement {
+type SheetProps = Props & {
+  height: number;
+  /** The page has been laid out. From then on the sheet stays mounted, so that a tap only fills it in. */
+  ready: boolean;
+};
+
+/** It has no backdrop, so the page stays live. */
+export function ReaderSheet({ session, height, ready }: SheetProps): ReactElement | null {
   const open = useIsOpen(session);
   useEscape(open, session.closeSheet);
   useKeys((key) => {
@@ -48,6 +54,7 @@ export function ReaderSheet({ session, height }: Props & { height: number }): Re
     session.step(key === "ArrowRight" ? 1 : -1);
     return true;
   });
+  if (!ready && !open) return null;
   return (
     <Sheet open={open} height={height} tone="well" onClose={session.closeSheet}>
       <Panel session={session}>

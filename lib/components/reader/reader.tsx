@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useEffect, useState, type ReactElement } from "react";
+import { startTransition, useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
@@ -7,7 +7,7 @@ import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
 import type { ArticleBody } from "@/lib/rules/content";
 import { profileOf } from "@/lib/rules/records";
-import { sheetHeightFor } from "@/lib/rules/sheet-height";
+import { sheetHeightFor } from "@/lib/rules/page-fit";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { createReadingSession } from "@/lib/state/reading-session";
 import { useRecords } from "@/lib/state/records";
@@ -35,16 +35,21 @@ export function Reader(open: OpenArticle): ReactElement {
   const sheetHeight = useSheetHeight(open.body);
   const onInteraction = useStudyClock();
   const onScreen = useOnScreen();
-  // The closed sheet is not part of the first sight of an article.
-  const withSheet = useDeferredValue(true, sentence !== undefined);
+  const [laidOut, setLaidOut] = useState(false);
   useVoice();
   useEffect(() => (onScreen ? session.place.store : undefined), [onScreen, session]);
 
   return (
     <Screen tone="card" onInteraction={onInteraction}>
       <ReaderHeader session={session} />
-      <ArticlePage session={session} sheetHeight={sheetHeight} onInteraction={onInteraction} />
-      {withSheet && <ReaderSheet session={session} height={sheetHeight} />}
+      <ArticlePage
+        session={session}
+        sheetHeight={sheetHeight}
+        onInteraction={onInteraction}
+        laidOut={laidOut}
+        onLaidOut={() => startTransition(() => setLaidOut(true))}
+      />
+      <ReaderSheet session={session} height={sheetHeight} ready={laidOut} />
     </Screen>
   );
 }

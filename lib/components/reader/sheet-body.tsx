@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { useWording } from "@/lib/i18n";
-import type { ReadingSession } from "@/lib/state/reading-session";
+import type { ReadingSession, Selection } from "@/lib/state/reading-session";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
@@ -21,7 +21,6 @@ const PAGE_SHARE = 0.75;
 
 export function SheetContents({ session, selection }: SelectionProps): ReactElement {
   const { word, sentence } = selection;
-  useAnnouncements(selection);
   return (
     <>
       <LitWord session={session} selection={selection} />
@@ -32,9 +31,17 @@ export function SheetContents({ session, selection }: SelectionProps): ReactElem
   );
 }
 
-function Selected({ session }: { session: ReadingSession }): ReactElement | undefined {
-  const selection = useStore(session.view, (view) => view.selection);
-  return selection && <SheetContents session={session} selection={selection} />;
+/** What the closed sheet holds, so that opening it fills views that are there already. */
+const BLANK: Selection = {
+  sentence: { id: "", articleId: "", index: -1, paragraph: 0, en: "", tr: "", phrases: [], words: [] },
+  word: { spans: [], met: { lemma: "", pos: "noun", tr: "" } },
+  uncovered: [],
+};
+
+function Selected({ session }: { session: ReadingSession }): ReactElement {
+  const selection = useStore(session.view, (view) => view.selection ?? BLANK);
+  useAnnouncements(selection);
+  return <SheetContents session={session} selection={selection} />;
 }
 
 function MoreBelow({ onPress }: { onPress: () => void }): ReactElement {

@@ -9,7 +9,7 @@ export function useAnnouncements(selection: Selection): void {
   const isCovered = useCover(selection);
   const { sentence, word, phrase } = selection;
   const lit = [
-    word?.met && `${word.met.lemma}: ${word.met.tr}`,
+    word?.met?.tr && `${word.met.lemma}: ${word.met.tr}`,
     phrase &&
       !isCovered(phrase) &&
       `${piecesText(sentence.en, phrase.en)}: ${piecesText(sentence.tr, phrase.tr)}`,
