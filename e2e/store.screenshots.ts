@@ -1,7 +1,7 @@
 import { test } from "./support/app";
 import { SCREENS, visit } from "./support/screens";
 
-const { sentence, pairs, library, challengeLesson, home, profile } = SCREENS;
+const { sentence, word, library, challengeLesson, home, profile } = SCREENS;
 
 for (const locale of ["en-US", "tr-TR"]) {
   test.describe(locale, () => {
@@ -11,7 +11,7 @@ for (const locale of ["en-US", "tr-TR"]) {
       deviceScaleFactor: 2,
       reducedMotion: "reduce",
     });
-    [sentence, pairs, library, challengeLesson, home, profile].forEach((screen, at) => {
+    [sentence, word, library, challengeLesson, home, profile].forEach((screen, at) => {
       test(`screenshot ${at + 1}`, async ({ app, page }) => {
         await app.giveVoice();
         await visit(app, screen);

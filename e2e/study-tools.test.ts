@@ -13,7 +13,10 @@ for (const language of ["tr", "en"] as const) {
       ["climate", "iklim"],
       ["light", "ışık"],
     ].flatMap(([lemma, tr]) =>
-      savedWords(body, 1, { lemma }, { tr }).map((change) => ({ ...change, key: lemma! })),
+      savedWords(body, 1, { lemma }, { tr, senseId: undefined }).map((change) => ({
+        ...change,
+        key: lemma!,
+      })),
     );
     await app.open("/words", onboarded({ language }), ...words);
     for (const [query, lemma] of [

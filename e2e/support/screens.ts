@@ -5,7 +5,9 @@ import type { App } from "./app";
 const open = articleAt("B1", 1);
 const { body } = open;
 const article = `/article/${open.article.id}`;
-const sentence = `${article}?sentence=${body.sentences[2]!.id}`;
+const noted = body.sentences[2]!;
+/** A word of the relative clause that the sentence's note is about. */
+const tapWord = (app: App) => app.tapWord(noted.index, noted.phrases[1]!.en[0]![1] - 1);
 
 /** A learner a few days in. */
 export const SOME_HISTORY = [
@@ -23,8 +25,8 @@ export const SCREENS = {
   library: ["/library", `article-row-${open.article.id}`],
   filters: ["/library", "show-results", (app) => app.tap("open-filters")],
   reader: [article, "play-article"],
-  sentence: [sentence, "sentence-note", (app) => app.tap("phrase-tr-1")],
-  pairs: [sentence, "pair-0", (app) => app.tap("toggle-pairs")],
+  sentence: [article, "sentence-note", tapWord],
+  pairs: [article, "pair-0", (app) => tapWord(app).then(() => app.tap("toggle-pairs"))],
   word: [article, "word-save", (app) => app.tap(`key-word-${body.keyWords[0]!.id}`)],
   readingOptions: [article, "mode-try", (app) => app.tap("reading-options")],
   keyWords: [`${article}/words`, "article-challenge"],
@@ -32,6 +34,7 @@ export const SCREENS = {
   testPassage: [`${article}/test`, "test-passage", (app) => app.tap("toggle-passage")],
   testResult: [`${article}/test`, "test-score", (app) => app.takeTest(body, 4)],
   words: ["/words", `word-row-${body.keyWords[5]!.lemma}`],
+  lookUp: ["/words", "sense-row-work.v", (app) => app.id("search").fill("work")],
   flashcards: ["/flashcards", "card-knew", (app) => app.tap("card-flip")],
   challengeStart: ["/challenge", "challenge-start"],
   challengeLesson: [

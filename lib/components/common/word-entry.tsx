@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDictionary } from "@/lib/hooks/use-dictionary";
 import { useWording } from "@/lib/i18n";
 import type { MetWord } from "@/lib/rules/saved-words";
@@ -11,17 +11,27 @@ import { Column, flex, Row } from "../base/layout";
 import { AppText } from "../base/text";
 import { Listen } from "./listen";
 
+/** On a narrower screen a large entry's meaning runs under its buttons, not beside them. */
+const WIDTH_FOR_ONE_ROW = 360;
+
+function Meaning({ text, large }: { text: string; large?: boolean }): ReactElement {
+  return (
+    <AppText lang="tr" style={large && styles.largeMeaning} testID={large ? "word-meaning" : undefined}>
+      {text}
+    </AppText>
+  );
+}
+
 type HeadwordProps = PropsWithChildren<{
   english: string;
   /** A part of speech, or a phrase's role. */
   kind?: string;
   turkish?: string;
   large?: boolean;
-  testID?: string;
 }>;
 
 /** Bold English, an italic label and the Turkish. Children follow the label. */
-export function Headword({ english, kind, turkish, large, testID, children }: HeadwordProps): ReactElement {
+export function Headword({ english, kind, turkish, large, children }: HeadwordProps): ReactElement {
   return (
     <>
       <Row wrap style={styles.headword}>
@@ -29,17 +39,15 @@ export function Headword({ english, kind, turkish, large, testID, children }: He
           {english}
         </AppText>
         {kind && (
-          <AppText variant="small" tone="muted" style={styles.italic}>
-            {kind}
-          </AppText>
+          <Row gap="xs" style={flex.shrink}>
+            <AppText variant="small" tone="muted" style={[flex.shrink, styles.italic]}>
+              {kind}
+            </AppText>
+            {children}
+          </Row>
         )}
-        {children}
       </Row>
-      {turkish && (
-        <AppText lang="tr" style={large && styles.largeMeaning} testID={testID}>
-          {turkish}
-        </AppText>
-      )}
+      {turkish !== undefined && <Meaning text={turkish} large={large} />}
     </>
   );
 }
@@ -122,19 +130,16 @@ export function WordEntry({
   children,
 }: Props): ReactElement {
   const { t } = useWording();
+  const { width, fontScale } = useWindowDimensions();
+  const meaningBelow = large && width < WIDTH_FOR_ONE_ROW * fontScale;
   const head = (
     <Headword
       english={word.lemma}
       kind={t(`partsOfSpeech.${word.pos}`)}
-      turkish={word.tr}
+      turkish={meaningBelow ? undefined : word.tr}
       large={large}
-      testID={large ? "word-meaning" : undefined}
     >
-      {onToggle && (
-        <View style={styles.chevron}>
-          <Icon name={open ? "fold" : "unfold"} size={20} tone="accent" />
-        </View>
-      )}
+      {onToggle && <Icon name={open ? "fold" : "unfold"} size={18} tone="accent" />}
     </Headword>
   );
   return (
@@ -149,6 +154,7 @@ export function WordEntry({
         )}
         {children}
       </Row>
+      {meaningBelow && <Meaning text={word.tr} large />}
       {open && <Details word={word} listenId={large ? "word-listen" : "listen"} />}
       {open && footer}
       {!open && withExample && word.example && (
@@ -172,7 +178,6 @@ export function FoldingWordEntry(props: Omit<Props, "open" | "onToggle">): React
 const styles = StyleSheet.create({
   head: { flexGrow: 1, flexBasis: "50%", minHeight: TOUCH_TARGET, justifyContent: "center" },
   headword: { alignItems: "baseline", rowGap: 0 },
-  chevron: { alignSelf: "center", marginLeft: -SPACE.xs },
   details: { flex: 1, paddingTop: SPACE.s },
   italic: { fontStyle: "italic" },
   largeLemma: { fontSize: 20, lineHeight: 26 },

@@ -50,6 +50,9 @@ function NoWords(): ReactElement {
   return (
     <EmptyState icon="words" text={t("words.empty")}>
       <Button kind="secondary" label={t("common.openLibrary")} onPress={() => router.navigate("/library")} />
+      <AppText variant="small" tone="muted" centred>
+        {t("words.lookUpHint")}
+      </AppText>
     </EmptyState>
   );
 }
