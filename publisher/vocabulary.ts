@@ -2,6 +2,7 @@ import { levelRank, LEVELS, type Level } from "@/lib/rules/taxonomy";
 import { fold, wordsOf } from "@/lib/rules/text";
 import type { Entry } from "./dictionary/entry";
 import type { Lexicon } from "./dictionary/lexicon";
+import { memoised } from "./memoised";
 import { phraseCandidates, sensesOfToken } from "./senses/candidates";
 import { tokenize, type Token } from "./senses/tokens";
 
@@ -50,9 +51,15 @@ function levelWord(written: string, opensSentence: boolean, lexicon: Lexicon): L
   return isName ? [] : [{ text, lemmas: [text, ...tokens.flatMap(lemmasOf)], rank }];
 }
 
+const levellerOf = memoised((lexicon: Lexicon) =>
+  memoised((word: string) => levelWord(word, false, lexicon)),
+);
+
 export function levelWords(sentences: readonly string[], lexicon: Lexicon): LevelledWord[] {
   return sentences.flatMap((sentence) =>
-    wordsOf(sentence).flatMap((word, at) => levelWord(word, at === 0, lexicon)),
+    wordsOf(sentence).flatMap((word, at) =>
+      at === 0 ? levelWord(word, true, lexicon) : levellerOf(lexicon)(word),
+    ),
   );
 }
 

@@ -2,6 +2,7 @@ import type { Drill } from "@/lib/rules/content";
 import { DRILL_KINDS, LEVELS } from "@/lib/rules/taxonomy";
 import { fold, wordsOf } from "@/lib/rules/text";
 import type { CompiledArticle } from "../compile-article";
+import { memoised } from "../memoised";
 import type { Problem } from "../problem";
 import { ANSWER_LETTERS } from "../source-schema";
 
@@ -29,19 +30,17 @@ type Strategy = (option: string, position: number, item: Item) => number;
 
 export type BlindShare = { strategy: string; items: number; share: number };
 
-const wordSet = (text: string): Set<string> => new Set(wordsOf(fold(text)));
+const wordSet = memoised((text: string) => new Set(wordsOf(fold(text))));
 
 function sharedWords(option: string, seen: Set<string>): string[] {
   return [...wordSet(option)].filter((word) => seen.has(word));
 }
 
 function likeness(option: string, position: number, { options }: Item): number {
-  return options
-    .filter((_, at) => at !== position)
-    .reduce(
-      (sum, other) => sum + sharedWords(option, wordSet(other)).length / wordSet(`${option} ${other}`).size,
-      0,
-    );
+  return options.reduce((sum, other, at) => {
+    const shared = sharedWords(option, wordSet(other)).length;
+    return at === position ? sum : sum + shared / (wordSet(option).size + wordSet(other).size - shared);
+  }, 0);
 }
 
 const STRATEGIES: Record<string, Strategy> = {

@@ -4,6 +4,7 @@ import { loadModule } from "hunspell-asm";
 import { wordsOf } from "@/lib/rules/text";
 import type { CompiledArticle } from "../compile-article";
 import type { Lexicon } from "../dictionary/lexicon";
+import { memoised } from "../memoised";
 import type { FieldPath, Finding } from "../problem";
 
 type Speller = (word: string) => boolean;
@@ -18,12 +19,7 @@ export async function loadSpellers({ singleWords }: Lexicon): Promise<Spellers> 
         `${dictionary}.${extension}`,
       );
     const hunspell = factory.create(mount("aff"), mount("dic"));
-    const verdicts = new Map<string, boolean>();
-    return (word) => {
-      const known = verdicts.get(word) ?? hunspell.spell(word);
-      verdicts.set(word, known);
-      return known;
-    };
+    return memoised((word) => hunspell.spell(word));
   }
   const british = load("dictionary-en-gb");
   const isLemma: Speller = (word) =>

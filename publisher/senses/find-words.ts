@@ -46,6 +46,9 @@ export function findWords(
   picks: readonly string[],
   published?: readonly Word[],
 ): { words: Word[]; questions: string[] } {
+  if (picks.length === 0 && published?.every(({ senseId }) => lexicon.byId.has(senseId)))
+    return { words: [...published], questions: [] };
+
   const tokens = tokenize(sentence.en);
   const candidates = [
     ...phraseCandidates(tokens, lexicon),

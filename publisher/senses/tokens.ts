@@ -2,6 +2,7 @@ import lemmatize from "wink-lemmatizer";
 import type { TextRange } from "@/lib/rules/content";
 import type { PartOfSpeech } from "@/lib/rules/taxonomy";
 import { fold, wordRanges } from "@/lib/rules/text";
+import { memoised } from "../memoised";
 
 export type Inflection = keyof typeof lemmatize;
 
@@ -31,7 +32,7 @@ export type Token = {
 
 const FUSED: Record<string, string> = { "won't": "will", "can't": "can", cannot: "can", "shan't": "shall" };
 
-function lemmasOf(word: string): Token["lemmas"] {
+const lemmasOf = memoised((word: string): Token["lemmas"] => {
   // The library gives one lemma, and only one that WordNet has: "hop" for "hoped", and nothing for "apps".
   const regular = (ending: RegExp, stems: string[]): string[] =>
     stems.map((stem) => word.replace(ending, stem));
@@ -42,7 +43,7 @@ function lemmasOf(word: string): Token["lemmas"] {
     verb: [verb, ...plural, ...regular(/((?<=...)ed|(?<=..)ing)$/, verb === word ? ["e", ""] : ["e"])],
     adjective: [lemmatize.adjective(word)],
   };
-}
+});
 
 export function tokenize(sentence: string): Token[] {
   return wordRanges(sentence.replace(/-/g, " ")).map((range, at, ranges) => {
