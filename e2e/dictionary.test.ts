@@ -33,3 +33,22 @@ test("a row opens into the whole entry, and it and the card show the dictionary'
   await expect(app.id("flashcard")).toContainText(word.tr);
   await expect(app.text("eski anlam")).toHaveCount(0);
 });
+
+test("ordinary words saved from the page are drilled in Mini Challenge", async ({ app }) => {
+  const sentence = body.sentences[2]!;
+  const glosses = sentence.words
+    .map(({ spans, senseId }) => ({ offset: spans[0]![0], ...body.senses.find(({ id }) => id === senseId)! }))
+    .filter(({ pos }) => pos === "noun" || pos === "adjective");
+  await app.open(`/article/${body.id}`);
+  for (const { offset, tr } of glosses) {
+    await app.tapWord(sentence.index, offset);
+    await expect(app.id("word-meaning")).toHaveText(tr);
+    await app.tap("word-save");
+  }
+  await expect.poll(async () => (await app.rows("words")).length).toBe(glosses.length);
+  await app.page.goto("/challenge");
+  await app.tap("challenge-start");
+  await expect(app.id("challenge-progress")).toHaveText("1/10");
+  const options = await app.id(/^challenge-option-/).allTextContents();
+  expect(glosses.some(({ lemma, tr }) => options.includes(lemma) || options.includes(tr))).toBe(true);
+});

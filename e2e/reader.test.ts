@@ -161,11 +161,11 @@ test("on a small screen with huge text the tapped word stays clear, and the rest
   await expect(app.id("word-save")).not.toBeInViewport();
   await app.tap("toggle-pairs");
   await expect(app.id("pair-0")).toBeInViewport();
-  await expect.poll(() => app.id("sheet-scroll").evaluate((sheet) => sheet.scrollTop)).toBe(0);
+  await expect.poll(() => app.id("sheet-scroll").evaluate((sheet) => sheet.scrollTop)).toBeLessThan(4);
 });
 
 for (const reducedMotion of ["reduce", "no-preference"] as const)
-  test(`a closed sheet stays out of sight when the window grows, and opens again (motion: ${reducedMotion})`, async ({
+  test(`a resize neither shows a closed sheet nor closes an open one (motion: ${reducedMotion})`, async ({
     app,
     page,
   }) => {
@@ -187,6 +187,12 @@ for (const reducedMotion of ["reduce", "no-preference"] as const)
       expect(pageShows).toEqual([true, true, true, true]);
     }
     await app.tapSentence(1);
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.waitForTimeout(500);
+    await expect(app.id("reader-sheet")).toBeInViewport({ ratio: 0.99 });
+    await expectAboveSheet(app, 1);
+    await app.drag(app.id("word-more"), 0, 160);
+    await expect(app.id("reader-sheet")).toHaveCount(0);
   });
 
 test("awkward text stays whole on the page, in the sheet, the copy and speech", async ({

@@ -12,6 +12,8 @@ const WORD_HEAD = 48;
 const ENTRY = 100;
 const NOTE = { size: 14, lineHeight: 19, gap: 8 };
 const PAGE_MARGINS = 16;
+/** The word, two lines of Turkish and the buttons. */
+const LEAST_USABLE = 220;
 /** The sheet keeps this share even if a sentence then can't show whole, and never takes more than that. */
 const SHARE = { least: 0.46, most: 0.62 };
 
@@ -35,7 +37,7 @@ export function sheetHeightFor({ sentences, keyWords }: ArticleBody, room: PageR
     longest = Math.max(longest, (linesOf(en, textSize) + 1) * textSize * LINE_HEIGHT);
   }
   const spare = height - longest * fontScale - PAGE_MARGINS;
-  const most = Math.max(SHARE.least * height, Math.min(SHARE.most * height, spare));
+  const most = Math.min(SHARE.most * height, Math.max(SHARE.least * height, LEAST_USABLE, spare));
   return Math.round(Math.min(BUTTONS_AND_PADDING + fullest * fontScale, most));
 }
 

@@ -34,7 +34,7 @@ type SheetProps = PropsWithChildren<{ open: boolean; height: number; tone?: Tone
 export function Sheet({ open, height, tone = "card", onClose, children }: SheetProps): ReactElement {
   const palette = usePalette();
   const [firstIndex] = useState(open ? 0 : -1);
-  const { sheet, position, showing, onLayout } = useSheetMotion(open, onClose);
+  const { sheet, position, showing, contentProps } = useSheetMotion(open, onClose);
 
   // The library leaves a closed sheet where it was when the window grows, so that one is hidden.
   return (
@@ -58,7 +58,7 @@ export function Sheet({ open, height, tone = "card", onClose, children }: SheetP
         handleComponent={null}
       >
         <View
-          onLayout={onLayout}
+          {...contentProps}
           style={[styles.surface, { backgroundColor: palette[tone], borderColor: palette.line }]}
         >
           <View style={[styles.grip, { backgroundColor: palette.line }]} />

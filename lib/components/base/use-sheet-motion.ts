@@ -1,5 +1,6 @@
 import type BottomSheet from "@gorhom/bottom-sheet";
 import { useLayoutEffect, useRef, useState, type RefObject } from "react";
+import { useWindowDimensions, type ViewProps } from "react-native";
 import { useAnimatedReaction, useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -13,7 +14,7 @@ type SheetMotion = {
   /** Open, or still sliding away. */
   showing: boolean;
   /** For the sheet's content, which gets its height once the library is ready for requests. */
-  onLayout: () => void;
+  contentProps: ViewProps;
 };
 
 function request(sheet: BottomSheet | null, open: boolean): void {
@@ -29,20 +30,27 @@ function request(sheet: BottomSheet | null, open: boolean): void {
 export function useSheetMotion(open: boolean, onClose: () => void): SheetMotion {
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(DOWN);
-  const wish = useRef({ open, granted: false });
+  const wish = useRef({ open, touched: false });
   const [risen, setRisen] = useState(false);
 
+  // A window that shrinks leaves the sheet below its edge for a moment, which must not pass for a drag.
+  const { height } = useWindowDimensions();
   useLayoutEffect(() => {
-    wish.current = { open, granted: false };
+    wish.current = { open, touched: false };
     request(sheet.current, open);
-  }, [open]);
+  }, [open, height]);
 
   function onRest(up: boolean): void {
-    setRisen(up);
-    if (up === wish.current.open) wish.current.granted = true;
+    setRisen(up && wish.current.open);
+    if (up === wish.current.open) return;
     // The library's own onClose misses a drag that ends off the screen, and reports our own closing late.
-    else if (wish.current.granted && !up) onClose();
+    if (wish.current.touched && !up) onClose();
     else request(sheet.current, wish.current.open);
+  }
+
+  function noteTouch(): boolean {
+    wish.current.touched = true;
+    return false;
   }
 
   useAnimatedReaction(
@@ -57,6 +65,9 @@ export function useSheetMotion(open: boolean, onClose: () => void): SheetMotion 
     sheet,
     position,
     showing: open || risen,
-    onLayout: () => request(sheet.current, wish.current.open),
+    contentProps: {
+      onLayout: () => request(sheet.current, wish.current.open),
+      onStartShouldSetResponderCapture: noteTouch,
+    },
   };
 }
