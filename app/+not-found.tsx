@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { MissingPage } from "@/lib/components/common/article-gate";
-import { useWording } from "@/lib/i18n";
 
 export default function NotFoundRoute(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return <MissingPage text={t("problems.noPage")} />;
 }

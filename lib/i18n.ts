@@ -1,6 +1,5 @@
 import { getLocales } from "expo-localization";
-import { createInstance, type TFunction } from "i18next";
-import { createContext, use } from "react";
+import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import en from "@/locales/en.json";
 import tr from "@/locales/tr.json";
@@ -41,20 +40,4 @@ export function formatTime(time: number, language: string, format: keyof typeof 
     locale,
     TIME_FORMATS[format],
   )).format(time);
-}
-
-/** A list asks for the same few strings on every row, and each look-up is slow. */
-export function withCachedStrings(t: TFunction): TFunction {
-  const strings: Record<string, string> = {};
-  return ((...question: Parameters<TFunction>) =>
-    (strings[JSON.stringify(question)] ??= t(...question))) as TFunction;
-}
-
-export type Wording = { t: TFunction; language: string };
-
-/** react-i18next's hook is too heavy for every row of a list, so the shell calls it once and shares the result. */
-export const WordingContext = createContext<Wording>(i18n);
-
-export function useWording(): Wording {
-  return use(WordingContext);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import type { Article } from "@/lib/rules/content";
 import { recommend } from "@/lib/rules/recommendations";
 import { profileOf, type Records } from "@/lib/rules/records";
@@ -13,7 +12,7 @@ export function useReadableArticles(): Article[] {
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const online = useNetwork((network) => network.online);
   const stored = useCatalogue((state) => (online ? undefined : state.stored));
-  return useMemo(() => (stored ? articles.filter(({ id }) => stored.has(id)) : articles), [articles, stored]);
+  return stored ? articles.filter(({ id }) => stored.has(id)) : articles;
 }
 
 export function useRecommendations(): Article[] {
@@ -21,10 +20,7 @@ export function useRecommendations(): Article[] {
   const profile = useRecords(profileOf);
   const progress = useAllProgress();
   const premium = usePremium();
-  return useMemo(
-    () => recommend(articles, profile, progress, premium),
-    [articles, profile, progress, premium],
-  );
+  return recommend(articles, profile, progress, premium);
 }
 
 /** Progress on every article. Reading changes it often, so a covered screen waits until it is seen again. */

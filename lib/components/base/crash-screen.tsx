@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { logFailure, logText } from "@/lib/services/log";
 import { usePalette } from "@/lib/theme/palette";
 import { Button } from "./button";
@@ -12,7 +12,7 @@ import { Header, Screen } from "./screen";
 import { ToastHost } from "./toast";
 
 function CrashNote({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   useEffect(() => logFailure(error), [error]);
   return (
     <EmptyState icon="warning" text={t("problems.crash")} testID="crash">

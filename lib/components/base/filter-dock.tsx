@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { IconAction, Touch } from "./button";
@@ -19,7 +19,7 @@ type Props = PropsWithChildren<{
 
 /** Search and its buttons, in thumb reach above the tabs. */
 export function FilterDock({ label, query, onQuery, onFocus, children }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon, type IconName } from "./icon";
@@ -51,7 +51,7 @@ export function EmptyState({ text, icon = "info", children, testID }: Props): Re
 }
 
 export function Loading(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <ActivityIndicator
       size="large"

@@ -1,8 +1,8 @@
 import { router, useIsFocused, useNavigation } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useWording } from "@/lib/i18n";
 import { HEADER_HEIGHT, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
@@ -53,7 +53,7 @@ type HeaderProps = PropsWithChildren<{ title?: string; middle?: ReactNode }>;
 
 /** A pushed screen's bar: back on the left, a centred title, and actions as children on the right. */
 export function Header({ title, middle, children }: HeaderProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.header}>
       <IconAction icon="back" label={t("common.back")} onPress={goBack} testID="back" />

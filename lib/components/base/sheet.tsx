@@ -10,10 +10,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useWording } from "@/lib/i18n";
 import { MOTION_MS, RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette, type Tone } from "@/lib/theme/palette";
 import { IconAction } from "./button";
@@ -72,7 +72,7 @@ export function Sheet({ open, height, tone = "card", onClose, children }: SheetP
 export function SheetClose(
   props: Pick<ComponentProps<typeof IconAction>, "onPress" | "style" | "testID">,
 ): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return <IconAction icon="close" label={t("common.close")} testID="sheet-close" {...props} />;
 }
 

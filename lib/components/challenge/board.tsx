@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { lessonOf, type QuizQuestion } from "@/lib/rules/challenge/question";
 import type { Answer } from "@/lib/rules/challenge/scoring";
 import { GAP_MARK } from "@/lib/rules/content";
@@ -37,7 +37,7 @@ function Prompt({
   outcome?: string;
   right?: boolean;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { task, pos, prompt, context, deck } = question;
   const isWord = deck === "words";
   return (
@@ -68,7 +68,7 @@ function Prompt({
 }
 
 export function Board({ question, answer, onChoose, onNext }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { card, line } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const { deck, prompt, context, options, optionLang } = question;

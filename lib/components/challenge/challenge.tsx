@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
-import { useWording } from "@/lib/i18n";
 import type { Deck } from "@/lib/rules/challenge/decks";
 import type { Round } from "@/lib/rules/challenge/round";
 import { isLocked } from "@/lib/rules/premium-access";
@@ -15,7 +15,7 @@ import { RoundView } from "./round-view";
 import { StartView } from "./start-view";
 
 export function Challenge(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { article: articleId } = useLocalSearchParams<{ article?: string }>();
   const premium = usePremium();
   const article = useCatalogue(({ catalogue }) =>

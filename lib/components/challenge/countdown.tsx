@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
@@ -7,7 +8,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { useWording } from "@/lib/i18n";
 import { RADIUS } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Icon } from "../base/icon";
@@ -21,7 +21,7 @@ const TICK_MS = 100;
 type Props = { running: boolean; limitMs: number; elapsed: () => number };
 
 export function SecondsLeft({ running, limitMs, elapsed }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [seconds, setSeconds] = useState(limitMs / 1000);
   const tick = useEffectEvent(() => setSeconds(Math.max(0, Math.ceil((limitMs - elapsed()) / 1000))));
   useEffect(() => {

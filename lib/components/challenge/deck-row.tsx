@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { Deck } from "@/lib/rules/challenge/decks";
 import type { Standing } from "@/lib/rules/challenge/standing";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -12,7 +12,7 @@ import { AppText } from "../base/text";
 
 /** Such as "80% right lately · 3 misses waiting". A deck that was never played has none. */
 export function useStandingText({ accuracy, waiting }: Standing): string {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return [
     accuracy !== undefined && t("challenge.accuracy", { accuracy }),
     waiting > 0 && t(waiting === 1 ? "challenge.oneWaiting" : "challenge.waiting", { waiting }),
@@ -32,7 +32,7 @@ type Props = PropsWithChildren<{
 }>;
 
 export function DeckRow({ deck, standing, about, chosen, weakest, onChoose, children }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { accent, card, tint } = usePalette();
   const detail = useStandingText(standing) || about;
   return (

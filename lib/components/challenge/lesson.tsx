@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { Lesson } from "@/lib/rules/challenge/kinds/shape";
 import { readingStyle, SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -26,7 +26,7 @@ function Labelled({ mark, label }: { mark: "right" | "wrong"; label: string }): 
 }
 
 function Miss({ lesson: { chosen, note } }: { lesson: Lesson }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Column gap="xs" testID="wrong-choice">
       <Labelled mark="wrong" label={t(chosen ? "challenge.youChose" : "challenge.timeUp")} />
@@ -49,7 +49,7 @@ type Props = {
 
 /** What was chosen and why it fails, if it was a miss; then the right answer in its whole sentence. */
 export function LessonView({ lesson, right, folded }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { word, place } = lesson;
   const Entry = folded ? FoldingWordEntry : WordEntry;
   const [sentence, translation] = lesson.sentences;

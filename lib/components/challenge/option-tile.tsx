@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function OptionTile({ text, lang, index, long, mark, onChoose }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const colours = mark
     ? { backgroundColor: palette[`${mark}Tint`], borderColor: palette[mark] }

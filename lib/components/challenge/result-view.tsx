@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useStandings } from "@/lib/hooks/use-standings";
-import { useWording } from "@/lib/i18n";
 import { lessonOf } from "@/lib/rules/challenge/question";
 import { isScored, type Round } from "@/lib/rules/challenge/round";
 import { beats, tally, type Answer } from "@/lib/rules/challenge/scoring";
@@ -24,7 +24,10 @@ type Props = Starter & {
 };
 
 export function ResultView({ round, title, answers, bestBefore, onDone, ...starter }: Props): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const { deck, mode, questions } = round;
   const score = tally(answers);
   const standing = useStandingText(useStandings()[deck]);

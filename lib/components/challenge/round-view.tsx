@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOnScreen } from "@/lib/hooks/use-on-screen";
 import { useRound } from "@/lib/hooks/use-round";
-import { useWording } from "@/lib/i18n";
 import type { Round } from "@/lib/rules/challenge/round";
 import { tally } from "@/lib/rules/challenge/scoring";
 import { totalsOf } from "@/lib/rules/records";
@@ -22,7 +22,7 @@ import type { Starter } from "./start-button";
 type Props = Starter & { round: Round; onDone: () => void };
 
 export function RoundView({ round, ...afterwards }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [bestBefore] = useState(() => totalsOf(useRecords.getState()).best);
   const [finished, setFinished] = useState(false);
   const quitPrompt = useLeaveGuard(!finished, "challenge");

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import type { RoundRequest } from "@/lib/state/challenge";
 import { Button } from "../base/button";
 
@@ -9,7 +9,7 @@ export type Starter = { building: boolean; onStart: (request: RoundRequest) => v
 type Props = Starter & ComponentProps<typeof Button> & { request: RoundRequest };
 
 export function StartButton({ building, onStart, request, label, ...rest }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Button
       label={building ? t("challenge.building") : label}

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
 import { useStandings } from "@/lib/hooks/use-standings";
-import { useWording } from "@/lib/i18n";
 import { EXAM_DECKS, type Deck } from "@/lib/rules/challenge/decks";
 import { weakestDeck } from "@/lib/rules/challenge/standing";
 import { LEAST_POOL, poolSourceOf } from "@/lib/rules/challenge/word-pool";
@@ -23,7 +23,7 @@ import { StartButton, type Starter } from "./start-button";
 import { HardestWords, WordScores } from "./word-history";
 
 function FirstArticle(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [article] = useRecommendations();
   return article ? (
     <ArticleRow article={article} testPrefix="suggested" />
@@ -33,7 +33,7 @@ function FirstArticle(): ReactElement {
 }
 
 function Pace({ deck }: { deck: Deck }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const timed = useRecords((records) => !profileOf(records).untimed);
   const timedDetail = deck === "words" ? "challenge.timedWords" : "challenge.timedExam";
   return (
@@ -61,7 +61,7 @@ type Props = Starter & {
 };
 
 export function StartView({ article, deck, onDeck, ...starter }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const known = useRecords(useShallow(({ words, progress }) => ({ words, progress })));
   const level = useRecords((records) => profileOf(records).level);

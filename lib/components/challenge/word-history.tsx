@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useHardestWords } from "@/lib/hooks/use-standings";
-import { useWording } from "@/lib/i18n";
 import { ROUND_LENGTH } from "@/lib/rules/challenge/scoring";
 import { metWordOf } from "@/lib/rules/challenge/word-pool";
 import { totalsOf } from "@/lib/rules/records";
@@ -14,7 +14,7 @@ import { SaveAction } from "../common/save-word";
 import type { Starter } from "./start-button";
 
 export function WordScores(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const best = useRecords((records) => totalsOf(records).best);
   const recentScores = useRecords((records) => totalsOf(records).recentScores);
   if (recentScores.length === 0) return null;
@@ -47,7 +47,7 @@ export function WordScores(): ReactElement | null {
 }
 
 export function HardestWords({ onStart }: Pick<Starter, "onStart">): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const hardest = useHardestWords();
   if (hardest.length === 0) return null;
   return (

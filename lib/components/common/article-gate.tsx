@@ -1,7 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useState, type ComponentType, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useArticleBody } from "@/lib/hooks/use-article-body";
-import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/premium-access";
 import type { OpenArticle } from "@/lib/rules/study-changes";
@@ -15,7 +15,7 @@ import { Header, Screen } from "../base/screen";
 type Props = { screen: ComponentType<OpenArticle> };
 
 function WithBody({ article, screen: Content }: Props & { article: Article }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const online = useNetwork((network) => network.online);
   const { body, failed, retry } = useArticleBody(article);
   if (body) return <Content article={article} body={body} />;
@@ -34,7 +34,7 @@ function WithBody({ article, screen: Content }: Props & { article: Article }): R
 }
 
 export function MissingPage({ text }: { text: string }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Screen>
       <Header />
@@ -52,7 +52,7 @@ type GateProps = Props & {
 
 /** Every route under /article/{id} passes through here, so no link gets round the lock. */
 export function ArticleGate({ screen, staysOpen }: GateProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const listed = useCatalogue(({ catalogue }) => catalogue.articles.find((entry) => entry.id === id));
   const premium = usePremium();

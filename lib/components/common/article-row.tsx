@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import { hardnessOf } from "@/lib/rules/library-order";
 import { isLocked } from "@/lib/rules/premium-access";
@@ -32,7 +32,7 @@ function Fact({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 }
 
 function ProgressFact({ progress }: { progress: ArticleProgress }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return progress.status === "completed" ? (
     <Fact icon="right" tone="right" text={t("article.completed", { score: progress.bestScore })} />
   ) : (
@@ -48,7 +48,7 @@ function ProgressFact({ progress }: { progress: ArticleProgress }): ReactElement
 
 /** The corner of a row: the lock, or where its download stands. */
 function Availability({ article, locked }: { article: Article; locked: boolean }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { accent } = usePalette();
   const current = useCatalogue(({ stored }) => isCurrent(article, stored));
   const state = useDownloads(({ states }) => states.get(article.id));
@@ -86,7 +86,7 @@ export const ArticleRow = memo(function ArticleRow({
   article: Article;
   testPrefix?: string;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const locked = isLocked(article, usePremium());
   const progress = useRecords((records) => records.progress.get(article.id));

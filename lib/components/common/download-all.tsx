@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import type { Article } from "@/lib/rules/content";
 import { isLocked } from "@/lib/rules/premium-access";
 import { isCurrent } from "@/lib/state/article-texts";
@@ -20,7 +20,7 @@ type Props = {
 
 /** Downloads the unlocked ones among some articles, with progress, cancel and retry. */
 export function DownloadAll({ articles, label, doneText }: Props): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const premium = usePremium();
   const online = useNetwork((network) => network.online);
   const stored = useCatalogue((state) => state.stored);

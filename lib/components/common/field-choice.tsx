@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { YOKDIL_FIELDS, type YokdilField } from "@/lib/rules/taxonomy";
 import { ChoiceChips } from "../base/choice";
 
@@ -7,7 +7,7 @@ type Props = { chosen?: YokdilField; onChoose: (field?: YokdilField) => void; te
 
 /** One of YÖKDİL's three fields, or all of them. */
 export function FieldChoice({ chosen, onChoose, testPrefix }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <ChoiceChips
       label={t("filters.field")}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { GOAL_RANGES, parseGoal, type GoalName } from "@/lib/rules/form-input";
 import { planOf } from "@/lib/rules/records";
 import type { Goals } from "@/lib/state/preferences";
@@ -12,7 +12,7 @@ export function useGoalFields(names: readonly GoalName[]): {
   goals?: Goals;
   edited: boolean;
 } {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const plan = useRecords(planOf);
   const [typed, setTyped] = useState<Partial<Record<GoalName, string>>>({});
   const entries = names.map((name) => {

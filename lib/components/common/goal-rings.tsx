@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { useToday } from "@/lib/hooks/use-today";
-import { useWording } from "@/lib/i18n";
 import { planOf } from "@/lib/rules/records";
 import { goalsOn, percentDone, type Goal } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
@@ -20,7 +20,7 @@ const LENGTH = 2 * Math.PI * RING.r;
 const ICONS = { minutes: "clock", articles: "library", cards: "flashcards" } as const;
 
 function Ring({ name, done, goal }: Goal): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const met = done >= goal;
   const unfilled = LENGTH * (1 - Math.min(1, done / goal));
@@ -49,7 +49,7 @@ function Ring({ name, done, goal }: Goal): ReactElement {
 }
 
 export function GoalRings(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const history = useRecords(
     useShallow(({ sessions, progress, attempts }) => ({ sessions, progress, attempts })),
   );

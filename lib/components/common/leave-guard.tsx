@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { Button } from "../base/button";
 import { Prompt } from "../base/dialog";
 import { goBack } from "../base/screen";
@@ -23,7 +23,7 @@ function catchBrowserBack(): () => void {
 
 /** Holds back a move away from this screen until the learner has answered. */
 export function useLeaveGuard(guarded: boolean, about: "challenge" | "plan"): ReactElement | undefined {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   // Arming it renders the whole navigator, which must not hold up the tap that did it.

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { say } from "@/lib/hooks/use-voice";
-import { i18n, useWording } from "@/lib/i18n";
+import { i18n } from "@/lib/i18n";
 import { findVoiceAgain, useVoiceSearch } from "@/lib/state/voice";
 import { IconAction } from "../base/button";
 import { showToast } from "../base/toast";
@@ -22,7 +23,7 @@ export function useHasVoice(): boolean {
 
 /** Hidden on a device with no English voice. */
 export function Listen({ text, testID = "listen" }: { text: string; testID?: string }): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   if (!useHasVoice()) return null;
   return (
     <IconAction

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { useCatalogue } from "@/lib/state/catalogue";
 import { useNetwork } from "@/lib/state/network";
 import { syncLibrary } from "@/lib/state/library-sync";
@@ -17,14 +17,14 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
 }
 
 export function OfflineBanner(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return useNetwork(({ online }) => online) ? null : (
     <Notice icon="offline" text={t("library.offline")} testID="offline-banner" />
   );
 }
 
 export function RefreshNote(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const online = useNetwork((network) => network.online);
   const failed = useCatalogue(({ refresh }) => refresh === "failed");
   return online && failed ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { i18n, useWording } from "@/lib/i18n";
+import { i18n } from "@/lib/i18n";
 import { hasSense, lemmaKey, type MetWord } from "@/lib/rules/saved-words";
 import { useRecords } from "@/lib/state/records";
 import { addSenses, removeWord, saveWord } from "@/lib/state/study-actions";
@@ -46,7 +47,7 @@ async function save(word: MetWord): Promise<void> {
 
 /** The labelled button beside a tapped word. */
 export function SaveButton({ word }: { word: MetWord }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const saved = useIsSenseSaved(word);
   const ink = saved ? "right" : "onAccent";
@@ -66,7 +67,7 @@ export function SaveButton({ word }: { word: MetWord }): ReactElement {
 }
 
 export function SaveAction({ word }: { word: MetWord }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const saved = useIsSenseSaved(word);
   return (
     <IconAction

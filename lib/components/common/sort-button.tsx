@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import type { ArticleSort } from "@/lib/rules/library-filters";
 import type { WordSort } from "@/lib/rules/records";
 import { ChoiceList } from "../base/choice";
@@ -15,7 +15,7 @@ export function SortButton<Sort extends ArticleSort | WordSort>({
   chosen,
   onChoose,
 }: Props<Sort>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const nameOf = (sort: ArticleSort | WordSort): string => t(`sorts.${sort}`);
   return (

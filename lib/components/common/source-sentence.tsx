@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { SavedSense } from "@/lib/rules/records";
 import { readingStyle, SPACE } from "@/lib/theme/metrics";
 import { Card } from "../base/layout";
@@ -8,7 +8,7 @@ import { AppText } from "../base/text";
 
 /** The sentence that a word was saved from, with its Turkish. */
 export function SourceSentence({ en, tr }: NonNullable<SavedSense["source"]>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Card tone="well" gap="xs" style={styles.source} testID="card-source">
       <AppText variant="small" tone="muted">

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { useToday } from "@/lib/hooks/use-today";
-import { useWording } from "@/lib/i18n";
 import { noonOf } from "@/lib/rules/days";
 import { studyPulse } from "@/lib/rules/statistics";
 import { useRecords } from "@/lib/state/records";
@@ -27,7 +27,7 @@ function Bar({ share }: { share: number }): ReactElement {
 
 /** The last seven days' minutes, as a strip of cells or as a bar chart. */
 export function StudyPulse({ form }: { form: "strip" | "chart" }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
   const { days, regularity } = studyPulse(

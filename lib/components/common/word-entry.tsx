@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDictionary } from "@/lib/hooks/use-dictionary";
-import { useWording } from "@/lib/i18n";
 import type { MetWord } from "@/lib/rules/saved-words";
 import { otherMeaningsOf, withTeaching } from "@/lib/rules/word-entries";
 import { SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -65,7 +65,7 @@ function Labelled({ label, lang, text }: { label: string; lang: "en" | "tr"; tex
 
 /** What an open entry adds. It shows what the word carries at once, and the rest when the dictionary is in. */
 function Details({ word, listenId }: { word: MetWord; listenId: string }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const dictionary = useDictionary();
   const { lemma, pattern, example, exampleTr, synonymsEn = [] } = withTeaching(word, dictionary);
   return (
@@ -129,7 +129,7 @@ export function WordEntry({
   footer,
   children,
 }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const meaningBelow = large && width < WIDTH_FOR_ONE_ROW * fontScale;
   const head = (

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { useAllProgress, useReadableArticles, useRecommendations } from "@/lib/hooks/use-readable-articles";
-import { useWording } from "@/lib/i18n";
 import { unfinished } from "@/lib/rules/article-status";
 
 import { Button, IconAction } from "../base/button";
@@ -18,7 +18,7 @@ import { PracticeRow } from "./practice-row";
 const UNFINISHED_SHOWN = 2;
 
 export function Home(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const started = unfinished(useReadableArticles(), useAllProgress()).slice(0, UNFINISHED_SHOWN);
   const recommended = useRecommendations();
   const refresh = usePullToRefresh();

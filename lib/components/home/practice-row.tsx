@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useDueCount } from "@/lib/hooks/use-due-count";
-import { useWording } from "@/lib/i18n";
 import { Button } from "../base/button";
 import { flex, Row } from "../base/layout";
 
 /** Always there, so that nothing moves under the finger when the saved words have loaded. */
 export function PracticeRow(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const due = useDueCount();
   return (
     <Row wrap>

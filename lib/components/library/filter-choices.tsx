@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import type { LibraryFilters } from "@/lib/rules/library-filters";
 import { EXAM_TAGS, LEVELS, TOPICS, YOKDIL_FIELDS } from "@/lib/rules/taxonomy";
 import { ChoiceChips } from "../base/choice";
@@ -7,7 +7,7 @@ import { ChoiceChips } from "../base/choice";
 type Props = { filters: LibraryFilters; onChange: (filters: LibraryFilters) => void };
 
 export function FilterChoices({ filters, onChange }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
 
   function chips<Name extends keyof LibraryFilters>(
     name: Name,

@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAllProgress } from "@/lib/hooks/use-readable-articles";
-import { useWording } from "@/lib/i18n";
 import { tallyByLevel, type Tally } from "@/lib/rules/article-status";
 import { LEVELS, type Level } from "@/lib/rules/taxonomy";
 import { useCatalogue } from "@/lib/state/catalogue";
@@ -17,14 +17,8 @@ const STRIP_TEXT_SCALE = 1.3;
 
 type LevelProps = Tally & { level: Level; chosen: boolean; onChoose: (level: Level) => void };
 
-const LevelButton = memo(function LevelButton({
-  level,
-  done,
-  total,
-  chosen,
-  onChoose,
-}: LevelProps): ReactElement {
-  const { t } = useWording();
+function LevelButton({ level, done, total, chosen, onChoose }: LevelProps): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <Touch
@@ -45,7 +39,7 @@ const LevelButton = memo(function LevelButton({
       >{`${done}/${total}`}</AppText>
     </Touch>
   );
-});
+}
 
 /** All six levels, one tap away, each with how many of its articles are completed. */
 export function LevelStrip({
@@ -55,7 +49,7 @@ export function LevelStrip({
   chosen?: Level;
   onChoose: (level: Level) => void;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const tallies = tallyByLevel(articles, useAllProgress());
   return (
@@ -73,8 +67,8 @@ export function LevelStrip({
   );
 }
 
-export const LevelSummary = memo(function LevelSummary({ level }: { level: Level }): ReactElement {
-  const { t } = useWording();
+export function LevelSummary({ level }: { level: Level }): ReactElement {
+  const { t } = useTranslation();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   return (
     <Column testID="level-summary">
@@ -88,7 +82,7 @@ export const LevelSummary = memo(function LevelSummary({ level }: { level: Level
       />
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAllProgress, useReadableArticles } from "@/lib/hooks/use-readable-articles";
-import { useWording } from "@/lib/i18n";
 import type { Article } from "@/lib/rules/content";
 import {
   ARTICLE_SORTS,
@@ -36,7 +36,7 @@ function renderRow({ item }: { item: Article }): ReactElement {
 }
 
 function LibraryAt({ ownLevel }: { ownLevel: Level }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const articles = useReadableArticles();
   const progress = useAllProgress();
   const [filters, setFilters] = useState<LibraryFilters>({ level: ownLevel });

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
 import { finishOnboarding, updateProfile } from "@/lib/state/preferences";
@@ -19,7 +19,7 @@ import { useGoalFields } from "../common/goal-fields";
 const STEPS = ["exam", "level", "goals"] as const;
 
 export function Onboarding(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   // Choices go straight into the profile, where Find my level puts its own.
   const { exam, field, level } = useRecords(profileOf);
   const [position, setPosition] = useState(0);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { usePlacementPool } from "@/lib/hooks/use-placement-pool";
-import { useWording } from "@/lib/i18n";
 import {
   estimatedLevel,
   nextPlacementQuestion,
@@ -22,7 +22,7 @@ import { AppText } from "../base/text";
 type AskProps = { question: PlacementQuestion; number: number; onAnswer: (answer: PlacementAnswer) => void };
 
 function Ask({ question, number, onAnswer }: AskProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { card } = usePalette();
   return (
     <>
@@ -66,7 +66,7 @@ function Ask({ question, number, onAnswer }: AskProps): ReactElement {
 }
 
 function Suggestion({ level }: { level: Level }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   function accept(): void {
     updateProfile({ level });
     goBack();
@@ -100,7 +100,7 @@ function Suggestion({ level }: { level: Level }): ReactElement {
 
 /** Suggests a level. Its answers are never stored, so it touches no statistic. */
 export function FindLevel(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const pool = usePlacementPool();
   const [answers, setAnswers] = useState<PlacementAnswer[]>([]);
   const question = pool && nextPlacementQuestion(pool, answers);

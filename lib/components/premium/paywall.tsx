@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
-import { formatTime, useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
+import { formatTime } from "@/lib/i18n";
 import type { BillingPlan } from "@/lib/rules/billing";
 import { SINGLE_ROW } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
@@ -25,7 +26,7 @@ import { AppText } from "../base/text";
 
 /** Says that Premium has ended, on the first Paywall after it did. */
 function LapseNote(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [untold] = useState(useLapse() === "untold");
   useEffect(() => {
     if (untold) noteLapseTold();
@@ -34,7 +35,7 @@ function LapseNote(): ReactElement | null {
 }
 
 function Offer(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const [plans, setPlans] = useState<BillingPlan[]>([]);
   const [picked, setPicked] = useState<BillingPlan>();
@@ -112,7 +113,10 @@ function Offer(): ReactElement {
 }
 
 export function Paywall(): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const { article } = useLocalSearchParams<{ article?: string }>();
   const premium = usePremium();
   const expiresAt = useRecords(({ entitlement }) => entitlement.get(SINGLE_ROW)?.expiresAt);

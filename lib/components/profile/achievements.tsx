@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useToday } from "@/lib/hooks/use-today";
-import { formatTime, useWording } from "@/lib/i18n";
+import { formatTime } from "@/lib/i18n";
 import { achievementsOf, type Achievement } from "@/lib/rules/achievements";
 import { noonOf } from "@/lib/rules/days";
 import { useRecords } from "@/lib/state/records";
@@ -19,7 +20,7 @@ function Milestone({
   earnedAt,
   last,
 }: Achievement & { last: boolean }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const earned = earnedAt !== undefined;
   return (
@@ -51,7 +52,10 @@ function Milestone({
 }
 
 export function Achievements(): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const achievements = achievementsOf(useRecords(), useToday());
   const earned = achievements
     .flatMap(({ id, earnedAt, earnedOn }) => (earnedAt === undefined ? [] : [{ id, earnedAt, earnedOn }]))

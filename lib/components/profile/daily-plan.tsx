@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { parseClockTime } from "@/lib/rules/form-input";
 import { planOf } from "@/lib/rules/records";
 import { saveGoals } from "@/lib/state/preferences";
@@ -14,7 +14,7 @@ import { useGoalFields } from "../common/goal-fields";
 import { useLeaveGuard } from "../common/leave-guard";
 
 export function DailyPlanForm(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { fields, goals, edited: goalsEdited } = useGoalFields(["minutesGoal", "articlesGoal", "reviewGoal"]);
   const savedTime = useRecords((records) => planOf(records).reminderTime ?? "");
   const [typedTime, setTypedTime] = useState<string>();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { tallyByLevel } from "@/lib/rules/article-status";
 import { profileOf, totalsOf } from "@/lib/rules/records";
 import { successRate } from "@/lib/rules/statistics";
@@ -16,7 +16,7 @@ import { GoalRings } from "../common/goal-rings";
 import { StudyPulse } from "../common/study-pulse";
 
 function CompletedByLevel(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const articles = useCatalogue(({ catalogue }) => catalogue.articles);
   const tallies = tallyByLevel(
     articles,
@@ -42,7 +42,7 @@ function CompletedByLevel(): ReactElement {
 }
 
 export function ProfileOverview(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const totals = useRecords(totalsOf);
   const { level } = useRecords(profileOf);
   const rate = successRate(totals);

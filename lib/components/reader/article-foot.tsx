@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { ReadingSession } from "@/lib/state/reading-session";
 import { useRecords } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
@@ -9,7 +9,7 @@ import { Button } from "../base/button";
 import { Column } from "../base/layout";
 
 export function ArticleFoot({ session }: { session: ReadingSession }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { id, sentences, keyWords } = session.body;
   const lookedUp = new Set(useRecords(({ progress }) => progress.get(id)?.lookedUp));
   const trail = sentences.filter((sentence) => lookedUp.has(sentence.id)).map(({ index }) => index);

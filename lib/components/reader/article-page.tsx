@@ -1,7 +1,7 @@
 import { Fragment, useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
-import { useWording } from "@/lib/i18n";
 import { endOfScreenful } from "@/lib/rules/page-fit";
 import { profileOf } from "@/lib/rules/records";
 import { blocksOf, type Block } from "@/lib/rules/sentence-layout";
@@ -68,7 +68,7 @@ export function ArticlePage({
   laidOut,
   onLaidOut,
 }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const { article, body } = session;
   const size = useRecords((records) => profileOf(records).textSize);

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useVoice } from "@/lib/hooks/use-voice";
-import { useWording } from "@/lib/i18n";
 import { meetWord } from "@/lib/rules/saved-words";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { Button } from "../base/button";
@@ -13,7 +13,7 @@ import { SaveAction } from "../common/save-word";
 import { FoldingWordEntry } from "../common/word-entry";
 
 export function KeyWordList({ article, body }: OpenArticle): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const words = body.keyWords.map((word) => meetWord(word, body.sentences));
   useVoice();
   return (

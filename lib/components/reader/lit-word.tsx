@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { useDictionaryIndex } from "@/lib/hooks/use-dictionary";
-import { useWording } from "@/lib/i18n";
 import type { Sentence } from "@/lib/rules/content";
 import { mayBeInDictionary, type PageWord } from "@/lib/rules/page-words";
 import { sourceOf } from "@/lib/rules/saved-words";
@@ -16,7 +16,7 @@ import { covered, useCover, type SelectionProps } from "./turkish-text";
 
 /** A phrase and its Turkish. For a word with no sense, such as a name, that is the nearest thing to a meaning. */
 function LitPair({ selection }: Pick<SelectionProps, "selection">): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const isCovered = useCover(selection);
   const { sentence, phrase, word } = selection;
   const spans = phrase?.en ?? word?.spans;
@@ -66,7 +66,7 @@ export function PossibleSenses({
   word: PageWord;
   sentence: Sentence;
 }): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const wanted = mayBeInDictionary(word, sentence);
   const index = useDictionaryIndex(wanted);
   const senses = (wanted && index?.sensesOfForm(piecesText(sentence.en, word.spans))) || [];

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { Phrase } from "@/lib/rules/content";
 import { piecesText } from "@/lib/rules/sentence-layout";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -44,7 +44,7 @@ function WordButtons({ session, selection, phrase }: SelectionProps & { phrase: 
 
 /** The phrases side by side in English order. Keyboards and screen readers reach phrases and words here. */
 export function PhrasePairs({ session, selection }: SelectionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   const isCovered = useCover(selection);
   const { sentence } = selection;

@@ -1,10 +1,10 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { pauseNarration, playFrom } from "@/lib/hooks/narration";
-import { useWording } from "@/lib/i18n";
 import { profileOf, READING_MODES, SPEECH_RATES, TEXT_SIZES } from "@/lib/rules/records";
 import { updateProfile } from "@/lib/state/preferences";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -26,7 +26,7 @@ function StayAwake(): null {
 }
 
 function PlayControls({ session }: { session: ReadingSession }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const playing = useStore(session.view, (view) => view.playing);
   const rate = useRecords((records) => profileOf(records).speechRate);
   const rateName = t("speech.rate", { rate });
@@ -60,7 +60,7 @@ function PlayControls({ session }: { session: ReadingSession }): ReactElement {
 }
 
 function ReadingOptions(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { readingMode, textSize } = useRecords(profileOf);
   return (
     <>
@@ -86,7 +86,7 @@ function ReadingOptions(): ReactElement {
 }
 
 export function ReaderHeader({ session }: { session: ReadingSession }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const hasVoice = useHasVoice();
   const [choosing, setChoosing] = useState(false);
 

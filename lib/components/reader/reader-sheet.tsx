@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useWording } from "@/lib/i18n";
 import type { ReadingSession } from "@/lib/state/reading-session";
 import { RADIUS, SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -18,7 +18,7 @@ function useIsOpen(session: ReadingSession): boolean {
 }
 
 function Panel({ session, children }: PropsWithChildren<Props>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const open = useIsOpen(session);
   return (
     <View

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { playFrom, playSentence } from "@/lib/hooks/narration";
-import { useWording } from "@/lib/i18n";
 import type { Sentence } from "@/lib/rules/content";
 import { neighbourOf, type ReadingSession } from "@/lib/state/reading-session";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -29,7 +29,7 @@ function withSentence(session: ReadingSession, act: (sentence: Sentence) => void
 }
 
 function StepButton({ session, by }: Props & { by: -1 | 1 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const name = by === 1 ? "next" : "previous";
   const atEnd = useStore(
     session.view,
@@ -48,7 +48,7 @@ function StepButton({ session, by }: Props & { by: -1 | 1 }): ReactElement {
 }
 
 function PairsToggle({ session }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { tint } = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const asPairs = useStore(session.view, (view) => view.asPairs);
@@ -72,7 +72,7 @@ function PairsToggle({ session }: Props): ReactElement {
 }
 
 function CopyChoices({ session }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Row wrap style={styles.copyChoices}>
       {COPY_CHOICES.map((choice) => (
@@ -93,7 +93,7 @@ function CopyChoices({ session }: Props): ReactElement {
 }
 
 export function SentenceActions({ session }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const hasVoice = useHasVoice();
   const copying = useStore(session.view, (view) => view.copying);
 

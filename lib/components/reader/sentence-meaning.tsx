@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { useWording } from "@/lib/i18n";
 import type { Sentence } from "@/lib/rules/content";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -20,7 +20,7 @@ function Caption({
   selection: { sentence },
   asPairs,
 }: SelectionProps & { asPairs: boolean }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const trail = useStore(session.view, (view) => view.trail);
   const stop = trail?.indexOf(sentence.index) ?? -1;
   const roles = ROLES.filter((role) => sentence.phrases.some((phrase) => phrase.role === role));
@@ -52,7 +52,7 @@ function Caption({
 }
 
 function Note({ structure, text }: NonNullable<Sentence["note"]>): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Row style={[flex.top, styles.note]} testID="sentence-note">
       <Icon name="note" size={18} tone="accent" />
@@ -67,7 +67,7 @@ function Note({ structure, text }: NonNullable<Sentence["note"]>): ReactElement 
 }
 
 export function SentenceMeaning({ session, selection }: SelectionProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const asPairs = useStore(session.view, (view) => view.asPairs);
   const anyCovered = useCover(selection)();
   const { note } = selection.sentence;

@@ -1,9 +1,9 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
-import { useWording } from "@/lib/i18n";
 import type { ReadingSession, Selection } from "@/lib/state/reading-session";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
@@ -45,7 +45,7 @@ function Selected({ session }: { session: ReadingSession }): ReactElement {
 }
 
 function MoreBelow({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { tint, line } = usePalette();
   return (
     <Touch aria-label={t("sheet.moreBelow")} onPress={onPress} style={styles.cue} testID="sheet-more">

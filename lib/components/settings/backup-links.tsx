@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { MAX_BACKUP_MB, type Backup, type BackupFault } from "@/lib/rules/backup";
 import { logFailure } from "@/lib/services/log";
 import { openBackup, saveBackup } from "@/lib/state/backup";
@@ -11,7 +11,7 @@ import { RestorePrompt } from "./restore-prompt";
 type Problem = BackupFault | "saveFailed" | "readFailed";
 
 export function BackupLinks(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const [outcome, setOutcome] = useState<Backup | Problem | void>();
 

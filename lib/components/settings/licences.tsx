@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import notices from "@/generated/licences.json";
-import { useWording } from "@/lib/i18n";
 import { SPACE } from "@/lib/theme/metrics";
 import { Touch } from "../base/button";
 import { Card } from "../base/layout";
@@ -10,7 +10,7 @@ import { Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 
 export function Licences(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [opened, setOpened] = useState<string>();
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { confirms } from "@/lib/rules/form-input";
 import { logFailure } from "@/lib/services/log";
 import { resetEverything } from "@/lib/state/preferences";
@@ -8,7 +8,7 @@ import { Prompt } from "../base/dialog";
 import { Field } from "../base/field";
 
 export function ResetPrompt({ onDismiss }: { onDismiss: () => void }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [error, setError] = useState<string>();
   const word = t("reset.word");

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { formatTime, i18n, useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
+import { formatTime, i18n } from "@/lib/i18n";
 import { holdingsOf, type Backup } from "@/lib/rules/backup";
 import { planOf } from "@/lib/rules/records";
 import { logFailure } from "@/lib/services/log";
@@ -22,7 +23,10 @@ async function announceRestored(): Promise<void> {
 }
 
 export function RestorePrompt({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const [state, setState] = useState<"asking" | "restoring" | "failed">("asking");
   const holdings = holdingsOf(backup);
   const restoring = state === "restoring";

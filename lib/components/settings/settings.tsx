@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { LANGUAGES, profileOf, SPEECH_RATES } from "@/lib/rules/records";
 import { EXAMS, LEVELS } from "@/lib/rules/taxonomy";
 import { logText } from "@/lib/services/log";
@@ -23,7 +23,10 @@ import { ResetPrompt } from "./reset-prompt";
 const LANGUAGE_NAMES = { tr: "Türkçe", en: "English" };
 
 export function Settings(): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const profile = useRecords(profileOf);
   const catalogue = useCatalogue((state) => state.catalogue);
   const [resetting, setResetting] = useState(false);

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import { Section } from "../base/layout";
 import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 
 export function Terms(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Screen>
       <Header title={t("terms.title")} />

@@ -1,13 +1,13 @@
 import { PortalHost } from "@rn-primitives/portal";
 import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useLaunch } from "@/lib/hooks/use-launch";
 import { useReturnToPlace } from "@/lib/hooks/use-return-to-place";
-import { DEVICE_LANGUAGE, i18n, withCachedStrings, WordingContext } from "@/lib/i18n";
+import { DEVICE_LANGUAGE, i18n } from "@/lib/i18n";
 import { profileOf, type Records } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { rewordReminder } from "@/lib/state/reminder";
@@ -31,11 +31,7 @@ function applyLanguage(records: Records): void {
 export function AppShell({ children }: PropsWithChildren): ReactElement {
   const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
   useEffect(() => useRecords.subscribe(applyLanguage), []);
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation(undefined, { i18n });
-  const wording = useMemo(() => ({ t: withCachedStrings(t), language }), [t, language]);
+  const { t } = useTranslation();
   const launch = useLaunch();
   const phase = useFontsReady() ? launch : "loading";
   useReturnToPlace(phase === "ready");
@@ -48,18 +44,16 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
 
   return (
     <PaletteContext value={palette}>
-      <WordingContext value={wording}>
-        <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
-          <StatusBar style="auto" />
-          <View style={[styles.column, flex.clipped]}>
-            <StorageBanner />
-            {phase === "ready" && children}
-            {phase !== "ready" && phase !== "loading" && <RecordsUnavailable reason={phase} />}
-            <PortalHost />
-            <ToastHost />
-          </View>
-        </GestureHandlerRootView>
-      </WordingContext>
+      <GestureHandlerRootView style={[flex.fill, { backgroundColor: palette.page }]}>
+        <StatusBar style="auto" />
+        <View style={[styles.column, flex.clipped]}>
+          <StorageBanner />
+          {phase === "ready" && children}
+          {phase !== "ready" && phase !== "loading" && <RecordsUnavailable reason={phase} />}
+          <PortalHost />
+          <ToastHost />
+        </View>
+      </GestureHandlerRootView>
     </PaletteContext>
   );
 }

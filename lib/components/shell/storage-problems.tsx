@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useWording } from "@/lib/i18n";
 import { loadRecords, writeRecords, useStorageStatus } from "@/lib/state/records";
 import { SPACE } from "@/lib/theme/metrics";
 import { Button } from "../base/button";
@@ -13,7 +13,7 @@ export function RecordsUnavailable({
 }: {
   reason: "unreadable" | "newer" | "elsewhere";
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <EmptyState
       icon={reason === "elsewhere" ? "info" : "warning"}
@@ -29,7 +29,7 @@ export function RecordsUnavailable({
 }
 
 export function StorageBanner(): ReactElement | null {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { writeFailed, setAside, restoreUndone } = useStorageStatus();
   if (!writeFailed && setAside === 0 && !restoreUndone) return null;

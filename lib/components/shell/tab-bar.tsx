@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import { SPACE } from "@/lib/theme/metrics";
 import { usePalette } from "@/lib/theme/palette";
 import { Touch } from "../base/button";
@@ -16,7 +16,7 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
-import { useWording } from "@/lib/i18n";
 import type { StoredAnswers } from "@/lib/rules/records";
 import type { OpenArticle } from "@/lib/rules/study-changes";
 import { questionPrint, type Answers } from "@/lib/rules/test-answers";
@@ -10,7 +10,7 @@ import { TestPaper } from "./test-paper";
 import { TestResult } from "./test-result";
 
 export function ArticleTest(open: OpenArticle): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { draft, result } = useRecords(({ tests }) => tests.get(open.article.id)) ?? {};
   const [showsResult, setShowsResult] = useState(false);
   // The questions never change while the screen is open.

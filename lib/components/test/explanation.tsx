@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useWording } from "@/lib/i18n";
 import type { Question } from "@/lib/rules/content";
 import { Button } from "../base/button";
 import { Icon } from "../base/icon";
@@ -20,7 +20,7 @@ function Turkish({ text }: { text?: string }): ReactElement | null {
 }
 
 function Option({ question, at, chosen }: { question: Question; at: number; chosen: boolean }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const mark = at === question.correctIndex ? "right" : chosen ? "wrong" : undefined;
   const note = chosen && question.optionNotes?.[at];
   return (
@@ -51,7 +51,7 @@ type Props = { question: Question; at: number; answer?: number };
 
 /** A question with its key. It has no answer if the publisher has changed it since the test. */
 export function Explanation({ question, at, answer }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { articleId, prompt, promptTr, options, explanation, evidenceSentenceId } = question;
   return (
     <Card testID={`explanation-${at}`}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useWording } from "@/lib/i18n";
+import { useTranslation } from "react-i18next";
 import type { Question } from "@/lib/rules/content";
 import type { TestOutcome } from "@/lib/rules/records";
 import { percent } from "@/lib/rules/statistics";
@@ -22,7 +22,7 @@ function TestQuestion({
   at: number;
   answer?: number;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { type, prompt, options } = question;
   return (
     <Column>
@@ -52,7 +52,7 @@ type Props = {
 };
 
 export function TestPaper({ open, answers, lastResult, onShowResult, onScroll }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { questions } = open.body;
   const [showsPassage, setShowsPassage] = useState(false);
   const answered = answers.filter((answer) => answer !== undefined).length;

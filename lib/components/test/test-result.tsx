@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useRecommendations } from "@/lib/hooks/use-readable-articles";
-import { useWording } from "@/lib/i18n";
 import { suggestedLevel } from "@/lib/rules/level-offer";
 import { profileOf, type TestOutcome } from "@/lib/rules/records";
 import { percent } from "@/lib/rules/statistics";
@@ -21,7 +21,7 @@ import { NewBadges } from "../common/new-badges";
 import { Explanation } from "./explanation";
 
 function LevelOffer(): ReactElement | undefined {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const level = useRecords(suggestedLevel);
   const isHigher = useRecords((records) => level === levelAbove(profileOf(records).level));
   return (
@@ -57,7 +57,7 @@ type Props = OpenArticle & {
 };
 
 export function TestResult({ article, body, result, answers, onRetake, onScroll }: Props): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const { correct, total } = result;
   const best = useRecords(({ progress }) => progress.get(article.id)?.bestScore);
   const [next] = useRecommendations();

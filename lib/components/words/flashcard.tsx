@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useDictionary } from "@/lib/hooks/use-dictionary";
-import { useWording } from "@/lib/i18n";
 import type { SavedSense, SavedWord } from "@/lib/rules/records";
 import { currentSensesOf } from "@/lib/rules/word-entries";
 import { MOTION_MS, RADIUS, readingStyle, SPACE, TOUCH_TARGET } from "@/lib/theme/metrics";
@@ -39,7 +39,7 @@ export function Flashcard({
   flipped: boolean;
   onFlip: () => void;
 }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const senses = currentSensesOf(card, useDictionary());
   const angle = useSharedValue(0);
   useEffect(() => {

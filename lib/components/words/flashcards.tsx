@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useStudyClock } from "@/lib/hooks/use-study-clock";
 import { useVoice } from "@/lib/hooks/use-voice";
-import { formatTime, useWording } from "@/lib/i18n";
+import { formatTime } from "@/lib/i18n";
 import { dayOf } from "@/lib/rules/days";
 import type { SavedWord } from "@/lib/rules/records";
 import { dueCards, nextDueAt } from "@/lib/rules/saved-words";
@@ -17,7 +18,10 @@ import { AppText } from "../base/text";
 import { Flashcard } from "./flashcard";
 
 function NothingDue(): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const next = useRecords(({ words }) => nextDueAt(words.values()));
   return (
     <EmptyState
@@ -37,7 +41,7 @@ function dueNow(): SavedWord[] {
 }
 
 export function Flashcards(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const [sittingId] = useState(newId);
   const [queue, setQueue] = useState(dueNow);
   const [flipped, setFlipped] = useState(false);

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDictionary, useDictionaryIndex } from "@/lib/hooks/use-dictionary";
 import { useDueCount } from "@/lib/hooks/use-due-count";
 import { useWhileFocused } from "@/lib/hooks/use-on-screen";
 import { useVoice } from "@/lib/hooks/use-voice";
-import { useWording } from "@/lib/i18n";
 import type { Sense } from "@/lib/rules/dictionary";
 import { profileOf, WORD_SORTS, type SavedWord } from "@/lib/rules/records";
 import { indexWords, searchWords } from "@/lib/rules/word-search";
@@ -32,7 +32,7 @@ function kindOf(item: Item): string {
 }
 
 function DictionaryHeading(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <AppText variant="small" tone="muted" bold role="heading">
       {t("word.inDictionary")}
@@ -46,7 +46,7 @@ function renderRow({ item }: { item: Item }): ReactElement {
 }
 
 function NoWords(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <EmptyState icon="words" text={t("words.empty")}>
       <Button kind="secondary" label={t("common.openLibrary")} onPress={() => router.navigate("/library")} />
@@ -58,14 +58,14 @@ function NoWords(): ReactElement {
 }
 
 function NoMatch({ lookedUp }: { lookedUp: boolean }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const failed = useDictionaryStore((store) => store.failed);
   if (!lookedUp && !failed) return <Loading />;
   return <EmptyState icon="search" text={t(lookedUp ? "words.noMatch" : "words.dictionaryFailed")} />;
 }
 
 function Counts({ saved }: { saved: number }): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const due = useDueCount();
   return (
     <AppText variant="small" tone="muted" style={styles.count}>
@@ -75,7 +75,7 @@ function Counts({ saved }: { saved: number }): ReactElement {
 }
 
 export function SavedWords(): ReactElement {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const words = useWhileFocused(useRecords((records) => records.words));
   const [query, setQuery] = useState("");
   const sort = useRecords((records) => profileOf(records).wordSort ?? "date");

@@ -1,9 +1,10 @@
 import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useDictionary } from "@/lib/hooks/use-dictionary";
 import { useToday } from "@/lib/hooks/use-today";
-import { formatTime, useWording } from "@/lib/i18n";
+import { formatTime } from "@/lib/i18n";
 import type { SavedWord } from "@/lib/rules/records";
 import { dueOn } from "@/lib/rules/saved-words";
 import { currentSensesOf } from "@/lib/rules/word-entries";
@@ -30,7 +31,10 @@ function DeleteBackdrop(): ReactElement {
 const renderBackdrop = (): ReactElement => <DeleteBackdrop />;
 
 export function WordRow({ word }: { word: SavedWord }): ReactElement {
-  const { t, language } = useWording();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const senses = currentSensesOf(word, useDictionary());
   const due = dueOn(useToday())(word);
   const when = due
