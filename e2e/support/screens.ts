@@ -1,4 +1,4 @@
-import { hasRead, savedWords, studied } from "@/testing/learner";
+import { hasRead, onboarded, savedWords, studied } from "@/testing/learner";
 import { articleAt } from "@/testing/library";
 import type { App } from "./app";
 
@@ -11,6 +11,7 @@ const tapWord = (app: App) => app.tapWord(noted.index, noted.phrases[1]!.en[0]![
 
 /** A learner a few days in. */
 export const SOME_HISTORY = [
+  onboarded({ tapHintSeen: true }),
   ...savedWords(body, 6),
   ...hasRead(articleAt("B1", 2), {}, 8),
   ...hasRead(articleAt("B1", 3), { status: "completed", bestScore: 80, completedAt: Date.now() }),
@@ -27,7 +28,7 @@ export const SCREENS = {
   reader: [article, "play-article"],
   sentence: [article, "sentence-note", tapWord],
   pairs: [article, "pair-0", (app) => tapWord(app).then(() => app.tap("toggle-pairs"))],
-  word: [article, "word-save", (app) => app.tap(`key-word-${body.keyWords[0]!.id}`)],
+  word: [article, "word-save", (app) => app.tap(`key-word-${body.keyWords[1]!.id}`)],
   readingOptions: [article, "mode-try", (app) => app.tap("reading-options")],
   keyWords: [`${article}/words`, "article-challenge"],
   test: [`${article}/test`, "test-submit"],

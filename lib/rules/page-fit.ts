@@ -9,7 +9,7 @@ const LINE_HEIGHT = 1.58;
 const SIDE_MARGINS = 40;
 const BUTTONS_AND_PADDING = 120;
 const WORD_HEAD = 48;
-const ENTRY = 100;
+const ENTRY = 120;
 const NOTE = { size: 14, lineHeight: 19, gap: 8 };
 const PAGE_MARGINS = 16;
 /** The word, two lines of Turkish and the buttons. */
