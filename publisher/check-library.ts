@@ -45,7 +45,7 @@ export async function checkArticles(
       return [
         ...checkLevel(article, isNew),
         ...checkStandards(article),
-        ...(isNew || article.drills.length > 0 ? checkPractice(article) : []),
+        ...checkPractice(article),
         ...checkSpelling(article, spellers),
       ].map(article.locate);
     }),

@@ -56,9 +56,7 @@ export function compileArticle(
         if (!structure !== !note) throw new AuthoringError("note and structure go together");
         const linked = linkPhrases(en, tr);
         const { words, questions } = findWords(linked, lexicon, senses, pins(linked.en));
-        // An article without drills is from version 1.0, and keeps only the senses that need no pick.
-        if (Object.keys(source.drills).length > 0)
-          findings.push(...questions.map((cause) => ({ path, cause: `${label}: ${cause}` })));
+        findings.push(...questions.map((cause) => ({ path, cause: `${label}: ${cause}` })));
         const tagged = structure && note && { note: { structure, text: note } };
         return { id, articleId, index: sentences.length, paragraph, ...linked, words, ...tagged };
       });

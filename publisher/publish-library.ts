@@ -23,10 +23,7 @@ export function publishLibrary(
     return home;
   });
   writeDictionary(library.lexicon.entries, join(folder, DICTIONARY_FOLDER));
-  writePins(
-    library.articles.filter(({ drills }) => drills.length > 0),
-    join(folder, PINS_FOLDER),
-  );
+  writePins(library.articles, join(folder, PINS_FOLDER));
   const { ledger, changed } = updateLedger(readLedger(folder), library);
   writeLedger(ledger, folder);
 
