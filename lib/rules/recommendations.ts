@@ -3,7 +3,7 @@ import type { Article } from "./content";
 import { isLocked } from "./premium-access";
 import type { Profile, Records } from "./records";
 import { completedArticles } from "./statistics";
-import { FIELD_OF_TOPIC, levelAbove, TOPICS, type Level } from "./taxonomy";
+import { FIELD_OF_TOPIC, levelAbove, TOPICS } from "./taxonomy";
 
 const MAX_RECOMMENDATIONS = 5;
 const MAX_TOPIC_POINTS = 3;
