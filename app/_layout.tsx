@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { CrashedApp, CrashedScreen } from "@/lib/components/base/crash-screen";
 import { AppShell } from "@/lib/components/shell/app-shell";
+// Modules load on first use, and this one must register the translations before any screen asks for them.
+import "@/lib/i18n";
 import { profileOf } from "@/lib/rules/records";
 import { useRecords } from "@/lib/state/records";
 import { PALETTES, usePalette } from "@/lib/theme/palette";
