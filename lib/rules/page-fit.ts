@@ -1,4 +1,4 @@
-import type { ArticleBody, Sentence } from "./content";
+import type { ArticleBody } from "./content";
 
 /** The page's room on the screen, and the size of its text in points. */
 export type PageRoom = { width: number; height: number; textSize: number; fontScale: number };
@@ -39,15 +39,4 @@ export function sheetHeightFor({ sentences, keyWords }: ArticleBody, room: PageR
   const spare = height - longest * fontScale - PAGE_MARGINS;
   const most = Math.min(SHARE.most * height, Math.max(SHARE.least * height, LEAST_USABLE, spare));
   return Math.round(Math.min(BUTTONS_AND_PADDING + fullest * fontScale, most));
-}
-
-/** The index of the first sentence that can't be on a screen that starts at sentence `from`. */
-export function endOfScreenful(
-  sentences: readonly Sentence[],
-  from: number,
-  { width, height, textSize }: Omit<PageRoom, "fontScale">,
-): number {
-  let letters = (width * height) / (textSize * LETTER_WIDTH * textSize * LINE_HEIGHT);
-  const end = sentences.findIndex(({ index, en }) => index >= from && (letters -= en.length) < 0);
-  return end < 0 ? sentences.length : end + 1;
 }

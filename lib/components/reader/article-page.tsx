@@ -1,8 +1,7 @@
 import { Fragment, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
-import { endOfScreenful } from "@/lib/rules/page-fit";
 import { profileOf } from "@/lib/rules/records";
 import { blocksOf, type Block } from "@/lib/rules/sentence-layout";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -17,6 +16,9 @@ import { createPageScroller, type PageScroller } from "./page-scroller";
 import { PageSentence } from "./page-sentence";
 import { TapHint } from "./reader-notes";
 import { TURKISH_STEP } from "./turkish-text";
+
+/** Every published article is drawn at once. A far longer one gets the rest once its start is laid out. */
+const SENTENCES_BEFORE_LAYOUT = 36;
 
 type BlockProps = {
   session: ReadingSession;
@@ -90,11 +92,7 @@ export function ArticlePage({
     }),
   );
   useEffect(() => scroller.follow(sheetHeight), [scroller, sheetHeight]);
-  // Until its first layout, the page holds only what fills the screen.
-  const { width, height } = useWindowDimensions();
-  const [firstDrawn] = useState(() =>
-    endOfScreenful(body.sentences, session.place.get().index, { width, height, textSize: size }),
-  );
+  const [firstDrawn] = useState(() => session.place.get().index + SENTENCES_BEFORE_LAYOUT);
   const drawn = laidOut ? body.sentences.length : firstDrawn;
 
   return (
