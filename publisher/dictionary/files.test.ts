@@ -29,6 +29,12 @@ test.each([
   expect(problem).toContain(cause);
 });
 
+test("a hint tells two senses apart, unless both have it", () => {
+  const high = (second: string) =>
+    parse(`high | adj | B1 | (ses) ince, tiz | shrill\nhigh | adj.b | B1 | ${second} | tall`);
+  expect([high("(kumaş) ince").problems.length, high("(ses) tiz, ince").problems.length]).toEqual([0, 1]);
+});
+
 test("a correction keeps the sense's listed level and its example", () => {
   const { entries } = parse(SAMPLE_SENSES, "! art | n | C1 | sanat, resim | craft");
   expect(entries[0]).toMatchObject({

@@ -1,9 +1,9 @@
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { fold } from "@/lib/rules/text";
+import { fold, meaningsOf } from "@/lib/rules/text";
 import { groupedBy } from "@/lib/rules/grouping";
 import { attempt, AuthoringError, type Problem } from "../problem";
-import { readTypedFile, splitList, tidyTyping } from "../typed-text";
+import { readTypedFile, tidyTyping } from "../typed-text";
 import { senseId, type Entry } from "./entry";
 import { formatEntry, parseLine, type DictionaryLine } from "./lines";
 
@@ -38,10 +38,11 @@ function applyLine(line: DictionaryLine, entries: Map<string, Entry>): void {
   }
 }
 
-/** Two senses of one lemma and class are the same if one's first gloss is among the other's. */
+/** Two senses of one lemma and class are the same if one's first gloss is among the other's, under the same hint. */
 function findTwins(entries: readonly Entry[]): [Entry, Entry][] {
-  const glosses = ({ tr }: Entry): string[] => splitList(tr.replace(/,(?=[^(]*\))/g, ""));
-  const leads = (a: Entry, b: Entry): boolean => glosses(b).includes(glosses(a)[0] ?? "");
+  const hintOf = ({ tr }: Entry): string | undefined => /\(.*?\)/.exec(tr)?.[0];
+  const leads = (a: Entry, b: Entry): boolean =>
+    hintOf(a) === hintOf(b) && meaningsOf(b.tr).includes(meaningsOf(a.tr)[0] ?? "");
   return [...groupedBy(entries, ({ lemma, pos }) => lemma + senseId({ lemma, pos })).values()].flatMap(
     (senses) =>
       senses.flatMap((later, at): [Entry, Entry][] => {
