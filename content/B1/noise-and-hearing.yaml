@@ -38,7 +38,7 @@ paragraphs:
     s7:
       en: "{1s The cells that respond to high sounds} {2v are usually damaged} {3 first}."
       tr: "{2 Genellikle} {3 önce} {1 tiz seslere tepki veren hücreler} {2 zarar görür}."
-      senses: [damage.v, high.adj.sound]
+      senses: [damage.v, high.adj.pitch]
     s8:
       en: "{1s A typical patient} {2v can still hear} {3 people talking} {4 but} {5v confuses} {6 similar words}."
       tr: "{1 Tipik bir hasta} {3 insanların konuştuğunu} {2 hâlâ duyabilir}, {4 ama} {6 benzer sözcükleri} {5 karıştırır}."
