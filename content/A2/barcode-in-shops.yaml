@@ -22,7 +22,7 @@ paragraphs:
   - s4:
       en: "{1 In 1949}, {2 a young American}, {3 Joseph Woodland}, {4 was thinking about this problem} {5 on a beach}."
       tr: "{1 1949’da} {3 Joseph Woodland} adlı {2 genç bir Amerikalı}, {5 bir kumsalda} {4 bu sorunu düşünüyordu}."
-      senses: [about.prep]
+      senses: [about.prep, american.n]
     s5:
       en: "{1 He pulled his fingers} {2 through the sand} {3 and} {4 looked at the lines}."
       tr: "{1 Parmaklarını} {2 kumda} {1 gezdirdi} {3 ve} {4 çizgilere baktı}."
@@ -56,7 +56,7 @@ paragraphs:
     s12:
       en: "{1 When you buy the last bottle of milk}, {2 the computer} {3 can ask for more} {4 before you get home}."
       tr: "{1 Son süt şişesini aldığınızda} {2 bilgisayar}, {4 siz daha eve varmadan} {3 yenilerini isteyebilir}."
-      senses: [when.link, before.prep]
+      senses: [when.link, before.link]
 keyWords:
   - { lemma: product, in: s1 }
   - { lemma: count, in: s3 }

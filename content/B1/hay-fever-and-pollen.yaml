@@ -79,6 +79,7 @@ paragraphs:
       tr: "{1 İklim ısındıkça} {2 polen mevsimi} {5 birçok yerde} {3 daha erken başlıyor} ve {4 daha uzun sürüyor}."
       structure: time-clause
       note: “As” burada birlikte ilerleyen iki değişimi bağlar; Türkçedeki “-dıkça” ekine karşılık gelir.
+      senses: [earlier.adv, long.adv]
 keyWords: [despite, demonstrate, distribution, capture, threat, release, drug, relieve, alternative, vary]
 questions:
   q1:

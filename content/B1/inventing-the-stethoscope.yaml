@@ -149,7 +149,7 @@ drills:
     en: The doctor listened <to> the child’s chest and asked her to take a deep breath.
     tr: Doktor çocuğun göğsünü dinledi ve ondan derin bir nefes almasını istedi.
     wrong:
-      - at | “look at” ile karışır; dinlenen şey “to” ile verilir.
+      - from | “hear from” ile karışır; dinlenen şey “to” ile verilir.
       - on | Yüzeyi bildirir; “listen” fiilinin nesnesini göstermez.
       - of | “hear of” ile karışır; “listen” fiili “of” almaz.
   d3:

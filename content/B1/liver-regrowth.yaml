@@ -69,6 +69,7 @@ paragraphs:
     s14:
       en: "{1 Before the donor undergoes surgery}, {2s doctors} {3v scan} {4 the organ} {5 to see} {6 how much they can safely take}."
       tr: "{1 Verici ameliyat geçirmeden önce} {2 doktorlar}, {6 ne kadarını güvenle alabileceklerini} {5 görmek için} {4 organı} {3 tarar}."
+      senses: [before.link]
     s15:
       en: "{1 In Türkiye}, {2s most liver transplants} {3v are done} {4 in this way}."
       tr: "{1 Türkiye’de} {2 karaciğer nakillerinin çoğu} {4 bu yolla} {3 yapılır}."

@@ -49,7 +49,7 @@ paragraphs:
       tr: "{2 DNA dizileme} {3 hemen her yerde çok küçük farkları saptayabildiği} {1 için} {4 bu yaklaşım} {5 tür sayısını hızla artırır}; {8 tanınan lemur türlerinin} {9 yüz dolayına} {7 çıkmasında} da {6 payı olmuştur}."
       structure: cause-result
       note: "Baştaki “Since” zaman değil, neden bildirir. “minute” burada “dakika” değil, “çok küçük” anlamında bir sıfattır; “it” ise yaklaşımı gösterir."
-      senses: [cause.v, have.aux, help.v.contribute, swell.v.increase, around.adv]
+      senses: [cause.v, have.aux, help.v.contribute, swell.v.increase, around.adv, recognise.v.accept]
     s10:
       en: "{1s The dispute} {2v might be dismissed as pedantry} {3 were it not that} {4 conservation law allocates protection and money} {5 largely by species}."
       tr: "{4 Doğa koruma mevzuatı, korumayı ve parayı} {5 büyük ölçüde tür esasına göre} {4 dağıtıyor} {3 olmasaydı} {1 bu tartışma} {2 kılı kırk yarmak diye geçiştirilebilirdi}."
