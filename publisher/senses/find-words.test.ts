@@ -56,6 +56,12 @@ test("a lower-case part of a name can be picked as one", () => {
   });
 });
 
+test("an unknown first word is not taken for a name", () => {
+  expect(read("{1 Epilepsy} {2 rose}", "{1 Epilepsi} {2 arttı}").questions).toEqual([
+    expect.stringContaining('"Epilepsy" is not'),
+  ]);
+});
+
 test("an unknown word and a pick that fits nothing are named", () => {
   expect(read("{1 modern art}", "{1 modern sanat}", ["rose.n"]).questions).toEqual([
     "no word of this sentence can have the sense rose.n",

@@ -41,14 +41,16 @@ function fittingGrammar(senses: Entry[], token: Token, previous?: Token): Entry[
 export function judgeWord({ places, senses }: Candidate, context: Context): Ruling {
   const [place = 0] = places;
   const token = context.tokens[place];
-  if (!token || /\d/.test(token.text) || (token.capitalised && senses.length === 0)) return "none";
+  if (!token || /\d/.test(token.text)) return "none";
+  const keptInTurkish =
+    token.capitalised &&
+    wordsOf(context.sentence.tr.replace(/['’]/g, " ")).includes(token.text.replace(/['’]s$/, ""));
+  // An unknown word that opens the sentence may be no name, unless the Turkish keeps it too.
+  if (token.capitalised && senses.length === 0) return token.opensSentence && !keptInTurkish ? "ask" : "none";
 
   const fitting = fittingGrammar(senses, token, context.tokens[place - 1]);
   if (fitting.length === 0) return "ask";
   const grammar = fitting.filter(isGrammarWord);
-  const keptInTurkish =
-    token.capitalised &&
-    wordsOf(context.sentence.tr.replace(/['’]/g, " ")).includes(token.text.replace(/['’]s$/, ""));
   if (fitting.length === 1 && !keptInTurkish) return onlyOne(fitting);
 
   const shown = bestShown({ places, senses: fitting }, context);
