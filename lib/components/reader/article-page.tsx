@@ -1,7 +1,7 @@
 import { Fragment, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from "react-native-reanimated";
+import { createStore } from "zustand";
 import { profileOf } from "@/lib/rules/records";
 import { blocksOf, type Block } from "@/lib/rules/sentence-layout";
 import type { ReadingSession } from "@/lib/state/reading-session";
@@ -14,6 +14,7 @@ import { useScreenReader } from "../base/use-screen-reader";
 import { ArticleFoot } from "./article-foot";
 import { createPageScroller, type PageScroller } from "./page-scroller";
 import { PageSentence } from "./page-sentence";
+import { ProgressLine } from "./progress-line";
 import { TapHint } from "./reader-notes";
 import { TURKISH_STEP } from "./turkish-text";
 
@@ -71,24 +72,18 @@ export function ArticlePage({
   onLaidOut,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { article, body } = session;
   const size = useRecords((records) => profileOf(records).textSize);
   const parallel = useRecords((records) => profileOf(records).readingMode === "parallel");
   const blocks = blocksOf(body.sentences, parallel);
   const screenReader = useScreenReader();
 
-  const progress = useSharedValue(0);
-  const progressStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: Math.max(0, Math.min(1, progress.get())) }],
-  }));
-  const animated = !useReducedMotion();
+  const [progress] = useState(() => createStore(() => 0));
   const [scroller] = useState(() =>
     createPageScroller(session, {
-      animated,
       onInteraction,
       onLaidOut,
-      onProgress: (fraction) => progress.set(fraction),
+      onProgress: (fraction) => progress.setState(fraction),
     }),
   );
   useEffect(() => scroller.follow(sheetHeight), [scroller, sheetHeight]);
@@ -97,12 +92,7 @@ export function ArticlePage({
 
   return (
     <>
-      <View style={[styles.track, { backgroundColor: palette.well }]}>
-        <Animated.View
-          style={[styles.progress, { backgroundColor: palette.accent }, progressStyle]}
-          testID="reading-progress"
-        />
-      </View>
+      <ProgressLine progress={progress} />
       <ScrollView
         style={styles.page}
         contentContainerStyle={styles.content}
@@ -147,8 +137,6 @@ export function ArticlePage({
 const styles = StyleSheet.create({
   // The scroller keeps the place itself, as it must on a phone.
   page: Platform.select({ web: { overflowAnchor: "none" }, default: {} }),
-  track: { height: 3 },
-  progress: { height: 3, transformOrigin: "left" },
   content: { paddingHorizontal: SPACE.l + SPACE.xs, paddingTop: SPACE.l },
   // On the web, a tap then lays out and paints no other paragraph.
   block: { marginTop: SPACE.l, ...Platform.select({ web: { contain: "layout" } }) },

@@ -1,5 +1,10 @@
 import { createRef, type RefObject } from "react";
-import type { NativeScrollEvent, ScrollView, ScrollViewProps } from "react-native";
+import {
+  AccessibilityInfo,
+  type NativeScrollEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from "react-native";
 import {
   firstVisibleIndex,
   isWithin,
@@ -26,7 +31,6 @@ export type PageScroller = Pick<SentenceLocator, "blockProps"> & {
 };
 
 type Options = {
-  animated: boolean;
   onProgress: (fraction: number) => void;
   onInteraction: () => void;
   onLaidOut: () => void;
@@ -35,8 +39,10 @@ type Options = {
 /** Moves the page to the sentence that matters, and tells the session of the learner's scrolling. It keeps no place. */
 export function createPageScroller(
   session: ReadingSession,
-  { animated, onProgress, onInteraction, onLaidOut }: Options,
+  { onProgress, onInteraction, onLaidOut }: Options,
 ): PageScroller {
+  let animated = false;
+  void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => (animated = !reduced));
   const ref = createRef<ScrollView>();
   const locator = createLocator(ref, keepPlace);
   const count = session.body.sentences.length;
