@@ -43,7 +43,7 @@ paragraphs:
       tr: "{1 Canım} {2 kahve} {1 istiyor} {3 ama} {5 su} {4 içiyorum}."
     s12:
       en: "{1 After a late coffee}, {2 I cannot sleep} {3 at home}."
-      tr: "{1 Geç saatte içtiğim kahveden sonra} {3 evde} {2 uyuyamıyorum}."
+      tr: "{1 Geç saatte kahve içtikten sonra} {3 evde} {2 uyuyamıyorum}."
       structure: preposition
       note: "“after” adın önünde durur, Türkçedeki “sonra” ise arkasında. Önce kahveyi okuyun, ardından “-den sonra” ekleyin."
       senses: [late.adj, home.n]

@@ -12,7 +12,7 @@ paragraphs:
       tr: "{1 İlk trafik ışığı} {3 otomobilden} {2 daha eskidir}."
     s2:
       en: "{1 In the 1860s}, {2 London’s streets} {3 were full of horses}, {4 and} {5 accidents} {6 were common}."
-      tr: "{1 1860’larda} {2 Londra sokakları} {3 atlarla doluydu} {4 ve} {5 kazalar} {6 yaygındı}."
+      tr: "{1 1860’larda} {2 Londra sokakları} {3 atlarla doluydu}, {5 kazalar} {4 da} {6 sık yaşanıyordu}."
     s3:
       en: "{1 A railway engineer, John Knight}, {2 suggested} {3 using train signals} {4 on the road}."
       tr: "{1 Demir yolu mühendisi John Knight}, {3 tren sinyallerini} {4 yolda} {3 kullanmayı} {2 önerdi}."
@@ -21,14 +21,14 @@ paragraphs:
       senses: [on_the_road.apart]
     s4:
       en: "{1 His invention} {2 appeared} {3 near Parliament} {4 in December 1868}."
-      tr: "{1 Buluşu}, {4 Aralık 1868’de} {3 Parlamento’nun yakınında} {2 boy gösterdi}."
+      tr: "{1 Knight’ın buluşu}, {4 Aralık 1868’de} {3 Parlamento’nun yakınında} {2 yerini aldı}."
       senses: [appear.v]
   - s5:
       en: "{1 It was a tall column} {2 with two arms}."
       tr: "{1 Bu}, {2 iki kollu}, {1 yüksek bir sütundu}."
     s6:
       en: "{1 At night}, {2 it showed} {3 a red or green gas light}."
-      tr: "{1 Geceleri} {3 gazla yanan kırmızı ya da yeşil bir ışık} {2 gösteriyordu}."
+      tr: "{1 Geceleri} {2 üzerinde} {3 kırmızı ya da yeşil bir gaz lambası} {2 yanıyordu}."
     s7:
       en: "{1 A policeman} {2 stood} {3 beside it} {4 and} {5 operated it} {6 by hand}."
       tr: "{3 Yanında} {1 bir polis} {2 duruyor} {4 ve} {5 aygıtı} {6 elle} {5 çalıştırıyordu}."

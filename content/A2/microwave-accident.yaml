@@ -13,7 +13,7 @@ paragraphs:
       senses: [about.prep]
     s2:
       en: "{1 He was an American engineer}, {2 and} {3 in 1945} {4 his company} {5 was making parts for radar}."
-      tr: "{1 Amerikalı bir mühendisti} {2 ve} {4 çalıştığı şirket} {3 1945’te} {5 radar parçaları yapıyordu}."
+      tr: "{1 Spencer Amerikalı bir mühendisti}; {4 çalıştığı şirket} {2 de} {3 1945’te} {5 radar parçaları yapıyordu}."
     s3:
       en: "{1 These parts} {2 produced} {3 microwaves}, {4 a kind of radio wave}."
       tr: "{1 Bu parçalar} {3 mikrodalga}, yani {4 bir tür radyo dalgası} {2 üretiyordu}."

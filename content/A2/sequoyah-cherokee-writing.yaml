@@ -9,7 +9,7 @@ topicTerms: [syllable]
 paragraphs:
   - s1:
       en: "{1 In 1800}, {2 the Cherokee people of North America} {3 had no way} {4 to write their language}."
-      tr: "{1 1800’de} {2 Kuzey Amerika’daki Çeroki halkının} {4 kendi dilini yazmak için} {3 bir yöntemi yoktu}."
+      tr: "{1 1800’de} {2 Kuzey Amerika’daki Çeroki halkının} {4 kendi dilini yazıya dökme} {3 imkânı yoktu}."
     s2:
       en: "{1 One of them, Sequoyah}, {2 made} {3 things} {4 from silver}."
       tr: "{1 Onlardan biri olan Sequoyah}, {4 gümüşten} {3 eşyalar} {2 yapardı}."
@@ -148,4 +148,4 @@ drills:
       - Many families started to write letters before they learnt the new signs. | “Sonra”, “before” ile “önce” olmuş.
       - Many families wanted to write letters after they learnt the new signs. | “Başladı”, “wanted” ile “istedi” olmuş.
       - Many families wanted to write letters before they learnt the new signs. | Hem fiil hem olayların sırası değişmiş.
-allowedSpellings: [Sequoyah, kâğıtla, Çeroki, kâğıt, duyamasın, dükkân]
+allowedSpellings: [Sequoyah, kâğıtla, Çeroki, kâğıt, duyamasın, dükkân, imkânı]

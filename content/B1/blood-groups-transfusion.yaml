@@ -59,7 +59,7 @@ paragraphs:
       note: "“neither … nor …” iki seçeneği de dışlar. “carry” olumlu görünse de anlam olumsuzdur; Türkçedeki “ne … ne de …” gibi."
   - s13:
       en: "{1s Another marker}, {2 which was identified about forty years later}, {3v makes} {4 each group} {5 positive or negative}."
-      tr: "{2 Yaklaşık kırk yıl sonra saptanan} {1 bir başka işaret} ise {4 her grubun} {5 pozitif ya da negatif} {3 olmasını belirler}."
+      tr: "{2 Yaklaşık kırk yıl sonra saptanan} {1 bir başka işaret} ise {4 her grubun} {5 pozitif mi negatif mi} {3 olduğunu belirler}."
       senses: [later.adv, make.v.cause]
     s14:
       en: "{1s Hospitals} {2v normally test} {3 the blood of both donor and patient} {4 before a transfusion}, {5 in case} {6 their groups do not match}."

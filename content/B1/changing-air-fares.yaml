@@ -47,7 +47,7 @@ paragraphs:
       senses: [people.n, late.adv]
   - s10:
       en: "{1s No human being} {7v could keep up with} {2 thousands of flights}, {3 so} {4s the decisions} {5v are made} {6 by software}."
-      tr: "{1 Hiçbir insan} {2 binlerce uçuşa} {7 yetişemez}; {3 bu yüzden} {4 kararları} {6 yazılım} {5 verir}."
+      tr: "{1 Hiçbir insan} {2 binlerce uçuşu} {7 takip edemez}; {3 bu yüzden} {4 kararları} {6 yazılım} {5 verir}."
       senses: [make.v]
     s11:
       en: "{1s It} {2v uses} {3 records from previous years} {4 to predict demand} {5 for each flight}."

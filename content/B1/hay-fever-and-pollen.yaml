@@ -66,7 +66,7 @@ paragraphs:
       senses: [depend_on.pv.rely]
     s13:
       en: "{1 Since very little of their pollen} {2 lands on the right plant}, {3sv they have to produce} {4 enormous quantities}."
-      tr: "{1 Polenlerinin çok azı} {2 doğru bitkiye konduğu için} {4 çok büyük miktarlarda} {3 üretim yapmak zorundadırlar}."
+      tr: "{1 Polenlerinin çok azı} {2 doğru bitkiye konduğu için} {4 çok büyük miktarda polen} {3 üretmek zorundadırlar}."
       senses: [since.link.because, land.v]
     s14:
       en: "{1s The plants responsible} {2v vary} {3 from one region to another}."

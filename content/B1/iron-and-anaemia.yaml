@@ -26,7 +26,7 @@ paragraphs:
       senses: [when.link, old.adj]
     s5:
       en: "{1 As a result}, {2s food} {3v has to replace} {4 only the tiny amount} {5 that is lost each day}."
-      tr: "{1 Sonuç olarak} {2 besinlerle} {4 yalnızca} {5 her gün kaybedilen} {4 çok küçük miktarın} {3 yerine konması gerekir}."
+      tr: "{1 Sonuç olarak} {2 besinlerin} {4 yalnızca} {5 her gün kaybedilen} {4 çok küçük miktarı} {3 yerine koyması gerekir}."
       senses: [that_is.apart, replace.v.restore]
   - s6:
       en: "{1s Iron} {2v is abundant} {3 in nature}, {4 yet} {5s a lack of it} {6v is the most common cause of anaemia}."

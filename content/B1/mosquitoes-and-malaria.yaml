@@ -88,7 +88,7 @@ paragraphs:
       senses: [people.n]
     s18:
       en: "{1s Many of their families} {2v have no access} {3 to nets, tests or medicine}."
-      tr: "{1 Bu ailelerin birçoğu} {3 cibinliğe, teste ya da ilaca} {2 erişemiyor}."
+      tr: "{1 Bu çocuklardan birçoğunun ailesi} {3 cibinliğe, teste ya da ilaca} {2 erişemiyor}."
       senses: [access.n]
 keyWords: [derive, identify, cycle, target, pick up, climate, effective, kit, nevertheless, access]
 questions:

@@ -21,7 +21,7 @@ paragraphs:
       senses: [near.prep]
   - s4:
       en: "{1s The wreck} {2v lay} {3 more than forty metres} {4 beneath the surface}."
-      tr: "{1 Batık}, {4 su yüzeyinin altında}, {3 kırk metreyi aşan bir derinlikte} {2 yatıyordu}."
+      tr: "{1 Batık}, {3 kırk metreyi aşan} {4 bir derinlikte} {2 yatıyordu}."
     s5:
       en: "{1 At that depth}, {2s archaeologists} {3v could work safely} {4 for only about twenty minutes} {5 at a time}."
       tr: "{1 O derinlikte} {2 arkeologlar} {5 her seferinde} {4 ancak yirmi dakika kadar} {3 güvenle çalışabiliyordu}."

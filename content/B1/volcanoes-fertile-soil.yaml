@@ -51,7 +51,7 @@ paragraphs:
       tr: "{1 Rüzgâr} {2 bu parçaları} {3 geniş bir alana} {2 dağıtır}."
     s12:
       en: "{1 Being so small}, {2sv they break down quickly} and {3v release their minerals}."
-      tr: "{1 Parçalar çok küçük oldukları için} {2 çabuk ayrışır} ve {3 minerallerini serbest bırakır}."
+      tr: "{1 Parçalar çok küçük olduğundan} {2 çabuk ayrışır} ve {3 içlerindeki mineraller açığa çıkar}."
       structure: reduced-clause
       note: Baştaki “Being so small” neden bildirir; “Because they are so small” ile aynı anlamdadır.
       senses: [break_down.pv.decay]

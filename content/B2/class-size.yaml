@@ -28,7 +28,7 @@ paragraphs:
       tr: "{2 Okula yeni başlayan} {1 binlerce çocuk}, {4 küçük ya da normal sınıflara} {3 rastgele dağıtıldı}."
     s6:
       en: "{1s The former} {2v had about fifteen pupils}, {3 while the latter had about twenty-three}."
-      tr: "{1 Birincilerde} {2 yaklaşık on beş}, {3 ikincilerde ise yaklaşık yirmi üç} {2 öğrenci vardı}."
+      tr: "{1 İlk gruptaki sınıflarda} {2 yaklaşık on beş}, {3 ikinci gruptakilerde ise yaklaşık yirmi üç} {2 öğrenci vardı}."
       structure: reference
       note: “The former” önce anılanı (küçük sınıflar), “the latter” sonra anılanı (normal sınıflar) gösterir.
       senses: [the_former.pron, latter.pron]
@@ -63,7 +63,7 @@ paragraphs:
       senses: [run_out.pv]
     s14:
       en: "{1 More seriously}, {2sv they had to recruit} {3 thousands of new teachers}, {4 many of whom were not fully qualified}."
-      tr: "{1 Daha da önemlisi}, {4 birçoğu gerekli nitelikleri tam taşımayan} {3 binlerce yeni öğretmeni} {2 işe almak zorunda kaldılar}."
+      tr: "{1 Daha da kötüsü}, {4 birçoğu gerekli nitelikleri tam taşımayan} {3 binlerce yeni öğretmeni} {2 işe almak zorunda kaldılar}."
       structure: relative-clause
       note: "“many of whom” yeni öğretmenlerin bir bölümünü gösterir: “bunların birçoğu”."
       senses: [qualified.adj]

@@ -86,7 +86,7 @@ paragraphs:
       senses: [reading.n]
     s19:
       en: "{1s The documents} {2v contain no literature}, {3 only official lists of items} {4 such as sheep, wool and weapons}."
-      tr: "{1 Belgelerde} {2 edebiyat yoktur}; {3 yalnızca} {4 koyun, yün ve silah gibi} {3 malların resmî listeleri vardır}."
+      tr: "{1 Belgeler arasında} {2 edebî metin yoktur}; {3 yalnızca} {4 koyun, yün ve silah gibi} {3 malların resmî listeleri vardır}."
       senses: [contain.v, list.n]
     s20:
       en: "{1 Nevertheless}, {2s this achievement} {3v added} {4 about six centuries} {5 to the history of written Greek}."
@@ -220,4 +220,4 @@ drills:
       - The tablets, a few of which are lists, show how the palace was managed. | “çoğu” sözcüğü “birkaçı” anlamına dönmüş.
       - The tablets, most of which are lists, show who managed the palace. | “nasıl” sorusu “kim” sorusuna dönmüş.
       - The tablets, a few of which are lists, show who managed the palace. | Hem miktar hem gösterilen şey değişmiş.
-allowedSpellings: [Evans, Kober, karadakilerde, resmî, Ventris, işaretlenmişlerdi, inkâr, İnkârın, hâlde, Okunabilmesiyle]
+allowedSpellings: [Evans, Kober, karadakilerde, resmî, Ventris, işaretlenmişlerdi, inkâr, İnkârın, hâlde, Okunabilmesiyle, edebî]

@@ -41,7 +41,7 @@ paragraphs:
       tr: "{1 Sonuncusu} {3 yaklaşık 780.000 yıl önce} {2 gerçekleşti}."
     s8:
       en: "{1 In the distant past}, {2 however}, {3s the field} {4v once kept} {5 the same direction} {6 for nearly forty million years}."
-      tr: "{2 Oysa} {3 alan}, {1 uzak geçmişte} {4 bir keresinde} {6 neredeyse kırk milyon yıl boyunca} {5 aynı yönü} {4 korumuştu}."
+      tr: "{2 Oysa} {3 manyetik alan}, {1 uzak geçmişte} {4 bir dönem}, {6 neredeyse kırk milyon yıl boyunca} {5 aynı yönü} {4 korumuştu}."
       senses: [past.n, however.link]
     s9:
       en: "{1sv It has lost} {2 about a tenth of its strength} {3 in the last two centuries}."

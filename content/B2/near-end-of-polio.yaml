@@ -13,7 +13,7 @@ paragraphs:
       senses: [swimming_pool.n, early.adj]
     s2:
       en: "{1sv They were afraid} {2 of polio}, {3 a disease that could leave} {4 a healthy child} {3 paralysed within days}."
-      tr: "{4 Sağlıklı bir çocuğu} {3 birkaç günde felçli bırakabilen bir hastalık olan} {2 çocuk felcinden} {1 korkuyorlardı}."
+      tr: "{4 Sağlıklı bir çocuğu} {3 birkaç günde felç edebilen} {2 çocuk felci} {3 hastalığından} {1 korkuyorlardı}."
     s3:
       en: "{1s The virus} {2v is transmitted} {3 through dirty hands and water}, {4 and} {5sv it usually stays} {6 in the intestine}."
       tr: "{1 Virüs} {3 kirli eller ve su yoluyla} {2 bulaşır} {4 ve} {5 genellikle} {6 bağırsakta} {5 kalır}."

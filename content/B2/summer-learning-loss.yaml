@@ -35,7 +35,7 @@ paragraphs:
       senses: [rich.adj]
     s7:
       en: "{1 If so}, {2s much of the gap in achievement} {3v would be preventable}."
-      tr: "{1 Durum böyleyse} {2 başarı farkının büyük bölümü} {3 önlenebilir demekti}."
+      tr: "{1 Durum böyleyse} {2 başarı farkının büyük bölümü} {3 önlenebilirdi}."
       structure: ellipsis
       note: "“If so” içindeki “so” önceki açıklamanın yerini tutar: “durum gerçekten böyleyse”."
       senses: [if_so.link]

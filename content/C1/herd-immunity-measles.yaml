@@ -50,7 +50,7 @@ paragraphs:
       senses: [at_risk.adj, last.v, for.link]
     s10:
       en: "{1s The United States} {2v ended} {3 the continuous circulation of the virus} {4 in 2000}, {5 only to record} {6 over 1,200 cases} {7 in 2019}, {8 chiefly in a few close-knit communities}."
-      tr: "{1 Amerika Birleşik Devletleri} {3 virüsün sürekli dolaşımına} {4 2000’de} {2 son verdi}; {5 ama} {7 2019’da}, {8 çoğu birbirine sıkı sıkıya bağlı birkaç toplulukta olmak üzere} {6 1.200’den fazla vaka} {5 kaydetti}."
+      tr: "{1 Amerika Birleşik Devletleri} {3 virüsün sürekli dolaşımına} {4 2000’de} {2 son verdi}; {5 ama} {7 2019’da}, {8 ağırlıklı olarak iç bağları güçlü birkaç toplulukta} {6 1.200’den fazla vaka} {5 kaydetti}."
       structure: gerund-infinitive
       note: "“only to + fiil” amaç bildirmez; ardından gelen beklenmedik, hayal kırıklığı yaratan sonucu anlatır: “ama sonra …”."
       senses: [only_to.link]

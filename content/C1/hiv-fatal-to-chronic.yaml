@@ -50,7 +50,7 @@ paragraphs:
       senses: [out_of.prep, long-lived.adj, stop.v.prevent]
     s10:
       en: "{1s Any suspension of treatment} {2 therefore} {3v tends to revive the infection} {4 within weeks}, {5 even after years of good health}."
-      tr: "{2 Bu nedenle} {1 tedavinin askıya alınması}, {5 sağlıklı geçen yılların ardından bile} {3 enfeksiyonu genellikle} {4 haftalar içinde} {3 yeniden canlandırır}."
+      tr: "{2 Bu nedenle} {1 tedaviye ara verilmesi}, {5 sağlıklı geçen yılların ardından bile} {3 enfeksiyonu genellikle} {4 haftalar içinde} {3 yeniden alevlendirir}."
       senses: [good.adj]
     s11:
       en: "{1 Because the drugs must be taken indefinitely}, {2s saving lives} {3v now depends} {4 as much on reliable clinics and affordable supplies} {5 as on further research}."

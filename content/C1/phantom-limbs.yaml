@@ -19,7 +19,7 @@ paragraphs:
       tr: "{3 İç Savaş sırasında} {2 askerleri tedavi eden} {1 Amerikalı doktor Silas Weir Mitchell}, {5 bu tür uzuvlara} {6 “hayalet” adını} {4 verdi}."
     s4:
       en: "{1s Some patients} {2v can make} {3 voluntary movements} {4 with them}, {5 while others describe} {6 a fist} {7 locked in a painful contraction} {8 that they are unable to loosen}."
-      tr: "{1 Bazı hastalar} {4 bu uzuvlarla} {3 istemli hareketler} {2 yapabilir}; {5 bazıları ise} {8 bir türlü gevşetemedikleri} {7 ağrılı bir kasılmayla kilitlenmiş} {6 bir yumruk} {5 tarif eder}."
+      tr: "{1 Bazı hastalar} {4 bu uzuvlarla} {3 istemli hareketler} {2 yapabilir}; {5 bazıları ise} {8 bir türlü gevşetemedikleri} {7 ağrılı bir kasılmayla kilitlenmiş} {6 bir yumruktan} {5 söz eder}."
   - s5:
       en: "{1 For a long time}, {2s these reports} {3v were put down} {4 to emotional trauma}, {5 as though the patient were refusing} {6 to accept the loss}."
       tr: "{2 Bu anlatılanlar} {1 uzun süre}, {5 sanki hasta} {6 kaybını kabullenmeyi} {5 reddediyormuş gibi}, {4 duygusal travmaya} {3 bağlandı}."

@@ -14,7 +14,7 @@ paragraphs:
       senses: [known_as.adj, third.n, people.n, take.v]
     s2:
       en: "{1s Each one} {2v may be justified} {3 on its own}, {4 since the guidelines that doctors follow} {5 describe} {6 the optimum treatment} {7 for one disease at a time}."
-      tr: "{1 İlaçların her biri} {3 tek başına} {2 yerinde olabilir}; {4 çünkü doktorların izlediği kılavuzlar}, {7 her seferinde tek bir hastalık için} {6 en uygun tedaviyi} {5 tanımlar}."
+      tr: "{1 İlaçların her biri} {3 tek başına ele alındığında} {2 haklı bir gerekçeye dayanabilir}; {4 çünkü doktorların izlediği kılavuzlar}, {7 her seferinde tek bir hastalık için} {6 en uygun tedaviyi} {5 tanımlar}."
       senses: [at_a_time.adv]
     s3:
       en: "{1s The trials} {2 on which they rest}, {3 however}, {4v have frequently excluded} {5 frail patients} {6 with concurrent illnesses}, {7 the very people} {8 most likely to be given the drugs}."

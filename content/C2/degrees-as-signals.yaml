@@ -34,7 +34,7 @@ paragraphs:
       senses: [that_is.apart, require.v, find.v]
     s6:
       en: "{1s A diploma} {2 then} {3v attests to} {4 intelligence, tenacity and a tolerance for tedium} {5 that its holder possessed on arrival}, {6 rather as} {7 a jeweller’s certificate} {8 raises the price of a stone} {9 without improving it}."
-      tr: "{2 Bu durumda} {1 diploma}, {5 sahibinin daha okula başlarken taşıdığı} {4 zekâya, azme ve sıkıntıya katlanma gücüne} {3 tanıklık eder}; {6 tıpkı} {7 kuyumcu sertifikasının}, {9 taşı güzelleştirmeden} {8 fiyatını artırması} {6 gibi}."
+      tr: "{2 Bu durumda} {1 diploma}, {5 sahibinin daha okula başlarken taşıdığı} {4 zekâya, azme ve sıkıcı işlere katlanma gücüne} {3 tanıklık eder}; {6 tıpkı} {7 kuyumcu sertifikasının}, {9 taşı güzelleştirmeden} {8 fiyatını artırması} {6 gibi}."
       senses: [attest.v, on_arrival.adv, rather.adv, improve.v]
       structure: comparison
       note: "“rather as” tercih bildirmez; “tıpkı … gibi” anlamında bir benzetme başlatır. “that its holder possessed” önündeki üç adı birden niteler."

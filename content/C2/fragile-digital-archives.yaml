@@ -25,8 +25,8 @@ paragraphs:
       tr: "{1 Disklerin ve bantların bozulması}, {2 arşivcinin dertlerinin en küçüğüdür}; {3 çünkü bunların içeriği}, {4 el yazmalarının aksine}, {6 en ufak bir kayıp olmadan} {5 sınırsızca kopyalanabilir}."
       senses: [tape.n]
     s5:
-      en: "{1v More troublesome is} {2s the fact} {3 that} {4 a file} {3 means nothing} {5 without the software that interprets it}, {6 which is in turn contingent} {7 on an operating system} {8 designed for hardware no longer manufactured}."
-      tr: "{1 Daha sıkıntılı bir nokta}, {4 bir dosyanın}, {5 kendisini yorumlayan yazılım olmadan} {3 hiçbir anlam} {2 taşımamasıdır}; {6 o yazılım da} {8 artık üretilmeyen bir donanım için tasarlanmış} {7 bir işletim sistemine} {6 bağlıdır}."
+      en: "{1v More troublesome is} {2s the fact that} {3 a file} {2 means nothing} {4 without the software that interprets it}, {5 which is in turn contingent} {6 on an operating system} {7 designed for hardware no longer manufactured}."
+      tr: "{1 Daha sıkıntılı bir nokta}, {3 bir dosyanın}, {4 kendisini yorumlayan yazılım olmadan} {2 hiçbir anlam taşımamasıdır}; {5 o yazılım da} {7 artık üretilmeyen bir donanım için tasarlanmış} {6 bir işletim sistemine} {5 bağlıdır}."
       structure: inversion
       note: "Sıfat başa, uzun özne sona alınmıştır. Düz sıra “The fact that… is more troublesome” olurdu; baştaki sıfat önceki cümleyle bağ kurar."
       senses: [in_turn.adv.result, mean.v, operating_system.n]
