@@ -37,7 +37,7 @@ paragraphs:
       tr: "{1 Yalnızca birkaç hafta sonra} {2 gaz} {3 patladı} {4 ve} {5 polisin yüzünü yaktı}."
     s9:
       en: "{1 The city} {2 later removed} {3 the light} {4 and} {5 did not bring it back} {6 for over fifty years}."
-      tr: "{1 Kent yönetimi} {2 sonradan} {3 ışığı} {2 kaldırdı} {4 ve} {6 elli yıldan uzun süre} {5 geri getirmedi}."
+      tr: "{1 Kent yönetimi} {2 sonradan} {3 ışığı} {2 kaldırdı} {4 ve} {6 elli yıldan uzun süre} {5 yeniden kurmadı}."
       structure: idiom
       note: “bring back” iki parçalı bir fiildir; “it” gibi bir zamir iki parçanın arasına girer.
       senses: [later.adv]

@@ -19,6 +19,7 @@ paragraphs:
     s3:
       en: "{1s Dialysis} {2v takes over} {3 the cleaning} {4 by making use of a simple physical principle}."
       tr: "{1 Diyaliz}, {4 basit bir fizik ilkesinden yararlanarak} {3 temizleme işini} {2 devralır}."
+      senses: [dialysis.n]
     s4:
       en: "{1s The patient’s blood} {2v is pumped} {3 through a filter}, {4 where a thin membrane separates it} {5 from a specially prepared fluid}."
       tr: "{1 Hastanın kanı} {3 bir filtreden} {2 pompayla geçirilir}; {4 burada ince bir zar, kanı} {5 özel olarak hazırlanmış bir sıvıdan} {4 ayırır}."

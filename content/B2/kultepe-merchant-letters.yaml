@@ -20,7 +20,7 @@ paragraphs:
     s3:
       en: "{1 Numbering about 23,000}, {2sv they preserve} {3 the letters, contracts and legal disputes} {4 of merchants} {5 who settled there nearly four thousand years ago}."
       tr: "{1 Sayıları 23.000 dolayında olan} {2 bu tabletler}, {5 yaklaşık dört bin yıl önce buraya yerleşen} {4 tüccarların} {3 mektuplarını, sözleşmelerini ve hukuki anlaşmazlıklarını} {2 günümüze taşıyor}."
-      senses: [about.adv, nearly.adv]
+      senses: [about.adv, nearly.adv, number.v]
   - s4:
       en: "{1s These traders} {2v came} {3 from Assur}, {4 a city on the Tigris} {5 roughly a thousand kilometres away}."
       tr: "{1 Bu tüccarlar}, {5 aşağı yukarı bin kilometre uzakta}, {4 Dicle kıyısında bir kent olan} {3 Asur’dan} {2 geliyordu}."

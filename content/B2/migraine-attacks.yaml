@@ -13,7 +13,7 @@ paragraphs:
       tr: "{1 Migren} {3 yaklaşık her yedi kişiden birini} {2 etkiler} ve {5 kadınlarda} {6 erkeklere göre} {4 iki üç kat daha sık görülür}."
       structure: comparison
       note: “three times as common … as” eşitlik değil, kat bildirir. Daha sık görüldüğü grup, iki “as” arasında kalandır.
-      senses: [as_as.link, common.adj]
+      senses: [as_as.link, common.adj, migraine.n]
     s2:
       en: "{1s A typical attack} {2v brings} {3 severe pain} {4 on one side of the head} and {5v lasts} {6 from four hours to three days}."
       tr: "{1 Tipik bir atak}, {4 başın bir yanında} {3 şiddetli ağrıya} {2 yol açar} ve {6 dört saatten üç güne kadar} {5 sürer}."

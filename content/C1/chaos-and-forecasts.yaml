@@ -45,6 +45,7 @@ paragraphs:
     s9:
       en: "{1s Forecasters} {2v have found} {3 a constructive response to the problem}, {4 which is to run their models} {5 dozens of times}, {6 each from a subtly different starting point}."
       tr: "{1 Tahminciler} {3 soruna yapıcı bir çözüm} {2 bulmuştur}: {4 Modellerini}, {6 her seferinde çok az farklı bir başlangıç noktasından} {5 onlarca kez} {4 çalıştırırlar}."
+      senses: [forecaster.n]
     s10:
       en: "{1 When the results cluster together}, {2s the forecast} {3v can be trusted}; {4 when they scatter}, {5s the spread itself} {6v serves} {7 as a warning of its low reliability}."
       tr: "{1 Sonuçlar bir arada kümelendiğinde} {2 tahmine} {3 güvenilebilir}; {4 dağıldığında ise} {5 bu dağılımın kendisi}, {7 tahminin güvenilirliğinin düşük olduğuna dair bir uyarı} {6 işlevi görür}."

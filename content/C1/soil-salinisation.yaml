@@ -50,7 +50,7 @@ paragraphs:
     s10:
       en: "{1s Drip systems} {2v allow} {3 a more efficient utilisation of scarce supplies}, {4 but} {5s they too} {6v leave salt behind}, {7 at the edge of the wet zone}."
       tr: "{1 Damla sulama sistemleri} {3 kıt kaynakların daha verimli kullanımını} {2 sağlar}; {4 ama} {5 onlar da} {7 ıslanan alanın kenarında} {6 tuz bırakır}."
-      senses: [leave_behind.pv, wet.adj]
+      senses: [leave_behind.pv, wet.adj, drip.n]
     s11:
       en: "{1 Ultimately}, {2s no scheme} {3v is sustainable} {4 unless as much salt leaves the land} {5 as enters it}."
       tr: "{1 Sonuçta}, {4 araziden çıkan tuz} {5 giren tuz} {4 kadar olmadıkça} {2 hiçbir sulama düzeni} {3 sürdürülebilir değildir}."

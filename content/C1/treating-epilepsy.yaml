@@ -13,7 +13,7 @@ paragraphs:
       tr: "{2 Yaklaşık elli milyon kişiyi etkileyen} {1 epilepsi}, {3 yinelenen nöbetlerle kendini gösterir}; {4 nöbetler}, {5 büyük sinir hücresi gruplarının} {6 birlikte ateşlendiği} {4 kısa ataklardır}."
       structure: apposition
       note: “brief episodes …” bölümü “seizures” sözcüğünün tanımıdır. Sayıdan önce gelen “some”, “bazı” değil, “yaklaşık” demektir.
-      senses: [people.n, episode.n.attack]
+      senses: [people.n, episode.n.attack, epilepsy.n]
     s2:
       en: "{1s Their form} {2v depends} {3 on the region involved}, {4 ranging} {5 from a few seconds of staring into space} {6 to violent contractions} {7 of the skeletal muscles}."
       tr: "{1 Nöbetin biçimi} {3 etkilenen bölgeye} {2 bağlıdır} ve {5 birkaç saniye boşluğa bakmaktan} {7 iskelet kaslarının} {6 şiddetli kasılmalarına kadar} {4 değişir}."
