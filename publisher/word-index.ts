@@ -1,18 +1,10 @@
 import type { ArticleBody } from "@/lib/rules/content";
 import type { Gloss, Sense } from "@/lib/rules/dictionary";
 import { termsOf, type IndexedWords } from "@/lib/rules/search-terms";
-import type { PartOfSpeech } from "@/lib/rules/taxonomy";
 import { meaningsOf } from "@/lib/rules/text";
+import { CONTENT_CLASSES } from "./dictionary/entry";
 
 const USES_OF_A_MAIN_WORD = 2;
-const CONTENT_CLASSES: readonly PartOfSpeech[] = [
-  "noun",
-  "verb",
-  "phrasal verb",
-  "adjective",
-  "adverb",
-  "linker",
-];
 
 /** What search needs of an article's text, so that it works with no download. */
 export function indexWords(

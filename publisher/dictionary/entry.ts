@@ -47,7 +47,7 @@ export function senseId({ lemma, pos, label }: Pick<Entry, "lemma" | "pos" | "la
   return [lemmaId(lemma), CLASS_CODES[pos], label].filter(Boolean).join(".");
 }
 
-const CONTENT_CLASSES: readonly PartOfSpeech[] = [
+export const CONTENT_CLASSES: readonly PartOfSpeech[] = [
   "noun",
   "verb",
   "phrasal verb",
