@@ -159,7 +159,7 @@ drills:
     tr: Karıncalar birbirleriyle daha çok koku üreterek iletişim kurar.
     wrong:
       - at / of | “communicate” “at” almaz; “of” da yöntem bildirmez.
-      - against / of | Kişi “with” ile, yöntem “by” ile verilir.
+      - with / of | İlk edat doğru ama yöntem “by” ile verilir.
       - at / by | İkinci edat doğru ama “communicate” “at” almaz.
   d3:
     kind: phrasal-verb

@@ -93,7 +93,7 @@ questions:
       - gave his own blood to several patients | birkaç hastaya kendi kanını verdi | Kendi kanını hastalara vermedi, örnek olarak inceledi.
       - compared children with their parents | çocukları anne babalarıyla karşılaştırdı | Örnekler ailelerden değil, kendisinden ve meslektaşlarından alındı.
       - examined people who had survived a transfusion | kan naklinden sağ çıkan kişileri inceledi | Nakil hastalarıyla değil, sağlıklı kişilerin kanıyla çalıştı.
-      - mixed parts of different people’s blood | farklı kişilerin kanından aldığı kısımları karıştırdı
+      - combined parts of the blood of different people | farklı kişilerin kanından aldığı kısımları karıştırdı
     answer: D
     evidence: s6
     why: Her kişinin alyuvarlarını diğerlerinin kanındaki sıvı kısımla birleştirdi.
@@ -153,7 +153,7 @@ drills:
     wrong:
       - of / to | “suffer” “of” almaz; Türkçedeki “-e bağımlı” da yanıltır.
       - from / to | İlk edat doğru ama “depend” “to” almaz.
-      - of / with | Hastalık “from” ile, bağımlı olunan şey “on” ile gelir.
+      - of / on | İkinci edat doğru ama hastalık “from” ile gelir.
   d3:
     kind: phrasal-verb
     en: Doctors <carry out> several tests on every bag of blood before they give it to a patient.

@@ -151,7 +151,7 @@ drills:
     wrong:
       - "for / in | İkinci edat doğru ama “lead” “to” ister."
       - "for / at | Kalıplar “lead to” ve “increase in” biçimindedir."
-      - "with / at | Sonuç “to” ile, artan şey “in” ile verilir."
+      - to / at | İlk edat doğru ama artan şey “in” ile verilir.
   d3:
     kind: phrasal-verb
     en: "He still eats salt, but he has <cut down on> it and now uses half as much."

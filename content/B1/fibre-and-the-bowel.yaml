@@ -159,7 +159,7 @@ drills:
     wrong:
       - in / from | “source” sözcüğü, sağlanan şeyi “from” ile almaz.
       - at / from | Doğru kalıplar “rich in” ve “a source of” biçimindedir.
-      - at / to | “rich” sıfatı “at”, “source” sözcüğü de “to” almaz.
+      - at / of | İkinci edat doğru ama “rich” sıfatı “in” ister.
   d3:
     kind: phrasal-verb
     en: She decided to <cut down on> white bread, and now she eats only one slice a day instead of six.

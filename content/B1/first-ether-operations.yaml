@@ -146,7 +146,7 @@ drills:
     tr: Buluşun haberi bir yıl içinde bütün Avrupa’ya yayılmıştı.
     wrong:
       - Since / across | “Since” süreyle değil, başlangıç anıyla kullanılır.
-      - At / between | “At” süre almaz; “between” de iki şey ister.
+      - Within / between | İlk edat doğru ama “between” iki ayrı yer ister.
       - Since / between | İlki başlangıç anı, ikincisi iki ayrı yer ister.
   d3:
     kind: phrasal-verb

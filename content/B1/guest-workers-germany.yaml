@@ -104,7 +104,7 @@ questions:
     options:
       - most workers went back to their families | işçilerin çoğu ailesinin yanına döndü | Birçoğu dönmek yerine ailesini yanına aldırdı.
       - children born in Germany became citizens | Almanya’da doğan çocuklar vatandaş oldu | Doğumla vatandaşlık 2000 yılına kadar yoktu.
-      - the Turkish community grew larger | Türk toplumu büyüdü
+      - the Turkish population grew larger | Türk toplumu büyüdü
       - companies began to teach their staff German | şirketler çalışanlarına Almanca öğretmeye başladı | Karardan sonra dil dersi verildiği söylenmiyor.
     answer: C
     evidence: s10
@@ -154,7 +154,7 @@ drills:
     wrong:
       - at / to | İş için “apply for” denir; “-e aşina” da yanıltır.
       - for / to | “familiar to” bilen kişiyi gösterir, bilinen şeyi değil.
-      - at / of | “apply” işi “at” ile, “familiar” dili “of” ile almaz.
+      - at / with | İkinci edat doğru ama işe başvurmak “apply for” ile anlatılır.
   d3:
     kind: phrasal-verb
     en: The children <grew up> in Cologne, so they spoke German better than their parents did.

@@ -95,7 +95,7 @@ questions:
     options:
       - The deep cleaning that dentists carry out | Diş hekimlerinin yaptığı derin temizlik | Temizlik, hasarı durdurmak için yapılıyor.
       - The pressure of a hard brush | Sert bir fırçanın baskısı | Fırça ceplere ulaşamıyor bile.
-      - The body’s own reaction to germs | Vücudun mikroplara karşı kendi tepkisi
+      - The body’s own fight against the infection | Vücudun enfeksiyona karşı verdiği savaş
       - The blood that is lost from the gum | Diş etinden yitirilen kan | Kanama bir belirtidir; kemik kaybının nedeni değildir.
     answer: C
     evidence: s10

@@ -148,7 +148,7 @@ drills:
     tr: Polene alerjisi olan birçok kişide astım da vardır.
     wrong:
       - of / from | “afraid of” ile karışır; “allergic” “to” alır.
-      - at / about | “allergic” “to”, “suffer” ise “from” ister.
+      - to / about | İlk edat doğru ama “suffer” fiili “from” ister.
       - of / about | Ne alerji “of” ile ne hastalık “about” ile verilir.
   d3:
     kind: phrasal-verb

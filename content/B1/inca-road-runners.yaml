@@ -94,7 +94,7 @@ questions:
       - The roads generally avoided the steepest slopes. | Yollar genellikle en dik yamaçlardan uzak duruyordu. | En dik yamaçlara bile basamak yapılmıştı.
       - The runners changed horses at every hut. | Koşucular her kulübede at değiştiriyordu. | İnkaların atı yoktu.
       - The news was sent from hut to hut with shells. | Haber kulübeden kulübeye deniz kabuklarıyla iletiliyordu. | Kabuk haberi değil, koşucunun gelişini duyuruyordu.
-      - Each man covered only a short distance. | Her koşucu yalnızca kısa bir mesafe koşuyordu.
+      - Each man had to run only a short distance. | Her koşucu yalnızca kısa bir mesafe koşuyordu.
     answer: D
     evidence: s9
     why: Kimse uzağa gitmediği için herkes var gücüyle koşabiliyordu.
@@ -154,7 +154,7 @@ drills:
     wrong:
       - from / through | Türkçedeki “-den sorumlu” yanıltır; “responsible for” denir.
       - from / among | “responsible from” denmez; “among” de çoğul ad ister.
-      - of / among | Sıfat “of” almaz; “land” de çoğul değildir.
+      - for / among | İlk edat doğru ama “among” çoğul ad ister.
   d3:
     kind: phrasal-verb
     en: Grass ropes soon <wear out>, so the bridges have to be built again and again.

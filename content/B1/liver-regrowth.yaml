@@ -159,7 +159,7 @@ drills:
     wrong:
       - from / into | Türkçedeki “-den sorumlu” yanıltır; “for” gerekir.
       - from / among | İlki “for” olmalıydı; “among” da çoğul ad ister.
-      - of / among | “responsible” sıfatı “of” almaz; kan da çoğul değildir.
+      - for / among | İlk edat doğru ama “among” çoğul ad ister.
   d3:
     kind: phrasal-verb
     en: It took the donor six weeks to <get over> the operation and feel strong again.

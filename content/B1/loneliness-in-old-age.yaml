@@ -158,7 +158,7 @@ drills:
     wrong:
       - "on / with | İkinci edat doğru ama kalıp “in touch” biçimindedir."
       - "on / about | Kalıp “keep in touch with” biçimindedir."
-      - "under / about | “under touch” denmez; kişi de “with” ile verilir."
+      - in / about | “in touch” doğru ama kişi “with” ile verilir.
   d3:
     kind: phrasal-verb
     en: "After he retired, he <took up> painting and made new friends at the class."

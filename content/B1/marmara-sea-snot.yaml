@@ -150,7 +150,7 @@ drills:
     wrong:
       - at / with | “damage” “at” almaz; Türkçedeki “ile sonuçlanmak” da yanıltır.
       - to / with | İlk edat doğru ama “result” “with” almaz.
-      - at / from | “damage” “to” ister; “result from” ise nedeni gösterir.
+      - at / in | İkinci edat doğru ama “damage” sözcüğü “to” ister.
   d3:
     kind: phrasal-verb
     en: Volunteers worked for days to <clean up> the beach, and now there is no rubbish on it.

@@ -157,7 +157,7 @@ drills:
     tr: Bir geminin kanalı kullanmak için ödediği ücret büyüklüğüne bağlıdır.
     wrong:
       - to / of | “to using” amaç bildirmez; “depend” de “of” almaz.
-      - at / of | Kalıplar “pay for” ve “depend on” biçimindedir.
+      - for / of | İlk edat doğru ama “depend” fiili “on” ister.
       - to / on | İkinci edat doğru ama ödemenin karşılığı “for” ile verilir.
   d3:
     kind: phrasal-verb

@@ -154,7 +154,7 @@ drills:
     wrong:
       - from / to | Türkçedeki “-den oluşmak” yanıltır; “provide someone” da “with” ister.
       - from / with | İkinci edat doğru ama “consist” “from” almaz.
-      - with / to | “consist” “of” ister; sağlanan şey “to” ile gelmez.
+      - of / to | İlk edat doğru ama sağlanan şey “with” ile gelir.
   d3:
     kind: phrasal-verb
     en: Sailors once used the stars to <work out> where they were.

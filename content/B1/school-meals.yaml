@@ -155,7 +155,7 @@ drills:
     wrong:
       - to / during | Verilen şey “to” ile değil, “with” ile gelir.
       - to / while | “provide A with B” denir; “while” de cümle ister.
-      - for / while | “for” alıcıyı gösterir; “while” ardından yalnız ad gelmez.
+      - with / while | İlk edat doğru ama “while” ardından yalnız ad gelmez.
   d3:
     kind: phrasal-verb
     en: Hungry children are more likely to <drop out of> school and start working at an early age.

@@ -152,7 +152,7 @@ drills:
     wrong:
       - "to / at | “aware” “of” ister; “at bed to bed” de denmez."
       - "to / from | İkinci edat doğru ama “aware” “to” almaz."
-      - "with / at | Kalıplar “aware of” ve “from … to …” biçimindedir."
+      - of / at | İlk edat doğru ama kalıp “from … to …” biçimindedir.
   d3:
     kind: phrasal-verb
     en: "The hospital <turned down> the young doctor’s request, so he had to leave."

@@ -155,7 +155,7 @@ drills:
     tr: Bu hilelerin farkında olmayan müşteriler, ihtiyaç duymadıkları şeylere daha çok para harcar.
     wrong:
       - from / to | “aware” “from” almaz; Türkçedeki “-e harcamak” da yanıltır.
-      - with / to | “aware” “of”, “spend money” ise “on” ister.
+      - of / to | İlk edat doğru ama “spend money” “on” ister.
       - from / on | İkinci edat doğru ama “aware from” denmez.
   d3:
     kind: phrasal-verb

@@ -144,7 +144,7 @@ drills:
     tr: Tek bir iğne, çocukları aynı anda üç hastalığa karşı koruyabilir.
     wrong:
       - of / at | Korunulan tehlike “of” ile verilmez.
-      - to / on | “protect” “to” almaz; ikinci kalıp da “at” ister.
+      - against / on | İlk edat doğru ama kalıp “at the same time” biçimindedir.
       - of / on | İlk boşluk “against”, ikincisi “at” ister.
   d3:
     kind: phrasal-verb

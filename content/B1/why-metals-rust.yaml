@@ -165,7 +165,7 @@ drills:
     wrong:
       - to / at | “prevent” “from” ister; “at contact” da denmez.
       - to / into | İkinci edat doğru ama “prevent” “to” almaz.
-      - of / at | Kalıplar “prevent from” ve “come into contact” biçimindedir.
+      - from / at | İlk edat doğru ama kalıp “come into contact” biçimindedir.
   d3:
     kind: phrasal-verb
     en: The old pan was so rusty that we had to <throw away> the whole thing and buy another.

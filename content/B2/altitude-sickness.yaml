@@ -148,7 +148,7 @@ drills:
     wrong:
       - to / above | “live” yer bildirirken “to” almaz.
       - to / during | İlki yön, ikincisi zaman bildirir.
-      - into / during | “into” hareket ister; metre de bir süre değildir.
+      - at / during | İlk edat doğru ama metre bir süre değildir.
   d3:
     kind: phrasal-verb
     en: The team was only two hours from the top when illness forced it to <turn back> and return to camp.

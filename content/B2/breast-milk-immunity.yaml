@@ -107,7 +107,7 @@ questions:
     options:
       - modern formula now protects babies just as well as breast milk does | günümüz mamaları artık bebekleri anne sütü kadar iyi koruyor | Üreticiler annenin antikorlarını taklit edemiyor.
       - breast milk matters most in countries that have good medical care | anne sütü en çok, sağlık hizmeti iyi olan ülkelerde önem taşır | Fark, sağlık hizmetinin olmadığı yerlerde en büyüktür.
-      - breast milk lowers the risk of illness without making vaccines unnecessary | anne sütü hastalık riskini azaltır ama aşıları gereksiz kılmaz
+      - breast milk gives a child some protection without making vaccines unnecessary | anne sütü çocuğu bir ölçüde korur ama aşıları gereksiz kılmaz
       - the benefits of breast milk may have been exaggerated by poorly designed studies | anne sütünün yararları, kötü tasarlanmış araştırmalarla abartılmış olabilir | Yazar araştırmaların niteliğini sorgulamıyor.
     answer: C
     evidence: s13

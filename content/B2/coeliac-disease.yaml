@@ -152,7 +152,7 @@ drills:
     tr: Çölyak hastalığı olan insanlar buğdayın yerine pirinç ya da mısır kullanabilir.
     wrong:
       - of / with | “suffer” hastalığı “of” ile almaz.
-      - against / to | Kalıplar “suffer from” ve “replace A with B” biçimindedir.
+      - from / to | İlk edat doğru ama kalıp “replace A with B” biçimindedir.
       - of / to | “die of” denir ama “suffer of” ve “replace to” denmez.
   d3:
     kind: phrasal-verb

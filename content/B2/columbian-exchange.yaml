@@ -152,7 +152,7 @@ drills:
     wrong:
       - at / throughout | “native” sıfatı, anayurdu “to” ile alır.
       - at / among | “native to” gerekir; “among” da çoğul ad ister.
-      - with / among | “native” sıfatı “with” almaz; dünya da çoğul değildir.
+      - to / among | İlk edat doğru ama “among” çoğul ad ister.
   d3:
     kind: phrasal-verb
     en: When smallpox <broke out> in the Aztec capital in 1520, it spread through the city within weeks.

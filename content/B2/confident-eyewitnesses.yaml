@@ -95,7 +95,7 @@ questions:
     options:
       - She asked for a DNA test herself, although the case was closed. | Dava kapanmış olduğu hâlde DNA testini kendisi istemiştir. | DNA testini kimin istediği metinde söylenmiyor.
       - She warned the court that she might have chosen the wrong photograph. | Yanlış fotoğrafı seçmiş olabileceği konusunda mahkemeyi uyarmıştır. | Mahkemede kuşku dile getirdiğine dair bilgi yok.
-      - Her memory of the attacker stayed the same once she knew the facts. | Gerçekleri öğrendikten sonra da saldırgana ilişkin anısı aynı kalmıştır.
+      - Her memory of the attacker stayed the same even after learning the truth. | Gerçekleri öğrendikten sonra da saldırgana ilişkin anısı aynı kalmıştır.
       - She had been too frightened that night to look closely at the man’s face. | O gece adamın yüzüne dikkatle bakamayacak kadar korkmuştur. | Tersine, polise yardım etmek için adamın yüzünü incelemiş.
     answer: C
     evidence: s4
@@ -175,7 +175,7 @@ drills:
     tr: Adam banka soymakla suçlandı ve duruşması başlamadan önce altı ay hapiste kaldı.
     wrong:
       - with / in | “charge” fiili “with” alır; “accuse” ise “of” ister.
-      - for / on | “accuse for” denmez; hapiste olmak da “in prison” ile anlatılır.
+      - of / on | İlk edat doğru ama hapiste olmak “in prison” ile anlatılır.
       - with / on | Türkçedeki “-la suçlamak” yanıltır; “on prison” da denmez.
   d3:
     kind: phrasal-verb

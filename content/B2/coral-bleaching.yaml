@@ -82,7 +82,7 @@ questions:
       - the algae living inside it have lost their colour in the heat | İçinde yaşayan algler sıcakta rengini yitirmiştir. | Algler renk değiştirmez, mercanın içinden atılır.
       - toxic substances have formed a pale layer over its whole surface | Zehirli maddeler bütün yüzeyinde soluk bir tabaka oluşturmuştur. | Zehirli maddelerin tabaka oluşturduğu söylenmiyor.
       - its soft body has died and fallen away from the hard skeleton | Yumuşak gövdesi ölmüş ve sert iskeletten ayrılmıştır. | Beyazlamış mercan hâlâ canlıdır.
-      - the hard structure beneath can be seen once the algae are gone | Algler gidince alttaki sert yapı görülebilir.
+      - the hard white skeleton can be seen once the algae are gone | Algler gidince sert, beyaz iskelet görülebilir.
     answer: D
     evidence: s5
     why: Mercan algleri dışarı atınca beyaz iskeleti saydam gövdesinin altından görünür.

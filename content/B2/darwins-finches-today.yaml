@@ -158,7 +158,7 @@ drills:
     wrong:
       - from / onto | “onto” hareket bildirir; farkın hangi yönden olduğunu değil.
       - into / onto | İkisi de hareket bildirir; “differ” bunları almaz.
-      - into / at | “differ” fiili “from” ister; “at” de uymaz.
+      - into / in | İkinci edat doğru ama “differ” fiili “from” ister.
   d3:
     kind: phrasal-verb
     en: If a species cannot adapt to a new climate, it may <die out> and leave nothing behind but its bones.

@@ -98,7 +98,7 @@ questions:
       - found that wheat protected the ground better than wild grasses did | buğdayın toprağı yabani otlardan daha iyi koruduğunu gördüler | Toprağı yerinde tutan, otların derin kökleriydi.
       - were already moving west to escape the storms on the plains | ovalardaki fırtınalardan kaçmak için batıya göç etmeye başlamışlardı | Göç, 1931’de başlayan kuraklıktan sonra yaşandı.
       - often received government money for planting trees around their own fields | tarlalarının çevresine ağaç diktikleri için sık sık devletten para alıyorlardı | Ödemeler ve ağaç dikimi felaketten sonra geldi.
-      - expected more rain than the region could be relied on to provide | bölgede güvenle beklenebilecek olandan daha fazla yağış umuyorlardı
+      - expected more rain than the local climate could be relied on to provide | bölgede güvenle beklenebilecek olandan daha fazla yağış umuyorlardı
     answer: D
     evidence: s4
     why: Olağandışı yağışlı yıllar, çiftçileri iklim konusunda yanıltmıştı.
@@ -156,7 +156,7 @@ drills:
     wrong:
       - among / from | “among” çokluk ister; korunulan tehlikeyi göstermez.
       - among / to | “among” tehlike bildirmez; “prevent” de “to” almaz.
-      - towards / to | “towards” yön bildirir; “prevent” ise “from” ister.
+      - against / to | İlk edat doğru ama “prevent” fiili “from” ister.
   d3:
     kind: phrasal-verb
     en: After three harvests had failed, the family <ran out of> money and could no longer buy seed.

@@ -72,7 +72,7 @@ questions:
       - the difficulty is found only among people of below average intelligence | güçlük yalnızca zekâsı ortalamanın altında olanlarda görülür | Disleksi her zekâ düzeyinde görülüyor.
       - children with the condition can see single letters but not whole words | bu çocuklar harfleri tek tek görebilir ama sözcüğün bütününü göremez | Parça, sorunu harfleri ya da sözcükleri görmeye bağlamıyor.
       - the difficulty tends to disappear by itself when children become adults | güçlük, çocuklar yetişkin olunca genellikle kendiliğinden kaybolur | Disleksi kalıcı bir güçlük olarak tanımlanıyor.
-      - the trouble has more to do with speech sounds than sight | sorun, görmeden çok konuşma sesleriyle ilgilidir
+      - the trouble lies more in the sounds of speech than in sight | sorun, görmeden çok konuşma sesleriyle ilgilidir
     answer: D
     evidence: s3
     why: Sorun çoğu durumda gözlerde değil, beynin konuşma seslerini işleyişindedir.
@@ -93,7 +93,7 @@ questions:
     options:
       - it is less often passed from parents to their children there | orada anne babadan çocuğa daha seyrek geçer | Kalıtımın ülkeye göre değiştiği söylenmiyor.
       - teachers pay attention to the speed of reading rather than to errors | öğretmenler hatalara değil, okuma hızına dikkat eder | Tersine, gözden kaçıranlar hızı ölçmeyen öğretmenlerdir.
-      - the children can get most words right if they take enough time | çocuklar yeterince zaman harcarsa sözcüklerin çoğunu doğru okuyabilir
+      - the children can read most words accurately if they take enough time | çocuklar yeterince zaman harcarsa sözcüklerin çoğunu doğru okuyabilir
       - the same letters may stand for several sounds in the written language | yazı dilinde aynı harfler birkaç sesi gösterebilir | Bu, Türkçenin değil, İngilizcenin özelliğidir.
     answer: C
     evidence: s9

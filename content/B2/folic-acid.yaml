@@ -147,7 +147,7 @@ drills:
     wrong:
       - on / from | Kalıplar “rich in” ve “deprive of” biçimindedir.
       - in / from | Türkçedeki “-den yoksun” yanıltır; “deprive” fiili “of” alır.
-      - on / to | “rich” sıfatı “on”, “deprive” fiili “to” almaz.
+      - on / of | İkinci edat doğru ama “rich” sıfatı “in” ister.
   d3:
     kind: phrasal-verb
     en: The new rule on flour <brought about> a sharp fall in birth defects, just as its supporters had hoped.

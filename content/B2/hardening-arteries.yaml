@@ -152,7 +152,7 @@ drills:
     tr: Sigara, atardamarların duvarlarına zarar vererek kalp hastalığının oluşmasında rol oynar.
     wrong:
       - for / by | “contribute” sonucu “for” ile almaz.
-      - on / at | “contribute to” denir; yöntemi de “by” bildirir.
+      - to / at | İlk edat doğru ama yöntemi “by” bildirir.
       - for / at | “contribute for” denmez; “at” de yöntem bildirmez.
   d3:
     kind: phrasal-verb

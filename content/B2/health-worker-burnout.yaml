@@ -159,7 +159,7 @@ drills:
     wrong:
       - below / to | Kalıplar “under pressure” ve “cope with” biçimindedir.
       - below / with | “below” düzey bildirir; baskı için “under” gerekir.
-      - on / to | Baskı “on” ile, “cope” da “to” ile kullanılmaz.
+      - under / to | İlk edat doğru ama “cope” fiili “with” ister.
   d3:
     kind: phrasal-verb
     en: Unable to <put up with> the stress any longer, she left the hospital and became a teacher.

@@ -157,7 +157,7 @@ drills:
     wrong:
       - among / until | “among” çoğul ad ister; “until” de olumsuzluk vermez.
       - among / without | Tek bir kapı kolu için “among” kullanılmaz.
-      - between / until | “between” iki şey ister; “until” bitiş anını bildirir.
+      - on / until | İlk edat doğru ama “until” ardından zaman ya da cümle gelir.
   d3:
     kind: phrasal-verb
     en: To slow the spread of resistant bacteria, hospitals are trying to <cut down on> unnecessary antibiotics.

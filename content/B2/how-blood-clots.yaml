@@ -156,7 +156,7 @@ drills:
     wrong:
       - to / against | “prevent” fiili “to” değil, “from” ister.
       - to / into | İki fiil de bu edatları almaz.
-      - of / into | “prevent of” denmez; “into” da korunma bildirmez.
+      - from / into | İlk edat doğru ama “into” korunma bildirmez.
   d3:
     kind: phrasal-verb
     en: Once a wound has healed, the body <breaks down> the clot, and nothing of it remains.

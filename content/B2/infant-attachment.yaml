@@ -102,7 +102,7 @@ questions:
     options:
       - It stays the same even if the life of the family changes. | Ailenin yaşamı değişse bile aynı kalır. | Aile yaşamı değişince örüntü de değişebilir.
       - It has no connection with the friendships that children form later. | Çocukların ileride kurduğu arkadaşlıklarla hiçbir bağlantısı yoktur. | Güçlü olmasa da bir ilişki vardır.
-      - It has some influence on later life without fixing its course. | Sonraki yaşamı bir ölçüde etkiler ama gidişini kesin olarak belirlemez.
+      - It has some influence on a child’s future without fixing its course. | Çocuğun geleceğini bir ölçüde etkiler ama gidişini kesin olarak belirlemez.
       - It tends to follow the same pattern in every part of the world. | Dünyanın her yerinde genellikle aynı örüntüyü izler. | Örüntü kültürden kültüre farklılık gösterir.
     answer: C
     evidence: s12

@@ -123,7 +123,7 @@ questions:
       - Farmers tend to distrust the warnings that geologists have given them. | Çiftçiler, jeologların uyarılarına genellikle güvenmiyor. | Sorun bilime güvenmemek değil, fedakârlığın karşılıksız kalmasıdır.
       - Neighbours have begun to share their wells in order to cut costs. | Komşular, masrafı azaltmak için kuyularını paylaşmaya başlamıştır. | Su komşuya anlaşmayla değil, kendiliğinden akıyor.
       - Using less water would quickly raise incomes across the whole plain. | Daha az su kullanmak, bütün ovada gelirleri hızla artırırdı. | Az su çeken çiftçinin geliri hemen düşüyor.
-      - A grower has little reason to cut back unless others do. | Başkaları da kısmadıkça bir üreticinin suyu kısması için pek neden yoktur.
+      - A farmer has little reason to use less water unless others do. | Başkaları da kısmadıkça bir üreticinin suyu kısması için pek neden yoktur.
     answer: D
     evidence: s15
     why: Tek başına tasarruf eden çiftçi bedeli öder, suyu ise komşusu kullanabilir.

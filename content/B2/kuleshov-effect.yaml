@@ -154,7 +154,7 @@ drills:
     wrong:
       - on / of | “respond” fiili “of” değil, “to” alır.
       - at / of | Doğru kalıplar “influence on” ve “respond to” biçimindedir.
-      - at / from | “influence” sözcüğü “at”, “respond” fiili “from” almaz.
+      - at / to | İkinci edat doğru ama “influence” sözcüğü “on” ister.
   d3:
     kind: phrasal-verb
     en: Since the film was much too long, the editor had to <leave out> several scenes.

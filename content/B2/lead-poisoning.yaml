@@ -134,7 +134,7 @@ questions:
       - A few countries continue to sell petrol containing lead for cars. | Birkaç ülke otomobiller için kurşunlu benzin satmayı sürdürüyor. | Son ülke de satışı 2021’de durdurdu.
       - Doctors have finally agreed on a level that is safe for children. | Doktorlar çocuklar için güvenli bir düzeyde nihayet anlaştı. | Güvenli olduğu bilinen bir miktar yok.
       - The recycling of batteries has largely put an end to the problem. | Akülerin geri dönüştürülmesi sorunu büyük ölçüde bitirdi. | Özensiz geri dönüşüm, sorunun kaynaklarından biri.
-      - One major source has gone, and several others remain a threat. | Başlıca kaynaklardan biri ortadan kalktı; birkaçı ise hâlâ tehdit oluşturuyor.
+      - One major source of lead has gone, and several others are still a threat. | Başlıca kaynaklardan biri ortadan kalktı; birkaçı ise hâlâ tehdit oluşturuyor.
     answer: D
     evidence: s20
     why: Kurşunlu benzin kalktı ama boya, borular ve aküler çocukları etkilemeyi sürdürüyor.

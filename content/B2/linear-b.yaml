@@ -122,7 +122,7 @@ questions:
       - They were usually written beside small pictures of palaces and towns. | Genellikle küçük saray ve kent resimlerinin yanına yazılmışlardı. | Metinde geçen tek resim, bir kap resmidir.
       - They had been marked as such on the cards that Kober left. | Kober’in bıraktığı kartlarda böyle işaretlenmişlerdi. | Kober anlamları değil, işaretlerin konumunu kaydetmişti.
       - They occurred on the mainland more often than they did on Crete. | Ana karada, Girit’tekinden daha sık geçiyorlardı. | Ana karadaki tabletlerde hiç geçmiyorlardı.
-      - They turned up in the records of one region and nowhere else. | Yalnızca tek bir bölgenin kayıtlarında görülüyorlardı.
+      - They occurred on the tablets of one region and nowhere else. | Yalnızca tek bir bölgenin kayıtlarında görülüyorlardı.
     answer: D
     evidence: s13
     why: Bu sözcükler Girit tabletlerinde geçiyor, ana karadakilerde hiç görülmüyordu.

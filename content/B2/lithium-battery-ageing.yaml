@@ -94,7 +94,7 @@ questions:
     options:
       - some of its lithium has slowly escaped through cracks in the case | lityumunun bir kısmı kılıftaki çatlaklardan yavaş yavaş dışarı kaçmıştır | Metin, pilden hiçbir şeyin sızmadığını açıkça söylüyor.
       - the liquid between its two electrodes has dried up in the heat | iki elektrodu arasındaki sıvı sıcakta kurumuştur | Sıvının kuruduğundan metinde söz edilmiyor.
-      - part of its lithium has become trapped and can no longer travel around | lityumunun bir bölümü hapsolmuştur ve artık hareket edememektedir
+      - part of its lithium has become trapped and is no longer free to move | lityumunun bir bölümü hapsolmuştur ve artık hareket edememektedir
       - its graphite has become too thin to absorb ions during charging | grafiti, şarj sırasında iyon alamayacak kadar incelmiştir | Grafitin inceldiği değil, şiştiği anlatılıyor.
     answer: C
     evidence: s3

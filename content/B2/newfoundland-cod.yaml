@@ -127,7 +127,7 @@ questions:
     options:
       - was introduced as soon as the scientists discovered their mistake. | Bilim insanları hatalarını fark eder etmez getirildi. | Hata anlaşıldıktan sonra bile siyasetçiler isteksizdi.
       - persuaded many young people to return to the island from the mainland. | Birçok genci ana karadan adaya dönmeye ikna etti. | Gençler adadan ayrıldı ve geri dönmedi.
-      - continued for far longer than had been expected at the beginning. | Başta beklenenden çok daha uzun sürdü.
+      - remained in force for far longer than was expected at the beginning. | Başta beklenenden çok daha uzun sürdü.
       - brought the number of adult cod back to its former level. | Yetişkin morina sayısını eski düzeyine getirdi. | Balık varlığı hâlâ eski düzeyinin çok altında.
     answer: C
     evidence: s19

@@ -152,7 +152,7 @@ drills:
     wrong:
       - Against / from | Vitamin, karşı konulan bir şey değildir.
       - Against / onto | Vitamine karşı konulmaz; besin de hedef değil, kaynaktır.
-      - Towards / onto | İkisi de yön bildirir; yokluk ve kaynak gerekiyor.
+      - Without / onto | İlk edat doğru ama besin hedef değil, kaynaktır.
   d3:
     kind: phrasal-verb
     en: It can take an old person many months to <get over> a broken hip and walk again.

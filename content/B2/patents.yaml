@@ -191,7 +191,7 @@ drills:
     wrong:
       - with / without | Türkçedeki “-le suçlamak” yanıltır; “accuse” fiili “of” alır.
       - with / beside | “accuse of” gerekir; “beside” de yer bildirir.
-      - for / beside | “blame for” ile karışır; “beside” izinsizliği anlatmaz.
+      - of / beside | İlk edat doğru ama “beside” izinsizliği anlatmaz.
   d3:
     kind: phrasal-verb
     en: The patent office <turned down> the application because the same device had already been invented.

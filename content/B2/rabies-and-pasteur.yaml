@@ -179,7 +179,7 @@ drills:
     wrong:
       - with / at | Kalıplar “famous for” ve “turn attention to” biçimindedir.
       - with / to | Türkçedeki “ile ünlü” yanıltır; “famous for” denir.
-      - of / at | “famous of” denmez; dikkatin yönü de “to” ile verilir.
+      - for / at | İlk edat doğru ama dikkatin yönü “to” ile verilir.
   d3:
     kind: phrasal-verb
     en: Money arrived from many countries to <set up> a new institute, which opened in Paris in 1888.

@@ -147,7 +147,7 @@ drills:
     tr: İki kentin saatleri arasındaki fark, kolayca bir trenin kaçırılmasıyla sonuçlanabiliyordu.
     wrong:
       - between / from | Kaçan tren, saat farkının nedeni değil, sonucudur.
-      - across / with | Fark “between” ister; “result with” de denmez.
+      - across / in | İkinci edat doğru ama iki şeyin farkı “between” ile verilir.
       - across / from | İlk edat uymaz; ikincisi nedenle sonucu ters çevirir.
   d3:
     kind: phrasal-verb

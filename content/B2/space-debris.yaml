@@ -152,7 +152,7 @@ drills:
     wrong:
       - with / from | “consist” fiili parçaları “of” ile sayar.
       - with / between | “consist” “of” ister; “between” de “to” ile eşleşmez.
-      - at / between | İki edat da bu fiillerin kalıbına uymuyor.
+      - of / between | İlk edat doğru ama “between”, “to” ile eşleşmez.
   d3:
     kind: phrasal-verb
     en: Once a satellite has <run out of> fuel, it can no longer move to avoid other objects.

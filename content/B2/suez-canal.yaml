@@ -153,7 +153,7 @@ drills:
     wrong:
       - among / on | “among” çoğul ad ister; kanal tektir.
       - among / at | Kanaldan “through” ile geçilir; “based” de “on” alır.
-      - between / at | “between” iki şey ister; “based at” yer bildirir.
+      - through / at | İlk edat doğru ama “based at” yer bildirir.
   d3:
     kind: phrasal-verb
     en: Under heavy international pressure, the British government <called off> the attack and brought its soldiers home.

@@ -136,7 +136,7 @@ questions:
       - the instrument was probably designed and built by Archimedes in person. | Aleti büyük olasılıkla Arşimet’in kendisi tasarlayıp yapmıştır. | Arşimet yalnızca benzer bir aygıtın yapımcısı olarak anılıyor.
       - earlier devices were thrown away because they were too crude to be useful. | Önceki aygıtlar, işe yaramayacak kadar kaba oldukları için atılmıştır. | Atılmadılar; tunç değerli olduğu için eritildiler.
       - the ship was carrying the device to a port to be melted down. | Gemi, aygıtı eritilmek üzere bir limana götürüyordu. | Eritilme, yolculuğun amacı değil, ilerisi için bir tahmindir.
-      - the accident that sank the ship is what saved the device from destruction. | Aygıtı yok olmaktan kurtaran, gemiyi batıran kazadır.
+      - the device was presumably saved because the ship never reached port. | Aygıt, büyük olasılıkla gemi limana hiç varamadığı için kurtulmuştur.
     answer: D
     evidence: s14
     why: Gemi batmasaydı aygıt da büyük olasılıkla eritilip başka eşyaya dönüşecekti.

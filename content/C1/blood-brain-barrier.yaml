@@ -93,7 +93,7 @@ questions:
     options:
       - One has been proved safe, while the other has already been abandoned. | Birinin güvenli olduğu kanıtlanmış, ötekinden ise çoktan vazgeçilmiştir. | İki yöntem üzerinde de hâlâ çalışılıyor.
       - One reduces the brain’s normal supplies, while the other briefly increases them. | Biri beyne gelen olağan maddeleri azaltır, öteki kısa süreliğine artırır. | İlk yöntem bu maddeleri azaltmaz, taşıyıcı olarak kullanır.
-      - One uses an existing route, while the other creates a temporary gap. | Biri var olan bir yolu kullanır, öteki geçici bir boşluk yaratır.
+      - One uses an existing route, while the other can open a gap for a few hours. | Biri var olan bir yolu kullanır, öteki birkaç saatliğine bir boşluk açabilir.
       - One opens the barrier for good, while the other leaves it completely closed. | Biri bariyeri kalıcı olarak açar, öteki tümüyle kapalı bırakır. | Ses dalgaları bariyeri yalnızca birkaç saatliğine açar.
     answer: C
     evidence: s10

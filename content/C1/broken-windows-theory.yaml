@@ -71,7 +71,7 @@ questions:
     options:
       - the methods used in New York were soon copied across the country. | New York’ta kullanılan yöntemler kısa sürede ülke genelinde taklit edildi. | Söz konusu kentlerde böyle bir politika yoktu.
       - many offenders may simply have moved out of New York to escape arrest. | Birçok suçlu, gözaltından kaçmak için New York’tan taşınmış olabilir. | Öteki kentlerde suç artmadı, azaldı.
-      - New York might have become safer even without its new approach. | New York, yeni yaklaşımı olmasa da daha güvenli hâle gelebilirdi.
+      - Crime in New York might have declined even without its new policy. | New York’ta suç, yeni politika olmasa da azalabilirdi.
       - the police in New York have received less credit than they deserve. | New York polisi hak ettiğinden daha az takdir görmüştür. | Tersine, yazar polisin payına kuşkuyla bakıyor.
     answer: C
     evidence: s6

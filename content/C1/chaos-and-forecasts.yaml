@@ -61,7 +61,7 @@ questions:
       - His computer had developed a fault between the two runs of the model. | Modelin iki kez çalıştırılması arasında bilgisayarı arızalanmıştı. | Bir arızadan söz edilmiyor.
       - He had simplified the rules of the model in order to save time. | Zaman kazanmak için modelin kurallarını basitleştirmişti. | Değişen kurallar değil, girilen sayılardı.
       - The real weather had changed since he took his first measurements. | İlk ölçümlerini yaptığından beri gerçek hava değişmişti. | Gerçek hava değil, iki hesaplama karşılaştırılıyordu.
-      - The values that he started from were very slightly less precise. | Yola çıktığı değerlerin hassaslığı çok az daha düşüktü.
+      - The numbers that he entered were very slightly less precise. | Girdiği sayıların hassaslığı çok az daha düşüktü.
     answer: D
     evidence: s3
     why: Lorenz ikinci seferde altı yerine üç ondalık basamaklı sayılar girmişti.

@@ -87,7 +87,7 @@ questions:
     options:
       - "it relied on what patients could remember about their earlier habits. | Hastaların eski alışkanlıkları hakkında hatırlayabildiklerine dayanıyordu. | Tersine, kayıtlar sonradan hatırlananlara bağlı değildi."
       - "its participants were drawn from a wide range of ethnic groups. | Katılımcıları çok çeşitli etnik gruplardan seçilmişti. | İlk katılanların neredeyse tamamı beyazdı."
-      - "its data were gathered before anyone knew who would fall ill. | Verileri, kimin hastalanacağı daha bilinmezken toplanmıştı."
+      - "its records were gathered before anyone knew which patients would fall ill. | Kayıtları, kimin hastalanacağı daha bilinmezken toplanmıştı."
       - "it mostly followed people who had already survived a heart attack. | Çoğunlukla daha önce kalp krizi atlatmış kişileri izliyordu. | Katılımcıların çoğunda hastalığın hiçbir belirtisi yoktu."
     answer: C
     evidence: s5

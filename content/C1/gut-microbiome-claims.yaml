@@ -97,7 +97,7 @@ questions:
       - it makes the drugs that had previously failed act more powerfully. | Daha önce işe yaramayan ilaçların daha güçlü etki etmesini sağlar. | Naklin ilaçları güçlendirdiğine ilişkin bir ipucu yok.
       - it enables the patient to digest far larger amounts of fibre. | Hastanın çok daha fazla lif sindirmesini sağlar. | Lif sindirimi bu enfeksiyonla ilişkilendirilmiyor.
       - it drives out the resident bacteria that the earlier treatment had spared. | Önceki tedavinin dokunmadığı yerleşik bakterileri uzaklaştırır. | Yerleşik bakterilerin kaybı çare değil, sorunun kaynağıdır.
-      - it restores a natural defence that the earlier treatment had badly damaged. | Önceki tedavinin ağır biçimde bozduğu doğal bir savunmayı geri kazandırır.
+      - it restores a natural defence that antibiotics have badly depleted. | Antibiyotiklerin ağır biçimde bozduğu doğal bir savunmayı geri kazandırır.
     answer: D
     evidence: s6
     why: Enfeksiyon, antibiyotikler koruyucu bakterileri tüketince başlıyor; nakil bu eksiği gideriyor.

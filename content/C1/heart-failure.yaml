@@ -66,7 +66,7 @@ questions:
       - is too weak to make any difference to the flow of blood. | Kan akışında fark yaratamayacak kadar zayıftır. | Tepki, acil durumda hayat kurtaracak kadar güçlüdür.
       - often leads to severe bleeding in the lungs and the ankles. | Çoğu kez akciğerlerde ve ayak bileklerinde ağır kanamaya yol açar. | Kanama yalnızca benzetmedir; oralarda sıvı toplanır.
       - gradually repairs the muscle that was destroyed by the heart attack. | Kalp krizinde yok olan kası yavaş yavaş onarır. | Tepki kası onarmıyor, yükünü artırıyor.
-      - is suited to a brief crisis and does harm if it continues. | Kısa süreli bir krize uygundur; sürerse zarar verir.
+      - is suited to an emergency and does harm when it is sustained. | Acil durumlara uygundur; sürerse zarar verir.
     answer: D
     evidence: s5
     why: Acil durumda hayat kurtaran önlemler aylarca sürünce kalbe yük bindiriyor.

@@ -76,7 +76,7 @@ questions:
     options:
       - preventing a calming signal from reaching the protein that receives it. | Yatıştırıcı bir sinyalin, onu alan proteine ulaşmasını önleyerek. | Sinyal engellenmiyor, güçleniyor.
       - making nerve cells fire so often that they become tired. | Sinir hücrelerini yorulacak kadar sık ateşleterek. | Hücrelerin ateşlenme olasılığı artmıyor, düşüyor.
-      - strengthening a natural message that tells nerve cells to stay quiet. | Sinir hücrelerine sakin kalmalarını söyleyen doğal bir iletiyi güçlendirerek.
+      - strengthening a natural signal that makes nerve cells stay quiet. | Sinir hücrelerini sakin tutan doğal bir sinyali güçlendirerek.
       - destroying some of the proteins on which the brain may depend for energy. | Beynin enerji için bağımlı olabileceği bazı proteinleri yok ederek. | İlaçlar proteine bağlanıyor; onu yok etmiyor.
     answer: C
     evidence: s5

@@ -59,7 +59,7 @@ questions:
       - It shows the direction from which the strongest winds used to blow. | En güçlü rüzgârların eskiden hangi yönden estiğini gösterir. | Rüzgârları toz ve polen gösterir.
       - It seals the pores and stops the ancient air from escaping. | Gözenekleri kapatıp eski havanın kaçmasını önler. | Gözeneklerin kapanması külle ilişkilendirilmiyor.
       - It explains why temperatures rose and fell before the industrial era. | Sanayi çağından önce sıcaklıkların neden yükselip düştüğünü açıklar. | Kül sıcaklığı açıklamak için kullanılmıyor.
-      - It offers an independent test of the ages given to the ice. | Buza verilen yaşları bağımsız olarak sınama olanağı sunar.
+      - It allows the dates given to the ice layers to be checked independently. | Buza verilen yaşları bağımsız olarak sınama olanağı sunar.
     answer: D
     evidence: s3
     why: Katman sayımı, tarihi bilinen püskürmelerin külleriyle doğrulanır.

@@ -99,7 +99,7 @@ questions:
     options:
       - it adds a new gene to those already kept in the nucleus. | Çekirdekteki genlere yeni bir gen ekler. | Talimat çekirdeğe hiç girmiyor.
       - it usually contains the whole microbe rather than a piece of it. | Genellikle mikrobun bir parçasını değil, tamamını içerir. | Aşıda mikrop değil, yalnızca talimat bulunuyor.
-      - the body itself manufactures what its defences must learn to recognise. | Savunmanın tanımayı öğreneceği şeyi vücudun kendisi üretir.
+      - the body’s own cells make the proteins that it must learn to recognise. | Vücudun tanımayı öğreneceği proteinleri kendi hücreleri üretir.
       - its contents remain in the body for as long as protection lasts. | İçeriği, koruma sürdükçe vücutta kalır. | Talimat çabuk parçalanıyor; kalan, bağışıklık belleğidir.
     answer: C
     evidence: s2

@@ -71,7 +71,7 @@ questions:
       - its restaurants had been losing many of their staff to New Jersey. | Restoranları, çalışanlarının birçoğunu New Jersey’ye kaptırıyordu. | Eyaletler arasında işçi geçişinden söz edilmiyor.
       - it had raised its minimum wage even more sharply than its neighbour. | Asgari ücreti komşusundan da sert biçimde artırmıştı. | Pensilvanya asgari ücreti artırmamıştı.
       - a large share of its workers were probably employed without being registered. | İşçilerinin büyük bölümü muhtemelen kayıt dışı çalıştırılıyordu. | Kayıt dışı çalışma başka ülkeler için anılıyor.
-      - it indicated what would have happened next door if pay had stayed the same. | Ücret aynı kalsaydı yanı başındaki eyalette ne olacağını gösteriyordu.
+      - it indicated what would have happened in New Jersey if the wage had stayed the same. | Ücret aynı kalsaydı New Jersey’de ne olacağını gösteriyordu.
     answer: D
     evidence: s4
     why: Ücreti artırmayan komşu eyalet, karşılaştırma için ölçü oluşturuyordu.

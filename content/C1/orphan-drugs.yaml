@@ -102,7 +102,7 @@ questions:
       - the faults that cause such diseases could seldom be identified by scientists. | Bu hastalıklara yol açan kusurları bilim insanları nadiren belirleyebiliyordu. | Kusuru belirlemenin görece kolay olduğu söyleniyor.
       - the law prevented them from testing new compounds on very young patients. | Yasa, yeni bileşikleri çok küçük hastalarda sınamalarını engelliyordu. | Böyle bir yasaktan söz edilmiyor.
       - most of the promising compounds turned out to be too dangerous to sell. | Umut veren bileşiklerin çoğu satılamayacak kadar tehlikeli çıkıyordu. | Bileşikler tehlike yüzünden değil, pazar küçük diye bırakıldı.
-      - there were too few buyers to repay the expense of development. | Geliştirme giderini karşılayacak kadar alıcı yoktu.
+      - there were too few patients to repay the costs of development. | Geliştirme giderini karşılayacak kadar hasta yoktu.
     answer: D
     evidence: s5
     why: Sınama masrafı her durumda yüksektir, pazar ise çok küçüktür.
