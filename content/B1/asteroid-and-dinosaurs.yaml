@@ -156,7 +156,7 @@ drills:
     wrong:
       - onto / around | “onto” bir yüzey ister; hava yüzey değildir.
       - onto / between | Yön “into” ister; “between” için iki yer gerekir.
-      - among / between | İkisi de çoğul ister; hava ve dünya tekildir.
+      - into / between | İlk edat doğru ama ikinci boşluğa “between” değil, “around” gelir.
   d3:
     kind: phrasal-verb
     en: The team <carried out> tests on the rocks to learn how old they were.

@@ -151,7 +151,7 @@ drills:
     wrong:
       - against / among | Tek bir çit “among” ile kullanılmaz.
       - towards / among | “protect” tehlikeyi “towards” ile vermez; çit de tektir.
-      - towards / between | İlki yön bildirir; ikincisi iki ayrı şey ister.
+      - towards / over | İkinci edat doğru ama ilk boşluğa “towards” değil, “against” gelir.
   d3:
     kind: phrasal-verb
     en: The flocks used to <set off> for Africa in July and arrive there a few weeks later.

@@ -159,7 +159,7 @@ drills:
     wrong:
       - to / at | Konu “to” ile, kaynak da “at” ile verilmez.
       - about / at | Bilginin kaynağı “from” ile gösterilir.
-      - to / until | “until” zaman ister; kitaplar ise kaynaktır.
+      - to / from | İkinci edat doğru ama ilk boşluğa “to” değil, “about” gelir.
   d3:
     kind: phrasal-verb
     en: Many students <dropped out> before the final examination and went home without a degree.

@@ -154,7 +154,7 @@ drills:
     wrong:
       - of / during | “protect” tehlikeyi “of” ile almaz.
       - of / between | Tehlike “from” ister; “between” için de iki zaman gerekir.
-      - towards / between | Tehlike “from” ile, süre “during” ile verilir.
+      - from / between | İlk edat doğru ama ikinci boşluğa “between” değil, “during” gelir.
   d3:
     kind: phrasal-verb
     en: The lake <dried up> after three years without rain, and now people walk across it.

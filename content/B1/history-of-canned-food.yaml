@@ -151,7 +151,7 @@ drills:
     wrong:
       - on / among | “among” bir süreyle değil, çoğul adla kullanılır.
       - at / among | “live at” adres bildirir; “among” çoğul ad ister.
-      - at / between | “at” besini vermez; “between” iki ayrı zaman ister.
+      - at / throughout | İkinci edat doğru ama ilk boşluğa “at” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: The ship had to return early because the crew had <run out of> food and had nothing to eat.

@@ -156,7 +156,7 @@ drills:
     wrong:
       - by / of | “away” sonrasında “of” değil, “from” gelir.
       - at / of | Yöntem “by”, uzaklaşma ise “from” ister.
-      - at / into | “at” yöntem bildirmez; “into” da uzaklaşmayla çelişir.
+      - at / from | İkinci edat doğru ama ilk boşluğa “at” değil, “by” gelir.
   d3:
     kind: phrasal-verb
     en: She <put down> her phone on the table so that she had both hands free.

@@ -150,7 +150,7 @@ drills:
     wrong:
       - with / among | Türkçedeki “ile beslenmek” yanıltır; kalıp “feed on” biçimindedir.
       - with / until | Besin “on” ister; “until” de yer bildirmez.
-      - at / until | Besin “on” ile, saklanılan yer “among” ile verilir.
+      - on / until | İlk edat doğru ama ikinci boşluğa “until” değil, “among” gelir.
   d3:
     kind: phrasal-verb
     en: The divers <came across> a lionfish by chance while they were exploring a cave.

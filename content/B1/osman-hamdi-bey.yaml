@@ -159,7 +159,7 @@ drills:
     wrong:
       - of / at | “famous” “for” ister; “date” de “at” almaz.
       - of / from | Ünün nedeni “of” ile verilmez.
-      - to / at | İki edat da bu kalıplara uymuyor.
+      - for / at | İlk edat doğru ama ikinci boşluğa “at” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: The art school that he <set up> opened with only twenty students.

@@ -153,7 +153,7 @@ drills:
     wrong:
       - since / for | “since” süre değil, başlangıç noktası ister.
       - since / to | İlki süre sınırı vermez; “wait” de “for” ister.
-      - until / to | “until” bitiş anı ister; beklenen şey “to” almaz.
+      - within / to | İlk edat doğru ama ikinci boşluğa “to” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: If the layers do not stick together well, the object may <fall apart> in your hands.

@@ -151,7 +151,7 @@ drills:
     wrong:
       - through / against | Bölünmeyle ortaya çıkan parçalar “against” ile verilmez.
       - among / against | Cam tek parçadır; “against” de sonucu vermez.
-      - among / at | “among” çoğul ad ister; “at” bölünmenin sonucunu vermez.
+      - among / into | İkinci edat doğru ama ilk boşluğa “among” değil, “through” gelir.
   d3:
     kind: phrasal-verb
     en: As the sun <goes down> in the evening, the western sky slowly turns orange.

@@ -155,7 +155,7 @@ drills:
     wrong:
       - from / to | Kalıplar “blame for” ve “insist on” biçimindedir.
       - from / on | Türkçedeki “-den sorumlu” yanıltır; fiil “for” ister.
-      - with / to | “blame” fiili “with”, “insist” fiili “to” almaz.
+      - for / to | İlk edat doğru ama ikinci boşluğa “to” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: When coal is burned, it <gives off> gases that can travel for hundreds of kilometres.

@@ -155,7 +155,7 @@ drills:
     wrong:
       - of / among | “responsible” görevi “of” ile değil, “for” ile alır.
       - of / onto | Görev “for” ile, paylaşanlar “among” ile verilir.
-      - from / onto | Türkçedeki “-den sorumlu” yanıltır; “onto” da yüzey bildirir.
+      - for / onto | İlk edat doğru ama ikinci boşluğa “onto” değil, “among” gelir.
   d3:
     kind: phrasal-verb
     en: Each master <passed on> his knowledge to the young men who would one day replace him.

@@ -154,7 +154,7 @@ drills:
     wrong:
       - to / with | “specialise” uzmanlık alanını “in” ile alır.
       - to / of | Kalıplar “specialise in” ve “compete with” biçimindedir.
-      - about / of | Alan “in” ile, rakip “with” ile verilir.
+      - in / of | İlk edat doğru ama ikinci boşluğa “of” değil, “with” gelir.
   d3:
     kind: phrasal-verb
     en: Taxes on imports <push up> prices, so shoppers have to pay more for the same goods.

@@ -157,7 +157,7 @@ drills:
     wrong:
       - with / to | Kalıplar “accuse of” ve “mistake for” biçimindedir.
       - with / for | Türkçedeki “ile suçlamak” yanıltır; fiil “of” ister.
-      - by / to | “by” suçlayanı gösterir; “mistake” de “to” almaz.
+      - of / to | İlk edat doğru ama ikinci boşluğa “to” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: A committee has been asked to <look into> the complaints and discover what went wrong.

@@ -154,7 +154,7 @@ drills:
     wrong:
       - among / with | “among” tek bir camın içinden geçmeyi anlatmaz.
       - among / of | “among” çoğul ister; “fill” de “of” almaz.
-      - between / of | “between” iki şey ister; “of” ise “full” ile kullanılır.
+      - through / of | İlk edat doğru ama ikinci boşluğa “of” değil, “with” gelir.
   d3:
     kind: phrasal-verb
     en: The cathedral <dates back to> the thirteenth century, although its towers were added much later.

@@ -155,7 +155,7 @@ drills:
     wrong:
       - to / against | “capable” sıfatı “to” almaz; “against” yokluk bildirmez.
       - to / without | “able to” denir, ama “capable” sıfatı “of” ister.
-      - for / against | Kalıplar “capable of” ve “go without” biçimindedir.
+      - of / against | İlk edat doğru ama ikinci boşluğa “against” değil, “without” gelir.
   d3:
     kind: phrasal-verb
     en: An animal that <uses up> all its fat before spring is likely to die of hunger.

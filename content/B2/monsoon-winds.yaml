@@ -155,7 +155,7 @@ drills:
     wrong:
       - between / with | “between” ardından “and” gelir; “according” da “with” almaz.
       - between / to | “between” sözcüğü “to” ile değil, “and” ile sürer.
-      - since / with | “since” başlangıç anı ister; kalıp “according to” biçimindedir.
+      - from / with | İlk edat doğru ama ikinci boşluğa “with” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: Once the rainy season has <set in>, the roads stay under water for weeks.

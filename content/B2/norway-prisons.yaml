@@ -181,7 +181,7 @@ drills:
     wrong:
       - from / throughout | Türkçedeki “-den suçlu” yanıltır; kalıp “guilty of” biçimindedir.
       - from / among | “guilty” “of” ister; süre de “among” ile verilmez.
-      - with / among | Suç “of” ile, süre “throughout” ile verilir.
+      - of / among | İlk edat doğru ama ikinci boşluğa “among” değil, “throughout” gelir.
   d3:
     kind: phrasal-verb
     en: Men who have been locked away for years find it hard to <keep up with> changes in technology.

@@ -179,7 +179,7 @@ drills:
     wrong:
       - at / among | “date” başlangıcı “at” ile almaz; “among” çoğul ister.
       - at / in | Bir dönemden kalmak “date from” ile söylenir.
-      - until / among | “until” bitiş bildirir; küp de tekildir.
+      - from / among | İlk edat doğru ama ikinci boşluğa “among” değil, “in” gelir.
   d3:
     kind: phrasal-verb
     en: By measuring the carbon in the wood, scientists were able to <work out> when the tree had died.

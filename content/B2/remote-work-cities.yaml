@@ -154,7 +154,7 @@ drills:
     wrong:
       - to / during | Türkçedeki “-e talep” yanıltır; kalıp “demand for” biçimindedir.
       - to / among | “demand” “for” ister; süre de “among” ile verilmez.
-      - at / among | İstenen şey “for” ile, süre “during” ile verilir.
+      - for / among | İlk edat doğru ama ikinci boşluğa “among” değil, “during” gelir.
   d3:
     kind: phrasal-verb
     en: With so few customers left, the restaurant had to <lay off> three of its five waiters.

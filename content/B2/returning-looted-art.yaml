@@ -179,7 +179,7 @@ drills:
     wrong:
       - with / without | Türkçedeki “ile suçlanmak” yanıltır; kalıp “accused of” biçimindedir.
       - with / among | “accused” “of” ister; “among” da çoğul isim alır.
-      - to / among | Suç “of” ile, iznin yokluğu “without” ile verilir.
+      - of / among | İlk edat doğru ama ikinci boşluğa “among” değil, “without” gelir.
   d3:
     kind: phrasal-verb
     en: The stolen mosaic <turned up> at an auction twenty years after it had disappeared.

@@ -155,7 +155,7 @@ drills:
     wrong:
       - to / for | Kalıplar “remind of” ve “prevent from” biçimindedir.
       - to / from | “remind to” ardından ad değil, fiil gelir.
-      - at / for | “remind” fiili “at”, “prevent” fiili “for” almaz.
+      - of / for | İlk edat doğru ama ikinci boşluğa “for” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: Before every flight, the pilots <go through> the list item by item so that nothing is forgotten.

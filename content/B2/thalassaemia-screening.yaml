@@ -149,7 +149,7 @@ drills:
     wrong:
       - from / at | Bir sözcüğün karşılığı “at” ile verilmez.
       - off / at | Köken “from”, karşılık ise “for” ister.
-      - off / by | “come off” kopmaktır; “by” da karşılık bildirmez.
+      - off / for | İkinci edat doğru ama ilk boşluğa “off” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: The test is cheap and simple, and it can be <carried out> at almost any health centre.

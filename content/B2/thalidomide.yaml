@@ -155,7 +155,7 @@ drills:
     wrong:
       - since / to | “since” başlangıç ister; tazminat da şirkete verilmiyor.
       - since / from | “years” bir süredir; “since” başlangıç anı ister.
-      - at / to | “at” süre, “to” da kaynak bildirmez.
+      - for / to | İlk edat doğru ama ikinci boşluğa “to” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: The pill, which everyone had believed to be safe, <turned out> to be extremely dangerous.

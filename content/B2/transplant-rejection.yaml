@@ -152,7 +152,7 @@ drills:
     wrong:
       - to / by | “demand for” denir; ölüm nedeni de organ almak değildir.
       - for / by | Hastalar organ alarak değil, alamadan ölüyor.
-      - to / from | “demand to” ad almaz; “from” da anlamı ters çevirir.
+      - to / without | İkinci edat doğru ama ilk boşluğa “to” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: The first human heart transplant was <carried out> in South Africa in 1967 by a team of thirty people.

@@ -190,7 +190,7 @@ drills:
     wrong:
       - with / at | Kalıplar “resistant to” ve “depend on” biçimindedir.
       - with / on | “resistant” sıfatı “with” değil, “to” alır.
-      - from / at | “resistant” sıfatı “from”, “depend” fiili “at” almaz.
+      - to / at | İlk edat doğru ama ikinci boşluğa “at” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: Doctors once hoped to <wipe out> the disease completely, so that not one case would remain.

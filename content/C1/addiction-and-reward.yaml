@@ -148,7 +148,7 @@ drills:
     wrong:
       - to / from | “differ in” ve “because of” denir; ikisi de yanlış.
       - to / of | Farkın hangi bakımdan olduğu “to” ile verilmez.
-      - onto / from | “onto” yön bildirir; “because” da “from” almaz.
+      - in / from | İlk edat doğru ama ikinci boşluğa “from” değil, “of” gelir.
   d3:
     kind: phrasal-verb
     en: Former smokers are more likely to <give in to> their desire and light a cigarette when they are under stress.

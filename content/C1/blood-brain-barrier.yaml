@@ -140,7 +140,7 @@ drills:
     tr: Beyin, kesintisiz şeker akışına bağımlıdır ve bu akış olmadan uzun süre çalışamaz.
     wrong:
       - on / towards | “towards” yön bildirir; burada yokluk anlatılıyor.
-      - from / beside | “rely” fiili “from” almaz; “beside” yer bildirir.
+      - from / without | İkinci edat doğru ama ilk boşluğa “from” değil, “on” gelir.
       - from / towards | “rely on” denir; ikinci boşluk da yokluk ister.
   d3:
     kind: phrasal-verb

@@ -147,7 +147,7 @@ drills:
     wrong:
       - "from / of | Türkçedeki “-den sorumlu” yanıltır; “for” gerekir."
       - "from / at | Sorumluluk “for”, pay ise “of” ile verilir."
-      - "with / at | Ne “responsible with” ne “share at” denir."
+      - for / at | İlk edat doğru ama ikinci boşluğa “at” değil, “of” gelir.
   d3:
     kind: phrasal-verb
     en: "Trees <take in> carbon dioxide through their leaves and use it to build wood."

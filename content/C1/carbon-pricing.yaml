@@ -144,7 +144,7 @@ drills:
     wrong:
       - to / among | Vergilendirilen şey “to” ile gösterilmez.
       - to / between | “tax” “on” alır; “between” de iki taraf ister.
-      - at / between | “at” vergi konusunu, “between” de bir grubu göstermez.
+      - on / between | İlk edat doğru ama ikinci boşluğa “between” değil, “among” gelir.
   d3:
     kind: phrasal-verb
     en: Airlines usually <pass on> the cost of permits to their customers by raising ticket prices.

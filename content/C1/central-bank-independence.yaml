@@ -146,7 +146,7 @@ drills:
     wrong:
       - by / of | Baskının kime uygulandığı “on” ile gösterilir.
       - with / of | Artış miktarı “by”, baskının hedefi “on” ister.
-      - with / at | “rise with” miktar bildirmez; “put pressure at” denmez.
+      - with / on | İkinci edat doğru ama ilk boşluğa “with” değil, “by” gelir.
   d3:
     kind: phrasal-verb
     en: The bank raised interest rates sharply in order to <bring down> inflation, which had reached a dangerous level.

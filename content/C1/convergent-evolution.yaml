@@ -145,7 +145,7 @@ drills:
     wrong:
       - "to / among | “among” çoğul ad ister; süre bildirmez."
       - "of / among | “adapt” “to” alır; “among” da süre anlatmaz."
-      - "of / between | “adapt of” denmez; “between” iki sınır ister."
+      - of / throughout | İkinci edat doğru ama ilk boşluğa “of” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: "Two species that look identical sometimes <turn out> to be only distant relatives when their genes are examined."

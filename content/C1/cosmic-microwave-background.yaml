@@ -147,7 +147,7 @@ drills:
     wrong:
       - "for / on | “Rastlantıyla” için “by accident” denir."
       - "to / on | Ödülün gerekçesi “for”, rastlantı “by” ister."
-      - "to / with | Ne gerekçe “to” ile ne rastlantı “with” ile verilir."
+      - to / by | İkinci edat doğru ama ilk boşluğa “to” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: "Every warm object <gives off> radiation, which is why a special camera can see people in the dark."

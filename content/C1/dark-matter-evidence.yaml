@@ -174,7 +174,7 @@ drills:
     tr: Gök bilimciler karanlık maddenin varlığını, görünür yıldızların hareketi üzerindeki etkisinden çıkarır.
     wrong:
       - into / at | “infer” fiili “into”, “effect” de “at” almaz.
-      - into / for | Çıkarımın kaynağı “into” ile, etkilenen şey “for” ile verilmez.
+      - into / on | İkinci edat doğru ama ilk boşluğa “into” değil, “from” gelir.
       - from / at | İlki doğru, ancak etkilenen şey “effect on” ile verilir.
   d3:
     kind: phrasal-verb

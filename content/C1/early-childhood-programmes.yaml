@@ -145,7 +145,7 @@ drills:
     wrong:
       - of / to | “benefit” fiili kaynağı “from” ile gösterir.
       - of / against | “benefit of” fiille olmaz; “respond” da “to” ister.
-      - beneath / against | “beneath” konum, “against” karşı çıkma bildirir.
+      - from / against | İlk edat doğru ama ikinci boşluğa “against” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: With extra help, a child who starts school behind the others can <catch up with> them and reach the same level.

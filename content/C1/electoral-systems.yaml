@@ -174,7 +174,7 @@ drills:
     wrong:
       - from / about | Türkçedeki “-den oluşmak” yanıltır; fiil “of” alır.
       - from / into | “consist from” denmez; “into” da konu bildirmez.
-      - with / into | “consist” “of” ister; anlaşmazlık konusu “into” almaz.
+      - of / into | İlk edat doğru ama ikinci boşluğa “into” değil, “about” gelir.
   d3:
     kind: phrasal-verb
     en: Talks between the two parties <broke down> after a month, and a new election had to be called.

@@ -145,7 +145,7 @@ drills:
     wrong:
       - among / from | “among” tek bir organla kullanılmaz.
       - among / at | İlki çoğul ister; “remove” ise “from” alır.
-      - during / at | Karaciğer bir süre değildir; “at” de kaynak göstermez.
+      - through / at | İlk edat doğru ama ikinci boşluğa “at” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: People who <cut down on> sugary drinks take in fewer calories and often lose some liver fat.

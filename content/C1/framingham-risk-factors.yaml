@@ -157,7 +157,7 @@ drills:
     wrong:
       - "on / of | İkinci edat doğru ama “risk” “on” ile kurulmaz."
       - "on / from | Kalıplar “at risk” ve “unaware of” biçimindedir."
-      - "by / from | “by” durum bildirmez; “unaware” da “from” almaz."
+      - at / from | İlk edat doğru ama ikinci boşluğa “from” değil, “of” gelir.
   d3:
     kind: phrasal-verb
     en: "Very few volunteers <dropped out of> the study, so the researchers had almost complete records for the whole group."

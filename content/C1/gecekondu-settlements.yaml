@@ -147,7 +147,7 @@ drills:
     wrong:
       - during / with | “during” zaman bildirir; insanlarla kullanılmaz.
       - during / of | “during” kişi almaz; “help someone of” da denmez.
-      - onto / of | İnsanların üstüne yerleşilmez; “help” de “of” almaz.
+      - among / of | İlk edat doğru ama ikinci boşluğa “of” değil, “with” gelir.
   d3:
     kind: phrasal-verb
     en: Officials sometimes <pulled down> a house in the morning, only to find that it had been rebuilt by the next day.

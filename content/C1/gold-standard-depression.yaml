@@ -190,7 +190,7 @@ drills:
     wrong:
       - throughout / of | “result” fiili sonucu “of” ile göstermez.
       - among / of | “among” çoğul ister; “result” da “in” alır.
-      - among / with | “among” tek bir kıtayla, “with” de “result” ile kullanılmaz.
+      - among / in | İkinci edat doğru ama ilk boşluğa “among” değil, “throughout” gelir.
   d3:
     kind: phrasal-verb
     en: As orders fell, factories <laid off> thousands of workers, who then had no wages to spend.

@@ -171,7 +171,7 @@ drills:
     wrong:
       - "into / to | “prevent” fiili “to” değil, “from” ister."
       - "onto / to | “onto” yüzeye hareket bildirir; “prevent to” da olmaz."
-      - "onto / with | Bölünmenin sonucu “into” ile, engelleme “from” ile verilir."
+      - onto / from | İkinci edat doğru ama ilk boşluğa “onto” değil, “into” gelir.
   d3:
     kind: phrasal-verb
     en: "It can take bears several years to <get used to> a new bridge, but in the end they cross it without fear."

@@ -178,7 +178,7 @@ drills:
     en: Oral poets rely <on> a stock of ready-made phrases, which they adapt <to> the needs of each performance.
     tr: Sözlü geleneğin ozanları bir hazır söz dağarcığına dayanır ve bu sözleri her icranın gereklerine uyarlar.
     wrong:
-      - in / of | “rely” fiili “in”, “adapt” fiili de “of” almaz.
+      - on / of | İlk edat doğru ama ikinci boşluğa “of” değil, “to” gelir.
       - at / to | İkincisi doğru, ancak “rely” fiili “on” ister.
       - at / of | “rely at” ve “adapt of” diye kalıplar yoktur.
   d3:

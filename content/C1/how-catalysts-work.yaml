@@ -145,7 +145,7 @@ drills:
     wrong:
       - "of / beyond | “sensitive” sıfatı “of” değil, “to” alır."
       - "of / among | “sensitive of” denmez; “among” çoğul ad ister."
-      - "at / among | “sensitive” “at” almaz; tek sıcaklıkla “among” olmaz."
+      - to / among | İlk edat doğru ama ikinci boşluğa “among” değil, “beyond” gelir.
   d3:
     kind: phrasal-verb
     en: "Enzymes in the stomach <break down> proteins into smaller pieces that the body can later absorb."

@@ -180,7 +180,7 @@ drills:
     tr: Bazı mikroplar, suyun normal kaynama noktasının hayli üzerindeki sıcaklıklarda hayatta kalabilir.
     wrong:
       - of / on | “survive on” besinle kullanılır; sıcaklık “at” ister.
-      - for / to | “capable” “of” alır; sıcaklık da “at” ile verilir.
+      - for / at | İkinci edat doğru ama ilk boşluğa “for” değil, “of” gelir.
       - for / on | Ne “capable for” ne “on temperatures” kullanılır.
   d6:
     kind: preposition

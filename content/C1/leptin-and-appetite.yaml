@@ -142,7 +142,7 @@ drills:
     tr: Uykusuzluk, açlığı düzenleyen hormonların işleyişini bozuyor gibi görünmektedir.
     wrong:
       - of / to | “interfere” fiili nesnesini “to” ile almaz.
-      - at / for | “lack of” ve “interfere with” denir; ikisi de yanlış.
+      - at / with | İkinci edat doğru ama ilk boşluğa “at” değil, “of” gelir.
       - at / to | Ne “lack” “at” alır ne de “interfere” “to”.
   d3:
     kind: phrasal-verb

@@ -145,7 +145,7 @@ drills:
     wrong:
       - "of / among | “risk” sözcüğü “at” ister; “among” çoğul adla gider."
       - "for / among | “capable” “of” alır; “among” da tekil adla olmaz."
-      - "for / onto | “capable for” denmez; “onto” yüzeye hareket bildirir."
+      - for / at | İkinci edat doğru ama ilk boşluğa “for” değil, “of” gelir.
   d3:
     kind: phrasal-verb
     en: "Acidic water slowly <eats away> the shells of tiny sea snails, leaving them thin and full of holes."

@@ -182,7 +182,7 @@ drills:
     wrong:
       - from / beyond | “beyond” eylemin gerçekleşmediğini anlatmaz.
       - among / beyond | “from … to …” denir; ikinci boşluk da yokluk ister.
-      - among / onto | “among” tekil isim almaz; “onto” yön bildirir.
+      - among / without | İkinci edat doğru ama ilk boşluğa “among” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: Healthy parents can <pass on> a faulty gene to their children without knowing that they carry it.

@@ -146,7 +146,7 @@ drills:
     wrong:
       - after / at | Yıllar “at” ile değil, “in” ile kullanılır.
       - to / at | “named to” ad almayı anlatmaz; yıl da “in” ister.
-      - to / on | Adın kaynağı “after”, yıl ise “in” ile verilir.
+      - to / in | İkinci edat doğru ama ilk boşluğa “to” değil, “after” gelir.
   d3:
     kind: phrasal-verb
     en: No drug has yet been proved to <slow down> the loss of nerve cells, although finding one is the main goal of research.

@@ -173,7 +173,7 @@ drills:
     wrong:
       - of / among | “attach” “of” almaz; tek duvarın “arası” olmaz.
       - to / among | “among” çoğul ister; genler duvarın içinden geçer.
-      - of / during | “attach to” denir; duvar bir zaman dilimi değildir.
+      - of / through | İkinci edat doğru ama ilk boşluğa “of” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: A single type of phage can <wipe out> a whole colony of bacteria within hours, leaving no living cells behind.

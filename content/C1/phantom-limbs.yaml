@@ -169,7 +169,7 @@ drills:
     en: Phantom sensations are not confined <to> the limbs; they can also result <from> the removal of a tooth.
     tr: Hayalet duyumlar kol ve bacaklarla sınırlı değildir; bir dişin çekilmesinden de kaynaklanabilir.
     wrong:
-      - with / in | “confined” “with” almaz; “result in” yönü tersine çevirir.
+      - with / from | İkinci edat doğru ama ilk boşluğa “with” değil, “to” gelir.
       - to / of | “result” fiili nedeni “of” ile almaz.
       - with / of | Türkçedeki “ile sınırlı” yanıltır; “result of” da isimdir.
   d3:

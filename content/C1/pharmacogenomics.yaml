@@ -184,7 +184,7 @@ drills:
     wrong:
       - "to / from | “interfere” “to” almaz; “-den sorumlu” da yanıltır."
       - "with / from | İlk edat doğru ama “responsible” “from” almaz."
-      - "to / of | Kalıplar “interfere with” ve “responsible for” biçimindedir."
+      - to / for | İkinci edat doğru ama ilk boşluğa “to” değil, “with” gelir.
   d3:
     kind: phrasal-verb
     en: "In people who process the drug quickly, its effect <wears off> within an hour and the pain returns."

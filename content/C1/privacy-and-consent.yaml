@@ -145,7 +145,7 @@ drills:
     wrong:
       - with / without | Türkçedeki “-le suçlanmak” yanıltır; fiil “of” alır.
       - with / among | “accused with” denmez; “among” da çoğul ad ister.
-      - to / among | “accused” “of” ister; “among” tekil adla kullanılmaz.
+      - of / among | İlk edat doğru ama ikinci boşluğa “among” değil, “without” gelir.
   d3:
     kind: phrasal-verb
     en: Thieves <broke into> the firm’s computers and stole the details of millions of customers.

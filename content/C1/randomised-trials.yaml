@@ -145,7 +145,7 @@ drills:
     wrong:
       - to / from | “be informed” bildirilen şeyi “to” ile almaz.
       - to / at | “informed of” ve “withdraw from” denir; ikisi de yanlış.
-      - with / at | İki fiil de bu edatlarla bu anlamı vermez.
+      - of / at | İlk edat doğru ama ikinci boşluğa “at” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: Results can be misleading when many volunteers <drop out of> a trial and are never examined again.

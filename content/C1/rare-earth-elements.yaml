@@ -150,7 +150,7 @@ drills:
     wrong:
       - "to / by | Türkçedeki “-e talep” yanıltır; “demand for” denir."
       - "to / from | Talep “for”, yerine geçen ise “by” ile verilir."
-      - "at / from | Ne “demand at” ne “replaced from” denir."
+      - for / from | İlk edat doğru ama ikinci boşluğa “from” değil, “by” gelir.
   d3:
     kind: phrasal-verb
     en: "The world is unlikely to <run out of> rare earths soon, since large deposits remain untouched."

@@ -144,7 +144,7 @@ drills:
     wrong:
       - of / against | “vulnerable”, tehlikeyi “of” ile almaz.
       - of / into | Ne “vulnerable of” ne “defences into” denir.
-      - with / into | Sıfat “to”, “defences” ise “against” ister.
+      - to / into | İlk edat doğru ama ikinci boşluğa “into” değil, “against” gelir.
   d3:
     kind: phrasal-verb
     en: Patients in shock are given fluid through a vein to <make up for> what has leaked from their blood vessels.

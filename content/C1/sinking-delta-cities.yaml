@@ -143,7 +143,7 @@ drills:
     wrong:
       - of / into | İlki doğru, ancak “protect” fiili “into” almaz.
       - with / into | “deprive” fiili “of”, “protect” ise “against” ister.
-      - with / towards | “with” yoksunluk, “towards” da korunma bildirmez.
+      - with / against | İkinci edat doğru ama ilk boşluğa “with” değil, “of” gelir.
   d3:
     kind: phrasal-verb
     en: To slow the sinking, factories were ordered to <cut down on> the amount of water that they pumped.

@@ -181,7 +181,7 @@ drills:
     wrong:
       - Between / for | “Between” iki ayrı zaman noktası ister.
       - Between / at | Tek yüzyılla “between” olmaz; “search” de “for” ister.
-      - During / at | Aranan şey “at” ile değil, “for” ile verilir.
+      - Throughout / at | İlk edat doğru ama ikinci boşluğa “at” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: A committee of legal scholars spent seven years <drawing up> a civil code based on Islamic law.

@@ -145,7 +145,7 @@ drills:
     wrong:
       - at / between | Farkın miktarı “at” ile değil, “by” ile verilir.
       - at / during | “at” miktar bildirmez; semtler de bir süre değildir.
-      - of / during | “vary” “of” almaz; “during” zaman ister.
+      - by / during | İlk edat doğru ama ikinci boşluğa “during” değil, “between” gelir.
   d3:
     kind: phrasal-verb
     en: When comparing the grades, the researchers had to <allow for> differences in age, so they adjusted their figures accordingly.

@@ -146,7 +146,7 @@ drills:
     wrong:
       - of / from | “sensitive”, etkilenilen şeyi “of” ile almaz.
       - of / against | Ne “sensitive of” ne “stay away against” denir.
-      - at / against | Duyarlılık “to”, uzak durmak “from” ister.
+      - to / against | İlk edat doğru ama ikinci boşluğa “against” değil, “from” gelir.
   d3:
     kind: phrasal-verb
     en: Before diagnosing autism in a child who does not respond to speech, doctors must <rule out> deafness as the cause.

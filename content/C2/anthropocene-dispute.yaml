@@ -179,7 +179,7 @@ drills:
     wrong:
       - between / to | “coincide” fiili “to” değil, “with” alır.
       - during / to | Sınır bir süre içinde değildir; “coincide to” da denmez.
-      - during / for | “during” iki tarafı ayırmaz; fiil de “with” ister.
+      - during / with | İkinci edat doğru ama ilk boşluğa “during” değil, “between” gelir.
   d3:
     kind: phrasal-verb
     en: The panel <turned down> the proposal by a large majority, to the bitter disappointment of its authors.

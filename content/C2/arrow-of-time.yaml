@@ -146,7 +146,7 @@ drills:
     wrong:
       - with / for | “sceptical” sıfatı “for” değil, “about” ya da “of” alır.
       - to / for | Doğru kalıplar “meet with” ve “sceptical about” biçimindedir.
-      - to / from | “meet” fiili “to” almaz; “-den kuşkulu” da “from” ile kurulmaz.
+      - to / about | İkinci edat doğru ama ilk boşluğa “to” değil, “with” gelir.
   d3:
     kind: phrasal-verb
     en: Because friction steadily turns its motion into heat, the swinging of even the finest pendulum will eventually <die away>.

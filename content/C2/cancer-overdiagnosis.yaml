@@ -248,7 +248,7 @@ drills:
     tr: Erken tanının yararları, kendilerine hiç sorun çıkarmayacak bir hastalık için tedavi edilenlerin gördüğü zararla karşılaştırılarak tartılmalıdır.
     wrong:
       - against / from | Tedavi edilen hastalık “from” ile değil, “for” ile verilir.
-      - into / of | “weigh into” karşılaştırma bildirmez; “treated of” da uymaz.
+      - into / for | İkinci edat doğru ama ilk boşluğa “into” değil, “against” gelir.
       - into / from | Karşılaştırma “against”, tedavi edilen hastalık “for” ister.
   d9:
     kind: phrasal-verb

@@ -192,7 +192,7 @@ drills:
     wrong:
       - on / among | “among” çoğul ad ister; gücü aşmayı anlatmaz.
       - to / among | “dependent” “on” alır; “among” da tekil ada uymaz.
-      - to / between | “dependent to” denmez; “between” iki taraf ister.
+      - to / beyond | İkinci edat doğru ama ilk boşluğa “to” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: It took decades to <phase out> asbestos, and even after the last factory had closed, it remained in countless buildings.

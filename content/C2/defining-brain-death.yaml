@@ -186,7 +186,7 @@ drills:
     wrong:
       - from / within | Türkçedeki “-den” yanıltır; “deprive” “of” alır.
       - from / since | “deprive” “of” ister; “since” de süreyle kullanılmaz.
-      - off / since | “off” yoksunluk bildirmez; “since” başlangıç anı ister.
+      - of / since | İlk edat doğru ama ikinci boşluğa “since” değil, “within” gelir.
   d3:
     kind: phrasal-verb
     en: Before blaming a coma on the injury, doctors must <rule out> other causes, such as poisoning, by showing that they are absent.

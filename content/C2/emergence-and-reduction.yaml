@@ -140,7 +140,7 @@ drills:
     wrong:
       - in / to | “result in” nedenle sonucu ters çevirir.
       - in / at | Neden ters dönmüş; “bonded at one another” da denmez.
-      - with / at | “result” “with” almaz; bağlanmak da “to” ister.
+      - from / at | İlk edat doğru ama ikinci boşluğa “at” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: Chemists can <break down> a protein into its units, but a list of those units says little about its function.

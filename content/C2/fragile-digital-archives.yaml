@@ -190,7 +190,7 @@ drills:
     wrong:
       - on / in | “insafına kalmak” kalıbı “in” değil, “at” ile kurulur.
       - to / in | Doğru kalıplar “rely on” ve “at the mercy of” biçimindedir.
-      - to / by | “rely” fiili “to” almaz; “by the mercy” de insafına kalmak değildir.
+      - to / at | İkinci edat doğru ama ilk boşluğa “to” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: Formats change so rapidly that small archives, with few staff and little money, struggle to <keep up with> them.

@@ -139,7 +139,7 @@ drills:
     wrong:
       - on / among | “among” çoğul ad ister; erişimin dışını anlatmaz.
       - at / among | “influence” “on” alır; “among” da tekil ada uymaz.
-      - at / between | “influence at” denmez; “between” iki şey ister.
+      - at / beyond | İkinci edat doğru ama ilk boşluğa “at” değil, “on” gelir.
   d3:
     kind: phrasal-verb
     en: Gödel <came up with> his proof before he was twenty-five, astonishing older colleagues with its originality.

@@ -150,7 +150,7 @@ drills:
     wrong:
       - in / to | Türkçedeki “-e bağlı” yanıltır; “depend” fiili “on” alır.
       - with / to | Doğru kalıplar “result in” ve “depend on” biçimindedir.
-      - with / of | “ile sonuçlanmak” “with” ile kurulmaz; “depend” de “of” almaz.
+      - with / on | İkinci edat doğru ama ilk boşluğa “with” değil, “in” gelir.
   d3:
     kind: phrasal-verb
     en: Hunters <wiped out> Steller’s sea cow within thirty years of its discovery, and no living specimen has been seen since.

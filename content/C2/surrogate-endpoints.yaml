@@ -181,7 +181,7 @@ drills:
     wrong:
       - for / towards | “protect” yönelme değil, karşı koyma edatı ister.
       - on / towards | “substitute” “for” alır; “protect towards” da denmez.
-      - on / into | “substitute on” denmez; “into” korunmayı anlatmaz.
+      - on / against | İkinci edat doğru ama ilk boşluğa “on” değil, “for” gelir.
   d3:
     kind: phrasal-verb
     en: The drug looked excellent in early tests but failed to <live up to> its promise in a larger trial.

@@ -181,7 +181,7 @@ drills:
     wrong:
       - at / to | “reliance” adı “at” değil, “on” alır.
       - at / with | “reliance at” da “vulnerable with” de denmez.
-      - for / with | “reliance” “on”, “vulnerable” ise “to” ister.
+      - on / with | İlk edat doğru ama ikinci boşluğa “with” değil, “to” gelir.
   d3:
     kind: phrasal-verb
     en: When the harvest failed, villagers had to <fall back on> wild nuts and roots, which kept many of them alive.
