@@ -9,13 +9,6 @@ import { ANSWER_LETTERS } from "../source-schema";
 const MAX_BLIND_SHARE = 0.35;
 /** Below this, luck alone often passes the limit. */
 const LEAST_ITEMS = 100;
-/** These fail the check once the questions of version 1.0 are rewritten. */
-const ONLY_REPORTED = [
-  "fewest shared words",
-  "a contrast word",
-  "most like the others",
-  "least like the others",
-];
 
 const HEDGE =
   /\b(may|might|could|can|some|sometimes|often|usually|perhaps|probably|possibly|likely|partly|largely|mostly|generally|tends?|seems?|appears?|suggests?|not (always|necessarily))\b/i;
@@ -117,7 +110,6 @@ export function checkAnswerBias(library: readonly CompiledArticle[], folder: str
   ];
   return groups.flatMap(([kind, shares]) =>
     shares
-      .filter(({ strategy }) => !ONLY_REPORTED.includes(strategy))
       .filter(({ items, share }) => items >= LEAST_ITEMS && share > MAX_BLIND_SHARE)
       .map((share) => ({
         file: folder,

@@ -65,6 +65,7 @@ test.each([
   ["shortest", "a"],
   ["hedged", "may be"],
   ["most shared words", "prices"],
+  ["a contrast word", "but so"],
 ])("a library whose right options are the %s is refused", (strategy, right) => {
   const library = (options: (at: number) => string[]) =>
     Array.from({ length: 100 }, (_, at) =>
