@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +13,7 @@ import { Body, Footer, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { useEscape } from "../base/use-keys";
 import { FieldChoice } from "../common/field-choice";
+import { FindLevelButton } from "../common/find-level-button";
 import { useGoalFields } from "../common/goal-fields";
 
 const STEPS = ["exam", "level", "goals"] as const;
@@ -72,15 +72,7 @@ export function Onboarding(): ReactElement {
             }
           />
         )}
-        {step === "level" && (
-          <Button
-            kind="secondary"
-            icon="level"
-            label={t("placement.offer")}
-            onPress={() => router.push("/find-level")}
-            testID="find-level"
-          />
-        )}
+        {step === "level" && <FindLevelButton />}
         {step === "level" && (
           <ChoiceList
             label={t("filters.level")}

@@ -16,6 +16,7 @@ import { Body, Header, Screen } from "../base/screen";
 import { AppText } from "../base/text";
 import { DownloadAll } from "../common/download-all";
 import { FieldChoice } from "../common/field-choice";
+import { FindLevelButton } from "../common/find-level-button";
 import { BackupLinks } from "./backup-links";
 import { ResetPrompt } from "./reset-prompt";
 
@@ -62,13 +63,7 @@ export function Settings(): ReactElement {
             <AppText variant="small" tone="muted" lang="en">
               {t(`levels.${profile.level}.sample`)}
             </AppText>
-            <Button
-              kind="secondary"
-              icon="level"
-              label={t("placement.offer")}
-              onPress={() => router.push("/find-level")}
-              testID="find-level"
-            />
+            <FindLevelButton />
           </Column>
           <ChoiceChips
             label={t("settings.speechRate")}
